@@ -1,0 +1,39 @@
+// `npm test` runs every suite; `npm test -- lint app` runs only those named.
+import { readdirSync } from 'node:fs';
+import { build } from './buildSteps.js';
+import { CHROMIUM, ensureProgram, FFMPEG, installPackages } from './setup.js';
+import { run, runTool } from './shell.js';
+
+const nodeTests = (folder, env) => {
+  const files = readdirSync(folder).filter((name) => name.endsWith('.test.js'));
+  run(process.execPath, ['--test', '--test-reporter=spec', ...files.map((name) => `${folder}/${name}`)], { env });
+};
+
+const SUITES = {
+  lint: () => runTool('eslint', 'eslint', ['.', '--max-warnings', '0']),
+  domain: () => nodeTests('domain/test'),
+  sqlite: () => nodeTests('backend/test', { TEST_DATABASE_URL: '' }),
+  postgres() {
+    if (process.env.TEST_DATABASE_URL) nodeTests('backend/test');
+    else console.log('Set TEST_DATABASE_URL to run the API tests on PostgreSQL too. .ci/run does.');
+  },
+  app: () => runTool('jest', 'jest', [], { cwd: 'mobile' }),
+  browser() {
+    if (ensureProgram(CHROMIUM))
+      runTool('@playwright/test', 'playwright', ['test'], { env: { TEST_DATABASE_URL: '' } });
+  },
+};
+
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+if (!chosen.every((name) => name in SUITES)) {
+  console.error(`The suites are: ${Object.keys(SUITES).join(', ')}.`);
+  process.exit(1);
+}
+
+await installPackages();
+ensureProgram(FFMPEG);
+await build({ except: chosen.every((name) => ['lint', 'domain', 'app'].includes(name)) ? ['web'] : [] });
+for (const name of chosen) {
+  console.log(`\n── ${name} ──`);
+  SUITES[name]();
+}
