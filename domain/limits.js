@@ -1,0 +1,17 @@
+export const LIMITS = {
+  tripDays: 60,
+  tripTitle: 80,
+  stopTitle: 200,
+  activity: 80,
+  address: 300,
+  displayName: 60,
+  note: 5000,
+  stopsPerDay: 100,
+  stopsPerTrip: 2000,
+  passwordMin: 8,
+  // bcrypt ignores everything past this, so longer passwords are refused.
+  passwordBytes: 72,
+  pageSize: 100,
+  photoBytes: 15 * 1024 * 1024,
+  calendarBytes: 5 * 1024 * 1024,
+};

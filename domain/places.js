@@ -1,0 +1,9 @@
+export const STOP_TYPES = ['restaurant', 'grocery', 'event', 'lodging', 'parking', 'food_truck', 'activity', 'other'];
+
+/** Strongest claim first. */
+export const GF_LEVELS = ['dedicated', 'gf_menu', 'options', 'unknown'];
+
+export const isFoodType = (type) => type === 'restaurant' || type === 'food_truck';
+
+/** A place that is under review keeps its stops but loses its claim. */
+export const hasGlutenListing = (place) => Boolean(place) && !place.hidden && place.gfLevel !== 'unknown';

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { flag, latitude, longitude, requiredText } from './common.js';
+
+const emailError = { error: 'Enter an email address, such as name@example.com.' };
+
+export const email = z
+  .string(emailError)
+  .trim()
+  .toLowerCase()
+  .max(254, emailError)
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, emailError);
+
+const fitsBcrypt = (password) => new TextEncoder().encode(password).length <= LIMITS.passwordBytes;
+const tooLong = {
+  error: `A password can have at most ${LIMITS.passwordBytes} bytes. Accented letters and emoji take several each.`,
+};
+
+export const currentPassword = z
+  .string({ error: 'Enter your password.' })
+  .min(1, { error: 'Enter your password.' })
+  .refine(fitsBcrypt, tooLong);
+
+export const newPassword = z
+  .string({ error: 'Choose a password.' })
+  .min(LIMITS.passwordMin, { error: `Use at least ${LIMITS.passwordMin} characters.` })
+  .refine(fitsBcrypt, tooLong);
+
+export const displayName = requiredText('Your name', LIMITS.displayName);
+
+export const registration = z.object({ displayName, email, password: newPassword });
+
+export const credentials = z.object({ email, password: currentPassword });
+
+export const passwordChange = z.object({ currentPassword, newPassword });
+
+const radiusError = { error: 'The home radius must be from 1 to 50 km.' };
+
+export const profileChanges = z
+  .object({
+    displayName,
+    homeLat: latitude.nullable(),
+    homeLng: longitude.nullable(),
+    homeRadiusKm: z.number(radiusError).min(1, radiusError).max(50, radiusError),
+    alertEvents: flag,
+    alertFoodTrucks: flag,
+    alertNewSpots: flag,
+  })
+  .partial()
+  .refine((changes) => typeof changes.homeLat === typeof changes.homeLng, {
+    path: ['homeLat'],
+    error: 'Give homeLat and homeLng together.',
+  });

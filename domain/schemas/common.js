@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { codePointCount } from '../text.js';
+
+// Half of a surrogate pair cannot be stored as UTF-8.
+const LONE_SURROGATE = /\p{Surrogate}/u;
+
+const boundedText = (base, label, max) =>
+  base
+    .refine((value) => value.length <= max || codePointCount(value) <= max, {
+      error: `${label} can have at most ${max.toLocaleString('en')} characters.`,
+    })
+    .refine((value) => !LONE_SURROGATE.test(value), { error: `${label} has a broken character.` })
+    .meta({ maxLength: max });
+
+/** Trimmed text that may be empty, counted in code points. */
+export const optionalText = (label, max) =>
+  boundedText(z.string({ error: `${label} must be text.` }).trim(), label, max);
+
+export function requiredText(label, max) {
+  const error = `${label} is required.`;
+  return boundedText(z.string({ error }).trim().min(1, { error }), label, max);
+}
+
+export const id = z.guid({ error: 'That id is not a UUID.' }).toLowerCase();
+
+export const cityId = z.coerce.string().regex(/^\d{1,10}$/, { error: 'Pick a city from the suggestions.' });
+
+export const note = boundedText(z.string({ error: 'A note must be text.' }), 'A note', LIMITS.note);
+
+export const flag = z.boolean({ error: 'This must be true or false.' });
+
+export const calendarDate = (label) =>
+  z.iso
+    .date({ error: `${label} must be a real date, as YYYY-MM-DD.`, abort: true })
+    .refine((date) => date >= '1900' && date < '2200', {
+      error: `${label} must be between 1900 and 2199.`,
+      abort: true,
+    });
+
+export const clockTime = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: 'Enter the time as HH:mm, such as 09:30.' });
+
+/** A moment with a zone, stored as UTC text so that it sorts. */
+export const instant = (label) =>
+  z.iso
+    .datetime({
+      offset: true,
+      error: `${label} must be a date and time with a zone, such as 2030-06-01T18:00:00Z.`,
+      abort: true,
+    })
+    .refine((value) => value >= '1900' && value < '9000', { error: `${label} is out of range.` })
+    .transform((value) => new Date(value).toISOString());
+
+const within = (label, bound) => {
+  const error = `${label} must be a number from -${bound} to ${bound}.`;
+  return z.number({ error }).min(-bound, { error }).max(bound, { error });
+};
+export const latitude = within('Latitude', 90);
+export const longitude = within('Longitude', 180);
+
+/** `lat,lng` in a query. */
+export const point = z
+  .string({ error: 'Give a position as lat,lng.' })
+  .regex(/^\s*-?\d[\d.e-]*\s*,\s*-?\d[\d.e-]*\s*$/, { error: 'Give a position as lat,lng.' })
+  .transform((text) => {
+    const [lat, lng] = text.split(',').map(Number);
+    return { lat, lng };
+  })
+  .pipe(z.object({ lat: latitude, lng: longitude }));
+
+export const webLink = z
+  .url({ protocol: /^https?$/, error: 'A link must start with http:// or https://.' })
+  .max(500, { error: 'A link can have at most 500 characters.' });
+
+export const searchText = optionalText('The search', 200);
+
+const pageSizeError = { error: `limit must be a whole number from 1 to ${LIMITS.pageSize}.` };
+
+/** Spread into a list call's query. */
+export const paging = {
+  limit: z.coerce
+    .number(pageSizeError)
+    .int(pageSizeError)
+    .min(1, pageSizeError)
+    .max(LIMITS.pageSize, pageSizeError)
+    .default(50),
+  cursor: z.string().max(500).optional(),
+};
+
+/** Spread into an edit that follows last-write-wins. */
+export const editStamp = {
+  updatedAt: instant('updatedAt').optional(),
+  baseUpdatedAt: instant('baseUpdatedAt').nullish(),
+};
+
+/** The first message for each field, keyed by its path. */
+export function fieldErrors(error) {
+  const fields = {};
+  for (const issue of error.issues) fields[issue.path.join('.')] ??= issue.message;
+  return fields;
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { STOP_TYPES } from '../places.js';
+import { clockTime, editStamp, flag, id, latitude, longitude, note, optionalText, requiredText } from './common.js';
+
+export const stopType = z.enum(STOP_TYPES, { error: `The type must be one of: ${STOP_TYPES.join(', ')}.` });
+
+const required = { dayId: id, type: stopType, title: requiredText('The name', LIMITS.stopTitle) };
+
+const optional = z
+  .object({
+    placeId: id.nullable(),
+    lat: latitude.nullable(),
+    lng: longitude.nullable(),
+    address: optionalText('The address', LIMITS.address),
+    time: clockTime.nullable(),
+    activity: optionalText('The activity', LIMITS.activity),
+    note,
+    notePrivate: flag,
+    visited: flag,
+    orderIndex: z
+      .int({ error: 'orderIndex must be a whole number.' })
+      .min(0, { error: 'orderIndex cannot be negative.' }),
+  })
+  .partial().shape;
+
+const wholePoint = [
+  (stop) => typeof stop.lat === typeof stop.lng,
+  { path: ['lat'], error: 'Give lat and lng together.' },
+];
+
+export const newStopInput = z
+  .object({
+    id: id.optional(),
+    ...required,
+    ...optional,
+    eventId: id.nullish(),
+    calendarEventId: requiredText('calendarEventId', 600).nullish(),
+    updatedAt: editStamp.updatedAt,
+  })
+  .refine(...wholePoint);
+
+export const stopChanges = z
+  .object({ ...required, ...optional, venueChecked: flag, ...editStamp })
+  .partial()
+  .refine(...wholePoint);

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { tripLength } from '../dates.js';
+import { MEALS } from '../days.js';
+import { LIMITS } from '../limits.js';
+import { calendarDate, cityId, editStamp, flag, id, note, requiredText } from './common.js';
+
+const dates = { startDate: calendarDate('The first day'), endDate: calendarDate('The last day') };
+
+function checkRange(range, context) {
+  const length = tripLength(range);
+  const problem =
+    (length < 1 && 'The last day cannot be before the first.') ||
+    (length > LIMITS.tripDays && `A trip can last at most ${LIMITS.tripDays} days. This one has ${length}.`);
+  if (problem) context.addIssue({ code: 'custom', path: ['endDate'], message: problem });
+}
+
+export const dateRange = z.object(dates).superRefine(checkRange);
+
+const tripFields = {
+  title: requiredText('The title', LIMITS.tripTitle),
+  destinationCity: requiredText('The destination', 120),
+  cityId: cityId.nullish(),
+  ...dates,
+  note: note.optional(),
+  notePrivate: flag.optional(),
+};
+
+export const newTrip = z
+  .object({
+    id: id.optional(),
+    // Lets a phone add stops to a trip that the server has not seen yet.
+    dayIds: z.array(id).max(LIMITS.tripDays).optional(),
+    ...tripFields,
+  })
+  .superRefine(checkRange);
+
+export const tripChanges = z.object({ ...tripFields, confirm: flag, ...editStamp }).partial();
+
+export const dayChanges = z
+  .object({ note, notePrivate: flag, selfCatered: z.array(z.enum(MEALS)).max(MEALS.length), ...editStamp })
+  .partial();

@@ -1,0 +1,16 @@
+// Letters that Unicode does not split into a base and an accent.
+const PLAIN_LETTERS = { ø: 'o', ł: 'l', ß: 'ss', æ: 'ae', œ: 'oe', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ħ: 'h', ς: 'σ' };
+
+/** Text as search compares it: lower case, no accents or apostrophes, one space between words. */
+export const foldText = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’‘ʼʻ`]/g, '')
+    .replace(/[øłßæœđðþıħς]/g, (letter) => PLAIN_LETTERS[letter])
+    .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
+    .trim();
+
+export const codePointCount = (text) => [...text].length;
+
+export const clip = (text, maxCodePoints) => [...text].slice(0, maxCodePoints).join('');

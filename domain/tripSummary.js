@@ -1,0 +1,20 @@
+/** What a trip's card shows. The phone works it out too, for trips with unsent edits. */
+export const summarizeTrip = (trip) => ({
+  id: trip.id,
+  ownerId: trip.ownerId,
+  title: trip.title,
+  destinationCity: trip.destinationCity,
+  cityId: trip.cityId,
+  timeZone: trip.timeZone,
+  startDate: trip.startDate,
+  endDate: trip.endDate,
+  status: trip.status,
+  coverPhotoId: trip.coverPhotoId,
+  revision: trip.revision,
+  updatedAt: trip.updatedAt,
+  role: trip.role,
+  stopCount: trip.stops.length,
+  members: trip.members
+    .filter((member) => member.state === 'active')
+    .map(({ userId, displayName, role }) => ({ userId, displayName, role })),
+});
