@@ -1,0 +1,49 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import dotenv from 'dotenv';
+import { collectDefaults } from './src/config/discover.js';
+import { readSettings } from './src/config/settings.js';
+import { OperatorError } from './src/http/errors.js';
+import { openServer } from './src/runtime.js';
+
+const commands = await collectDefaults(new URL('src/commands/', import.meta.url), '.command.js');
+
+const usageOf = ({ name, args = [], usage }) => [name, ...args, usage].filter(Boolean).join(' ');
+const help = () =>
+  ['Commands:', ...commands.map((command) => `  ${usageOf(command)}\n      ${command.summary}`)].join('\n');
+
+function readCommandLine(given) {
+  const words = given.length === 0 || given[0].startsWith('-') ? ['serve', ...given] : given;
+  const command = commands.find(({ name }) => name.split(' ').every((word, i) => words[i] === word));
+  if (!command) throw new OperatorError(`There is no command "${words.join(' ')}".\n\n${help()}`);
+  try {
+    const { positionals, values } = parseArgs({
+      args: words.slice(command.name.split(' ').length),
+      options: command.options,
+      allowPositionals: true,
+    });
+    if (positionals.length !== (command.args?.length ?? 0)) throw new Error('Wrong number of arguments.');
+    return { command, positionals, values };
+  } catch (error) {
+    throw new OperatorError(`${error.message}\nUsage: ${usageOf(command)}`);
+  }
+}
+
+async function main(words) {
+  if (words.some((word) => word === '--help' || word === '-h') || words[0] === 'help') return console.log(help());
+  const { command, positionals, values } = readCommandLine(words);
+  dotenv.config({ quiet: true });
+  const server = await openServer(readSettings(process.env));
+  try {
+    await command.run(server, positionals, values);
+  } catch (error) {
+    await server.close();
+    throw error;
+  }
+  return command.keepsRunning || server.close();
+}
+
+await main(process.argv.slice(2)).catch((error) => {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+});

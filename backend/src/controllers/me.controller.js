@@ -1,0 +1,33 @@
+import { invalidField } from '../http/errors.js';
+import { createSession, deleteSessionsOf } from '../models/sessions.js';
+import { reviseTripsOfUser } from '../models/trips.js';
+import { findUser, updateUser } from '../models/users.js';
+import { hashPassword, isPasswordOf } from '../services/passwords.js';
+import { presentUser } from '../services/userView.js';
+
+export const show = async ({ db, user, now }) => presentUser(await findUser(db, user.id), now);
+
+export async function update(context) {
+  const { db, user, body } = context;
+  if (Object.keys(body).length > 0) await updateUser(db, user.id, body);
+  if (body.displayName) await reviseTripsOfUser(db, user.id);
+  return show(context);
+}
+
+export async function acceptDisclaimer(context) {
+  const { db, user, at } = context;
+  if (!(await findUser(db, user.id)).disclaimerAcceptedAt) await updateUser(db, user.id, { disclaimerAcceptedAt: at });
+  return show(context);
+}
+
+export async function changePassword({ server, db, user, body, now, at }) {
+  if (!(await isPasswordOf(server, await findUser(db, user.id), body.currentPassword))) {
+    throw invalidField('currentPassword', 'That is not your current password.');
+  }
+  const passwordHash = await hashPassword(server, body.newPassword);
+  return db.transaction().execute(async (trx) => {
+    const changed = await updateUser(trx, user.id, { passwordHash });
+    await deleteSessionsOf(trx, user.id);
+    return { token: await createSession(trx, user.id, at), user: presentUser(changed, now) };
+  });
+}

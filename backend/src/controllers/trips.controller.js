@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { compareTripsOn, HOUR_MS, toInstant } from '../../../domain/dates.js';
+import { nextVersion } from '../../../domain/lastWriteWins.js';
+import { dateRange } from '../../../domain/schemas/trips.js';
+import { parseInput, staleWrite } from '../http/errors.js';
+import { readCursor, toPage } from '../http/paging.js';
+import { clientHas, Serialized } from '../http/respond.js';
+import { requireTripAction } from '../middleware/tripAccess.js';
+import { recordChange } from '../models/changes.js';
+import { enqueueJob } from '../models/jobs.js';
+import { deleteTrip, findTrip, listMemberships, updateTrip } from '../models/trips.js';
+import { overwrittenText } from '../services/overwrittenText.js';
+import { createTrip, destinationFields } from '../services/tripCreation.js';
+import { changeTripDates } from '../services/tripDates.js';
+import { loadTripView, renderTrip, renderTripSummary, tripTag } from '../services/tripView.js';
+
+const listKey = z.object({ id: z.string(), startDate: z.string(), endDate: z.string() });
+
+// A trip is past once its last day has ended in every time zone.
+const earliestDateOnEarth = (nowMs) => toInstant(nowMs - 12 * HOUR_MS).slice(0, 10);
+
+export async function list({ server, db, user, query, now }) {
+  const compare = compareTripsOn(earliestDateOnEarth(now));
+  const after = readCursor(query.cursor, listKey);
+  const memberships = (await listMemberships(db, { userId: user.id }))
+    .filter((trip) => !after || compare(trip, after) > 0)
+    .sort(compare);
+  const { items, next } = toPage(memberships, query.limit, ({ id, startDate, endDate }) => ({
+    id,
+    startDate,
+    endDate,
+  }));
+  const cards = [];
+  for (const membership of items) cards.push((await renderTripSummary(server, membership)).json);
+  return new Serialized(`{"items":[${cards.join()}],"next":${JSON.stringify(next)}}`);
+}
+
+export async function create(context) {
+  const { id } = await createTrip(context, context.body);
+  return loadTripView(context.db, id, 'owner');
+}
+
+export function show({ server, req, trip }) {
+  const etag = tripTag(trip);
+  return clientHas(req, etag) ? new Serialized('', etag) : renderTrip(server, trip);
+}
+
+async function changeNote(context, stored, noteChanges, stamp) {
+  const { db, trip, user, now } = context;
+  const noteUpdatedAt = nextVersion(stored.noteUpdatedAt, stamp, now);
+  if (!noteUpdatedAt)
+    throw staleWrite({ ...(await loadTripView(db, trip.id, trip.role)), revision: trip.revision - 1 });
+  await updateTrip(db, trip.id, { ...noteChanges, noteUpdatedAt, noteUpdatedBy: user.id });
+  await recordChange(context, 'trip_note', trip.id, { before: overwrittenText(stored, noteChanges) });
+}
+
+async function changeOutline(context, stored, { cityId, ...fields }, confirmed) {
+  const { db, trip } = context;
+  requireTripAction(trip, 'manage');
+  const range = parseInput(dateRange, { ...stored, ...fields });
+  if (range.startDate !== stored.startDate || range.endDate !== stored.endDate)
+    await changeTripDates(context, range, confirmed);
+
+  // A destination retyped as free text no longer lies where the old city does.
+  const retyped = 'destinationCity' in fields && fields.destinationCity !== stored.destinationCity;
+  await updateTrip(db, trip.id, { ...fields, ...((cityId !== undefined || retyped) && destinationFields(cityId)) });
+  await recordChange(context, 'trip_changed', trip.id, {
+    fields: Object.keys(fields),
+    before: overwrittenText(stored, fields),
+  });
+}
+
+export async function update(context) {
+  const { db, trip, body } = context;
+  const { note, notePrivate, updatedAt, baseUpdatedAt, confirm, ...outline } = body;
+  const noteChanges = { ...(note !== undefined && { note }), ...(notePrivate !== undefined && { notePrivate }) };
+  const stored = await findTrip(db, trip.id);
+  if (Object.keys(outline).length > 0) await changeOutline(context, stored, outline, confirm);
+  if (Object.keys(noteChanges).length > 0) await changeNote(context, stored, noteChanges, { updatedAt, baseUpdatedAt });
+  return loadTripView(db, trip.id, trip.role);
+}
+
+export async function remove({ db, trip }) {
+  await deleteTrip(db, trip.id);
+  await enqueueJob(db, 'remove-trip-media', { tripId: trip.id });
+}

@@ -1,0 +1,35 @@
+import { PostgresAdapter, sql } from 'kysely';
+
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Column types that behave alike on both databases. Text compares byte by byte, so ranges and ISO instants sort. */
+export const columnTypes = (db) => ({
+  text: isPostgres(db) ? sql`text collate "C"` : 'text',
+  real: 'double precision',
+  integer: 'integer',
+  bigint: 'bigint',
+  boolean: 'boolean',
+});
+
+export const primaryKey = (column) => column.primaryKey().notNull();
+export const required = (column) => column.notNull();
+export const defaulting = (value) => (column) => column.notNull().defaultTo(value);
+
+/** The row goes when its parent goes. */
+export const ownedBy = (table) => (column) => column.notNull().references(`${table}.id`).onDelete('cascade');
+
+/** The row stays, without the link, when its parent goes. */
+export const linkedTo = (table) => (column) => column.references(`${table}.id`).onDelete('set null');
+
+export const addIndex = (db, table, columns, { unique = false } = {}) => {
+  const index = db.schema
+    .createIndex(`${table}_${columns.join('_')}`)
+    .on(table)
+    .columns(columns);
+  return (unique ? index.unique() : index).execute();
+};
+
+/** Splits rows so that one statement stays under both databases' limits on parameters. */
+export function* inChunks(items, size = 500) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}

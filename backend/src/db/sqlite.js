@@ -1,0 +1,70 @@
+// Kysely's own SQLite driver prepares every statement anew and flushes the disk for each transaction.
+// This one keeps statements, reads on a second connection, and lets concurrent transactions share a flush.
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { openSqliteHandle } from './sqliteHandle.js';
+import { groupCommitter } from './sqliteWriter.js';
+
+class Adapter extends SqliteAdapter {
+  // Makes the migrator use a transaction, so that a crash cannot leave half a migration.
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function createDriver(file) {
+  const writeHandle = openSqliteHandle(file);
+  const readHandle = openSqliteHandle(file);
+  const writer = groupCommitter(writeHandle);
+
+  async function writeAlone(query) {
+    await writer.begin();
+    let result;
+    try {
+      result = writer.execute(query);
+    } catch (error) {
+      writer.rollback();
+      throw error;
+    }
+    await writer.commit();
+    return result;
+  }
+
+  const connect = () => ({
+    inTransaction: false,
+    async executeQuery(query) {
+      if (this.inTransaction) return writer.execute(query);
+      return readHandle.onlyReads(query.sql) ? readHandle.execute(query) : writeAlone(query);
+    },
+  });
+
+  return {
+    init: async () => {},
+    acquireConnection: async () => connect(),
+    releaseConnection: async () => {},
+    async beginTransaction(connection) {
+      await writer.begin();
+      connection.inTransaction = true;
+    },
+    async commitTransaction(connection) {
+      connection.inTransaction = false;
+      await writer.commit();
+    },
+    async rollbackTransaction(connection) {
+      // Kysely also calls this after a failed begin or commit, when the turn is already over.
+      if (connection.inTransaction) writer.rollback();
+      connection.inTransaction = false;
+    },
+    async destroy() {
+      await writer.finish();
+      readHandle.close();
+      writeHandle.close();
+    },
+  };
+}
+
+export const sqliteDialect = (file) => ({
+  createDriver: () => createDriver(file),
+  createAdapter: () => new Adapter(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: (db) => new SqliteIntrospector(db),
+});

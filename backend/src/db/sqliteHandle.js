@@ -1,0 +1,45 @@
+import Database from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
+
+const KEPT_STATEMENT_TEXT = 200_000;
+
+const toParameter = (value) => (typeof value === 'boolean' ? Number(value) : value);
+
+/** One SQLite connection that takes and returns booleans as PostgreSQL does. */
+export function openSqliteHandle(file) {
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache({
+    max: 500,
+    maxSize: KEPT_STATEMENT_TEXT,
+    sizeCalculation: (_entry, sql) => sql.length,
+    memoMethod(sql) {
+      const statement = database.prepare(sql);
+      const columns = statement.reader ? statement.raw().columns() : [];
+      return { statement, columns: columns.map(({ name, type }) => ({ name, isBoolean: type === 'boolean' })) };
+    },
+  });
+
+  function toRow(values, columns) {
+    const row = {};
+    for (let i = 0; i < columns.length; i += 1) {
+      row[columns[i].name] = columns[i].isBoolean && values[i] !== null ? values[i] === 1 : values[i];
+    }
+    return row;
+  }
+
+  return {
+    database,
+    onlyReads: (sql) => statements.memo(sql).statement.readonly,
+    execute({ sql, parameters = [] }) {
+      const { statement, columns } = statements.memo(sql);
+      const values = parameters.map(toParameter);
+      if (statement.reader) return { rows: statement.all(values).map((row) => toRow(row, columns)) };
+      return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
+    },
+    close: () => database.close(),
+  };
+}

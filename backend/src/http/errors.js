@@ -1,0 +1,40 @@
+import { fieldErrors } from '../../../domain/schemas/common.js';
+
+/** A refusal whose message is fit to show to a user. */
+export class ApiError extends Error {
+  constructor(status, code, message, data) {
+    super(message);
+    Object.assign(this, { status, code, data });
+  }
+}
+
+/** A problem that the person at the command line can fix; printed without a stack. */
+export class OperatorError extends Error {}
+
+export const invalidField = (field, message) =>
+  new ApiError(400, 'invalid_input', message, { fields: { [field]: message } });
+
+export const notFound = (what) => new ApiError(404, 'not_found', `We could not find that ${what}.`);
+
+export const forbidden = (message) => new ApiError(403, 'forbidden', message);
+
+export const needsPlus = (message) => new ApiError(402, 'needs_plus', message);
+
+export const limitReached = (message) => new ApiError(400, 'limit_reached', message);
+
+export const staleWrite = (newer) =>
+  new ApiError(409, 'stale_write', 'Someone else changed this after you did.', newer);
+
+export const idTaken = () => new ApiError(409, 'id_taken', 'That id is already in use.');
+
+export function tooFast(waitMs) {
+  const retryAfterS = Math.max(1, Math.ceil(waitMs / 1000));
+  const wait = retryAfterS > 90 ? `${Math.ceil(retryAfterS / 60)} minutes` : 'a minute';
+  return new ApiError(429, 'too_fast', `Too many tries. Wait ${wait} and try again.`, { retryAfterS });
+}
+
+export function parseInput(schema, input) {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw new ApiError(400, 'invalid_input', result.error.issues[0].message, { fields: fieldErrors(result.error) });
+}

@@ -1,0 +1,91 @@
+import { collectDefaults } from '../config/discover.js';
+import { claimJob, deleteJob, enqueueJob, rescheduleJob } from '../models/jobs.js';
+
+const POLL_MS = 250;
+const LEASE_MS = 9000;
+const MAX_ATTEMPTS = 8;
+
+const backoffMs = (attempts) => 1000 * 2 ** attempts;
+
+/**
+ * Runs the `*.job.js` files here. Each default-exports `{ kind, run(server, payload, { signal }) }`, with `everyMs`
+ * if it recurs and `giveUp(server, payload, error)` if it must record a final failure. A job can run
+ * twice after a crash, so it must be harmless to repeat. Each kind has its own lane, so a slow one holds up no other.
+ */
+export async function createJobRunner(server) {
+  const { db, log, now } = server;
+  const definitions = await collectDefaults(new URL('.', import.meta.url), '.job.js');
+  const stopping = new AbortController();
+  const lanes = new Map();
+  let poller;
+
+  const report = (kind) => (error) => log.error({ job: kind, code: error.code, stack: error.stack }, 'job failed');
+
+  async function settleFailure(definition, job, error) {
+    if (stopping.signal.aborted) return rescheduleJob(db, job, { runAtMs: now(), attempts: job.attempts - 1 });
+    report(job.kind)(error);
+    if (definition.everyMs) return rescheduleJob(db, job, { runAtMs: now() + definition.everyMs, attempts: 0 });
+    if (job.attempts < MAX_ATTEMPTS) return rescheduleJob(db, job, { runAtMs: now() + backoffMs(job.attempts) });
+    await definition.giveUp?.(server, job.payload, error);
+    return deleteJob(db, job);
+  }
+
+  async function perform(definition, job) {
+    const renewal = setInterval(
+      () => rescheduleJob(db, job, { runAtMs: now() + LEASE_MS }).catch(report(job.kind)),
+      LEASE_MS / 3,
+    );
+    try {
+      await definition.run(server, job.payload, { signal: stopping.signal });
+    } catch (error) {
+      return await settleFailure(definition, job, error);
+    } finally {
+      clearInterval(renewal);
+    }
+    return definition.everyMs
+      ? rescheduleJob(db, job, { runAtMs: now() + definition.everyMs, attempts: 0 })
+      : deleteJob(db, job);
+  }
+
+  async function emptyLane(definition) {
+    let count = 0;
+    while (!stopping.signal.aborted) {
+      const job = await claimJob(db, definition.kind, now(), LEASE_MS);
+      if (!job) break;
+      await perform(definition, job);
+      count += 1;
+    }
+    return count;
+  }
+
+  function runLane(definition) {
+    const { kind } = definition;
+    if (!lanes.has(kind))
+      lanes.set(
+        kind,
+        emptyLane(definition).finally(() => lanes.delete(kind)),
+      );
+    return lanes.get(kind);
+  }
+
+  for (const { kind, everyMs } of definitions) if (everyMs) await enqueueJob(db, kind, {}, { id: kind });
+
+  server.onClose(async () => {
+    clearInterval(poller);
+    stopping.abort();
+    await Promise.allSettled(lanes.values());
+  });
+
+  return {
+    start() {
+      poller = setInterval(() => {
+        for (const definition of definitions)
+          if (!lanes.has(definition.kind)) runLane(definition).catch(report(definition.kind));
+      }, POLL_MS);
+    },
+    /** Runs everything that is due, and whatever that makes due. */
+    async drain() {
+      while ((await Promise.all(definitions.map(runLane))).some((count) => count > 0));
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { isStorageOutage } from '../db/outages.js';
+import { ApiError } from '../http/errors.js';
+
+function toRefusal(error) {
+  if (error instanceof ApiError) return error;
+  if (isStorageOutage(error))
+    return new ApiError(503, 'unavailable', 'The server cannot reach its storage right now. Try again shortly.');
+  // Express's own refusals, such as a path that does not decode.
+  if (error.status >= 400 && error.status < 500)
+    return new ApiError(error.status, 'invalid_input', 'The request could not be read.');
+  return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
+}
+
+export const errorHandler = (log) => (error, req, res, _next) => {
+  const { status, code, message, data } = toRefusal(error);
+  // Only these fields: a database error's details can quote what users typed.
+  if (status >= 500) log.error({ route: req.routePattern, code: error.code, stack: error.stack }, 'request failed');
+  if (res.headersSent) {
+    res.destroy();
+    return;
+  }
+  if (status === 429 || status === 503) res.setHeader('Retry-After', data?.retryAfterS ?? 5);
+  res.status(status).type('json').json({ success: false, code, message, data });
+};

@@ -1,0 +1,37 @@
+import { ApiError, invalidField } from '../http/errors.js';
+import { Serialized, toJson } from '../http/respond.js';
+import { findReply, saveReply } from '../models/replies.js';
+
+const MAX_KEY_LENGTH = 200;
+
+/** Runs a write in a transaction. With an Idempotency-Key, a repeat gets the first reply and changes nothing. */
+export async function runOnce(context, write) {
+  const { db, req, user, at } = context;
+  const key = user && req.headers['idempotency-key'];
+  if (!key) return db.transaction().execute((trx) => write({ ...context, db: trx }));
+  if (key.length > MAX_KEY_LENGTH)
+    throw invalidField('Idempotency-Key', `An Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters.`);
+
+  const request = `${req.method} ${req.path}`;
+  function replay(reply) {
+    if (reply.request !== request)
+      throw new ApiError(409, 'key_reused', 'That Idempotency-Key was used for another request.');
+    return new Serialized(reply.json);
+  }
+
+  const earlier = await findReply(db, { userId: user.id, key });
+  if (earlier) return replay(earlier);
+  try {
+    return await db.transaction().execute(async (trx) => {
+      const inTransaction = { ...context, db: trx };
+      const json = toJson(await write(inTransaction));
+      await saveReply(trx, { userId: user.id, key, request, json, createdAt: at });
+      return new Serialized(json);
+    });
+  } catch (error) {
+    // A twin of this request may have committed while this one waited for its turn.
+    const twin = await findReply(db, { userId: user.id, key });
+    if (twin) return replay(twin);
+    throw error;
+  }
+}

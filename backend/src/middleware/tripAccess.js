@@ -1,0 +1,41 @@
+import { can } from '../../../domain/permissions.js';
+import { ApiError, forbidden } from '../http/errors.js';
+import { findMembership, findTripIdOf, reviseTrip } from '../models/trips.js';
+
+const REFUSALS = {
+  edit: 'You can view this trip but not change it. Ask its owner to make you an editor.',
+  manage: 'Only the trip’s owner can do this.',
+};
+
+const tripNotFound = () =>
+  new ApiError(
+    404,
+    'not_found',
+    'We could not find that. It may have been deleted, or you may no longer be on the trip.',
+  );
+
+export function requireTripAction(trip, action) {
+  if (!can(trip.role, action)) throw forbidden(REFUSALS[action]);
+}
+
+/**
+ * The one access check for trips. `rule.action` is what the caller must be allowed to do. The trip is
+ * `:id`, or the trip of the `rule.via` table's row `:id`, or `rule.id(context)`.
+ * Sets `context.trip` to `{ id, ownerId, status, revision, role }`.
+ *
+ * A write first raises the revision. That locks the trip's row, so writes to one trip take turns,
+ * and a refusal rolls it back.
+ */
+export async function authorizeTrip(context, rule, { lock }) {
+  const { db, user, params, at } = context;
+  const givenId = rule.id ? rule.id(context) : params.id.toLowerCase();
+  if (!rule.id) params.id = givenId;
+  const tripId = rule.via ? await findTripIdOf(db, rule.via, givenId) : givenId;
+  if (!tripId) throw tripNotFound();
+
+  if (lock) await reviseTrip(db, { tripId, at });
+  const trip = await findMembership(db, { tripId, userId: user.id });
+  if (!trip) throw tripNotFound();
+  requireTripAction(trip, rule.action);
+  context.trip = trip;
+}

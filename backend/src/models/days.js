@@ -1,0 +1,43 @@
+const toRow = (day) => (day.selfCatered ? { ...day, selfCatered: JSON.stringify(day.selfCatered) } : day);
+
+const fromRow = (row) => ({ ...row, selfCatered: JSON.parse(row.selfCatered) });
+
+const DAY_COLUMNS = ['id', 'tripId', 'date', 'note', 'notePrivate', 'selfCatered', 'updatedBy', 'updatedAt'];
+
+/** False when an id is taken. */
+export async function insertDays(db, days) {
+  const inserted = await db
+    .insertInto('tripDays')
+    .values(days.map(toRow))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
+  return inserted.length === days.length;
+}
+
+export const listDays = async (db, tripIds) =>
+  (
+    await db
+      .selectFrom('tripDays')
+      .select(DAY_COLUMNS)
+      .where('tripId', 'in', tripIds)
+      .where('removed', '=', false)
+      .orderBy('date')
+      .execute()
+  ).map(fromRow);
+
+/** The day where an edit for `dayId` lands: that day, or the last one if it was removed. */
+export async function findLandingDay(db, tripId, dayId) {
+  const row = await db
+    .selectFrom('tripDays')
+    .select([...DAY_COLUMNS, 'removed'])
+    .where('id', '=', dayId)
+    .where('tripId', '=', tripId)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { removed, ...day } = row;
+  return removed ? (await listDays(db, [tripId])).at(-1) : fromRow(day);
+}
+
+export const updateDay = (db, id, changes) =>
+  db.updateTable('tripDays').set(toRow(changes)).where('id', '=', id).execute();

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { preparedOne } from '../db/prepared.js';
+
+/** Call this in the transaction that causes the work. A job with an `id` that is already waiting is not added again. */
+export const enqueueJob = (db, kind, payload = {}, { id = randomUUID(), runAtMs = 0 } = {}) =>
+  db
+    .insertInto('jobs')
+    .values({ id, kind, payload: JSON.stringify(payload), runAtMs })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+
+const findDue = preparedOne((db, $) =>
+  db
+    .selectFrom('jobs')
+    .select('id')
+    .where('kind', '=', $.kind)
+    .where('runAtMs', '<=', $.nowMs)
+    .orderBy('runAtMs')
+    .limit(sql.lit(1)),
+);
+
+/** Claiming moves `runAtMs` to the end of the lease, so the job of a server that died comes due again. */
+export async function claimJob(db, kind, nowMs, leaseMs) {
+  const due = await findDue(db, { kind, nowMs });
+  if (!due) return undefined;
+  const job = await db
+    .updateTable('jobs')
+    .set({ claim: randomUUID(), runAtMs: nowMs + leaseMs, attempts: sql`attempts + 1` })
+    .where('id', '=', due.id)
+    .where('runAtMs', '<=', nowMs)
+    .returningAll()
+    .executeTakeFirst();
+  return job && { ...job, payload: JSON.parse(job.payload) };
+}
+
+export const rescheduleJob = (db, job, changes) =>
+  db.updateTable('jobs').set(changes).where('id', '=', job.id).where('claim', '=', job.claim).execute();
+
+export const deleteJob = (db, job) =>
+  db.deleteFrom('jobs').where('id', '=', job.id).where('claim', '=', job.claim).execute();

@@ -1,0 +1,51 @@
+import { inChunks } from '../db/columns.js';
+import { prepared, preparedOne, slotsFor } from '../db/prepared.js';
+
+const liveStops = (db) => db.selectFrom('stops').where('deletedAt', 'is', null);
+
+/** Finds deleted stops too: their `deletedAt` is set. */
+export const findStop = preparedOne((db, $) => db.selectFrom('stops').selectAll().where('id', '=', $.id));
+
+export const listStops = (db, tripIds) =>
+  liveStops(db).selectAll().where('tripId', 'in', tripIds).orderBy('orderIndex').execute();
+
+export const listPositions = (db, dayIds) =>
+  liveStops(db).select(['id', 'dayId', 'orderIndex', 'time']).where('dayId', 'in', dayIds).execute();
+
+export const countStops = async (db, tripId) =>
+  (await liveStops(db).select(db.fn.countAll().as('count')).where('tripId', '=', tripId).executeTakeFirstOrThrow())
+    .count;
+
+export const findCalendarStop = (db, tripId, calendarEventId) =>
+  liveStops(db)
+    .selectAll()
+    .where('tripId', '=', tripId)
+    .where('calendarEventId', '=', calendarEventId)
+    .executeTakeFirst();
+
+export async function insertStops(db, stops) {
+  for (const chunk of inChunks(stops)) await db.insertInto('stops').values(chunk).execute();
+}
+
+// Setting only the changed columns leaves the other columns' indexes alone.
+const updatesByColumns = new Map();
+
+export function updateStop(db, id, changes) {
+  const columns = Object.keys(changes).sort();
+  const key = columns.join();
+  if (!updatesByColumns.has(key)) {
+    updatesByColumns.set(
+      key,
+      prepared((on, $) => on.updateTable('stops').set(slotsFor($, columns)).where('id', '=', $.id)),
+    );
+  }
+  return updatesByColumns.get(key)(db, { ...changes, id });
+}
+
+/** Stores the day and position of each stop that ordering.js replaced. Versions stay, so neighbours' edits are not made stale. */
+export async function savePositions(db, before, after) {
+  const unchanged = new Set(before);
+  for (const stop of after) {
+    if (!unchanged.has(stop)) await updateStop(db, stop.id, { dayId: stop.dayId, orderIndex: stop.orderIndex });
+  }
+}

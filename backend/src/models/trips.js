@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+import { prepared, preparedOne } from '../db/prepared.js';
+
+const nextRevision = sql`revision + 1`;
+
+/** Undefined when the id is taken. */
+export const insertTrip = (db, trip) =>
+  db
+    .insertInto('trips')
+    .values(trip)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+
+export const findTrip = (db, id) => db.selectFrom('trips').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const findTrips = (db, ids) => db.selectFrom('trips').selectAll().where('id', 'in', ids).execute();
+
+export const updateTrip = (db, id, changes) => db.updateTable('trips').set(changes).where('id', '=', id).execute();
+
+export const deleteTrip = (db, id) => db.deleteFrom('trips').where('id', '=', id).execute();
+
+/** Locks the trip's row until the transaction ends, and tells every phone and cache that it changed. */
+export const reviseTrip = prepared((db, $) =>
+  db.updateTable('trips').set({ revision: nextRevision, updatedAt: $.at }).where('id', '=', $.tripId),
+);
+
+/** For a change elsewhere that shows in trips. `tripIds` is a list or a subquery. */
+export const reviseTrips = (db, tripIds) =>
+  db.updateTable('trips').set({ revision: nextRevision }).where('id', 'in', tripIds).execute();
+
+export const reviseTripsOfUser = (db, userId) =>
+  reviseTrips(db, db.selectFrom('tripMembers').select('tripId').where('userId', '=', userId));
+
+export const reviseTripsAtPlaces = (db, placeIds) =>
+  reviseTrips(db, db.selectFrom('stops').select('tripId').where('placeId', 'in', placeIds));
+
+const activeMemberships = (db, userId) =>
+  db
+    .selectFrom('tripMembers')
+    .innerJoin('trips', 'trips.id', 'tripMembers.tripId')
+    .where('tripMembers.userId', '=', userId)
+    .where('tripMembers.state', '=', sql.lit('active'));
+
+export const findMembership = preparedOne((db, $) =>
+  activeMemberships(db, $.userId)
+    .select(['trips.id', 'trips.ownerId', 'trips.status', 'trips.revision', 'trips.updatedAt', 'tripMembers.role'])
+    .where('tripMembers.tripId', '=', $.tripId),
+);
+
+export const listMemberships = prepared((db, $) =>
+  activeMemberships(db, $.userId).select([
+    'trips.id',
+    'trips.startDate',
+    'trips.endDate',
+    'trips.revision',
+    'trips.updatedAt',
+    'tripMembers.role',
+  ]),
+);
+
+const tripIdLookups = new Map();
+
+export async function findTripIdOf(db, table, id) {
+  if (!tripIdLookups.has(table))
+    tripIdLookups.set(
+      table,
+      preparedOne((on, $) => on.selectFrom(table).select('tripId').where('id', '=', $.id)),
+    );
+  return (await tripIdLookups.get(table)(db, { id }))?.tripId;
+}

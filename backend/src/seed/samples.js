@@ -1,0 +1,2 @@
+/** Adds content that is marked as a sample, for `--demo`. */
+export async function seedSamples(_server) {}

@@ -1,0 +1,69 @@
+// The world's towns, from GeoNames. They never change at run time, so they are a read-only file
+// that scripts/build/gazetteer.step.js makes, whichever database holds the users' data.
+import Database from 'better-sqlite3';
+import { boxesAround, distanceM } from '../../../domain/geo.js';
+import { foldText } from '../../../domain/text.js';
+import { GAZETTEER_FILE } from '../config/paths.js';
+
+const CITY = 'cast(cities.id as text) as id, name, region, country, countryCode, lat, lng, timeZone, population';
+const CANDIDATES = 200;
+// Shorter prefixes match tens of thousands of names, so they search only the larger towns.
+const FULL_SEARCH_FROM = 4;
+
+let queries;
+
+function openQueries() {
+  const file = new Database(GAZETTEER_FILE, { readonly: true, fileMustExist: true });
+  const byPrefix = (table) =>
+    file.prepare(`
+      select ${CITY}, area from (
+        select cityId, max(weight * case when folded = :prefix then 8 else 1 end) as score from ${table}
+        where folded >= :prefix and folded < :prefix || char(1114111) group by cityId order by score desc limit ${CANDIDATES}
+      ) join cities on cities.id = cityId order by score desc`);
+  return {
+    byId: file.prepare(`select ${CITY} from cities where id = ?`),
+    byPrefix: byPrefix('names'),
+    byShortPrefix: byPrefix('majorNames'),
+    byName: file.prepare(
+      `select ${CITY} from names join cities on cities.id = cityId where folded = ? order by weight desc`,
+    ),
+    inBox: file.prepare(
+      `select ${CITY} from cities where lat between :south and :north and lng between :west and :east`,
+    ),
+  };
+}
+
+const query = (name) => (queries ??= openQueries())[name];
+
+export const findCity = (id) => query('byId').get(id);
+
+export const citiesNamed = (name) => query('byName').all(foldText(name));
+
+/** Towns within the radius, nearest first, each with `distanceM`. */
+export const citiesAround = (point, radiusM) =>
+  boxesAround(point, radiusM)
+    .flatMap((box) => query('inBox').all(box))
+    .map((city) => ({ ...city, distanceM: distanceM(point, city) }))
+    .filter((city) => city.distanceM <= radiusM)
+    .sort((a, b) => a.distanceM - b.distanceM);
+
+function matchesOf(prefix, areaWords) {
+  const candidates =
+    prefix.length >= FULL_SEARCH_FROM
+      ? query('byPrefix').all({ prefix })
+      : [...query('byShortPrefix').all({ prefix }), ...citiesNamed(prefix).map((city) => ({ ...city, area: '' }))];
+  return candidates
+    .filter(({ area }) => areaWords.every((word) => area.includes(` ${word}`)))
+    .map(({ area: _area, ...city }) => city);
+}
+
+/** Best first. Trailing words may name the region or country, as in "portland maine". */
+export function searchCities(text, limit) {
+  const words = foldText(text).split(' ').filter(Boolean).slice(0, 8);
+  const found = new Map();
+  for (let nameLength = words.length; nameLength > 0 && found.size < limit; nameLength -= 1) {
+    for (const city of matchesOf(words.slice(0, nameLength).join(' '), words.slice(nameLength)))
+      found.set(city.id, city);
+  }
+  return [...found.values()].slice(0, limit);
+}

@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addStop, createTrip, startApi, titlesByDay } from './support/api.js';
+
+async function emptyTrip(t) {
+  const api = await startApi(t);
+  const owner = await api.user();
+  return { api, owner, trip: await createTrip(owner) };
+}
+
+test('a timed stop goes where it fits, and an untimed one last', async (t) => {
+  const { owner, trip } = await emptyTrip(t);
+  for (const [title, time] of [
+    ['A', '09:00'],
+    ['B', '12:00'],
+    ['C', null],
+    ['Between', '10:30'],
+  ])
+    await addStop(owner, trip, 0, { title, time });
+  assert.deepEqual((await titlesByDay(owner, trip))[0], ['A', 'Between', 'B', 'C']);
+});
+
+test('zero is a coordinate, and half a position is refused', async (t) => {
+  const { owner, trip } = await emptyTrip(t);
+  assert.equal((await addStop(owner, trip, 0, { lat: 0, lng: 0 })).lat, 0);
+  assert.equal((await addStop(owner, trip, 0)).lat, null);
+  await assert.rejects(addStop(owner, trip, 0, { lat: 41.9 }), /400/);
+});
+
+test('a move sent twice at once happens once, and leaves its neighbour’s version alone', async (t) => {
+  const { api, owner, trip } = await emptyTrip(t);
+  const [a, b] = [await addStop(owner, trip, 0, { title: 'A' }), await addStop(owner, trip, 0, { title: 'B' })];
+  api.clock.advance(1000);
+  const move = {
+    dayId: trip.days[1].id,
+    orderIndex: 0,
+    baseUpdatedAt: a.updatedAt,
+    updatedAt: api.clock.instant(-500),
+  };
+  const replies = await Promise.all(
+    [1, 2].map(() => owner.raw.patch(`/stops/${a.id}`, move).set('Idempotency-Key', 'move-a')),
+  );
+
+  assert.deepEqual(
+    replies.map((reply) => reply.status),
+    [200, 200],
+  );
+  assert.deepEqual(await titlesByDay(owner, trip), [['B'], ['A'], []]);
+  const neighbour = (await owner.get(`/trips/${trip.id}`)).stops[0];
+  assert.deepEqual([neighbour.orderIndex, neighbour.updatedAt], [0, b.updatedAt]);
+});
+
+test('the later write wins, and the loser gets the newer stop', async (t) => {
+  const { api, owner, trip } = await emptyTrip(t);
+  const stop = await addStop(owner, trip, 0);
+  api.clock.advance(60_000);
+  const edit = (note, offsetMs) =>
+    owner.raw.patch(`/stops/${stop.id}`, {
+      note,
+      updatedAt: api.clock.instant(offsetMs),
+      baseUpdatedAt: stop.updatedAt,
+    });
+
+  assert.equal((await edit('second', -20_000)).status, 200);
+  const stale = await edit('first', -30_000);
+  assert.deepEqual([stale.status, stale.body.data.note], [409, 'second']);
+  assert.equal((await edit('fast clock', 3_600_000)).body.data.updatedAt, api.clock.instant());
+});
+
+test('a deleted stop is not revived by a replayed create or an edit, only by Undo', async (t) => {
+  const { owner, trip } = await emptyTrip(t);
+  const stop = await addStop(owner, trip, 0, { title: 'A' });
+  await addStop(owner, trip, 0, { title: 'B' });
+  await owner.delete(`/stops/${stop.id}`);
+  await addStop(owner, trip, 0, { id: stop.id, title: 'A' });
+  assert.equal((await owner.raw.patch(`/stops/${stop.id}`, { note: 'late' })).body.code, 'stop_deleted');
+  assert.deepEqual((await titlesByDay(owner, trip))[0], ['B']);
+  await owner.post(`/stops/${stop.id}/restore`);
+  assert.deepEqual((await titlesByDay(owner, trip))[0], ['A', 'B']);
+});
+
+test('a stop cannot be put on another trip’s day', async (t) => {
+  const { api, owner, trip } = await emptyTrip(t);
+  const other = await createTrip(await api.user());
+  const stop = await addStop(owner, trip, 0);
+  assert.equal((await owner.raw.patch(`/stops/${stop.id}`, { dayId: other.days[0].id })).status, 400);
+});
+
+test('adds that race never pass the day’s limit', async (t) => {
+  const { owner, trip } = await emptyTrip(t);
+  const results = await Promise.allSettled(Array.from({ length: 105 }, () => addStop(owner, trip, 0)));
+  const refused = results.filter((result) => result.status === 'rejected');
+  assert.equal(refused.length, 5);
+  assert.match(refused[0].reason.message, /at most 100 stops/);
+  assert.deepEqual(
+    (await owner.get(`/trips/${trip.id}`)).stops.map((stop) => stop.orderIndex),
+    [...Array(100).keys()],
+  );
+});
