@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { idTaken } from '../http/errors.js';
+import { readCursor, toPage } from '../http/paging.js';
+import { deleteSavedPlace, findSavedPlace, insertSavedPlace, listSavedPlaces } from '../models/savedPlaces.js';
+import { openPlace } from '../services/placeAccess.js';
+import { presentPlace } from '../services/placeView.js';
+
+const sortKey = z.tuple([z.string(), z.string()]);
+
+export async function list({ db, user, query }) {
+  const rows = await listSavedPlaces(db, user.id, { after: readCursor(query.cursor, sortKey), limit: query.limit + 1 });
+  const saved = rows.map(({ savedId, savedAt, ...place }) => ({
+    id: savedId,
+    userId: user.id,
+    placeId: place.id,
+    createdAt: savedAt,
+    place: presentPlace(place),
+  }));
+  return toPage(saved, query.limit, (item) => [item.createdAt, item.id]);
+}
+
+export async function save(context) {
+  const { db, user, body, at } = context;
+  const place = await openPlace(context, body.placeId);
+  await insertSavedPlace(db, { id: body.id ?? randomUUID(), userId: user.id, placeId: place.id, createdAt: at });
+  const saved = await findSavedPlace(db, user.id, place.id);
+  if (!saved) throw idTaken();
+  return { ...saved, place: presentPlace(place) };
+}
+
+export async function forget({ db, user, params }) {
+  await deleteSavedPlace(db, user.id, params.placeId);
+}

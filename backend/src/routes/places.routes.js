@@ -1,0 +1,30 @@
+import { newPlaceInput, placeSearch, suggestionSearch } from '../../../domain/schemas/places.js';
+import * as places from '../controllers/places.controller.js';
+import { submissionLimit } from '../middleware/submissionLimit.js';
+
+export default [
+  {
+    method: 'get',
+    path: '/places',
+    summary: 'Public places around a point, nearest first, each with `distanceM`.',
+    query: placeSearch,
+    handler: places.list,
+  },
+  {
+    method: 'get',
+    path: '/places/suggestions',
+    summary: 'Places with a gluten-free listing around a point, dedicated ones first. A venue mapped twice shows once.',
+    query: suggestionSearch,
+    handler: places.suggest,
+  },
+  { method: 'get', path: '/places/:id', summary: 'One place.', handler: places.show },
+  {
+    method: 'post',
+    path: '/places',
+    summary: 'Add a public place, or with `source: "user"` a private pin, which is also saved.',
+    body: newPlaceInput,
+    limits: [submissionLimit],
+    status: 201,
+    handler: places.create,
+  },
+];

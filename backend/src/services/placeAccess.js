@@ -1,0 +1,19 @@
+import { notFound } from '../http/errors.js';
+import { findPlace } from '../models/places.js';
+import { isPlaceInTripOf } from '../models/placeSearch.js';
+import { findSavedPlace } from '../models/savedPlaces.js';
+
+async function mayOpen(db, place, user) {
+  const isPublic = place.source !== 'user';
+  if (place.createdBy === user.id || (isPublic && (!place.hidden || user.isModerator))) return true;
+  // Those who planned around a place need to learn that it is under review.
+  if (isPublic && (await findSavedPlace(db, user.id, place.id))) return true;
+  return isPlaceInTripOf(db, user.id, place.id);
+}
+
+/** A private pin or a hidden place is "not found" for everyone who has no part in it. */
+export async function openPlace({ db, user }, id) {
+  const place = await findPlace(db, id);
+  if (!place || !(await mayOpen(db, place, user))) throw notFound('place');
+  return place;
+}

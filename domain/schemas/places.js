@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { GF_LEVELS } from '../places.js';
+import { id, latitude, longitude, optionalText, paging, point, requiredText, webLink } from './common.js';
+import { stopType } from './stops.js';
+
+export const MAX_SEARCH_RADIUS_KM = 200;
+const GF_NOTE_LENGTH = 500;
+
+const gfLevel = z.enum(GF_LEVELS, { error: `The gluten level must be one of: ${GF_LEVELS.join(', ')}.` });
+
+const radiusError = { error: `radiusKm must be a number above 0 and at most ${MAX_SEARCH_RADIUS_KM}.` };
+const radiusKm = z.coerce.number(radiusError).positive(radiusError).max(MAX_SEARCH_RADIUS_KM, radiusError);
+
+/** One value, or several with commas between. */
+const anyOf = (item) =>
+  z
+    .string({ error: 'Separate several values with commas.' })
+    .transform((text) => [...new Set(text.split(','))])
+    .pipe(z.array(item));
+
+/** Spread into the query of a search around a point. */
+export const searchArea = { near: point, radiusKm: radiusKm.default(25), gfLevel: anyOf(gfLevel).optional() };
+
+export const placeSearch = z.object({ ...searchArea, type: anyOf(stopType).optional(), ...paging });
+
+export const suggestionSearch = placeSearch
+  .pick({ near: true, radiusKm: true, type: true })
+  .extend({ limit: paging.limit.unwrap().default(20) });
+
+/** Spread into a submission: where it is and what is claimed for it. */
+export const venueClaim = {
+  id: id.optional(),
+  lat: latitude,
+  lng: longitude,
+  address: optionalText('The address', LIMITS.address).default(''),
+  gfLevel: gfLevel.default('unknown'),
+  gfNote: optionalText('The gluten note', GF_NOTE_LENGTH).default(''),
+};
+
+const phone = z
+  .string()
+  .trim()
+  .regex(/^\+?[\d\s()./-]{3,30}$/, { error: 'Enter a phone number with digits, such as +39 06 123 4567.' });
+
+export const newPlaceInput = z.object({
+  name: requiredText('The name', LIMITS.stopTitle),
+  type: stopType,
+  ...venueClaim,
+  phone: phone.nullish(),
+  website: webLink.nullish(),
+  source: z.enum(['community', 'user'], { error: 'The source must be community or user.' }).default('community'),
+});
+
+export const savedPlaceInput = z.object({ id: id.optional(), placeId: id });
