@@ -1,0 +1,127 @@
+import ICAL from 'ical.js';
+import { addDays, DAY_MS, toInstant } from './dates.js';
+import { createRuleWalker } from './ics/repeats.js';
+import { CalendarError, momentOf, refersTo, timesOf } from './ics/times.js';
+import { msToWall, wallAt, wallToMs } from './wallClock.js';
+
+export { CalendarError };
+
+const MAX_OCCURRENCES = 20_000;
+
+function parseEvents(text) {
+  const source = text.trim().replace(/\r(?!\n)/g, '\n');
+  if (!/^BEGIN:VCALENDAR/i.test(source))
+    throw new CalendarError('This is not a calendar file: an .ics file starts with BEGIN:VCALENDAR.');
+  try {
+    const parsed = ICAL.parse(source.replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1'));
+    const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
+    return calendars.flatMap((calendar) => new ICAL.Component(calendar).getAllSubcomponents('vevent'));
+  } catch (error) {
+    throw new CalendarError(`This calendar file is damaged (${error.message.slice(0, 120)}). Export it again.`);
+  }
+}
+
+const textOf = (event, name) =>
+  String(event.getFirstProperty(name)?.jCal[3] ?? '')
+    .replaceAll('\0', '')
+    .trim();
+
+function geoOf(event) {
+  const apple = /^geo:([-\d.]+)\\?,([-\d.]+)/.exec(textOf(event, 'x-apple-structured-location'));
+  const [lat, lng] = (event.getFirstProperty('geo')?.jCal[3] ?? apple?.slice(1) ?? []).map(Number);
+  // Some calendars write 0;0 for "no position".
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat || lng) ? { lat, lng } : null;
+}
+
+const detailsOf = (event) => ({
+  title: textOf(event, 'summary'),
+  location: textOf(event, 'location'),
+  geo: geoOf(event),
+  description: textOf(event, 'description'),
+  url: textOf(event, 'url'),
+  status: textOf(event, 'status').toLowerCase() || 'confirmed',
+});
+
+function lengthMsOf(event, start) {
+  const [end] = timesOf(event, 'dtend');
+  const stated = end
+    ? wallToMs(end.wall) - wallToMs(start.wall)
+    : (event.getFirstPropertyValue('duration')?.toSeconds() ?? 0) * 1000;
+  // A flight ends on another clock than it starts on.
+  const lengthMs = end?.toMoment && start.toMoment ? momentOf(end) - momentOf(start) : stated;
+  return Math.max(lengthMs, start.allDay ? DAY_MS : 0);
+}
+
+function timingOf(time, lengthMs, timeZone) {
+  const moment = momentOf(time);
+  const start = time.isUtc ? wallAt(moment, timeZone) : time.wall;
+  const [startsAt, endsAt] = [0, lengthMs].map((afterMs) => (time.toMoment ? toInstant(moment + afterMs) : null));
+  return { allDay: time.allDay, start, end: msToWall(wallToMs(start) + lengthMs), startsAt, endsAt };
+}
+
+/** Whether an occurrence touches the dates `from` to `to`. Its end is exclusive. */
+export const overlapsDates = ({ start, end }, from, to) =>
+  start < addDays(to, 1) && (start >= from || end > `${from}T00:00`);
+
+function occurrencesOf(event, { from, to, timeZone, walkRule, movedByUid }) {
+  const [first] = timesOf(event, 'dtstart');
+  if (!first) throw new CalendarError('It has no start.');
+  const details = detailsOf(event);
+  const uid = textOf(event, 'uid') || details.title;
+  const lengthMs = lengthMsOf(event, first);
+  // Two days each way covers any difference between the event's clock and the reader's.
+  const span = { fromMs: Date.parse(from) - lengthMs - 2 * DAY_MS, toMs: Date.parse(to) + 3 * DAY_MS };
+
+  const [replaces] = timesOf(event, 'recurrence-id');
+  const rules = replaces ? [] : event.getAllProperties('rrule').map((property) => property.getFirstValue());
+  const starts = [first, ...timesOf(event, 'rdate'), ...rules.flatMap((rule) => walkRule(rule, first, span))];
+  const moved = replaces ? [] : (movedByUid.get(uid) ?? []).flatMap((other) => timesOf(other, 'recurrence-id'));
+  const dropped = [...timesOf(event, 'exdate'), ...moved];
+  const repeats = Boolean(replaces) || rules.length > 0 || event.hasProperty('rdate');
+
+  return starts
+    .filter((time) => wallToMs(time.wall) >= span.fromMs && wallToMs(time.wall) <= span.toMs)
+    .filter((time) => !dropped.some((mark) => refersTo(mark, time)))
+    .map((time) => ({
+      uid,
+      recurrenceId: repeats ? (replaces ?? time).wall : null,
+      ...details,
+      ...timingOf(time, lengthMs, timeZone),
+    }))
+    .filter((occurrence) => overlapsDates(occurrence, from, to));
+}
+
+/**
+ * The occurrences in an .ics file that touch the dates `from` to `to`, earliest first, and the events that could
+ * not be read, as `{ title, reason }`. Throws a CalendarError when the file as a whole cannot be read.
+ *
+ * An occurrence has `uid`, `recurrenceId` (null unless it repeats; kept when one repeat is moved), `title`,
+ * `location`, `geo`, `description`, `url`, `status` (`confirmed`, `tentative` or `cancelled`), `allDay`, and:
+ * - `start` and the exclusive `end`, as YYYY-MM-DDTHH:mm on the event's own clock. UTC times are put in `timeZone`.
+ * - `startsAt` and `endsAt` as instants, or null when the file names no zone: see `momentOfWall`.
+ */
+export function readCalendar(text, { from, to, timeZone }) {
+  const events = parseEvents(text);
+  const movedByUid = new Map();
+  for (const event of events.filter((each) => each.hasProperty('recurrence-id'))) {
+    const uid = textOf(event, 'uid');
+    if (!movedByUid.has(uid)) movedByUid.set(uid, []);
+    movedByUid.get(uid).push(event);
+  }
+
+  const reading = { from, to, timeZone, movedByUid, walkRule: createRuleWalker() };
+  const found = new Map();
+  const unreadable = [];
+  for (const event of events) {
+    try {
+      for (const occurrence of occurrencesOf(event, reading))
+        found.set(`${occurrence.uid} ${occurrence.start}`, occurrence);
+    } catch (error) {
+      const reason = error instanceof CalendarError ? error.message : 'Its dates are not written in a form we know.';
+      unreadable.push({ title: textOf(event, 'summary'), reason });
+    }
+    if (found.size > MAX_OCCURRENCES)
+      throw new CalendarError(`This calendar has over ${MAX_OCCURRENCES.toLocaleString('en')} events on these dates.`);
+  }
+  return { occurrences: [...found.values()].sort((a, b) => wallToMs(a.start) - wallToMs(b.start)), unreadable };
+}

@@ -1,0 +1,44 @@
+// A "wall" is what a clock shows, as YYYY-MM-DDTHH:mm. Zones go through Intl's parts, since dayjs's
+// timezone plugin parses locale text and gets it wrong on Hermes.
+import { DAY_MS, MINUTE_MS } from './dates.js';
+
+const formats = new Map();
+
+function formatFor(timeZone) {
+  if (!formats.has(timeZone)) {
+    const digits = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
+    formats.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, hourCycle: 'h23', ...digits }));
+  }
+  return formats.get(timeZone);
+}
+
+export function isKnownZone(timeZone) {
+  try {
+    return Boolean(timeZone && formatFor(timeZone));
+  } catch {
+    return false;
+  }
+}
+
+/** A wall as a number to count with, and back. */
+export const wallToMs = (wall) => Date.parse(`${wall}:00Z`);
+export const msToWall = (ms) => new Date(ms).toISOString().slice(0, 16);
+
+export const dateOfWall = (wall) => wall.slice(0, 10);
+export const timeOfWall = (wall) => wall.slice(11);
+
+/** What clocks in the zone show at a moment. With no zone, this device's clock. */
+export function wallAt(ms, timeZone) {
+  if (!timeZone) return msToWall(ms - new Date(ms).getTimezoneOffset() * MINUTE_MS);
+  const parts = formatFor(timeZone).formatToParts(new Date(ms));
+  const { year, month, day, hour, minute } = Object.fromEntries(parts.map(({ type, value }) => [type, Number(value)]));
+  return msToWall(Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
+/** When clocks in the zone show `wall`: the first time if they show it twice, and an hour on if they skip it. */
+export function momentOfWall(wall, timeZone) {
+  const shown = wallToMs(wall);
+  const byOffsetAt = (ms) => shown - (wallToMs(wallAt(ms, timeZone)) - ms);
+  const [earlier, later] = [byOffsetAt(shown - DAY_MS), byOffsetAt(shown + DAY_MS)];
+  return [earlier, later].find((ms) => wallAt(ms, timeZone) === wall) ?? earlier;
+}
