@@ -1,2 +1,16 @@
-/** Runs in the transaction of every write to a published trip. */
-export async function withdrawFromPublication(_db, _tripId) {}
+import { withdrawFromSnapshot } from '../../../domain/publishing.js';
+import { findPublicationOfTrip } from '../models/publications.js';
+import { loadForPublishing, storeSnapshot } from './publishing.js';
+
+/**
+ * Runs in the transaction of every write to a published trip, so that what was deleted, masked or
+ * made private leaves the public view and search together with that write.
+ */
+export async function withdrawFromPublication(db, tripId) {
+  const publication = await findPublicationOfTrip(db, tripId);
+  if (!publication?.snapshot) return;
+  const { trip, masking } = await loadForPublishing(db, tripId);
+  const kept = withdrawFromSnapshot(publication, trip, masking);
+  if (JSON.stringify(kept.snapshot) !== JSON.stringify(publication.snapshot))
+    await storeSnapshot(db, trip, kept, Date.parse(trip.updatedAt));
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { wordsOf } from '../../../domain/communityCard.js';
+import { addDays } from '../../../domain/dates.js';
+import { copiedStopFields } from '../../../domain/publishing.js';
+import { dateRange } from '../../../domain/schemas/trips.js';
+import { newStop } from '../../../domain/stops.js';
+import { parseInput } from '../http/errors.js';
+import { readCursor, toPage } from '../http/paging.js';
+import { updateDay } from '../models/days.js';
+import { searchListings } from '../models/listings.js';
+import { countCopy } from '../models/publications.js';
+import { insertStops } from '../models/stops.js';
+import {
+  findVisiblePublication,
+  notPublished,
+  presentCards,
+  presentPublication,
+  presentSnapshot,
+  publicLink,
+} from '../services/communityView.js';
+import { readAppPage, withLinkPreview } from '../services/linkPreview.js';
+import { createTrip } from '../services/tripCreation.js';
+import { loadTripView } from '../services/tripView.js';
+
+const MAX_SEARCH_WORDS = 8;
+
+const cursorKey = (rank) => z.tuple([rank, z.int(), z.guid()]);
+const CURSOR_KEYS = {
+  newest: cursorKey(z.literal(0)),
+  copied: cursorKey(z.int32()),
+  nearest: cursorKey(z.number().max(0)),
+};
+
+async function requirePublication({ db, params, user }) {
+  const publication = await findVisiblePublication(db, params.id, user);
+  if (!publication) throw notPublished();
+  return publication;
+}
+
+export async function list({ db, user, query }) {
+  const words = wordsOf(query.q).slice(0, MAX_SEARCH_WORDS);
+  const after = readCursor(query.cursor, CURSOR_KEYS[query.sort]);
+  if (query.q && words.length === 0) return { items: [], next: null };
+  const rows = await searchListings(db, { ...query, words, after, limit: query.limit + 1, viewerId: user?.id });
+  const { items, next } = toPage(rows, query.limit, (row) => [row.rank, row.publishedMs, row.id]);
+  const ids = items.map((row) => row.id);
+  return { items: await presentCards(db, ids), next };
+}
+
+export const show = async (context) => presentPublication(context, await requirePublication(context));
+
+async function copyDays({ db, user, at }, snapshot, days) {
+  const { places } = await presentSnapshot(db, snapshot);
+  const stops = [];
+  for (const [d, { id: dayId, tripId }] of days.entries()) {
+    const day = snapshot.days[d];
+    if (day.note) await updateDay(db, dayId, { note: day.note });
+    for (const [orderIndex, stop] of day.stops.entries()) {
+      const fields = { ...copiedStopFields(stop, places), id: randomUUID(), tripId, dayId, orderIndex };
+      stops.push(newStop(fields, { userId: user.id, at }));
+    }
+  }
+  await insertStops(db, stops);
+}
+
+export async function copy(context) {
+  const { db, user, body } = context;
+  const { id: publicationId, ownerId, snapshot } = await requirePublication(context);
+  const { title, destinationCity, cityId, note } = snapshot;
+  const range = parseInput(dateRange, { ...body, endDate: addDays(body.startDate, snapshot.days.length - 1) });
+
+  const { id, days } = await createTrip(context, { id: body.id, title, destinationCity, cityId, note, ...range });
+  if (days) {
+    await copyDays(context, snapshot, days);
+    if (ownerId !== user.id) await countCopy(db, publicationId, user.id);
+  }
+  return loadTripView(db, id, 'owner');
+}
+
+/** A link that no longer leads anywhere still gets the app, which says so. */
+export async function page(context) {
+  const { db, params, res } = context;
+  const html = await readAppPage();
+  const publication = await findVisiblePublication(db, params.id);
+  res.status(publication ? 200 : 404).set('Cache-Control', 'no-store');
+  res.send(publication ? withLinkPreview(html, publication.snapshot, publicLink(context, publication.id)) : html);
+}

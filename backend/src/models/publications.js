@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { inChunks } from '../db/columns.js';
+import { notMutedBy } from './mutes.js';
+
+const JSON_COLUMNS = ['tags', 'card', 'snapshot', 'sources'];
+
+const convertJson = (convert) => (row) =>
+  row &&
+  Object.fromEntries(
+    Object.entries(row).map(([column, value]) => [
+      column,
+      value !== null && JSON_COLUMNS.includes(column) ? convert(value) : value,
+    ]),
+  );
+const fromRow = convertJson(JSON.parse);
+const toRow = convertJson(JSON.stringify);
+
+/** `snapshot` is null unless the trip is published now. */
+export const findPublicationOfTrip = async (db, tripId) =>
+  fromRow(await db.selectFrom('publications').selectAll().where('tripId', '=', tripId).executeTakeFirst());
+
+/** Creates or changes the trip's publication. The caller holds the trip's lock. */
+export const savePublication = async (db, trip, fields) =>
+  fromRow(
+    await db
+      .insertInto('publications')
+      .values({ id: randomUUID(), tripId: trip.id, ownerId: trip.ownerId, ...toRow(fields) })
+      .onConflict((conflict) => conflict.column('tripId').doUpdateSet({ ownerId: trip.ownerId, ...toRow(fields) }))
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
+
+/** A trip that is published now, with `hidden` set while it is under review. One that `viewerId` muted is left out. */
+export const findPublished = async (db, id, viewerId) =>
+  fromRow(
+    await db
+      .selectFrom('publications')
+      .innerJoin('trips', 'trips.id', 'publications.tripId')
+      .select(['publications.id', 'tripId', 'publications.ownerId', 'copyCount', 'snapshot', 'trips.hidden'])
+      .where('publications.id', '=', id)
+      .where('snapshot', 'is not', null)
+      .$if(Boolean(viewerId), (query) => query.where(notMutedBy(viewerId, 'publications.ownerId')))
+      .executeTakeFirst(),
+  );
+
+export async function listCards(db, ids) {
+  if (ids.length === 0) return [];
+  const rows = await db.selectFrom('publications').select(['id', 'copyCount', 'card']).where('id', 'in', ids).execute();
+  const byId = new Map(rows.map((row) => [row.id, fromRow(row)]));
+  return ids.map((id) => byId.get(id)).filter((row) => row?.card);
+}
+
+/** Each account counts once, however many copies it makes. */
+export async function countCopy(db, publicationId, userId) {
+  const first = await db
+    .insertInto('publicationCopiers')
+    .values({ publicationId, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('userId')
+    .executeTakeFirst();
+  if (!first) return;
+  for (const table of ['publications', 'listings'])
+    await db
+      .updateTable(table)
+      .set({ copyCount: sql`"copyCount" + 1` })
+      .where('id', '=', publicationId)
+      .execute();
+}
+
+/** The owner's own show-or-mask choices, by stop id. */
+export async function listMasks(db, tripId) {
+  const rows = await db.selectFrom('stopMasks').select(['stopId', 'masked']).where('tripId', '=', tripId).execute();
+  return Object.fromEntries(rows.map(({ stopId, masked }) => [stopId, masked]));
+}
+
+/** False, with nothing saved, when an id is not one of the trip's stops. Deleted stops count, since Undo revives them. */
+export async function saveMasks(db, tripId, masks) {
+  const stops = await db.selectFrom('stops').select('id').where('tripId', '=', tripId).execute();
+  const known = new Set(stops.map((stop) => stop.id));
+  const rows = Object.entries(masks).map(([stopId, masked]) => ({ stopId, tripId, masked }));
+  if (!rows.every((row) => known.has(row.stopId))) return false;
+  for (const chunk of inChunks(rows))
+    await db
+      .insertInto('stopMasks')
+      .values(chunk)
+      .onConflict((conflict) => conflict.column('stopId').doUpdateSet({ masked: sql`excluded.masked` }))
+      .execute();
+  return true;
+}
+
+/** Public places as they are today, by id. `columns` narrows the rows. */
+export async function findPublicPlaces(db, ids, columns) {
+  const places = {};
+  for (const chunk of inChunks([...new Set(ids)])) {
+    const query = db.selectFrom('places').where('id', 'in', chunk).where('source', '!=', 'user');
+    for (const place of await (columns ? query.select(columns) : query.selectAll()).execute()) places[place.id] = place;
+  }
+  return places;
+}

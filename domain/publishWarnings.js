@@ -1,0 +1,75 @@
+import { foldText } from './text.js';
+
+const EMAIL = /[^\s@]{1,64}@[^\s@]{1,255}\.\p{L}{2,}/u;
+const DIGIT_RUN = /\+?\(?\d[\d\s().-]{5,24}\d/g;
+const DATE_OR_HOURS = /\d{4}-\d\d-\d\d|\b\d\d?\.\d\d?\.\d{4}\b|\b\d\d?\.\d\d\s?-\s?\d\d?\.\d\d\b/g;
+const PHONE_DIGITS = 7;
+const SHORTEST_NAME_PART = 3;
+
+const findPhone = (text) =>
+  text
+    .replace(DATE_OR_HOURS, '/')
+    .match(DIGIT_RUN)
+    ?.find((run) => run.replace(/\D/g, '').length >= PHONE_DIGITS);
+
+// Scripts written without spaces have no word edges to look for.
+const UNSPACED = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}]/u;
+
+function namePatterns(name) {
+  const whole = foldText(name);
+  const parts = [whole, ...whole.split(' ').filter((part) => part.length >= SHORTEST_NAME_PART)].filter(Boolean);
+  // Folding drops apostrophes, so "Anna's" reads "annas".
+  return parts.flatMap((part) => (UNSPACED.test(part) ? [part] : [` ${part} `, ` ${part}s `]));
+}
+
+/** Each piece of public text, with where it is. */
+function publicTexts(snapshot) {
+  const fields = (holder, names, where) => names.map((field) => ({ text: holder[field], field, ...where }));
+  return [
+    ...fields(snapshot, ['title', 'destinationCity', 'summary', 'note']),
+    ...snapshot.days.flatMap((day, d) => [
+      ...fields(day, ['note'], { dayNumber: d + 1 }),
+      ...day.stops.flatMap((stop) =>
+        fields(stop, ['title', 'activity', 'address', 'note'], { dayNumber: d + 1, stopTitle: stop.title }),
+      ),
+    ]),
+  ].filter(({ text }) => text);
+}
+
+/**
+ * What the owner may not mean to publish: `{ kind, found, field, dayNumber?, stopTitle? }`, where `kind` is
+ * `name`, `email`, `phone` or `event`. Warnings never block publishing.
+ */
+export function publishWarnings({ snapshot, sources }, trip) {
+  const names = [...new Set(trip.members.flatMap((member) => [member.displayName, member.label]).filter(Boolean))];
+  const people = names.map((name) => ({ name, patterns: namePatterns(name) }));
+
+  const inText = publicTexts(snapshot).flatMap(({ text, ...where }) => {
+    const folded = ` ${foldText(text)} `;
+    const findings = {
+      name: people.find(({ patterns }) => patterns.some((pattern) => folded.includes(pattern)))?.name,
+      email: text.includes('@') && EMAIL.exec(text)?.[0],
+      // House numbers next to postcodes read like phone numbers.
+      phone: where.field !== 'address' && findPhone(text),
+    };
+    return Object.entries(findings).flatMap(([kind, found]) => (found ? [{ kind, found, ...where }] : []));
+  });
+
+  const listedEvents = new Set(trip.stops.filter((stop) => stop.eventId).map((stop) => stop.id));
+  const events = snapshot.days.flatMap((day, d) =>
+    day.stops
+      .filter((stop, s) => !stop.masked && (stop.type === 'event' || listedEvents.has(sources[d].stopIds[s])))
+      .map(({ title }) => ({ kind: 'event', found: title, field: 'title', dayNumber: d + 1, stopTitle: title })),
+  );
+  return [...inText, ...events];
+}
+
+/** Counts of what stays private in this snapshot of the trip. */
+export function heldBack(snapshot, trip) {
+  const stops = snapshot.days.flatMap((day) => day.stops);
+  const countNotes = (holders) => holders.filter((holder) => holder.note).length;
+  return {
+    maskedStops: stops.filter((stop) => stop.masked).length,
+    notes: countNotes([trip, ...trip.days, ...trip.stops]) - countNotes([snapshot, ...snapshot.days, ...stops]),
+  };
+}

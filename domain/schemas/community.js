@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { FEED_SORTS, PUBLISH_LIMITS, TRIP_TAGS } from '../publishing.js';
+import { currentPassword } from './auth.js';
+import { calendarDate, cityId, flag, id, optionalText, paging, point, searchText } from './common.js';
+
+const tag = z.enum(TRIP_TAGS, { error: `A tag must be one of: ${TRIP_TAGS.join(', ')}.` });
+
+export const publishChoices = z
+  .object({
+    summary: optionalText('The summary', PUBLISH_LIMITS.summary),
+    tags: z
+      .array(tag, { error: 'tags must be a list.' })
+      .max(PUBLISH_LIMITS.tags, { error: `Pick at most ${PUBLISH_LIMITS.tags} tags.` }),
+    masks: z.record(id, flag, { error: 'masks must map stop ids to true (masked) or false (shown).' }),
+  })
+  .partial();
+
+export const publishRequest = publishChoices.extend({ fingerprint: z.string().max(40).optional() });
+
+function dayCount(label) {
+  const error = `${label} must be a whole number from 1 to ${LIMITS.tripDays}.`;
+  return z.coerce.number({ error }).int({ error }).min(1, { error }).max(LIMITS.tripDays, { error });
+}
+
+export const feedQuery = z
+  .object({
+    q: searchText.default(''),
+    cityId: cityId.optional(),
+    tag: tag.optional(),
+    minDays: dayCount('minDays').optional(),
+    maxDays: dayCount('maxDays').optional(),
+    sort: z.enum(FEED_SORTS, { error: `sort must be one of: ${FEED_SORTS.join(', ')}.` }).default('newest'),
+    near: point.optional(),
+    ...paging,
+    limit: paging.limit.unwrap().default(20),
+  })
+  .refine((query) => query.sort !== 'nearest' || query.near, {
+    path: ['near'],
+    error: 'Sorting by nearest needs near=lat,lng.',
+  });
+
+export const legsQuery = z.object({ day: dayCount('day') });
+
+export const copyRequest = z.object({ id: id.optional(), startDate: calendarDate('The first day') });
+
+export const accountDeletion = z.object({ password: currentPassword });
