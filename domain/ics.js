@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
-import { addDays, DAY_MS, toInstant } from './dates.js';
+import { overlapsDates } from './calendarImport.js';
+import { DAY_MS, toInstant } from './dates.js';
 import { createRuleWalker } from './ics/repeats.js';
 import { CalendarError, momentOf, refersTo, timesOf } from './ics/times.js';
 import { msToWall, wallAt, wallToMs } from './wallClock.js';
@@ -58,10 +59,6 @@ function timingOf(time, lengthMs, timeZone) {
   const [startsAt, endsAt] = [0, lengthMs].map((afterMs) => (time.toMoment ? toInstant(moment + afterMs) : null));
   return { allDay: time.allDay, start, end: msToWall(wallToMs(start) + lengthMs), startsAt, endsAt };
 }
-
-/** Whether an occurrence touches the dates `from` to `to`. Its end is exclusive. */
-export const overlapsDates = ({ start, end }, from, to) =>
-  start < addDays(to, 1) && (start >= from || end > `${from}T00:00`);
 
 function occurrencesOf(event, { from, to, timeZone, walkRule, movedByUid }) {
   const [first] = timesOf(event, 'dtstart');

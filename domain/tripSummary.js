@@ -1,3 +1,5 @@
+import { countMeals } from './meals.js';
+
 /** What a trip's card shows. The phone works it out too, for trips with unsent edits. */
 export const summarizeTrip = (trip) => ({
   id: trip.id,
@@ -14,6 +16,7 @@ export const summarizeTrip = (trip) => ({
   updatedAt: trip.updatedAt,
   role: trip.role,
   stopCount: trip.stops.length,
+  meals: countMeals(trip),
   members: trip.members
     .filter((member) => member.state === 'active')
     .map(({ userId, displayName, role }) => ({ userId, displayName, role })),

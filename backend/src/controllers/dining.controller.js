@@ -1,0 +1,67 @@
+import { setImmediate as otherRequests } from 'node:timers/promises';
+import { tripLength } from '../../../domain/dates.js';
+import { guideNeeds } from '../../../domain/diningGuide.js';
+import { DEDICATED_DETOUR_M, DINING_REACH_M, suggestMeals } from '../../../domain/mealSuggestions.js';
+import { distinctVenues } from '../../../domain/venues.js';
+import { findDedicatedEateries, findEateries, findGroceriesAndBakeries } from '../models/dining.js';
+import { withHours } from '../services/openingHours.js';
+import { presentPlace } from '../services/placeView.js';
+import { loadTripView } from '../services/tripView.js';
+
+const CANDIDATES_PER_POINT = 14;
+// A phone keeps a guide under one storage key, so a long trip gets fewer places for each stop.
+const GUIDE_PLACES = 800;
+const FEWEST_PER_SPOT = 4;
+
+async function eateriesAround({ db, user }, near, limit) {
+  const search = { near, userId: user.id };
+  return [
+    ...(await findEateries(db, { ...search, radiusM: DINING_REACH_M, limit })),
+    ...(await findDedicatedEateries(db, { ...search, radiusM: DEDICATED_DETOUR_M / 2, limit: Math.floor(limit / 3) })),
+  ];
+}
+
+const listingOf = ({ distanceM: _distanceM, ...place }) => presentPlace(place);
+
+const midpointOf = (a, b) => ({ lat: (a.lat + b.lat) / 2, lng: (a.lng + b.lng) / 2 });
+
+export async function suggest(context) {
+  const { from, to = from, date, countryCode } = context.query;
+  const found = [];
+  for (const near of from.lat === to.lat && from.lng === to.lng ? [from] : [from, to, midpointOf(from, to)])
+    found.push(...(await eateriesAround(context, near, CANDIDATES_PER_POINT)));
+
+  const range = { from: date, dayCount: 1, countryCode };
+  const places = await withHours(context.server, distinctVenues(found).map(listingOf), range);
+  return { items: suggestMeals(places, { ...context.query, to }), next: null };
+}
+
+export async function guide(context) {
+  const { server, db, user } = context;
+  const trip = await loadTripView(db, context.trip.id, context.trip.role);
+  const covers = guideNeeds(trip);
+  const share = Math.floor(GUIDE_PLACES / (covers.mealSpots.length + covers.grocerySpots.length));
+  const limit = Math.max(FEWEST_PER_SPOT, Math.min(CANDIDATES_PER_POINT, share));
+
+  const nearby = new Map();
+  async function collect(spots, find) {
+    for (const spot of spots) {
+      const [lat, lng] = spot.split(',').map(Number);
+      for (const place of distinctVenues(await find({ lat, lng }))) nearby.set(place.id, listingOf(place));
+      // SQLite answers without ever yielding, so a long trip would hold up everyone else.
+      await otherRequests();
+    }
+  }
+  await collect(covers.mealSpots, (near) => eateriesAround(context, near, limit));
+  await collect(covers.grocerySpots, (near) =>
+    findGroceriesAndBakeries(db, { near, userId: user.id, radiusM: DINING_REACH_M, limit: FEWEST_PER_SPOT }),
+  );
+
+  const range = { from: trip.startDate, dayCount: tripLength(trip), countryCode: trip.countryCode };
+  const planned = await withHours(server, Object.values(trip.places), range);
+  return {
+    covers,
+    hours: Object.fromEntries(planned.map(({ id, hours }) => [id, hours])),
+    nearby: await withHours(server, [...nearby.values()], range),
+  };
+}

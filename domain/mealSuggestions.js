@@ -1,0 +1,76 @@
+import { distanceM, hasLocation } from './geo.js';
+import { hoursState } from './openingHours.js';
+import { hasGlutenListing, isFoodType } from './places.js';
+import { isSameVenue } from './venues.js';
+
+/** Nothing further away is offered. */
+export const DINING_REACH_M = 15_000;
+
+/** A dedicated kitchen comes first only while it adds no more than this to the least detour. */
+export const DEDICATED_DETOUR_M = 5000;
+
+const SUGGESTIONS = 8;
+const ALTERNATIVES = 3;
+
+const isGroceryOrBakery = (place) => place.type === 'grocery' || place.category === 'bakery';
+
+const servesDinner = (place) => place.category !== 'bakery' && place.category !== 'cafe';
+
+/** A stop may be at a venue without pointing at it, or at its twin when it is mapped twice. */
+const isAt = (stop, place) =>
+  stop.placeId === place.id || (hasLocation(stop) && isSameVenue({ ...stop, name: stop.title }, place));
+
+const byKeys = (keysOf) => (a, b) => {
+  const others = keysOf(b);
+  return keysOf(a).reduce((order, key, i) => order || key - others[i], 0);
+};
+
+const optionsAmong = (places, { date, time }) =>
+  places.filter(hasGlutenListing).map((place) => ({ place, hoursState: hoursState(place.hours, date, time) }));
+
+/**
+ * Places for a slot from `mealSlot`, as `{ place, hoursState, distanceM, detourM }`: dedicated kitchens first, then
+ * those listed as open, then by least detour. Those listed as closed come last, and `planned` stops are left out.
+ */
+export function suggestMeals(places, slot, planned = []) {
+  const { from, to, meal } = slot;
+  const options = optionsAmong(places, slot)
+    .filter(({ place }) => isFoodType(place.type) && !planned.some((stop) => isAt(stop, place)))
+    .map((option) => {
+      const [there, onward] = [distanceM(from, option.place), distanceM(option.place, to)];
+      return {
+        ...option,
+        distanceM: Math.min(there, onward),
+        detourM: Math.max(0, there + onward - distanceM(from, to)),
+      };
+    })
+    .filter(({ detourM }) => detourM <= 2 * DINING_REACH_M);
+
+  const leastM = Math.min(...options.map(({ detourM }) => detourM));
+  const keysOf = ({ place, hoursState: state, detourM }) => [
+    state === 'closed',
+    meal === 'dinner' && !servesDinner(place),
+    !(place.gfLevel === 'dedicated' && detourM - leastM <= DEDICATED_DETOUR_M),
+    state !== 'open',
+    detourM,
+  ];
+  return options.sort(byKeys(keysOf)).slice(0, SUGGESTIONS);
+}
+
+function nearestTo(stop, places, when) {
+  return optionsAmong(places, when)
+    .map((option) => ({ ...option, distanceM: distanceM(stop, option.place) }))
+    .filter((option) => option.distanceM <= DINING_REACH_M)
+    .sort(byKeys((option) => [option.hoursState === 'closed', option.distanceM]))
+    .slice(0, ALTERNATIVES);
+}
+
+/** The nearest other places to eat. Those listed as closed at the stop's time come last. */
+export const planB = (stop, places, date) =>
+  nearestTo(
+    stop,
+    places.filter((place) => isFoodType(place.type) && !isAt(stop, place)),
+    { date, time: stop.time },
+  );
+
+export const groceriesNear = (lodging, places, date) => nearestTo(lodging, places.filter(isGroceryOrBakery), { date });

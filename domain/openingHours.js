@@ -1,0 +1,29 @@
+// Listed hours as the server hands them over, worked out for a range of dates so that a phone needs no parser:
+// `{ from, to, week, exceptions }`. `week[n]` has the spans of every seventh day from `from` + n, and `exceptions`
+// those of dates that differ. A span is `[opens, closes]` in HH:mm, cut at midnight, with `true` added if unsure.
+import { addDays, daysBetween } from './dates.js';
+
+/** `spansByDay` has one list of spans for each date from `from`. */
+export function packHours(from, spansByDay) {
+  const week = spansByDay.slice(0, 7);
+  const exceptions = {};
+  spansByDay.forEach((spans, i) => {
+    if (JSON.stringify(spans) !== JSON.stringify(week[i % 7])) exceptions[addDays(from, i)] = spans;
+  });
+  return { from, to: addDays(from, spansByDay.length - 1), week, exceptions };
+}
+
+/** Null when the hours of that date are unknown. */
+export function spansOn(hours, date) {
+  if (!hours || date < hours.from || date > hours.to) return null;
+  return hours.exceptions[date] ?? hours.week[daysBetween(hours.from, date) % 7];
+}
+
+/** open, closed or unknown. With no time, whether it opens at all that day. */
+export function hoursState(hours, date, time) {
+  const spans = spansOn(hours, date);
+  if (!spans) return 'unknown';
+  const matching = spans.filter(([opens, closes]) => !time || (opens <= time && time < closes));
+  if (matching.length === 0) return 'closed';
+  return matching.some(([, , unsure]) => !unsure) ? 'open' : 'unknown';
+}

@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { MEALS } from '../days.js';
+import { guideCovers, guideNeeds } from '../diningGuide.js';
+import { checkMeals, countMeals, mealSlot } from '../meals.js';
+import { groceriesNear, planB, suggestMeals } from '../mealSuggestions.js';
+import { packHours } from '../openingHours.js';
+import { outOfOrderIds } from '../ordering.js';
+import { nextStop } from '../today.js';
+
+const DATE = '2030-06-01';
+const DAY = { id: 'day', date: DATE, selfCatered: [] };
+const PLACES = { listed: { gfLevel: 'options' }, reported: { gfLevel: 'dedicated', hidden: true } };
+
+const stopsOf = (...stops) =>
+  stops.map((stop, i) => ({ id: `s${i}`, dayId: 'day', orderIndex: i, type: 'restaurant', title: 'A stop', ...stop }));
+const statesOf = (stops, day = DAY) => checkMeals(day, stops, PLACES).map(({ state }) => state);
+const sight = (time, lng) => ({ type: 'activity', time, lat: 0, lng });
+const placeAt = (name, lng, fields) => ({
+  id: name,
+  name,
+  type: 'restaurant',
+  gfLevel: 'options',
+  lat: 0,
+  lng,
+  ...fields,
+});
+const openFor = (...spans) => ({ hours: packHours(DATE, [spans]) });
+const namesOf = (options) => options.map(({ place }) => place.name);
+
+test('each meal is listed, unlisted, self-catered or a gap', () => {
+  const stops = stopsOf({ time: '12:30', placeId: 'listed' }, { time: '20:00', placeId: 'reported' });
+  assert.deepEqual(statesOf(stops), ['gap', 'listed', 'unlisted']);
+  assert.deepEqual(statesOf(stops, { ...DAY, selfCatered: ['breakfast'] }), ['selfCatered', 'listed', 'unlisted']);
+  assert.deepEqual(countMeals({ days: [DAY], stops, places: PLACES }), { planned: 2, total: 3 });
+});
+
+test('a named meal beats the time, and a snack or a sight is no meal', () => {
+  assert.deepEqual(statesOf(stopsOf({ time: '16:45', activity: 'Early dinner' })), ['gap', 'gap', 'unlisted']);
+  assert.deepEqual(statesOf(stopsOf(sight('13:00', 0), { time: '16:30' })), ['gap', 'gap', 'gap']);
+});
+
+test('untimed food stops take the meals that fit their position', () => {
+  assert.deepEqual(statesOf(stopsOf({}, {})), ['gap', 'unlisted', 'unlisted']);
+  assert.deepEqual(statesOf(stopsOf({}, sight('09:30', 0))), ['unlisted', 'gap', 'gap']);
+  assert.deepEqual(statesOf(stopsOf(sight('17:00', 0), {})), ['gap', 'gap', 'unlisted']);
+});
+
+test('a slot lies between the stops around its hour, and breakfast starts from last night’s lodging', () => {
+  const lodging = { type: 'lodging', dayId: 'eve', lat: 0, lng: 9 };
+  const days = [{ id: 'eve', date: '2030-05-31', selfCatered: [] }, DAY];
+  const trip = { days, stops: stopsOf(lodging, sight('10:00', 1), sight('15:00', 2)) };
+  const slots = MEALS.map((meal) => mealSlot(trip, DAY, meal));
+  assert.deepEqual(
+    slots.map(({ position, from, to }) => [position, from.lng, to.lng]),
+    [
+      [0, 9, 1],
+      [1, 1, 2],
+      [2, 2, 2],
+    ],
+  );
+  assert.equal(mealSlot({ days, stops: [], lat: null, lng: null }, DAY, 'lunch').from, undefined);
+});
+
+test('filling a slot closes its gap and puts no time out of order', () => {
+  const stop = fc.record({ type: fc.constantFrom('activity', 'lodging', 'restaurant'), timed: fc.boolean() });
+  const property = fc.property(fc.array(stop, { maxLength: 7 }), fc.constantFrom(...MEALS), (plan, meal) => {
+    const stops = stopsOf(...plan.map(({ type, timed }, i) => ({ type, time: timed ? `${10 + 2 * i}:15` : null })));
+    const { position, time } = mealSlot({ days: [DAY], stops }, DAY, meal);
+    const filled = stops.toSpliced(position, 0, { id: 'new', type: 'restaurant', placeId: 'listed', time });
+    assert.equal(statesOf(filled)[MEALS.indexOf(meal)], 'listed');
+    assert.equal(outOfOrderIds(filled).size, 0);
+  });
+  fc.assert(property, { seed: 8 });
+});
+
+test('suggestions put dedicated first, then open, then least detour, and closed last', () => {
+  const open = openFor(['12:00', '15:00']);
+  const places = [
+    placeAt('closed', 0.001, { gfLevel: 'dedicated', ...openFor(['18:00', '23:00']) }),
+    placeAt('hours unknown', 0.002),
+    placeAt('behind', -0.002, open),
+    placeAt('on the way', 0.01, open),
+    placeAt('dedicated', -0.01, { gfLevel: 'dedicated', ...open }),
+    placeAt('dedicated but far', -0.1, { gfLevel: 'dedicated', ...open }),
+    placeAt('no listing', 0.003, { gfLevel: 'unknown', ...open }),
+    placeAt('already planned', 0.004, open),
+  ];
+  const slot = { meal: 'lunch', date: DATE, time: '13:00', from: { lat: 0, lng: 0 }, to: { lat: 0, lng: 0.02 } };
+  assert.deepEqual(namesOf(suggestMeals(places, slot, [{ placeId: 'already planned' }])), [
+    'dedicated',
+    'on the way',
+    'behind',
+    'dedicated but far',
+    'hours unknown',
+    'closed',
+  ]);
+});
+
+test('Plan B leaves out the stop’s own venue, and lodging gets groceries and bakeries', () => {
+  const places = [
+    placeAt('Da Rosa', 0.0001),
+    placeAt('shut', 0.002, openFor()),
+    placeAt('bakery', 0.003, { category: 'bakery' }),
+    placeAt('grocer', 0.004, { type: 'grocery' }),
+    placeAt('another town', 1),
+  ];
+  const stop = { title: 'Da Rosa', lat: 0, lng: 0, time: '13:00' };
+  assert.deepEqual(namesOf(planB(stop, places, DATE)), ['bakery', 'shut']);
+  assert.deepEqual(namesOf(groceriesNear(stop, places, DATE)), ['bakery', 'grocer']);
+});
+
+test('a guide serves until the trip gains a food stop somewhere new or changes dates', () => {
+  const trip = { startDate: DATE, endDate: DATE, stops: stopsOf({ lat: 1, lng: 1 }) };
+  const guide = { covers: guideNeeds(trip) };
+  assert.ok(guideCovers(guide, { ...trip, stops: stopsOf({ lat: 1, lng: 1, time: '13:00' }, sight(null, 5)) }));
+  assert.ok(!guideCovers(guide, { ...trip, stops: stopsOf({ lat: 1, lng: 2 }) }));
+  assert.ok(!guideCovers(guide, { ...trip, endDate: '2030-06-02' }));
+});
+
+test('the next stop is the first that is neither visited nor left behind', () => {
+  const stops = stopsOf({ visited: true }, {}, { time: '13:00' }, {}, { time: '19:00' });
+  const nextAt = (time) => nextStop(stops, `${DATE}T${time}`)?.id;
+  assert.deepEqual(['09:00', '14:00', '22:00'].map(nextAt), ['s1', 's3', undefined]);
+});
