@@ -1,4 +1,11 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import helmet from 'helmet';
+import { DIST_DIR } from '../config/paths.js';
+
+// The map is an inline page in an iframe, which inherits this policy. The build records its script's hash.
+const MAP_SCRIPT_HASH = path.join(DIST_DIR, 'map-script-hash.txt');
+const mapScript = () => (existsSync(MAP_SCRIPT_HASH) ? [readFileSync(MAP_SCRIPT_HASH, 'utf8')] : []);
 
 const isHttps = (settings) => Boolean(settings.tls || settings.publicUrl?.startsWith('https:'));
 
@@ -7,6 +14,7 @@ export const pageHeaders = (settings) =>
     strictTransportSecurity: isHttps(settings),
     contentSecurityPolicy: {
       directives: {
+        'script-src': ["'self'", ...mapScript()],
         'img-src': ["'self'", 'data:', 'blob:'],
         'media-src': ["'self'", 'blob:'],
         'connect-src': ["'self'", 'data:', 'blob:'],

@@ -1,0 +1,87 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { childrenOf, STREET_MAX_ZOOM, tileKey, tilesInBox, WORLD_MAX_ZOOM } from '../../../domain/tiles.js';
+import { writeArchive } from '../tiles/archiveWriter.js';
+import { encodeTile, LINE, shownAt, slicer } from '../tiles/vectorTile.js';
+import { readShapes } from './streets/readShapes.js';
+import { joinLines } from './streets/rings.js';
+import { boxOf, toGeoJson } from './streets/shapes.js';
+
+const MIN_ZOOM = WORLD_MAX_ZOOM + 1;
+// Each band is cut one top tile at a time, from only the shapes that it shows, so that memory stays flat.
+const BANDS = [
+  { top: MIN_ZOOM, bottom: 11 },
+  { top: 12, bottom: STREET_MAX_ZOOM },
+];
+const READING_SHARE = 0.4;
+const WHOLE_WORLD = { south: -85, north: 85, west: -180, east: 180 };
+const METADATA = {
+  attribution: '© OpenStreetMap contributors',
+  vector_layers: ['water', 'landuse', 'roads', 'buildings', 'places', 'pois'].map((id) => ({ id, fields: {} })),
+};
+
+function groupByTopTile(shapes, { top, bottom }) {
+  const groups = new Map();
+  for (const shape of shapes) {
+    if (shape.tags.min_zoom > bottom) continue;
+    for (const tile of tilesInBox(boxOf(shape.parts[0]), top)) {
+      const key = tileKey(tile);
+      if (!groups.has(key)) groups.set(key, { tile, bottom, shapes: [] });
+      groups.get(key).shapes.push(shape);
+    }
+  }
+  return [...groups.values()];
+}
+
+// OpenStreetMap splits a street at most junctions, and the pieces are too short to carry its name.
+function withJoinedLines(features) {
+  const lines = new Map();
+  for (const { geometry, tags } of features.filter(({ type }) => type === LINE)) {
+    const key = JSON.stringify(tags);
+    if (!lines.has(key)) lines.set(key, { tags, parts: [] });
+    lines.get(key).parts.push(...geometry);
+  }
+  return [
+    ...features.filter(({ type }) => type !== LINE),
+    ...[...lines.values()].map(({ tags, parts }) => ({ type: LINE, tags, geometry: joinLines(parts) })),
+  ];
+}
+
+function cutGroup({ tile: top, bottom, shapes }, add) {
+  const featuresOf = slicer(shapes.map(toGeoJson));
+  (function visit(tile) {
+    const features = featuresOf(tile).filter(shownAt(tile.z));
+    if (features.length > 0) add(tile, encodeTile(withJoinedLines(features)));
+    if (tile.z < bottom) childrenOf(tile).forEach(visit);
+  })(top);
+}
+
+function boxAround(shapes) {
+  const all = { south: 90, north: -90, west: 180, east: -180 };
+  for (const shape of shapes) {
+    const box = boxOf(shape.parts[0]);
+    for (const side of ['south', 'west']) all[side] = Math.min(all[side], box[side]);
+    for (const side of ['north', 'east']) all[side] = Math.max(all[side], box[side]);
+  }
+  return shapes.length > 0 ? all : WHOLE_WORLD;
+}
+
+/**
+ * Writes an extract's streets, buildings, parks, lakes and names as a PMTiles archive.
+ * Land and sea are left out: the tile service lays every region over the world's coast.
+ */
+export async function buildStreetTiles({ pbfFile, outFile, box, onProgress = () => {} }) {
+  const shapes = await readShapes({ pbfFile, box, onProgress: (share) => onProgress(share * READING_SHARE) });
+  const groups = BANDS.flatMap((band) => groupByTopTile(shapes, band));
+  const total = groups.reduce((sum, group) => sum + group.shapes.length, 0);
+  const about = { minZoom: MIN_ZOOM, maxZoom: STREET_MAX_ZOOM, box: boxAround(shapes), metadata: METADATA };
+
+  return writeArchive(outFile, about, async (add) => {
+    let done = 0;
+    for (const group of groups) {
+      cutGroup(group, add);
+      done += group.shapes.length;
+      onProgress(READING_SHARE + ((1 - READING_SHARE) * done) / total);
+      await breathe();
+    }
+  });
+}

@@ -1,0 +1,91 @@
+import { hash } from 'node:crypto';
+import { statSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { LRUCache } from 'lru-cache';
+import { ancestorAt, tileAt, tileKey, WORLD_MAX_ZOOM } from '../../../domain/tiles.js';
+import { COAST_FILE, WORLD_FILE } from '../tiles/worldFiles.js';
+import { currentRegions } from '../regions/catalog.js';
+import { PLACES_MIN_ZOOM } from '../regions/streets/schema.js';
+import { perServer } from '../runtime.js';
+import { openArchive } from '../tiles/archiveReader.js';
+import { decodeTile, EARTH, encodeTile, layersOf, shownAt, slicer, tileAsGeoJson } from '../tiles/vectorTile.js';
+
+const CACHE_BYTES = 12 * 1024 * 1024;
+const ARCHIVES_KEPT = 16;
+const pack = promisify(gzip);
+
+const caches = perServer(() => ({
+  archives: new LRUCache({ max: ARCHIVES_KEPT, memoMethod: (_key, _stale, { context }) => openArchive(context) }),
+  tiles: new LRUCache({ maxSize: CACHE_BYTES, sizeCalculation: (bytes) => bytes.length + 200 }),
+  coastBytes: statSync(COAST_FILE).size,
+}));
+
+const archiveAt = (server, file, version) => caches(server).archives.memo(`${file} ${version}`, { context: file });
+
+/** An archive's bytes for a tile, cut from a wider tile where the archive stops short of its zoom. */
+async function readTile(archive, tile) {
+  const { maxZoom } = await archive.getHeader();
+  const stored = ancestorAt(tile, Math.min(tile.z, maxZoom));
+  const found = await archive.getZxy(stored.z, stored.x, stored.y);
+  if (!found) return undefined;
+  const bytes = new Uint8Array(found.data);
+  return stored.z === tile.z ? bytes : encodeTile(slicer(tileAsGeoJson(bytes, stored))(tile));
+}
+
+function isNear({ south, north, west, east }, { z, x, y }) {
+  const first = tileAt({ lat: north, lng: west }, z);
+  const last = tileAt({ lat: south, lng: east }, z);
+  return x >= first.x - 1 && x <= last.x + 1 && y >= first.y - 1 && y <= last.y + 1;
+}
+
+async function regionTiles(server, regions, tile) {
+  const reads = regions
+    .filter(({ box }) => isNear(box, tile))
+    .map(({ folder, version }) =>
+      readTile(archiveAt(server, path.join(folder, 'tiles.pmtiles'), version), tile).catch((error) => {
+        // The region was removed or replaced after it was listed.
+        if (error.code !== 'ENOENT') throw error;
+      }),
+    );
+  return (await Promise.all(reads)).filter(Boolean);
+}
+
+async function drawTile(server, regions, tile) {
+  if (tile.z <= WORLD_MAX_ZOOM) return readTile(archiveAt(server, WORLD_FILE), tile);
+
+  const streets = await regionTiles(server, regions, tile);
+  // Only a ready-made archive has land of its own, and it is complete wherever it has a tile.
+  const complete = streets.find((bytes) => layersOf(bytes).earth);
+  if (complete) return complete;
+
+  const coast = await readTile(archiveAt(server, COAST_FILE), tile);
+  const regionNamesTowns = streets.length > 0 && tile.z >= PLACES_MIN_ZOOM;
+  const world = (coast ? decodeTile(coast) : [])
+    .filter(shownAt(tile.z))
+    .filter(({ tags }) => !(regionNamesTowns && tags.layer === 'places'));
+  return encodeTile([EARTH, ...world, ...streets.flatMap(decodeTile)]);
+}
+
+const versionOf = (server, regions) =>
+  hash('sha1', JSON.stringify([caches(server).coastBytes, regions.map(({ name, version }) => [name, version])])).slice(
+    0,
+    10,
+  );
+
+/** Where there are streets, and a version that changes whenever any tile may have. */
+export async function tileCoverage(server) {
+  const regions = await currentRegions(server);
+  return { version: versionOf(server, regions), boxes: regions.map(({ box }) => box) };
+}
+
+/** A gzipped vector tile of anywhere on Earth. */
+export async function packedTile(server, tile) {
+  const regions = await currentRegions(server);
+  const key = `${versionOf(server, regions)} ${tileKey(tile)}`;
+  const { tiles } = caches(server);
+  const packed = tiles.get(key) ?? (await pack(await drawTile(server, regions, tile)));
+  tiles.set(key, packed);
+  return packed;
+}

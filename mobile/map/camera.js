@@ -1,0 +1,87 @@
+import L from 'leaflet';
+import { gathered, nearestCopy } from './longitudes.js';
+
+const WORLD_VIEW = { lat: 30, lng: 5, zoom: 2 };
+const TOWN_ZOOM = 13;
+const CLOSEST_FIT = 16;
+// A pin stands above its position, so the top needs more room.
+const MARGIN = { side: 34, top: 56, bottom: 30 };
+const LEAST_OPEN_HEIGHT = 60;
+
+/** Decides what the map looks at, and tells `onViewChange` what that came to be. */
+export function createCamera(map, onViewChange) {
+  let state;
+  let byUser = false;
+  let hasUserMoved = false;
+
+  function padding() {
+    const { top, bottom } = state.insets;
+    const wanted = top + bottom + MARGIN.top + MARGIN.bottom;
+    const share = Math.max(0, Math.min(1, (map.getSize().y - LEAST_OPEN_HEIGHT) / wanted));
+    return {
+      paddingTopLeft: [MARGIN.side, (top + MARGIN.top) * share],
+      paddingBottomRight: [MARGIN.side, (bottom + MARGIN.bottom) * share],
+    };
+  }
+
+  // How far the middle of the uncovered part is from the middle of the map.
+  const openOffset = () => L.point(0, (state.insets.top - state.insets.bottom) / 2);
+
+  function boundsToFit({ pins, lines, circle }) {
+    if (circle) return L.latLng(circle).toBounds(circle.radiusM * 2);
+    const points = [...pins.map(({ lat, lng }) => [lat, lng]), ...lines.flatMap((line) => line.points)];
+    return points.length > 0 ? L.latLngBounds(gathered(points)) : undefined;
+  }
+
+  function fit() {
+    byUser = hasUserMoved = false;
+    const bounds = boundsToFit(state);
+    if (bounds) return map.fitBounds(bounds, { ...padding(), maxZoom: CLOSEST_FIT, animate: false });
+    const { lat, lng, zoom = TOWN_ZOOM } = state.center ?? WORLD_VIEW;
+    map.setView(map.unproject(map.project([lat, lng], zoom).subtract(openOffset()), zoom), zoom, { animate: false });
+  }
+
+  function revealSelected() {
+    const pin = state.pins.find(({ id }) => id === state.selectedId);
+    if (pin) map.panInside([pin.lat, nearestCopy(pin.lng, map.getCenter().lng)], padding());
+  }
+
+  function markAsUsers() {
+    byUser = hasUserMoved = true;
+  }
+  map.on('userview dragstart dblclick boxzoomstart', markAsUsers);
+  const container = map.getContainer();
+  container.addEventListener('wheel', markAsUsers, { passive: true });
+  container.addEventListener('touchmove', ({ touches }) => touches.length > 1 && markAsUsers(), { passive: true });
+  container.addEventListener('keydown', ({ key }) => /^(Arrow.*|[-+=_])$/.test(key) && markAsUsers());
+
+  map.on('moveend', () => {
+    const middle = map.containerPointToLatLng(map.getSize().divideBy(2).add(openOffset()));
+    const { lat, lng } = middle.wrap();
+    const radiusM = Math.round(middle.distanceTo(map.containerPointToLatLng([0, state.insets.top])));
+    onViewChange({ lat: Math.max(-90, Math.min(90, lat)), lng, radiusM, byUser });
+    byUser = false;
+  });
+
+  // A map in a hidden tab has no size, and is fitted again once it has one.
+  new ResizeObserver(() => {
+    if (!state || container.clientHeight === 0) return;
+    map.invalidateSize({ animate: false });
+    if (!hasUserMoved) fit();
+  }).observe(container);
+
+  return {
+    fit,
+    show(next) {
+      const before = state;
+      state = next;
+      const changed = (key) => JSON.stringify(before[key]) !== JSON.stringify(next[key]);
+      const isEmpty = !boundsToFit(next);
+      const wasEmpty = before && !boundsToFit(before);
+      // Pins that arrive after the map has opened are fitted, unless the user has begun to look around.
+      if (!before || changed('fitKey') || (isEmpty && changed('center')) || (wasEmpty && !isEmpty && !hasUserMoved))
+        fit();
+      if (!before || changed('selectedId') || changed('insets')) revealSelected();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { CenteredTextSymbolizer, GeomType, LineLabelPlacement, LineLabelSymbolizer, Padding } from 'protomaps-leaflet';
+
+const FONT = 'system-ui, -apple-system, Roboto, sans-serif';
+const GREEN_SPACES = new Set(['park', 'garden', 'zoo', 'peak']);
+const LANDMARKS = new Set(
+  'aerodrome station museum attraction theatre townhall university stadium marketplace'.split(' '),
+);
+
+const townSize = (rank = 0) => Math.max(12, Math.min(16, rank + 3));
+
+/** In order of precedence: an earlier label keeps its place. */
+export function labelRules(palette) {
+  const halo = { stroke: palette.land, width: 1.5 };
+  const pointLabel = (dataLayer, options, test) => ({
+    dataLayer,
+    symbolizer: new Padding(7, new CenteredTextSymbolizer({ ...halo, lineHeight: 1.25, ...options })),
+    filter: (zoom, { geomType, props }) => geomType === GeomType.Point && zoom >= (props.min_zoom ?? 0) && test(props),
+    sort: (a, b) => (b.population_rank ?? 0) - (a.population_rank ?? 0) || a.min_zoom - b.min_zoom,
+  });
+  const lineLabel = (dataLayer, minzoom, options, test) => ({
+    dataLayer,
+    minzoom,
+    symbolizer: new LineLabelSymbolizer({
+      ...halo,
+      width: 3,
+      position: LineLabelPlacement.Center,
+      offset: 1,
+      ...options,
+    }),
+    filter: (_zoom, { geomType, props }) => geomType === GeomType.Line && !props.is_tunnel && test(props),
+  });
+  const street = { fill: palette.label, font: `500 11px ${FONT}` };
+  const water = { fill: palette.waterLabel, font: `italic 500 11px ${FONT}` };
+
+  return [
+    pointLabel(
+      'places',
+      { fill: palette.town, font: (_zoom, { props }) => `700 ${townSize(props.population_rank)}px ${FONT}` },
+      ({ kind }) => kind === 'locality',
+    ),
+    pointLabel(
+      'places',
+      { fill: palette.label, font: `700 10px ${FONT}`, textTransform: 'uppercase' },
+      ({ kind }) => kind === 'macrohood' || kind === 'neighbourhood',
+    ),
+    lineLabel('roads', 14, street, ({ kind }) => kind === 'major_road' || kind === 'highway'),
+    lineLabel('roads', 15, street, (props) => props.kind === 'minor_road' || props.kind_detail === 'pedestrian'),
+    pointLabel('water', water, () => true),
+    lineLabel('water', 13, water, () => true),
+    pointLabel('pois', { fill: palette.parkLabel, font: `500 11px ${FONT}` }, ({ kind }) => GREEN_SPACES.has(kind)),
+    {
+      ...pointLabel('pois', { fill: palette.route, font: `500 11px ${FONT}` }, ({ kind }) => LANDMARKS.has(kind)),
+      minzoom: 16,
+    },
+  ];
+}

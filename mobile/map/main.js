@@ -1,0 +1,42 @@
+// Leaflet comes first: protomaps-leaflet expects it as a global.
+import L from 'leaflet';
+import { createBasemap } from './basemap.js';
+import { createCamera } from './camera.js';
+import { createControls } from './controls.js';
+import { listen, tell } from './host.js';
+import { PALETTES } from './palette.js';
+import { createPins } from './pins.js';
+import { createShapes } from './shapes.js';
+
+const isStill = window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+const map = L.map('map', {
+  center: [0, 0],
+  zoom: 1,
+  minZoom: 1,
+  maxZoom: 19,
+  zoomControl: false,
+  attributionControl: false,
+  trackResize: false,
+  zoomAnimation: !isStill,
+  fadeAnimation: !isStill,
+});
+
+const camera = createCamera(map, (view) => tell({ type: 'viewChange', view }));
+const controls = createControls(map, { onFit: camera.fit });
+const basemap = createBasemap(map, controls.showDetail);
+const shapes = createShapes(map);
+const pins = createPins(map, (id) => tell({ type: 'pinPress', id }));
+
+map.on('click', ({ latlng }) => {
+  const { lat, lng } = latlng.wrap();
+  tell({ type: 'mapPress', point: { lat, lng } });
+});
+
+listen({
+  show({ state }) {
+    const palette = PALETTES[state.dark ? 'dark' : 'light'];
+    for (const [name, color] of Object.entries(palette)) document.body.style.setProperty(`--${name}`, color);
+    for (const part of [controls, camera, shapes, pins]) part.show(state);
+    basemap.setPalette(palette);
+  },
+});

@@ -1,0 +1,85 @@
+import L from 'leaflet';
+import Supercluster from 'supercluster';
+import { nearestCopy } from './longitudes.js';
+import { clusterElement, pinElement, shiftPin } from './pinElement.js';
+import { spread } from './spread.js';
+
+// More pins than this cannot be spread out legibly, so they are clustered even unasked.
+const MOST_SPREAD = 30;
+const CLUSTERS = { radius: 56, extent: 256, maxZoom: 16, minPoints: 3 };
+
+const pinItem = (pin) => ({ key: JSON.stringify(pin), pin, at: [pin.lat, pin.lng] });
+
+export function createPins(map, onPress) {
+  const markers = new Map();
+  let state = { pins: [] };
+  let clusters;
+
+  function clusteredItems() {
+    const view = map.getBounds().pad(0.3);
+    const found = clusters.getClusters(
+      [view.getWest(), view.getSouth(), view.getEast(), view.getNorth()],
+      Math.round(map.getZoom()),
+    );
+    const items = found.map(({ properties, geometry }) => {
+      if (!properties.cluster) return pinItem(properties);
+      const { cluster_id: clusterId, point_count: count } = properties;
+      return {
+        key: `${clusterId} ${count} ${geometry.coordinates}`,
+        clusterId,
+        count,
+        at: [...geometry.coordinates].reverse(),
+      };
+    });
+    const selected = state.pins.find(({ id }) => id === state.selectedId);
+    return !selected || items.some(({ pin }) => pin?.id === selected.id) ? items : [...items, pinItem(selected)];
+  }
+
+  function addMarker({ pin, clusterId, count, at }) {
+    const button = pin ? pinElement(pin) : clusterElement(count, state.text.cluster.replace('#', count));
+    L.DomEvent.on(button, 'click dblclick', L.DomEvent.stopPropagation);
+    button.addEventListener('click', () => {
+      if (pin) return onPress(pin.id);
+      map.fire('userview');
+      map.setView(button.marker.getLatLng(), clusters.getClusterExpansionZoom(clusterId));
+    });
+    const icon = L.divIcon({ html: button, className: 'anchor', iconSize: [0, 0] });
+    button.marker = L.marker(at, { icon, keyboard: false, interactive: false }).addTo(map);
+    return button;
+  }
+
+  function draw() {
+    const items = clusters ? clusteredItems() : state.pins.map(pinItem);
+    const keys = new Set(items.map(({ key }) => key));
+    for (const [key, button] of markers) if (!keys.has(key) && markers.delete(key)) button.marker.remove();
+
+    const middle = map.getCenter().lng;
+    const positions = items.map(({ at: [lat, lng] }) => [lat, nearestCopy(lng, middle)]);
+    const shifts = spread(positions.map((at) => map.project(at).round()));
+    items.forEach((item, i) => {
+      if (!markers.has(item.key)) markers.set(item.key, addMarker(item));
+      const button = markers.get(item.key);
+      const isSelected = Boolean(item.pin) && item.pin.id === state.selectedId;
+      if (item.pin) button.setAttribute('aria-pressed', isSelected);
+      button.marker.setLatLng(positions[i]).setZIndexOffset(isSelected ? 10_000 : 0);
+      shiftPin(button, shifts[i]);
+    });
+  }
+
+  map.on('moveend', draw);
+
+  return {
+    show(next) {
+      if (next.cluster !== state.cluster || JSON.stringify(next.pins) !== JSON.stringify(state.pins)) {
+        const points = next.pins.map((pin) => ({
+          type: 'Feature',
+          properties: pin,
+          geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
+        }));
+        clusters = next.cluster || points.length > MOST_SPREAD ? new Supercluster(CLUSTERS).load(points) : undefined;
+      }
+      state = next;
+      draw();
+    },
+  };
+}

@@ -1,0 +1,27 @@
+/** Pins are kept this many pixels apart, so that each has a thumb's room. */
+export const PIN_ROOM = 44;
+
+/** Offsets on a square grid, ring by ring, the nearest and highest first. */
+function* offsets() {
+  for (let ring = 0; ; ring++) {
+    const cells = [];
+    for (let x = -ring; x <= ring; x++)
+      for (let y = -ring; y <= ring; y++) if (Math.max(Math.abs(x), Math.abs(y)) === ring) cells.push({ x, y });
+    cells.sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y) || a.y - b.y);
+    for (const { x, y } of cells) yield { x: (x * PIN_ROOM) / 2, y: (y * PIN_ROOM) / 2 };
+  }
+}
+
+/** For each point, the smallest shift that keeps it clear of those before it. */
+export function spread(points) {
+  const taken = [];
+  const isFree = (x, y) =>
+    taken.every((other) => Math.abs(other.x - x) >= PIN_ROOM || Math.abs(other.y - y) >= PIN_ROOM);
+  return points.map(({ x, y }) => {
+    for (const offset of offsets()) {
+      if (!isFree(x + offset.x, y + offset.y)) continue;
+      taken.push({ x: x + offset.x, y: y + offset.y });
+      return offset;
+    }
+  });
+}
