@@ -84,6 +84,21 @@ test('hours run past midnight, follow the country’s holidays, and are unknown 
   assert.deepEqual(unknown, [null, null, null]);
 });
 
+test('where public holidays are not known, the ordinary week is still read', async (t) => {
+  const { server } = await startApi(t);
+  const texts = [
+    'Sa,Su,PH 10:00-22:00',
+    'PH,Sa 10:00-22:00',
+    'Mo-Su 10:00-22:00; PH off',
+    'Sa 10:00-22:00, PH 12:00-14:00',
+  ];
+  const places = texts.map((openingHours) => ({ openingHours }));
+  for (const countryCode of ['GB', 'EG', null]) {
+    const read = await withHours(server, places, { from: '2030-06-01', dayCount: 1, countryCode });
+    for (const { hours } of read) assert.deepEqual(spansOn(hours, '2030-06-01'), [['10:00', '22:00']]);
+  }
+});
+
 test('hours are the same whatever the server’s own zone, on the nights when its clocks change', () => {
   const worker = new URL('../src/services/openingHoursWorker.js', import.meta.url);
   const task = JSON.stringify({ texts: ['Mo-Su 00:30-02:30'], from: '2030-03-01', dayCount: 60, countryCode: 'IT' });

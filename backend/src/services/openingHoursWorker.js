@@ -23,9 +23,34 @@ const { default: OpeningHours } = await import('opening_hours');
 // These need the place's own sky or school, and the library would guess.
 const NOT_BY_THE_CLOCK = /\b(sunrise|sunset|dawn|dusk|SH)\b/;
 
+// The United Kingdom's holidays are only defined nation by nation.
+const STATES = { gb: 'England' };
+
+const parse = (text, country) =>
+  new OpeningHours(text, { address: { country_code: country, state: STATES[country] ?? '' } });
+
+// The library prints each failure before it throws it.
+console.error = () => {};
+
+const hasHolidays = new LRUCache({
+  max: 300,
+  memoMethod(country) {
+    try {
+      return typeof parse('PH', country).getState() === 'boolean';
+    } catch {
+      return false;
+    }
+  },
+});
+
+/** Where holidays are not known, the ordinary week still is. */
+const withoutHolidays = (text) =>
+  text.replace(/(?<=Mo|Tu|We|Th|Fr|Sa|Su),\s*PH\b|\bPH\s*,/g, '').replace(/(^|[;,])\s*PH\b[^;]*/g, '');
+
 const parsed = new LRUCache({
   max: 400,
-  memoMethod: (key) => new OpeningHours(key.slice(2), { address: { country_code: key.slice(0, 2), state: '' } }),
+  memoMethod: (_key, _stale, { context: { text, country } }) =>
+    parse(hasHolidays.memo(country) ? text : withoutHolidays(text), country),
 });
 
 function spansOfDay(schedule, dayMs) {
@@ -38,11 +63,12 @@ function spansOfDay(schedule, dayMs) {
 function readHours(text, { from, dayCount, countryCode }) {
   if (NOT_BY_THE_CLOCK.test(text)) return null;
   try {
-    const schedule = parsed.memo((countryCode ?? 'zz').toLowerCase() + text);
+    const country = (countryCode ?? 'ZZ').toLowerCase();
+    const schedule = parsed.memo(country + text, { context: { text, country } });
     const spansByDay = Array.from({ length: dayCount }, (_, i) => spansOfDay(schedule, Date.parse(from) + i * DAY_MS));
     return packHours(from, spansByDay);
   } catch {
-    // Malformed, or about public holidays that the library does not have for this country.
+    // Mappers' typing mistakes are common, and are shown as "hours unknown".
     return null;
   }
 }
