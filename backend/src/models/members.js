@@ -13,3 +13,36 @@ export const listMembers = (db, tripIds) =>
     .orderBy('invitedAt')
     .orderBy('tripMembers.id')
     .execute();
+
+export const findMember = (db, id) =>
+  db
+    .selectFrom('tripMembers')
+    .leftJoin('users', 'users.id', 'tripMembers.userId')
+    .selectAll('tripMembers')
+    .select('users.displayName')
+    .where('tripMembers.id', '=', id)
+    .executeTakeFirst();
+
+export const updateMember = (db, id, changes) =>
+  db.updateTable('tripMembers').set(changes).where('id', '=', id).execute();
+
+/** Undefined when the id or the code is taken. */
+export const insertInvite = (db, invite) =>
+  db
+    .insertInto('tripMembers')
+    .values(invite)
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+
+/** The seat that a code was made for, in any state, with what its preview shows of the trip. */
+export const findInvite = (db, code) =>
+  db
+    .selectFrom('tripMembers')
+    .innerJoin('trips', 'trips.id', 'tripMembers.tripId')
+    .innerJoin('users as owners', 'owners.id', 'trips.ownerId')
+    .selectAll('tripMembers')
+    .select(['trips.title', 'trips.destinationCity', 'trips.startDate', 'trips.endDate', 'trips.ownerId'])
+    .select('owners.displayName as ownerName')
+    .where('inviteCode', '=', code)
+    .executeTakeFirst();

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+import { readCursor, toPage } from '../http/paging.js';
+import { changeKey, listChanges } from '../models/changes.js';
+
+const cursorKey = z.tuple([z.int32(), z.string(), z.string()]);
+
+export async function list({ db, trip, query: { cursor, limit } }) {
+  const changes = await listChanges(db, trip.id, { after: readCursor(cursor, cursorKey), limit: limit + 1 });
+  return toPage(changes, limit, changeKey);
+}

@@ -1,0 +1,122 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { DAY_MS, toInstant } from '../../../domain/dates.js';
+import { CODE_ALPHABET, CODE_LENGTH, INVITE_DAYS, readInviteCode } from '../../../domain/invites.js';
+import { isExpiredInvite } from '../../../domain/plans.js';
+import { ApiError, idTaken } from '../http/errors.js';
+import { recordChange } from '../models/changes.js';
+import { findInvite, findMember, insertInvite, updateMember } from '../models/members.js';
+import { findMembership, reviseTrip } from '../models/trips.js';
+import { presentMemberWithLink } from '../services/memberView.js';
+import { loadSeats, requireFreeSeat } from '../services/seats.js';
+import { loadTripView } from '../services/tripView.js';
+
+const randomCode = () =>
+  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+
+const expiryFrom = (nowMs) => toInstant(nowMs + INVITE_DAYS * DAY_MS);
+
+export async function create(context) {
+  const { db, trip, body, now, at } = context;
+  const { id = randomUUID(), role, label } = body;
+  const existing = await findMember(db, id);
+  if (existing?.tripId === trip.id) return presentMemberWithLink(context, existing);
+  if (existing) throw idTaken();
+
+  await requireFreeSeat(context);
+  const seat = { id, tripId: trip.id, role, label, state: 'pending', invitedAt: at, inviteExpiresAt: expiryFrom(now) };
+  const invite = await insertInvite(db, { ...seat, inviteCode: randomCode() });
+  // Nothing was inserted: the code was taken, or a request for another trip has just taken the id.
+  return invite ? presentMemberWithLink(context, invite) : create(context);
+}
+
+/** The code stays the same, so a link that was already sent works again. */
+export async function resend(context) {
+  const { db, params, now } = context;
+  const invite = await findMember(db, params.id);
+  if (invite?.state !== 'pending') throw new ApiError(409, 'not_pending', 'That invite has been accepted or revoked.');
+  if (isExpiredInvite(invite, now)) await requireFreeSeat(context);
+  const changes = { inviteExpiresAt: expiryFrom(now) };
+  await updateMember(db, invite.id, changes);
+  return presentMemberWithLink(context, { ...invite, ...changes });
+}
+
+/** The invite in the path, and the caller's place on its trip if they already have one. */
+async function lookUp({ db, user, params }) {
+  const code = readInviteCode(params.code);
+  const invite = code && (await findInvite(db, code));
+  if (!invite) {
+    throw new ApiError(
+      404,
+      'invite_unknown',
+      'No invite has that code. Check its 8 letters and digits, or ask for the link again.',
+    );
+  }
+  return { invite, membership: user && (await findMembership(db, { tripId: invite.tripId, userId: user.id })) };
+}
+
+// These name no one: whoever holds a dead code learns nothing about the trip.
+function requireOpen(invite, nowMs) {
+  if (invite.userId) {
+    throw new ApiError(
+      409,
+      'invite_used',
+      'This invite has already been used. Each one is for one person, so ask the trip’s owner for your own.',
+    );
+  }
+  if (invite.state === 'removed')
+    throw new ApiError(404, 'invite_revoked', 'The trip’s owner revoked this invite. Ask them for a new one.');
+  if (isExpiredInvite(invite, nowMs)) {
+    throw new ApiError(
+      404,
+      'invite_expired',
+      `This invite has expired: each lasts ${INVITE_DAYS} days. Ask the trip’s owner to resend it.`,
+    );
+  }
+}
+
+export async function preview(context) {
+  const { invite, membership } = await lookUp(context);
+  if (!membership) requireOpen(invite, context.now);
+  const { title, destinationCity, startDate, endDate } = invite;
+  return {
+    title,
+    destinationCity,
+    startDate,
+    endDate,
+    invitedBy: invite.ownerName,
+    role: membership?.role ?? invite.role,
+    expiresAt: invite.inviteExpiresAt,
+    tripId: membership?.id ?? null,
+  };
+}
+
+/** After the owner's Plus has lapsed, an invite past the free seats waits until one is free. */
+async function requireRoomToJoin(context, ownerName) {
+  const { members, seats } = await loadSeats(context);
+  if (members.filter((member) => member.state === 'active').length >= seats.limit) {
+    throw new ApiError(
+      409,
+      'trip_full',
+      `This trip has no free seat right now. Your invite will work once ${ownerName} makes room or renews Plus.`,
+    );
+  }
+}
+
+export async function accept(context) {
+  const { db, user, now, at } = context;
+  const unlocked = await lookUp(context);
+  if (unlocked.membership) return loadTripView(db, unlocked.membership.id, unlocked.membership.role);
+
+  // Read again once the trip's row is locked: someone else may have been accepting the same code.
+  await reviseTrip(db, { tripId: unlocked.invite.tripId, at });
+  const { invite, membership } = await lookUp(context);
+  if (membership) return loadTripView(db, membership.id, membership.role);
+  requireOpen(invite, now);
+  await requireRoomToJoin({ db, now, trip: { id: invite.tripId, ownerId: invite.ownerId } }, invite.ownerName);
+
+  // The label was the owner's reminder of whom they had asked; the account's name replaces it.
+  await updateMember(db, invite.id, { userId: user.id, state: 'active', label: '' });
+  const trip = await findMembership(db, { tripId: invite.tripId, userId: user.id });
+  await recordChange({ ...context, trip }, 'member_joined', invite.id, { role: invite.role });
+  return loadTripView(db, trip.id, trip.role);
+}

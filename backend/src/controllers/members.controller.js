@@ -1,0 +1,39 @@
+import { ApiError, notFound } from '../http/errors.js';
+import { requireTripAction } from '../middleware/tripAccess.js';
+import { recordChange } from '../models/changes.js';
+import { findMember, updateMember } from '../models/members.js';
+import { presentMemberWithLink } from '../services/memberView.js';
+import { loadSeats } from '../services/seats.js';
+
+const ownerStays = (message) => new ApiError(400, 'owner_stays', message);
+
+export async function list(context) {
+  const { members, seats } = await loadSeats(context);
+  return { items: members.map((member) => presentMemberWithLink(context, member)), next: null, seats };
+}
+
+export async function update(context) {
+  const { db, params, body } = context;
+  const member = await findMember(db, params.id);
+  if (!member || member.state === 'removed') throw notFound('member');
+  if (member.role === 'owner') throw ownerStays('The owner’s role cannot be changed.');
+
+  await updateMember(db, member.id, body);
+  if (member.state === 'active' && member.role !== body.role)
+    await recordChange(context, 'role_changed', member.id, body);
+  return presentMemberWithLink(context, { ...member, ...body });
+}
+
+/** Revokes an invite, removes a member, or lets the caller leave. The row stays, so its code can say what became of it. */
+export async function remove(context) {
+  const { db, trip, user, params } = context;
+  const member = await findMember(db, params.id);
+  if (!member) throw notFound('member');
+  const leaving = member.userId === user.id;
+  if (!leaving) requireTripAction(trip, 'manage');
+  if (member.role === 'owner') throw ownerStays('The owner cannot leave a trip. Delete the trip instead.');
+
+  await updateMember(db, member.id, { state: 'removed', label: '' });
+  if (member.state === 'active') await recordChange(context, leaving ? 'member_left' : 'member_removed', member.id, {});
+  return presentMemberWithLink(context, { ...member, state: 'removed', label: '' });
+}
