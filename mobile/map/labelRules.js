@@ -6,7 +6,14 @@ const LANDMARKS = new Set(
   'aerodrome station museum attraction theatre townhall university stadium marketplace'.split(' '),
 );
 
-const townSize = (rank = 0) => Math.max(12, Math.min(16, rank + 3));
+// Font sizes by population rank. Each is a rule of its own, so that a city displaces its suburb from another tile.
+const TOWN_SIZES = [
+  [14, 15],
+  [13, 14],
+  [12, 14],
+  [10, 13],
+  [0, 12],
+];
 
 /** In order of precedence: an earlier label keeps its place. */
 export function labelRules(palette) {
@@ -33,10 +40,13 @@ export function labelRules(palette) {
   const water = { fill: palette.waterLabel, font: `italic 500 11px ${FONT}` };
 
   return [
-    pointLabel(
-      'places',
-      { fill: palette.town, font: (_zoom, { props }) => `700 ${townSize(props.population_rank)}px ${FONT}` },
-      ({ kind }) => kind === 'locality',
+    ...TOWN_SIZES.map(([least, size], i) =>
+      pointLabel(
+        'places',
+        { fill: palette.town, font: `700 ${size}px ${FONT}` },
+        ({ kind, population_rank: rank = 0 }) =>
+          kind === 'locality' && rank >= least && rank < (TOWN_SIZES[i - 1]?.[0] ?? Infinity),
+      ),
     ),
     pointLabel(
       'places',

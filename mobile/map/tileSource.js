@@ -4,7 +4,7 @@ import { ancestorAt, WORLD_MAX_ZOOM } from '../../domain/tiles.js';
 import { ask, bytesOf } from './host.js';
 
 /** From this zoom on, a map without streets looks as if something were missing. */
-export const STREET_ZOOM = 12;
+export const STREET_ZOOM = 11;
 /** A tile with no street detail gets its land again under this name, for the style to mark. */
 export const NO_STREETS_LAYER = 'no_streets';
 

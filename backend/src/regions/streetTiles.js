@@ -1,9 +1,11 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { childrenOf, STREET_MAX_ZOOM, tileKey, tilesInBox, WORLD_MAX_ZOOM } from '../../../domain/tiles.js';
 import { writeArchive } from '../tiles/archiveWriter.js';
+import { joinLines } from '../tiles/rings.js';
+import { NO_SEA, seaOf, seaWithin } from '../tiles/shore.js';
 import { encodeTile, LINE, shownAt, slicer } from '../tiles/vectorTile.js';
 import { readShapes } from './streets/readShapes.js';
-import { joinLines } from './streets/rings.js';
+import { COASTLINE } from './streets/schema.js';
 import { boxOf, toGeoJson } from './streets/shapes.js';
 
 const MIN_ZOOM = WORLD_MAX_ZOOM + 1;
@@ -46,12 +48,25 @@ function withJoinedLines(features) {
   ];
 }
 
+const hasLength = (line) => line.some(([x, y]) => x !== line[0][0] || y !== line[0][1]);
+
 function cutGroup({ tile: top, bottom, shapes }, add) {
-  const featuresOf = slicer(shapes.map(toGeoJson));
-  (function visit(tile) {
-    const features = featuresOf(tile).filter(shownAt(tile.z));
-    if (features.length > 0) add(tile, encodeTile(withJoinedLines(features)));
-    if (tile.z < bottom) childrenOf(tile).forEach(visit);
+  const featuresOf = slicer(shapes.filter(({ tags }) => tags !== COASTLINE).map(toGeoJson));
+  // Simplifying would drop the shortest pieces, and leave gaps in the coast.
+  const coastOf = slicer(shapes.filter(({ tags }) => tags === COASTLINE).map(toGeoJson), { tolerance: 0 });
+
+  (function visit(tile, parentSea) {
+    const features = withJoinedLines(featuresOf(tile).filter(shownAt(tile.z)));
+    const coast = joinLines(
+      coastOf(tile)
+        .flatMap(({ geometry }) => geometry)
+        .filter(hasLength),
+      { oneWay: true },
+    );
+    const sea = coast.length > 0 ? seaOf(coast) : parentSea && seaWithin(parentSea, tile);
+    if (sea && (sea !== NO_SEA || features.length > 0)) features.unshift(sea);
+    if (features.length > 0) add(tile, encodeTile(features));
+    if (tile.z < bottom) for (const child of childrenOf(tile)) visit(child, sea);
   })(top);
 }
 
@@ -67,7 +82,7 @@ function boxAround(shapes) {
 
 /**
  * Writes an extract's streets, buildings, parks, lakes and names as a PMTiles archive.
- * Land and sea are left out: the tile service lays every region over the world's coast.
+ * Land is left out, and so is any sea whose coastline is cut: the tile service lays every region over the world's coast.
  */
 export async function buildStreetTiles({ pbfFile, outFile, box, onProgress = () => {} }) {
   const shapes = await readShapes({ pbfFile, box, onProgress: (share) => onProgress(share * READING_SHARE) });

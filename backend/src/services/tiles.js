@@ -10,6 +10,7 @@ import { currentRegions } from '../regions/catalog.js';
 import { PLACES_MIN_ZOOM } from '../regions/streets/schema.js';
 import { perServer } from '../runtime.js';
 import { openArchive } from '../tiles/archiveReader.js';
+import { isPlausible, isSea } from '../tiles/shore.js';
 import { decodeTile, EARTH, encodeTile, layersOf, shownAt, slicer, tileAsGeoJson } from '../tiles/vectorTile.js';
 
 const CACHE_BYTES = 12 * 1024 * 1024;
@@ -52,6 +53,19 @@ async function regionTiles(server, regions, tile) {
   return (await Promise.all(reads)).filter(Boolean);
 }
 
+/** The regions' features on the world's. Where both have a sea or town names, the regions' are better. */
+function layOver(world, streets, z) {
+  const worldSeas = world.filter(isSea);
+  const exactSea = streets.find((feature) => isSea(feature) && isPlausible(feature, worldSeas, z));
+  const regionNamesTowns = streets.some((feature) => !isSea(feature)) && z >= PLACES_MIN_ZOOM;
+  return [
+    EARTH,
+    ...(exactSea ? [exactSea] : worldSeas),
+    ...world.filter((feature) => !isSea(feature) && !(regionNamesTowns && feature.tags.layer === 'places')),
+    ...streets.filter((feature) => !isSea(feature)),
+  ];
+}
+
 async function drawTile(server, regions, tile) {
   if (tile.z <= WORLD_MAX_ZOOM) return readTile(archiveAt(server, WORLD_FILE), tile);
 
@@ -61,11 +75,9 @@ async function drawTile(server, regions, tile) {
   if (complete) return complete;
 
   const coast = await readTile(archiveAt(server, COAST_FILE), tile);
-  const regionNamesTowns = streets.length > 0 && tile.z >= PLACES_MIN_ZOOM;
-  const world = (coast ? decodeTile(coast) : [])
-    .filter(shownAt(tile.z))
-    .filter(({ tags }) => !(regionNamesTowns && tags.layer === 'places'));
-  return encodeTile([EARTH, ...world, ...streets.flatMap(decodeTile)]);
+  return encodeTile(
+    layOver(coast ? decodeTile(coast).filter(shownAt(tile.z)) : [], streets.flatMap(decodeTile), tile.z),
+  );
 }
 
 const versionOf = (server, regions) =>

@@ -1,9 +1,9 @@
 import { createReadStream, statSync } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
+import { assemblePolygons, closeRing } from '../../tiles/rings.js';
 import { NodeIndex, UNITS_PER_DEGREE } from './nodeIndex.js';
-import { assemblePolygons, closeRing } from './rings.js';
-import { areaTags, labelTags, lineTags } from './schema.js';
+import { areaTags, COASTLINE, labelTags, lineTags } from './schema.js';
 import { boxOf, toPoints, zoomToShow } from './shapes.js';
 
 // Nodes just outside the box are kept, so that roads and lakes run up to its edge.
@@ -56,6 +56,10 @@ export async function readShapes({ pbfFile, box, onProgress }) {
       const known = [].concat(...stretches);
       if (known.length < 4) return;
       waysLike(id).set(id, known);
+
+      if (tags.natural === 'coastline')
+        for (const part of stretches)
+          if (part.length >= 4) shapes.push({ type: 'LineString', parts: [part], tags: COASTLINE });
 
       const isClosed = refs[0] === refs.at(-1);
       const line = !(isClosed && areaTags(tags)) && lineTags(tags);

@@ -41,6 +41,8 @@ const LAND_KINDS = new Set(
 const LANDMARKS = new Set(
   'park garden zoo aerodrome station museum attraction theatre townhall university stadium marketplace peak'.split(' '),
 );
+/** Not a layer of the schema: these lines become each tile's sea. */
+export const COASTLINE = { layer: 'coastline', min_zoom: 12 };
 const BUILDING = { layer: 'buildings', kind: 'building', min_zoom: 14 };
 
 const isOn = (value) => value !== undefined && value !== 'no';

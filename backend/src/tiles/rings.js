@@ -7,8 +7,8 @@ const pointKey = ([x, y]) => `${x},${y}`;
 const span = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1]);
 const lengthOf = (line) => line.reduce((sum, point, i) => (i ? sum + span(point, line[i - 1]) : 0), 0);
 
-/** Joins lines that share an end, whichever way each runs. */
-export function joinLines(lines) {
+/** Joins lines that share an end, whichever way each runs unless `oneWay`. A chain runs the way of its first line. */
+export function joinLines(lines, { oneWay = false } = {}) {
   const byEnd = new Map();
   for (const line of lines) {
     for (const key of [pointKey(line[0]), pointKey(line.at(-1))]) {
@@ -18,10 +18,11 @@ export function joinLines(lines) {
   }
   const unused = new Set(lines);
 
-  function extend(chain) {
+  function extend(chain, joiningEnd) {
+    const fits = (line, end) => unused.has(line) && (!oneWay || pointKey(line.at(joiningEnd)) === end);
     for (;;) {
       const end = pointKey(chain.at(-1));
-      const next = end !== pointKey(chain[0]) && byEnd.get(end).find((line) => unused.has(line));
+      const next = end !== pointKey(chain[0]) && byEnd.get(end).find((line) => fits(line, end));
       if (!next) return chain;
       unused.delete(next);
       for (const point of (pointKey(next[0]) === end ? next : next.toReversed()).slice(1)) chain.push(point);
@@ -29,11 +30,11 @@ export function joinLines(lines) {
   }
 
   const chains = [];
-  for (const line of lines) if (unused.delete(line)) chains.push(extend(extend([...line]).reverse()));
+  for (const line of lines) if (unused.delete(line)) chains.push(extend(extend([...line], 0).reverse(), -1).reverse());
   return chains;
 }
 
-function contains(ring, [x, y]) {
+export function contains(ring, [x, y]) {
   let inside = false;
   for (let i = 1; i < ring.length; i++) {
     const [[ax, ay], [bx, by]] = [ring[i - 1], ring[i]];
