@@ -1,1 +1,4 @@
-export default async () => ({ photos: [] });
+import { listPhotos } from '../../models/photos.js';
+import { presentPhoto } from '../mediaView.js';
+
+export default async (db, trip) => ({ photos: (await listPhotos(db, trip.id)).map(presentPhoto) });

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { PHOTO_LIMITS, canDeletePhoto, isSharedTrip } from '../../../domain/photos.js';
+import { planInForce } from '../../../domain/plans.js';
+import { newPhotoInput } from '../../../domain/schemas/media.js';
+import { ApiError, forbidden, idTaken, invalidField, limitReached, needsPlus, notFound } from '../http/errors.js';
+import { sendMediaFile } from '../http/sendMediaFile.js';
+import { authorizeTrip } from '../middleware/tripAccess.js';
+import { withUpload } from '../middleware/uploads.js';
+import { listMembers } from '../models/members.js';
+import { countPhotos, deletePhoto, findPhoto, insertPhoto } from '../models/photos.js';
+import { updateTrip } from '../models/trips.js';
+import { cleanImage } from '../services/images.js';
+import { enqueueRemoval, withMediaKey } from '../services/media.js';
+import { photoFile, writeDurably } from '../services/mediaFiles.js';
+import { presentPhoto } from '../services/mediaView.js';
+
+const SMALL_SIDE = 720;
+
+/** Gives the stored photo if this upload repeats an earlier one, and otherwise refuses unless it may be stored. */
+async function admit(context, { id, stopId }, { lock }) {
+  await authorizeTrip(context, { action: 'edit', via: 'stops', id: () => stopId }, { lock });
+  const { db, trip, user, now } = context;
+  const existing = await findPhoto(db, id);
+  if (existing?.ownerId === user.id && existing.tripId === trip.id) return existing;
+  if (existing) throw idTaken();
+  if (planInForce(user, now) !== 'plus') throw needsPlus('Photo backup is part of Plus.');
+  if (!isSharedTrip(await listMembers(db, [trip.id])))
+    throw new ApiError(409, 'not_shared', 'Photos are backed up once a second person has joined the trip.');
+  if ((await countPhotos(db, trip.id)) >= PHOTO_LIMITS.perTrip)
+    throw limitReached(`A trip can have at most ${PHOTO_LIMITS.perTrip.toLocaleString('en')} backed-up photos.`);
+  return undefined;
+}
+
+async function store(context, { id, stopId, takenAt }, upload) {
+  const { server, db, trip, user } = context;
+  const { data, info } = await cleanImage(upload.path, PHOTO_LIMITS.storedSide);
+  const small = await cleanImage(upload.path, SMALL_SIDE);
+
+  return withMediaKey(server, trip.id, async (remoteKey) => {
+    const { width, height } = info;
+    const photo = { id, ownerId: user.id, tripId: trip.id, stopId, remoteKey, width, height, takenAt };
+    await writeDurably(photoFile(server, photo, 'full'), data);
+    await writeDurably(photoFile(server, photo, 'small'), small.data);
+    // The trip can have changed while the image was being read, so the checks run again under its lock.
+    return db.transaction().execute(async (trx) => {
+      const stored = (await admit({ ...context, db: trx }, photo, { lock: true })) ?? (await insertPhoto(trx, photo));
+      if (!stored) throw idTaken();
+      return stored;
+    });
+  });
+}
+
+export const create = (context) =>
+  withUpload(context, { schema: newPhotoInput, maxFiles: 1 }, async (given, [upload]) => {
+    const fields = { id: randomUUID(), takenAt: context.at, ...given };
+    const existing = await admit(context, fields, { lock: false });
+    if (existing) return presentPhoto(existing);
+    if (!upload) throw invalidField('photo', 'Attach the photo as a file in a multipart form.');
+    return presentPhoto(await store(context, fields, upload));
+  });
+
+async function requirePhoto({ db, params }) {
+  const photo = await findPhoto(db, params.id);
+  if (!photo) throw notFound('photo');
+  return photo;
+}
+
+export const show = async (context) => presentPhoto(await requirePhoto(context));
+
+export async function sendFile(context) {
+  const { server, res, query } = context;
+  await sendMediaFile(res, photoFile(server, await requirePhoto(context), query.size), 'photo');
+}
+
+export async function remove(context) {
+  const { db, trip, user } = context;
+  const photo = await requirePhoto(context);
+  if (!canDeletePhoto(photo, { userId: user.id, role: trip.role }))
+    throw forbidden('Only the person who added a photo, or the trip’s owner, can delete it.');
+  await deletePhoto(db, photo);
+  await enqueueRemoval(db, photo.tripId, photo.remoteKey);
+}
+
+export async function setCover({ db, trip, body: { photoId } }) {
+  if (photoId && (await findPhoto(db, photoId))?.tripId !== trip.id)
+    throw invalidField('photoId', 'The cover must be one of this trip’s backed-up photos.');
+  await updateTrip(db, trip.id, { coverPhotoId: photoId });
+  return { coverPhotoId: photoId };
+}

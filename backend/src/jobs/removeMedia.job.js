@@ -1,0 +1,6 @@
+import { removeTripMedia, removeUnusedMedia } from '../services/media.js';
+
+export default [
+  { kind: 'remove-trip-media', run: removeTripMedia },
+  { kind: 'remove-media', run: removeUnusedMedia },
+];

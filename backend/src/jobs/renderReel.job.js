@@ -1,0 +1,71 @@
+import { mkdtemp, rename } from 'node:fs/promises';
+import path from 'node:path';
+import { setTimeout as wait } from 'node:timers/promises';
+import { isStorageOutage } from '../db/outages.js';
+import { advanceReel, findReel } from '../models/reels.js';
+import { flushToDisk, reelSourceFolder, reelVideoFile, removeFolder } from '../services/mediaFiles.js';
+import { VIDEO_NAME, encodeSlides, slideName } from '../services/reelEncoder.js';
+import { drawOpening, drawSlide } from '../services/reelSlides.js';
+
+const DRAWING_SHARE = 0.3;
+const STOP_NOTICE_MS = 200;
+
+function reasonFor(error) {
+  if (error.code === 'NO_FFMPEG') return 'This server cannot make videos, because ffmpeg is not installed on it.';
+  if (isStorageOutage(error)) return 'The server could not store the video. Its disk may be full.';
+  if (error.code === 'TOO_SLOW') return 'Making the video took too long. Try fewer photos.';
+  return 'The server’s video encoder stopped before the reel was finished.';
+}
+
+async function render(server, reel, signal) {
+  const { db, log } = server;
+  const { opening, slides } = JSON.parse(reel.storyboard);
+  const sources = reelSourceFolder(server, reel);
+  const sourceOf = (slide) => path.join(sources, `${slide.photoId}.jpg`);
+  const report = (progress) =>
+    advanceReel(db, reel.id, { progress }).catch((error) => log.warn({ code: error.code }, 'reel progress not saved'));
+
+  // Each try has its own folder, because the ffmpeg of a killed server can still be writing in the last one.
+  const folder = await mkdtemp(path.join(sources, 'try-'));
+  await drawOpening(sourceOf(slides[0]), opening, path.join(folder, slideName(0)));
+  for (const [index, slide] of slides.entries()) {
+    signal.throwIfAborted();
+    await drawSlide(sourceOf(slide), slide, path.join(folder, slideName(index + 1)));
+    await report((DRAWING_SHARE * (index + 1)) / slides.length);
+  }
+  const onProgress = (share) => report(DRAWING_SHARE + (1 - DRAWING_SHARE) * share);
+  await encodeSlides({ folder, slideCount: slides.length + 1, signal, log, onProgress });
+
+  const video = reelVideoFile(server, reel);
+  await flushToDisk(path.join(folder, VIDEO_NAME));
+  await rename(path.join(folder, VIDEO_NAME), video);
+  await flushToDisk(path.dirname(video));
+}
+
+async function outcomeOf(server, reel, signal) {
+  try {
+    await render(server, reel, signal);
+    return { state: 'ready', progress: 1 };
+  } catch (error) {
+    // Ctrl-C reaches ffmpeg as well, sometimes first. A server that is stopping leaves the reel for its next start.
+    await wait(STOP_NOTICE_MS, undefined, { signal });
+    server.log.error({ job: 'render-reel', code: error.code, stack: error.stack }, 'reel failed');
+    return { state: 'failed', error: reasonFor(error) };
+  }
+}
+
+/** The photos were lent for this render only, so they go whether or not it worked. */
+async function finish(server, reelId, outcome) {
+  if (outcome) await advanceReel(server.db, reelId, outcome);
+  const reel = await findReel(server.db, reelId);
+  if (reel) await removeFolder(reelSourceFolder(server, reel));
+}
+
+export default {
+  kind: 'render-reel',
+  async run(server, { reelId }, { signal }) {
+    const reel = await advanceReel(server.db, reelId, { state: 'rendering', progress: 0 });
+    await finish(server, reelId, reel && (await outcomeOf(server, reel, signal)));
+  },
+  giveUp: (server, { reelId }, error) => finish(server, reelId, { state: 'failed', error: reasonFor(error) }),
+};

@@ -1,0 +1,41 @@
+export const findPhoto = (db, id) => db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const listPhotos = (db, tripId) =>
+  db.selectFrom('photos').selectAll().where('tripId', '=', tripId).orderBy('takenAt').orderBy('id').execute();
+
+export const countPhotos = async (db, tripId) =>
+  (await db.selectFrom('photos').select(db.fn.countAll().as('count')).where('tripId', '=', tripId).executeTakeFirst())
+    .count;
+
+/** Undefined when the id is taken. */
+export const insertPhoto = (db, photo) =>
+  db
+    .insertInto('photos')
+    .values(photo)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+
+export async function deletePhoto(db, { id, tripId }) {
+  await db
+    .updateTable('trips')
+    .set({ coverPhotoId: null })
+    .where('id', '=', tripId)
+    .where('coverPhotoId', '=', id)
+    .execute();
+  await db.deleteFrom('photos').where('id', '=', id).execute();
+}
+
+export async function deletePhotosOfUser(db, userId) {
+  const own = db.selectFrom('photos').where('ownerId', '=', userId);
+  await db
+    .updateTable('trips')
+    .set({ coverPhotoId: null })
+    .where('id', 'in', own.select('tripId'))
+    .where('coverPhotoId', 'in', own.select('id'))
+    .execute();
+  return db.deleteFrom('photos').where('ownerId', '=', userId).returningAll().execute();
+}
+
+export const listOwnedTripIds = async (db, userId) =>
+  (await db.selectFrom('trips').select('id').where('ownerId', '=', userId).execute()).map((trip) => trip.id);

@@ -1,0 +1,29 @@
+export const findReel = (db, id) => db.selectFrom('reels').selectAll().where('id', '=', id).executeTakeFirst();
+
+/** Newest first. */
+export const listReels = (db, tripId) =>
+  db.selectFrom('reels').selectAll().where('tripId', '=', tripId).orderBy('createdAt', 'desc').orderBy('id').execute();
+
+/** Undefined when the id is taken. */
+export const insertReel = (db, reel) =>
+  db
+    .insertInto('reels')
+    .values(reel)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+
+/** Changes a reel that is still being made, and gives undefined for one that is finished or gone. */
+export const advanceReel = (db, id, changes) =>
+  db
+    .updateTable('reels')
+    .set(changes)
+    .where('id', '=', id)
+    .where('state', 'in', ['queued', 'rendering'])
+    .returningAll()
+    .executeTakeFirst();
+
+export const deleteReel = (db, id) => db.deleteFrom('reels').where('id', '=', id).execute();
+
+export const deleteReelsOfUser = (db, userId) =>
+  db.deleteFrom('reels').where('ownerId', '=', userId).returningAll().execute();

@@ -1,0 +1,42 @@
+import { HOUR_MS } from '../../../domain/dates.js';
+import { newReelInput } from '../../../domain/schemas/media.js';
+import * as reels from '../controllers/reels.controller.js';
+import { byUser } from '../middleware/rateLimits.js';
+
+const memberOfItsTrip = { action: 'read', via: 'reels' };
+
+export default [
+  {
+    method: 'post',
+    path: '/reels',
+    summary:
+      'Start a reel from `tripId` and `photoIds`, as JSON or a multipart form. Send each photo that is not backed up as a file named by its id, with its stop in `stopIds`.',
+    form: newReelInput,
+    limits: [{ name: 'reels', max: 30, windowMs: HOUR_MS, by: byUser }],
+    transaction: false,
+    status: 201,
+    handler: reels.create,
+  },
+  {
+    method: 'get',
+    path: '/reels/:id',
+    summary: 'A reel’s `state`, `progress` from 0 to 1, and `videoKey` or `error`.',
+    trip: memberOfItsTrip,
+    handler: reels.show,
+  },
+  {
+    method: 'get',
+    path: '/reels/:id/video',
+    summary: 'A finished reel as an MP4 file.',
+    trip: memberOfItsTrip,
+    raw: true,
+    handler: reels.sendVideo,
+  },
+  {
+    method: 'get',
+    path: '/trips/:id/reels',
+    summary: 'Your reels of this trip, newest first.',
+    trip: { action: 'read' },
+    handler: reels.listOwn,
+  },
+];
