@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { HOUR_MS } from '../../domain/dates.js';
+import { pointText } from '../../domain/geo.js';
+import { startApi } from './support/api.js';
+import { PANTHEON, addTruckStop } from './support/places.js';
+
+const trucksNear = async (user, query) =>
+  (await user.get('/truck-stops', { near: pointText(PANTHEON), ...query })).items.map((stop) => stop.truckName);
+
+test('a truck stop is listed at once, soonest first, until it ends', async (t) => {
+  const api = await startApi(t);
+  const [author, visitor] = [await api.user(), await api.user()];
+  await addTruckStop(author, { truckName: 'Later', startsAt: '2030-05-02T22:30:00Z', endsAt: '2030-05-02T23:30:00Z' });
+  await addTruckStop(author, { truckName: 'Far', lat: 45 });
+  const id = randomUUID();
+  await addTruckStop(author, { id });
+  const repeat = await addTruckStop(author, { id, truckName: 'A repeat' });
+
+  assert.ok(!JSON.stringify(repeat).includes(author.id));
+  assert.equal(
+    (await api.db.selectFrom('jobs').select('id').where('kind', '=', 'truck-stop-added').execute()).length,
+    3,
+  );
+  assert.deepEqual(await trucksNear(visitor), ['Arepa Van', 'Later']);
+  assert.deepEqual(await trucksNear(visitor, { from: '2030-05-03', to: '2030-05-03' }), ['Later']);
+  assert.deepEqual(await trucksNear(visitor, { gfLevel: 'dedicated' }), []);
+
+  api.clock.advance(4 * HOUR_MS);
+  assert.deepEqual(await trucksNear(visitor), ['Later']);
+  assert.equal((await visitor.get(`/truck-stops/${id}`)).localStart, '2030-05-01T15:00');
+});
+
+test('a time with no zone is read where the truck stops, and trucks are found across longitude 180', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  const taveuni = { lat: -16.8, lng: 179.99, startsAt: '2030-05-03T11:00', endsAt: '2030-05-03T14:00' };
+  const stop = await addTruckStop(user, taveuni);
+
+  assert.deepEqual([stop.timeZone, stop.startsAt], ['Pacific/Fiji', '2030-05-02T23:00:00.000Z']);
+  assert.deepEqual(await trucksNear(user, { near: '-16.8,-179.99', radiusKm: 3 }), ['Arepa Van']);
+});
+
+test('bad times and positions are refused by field', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  const good = { truckName: 'Van', ...PANTHEON, startsAt: '2030-05-02T12:00', endsAt: '2030-05-02T14:00' };
+  for (const [changes, field, message] of [
+    [{ endsAt: '2030-05-02T11:00' }, 'endsAt', /after the start/],
+    [{ endsAt: '2030-05-02T12:00' }, 'endsAt', /after the start/],
+    [{ endsAt: '2030-06-02T12:00' }, 'endsAt', /at most 7 days/],
+    [{ startsAt: '2030-04-30T10:00', endsAt: '2030-04-30T12:00' }, 'endsAt', /already ended/],
+    [{ startsAt: '2030-02-30T12:00' }, 'startsAt', /date and a time/],
+    [{ startsAt: '0001-01-01T12:00' }, 'startsAt', /date and a time/],
+    [{ lng: 181 }, 'lng', /-180 to 180/],
+  ]) {
+    const { status, body } = await user.raw.post('/truck-stops', { ...good, ...changes });
+    assert.equal(status, 400);
+    assert.match(body.data.fields[field], message);
+  }
+});
