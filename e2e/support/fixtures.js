@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { test as base, expect } from '@playwright/test';
+import { PASSWORD } from '../../backend/test/support/api.js';
+import { apiClient } from '../../backend/test/support/client.js';
+import { spawnServer } from '../../backend/test/support/process.js';
+import { createSandbox } from '../../backend/test/support/sandbox.js';
+import { addDays, deviceDate } from '../../domain/dates.js';
+
+export { addStop, createTrip, PASSWORD, ROME, titlesByDay } from '../../backend/test/support/api.js';
+export { expect };
+
+export const inDays = (count) => addDays(deviceDate(new Date()), count);
+
+/** Screens further down the stack stay in the page, so look only at what shows. */
+export const text = (page, words, options) => page.getByText(words, options).filter({ visible: true });
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+/** Registers an account through the API. Gives its client, with `id`, `email` and `user`. */
+export async function registerAccount(url, displayName = 'Traveller', { plus } = {}) {
+  const { token } = await apiClient(url).post('/auth/register', {
+    email: `${randomUUID()}@example.com`,
+    password: PASSWORD,
+    displayName,
+  });
+  const client = apiClient(url, token);
+  if (plus) await client.post('/billing/purchase');
+  const user = await client.post('/me/disclaimer');
+  return { ...client, id: user.id, email: user.email, user };
+}
+
+export const signedInStorage = (origin, { token, user }) => ({
+  cookies: [],
+  origins: [
+    {
+      origin,
+      localStorage: [
+        { name: 'session-token', value: token },
+        { name: 'user', value: JSON.stringify(user) },
+      ],
+    },
+  ],
+});
+
+export const test = base.extend({
+  /** The real server in its own process, shared by one worker's tests. */
+  server: [
+    async ({ browserName: _browserName }, use) => {
+      const sandbox = await createSandbox();
+      let running = await spawnServer(sandbox.env);
+      const env = { ...sandbox.env, PORT: new URL(running.url).port };
+      async function restart() {
+        await running.stop();
+        running = await spawnServer(env);
+      }
+      await use({ url: running.url, env, restart });
+      await running.stop();
+      await sandbox.remove();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  account: ({ server }, use) => use((displayName, options) => registerAccount(server.url, displayName, options)),
+
+  /** `phone(account, path, contextOptions)` opens the app in a browser of its own, signed in unless `account` is null. */
+  async phone({ browser, server }, use) {
+    const contexts = [];
+    const faults = [];
+    await use(async (account, path = '/', options = {}) => {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        storageState: account ? signedInStorage(server.url, account) : undefined,
+        ...options,
+      });
+      contexts.push(context);
+      context.on(
+        'request',
+        (request) =>
+          /^http/.test(request.url()) &&
+          !request.url().startsWith(server.url) &&
+          faults.push(`Request to another host: ${request.url()}`),
+      );
+      context.on('weberror', (error) => faults.push(error.error().stack));
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    for (const context of contexts) await context.close();
+    expect(faults).toEqual([]);
+  },
+});

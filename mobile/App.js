@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import './src/i18n';
+import { queryClient } from './src/api/queryClient';
+import { OfflineShell } from './src/background/OfflineShell';
+import { CrashGuard } from './src/components/CrashGuard';
+import { DialogHost } from './src/components/Dialog';
+import { ToastHost } from './src/components/Toast';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import { restoreSession } from './src/store/account';
+import { useSession } from './src/store/session';
+import { useTheme } from './src/theme';
+
+SplashScreen.preventAutoHideAsync();
+
+export function App() {
+  const { colors, dark } = useTheme();
+  const restored = useSession((session) => session.restored);
+
+  useEffect(() => {
+    restoreSession().finally(SplashScreen.hideAsync);
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <SafeAreaProvider>
+        <CrashGuard>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar style={dark ? 'light' : 'dark'} />
+            {restored && <AppNavigation />}
+            <ToastHost />
+            <DialogHost />
+            <OfflineShell />
+          </QueryClientProvider>
+        </CrashGuard>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

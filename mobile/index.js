@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import './src/background/tasks';
+import { App } from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,55 @@
+import axios from 'axios';
+import { t } from '../i18n';
+import { serverUrl } from '../services/serverAddress';
+import { setOffline } from '../store/connection';
+import { expireSession, useSession } from '../store/session';
+
+export { serverUrl };
+
+/** `status` is 0 when no reply came. `message` is fit to show, and `fields` has one for each bad field. */
+export class RequestError extends Error {
+  constructor(status, { code, message, data } = {}) {
+    super(message ?? t(status === 0 ? 'common.needsConnection' : 'common.unexpected'));
+    Object.assign(this, { status, code, data, fields: data?.fields, offline: status === 0 });
+  }
+}
+
+const http = axios.create({ baseURL: `${serverUrl}/api`, timeout: 15_000, validateStatus: null });
+
+let clockOffsetMs = 0;
+
+/** The time by the server's clock, as far as it is known. */
+export const serverNow = () => Date.now() + clockOffsetMs;
+
+/** Sends an axios request with this token. Gives `{ status, data, etag }`, or throws a RequestError. */
+export async function sendAs(token, { headers, ...config }) {
+  if (serverUrl === null) throw new RequestError(0, { message: t('auth.noServer') });
+  const reply = await http
+    .request({ ...config, headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) } })
+    .catch((error) => {
+      if (axios.isCancel(error)) throw error;
+      return null;
+    });
+  // A reply without our header is a captive portal's or a proxy's, and says nothing about the request.
+  const serverTime = Number(reply?.headers['server-time']);
+  const ours = Boolean(serverTime) || typeof reply?.data?.success === 'boolean';
+  setOffline(!ours && !(reply?.status >= 500));
+  if (!ours) throw new RequestError(reply?.status >= 500 ? reply.status : 0);
+
+  if (serverTime) clockOffsetMs = serverTime - Date.now();
+  if (reply.status === 401 && token) expireSession(token);
+  if (reply.status >= 400) throw new RequestError(reply.status, reply.data);
+  return { status: reply.status, data: config.responseType ? reply.data : reply.data?.data, etag: reply.headers.etag };
+}
+
+const call = async (config) => (await sendAs(useSession.getState().token, config)).data;
+const write = (method) => (url, data, config) => call({ method, url, data, ...config });
+
+/** Calls as the signed-in user, giving the reply's `data`. */
+export const api = {
+  get: (url, params, config) => call({ method: 'get', url, params, ...config }),
+  post: write('post'),
+  put: write('put'),
+  patch: write('patch'),
+  delete: write('delete'),
+};

@@ -1,0 +1,16 @@
+import { useTheme } from '../theme';
+
+/** `glyph` is one lucide icon, imported by its own path. `tone` names a theme colour. */
+export function Icon({ glyph: Glyph, size = 20, tone = 'text', color, ...rest }) {
+  const { colors } = useTheme();
+  return (
+    <Glyph
+      size={size}
+      color={color ?? colors[tone]}
+      strokeWidth={2.2}
+      aria-hidden
+      style={{ flexShrink: 0 }}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
+import { leaveScreen } from '../navigation/actions';
+import { COLUMN_WIDTH, space, TAB_BAR_CLEARANCE, themedStyles } from '../theme';
+import { RoundButton } from './Button';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+/** The padding that keeps a list's last row clear of the home bar and, on a tab, the floating bar. */
+export const useBottomClearance = ({ tab } = {}) => useSafeAreaInsets().bottom + (tab ? TAB_BAR_CLEARANCE : space.lg);
+
+/**
+ * A screen. `tab` gives the large title and no Back button. With `scroll={false}` the children fill
+ * the screen and bring their own padding. `footer` stays above the keyboard. `wide` lifts the column's limit.
+ */
+export function Page({ title, kicker, actions, tab, scroll = true, wide, footer, children }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const clearance = useBottomClearance({ tab });
+  const column = !wide && styles.column;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="main"
+      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <Row style={[styles.header, tab && styles.tabHeader, column]}>
+        {!tab && (
+          <RoundButton
+            icon={ChevronLeft}
+            label={t('common.back')}
+            onPress={() => leaveScreen(navigation)}
+            style={styles.back}
+          />
+        )}
+        <Stack grow gap="none">
+          {kicker ? (
+            <Text variant="kicker" numberOfLines={1}>
+              {kicker}
+            </Text>
+          ) : null}
+          {title ? (
+            <Text variant="title" numberOfLines={2} style={!tab && styles.compactTitle}>
+              {title}
+            </Text>
+          ) : null}
+        </Stack>
+        {actions}
+      </Row>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, column, { paddingBottom: footer ? space.md : clearance }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, column]}>{children}</View>
+      )}
+      {footer ? (
+        <Stack gap="sm" style={[styles.footer, column, { paddingBottom: insets.bottom + space.md }]}>
+          {footer}
+        </Stack>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  header: { paddingHorizontal: space.md, paddingVertical: 12 },
+  tabHeader: { paddingTop: space.lg },
+  back: { marginRight: space.xs },
+  compactTitle: { fontSize: 21, lineHeight: 26 },
+  content: { paddingHorizontal: space.md, paddingTop: space.xs, gap: space.md },
+  fill: { flex: 1 },
+  footer: { paddingHorizontal: space.md, paddingTop: space.sm },
+}));

@@ -1,0 +1,70 @@
+import { TextInput, View } from 'react-native';
+import { radius, space, themedStyles, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { Stack } from './Layout';
+import { Text } from './Text';
+
+/** A control with its label above, and its error or hint below. */
+export const Labelled = ({ label, error, hint, style, children }) => (
+  <Stack style={[{ gap: 6 }, style]}>
+    {label ? <Text variant="label">{label}</Text> : null}
+    {children}
+    {error ? (
+      <Text variant="label" tone="danger" role="alert">
+        {error}
+      </Text>
+    ) : null}
+    {hint && !error ? <Text variant="meta">{hint}</Text> : null}
+  </Stack>
+);
+
+/** `onChange` gets the text. With `hideLabel`, the label is read out and shown as the placeholder. */
+export function TextField({ label, hideLabel, icon, error, hint, onChange, multiline, style, ...rest }) {
+  const styles = useFieldStyles();
+  const { colors } = useTheme();
+  return (
+    <Labelled label={hideLabel ? null : label} error={error} hint={hint} style={style}>
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholder={hideLabel ? label : undefined}
+          placeholderTextColor={colors.muted}
+          multiline={multiline}
+          onChangeText={onChange}
+          style={[styles.box, multiline && styles.tall, icon && styles.afterIcon, error && styles.invalid]}
+          {...rest}
+        />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon glyph={icon} size={18} tone="muted" />
+          </View>
+        )}
+      </View>
+    </Labelled>
+  );
+}
+
+export const useFieldStyles = themedStyles(({ colors }) => ({
+  box: {
+    minHeight: 50,
+    paddingHorizontal: 14,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.card,
+    color: colors.text,
+    fontSize: 16,
+  },
+  tall: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
+  afterIcon: { paddingLeft: 42 },
+  invalid: { borderColor: colors.danger, borderWidth: 2 },
+  icon: {
+    position: 'absolute',
+    left: space.md - 2,
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { radius, space, TAB_BAR_CLEARANCE, TARGET, themedStyles } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const useToast = create(() => ({ current: null }));
+const hide = () => useToast.setState({ current: null });
+
+/** A passing message, with an optional `{ title, onPress }`. */
+export const toast = (message, action) => useToast.setState({ current: { message, action } });
+
+/** For `.catch`, so that a failed action is never silent. */
+export const toastError = (error) => toast(error.message);
+
+export function ToastHost() {
+  const styles = useStyles();
+  const { current } = useToast();
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!current) return undefined;
+    AccessibilityInfo.announceForAccessibility(current.message);
+    const timer = setTimeout(hide, current.action ? 8000 : 4000);
+    return () => clearTimeout(timer);
+  }, [current]);
+
+  function act() {
+    hide();
+    current.action.onPress();
+  }
+
+  return (
+    <View role="status" style={[styles.anchor, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+      {current && (
+        <View style={[styles.toast, current.action ? styles.aroundAction : styles.untouchable]}>
+          <Text tone="page" style={[styles.message, styles.untouchable]}>
+            {current.message}
+          </Text>
+          {current.action && (
+            <Touchable label={current.action.title} onPress={act} style={styles.action}>
+              <Text variant="strong" tone="page" style={styles.actionTitle}>
+                {current.action.title}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, shadow }) => ({
+  anchor: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.text,
+    ...shadow,
+  },
+  aroundAction: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+  message: { flexShrink: 1, maxWidth: 480, paddingVertical: 12 },
+  action: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  actionTitle: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,48 @@
+import { useRef, useState } from 'react';
+import { fieldErrors } from '../../../domain/schemas/fieldErrors.js';
+
+/**
+ * A form checked by the same schema as the server. `toInput` turns what was typed into the schema's input.
+ * A refusal is shown beside its field, or as `problem`, and nothing typed is lost.
+ */
+export function useForm({ schema, initial, toInput = (values) => values, onSubmit }) {
+  const [start] = useState(initial);
+  const [values, setValues] = useState(start);
+  const [errors, setErrors] = useState({});
+  const [problem, setProblem] = useState(null);
+  const [busy, setBusy] = useState(false);
+  const submitting = useRef(false);
+
+  function set(changes) {
+    setValues((current) => ({ ...current, ...changes }));
+    setErrors((current) => Object.fromEntries(Object.entries(current).filter(([name]) => !(name in changes))));
+  }
+
+  function refuse(fields, message) {
+    setErrors(fields ?? {});
+    setProblem(Object.keys(fields ?? {}).some((name) => name in values) ? null : message);
+  }
+
+  async function submit() {
+    if (submitting.current) return;
+    const parsed = schema.safeParse(toInput(values));
+    if (!parsed.success) return refuse(fieldErrors(parsed.error), parsed.error.issues[0].message);
+    refuse(null, null);
+    submitting.current = true;
+    setBusy(true);
+    try {
+      // Lets `busy` reach the screen first, so that a discard guard does not stop the save from leaving.
+      await new Promise((resolve) => setTimeout(resolve));
+      await onSubmit(parsed.data, values);
+    } catch (error) {
+      refuse(error.fields, error.message);
+    } finally {
+      submitting.current = false;
+      setBusy(false);
+    }
+  }
+
+  const changed = Object.keys(values).filter((name) => values[name] !== start[name]);
+  const field = (name) => ({ value: values[name], onChange: (value) => set({ [name]: value }), error: errors[name] });
+  return { values, errors, problem, busy, changed, dirty: changed.length > 0, set, field, submit };
+}

@@ -1,0 +1,28 @@
+export default {
+  day: 'Day {{number}}',
+  dayWithDate: 'Day {{number}} · {{date}}',
+  allDays: 'All days',
+  dayFilter: 'Day',
+  stopCount_zero: 'No stops yet',
+  stopCount_one: '{{count}} stop',
+  stopCount_other: '{{count}} stops',
+  list: {
+    kicker: 'Gluten free, day by day',
+    title: 'Your trips',
+    new: 'New trip',
+    past: 'Past trips',
+    join: 'Join with a code',
+    emptyTitle: 'Create your first trip',
+    emptyMessage: 'Pick a city and your dates. We suggest places with a gluten-free listing for each day.',
+    emptyAction: 'Plan a trip',
+  },
+  card: {
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    underWay: 'Day {{day}} of {{days}}',
+    startsIn_one: 'Tomorrow',
+    startsIn_other: 'In {{count}} days',
+    published: 'Published',
+    hidden: 'Hidden from Community',
+  },
+};

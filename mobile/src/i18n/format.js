@@ -1,0 +1,28 @@
+import { formatDate } from '../../../domain/dates.js';
+import { t } from '.';
+
+export const shortDay = (date) => formatDate(date, 'ddd, D MMM');
+
+export const fullDate = (date) => formatDate(date, 'D MMM YYYY');
+
+export function dateRangeText({ startDate, endDate }) {
+  if (startDate === endDate) return fullDate(startDate);
+  const sharesUpTo = (length) => startDate.slice(0, length) === endDate.slice(0, length);
+  if (sharesUpTo(7)) return `${formatDate(startDate, 'D')}–${fullDate(endDate)}`;
+  return `${sharesUpTo(4) ? formatDate(startDate, 'D MMM') : fullDate(startDate)} – ${fullDate(endDate)}`;
+}
+
+export const kilometresText = (metres) =>
+  t('common.kilometres', { value: (metres / 1000).toFixed(metres < 100_000 ? 1 : 0) });
+
+export const distanceText = (metres) =>
+  metres < 995 ? t('common.metres', { value: Math.round(metres / 10) * 10 }) : kilometresText(metres);
+
+export function durationText(seconds) {
+  const minutes = Math.max(1, Math.round(seconds / 60));
+  return minutes < 60
+    ? t('common.minutes', { value: minutes })
+    : t('common.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+}
+
+export const cityArea = (city) => [city.region, city.country].filter(Boolean).join(', ');

@@ -1,0 +1,44 @@
+import i18next from 'i18next';
+import { getLocales } from 'expo-localization';
+import { initReactI18next } from 'react-i18next';
+import common from './en/common';
+import auth from './en/auth';
+import trips from './en/trips';
+import map from './en/map';
+import routes from './en/routes';
+import members from './en/members';
+import account from './en/account';
+import alerts from './en/alerts';
+import explore from './en/explore';
+import moderation from './en/moderation';
+import community from './en/community';
+import media from './en/media';
+import meals from './en/meals';
+import calendar from './en/calendar';
+
+const en = {
+  common,
+  auth,
+  trips,
+  map,
+  routes,
+  members,
+  account,
+  alerts,
+  explore,
+  moderation,
+  community,
+  media,
+  meals,
+  calendar,
+};
+
+i18next.use(initReactI18next).init({
+  resources: { en: { translation: en } },
+  lng: getLocales()[0]?.languageCode ?? 'en',
+  fallbackLng: 'en',
+  // React escapes text itself.
+  interpolation: { escapeValue: false },
+});
+
+export const t = (key, values) => i18next.t(key, values);

@@ -1,0 +1,20 @@
+import { lazy } from 'react';
+import auth from '../screens/auth/routes';
+import trips from '../screens/trips/routes';
+import members from '../screens/members/routes';
+import account from '../screens/account/routes';
+import alerts from '../screens/alerts/routes';
+import explore from '../screens/explore/routes';
+import moderation from '../screens/moderation/routes';
+import community from '../screens/community/routes';
+import media from '../screens/media/routes';
+import meals from '../screens/meals/routes';
+import calendar from '../screens/calendar/routes';
+
+/**
+ * Each area lists `{ name, path, load, tab?, access? }`. `access` is `public` (anyone) or `signedOut`; the default is signed in.
+ * A screen's code is fetched when it first opens.
+ */
+export const ROUTES = [auth, trips, members, account, alerts, explore, moderation, community, media, meals, calendar]
+  .flat()
+  .map((route) => ({ ...route, component: route.component ?? lazy(route.load) }));

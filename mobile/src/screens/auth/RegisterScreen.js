@@ -1,0 +1,35 @@
+import { LIMITS } from '../../../../domain/limits.js';
+import { registration } from '../../../../domain/schemas/auth.js';
+import { api } from '../../api/client';
+import { Button, Notice, TextField } from '../../components';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { startSession } from '../../store/account';
+import { EmailField } from './EmailField';
+import { Welcome } from './Welcome';
+
+export default function RegisterScreen({ navigation }) {
+  const form = useForm({
+    schema: registration,
+    initial: { displayName: '', email: '', password: '' },
+    onSubmit: async (input) => startSession(await api.post('/auth/register', input)),
+  });
+  return (
+    <Welcome title={t('auth.register')} message={t('auth.pitch')}>
+      <TextField label={t('auth.name')} hint={t('auth.nameHint')} autoComplete="name" {...form.field('displayName')} />
+      <EmailField {...form.field('email')} />
+      <TextField
+        label={t('auth.password')}
+        hint={t('auth.passwordHint', { count: LIMITS.passwordMin })}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      <Notice tone="danger" message={form.problem} />
+      <Button title={t('auth.register')} busy={form.busy} onPress={form.submit} />
+      <Button title={t('auth.toSignIn')} kind="plain" onPress={() => navigation.popTo('SignIn')} />
+    </Welcome>
+  );
+}

@@ -1,0 +1,37 @@
+import { credentials } from '../../../../domain/schemas/auth.js';
+import { api } from '../../api/client';
+import { Button, Notice, Text, TextField } from '../../components';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { startSession } from '../../store/account';
+import { EmailField } from './EmailField';
+import { Welcome } from './Welcome';
+
+export default function SignInScreen({ navigation }) {
+  const form = useForm({
+    schema: credentials,
+    initial: { email: '', password: '' },
+    onSubmit: async (input) => startSession(await api.post('/auth/login', input)),
+  });
+  return (
+    <Welcome title={t('common.appName')} message={t('auth.pitch')}>
+      <EmailField {...form.field('email')} />
+      <TextField
+        label={t('auth.password')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      <Notice tone="danger" message={form.problem} />
+      <Button title={t('auth.signIn')} busy={form.busy} onPress={form.submit} />
+      <Button title={t('auth.toRegister')} kind="soft" onPress={() => navigation.navigate('Register')} />
+      {form.problem && (
+        <Text variant="meta" center>
+          {t('auth.forgotten')}
+        </Text>
+      )}
+    </Welcome>
+  );
+}

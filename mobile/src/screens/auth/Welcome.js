@@ -1,0 +1,52 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { Stack, Text } from '../../components';
+import { ON_STOP_COLOR, space } from '../../theme';
+import { LOGO } from '../../theme/logo';
+
+/** The frame of the screens that come before the tabs. */
+export function Welcome({ title, message, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={styles.fill}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, { paddingTop: top + space.lg, paddingBottom: bottom + space.lg }]}
+      >
+        <Stack gap="sm" style={styles.top}>
+          <Svg width={76} height={76} viewBox="0 0 100 100" aria-hidden style={styles.logo}>
+            <Rect width={100} height={100} rx={30} fill={LOGO.ground} />
+            <Path d={LOGO.pin} fill={ON_STOP_COLOR} />
+            <Path d={LOGO.leaf} fill={LOGO.leafColor} />
+            <Path d={LOGO.stem} fill="none" stroke={LOGO.ground} strokeWidth={2.6} strokeLinecap="round" />
+          </Svg>
+          <Text variant="title" center>
+            {title}
+          </Text>
+          {message ? (
+            <Text tone="muted" center>
+              {message}
+            </Text>
+          ) : null}
+        </Stack>
+        {children}
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    gap: space.md,
+  },
+  top: { alignItems: 'center', marginBottom: space.sm },
+  logo: { marginBottom: space.sm },
+});

@@ -1,0 +1,1 @@
+export const SavePlaceButton = () => null;

@@ -1,0 +1,51 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { StyleSheet, View } from 'react-native';
+import { daysBetween, tripLength, tripPhase } from '../../../../domain/dates.js';
+import { AvatarStack, Badge, Card, Meta, Row, Stack, Text } from '../../components';
+import { t } from '../../i18n';
+import { dateRangeText } from '../../i18n/format';
+import { radius, space } from '../../theme';
+import { TripCover } from '../media/TripCover';
+import { CoverArt } from './CoverArt';
+import { MealSummary } from './slots/MealSummary';
+
+function countdown(trip, today) {
+  const phase = tripPhase(trip, today);
+  if (phase === 'past') return t('trips.card.days', { count: tripLength(trip) });
+  if (phase === 'current')
+    return t('trips.card.underWay', { day: daysBetween(trip.startDate, today) + 1, days: tripLength(trip) });
+  return t('trips.card.startsIn', { count: daysBetween(today, trip.startDate) });
+}
+
+export const TripCard = ({ trip, today, onPress }) => (
+  <Card onPress={onPress} style={styles.card}>
+    <View style={styles.cover}>
+      <CoverArt seed={trip.destinationCity} />
+      <TripCover trip={trip} style={StyleSheet.absoluteFill} />
+      <Row wrap style={styles.badges}>
+        <Badge title={countdown(trip, today)} kind={tripPhase(trip, today) === 'current' ? 'green' : 'brown'} />
+        {trip.role !== 'owner' && <Badge kind="softBrown" title={t(`common.roles.${trip.role}`)} />}
+        {trip.status !== 'private' && <Badge kind="softBrown" title={t(`trips.card.${trip.status}`)} />}
+      </Row>
+    </View>
+    <Row style={styles.body}>
+      <Stack grow gap="xs">
+        <Text variant="heading" role={undefined} aria-level={undefined}>
+          {trip.title}
+        </Text>
+        <Meta icon={CalendarDays}>{dateRangeText(trip)}</Meta>
+        <Meta icon={MapPin}>{`${trip.destinationCity} · ${t('trips.stopCount', { count: trip.stopCount })}`}</Meta>
+        <MealSummary trip={trip} />
+      </Stack>
+      <AvatarStack names={trip.members.map((member) => member.displayName)} />
+    </Row>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  cover: { height: 116, overflow: 'hidden', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  badges: { position: 'absolute', top: 12, left: 12, right: 12 },
+  body: { padding: space.md, alignItems: 'flex-end' },
+});

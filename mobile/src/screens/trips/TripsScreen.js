@@ -1,0 +1,85 @@
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { deviceDate, tripPhase } from '../../../../domain/dates.js';
+import { Button, Loaded, Page, Placeholder, RoundButton, Stack, Text, useBottomClearance } from '../../components';
+import { AdBanner } from '../../components/AdBanner';
+import { t } from '../../i18n';
+import { useTripCards } from '../../sync';
+import { space } from '../../theme';
+import { SyncNotices } from './slots/SyncNotices';
+import { TripCard } from './TripCard';
+
+export function TripsScreen({ navigation }) {
+  const trips = useTripCards();
+  const [refreshing, setRefreshing] = useState(false);
+  const paddingBottom = useBottomClearance({ tab: true });
+  const today = deviceDate(new Date());
+  const firstPast = trips.data?.find((trip) => tripPhase(trip, today) === 'past');
+  const create = () => navigation.navigate('TripEditor');
+
+  function refresh() {
+    setRefreshing(true);
+    trips.refetch().finally(() => setRefreshing(false));
+  }
+
+  const renderTrip = ({ item }) => (
+    <Stack gap="sm">
+      {item === firstPast && <Text variant="kicker">{t('trips.list.past')}</Text>}
+      <TripCard trip={item} today={today} onPress={() => navigation.navigate('Trip', { tripId: item.id })} />
+    </Stack>
+  );
+
+  return (
+    <Page
+      tab
+      scroll={false}
+      kicker={t('trips.list.kicker')}
+      title={t('trips.list.title')}
+      actions={<RoundButton icon={Plus} kind="primary" label={t('trips.list.new')} onPress={create} />}
+    >
+      <Stack style={styles.notices}>
+        <SyncNotices />
+      </Stack>
+      <FlatList
+        data={trips.data}
+        renderItem={renderTrip}
+        initialNumToRender={4}
+        windowSize={7}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+        ListEmptyComponent={
+          <Loaded query={trips}>
+            {() => (
+              <Placeholder
+                icon={Luggage}
+                title={t('trips.list.emptyTitle')}
+                message={t('trips.list.emptyMessage')}
+                action={{ title: t('trips.list.emptyAction'), icon: Plus, onPress: create }}
+              />
+            )}
+          </Loaded>
+        }
+        ListFooterComponent={
+          <Stack>
+            <Button
+              title={t('trips.list.join')}
+              icon={Ticket}
+              kind="plain"
+              onPress={() => navigation.navigate('Join')}
+            />
+            <AdBanner />
+          </Stack>
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { paddingHorizontal: space.md },
+  list: { paddingHorizontal: space.md, paddingTop: space.sm, gap: space.md },
+});

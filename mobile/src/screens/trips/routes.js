@@ -1,0 +1,3 @@
+import { TripsScreen } from './TripsScreen';
+
+export default [{ name: 'Trips', path: '', tab: true, component: TripsScreen }];

@@ -1,0 +1,46 @@
+import { api, sendAs } from '../api/client';
+import { queryClient } from '../api/queryClient';
+import { readToken, writeToken } from '../services/secureToken';
+import { storage } from '../services/storage';
+import { closeSync, openSync } from '../sync';
+import { accountKey, expireSession, setUser, USER_KEY, useSession } from './session';
+
+// Nothing of one account's outlives its session in memory.
+useSession.subscribe((session, before) => {
+  if (before.user && session.user?.id !== before.user.id) queryClient.clear();
+  if (before.token && !session.token) closeSync();
+});
+
+async function enter({ token, user }) {
+  await openSync({ token, userId: user.id });
+  useSession.setState({ token, user });
+}
+
+/** Needs no connection: only a real 401 ends a session. */
+export async function restoreSession() {
+  try {
+    const [token, user] = await Promise.all([readToken(), storage.getItem(USER_KEY)]);
+    if (token && user) await enter({ token, user: JSON.parse(user) });
+  } finally {
+    useSession.setState({ restored: true });
+  }
+}
+
+/** Takes the `{ token, user }` of a sign-in, a registration or a password change. */
+export async function startSession(session) {
+  await Promise.all([writeToken(session.token), storage.setItem(USER_KEY, JSON.stringify(session.user))]);
+  await enter(session);
+  queryClient.invalidateQueries();
+}
+
+export const refreshUser = async () => setUser(await api.get('/me'));
+
+/** Removes the cached trips. Unsent edits and own photos wait for the account's next sign-in, unless `forgetAll`. */
+export async function signOut({ forgetAll = false } = {}) {
+  const { token, user } = useSession.getState();
+  await expireSession(token);
+  const prefix = accountKey(user.id, forgetAll ? '' : 'cache:');
+  await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
+  // With no connection the token cannot be revoked, but it is gone from this phone.
+  await sendAs(token, { method: 'post', url: '/auth/logout' }).catch(() => null);
+}

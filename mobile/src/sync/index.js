@@ -1,0 +1,111 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { addDays, compareTripsOn, deviceDate } from '../../../domain/dates.js';
+import { summarizeTrip } from '../../../domain/tripSummary.js';
+import { sendAs, serverNow } from '../api/client';
+import { newId } from '../services/newId';
+import { storage } from '../services/storage';
+import { useConnection } from '../store/connection';
+import { openEngine } from './engine';
+
+const POLL_MS = 5000;
+const RETRY_MS = 3000;
+const SIGNED_OUT = { cards: null, snapshots: {}, ops: [], notices: [] };
+
+/** The signed-in account's `{ cards, snapshots, ops, notices }`. */
+export const useSync = create(() => SIGNED_OUT);
+
+let engine = null;
+let stopWatching = [];
+
+export function closeSync() {
+  for (const stop of stopWatching) stop();
+  engine?.close();
+  [engine, stopWatching] = [null, []];
+  useSync.setState(SIGNED_OUT, true);
+}
+
+export async function openSync({ token, userId }) {
+  engine?.close();
+  const opened = await openEngine({
+    userId,
+    storage,
+    send: (request) => sendAs(token, request),
+    now: serverNow,
+    newId,
+  });
+  closeSync();
+  engine = opened;
+  useSync.setState(opened.store.getState());
+
+  const flush = () => opened.flush().catch(console.warn);
+  const retry = setInterval(flush, RETRY_MS);
+  stopWatching = [
+    () => clearInterval(retry),
+    opened.store.subscribe((state, before) => {
+      useSync.setState(state);
+      if (state.ops.length > before.ops.length) flush();
+    }),
+    useConnection.subscribe(({ offline }) => offline || flush()),
+  ];
+  flush();
+}
+
+/** The engine's actions for whoever is signed in. docs/app.md lists them. */
+export const tripActions = new Proxy(
+  {},
+  {
+    get:
+      (_target, name) =>
+      (...args) =>
+        engine.actions[name](...args),
+  },
+);
+
+/** Sends what waits, for an action that needs the server to be up to date. Resolves to whether all was sent. */
+export const flushQueue = () => engine.flush();
+
+/** A trip as it stands on this phone, outside React. */
+export const readTrip = (tripId) => engine?.viewOf(tripId);
+
+/** A trip as it stands on this phone, with no request. */
+export const useCachedTrip = (tripId) => useSync(() => readTrip(tripId));
+
+/** A trip as a query result, polled while the screen is in view. `data` is there offline too. */
+export function useTrip(tripId) {
+  const focused = useIsFocused();
+  const { error, refetch } = useQuery({
+    queryKey: ['trip', tripId],
+    queryFn: () => tripActions.refreshTrip(tripId).then(() => null),
+    enabled: focused && Boolean(tripId),
+    refetchInterval: POLL_MS,
+    staleTime: 0,
+  });
+  return { data: useCachedTrip(tripId), error, refetch };
+}
+
+/** The cards on this phone in list order, with no request. Undefined until they have loaded once. */
+export function useCachedTripCards() {
+  const cards = useSync((state) => state.cards);
+  const ops = useSync((state) => state.ops);
+  return useMemo(() => {
+    const edited = [...new Set(ops.map((op) => op.tripId))].map(readTrip).filter(Boolean).map(summarizeTrip);
+    if (!cards && edited.length === 0) return undefined;
+    const untouched = (cards ?? []).filter((card) => !edited.some(({ id }) => id === card.id));
+    return [...untouched, ...edited].sort(compareTripsOn(deviceDate(new Date())));
+  }, [cards, ops]);
+}
+
+/** The cards as a query result. Loading them also stores every current and upcoming trip for offline use. */
+export function useTripCards() {
+  const { error, refetch, isRefetching } = useQuery({
+    queryKey: ['trips'],
+    queryFn: () => tripActions.refreshCards(addDays(deviceDate(new Date()), -1)).then(() => null),
+    enabled: useIsFocused(),
+    refetchInterval: 6 * POLL_MS,
+    staleTime: 0,
+  });
+  return { data: useCachedTripCards(), error, refetch, isRefetching };
+}

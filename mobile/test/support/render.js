@@ -1,0 +1,15 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { render } from '@testing-library/react-native';
+import '../../src/i18n';
+
+export function renderInApp(element) {
+  const client = new QueryClient({
+    defaultOptions: { queries: { retry: false, gcTime: Infinity }, mutations: { gcTime: Infinity } },
+  });
+  return render(
+    <QueryClientProvider client={client}>
+      <NavigationContainer>{element}</NavigationContainer>
+    </QueryClientProvider>,
+  );
+}
