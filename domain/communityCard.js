@@ -5,6 +5,7 @@ import { stopsOfSnapshot } from './publishing.js';
 import { clip, foldText } from './text.js';
 
 const SKETCH_POINTS = 16;
+const SMALLEST_SKETCH_DEGREES = 0.0001;
 const WORD_LENGTH = 24;
 const WORDS_PER_TRIP = 400;
 
@@ -21,7 +22,7 @@ export function routeSketch(stops) {
   const xs = picked.map(({ lng }) => (((lng - origin.lng + 540) % 360) - 180) * squeeze);
   const ys = picked.map(({ lat }) => origin.lat - lat);
   const extent = (values) => Math.max(...values) - Math.min(...values);
-  const size = Math.max(extent(xs), extent(ys)) || 1;
+  const size = Math.max(extent(xs), extent(ys), SMALLEST_SKETCH_DEGREES);
   const centred = (values, i) => Math.round(50 + ((values[i] - Math.min(...values) - extent(values) / 2) / size) * 100);
   return picked.map((stop, i) => [centred(xs, i), centred(ys, i), stop.type]);
 }

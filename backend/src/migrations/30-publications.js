@@ -57,7 +57,7 @@ export async function up(db) {
   await addIndex(db, 'listings', ['copyCount', 'publishedMs', 'id', 'dayCount', 'tags']);
   await addIndex(db, 'listings', ['cityId', 'publishedMs', 'id', 'dayCount', 'tags']);
   await addIndex(db, 'listings', ['cityId', 'copyCount', 'publishedMs', 'id', 'dayCount', 'tags']);
-  await addIndex(db, 'listings', ['z', 'x', 'y', 'dayCount', 'tags']);
+  await addIndex(db, 'listings', ['z', 'x', 'y', 'publishedMs', 'id', 'dayCount', 'tags']);
 
   await db.schema
     .createTable('listingWords')

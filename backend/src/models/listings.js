@@ -5,6 +5,7 @@ import { notMutedBy } from './mutes.js';
 
 // Below this many matches, it is quicker to fetch a word's trips and sort them than to walk the feed looking for it.
 const RARE_BELOW = 2000;
+const RUN_LENGTH = 500;
 const LAST_CHARACTER = String.fromCodePoint(0x10ffff);
 
 // Positions are points on a unit sphere, where straight distance sorts as distance over the ground does,
@@ -66,13 +67,19 @@ async function rarestOf(db, words) {
   return rarest.word;
 }
 
-function matching(db, { words, cityId, tag, minDays, maxDays, viewerId }, rareWord) {
-  let query = db.selectFrom('listings').select(['id', 'publishedMs', 'copyCount']);
-  if (rareWord) query = query.where('id', 'in', listingsWith(db, rareWord));
-  if (cityId) query = query.where('cityId', '=', cityId);
+/** The filters that every index of listings can answer without reading a row. */
+function filtered(db, { tag, minDays, maxDays }) {
+  let query = db.selectFrom('listings');
   if (minDays) query = query.where('dayCount', '>=', minDays);
   if (maxDays) query = query.where('dayCount', '<=', maxDays);
-  if (tag) query = query.where('tags', 'like', `% ${tag} %`);
+  return tag ? query.where('tags', 'like', `% ${tag} %`) : query;
+}
+
+function matching(db, search, rareWord) {
+  const { words, cityId, viewerId } = search;
+  let query = filtered(db, search).select(['id', 'publishedMs']);
+  if (rareWord) query = query.where('id', 'in', listingsWith(db, rareWord));
+  if (cityId) query = query.where('cityId', '=', cityId);
   // Folded words hold only letters and digits, so they need no escaping.
   for (const word of words) query = query.where('words', 'like', `% ${word}%`);
   query = query.where(
@@ -95,21 +102,61 @@ function ranked(query, rank, { after, limit }) {
   return page.limit(limit).execute();
 }
 
+function closenessTo({ x, y, z }) {
+  return sql`(0 - (x - ${x}) * (x - ${x}) - (y - ${y}) * (y - ${y}) - (z - ${z}) * (z - ${z}))`;
+}
+
+/** The positions in a ring, nearest first, in runs that are quick to sort. A crowded position is a run of its own. */
+async function runsIn(ring, closeness) {
+  const spots = await ring
+    .select(['x', 'y', 'z', closeness.as('rank'), sql`count(*)`.as('count')])
+    .groupBy(['z', 'x', 'y'])
+    .orderBy('rank', 'desc')
+    .execute();
+  const runs = [];
+  for (const spot of spots) {
+    const run = runs.at(-1);
+    // Equally near positions stay together, since their trips interleave by date.
+    if (run && (run.count + spot.count <= RUN_LENGTH || run.farthest === spot.rank)) {
+      run.spots.push(spot);
+      Object.assign(run, { count: run.count + spot.count, farthest: spot.rank });
+    } else runs.push({ spots: [spot], count: spot.count, nearest: spot.rank, farthest: spot.rank });
+  }
+  return runs;
+}
+
+/** One position's trips come out of the index newest first, so a crowded city costs no more than a small one. */
+async function readRun(query, { spots, nearest, farthest }, closeness, { after, limit }) {
+  const zs = spots.map((spot) => spot.z);
+  if (spots.length > 1) {
+    const inRun = query.where('z', 'in', zs).where((eb) => eb.between(closeness, farthest, nearest));
+    return ranked(inRun, closeness, { after, limit });
+  }
+  const [{ x, y, z, rank }] = spots;
+  const atSpot = query.where((eb) => eb.and({ z, x, y }));
+  const rows = await ranked(atSpot, null, { after: after?.[0] === rank ? after : null, limit });
+  return rows.map((row) => ({ ...row, rank }));
+}
+
 /** The circle grows until it holds a page, so that far trips are read only when near ones run out. */
-async function nearestFirst(query, { near, after, limit }, reaches) {
-  const { x, y, z } = onSphere(near);
-  const closeness = sql`(0 - (x - ${x}) * (x - ${x}) - (y - ${y}) * (y - ${y}) - (z - ${z}) * (z - ${z}))`;
+async function nearestFirst(db, query, search) {
+  const { near, after, limit } = search;
+  const centre = onSphere(near);
+  const closeness = closenessTo(centre);
   const rows = [];
-  let inner;
-  for (const reach of reaches) {
+  let unread = [closeness, '<=', after?.[0] ?? 0];
+  for (const reach of REACHES) {
     const edge = -(reach ** 2);
-    if (rows.length === limit) break;
     if (after && after[0] < edge) continue;
-    let ring = query.where(closeness, '>=', edge);
-    if (reaches.length > 1) ring = ring.where((eb) => eb.between('z', z - reach, z + reach));
-    if (inner) ring = ring.where(closeness, '<', inner);
-    rows.push(...(await ranked(ring, closeness, { after, limit: limit - rows.length })));
-    inner = edge;
+    const ring = filtered(db, search)
+      .where((eb) => eb.between('z', centre.z - reach, centre.z + reach))
+      .where(closeness, '>=', edge)
+      .where(...unread);
+    for (const run of await runsIn(ring, closeness)) {
+      rows.push(...(await readRun(query, run, closeness, { after, limit: limit - rows.length })));
+      if (rows.length === limit) return rows;
+    }
+    unread = [closeness, '<', edge];
   }
   return rows;
 }
@@ -121,5 +168,5 @@ export async function searchListings(db, search) {
   if (search.sort === 'copied') return ranked(query, sql.ref('copyCount'), search);
   // One city's trips all lie at its centre.
   if (search.sort === 'newest' || search.cityId) return ranked(query, null, search);
-  return nearestFirst(query, search, rareWord ? REACHES.slice(-1) : REACHES);
+  return rareWord ? ranked(query, closenessTo(onSphere(search.near)), search) : nearestFirst(db, query, search);
 }

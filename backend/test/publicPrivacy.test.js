@@ -1,0 +1,198 @@
+// Plants a unique string or number in every private field of random trips, and looks for them in all that is public.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { addDays } from '../../domain/dates.js';
+import { STOP_TYPES } from '../../domain/places.js';
+import { copiedStopFields } from '../../domain/publishing.js';
+import { addStop, createTrip, PASSWORD, ROME, startApi } from './support/api.js';
+import { addPlace } from './support/community.js';
+
+const stopPlan = fc.record({
+  day: fc.nat(2),
+  type: fc.constantFrom(...STOP_TYPES),
+  origin: fc.constantFrom('search', 'place', 'ownPin', 'calendar', 'address', 'nearHome'),
+  choice: fc.constantFrom(undefined, undefined, true, false),
+  notePrivate: fc.boolean(),
+  later: fc.constantFrom('keep', 'keep', 'mask', 'delete', 'hideNote'),
+});
+
+const tripPlan = fc.record({
+  notesPrivate: fc.array(fc.boolean(), { minLength: 4, maxLength: 4 }),
+  stops: fc.array(stopPlan, { minLength: 1, maxLength: 6 }),
+  ending: fc.constantFrom('unpublish', 'deleteTrip', 'deleteAccount'),
+});
+
+// The rule restated from the plan, so that the test does not lean on the code that it checks.
+const shouldBeMasked = ({ choice, type, origin }) =>
+  choice ??
+  (['lodging', 'parking'].includes(type) ||
+    ['calendar', 'address', 'nearHome'].includes(origin) ||
+    (type === 'other' && origin !== 'place'));
+
+let planted = 0;
+const word = () => `zq${(planted += 1)}x`;
+const around = (lat, lng) => {
+  const tail = ((planted += 1) * 100 + 37) / 1e11;
+  return { lat: Number((lat + tail).toFixed(11)), lng: Number((lng + tail).toFixed(11)) };
+};
+
+async function plantStop(api, { owner, trip, home, secrets }, plan) {
+  const { day, type, origin, notePrivate } = plan;
+  const position = origin === 'nearHome' ? around(home.lat, home.lng) : around(41.9 + (planted % 7) / 100, 12.5);
+  const fields = { type, title: word(), activity: word(), address: word(), note: word(), notePrivate, ...position };
+  const hidden = { eventId: randomUUID(), ...(origin === 'calendar' && { calendarEventId: word() }) };
+  if (origin === 'address') fields.title = fields.address;
+  if (origin === 'place') fields.placeId = (await addPlace(api, { ...position, createdBy: owner.id })).id;
+  if (origin === 'ownPin') {
+    const pin = await addPlace(api, { name: word(), source: 'user', createdBy: owner.id });
+    hidden.placeId = pin.id;
+    secrets.add(pin.name);
+  }
+  const stop = await addStop(owner, trip, day, { ...fields, ...hidden, visited: true });
+  for (const secret of [stop.id, ...Object.values(hidden)]) secrets.add(secret);
+
+  const details = ['title', 'activity', 'address', 'note', 'lat', 'lng', 'placeId'].flatMap((key) => fields[key] ?? []);
+  return { ...plan, stop, details, masked: shouldBeMasked(plan) };
+}
+
+async function plantTrip(api, plan) {
+  const home = around(41.7, 12.3);
+  const names = [word(), word(), word()];
+  const owner = await api.user(names[0], { plus: true, homeLat: home.lat, homeLng: home.lng });
+  const editor = await api.user(names[1], { email: `${word()}@example.com` });
+  const startDate = addDays('2041-01-01', planted % 3000);
+  const notes = plan.notesPrivate.map((notePrivate) => ({ note: word(), notePrivate }));
+  const trip = await createTrip(owner, { title: word(), startDate, endDate: addDays(startDate, 2), ...notes[0] });
+  for (const [d, day] of trip.days.entries()) await owner.patch(`/days/${day.id}`, notes[d + 1]);
+  const member = await api.addMember(trip, editor, 'editor');
+  const invite = await owner.post(`/trips/${trip.id}/invites`, { role: 'viewer', label: names[2] });
+
+  const secrets = new Set([
+    ...[owner, editor].flatMap(({ id, email, token }) => [id, email, token]),
+    ...[...names, home.lat, home.lng, trip.id, trip.members[0].id, member.id, invite.id, invite.inviteCode],
+    ...trip.days.flatMap((day) => [day.id, day.date]),
+    ...notes.filter(({ notePrivate }) => notePrivate).map(({ note }) => note),
+  ]);
+  const world = { owner, editor, trip, home, notes, secrets, stops: [] };
+  for (const stop of plan.stops) world.stops.push(await plantStop(api, world, stop));
+  for (const { masked, details, notePrivate, stop } of world.stops)
+    for (const secret of masked ? details : notePrivate ? [stop.note] : []) secrets.add(secret);
+  return world;
+}
+
+const isWord = (secret) => /^zq\d+x$/.test(secret);
+
+/** Everything that a stranger can get about the trip, as one text. It also checks that no secret finds the trip. */
+async function allThatIsPublic(api, { secrets, trip }, id) {
+  const stranger = await api.user('Stranger');
+  const path = `/community/trips/${id}`;
+  const replies = [
+    await api.anonymous.raw.get(path),
+    await stranger.raw.get(path),
+    ...(await Promise.all([1, 2, 3].map((day) => api.anonymous.raw.get(`${path}/legs`, { day })))),
+    await stranger.raw.post(`${path}/copy`, { startDate: '2099-01-01' }),
+    await stranger.raw.get('/community/trips', { cityId: ROME.cityId, sort: 'copied' }),
+    await stranger.raw.get('/community/trips', { sort: 'nearest', near: '41,12' }),
+  ];
+  const search = await api.anonymous.get('/community/trips', { q: trip.title });
+  for (const q of [...secrets].filter(isWord))
+    assert.deepEqual((await api.anonymous.get('/community/trips', { q })).items, [], `search finds ${q}`);
+  const page = await (await fetch(`${api.url}/community/${id}`)).text();
+  return [page, JSON.stringify(search), ...replies.map((reply) => reply.text + JSON.stringify(reply.headers))].join();
+}
+
+async function assertNoLeak(api, world, id, phase) {
+  const text = await allThatIsPublic(api, world, id);
+  assert.deepEqual(
+    [...world.secrets].filter((secret) => text.includes(secret)),
+    [],
+    phase,
+  );
+  return text;
+}
+
+async function withdrawSome({ owner, editor, trip, stops, notes, secrets }) {
+  await editor.patch(`/trips/${trip.id}`, { notePrivate: true });
+  await editor.patch(`/days/${trip.days[1].id}`, { notePrivate: true });
+  secrets.add(notes[0].note).add(notes[2].note);
+  for (const { later, stop, details } of stops) {
+    if (later === 'mask') await owner.patch(`/trips/${trip.id}/publish`, { masks: { [stop.id]: true } });
+    if (later === 'delete') await editor.delete(`/stops/${stop.id}`);
+    if (later === 'hideNote') await editor.patch(`/stops/${stop.id}`, { notePrivate: true });
+    if (later !== 'keep') for (const secret of later === 'hideNote' ? [stop.note] : details) secrets.add(secret);
+  }
+}
+
+const ENDINGS = {
+  unpublish: ({ owner, trip }) => owner.delete(`/trips/${trip.id}/publish`),
+  deleteTrip: ({ owner, trip }) => owner.delete(`/trips/${trip.id}`),
+  deleteAccount: ({ owner }) => owner.delete('/me', { password: PASSWORD }),
+};
+
+function publish({ owner, trip, stops }) {
+  const masks = Object.fromEntries(stops.map(({ stop, choice }) => [stop.id, choice]));
+  return owner.post(`/trips/${trip.id}/publish`, { masks });
+}
+
+test('nothing private is in any public response, page, search result or copy, at any stage', async (t) => {
+  const api = await startApi(t);
+  const property = fc.asyncProperty(tripPlan, async (plan) => {
+    const world = await plantTrip(api, plan);
+    const { owner, editor, trip, stops, notes, secrets } = world;
+    const { id } = await publish(world);
+
+    const text = await assertNoLeak(api, world, id, 'after publishing');
+    const shown = [...stops.flatMap(({ details }) => details), ...notes.map(({ note }) => note)];
+    for (const detail of shown.filter((value) => !secrets.has(value)))
+      assert.ok(text.includes(detail), `lost ${detail}`);
+
+    await withdrawSome(world);
+    const unpublished = await addStop(editor, trip, 0, { title: word() });
+    secrets.add(unpublished.title);
+    await assertNoLeak(api, world, id, 'after withdrawing');
+
+    secrets.delete(unpublished.title);
+    await owner.post(`/trips/${trip.id}/publish`);
+    await assertNoLeak(api, world, id, 'after updating');
+
+    await ENDINGS[plan.ending](world);
+    for (const secret of [...shown, trip.title, unpublished.title]) secrets.add(secret);
+    await assertNoLeak(api, world, id, `after ${plan.ending}`);
+  });
+  await fc.assert(property, { seed: 20300501, numRuns: 12, endOnFailure: true });
+});
+
+test('order and content are the same in the preview, the public view and the copy', async (t) => {
+  const api = await startApi(t);
+  const reader = await api.user();
+  const content = ({ title, destinationCity, note, days, stops }, fieldsOf) => ({
+    ...{ title, destinationCity, note },
+    days: days.map((day) => ({ note: day.note, stops: stops.filter((stop) => stop.dayId === day.id).map(fieldsOf) })),
+  });
+  const blank = { activity: '', time: null, address: '', lat: null, lng: null, note: '', placeId: null };
+  const stopFields = (stop) =>
+    Object.fromEntries(['type', 'title', ...Object.keys(blank)].map((field) => [field, stop[field]]));
+
+  const property = fc.asyncProperty(tripPlan, async (plan) => {
+    const world = await plantTrip(api, plan);
+    const { owner, trip, stops } = world;
+    await owner.patch(`/stops/${stops.at(-1).stop.id}`, { orderIndex: 0, time: '23:00' });
+    const { id } = await publish(world);
+    const preview = await owner.get(`/trips/${trip.id}/publish`);
+    const view = await api.anonymous.get(`/community/trips/${id}`);
+    const copy = await reader.post(`/community/trips/${id}/copy`, { startDate: '2099-01-01' });
+
+    const { id: _id, url: _url, isOwn: _isOwn, copyCount: _copyCount, ...shown } = view;
+    for (const [field, value] of Object.entries(shown)) assert.deepEqual(preview[field], value, field);
+    const original = await owner.get(`/trips/${trip.id}`);
+    assert.deepEqual(
+      view.stops.map((stop) => stop.type),
+      original.stops.map((stop) => stop.type),
+    );
+    const asCopied = (stop) => stopFields(stop.masked ? { ...blank, ...copiedStopFields(stop) } : stop);
+    assert.deepEqual(content(copy, stopFields), content(view, asCopied));
+  });
+  await fc.assert(property, { seed: 20300502, numRuns: 12, endOnFailure: true });
+});
