@@ -18,7 +18,7 @@ const toMarkup = (text) =>
 /** Draws `{ text, size, color }` lines, in smaller type until they fit the height. */
 async function drawText(sharp, lines, maxHeight) {
   const text = lines
-    .map((line) => `<span font="${line.size}" foreground="${line.color}">${toMarkup(line.text)}</span>`)
+    .map((line) => `<span font="Bold ${line.size}" foreground="${line.color}">${toMarkup(line.text)}</span>`)
     .join('\n');
   const layout = { text, fontfile, font: 'DejaVu Sans Bold', width: PHOTO_AREA.width, align: 'centre', rgba: true };
   for (let dpi = 72; ; dpi = Math.floor(dpi * 0.85)) {
@@ -51,7 +51,7 @@ export async function drawOpening(photo, { kicker, title, footer }, outFile) {
   const sharp = await loadSharp();
   const lines = [
     { text: kicker, size: 46, color: ACCENT },
-    { text: title, size: 104, color: 'white' },
+    { text: title, size: 92, color: 'white' },
     { text: footer, size: 42, color: 'white' },
   ];
   const words = await drawText(sharp, lines, PHOTO_AREA.height);
@@ -66,7 +66,7 @@ export async function drawSlide(photo, { kicker, title }, outFile) {
     .toBuffer({ resolveWithObject: true });
   const lines = [
     { text: kicker, size: 38, color: ACCENT },
-    { text: title, size: 62, color: 'white' },
+    { text: title, size: 56, color: 'white' },
   ];
   const words = await drawText(sharp, lines, CAPTION.height);
   const top = PHOTO_AREA.top + (PHOTO_AREA.height - picture.info.height) / 2;

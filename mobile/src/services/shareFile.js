@@ -1,0 +1,16 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { safeFileName } from '../../../domain/fileNames.js';
+
+/** Opens the share sheet for `text`, or for the file at `uri`, under this file name. On the web it downloads. */
+export async function shareFile({ name, mimeType, text, uri }) {
+  const file = new File(Paths.cache, safeFileName(name));
+  if (file.exists) file.delete();
+  if (uri) {
+    await new File(uri).copy(file);
+  } else {
+    file.create();
+    file.write(text);
+  }
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
