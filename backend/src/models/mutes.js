@@ -9,3 +9,27 @@ export const notMutedBy = (userId, column) => (eb) =>
         .whereRef('contributorId', '=', column),
     ),
   );
+
+const SHOWN_COLUMNS = ['id', 'targetType', 'title', 'createdAt'];
+
+/** Muting a contributor again keeps the first record. */
+export const insertMute = (db, mute) =>
+  db
+    .insertInto('mutedContributors')
+    .values(mute)
+    .onConflict((conflict) => conflict.columns(['userId', 'contributorId']).doUpdateSet({ userId: mute.userId }))
+    .returning(SHOWN_COLUMNS)
+    .executeTakeFirstOrThrow();
+
+export const listMutes = (db, userId, limit) =>
+  db
+    .selectFrom('mutedContributors')
+    .select(SHOWN_COLUMNS)
+    .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+
+export const deleteMute = (db, userId, id) =>
+  db.deleteFrom('mutedContributors').where('userId', '=', userId).where('id', '=', id).execute();

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+/** The target's case, opened if it has none, and locked until the transaction ends. */
+export const lockCaseOf = (db, { targetType, targetId, tripId }, at) =>
+  db
+    .insertInto('moderationCases')
+    .values({ id: randomUUID(), targetType, targetId, tripId, state: 'open', updatedAt: at })
+    .onConflict((conflict) => conflict.columns(['targetType', 'targetId']).doUpdateSet({ targetType }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Also locks the case. Undefined when there is none. */
+export const updateCase = (db, id, changes) =>
+  db.updateTable('moderationCases').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+
+export const findCaseOfTrip = (db, tripId) =>
+  db.selectFrom('moderationCases').selectAll().where('tripId', '=', tripId).executeTakeFirst();
+
+/** Open cases come longest waiting first, and decided ones latest first. `after` is `[updatedAt, id]`. */
+export function listCases(db, { state, after, limit }) {
+  const [direction, beyond] = state === 'open' ? ['asc', '>'] : ['desc', '<'];
+  return db
+    .selectFrom('moderationCases')
+    .selectAll()
+    .where('state', '=', state)
+    .$if(Boolean(after), (query) => query.where((eb) => eb(eb.refTuple('updatedAt', 'id'), beyond, eb.tuple(...after))))
+    .orderBy('updatedAt', direction)
+    .orderBy('id', direction)
+    .limit(limit)
+    .execute();
+}
+
+/** Undefined when the id is taken. */
+export const insertReport = (db, report) =>
+  db
+    .insertInto('reports')
+    .values(report)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+
+export const findOwnReport = (db, { targetType, targetId }, reporterId) =>
+  db
+    .selectFrom('reports')
+    .innerJoin('moderationCases', 'moderationCases.id', 'reports.caseId')
+    .selectAll('reports')
+    .where('targetType', '=', targetType)
+    .where('targetId', '=', targetId)
+    .where('reporterId', '=', reporterId)
+    .executeTakeFirst();
+
+export const listReports = (db, caseId) =>
+  db.selectFrom('reports').selectAll().where('caseId', '=', caseId).orderBy('createdAt').execute();
+
+export const dismissReports = (db, caseId) =>
+  db.updateTable('reports').set({ dismissed: true }).where('caseId', '=', caseId).execute();
+
+export const insertDecision = (db, decision) => db.insertInto('moderationDecisions').values(decision).execute();
+
+/** Latest first. */
+export const listDecisions = (db, caseId) =>
+  db
+    .selectFrom('moderationDecisions')
+    .leftJoin('users', 'users.id', 'moderatorId')
+    .select(['action', 'note', 'reportCount', 'moderationDecisions.createdAt', 'users.displayName as moderatorName'])
+    .where('caseId', '=', caseId)
+    .orderBy('number', 'desc')
+    .execute();
