@@ -1,3 +1,4 @@
+import { addDays } from './dates.js';
 import { boxesAround, hasLocation } from './geo.js';
 import { STREET_MAX_ZOOM, tileKey, tilesInBox, WORLD_MAX_ZOOM } from './tiles.js';
 
@@ -24,3 +25,6 @@ export function tilesToKeep(points, streetBoxes) {
   }
   return [...tiles.values()];
 }
+
+/** A trip's map is kept until the day after it ends, wherever the phone's clock is set. */
+export const keepsMapOn = (today, trip) => trip.endDate >= addDays(today, -1);

@@ -1,1 +1,57 @@
-export const KeepMapsOffline = () => null;
+import { useEffect } from 'react';
+import { deviceDate } from '../../../domain/dates.js';
+import { hasLocation } from '../../../domain/geo.js';
+import { keepsMapOn } from '../../../domain/offlineTiles.js';
+import { deviceTiles } from '../map/deviceTiles';
+import { keepTripMaps } from '../map/keepTripMaps';
+import { keepWorldMap } from '../services/worldMap';
+import { useOffline } from '../store/connection';
+import { useOfflineMaps } from '../store/offlineMaps';
+import { readTrip, useSync } from '../sync';
+
+// Waits for the screen to load, and for a run of edits to end.
+const SETTLE_MS = 1_500;
+const RECHECK_MS = 60_000;
+
+function pointsOf(trip) {
+  const located = trip.stops.filter(hasLocation);
+  return (located.length > 0 ? located : [trip].filter(hasLocation))
+    .map(({ lat, lng }) => ({ lat, lng }))
+    .sort((a, b) => a.lat - b.lat || a.lng - b.lng);
+}
+
+/** Current and upcoming trips, the soonest first. It is text, so that an edit which moves no pin restarts nothing. */
+function tripsToKeep({ snapshots, ops }) {
+  const today = deviceDate(new Date());
+  const trips = [...new Set([...Object.keys(snapshots), ...ops.map(({ tripId }) => tripId)])]
+    .map(readTrip)
+    .filter((trip) => trip && keepsMapOn(today, trip))
+    .sort((a, b) => a.startDate.localeCompare(b.startDate));
+  return JSON.stringify(trips.map((trip) => ({ id: trip.id, points: pointsOf(trip) })));
+}
+
+const report = (tripId, status) => useOfflineMaps.setState({ [tripId]: status });
+
+export function KeepMapsOffline() {
+  const tripsJson = useSync(tripsToKeep);
+  const offline = useOffline();
+
+  useEffect(() => {
+    const trips = JSON.parse(tripsJson);
+    const work = new AbortController();
+    const { signal } = work;
+    let timer = setTimeout(keep, SETTLE_MS);
+
+    async function keep() {
+      await keepTripMaps({ trips, cache: deviceTiles, keepWorldMap, report, signal }).catch(console.warn);
+      if (!signal.aborted) timer = setTimeout(keep, RECHECK_MS);
+    }
+
+    return () => {
+      work.abort();
+      clearTimeout(timer);
+    };
+  }, [tripsJson, offline]);
+
+  return null;
+}

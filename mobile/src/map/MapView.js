@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { hasLocation } from '../../../domain/geo.js';
+import { Text } from '../components/Text';
+import { useTheme } from '../theme';
+import { answerPage } from './answerPage';
+import { MapFrame } from './MapFrame';
+
+const PAGE_TEXTS = ['zoomIn', 'zoomOut', 'fit', 'cluster', 'credit', 'noStreets', 'streetsUnreachable'];
+
+/** The map. docs/maps.md lists its props. */
+export function MapView({
+  pins = [],
+  lines = [],
+  circle,
+  selectedId,
+  center,
+  fitKey,
+  cluster = false,
+  insets,
+  onPinPress,
+  onMapPress,
+  onViewChange,
+  accessibilityLabel,
+  style,
+}) {
+  const { t, i18n } = useTranslation();
+  const { colors, dark } = useTheme();
+  const frame = useRef(null);
+  // Counts the page's starts, since a page that has started again must be told everything again.
+  const [starts, setStarts] = useState(0);
+  const [isUnavailable, setUnavailable] = useState(false);
+  const title = accessibilityLabel ?? t('map.label');
+
+  const showMessage = JSON.stringify({
+    type: 'show',
+    state: {
+      pins: pins
+        .filter(hasLocation)
+        .map((pin) => ({ id: pin.id, lat: pin.lat, lng: pin.lng, type: pin.type, label: pin.label, title: pin.title })),
+      lines: lines.map(({ points, dashed }) => ({
+        points: points.filter((point) => point.every(Number.isFinite)),
+        dashed,
+      })),
+      circle: hasLocation(circle) ? circle : undefined,
+      center: hasLocation(center) ? { lat: center.lat, lng: center.lng, zoom: center.zoom } : undefined,
+      insets: { top: insets?.top ?? 0, bottom: insets?.bottom ?? 0 },
+      selectedId,
+      fitKey,
+      cluster,
+      dark,
+      language: i18n.language,
+      text: { map: title, ...Object.fromEntries(PAGE_TEXTS.map((key) => [key, t(`map.${key}`)])) },
+    },
+  });
+  useEffect(() => {
+    if (starts > 0) frame.current.send(showMessage);
+  }, [starts, showMessage]);
+
+  async function receive(text) {
+    const message = JSON.parse(text);
+    if (message.type === 'ready') setStarts((count) => count + 1);
+    else if (message.type === 'pinPress') onPinPress?.(message.id);
+    else if (message.type === 'mapPress') onMapPress?.(message.point);
+    else if (message.type === 'viewChange') onViewChange?.(message.view);
+    else {
+      const answer = await answerPage(message);
+      frame.current?.send(JSON.stringify({ type: 'answer', requestId: message.requestId, answer }));
+    }
+  }
+
+  return (
+    <View style={[styles.map, { backgroundColor: colors.page }, style]}>
+      <MapFrame ref={frame} title={title} onMessage={receive} onUnavailable={() => setUnavailable(true)} />
+      {starts === 0 && (
+        <View style={styles.waiting}>
+          {isUnavailable ? (
+            <Text tone="muted" style={styles.message}>
+              {t('map.unavailable')}
+            </Text>
+          ) : (
+            <ActivityIndicator color={colors.action} accessibilityLabel={t('map.loading')} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, overflow: 'hidden' },
+  waiting: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  message: { padding: 24, textAlign: 'center' },
+});
