@@ -41,9 +41,12 @@ const onClockOf = (occurrence, timeZone) =>
       }
     : occurrence;
 
-/** Whether any occurrence reads differently on the destination's clock than on its own. */
-export const clocksDiffer = (occurrences, trip) =>
-  occurrences.some((occurrence) => onClockOf(occurrence, trip.timeZone).start !== occurrence.start);
+/** Whether any occurrence in the trip's dates reads differently on the destination's clock than on its own. */
+export const clocksDiffer = (occurrences, { startDate, endDate, timeZone }) =>
+  occurrences.some((own) => {
+    const there = onClockOf(own, timeZone);
+    return there.start !== own.start && [own, there].some((reading) => overlapsDates(reading, startDate, endDate));
+  });
 
 /** The id of the event that an exported stop becomes, by which it is known when the file comes back. */
 export const uidOfStop = (stop) => `${stop.id}@gluten-free-trip-planner`;

@@ -1,1 +1,42 @@
-export const KeepMealsOffline = () => null;
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { addDays, deviceDate } from '../../../domain/dates.js';
+import { guideName, hoursInGuide, useDiningGuide, useHoursByTrip } from '../api/meals';
+import { storage } from '../services/storage';
+import { accountKey, useSession } from '../store/session';
+import { useSync } from '../sync';
+
+function KeepGuide({ tripId }) {
+  const { data: guide } = useDiningGuide(tripId);
+  useEffect(() => {
+    useHoursByTrip.setState({ [tripId]: guide && hoursInGuide(guide) });
+    return () => useHoursByTrip.setState({ [tripId]: undefined });
+  }, [tripId, guide]);
+  return null;
+}
+
+/** A guide tells where a trip's stops are, so it leaves the phone when the trip does. */
+async function dropOtherGuides(userId, tripIds) {
+  const prefix = accountKey(userId, `cache:${guideName('')}`);
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(
+    keys.filter((key) => key.startsWith(prefix) && !tripIds.includes(key.slice(prefix.length))),
+  );
+}
+
+function tripsNotOver({ snapshots }) {
+  const yesterday = addDays(deviceDate(new Date()), -1);
+  return Object.keys(snapshots).filter((id) => snapshots[id].trip.endDate >= yesterday);
+}
+
+/** Keeps the dining guide of every current and upcoming trip on the phone, opened or not. */
+export function KeepMealsOffline() {
+  const userId = useSession((session) => session.user?.id);
+  // Null until the trips on this phone have been read.
+  const cachedIds = useSync(useShallow(({ cards, snapshots }) => cards && Object.keys(snapshots)));
+  useEffect(() => {
+    if (userId && cachedIds) dropOtherGuides(userId, cachedIds).catch(console.warn);
+  }, [userId, cachedIds]);
+
+  return useSync(useShallow(tripsNotOver)).map((tripId) => <KeepGuide key={tripId} tripId={tripId} />);
+}

@@ -1,1 +1,43 @@
-export default {};
+export default {
+  title: 'Import from calendar',
+  introduction: 'Turn events into stops',
+  phone: {
+    message: 'We list your events from {{dates}}, and you choose which to add. Nothing else leaves your phone.',
+    action: 'Allow calendar access',
+  },
+  file: {
+    message: 'Choose an .ics file from your calendar or a booking. We list its events from {{dates}}.',
+    action: 'Choose a calendar file',
+    another: 'Choose another file',
+    tooLarge: 'A calendar file can be at most {{megabytes}} MB. Export fewer dates and try again.',
+  },
+  denied: {
+    title: 'Calendar access is off',
+    message:
+      'To list the events within your trip, the app needs to read your calendar. You can allow that in Settings.',
+  },
+  viewer: { title: 'You can only view this trip', message: 'Ask its owner to make you an editor.' },
+  empty: {
+    title: 'Nothing new to import',
+    message: 'There are no events from {{dates}} that are not in the trip already.',
+  },
+  unreadable_one: 'One event could not be read. {{title}}: {{reason}}',
+  unreadable_other: '{{count}} events could not be read. The first is {{title}}: {{reason}}',
+  untitled: 'Untitled event',
+  allDay: 'All day',
+  ownClock: 'Calendar’s times',
+  destinationClock: '{{city}} time',
+  found_one: '1 event',
+  found_other: '{{count}} events',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  import_zero: 'Choose events to add',
+  import_one: 'Add 1 stop',
+  import_other: 'Add {{count}} stops',
+  imported_one: '1 stop added',
+  imported_other: '{{count}} stops added',
+  importedWithoutPins: '{{added}}, {{count}} with no location',
+  lookupFailed: 'We could not look up the events’ locations. Try again, or add them with no pin.',
+  withoutPins: 'Add with no pins',
+  nothingToExport: 'Add a stop first: there is nothing to export yet.',
+};

@@ -1,1 +1,3 @@
-export default [];
+export default [
+  { name: 'CalendarImport', path: 'trips/:tripId/calendar', load: () => import('./CalendarImportScreen') },
+];

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'DiningCard', path: 'trips/:tripId/dining-card', load: () => import('./DiningCardScreen') }];

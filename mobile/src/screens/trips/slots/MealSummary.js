@@ -1,1 +1,6 @@
-export const MealSummary = () => null;
+import Utensils from 'lucide-react-native/icons/utensils';
+import { Meta } from '../../../components';
+import { t } from '../../../i18n';
+
+/** `trip` is a card, from `summarizeTrip`. */
+export const MealSummary = ({ trip }) => <Meta icon={Utensils}>{t('meals.summary', trip.meals)}</Meta>;

@@ -1,1 +1,19 @@
-export const StopHoursMark = () => null;
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import { hoursState } from '../../../../../domain/openingHours.js';
+import { useHoursByTrip } from '../../../api/meals';
+import { Meta } from '../../../components';
+import { t } from '../../../i18n';
+import { HoursLine } from '../../meals/HoursLine';
+
+/** Speaks up only when the place is listed as closed then, or someone has checked with it. */
+export function StopHoursMark({ trip, stop }) {
+  const hours = useHoursByTrip((byTrip) => byTrip[trip.id]?.[stop.placeId]);
+  const date = hours && trip.days.find(({ id }) => id === stop.dayId)?.date;
+  const isClosed = Boolean(date) && !stop.visited && hoursState(hours, date, stop.time) === 'closed';
+  return (
+    <>
+      {isClosed && <HoursLine brief hours={hours} date={date} time={stop.time} />}
+      {stop.checkedAt ? <Meta icon={PhoneCall}>{t('meals.venue.checked')}</Meta> : null}
+    </>
+  );
+}

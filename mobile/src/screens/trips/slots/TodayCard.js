@@ -1,1 +1,41 @@
-export const TodayCard = () => null;
+import { useNavigation } from '@react-navigation/native';
+import Languages from 'lucide-react-native/icons/languages';
+import { stopsOfDay } from '../../../../../domain/ordering.js';
+import { nextStop } from '../../../../../domain/today.js';
+import { dateOfWall, timeOfWall } from '../../../../../domain/wallClock.js';
+import { Button, Card, ListRow, StopMarker, Text } from '../../../components';
+import { t } from '../../../i18n';
+import { useWallClock } from '../../meals/useWallClock';
+
+/** Shows only while the trip is under way. */
+export function TodayCard({ trip, onShowStop }) {
+  const navigation = useNavigation();
+  const wall = useWallClock(trip.timeZone);
+  const day = trip.days.find(({ date }) => date === dateOfWall(wall));
+  if (!day) return null;
+
+  const stop = nextStop(stopsOfDay(trip.stops, day.id), wall);
+  const clock = { time: timeOfWall(wall), city: trip.destinationCity };
+  return (
+    <Card>
+      <Text variant="kicker">{t(trip.timeZone ? 'meals.today.kicker' : 'meals.today.kickerWithoutZone', clock)}</Text>
+      {stop ? (
+        <ListRow
+          start={<StopMarker type={stop.type} />}
+          title={t('meals.today.next', { title: stop.title })}
+          detail={[stop.time, stop.activity, stop.address].filter(Boolean).join(' · ')}
+          onPress={() => onShowStop(stop.id)}
+        />
+      ) : (
+        <Text variant="strong">{t('meals.today.nothingLeft')}</Text>
+      )}
+      <Button
+        small
+        kind="soft"
+        icon={Languages}
+        title={t('meals.card.title')}
+        onPress={() => navigation.navigate('DiningCard', { tripId: trip.id })}
+      />
+    </Card>
+  );
+}

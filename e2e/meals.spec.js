@@ -1,0 +1,123 @@
+import { hoursState } from '../domain/openingHours.js';
+import { stopFieldsFromPlace } from '../domain/stops.js';
+import { addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
+
+const PANTHEON = { lat: 41.8986, lng: 12.4769 };
+
+const sheet = (page) => page.getByRole('dialog');
+const meal = (page, name, day, state = '') => button(page, new RegExp(`^${name} on .*, ${day} Jun: ${state}`));
+const openStop = (page, title) => text(page, title, { exact: true }).last().click();
+
+async function planLunch(owner, trip, time = '13:00') {
+  const query = { from: `${PANTHEON.lat},${PANTHEON.lng}`, date: trip.startDate, time: '13:00' };
+  const { items } = await owner.get('/meal-suggestions', query);
+  const { place } = items.find((item) => item.hoursState === 'open' && item.place.phone);
+  return addStop(owner, trip, 0, { ...stopFieldsFromPlace(place), time });
+}
+
+test('three days in Rome get lunch and dinner in two taps a meal, none listed as closed', async ({
+  account,
+  phone,
+}) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  const page = await phone(owner, `/trips/${trip.id}`);
+  for (const day of [1, 2, 3]) {
+    for (const name of ['Lunch', 'Dinner']) {
+      await meal(page, name, day, 'Not planned').click();
+      await button(sheet(page), /^Add /).first().click();
+      await expect(meal(page, name, day, 'GF listed')).toBeVisible();
+    }
+  }
+  await meal(page, 'Breakfast', 1).click();
+  await page.getByRole('switch', { name: 'Self-catered' }).click();
+  await expect.poll(async () => (await owner.get('/trips')).items[0].meals.planned).toBe(7);
+
+  const [{ days, stops }, { hours }] = [
+    await owner.get(`/trips/${trip.id}`),
+    await owner.get(`/trips/${trip.id}/dining`),
+  ];
+  expect(stops.map(({ activity }) => activity)).toEqual(['Lunch', 'Dinner', 'Lunch', 'Dinner', 'Lunch', 'Dinner']);
+  for (const { placeId, dayId, time } of stops)
+    expect(hoursState(hours[placeId], days.find(({ id }) => id === dayId).date, time)).not.toBe('closed');
+  await page.goto('/');
+  await expect(text(page, '7 of 9 meals planned')).toBeVisible();
+});
+
+test('a stop at a closed hour is flagged, and Swap replaces it and clears its check', async ({ account, phone }) => {
+  const owner = await account('Ada');
+  const trip = await createTrip(owner);
+  const stop = await planLunch(owner, trip, '05:00');
+  const stopNow = async () => (await owner.get(`/trips/${trip.id}`)).stops[0];
+  const page = await phone(owner, `/trips/${trip.id}`);
+  await expect(text(page, 'Listed as closed at 05:00')).toBeVisible();
+
+  await openStop(page, stop.title);
+  await expect(button(page, `Call ${stop.title}`)).toBeVisible();
+  await page.getByRole('switch', { name: 'Checked with the venue' }).click();
+  await expect(text(page, /^By Ada on/)).toBeVisible();
+  await expect.poll(stopNow).toMatchObject({ checkedBy: owner.id });
+
+  await button(page, /^Swap for/)
+    .first()
+    .click();
+  await expect.poll(async () => (await stopNow()).placeId).not.toBe(stop.placeId);
+  expect(await stopNow()).toMatchObject({ time: '05:00', checkedBy: null });
+});
+
+test('in airplane mode, the meal check, Plan B, groceries and the dining card still open', async ({
+  account,
+  phone,
+}) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  const lunch = await planLunch(owner, trip);
+  await addStop(owner, trip, 0, { ...PANTHEON, type: 'lodging', title: 'Albergo' });
+
+  // The trip is never opened while online.
+  const page = await phone(owner);
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('dining:')));
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await page.goto(`/trips/${trip.id}`);
+
+  await meal(page, 'Dinner', 1, 'Not planned').click();
+  await button(sheet(page), /^Add /).first().click();
+  await expect(meal(page, 'Dinner', 1, 'GF listed')).toBeVisible();
+
+  await openStop(page, 'Albergo');
+  await expect(sheet(page).getByText(/^(Supermarket|Bakery) · /)).toHaveCount(3);
+  await button(page, 'Close').click();
+
+  await openStop(page, lunch.title);
+  await expect(button(page, /^Swap for/)).toHaveCount(3);
+  await button(sheet(page), 'Dining card').click();
+  await expect(text(page, 'Ho la celiachia')).toBeVisible();
+  await expect(text(page, 'I have celiac disease')).toBeVisible();
+  await expect(text(page, 'Machine-translated')).toBeVisible();
+});
+
+test('where no place is known, a gap says so and offers to submit one', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner, { cityId: '2028462', destinationCity: 'Ulaanbaatar' });
+  const page = await phone(owner, `/trips/${trip.id}`);
+  await meal(page, 'Lunch', 1).click();
+  await expect(text(page, 'We know of no place')).toBeVisible();
+  await expect(button(sheet(page), 'Submit a place')).toBeVisible();
+});
+
+test('a trip under way shows the next stop by the destination’s clock', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner, { cityId: '1850147', destinationCity: 'Tokyo' });
+  await addStop(owner, trip, 0, { title: 'Yesterday’s dinner', time: '19:00' });
+  await addStop(owner, trip, 1, { title: 'Early breakfast', time: '07:00' });
+  await addStop(owner, trip, 1, { title: 'Rice-flour ramen', time: '12:30' });
+
+  // It is still the evening of 1 June in Los Angeles.
+  const page = await phone(owner, '/', { timezoneId: 'America/Los_Angeles' });
+  await page.clock.install({ time: new Date('2030-06-02T01:00:00Z') });
+  await page.goto(`/trips/${trip.id}`);
+  await expect(text(page, 'Next: Rice-flour ramen')).toBeInViewport();
+  await button(page, 'Dining card').click();
+  await expect(text(page, '私はセリアック病です')).toBeVisible();
+});

@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { clocksDiffer, offersFor } from '../../../../domain/calendarImport.js';
+import { RequestError } from '../../api/client';
+import { Button, Notice, Page, Placeholder, Row, Segments, Stack, Text, toast } from '../../components';
+import { t } from '../../i18n';
+import { dateRangeText } from '../../i18n/format';
+import { leaveScreen } from '../../navigation/actions';
+import { space } from '../../theme';
+import { importOffers, titleOf } from './importOffers';
+import { OfferRow } from './OfferRow';
+
+const keyOf = (offer) => offer.calendarEventId;
+
+function ImportFailure({ error, onSkipLookUp }) {
+  if (!(error instanceof RequestError)) return <Notice tone="danger" message={error?.message} />;
+  return (
+    <Notice tone="danger" message={t('calendar.lookupFailed')}>
+      <Button small kind="card" title={t('calendar.withoutPins')} onPress={onSkipLookUp} />
+    </Notice>
+  );
+}
+
+/** The events to choose from. `children` go below them. */
+export function OfferList({ trip, occurrences, unreadable, children }) {
+  const navigation = useNavigation();
+  const [destinationClock, setDestinationClock] = useState(false);
+  const [selected, setSelected] = useState(new Set());
+  const offers = useMemo(
+    () => offersFor(trip, occurrences, { destinationClock }),
+    [trip, occurrences, destinationClock],
+  );
+  const hasTwoClocks = useMemo(() => clocksDiffer(occurrences, trip), [occurrences, trip]);
+  const chosen = offers.filter((offer) => selected.has(keyOf(offer)));
+  const allChosen = chosen.length === offers.length;
+
+  const importing = useMutation({
+    mutationFn: (options) => importOffers(trip, chosen, options),
+    onSuccess: (outcome) => toast(outcome),
+  });
+  const startImport = (options) => importing.mutate(options, { onSuccess: () => leaveScreen(navigation) });
+
+  function toggle(key) {
+    const next = new Set(selected);
+    if (!next.delete(key)) next.add(key);
+    setSelected(next);
+  }
+
+  const header = (
+    <Stack gap="sm">
+      {unreadable.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('calendar.unreadable', {
+            count: unreadable.length,
+            title: titleOf(unreadable[0]),
+            reason: unreadable[0].reason,
+          })}
+        />
+      )}
+      {hasTwoClocks && (
+        <Segments
+          value={destinationClock}
+          onChange={setDestinationClock}
+          options={[
+            { value: false, title: t('calendar.ownClock') },
+            { value: true, title: t('calendar.destinationClock', { city: trip.destinationCity }) },
+          ]}
+        />
+      )}
+      {offers.length > 0 && (
+        <Row style={styles.count}>
+          <Text variant="kicker">{t('calendar.found', { count: offers.length })}</Text>
+          <Button
+            small
+            kind="plain"
+            title={t(allChosen ? 'calendar.selectNone' : 'calendar.selectAll')}
+            onPress={() => setSelected(new Set(allChosen ? [] : offers.map(keyOf)))}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+
+  const footer = offers.length > 0 && (
+    <>
+      <ImportFailure error={importing.error} onSkipLookUp={() => startImport({ lookUp: false })} />
+      <Button
+        title={t('calendar.import', { count: chosen.length })}
+        disabled={chosen.length === 0}
+        busy={importing.isPending}
+        onPress={() => startImport({ lookUp: true })}
+      />
+    </>
+  );
+
+  return (
+    <Page title={t('calendar.title')} kicker={trip.title} scroll={false} footer={footer}>
+      <FlatList
+        data={offers}
+        extraData={selected}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => (
+          <OfferRow offer={item} selected={selected.has(keyOf(item))} onToggle={() => toggle(keyOf(item))} />
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={children || null}
+        ListEmptyComponent={
+          <Placeholder
+            icon={CalendarCheck}
+            title={t('calendar.empty.title')}
+            message={t('calendar.empty.message', { dates: dateRangeText(trip) })}
+          />
+        }
+        contentContainerStyle={styles.list}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.md, paddingBottom: space.lg, gap: space.sm },
+  count: { justifyContent: 'space-between' },
+});

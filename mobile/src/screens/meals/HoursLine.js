@@ -1,0 +1,29 @@
+import Clock from 'lucide-react-native/icons/clock';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { hoursState, spansOn } from '../../../../domain/openingHours.js';
+import { Meta } from '../../components';
+import { t } from '../../i18n';
+
+const spanText = ([opens, closes, unsure]) => {
+  if (unsure) return t('meals.hours.from', { time: opens });
+  return opens === '00:00' && closes === '24:00' ? t('meals.hours.allDay') : `${opens}–${closes}`;
+};
+
+function hoursText(hours, date, time, brief) {
+  const state = hoursState(hours, date, time);
+  if (state === 'unknown') return t('meals.hours.unknown');
+  const spans = spansOn(hours, date).map(spanText).join(', ');
+  if (state === 'open') return t('meals.hours.open', { spans });
+  if (!spans) return t('meals.hours.closedAllDay');
+  return t(brief ? 'meals.hours.closedAt' : 'meals.hours.closedWithSpans', { time, spans });
+}
+
+/** What the listed hours say of a date and time. `brief` leaves out when a closed place does open. */
+export function HoursLine({ hours, date, time, brief }) {
+  const closed = hoursState(hours, date, time) === 'closed';
+  return (
+    <Meta icon={closed ? ClockAlert : Clock} tone={closed ? 'warning' : 'muted'}>
+      {hoursText(hours, date, time, brief)}
+    </Meta>
+  );
+}

@@ -1,0 +1,49 @@
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import { mealSlot } from '../../../../domain/meals.js';
+import { can } from '../../../../domain/permissions.js';
+import { GlutenLevel, ListRow, SafetyNotice, Sheet, StopMarker, SwitchRow, toastError } from '../../components';
+import { t } from '../../i18n';
+import { shortDay } from '../../i18n/format';
+import { tripActions } from '../../sync';
+import { MealSuggestions } from './MealSuggestions';
+import { PlanB } from './NearStop';
+
+const NO_LISTING = { gfLevel: 'unknown' };
+
+/** One meal of one day. `check` is its entry from `checkMeals`. */
+export function MealSheet({ trip, day, stops, check: { meal, state, stop }, onClose }) {
+  const slot = mealSlot(trip, day, meal);
+  const time = state === 'gap' ? slot.time : stop?.time;
+
+  function setSelfCatered(isOn) {
+    const selfCatered = [...day.selfCatered.filter((other) => other !== meal), ...(isOn ? [meal] : [])];
+    tripActions.editDay(trip.id, day.id, { selfCatered }).catch(toastError);
+  }
+
+  return (
+    <Sheet
+      kicker={[shortDay(day.date), time].filter(Boolean).join(' · ')}
+      title={t(`meals.names.${meal}`)}
+      onClose={onClose}
+    >
+      {stop && (
+        <ListRow start={<StopMarker type={stop.type} />} title={stop.title}>
+          <GlutenLevel place={trip.places[stop.placeId] ?? NO_LISTING} />
+        </ListRow>
+      )}
+      {state !== 'listed' && (
+        <SwitchRow
+          icon={CookingPot}
+          title={t('meals.selfCatered')}
+          detail={t('meals.selfCateredDetail')}
+          value={state === 'selfCatered'}
+          onChange={setSelfCatered}
+          disabled={!can(trip.role, 'edit')}
+        />
+      )}
+      {state === 'gap' && <MealSuggestions trip={trip} day={day} stops={stops} slot={slot} onDone={onClose} />}
+      {stop && <PlanB trip={trip} stop={stop} date={day.date} onDone={onClose} />}
+      {state !== 'selfCatered' && <SafetyNotice />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,79 @@
+import { spotOf } from '../../../../domain/diningGuide.js';
+import { hasLocation } from '../../../../domain/geo.js';
+import { groceriesNear, planB } from '../../../../domain/mealSuggestions.js';
+import { can } from '../../../../domain/permissions.js';
+import { stopFieldsFromPlace } from '../../../../domain/stops.js';
+import { useDiningGuide } from '../../api/meals';
+import { Loading, Notice, Stack, Text, toast, toastError } from '../../components';
+import { t } from '../../i18n';
+import { distanceText } from '../../i18n/format';
+import { tripActions } from '../../sync';
+import { space } from '../../theme';
+import { NoPlaceKnown, PlaceOption } from './PlaceOption';
+
+async function swap(trip, stop, place) {
+  const { placeId, type, title, lat, lng, address } = stop;
+  await tripActions.editStop(trip.id, stop.id, stopFieldsFromPlace(place), { place });
+  const undo = () =>
+    tripActions.editStop(
+      trip.id,
+      stop.id,
+      { placeId, type, title, lat, lng, address },
+      { place: trip.places[placeId] },
+    );
+  toast(t('meals.swapped', { name: place.name }), { title: t('common.undo'), onPress: () => undo().catch(toastError) });
+}
+
+function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDone }) {
+  const { data: guide, isFetching } = useDiningGuide(trip.id);
+  if (!hasLocation(stop)) return <Text variant="meta">{t('meals.stopHasNoLocation')}</Text>;
+
+  const options = guide ? find(stop, guide.nearby, date) : [];
+  if (options.length === 0) {
+    // "We know of none" is only true of a spot that the server has searched.
+    if (guide?.covers[searchedSpots].includes(spotOf(stop))) return <NoPlaceKnown near={stop} onLeave={onDone} />;
+    return isFetching ? <Loading /> : <Notice message={t('meals.noneKept')} />;
+  }
+  return options.map(({ place, distanceM }) => (
+    <PlaceOption
+      key={place.id}
+      {...{ trip, place, date, time }}
+      distance={t('meals.away', { distance: distanceText(distanceM) })}
+      action={actionFor?.(place)}
+      onLeave={onDone}
+    />
+  ));
+}
+
+const Section = ({ title, ...options }) => (
+  <Stack gap="sm" style={{ marginTop: space.sm }}>
+    <Text variant="kicker">{title}</Text>
+    <Options {...options} />
+  </Stack>
+);
+
+export function PlanB(props) {
+  const { trip, stop, onDone } = props;
+  const swapAction = (place) => ({
+    title: t('meals.swap'),
+    label: t('meals.swapFor', { name: place.name }),
+    onPress() {
+      onDone();
+      swap(trip, stop, place).catch(toastError);
+    },
+  });
+  return (
+    <Section
+      {...props}
+      title={t('meals.planB')}
+      time={stop.time}
+      find={planB}
+      searchedSpots="mealSpots"
+      actionFor={can(trip.role, 'edit') ? swapAction : undefined}
+    />
+  );
+}
+
+export const Groceries = (props) => (
+  <Section {...props} title={t('meals.groceries')} find={groceriesNear} searchedSpots="grocerySpots" />
+);

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { DINING_REACH_M } from '../../../../domain/mealSuggestions.js';
+import { Button, GlutenLevel, ListRow, Notice, Stack } from '../../components';
+import { t } from '../../i18n';
+import { themedStyles } from '../../theme';
+import { HoursLine } from './HoursLine';
+
+/** A place on offer in a sheet. `action` is a Button's props, and `onLeave` closes the sheet. */
+export function PlaceOption({ trip, place, distance, date, time, action, onLeave }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const kind = t([`meals.categories.${place.category}`, `common.stopTypes.${place.type}`]);
+
+  function open() {
+    onLeave();
+    navigation.navigate('Place', { placeId: place.id, tripId: trip.id });
+  }
+
+  return (
+    <Stack gap="xs" style={styles.option}>
+      <ListRow
+        title={place.name}
+        detail={`${kind} · ${distance}`}
+        onPress={open}
+        end={action && <Button small kind="soft" {...action} />}
+      />
+      <GlutenLevel place={place} />
+      <HoursLine hours={place.hours} date={date} time={time} />
+    </Stack>
+  );
+}
+
+export function NoPlaceKnown({ near, onLeave }) {
+  const navigation = useNavigation();
+  function submit() {
+    onLeave();
+    navigation.navigate('SubmitPlace', { lat: near.lat, lng: near.lng });
+  }
+  return (
+    <Notice message={t('meals.noneKnown', { distance: t('common.kilometres', { value: DINING_REACH_M / 1000 }) })}>
+      <Button small kind="card" title={t('meals.submit')} onPress={submit} style={{ alignSelf: 'flex-start' }} />
+    </Notice>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  option: { borderTopWidth: 1, borderTopColor: colors.line, paddingVertical: 4 },
+}));

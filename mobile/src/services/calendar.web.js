@@ -1,0 +1,18 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { datesToRead } from '../../../domain/calendarImport.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { t } from '../i18n';
+
+export const CALENDAR_SOURCE = 'file';
+
+/** A browser has no calendar, so this reads a file that the user chooses. Null if they choose none. */
+export async function readCalendarEvents(trip) {
+  const { assets } = await getDocumentAsync({ type: ['text/calendar', '.ics'] });
+  const file = assets?.[0]?.file;
+  if (!file) return null;
+  if (file.size > LIMITS.calendarBytes)
+    throw new Error(t('calendar.file.tooLarge', { megabytes: LIMITS.calendarBytes / 1024 / 1024 }));
+
+  const { readCalendar } = await import('./icsFormat');
+  return { access: 'granted', ...readCalendar(await file.text(), { ...datesToRead(trip), timeZone: trip.timeZone }) };
+}
