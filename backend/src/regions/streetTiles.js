@@ -1,102 +1,28 @@
-import { setImmediate as breathe } from 'node:timers/promises';
-import { childrenOf, STREET_MAX_ZOOM, tileKey, tilesInBox, WORLD_MAX_ZOOM } from '../../../domain/tiles.js';
-import { writeArchive } from '../tiles/archiveWriter.js';
-import { joinLines } from '../tiles/rings.js';
-import { NO_SEA, seaOf, seaWithin } from '../tiles/shore.js';
-import { encodeTile, LINE, shownAt, slicer } from '../tiles/vectorTile.js';
-import { readShapes } from './streets/readShapes.js';
-import { COASTLINE } from './streets/schema.js';
-import { boxOf, toGeoJson } from './streets/shapes.js';
+import { statSync } from 'node:fs';
+import { Worker } from 'node:worker_threads';
+import { OperatorError } from '../http/errors.js';
 
-const MIN_ZOOM = WORLD_MAX_ZOOM + 1;
-// Each band is cut one top tile at a time, from only the shapes that it shows, so that memory stays flat.
-const BANDS = [
-  { top: MIN_ZOOM, bottom: 11 },
-  { top: 12, bottom: STREET_MAX_ZOOM },
-];
-const READING_SHARE = 0.4;
-const WHOLE_WORLD = { south: -85, north: 85, west: -180, east: 180 };
-const METADATA = {
-  attribution: '© OpenStreetMap contributors',
-  vector_layers: ['water', 'landuse', 'roads', 'buildings', 'places', 'pois'].map((id) => ({ id, fields: {} })),
-};
+// Left to itself, V8 lets garbage grow to several times the live data before it collects any.
+const LEAST_HEAP_MB = 700;
+const HEAP_MB_PER_EXTRACT_MB = 8;
 
-function groupByTopTile(shapes, { top, bottom }) {
-  const groups = new Map();
-  for (const shape of shapes) {
-    if (shape.tags.min_zoom > bottom) continue;
-    for (const tile of tilesInBox(boxOf(shape.parts[0]), top)) {
-      const key = tileKey(tile);
-      if (!groups.has(key)) groups.set(key, { tile, bottom, shapes: [] });
-      groups.get(key).shapes.push(shape);
-    }
-  }
-  return [...groups.values()];
-}
-
-// OpenStreetMap splits a street at most junctions, and the pieces are too short to carry its name.
-function withJoinedLines(features) {
-  const lines = new Map();
-  for (const { geometry, tags } of features.filter(({ type }) => type === LINE)) {
-    const key = JSON.stringify(tags);
-    if (!lines.has(key)) lines.set(key, { tags, parts: [] });
-    lines.get(key).parts.push(...geometry);
-  }
-  return [
-    ...features.filter(({ type }) => type !== LINE),
-    ...[...lines.values()].map(({ tags, parts }) => ({ type: LINE, tags, geometry: joinLines(parts) })),
-  ];
-}
-
-const hasLength = (line) => line.some(([x, y]) => x !== line[0][0] || y !== line[0][1]);
-
-function cutGroup({ tile: top, bottom, shapes }, add) {
-  const featuresOf = slicer(shapes.filter(({ tags }) => tags !== COASTLINE).map(toGeoJson));
-  // Simplifying would drop the shortest pieces, and leave gaps in the coast.
-  const coastOf = slicer(shapes.filter(({ tags }) => tags === COASTLINE).map(toGeoJson), { tolerance: 0 });
-
-  (function visit(tile, parentSea) {
-    const features = withJoinedLines(featuresOf(tile).filter(shownAt(tile.z)));
-    const coast = joinLines(
-      coastOf(tile)
-        .flatMap(({ geometry }) => geometry)
-        .filter(hasLength),
-      { oneWay: true },
-    );
-    const sea = coast.length > 0 ? seaOf(coast) : parentSea && seaWithin(parentSea, tile);
-    if (sea && (sea !== NO_SEA || features.length > 0)) features.unshift(sea);
-    if (features.length > 0) add(tile, encodeTile(features));
-    if (tile.z < bottom) for (const child of childrenOf(tile)) visit(child, sea);
-  })(top);
-}
-
-function boxAround(shapes) {
-  const all = { south: 90, north: -90, west: 180, east: -180 };
-  for (const shape of shapes) {
-    const box = boxOf(shape.parts[0]);
-    for (const side of ['south', 'west']) all[side] = Math.min(all[side], box[side]);
-    for (const side of ['north', 'east']) all[side] = Math.max(all[side], box[side]);
-  }
-  return shapes.length > 0 ? all : WHOLE_WORLD;
-}
+const TOO_LARGE = 'This extract is too large for the tile builder. Cut it to a box, or to a radius around a city.';
 
 /**
  * Writes an extract's streets, buildings, parks, lakes and names as a PMTiles archive.
  * Land is left out, and so is any sea whose coastline is cut: the tile service lays every region over the world's coast.
  */
-export async function buildStreetTiles({ pbfFile, outFile, box, onProgress = () => {} }) {
-  const shapes = await readShapes({ pbfFile, box, onProgress: (share) => onProgress(share * READING_SHARE) });
-  const groups = BANDS.flatMap((band) => groupByTopTile(shapes, band));
-  const total = groups.reduce((sum, group) => sum + group.shapes.length, 0);
-  const about = { minZoom: MIN_ZOOM, maxZoom: STREET_MAX_ZOOM, box: boxAround(shapes), metadata: METADATA };
-
-  return writeArchive(outFile, about, async (add) => {
-    let done = 0;
-    for (const group of groups) {
-      cutGroup(group, add);
-      done += group.shapes.length;
-      onProgress(READING_SHARE + ((1 - READING_SHARE) * done) / total);
-      await breathe();
-    }
+export function buildStreetTiles({ pbfFile, outFile, box, onProgress }) {
+  const heapMb = Math.max(LEAST_HEAP_MB, Math.round((statSync(pbfFile).size / 1e6) * HEAP_MB_PER_EXTRACT_MB));
+  const worker = new Worker(new URL('streets/worker.js', import.meta.url), {
+    workerData: { pbfFile, outFile, box },
+    resourceLimits: { maxOldGenerationSizeMb: heapMb },
+  });
+  return new Promise((resolve, reject) => {
+    worker.on('message', (share) => onProgress?.(share));
+    worker.on('exit', () => resolve());
+    worker.on('error', (error) =>
+      reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new OperatorError(TOO_LARGE) : error),
+    );
   });
 }

@@ -96,7 +96,6 @@ export async function writeArchive(file, { minZoom, maxZoom, box, metadata }, fi
     const counts = [tiles.length, entries.length, new Set(entries.map(({ offset }) => offset)).size];
     const start = Buffer.concat([headerBytes({ sections, counts, minZoom, maxZoom, box }), root]);
     writeSync(descriptor, start, 0, start.length, 0);
-    return { tiles: tiles.length };
   } finally {
     closeSync(descriptor);
   }

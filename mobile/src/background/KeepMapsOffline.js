@@ -11,7 +11,8 @@ import { readTrip, useSync } from '../sync';
 
 // Waits for the screen to load, and for a run of edits to end.
 const SETTLE_MS = 1_500;
-const RECHECK_MS = 60_000;
+const RETRY_MS = 10_000;
+const RECHECK_MS = 120_000;
 
 function pointsOf(trip) {
   const located = trip.stops.filter(hasLocation);
@@ -44,7 +45,8 @@ export function KeepMapsOffline() {
 
     async function keep() {
       await keepTripMaps({ trips, cache: deviceTiles, keepWorldMap, report, signal }).catch(console.warn);
-      if (!signal.aborted) timer = setTimeout(keep, RECHECK_MS);
+      const isWaiting = trips.some(({ id }) => useOfflineMaps.getState()[id]?.state === 'waiting');
+      if (!signal.aborted) timer = setTimeout(keep, isWaiting ? RETRY_MS : RECHECK_MS);
     }
 
     return () => {

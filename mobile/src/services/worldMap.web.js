@@ -6,12 +6,12 @@ import { mapStore } from './mapStore';
 const PREFIX = 'world.';
 const NAME = PREFIX + WORLD_VERSION;
 let kept;
+let keeping;
 
 // With storage turned off, the map still works from the server.
 const readKept = () => (kept ??= mapStore.read(NAME).catch(() => undefined));
 
-/** A browser has no bundle to ship the world map in, so it downloads it once, along with the page that draws it. */
-export async function keepWorldMap() {
+async function download() {
   await loadMapPage();
   if (await readKept()) return;
   const bytes = await fetchWorldMap();
@@ -19,6 +19,9 @@ export async function keepWorldMap() {
   kept = Promise.resolve(bytes);
   for (const name of await mapStore.list()) if (name.startsWith(PREFIX) && name !== NAME) await mapStore.remove(name);
 }
+
+/** A browser has no bundle to ship the world map in, so it downloads it once, along with the page that draws it. */
+export const keepWorldMap = () => (keeping ??= download().finally(() => (keeping = undefined)));
 
 export async function readWorldMap(offset, length) {
   return (await readKept())?.subarray(offset, offset + length) ?? fetchWorldMap({ offset, length });

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { assemblePolygons, closeRing } from '../../tiles/rings.js';
 import { NodeIndex, UNITS_PER_DEGREE } from './nodeIndex.js';
+import { PartPool } from './partPool.js';
 import { areaTags, COASTLINE, labelTags, lineTags } from './schema.js';
 import { boxOf, toPoints, zoomToShow } from './shapes.js';
 
@@ -19,28 +20,32 @@ const isNear = ({ south, north, west, east }, { lat, lon }) =>
   lon >= west - MARGIN_DEGREES &&
   lon <= east + MARGIN_DEGREES;
 
-const pointShape = (lng, lat, tags) => ({
-  type: 'Point',
-  parts: [[lng, lat].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE))],
-  tags,
-});
-
 /** Everything that the map draws from an extract, read in one pass. */
 export async function readShapes({ pbfFile, box, onProgress }) {
   const nodes = new NodeIndex();
+  const pool = new PartPool();
   const wayMaps = Array.from({ length: WAY_MAPS }, () => new Map());
   const waysLike = (id) => wayMaps[Math.abs(id) % WAY_MAPS];
   const shapes = [];
 
+  function addPoint(lng, lat, tags) {
+    const part = pool.add([lng, lat].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)));
+    shapes.push({ type: 'Point', parts: [part], tags });
+  }
+
+  function addLines(stretches, tags) {
+    for (const stretch of stretches)
+      if (stretch.length >= 4) shapes.push({ type: 'LineString', parts: [pool.add(stretch)], tags });
+  }
+
   function addArea(parts, osmTags, { isLabelled = true } = {}) {
     const tags = areaTags(osmTags);
     const label = isLabelled && labelTags(osmTags, { isArea: true });
-    const bounds = boxOf(parts[0]);
+    const bounds = boxOf(pool.get(parts[0]));
     const sized = (given, pixels) => (given.min_zoom ? given : { ...given, min_zoom: zoomToShow(bounds, pixels) });
     if (tags) shapes.push({ type: 'Polygon', parts, tags: sized(tags, AREA_FROM_PIXELS) });
-    if (!label) return;
-    const { west, east, south, north } = bounds;
-    shapes.push(pointShape((west + east) / 2, (south + north) / 2, sized(label, LABEL_FROM_PIXELS)));
+    if (label)
+      addPoint((bounds.west + bounds.east) / 2, (bounds.south + bounds.north) / 2, sized(label, LABEL_FROM_PIXELS));
   }
 
   const readers = {
@@ -48,27 +53,24 @@ export async function readShapes({ pbfFile, box, onProgress }) {
       if (box && !isNear(box, node)) return;
       nodes.add(node.id, node.lon, node.lat);
       const tags = node.tags && labelTags(node.tags);
-      if (tags) shapes.push(pointShape(node.lon, node.lat, tags));
+      if (tags) addPoint(node.lon, node.lat, tags);
     },
 
     way({ id, refs, tags = {} }) {
       const stretches = nodes.stretchesOf(refs);
       const known = [].concat(...stretches);
       if (known.length < 4) return;
-      waysLike(id).set(id, known);
-
-      if (tags.natural === 'coastline')
-        for (const part of stretches)
-          if (part.length >= 4) shapes.push({ type: 'LineString', parts: [part], tags: COASTLINE });
+      const part = pool.add(known);
+      waysLike(id).set(id, part);
+      if (tags.natural === 'coastline') addLines(stretches, COASTLINE);
 
       const isClosed = refs[0] === refs.at(-1);
       const line = !(isClosed && areaTags(tags)) && lineTags(tags);
-      if (line) {
-        for (const part of stretches.length === 1 ? [known] : stretches)
-          if (part.length >= 4) shapes.push({ type: 'LineString', parts: [part], tags: line });
-      } else if (isClosed) {
-        const ring = known.length === refs.length * 2 ? known : closeRing(toPoints(known))?.flat();
-        if (ring) addArea([ring], tags);
+      if (line) addLines(stretches, line);
+      else if (isClosed && known.length === refs.length * 2) addArea([part], tags);
+      else if (isClosed) {
+        const ring = closeRing(toPoints(known));
+        if (ring) addArea([pool.add(ring.flat())], tags);
       }
     },
 
@@ -77,16 +79,11 @@ export async function readShapes({ pbfFile, box, onProgress }) {
       const ways = (isInner) =>
         members
           .filter(({ type, ref, role }) => type === 'way' && (role === 'inner') === isInner && waysLike(ref).has(ref))
-          .map(({ ref }) => toPoints(waysLike(ref).get(ref)));
+          .map(({ ref }) => toPoints(pool.get(waysLike(ref).get(ref))));
       assemblePolygons(ways(false), ways(true))
         .sort((a, b) => b[0].length - a[0].length)
-        .forEach((rings, i) =>
-          addArea(
-            rings.map((ring) => ring.flat()),
-            tags,
-            { isLabelled: i === 0 },
-          ),
-        );
+        .map((rings) => rings.map((ring) => pool.add(ring.flat())))
+        .forEach((parts, i) => addArea(parts, tags, { isLabelled: i === 0 }));
     },
   };
 
@@ -98,5 +95,5 @@ export async function readShapes({ pbfFile, box, onProgress }) {
       onProgress(file.bytesRead / size);
     }
   });
-  return shapes;
+  return { shapes, pool };
 }

@@ -1,4 +1,4 @@
-// A shape is `{ type, parts, tags }`, with each part a flat list of whole numbers, as a city has millions of them.
+// A shape is `{ type, parts, tags }`, with each part a flat list of coordinates in a PartPool, as a city has millions.
 import { STREET_MAX_ZOOM } from '../../../../domain/tiles.js';
 import { geoFeature } from '../../tiles/vectorTile.js';
 import { UNITS_PER_DEGREE } from './nodeIndex.js';
@@ -28,7 +28,7 @@ export function zoomToShow({ west, south, east, north }, pixels) {
   return Math.min(STREET_MAX_ZOOM, Math.max(0, Math.ceil(Math.log2(pixels / 512 / shareOfWorld))));
 }
 
-export function toGeoJson({ type, parts, tags }) {
-  const lines = parts.map((part) => toPoints(part, UNITS_PER_DEGREE));
+export function toGeoJson({ type, parts, tags }, pool) {
+  const lines = parts.map((part) => toPoints(pool.get(part), UNITS_PER_DEGREE));
   return geoFeature(type, { Point: lines[0][0], LineString: lines[0], Polygon: lines }[type], tags);
 }
