@@ -1,102 +1,101 @@
 // Nothing here touches React Native, so the simulation runs this very code in Node.
 import { createStore } from 'zustand/vanilla';
 import { toInstant } from '../../../domain/dates.js';
-import { stopLimitProblem } from '../../../domain/stops.js';
+import { editActions } from './actions.js';
+import { openClock } from './clock.js';
 import { withOperations } from './operations.js';
 import { createQueue } from './queue.js';
 import { openShelf } from './shelf.js';
 import { createTripCache } from './tripCache.js';
 
-/** One account's trips on one device. `send` makes an axios-style request as that account and no other. */
-export async function openEngine({ userId, storage, send, now, newId }) {
+/** `stall` is the status that holds the queue up (0 for no reply), and `updates` what others changed in each trip. */
+export const EMPTY_STATE = { cards: null, snapshots: {}, ops: [], notices: [], stall: null, updates: {} };
+
+/**
+ * One account's trips on one device. `request` makes an axios-style call as that account and no other,
+ * and gives `{ status, data, etag, serverTime }`.
+ */
+export async function openEngine({ userId, storage, request, deviceNow, newId, exclusively }) {
   const shelf = openShelf(storage, userId);
-  const store = createStore(() => ({}));
-  store.setState(await shelf.load());
+  const [clock, copies, waiting] = await Promise.all([
+    openClock(shelf, deviceNow),
+    shelf.loadCopies(),
+    shelf.loadQueue(),
+  ]);
+  const store = createStore(() => ({ ...EMPTY_STATE, ...copies, ...waiting }));
   let open = true;
-  const parts = { store, shelf, send, isOpen: () => open };
-  const cache = createTripCache(parts);
-  const queue = createQueue({ ...parts, cache });
+
+  async function send(call) {
+    const reply = await request(call);
+    if (open) await clock.learn(reply.serverTime);
+    return reply;
+  }
+
+  const parts = { store, shelf, send, userId, isOpen: () => open };
+  const cache = createTripCache({ ...parts, onGone: (tripId) => queue.abandonTrip(tripId) });
+  const queue = createQueue({ ...parts, cache, exclusively });
 
   const views = new Map();
 
-  /** The trip with waiting edits applied and `pendingIds` naming their records. The same object until either changes. */
+  /**
+   * The trip with waiting edits applied. `pendingIds` names their records, and `updatedIds` those that
+   * others have just changed. It is the same object until any of that changes.
+   */
   function viewOf(tripId) {
-    const { snapshots, ops: allOps } = store.getState();
-    const [base, ops] = [snapshots[tripId]?.trip, allOps.filter((op) => op.tripId === tripId)];
+    const { snapshots, ops: allOps, updates } = store.getState();
+    const ops = allOps.filter((op) => op.tripId === tripId);
+    const sources = [snapshots[tripId]?.trip, updates[tripId], ...ops];
     const last = views.get(tripId);
-    if (last && last.base === base && last.ops.length === ops.length && last.ops.every((op, i) => op === ops[i]))
+    if (last?.sources.length === sources.length && last.sources.every((source, i) => source === sources[i]))
       return last.view;
-    const trip = withOperations(base, ops);
-    views.set(tripId, { base, ops, view: trip && { ...trip, pendingIds: new Set(ops.map((op) => op.targetId)) } });
-    return views.get(tripId).view;
+    const trip = withOperations(snapshots[tripId]?.trip, ops);
+    const view = trip && {
+      ...trip,
+      pendingIds: new Set(ops.map((op) => op.targetId)),
+      updatedIds: new Set(updates[tripId]?.ids),
+    };
+    views.set(tripId, { sources, view });
+    return view;
   }
 
   async function edit(kind, tripId, targetId, details) {
-    await queue.enqueue(() => ({
-      key: newId(),
-      kind,
-      userId,
-      tripId,
-      targetId,
-      madeAt: toInstant(now()),
-      ...details(viewOf(tripId)),
-    }));
+    const madeAt = toInstant(clock.now());
+    await queue.enqueue(() => ({ key: newId(), kind, userId, tripId, targetId, madeAt, ...details(viewOf(tripId)) }));
     return targetId;
   }
 
-  const stopIn = (trip, stopId) => trip?.stops.find((stop) => stop.id === stopId);
+  const edits = editActions({ edit, newId, userId });
 
-  function requireRoom(trip, dayId, { adding }) {
-    const problem = stopLimitProblem({
-      dayCount: trip.stops.filter((stop) => stop.dayId === dayId).length,
-      tripCount: adding ? trip.stops.length : 0,
-    });
-    if (problem) throw new Error(problem);
-  }
+  /** Writes to a stop, day or trip note by the kind of edit that does so. */
+  const rewrite = (tripId, { kind, targetId, changes }) =>
+    kind === 'editTripNote' ? edits.editTripNote(tripId, changes) : edits[kind](tripId, targetId, changes);
 
   const actions = {
-    createTrip(fields, { dayCount, destination, displayName }) {
-      const id = newId();
-      return edit('createTrip', id, id, () => ({
-        changes: { ...fields, id, dayIds: Array.from({ length: dayCount }, () => newId()) },
-        destination,
-        displayName,
-      }));
+    ...edits,
+    rewrite,
+    dismissNotice: queue.dismissNotice,
+    /** Makes the edit that lost a conflict again, now. */
+    async insistOn(notice) {
+      await rewrite(notice.tripId, notice.edits[0]);
+      await queue.dismissNotice(notice.id);
     },
-    editTripNote: (tripId, changes, { baseUpdatedAt } = {}) =>
-      edit('editTripNote', tripId, tripId, (trip) => ({
-        changes,
-        baseUpdatedAt: baseUpdatedAt ?? trip?.noteUpdatedAt,
-      })),
-    editDay: (tripId, dayId, changes, { baseUpdatedAt } = {}) =>
-      edit('editDay', tripId, dayId, (trip) => ({
-        changes,
-        baseUpdatedAt: baseUpdatedAt ?? trip?.days.find((day) => day.id === dayId)?.updatedAt,
-      })),
-    addStop: (tripId, changes, { place } = {}) =>
-      edit('addStop', tripId, newId(), (trip) => {
-        if (trip) requireRoom(trip, changes.dayId, { adding: true });
-        return { changes, place, title: changes.title };
-      }),
-    editStop: (tripId, stopId, changes, { place, baseUpdatedAt } = {}) =>
-      edit('editStop', tripId, stopId, (trip) => {
-        const stop = stopIn(trip, stopId);
-        if (stop && changes.dayId && changes.dayId !== stop.dayId) requireRoom(trip, changes.dayId, { adding: false });
-        return { changes, place, title: stop?.title, baseUpdatedAt: baseUpdatedAt ?? stop?.updatedAt };
-      }),
-    deleteStop: (tripId, stopId) =>
-      edit('deleteStop', tripId, stopId, (trip) => ({ title: stopIn(trip, stopId)?.title })),
-    restoreStop: (tripId, stop, { place } = {}) =>
-      edit('restoreStop', tripId, stop.id, () => ({ stop, place, title: stop.title })),
-    async dismissNotice(noticeId) {
-      await shelf.dropNotice(noticeId);
-      store.setState(({ notices }) => ({ notices: notices.filter(({ id }) => id !== noticeId) }));
-    },
+    markUpdatesSeen: (tripId) => store.setState(({ updates }) => ({ updates: { ...updates, [tripId]: undefined } })),
     refreshTrip: cache.refreshTrip,
     refreshCards: cache.refreshCards,
     takeTrip: cache.take,
-    forgetTrip: cache.forget,
+    async forgetTrip(tripId) {
+      await queue.abandonTrip(tripId, { byChoice: true });
+      await cache.forget(tripId);
+    },
   };
 
-  return { store, viewOf, actions, flush: queue.flush, close: () => (open = false) };
+  return {
+    store,
+    viewOf,
+    actions,
+    flush: queue.flush,
+    /** Takes in what another tab has saved. */
+    reload: () => cache.reload().then(queue.reload),
+    close: () => (open = false),
+  };
 }

@@ -5,17 +5,19 @@ import { create } from 'zustand';
 import { addDays, compareTripsOn, deviceDate } from '../../../domain/dates.js';
 import { summarizeTrip } from '../../../domain/tripSummary.js';
 import { sendAs, serverNow } from '../api/client';
+import { t } from '../i18n';
 import { newId } from '../services/newId';
+import { tabLock, watchOtherTabs } from '../services/otherTabs';
 import { storage } from '../services/storage';
 import { useConnection } from '../store/connection';
-import { openEngine } from './engine';
+import { EMPTY_STATE, openEngine } from './engine';
+import { shelfPrefix } from './shelf';
 
 const POLL_MS = 5000;
 const RETRY_MS = 3000;
-const SIGNED_OUT = { cards: null, snapshots: {}, ops: [], notices: [] };
 
-/** The signed-in account's `{ cards, snapshots, ops, notices }`. */
-export const useSync = create(() => SIGNED_OUT);
+/** The signed-in account's `{ cards, snapshots, ops, notices, stall, updates }`. */
+export const useSync = create(() => EMPTY_STATE);
 
 let engine = null;
 let stopWatching = [];
@@ -24,7 +26,7 @@ export function closeSync() {
   for (const stop of stopWatching) stop();
   engine?.close();
   [engine, stopWatching] = [null, []];
-  useSync.setState(SIGNED_OUT, true);
+  useSync.setState(EMPTY_STATE, true);
 }
 
 export async function openSync({ token, userId }) {
@@ -32,9 +34,10 @@ export async function openSync({ token, userId }) {
   const opened = await openEngine({
     userId,
     storage,
-    send: (request) => sendAs(token, request),
-    now: serverNow,
+    request: async (call) => ({ ...(await sendAs(token, call)), serverTime: serverNow() }),
+    deviceNow: Date.now,
     newId,
+    exclusively: tabLock(`queue:${userId}`),
   });
   closeSync();
   engine = opened;
@@ -49,6 +52,7 @@ export async function openSync({ token, userId }) {
       if (state.ops.length > before.ops.length) flush();
     }),
     useConnection.subscribe(({ offline }) => offline || flush()),
+    watchOtherTabs(shelfPrefix(userId), () => opened.reload().catch(console.warn)),
   ];
   flush();
 }
@@ -59,8 +63,13 @@ export const tripActions = new Proxy(
   {
     get:
       (_target, name) =>
-      (...args) =>
-        engine.actions[name](...args),
+      async (...args) => {
+        try {
+          return await engine.actions[name](...args);
+        } catch (error) {
+          throw error.code === 'storage_full' ? new Error(t('common.storageFailed')) : error;
+        }
+      },
   },
 );
 

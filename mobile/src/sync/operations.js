@@ -53,7 +53,7 @@ export const OPERATIONS = {
   },
   editTripNote: {
     request: (op) => ({ method: 'patch', url: `/trips/${op.tripId}`, data: stamped(op) }),
-    apply: (trip, op) => ({ ...trip, ...op.changes }),
+    apply: (trip, op) => ({ ...trip, ...op.changes, noteUpdatedBy: op.userId }),
     take: (trip, { note, notePrivate, noteUpdatedAt, noteUpdatedBy }) => ({
       ...trip,
       note,
@@ -67,7 +67,7 @@ export const OPERATIONS = {
     request: (op) => ({ method: 'patch', url: `/days/${op.targetId}`, data: stamped(op) }),
     apply: (trip, op) => ({
       ...trip,
-      days: trip.days.map((day) => (day.id === op.targetId ? { ...day, ...op.changes } : day)),
+      days: trip.days.map((day) => (day.id === op.targetId ? { ...day, ...op.changes, updatedBy: op.userId } : day)),
     }),
     take: (trip, day) => ({ ...trip, days: replaceIn(trip.days, day) }),
   },

@@ -1,36 +1,67 @@
+function parseOrNull(json) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    // One damaged entry must not keep the app, or the other entries, from opening.
+    return null;
+  }
+}
+
+const inQueueOrder = (a, b) => a.sequence - b.sequence || a.key.localeCompare(b.key);
+
+export const shelfPrefix = (userId) => `account:${userId}:`;
+
 /**
  * An account's trips, queue and notices in AsyncStorage. Each has its own key, since Android
- * limits a value to about 2 MB and a write should cost only what changed.
+ * limits a value to about 2 MB, a write should cost only what changed, and browser tabs share the shelf.
  */
 export function openShelf(storage, userId) {
-  const prefix = `account:${userId}:`;
+  const prefix = shelfPrefix(userId);
   const put = (name, value) => storage.setItem(prefix + name, JSON.stringify(value));
   const drop = (name) => storage.removeItem(prefix + name);
+  const keysOf = async (kind) => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix + kind));
 
-  async function readAll(keys, kind) {
-    const entries = await storage.multiGet(keys.filter((key) => key.startsWith(prefix + kind)));
-    return entries.map(([, json]) => JSON.parse(json)).filter(Boolean);
+  // A copy of what the server has can be fetched again, so failing to keep or read one stops nothing.
+  const putCopy = (name, value) => put(name, value).catch(() => drop(name).catch(() => null));
+  const readCopies = async (kind) =>
+    (await Promise.all((await keysOf(kind)).map((key) => storage.getItem(key).then(parseOrNull, () => null)))).filter(
+      Boolean,
+    );
+
+  const readOriginals = async (kind) =>
+    (await storage.multiGet(await keysOf(kind))).map(([, json]) => parseOrNull(json)).filter(Boolean);
+
+  /** An edit exists nowhere else, so on a full phone the copies make way for it, largest first. */
+  async function putOriginal(name, value) {
+    try {
+      return await put(name, value);
+    } catch (cause) {
+      const copies = await storage.multiGet(await keysOf('cache:'));
+      const [largest] = copies.sort((a, b) => (b[1]?.length ?? 0) - (a[1]?.length ?? 0));
+      if (!largest) throw Object.assign(new Error('Storage is full.', { cause }), { code: 'storage_full' });
+      await storage.removeItem(largest[0]);
+      return putOriginal(name, value);
+    }
   }
 
   return {
-    async load() {
-      const keys = await storage.getAllKeys();
-      const [[cards = null], snapshots, ops, notices] = await Promise.all(
-        ['cache:cards', 'cache:trip:', 'op:', 'notice:'].map((kind) => readAll(keys, kind)),
-      );
-      return {
-        cards,
-        snapshots: Object.fromEntries(snapshots.map((snapshot) => [snapshot.trip.id, snapshot])),
-        ops: ops.sort((a, b) => a.sequence - b.sequence),
-        notices,
-      };
+    async loadCopies() {
+      const [[cards = null], snapshots] = await Promise.all([readCopies('cache:cards'), readCopies('cache:trip:')]);
+      return { cards, snapshots: Object.fromEntries(snapshots.map((snapshot) => [snapshot.trip.id, snapshot])) };
     },
-    saveCards: (cards) => put('cache:cards', cards),
-    saveSnapshot: (snapshot) => put(`cache:trip:${snapshot.trip.id}`, snapshot),
-    dropSnapshot: (tripId) => drop(`cache:trip:${tripId}`),
-    saveOp: (op) => put(`op:${op.key}`, op),
+    async loadQueue() {
+      const [ops, notices] = await Promise.all([readOriginals('op:'), readOriginals('notice:')]);
+      return { ops: ops.sort(inQueueOrder), notices };
+    },
+    loadClockOffset: async () => (await readCopies('clock'))[0] ?? 0,
+    saveClockOffset: (offsetMs) => putCopy('clock', offsetMs),
+    saveCards: (cards) => putCopy('cache:cards', cards),
+    saveSnapshot: (snapshot) => putCopy(`cache:trip:${snapshot.trip.id}`, snapshot),
+    /** The trip, and whatever else the app has cached under its id. */
+    dropTrip: async (tripId) => storage.multiRemove((await keysOf('cache:')).filter((key) => key.includes(tripId))),
+    saveOp: (op) => putOriginal(`op:${op.key}`, op),
     dropOp: (op) => drop(`op:${op.key}`),
-    saveNotice: (notice) => put(`notice:${notice.id}`, notice),
+    saveNotice: (notice) => putOriginal(`notice:${notice.id}`, notice),
     dropNotice: (id) => drop(`notice:${id}`),
   };
 }

@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { summarizeTrip } from '../../../domain/tripSummary.js';
+import { withOthersChanges } from './updates.js';
 
 /** Keeps the objects of whatever did not change, so that their rows do not draw again. */
 function shareUnchanged(before, trip) {
@@ -9,13 +10,16 @@ function shareUnchanged(before, trip) {
   return { ...replaceEqualDeep(before, rest), stops: stops.map((stop) => replaceEqualDeep(known.get(stop.id), stop)) };
 }
 
-/** The server's copy of each trip, and of the list of their cards. */
-export function createTripCache({ store, shelf, send, isOpen }) {
+/** The server's copy of each trip, and of the list of their cards. `onGone(tripId)` runs before a trip that the server denies is purged. */
+export function createTripCache({ store, shelf, send, isOpen, userId, onGone }) {
   const { getState, setState } = store;
-  // A reply that was asked for before a later write may be older than that write.
-  let writeCount = 0;
+  // Replies can cross. One that was asked for before a trip's last change here may be older than that change.
+  let tick = 0;
+  const changedAt = new Map();
+  const changedSince = (tripId, askedAt) => changedAt.get(tripId) > askedAt;
 
-  async function put(trip, etag = null) {
+  async function put(trip, etag, at) {
+    changedAt.set(trip.id, at);
     const { snapshots, cards } = getState();
     const snapshot = { trip: shareUnchanged(snapshots[trip.id]?.trip, trip), etag };
     const newCards = cards && [...cards.filter((card) => card.id !== trip.id), summarizeTrip(trip)];
@@ -24,29 +28,41 @@ export function createTripCache({ store, shelf, send, isOpen }) {
   }
 
   async function forget(tripId) {
-    writeCount += 1;
+    changedAt.set(tripId, ++tick);
     const { [tripId]: _gone, ...snapshots } = getState().snapshots;
     const cards = getState().cards?.filter((card) => card.id !== tripId) ?? null;
     setState({ snapshots, cards });
-    await Promise.all([shelf.dropSnapshot(tripId), cards && shelf.saveCards(cards)]);
+    await Promise.all([shelf.dropTrip(tripId), cards && shelf.saveCards(cards)]);
+  }
+
+  function noteOthersChanges(trip) {
+    const { snapshots, updates } = getState();
+    const before = snapshots[trip.id]?.trip;
+    const unseen = before && withOthersChanges(updates[trip.id], before, trip, userId);
+    if (unseen && unseen !== updates[trip.id]) setState({ updates: { ...updates, [trip.id]: unseen } });
   }
 
   const awaitsCreation = (tripId) => getState().ops.some((op) => op.kind === 'createTrip' && op.tripId === tripId);
 
   async function refreshTrip(tripId) {
     if (awaitsCreation(tripId)) return;
-    const writesBefore = writeCount;
+    const askedAt = ++tick;
     const etag = getState().snapshots[tripId]?.etag;
+    const isWanted = () => isOpen() && !changedSince(tripId, askedAt);
     try {
       const reply = await send({
         method: 'get',
-        url: `/trips/${tripId}`,
+        url: `/trips/${encodeURIComponent(tripId)}`,
         headers: etag ? { 'If-None-Match': etag } : {},
       });
-      const overtaken = writeCount !== writesBefore && getState().snapshots[tripId];
-      if (isOpen() && reply.status !== 304 && !overtaken) await put(reply.data, reply.etag);
+      if (reply.status === 304 || !isWanted()) return;
+      noteOthersChanges(reply.data);
+      await put(reply.data, reply.etag, askedAt);
     } catch (error) {
-      if (isOpen() && error.status === 404) await forget(tripId);
+      if (error.status === 404 && isWanted()) {
+        await onGone(tripId);
+        await forget(tripId);
+      }
       throw error;
     }
   }
@@ -62,32 +78,46 @@ export function createTripCache({ store, shelf, send, isOpen }) {
     return cards;
   }
 
-  /** Refreshes the list, then every trip that ends on or after `keepFrom` and has changed. */
+  /** Refreshes the list, then each changed trip that is already kept or ends on or after `keepFrom`. */
   async function refreshCards(keepFrom) {
-    const writesBefore = writeCount;
-    const cards = await fetchCards();
+    const askedAt = ++tick;
+    const fetched = await fetchCards();
     if (!isOpen()) return;
-    if (writeCount !== writesBefore) return refreshCards(keepFrom);
+    const { snapshots } = getState();
+    const newerHere = Object.values(snapshots).filter(({ trip }) => changedSince(trip.id, askedAt));
+    const cards = [
+      ...fetched.filter((card) => !changedSince(card.id, askedAt)),
+      ...newerHere.map(({ trip }) => summarizeTrip(trip)),
+    ];
     setState({ cards: replaceEqualDeep(getState().cards, cards) });
     await shelf.saveCards(cards);
 
-    const { snapshots } = getState();
-    const outdated = cards
-      .filter((card) => card.endDate >= keepFrom && snapshots[card.id]?.trip.revision !== card.revision)
-      .map((card) => card.id);
+    const isOutdated = ({ id, revision, endDate }) =>
+      snapshots[id] ? !snapshots[id].etag || snapshots[id].trip.revision !== revision : endDate >= keepFrom;
     const unlisted = Object.keys(snapshots).filter((id) => !cards.some((card) => card.id === id));
     // One that fails is tried again with the next refresh; one that is gone is forgotten by its 404.
-    for (const tripId of [...unlisted, ...outdated]) await refreshTrip(tripId).catch(() => null);
+    for (const tripId of [...unlisted, ...cards.filter(isOutdated).map((card) => card.id)])
+      if (isOpen()) await refreshTrip(tripId).catch(() => null);
+  }
+
+  /** Takes in what another tab has saved. A trip that the shelf had no room for stays in memory. */
+  async function reload() {
+    const askedAt = ++tick;
+    const saved = await shelf.loadCopies();
+    const snapshots = { ...getState().snapshots };
+    for (const [id, { trip, etag }] of Object.entries(saved.snapshots)) {
+      const isNews = !changedSince(id, askedAt) && !(etag && etag === snapshots[id]?.etag);
+      if (isNews) snapshots[id] = { trip: shareUnchanged(snapshots[id]?.trip, trip), etag };
+    }
+    setState(({ cards }) => ({ snapshots, cards: replaceEqualDeep(cards, saved.cards ?? cards) }));
   }
 
   return {
     refreshTrip,
     refreshCards,
+    reload,
     forget,
     /** Takes in a trip that a write changed. It has no ETag, so the next poll fetches it whole. */
-    take(trip) {
-      writeCount += 1;
-      return put(trip);
-    },
+    take: (trip) => put(trip, null, ++tick),
   };
 }

@@ -1,0 +1,172 @@
+// The app's queue and cache (mobile/src/sync), run against the real API.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
+import { typedTextOf } from '../../mobile/src/sync/notices.js';
+import { addStop, createTrip, startApi, titlesByDay } from './support/api.js';
+import { startDevice } from './support/sync/device.js';
+
+/** Maria's trip with one stop, and Tom's phone, which has it cached and is now offline. */
+async function sharedTrip(t, settings) {
+  const api = await startApi(t);
+  const [maria, tom] = [await api.user('Maria'), await api.user('Tom')];
+  const trip = await createTrip(maria);
+  const seat = await api.addMember(trip, tom, 'editor');
+  const stop = await addStop(maria, trip, 0, { title: 'Forno', note: 'Door code 4711' });
+  const phone = await startDevice(api, tom, settings);
+  await phone.sync();
+  phone.online = false;
+  api.clock.advance(MINUTE_MS);
+  const stored = async () => (await maria.get(`/trips/${trip.id}`)).stops;
+  return { api, maria, tom, trip, seat, stop, phone, stored };
+}
+
+async function addEditAndMove({ actions }, trip) {
+  const id = await actions.addStop(trip.id, { dayId: trip.days[0].id, type: 'grocery', title: 'Market' });
+  await actions.editStop(trip.id, id, { note: 'Buy bread' });
+  await actions.editStop(trip.id, id, { dayId: trip.days[1].id });
+}
+
+test('add, edit and move offline, restart, reconnect: one stop, on day 2, with its note', async (t) => {
+  const { maria, trip, phone, stored } = await sharedTrip(t);
+  await addEditAndMove(phone, trip);
+  await phone.restart();
+  assert.equal(phone.engine.viewOf(trip.id).pendingIds.size, 1);
+  await phone.sync();
+  assert.deepEqual(await titlesByDay(maria, trip), [['Forno'], ['Market'], []]);
+  assert.equal((await stored())[1].note, 'Buy bread');
+  assert.deepEqual(phone.state().notices, []);
+});
+
+test('demoted meanwhile: rolled back, told once with the text, and the queue goes on', async (t) => {
+  const { maria, tom, trip, seat, phone } = await sharedTrip(t);
+  await addEditAndMove(phone, trip);
+  const fields = { title: 'Mine', destinationCity: 'Oslo', startDate: '2030-07-01', endDate: '2030-07-01' };
+  const ownId = await phone.actions.createTrip(fields, { dayCount: 1 });
+  await maria.patch(`/members/${seat.id}`, { role: 'viewer' });
+  await phone.sync();
+  const { role, stops } = phone.engine.viewOf(trip.id);
+  assert.deepEqual([role, stops.length], ['viewer', 1]);
+  assert.deepEqual(phone.state().notices.map(typedTextOf), ['Market\nBuy bread']);
+  assert.equal((await tom.get(`/trips/${ownId}`)).title, 'Mine');
+});
+
+test('a 401 pauses the queue and keeps it', async (t) => {
+  const { tom, trip, stop, phone, stored } = await sharedTrip(t);
+  await phone.actions.editStop(trip.id, stop.id, { note: 'Booked' });
+  Object.assign(phone, { online: true, token: 'expired' });
+  assert.equal(await phone.engine.flush(), false);
+  await Object.assign(phone, { token: tom.token }).restart();
+  await phone.sync();
+  assert.equal((await stored())[0].note, 'Booked');
+});
+
+test('a clock that is hours fast wins nothing, even after a cold start offline, and the loser can insist', async (t) => {
+  const { api, maria, trip, stop, phone, stored } = await sharedTrip(t, { skewMs: 5 * HOUR_MS });
+  await phone.restart();
+  await phone.actions.editStop(trip.id, stop.id, { note: 'Earlier, from Tom' });
+  api.clock.advance(MINUTE_MS);
+  await maria.patch(`/stops/${stop.id}`, { note: 'Later, from Maria' });
+  api.clock.advance(MINUTE_MS);
+  await phone.sync();
+
+  const [notice] = phone.state().notices;
+  assert.deepEqual([notice.kind, notice.byUserId, typedTextOf(notice)], ['conflict', maria.id, 'Earlier, from Tom']);
+  assert.equal(phone.engine.viewOf(trip.id).stops[0].note, 'Later, from Maria');
+  await phone.actions.insistOn(notice);
+  await phone.sync();
+  assert.equal((await stored())[0].note, 'Earlier, from Tom');
+  assert.deepEqual(phone.state().notices, []);
+});
+
+test('a clock that jumps back does not make a phone conflict with itself', async (t) => {
+  const { trip, stop, phone, stored } = await sharedTrip(t);
+  await phone.actions.editStop(trip.id, stop.id, { note: 'First' });
+  await phone.sync();
+  phone.skewMs = -HOUR_MS;
+  for (const note of ['Second', 'Third'])
+    await phone.actions.editStop(trip.id, stop.id, { note }, { baseUpdatedAt: stop.updatedAt });
+  await phone.sync();
+  assert.deepEqual([(await stored())[0].note, phone.state().notices], ['Third', []]);
+});
+
+test('a removed member’s phone keeps their unsent text and nothing else of the trip', async (t) => {
+  const { maria, trip, seat, phone } = await sharedTrip(t);
+  await addEditAndMove(phone, trip);
+  await maria.delete(`/members/${seat.id}`);
+  await phone.sync();
+  await phone.restart();
+  const { notices, ops, cards } = phone.state();
+  assert.deepEqual([phone.engine.viewOf(trip.id), ops, cards], [undefined, [], []]);
+  assert.deepEqual(
+    notices.map((notice) => [notice.kind, typedTextOf(notice)]),
+    [['lost', 'Market\nBuy bread']],
+  );
+  assert.doesNotMatch([...phone.disk.values()].join(), /4711|Forno/);
+});
+
+test('a poll that was in flight does not bring back a trip that the user has left', async (t) => {
+  const { maria, trip, phone } = await sharedTrip(t);
+  await addStop(maria, trip, 0);
+  phone.online = true;
+  phone.network = (_call, deliver) => deliver().finally(() => phone.actions.forgetTrip(trip.id));
+  await phone.actions.refreshTrip(trip.id);
+  assert.deepEqual([phone.engine.viewOf(trip.id), phone.state().notices], [undefined, []]);
+});
+
+test('after sign-out, a poll in flight saves nothing, and the next account neither sees nor sends the queue', async (t) => {
+  const { api, maria, trip, stop, phone, stored } = await sharedTrip(t);
+  await phone.actions.editStop(trip.id, stop.id, { note: 'From Tom' });
+  await addStop(maria, trip, 1, { title: 'Gelato' });
+  phone.online = true;
+  phone.network = (_call, deliver) => deliver().finally(phone.engine.close);
+  await phone.actions.refreshTrip(trip.id);
+  assert.doesNotMatch([...phone.disk.values()].join(), /Gelato/);
+
+  const next = await startDevice(api, maria, { disk: phone.disk });
+  assert.deepEqual([next.state().ops, next.state().snapshots], [[], {}]);
+  await next.sync();
+  assert.equal((await stored())[0].note, 'Door code 4711');
+});
+
+test('others’ additions and removals are named, and one’s own are not', async (t) => {
+  const { maria, trip, stop, phone } = await sharedTrip(t);
+  await addEditAndMove(phone, trip);
+  await phone.sync();
+  assert.equal(phone.state().updates[trip.id], undefined);
+  const added = await addStop(maria, trip, 0);
+  await maria.delete(`/stops/${stop.id}`);
+  await phone.sync();
+  assert.deepEqual(phone.state().updates[trip.id], { userIds: [maria.id], ids: [added.id, stop.id] });
+});
+
+test('two tabs keep each other’s edits, and either can send them all', async (t) => {
+  const exclusively = (work) => work();
+  const { api, maria, tom, trip, phone } = await sharedTrip(t, { exclusively });
+  const tab = await startDevice(api, tom, { disk: phone.disk, exclusively, online: false });
+  await phone.actions.addStop(trip.id, { dayId: trip.days[1].id, type: 'other', title: 'From one' });
+  await tab.actions.addStop(trip.id, { dayId: trip.days[2].id, type: 'other', title: 'From two' });
+  await tab.sync();
+  assert.deepEqual(await titlesByDay(maria, trip), [['Forno'], ['From one'], ['From two']]);
+  await phone.engine.reload();
+  assert.deepEqual([phone.state().ops, phone.engine.viewOf(trip.id).stops.length], [[], 3]);
+});
+
+test('on a full phone copies make way for an edit, and one that still cannot be saved is not shown', async (t) => {
+  const { trip, stop, phone } = await sharedTrip(t);
+  const used = () => [...phone.disk.values()].join('').length;
+  const capacity = used();
+  phone.beforeWrite = (_key, value) => assert.ok(!value || used() + value.length <= capacity);
+  await phone.actions.editStop(trip.id, stop.id, { note: 'Fits' });
+  await assert.rejects(phone.actions.editStop(trip.id, stop.id, { note: 'x'.repeat(5000) }), { code: 'storage_full' });
+  assert.equal(phone.engine.viewOf(trip.id).stops[0].note, 'Fits');
+});
+
+test('a damaged copy does not cost the queue', async (t) => {
+  const { tom, trip, stop, phone, stored } = await sharedTrip(t);
+  await phone.actions.editStop(trip.id, stop.id, { note: 'Booked' });
+  phone.disk.set(`account:${tom.id}:cache:trip:${trip.id}`, '{"trip":');
+  await phone.restart();
+  await phone.sync();
+  assert.equal((await stored())[0].note, 'Booked');
+});

@@ -1,0 +1,24 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+const WEB = 'dist/web';
+const OUTPUT = `${WEB}/offline-files.js`;
+const NOT_THE_APP = new Set(['offline-worker.js', 'offline-files.js', 'metadata.json']);
+
+/** Lists the web build for mobile/public/offline-worker.js. A changed list is also what makes browsers update the worker. */
+export default {
+  title: 'the web app’s offline list',
+  order: 10,
+  outputs: [OUTPUT],
+  bundlesEarlierSteps: true,
+  run() {
+    const files = readdirSync(WEB, { recursive: true })
+      .filter((file) => !NOT_THE_APP.has(file) && statSync(path.join(WEB, file)).isFile())
+      .sort();
+    const hash = createHash('sha1');
+    for (const file of files) hash.update(file).update(readFileSync(path.join(WEB, file)));
+    const paths = files.map((file) => encodeURI(`/${file.split(path.sep).join('/')}`));
+    writeFileSync(OUTPUT, `self.offlineFiles = ${JSON.stringify({ version: hash.digest('hex'), paths })};\n`);
+  },
+};
