@@ -2,15 +2,18 @@ import { distanceM } from '../../../domain/geo.js';
 import { inChunks } from '../db/columns.js';
 import { notMutedBy } from './mutes.js';
 import { bandOf, inBoxAround } from './nearby.js';
+import { indexPlaces } from './placeWords.js';
 
 export async function insertPlaces(db, places) {
   for (const chunk of inChunks(places)) {
     const rows = chunk.map((place) => ({ ...place, band: bandOf(place.lat) }));
-    await db
+    const inserted = await db
       .insertInto('places')
       .values(rows)
       .onConflict((conflict) => conflict.doNothing())
+      .returning(['id', 'name', 'category', 'source', 'lat', 'lng'])
       .execute();
+    await indexPlaces(db, inserted);
   }
 }
 

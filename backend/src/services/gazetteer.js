@@ -1,6 +1,7 @@
 // The world's towns, from GeoNames. They never change at run time, so they are a read-only file
 // that scripts/build/gazetteer.step.js makes, whichever database holds the users' data.
 import Database from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
 import { boxesAround, distanceM } from '../../../domain/geo.js';
 import { foldText } from '../../../domain/text.js';
 import { GAZETTEER_FILE } from '../config/paths.js';
@@ -22,6 +23,7 @@ function openQueries() {
       ) join cities on cities.id = cityId order by score desc`);
   return {
     byId: file.prepare(`select ${CITY} from cities where id = ?`),
+    areaById: file.prepare('select area from cities where id = ?').pluck(),
     byPrefix: byPrefix('names'),
     byShortPrefix: byPrefix('majorNames'),
     byName: file.prepare(
@@ -46,6 +48,37 @@ export const citiesAround = (point, radiusM) =>
     .map((city) => ({ ...city, distanceM: distanceM(point, city) }))
     .filter((city) => city.distanceM <= radiusM)
     .sort((a, b) => a.distanceM - b.distanceM);
+
+const AREA_CELLS_PER_DEGREE = 20;
+const AREA_REACH_M = 40_000;
+
+function ownNameOfCountry(region) {
+  const { language } = new Intl.Locale('und', { region }).maximize();
+  return new Intl.DisplayNames(language, { type: 'region' }).of(region);
+}
+
+const areas = new LRUCache({
+  max: 2000,
+  memoMethod(cell) {
+    const [lat, lng] = cell.split(' ').map((steps) => steps / AREA_CELLS_PER_DEGREE);
+    const towns = citiesAround({ lat, lng }, AREA_REACH_M);
+    if (towns.length === 0) return { towns, words: new Set() };
+    const [{ id, countryCode }] = towns;
+    const words = foldText(`${query('areaById').get(id)} ${ownNameOfCountry(countryCode)}`).split(' ');
+    const largest = towns.reduce((a, b) => (b.population > a.population ? b : a));
+    return { towns: [...towns.slice(0, 6), largest], countryCode, words: new Set(words) };
+  },
+});
+
+/** What is around a point: some `towns`, the `countryCode`, and the `words` that name its region and country. */
+export const areaAt = ({ lat, lng }) =>
+  areas.memo(`${Math.round(lat * AREA_CELLS_PER_DEGREE)} ${Math.round(lng * AREA_CELLS_PER_DEGREE)}`);
+
+/** The town that a point is most likely in. A large town reaches further than a small one. */
+export function townAt(point) {
+  const remoteness = (town) => (distanceM(point, town) + 500) / Math.sqrt(town.population + 100);
+  return areaAt(point).towns.toSorted((a, b) => remoteness(a) - remoteness(b))[0];
+}
 
 function matchesOf(prefix, areaWords) {
   const candidates =

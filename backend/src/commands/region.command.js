@@ -1,0 +1,62 @@
+import path from 'node:path';
+import { toInstant } from '../../../domain/dates.js';
+import { calendarDate } from '../../../domain/schemas/common.js';
+import { OperatorError } from '../http/errors.js';
+import { areaFromOptions } from '../regions/areaOptions.js';
+import { currentRegions } from '../regions/catalog.js';
+import { describeRegion, progressBar } from '../regions/report.js';
+import { isUrl, nameOfSource, slugOf } from '../regions/source.js';
+import { folderBytes, removeRegion } from '../regions/storage.js';
+import { seedStarterPlaces } from '../seed/starterPlaces.js';
+
+const text = { type: 'string' };
+
+async function add(server, [given], { date, ...options }) {
+  // npm runs scripts in the package's folder, not where the command was typed.
+  const source = isUrl(given) ? given : path.resolve(process.env.INIT_CWD ?? '', given);
+  const { cutTo, city } = areaFromOptions(options);
+  const name = slugOf(options.name ?? city?.name ?? nameOfSource(source));
+  if (!name) throw new OperatorError('Give the region a name with --name.');
+  if (date !== undefined && (!calendarDate('').safeParse(date).success || date > toInstant(server.now())))
+    throw new OperatorError('--date takes a day that has come, as YYYY-MM-DD.');
+  if (city) console.log(`Cutting around ${[city.name, city.region, city.country].filter(Boolean).join(', ')}.`);
+
+  // Loaded first, so that their dates are weighed against the extract's even before a server has ever run.
+  await seedStarterPlaces(server);
+  const { addRegion } = await import('../regions/addRegion.js');
+  const startedAt = performance.now();
+  const region = await addRegion(server, { source, name, cutTo, date, report: progressBar(process.stdout) });
+  const seconds = Math.ceil((performance.now() - startedAt) / 1000);
+  console.log(`\nImported ${name} in ${seconds} s. Running servers use it from now on.\n${describeRegion(region)}`);
+}
+
+export default [
+  {
+    name: 'region add',
+    args: ['FILE_OR_URL'],
+    usage: '[--around CITY [--radius KM] | --box=WEST,SOUTH,EAST,NORTH] [--name NAME] [--date YYYY-MM-DD]',
+    summary: 'Import streets, search, gluten-free places and roads from an .osm.pbf, or tiles from a .pmtiles.',
+    options: { around: text, radius: text, box: text, name: text, date: text },
+    run: add,
+  },
+  {
+    name: 'region list',
+    summary: 'Show the imported regions.',
+    async run(server) {
+      const regions = await currentRegions(server);
+      if (regions.length === 0) console.log('There are no regions. Add one with `region add FILE_OR_URL`.');
+      for (const region of regions)
+        console.log(`${region.name} (${Math.ceil((await folderBytes(region.folder)) / 1e6)} MB)\n${describeRegion(region)}`);
+    },
+  },
+  {
+    name: 'region remove',
+    args: ['NAME'],
+    summary: 'Remove a region’s streets, search entries and roads. Its gluten-free places stay.',
+    async run(server, [name]) {
+      if (!(await removeRegion(server, name)))
+        throw new OperatorError(`There is no region called "${name}". See \`region list\`.`);
+      console.log(`Removed ${name}.`);
+    },
+  },
+];

@@ -1,0 +1,28 @@
+import { distanceM } from '../../../domain/geo.js';
+
+const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+
+export const boxHolds = ({ south, north, west, east }, { lat, lng }) =>
+  lat >= south && lat <= north && lng >= west && lng <= east;
+
+export const distanceToBoxM = ({ south, north, west, east }, point) =>
+  distanceM(point, { lat: clamp(point.lat, south, north), lng: clamp(point.lng, west, east) });
+
+export const emptyBox = () => ({ south: 90, north: -90, west: 180, east: -180 });
+
+export function stretchBox(box, lat, lng) {
+  box.south = Math.min(box.south, lat);
+  box.north = Math.max(box.north, lat);
+  box.west = Math.min(box.west, lng);
+  box.east = Math.max(box.east, lng);
+}
+
+/** What two boxes share, or undefined. */
+export function overlapOf(a, b) {
+  const [south, west] = [Math.max(a.south, b.south), Math.max(a.west, b.west)];
+  const [north, east] = [Math.min(a.north, b.north), Math.min(a.east, b.east)];
+  return south <= north && west <= east ? { south, north, west, east } : undefined;
+}
+
+export const boxText = ({ south, north, west, east }) =>
+  [west, south, east, north].map((degrees) => Number(degrees.toFixed(4))).join(',');

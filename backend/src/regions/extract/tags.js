@@ -1,0 +1,66 @@
+// What OpenStreetMap's tags mean for search and for gluten listings.
+import { gfLevelOfTag } from '../../services/osmPlaces.js';
+
+const oneOf = (text) => new Set(text.split(' '));
+
+const EATING = oneOf('restaurant cafe fast_food food_court ice_cream pub bar biergarten bakery pastry');
+const GROCERIES = oneOf('supermarket convenience greengrocer health_food deli butcher farm grocery marketplace');
+const LODGING = oneOf('hotel hostel motel guest_house apartment chalet camp_site caravan_site alpine_hut resort');
+const PARKING = oneOf('parking parking_entrance');
+const OUTINGS = oneOf('theatre cinema arts_centre place_of_worship library planetarium casino nightclub beach peak');
+const SIGHT_KEYS = oneOf('tourism historic leisure');
+const STREET_FURNITURE = oneOf('information bench waste_basket vending_machine post_box atm recycling tree shelter');
+const NOT_STREETS = oneOf('bus_stop platform proposed construction elevator corridor');
+const STATIONS = oneOf('station halt aerodrome terminal');
+const POI_KEYS = [...oneOf('tourism amenity shop leisure historic office craft healthcare natural man_made place')];
+const OTHER_NAME_KEYS = ['name:en', 'int_name', 'alt_name', 'short_name', 'official_name'];
+
+function stopTypeOf(key, value) {
+  if (EATING.has(value)) return 'restaurant';
+  if (GROCERIES.has(value) && key !== 'place') return 'grocery';
+  if (LODGING.has(value)) return 'lodging';
+  if (PARKING.has(value)) return 'parking';
+  return SIGHT_KEYS.has(key) || OUTINGS.has(value) ? 'activity' : 'other';
+}
+
+/** `{ category, type }` for something that a traveller might go to. */
+export function poiKindOf(tags) {
+  const key =
+    POI_KEYS.find((one) => tags[one]) ??
+    ['railway', 'aeroway'].find((one) => STATIONS.has(tags[one])) ??
+    (tags.building && 'building');
+  if (!key || STREET_FURNITURE.has(tags[key])) return undefined;
+  const category = key === 'building' || tags[key] === 'yes' ? key : tags[key];
+  return { category, type: stopTypeOf(key, category) };
+}
+
+/** Most car parks have no name, and are still worth finding. */
+export const nameOf = (tags) =>
+  tags.name ?? (tags.amenity === 'parking' && ['yes', undefined].includes(tags.access) ? 'Parking' : undefined);
+
+export const otherNamesOf = (tags) =>
+  OTHER_NAME_KEYS.map((key) => tags[key])
+    .filter((name) => name && name !== tags.name)
+    .join(';');
+
+export const isStreet = (tags) => Boolean(tags.highway && tags.name) && !NOT_STREETS.has(tags.highway);
+
+const LISTING_CATEGORIES = oneOf('restaurant cafe bakery supermarket');
+
+function listingCategoryOf({ category, type }) {
+  if (LISTING_CATEGORIES.has(category)) return category;
+  return { restaurant: 'restaurant', grocery: 'supermarket' }[type] ?? 'other';
+}
+
+/** The fields that `placeFromOsm` takes, for a named venue that claims gluten-free food. */
+export const listingOf = (tags, kind) =>
+  tags.name &&
+  gfLevelOfTag(tags['diet:gluten_free']) && {
+    name: tags.name,
+    level: tags['diet:gluten_free'],
+    category: listingCategoryOf(kind),
+    website: tags.website ?? tags['contact:website'],
+    phone: tags.phone ?? tags['contact:phone'],
+    opening_hours: tags.opening_hours,
+    check_date: tags['check_date:diet:gluten_free'] ?? tags.check_date,
+  };

@@ -1,0 +1,96 @@
+import { closeSync, openSync, writeFileSync } from 'node:fs';
+import { deflateSync } from 'node:zlib';
+import { PbfWriter } from 'pbf';
+
+const ELEMENTS_PER_BLOCK = 8000;
+const MEMBER_TYPES = ['node', 'way', 'relation'];
+
+const deltas = (values) => values.map((value, i) => value - (i === 0 ? 0 : values[i - 1]));
+const inUnits = (degrees) => Math.round(degrees * 1e7);
+const nest = (pbf, tag, write) => pbf.writeMessage(tag, () => write());
+
+function encode(write) {
+  const pbf = new PbfWriter();
+  write(pbf);
+  return pbf.finish();
+}
+
+function writeNodes(pbf, nodes, idOf) {
+  pbf.writePackedSVarint(1, deltas(nodes.map(({ id }) => id)));
+  pbf.writePackedSVarint(8, deltas(nodes.map(({ lat }) => inUnits(lat))));
+  pbf.writePackedSVarint(9, deltas(nodes.map(({ lon }) => inUnits(lon))));
+  const tagIds = nodes.flatMap(({ tags }) => (tags ? [...Object.entries(tags).flat().map(idOf), 0] : 0));
+  pbf.writePackedVarint(10, tagIds);
+}
+
+function writeWayOrRelation(pbf, { id, tags = {}, refs, members }, idOf) {
+  pbf.writeVarintField(1, id);
+  pbf.writePackedVarint(2, Object.keys(tags).map(idOf));
+  pbf.writePackedVarint(3, Object.values(tags).map(idOf));
+  if (refs) return pbf.writePackedSVarint(8, deltas(refs));
+  const [roles, types] = [members.map(({ role }) => idOf(role)), members.map(({ type }) => MEMBER_TYPES.indexOf(type))];
+  pbf.writePackedVarint(8, roles);
+  pbf.writePackedSVarint(9, deltas(members.map(({ ref }) => ref)));
+  return pbf.writePackedVarint(10, types);
+}
+
+function encodeBlock(elements) {
+  // String 0 is reserved: it ends a node's tags.
+  const strings = new Map();
+  const idOf = (text) => strings.get(text) ?? strings.set(text, strings.size + 1).size;
+  const group = encode((pbf) => {
+    if (elements[0].type === 'node') nest(pbf, 2, () => writeNodes(pbf, elements, idOf));
+    else for (const one of elements) nest(pbf, one.refs ? 3 : 4, () => writeWayOrRelation(pbf, one, idOf));
+  });
+  return encode((pbf) => {
+    nest(pbf, 1, () => ['', ...strings.keys()].forEach((text) => pbf.writeStringField(1, text)));
+    pbf.writeBytesField(2, group);
+  });
+}
+
+const encodeHeader = ({ box, timestampMs }) =>
+  encode((pbf) => {
+    const sides = ['west', 'east', 'north', 'south'];
+    if (box) nest(pbf, 1, () => sides.forEach((side, i) => pbf.writeSVarintField(i + 1, inUnits(box[side]) * 100)));
+    for (const feature of ['OsmSchema-V0.6', 'DenseNodes']) pbf.writeStringField(4, feature);
+    if (timestampMs) pbf.writeVarintField(32, Math.floor(timestampMs / 1000));
+  });
+
+function frame(type, bytes) {
+  const blob = encode((pbf) => {
+    pbf.writeVarintField(2, bytes.length);
+    pbf.writeBytesField(3, deflateSync(bytes));
+  });
+  const header = encode((pbf) => {
+    pbf.writeStringField(1, type);
+    pbf.writeVarintField(3, blob.length);
+  });
+  const length = Buffer.alloc(4);
+  length.writeUInt32BE(header.length);
+  return Buffer.concat([length, header, blob]);
+}
+
+/** Writes sorted elements as an .osm.pbf. `onSize(bytes)` is told how large the file has grown. */
+export function writeExtract(file, header, elements, onSize = () => {}) {
+  const descriptor = openSync(file, 'w');
+  let size = 0;
+  let block = [];
+  function append(bytes) {
+    writeFileSync(descriptor, bytes);
+    onSize((size += bytes.length));
+  }
+  function flush() {
+    if (block.length > 0) append(frame('OSMData', encodeBlock(block)));
+    block = [];
+  }
+  try {
+    append(frame('OSMHeader', encodeHeader(header)));
+    for (const element of elements) {
+      if (block.length === ELEMENTS_PER_BLOCK || element.type !== block[0]?.type) flush();
+      block.push(element);
+    }
+    flush();
+  } finally {
+    closeSync(descriptor);
+  }
+}

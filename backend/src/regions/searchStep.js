@@ -1,0 +1,25 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { OperatorError } from '../http/errors.js';
+import { writeSearchIndex } from '../models/regionIndexWriter.js';
+import { REGION_FILES } from './catalog.js';
+import { readEntries } from './extract/readEntries.js';
+
+const READING_SHARE = 0.7;
+
+/** Writes a region's search index and its gluten listings, and says what the extract holds. */
+export function buildSearch({ folder, onProgress, ...source }) {
+  const { entries, listings, extent, newestEditMs, wayCount } = readEntries({
+    ...source,
+    onProgress: (share) => onProgress(share * READING_SHARE),
+  });
+  if (wayCount === 0) throw new OperatorError('The extract has no streets or buildings. It may be cut short.');
+  writeSearchIndex(path.join(folder, REGION_FILES.search), entries, (share) =>
+    onProgress(READING_SHARE + share * (1 - READING_SHARE)),
+  );
+  writeFileSync(path.join(folder, REGION_FILES.listings), JSON.stringify(listings));
+
+  const counts = { poi: 0, street: 0, address: 0, listing: listings.length };
+  for (const { kind } of entries) counts[kind] += 1;
+  return { counts, extent, newestEditMs };
+}

@@ -1,0 +1,68 @@
+// Gets the file that the operator named, and says what it is.
+import { createWriteStream } from 'node:fs';
+import { open, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { foldText } from '../../../domain/text.js';
+import { OperatorError } from '../http/errors.js';
+
+const NEEDED = 'Give an OpenStreetMap .osm.pbf extract or a .pmtiles archive.';
+
+const WRONG_FILES = [
+  [/^$/, 'The file is empty.'],
+  [/^version https:\/\/git-lfs/, 'The file is a Git LFS pointer, not the data.'],
+  [/^\s*<(!doctype|html)/i, 'The file is a web page. The download may have failed.'],
+  [/^\s*<(\?xml|osm)/, 'The file is XML. Convert it with `osmium cat FILE -o NEW.osm.pbf`.'],
+  [/^(\x1f\x8b|BZh|PK\x03)/, 'The file is a compressed archive. Unpack it first.'],
+  [/^SQLite format/, 'The file is a SQLite database, such as MBTiles. Convert it with `pmtiles convert`.'],
+];
+
+export const isUrl = (source) => /^https?:\/\//i.test(source) && URL.canParse(source);
+
+export const slugOf = (text) => foldText(text).replaceAll(' ', '-').slice(0, 60);
+
+/** `berlin-latest.osm.pbf` and `berlin-270101.osm.pbf` are both `berlin`, so that one replaces the other. */
+export const nameOfSource = (source) =>
+  slugOf(
+    path
+      .basename(isUrl(source) ? new URL(source).pathname : source)
+      .replace(/(-latest|-\d{6,8})?(\.osm)?\.(pbf|pmtiles)$/i, ''),
+  );
+
+/** `checkSize(bytes)` may throw, to refuse a file before it has been fetched. */
+export async function download(url, file, { checkSize, onProgress }) {
+  try {
+    const response = await fetch(url);
+    if (!response.ok) throw new OperatorError(`The download failed: the server answered ${response.status}.`);
+    const total = Number(response.headers.get('content-length'));
+    let received = 0;
+    async function* counted(chunks) {
+      for await (const chunk of chunks) {
+        received += chunk.length;
+        checkSize(Math.max(total, received));
+        onProgress(total ? received / total : 0);
+        yield chunk;
+      }
+    }
+    await pipeline(response.body, counted, createWriteStream(file));
+    onProgress(1);
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    throw new OperatorError(`The download failed: ${error.cause?.message ?? error.message}.`);
+  }
+}
+
+/** `extract` or `archive`, by the file's first bytes. */
+export async function kindOfFile(file) {
+  const stats = await stat(file).catch(() => undefined);
+  if (!stats?.isFile()) throw new OperatorError(`There is no file at ${file}.`);
+  const handle = await open(file).catch((error) => {
+    throw new OperatorError(`The file cannot be read (${error.code}).`);
+  });
+  const { buffer, bytesRead } = await handle.read(Buffer.alloc(64), 0, 64, 0).finally(() => handle.close());
+  const start = buffer.toString('latin1', 0, bytesRead);
+  if (start.startsWith('PMTiles')) return 'archive';
+  if (start.startsWith('OSMHeader', 6)) return 'extract';
+  const [, cause = 'The file is in an unknown format.'] = WRONG_FILES.find(([pattern]) => pattern.test(start)) ?? [];
+  throw new OperatorError(`${cause} ${NEEDED}`);
+}

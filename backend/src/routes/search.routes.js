@@ -1,0 +1,38 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { geocodeInput, reverseQuery, searchQuery } from '../../../domain/schemas/geography.js';
+import { describePoint, geocodeText, searchText } from '../services/geocode.js';
+
+export default [
+  {
+    method: 'get',
+    path: '/search',
+    summary: 'Places, sights, streets, addresses and cities that match `q` as typed so far, best and nearest first.',
+    query: searchQuery,
+    handler: async ({ server, user, query: { q, near, limit } }) => ({
+      items: await searchText(server, q, { near, limit, userId: user.id }),
+      next: null,
+    }),
+  },
+  {
+    method: 'get',
+    path: '/reverse',
+    summary: 'The nearest address to a point, or null.',
+    query: reverseQuery,
+    handler: ({ server, query }) => describePoint(server, query.at),
+  },
+  {
+    method: 'post',
+    path: '/geocode',
+    summary: 'The position of each text, in order. A doubtful match is null.',
+    transaction: false,
+    body: geocodeInput,
+    async handler({ server, body }) {
+      const items = [];
+      for (const text of body.texts) {
+        items.push(await geocodeText(server, text, body.near));
+        await breathe();
+      }
+      return { items };
+    },
+  },
+];

@@ -1,0 +1,62 @@
+import { distanceM } from '../../../domain/geo.js';
+import { parseCoordinates } from './search/coordinates.js';
+import { rankedMatches } from './search/rankedMatches.js';
+import { indexesNear, presentEntry } from './search/regionEntries.js';
+import { hasDigit } from './search/words.js';
+
+const ADDRESS_WITHIN_M = 120;
+const LANDMARK_WITHIN_M = 300;
+const SURE = { nameCover: 0.6, withinM: 150_000, lead: 0.06, rivalBeyondM: 300 };
+const MAX_PARTS_SKIPPED = 2;
+
+/** What to call a point: the nearest address, or else the nearest street or named place. */
+export async function describePoint(server, point) {
+  const nearby = (await indexesNear(server, point, LANDMARK_WITHIN_M))
+    .flatMap((index) => index.around(point, LANDMARK_WITHIN_M))
+    .sort((a, b) => a.distanceM - b.distanceM);
+  const entry = nearby.find((one) => one.kind === 'address' && one.distanceM <= ADDRESS_WITHIN_M) ?? nearby[0];
+  if (!entry) return null;
+  const { name, address } = presentEntry(entry);
+  return { name, address };
+}
+
+async function pastedPoint(server, text) {
+  const point = parseCoordinates(text);
+  if (!point) return undefined;
+  const unnamed = { name: `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`, address: '' };
+  return { kind: 'address', ...((await describePoint(server, point)) ?? unnamed), ...point, type: 'other' };
+}
+
+/** Suggestions for what the user has typed so far, best first. */
+export async function searchText(server, text, { near, userId, limit }) {
+  const pasted = await pastedPoint(server, text);
+  if (pasted) return [pasted];
+  const matches = await rankedMatches(server, text, { near, userId, limit, typing: true });
+  return matches.map((match) => match.present());
+}
+
+async function sureMatch(server, text, near) {
+  const [best, ...others] = await rankedMatches(server, text, { near, limit: 5, typing: false });
+  if (!best?.isComplete || best.nameCover < SURE.nameCover) return undefined;
+  if (near && distanceM(best, near) > SURE.withinM) return undefined;
+  const isRival = (other) =>
+    other.isComplete &&
+    other.match > best.match - SURE.lead &&
+    distanceM(other, best) > SURE.rivalBeyondM &&
+    (!near || distanceM(other, near) <= SURE.withinM);
+  const item = best.present();
+  // The middle of a town is not where anything takes place.
+  return item.kind === 'city' || others.some(isRival) ? undefined : item;
+}
+
+/** The one place that a finished text means, or null when that is in doubt. */
+export async function geocodeText(server, text, near) {
+  // "Room 3, Acme Ltd, Main Street 12" is found by its address once the unknown parts are left off.
+  const parts = text.split(/[,\n]/);
+  const tails = parts.slice(1, MAX_PARTS_SKIPPED + 1).map((_, i) => parts.slice(i + 1));
+  const readings = [text, ...tails.filter(([first]) => hasDigit(first)).map((tail) => tail.join(','))];
+
+  let item = await pastedPoint(server, text);
+  for (const reading of readings) item ??= await sureMatch(server, reading, near);
+  return item ? { name: item.name, address: item.address, lat: item.lat, lng: item.lng, type: item.type } : null;
+}

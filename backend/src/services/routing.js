@@ -1,0 +1,95 @@
+import path from 'node:path';
+import { LRUCache } from 'lru-cache';
+import { distanceM, pointText } from '../../../domain/geo.js';
+import { shorterOrder } from '../../../domain/shortening.js';
+import { boxHolds } from '../regions/boxes.js';
+import { currentRegions, REGION_FILES } from '../regions/catalog.js';
+import { routerOf } from '../regions/roads/router.js';
+import { perServer } from '../runtime.js';
+
+const CACHE_BYTES = 8e6;
+const BYTES_PER_ROUTE = 400;
+// Both ends may be moved up to 1 km to reach a road. A drive that covers little of the gap says nothing about it.
+const MIN_SHARE_OF_GAP = 0.5;
+const WALKABLE_M = 300;
+
+const routeCache = perServer(
+  () =>
+    new LRUCache({
+      maxSize: CACHE_BYTES,
+      sizeCalculation: ({ route }) => BYTES_PER_ROUTE + (route?.polyline.length ?? 0),
+    }),
+);
+
+/** Each region has its own graph, so a drive is routed only where one region holds all of its points. */
+const graphsHolding = async (server, points) =>
+  (await currentRegions(server))
+    .filter(({ hasRoads, box }) => hasRoads && points.every((point) => boxHolds(box, point)))
+    .map(({ folder }) => path.join(folder, REGION_FILES.roads));
+
+/** The first graph's answer that is not null, or the `reason` why there is none. */
+async function firstAnswer(server, points, askGraph) {
+  let reason = 'no_coverage';
+  for (const graphFolder of await graphsHolding(server, points)) {
+    try {
+      const answer = await askGraph(graphFolder);
+      if (answer) return { answer };
+      if (reason === 'no_coverage') reason = 'no_road';
+    } catch (error) {
+      server.log.warn({ problem: error.message }, 'routing failed');
+      reason = 'engine_failed';
+    }
+  }
+  return { reason };
+}
+
+/** The driving route, or `available: false` with a `reason`. It never throws for want of a route. */
+export async function routeBetween(server, from, to) {
+  const points = [from, to].map(({ lat, lng }) => ({ lat, lng }));
+  const straightLineM = Math.round(distanceM(from, to));
+  const { answer, reason } = await firstAnswer(server, points, async (graphFolder) => {
+    const key = `${graphFolder} ${points.map(pointText)}`;
+    let cached = routeCache(server).get(key);
+    if (!cached) {
+      cached = { route: await routerOf(server).ask({ action: 'route', graphFolder, points }) };
+      routeCache(server).set(key, cached);
+    }
+    const { route } = cached;
+    return route && route.distanceM + WALKABLE_M >= straightLineM * MIN_SHARE_OF_GAP ? route : null;
+  });
+  return answer ? { available: true, straightLineM, ...answer } : { available: false, straightLineM, reason };
+}
+
+/** One after another, so that other callers' legs get their turn in between. */
+export async function routeEach(server, pairs) {
+  const routes = [];
+  for (const { from, to } of pairs) routes.push(await routeBetween(server, from, to));
+  return routes;
+}
+
+async function drivingTimeS(server, points) {
+  const legs = await routeEach(
+    server,
+    points.slice(1).map((to, i) => ({ from: points[i], to })),
+  );
+  return legs.reduce((sum, leg) => sum + (leg.available ? leg.durationS : Infinity), 0);
+}
+
+/** A quicker order for points, of which the `fixed` ones stay put. Both times are those that the itinerary would show. */
+export async function proposeOrder(server, points) {
+  const { answer: durations, reason } = await firstAnswer(server, points, (graphFolder) =>
+    routerOf(server).ask({ action: 'durations', graphFolder, points }),
+  );
+  const beforeS = durations ? await drivingTimeS(server, points) : Infinity;
+  if (beforeS === Infinity) return { available: false, reason: reason ?? 'no_road' };
+
+  const isFixed = points.map(({ fixed }) => fixed);
+  const order = shorterOrder(durations, isFixed);
+  const afterS = await drivingTimeS(
+    server,
+    order.map((i) => points[i]),
+  );
+  return afterS < beforeS
+    ? { available: true, order, beforeS, afterS }
+    : { available: true, order: [...points.keys()], beforeS, afterS: beforeS };
+}

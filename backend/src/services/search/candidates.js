@@ -1,0 +1,82 @@
+// Fetches what might answer a query from each source, in one shape for ranking.js.
+import { findPlacesByWords } from '../../models/placeWords.js';
+import { citiesNamed, searchCities } from '../gazetteer.js';
+import { presentPlace } from '../placeView.js';
+import { indexesNear, presentEntry } from './regionEntries.js';
+import { hasDigit } from './words.js';
+
+const PLACES = 24;
+const PLACE_TERMS = 3;
+const CITIES = 4;
+const BOOST = { place: 0.03, street: 0.01, cityByTenfoldPopulation: 0.06 };
+
+export const lookupOf = (term, withTypos) => ({
+  words: withTypos ? [...term.synonyms, ...term.typos()] : term.synonyms,
+  prefix: term.isUnfinished ? term.word : undefined,
+});
+
+export async function placeCandidates(db, { terms, near, userId, withTypos }) {
+  const telling = terms.filter((term) => terms.length === 1 || term.word.length > 1).slice(0, PLACE_TERMS);
+  if (telling.length === 0) return [];
+  const lookups = telling.map((term) => lookupOf(term, withTypos));
+  return (await findPlacesByWords(db, { terms: lookups, near, userId, limit: PLACES })).map((place) => {
+    const { id, osmId, name, address, lat, lng, type, category } = place;
+    return {
+      key: id,
+      osmId,
+      names: [name],
+      context: `${address} ${category ?? type} gluten free`,
+      lat,
+      lng,
+      isPlace: true,
+      boost: BOOST.place,
+      present: () => ({ kind: 'place', name, address, lat, lng, type, category, place: presentPlace(place) }),
+    };
+  });
+}
+
+const entryCandidate = (entry) => ({
+  key: `${entry.kind} ${entry.id} ${entry.name}`,
+  osmId: entry.osmId,
+  names: [entry.name, ...entry.otherNames.split(';').filter(Boolean)],
+  context: `${entry.street} ${entry.town} ${entry.category ?? ''}`,
+  lat: entry.lat,
+  lng: entry.lng,
+  boost: entry.kind === 'street' ? BOOST.street : 0,
+  present: () => presentEntry(entry),
+});
+
+/** Entries that have every one of some set of terms, or whose whole name is one of `wholeNames`. */
+export async function entryCandidates(server, { termSets, wholeNames = [], near, withTypos }) {
+  const lookups = new Map(termSets.flat().map((term) => [term, lookupOf(term, withTypos)]));
+  return (await indexesNear(server, near))
+    .flatMap((index) => {
+      const matches = termSets.flatMap((terms) => {
+        const wanted = terms.map((term) => lookups.get(term));
+        const named = index.matching('names', wanted, near);
+        if (terms.length === 1) return named;
+        const addresses = terms.some(({ word }) => hasDigit(word)) ? index.matching('addresses', wanted, near) : [];
+        return [...named, ...addresses, ...(named.length > 0 ? [] : index.matching('namesAtAddresses', wanted, near))];
+      });
+      return [...index.named(wholeNames, near), ...matches];
+    })
+    .map(entryCandidate);
+}
+
+export function cityCandidates(text) {
+  if (hasDigit(text)) return [];
+  // The gazetteer also knows a town by its names in other languages.
+  const calledExactlyThat = new Set(citiesNamed(text).map(({ id }) => id));
+  return searchCities(text, CITIES).map(({ id, name, region, country, lat, lng, population }) => {
+    const address = [region, country].filter(Boolean).join(', ');
+    return {
+      key: `city ${id}`,
+      names: calledExactlyThat.has(id) ? [name, text] : [name],
+      context: address,
+      lat,
+      lng,
+      boost: BOOST.cityByTenfoldPopulation * Math.log10((population + 100) / 10_000),
+      present: () => ({ kind: 'city', name, address, lat, lng, type: 'other', cityId: id }),
+    };
+  });
+}

@@ -1,0 +1,75 @@
+import { distanceM } from '../../../../domain/geo.js';
+import { foldText } from '../../../../domain/text.js';
+import { cityCandidates, entryCandidates, placeCandidates } from './candidates.js';
+import { parseQuery } from './query.js';
+import { distanceCost, matchOf } from './ranking.js';
+
+// Past this score, looking harder would find nothing better.
+const GOOD_SCORE = 0.8;
+const SAME_VENUE_WITHIN_M = 80;
+const MAX_TERMS_TO_THIN = 6;
+const LARGE_TOWN = 50_000;
+const TRIP_REACH_M = 50_000;
+
+/** Ways to leave words out: the tail of a pasted address, or one word that the map does not have. */
+function thinnedSets(terms) {
+  const heads = terms.slice(2).map((_, i) => terms.slice(0, i + 2));
+  const lessOne = terms.length <= MAX_TERMS_TO_THIN ? terms.map((_, i) => terms.toSpliced(i, 1)) : [];
+  return [...heads, ...(terms.length > 2 ? lessOne.slice(0, -1) : lessOne)].filter((set) => set.length > 0);
+}
+
+/** "pizza rome" means Rome, wherever the trip is. */
+function focusOf(terms, near) {
+  const towns = terms.slice(1).flatMap((term) => term.towns());
+  if (near && towns.some((town) => distanceM(town, near) < TRIP_REACH_M)) return near;
+  return towns.filter((town) => town.population > LARGE_TOWN).sort((a, b) => b.population - a.population)[0] ?? near;
+}
+
+const isSameVenue = (a, b) =>
+  (a.osmId && a.osmId === b.osmId) ||
+  (distanceM(a, b) < SAME_VENUE_WITHIN_M && foldText(a.names[0]) === foldText(b.names[0]));
+
+/** A venue that is both a listed place and on the map is shown once, as the place. */
+function withoutRepeats(ranked, limit) {
+  const places = ranked.filter(({ isPlace }) => isPlace);
+  const kept = [];
+  for (const found of ranked) {
+    const shown = found.isPlace ? found : { ...found, ...places.find((place) => isSameVenue(place, found)) };
+    if (!kept.some((other) => isSameVenue(other, shown))) kept.push(shown);
+    if (kept.length === limit) break;
+  }
+  return kept;
+}
+
+/** The best answers to a text. It looks for the words as typed, then for typos, then for fewer words. */
+export async function rankedMatches(server, text, { near, userId, typing, limit }) {
+  const query = parseQuery(text, { typing });
+  const terms = query.terms.filter(({ isPostcode }) => !isPostcode);
+  if (terms.length === 0) return [];
+  const found = new Map();
+
+  function rank(candidates, withTypos) {
+    for (const candidate of new Map(candidates.map((one) => [one.key, one])).values()) {
+      const fit = matchOf(query, candidate, withTypos);
+      const score = fit.match + candidate.boost - distanceCost(candidate, near);
+      if (fit.match > 0) found.set(candidate.key, Object.assign(candidate, fit, { score }));
+    }
+    return [...found.values()].some(({ isComplete, score }) => isComplete && score >= GOOD_SCORE);
+  }
+
+  async function look(wholeNames, withTypos) {
+    const places = await placeCandidates(server.db, { terms, near, userId, withTypos });
+    const entries = await entryCandidates(server, { termSets: [terms], wholeNames, near, withTypos });
+    return rank([...places, ...entries], withTypos);
+  }
+
+  rank(cityCandidates(text), false);
+  const isAnswered = (await look([query.whole], false)) || (await look([...query.wholeTypos()], true));
+  if (!isAnswered && terms.length > 1) {
+    const focus = focusOf(terms, near);
+    if (focus !== near) rank(await placeCandidates(server.db, { terms, near: focus, userId }), true);
+    rank(await entryCandidates(server, { termSets: thinnedSets(terms), near: focus, withTypos: true }), true);
+  }
+  const ranked = [...found.values()].sort((a, b) => b.isComplete - a.isComplete || b.score - a.score);
+  return withoutRepeats(ranked, limit);
+}

@@ -1,0 +1,70 @@
+import { distanceM } from '../../../../domain/geo.js';
+import { areaAt } from '../gazetteer.js';
+import { compact, hasDigit, wordsOf } from './words.js';
+
+const FIT = { same: 1, synonym: 0.97, typo: 0.75, unfinishedNumber: 0.45, inContext: 0.75 };
+const WHOLE_NAME = { same: 1.04, typo: 0.92 };
+// A match is this much about how many typed words were found, and the rest about how much of the name they cover.
+const QUERY_SHARE = 0.6;
+const MIN_QUERY_COVER = 0.45;
+const COST_OF_DOUBLING_DISTANCE = 0.035;
+const TOWN_REACH_M = 30_000;
+
+function fitOf(term, word, withTypos) {
+  if (word === term.word) return FIT.same;
+  if (term.synonyms.includes(word)) return FIT.synonym;
+  if (term.isUnfinished && word.startsWith(term.word))
+    return hasDigit(term.word) ? FIT.unfinishedNumber : 0.6 + (0.3 * term.word.length) / word.length;
+  return withTypos && term.typos().has(word) ? FIT.typo : 0;
+}
+
+function bestFit(term, words, withTypos) {
+  const fits = words.map((word) => fitOf(term, word, withTypos));
+  const fit = Math.max(0, ...fits);
+  return { fit, at: fits.indexOf(fit) };
+}
+
+const namesTheArea = (term, point) =>
+  term.isPostcode ||
+  areaAt(point).words.has(term.word) ||
+  term.towns().some((town) => distanceM(town, point) < TOWN_REACH_M);
+
+function matchName(query, nameWords, candidate, withTypos) {
+  const whole = compact(nameWords);
+  if (whole === query.whole) return { match: WHOLE_NAME.same, nameCover: 1, isComplete: true };
+
+  const unused = [...nameWords];
+  let [inName, inContext, counted, missed] = [0, 0, 0, 0];
+  for (const [i, term] of query.terms.entries()) {
+    const { fit, at } = bestFit(term, unused, withTypos);
+    if (fit > 0) {
+      inName += fit;
+      unused.splice(at, 1);
+    } else {
+      // Naming the town or country neither helps nor harms, unless it is the wrong one.
+      if (i > 0 && inName + inContext > 0 && namesTheArea(term, candidate)) continue;
+      candidate.contextWords ??= wordsOf(candidate.context);
+      const contextFit = bestFit(term, candidate.contextWords, withTypos).fit;
+      inContext += contextFit * FIT.inContext;
+      if (contextFit === 0) missed += 1;
+    }
+    counted += 1;
+  }
+  const [queryCover, nameCover] = [(inName + inContext) / counted, inName / (nameWords.length || 1)];
+  const match = queryCover < MIN_QUERY_COVER ? 0 : QUERY_SHARE * queryCover + (1 - QUERY_SHARE) * nameCover;
+  if (withTypos && match < WHOLE_NAME.typo && query.wholeTypos().has(whole))
+    return { match: WHOLE_NAME.typo, nameCover: FIT.typo, isComplete: true };
+  return { match, nameCover, isComplete: missed === 0 };
+}
+
+/**
+ * How well a candidate, `{ names, context, lat, lng }`, answers the query: `match` from 0 to about 1,
+ * the share of its name that was typed, and whether every typed word is accounted for.
+ */
+export const matchOf = (query, candidate, withTypos) =>
+  candidate.names
+    .map((name) => matchName(query, wordsOf(name), candidate, withTypos))
+    .reduce((best, other) => (other.match > best.match ? other : best));
+
+export const distanceCost = (point, near) =>
+  near ? COST_OF_DOUBLING_DISTANCE * Math.log2(1 + distanceM(point, near) / 1000) : 0;

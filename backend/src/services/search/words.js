@@ -1,0 +1,49 @@
+// How text is split for search, and which other words a typed word may stand for.
+import { foldText } from '../../../../domain/text.js';
+
+const SAME_MEANING = [
+  'st street', 'st saint', 'st sankt', 'ave avenue', 'av avenue', 'av avenida', 'rd road', 'blvd boulevard',
+  'bd boulevard', 'dr drive', 'ln lane', 'pl place', 'pl platz', 'sq square', 'ct court', 'hwy highway',
+  'ter terrace', 'mt mount', 'n north', 's south', 'e east', 'w west', 'hbf hauptbahnhof', '1st first',
+  '2nd second', '3rd third', '4th fourth', '5th fifth', '6th sixth', '7th seventh', '8th eighth', '9th ninth',
+].map((pair) => pair.split(' ')); // prettier-ignore
+
+const ALPHABETS = ['abcdefghijklmnopqrstuvwxyz', 'абвгдежзиклмнопрстуфхцчшщъыьэюяі', 'αβγδεζηθικλμνξοπρστυφχψω'];
+const MIN_TYPO_LENGTH = 3;
+const MAX_TYPO_LENGTH = 40;
+
+export const hasDigit = (text) => /\d/.test(text);
+
+/** "12a" and "12 A" are the same house. */
+export const wordsOf = (text) =>
+  foldText(text)
+    .replace(/(\d)([a-z])\b/g, '$1 $2')
+    .split(' ')
+    .filter(Boolean);
+
+/** A whole name without its spaces, so that "Haupt Straße" finds "Hauptstraße". */
+export const compact = (words) => words.join('');
+
+/** The word, its abbreviations and what it abbreviates. */
+export function synonymsOf(word) {
+  const paired = SAME_MEANING.filter((pair) => pair.includes(word)).flat();
+  return [...new Set([word, ...paired, word.replace(/str$/, 'strasse'), word.replace(/([aou])e/g, '$1')])];
+}
+
+/** Everything one slip away: a letter missed, added, changed, or swapped with the next. Digits are never guessed. */
+export function typosOf(word) {
+  if (word.length < MIN_TYPO_LENGTH || word.length > MAX_TYPO_LENGTH) return [];
+  const alphabet = ALPHABETS.find((letters) => [...word].some((letter) => letters.includes(letter)));
+  if (!alphabet || !word.isWellFormed() || [...word].length !== word.length) return [];
+  const typos = new Set();
+  for (let i = 0; i <= word.length; i += 1) {
+    const [before, rest] = [word.slice(0, i), word.slice(i)];
+    for (const letter of alphabet) typos.add(before + letter + rest);
+    if (!rest || hasDigit(rest[0])) continue;
+    typos.add(before + rest.slice(1));
+    for (const letter of alphabet) typos.add(before + letter + rest.slice(1));
+    if (rest.length > 1) typos.add(before + rest[1] + rest[0] + rest.slice(2));
+  }
+  typos.delete(word);
+  return [...typos];
+}

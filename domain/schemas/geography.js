@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { MAX_LEGS_PER_BATCH } from '../routes.js';
+import { MAX_STOPS_TO_SHORTEN } from '../shortening.js';
+import { flag, latitude, longitude, optionalText, paging, point, searchText } from './common.js';
+
+const MAX_TEXTS_PER_BATCH = 100;
+
+const position = z.object({ lat: latitude, lng: longitude }, { error: 'Give a position as { lat, lng }.' });
+
+const listOf = (item, name, max) =>
+  z.array(item, { error: `${name} must be a list.` }).max(max, { error: `Send at most ${max} ${name} at a time.` });
+
+export const searchQuery = z.object({
+  q: searchText,
+  near: point.optional(),
+  limit: paging.limit.unwrap().default(10),
+});
+
+export const reverseQuery = z.object({ at: point });
+
+export const geocodeInput = z.object({
+  texts: listOf(optionalText('A location', 1000), 'texts', MAX_TEXTS_PER_BATCH),
+  near: z.union([position, point], { error: 'Give near as { lat, lng }.' }).nullish(),
+});
+
+export const routeQuery = z.object({ from: point, to: point });
+
+export const routesInput = z.object({
+  pairs: listOf(z.object({ from: position, to: position }), 'pairs', MAX_LEGS_PER_BATCH),
+});
+
+export const shorterOrderInput = z.object({
+  points: listOf(position.extend({ fixed: flag.default(false) }), 'points', MAX_STOPS_TO_SHORTEN).min(2, {
+    error: 'Send at least 2 points.',
+  }),
+});
