@@ -13,7 +13,7 @@ const WRONG_FILES = [
   [/^version https:\/\/git-lfs/, 'The file is a Git LFS pointer, not the data.'],
   [/^\s*<(!doctype|html)/i, 'The file is a web page. The download may have failed.'],
   [/^\s*<(\?xml|osm)/, 'The file is XML. Convert it with `osmium cat FILE -o NEW.osm.pbf`.'],
-  [/^(\x1f\x8b|BZh|PK\x03)/, 'The file is a compressed archive. Unpack it first.'],
+  [/^(.\x8b|BZh|PK)/, 'The file is a compressed archive. Unpack it first.'],
   [/^SQLite format/, 'The file is a SQLite database, such as MBTiles. Convert it with `pmtiles convert`.'],
 ];
 

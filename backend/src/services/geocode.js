@@ -6,7 +6,7 @@ import { hasDigit } from './search/words.js';
 
 const ADDRESS_WITHIN_M = 120;
 const LANDMARK_WITHIN_M = 300;
-const SURE = { nameCover: 0.6, withinM: 150_000, lead: 0.06, rivalBeyondM: 300 };
+const SURE = { nameCover: 0.72, withinM: 150_000, lead: 0.06, rivalBeyondM: 300 };
 const MAX_PARTS_SKIPPED = 2;
 
 /** What to call a point: the nearest address, or else the nearest street or named place. */

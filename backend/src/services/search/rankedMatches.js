@@ -6,6 +6,8 @@ import { distanceCost, matchOf } from './ranking.js';
 
 // Past this score, looking harder would find nothing better.
 const GOOD_SCORE = 0.8;
+// A loose match is worth showing only when it is near.
+const LOOSE = { matchBelow: 0.68, minScore: 0.35 };
 const SAME_VENUE_WITHIN_M = 80;
 const MAX_TERMS_TO_THIN = 6;
 const LARGE_TOWN = 50_000;
@@ -52,7 +54,8 @@ export async function rankedMatches(server, text, { near, userId, typing, limit 
     for (const candidate of new Map(candidates.map((one) => [one.key, one])).values()) {
       const fit = matchOf(query, candidate, withTypos);
       const score = fit.match + candidate.boost - distanceCost(candidate, near);
-      if (fit.match > 0) found.set(candidate.key, Object.assign(candidate, fit, { score }));
+      if (fit.match >= LOOSE.matchBelow || (fit.match > 0 && score >= LOOSE.minScore))
+        found.set(candidate.key, Object.assign(candidate, fit, { score }));
     }
     return [...found.values()].some(({ isComplete, score }) => isComplete && score >= GOOD_SCORE);
   }

@@ -2,20 +2,23 @@ import { distanceM } from '../../../../domain/geo.js';
 import { areaAt } from '../gazetteer.js';
 import { compact, hasDigit, wordsOf } from './words.js';
 
-const FIT = { same: 1, synonym: 0.97, typo: 0.75, unfinishedNumber: 0.45, inContext: 0.75 };
-const WHOLE_NAME = { same: 1.04, typo: 0.92 };
+const FIT = { same: 1, synonym: 0.97, unfinishedNumber: 0.45, inContext: 0.75 };
+const WHOLE_NAME_FIT = 1.04;
 // A match is this much about how many typed words were found, and the rest about how much of the name they cover.
 const QUERY_SHARE = 0.6;
 const MIN_QUERY_COVER = 0.45;
 const COST_OF_DOUBLING_DISTANCE = 0.035;
 const TOWN_REACH_M = 30_000;
 
+// A short word is one letter away from many others, so a typo in it proves less.
+const typoFit = (word) => Math.min(0.9, 0.45 + 0.05 * word.length);
+
 function fitOf(term, word, withTypos) {
   if (word === term.word) return FIT.same;
   if (term.synonyms.includes(word)) return FIT.synonym;
   if (term.isUnfinished && word.startsWith(term.word))
     return hasDigit(term.word) ? FIT.unfinishedNumber : 0.6 + (0.3 * term.word.length) / word.length;
-  return withTypos && term.typos().has(word) ? FIT.typo : 0;
+  return withTypos && term.typos().has(word) ? typoFit(word) : 0;
 }
 
 function bestFit(term, words, withTypos) {
@@ -31,7 +34,7 @@ const namesTheArea = (term, point) =>
 
 function matchName(query, nameWords, candidate, withTypos) {
   const whole = compact(nameWords);
-  if (whole === query.whole) return { match: WHOLE_NAME.same, nameCover: 1, isComplete: true };
+  if (whole === query.whole) return { match: WHOLE_NAME_FIT, nameCover: 1, isComplete: true };
 
   const unused = [...nameWords];
   let [inName, inContext, counted, missed] = [0, 0, 0, 0];
@@ -52,8 +55,8 @@ function matchName(query, nameWords, candidate, withTypos) {
   }
   const [queryCover, nameCover] = [(inName + inContext) / counted, inName / (nameWords.length || 1)];
   const match = queryCover < MIN_QUERY_COVER ? 0 : QUERY_SHARE * queryCover + (1 - QUERY_SHARE) * nameCover;
-  if (withTypos && match < WHOLE_NAME.typo && query.wholeTypos().has(whole))
-    return { match: WHOLE_NAME.typo, nameCover: FIT.typo, isComplete: true };
+  if (withTypos && match < typoFit(whole) && query.wholeTypos().has(whole))
+    return { match: typoFit(whole), nameCover: typoFit(whole), isComplete: true };
   return { match, nameCover, isComplete: missed === 0 };
 }
 
