@@ -25,14 +25,15 @@ const caches = perServer(() => ({
 
 const archiveAt = (server, file, version) => caches(server).archives.memo(`${file} ${version}`, { context: file });
 
-/** An archive's bytes for a tile, cut from a wider tile where the archive stops short of its zoom. */
+/** An archive's `bytes` for a tile. Where it stops short of that zoom, they are cut from its tile at zoom `detail`. */
 async function readTile(archive, tile) {
   const { maxZoom } = await archive.getHeader();
   const stored = ancestorAt(tile, Math.min(tile.z, maxZoom));
   const found = await archive.getZxy(stored.z, stored.x, stored.y);
   if (!found) return undefined;
   const bytes = new Uint8Array(found.data);
-  return stored.z === tile.z ? bytes : encodeTile(slicer(tileAsGeoJson(bytes, stored))(tile));
+  if (stored.z === tile.z) return { bytes, detail: tile.z };
+  return { bytes: encodeTile(slicer(tileAsGeoJson(bytes, stored))(tile)), detail: stored.z };
 }
 
 function isNear({ south, north, west, east }, { z, x, y }) {
@@ -41,6 +42,7 @@ function isNear({ south, north, west, east }, { z, x, y }) {
   return x >= first.x - 1 && x <= last.x + 1 && y >= first.y - 1 && y <= last.y + 1;
 }
 
+/** The most detailed tiles that the regions have here. */
 async function regionTiles(server, regions, tile) {
   const reads = regions
     .filter(({ box }) => isNear(box, tile))
@@ -50,7 +52,9 @@ async function regionTiles(server, regions, tile) {
         if (error.code !== 'ENOENT') throw error;
       }),
     );
-  return (await Promise.all(reads)).filter(Boolean);
+  const found = (await Promise.all(reads)).filter(Boolean);
+  const finest = Math.max(...found.map(({ detail }) => detail));
+  return found.filter(({ detail }) => detail === finest).map(({ bytes }) => bytes);
 }
 
 /** The regions' features on the world's. Where both have a sea or town names, the regions' are better. */
@@ -67,7 +71,7 @@ function layOver(world, streets, z) {
 }
 
 async function drawTile(server, regions, tile) {
-  if (tile.z <= WORLD_MAX_ZOOM) return readTile(archiveAt(server, WORLD_FILE), tile);
+  if (tile.z <= WORLD_MAX_ZOOM) return (await readTile(archiveAt(server, WORLD_FILE), tile)).bytes;
 
   const streets = await regionTiles(server, regions, tile);
   // Only a ready-made archive has land of its own, and it is complete wherever it has a tile.
@@ -76,7 +80,7 @@ async function drawTile(server, regions, tile) {
 
   const coast = await readTile(archiveAt(server, COAST_FILE), tile);
   return encodeTile(
-    layOver(coast ? decodeTile(coast).filter(shownAt(tile.z)) : [], streets.flatMap(decodeTile), tile.z),
+    layOver(coast ? decodeTile(coast.bytes).filter(shownAt(tile.z)) : [], streets.flatMap(decodeTile), tile.z),
   );
 }
 
