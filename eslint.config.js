@@ -7,7 +7,7 @@ export default [
   js.configs.recommended,
   ...expo,
   {
-    settings: { 'import/ignore': ['node_modules/react-native/', '\\.json$'] },
+    settings: { 'import/ignore': ['node_modules/react-native/', 'datetimepicker', '\\.json$'] },
     rules: {
       // With no type checker, these catch a misspelt or removed API.
       'import/named': 'error',

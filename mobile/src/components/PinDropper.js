@@ -1,0 +1,45 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasLocation, pointText } from '../../../domain/geo.js';
+import { api } from '../api/client';
+import { t } from '../i18n';
+import { MapView } from '../map/MapView';
+import { radius } from '../theme';
+import { Button } from './Button';
+import { Stack } from './Layout';
+import { Text } from './Text';
+
+/** A map to tap. `onPick` gets `{ name, address, lat, lng }`, named after the nearest address when one is known. */
+export function PinDropper({ pin, near, type = 'other', onPick }) {
+  const view = useRef(null);
+  const latest = useRef(null);
+  const [start] = useState(() => [pin, near].find(hasLocation));
+
+  async function drop({ lat, lng }) {
+    const point = { lat, lng };
+    latest.current = point;
+    onPick({ ...point, name: t('common.venue.droppedPin'), address: '' });
+    // With no connection the pin simply keeps its plain name.
+    const found = await api.get('/reverse', { at: pointText(point) }).catch(() => null);
+    if (found && latest.current === point) onPick({ ...point, name: found.name, address: found.address });
+  }
+
+  return (
+    <Stack gap="sm">
+      <Text variant="meta">{t('common.venue.tapMap')}</Text>
+      <View style={styles.map}>
+        <MapView
+          pins={hasLocation(pin) ? [{ id: 'pin', lat: pin.lat, lng: pin.lng, type, title: t('common.venue.droppedPin') }] : []}
+          center={start && { lat: start.lat, lng: start.lng, zoom: 14 }}
+          onMapPress={drop}
+          onViewChange={(centre) => (view.current = centre)}
+          accessibilityLabel={t('common.venue.pinMap')}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <Button small kind="plain" title={t('common.venue.useCentre')} onPress={() => (view.current ?? start) && drop(view.current ?? start)} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 300, borderRadius: radius.card, overflow: 'hidden' } });

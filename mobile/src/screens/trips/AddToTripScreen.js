@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { can } from '../../../../domain/permissions.js';
+import { Button, Card, ListRow, Loaded, Notice, Page, Placeholder, Text, toast } from '../../components';
+import { dayTitle } from '../../components/DayPills';
+import { t } from '../../i18n';
+import { dateRangeText } from '../../i18n/format';
+import { leaveScreen, openTrip } from '../../navigation/actions';
+import { tripActions, useTrip, useTripCards } from '../../sync';
+
+/** Adds `stops` (fields, each with an optional `place`) to a day of a trip. `date` marks the day that suits. */
+export default function AddToTripScreen({ route, navigation }) {
+  const { stops = [], date } = route.params ?? {};
+  const cards = useTripCards();
+  const editable = cards.data?.filter((card) => can(card.role, 'edit'));
+  const [chosenId, setChosenId] = useState(null);
+  const tripId = chosenId ?? (editable?.length === 1 ? editable[0].id : null);
+  const what = stops.length === 1 ? stops[0].title : t('trips.stopCount', { count: stops.length });
+
+  const add = useMutation({
+    async mutationFn({ dayId, number }) {
+      for (const { place, ...fields } of stops) await tripActions.addStop(tripId, { ...fields, dayId }, { place });
+      toast(t('trips.addStop.added', { title: what, number }), { title: t('trips.addTo.open'), onPress: () => openTrip(tripId) });
+      leaveScreen(navigation);
+    },
+  });
+  const startTrip = () => navigation.replace('TripEditor', { firstStop: stops, ...(date && { startDate: date }) });
+
+  return (
+    <Page kicker={what} title={t('trips.addTo.title')}>
+      <Notice tone="danger" message={add.error?.message} />
+      {tripId ? (
+        <DayChoice tripId={tripId} date={date} disabled={add.isPending || add.isSuccess} onChoose={add.mutate} />
+      ) : (
+        <Loaded query={{ ...cards, data: editable }}>
+          {(trips) =>
+            trips.length > 0 ? (
+              <Card>
+                {trips.map((trip) => (
+                  <ListRow key={trip.id} icon={Luggage} title={trip.title} detail={dateRangeText(trip)} onPress={() => setChosenId(trip.id)} />
+                ))}
+              </Card>
+            ) : (
+              <Placeholder icon={Luggage} title={t('trips.addTo.noTrips')} message={t('trips.addTo.noTripsMessage')} />
+            )
+          }
+        </Loaded>
+      )}
+      {chosenId && <Button kind="plain" title={t('trips.addTo.otherTrip')} onPress={() => setChosenId(null)} />}
+      <Button kind="soft" icon={Plus} title={t('trips.addTo.newTrip')} onPress={startTrip} />
+    </Page>
+  );
+}
+
+function DayChoice({ tripId, date, disabled, onChoose }) {
+  return (
+    <Loaded query={useTrip(tripId)}>
+      {(trip) => (
+        <Card>
+          <Text variant="heading">{trip.title}</Text>
+          {trip.days.map((day, i) => (
+            <ListRow
+              key={day.id}
+              icon={CalendarDays}
+              title={dayTitle(day, i)}
+              detail={day.date === date ? t('trips.addTo.suits') : t('trips.stopCount', { count: trip.stops.filter((stop) => stop.dayId === day.id).length })}
+              disabled={disabled}
+              onPress={() => onChoose({ dayId: day.id, number: i + 1 })}
+            />
+          ))}
+        </Card>
+      )}
+    </Loaded>
+  );
+}

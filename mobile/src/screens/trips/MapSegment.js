@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { can } from '../../../../domain/permissions.js';
+import { Button, Card } from '../../components';
+import { StopSummary } from '../../components/StopSummary';
+import { TripMap } from '../../components/TripMap';
+import { t } from '../../i18n';
+import { space } from '../../theme';
+
+const OVERLAY_ROOM = { top: 0, bottom: 150 };
+
+export function MapSegment({ trip, legs, dayId, selectedId, onSelect, onOpenStop }) {
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const selected = trip.stops.find((stop) => stop.id === selectedId && (!dayId || stop.dayId === dayId));
+  const addStop = () => navigation.navigate('AddStop', { tripId: trip.id, dayId: dayId ?? trip.days[0].id });
+
+  return (
+    <>
+      <TripMap days={trip.days} stops={trip.stops} legs={legs} dayId={dayId} destination={trip} selectedId={selected?.id} onPinPress={onSelect} onMapPress={() => onSelect(null)} insets={OVERLAY_ROOM} style={StyleSheet.absoluteFill} />
+      <View style={[styles.overlay, { bottom: bottom + space.xl }]}>
+        {selected ? (
+          <Card onPress={() => onOpenStop(selected.id)} testID="pin-card" style={styles.card}>
+            <StopSummary stop={selected} place={trip.places[selected.placeId]} number={selected.orderIndex + 1} noteLines={2} />
+          </Card>
+        ) : (
+          can(trip.role, 'edit') && <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'box-none' },
+  card: { width: '100%', maxWidth: 460 },
+});

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { dayChanges } from '../../../../domain/schemas/trips.js';
+import { Button, Notice, Page } from '../../components';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { leaveScreen } from '../../navigation/actions';
+import { tripActions } from '../../sync';
+import { NoteFields } from './NoteFields';
+import { WithTrip } from './WithTrip';
+
+export default function NoteEditorScreen({ route: { params }, navigation }) {
+  return <WithTrip tripId={params.tripId}>{(trip) => <NoteForm trip={trip} dayId={params.dayId} navigation={navigation} />}</WithTrip>;
+}
+
+function NoteForm({ trip, dayId, navigation }) {
+  const [dayIndex] = useState(trip.days.findIndex((day) => day.id === dayId));
+  // The version that the user started from, whatever polls bring meanwhile.
+  const [opened] = useState(trip.days[dayIndex] ?? { ...trip, updatedAt: trip.noteUpdatedAt });
+  const form = useForm({
+    schema: dayChanges,
+    initial: { note: opened.note, notePrivate: opened.notePrivate },
+    async onSubmit(input) {
+      const changes = Object.fromEntries(form.changed.map((name) => [name, input[name]]));
+      const base = { baseUpdatedAt: opened.updatedAt };
+      if (form.dirty) await (dayIndex >= 0 ? tripActions.editDay(trip.id, dayId, changes, base) : tripActions.editTripNote(trip.id, changes, base));
+      leaveScreen(navigation);
+    },
+  });
+  useDiscardGuard(form.dirty && !form.busy);
+
+  return (
+    <Page kicker={trip.title} title={dayIndex >= 0 ? t('trips.note.ofDay', { number: dayIndex + 1 }) : t('trips.note.ofTrip')} footer={<Button title={t('common.save')} busy={form.busy} onPress={form.submit} />}>
+      <NoteFields form={form} autoFocus />
+      <Notice tone="danger" message={form.problem} />
+    </Page>
+  );
+}

@@ -1,0 +1,75 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { addDays, deviceDate, formatDate } from '../../../../domain/dates.js';
+import { Card, RoundButton, Row, Text, Touchable } from '../../components';
+import { t } from '../../i18n';
+import { radius, space, TARGET, themedStyles } from '../../theme';
+
+const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
+
+/** The dates of the Monday-to-Sunday weeks that a month touches. */
+function weeksOf(month) {
+  const monday = addDays(month, -((Number(formatDate(month, 'd')) + 6) % 7));
+  return Array.from({ length: 42 }, (_, i) => addDays(monday, i)).filter((_date, i, dates) => firstOfMonth(dates[i - (i % 7)]) <= month);
+}
+
+/** The first tap picks the first day, and the second the last. */
+export function RangeCalendar({ startDate, endDate, onChange }) {
+  const styles = useStyles();
+  const [today] = useState(() => deviceDate(new Date()));
+  const [browsed, setBrowsed] = useState(null);
+  const [awaitsEnd, setAwaitsEnd] = useState(false);
+  const knownStart = /^(19|2[01])\d\d-/.test(startDate) ? startDate : today;
+  const month = browsed?.from === startDate ? browsed.month : firstOfMonth(knownStart);
+  const turn = (days) => () => setBrowsed({ from: startDate, month: firstOfMonth(addDays(month, days)) });
+  const dates = weeksOf(month);
+
+  function pick(date) {
+    const isEnd = awaitsEnd && date >= startDate;
+    onChange({ startDate: isEnd ? startDate : date, endDate: date });
+    setBrowsed({ from: isEnd ? startDate : date, month });
+    setAwaitsEnd(!isEnd);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <RoundButton icon={ChevronLeft} kind="quiet" label={t('trips.editor.previousMonth')} onPress={turn(-1)} />
+        <Text variant="strong" center style={styles.month}>{formatDate(month, 'MMMM YYYY')}</Text>
+        <RoundButton icon={ChevronRight} kind="quiet" label={t('trips.editor.nextMonth')} onPress={turn(31)} />
+      </Row>
+      <View style={styles.grid}>
+        {dates.slice(0, 7).map((date) => (
+          <Text key={date} variant="meta" center aria-hidden maxFontSizeMultiplier={1.4} style={styles.column}>{formatDate(date, 'dd')}</Text>
+        ))}
+        {dates.map((date) => {
+          const isEdge = date === startDate || date === endDate;
+          const inRange = date >= startDate && date <= endDate;
+          return (
+            <Touchable key={`day ${date}`} label={formatDate(date, 'dddd, D MMMM YYYY')} onPress={() => pick(date)} style={[styles.column, styles.day, inRange && styles.inRange, date === startDate && styles.first, date === endDate && styles.last]}>
+              <View style={[styles.disc, date === today && styles.today, isEdge && styles.edge]}>
+                <Text variant={isEdge ? 'strong' : 'body'} maxFontSizeMultiplier={1.4} tone={(isEdge && 'onAction') || (firstOfMonth(date) === month ? 'text' : 'muted')}>{Number(date.slice(8))}</Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { padding: space.sm, gap: 0 },
+  month: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  column: { width: '14.28%' },
+  day: { height: TARGET, alignItems: 'center', justifyContent: 'center' },
+  inRange: { backgroundColor: colors.actionTint },
+  first: { borderTopLeftRadius: TARGET / 2, borderBottomLeftRadius: TARGET / 2 },
+  last: { borderTopRightRadius: TARGET / 2, borderBottomRightRadius: TARGET / 2 },
+  disc: { width: 38, height: 38, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  today: { borderWidth: 1, borderColor: colors.fieldLine },
+  edge: { backgroundColor: colors.action, borderWidth: 0 },
+}));

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { newStop } from '../../../../domain/stops.js';
+import { t } from '../../i18n';
+import { leaveScreen } from '../../navigation/actions';
+import { tripActions } from '../../sync';
+import { StopForm } from './StopForm';
+import { WithTrip } from './WithTrip';
+
+/** Edits `stopId`, or with none writes a new stop for `dayId`, starting from a `title` or by dropping a `pin`. */
+export default function StopEditorScreen({ route: { params }, navigation }) {
+  return <WithTrip tripId={params.tripId}>{(trip) => <Editor trip={trip} {...params} navigation={navigation} />}</WithTrip>;
+}
+
+function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, navigation }) {
+  // The version that the user started from, whatever polls bring meanwhile.
+  const [opened] = useState(trip.stops.find((stop) => stop.id === stopId));
+
+  async function add(input, { place }) {
+    await tripActions.addStop(trip.id, input, { place });
+    navigation.popTo('Trip', { tripId: trip.id });
+  }
+
+  async function change(input, { changed, place }) {
+    const names = changed.some((name) => name === 'lat' || name === 'lng') ? [...changed, 'lat', 'lng'] : changed;
+    const changes = Object.fromEntries(names.map((name) => [name, input[name]]));
+    if (names.length > 0) await tripActions.editStop(trip.id, stopId, changes, { place, baseUpdatedAt: opened.updatedAt });
+    leaveScreen(navigation);
+  }
+
+  if (opened) return <StopForm trip={trip} stop={opened} title={t('trips.stop.edit')} saveTitle={t('common.save')} onSave={change} />;
+  return <StopForm trip={trip} stop={newStop({ dayId, title, type: 'other' }, {})} title={t('trips.stop.new')} saveTitle={t('trips.addStop.title')} pinFirst={Boolean(pin)} onSave={add} />;
+}

@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import { hasLocation } from '../../../../domain/geo.js';
+import { newStopInput } from '../../../../domain/schemas/stops.js';
+import { Button, Labelled, Notice, Page, PillChoice, Row, stopTypeOptions, TextField, TimeField } from '../../components';
+import { DayPills } from '../../components/DayPills';
+import { VenuePicker } from '../../components/VenuePicker';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { NoteFields } from './NoteFields';
+import { anchorOf, stopFieldsOf } from './venues';
+
+const FIELDS = ['title', 'type', 'dayId', 'time', 'activity', 'note', 'notePrivate', 'placeId', 'lat', 'lng', 'address'];
+const NOWHERE = { placeId: null, lat: null, lng: null, address: '' };
+
+/** Every field of a stop. `onSave(input, { changed, place })` stores it and leaves. */
+export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
+  const [venue, setVenue] = useState(hasLocation(stop) ? { ...stop, name: trip.places[stop.placeId]?.name ?? stop.title } : null);
+  const form = useForm({
+    schema: newStopInput,
+    initial: Object.fromEntries(FIELDS.map((name) => [name, stop[name]])),
+    onSubmit: (input) => onSave(input, { changed: form.changed, place: venue?.place }),
+  });
+  useDiscardGuard(form.dirty && !form.busy);
+
+  // A name that the user wrote stays; one that came with a venue follows the next venue.
+  const titleIsOwn = useRef(Boolean(stop.title) && stop.title !== trip.places[stop.placeId]?.name);
+
+  function rename(text) {
+    titleIsOwn.current = Boolean(text);
+    form.set({ title: text });
+  }
+
+  function chooseVenue(next) {
+    setVenue(next);
+    if (!next) return form.set(NOWHERE);
+    const { title: name, type, ...where } = stopFieldsOf(next);
+    return form.set({ ...where, ...(!titleIsOwn.current && { title: name }), ...(next.type && { type }) });
+  }
+
+  const footer = (
+    <>
+      <Notice tone="danger" message={form.problem ?? (Object.keys(form.errors).length > 0 && t('trips.editor.checkFields'))} />
+      <Button title={saveTitle} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  const where = <VenuePicker label={t('trips.stop.where')} value={venue} type={form.values.type} near={anchorOf(trip, form.values.dayId)} startPinning={pinFirst} onChange={chooseVenue} />;
+  return (
+    <Page kicker={trip.title} title={title} footer={footer}>
+      {pinFirst && where}
+      <TextField label={t('trips.stop.name')} {...form.field('title')} onChange={rename} />
+      <Row style={{ alignItems: 'flex-start' }}>
+        <TimeField clearable label={t('trips.stop.time')} style={{ flex: 1 }} {...form.field('time')} />
+        <TextField label={t('trips.stop.activity')} placeholder={t('trips.stop.activityExample')} style={{ flex: 1 }} {...form.field('activity')} />
+      </Row>
+      <NoteFields form={form} />
+      <Labelled label={t('trips.stop.type')}>
+        <PillChoice wrap label={t('trips.stop.type')} options={stopTypeOptions()} {...form.field('type')} />
+      </Labelled>
+      <Labelled label={t('trips.dayFilter')}>
+        <DayPills days={trip.days} {...form.field('dayId')} />
+      </Labelled>
+      {!pinFirst && where}
+    </Page>
+  );
+}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { tripLength } from '../../../../domain/dates.js';
+import { LIMITS } from '../../../../domain/limits.js';
+import { newTrip } from '../../../../domain/schemas/trips.js';
+import { clip } from '../../../../domain/text.js';
+import { api } from '../../api/client';
+import { Button, CityField, DateField, Loaded, Notice, Page, Row, TextField } from '../../components';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { cityArea } from '../../i18n/format';
+import { leaveScreen, openTrip } from '../../navigation/actions';
+import { tripActions, useTrip } from '../../sync';
+import { RangeCalendar } from './RangeCalendar';
+import { changeOutline, createTrip } from './saveTrip';
+
+export default function TripEditorScreen({ route }) {
+  const { tripId, cityId, ...given } = route.params ?? {};
+  const trip = useTrip(tripId);
+  const city = useQuery({ queryKey: ['city', cityId], queryFn: () => api.get(`/cities/${cityId}`), enabled: Boolean(cityId), staleTime: Infinity });
+  const awaited = (tripId && trip) || (cityId && city);
+  if (awaited && !awaited.data) return <Page><Loaded query={awaited} /></Page>;
+  return <TripForm trip={trip.data} startCity={city.data} {...given} />;
+}
+
+function suggestedTitle({ destinationCity, ...range }) {
+  const [city, count] = [clip(destinationCity.trim(), LIMITS.tripTitle - 12), tripLength(range)];
+  return city && count > 0 && count <= LIMITS.tripDays ? t('trips.editor.suggestedTitle', { city, count }) : city;
+}
+
+function TripForm({ trip, startCity, startDate = null, endDate = startDate, firstStop }) {
+  const [city, setCity] = useState(startCity);
+  const [noteVersion] = useState(trip?.noteUpdatedAt);
+  const navigation = useNavigation();
+  const start = trip ?? { title: null, destinationCity: startCity?.name ?? '', cityId: startCity?.id ?? null, startDate, endDate, note: '' };
+
+  async function save(input) {
+    if (!trip) return openTrip(await createTrip(input, city, firstStop));
+    const { note, ...outline } = Object.fromEntries(form.changed.map((name) => [name, input[name]]));
+    if (Object.keys(outline).length > 0 && !(await changeOutline(trip.id, { cityId: input.cityId, ...outline }))) return;
+    if (note !== undefined) await tripActions.editTripNote(trip.id, { note }, { baseUpdatedAt: noteVersion });
+    return leaveScreen(navigation);
+  }
+
+  const form = useForm({
+    schema: newTrip,
+    initial: { title: start.title, destinationCity: start.destinationCity, cityId: start.cityId, startDate: start.startDate, endDate: start.endDate, note: start.note },
+    // The title follows the destination and dates until the user writes their own.
+    toInput: (values) => ({ ...values, title: values.title ?? suggestedTitle(values), startDate: values.startDate ?? undefined, endDate: values.endDate ?? undefined }),
+    onSubmit: save,
+  });
+  useDiscardGuard(form.dirty && !form.busy);
+  const { values } = form;
+
+  function setDestination(destinationCity, picked) {
+    setCity(picked);
+    form.set({ destinationCity, cityId: picked?.id ?? null });
+  }
+
+  const footer = (
+    <>
+      <Notice tone="danger" message={form.problem ?? (Object.keys(form.errors).length > 0 && t('trips.editor.checkFields'))} />
+      <Button title={t(trip ? 'common.save' : 'trips.editor.create')} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Page title={t(trip ? 'trips.menu.TripEditor' : 'trips.list.new')} footer={footer}>
+      <CityField
+        allowsFreeText
+        autoFocus={!start.destinationCity}
+        label={t('trips.editor.destination')}
+        placeholder={t('trips.editor.destinationExample')}
+        hint={city && cityArea(city)}
+        {...form.field('destinationCity')}
+        picked={Boolean(values.cityId) || !form.changed.includes('destinationCity')}
+        onChange={(text) => setDestination(text, null)}
+        onPick={(picked) => {
+          Keyboard.dismiss();
+          setDestination(picked.name, picked);
+        }}
+      />
+      <Row style={{ alignItems: 'flex-start' }}>
+        <DateField label={t('trips.editor.firstDay')} style={{ flex: 1 }} {...form.field('startDate')} />
+        <DateField label={t('trips.editor.lastDay')} style={{ flex: 1 }} {...form.field('endDate')} />
+      </Row>
+      <RangeCalendar startDate={values.startDate} endDate={values.endDate} onChange={form.set} />
+      <TextField label={t('trips.editor.title')} {...form.field('title')} value={values.title ?? suggestedTitle(values)} />
+      <TextField multiline label={t('trips.note.optional')} hint={(!trip || trip.notePrivate) && t('trips.note.privateHint')} {...form.field('note')} />
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Frame from 'lucide-react-native/icons/frame';
+import Globe from 'lucide-react-native/icons/globe';
+import Images from 'lucide-react-native/icons/images';
+import Languages from 'lucide-react-native/icons/languages';
+import ListRestart from 'lucide-react-native/icons/list-restart';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { can } from '../../../../domain/permissions.js';
+import { api } from '../../api/client';
+import { confirm, ListRow, Sheet, Stack, toastError } from '../../components';
+import { t } from '../../i18n';
+import { leaveScreen } from '../../navigation/actions';
+import { flushQueue, tripActions } from '../../sync';
+import { FollowCityButton } from '../alerts/FollowCityButton';
+import { exportCalendar } from './slots/exportCalendar';
+import { OfflineReadiness } from './slots/OfflineReadiness';
+
+const SCREENS = [
+  { screen: 'TripEditor', icon: Pencil, needs: 'manage' },
+  { screen: 'NoteEditor', icon: NotebookPen, needs: 'edit' },
+  { screen: 'DiningCard', icon: Languages, needs: 'read' },
+  { screen: 'CalendarImport', icon: CalendarPlus, needs: 'edit' },
+  { screen: 'Publish', icon: Globe, needs: 'manage' },
+  { screen: 'Photos', icon: Images, needs: 'read' },
+  { screen: 'Poster', icon: Frame, needs: 'read' },
+  { screen: 'Reel', icon: Clapperboard, needs: 'read' },
+  { screen: 'History', icon: ListRestart, needs: 'read' },
+];
+
+async function deleteTrip(trip, navigation) {
+  const others = trip.members.filter((member) => member.state === 'active').length - 1;
+  const question = { title: t('trips.menu.deleteTitle', { title: trip.title }), message: t('trips.menu.deleteMessage', { count: others }) };
+  if (!(await confirm({ ...question, confirmLabel: t('trips.menu.delete'), destructive: true }))) return;
+  await flushQueue();
+  await api.delete(`/trips/${trip.id}`);
+  leaveScreen(navigation);
+  await tripActions.forgetTrip(trip.id);
+}
+
+export function TripMenu({ trip, onClose }) {
+  const navigation = useNavigation();
+  const choose = (action) => () => {
+    onClose();
+    Promise.resolve().then(action).catch(toastError);
+  };
+  return (
+    <Sheet kicker={trip.destinationCity} title={trip.title} onClose={onClose}>
+      <OfflineReadiness trip={trip} />
+      {trip.cityId && <FollowCityButton cityId={trip.cityId} />}
+      <Stack gap="none">
+        {SCREENS.filter(({ needs }) => can(trip.role, needs)).map(({ screen, icon }) => (
+          <ListRow key={screen} icon={icon} title={t(`trips.menu.${screen}`)} onPress={choose(() => navigation.navigate(screen, { tripId: trip.id }))} />
+        ))}
+        <ListRow icon={CalendarArrowDown} title={t('trips.menu.export')} onPress={choose(() => exportCalendar(trip))} />
+        {can(trip.role, 'manage') && <ListRow destructive icon={Trash} title={t('trips.menu.delete')} onPress={choose(() => deleteTrip(trip, navigation))} />}
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,109 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import Users from 'lucide-react-native/icons/users';
+import { useCallback, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useLegs } from '../../api/legs';
+import { Loaded, Page, RoundButton, Segments, Stack } from '../../components';
+import { DayPills } from '../../components/DayPills';
+import { t } from '../../i18n';
+import { dateRangeText } from '../../i18n/format';
+import { useTrip } from '../../sync';
+import { radius, space, themedStyles, WIDE_FROM } from '../../theme';
+import { Itinerary } from './itinerary/Itinerary';
+import { MapSegment } from './MapSegment';
+import { SyncNotices } from './slots/SyncNotices';
+import { useToday } from './slots/useToday';
+import { StopSheet } from './StopSheet';
+import { TripMenu } from './TripMenu';
+
+export default function TripScreen({ route, navigation }) {
+  const { tripId } = route.params;
+  const query = useTrip(tripId);
+  if (query.data) return <OpenTrip key={tripId} trip={query.data} navigation={navigation} />;
+  return (
+    <Page>
+      <SyncNotices tripId={tripId} />
+      <Loaded query={query} />
+    </Page>
+  );
+}
+
+function OpenTrip({ trip, navigation }) {
+  const styles = useStyles();
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const today = useToday(trip);
+  const legs = useLegs(trip.days, trip.stops, { tripId: trip.id });
+  const [segment, setSegment] = useState('itinerary');
+  const [chosenDayId, setChosenDayId] = useState(() => trip.days.find((day) => day.date === today)?.id ?? null);
+  const [selectedId, setSelectedId] = useState(null);
+  const [tappedPinId, setTappedPinId] = useState(null);
+  const [sheet, setSheet] = useState(null);
+
+  const dayId = trip.days.some((day) => day.id === chosenDayId) ? chosenDayId : null;
+  const sheetStop = sheet === 'stop' && trip.stops.find((stop) => stop.id === selectedId);
+  const closeSheet = () => setSheet(null);
+  const openStop = useCallback((stopId) => {
+    setSelectedId(stopId);
+    setSheet('stop');
+  }, []);
+
+  function selectPin(stopId) {
+    setSelectedId(stopId);
+    setTappedPinId(stopId);
+  }
+
+  function showOnMap() {
+    closeSheet();
+    setChosenDayId(sheetStop.dayId);
+    setSegment('map');
+  }
+
+  const shared = { trip, legs, dayId, selectedId, onOpenStop: openStop };
+  const segments = [
+    { value: 'itinerary', title: t('trips.detail.itinerary'), icon: List },
+    { value: 'map', title: t('trips.detail.map'), icon: MapIcon },
+  ];
+  const actions = (
+    <>
+      <RoundButton icon={Users} label={t('trips.menu.members')} onPress={() => navigation.navigate('Members', { tripId: trip.id })} />
+      <RoundButton icon={Ellipsis} label={t('trips.menu.title')} onPress={() => setSheet('menu')} />
+    </>
+  );
+  const map = <MapSegment {...shared} onSelect={selectPin} />;
+  const mapShown = !wide && segment === 'map';
+
+  return (
+    <Page wide={wide} scroll={false} kicker={dateRangeText(trip)} title={trip.title} actions={actions}>
+      <View style={styles.panes}>
+        <Stack gap="xs" style={wide ? styles.sidePane : styles.fill}>
+          {!wide && <Segments options={segments} value={segment} onChange={setSegment} style={styles.inset} />}
+          {trip.days.length > 1 && <DayPills withAll days={trip.days} value={dayId} onChange={setChosenDayId} contentStyle={styles.pills} />}
+          <View style={styles.inset}><SyncNotices tripId={trip.id} /></View>
+          <View style={styles.fill}>
+            {/* Stays laid out under the map, so that it keeps its place and can scroll to the tapped pin's stop. */}
+            <View style={[styles.fill, mapShown && styles.covered]} aria-hidden={mapShown}>
+              <Itinerary {...shared} revealId={tappedPinId} />
+            </View>
+            {mapShown && <View style={styles.cover}>{map}</View>}
+          </View>
+        </Stack>
+        {wide && <View style={styles.mapPane}>{map}</View>}
+      </View>
+      {sheetStop && <StopSheet trip={trip} stop={sheetStop} onShowOnMap={showOnMap} onClose={closeSheet} />}
+      {sheet === 'menu' && <TripMenu trip={trip} onClose={closeSheet} />}
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1, minWidth: 0 },
+  sidePane: { width: 460 },
+  inset: { marginHorizontal: space.md },
+  pills: { paddingHorizontal: space.md },
+  covered: { opacity: 0, visibility: 'hidden' },
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  mapPane: { flex: 1, marginRight: space.md, marginBottom: space.md, overflow: 'hidden', borderRadius: radius.card },
+}));

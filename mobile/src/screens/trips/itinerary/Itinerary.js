@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { can } from '../../../../../domain/permissions.js';
+import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
+import { LegRow } from '../../../components/LegRow';
+import { t } from '../../../i18n';
+import { space } from '../../../theme';
+import { HiddenNotice } from '../slots/HiddenNotice';
+import { OfflineReadiness } from '../slots/OfflineReadiness';
+import { TodayCard } from '../slots/TodayCard';
+import { DayFoot, DayHead } from './DayRows';
+import { DragOverlay } from './DragOverlay';
+import { itineraryRows } from './rows';
+import { StopRow } from './StopRow';
+import { useStopDrag } from './useStopDrag';
+
+const REVEAL_RETRY_MS = 150;
+
+export function Itinerary({ trip, legs, dayId, selectedId, revealId, onOpenStop }) {
+  const { drag, draggedId, fingerY, lineY } = useStopDrag();
+  const rows = useMemo(() => itineraryRows(trip, dayId), [trip, dayId]);
+  const paddingBottom = useBottomClearance();
+  const dragged = draggedId && trip.stops.find((stop) => stop.id === draggedId);
+
+  const reveal = useEffectEvent((stopId) => {
+    const index = rows.findIndex((row) => row.key === stopId);
+    if (index >= 0) drag.scrollToIndex({ index, viewPosition: 0.4 });
+  });
+  useEffect(() => reveal(revealId), [revealId]);
+
+  // A far row has no known height yet, so the list goes near it and then tries again.
+  function approach({ index, averageItemLength }) {
+    drag.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    setTimeout(() => drag.scrollToIndex({ index, viewPosition: 0.4 }), REVEAL_RETRY_MS);
+  }
+
+  const renderRow = ({ item: row }) => (
+    <View ref={drag.attachRow(row)} collapsable={false}>
+      {row.kind === 'head' && <DayHead trip={trip} row={row} legs={legs} />}
+      {row.kind === 'foot' && <DayFoot trip={trip} row={row} />}
+      {row.kind === 'stop' && legs.has(row.key) && <LegRow leg={legs.get(row.key)} />}
+      {row.kind === 'stop' && (
+        <StopRow trip={trip} stop={row.stop} number={row.position + 1} outOfOrder={row.outOfOrder} highlighted={row.key === selectedId} dragged={row.key === draggedId} drag={can(trip.role, 'edit') ? drag : null} onOpen={onOpenStop} />
+      )}
+    </View>
+  );
+
+  return (
+    <View ref={drag.attachFrame} collapsable={false} style={styles.fill}>
+      <FlatList
+        ref={drag.attachList}
+        testID="itinerary"
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={5}
+        maxToRenderPerBatch={3}
+        updateCellsBatchingPeriod={16}
+        windowSize={draggedId ? 15 : 5}
+        scrollEventThrottle={16}
+        onScroll={drag.onScroll}
+        onScrollToIndexFailed={approach}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+        ListHeaderComponent={
+          <Stack gap="sm">
+            <HiddenNotice trip={trip} />
+            <TodayCard trip={trip} onShowStop={onOpenStop} />
+            <Notice tone="action" title={t('trips.note.ofTrip')} message={trip.note} />
+          </Stack>
+        }
+        ListFooterComponent={
+          <Stack gap="sm">
+            <OfflineReadiness trip={trip} />
+            <SafetyNotice />
+          </Stack>
+        }
+      />
+      {dragged && <DragOverlay stop={dragged} fingerY={fingerY} lineY={lineY} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, list: { paddingHorizontal: space.md } });

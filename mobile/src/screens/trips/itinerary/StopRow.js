@@ -1,0 +1,76 @@
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
+import { StopSummary } from '../../../components/StopSummary';
+import { t } from '../../../i18n';
+import { readTrip, tripActions } from '../../../sync';
+import { space, TARGET, themedStyles } from '../../../theme';
+import { StopEventMark } from '../slots/StopEventMark';
+import { StopHoursMark } from '../slots/StopHoursMark';
+import { moveInto } from './rows';
+
+async function dropStop(drag, tripId, stopId, y) {
+  const gap = await drag.drop(y);
+  const stop = readTrip(tripId)?.stops.find(({ id }) => id === stopId);
+  const move = gap && stop && moveInto(stop, gap);
+  if (move) await tripActions.editStop(tripId, stopId, move);
+}
+
+/** For pointers only: the stop's sheet makes the same moves by keyboard or screen reader. */
+const DragHandle = memo(function DragHandle({ drag, tripId, stopId }) {
+  const styles = useStyles();
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .minDistance(2)
+        .onStart((event) => drag.start(stopId, event.absoluteY))
+        .onUpdate((event) => drag.move(event.absoluteY))
+        .onEnd((event, completed) => completed && dropStop(drag, tripId, stopId, event.absoluteY).catch(toastError))
+        .onFinalize(drag.cancel),
+    [drag, tripId, stopId],
+  );
+  return (
+    <GestureDetector gesture={pan}>
+      <View aria-hidden collapsable={false} testID="drag-handle" style={styles.handle}>
+        <Icon glyph={GripVertical} tone="muted" />
+      </View>
+    </GestureDetector>
+  );
+});
+
+export const StopRow = memo(function StopRow({ trip, stop, number, outOfOrder, highlighted, dragged, drag, onOpen }) {
+  const styles = useStyles();
+  const pending = trip.pendingIds.has(stop.id);
+  return (
+    <Card testID="stop" style={[styles.card, highlighted && styles.highlighted, dragged && styles.dragged]}>
+      <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !drag && styles.withoutHandle]}>
+        <StopSummary stop={stop} place={trip.places[stop.placeId]} number={number} noteLines={3}>
+          {outOfOrder && <Meta icon={Clock} tone="warning">{t('trips.stop.outOfOrder')}</Meta>}
+          <StopHoursMark trip={trip} stop={stop} />
+          <StopEventMark trip={trip} stop={stop} />
+        </StopSummary>
+      </Touchable>
+      {drag && <DragHandle drag={drag} tripId={trip.id} stopId={stop.id} />}
+      {pending && (
+        <View role="img" aria-label={t('trips.stop.pending')} style={styles.pending}>
+          <Icon glyph={CloudUpload} size={15} tone="brown" />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { flexDirection: 'row', padding: 0, gap: 0, marginBottom: space.sm, borderWidth: 2, borderColor: colors.card },
+  highlighted: { borderColor: colors.accent },
+  dragged: { opacity: 0.35 },
+  body: { flex: 1, paddingVertical: 14, paddingLeft: 14 },
+  withoutHandle: { paddingRight: 14 },
+  handle: { width: TARGET, alignItems: 'center', justifyContent: 'center', cursor: 'pointer' },
+  pending: { position: 'absolute', top: 10, right: 14, pointerEvents: 'none' },
+}));

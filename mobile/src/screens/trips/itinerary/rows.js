@@ -1,0 +1,34 @@
+import { outOfOrderIds, stopsByDay } from '../../../../../domain/ordering.js';
+
+/**
+ * The itinerary as one flat list, so that it can be virtualised: each day is a head, its stops and a foot.
+ * `position` is where a stop dropped on the row's upper half goes.
+ */
+export function itineraryRows(trip, dayId) {
+  const grouped = stopsByDay(trip.days, trip.stops);
+  return trip.days.flatMap((day, dayIndex) => {
+    if (dayId && day.id !== dayId) return [];
+    const stops = grouped.get(day.id);
+    const outOfOrder = outOfOrderIds(stops);
+    return [
+      { key: `head ${day.id}`, kind: 'head', day, dayIndex, stops, position: 0 },
+      ...stops.map((stop, position) => ({ key: stop.id, kind: 'stop', day, stop, position, outOfOrder: outOfOrder.has(stop.id) })),
+      { key: `foot ${day.id}`, kind: 'foot', day, dayIndex, stops, position: stops.length },
+    ];
+  });
+}
+
+/** The gap nearest to a finger at `y`, among measured rows. `lineY` is where to draw it. */
+export function gapAt(measured, y) {
+  const distance = ({ top, height }) => Math.max(top - y, y - top - height, 0);
+  const { row, top, height } = measured.reduce((nearest, other) => (distance(other) < distance(nearest) ? other : nearest));
+  const below = row.kind === 'head' || (row.kind === 'stop' && y > top + height / 2);
+  return { dayId: row.day.id, position: row.position + Number(below && row.kind === 'stop'), lineY: below ? top + height : top };
+}
+
+/** The edit that puts a stop in a gap, or null if it is there already. */
+export function moveInto(stop, { dayId, position }) {
+  const sameDay = dayId === stop.dayId;
+  const orderIndex = sameDay && position > stop.orderIndex ? position - 1 : position;
+  return sameDay && orderIndex === stop.orderIndex ? null : { dayId, orderIndex };
+}

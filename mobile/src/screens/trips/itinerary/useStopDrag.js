@@ -1,0 +1,87 @@
+import { useEffect, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { gapAt } from './rows';
+
+const TICK_MS = 32;
+const EDGE = 72;
+const MAX_SCROLL_STEP = 24;
+
+// A view that unmounts never answers, so the wait is bounded.
+const measure = (view) =>
+  new Promise((resolve) => {
+    view.measureInWindow((_x, top, _width, height) => resolve({ top, height }));
+    setTimeout(resolve, 200);
+  });
+
+/**
+ * Rows do not move during a drag: a card follows the finger and a line marks the gap. So the list can stay
+ * virtualised, and a poll that lands mid-drag breaks nothing. Only mounted rows are measured.
+ */
+function createDrag({ fingerY, lineY, onChange }) {
+  const mounted = new Map();
+  const parts = {};
+  let scrollY = 0;
+  let active = null;
+
+  async function findGap(y) {
+    const rows = await Promise.all([...mounted.values()].map(async ({ row, view }) => ({ row, ...(await measure(view)) })));
+    const measured = rows.filter(({ height }) => height > 0);
+    return measured.length > 0 ? gapAt(measured, y) : null;
+  }
+
+  function scrollNearEdge({ y, frame, startY }) {
+    const past = Math.min(0, y - frame.top - EDGE) + Math.max(0, y - (frame.top + frame.height - EDGE));
+    // A drag that starts near an edge scrolls only once it heads that way.
+    if (past * (y - startY) <= 0) return;
+    const step = Math.max(-1, Math.min(1, past / EDGE)) * MAX_SCROLL_STEP;
+    parts.list.scrollToOffset({ offset: Math.max(0, scrollY + step), animated: false });
+  }
+
+  async function follow(drag) {
+    drag.frame = await measure(parts.frame);
+    while (active === drag && drag.frame) {
+      fingerY.set(drag.y - drag.frame.top);
+      const gap = await findGap(drag.y);
+      if (gap) lineY.set(gap.lineY - drag.frame.top);
+      scrollNearEdge(drag);
+      await new Promise((resolve) => setTimeout(resolve, TICK_MS));
+    }
+  }
+
+  function cancel() {
+    active = null;
+    onChange(null);
+  }
+
+  return {
+    cancel,
+    attachFrame: (view) => void (parts.frame = view),
+    attachList: (list) => void (parts.list = list),
+    attachRow: (row) => (view) => void (view ? mounted.set(row.key, { row, view }) : mounted.delete(row.key)),
+    scrollToIndex: (options) => options.index < parts.list?.props.data.length && parts.list.scrollToIndex(options),
+    scrollToOffset: (options) => parts.list?.scrollToOffset(options),
+    onScroll: (event) => void (scrollY = event.nativeEvent.contentOffset.y),
+    start(stopId, y) {
+      active = { y, startY: y };
+      fingerY.set(-999);
+      lineY.set(-999);
+      onChange(stopId);
+      follow(active);
+    },
+    move(y) {
+      if (!active) return;
+      active.y = y;
+      if (active.frame) fingerY.set(y - active.frame.top);
+    },
+    drop: findGap,
+  };
+}
+
+export function useStopDrag() {
+  const fingerY = useSharedValue(0);
+  const lineY = useSharedValue(0);
+  const [draggedId, setDraggedId] = useState(null);
+  const [drag] = useState(() => createDrag({ fingerY, lineY, onChange: setDraggedId }));
+  useEffect(() => drag.cancel, [drag]);
+  return { drag, draggedId, fingerY, lineY };
+}
