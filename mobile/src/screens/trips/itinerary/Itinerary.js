@@ -18,6 +18,7 @@ const REVEAL_RETRY_MS = 150;
 
 export function Itinerary({ trip, legs, dayId, selectedId, revealId, onOpenStop }) {
   const { drag, draggedId, fingerY, lineY } = useStopDrag();
+  const { attachFrame, attachList } = drag;
   const rows = useMemo(() => itineraryRows(trip, dayId), [trip, dayId]);
   const paddingBottom = useBottomClearance();
   const dragged = draggedId && trip.stops.find((stop) => stop.id === draggedId);
@@ -46,9 +47,9 @@ export function Itinerary({ trip, legs, dayId, selectedId, revealId, onOpenStop 
   );
 
   return (
-    <View ref={drag.attachFrame} collapsable={false} style={styles.fill}>
+    <View ref={attachFrame} collapsable={false} style={styles.fill}>
       <FlatList
-        ref={drag.attachList}
+        ref={attachList}
         testID="itinerary"
         data={rows}
         renderItem={renderRow}

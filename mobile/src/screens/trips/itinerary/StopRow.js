@@ -47,7 +47,7 @@ export const StopRow = memo(function StopRow({ trip, stop, number, outOfOrder, h
   const styles = useStyles();
   const pending = trip.pendingIds.has(stop.id);
   return (
-    <Card testID="stop" style={[styles.card, highlighted && styles.highlighted, dragged && styles.dragged]}>
+    <Card testID="stop" style={[styles.card, trip.updatedIds.has(stop.id) && styles.updated, highlighted && styles.highlighted, dragged && styles.dragged]}>
       <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !drag && styles.withoutHandle]}>
         <StopSummary stop={stop} place={trip.places[stop.placeId]} number={number} noteLines={3}>
           {outOfOrder && <Meta icon={Clock} tone="warning">{t('trips.stop.outOfOrder')}</Meta>}
@@ -68,6 +68,7 @@ export const StopRow = memo(function StopRow({ trip, stop, number, outOfOrder, h
 const useStyles = themedStyles(({ colors }) => ({
   card: { flexDirection: 'row', padding: 0, gap: 0, marginBottom: space.sm, borderWidth: 2, borderColor: colors.card },
   highlighted: { borderColor: colors.accent },
+  updated: { backgroundColor: colors.actionTint, borderColor: colors.accent },
   dragged: { opacity: 0.35 },
   body: { flex: 1, paddingVertical: 14, paddingLeft: 14 },
   withoutHandle: { paddingRight: 14 },
