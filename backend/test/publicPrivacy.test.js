@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../../domain/dates.js';
+import { legsOf } from '../../domain/geo.js';
 import { STOP_TYPES } from '../../domain/places.js';
 import { copiedStopFields } from '../../domain/publishing.js';
 import { addStop, createTrip, PASSWORD, ROME, startApi } from './support/api.js';
@@ -91,11 +92,13 @@ async function allThatIsPublic(api, { secrets, trip }, id) {
   const replies = [
     await api.anonymous.raw.get(path),
     await stranger.raw.get(path),
-    ...(await Promise.all([1, 2, 3].map((day) => api.anonymous.raw.get(`${path}/legs`, { day })))),
     await stranger.raw.post(`${path}/copy`, { startDate: '2099-01-01' }),
     await stranger.raw.get('/community/trips', { cityId: ROME.cityId, sort: 'copied' }),
     await stranger.raw.get('/community/trips', { sort: 'nearest', near: '41,12' }),
   ];
+  // The app asks for legs between the stops that it was given.
+  const pairs = legsOf(replies[0].body.data?.stops ?? []).map(({ from, to }) => ({ from, to }));
+  if (pairs.length > 0) replies.push(await api.anonymous.raw.post('/routes', { pairs }).expect(200));
   const search = await api.anonymous.get('/community/trips', { q: trip.title });
   for (const q of [...secrets].filter(isWord))
     assert.deepEqual((await api.anonymous.get('/community/trips', { q })).items, [], `search finds ${q}`);

@@ -40,8 +40,6 @@ export const feedQuery = z
     error: 'Sorting by nearest needs near=lat,lng.',
   });
 
-export const legsQuery = z.object({ day: dayCount('day') });
-
 export const copyRequest = z.object({ id: id.optional(), startDate: calendarDate('The first day') });
 
 export const accountDeletion = z.object({ password: currentPassword });

@@ -1,0 +1,46 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { pointText } from '../../../domain/geo.js';
+import { useUser } from '../store/session';
+import { api } from './client';
+import { queryClient } from './queryClient';
+import { useKeptQuery } from './useKeptQuery';
+
+const FEED = '/community/trips';
+const STRIP_LENGTH = 6;
+
+// Trips are placed by their city, so the server has no use for a finer position.
+const roughly = ({ lat, lng }) => pointText({ lat: lat.toFixed(1), lng: lng.toFixed(1) });
+
+export const refreshCommunity = () => queryClient.invalidateQueries({ queryKey: ['community'] });
+
+export function useCommunityFeed({ near, ...filters }) {
+  const params = { ...filters, near: near ? roughly(near) : undefined };
+  return useInfiniteQuery({
+    queryKey: ['community', 'feed', params],
+    queryFn: ({ pageParam, signal }) => api.get(FEED, { ...params, cursor: pageParam }, { signal }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.next,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A city's most copied trips, or else the nearest, or else the newest. */
+export function useCommunityStrip({ cityId, near }) {
+  const params = cityId ? { cityId, sort: 'copied' } : near && { sort: 'nearest', near: roughly(near) };
+  return useKeptQuery({
+    keepAs: `community:${cityId ?? 'explore'}`,
+    queryKey: ['community', 'strip', params ?? null],
+    queryFn: ({ signal }) => api.get(FEED, { ...params, limit: STRIP_LENGTH }, { signal }),
+  });
+}
+
+export function useCommunityTrip(id) {
+  const viewerId = useUser()?.id;
+  return useQuery({
+    queryKey: ['community', 'trip', id, viewerId],
+    queryFn: ({ signal }) => api.get(`${FEED}/${encodeURIComponent(id)}`, undefined, { signal }),
+    staleTime: 0,
+  });
+}
+
+export const copyCommunityTrip = (id, request) => api.post(`${FEED}/${id}/copy`, request);

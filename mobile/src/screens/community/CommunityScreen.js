@@ -1,0 +1,158 @@
+import Route from 'lucide-react-native/icons/route';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { hasLocation } from '../../../../domain/geo.js';
+import { homeOf } from '../../../../domain/masking.js';
+import { FEED_SORTS, TRIP_LENGTHS } from '../../../../domain/publishing.js';
+import { useCommunityFeed } from '../../api/community';
+import {
+  LoadFailure,
+  Loading,
+  Notice,
+  Page,
+  PillChoice,
+  Placeholder,
+  RoundButton,
+  Row,
+  Stack,
+  TextField,
+  toast,
+  toastError,
+  useBottomClearance,
+} from '../../components';
+import { useDebounced } from '../../hooks/useDebounced';
+import { t } from '../../i18n';
+import { currentPosition } from '../../services/location';
+import { useUser } from '../../store/session';
+import { space } from '../../theme';
+import { CommunityCard } from './CommunityCard';
+import { ActiveFilters, FilterPanel, NO_FILTERS } from './FeedFilters';
+
+/** `order` is `{ sort, near? }`. Nearest starts from the phone's position, or else from home. */
+function useFeedOrder() {
+  const home = homeOf(useUser());
+  const [order, setOrder] = useState({ sort: 'newest' });
+  async function sortBy(sort) {
+    if (sort !== 'nearest') return setOrder({ sort });
+    const near = (await currentPosition({ ask: true })) ?? home;
+    return hasLocation(near) ? setOrder({ sort, near }) : toast(t('community.feed.needsPosition'));
+  }
+  return [order, (sort) => sortBy(sort).catch(toastError)];
+}
+
+function NothingListed({ narrowed, onClear, onLeave }) {
+  const [title, message, action] = narrowed ? ['noMatchTitle', 'noMatch', 'clear'] : ['noneTitle', 'none', 'toTrips'];
+  return (
+    <Placeholder
+      icon={narrowed ? Search : Route}
+      title={t(`community.feed.${title}`)}
+      message={t(`community.feed.${message}`)}
+      action={{ title: t(`community.feed.${action}`), kind: 'soft', onPress: narrowed ? onClear : onLeave }}
+    />
+  );
+}
+
+export default function CommunityScreen({ navigation, route }) {
+  const list = useRef(null);
+  const paddingBottom = useBottomClearance();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState({ ...NO_FILTERS, cityId: route.params?.cityId });
+  const [filtering, setFiltering] = useState(false);
+  const [order, sortBy] = useFeedOrder();
+  const q = useDebounced(text.trim());
+  const { cityId, tag, length } = filters;
+  const feed = useCommunityFeed({ q, cityId, tag, ...TRIP_LENGTHS[length], ...order });
+
+  // A trip whose copy count rose between two pages can be on both.
+  const trips = [...new Map(feed.data?.pages.flatMap((page) => page.items).map((trip) => [trip.id, trip])).values()];
+  const filterCount = Object.values(filters).filter(Boolean).length;
+  const changeFilters = (changes) => setFilters((current) => ({ ...current, ...changes }));
+
+  function toggleFilters() {
+    setFiltering(!filtering);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function clear() {
+    setText('');
+    setFilters(NO_FILTERS);
+  }
+
+  const header = (
+    <Stack gap="xs">
+      <PillChoice
+        wrap
+        label={t('community.feed.sort')}
+        options={FEED_SORTS.map((value) => ({ value, title: t(`community.feed.sorts.${value}`) }))}
+        value={order.sort}
+        onChange={sortBy}
+      />
+      {filtering ? (
+        <FilterPanel filters={filters} onChange={changeFilters} onClose={toggleFilters} />
+      ) : (
+        <ActiveFilters filters={filters} onChange={changeFilters} />
+      )}
+      {feed.isRefetchError && (
+        <Notice icon={WifiOff} message={feed.error.offline ? t('community.feed.stale') : feed.error.message} />
+      )}
+    </Stack>
+  );
+
+  function footer() {
+    if (feed.isLoadingError) return <LoadFailure error={feed.error} onRetry={feed.refetch} />;
+    if (feed.isFetchNextPageError) return <LoadFailure error={feed.error} onRetry={feed.fetchNextPage} />;
+    if (feed.isPending || feed.hasNextPage || (feed.isPlaceholderData && trips.length === 0)) return <Loading />;
+    if (trips.length > 0) return null;
+    const toTrips = () => navigation.popTo('Tabs', { screen: 'Trips' });
+    return <NothingListed narrowed={Boolean(q) || filterCount > 0} onClear={clear} onLeave={toTrips} />;
+  }
+
+  return (
+    <Page title={t('community.title')} kicker={t('community.kicker')} scroll={false}>
+      <Row style={styles.search}>
+        <Stack grow>
+          <TextField
+            hideLabel
+            icon={Search}
+            label={t('community.feed.search')}
+            value={text}
+            onChange={setText}
+            maxLength={200}
+            autoCorrect={false}
+            returnKeyType="search"
+          />
+        </Stack>
+        <RoundButton
+          icon={SlidersHorizontal}
+          kind={filterCount > 0 ? 'primary' : 'card'}
+          label={t(filterCount > 0 ? 'community.feed.filtersOn' : 'community.feed.filters', { count: filterCount })}
+          aria-expanded={filtering}
+          onPress={toggleFilters}
+        />
+      </Row>
+      <FlatList
+        ref={list}
+        data={trips}
+        keyExtractor={(trip) => trip.id}
+        renderItem={({ item }) => (
+          <CommunityCard trip={item} onPress={() => navigation.navigate('CommunityTrip', { id: item.id })} />
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer()}
+        onEndReached={() => feed.hasNextPage && !feed.isFetching && !feed.isError && feed.fetchNextPage()}
+        refreshing={false}
+        onRefresh={feed.refetch}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  list: { paddingHorizontal: space.md, gap: 12 },
+});

@@ -1,0 +1,199 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Info from 'lucide-react-native/icons/info';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasLocation } from '../../../../domain/geo.js';
+import { copiedStopFields } from '../../../../domain/publishing.js';
+import { useCommunityTrip } from '../../api/community';
+import { useLegs } from '../../api/legs';
+import {
+  Button,
+  Card,
+  Loaded,
+  Notice,
+  Page,
+  Placeholder,
+  RoundButton,
+  SafetyNotice,
+  Segments,
+  Sheet,
+  Stack,
+  Text,
+} from '../../components';
+import { DayPills } from '../../components/DayPills';
+import { TripMap } from '../../components/TripMap';
+import { t } from '../../i18n';
+import { useUser } from '../../store/session';
+import { radius, space } from '../../theme';
+import { SavePlaceButton } from '../explore/SavePlaceButton';
+import { ReportButton } from '../moderation/ReportButton';
+import { CommunityCard } from './CommunityCard';
+import { CopySheet } from './CopySheet';
+import { PublicItinerary, PublicStop } from './PublicItinerary';
+import { shareTrip } from './shareTrip';
+
+const say = (key, values) => t(`community.view.${key}`, values);
+
+const ROOM_FOR_CARD = { top: 0, bottom: 120 };
+
+const addToTrip = (navigation, stops, places) =>
+  navigation.navigate('AddToTrip', {
+    stops: stops.map((stop) => ({ ...copiedStopFields(stop, places), place: places[stop.placeId] })),
+  });
+
+function StopSheet({ stop, places, onClose }) {
+  const navigation = useNavigation();
+  const place = places[stop.placeId];
+  const leaving = (go) => () => {
+    onClose();
+    go();
+  };
+  return (
+    <Sheet title={stop.title} onClose={onClose}>
+      <Button
+        icon={CalendarPlus}
+        title={say('addStop')}
+        onPress={leaving(() => addToTrip(navigation, [stop], places))}
+      />
+      {place && !place.hidden && (
+        <>
+          <SavePlaceButton place={place} />
+          <Button
+            kind="soft"
+            icon={Info}
+            title={say('openPlace')}
+            onPress={leaving(() => navigation.navigate('Place', { placeId: place.id }))}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function PublicMap({ trip: { days, stops, places }, legs, dayId, onOpenStop }) {
+  const [selectedId, setSelectedId] = useState(null);
+  const shown = stops.filter((stop) => hasLocation(stop) && (!dayId || stop.dayId === dayId));
+  const selected = shown.find((stop) => stop.id === selectedId);
+  if (shown.length === 0) return <Placeholder icon={MapPinOff} title={say('noPins')} message={say('nothingToMap')} />;
+  return (
+    <View style={styles.map}>
+      <TripMap
+        {...{ days, stops, legs, dayId }}
+        selectedId={selected?.id}
+        onPinPress={setSelectedId}
+        onMapPress={() => setSelectedId(null)}
+        insets={ROOM_FOR_CARD}
+        style={StyleSheet.absoluteFill}
+      />
+      {selected && (
+        <Card testID="pin-card" style={styles.pinCard} {...(onOpenStop && { onPress: () => onOpenStop(selected) })}>
+          <PublicStop stop={selected} places={places} noteLines={2} />
+        </Card>
+      )}
+    </View>
+  );
+}
+
+function PublishedTrip({ trip }) {
+  const navigation = useNavigation();
+  const signedIn = Boolean(useUser());
+  const [segment, setSegment] = useState('itinerary');
+  const [dayId, setDayId] = useState(null);
+  const [openStop, setOpenStop] = useState(null);
+  const [copying, setCopying] = useState(false);
+  const legs = useLegs(trip.days, trip.stops);
+  const view = { trip, legs, dayId, onOpenStop: signedIn ? setOpenStop : undefined };
+
+  const addDay = ({ day, stops }) =>
+    signedIn &&
+    stops.length > 0 && (
+      <Button
+        small
+        kind="soft"
+        icon={CalendarPlus}
+        title={say('addDay')}
+        label={say('addDayLabel', { number: day.number })}
+        onPress={() => addToTrip(navigation, stops, trip.places)}
+      />
+    );
+
+  const header = (
+    <>
+      {trip.isOwn && <Notice tone="action" message={say('own')} />}
+      {!dayId && <CommunityCard trip={trip} />}
+      <SafetyNotice />
+      {trip.note && !dayId ? <Text>{trip.note}</Text> : null}
+    </>
+  );
+  const report = signedIn && !trip.isOwn ? <ReportButton targetType="trip" targetId={trip.id} /> : null;
+  const copy = signedIn
+    ? { title: say('copy'), onPress: () => setCopying(true) }
+    : { title: say('signIn'), onPress: () => navigation.navigate('SignIn') };
+
+  return (
+    <Page
+      kicker={say('kicker')}
+      title={trip.destinationCity}
+      scroll={false}
+      actions={<RoundButton icon={Share2} label={say('share')} onPress={() => shareTrip(trip)} />}
+      footer={<Button icon={CopyPlus} {...copy} />}
+    >
+      <Segments
+        value={segment}
+        onChange={setSegment}
+        style={styles.segments}
+        options={[
+          { value: 'itinerary', title: say('itinerary'), icon: List },
+          { value: 'map', title: say('map'), icon: MapIcon },
+        ]}
+      />
+      <DayPills withAll days={trip.days} value={dayId} onChange={setDayId} contentStyle={styles.days} />
+      {segment === 'map' ? (
+        <Stack grow gap="sm" style={styles.mapSegment}>
+          <PublicMap {...view} />
+          <SafetyNotice />
+        </Stack>
+      ) : (
+        <PublicItinerary key={dayId} {...view} header={header} dayAction={addDay} ListFooterComponent={report} />
+      )}
+      {openStop && <StopSheet stop={openStop} places={trip.places} onClose={() => setOpenStop(null)} />}
+      {copying && <CopySheet trip={trip} onClose={() => setCopying(false)} />}
+    </Page>
+  );
+}
+
+export default function CommunityTripScreen({ navigation, route }) {
+  const query = useCommunityTrip(route.params.id);
+  const signedIn = Boolean(useUser());
+  // A trip that was unpublished while it was open goes from the screen too.
+  const gone = query.error?.status === 404;
+  if (query.data && !gone) return <PublishedTrip trip={query.data} />;
+
+  const onward = signedIn
+    ? { title: say('browse'), onPress: () => navigation.popTo('Community') }
+    : { title: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') };
+  return (
+    <Page title={say('kicker')}>
+      {gone ? (
+        <Placeholder icon={EyeOff} title={say('goneTitle')} message={say('gone')} action={onward} />
+      ) : (
+        <Loaded query={query} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { marginHorizontal: space.md },
+  days: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  mapSegment: { paddingHorizontal: space.md },
+  map: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
+  pinCard: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.lg },
+});

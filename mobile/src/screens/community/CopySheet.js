@@ -1,0 +1,47 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import { useState } from 'react';
+import { addDays, deviceDate } from '../../../../domain/dates.js';
+import { copyRequest } from '../../../../domain/schemas/community.js';
+import { copyCommunityTrip, refreshCommunity } from '../../api/community';
+import { Button, DateField, Notice, Sheet, Text, toast } from '../../components';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { fullDate } from '../../i18n/format';
+import { openTrip } from '../../navigation/actions';
+import { newId } from '../../services/newId';
+import { tripActions } from '../../sync';
+
+const DAYS_AHEAD = 7;
+
+export function CopySheet({ trip, onClose }) {
+  // One id for as long as the sheet is open, so that a second tap or a retry makes no second trip.
+  const [id] = useState(() => newId());
+  const form = useForm({
+    schema: copyRequest,
+    initial: { startDate: addDays(deviceDate(new Date()), DAYS_AHEAD) },
+    async onSubmit({ startDate }) {
+      await tripActions.takeTrip(await copyCommunityTrip(trip.id, { id, startDate }));
+      refreshCommunity();
+      onClose();
+      openTrip(id);
+      toast(t('community.copy.done'));
+    },
+  });
+  const { startDate } = form.values;
+  const maskedCount = trip.stops.filter((stop) => stop.masked).length;
+
+  return (
+    <Sheet kicker={t('community.view.copy')} title={trip.title} onClose={onClose}>
+      <Text tone="muted">
+        {t('community.copy.message')} {maskedCount > 0 && t('community.copy.masked', { count: maskedCount })}
+      </Text>
+      <DateField
+        label={t('community.copy.start')}
+        hint={startDate && t('community.copy.ends', { date: fullDate(addDays(startDate, trip.dayCount - 1)) })}
+        {...form.field('startDate')}
+      />
+      <Notice tone="danger" message={form.problem} />
+      <Button icon={CopyPlus} title={t('community.copy.confirm')} busy={form.busy} onPress={form.submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { useQuery } from '@tanstack/react-query';
+import Images from 'lucide-react-native/icons/images';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+import { accountDeletion } from '../../../../domain/schemas/community.js';
+import { api } from '../../api/client';
+import { Button, Card, IconTile, ListRow, Loaded, Notice, Page, Text, TextField, toast } from '../../components';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { signOut } from '../../store/account';
+
+async function deleteAccount(input) {
+  await api.delete('/me', input);
+  await signOut({ forgetAll: true });
+  toast(t('community.deletion.done'));
+}
+
+const Loss = ({ icon, ...row }) => <ListRow start={<IconTile icon={icon} tone="brown" />} {...row} />;
+
+const Losses = ({ tripCount, publishedCount, sharedTrips }) => (
+  <>
+    <Card>
+      <Text variant="heading">{t('community.deletion.goes')}</Text>
+      {tripCount > 0 && (
+        <Loss
+          icon={Luggage}
+          title={t('community.deletion.trips', { count: tripCount })}
+          detail={publishedCount > 0 && t('community.deletion.published', { count: publishedCount })}
+        />
+      )}
+      <Loss icon={Images} title={t('community.deletion.photos')} detail={t('community.deletion.photosDetail')} />
+      <Loss icon={UserRound} title={t('community.deletion.rest')} detail={t('community.deletion.restDetail')} />
+    </Card>
+    {sharedTrips.length > 0 && (
+      <Card>
+        <Text variant="heading">{t('community.deletion.shared')}</Text>
+        {sharedTrips.map(({ id, title, otherMembers }) => (
+          <Loss key={id} icon={Users} title={title} detail={t('community.deletion.members', { count: otherMembers })} />
+        ))}
+      </Card>
+    )}
+    <Text variant="meta">{t('community.deletion.stays')}</Text>
+  </>
+);
+
+export default function DeleteAccountScreen() {
+  const losses = useQuery({ queryKey: ['deletion'], queryFn: () => api.get('/me/deletion'), gcTime: 0 });
+  const form = useForm({ schema: accountDeletion, initial: { password: '' }, onSubmit: deleteAccount });
+  return (
+    <Page title={t('community.deletion.title')}>
+      <Loaded query={losses}>
+        {(data) => (
+          <>
+            <Losses {...data} />
+            <TextField
+              label={t('community.deletion.password')}
+              hint={t('community.deletion.warning')}
+              secureTextEntry
+              autoCapitalize="none"
+              autoComplete="current-password"
+              {...form.field('password')}
+            />
+            <Notice tone="danger" message={form.problem} />
+            <Button
+              kind="danger"
+              icon={Trash2}
+              title={t('community.deletion.submit')}
+              busy={form.busy}
+              onPress={form.submit}
+            />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,93 @@
+import { useQuery } from '@tanstack/react-query';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { TRIP_LENGTHS, TRIP_TAGS } from '../../../../domain/publishing.js';
+import { api } from '../../api/client';
+import { Button, Card, CityField, Labelled, Pill, PillChoice, Row } from '../../components';
+import { t } from '../../i18n';
+
+export const NO_FILTERS = { cityId: undefined, length: undefined, tag: undefined };
+
+function useCityName(cityId) {
+  const { data } = useQuery({
+    queryKey: ['community-city', cityId],
+    queryFn: () => api.get(`/cities/${cityId}`),
+    enabled: Boolean(cityId),
+    staleTime: Infinity,
+  });
+  return cityId ? (data?.name ?? t('community.feed.thisCity')) : undefined;
+}
+
+function Choice({ label, values, titleOf, ...choice }) {
+  const options = values.map((value) => ({ value, title: titleOf(value) }));
+  return (
+    <Labelled label={label}>
+      <PillChoice
+        wrap
+        label={label}
+        options={[{ value: undefined, title: t('community.feed.any') }, ...options]}
+        {...choice}
+      />
+    </Labelled>
+  );
+}
+
+const lengthTitle = (length) => t(`community.feed.lengths.${length}`);
+const tagTitle = (tag) => t(`community.tags.${tag}`);
+
+export function FilterPanel({ filters, onChange, onClose }) {
+  const cityName = useCityName(filters.cityId);
+  const [typed, setTyped] = useState('');
+  function type(text) {
+    setTyped(text);
+    onChange({ cityId: undefined });
+  }
+  return (
+    <Card>
+      <CityField
+        label={t('community.feed.destination')}
+        placeholder={t('community.feed.anywhere')}
+        value={cityName ?? typed}
+        picked={Boolean(filters.cityId)}
+        onChange={type}
+        onPick={(city) => onChange({ cityId: city.id })}
+      />
+      <Choice
+        label={t('community.feed.length')}
+        values={Object.keys(TRIP_LENGTHS)}
+        titleOf={lengthTitle}
+        value={filters.length}
+        onChange={(length) => onChange({ length })}
+      />
+      <Choice
+        label={t('community.feed.tag')}
+        values={TRIP_TAGS}
+        titleOf={tagTitle}
+        value={filters.tag}
+        onChange={(tag) => onChange({ tag })}
+      />
+      <Button title={t('community.feed.show')} onPress={onClose} />
+    </Card>
+  );
+}
+
+/** The filters that are on, each as a pill that removes it. */
+export function ActiveFilters({ filters: { cityId, length, tag }, onChange }) {
+  const names = { cityId: useCityName(cityId), length: length && lengthTitle(length), tag: tag && tagTitle(tag) };
+  const active = Object.entries(names).filter(([, name]) => name);
+  if (active.length === 0) return null;
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      {active.map(([filter, name]) => (
+        <Pill
+          key={filter}
+          role="button"
+          icon={X}
+          title={name}
+          label={t('community.feed.remove', { name })}
+          onPress={() => onChange({ [filter]: undefined })}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,99 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { stopsByDay } from '../../../../domain/ordering.js';
+import { Card, Meta, Row, Stack, StopMarker, Text } from '../../components';
+import { LegRow } from '../../components/LegRow';
+import { StopSummary } from '../../components/StopSummary';
+import { t } from '../../i18n';
+import { space } from '../../theme';
+
+export const dayName = (day) => t('community.day', { number: day.number });
+
+export function PublicStop({ stop, places, noteLines }) {
+  const number = stop.orderIndex + 1;
+  if (!stop.masked)
+    return (
+      <StopSummary stop={stop} place={places[stop.placeId]} number={number} noteLines={noteLines}>
+        {stop.address ? <Text variant="meta">{stop.address}</Text> : null}
+      </StopSummary>
+    );
+  return (
+    <Row style={styles.masked}>
+      <StopMarker type={stop.type} number={number} />
+      <Stack grow gap="none">
+        <Text variant="kicker">{t(`common.stopTypes.${stop.type}`)}</Text>
+        <Meta icon={EyeOff}>{t('community.view.masked')}</Meta>
+      </Stack>
+    </Row>
+  );
+}
+
+const DayHeading = ({ day, stops, action, tools }) => (
+  <Stack gap="sm" style={styles.day}>
+    <Row>
+      <Stack grow>
+        <Text variant="heading">{dayName(day)}</Text>
+      </Stack>
+      {action}
+    </Row>
+    {day.note ? <Text>{day.note}</Text> : null}
+    {tools}
+    {stops.length === 0 && <Text variant="meta">{t('community.view.emptyDay')}</Text>}
+  </Stack>
+);
+
+/**
+ * A published trip's days and stops. The preview draws them with this too, adding the owner's controls through
+ * `dayTools(day)` and `stopTools(stop)`. `dayId` narrows it to one day.
+ */
+export function PublicItinerary({ trip, legs, dayId, header, dayAction, dayTools, stopTools, onOpenStop, ...list }) {
+  const { days, stops, places } = trip;
+  const rows = useMemo(() => {
+    const grouped = stopsByDay(days, stops);
+    return days
+      .filter((day) => !dayId || day.id === dayId)
+      .flatMap((day) => [{ day, stops: grouped.get(day.id) }, ...grouped.get(day.id).map((stop) => ({ stop }))]);
+  }, [days, stops, dayId]);
+
+  function renderRow({ item: { stop, ...heading } }) {
+    if (!stop) return <DayHeading {...heading} action={dayAction?.(heading)} tools={dayTools?.(heading.day)} />;
+    const leg = legs.get(stop.id);
+    return (
+      <>
+        {leg && <LegRow leg={leg} />}
+        <Card
+          testID="public-stop"
+          style={styles.stop}
+          {...(onOpenStop && !stop.masked && { onPress: () => onOpenStop(stop) })}
+        >
+          <PublicStop stop={stop} places={places} />
+          {stopTools?.(stop)}
+        </Card>
+      </>
+    );
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={({ day, stop }) => (day ?? stop).id}
+      renderItem={renderRow}
+      initialNumToRender={20}
+      ListHeaderComponent={<Stack>{header}</Stack>}
+      ListFooterComponentStyle={styles.footer}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.list}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.lg },
+  day: { paddingTop: space.md, paddingBottom: space.sm },
+  stop: { marginBottom: space.sm },
+  masked: { gap: 12 },
+  footer: { marginTop: space.md },
+});

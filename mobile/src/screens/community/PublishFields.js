@@ -1,0 +1,37 @@
+import { PUBLISH_LIMITS, TRIP_TAGS } from '../../../../domain/publishing.js';
+import { codePointCount } from '../../../../domain/text.js';
+import { Card, Labelled, Pill, Row, TextField } from '../../components';
+import { t } from '../../i18n';
+
+export function PublishFields({ form }) {
+  const { summary, tags } = form.values;
+  const toggle = (tag) => form.set({ tags: TRIP_TAGS.filter((other) => tags.includes(other) !== (other === tag)) });
+  return (
+    <Card>
+      <TextField
+        multiline
+        label={t('community.publish.summary')}
+        hint={t('community.publish.summaryHint', { left: PUBLISH_LIMITS.summary - codePointCount(summary) })}
+        maxLength={PUBLISH_LIMITS.summary}
+        {...form.field('summary')}
+      />
+      <Labelled
+        label={t('community.publish.tags')}
+        hint={t('community.publish.tagsHint', { count: PUBLISH_LIMITS.tags })}
+      >
+        <Row wrap role="group" aria-label={t('community.publish.tags')} style={{ rowGap: 0 }}>
+          {TRIP_TAGS.map((tag) => (
+            <Pill
+              key={tag}
+              role="checkbox"
+              title={t(`community.tags.${tag}`)}
+              selected={tags.includes(tag)}
+              disabled={!tags.includes(tag) && tags.length >= PUBLISH_LIMITS.tags}
+              onPress={() => toggle(tag)}
+            />
+          ))}
+        </Row>
+      </Labelled>
+    </Card>
+  );
+}

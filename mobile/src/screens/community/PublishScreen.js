@@ -1,0 +1,158 @@
+import { useNavigation } from '@react-navigation/native';
+import Globe from 'lucide-react-native/icons/globe';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { homeOf, maskReason } from '../../../../domain/masking.js';
+import { buildSnapshot, fingerprintOf, publishBlocker } from '../../../../domain/publishing.js';
+import { publishChoices } from '../../../../domain/schemas/community.js';
+import { useLegs } from '../../api/legs';
+import { Button, Loaded, Notice, Page, SafetyNotice, Stack, Text, toast } from '../../components';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { useOffline } from '../../store/connection';
+import { useUser } from '../../store/session';
+import { tripActions, useTrip } from '../../sync';
+import { CommunityCard } from './CommunityCard';
+import { NoteTools, StopTools } from './OwnerTools';
+import { dayName, PublicItinerary } from './PublicItinerary';
+import { PublishFields } from './PublishFields';
+import { HeldBack, PublishedStatus, Warnings } from './PublishNotices';
+import { usePreview } from './usePreview';
+import { usePublishing } from './usePublishing';
+
+const say = (key, values) => t(`community.publish.${key}`, values);
+
+const openPaywall = (navigation) => navigation.navigate('Paywall', { reason: 'publish' });
+
+function Submit({ blocker, published, changed, form, waiting }) {
+  const navigation = useNavigation();
+  const status = blocker ? `blockers.${blocker}` : published && (changed ? 'changed' : 'upToDate');
+  return (
+    <>
+      <Notice tone="danger" message={form.problem} />
+      {status && (
+        <Text center variant="label" tone={changed || blocker ? 'brown' : 'muted'} aria-live="polite">
+          {say(status)}
+        </Text>
+      )}
+      {blocker === 'needs_plus' ? (
+        <Button icon={Sparkles} title={say('upgrade')} onPress={() => openPaywall(navigation)} />
+      ) : (
+        <Button
+          icon={Globe}
+          title={say(published ? 'update' : 'submit')}
+          disabled={Boolean(blocker) || waiting || (Boolean(published) && !changed)}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      )}
+    </>
+  );
+}
+
+function Preview({ trip, standing, publishing }) {
+  const navigation = useNavigation();
+  const user = useUser();
+  const offline = useOffline();
+  const { choices: saved, published, copyCount } = standing;
+  const masking = useMemo(() => ({ masks: saved.masks, home: homeOf(user) }), [saved.masks, user]);
+
+  const form = useForm({
+    schema: publishChoices,
+    initial: { summary: saved.summary, tags: saved.tags },
+    async onSubmit(fields) {
+      const { snapshot } = buildSnapshot(trip, { ...fields, ...masking });
+      await publishing.publish({ ...fields, fingerprint: fingerprintOf(snapshot) });
+      toast(say(trip.status === 'hidden' ? 'stillHidden' : published ? 'updated' : 'done'));
+    },
+  });
+  const { summary, tags } = form.values;
+  useDiscardGuard(!form.busy && (summary.trim() !== saved.summary || String(tags) !== String(saved.tags)));
+
+  // Typing comes first; a long trip's preview follows a moment later.
+  const typed = useDeferredValue(form.values);
+  const choices = useMemo(() => ({ ...typed, ...masking }), [typed, masking]);
+  const { view, sourceOf, fingerprint, warnings, held } = usePreview(trip, choices);
+  const legs = useLegs(view.days, view.stops);
+
+  const plan = standing.blocker === 'needs_plus' ? 'free' : 'plus';
+  const blocker = offline ? 'offline' : publishBlocker({ plan, stopCount: trip.stops.length });
+  const changed = Boolean(published) && published.fingerprint !== fingerprint;
+
+  function dayTools(day) {
+    const source = sourceOf(day);
+    const onEdit = (changes) => tripActions.editDay(trip.id, source.id, changes);
+    return <NoteTools holder={source} name={dayName(day)} onEdit={onEdit} />;
+  }
+
+  function stopTools(stop) {
+    const source = sourceOf(stop);
+    return (
+      <StopTools
+        stop={source}
+        masked={stop.masked}
+        reason={maskReason(source, { home: masking.home, places: trip.places })}
+        onMask={(masked) => publishing.setMasks({ [source.id]: masked })}
+        onEdit={(changes) => tripActions.editStop(trip.id, source.id, changes)}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      {published && (
+        <PublishedStatus
+          {...{ trip, published, copyCount }}
+          onView={() => navigation.navigate('CommunityTrip', { id: published.id })}
+          onUnpublish={publishing.unpublish}
+        />
+      )}
+      <HeldBack {...held} />
+      <PublishFields form={form} />
+      <Warnings warnings={warnings} />
+      <Stack gap="none">
+        <Text variant="heading">{say('preview')}</Text>
+        <Text variant="meta">{say('intro')}</Text>
+      </Stack>
+      <CommunityCard trip={{ ...view, copyCount }} />
+      <SafetyNotice />
+      {view.note ? <Text>{view.note}</Text> : null}
+      <NoteTools holder={trip} name={say('theTrip')} onEdit={(changes) => tripActions.editTripNote(trip.id, changes)} />
+    </>
+  );
+
+  return (
+    <Page
+      title={say('title')}
+      kicker={trip.title}
+      scroll={false}
+      footer={<Submit {...{ blocker, published, changed, form }} waiting={publishing.isMasking} />}
+    >
+      <PublicItinerary trip={view} {...{ legs, header, dayTools, stopTools }} />
+    </Page>
+  );
+}
+
+export default function PublishScreen({ navigation, route }) {
+  const { tripId } = route.params;
+  const trip = useTrip(tripId);
+  const publishing = usePublishing(tripId, trip.data?.revision);
+  const standing = publishing.standing.data;
+
+  // The preview stays behind the paywall, ready for after the purchase. A lapsed owner is let in to unpublish.
+  const mustUpgrade = standing?.blocker === 'needs_plus' && !standing.published;
+  const arrived = useRef(false);
+  useEffect(() => {
+    if (!standing || arrived.current) return;
+    arrived.current = true;
+    if (mustUpgrade) openPaywall(navigation);
+  }, [standing, mustUpgrade, navigation]);
+
+  if (trip.data && standing) return <Preview trip={trip.data} standing={standing} publishing={publishing} />;
+  return (
+    <Page title={say('title')}>
+      <Loaded query={standing ? trip : publishing.standing} />
+    </Page>
+  );
+}
