@@ -38,5 +38,5 @@ const wording = (text) => ({ headline: text.headline, paragraphs: PARAGRAPHS.map
 export function diningCard(code) {
   const text = TEXTS[code];
   const english = code === 'en' ? null : wording({ ...ENGLISH, traps: text.trapsInEnglish });
-  return { ...wording(text), nativeName: text.nativeName, rightToLeft: Boolean(text.rightToLeft), english };
+  return { ...wording(text), rightToLeft: Boolean(text.rightToLeft), english };
 }

@@ -14,7 +14,8 @@ const ALTERNATIVES = 3;
 
 const isGroceryOrBakery = (place) => place.type === 'grocery' || place.category === 'bakery';
 
-const servesDinner = (place) => place.category !== 'bakery' && place.category !== 'cafe';
+// Ice cream shops are listed as cafés.
+const servesSnacks = (place) => place.category === 'bakery' || place.category === 'cafe';
 
 /** A stop may be at a venue without pointing at it, or at its twin when it is mapped twice. */
 const isAt = (stop, place) =>
@@ -49,8 +50,9 @@ export function suggestMeals(places, slot, planned = []) {
   const leastM = Math.min(...options.map(({ detourM }) => detourM));
   const keysOf = ({ place, hoursState: state, detourM }) => [
     state === 'closed',
-    meal === 'dinner' && !servesDinner(place),
+    meal === 'dinner' && servesSnacks(place),
     !(place.gfLevel === 'dedicated' && detourM - leastM <= DEDICATED_DETOUR_M),
+    meal === 'lunch' && servesSnacks(place),
     state !== 'open',
     detourM,
   ];

@@ -3,7 +3,6 @@
 
 export const ENGLISH = {
   name: 'English',
-  nativeName: 'English',
   headline: 'I have celiac disease. I cannot eat gluten.',
   avoid: 'I must avoid wheat, barley, rye, spelt and ordinary oats. Even a crumb makes me ill.',
   crossContact:
@@ -15,7 +14,6 @@ export const ENGLISH = {
 export const TRANSLATIONS = {
   it: {
     name: 'Italian',
-    nativeName: 'Italiano',
     headline: 'Ho la celiachia. Non posso mangiare glutine.',
     avoid: 'Devo evitare frumento, orzo, segale, farro e avena comune. Anche una briciola mi fa stare male.',
     crossContact:
@@ -28,7 +26,6 @@ export const TRANSLATIONS = {
   },
   fr: {
     name: 'French',
-    nativeName: 'Français',
     headline: 'J’ai la maladie cœliaque. Je ne peux pas manger de gluten.',
     avoid:
       'Je dois éviter le blé, l’orge, le seigle, l’épeautre et l’avoine ordinaire. Même une miette me rend malade.',
@@ -42,7 +39,6 @@ export const TRANSLATIONS = {
   },
   es: {
     name: 'Spanish',
-    nativeName: 'Español',
     headline: 'Tengo enfermedad celíaca. No puedo comer gluten.',
     avoid: 'Debo evitar el trigo, la cebada, el centeno, la espelta y la avena común. Incluso una miga me hace daño.',
     crossContact:
@@ -55,7 +51,6 @@ export const TRANSLATIONS = {
   },
   pt: {
     name: 'Portuguese',
-    nativeName: 'Português',
     headline: 'Tenho doença celíaca. Não posso comer glúten.',
     avoid: 'Tenho de evitar trigo, cevada, centeio, espelta e aveia comum. Até uma migalha me faz mal.',
     crossContact:
@@ -68,7 +63,6 @@ export const TRANSLATIONS = {
   },
   de: {
     name: 'German',
-    nativeName: 'Deutsch',
     headline: 'Ich habe Zöliakie. Ich darf kein Gluten essen.',
     avoid: 'Ich muss Weizen, Gerste, Roggen, Dinkel und herkömmlichen Hafer meiden. Schon ein Krümel macht mich krank.',
     crossContact:
@@ -79,7 +73,6 @@ export const TRANSLATIONS = {
   },
   nl: {
     name: 'Dutch',
-    nativeName: 'Nederlands',
     headline: 'Ik heb coeliakie. Ik mag geen gluten eten.',
     avoid: 'Ik moet tarwe, gerst, rogge, spelt en gewone haver vermijden. Zelfs van een kruimel word ik ziek.',
     crossContact:
@@ -91,7 +84,6 @@ export const TRANSLATIONS = {
   },
   fi: {
     name: 'Finnish',
-    nativeName: 'Suomi',
     headline: 'Minulla on keliakia. En voi syödä gluteenia.',
     avoid:
       'Minun on vältettävä vehnää, ohraa, ruista, spelttiä ja tavallista kauraa. Jo yksi muru saa minut sairaaksi.',
@@ -105,7 +97,6 @@ export const TRANSLATIONS = {
   },
   el: {
     name: 'Greek',
-    nativeName: 'Ελληνικά',
     headline: 'Έχω κοιλιοκάκη. Δεν μπορώ να φάω γλουτένη.',
     avoid:
       'Πρέπει να αποφεύγω το σιτάρι, το κριθάρι, τη σίκαλη, το ντίνκελ και την κοινή βρώμη. Ακόμη και ένα ψίχουλο με αρρωσταίνει.',
@@ -119,7 +110,6 @@ export const TRANSLATIONS = {
   },
   ar: {
     name: 'Arabic',
-    nativeName: 'العربية',
     rightToLeft: true,
     headline: 'لديّ مرض السيلياك (حساسية القمح). لا أستطيع تناول الغلوتين.',
     avoid: 'يجب أن أتجنب القمح بجميع أنواعه والشعير والجاودار والشوفان العادي. حتى الفتات الصغير يسبب لي المرض.',
@@ -132,7 +122,6 @@ export const TRANSLATIONS = {
   },
   ja: {
     name: 'Japanese',
-    nativeName: '日本語',
     headline: '私はセリアック病です。グルテンを食べられません。',
     avoid: '小麦、大麦、ライ麦、スペルト小麦、通常のオーツ麦は食べられません。ごく少量でも体調を崩します。',
     crossContact:

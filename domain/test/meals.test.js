@@ -98,6 +98,19 @@ test('suggestions put dedicated first, then open, then least detour, and closed 
   ]);
 });
 
+test('a café leads at breakfast, only if dedicated at lunch, and never at dinner', () => {
+  const places = [
+    placeAt('café', 0.001, { category: 'cafe' }),
+    placeAt('trattoria', 0.002),
+    placeAt('bakery', 0.003, { category: 'bakery', gfLevel: 'dedicated' }),
+  ];
+  const here = { lat: 0, lng: 0 };
+  assert.deepEqual(
+    MEALS.map((meal) => namesOf(suggestMeals(places, { meal, date: DATE, from: here, to: here })).join()),
+    ['bakery,café,trattoria', 'bakery,trattoria,café', 'trattoria,bakery,café'],
+  );
+});
+
 test('Plan B leaves out the stop’s own venue, and lodging gets groceries and bakeries', () => {
   const places = [
     placeAt('Da Rosa', 0.0001),

@@ -29,7 +29,7 @@ export function useDiningGuide(tripId) {
 
   const { data: guide, isKept, refetch } = query;
   useEffect(() => {
-    if (trip && guide && !isKept && !guideCovers(guide, trip)) refetch({ cancelRefetch: false });
+    if (trip && guide && !isKept && !guideCovers(guide, trip)) refetch();
   }, [trip, guide, isKept, refetch]);
   return query;
 }

@@ -1,10 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import Languages from 'lucide-react-native/icons/languages';
-import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CARD_LANGUAGES, cardLanguageOf, diningCard } from '../../../../domain/diningCard.js';
-import { Card, IconTile, Loaded, Meta, Notice, Page, PillChoice, Stack, Text } from '../../components';
+import { Card, Loaded, Meta, Notice, Page, PillChoice, Stack, Text } from '../../components';
 import { t } from '../../i18n';
 import { useTrip } from '../../sync';
 import { space } from '../../theme';
@@ -30,9 +29,6 @@ function Cards({ trip }) {
       {!local && language === 'en' && <Notice message={t('meals.card.noLanguage', { city: trip.destinationCity })} />}
       {english && <Meta icon={Languages}>{t('meals.card.machineTranslated')}</Meta>}
       <Card style={styles.card}>
-        <Stack style={rightToLeft && styles.atRight}>
-          <IconTile icon={WheatOff} size={52} />
-        </Stack>
         <Text variant="title" tone="action" style={[styles.headline, direction]} {...script}>
           {headline}
         </Text>
@@ -68,8 +64,7 @@ export default function DiningCardScreen({ route }) {
 const styles = StyleSheet.create({
   card: { padding: 20, gap: space.md },
   headline: { lineHeight: 38, letterSpacing: 0 },
-  paragraph: { fontSize: 22, lineHeight: 32, fontWeight: '600' },
+  paragraph: { fontSize: 21, lineHeight: 30, fontWeight: '500' },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
-  atRight: { alignItems: 'flex-end' },
   english: { paddingHorizontal: space.xs },
 });

@@ -5,6 +5,7 @@ import { nextStop } from '../../../../../domain/today.js';
 import { dateOfWall, timeOfWall } from '../../../../../domain/wallClock.js';
 import { Button, Card, ListRow, StopMarker, Text } from '../../../components';
 import { t } from '../../../i18n';
+import { space } from '../../../theme';
 import { useWallClock } from '../../meals/useWallClock';
 
 /** Shows only while the trip is under way. */
@@ -17,7 +18,7 @@ export function TodayCard({ trip, onShowStop }) {
   const stop = nextStop(stopsOfDay(trip.stops, day.id), wall);
   const clock = { time: timeOfWall(wall), city: trip.destinationCity };
   return (
-    <Card>
+    <Card style={{ marginBottom: space.sm }}>
       <Text variant="kicker">{t(trip.timeZone ? 'meals.today.kicker' : 'meals.today.kickerWithoutZone', clock)}</Text>
       {stop ? (
         <ListRow
