@@ -10,7 +10,7 @@ const TRY_ALL_UP_TO = 7;
 export const shorteningPlan = (dayStops) =>
   dayStops.filter(hasLocation).map((stop, i) => ({
     stop,
-    fixed: i === 0 || Boolean(stop.time) || stop.visited || stop.type === 'lodging',
+    fixed: i === 0 || Boolean(stop.time || stop.visited) || stop.type === 'lodging',
   }));
 
 export function canShorten(dayStops) {
@@ -66,7 +66,7 @@ export function shorterOrder(durations, isFixed) {
   let best = [...isFixed.keys()].filter((i) => !isFixed[i]);
   let bestCost = costOf(best);
   const rivalsOf = best.length <= TRY_ALL_UP_TO ? everyOrder : nearbyOrders;
-  for (let start; start !== best; ) {
+  for (let start; start !== best;) {
     start = best;
     for (const rival of rivalsOf(start)) {
       const cost = costOf(rival);

@@ -1,13 +1,110 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { legsOf } from '../../../domain/geo.js';
+import { legsOf, pointText } from '../../../domain/geo.js';
 import { stopsByDay } from '../../../domain/ordering.js';
+import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../../domain/routes.js';
+import { storage } from '../services/storage';
+import { accountKey, useSession } from '../store/session';
+import { api } from './client';
 
-/** Each leg, by the id of the stop that it leads to. */
-export const useLegs = (days, stops) =>
-  useMemo(
-    () =>
-      new Map(
-        [...stopsByDay(days, stops).values()].flatMap(legsOf).map((leg) => [leg.to.id, { ...leg, available: false }]),
-      ),
-    [days, stops],
+// Roads change slowly, but a missing route may appear as soon as the operator adds a region.
+const ASK_AGAIN_MS = { routed: 24 * 60 * 60_000, unrouted: 10 * 60_000 };
+const CHECK_EVERY_MS = 30_000;
+// Legs that the trip no longer has are kept for a while, so that undoing a move needs no request.
+const SPARE_ROUTES = 40;
+const NO_ROUTES = {};
+
+const positionOf = ({ lat, lng }) => ({ lat, lng });
+const keyOf = ({ from, to }) => `${pointText(from)} ${pointText(to)}`;
+
+const isFresh = (route) =>
+  Boolean(route) && Date.now() - route.askedAtMs < ASK_AGAIN_MS[route.available ? 'routed' : 'unrouted'];
+
+// Routes can be asked for again, so a damaged or full store costs only the offline copy.
+const readRoutes = (storageKey) =>
+  storage
+    .getItem(storageKey)
+    .then(JSON.parse)
+    .catch(() => null);
+const writeRoutes = (storageKey, routes) => storage.setItem(storageKey, JSON.stringify(routes)).catch(console.warn);
+
+/** `routes` with new answers, and with only the newest of those that `wanted` does not name. */
+function withAnswers(routes, answers, wanted) {
+  const all = Object.entries({ ...routes, ...answers });
+  const spare = all.filter(([key]) => !wanted.has(key)).sort(([, a], [, b]) => b.askedAtMs - a.askedAtMs);
+  return Object.fromEntries([...all.filter(([key]) => wanted.has(key)), ...spare.slice(0, SPARE_ROUTES)]);
+}
+
+/** Routes by key. An engine failure says nothing about the road, so it is left out and replaces nothing. */
+async function askForRoutes(legs) {
+  const pairs = legs.map(({ from, to }) => ({ from: positionOf(from), to: positionOf(to) }));
+  const { items } = await api.post('/routes', { pairs });
+  return Object.fromEntries(
+    items.flatMap(({ available, reason, durationS, distanceM, polyline }, i) =>
+      reason === 'engine_failed'
+        ? []
+        : [[keyOf(legs[i]), { available, durationS, distanceM, polyline, askedAtMs: Date.now() }]],
+    ),
   );
+}
+
+const decoded = new WeakMap();
+
+function presentLeg(leg, route, isAsking) {
+  if (!route?.available) return { ...leg, available: false, pending: !route && isAsking };
+  if (!decoded.has(route)) decoded.set(route, decodePolyline(route.polyline));
+  const { durationS, distanceM } = route;
+  return { ...leg, available: true, durationS, distanceM, points: decoded.get(route) };
+}
+
+/**
+ * Each leg, by the id of the stop that it leads to. It has its straight line at once, and its route when that arrives.
+ * Routes are asked for by position, so a stop that is still in the queue gets one. With `tripId` they are kept offline.
+ */
+export function useLegs(days, stops, { tripId } = {}) {
+  const client = useQueryClient();
+  const userId = useSession((session) => session.user?.id);
+  const storageKey = userId && tripId ? accountKey(userId, `cache:legs:${tripId}`) : null;
+  const legs = useMemo(() => [...stopsByDay(days, stops).values()].flatMap(legsOf), [days, stops]);
+  const wanted = useMemo(() => new Map(legs.map((leg) => [keyOf(leg), leg])), [legs]);
+  const signature = useMemo(() => [...wanted.keys()].sort().join(), [wanted]);
+
+  const knownKey = ['known-routes', storageKey];
+  const { data: known } = useQuery({
+    queryKey: knownKey,
+    queryFn: async () => (storageKey && (await readRoutes(storageKey))) ?? NO_ROUTES,
+    staleTime: Infinity,
+  });
+
+  const { isFetched } = useQuery({
+    queryKey: ['routes', storageKey, signature],
+    async queryFn() {
+      const missing = [...wanted.values()].filter((leg) => !isFresh(client.getQueryData(knownKey)?.[keyOf(leg)]));
+      while (missing.length > 0) {
+        const answers = await askForRoutes(missing.splice(0, MAX_LEGS_PER_BATCH));
+        const routes = client.setQueryData(knownKey, (before) => before && withAnswers(before, answers, wanted));
+        if (routes && storageKey && userId === useSession.getState().user?.id) await writeRoutes(storageKey, routes);
+      }
+      return null;
+    },
+    enabled: Boolean(known) && wanted.size > 0,
+    refetchInterval: CHECK_EVERY_MS,
+    staleTime: 0,
+    gcTime: 0,
+  });
+
+  return useMemo(
+    () => new Map(legs.map((leg) => [leg.to.id, presentLeg(leg, known?.[keyOf(leg)], !isFetched)])),
+    [legs, known, isFetched],
+  );
+}
+
+/** The server's quickest order for a `shorteningPlan`. */
+export function useShorterOrder(plan) {
+  const points = plan.map(({ stop, fixed }) => ({ ...positionOf(stop), fixed }));
+  return useQuery({
+    queryKey: ['shorter-order', points],
+    queryFn: () => api.post('/routes/shorter-order', { points }),
+    gcTime: 0,
+  });
+}
