@@ -1,1 +1,5 @@
-export default [];
+export default [
+  { name: 'Members', path: 'trips/:tripId/members', load: () => import('./MembersScreen') },
+  { name: 'History', path: 'trips/:tripId/history', load: () => import('./HistoryScreen') },
+  { name: 'Join', path: 'join/:code?', access: 'public', load: () => import('./JoinScreen') },
+];

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { STOP_TYPES } from '../../domain/places.js';
+import { loadRoutes } from '../src/app.js';
+import { addStop, createTrip, startApi, titlesByDay } from './support/api.js';
+import { addVisitedStop, jpeg, sendPhoto, sendReel, uploadPhoto } from './support/media.js';
+
+// What the owner, an editor and a viewer get. A removed member and an outsider always get 404, and a signed-out caller 401.
+const READ = [200, 200, 200];
+const EDIT = [200, 200, 403];
+const ADD = [201, 201, 403];
+const MANAGE = [200, 403, 403];
+
+const picture = await jpeg({ width: 80, height: 60 });
+
+/** `[statuses, request]`. `:id` is the trip, day, stop, invite, photo or reel that the path's first word names. */
+const ROWS = {
+  'get /trips/:id': [READ],
+  'patch /trips/:id': [EDIT, { body: () => ({ note: 'Pack crackers' }) }],
+  'patch /trips/:id (title and dates)': [MANAGE, { body: () => ({ title: 'Roma' }) }],
+  'delete /trips/:id': [MANAGE],
+  'get /trips/:id/history': [READ],
+  'get /trips/:id/dining': [READ],
+  'patch /days/:id': [EDIT, { body: () => ({ note: 'Early start' }) }],
+  'post /trips/:id/stops': [ADD, { body: ({ days }) => ({ dayId: days.id, type: 'other', title: 'Walk' }) }],
+  'patch /stops/:id': [EDIT, { body: () => ({ note: 'Booked' }) }],
+  'delete /stops/:id': [EDIT],
+  'post /stops/:id/restore': [EDIT],
+  'get /trips/:id/members': [READ],
+  'post /trips/:id/invites': [[201, 403, 403], { body: () => ({ role: 'viewer' }) }],
+  'patch /members/:id': [MANAGE, { body: () => ({ role: 'viewer' }) }],
+  'delete /members/:id': [MANAGE],
+  'post /members/:id/resend': [MANAGE],
+  'get /trips/:id/publish': [MANAGE],
+  'patch /trips/:id/publish': [MANAGE, { body: () => ({}) }],
+  'post /trips/:id/publish': [MANAGE, { body: () => ({}) }],
+  'delete /trips/:id/publish': [MANAGE],
+  'post /photos': [ADD, { send: (caller, { stops }) => sendPhoto(caller, { stopId: stops.id }, picture) }],
+  'get /photos/:id': [READ],
+  'get /photos/:id/file': [READ],
+  'delete /photos/:id': [MANAGE],
+  'put /trips/:id/cover': [EDIT, { body: ({ photos }) => ({ photoId: photos.id }) }],
+  'post /reels': [ADD, { send: (caller, { trips, photos }) => sendReel(caller, trips, [photos]) }],
+  'get /reels/:id': [READ],
+  // Members pass the check, and are told that it is not rendered yet.
+  'get /reels/:id/video': [[409, 409, 409]],
+  'get /trips/:id/reels': [READ],
+};
+
+// Going by the path as well catches a route that forgot to declare its check.
+const isTripRoute = (route) => route.trip || /^\/(trips\/|days|stops|members|photos|reels)/.test(route.path);
+
+test('every trip route has a row, and every row a route', async () => {
+  const routes = (await loadRoutes()).filter(isTripRoute).map(({ method, path }) => `${method} ${path}`);
+  const rows = new Set(Object.keys(ROWS).map((name) => name.split(' ', 2).join(' ')));
+  assert.deepEqual([...rows].sort(), routes.sort());
+});
+
+/** A trip with one of everything, keyed by the word that paths use for it. */
+async function furnishedTrip(api, { owner, editor, viewer, removed }) {
+  const trips = await createTrip(owner);
+  await api.addMember(trips, editor, 'editor');
+  await api.addMember(trips, viewer, 'viewer');
+  await owner.delete(`/members/${(await api.addMember(trips, removed, 'editor')).id}`);
+  const stops = await addVisitedStop(owner, trips, { lat: 41.9, lng: 12.48 });
+  const photos = await uploadPhoto(owner, stops);
+  const reels = (await sendReel(owner, trips, [photos]).expect(201)).body.data;
+  const members = await owner.post(`/trips/${trips.id}/invites`, { role: 'editor' });
+  return { trips, days: trips.days[0], stops, photos, reels, members };
+}
+
+test('each trip route answers each kind of caller as its row says', async (t) => {
+  const api = await startApi(t);
+  const callers = { signedOut: api.anonymous };
+  // Everyone has Plus, so that only the role can be the reason for a refusal. The owner goes last, as they may delete.
+  for (const name of ['outsider', 'removed', 'viewer', 'editor', 'owner'])
+    callers[name] = await api.user(name, { plus: true });
+
+  for (const [name, [[owner, editor, viewer], { body, send } = {}]] of Object.entries(ROWS)) {
+    await t.test(name, async () => {
+      const records = await furnishedTrip(api, callers);
+      const [method, path] = name.split(' ');
+      const revision = async () => (await callers.owner.get(`/trips/${records.trips.id}`)).revision;
+      const statuses = {};
+      for (const [who, caller] of Object.entries(callers)) {
+        const before = await revision();
+        const reply = await (send?.(caller, records) ??
+          caller.raw[method](path.replace(':id', records[path.split('/')[1]].id), body?.(records)));
+        statuses[who] = reply.status;
+        if (reply.status >= 400) assert.equal(await revision(), before, `a refusal of ${who} changes nothing`);
+      }
+      assert.deepEqual(statuses, { signedOut: 401, outsider: 404, removed: 404, viewer, editor, owner });
+    });
+  }
+});
+
+test('an editor adds a stop of each of the 8 types, and once made a viewer adds none', async (t) => {
+  const api = await startApi(t);
+  const [owner, member] = [await api.user(), await api.user()];
+  const trip = await createTrip(owner);
+  const seat = await api.addMember(trip, member, 'editor');
+  for (const type of STOP_TYPES) await addStop(member, trip, 0, { type });
+  await owner.patch(`/members/${seat.id}`, { role: 'viewer' });
+  for (const type of STOP_TYPES) await assert.rejects(addStop(member, trip, 0, { type }), /403/);
+  assert.equal((await titlesByDay(owner, trip))[0].length, 8);
+});

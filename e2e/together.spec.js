@@ -1,0 +1,49 @@
+import { addStop, button, expect, field, test, text } from './support/fixtures.js';
+import { sharedTrip, stopCard } from './support/sharing.js';
+
+test('check 5: a viewer has no way to add or change a stop, until the owner makes them an editor', async ({
+  account,
+  phone,
+}) => {
+  const { maria, tom, trip, seat } = await sharedTrip(account, 'viewer');
+  const page = await phone(tom, `/trips/${trip.id}`);
+  await stopCard(page, 'Forno').getByRole('button').click();
+  await expect(page.getByRole('dialog')).toContainText('Ask about the fryer');
+  await expect(button(page, /^(Edit|Delete|Move|Mark)/)).toHaveCount(0);
+  await button(page, 'Close').click();
+  await expect(button(page, /^Add stop/)).toHaveCount(0);
+  await expect(page.getByTestId('drag-handle')).toHaveCount(0);
+  await expect(addStop(tom, trip, 0)).rejects.toThrow(/403/);
+
+  const owner = await phone(maria, `/trips/${trip.id}/members`);
+  await button(owner, 'Tom, Viewer').click();
+  await owner.getByRole('dialog').getByRole('radio', { name: 'Editor' }).click();
+  await expect(button(page, 'Add stop to day 1')).toBeVisible();
+  expect((await maria.get(`/trips/${trip.id}`)).members[1]).toMatchObject({ id: seat.id, role: 'editor' });
+});
+
+test('another member’s change moves nothing on screen and leaves a draft alone', async ({ account, phone }) => {
+  const { maria, tom, trip, stop } = await sharedTrip(account);
+  for (let i = 1; i <= 14; i++) await addStop(maria, trip, 0, { title: `Stop ${i}.` });
+  const page = await phone(tom, `/trips/${trip.id}`);
+  const watched = stopCard(page, 'Stop 12.');
+  await stopCard(page, 'Forno').hover();
+  await page.mouse.wheel(0, 600);
+  await expect(watched).toBeInViewport();
+  await watched.hover();
+  const before = await watched.boundingBox();
+
+  await addStop(maria, trip, 0, { title: 'Breakfast', orderIndex: 0 });
+  await expect(text(page, 'Updated by Maria')).toBeVisible();
+  expect(Math.abs((await watched.boundingBox()).y - before.y)).toBeLessThan(2);
+
+  await page.goto(`/trips/${trip.id}/stop?stopId=${stop.id}`);
+  await field(page, /^Note/).fill('Half a thought');
+  await maria.patch(`/stops/${stop.id}`, { time: '13:00' });
+  await page.waitForResponse((reply) => reply.url().endsWith(`/api/trips/${trip.id}`) && reply.status() === 200);
+  await expect(field(page, /^Note/)).toHaveValue('Half a thought');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await maria.get(`/trips/${trip.id}`)).stops.find(({ id }) => id === stop.id))
+    .toMatchObject({ note: 'Half a thought', time: '13:00' });
+});

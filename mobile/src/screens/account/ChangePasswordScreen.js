@@ -1,0 +1,45 @@
+import { LIMITS } from '../../../../domain/limits.js';
+import { passwordChange } from '../../../../domain/schemas/auth.js';
+import { api } from '../../api/client';
+import { Button, Notice, Page, TextField, toast } from '../../components';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { leaveScreen } from '../../navigation/actions';
+import { startSession } from '../../store/account';
+
+export default function ChangePasswordScreen({ navigation }) {
+  const form = useForm({
+    schema: passwordChange,
+    initial: { currentPassword: '', newPassword: '' },
+    async onSubmit(passwords) {
+      await startSession(await api.post('/me/password', passwords));
+      toast(t('account.password.done'));
+      leaveScreen(navigation);
+    },
+  });
+  return (
+    <Page
+      title={t('account.links.ChangePassword')}
+      footer={<Button title={t('account.password.save')} busy={form.busy} onPress={form.submit} />}
+    >
+      <TextField
+        label={t('account.password.current')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        {...form.field('currentPassword')}
+      />
+      <TextField
+        label={t('account.password.new')}
+        hint={t('auth.passwordHint', { count: LIMITS.passwordMin })}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+        {...form.field('newPassword')}
+      />
+      <Notice message={t('account.password.effect')} />
+      <Notice tone="danger" message={form.problem} />
+    </Page>
+  );
+}

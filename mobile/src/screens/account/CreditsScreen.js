@@ -1,0 +1,32 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { Linking } from 'react-native';
+import { Card, Icon, ListRow, Page, SafetyNotice, toastError } from '../../components';
+import { t } from '../../i18n';
+
+const SOURCES = {
+  openStreetMap: 'https://www.openstreetmap.org/copyright',
+  geoNames: 'https://www.geonames.org/about.html',
+  naturalEarth: 'https://www.naturalearthdata.com/about/terms-of-use/',
+  valhalla: 'https://github.com/valhalla/valhalla',
+  leaflet: 'https://leafletjs.com/',
+  lucide: 'https://lucide.dev/license',
+};
+
+export default function CreditsScreen() {
+  return (
+    <Page title={t('account.links.Credits')}>
+      <Card>
+        {Object.entries(SOURCES).map(([name, url]) => (
+          <ListRow
+            key={name}
+            title={t(`account.credits.${name}.title`)}
+            detail={t(`account.credits.${name}.detail`)}
+            end={<Icon glyph={ExternalLink} size={18} tone="muted" />}
+            onPress={() => Linking.openURL(url).catch(toastError)}
+          />
+        ))}
+      </Card>
+      <SafetyNotice />
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { deviceDate } from '../../../../domain/dates.js';
+import { SEAT_LIMITS } from '../../../../domain/plans.js';
+import { Button, Card, ListRow, Row } from '../../components';
+import { t } from '../../i18n';
+import { fullDate } from '../../i18n/format';
+import { useIsPlus } from '../../store/session';
+import { RestoreButton } from './RestoreButton';
+
+export function PlanCard({ user, onUpgrade }) {
+  const isPlus = useIsPlus();
+  const date = user.plusExpiresAt && fullDate(deviceDate(user.plusExpiresAt));
+  const freeDetail = date ? 'account.plan.ended' : 'account.plan.freeDetail';
+  return (
+    <Card>
+      <ListRow
+        icon={Sparkles}
+        title={t(isPlus ? 'account.plan.plus' : 'account.plan.free')}
+        detail={t(isPlus ? 'account.plan.until' : freeDetail, { date, seats: SEAT_LIMITS.free })}
+      />
+      <Row wrap>
+        {!isPlus && <Button small title={t('account.plan.upgrade')} style={{ flexGrow: 1 }} onPress={onUpgrade} />}
+        <RestoreButton small kind="soft" style={{ flexGrow: 1 }} />
+      </Row>
+    </Card>
+  );
+}

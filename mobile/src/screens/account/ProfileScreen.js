@@ -1,0 +1,74 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Shield from 'lucide-react-native/icons/shield';
+import Trash from 'lucide-react-native/icons/trash';
+import { Avatar, Card, Icon, ListRow, Page, PillChoice, RoundButton, Text } from '../../components';
+import { t } from '../../i18n';
+import { useUser } from '../../store/session';
+import { useThemeChoice } from '../../theme';
+import { PlanCard } from './PlanCard';
+import { SignOutRow } from './SignOutRow';
+
+const THEME_CHOICES = ['system', 'light', 'dark'];
+
+export default function ProfileScreen({ navigation }) {
+  const user = useUser();
+  const { choice } = useThemeChoice();
+  if (!user) return null;
+
+  const link = (screen, icon, options) => (
+    <ListRow
+      icon={icon}
+      title={t(`account.links.${screen}`)}
+      end={<Icon glyph={ChevronRight} size={18} tone="muted" />}
+      onPress={() => navigation.navigate(screen)}
+      {...options}
+    />
+  );
+
+  return (
+    <Page tab kicker={t('account.kicker')} title={t('account.title')}>
+      <Card>
+        <ListRow
+          start={<Avatar name={user.displayName} size={56} />}
+          title={user.displayName}
+          detail={user.email}
+          end={
+            <RoundButton
+              icon={Pencil}
+              kind="soft"
+              label={t('account.links.ChangeName')}
+              onPress={() => navigation.navigate('ChangeName')}
+            />
+          }
+        />
+      </Card>
+      <PlanCard user={user} onUpgrade={() => navigation.navigate('Paywall')} />
+      <Card style={{ gap: 0 }}>
+        {link('SavedPlaces', Bookmark)}
+        {link('AlertSettings', Bell)}
+        {user.isModerator && link('Moderation', Shield)}
+      </Card>
+      <Card>
+        <Text variant="strong">{t('account.theme.title')}</Text>
+        <PillChoice
+          wrap
+          label={t('account.theme.title')}
+          options={THEME_CHOICES.map((value) => ({ value, title: t(`account.theme.${value}`) }))}
+          value={choice}
+          onChange={(value) => useThemeChoice.setState({ choice: value })}
+        />
+      </Card>
+      <Card style={{ gap: 0 }}>
+        {link('ChangePassword', KeyRound)}
+        {link('Credits', BookOpen)}
+        <SignOutRow />
+        {link('DeleteAccount', Trash, { destructive: true })}
+      </Card>
+    </Page>
+  );
+}

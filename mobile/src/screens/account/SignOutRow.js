@@ -1,0 +1,30 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { confirm, ListRow, toastError } from '../../components';
+import { t } from '../../i18n';
+import { signOut } from '../../store/account';
+import { useOffline } from '../../store/connection';
+import { useSync } from '../../sync';
+import { usePhoneOnlyPhotoCount } from '../media/phoneOnlyPhotos';
+
+export function SignOutRow() {
+  const unsent = useSync((state) => state.ops.length);
+  const photos = usePhoneOnlyPhotoCount();
+  const offline = useOffline();
+
+  async function ask() {
+    const warnings = [
+      unsent > 0 && t('account.signOut.unsent', { count: unsent }),
+      photos > 0 && t('account.signOut.photos', { count: photos }),
+      offline && t('account.signOut.offline'),
+    ].filter(Boolean);
+    const sure = await confirm({
+      title: t('account.signOut.title'),
+      message: warnings.join('\n\n') || t('account.signOut.message'),
+      confirmLabel: t(warnings.length > 0 ? 'account.signOut.anyway' : 'account.signOut.action'),
+      destructive: warnings.length > 0,
+    });
+    if (sure) await signOut();
+  }
+
+  return <ListRow icon={LogOut} title={t('account.signOut.action')} onPress={() => ask().catch(toastError)} />;
+}

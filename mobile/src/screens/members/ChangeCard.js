@@ -1,0 +1,57 @@
+import dayjs from 'dayjs';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { can } from '../../../../domain/permissions.js';
+import { Avatar, Button, Card, Row, Stack, Text, toast, toastError } from '../../components';
+import { t } from '../../i18n';
+import { useUser } from '../../store/session';
+import { tripActions } from '../../sync';
+import { space, themedStyles } from '../../theme';
+import { describeChange, restoringEdit } from './describeChange';
+
+function OverwrittenText({ change, field, text, trip }) {
+  const styles = useStyles();
+  const edit = can(trip.role, 'edit') && restoringEdit(change, field, text, trip);
+  const restore = () =>
+    tripActions.rewrite(trip.id, edit).then(() => toast(t(`members.history.restored.${field}`)), toastError);
+  return (
+    <Stack gap="xs" style={styles.before}>
+      <Text variant="kicker">{t(`members.history.before.${field}`)}</Text>
+      <Text selectable>{text}</Text>
+      {edit && (
+        <Button
+          small
+          kind="soft"
+          icon={Undo}
+          title={t('members.history.restore')}
+          style={styles.restore}
+          onPress={restore}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function ChangeCard({ change, trip }) {
+  const styles = useStyles();
+  const { sentence, fields } = describeChange(change, trip, useUser().id);
+  return (
+    <Card>
+      <Row style={styles.row}>
+        <Avatar name={change.displayName ?? '?'} />
+        <Stack grow gap="none">
+          <Text variant="strong">{sentence}</Text>
+          <Text variant="meta">{[dayjs(change.createdAt).format('D MMM, HH:mm'), ...fields].join(' · ')}</Text>
+        </Stack>
+      </Row>
+      {Object.entries(change.details.before ?? {}).map(([field, text]) => (
+        <OverwrittenText key={field} change={change} field={field} text={text} trip={trip} />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { gap: 12, alignItems: 'flex-start' },
+  before: { marginLeft: 48, paddingLeft: 12, borderLeftWidth: 3, borderLeftColor: colors.line },
+  restore: { alignSelf: 'flex-start', marginTop: space.xs },
+}));

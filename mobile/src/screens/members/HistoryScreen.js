@@ -1,0 +1,56 @@
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useEffect } from 'react';
+import { FlatList } from 'react-native';
+import { useHistory } from '../../api/members';
+import { Loaded, LoadFailure, Loading, Page, Placeholder, useBottomClearance } from '../../components';
+import { t } from '../../i18n';
+import { useTrip } from '../../sync';
+import { space } from '../../theme';
+import { ChangeCard } from './ChangeCard';
+
+function Changes({ trip }) {
+  const history = useHistory(trip);
+  const paddingBottom = useBottomClearance();
+  const { refetch, fetchNextPage, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } = history;
+
+  useEffect(() => {
+    refetch({ cancelRefetch: false });
+  }, [refetch, trip.revision]);
+
+  return (
+    <FlatList
+      data={history.data}
+      extraData={trip}
+      keyExtractor={({ revision, kind, targetId }) => `${revision} ${kind} ${targetId}`}
+      renderItem={({ item }) => <ChangeCard change={item} trip={trip} />}
+      onEndReached={() => hasNextPage && !isFetching && !isFetchNextPageError && fetchNextPage()}
+      contentContainerStyle={{ padding: space.md, paddingTop: space.sm, paddingBottom, gap: space.sm }}
+      ListEmptyComponent={
+        <Loaded query={history}>
+          {() => (
+            <Placeholder
+              icon={History}
+              title={t('members.history.emptyTitle')}
+              message={t('members.history.emptyMessage')}
+            />
+          )}
+        </Loaded>
+      }
+      ListFooterComponent={
+        <>
+          {isFetchingNextPage && <Loading />}
+          {isFetchNextPageError && <LoadFailure error={history.error} onRetry={fetchNextPage} />}
+        </>
+      }
+    />
+  );
+}
+
+export default function HistoryScreen({ route: { params } }) {
+  const query = useTrip(params.tripId);
+  return (
+    <Page scroll={false} kicker={query.data?.title} title={t('members.history.title')}>
+      <Loaded query={query}>{(trip) => <Changes trip={trip} />}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,45 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useRef } from 'react';
+import { newInvite } from '../../../../domain/schemas/members.js';
+import { createInvite } from '../../api/members';
+import { Button, Card, Notice, Text, TextField } from '../../components';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { newId } from '../../services/newId';
+import { space } from '../../theme';
+import { RoleChoice } from './RoleChoice';
+
+export function InviteForm({ tripId, onInvited, onNeedsPlus }) {
+  // Kept until an invite is made, so that trying again after a lost reply takes no second seat.
+  const inviteId = useRef(null);
+  const form = useForm({
+    schema: newInvite,
+    initial: { role: 'editor', label: '' },
+    async onSubmit(input) {
+      inviteId.current ??= newId();
+      try {
+        onInvited(await createInvite(tripId, { ...input, id: inviteId.current }));
+        inviteId.current = null;
+        form.set({ label: '' });
+      } catch (error) {
+        if (error.code !== 'needs_plus') throw error;
+        onNeedsPlus();
+      }
+    },
+  });
+  return (
+    <Card style={{ gap: space.md }}>
+      <Text variant="heading">{t('members.invite.heading')}</Text>
+      <RoleChoice {...form.field('role')} />
+      <TextField
+        label={t('members.invite.label')}
+        placeholder={t('members.invite.labelExample')}
+        autoCapitalize="words"
+        onSubmitEditing={form.submit}
+        {...form.field('label')}
+      />
+      <Notice tone="danger" message={form.problem} />
+      <Button title={t('members.invite.create')} icon={UserPlus} busy={form.busy} onPress={form.submit} />
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Mail from 'lucide-react-native/icons/mail';
+import { Avatar, Badge, Icon, IconTile, Row, Stack, Text, Touchable } from '../../components';
+import { t } from '../../i18n';
+import { expiryText, hasExpired } from './expiryText';
+
+const ROLE_BADGES = { owner: 'brown', editor: 'soft', viewer: 'neutral' };
+
+function describe(member, isSelf) {
+  const role = t(`common.roles.${member.role}`);
+  if (member.state === 'active') {
+    const name = isSelf ? t('members.you', { name: member.displayName }) : member.displayName;
+    return { name, badge: { title: role, kind: ROLE_BADGES[member.role] } };
+  }
+  return {
+    name: member.label || t('members.invite.unlabelled'),
+    detail: `${role} · ${expiryText(member)}`,
+    badge: hasExpired(member)
+      ? { title: t('members.invite.expired'), kind: 'danger' }
+      : { title: t('members.invite.pending'), kind: 'softBrown' },
+  };
+}
+
+/** A member or an invite. The owner can press one to manage it. */
+export function MemberRow({ member, isSelf, onPress }) {
+  const { name, detail, badge } = describe(member, isSelf);
+  const content = (
+    <Row style={{ minHeight: 52, gap: 12 }}>
+      {member.state === 'active' ? (
+        <Avatar name={member.displayName} size={44} />
+      ) : (
+        <IconTile icon={Mail} tone="brown" size={44} />
+      )}
+      <Stack grow gap="none">
+        <Row wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
+          <Text variant="strong" style={{ flexShrink: 1 }}>
+            {name}
+          </Text>
+          <Badge {...badge} />
+        </Row>
+        {detail && <Text variant="meta">{detail}</Text>}
+      </Stack>
+      {onPress && <Icon glyph={ChevronRight} size={18} tone="muted" />}
+    </Row>
+  );
+  if (!onPress) return content;
+  return (
+    <Touchable label={[name, badge.title, detail].filter(Boolean).join(', ')} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}

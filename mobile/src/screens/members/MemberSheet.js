@@ -1,0 +1,34 @@
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { removeMember } from '../../api/members';
+import { Button, confirm, Sheet, toast, toastError } from '../../components';
+import { t } from '../../i18n';
+import { RoleChanger } from './RoleChanger';
+
+export function MemberSheet({ member, onClose }) {
+  const name = member.displayName;
+
+  async function remove() {
+    onClose();
+    const sure = await confirm({
+      title: t('members.remove.title', { name }),
+      message: t('members.remove.message'),
+      confirmLabel: t('members.remove.confirm'),
+      destructive: true,
+    });
+    if (!sure) return;
+    await removeMember(member);
+    toast(t('members.remove.done', { name }));
+  }
+
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <RoleChanger member={member} />
+      <Button
+        title={t('members.remove.action')}
+        icon={UserMinus}
+        kind="danger"
+        onPress={() => remove().catch(toastError)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { can } from '../../../../domain/permissions.js';
+import { leaveTrip, useSeats } from '../../api/members';
+import { Button, Card, confirm, Loaded, Notice, Page, RoundButton, Text, toast, toastError } from '../../components';
+import { t } from '../../i18n';
+import { useOffline } from '../../store/connection';
+import { useUser } from '../../store/session';
+import { useTrip } from '../../sync';
+import { InviteForm } from './InviteForm';
+import { InviteSheet } from './InviteSheet';
+import { MemberRow } from './MemberRow';
+import { MemberSheet } from './MemberSheet';
+import { SeatCounter } from './SeatCounter';
+
+const ownerFirst = (a, b) => (b.role === 'owner') - (a.role === 'owner');
+
+function Members({ trip, navigation }) {
+  const user = useUser();
+  const offline = useOffline();
+  const { data: listing } = useSeats(trip);
+  const [chosen, setChosen] = useState(null);
+  const manages = can(trip.role, 'manage');
+  const active = trip.members.filter((member) => member.state === 'active').sort(ownerFirst);
+  const pending = trip.members.filter((member) => member.state === 'pending');
+
+  // The sheet follows the poll, so it closes when its invite is accepted or its member goes.
+  const current = trip.members.find(({ id, state }) => id === chosen?.id && state === chosen.state);
+  const close = () => setChosen(null);
+  const upgrade = () => navigation.navigate('Paywall', { reason: 'seats' });
+
+  async function leave() {
+    const sure = await confirm({
+      title: t('members.leave.title', { title: trip.title }),
+      message: t('members.leave.message'),
+      confirmLabel: t('members.leave.action'),
+      destructive: true,
+    });
+    if (!sure) return;
+    await leaveTrip(active.find((member) => member.userId === user.id));
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    toast(t('members.leave.done', { title: trip.title }));
+  }
+
+  const row = (member) => (
+    <MemberRow
+      key={member.id}
+      member={member}
+      isSelf={member.userId === user.id}
+      onPress={manages && member.role !== 'owner' ? () => setChosen(member) : undefined}
+    />
+  );
+
+  return (
+    <>
+      {offline && <Notice message={t('members.offline')} />}
+      <Card>
+        {listing && <SeatCounter seats={listing.seats} activeCount={active.length} manages={manages} />}
+        {active.map(row)}
+        {pending.length > 0 && <Text variant="kicker">{t('members.invites')}</Text>}
+        {pending.map(row)}
+      </Card>
+      {manages ? (
+        <InviteForm tripId={trip.id} onInvited={setChosen} onNeedsPlus={upgrade} />
+      ) : (
+        <>
+          <Text variant="meta" center>
+            {t(`members.yourRole.${trip.role}`)}
+          </Text>
+          <Button
+            title={t('members.leave.action')}
+            icon={LogOut}
+            kind="danger"
+            onPress={() => leave().catch(toastError)}
+          />
+        </>
+      )}
+      {current?.state === 'active' && <MemberSheet member={current} onClose={close} />}
+      {current?.state === 'pending' && (
+        <InviteSheet
+          invite={current}
+          url={chosen.url ?? listing?.items.find(({ id }) => id === current.id)?.url}
+          tripTitle={trip.title}
+          onNeedsPlus={upgrade}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+export default function MembersScreen({ navigation, route: { params } }) {
+  const query = useTrip(params.tripId);
+  return (
+    <Page
+      kicker={query.data?.title}
+      title={t('members.title')}
+      actions={
+        <RoundButton
+          icon={History}
+          label={t('members.history.title')}
+          onPress={() => navigation.navigate('History', { tripId: params.tripId })}
+        />
+      }
+    >
+      <Loaded query={query}>{(trip) => <Members trip={trip} navigation={navigation} />}</Loaded>
+    </Page>
+  );
+}

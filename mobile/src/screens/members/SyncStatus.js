@@ -1,0 +1,69 @@
+import { useIsFocused } from '@react-navigation/native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Text } from '../../components';
+import { t } from '../../i18n';
+import { useOffline } from '../../store/connection';
+import { tripActions, useCachedTrip, useSync } from '../../sync';
+import { radius, useTheme } from '../../theme';
+
+const UPDATE_SHOWN_MS = 10_000;
+
+export const memberName = (trip, userId) =>
+  trip?.members.find((member) => userId && member.userId === userId)?.displayName ?? t('members.sync.someone');
+
+function statusOf({ offline, stall, waiting, update, trip }) {
+  if (offline) {
+    const text = waiting > 0 ? t('members.sync.offlineWaiting', { count: waiting }) : t('members.sync.offline');
+    return { icon: CloudOff, tone: 'brown', text };
+  }
+  if (waiting > 0 && stall)
+    return { icon: CloudAlert, tone: 'warning', text: t('members.sync.stalled', { count: waiting }) };
+  if (update) {
+    const names = update.userIds.map((userId) => memberName(trip, userId)).join(', ');
+    return { icon: Users, tone: 'action', text: t('members.sync.updatedBy', { names }) };
+  }
+  // A shared trip always has its line, so that news arriving in it moves nothing.
+  if (!(trip?.members.length > 1)) return null;
+  return waiting > 0
+    ? { icon: CloudUpload, text: t('members.sync.sending', { count: waiting }) }
+    : { icon: CloudCheck, text: t('members.sync.saved') };
+}
+
+/** One quiet line: offline, how many edits wait, or who has just changed the trip. */
+export function SyncStatus({ tripId }) {
+  const { colors } = useTheme();
+  const focused = useIsFocused();
+  const trip = useCachedTrip(tripId);
+  const update = useSync((state) => state.updates[tripId]);
+  const waiting = useSync((state) => state.ops.length);
+  const stall = useSync((state) => state.stall);
+  const status = statusOf({ offline: useOffline(), stall, waiting, update, trip });
+
+  useEffect(() => {
+    if (!update || !focused) return undefined;
+    const timer = setTimeout(() => tripActions.markUpdatesSeen(tripId), UPDATE_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [update, focused, tripId]);
+
+  if (!status) return null;
+  const { icon, tone = 'muted', text } = status;
+  return (
+    <Row role="status" aria-live="polite" style={[styles.line, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Icon glyph={icon} size={14} tone={tone} />
+      <Text variant={status.tone ? 'label' : 'meta'} tone={tone} style={styles.text}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: 28, gap: 6, paddingHorizontal: 12, justifyContent: 'center', borderRadius: radius.tile },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,2 @@
+export const linkToInstalledApp = (path) =>
+  /Android|iPhone|iPad/.test(navigator.userAgent) ? `gftrips:/${path}` : null;
