@@ -2,6 +2,8 @@ export const REPORT_TARGETS = ['place', 'event', 'truck_stop', 'trip'];
 
 export const REPORT_REASONS = ['closed', 'wrong_info', 'duplicate', 'abuse'];
 
+export const CASE_STATES = ['open', 'hidden', 'restored'];
+
 export const REPORTS_TO_HIDE = 3;
 
 export const REPORT_NOTE_LENGTH = 300;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../explore.js';
 import { LIMITS } from '../limits.js';
 import { GF_LEVELS } from '../places.js';
 import { id, latitude, longitude, optionalText, paging, point, requiredText, webLink } from './common.js';
 import { stopType } from './stops.js';
 
-export const MAX_SEARCH_RADIUS_KM = 200;
 const GF_NOTE_LENGTH = 500;
 
 const gfLevel = z.enum(GF_LEVELS, { error: `The gluten level must be one of: ${GF_LEVELS.join(', ')}.` });
@@ -20,7 +20,11 @@ const anyOf = (item) =>
     .pipe(z.array(item));
 
 /** Spread into the query of a search around a point. */
-export const searchArea = { near: point, radiusKm: radiusKm.default(25), gfLevel: anyOf(gfLevel).optional() };
+export const searchArea = {
+  near: point,
+  radiusKm: radiusKm.default(DEFAULT_SEARCH_RADIUS_KM),
+  gfLevel: anyOf(gfLevel).optional(),
+};
 
 export const placeSearch = z.object({ ...searchArea, type: anyOf(stopType).optional(), ...paging });
 

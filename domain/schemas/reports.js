@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { REPORT_NOTE_LENGTH, REPORT_REASONS, REPORT_TARGETS } from '../reports.js';
+import { CASE_STATES, REPORT_NOTE_LENGTH, REPORT_REASONS, REPORT_TARGETS } from '../reports.js';
 import { id, optionalText, paging } from './common.js';
 
 const oneOf = (label, values) => z.enum(values, { error: `${label} must be one of: ${values.join(', ')}.` });
@@ -16,7 +16,7 @@ export const reportInput = reportTarget.extend({
 });
 
 export const caseSearch = z.object({
-  state: oneOf('state', ['open', 'hidden', 'restored']).default('open'),
+  state: oneOf('state', CASE_STATES).default('open'),
   ...paging,
 });
 

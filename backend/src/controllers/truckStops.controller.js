@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '../../../domain/dates.js';
+import { touchesDates } from '../../../domain/explore.js';
 import { truckEndProblem } from '../../../domain/truckStops.js';
-import { dateOfWall, momentOfWall, wallAt } from '../../../domain/wallClock.js';
+import { momentOfWall, wallAt } from '../../../domain/wallClock.js';
 import { idTaken, invalidField, notFound } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';
 import { enqueueJob } from '../models/jobs.js';
@@ -16,12 +17,10 @@ const present = ({ band: _band, createdBy: _createdBy, ...truckStop }) => ({
 });
 
 export function list({ db, user, query, at }) {
-  const { near, radiusKm, gfLevel, from, to } = query;
-  const inRange = ({ localStart, localEnd }) =>
-    (!from || dateOfWall(localEnd) >= from) && (!to || dateOfWall(localStart) <= to);
+  const { near, radiusKm, gfLevel } = query;
   return pageByOffset(query, async () => {
     const area = { near, radiusM: radiusKm * 1000, gfLevels: gfLevel, userId: user.id, at };
-    return (await listTruckStopsAround(db, area)).map(present).filter(inRange);
+    return (await listTruckStopsAround(db, area)).map(present).filter((truckStop) => touchesDates(truckStop, query));
   });
 }
 

@@ -1,6 +1,8 @@
 // Nearby queries without a spatial extension: rows carry their band of latitude, and an index on
 // (band, lng) turns a box into a few short range scans on either database.
+import { sql } from 'kysely';
 import { boxesAround } from '../../../domain/geo.js';
+import { isPostgres } from '../db/columns.js';
 
 const BANDS_PER_DEGREE = 50;
 
@@ -14,3 +16,38 @@ export const inBoxAround = (centre, radiusM) => (eb) =>
       return eb.and([eb('band', 'in', bands), eb.between('lng', west, east), eb.between('lat', south, north)]);
     }),
   );
+
+const RADIANS = Math.PI / 180;
+const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+const haversine = (degrees) => Math.sin((degrees * RADIANS) / 2) ** 2;
+const cos = (degrees) => Math.cos(degrees * RADIANS);
+
+/**
+ * The circle as `[band, south, north, west, east]` strips, each only as wide as the circle is in that band.
+ * Unlike a box, they have no corners that could hold a whole city.
+ */
+export function stripsAround(centre, radiusM) {
+  const [{ south, north }] = boxesAround(centre, radiusM);
+  const angle = Math.max(north - centre.lat, centre.lat - south);
+  const widestLat = Math.asin(clamp(Math.sin(centre.lat * RADIANS) / cos(angle), -1, 1)) / RADIANS;
+
+  const strips = [];
+  for (let band = bandOf(south); band <= bandOf(north); band += 1) {
+    const lat = clamp(widestLat, band / BANDS_PER_DEGREE - 90, (band + 1) / BANDS_PER_DEGREE - 90);
+    const share = (haversine(angle) - haversine(lat - centre.lat)) / (cos(centre.lat) * cos(lat));
+    const reach = (2 * Math.asin(Math.sqrt(clamp(share, 0, 1)))) / RADIANS;
+    const [west, east] = reach >= 180 ? [-180, 180] : [centre.lng - reach, centre.lng + reach];
+    strips.push([band, south, north, west, east]);
+    if (west < -180) strips.push([band, south, north, west + 360, 180]);
+    if (east > 180) strips.push([band, south, north, -180, east - 360]);
+  }
+  return strips;
+}
+
+/** A table of `band, south, north, west, east` from strips given as JSON text, so that one statement serves any circle. */
+export const stripTable = (db, json) =>
+  isPostgres(db)
+    ? sql`(select (s->>0)::int as band, (s->>1)::float8 as south, (s->>2)::float8 as north,
+        (s->>3)::float8 as west, (s->>4)::float8 as east from jsonb_array_elements(${json}::jsonb) s)`
+    : sql`(select value->>0 as band, value->>1 as south, value->>2 as north, value->>3 as west, value->>4 as east
+        from json_each(${json}) limit -1 offset 0)`;

@@ -1,14 +1,70 @@
-import { findNearestPlaces } from './places.js';
+import { sql } from 'kysely';
+import { distanceM } from '../../../domain/geo.js';
+import { GF_LEVELS, STOP_TYPES } from '../../../domain/places.js';
+import { inChunks, isPostgres } from '../db/columns.js';
+import { prepared } from '../db/prepared.js';
+import { notMutedBy } from './mutes.js';
+import { stripTable, stripsAround } from './nearby.js';
 
-/** The nearest public places of any of these types and gluten levels; a missing list means all. */
-export const searchPlaces = (db, { types, gfLevels, ...area }) =>
-  findNearestPlaces(db, {
-    ...area,
-    narrow: (query) =>
-      query
-        .$if(Boolean(types), (narrowed) => narrowed.where('type', 'in', types))
-        .$if(Boolean(gfLevels), (narrowed) => narrowed.where('gfLevel', 'in', gfLevels)),
-  });
+const FIRST_REACH_M = 700;
+const FINEST_STEP_M = 50;
+
+const oneOf = (db, column, json) =>
+  isPostgres(db)
+    ? sql`${sql.ref(column)} = any(array(select jsonb_array_elements_text(${json}::jsonb)))`
+    : sql`${sql.ref(column)} in (select value from json_each(${json}))`;
+
+// Reads only the places_search index. A cross join keeps the strips as SQLite's outer loop.
+const findInStrips = prepared((db, $) =>
+  db
+    .selectFrom(stripTable(db, $.strips).as('strip'))
+    .crossJoin('places')
+    .select(['places.id', 'lat', 'lng'])
+    .where(oneOf(db, 'type', $.types))
+    .where(oneOf(db, 'gfLevel', $.gfLevels))
+    .where(sql`places.band = strip.band and lng between west and east and lat between south and north`)
+    .where(sql`not hidden and source <> 'user'`)
+    .where((eb) => eb.or([eb('createdBy', 'is', null), notMutedBy($.userId, 'places.createdBy')(eb)]))
+    .limit($.cap),
+);
+
+/**
+ * Looks for a circle that holds enough places but not far more. It widens while there are too few; a read that hits
+ * its cap stops there and the circle narrows again. So the edge of a dense city costs no more than a village.
+ */
+async function findEnough(read, { near, radiusM, limit }) {
+  let [tooFewM, tooManyM, reachM, cap] = [0, null, Math.min(FIRST_REACH_M, radiusM), 200 + limit * 4];
+  for (;;) {
+    const rows = await read(reachM, cap);
+    if (rows.length === cap) tooManyM = reachM;
+    else {
+      const found = rows
+        .map((row) => ({ id: row.id, distanceM: distanceM(near, row) }))
+        .filter((row) => row.distanceM <= reachM);
+      if (found.length >= limit || reachM === radiusM) return found;
+      tooFewM = reachM;
+    }
+    if (tooManyM === null) reachM = Math.min(reachM * 3, radiusM);
+    else if (tooManyM - tooFewM > FINEST_STEP_M) reachM = (tooFewM + tooManyM) / 2;
+    else [reachM, tooManyM, cap] = [tooManyM, null, cap * 4];
+  }
+}
+
+/** The nearest public places of any of these types and gluten levels, each with `distanceM`. */
+export async function searchPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVELS, userId, ...area }) {
+  const filters = { types: JSON.stringify(types), gfLevels: JSON.stringify(gfLevels), userId };
+  const read = (reachM, cap) =>
+    findInStrips(db, { ...filters, cap, strips: JSON.stringify(stripsAround(area.near, reachM)) });
+  const nearest = (await findEnough(read, area))
+    .sort((a, b) => a.distanceM - b.distanceM || (a.id < b.id ? -1 : 1))
+    .slice(0, area.limit);
+
+  const places = new Map();
+  for (const ids of inChunks(nearest.map(({ id }) => id)))
+    for (const place of await db.selectFrom('places').selectAll().where('id', 'in', ids).execute())
+      places.set(place.id, place);
+  return nearest.filter(({ id }) => places.has(id)).map((found) => ({ ...places.get(found.id), ...found }));
+}
 
 export const isPlaceInTripOf = async (db, userId, placeId) =>
   Boolean(

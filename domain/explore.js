@@ -1,0 +1,42 @@
+import { addDays } from './dates.js';
+import { distanceM } from './geo.js';
+import { GF_LEVELS } from './places.js';
+import { distinctVenues } from './venues.js';
+import { dateOfWall } from './wallClock.js';
+
+export const MAX_SEARCH_RADIUS_KM = 200;
+export const DEFAULT_SEARCH_RADIUS_KM = 25;
+
+export const NO_FILTERS = { type: null, level: null, from: null, to: null };
+
+/** A level filter also lets stronger claims through: whoever can eat at "options" can eat at "dedicated". */
+export const levelsFrom = (level) => GF_LEVELS.slice(0, GF_LEVELS.indexOf(level) + 1);
+
+export const nextDays = (today, count) => ({ from: today, to: addDays(today, count - 1) });
+
+/** Whether an event or truck stop touches these dates, by the clocks where it is. Either end may be open. */
+export const touchesDates = ({ localStart, localEnd }, { from, to }) =>
+  (!from || dateOfWall(localEnd) >= from) && (!to || dateOfWall(localStart) <= to);
+
+/** Events make no gluten claim, so a level filter leaves them out. */
+export const wantsEvents = ({ type, level }) => (!type || type === 'event') && !level;
+
+export const wantsTrucks = ({ type }) => !type || type === 'food_truck';
+
+/**
+ * What Explore shows of a search's results. The server has filtered them already, but results kept for offline use
+ * may be from other filters or another day, and must never show a weaker claim than was asked for.
+ */
+export function narrowResults({ area, places, events, truckStops }, filters, nowMs) {
+  const hasLevel = (item) => !filters.level || levelsFrom(filters.level).includes(item.gfLevel);
+  const isComing = (item) => Date.parse(item.endsAt) > nowMs && touchesDates(item, filters);
+  const measured = (item) => ({ ...item, distanceM: distanceM(area, item) });
+  return {
+    places: distinctVenues(places)
+      .filter((place) => hasLevel(place) && (!filters.type || place.type === filters.type))
+      .map(measured)
+      .sort((a, b) => a.distanceM - b.distanceM),
+    events: wantsEvents(filters) ? events.filter(isComing).map(measured) : [],
+    truckStops: wantsTrucks(filters) ? truckStops.filter(isComing).filter(hasLevel).map(measured) : [],
+  };
+}

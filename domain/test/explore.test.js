@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { NO_FILTERS, narrowResults, nextDays, touchesDates } from '../explore.js';
+import { GF_LEVELS } from '../places.js';
+
+const NOW = Date.parse('2030-05-01T12:00:00Z');
+const area = { lat: 0, lng: 0 };
+const timed = (start, end) => ({ ...area, localStart: start, localEnd: end, endsAt: `${end}:00Z` });
+
+test('kept results never show a weaker claim than the filter asks for', () => {
+  const level = fc.constantFrom(...GF_LEVELS);
+  const property = fc.property(fc.array(level), level, (levels, wanted) => {
+    const tomorrow = timed('2030-05-02T10:00', '2030-05-02T12:00');
+    const items = levels.map((gfLevel, i) => ({ ...tomorrow, name: `Place ${i}`, lat: i, gfLevel }));
+    const found = narrowResults(
+      { area, places: items, truckStops: items, events: [tomorrow] },
+      { ...NO_FILTERS, level: wanted },
+      NOW,
+    );
+    const strongEnough = levels.filter((gfLevel) => GF_LEVELS.indexOf(gfLevel) <= GF_LEVELS.indexOf(wanted));
+    for (const list of [found.places, found.truckStops])
+      assert.deepEqual(
+        list.map((item) => item.gfLevel),
+        strongEnough,
+      );
+    assert.deepEqual(found.events, []);
+  });
+  fc.assert(property, { seed: 5 });
+});
+
+test('kept events and trucks go once they have ended', () => {
+  const items = [timed('2030-05-01T09:00', '2030-05-01T12:00'), timed('2030-05-01T09:00', '2030-05-01T12:01')];
+  const { events, truckStops } = narrowResults({ area, places: [], events: items, truckStops: items }, NO_FILTERS, NOW);
+  assert.deepEqual([events.length, truckStops.length], [1, 1]);
+});
+
+test('a range of dates includes both of its ends, and anything that runs through it', () => {
+  const week = nextDays('2030-05-01', 7);
+  assert.ok(touchesDates(timed('2030-05-07T23:00', '2030-05-08T01:00'), week));
+  assert.ok(touchesDates(timed('2030-04-20T10:00', '2030-05-20T10:00'), week));
+  assert.ok(!touchesDates(timed('2030-05-08T00:00', '2030-05-08T01:00'), week));
+  assert.ok(!touchesDates(timed('2030-04-30T20:00', '2030-04-30T23:59'), week));
+});

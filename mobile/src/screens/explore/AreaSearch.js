@@ -1,0 +1,46 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState } from 'react';
+import { ActivityIndicator, Keyboard, Linking, StyleSheet, View } from 'react-native';
+import { CityField, RoundButton, Row, Stack, toast } from '../../components';
+import { t } from '../../i18n';
+import { TARGET, useTheme } from '../../theme';
+import { cityArea } from './useSearchArea';
+
+// A browser has no settings page to open.
+const settingsAction = () =>
+  Linking.openSettings && { title: t('common.openSettings'), onPress: () => Linking.openSettings() };
+
+export function AreaSearch({ onArea, onLocate, isBusy }) {
+  const { colors } = useTheme();
+  const [text, setText] = useState('');
+
+  function pick(city) {
+    Keyboard.dismiss();
+    setText('');
+    onArea(cityArea(city));
+  }
+
+  async function locate() {
+    if (!(await onLocate())) toast(t('explore.noLocation'), settingsAction());
+  }
+
+  return (
+    <Row style={styles.row}>
+      <Stack grow>
+        <CityField hideLabel label={t('explore.searchCity')} value={text} onChange={setText} onPick={pick} />
+      </Stack>
+      <View style={styles.side}>
+        {isBusy ? (
+          <ActivityIndicator color={colors.action} aria-label={t('common.loading')} />
+        ) : (
+          <RoundButton icon={LocateFixed} label={t('explore.useLocation')} onPress={locate} />
+        )}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  side: { width: TARGET, height: 50, justifyContent: 'center' },
+});

@@ -1,0 +1,116 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import Plus from 'lucide-react-native/icons/plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { narrowResults, NO_FILTERS } from '../../../../domain/explore.js';
+import { serverNow } from '../../api/client';
+import { useExploreResults, useLastResults } from '../../api/explore';
+import { Button, Notice, Page, RoundButton, Stack, useBottomClearance } from '../../components';
+import { t } from '../../i18n';
+import { useOffline } from '../../store/connection';
+import { space, themedStyles } from '../../theme';
+import { AreaSearch } from './AreaSearch';
+import { Filters } from './Filters';
+import { ResultList } from './ResultList';
+import { ResultMap } from './ResultMap';
+import { mapArea, useLikelyArea, useSearchArea } from './useSearchArea';
+
+const areaName = (area) => t(`explore.area.${area.kind}`, { name: area.name });
+
+function StaleNotice({ query: { data, error, refetch } }) {
+  const offline = useOffline();
+  if (!data || !(offline || error)) return null;
+  const message = t('explore.lastResults', { area: areaName(data.area) });
+  if (offline) return <Notice icon={WifiOff} title={t('common.offlineTitle')} message={message} />;
+  return (
+    <Notice tone="danger" title={t('common.loadFailed')} message={message}>
+      <Button
+        small
+        kind="card"
+        title={t('common.retry')}
+        onPress={() => refetch()}
+        style={{ alignSelf: 'flex-start' }}
+      />
+    </Notice>
+  );
+}
+
+export default function ExploreScreen({ navigation }) {
+  const styles = useStyles();
+  const clearance = useBottomClearance({ tab: true });
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [wantsMap, setWantsMap] = useState(false);
+  const { area: chosenArea, setArea, isLocating, locate } = useSearchArea();
+  const lastArea = useLastResults()?.area;
+  const likelyArea = useLikelyArea();
+  const area = chosenArea ?? (isLocating ? null : (lastArea ?? likelyArea));
+
+  const query = useExploreResults(area, filters);
+  const { data } = query;
+  const found = useMemo(() => data && narrowResults(data, filters, serverNow()), [data, filters]);
+  const showsMap = wantsMap && Boolean(found);
+  const submit = () => navigation.navigate('SubmitPlace');
+
+  return (
+    <Page
+      tab
+      scroll={false}
+      title={t('common.tabs.Explore')}
+      kicker={data ? areaName(data.area) : t('explore.area.none')}
+      actions={
+        <>
+          <RoundButton
+            icon={Bookmark}
+            label={t('explore.saved.title')}
+            onPress={() => navigation.navigate('SavedPlaces')}
+          />
+          <RoundButton icon={Plus} kind="primary" label={t('explore.submit.title')} onPress={submit} />
+        </>
+      }
+    >
+      <Stack gap="sm" style={styles.search}>
+        <AreaSearch onArea={setArea} onLocate={locate} isBusy={isLocating || (query.isFetching && !query.isCurrent)} />
+        <StaleNotice query={query} />
+      </Stack>
+      {found && <Filters filters={filters} onChange={setFilters} />}
+      {showsMap ? (
+        <ResultMap
+          area={data.area}
+          found={found}
+          isCurrent={query.isCurrent}
+          bottom={clearance + 48}
+          onSearch={(view) => setArea(mapArea(view, data.area))}
+        />
+      ) : (
+        <ResultList
+          query={query}
+          found={found}
+          isWaiting={Boolean(area) || isLocating}
+          onClearFilters={filters.type || filters.level ? () => setFilters(NO_FILTERS) : null}
+          onSubmit={submit}
+          bottom={clearance + 56}
+        />
+      )}
+      {found && (
+        <View style={[styles.switchAnchor, { bottom: clearance - space.sm }]}>
+          <Button
+            small
+            icon={showsMap ? List : MapIcon}
+            title={t(showsMap ? 'explore.showList' : 'explore.showMap')}
+            onPress={() => setWantsMap(!showsMap)}
+            style={styles.switch}
+          />
+        </View>
+      )}
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(({ shadow }) => ({
+  search: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  switchAnchor: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
+  switch: { paddingHorizontal: space.lg, ...shadow },
+}));

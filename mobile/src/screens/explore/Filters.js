@@ -1,0 +1,102 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import WheatOff from 'lucide-react-native/icons/wheat-off';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { deviceDate } from '../../../../domain/dates.js';
+import { nextDays, NO_FILTERS } from '../../../../domain/explore.js';
+import { DateField, PillChoice, Row, stopTypeOptions } from '../../components';
+import { t } from '../../i18n';
+import { space } from '../../theme';
+
+const FIRST_TYPES = ['restaurant', 'event', 'food_truck', 'grocery'];
+const DAY_SPANS = { today: 1, week: 7, month: 30 };
+
+function typeOptions() {
+  const rank = ({ value }) => (FIRST_TYPES.includes(value) ? FIRST_TYPES.indexOf(value) : FIRST_TYPES.length);
+  return [{ value: null, title: t('explore.filters.all') }, ...stopTypeOptions().sort((a, b) => rank(a) - rank(b))];
+}
+
+const levelOptions = () => [
+  { value: null, title: t('explore.filters.anyLevel') },
+  { value: 'dedicated', title: t('explore.filters.dedicated'), icon: WheatOff },
+  { value: 'gf_menu', title: t('explore.filters.gf_menu') },
+  { value: 'options', title: t('explore.filters.options') },
+];
+
+function DateRange({ from, to, onChange }) {
+  const [span, setSpan] = useState('any');
+  const options = ['any', ...Object.keys(DAY_SPANS), 'chosen'].map((value) => ({
+    value,
+    title: t(`explore.filters.when.${value}`),
+    icon: value === 'chosen' ? CalendarDays : undefined,
+  }));
+
+  function choose(value) {
+    setSpan(value);
+    if (value === 'any') onChange({ from: null, to: null });
+    else if (DAY_SPANS[value]) onChange(nextDays(deviceDate(new Date()), DAY_SPANS[value]));
+  }
+
+  return (
+    <>
+      <PillChoice
+        label={t('explore.filters.dates')}
+        options={options}
+        value={span}
+        onChange={choose}
+        contentStyle={styles.padded}
+      />
+      {span === 'chosen' && (
+        <Row style={styles.padded}>
+          <DateField
+            label={t('explore.filters.from')}
+            value={from}
+            onChange={(date) => onChange({ from: date, to: to && date > to ? date : to })}
+            style={styles.half}
+          />
+          <DateField
+            label={t('explore.filters.to')}
+            value={to}
+            onChange={(date) => onChange({ from: from && date && date < from ? date : from, to: date })}
+            style={styles.half}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+/** A type, then dates for events or a gluten level for everything else. */
+export function Filters({ filters, onChange }) {
+  const change = (changes) => onChange({ ...filters, ...changes });
+  const chooseType = (type) =>
+    type !== filters.type && onChange({ ...NO_FILTERS, type, level: type === 'event' ? null : filters.level });
+  return (
+    <View style={styles.filters}>
+      <PillChoice
+        label={t('explore.filters.type')}
+        options={typeOptions()}
+        value={filters.type}
+        onChange={chooseType}
+        contentStyle={styles.padded}
+      />
+      {filters.type === 'event' ? (
+        <DateRange from={filters.from} to={filters.to} onChange={change} />
+      ) : (
+        <PillChoice
+          label={t('explore.filters.level')}
+          options={levelOptions()}
+          value={filters.level}
+          onChange={(level) => change({ level })}
+          contentStyle={styles.padded}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingBottom: space.xs },
+  padded: { paddingHorizontal: space.md },
+  half: { flex: 1, minWidth: 0 },
+});

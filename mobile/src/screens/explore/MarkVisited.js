@@ -1,0 +1,74 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { can } from '../../../../domain/permissions.js';
+import { Button, ListRow, Sheet, toast, toastError } from '../../components';
+import { t } from '../../i18n';
+import { shortDay } from '../../i18n/format';
+import { tripActions } from '../../sync';
+
+export const visitText = ({ stop, day, dayNumber }) =>
+  [
+    t('explore.visits.day', { number: dayNumber }),
+    shortDay(day.date),
+    stop.time,
+    stop.visited && t('explore.visits.visited'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+const setVisited = ({ trip, stop }, visited) => tripActions.editStop(trip.id, stop.id, { visited });
+
+function toggle(visit) {
+  const visited = !visit.stop.visited;
+  const undo = { title: t('common.undo'), onPress: () => setVisited(visit, !visited).catch(toastError) };
+  setVisited(visit, visited).then(
+    () => toast(t(visited ? 'explore.visits.marked' : 'explore.visits.unmarked'), undo),
+    toastError,
+  );
+}
+
+/** A visit belongs to a stop, so with several stops at the place it asks which, and with none it offers to add one. */
+export function MarkVisited({ visits, onAddToTrip, style }) {
+  const [isAsking, setAsking] = useState(false);
+  const editable = visits.filter(({ trip }) => can(trip.role, 'edit'));
+  if (visits.length > 0 && editable.length === 0) return null;
+  const allVisited = editable.length > 0 && editable.every(({ stop }) => stop.visited);
+
+  function press() {
+    if (editable.length === 0)
+      toast(t('explore.visits.needsStop'), { title: t('explore.visits.add'), onPress: onAddToTrip });
+    else if (editable.length === 1) toggle(editable[0]);
+    else setAsking(true);
+  }
+
+  function choose(visit) {
+    setAsking(false);
+    toggle(visit);
+  }
+
+  return (
+    <>
+      <Button
+        kind={allVisited ? 'soft' : 'secondary'}
+        icon={allVisited ? CircleCheck : Circle}
+        title={t(allVisited ? 'explore.visits.visited' : 'explore.visits.mark')}
+        onPress={press}
+        style={style}
+      />
+      {isAsking && (
+        <Sheet title={t('explore.visits.which')} onClose={() => setAsking(false)}>
+          {editable.map((visit) => (
+            <ListRow
+              key={visit.stop.id}
+              icon={visit.stop.visited ? CircleCheck : Circle}
+              title={visitText(visit)}
+              detail={visit.trip.title}
+              onPress={() => choose(visit)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet } from 'react-native';
+import { usePlace } from '../../api/explore';
+import { Button, Card, ListRow, Loaded, Notice, Page, Row, Text } from '../../components';
+import { t } from '../../i18n';
+import { PlacePhotos } from '../media/PlacePhotos';
+import { ReportButton } from '../moderation/ReportButton';
+import { ClaimCard } from './ClaimCard';
+import { MarkVisited, visitText } from './MarkVisited';
+import { SavePlaceButton } from './SavePlaceButton';
+import { useTripsAt, visitsAt } from './useVisits';
+import { VenueCard } from './VenueCard';
+
+const kindOf = ({ category, type }) =>
+  t(`explore.place.categories.${category}`, { defaultValue: t(`common.stopTypes.${type}`) });
+
+function stopAt(place) {
+  const { id, name, type, lat, lng, address } = place;
+  return { placeId: id, title: name, type, lat, lng, address, place };
+}
+
+export default function PlaceScreen({ route, navigation }) {
+  const { placeId, tripId } = route.params;
+  const trips = useTripsAt(placeId, tripId);
+  const visits = visitsAt(placeId, trips);
+  const query = usePlace(placeId, trips);
+  const place = query.data;
+
+  if (!place)
+    return (
+      <Page title={t('explore.place.title')}>
+        <Loaded query={query} />
+      </Page>
+    );
+
+  const addToTrip = () => navigation.navigate('AddToTrip', { stops: [stopAt(place)] });
+  return (
+    <Page
+      kicker={kindOf(place)}
+      title={place.name}
+      actions={<SavePlaceButton place={place} kind="card" />}
+      footer={
+        <Row wrap>
+          <MarkVisited visits={visits} onAddToTrip={addToTrip} style={styles.action} />
+          <Button icon={Plus} title={t('explore.addToTrip')} onPress={addToTrip} style={styles.action} />
+        </Row>
+      }
+    >
+      {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
+      <ClaimCard place={place} />
+      <VenueCard place={place} />
+      {visits.length > 0 && (
+        <Card>
+          <Text variant="heading">{t('explore.visits.title')}</Text>
+          {visits.map((visit) => (
+            <ListRow
+              key={visit.stop.id}
+              icon={visit.stop.visited ? CircleCheck : CalendarDays}
+              title={visit.trip.title}
+              detail={visitText(visit)}
+              onPress={() => navigation.navigate('Trip', { tripId: visit.trip.id }, { pop: true })}
+            />
+          ))}
+        </Card>
+      )}
+      <PlacePhotos place={place} tripId={tripId} />
+      {place.source !== 'user' && <ReportButton targetType="place" targetId={place.id} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 140, paddingHorizontal: 8 } });

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { searchPoint } from '../../api/explore';
+import {
+  Button,
+  Card,
+  ListRow,
+  LoadFailure,
+  Loading,
+  Placeholder,
+  Row,
+  SafetyNotice,
+  Stack,
+  Text,
+} from '../../components';
+import { AdBanner } from '../../components/AdBanner';
+import { t } from '../../i18n';
+import { space } from '../../theme';
+import { EventCard } from '../alerts/EventCard';
+import { FollowCityButton } from '../alerts/FollowCityButton';
+import { CommunityStrip } from '../community/CommunityStrip';
+import { OpenablePlaceRow, TruckRow } from './ResultRows';
+
+const MORE_AT_A_TIME = 25;
+
+/** The first few items, so that the sections below stay in reach, and a button for more. */
+function Section({ name, items, first, Frame = Card, footnote, children: renderItem }) {
+  const [count, setCount] = useState(first);
+  if (items.length === 0) return null;
+  return (
+    <Stack gap="sm">
+      <Row>
+        <Text variant="heading">{t(`explore.sections.${name}`)}</Text>
+        <Text variant="meta">{footnote ? t('explore.nearest', { count: items.length }) : items.length}</Text>
+      </Row>
+      <Frame>
+        {items.slice(0, count).map(renderItem)}
+        {items.length > count ? (
+          <Button
+            small
+            kind="soft"
+            title={t(`explore.more.${name}`)}
+            onPress={() => setCount(count + MORE_AT_A_TIME)}
+          />
+        ) : (
+          footnote && <Text variant="meta">{footnote}</Text>
+        )}
+      </Frame>
+    </Stack>
+  );
+}
+
+function Results({ query, found, isWaiting, onClearFilters, onSubmit }) {
+  if (!found) {
+    if (query.error) return <LoadFailure error={query.error} onRetry={query.refetch} />;
+    if (isWaiting) return <Loading />;
+    return <Placeholder icon={Compass} title={t('explore.start.title')} message={t('explore.start.message')} />;
+  }
+  const { places, events, truckStops } = found;
+  if (places.length + events.length + truckStops.length === 0) {
+    if (!query.isCurrent && query.isFetching) return <Loading />;
+    const reason = onClearFilters ? 'filtered' : 'empty';
+    const action = { title: t(`explore.${reason}.action`), kind: 'soft', onPress: onClearFilters ?? onSubmit };
+    return (
+      <Placeholder
+        icon={SearchX}
+        title={t(`explore.${reason}.title`)}
+        message={t(`explore.${reason}.message`)}
+        action={action}
+      />
+    );
+  }
+  return (
+    <>
+      <Section name="places" items={places} first={5} footnote={query.data.hasMore && t('explore.moreOnMap')}>
+        {(place) => <OpenablePlaceRow key={place.id} place={place} />}
+      </Section>
+      <Section name="truckStops" items={truckStops} first={3}>
+        {(truckStop) => <TruckRow key={truckStop.id} truckStop={truckStop} />}
+      </Section>
+      <Section name="events" items={events} first={3} Frame={Stack}>
+        {(event) => <EventCard key={event.id} event={event} />}
+      </Section>
+      <SafetyNotice />
+    </>
+  );
+}
+
+export function ResultList({ bottom, ...results }) {
+  const navigation = useNavigation();
+  const area = results.query.data?.area;
+  return (
+    <ScrollView
+      key={area?.fitKey}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
+    >
+      {area?.cityId && (
+        <Row>
+          <Text variant="meta" style={styles.grow}>
+            {t('explore.follow', { name: area.name })}
+          </Text>
+          <FollowCityButton cityId={area.cityId} />
+        </Row>
+      )}
+      <Results {...results} />
+      <AdBanner />
+      <CommunityStrip near={area && searchPoint(area)} />
+      <Card>
+        <ListRow
+          icon={MapPinPlus}
+          title={t('explore.submit.title')}
+          detail={t('explore.submit.invite')}
+          onPress={results.onSubmit}
+        />
+        <ListRow
+          icon={EyeOff}
+          title={t('moderation.muted.title')}
+          onPress={() => navigation.navigate('HiddenContributors')}
+        />
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.md, paddingTop: space.xs, gap: space.md },
+  grow: { flex: 1 },
+});

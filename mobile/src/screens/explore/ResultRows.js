@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
+import { Meta, PlaceRow } from '../../components';
+import { t } from '../../i18n';
+import { shortDay } from '../../i18n/format';
+import { SavePlaceButton } from './SavePlaceButton';
+
+export function truckHoursText({ localStart, localEnd }) {
+  const wallText = (wall) => `${shortDay(dateOfWall(wall))}, ${timeOfWall(wall)}`;
+  const sameDay = dateOfWall(localStart) === dateOfWall(localEnd);
+  return t('explore.truck.hours', {
+    start: wallText(localStart),
+    end: sameDay ? timeOfWall(localEnd) : wallText(localEnd),
+  });
+}
+
+/** A truck stop in the shape of a place, for the parts that show a name and a claim. */
+export const truckAsPlace = (truckStop) => ({
+  ...truckStop,
+  name: truckStop.truckName,
+  type: 'food_truck',
+  sourceDate: truckStop.createdAt.slice(0, 10),
+});
+
+export function OpenablePlaceRow({ place }) {
+  const navigation = useNavigation();
+  return (
+    <PlaceRow
+      place={place}
+      onPress={() => navigation.navigate('Place', { placeId: place.id })}
+      end={<SavePlaceButton place={place} />}
+    />
+  );
+}
+
+export function TruckRow({ truckStop }) {
+  const navigation = useNavigation();
+  return (
+    <PlaceRow
+      place={truckAsPlace(truckStop)}
+      onPress={() => navigation.navigate('TruckStop', { truckStopId: truckStop.id })}
+    >
+      <Meta icon={Clock} tone="brown">
+        {truckHoursText(truckStop)}
+      </Meta>
+    </PlaceRow>
+  );
+}

@@ -1,0 +1,53 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { truckPhase } from '../../../../domain/truckStops.js';
+import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
+import { serverNow } from '../../api/client';
+import { useTruckStop } from '../../api/explore';
+import { Badge, Button, Card, ListRow, Loaded, Notice, Page } from '../../components';
+import { t } from '../../i18n';
+import { ReportButton } from '../moderation/ReportButton';
+import { ClaimCard } from './ClaimCard';
+import { truckAsPlace, truckHoursText } from './ResultRows';
+import { VenueCard } from './VenueCard';
+
+const PHASE_LOOKS = { upcoming: 'brown', serving: 'green', ended: 'neutral' };
+
+export default function TruckStopScreen({ route, navigation }) {
+  const query = useTruckStop(route.params.truckStopId);
+  const truckStop = query.data;
+  if (!truckStop)
+    return (
+      <Page title={t('common.stopTypes.food_truck')}>
+        <Loaded query={query} />
+      </Page>
+    );
+
+  const { id, truckName, lat, lng, address, localStart, timeZone } = truckStop;
+  const place = truckAsPlace(truckStop);
+  const phase = truckPhase(truckStop, serverNow());
+  const stop = { type: 'food_truck', title: truckName, lat, lng, address, time: timeOfWall(localStart) };
+  const addToTrip = () => navigation.navigate('AddToTrip', { stops: [stop], date: dateOfWall(localStart) });
+
+  return (
+    <Page
+      kicker={t('common.stopTypes.food_truck')}
+      title={truckName}
+      footer={phase !== 'ended' && <Button icon={Plus} title={t('explore.addToTrip')} onPress={addToTrip} />}
+    >
+      {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
+      <Card>
+        <Badge kind={PHASE_LOOKS[phase]} title={t(`explore.truck.${phase}`)} />
+        <ListRow
+          icon={Clock}
+          title={truckHoursText(truckStop)}
+          detail={t('explore.truck.zone', { zone: timeZone.replaceAll('_', ' ') })}
+        />
+      </Card>
+      <ClaimCard place={place} />
+      <VenueCard place={place} />
+      <ReportButton targetType="truck_stop" targetId={id} />
+    </Page>
+  );
+}

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import Gavel from 'lucide-react-native/icons/gavel';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { deviceDate } from '../../../../domain/dates.js';
+import { decideCase } from '../../api/moderation';
+import { Badge, Button, Card, Meta, Row, Stack, Text, TextField, toast } from '../../components';
+import { t } from '../../i18n';
+import { fullDate } from '../../i18n/format';
+
+const SCREENS = {
+  place: (placeId) => ['Place', { placeId }],
+  event: (eventId) => ['Event', { eventId }],
+  truck_stop: (truckStopId) => ['TruckStop', { truckStopId }],
+  trip: (id) => ['CommunityTrip', { id }],
+};
+
+function decisionText({ action, moderatorName, createdAt, note }) {
+  const name = moderatorName ?? t('moderation.case.formerModerator');
+  const line = t(`moderation.case.decided.${action}`, { name, date: fullDate(deviceDate(createdAt)) });
+  return note ? `${line}: ${note}` : line;
+}
+
+function Decision({ item: { id, state, targetType, content } }) {
+  const [note, setNote] = useState('');
+  const [busyWith, setBusyWith] = useState(null);
+  const [error, setError] = useState(null);
+
+  async function decide(action) {
+    setBusyWith(action);
+    try {
+      await decideCase(id, { action, note });
+      toast(t(`moderation.case.done.${action}`));
+    } catch (refusal) {
+      setError(refusal.message);
+      setBusyWith(null);
+    }
+  }
+
+  const button = (action, kind, title) => (
+    <Button
+      small
+      kind={kind}
+      title={title}
+      busy={busyWith === action}
+      disabled={Boolean(busyWith)}
+      onPress={() => decide(action)}
+      style={styles.grow}
+    />
+  );
+  return (
+    <>
+      <TextField
+        hideLabel
+        label={t(targetType === 'trip' ? 'moderation.case.noteToOwner' : 'moderation.case.note')}
+        value={note}
+        onChange={setNote}
+        error={error}
+      />
+      <Row>
+        {state !== 'restored' &&
+          button('restore', 'soft', t(content?.hidden === false ? 'moderation.case.keep' : 'moderation.case.restore'))}
+        {state !== 'hidden' &&
+          button('hide', 'danger', t(content?.hidden ? 'moderation.case.keepHidden' : 'moderation.case.hide'))}
+      </Row>
+    </>
+  );
+}
+
+export function CaseCard({ item }) {
+  const navigation = useNavigation();
+  const { targetType, targetId, state, content, reportCount, reasons, reportedByAuthor, notes, decisions } = item;
+  const title = content?.title ?? t('moderation.case.gone');
+  return (
+    <Card role="article" aria-label={title}>
+      <Row>
+        <Stack grow gap="none">
+          <Text variant="kicker">{t(`moderation.targets.${targetType}`)}</Text>
+          <Text variant="heading">{title}</Text>
+        </Stack>
+        {content && (
+          <Button
+            small
+            kind="plain"
+            title={t('moderation.case.open')}
+            label={`${t('moderation.case.open')}: ${title}`}
+            onPress={() => navigation.navigate(...SCREENS[targetType](targetId))}
+          />
+        )}
+      </Row>
+      {content?.gfLevel && <Text variant="label">{t(`common.gluten.${content.gfLevel}`)}</Text>}
+      {content?.texts.length > 0 && (
+        <Text tone="muted" numberOfLines={8}>
+          {content.texts.join('\n')}
+        </Text>
+      )}
+      {state !== 'restored' && (
+        <Row wrap gap="xs">
+          <Badge title={t('moderation.case.reports', { count: reportCount })} />
+          {content?.hidden && <Badge kind="warning" title={t('moderation.case.isHidden')} />}
+          {reasons.map(({ reason, count }) => (
+            <Badge key={reason} kind="softBrown" title={`${t(`moderation.reasons.${reason}`)} × ${count}`} />
+          ))}
+        </Row>
+      )}
+      {reportedByAuthor && <Meta icon={UserPen}>{t('moderation.case.byAuthor')}</Meta>}
+      {notes.map((note, index) => (
+        <Meta key={index} icon={MessageSquare} tone="text">
+          {note}
+        </Meta>
+      ))}
+      {decisions.map((decision, index) => (
+        <Meta key={index} icon={Gavel}>
+          {decisionText(decision)}
+        </Meta>
+      ))}
+      <Decision item={item} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,0 +1,49 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { deviceDate } from '../../../../domain/dates.js';
+import { showContributor, useHiddenContributors } from '../../api/moderation';
+import { Button, Card, ListRow, Loaded, Page, Placeholder, Text, toastError } from '../../components';
+import { t } from '../../i18n';
+import { fullDate } from '../../i18n/format';
+
+function Contributor({ mute }) {
+  const title = mute.title ? t('moderation.muted.of', { title: mute.title }) : t('moderation.muted.unnamed');
+  return (
+    <ListRow
+      title={title}
+      detail={t('moderation.muted.since', { date: fullDate(deviceDate(mute.createdAt)) })}
+      end={
+        <Button
+          small
+          kind="soft"
+          title={t('moderation.muted.show')}
+          label={`${t('moderation.muted.show')}: ${title}`}
+          onPress={() => showContributor(mute.id).catch(toastError)}
+        />
+      }
+    />
+  );
+}
+
+export default function HiddenContributorsScreen() {
+  const query = useHiddenContributors();
+  return (
+    <Page title={t('moderation.muted.title')}>
+      <Loaded query={query}>
+        {(mutes) =>
+          mutes.length === 0 ? (
+            <Placeholder icon={EyeOff} title={t('moderation.muted.none')} message={t('moderation.muted.hint')} />
+          ) : (
+            <>
+              <Text tone="muted">{t('moderation.muted.intro')}</Text>
+              <Card>
+                {mutes.map((mute) => (
+                  <Contributor key={mute.id} mute={mute} />
+                ))}
+              </Card>
+            </>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
