@@ -4,6 +4,7 @@ import { findProgram } from './scripts/shell.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.js',
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 12_000 },

@@ -2,7 +2,7 @@
 import { readdirSync } from 'node:fs';
 import { build } from './buildSteps.js';
 import { CHROMIUM, ensureProgram, FFMPEG, installPackages } from './setup.js';
-import { run, runTool } from './shell.js';
+import { run, runExpo, runTool } from './shell.js';
 
 const nodeTests = (folder, env) => {
   const files = readdirSync(folder).filter((name) => name.endsWith('.test.js'));
@@ -24,9 +24,16 @@ const SUITES = {
   },
 };
 
+// Slow, so they run only when named, as .ci/run does.
+const RELEASE_SUITES = {
+  phones: () => runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', '.expo/export', ...(process.arch === 'arm64' ? ['--no-bytecode'] : [])]),
+  package: () => nodeTests('e2e/package'),
+};
+const ALL = { ...SUITES, ...RELEASE_SUITES };
+
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
-if (!chosen.every((name) => name in SUITES)) {
-  console.error(`The suites are: ${Object.keys(SUITES).join(', ')}.`);
+if (!chosen.every((name) => name in ALL)) {
+  console.error(`The suites are: ${Object.keys(ALL).join(', ')}.`);
   process.exit(1);
 }
 
@@ -35,5 +42,5 @@ ensureProgram(FFMPEG);
 await build({ except: chosen.every((name) => ['lint', 'domain', 'app'].includes(name)) ? ['web'] : [] });
 for (const name of chosen) {
   console.log(`\n── ${name} ──`);
-  SUITES[name]();
+  ALL[name]();
 }

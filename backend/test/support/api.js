@@ -41,8 +41,8 @@ export async function startApi(t, { env = {}, starterPlaces = false, startsAt = 
   });
 
   /** Another server on the same database and data folder. */
-  async function startServer() {
-    const server = await openServer(readSettings({ ...sandbox.env, ...env }), { now: clock.now, log });
+  async function startServer(ownEnv) {
+    const server = await openServer(readSettings({ ...sandbox.env, ...env, ...ownEnv }), { now: clock.now, log });
     servers.push(server);
     return { server, jobs: await createJobRunner(server), url: await listen(server) };
   }

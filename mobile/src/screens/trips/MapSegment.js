@@ -9,7 +9,8 @@ import { TripMap } from '../../components/TripMap';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 
-const OVERLAY_ROOM = { top: 0, bottom: 150 };
+const BUTTON_ROOM = 48;
+const CARD_ROOM = 140;
 
 export function MapSegment({ trip, legs, dayId, selectedId, onSelect, onOpenStop }) {
   const navigation = useNavigation();
@@ -19,21 +20,21 @@ export function MapSegment({ trip, legs, dayId, selectedId, onSelect, onOpenStop
 
   return (
     <>
-      <TripMap days={trip.days} stops={trip.stops} legs={legs} dayId={dayId} destination={trip} selectedId={selected?.id} onPinPress={onSelect} onMapPress={() => onSelect(null)} insets={OVERLAY_ROOM} style={StyleSheet.absoluteFill} />
-      <View style={[styles.overlay, { bottom: bottom + space.xl }]}>
-        {selected ? (
+      <TripMap days={trip.days} stops={trip.stops} legs={legs} dayId={dayId} destination={trip} selectedId={selected?.id} onPinPress={onSelect} onMapPress={() => onSelect(null)} insets={{ top: BUTTON_ROOM, bottom: bottom + (selected ? CARD_ROOM : 0) }} style={StyleSheet.absoluteFill} />
+      {can(trip.role, 'edit') && <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} style={styles.add} />}
+      {selected && (
+        <View style={[styles.overlay, { bottom: bottom + space.md }]}>
           <Card onPress={() => onOpenStop(selected.id)} testID="pin-card" style={styles.card}>
-            <StopSummary stop={selected} place={trip.places[selected.placeId]} number={selected.orderIndex + 1} noteLines={2} />
+            <StopSummary stop={selected} place={trip.places[selected.placeId]} number={selected.orderIndex + 1} noteLines={1} />
           </Card>
-        ) : (
-          can(trip.role, 'edit') && <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} />
-        )}
-      </View>
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'box-none' },
+  add: { position: 'absolute', top: 12, left: 12 },
   card: { width: '100%', maxWidth: 460 },
 });

@@ -14,13 +14,14 @@ import { useState } from 'react';
 import { hasLocation } from '../../../../domain/geo.js';
 import { stopsOfDay } from '../../../../domain/ordering.js';
 import { can } from '../../../../domain/permissions.js';
-import { Button, ListRow, Meta, Row, Sheet, toast, toastError } from '../../components';
+import { ListRow, Meta, Sheet, toast, toastError } from '../../components';
 import { dayTitle } from '../../components/DayPills';
 import { NoteLine, stopKicker, StopListing } from '../../components/StopSummary';
 import { t } from '../../i18n';
 import { openInMapsApp } from '../../services/mapsApp';
 import { tripActions } from '../../sync';
 import { StopPhotos } from '../media/StopPhotos';
+import { ActionGrid } from './ActionGrid';
 import { StopDining } from './slots/StopDining';
 
 async function deleteWithUndo(trip, stop) {
@@ -28,8 +29,6 @@ async function deleteWithUndo(trip, stop) {
   const undo = () => tripActions.restoreStop(trip.id, stop, { place: trip.places[stop.placeId] }).catch(toastError);
   toast(t('trips.stop.deleted', { title: stop.title }), { title: t('common.undo'), onPress: undo });
 }
-
-const Action = (props) => <Button small kind="soft" style={{ flexGrow: 1 }} {...props} />;
 
 export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   const navigation = useNavigation();
@@ -54,27 +53,26 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
     );
   }
 
+  const action = (key, icon, onPress, tone) => ({ title: t(key), icon, onPress, tone });
+  const actions = [
+    editable && action('common.edit', Pencil, open('StopEditor', { tripId: trip.id, stopId: stop.id })),
+    editable && action(stop.visited ? 'trips.stop.markUnvisited' : 'trips.stop.markVisited', CircleCheck, () => edit({ visited: !stop.visited })),
+    place && action('trips.stop.placeDetails', Info, open('Place', { placeId: place.id, tripId: trip.id })),
+    stop.eventId && action('trips.stop.eventDetails', Ticket, open('Event', { eventId: stop.eventId })),
+    hasLocation(stop) && action('trips.stop.showOnMap', MapIcon, onShowOnMap),
+    hasLocation(stop) && action('trips.stop.openInMaps', Navigation, () => openInMapsApp(stop, stop.title).catch(toastError)),
+    editable && stop.orderIndex > 0 && action('trips.stop.moveUp', ArrowUp, moveBy(-1), 'brown'),
+    editable && !isLast && action('trips.stop.moveDown', ArrowDown, moveBy(1), 'brown'),
+    editable && trip.days.length > 1 && action('trips.stop.moveToDay', CalendarDays, () => setChoosingDay(true), 'brown'),
+    editable && action('common.delete', Trash, thenClose(() => deleteWithUndo(trip, stop).catch(toastError)), 'danger'),
+  ];
+
   return (
     <Sheet kicker={stopKicker(stop)} title={stop.title} onClose={onClose}>
       <StopListing stop={stop} place={place} />
       {stop.address ? <Meta icon={MapPin}>{stop.address}</Meta> : null}
       <NoteLine note={stop.note} notePrivate={stop.notePrivate} />
-      <Row wrap>
-        {editable && <Action kind="primary" icon={Pencil} title={t('common.edit')} onPress={open('StopEditor', { tripId: trip.id, stopId: stop.id })} />}
-        {editable && <Action icon={CircleCheck} title={t(stop.visited ? 'trips.stop.markUnvisited' : 'trips.stop.markVisited')} onPress={() => edit({ visited: !stop.visited })} />}
-        {place && <Action icon={Info} title={t('trips.stop.placeDetails')} onPress={open('Place', { placeId: place.id, tripId: trip.id })} />}
-        {stop.eventId && <Action icon={Ticket} title={t('trips.stop.eventDetails')} onPress={open('Event', { eventId: stop.eventId })} />}
-        {hasLocation(stop) && <Action icon={MapIcon} title={t('trips.stop.showOnMap')} onPress={onShowOnMap} />}
-        {hasLocation(stop) && <Action icon={Navigation} title={t('trips.stop.openInMaps')} onPress={() => openInMapsApp(stop, stop.title).catch(toastError)} />}
-      </Row>
-      {editable && (
-        <Row wrap>
-          {stop.orderIndex > 0 && <Action kind="secondary" icon={ArrowUp} title={t('trips.stop.moveUp')} onPress={moveBy(-1)} />}
-          {!isLast && <Action kind="secondary" icon={ArrowDown} title={t('trips.stop.moveDown')} onPress={moveBy(1)} />}
-          {trip.days.length > 1 && <Action kind="secondary" icon={CalendarDays} title={t('trips.stop.moveToDay')} onPress={() => setChoosingDay(true)} />}
-          <Action kind="danger" icon={Trash} title={t('common.delete')} onPress={thenClose(() => deleteWithUndo(trip, stop).catch(toastError))} />
-        </Row>
-      )}
+      <ActionGrid actions={actions.filter(Boolean)} />
       <StopPhotos trip={trip} stop={stop} onDone={onClose} />
       <StopDining trip={trip} stop={stop} onDone={onClose} />
     </Sheet>

@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import pino from 'pino';
+import supertest from 'supertest';
+import { createTrip, PASSWORD, startApi } from './support/api.js';
+import { apiClient } from './support/client.js';
+import { CLI } from './support/process.js';
+
+const admin = (env, ...words) => spawnSync(process.execPath, [CLI, ...words], { env: { ...process.env, ...env }, encoding: 'utf8' });
+
+test('bad settings stop the start and are each named', () => {
+  const { status, stderr } = admin({ PORT: 'eighty', DATABASE_URL: 'mysql://x', PUBLIC_URL: 'trips' }, 'serve');
+  assert.equal(status, 1);
+  for (const name of ['PORT', 'DATABASE_URL', 'PUBLIC_URL']) assert.match(stderr, new RegExp(`${name}: must`));
+});
+
+test('the operator makes moderators and resets passwords', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  admin(api.env, 'moderator', user.email.toUpperCase());
+  assert.equal((await user.get('/me')).isModerator, true);
+
+  const password = admin(api.env, 'password', user.email).stdout.trim().split(' ').at(-1);
+  assert.equal((await user.raw.get('/me')).status, 401);
+  assert.equal((await api.anonymous.post('/auth/login', { email: user.email, password })).user.id, user.id);
+  assert.match(admin(api.env, 'password', 'nobody@example.com').stderr, /No account/);
+});
+
+test('with a certificate the server speaks HTTPS and asks browsers to keep to it', async (t) => {
+  const { env } = await startApi(t);
+  const [TLS_CERT, TLS_KEY] = ['cert.pem', 'key.pem'].map((name) => path.join(env.DATA_DIR, name));
+  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1'.split(' ');
+  execFileSync('openssl', [...request, '-out', TLS_CERT, '-keyout', TLS_KEY], { stdio: 'ignore' });
+  const { url } = await startApi(t, { env: { TLS_CERT, TLS_KEY } });
+  const reply = await supertest(url).get('/api/health').ca(readFileSync(TLS_CERT));
+  assert.match(url, /^https:/);
+  assert.match(reply.headers['strict-transport-security'], /max-age/);
+});
+
+test('a public server grants no Plus, and logs no token, password or invite code', async (t) => {
+  const lines = [];
+  const log = pino({ level: 'debug' }, { write: (line) => lines.push(line) });
+  const api = await startApi(t, { env: { PUBLIC_URL: 'https://trips.example.org' }, log });
+  const { token } = await api.anonymous.post('/auth/register', { email: 'a@example.com', password: PASSWORD, displayName: 'A' });
+  const owner = apiClient(api.url, token);
+  await owner.raw.post('/billing/purchase');
+  assert.equal((await owner.get('/me')).plan, 'free');
+
+  const { inviteCode } = await owner.post(`/trips/${(await createTrip(owner)).id}/invites`, { role: 'editor' });
+  await supertest(api.url).get(`/join/${inviteCode}`);
+  await (await api.user()).post(`/invites/${inviteCode}/accept`);
+  assert.match(lines.join(), /\/invites\/:code\/accept/);
+  for (const secret of [token, PASSWORD, inviteCode]) assert.ok(!lines.join().includes(secret));
+});
+
+test('the OpenAPI file describes calls from their schemas', async (t) => {
+  const { paths } = (await (await startApi(t)).anonymous.raw.get('/openapi.json')).body;
+  assert.equal(paths['/trips'].post.requestBody.content['application/json'].schema.properties.title.maxLength, 80);
+  assert.deepEqual(Object.keys(paths['/stops/{id}']).sort(), ['delete', 'patch']);
+});
