@@ -54,7 +54,7 @@ test('acceptance 8: a published trip appears in Community with private notes hid
   const page = await phone(owner, `/trips/${trip.id}`);
   await openPublish(page);
 
-  await expect(text(page, /1 masked stop[^]*3 notes/)).toBeVisible();
+  await expect(text(page, /1 masked stop[^]*3 private notes/)).toBeVisible();
   await field(page, 'Summary').fill('Olivia loved it');
   await expect(text(page, /The summary mentions Olivia Owner/)).toBeVisible();
   await field(page, 'Summary').fill('Easy with a celiac child');
@@ -67,7 +67,7 @@ test('acceptance 8: a published trip appears in Community with private notes hid
   await expect(text(page, 'The published trip is up to date.')).toBeVisible();
 
   const reader = await phone(await account('Reader'), '/community');
-  await field(reader, 'Search trips, cities and places').fill(word);
+  await field(reader, 'Search trips').fill(word);
   await button(reader, new RegExp(word)).click();
   for (const shown of [
     'Easy with a celiac child',
@@ -180,7 +180,7 @@ test('the feed filters, sorts, pages, and tells a failure from an empty list', a
 
   const page = await phone(reader, '/community');
   const cards = button(page, new RegExp(word));
-  await field(page, 'Search trips, cities and places').fill(word);
+  await field(page, 'Search trips').fill(word);
   await expect(cards.first()).toContainText('Number 21');
   await expect(async () => {
     await cards.last().scrollIntoViewIfNeeded();
@@ -202,7 +202,7 @@ test('the feed filters, sorts, pages, and tells a failure from an empty list', a
   await expect(cards).toHaveText([/Oldest/]);
 
   await page.route('**/api/community/trips?*', (route) => route.fulfill({ status: 500 }));
-  await field(page, 'Search trips, cities and places').fill('sauna');
+  await field(page, 'Search trips').fill('sauna');
   await expect(button(page, 'Retry')).toBeVisible();
   await expect(text(page, 'No trips match')).toHaveCount(0);
 });

@@ -41,7 +41,7 @@ import { shareTrip } from './shareTrip';
 
 const say = (key, values) => t(`community.view.${key}`, values);
 
-const ROOM_FOR_CARD = { top: 0, bottom: 120 };
+const ROOM_FOR_CARD = { top: 0, bottom: 160 };
 
 const addToTrip = (navigation, stops, places) =>
   navigation.navigate('AddToTrip', {
@@ -89,7 +89,7 @@ function PublicMap({ trip: { days, stops, places }, legs, dayId, onOpenStop }) {
         selectedId={selected?.id}
         onPinPress={setSelectedId}
         onMapPress={() => setSelectedId(null)}
-        insets={ROOM_FOR_CARD}
+        insets={selected && ROOM_FOR_CARD}
         style={StyleSheet.absoluteFill}
       />
       {selected && (
@@ -195,5 +195,5 @@ const styles = StyleSheet.create({
   days: { paddingHorizontal: space.md, paddingVertical: space.xs },
   mapSegment: { paddingHorizontal: space.md },
   map: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
-  pinCard: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.lg },
+  pinCard: { position: 'absolute', left: space.sm, right: space.sm, bottom: space.sm },
 });

@@ -10,10 +10,13 @@ import { Button, Card, IconTile, ListRow, Loaded, Notice, Page, Text, TextField,
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { signOut } from '../../store/account';
+import { useSession } from '../../store/session';
 
 async function deleteAccount(input) {
+  // From here on any other request gets a 401 and ends the session, so it is read first.
+  const session = useSession.getState();
   await api.delete('/me', input);
-  await signOut({ forgetAll: true });
+  await signOut({ forgetAll: true, session });
   toast(t('community.deletion.done'));
 }
 

@@ -1,10 +1,11 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { stopsByDay } from '../../../../domain/ordering.js';
 import { Card, Meta, Row, Stack, StopMarker, Text } from '../../components';
 import { LegRow } from '../../components/LegRow';
-import { StopSummary } from '../../components/StopSummary';
+import { NoteLine, StopSummary } from '../../components/StopSummary';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 
@@ -14,8 +15,9 @@ export function PublicStop({ stop, places, noteLines }) {
   const number = stop.orderIndex + 1;
   if (!stop.masked)
     return (
-      <StopSummary stop={stop} place={places[stop.placeId]} number={number} noteLines={noteLines}>
-        {stop.address ? <Text variant="meta">{stop.address}</Text> : null}
+      <StopSummary stop={{ ...stop, note: '' }} place={places[stop.placeId]} number={number}>
+        {stop.address ? <Meta icon={MapPin}>{stop.address}</Meta> : null}
+        <NoteLine note={stop.note} lines={noteLines} />
       </StopSummary>
     );
   return (

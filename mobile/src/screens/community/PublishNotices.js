@@ -3,7 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import Share2 from 'lucide-react-native/icons/share-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Button, Card, confirm, IconTile, ListRow, Notice, Row, toast, toastError } from '../../components';
+import { Button, Card, confirm, IconTile, ListRow, Notice, Row, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { shareTrip } from './shareTrip';
 
@@ -11,19 +11,32 @@ const WARNINGS_SHOWN = 8;
 
 const say = (key, values) => t(`community.publish.${key}`, values);
 
-const bulleted = (lines) => lines.map((line) => `•  ${line}`).join('\n');
+const Bullets = ({ lines }) =>
+  lines.map((line) => (
+    <Row key={line} style={{ alignItems: 'flex-start' }}>
+      <Text variant="meta" aria-hidden>
+        •
+      </Text>
+      <Text variant="meta" tone="text" style={{ flex: 1 }}>
+        {line}
+      </Text>
+    </Row>
+  ));
 
 export function HeldBack({ maskedStops, notes }) {
   const lines = [
-    say('heldBack.always'),
     maskedStops > 0 && say('heldBack.stops', { count: maskedStops }),
     notes > 0 && say('heldBack.notes', { count: notes }),
   ];
-  return <Notice tone="action" icon={Lock} title={say('heldBack.title')} message={bulleted(lines.filter(Boolean))} />;
+  return (
+    <Notice tone="action" icon={Lock} title={say('heldBack.title')} message={say('heldBack.always')}>
+      <Bullets lines={lines.filter(Boolean)} />
+    </Notice>
+  );
 }
 
 function placeOf({ field, dayNumber, stopTitle }) {
-  if (stopTitle) return say('warnings.stop', { stopTitle, dayNumber });
+  if (stopTitle) return say(field === 'note' ? 'warnings.stopNote' : 'warnings.stop', { stopTitle, dayNumber });
   return dayNumber ? say('warnings.day', { dayNumber }) : say(`warnings.trip.${field}`);
 }
 
@@ -32,8 +45,12 @@ export function Warnings({ warnings }) {
     ...new Set(warnings.map((one) => say(`warnings.${one.kind}`, { found: one.found, where: placeOf(one) }))),
   ];
   const more = lines.length > WARNINGS_SHOWN ? [say('warnings.more', { count: lines.length - WARNINGS_SHOWN })] : [];
-  const message = bulleted([...lines.slice(0, WARNINGS_SHOWN), ...more]);
-  return <Notice tone="warning" icon={TriangleAlert} title={say('warnings.title')} message={message} />;
+  if (lines.length === 0) return null;
+  return (
+    <Notice tone="warning" icon={TriangleAlert} title={say('warnings.title')} message={say('warnings.intro')}>
+      <Bullets lines={[...lines.slice(0, WARNINGS_SHOWN), ...more]} />
+    </Notice>
+  );
 }
 
 export function PublishedStatus({ trip, published, copyCount, onView, onUnpublish }) {
