@@ -35,6 +35,8 @@ export function createCamera(map, onViewChange) {
 
   function fit() {
     byUser = hasUserMoved = false;
+    // The frame may have had no size yet when Leaflet last measured it.
+    map.invalidateSize({ animate: false });
     const bounds = boundsToFit(state);
     if (bounds) return map.fitBounds(bounds, { ...padding(), maxZoom: CLOSEST_FIT, animate: false });
     const { lat, lng, zoom = TOWN_ZOOM } = state.center ?? WORLD_VIEW;

@@ -1,41 +1,249 @@
 @import 'leaflet/dist/leaflet.css';
 
 /* The colour variables are set from palette.js. */
-html, body, #map { height: 100%; margin: 0; overflow: hidden; }
-body, #map { background: var(--land, transparent); font: 600 13px/1.25 system-ui, -apple-system, Roboto, sans-serif; }
-body { color: var(--text); -webkit-user-select: none; user-select: none; -webkit-tap-highlight-color: transparent; }
-#map { z-index: 0; outline-offset: -3px; }
-button { width: 44px; height: 44px; padding: 0; border: 0; background: none; color: inherit; font: inherit; cursor: pointer; }
-button:focus-visible { outline: 3px solid var(--accent); border-radius: 22px; }
-button svg { width: 18px; height: 18px; flex: none; fill: none; stroke: currentColor; stroke-width: 2.3; stroke-linecap: round; stroke-linejoin: round; }
+html,
+body,
+#map {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+body,
+#map {
+  background: var(--land, transparent);
+  font:
+    600 13px/1.25 system-ui,
+    -apple-system,
+    Roboto,
+    sans-serif;
+}
+body {
+  color: var(--text);
+  -webkit-user-select: none;
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+#map {
+  z-index: 0;
+  outline-offset: -3px;
+}
+button {
+  width: 44px;
+  height: 44px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+button:focus-visible {
+  outline: 3px solid var(--accent);
+  border-radius: 22px;
+}
+button svg {
+  width: 18px;
+  height: 18px;
+  flex: none;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2.3;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
 
-.pin { position: absolute; left: -22px; top: -22px; display: flex; align-items: center; justify-content: center; transform: translate(var(--x), var(--y)); pointer-events: auto; }
-.head { position: relative; display: flex; flex: none; align-items: center; justify-content: center; gap: 1px; box-sizing: border-box; min-width: 32px; height: 32px; padding: 0 5px; border: 2px solid #fff; border-radius: 16px; background: var(--pin); color: #fff; font-weight: 800; white-space: nowrap; box-shadow: 0 2px 5px #0005; transition: transform 0.12s; }
-.head svg { width: 15px; height: 15px; }
-.pin:active .head { transform: scale(0.92); }
-.stem { position: absolute; left: 21px; top: 22px; width: 2px; height: var(--stem); background: var(--pin); transform: rotate(var(--turn)); transform-origin: top; pointer-events: none; }
-.stem::after { content: ''; position: absolute; left: -3.5px; bottom: -4.5px; width: 6px; height: 6px; border: 1.5px solid #fff; border-radius: 50%; background: var(--pin); }
-.title { display: none; position: absolute; bottom: 47px; width: max-content; max-width: 170px; padding: 5px 10px; overflow: hidden; border-radius: 14px; background: var(--card); color: var(--text); text-overflow: ellipsis; white-space: nowrap; box-shadow: 0 2px 8px #0004; pointer-events: none; }
-.pin[aria-pressed='true'] .head { transform: scale(1.2); box-shadow: 0 0 0 2px var(--text), 0 3px 8px #0006; }
-.pin[aria-pressed='true'] .title, .pin:focus-visible .title { display: block; }
-.cluster .head { min-width: 36px; height: 36px; border-radius: 18px; background: var(--accent); color: var(--card); box-shadow: 0 0 0 4px #8bc34a66; }
+.pin {
+  position: absolute;
+  left: -22px;
+  top: -22px;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  transform: translate(var(--x), var(--y));
+  pointer-events: auto;
+}
+.head {
+  position: relative;
+  display: flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  gap: 1px;
+  box-sizing: border-box;
+  min-width: 32px;
+  height: 32px;
+  padding: 0 5px;
+  border: 2px solid #fff;
+  border-radius: 16px;
+  background: var(--pin);
+  color: #fff;
+  font-weight: 800;
+  white-space: nowrap;
+  box-shadow: 0 2px 5px #0005;
+  transition: transform 0.12s;
+}
+.head svg {
+  width: 15px;
+  height: 15px;
+}
+.pin:active .head {
+  transform: scale(0.92);
+}
+.stem {
+  position: absolute;
+  left: 21px;
+  top: 22px;
+  width: 2px;
+  height: var(--stem);
+  background: var(--pin);
+  transform: rotate(var(--turn));
+  transform-origin: top;
+  pointer-events: none;
+}
+.stem::after {
+  content: '';
+  position: absolute;
+  left: -3.5px;
+  bottom: -4.5px;
+  width: 6px;
+  height: 6px;
+  border: 1.5px solid #fff;
+  border-radius: 50%;
+  background: var(--pin);
+}
+.title {
+  display: none;
+  position: absolute;
+  bottom: 47px;
+  width: max-content;
+  max-width: 170px;
+  padding: 5px 10px;
+  overflow: hidden;
+  border-radius: 14px;
+  background: var(--card);
+  color: var(--text);
+  text-overflow: ellipsis;
+  white-space: nowrap;
+  box-shadow: 0 2px 8px #0004;
+  pointer-events: none;
+}
+.pin[aria-pressed='true'] .head {
+  transform: scale(1.2);
+  box-shadow:
+    0 0 0 2px var(--text),
+    0 3px 8px #0006;
+}
+.pin[aria-pressed='true'] .title,
+.pin:focus-visible .title {
+  display: block;
+}
+/* With no streets to go by, the stops' own names are the map. */
+body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-pressed='false'] .title {
+  display: block;
+  top: 52px;
+  bottom: auto;
+  max-width: 120px;
+  padding: 1px 4px;
+  background: var(--land);
+  font-size: 12px;
+  box-shadow: none;
+}
+.cluster .head {
+  min-width: 36px;
+  height: 36px;
+  border-radius: 18px;
+  background: var(--accent);
+  color: var(--card);
+  box-shadow: 0 0 0 4px #8bc34a66;
+}
 
-.route-edge { stroke: var(--card); stroke-width: 7; }
-.route { stroke: var(--route); stroke-width: 4; }
-.dashed { stroke-width: 3; stroke-dasharray: 0.5 7; }
-.area { stroke: var(--accent); stroke-width: 2; fill: var(--accent); fill-opacity: 0.12; }
+.route-edge {
+  stroke: var(--card);
+  stroke-width: 7;
+}
+.route {
+  stroke: var(--route);
+  stroke-width: 4;
+}
+.dashed {
+  stroke-width: 3;
+  stroke-dasharray: 0.5 7;
+}
+.area {
+  stroke: var(--accent);
+  stroke-width: 2;
+  fill: var(--accent);
+  fill-opacity: 0.12;
+}
 
-#overlay { position: absolute; left: 0; right: 0; pointer-events: none; }
-#buttons { position: absolute; top: 8px; right: 8px; display: flex; flex-direction: column; border-radius: 22px; background: var(--card); box-shadow: 0 2px 8px #0003; pointer-events: auto; }
-#buttons button:active { opacity: 0.5; }
-#buttons svg { vertical-align: middle; }
-#notice { position: absolute; left: 8px; bottom: 28px; max-width: calc(100% - 96px); padding: 5px 10px; border-radius: 13px; background: var(--card); color: var(--label); font-size: 12px; box-shadow: 0 1px 4px #0002; }
-#notice:empty { opacity: 0; }
-#footer { position: absolute; left: 8px; right: 8px; bottom: 6px; display: flex; align-items: flex-end; justify-content: space-between; gap: 8px; color: var(--label); font-size: 10px; font-weight: 500; }
-#credit { padding: 1px 6px; border-radius: 8px; background: var(--land); }
-#footer .leaflet-control-scale-line { border-width: 0 1px 1px; border-color: var(--label); background: var(--land); text-shadow: none; }
+#overlay {
+  position: absolute;
+  left: 0;
+  right: 0;
+  pointer-events: none;
+}
+#buttons {
+  position: absolute;
+  top: 8px;
+  right: 8px;
+  display: flex;
+  flex-direction: column;
+  border-radius: 22px;
+  background: var(--card);
+  box-shadow: 0 2px 8px #0003;
+  pointer-events: auto;
+}
+#buttons button:active {
+  opacity: 0.5;
+}
+#buttons svg {
+  vertical-align: middle;
+}
+#notice {
+  position: absolute;
+  left: 8px;
+  bottom: 28px;
+  max-width: calc(100% - 96px);
+  padding: 5px 10px;
+  border-radius: 13px;
+  background: var(--card);
+  color: var(--label);
+  font-size: 12px;
+  box-shadow: 0 1px 4px #0002;
+}
+#notice:empty {
+  opacity: 0;
+}
+#footer {
+  position: absolute;
+  left: 8px;
+  right: 8px;
+  bottom: 6px;
+  display: flex;
+  align-items: flex-end;
+  justify-content: space-between;
+  gap: 8px;
+  color: var(--label);
+  font-size: 10px;
+  font-weight: 500;
+}
+#credit {
+  padding: 1px 6px;
+  border-radius: 8px;
+  background: var(--land);
+}
+#footer .leaflet-control-scale-line {
+  border-width: 0 1px 1px;
+  border-color: var(--label);
+  background: var(--land);
+  color: inherit;
+  text-shadow: none;
+}
 
 /* A small map is zoomed by pinching, and keeps its room for the pins. */
 @media (pointer: coarse), (max-height: 260px) {
-  #zoomIn, #zoomOut { display: none; }
+  #zoomIn,
+  #zoomOut {
+    display: none;
+  }
 }

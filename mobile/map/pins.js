@@ -2,7 +2,7 @@ import L from 'leaflet';
 import Supercluster from 'supercluster';
 import { nearestCopy } from './longitudes.js';
 import { clusterElement, pinElement, shiftPin } from './pinElement.js';
-import { spread } from './spread.js';
+import { roomForCaptions, spread } from './spread.js';
 
 // More pins than this cannot be spread out legibly, so they are clustered even unasked.
 const MOST_SPREAD = 30;
@@ -55,13 +55,16 @@ export function createPins(map, onPress) {
 
     const middle = map.getCenter().lng;
     const positions = items.map(({ at: [lat, lng] }) => [lat, nearestCopy(lng, middle)]);
-    const shifts = spread(positions.map((at) => map.project(at).round()));
+    const pixels = positions.map((at) => map.project(at).round());
+    const shifts = spread(pixels);
+    const hasRoom = roomForCaptions(pixels.map((pixel, i) => pixel.add(shifts[i])));
     items.forEach((item, i) => {
       if (!markers.has(item.key)) markers.set(item.key, addMarker(item));
       const button = markers.get(item.key);
       const isSelected = Boolean(item.pin) && item.pin.id === state.selectedId;
       if (item.pin) button.setAttribute('aria-pressed', isSelected);
       button.marker.setLatLng(positions[i]).setZIndexOffset(isSelected ? 10_000 : 0);
+      button.classList.toggle('has-room', hasRoom[i]);
       shiftPin(button, shifts[i]);
     });
   }

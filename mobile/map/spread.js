@@ -25,3 +25,22 @@ export function spread(points) {
     }
   });
 }
+
+const CAPTION = { width: 128, top: 28, bottom: 48 };
+
+/** Whether each pin has room for a caption under it, clear of other pins and of the captions before it. */
+export function roomForCaptions(pins) {
+  const captioned = [];
+  const coversPin = (pin, other) =>
+    Math.abs(other.x - pin.x) < (CAPTION.width + PIN_ROOM) / 2 &&
+    other.y - pin.y > CAPTION.top - PIN_ROOM / 2 &&
+    other.y - pin.y < CAPTION.bottom + PIN_ROOM / 2;
+  const coversCaption = (pin, other) =>
+    Math.abs(other.x - pin.x) < CAPTION.width && Math.abs(other.y - pin.y) < CAPTION.bottom - CAPTION.top;
+  return pins.map((pin) => {
+    const hasRoom =
+      !pins.some((other) => coversPin(pin, other)) && !captioned.some((other) => coversCaption(pin, other));
+    if (hasRoom) captioned.push(pin);
+    return hasRoom;
+  });
+}
