@@ -118,7 +118,7 @@ export default {
     unpublished: 'The trip is private again.',
     heldBack: {
       title: 'Held back',
-      always: 'Members’ names, exact dates, photos and invite codes are never published.',
+      always: 'The member list, exact dates, photos and invite codes are never published.',
       stops_one: '{{count}} masked stop, which shows only its type',
       stops_other: '{{count}} masked stops, which show only their type',
       notes_one: '{{count}} private note',

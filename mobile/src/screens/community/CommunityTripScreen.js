@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Info from 'lucide-react-native/icons/info';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -10,7 +9,6 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasLocation } from '../../../../domain/geo.js';
-import { copiedStopFields } from '../../../../domain/publishing.js';
 import { useCommunityTrip } from '../../api/community';
 import { useLegs } from '../../api/legs';
 import {
@@ -23,7 +21,6 @@ import {
   RoundButton,
   SafetyNotice,
   Segments,
-  Sheet,
   Stack,
   Text,
 } from '../../components';
@@ -32,50 +29,16 @@ import { TripMap } from '../../components/TripMap';
 import { t } from '../../i18n';
 import { useUser } from '../../store/session';
 import { radius, space } from '../../theme';
-import { SavePlaceButton } from '../explore/SavePlaceButton';
 import { ReportButton } from '../moderation/ReportButton';
 import { CommunityCard } from './CommunityCard';
 import { CopySheet } from './CopySheet';
 import { PublicItinerary, PublicStop } from './PublicItinerary';
+import { addToTrip, PublicStopSheet } from './PublicStopSheet';
 import { shareTrip } from './shareTrip';
 
 const say = (key, values) => t(`community.view.${key}`, values);
 
 const ROOM_FOR_CARD = { top: 0, bottom: 160 };
-
-const addToTrip = (navigation, stops, places) =>
-  navigation.navigate('AddToTrip', {
-    stops: stops.map((stop) => ({ ...copiedStopFields(stop, places), place: places[stop.placeId] })),
-  });
-
-function StopSheet({ stop, places, onClose }) {
-  const navigation = useNavigation();
-  const place = places[stop.placeId];
-  const leaving = (go) => () => {
-    onClose();
-    go();
-  };
-  return (
-    <Sheet title={stop.title} onClose={onClose}>
-      <Button
-        icon={CalendarPlus}
-        title={say('addStop')}
-        onPress={leaving(() => addToTrip(navigation, [stop], places))}
-      />
-      {place && !place.hidden && (
-        <>
-          <SavePlaceButton place={place} />
-          <Button
-            kind="soft"
-            icon={Info}
-            title={say('openPlace')}
-            onPress={leaving(() => navigation.navigate('Place', { placeId: place.id }))}
-          />
-        </>
-      )}
-    </Sheet>
-  );
-}
 
 function PublicMap({ trip: { days, stops, places }, legs, dayId, onOpenStop }) {
   const [selectedId, setSelectedId] = useState(null);
@@ -163,7 +126,7 @@ function PublishedTrip({ trip }) {
       ) : (
         <PublicItinerary key={dayId} {...view} header={header} dayAction={addDay} ListFooterComponent={report} />
       )}
-      {openStop && <StopSheet stop={openStop} places={trip.places} onClose={() => setOpenStop(null)} />}
+      {openStop && <PublicStopSheet stop={openStop} places={trip.places} onClose={() => setOpenStop(null)} />}
       {copying && <CopySheet trip={trip} onClose={() => setCopying(false)} />}
     </Page>
   );

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Info from 'lucide-react-native/icons/info';
+import { copiedStopFields } from '../../../../domain/publishing.js';
+import { Button, Row, Sheet, Stack, Text } from '../../components';
+import { stopKicker, StopListing } from '../../components/StopSummary';
+import { t } from '../../i18n';
+import { SavePlaceButton } from '../explore/SavePlaceButton';
+
+export const addToTrip = (navigation, stops, places) =>
+  navigation.navigate('AddToTrip', {
+    stops: stops.map((stop) => ({ ...copiedStopFields(stop, places), place: places[stop.placeId] })),
+  });
+
+/** What a reader can do with one stop of a published trip. */
+export function PublicStopSheet({ stop, places, onClose }) {
+  const navigation = useNavigation();
+  const place = places[stop.placeId];
+  const isListed = Boolean(place) && !place.hidden;
+  const leaving = (go) => () => {
+    onClose();
+    go();
+  };
+  return (
+    <Sheet kicker={stopKicker(stop)} title={stop.title} onClose={onClose}>
+      <Row>
+        <Stack grow gap="xs">
+          <StopListing stop={stop} place={place} />
+          {stop.address ? <Text variant="meta">{stop.address}</Text> : null}
+        </Stack>
+        {isListed && <SavePlaceButton place={place} kind="soft" />}
+      </Row>
+      <Button
+        icon={CalendarPlus}
+        title={t('community.view.addStop')}
+        onPress={leaving(() => addToTrip(navigation, [stop], places))}
+      />
+      {isListed && (
+        <Button
+          kind="soft"
+          icon={Info}
+          title={t('community.view.openPlace')}
+          onPress={leaving(() => navigation.navigate('Place', { placeId: place.id }))}
+        />
+      )}
+    </Sheet>
+  );
+}
