@@ -43,15 +43,16 @@ const detailsOf = (event) => ({
   status: textOf(event, 'status').toLowerCase() || 'confirmed',
 });
 
-function lengthMsOf(event, start) {
-  const [end] = timesOf(event, 'dtend');
-  const stated = end
+function statedLengthMs(event, start, end) {
+  const lengthMs = end
     ? wallToMs(end.wall) - wallToMs(start.wall)
     : (event.getFirstPropertyValue('duration')?.toSeconds() ?? 0) * 1000;
-  // A flight ends on another clock than it starts on.
-  const lengthMs = end?.toMoment && start.toMoment ? momentOf(end) - momentOf(start) : stated;
   return Math.max(lengthMs, start.allDay ? DAY_MS : 0);
 }
+
+// A flight ends on another clock than it starts on. Zones are slow to work out, so this waits until it is needed.
+const trueLengthMs = (event, start, end) =>
+  end?.toMoment && start.toMoment ? Math.max(0, momentOf(end) - momentOf(start)) : statedLengthMs(event, start, end);
 
 function timingOf(time, lengthMs, timeZone) {
   const moment = momentOf(time);
@@ -65,9 +66,12 @@ function occurrencesOf(event, { from, to, timeZone, walkRule, movedByUid }) {
   if (!first) throw new CalendarError('It has no start.');
   const details = detailsOf(event);
   const uid = textOf(event, 'uid') || details.title;
-  const lengthMs = lengthMsOf(event, first);
+  const [end] = timesOf(event, 'dtend');
   // Two days each way covers any difference between the event's clock and the reader's.
-  const span = { fromMs: Date.parse(from) - lengthMs - 2 * DAY_MS, toMs: Date.parse(to) + 3 * DAY_MS };
+  const span = {
+    fromMs: Date.parse(from) - statedLengthMs(event, first, end) - 2 * DAY_MS,
+    toMs: Date.parse(to) + 3 * DAY_MS,
+  };
 
   const [replaces] = timesOf(event, 'recurrence-id');
   const rules = replaces ? [] : event.getAllProperties('rrule').map((property) => property.getFirstValue());
@@ -83,7 +87,7 @@ function occurrencesOf(event, { from, to, timeZone, walkRule, movedByUid }) {
       uid,
       recurrenceId: repeats ? (replaces ?? time).wall : null,
       ...details,
-      ...timingOf(time, lengthMs, timeZone),
+      ...timingOf(time, trueLengthMs(event, first, end), timeZone),
     }))
     .filter((occurrence) => overlapsDates(occurrence, from, to));
 }
