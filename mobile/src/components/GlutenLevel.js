@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Flag from 'lucide-react-native/icons/flag';
 import Leaf from 'lucide-react-native/icons/leaf';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
@@ -14,7 +15,7 @@ const LOOKS = {
 };
 
 /** A place's gluten claim. It never appears without its source and date. */
-export function GlutenLevel({ place }) {
+export const GlutenLevel = memo(function GlutenLevel({ place }) {
   if (place.hidden) return <Badge kind="warning" icon={Flag} title={t('common.gluten.underReview')} />;
   if (!LOOKS[place.gfLevel]) return <Badge kind="neutral" title={t('common.gluten.unknown')} />;
   const date = formatDate(place.gfCheckedOn ?? place.sourceDate, 'MMM YYYY');
@@ -26,4 +27,4 @@ export function GlutenLevel({ place }) {
       </Text>
     </Row>
   );
-}
+});

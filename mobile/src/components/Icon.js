@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { useTheme } from '../theme';
 
 /** `glyph` is one lucide icon, imported by its own path. `tone` names a theme colour. */
-export function Icon({ glyph: Glyph, size = 20, tone = 'text', color, ...rest }) {
+export const Icon = memo(function Icon({ glyph: Glyph, size = 20, tone = 'text', color, ...rest }) {
   const { colors } = useTheme();
   return (
     <Glyph
@@ -13,4 +14,4 @@ export function Icon({ glyph: Glyph, size = 20, tone = 'text', color, ...rest })
       {...rest}
     />
   );
-}
+});

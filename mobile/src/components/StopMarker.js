@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -31,7 +32,7 @@ export const stopTypeOptions = () =>
   STOP_TYPES.map((type) => ({ value: type, title: t(`common.stopTypes.${type}`), icon: stopIcon(type) }));
 
 /** A type's colour and icon, with the stop's number as on its pin. */
-export function StopMarker({ type, number }) {
+export const StopMarker = memo(function StopMarker({ type, number }) {
   const styles = useStyles();
   return (
     <View style={[styles.tile, { backgroundColor: STOP_COLORS[type] }]}>
@@ -45,7 +46,7 @@ export function StopMarker({ type, number }) {
       ) : null}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   tile: { width: 40, height: 40, borderRadius: radius.tile, alignItems: 'center', justifyContent: 'center' },

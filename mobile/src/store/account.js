@@ -36,8 +36,8 @@ export async function startSession(session) {
 export const refreshUser = async () => setUser(await api.get('/me'));
 
 /** Removes the cached trips. Unsent edits and own photos wait for the account's next sign-in, unless `forgetAll`. */
-export async function signOut({ forgetAll = false } = {}) {
-  const { token, user } = useSession.getState();
+export async function signOut({ forgetAll = false, session = useSession.getState() } = {}) {
+  const { token, user } = session;
   await expireSession(token);
   const prefix = accountKey(user.id, forgetAll ? '' : 'cache:');
   await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));

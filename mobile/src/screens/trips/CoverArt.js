@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { ON_STOP_COLOR, STOP_COLORS, useTheme } from '../../theme';
 
@@ -5,7 +6,7 @@ const PIN_COLORS = [STOP_COLORS.restaurant, STOP_COLORS.food_truck, STOP_COLORS.
 const PIN = 'M0 0C-3-5-10-10-10-17a10 10 0 1 1 20 0C10-10 3-5 0 0z';
 
 /** A landscape for a trip with no cover photo. The same destination always gets the same one. */
-export function CoverArt({ seed }) {
+export const CoverArt = memo(function CoverArt({ seed }) {
   const { colors } = useTheme();
   const number = [...seed].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) % 9973, 7);
   const vary = (salt, range) => (number * salt) % range;
@@ -36,4 +37,4 @@ export function CoverArt({ seed }) {
       ))}
     </Svg>
   );
-}
+});

@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysBetween, tripLength, tripPhase } from '../../../../domain/dates.js';
 import { AvatarStack, Badge, Card, Meta, Row, Stack, Text } from '../../components';
@@ -18,30 +19,32 @@ function countdown(trip, today) {
   return t('trips.card.startsIn', { count: daysBetween(today, trip.startDate) });
 }
 
-export const TripCard = ({ trip, today, onPress }) => (
-  <Card onPress={onPress} style={styles.card}>
-    <View style={styles.cover}>
-      <CoverArt seed={trip.destinationCity} />
-      <TripCover trip={trip} style={StyleSheet.absoluteFill} />
-      <Row wrap style={styles.badges}>
-        <Badge title={countdown(trip, today)} kind={tripPhase(trip, today) === 'current' ? 'green' : 'brown'} />
-        {trip.role !== 'owner' && <Badge kind="softBrown" title={t(`common.roles.${trip.role}`)} />}
-        {trip.status !== 'private' && <Badge kind="softBrown" title={t(`trips.card.${trip.status}`)} />}
+export const TripCard = memo(function TripCard({ trip, today, navigation }) {
+  return (
+    <Card onPress={() => navigation.navigate('Trip', { tripId: trip.id })} style={styles.card}>
+      <View style={styles.cover}>
+        <CoverArt seed={trip.destinationCity} />
+        <TripCover trip={trip} style={StyleSheet.absoluteFill} />
+        <Row wrap style={styles.badges}>
+          <Badge title={countdown(trip, today)} kind={tripPhase(trip, today) === 'current' ? 'green' : 'brown'} />
+          {trip.role !== 'owner' && <Badge kind="softBrown" title={t(`common.roles.${trip.role}`)} />}
+          {trip.status !== 'private' && <Badge kind="softBrown" title={t(`trips.card.${trip.status}`)} />}
+        </Row>
+      </View>
+      <Row style={styles.body}>
+        <Stack grow gap="xs">
+          <Text variant="heading" role={undefined} aria-level={undefined}>
+            {trip.title}
+          </Text>
+          <Meta icon={CalendarDays}>{dateRangeText(trip)}</Meta>
+          <Meta icon={MapPin}>{`${trip.destinationCity} · ${t('trips.stopCount', { count: trip.stopCount })}`}</Meta>
+          <MealSummary trip={trip} />
+        </Stack>
+        <AvatarStack names={trip.members.map((member) => member.displayName)} />
       </Row>
-    </View>
-    <Row style={styles.body}>
-      <Stack grow gap="xs">
-        <Text variant="heading" role={undefined} aria-level={undefined}>
-          {trip.title}
-        </Text>
-        <Meta icon={CalendarDays}>{dateRangeText(trip)}</Meta>
-        <Meta icon={MapPin}>{`${trip.destinationCity} · ${t('trips.stopCount', { count: trip.stopCount })}`}</Meta>
-        <MealSummary trip={trip} />
-      </Stack>
-      <AvatarStack names={trip.members.map((member) => member.displayName)} />
-    </Row>
-  </Card>
-);
+    </Card>
+  );
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },

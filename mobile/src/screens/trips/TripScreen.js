@@ -2,11 +2,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useLegs } from '../../api/legs';
 import { Loaded, Page, RoundButton, Segments, Stack } from '../../components';
 import { DayPills } from '../../components/DayPills';
+import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { t } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { useTrip } from '../../sync';
@@ -21,16 +22,17 @@ import { TripMenu } from './TripMenu';
 export default function TripScreen({ route, navigation }) {
   const { tripId } = route.params;
   const query = useTrip(tripId);
-  if (query.data) return <OpenTrip key={tripId} trip={query.data} navigation={navigation} />;
+  const trip = useWhileFocused(query.data);
+  if (trip) return <OpenTrip key={tripId} trip={trip} navigation={navigation} />;
   return (
     <Page>
       <SyncNotices tripId={tripId} />
-      <Loaded query={query} />
+      <Loaded query={{ ...query, data: undefined }} />
     </Page>
   );
 }
 
-function OpenTrip({ trip, navigation }) {
+const OpenTrip = memo(function OpenTrip({ trip, navigation }) {
   const styles = useStyles();
   const wide = useWindowDimensions().width >= WIDE_FROM;
   const today = useToday(trip);
@@ -67,7 +69,11 @@ function OpenTrip({ trip, navigation }) {
   ];
   const actions = (
     <>
-      <RoundButton icon={Users} label={t('trips.menu.members')} onPress={() => navigation.navigate('Members', { tripId: trip.id })} />
+      <RoundButton
+        icon={Users}
+        label={t('trips.menu.members')}
+        onPress={() => navigation.navigate('Members', { tripId: trip.id })}
+      />
       <RoundButton icon={Ellipsis} label={t('trips.menu.title')} onPress={() => setSheet('menu')} />
     </>
   );
@@ -79,8 +85,12 @@ function OpenTrip({ trip, navigation }) {
       <View style={styles.panes}>
         <Stack gap="xs" style={wide ? styles.sidePane : styles.fill}>
           {!wide && <Segments options={segments} value={segment} onChange={setSegment} style={styles.inset} />}
-          {trip.days.length > 1 && <DayPills withAll days={trip.days} value={dayId} onChange={setChosenDayId} contentStyle={styles.pills} />}
-          <View style={styles.inset}><SyncNotices tripId={trip.id} /></View>
+          {trip.days.length > 1 && (
+            <DayPills withAll days={trip.days} value={dayId} onChange={setChosenDayId} contentStyle={styles.pills} />
+          )}
+          <View style={styles.inset}>
+            <SyncNotices tripId={trip.id} />
+          </View>
           <View style={styles.fill}>
             {/* Stays laid out under the map, so that it keeps its place and can scroll to the tapped pin's stop. */}
             <View style={[styles.fill, mapShown && styles.covered]} aria-hidden={mapShown}>
@@ -95,7 +105,7 @@ function OpenTrip({ trip, navigation }) {
       {sheet === 'menu' && <TripMenu trip={trip} onClose={closeSheet} />}
     </Page>
   );
-}
+});
 
 const useStyles = themedStyles(() => ({
   panes: { flex: 1, flexDirection: 'row' },
@@ -104,6 +114,15 @@ const useStyles = themedStyles(() => ({
   inset: { marginHorizontal: space.md },
   pills: { paddingHorizontal: space.md },
   covered: { opacity: 0, visibility: 'hidden' },
-  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  cover: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   mapPane: { flex: 1, marginRight: space.md, marginBottom: space.md, overflow: 'hidden', borderRadius: radius.card },
 }));

@@ -6,6 +6,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { deviceDate, tripPhase } from '../../../../domain/dates.js';
 import { Button, Loaded, Page, Placeholder, RoundButton, Stack, Text, useBottomClearance } from '../../components';
 import { AdBanner } from '../../components/AdBanner';
+import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { t } from '../../i18n';
 import { useTripCards } from '../../sync';
 import { space } from '../../theme';
@@ -14,10 +15,11 @@ import { TripCard } from './TripCard';
 
 export function TripsScreen({ navigation }) {
   const trips = useTripCards();
+  const cards = useWhileFocused(trips.data);
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomClearance({ tab: true });
   const today = deviceDate(new Date());
-  const firstPast = trips.data?.find((trip) => tripPhase(trip, today) === 'past');
+  const firstPast = cards?.find((trip) => tripPhase(trip, today) === 'past');
   const create = () => navigation.navigate('TripEditor');
 
   function refresh() {
@@ -28,7 +30,7 @@ export function TripsScreen({ navigation }) {
   const renderTrip = ({ item }) => (
     <Stack gap="sm">
       {item === firstPast && <Text variant="kicker">{t('trips.list.past')}</Text>}
-      <TripCard trip={item} today={today} onPress={() => navigation.navigate('Trip', { tripId: item.id })} />
+      <TripCard trip={item} today={today} navigation={navigation} />
     </Stack>
   );
 
@@ -44,7 +46,7 @@ export function TripsScreen({ navigation }) {
         <SyncNotices />
       </Stack>
       <FlatList
-        data={trips.data}
+        data={cards}
         renderItem={renderTrip}
         initialNumToRender={4}
         windowSize={7}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { can } from '../../../../../domain/permissions.js';
 import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
@@ -11,12 +11,12 @@ import { TodayCard } from '../slots/TodayCard';
 import { DayFoot, DayHead } from './DayRows';
 import { DragOverlay } from './DragOverlay';
 import { itineraryRows } from './rows';
-import { StopRow } from './StopRow';
+import { ShownTrip, StopRow } from './StopRow';
 import { useStopDrag } from './useStopDrag';
 
 const REVEAL_RETRY_MS = 150;
 
-export function Itinerary({ trip, legs, dayId, selectedId, revealId, onOpenStop }) {
+export const Itinerary = memo(function Itinerary({ trip, legs, dayId, selectedId, revealId, onOpenStop }) {
   const { drag, draggedId, fingerY, lineY } = useStopDrag();
   const { attachFrame, attachList } = drag;
   const rows = useMemo(() => itineraryRows(trip, dayId), [trip, dayId]);
@@ -41,43 +41,55 @@ export function Itinerary({ trip, legs, dayId, selectedId, revealId, onOpenStop 
       {row.kind === 'foot' && <DayFoot trip={trip} row={row} />}
       {row.kind === 'stop' && legs.has(row.key) && <LegRow leg={legs.get(row.key)} />}
       {row.kind === 'stop' && (
-        <StopRow trip={trip} stop={row.stop} number={row.position + 1} outOfOrder={row.outOfOrder} highlighted={row.key === selectedId} dragged={row.key === draggedId} drag={can(trip.role, 'edit') ? drag : null} onOpen={onOpenStop} />
+        <StopRow
+          stop={row.stop}
+          place={trip.places[row.stop.placeId]}
+          pending={trip.pendingIds.has(row.key)}
+          updated={trip.updatedIds.has(row.key)}
+          outOfOrder={row.outOfOrder}
+          highlighted={row.key === selectedId}
+          dragged={row.key === draggedId}
+          drag={can(trip.role, 'edit') ? drag : null}
+          onOpen={onOpenStop}
+        />
       )}
     </View>
   );
 
   return (
     <View ref={attachFrame} collapsable={false} style={styles.fill}>
-      <FlatList
-        ref={attachList}
-        testID="itinerary"
-        data={rows}
-        renderItem={renderRow}
-        initialNumToRender={5}
-        maxToRenderPerBatch={3}
-        updateCellsBatchingPeriod={16}
-        windowSize={draggedId ? 15 : 5}
-        scrollEventThrottle={16}
-        onScroll={drag.onScroll}
-        onScrollToIndexFailed={approach}
-        contentContainerStyle={[styles.list, { paddingBottom }]}
-        ListHeaderComponent={
-          <Stack gap="sm">
-            <HiddenNotice trip={trip} />
-            <TodayCard trip={trip} onShowStop={onOpenStop} />
-            <Notice tone="action" title={t('trips.note.ofTrip')} message={trip.note} />
-          </Stack>
-        }
-        ListFooterComponent={
-          <Stack gap="sm">
-            <OfflineReadiness trip={trip} />
-            <SafetyNotice />
-          </Stack>
-        }
-      />
+      <ShownTrip value={trip}>
+        <FlatList
+          ref={attachList}
+          testID="itinerary"
+          data={rows}
+          renderItem={renderRow}
+          initialNumToRender={4}
+          maxToRenderPerBatch={2}
+          updateCellsBatchingPeriod={16}
+          windowSize={draggedId ? 15 : 5}
+          scrollEventThrottle={16}
+          onScroll={drag.onScroll}
+          onScrollToIndexFailed={approach}
+          contentContainerStyle={[styles.list, { paddingBottom }]}
+          ListHeaderComponent={
+            <Stack gap="sm">
+              <HiddenNotice trip={trip} />
+              <TodayCard trip={trip} onShowStop={onOpenStop} />
+              <Notice tone="action" title={t('trips.note.ofTrip')} message={trip.note} />
+            </Stack>
+          }
+          ListFooterComponent={
+            <Stack gap="sm">
+              <OfflineReadiness trip={trip} />
+              <SafetyNotice />
+            </Stack>
+          }
+        />
+      </ShownTrip>
       {dragged && <DragOverlay stop={dragged} fingerY={fingerY} lineY={lineY} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, list: { paddingHorizontal: space.md } });

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, useMemo } from 'react';
+import { createContext, memo, useContext, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
@@ -12,6 +12,8 @@ import { space, TARGET, themedStyles } from '../../../theme';
 import { StopEventMark } from '../slots/StopEventMark';
 import { StopHoursMark } from '../slots/StopHoursMark';
 import { moveInto } from './rows';
+
+export const ShownTrip = createContext(null);
 
 async function dropStop(drag, tripId, stopId, y) {
   const gap = await drag.drop(y);
@@ -43,19 +45,45 @@ const DragHandle = memo(function DragHandle({ drag, tripId, stopId }) {
   );
 });
 
-export const StopRow = memo(function StopRow({ trip, stop, number, outOfOrder, highlighted, dragged, drag, onOpen }) {
-  const styles = useStyles();
-  const pending = trip.pendingIds.has(stop.id);
+/** Only these small marks need the whole trip, so an edit elsewhere draws them again and not the row. */
+function StopMarks({ stop }) {
+  const trip = useContext(ShownTrip);
   return (
-    <Card testID="stop" style={[styles.card, trip.updatedIds.has(stop.id) && styles.updated, highlighted && styles.highlighted, dragged && styles.dragged]}>
+    <>
+      <StopHoursMark trip={trip} stop={stop} />
+      <StopEventMark trip={trip} stop={stop} />
+    </>
+  );
+}
+
+export const StopRow = memo(function StopRow({
+  stop,
+  place,
+  outOfOrder,
+  pending,
+  updated,
+  highlighted,
+  dragged,
+  drag,
+  onOpen,
+}) {
+  const styles = useStyles();
+  return (
+    <Card
+      testID="stop"
+      style={[styles.card, updated && styles.updated, highlighted && styles.highlighted, dragged && styles.dragged]}
+    >
       <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !drag && styles.withoutHandle]}>
-        <StopSummary stop={stop} place={trip.places[stop.placeId]} number={number} noteLines={3}>
-          {outOfOrder && <Meta icon={Clock} tone="warning">{t('trips.stop.outOfOrder')}</Meta>}
-          <StopHoursMark trip={trip} stop={stop} />
-          <StopEventMark trip={trip} stop={stop} />
+        <StopSummary stop={stop} place={place} number={stop.orderIndex + 1} noteLines={3}>
+          {outOfOrder && (
+            <Meta icon={Clock} tone="warning">
+              {t('trips.stop.outOfOrder')}
+            </Meta>
+          )}
+          <StopMarks stop={stop} />
         </StopSummary>
       </Touchable>
-      {drag && <DragHandle drag={drag} tripId={trip.id} stopId={stop.id} />}
+      {drag && <DragHandle drag={drag} tripId={stop.tripId} stopId={stop.id} />}
       {pending && (
         <View role="img" aria-label={t('trips.stop.pending')} style={styles.pending}>
           <Icon glyph={CloudUpload} size={15} tone="brown" />
