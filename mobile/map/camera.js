@@ -4,8 +4,8 @@ import { gathered, nearestCopy } from './longitudes.js';
 const WORLD_VIEW = { lat: 30, lng: 5, zoom: 2 };
 const TOWN_ZOOM = 13;
 const CLOSEST_FIT = 16;
-// A pin stands above its position, and the buttons are on the right, so those sides need more room.
-const MARGIN = { left: 40, right: 72, top: 56, bottom: 30 };
+// A pin stands above its position, so the top needs more room.
+const MARGIN = { side: 26, besideZoomButtons: 76, top: 56, bottom: 30 };
 const LEAST_OPEN_HEIGHT = 60;
 
 /** Decides what the map looks at, and tells `onViewChange` what that came to be. */
@@ -16,11 +16,12 @@ export function createCamera(map, onViewChange) {
 
   function padding() {
     const { top, bottom } = state.insets;
+    const hasZoomButtons = document.getElementById('zoomIn').offsetHeight > 0;
     const wanted = top + bottom + MARGIN.top + MARGIN.bottom;
     const share = Math.max(0, Math.min(1, (map.getSize().y - LEAST_OPEN_HEIGHT) / wanted));
     return {
-      paddingTopLeft: [MARGIN.left, (top + MARGIN.top) * share],
-      paddingBottomRight: [MARGIN.right, (bottom + MARGIN.bottom) * share],
+      paddingTopLeft: [MARGIN.side, (top + MARGIN.top) * share],
+      paddingBottomRight: [hasZoomButtons ? MARGIN.besideZoomButtons : MARGIN.side, (bottom + MARGIN.bottom) * share],
     };
   }
 

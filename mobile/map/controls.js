@@ -30,7 +30,6 @@ export function createControls(map, { onFit }) {
       document.title = text.map;
       document.documentElement.lang = state.language;
       Object.assign(byId('overlay').style, { top: `${state.insets.top}px`, bottom: `${state.insets.bottom}px` });
-      byId('footer').style.marginBottom = `${state.insets.credit - state.insets.bottom}px`;
     },
     showDetail(detail) {
       const notice = { none: text.noStreets, unreachable: text.streetsUnreachable }[detail] ?? '';

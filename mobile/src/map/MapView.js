@@ -45,7 +45,7 @@ export function MapView({
       })),
       circle: hasLocation(circle) ? circle : undefined,
       center: hasLocation(center) ? { lat: center.lat, lng: center.lng, zoom: center.zoom } : undefined,
-      insets: { top: insets?.top ?? 0, bottom: insets?.bottom ?? 0, credit: insets?.credit ?? insets?.bottom ?? 0 },
+      insets: { top: insets?.top ?? 0, bottom: insets?.bottom ?? 0 },
       selectedId,
       fitKey,
       cluster,

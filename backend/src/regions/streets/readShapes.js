@@ -39,13 +39,14 @@ export async function readShapes({ pbfFile, box, onProgress }) {
   }
 
   function addArea(parts, osmTags, { isLabelled = true } = {}) {
-    const tags = areaTags(osmTags);
-    const label = isLabelled && labelTags(osmTags, { isArea: true });
     const bounds = boxOf(pool.get(parts[0]));
-    const sized = (given, pixels) => (given.min_zoom ? given : { ...given, min_zoom: zoomToShow(bounds, pixels) });
-    if (tags) shapes.push({ type: 'Polygon', parts, tags: sized(tags, AREA_FROM_PIXELS) });
-    if (label)
-      addPoint((bounds.west + bounds.east) / 2, (bounds.south + bounds.north) / 2, sized(label, LABEL_FROM_PIXELS));
+    const tags = areaTags(osmTags, zoomToShow(bounds, AREA_FROM_PIXELS));
+    if (tags) shapes.push({ type: 'Polygon', parts, tags });
+
+    const label = isLabelled && labelTags(osmTags, { isArea: true });
+    if (!label) return;
+    const { west, east, south, north } = bounds;
+    addPoint((west + east) / 2, (south + north) / 2, { ...label, min_zoom: zoomToShow(bounds, LABEL_FROM_PIXELS) });
   }
 
   const readers = {

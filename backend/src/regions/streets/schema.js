@@ -44,6 +44,7 @@ const LANDMARKS = new Set(
 /** Not a layer of the schema: these lines become each tile's sea. */
 export const COASTLINE = { layer: 'coastline', min_zoom: 12 };
 const BUILDING = { layer: 'buildings', kind: 'building', min_zoom: 14 };
+const CITY_BLOCK = { ...BUILDING, min_zoom: 13 };
 
 const isOn = (value) => value !== undefined && value !== 'no';
 const named = (tags) => (tags.name ? { name: tags.name } : {});
@@ -77,19 +78,20 @@ export function lineTags(tags) {
   return undefined;
 }
 
-/** For a closed way or multipolygon. With no `min_zoom`, the area's size decides. */
-export function areaTags(tags) {
-  if (isOn(tags.building)) return tags.location === 'underground' ? undefined : BUILDING;
+/** For a closed way or multipolygon. `zoom` is the first at which it is large enough to see. */
+export function areaTags(tags, zoom) {
+  if (tags.location === 'underground') return undefined;
+  if (isOn(tags.building)) return zoom <= CITY_BLOCK.min_zoom ? CITY_BLOCK : BUILDING;
   if (
     tags.natural === 'water' ||
     tags.waterway === 'riverbank' ||
     tags.waterway === 'dock' ||
     tags.landuse === 'reservoir'
   )
-    return { layer: 'water', kind: tags.water === 'lake' ? 'lake' : 'water' };
+    return { layer: 'water', kind: tags.water === 'lake' ? 'lake' : 'water', min_zoom: zoom };
   const kind = kindAmong(LAND_KINDS, tags);
   const isLoopOfStreet = kind === 'pedestrian' && tags.area !== 'yes' && tags.type !== 'multipolygon';
-  return kind && !isLoopOfStreet ? { layer: 'landuse', kind } : undefined;
+  return kind && !isLoopOfStreet ? { layer: 'landuse', kind, min_zoom: zoom } : undefined;
 }
 
 /** The name to show at a node, or in the middle of an area. */
