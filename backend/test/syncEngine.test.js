@@ -66,7 +66,7 @@ test('a clock that is hours fast wins nothing, even after a cold start offline, 
   await phone.restart();
   await phone.actions.editStop(trip.id, stop.id, { note: 'Earlier, from Tom' });
   api.clock.advance(MINUTE_MS);
-  await maria.patch(`/stops/${stop.id}`, { note: 'Later, from Maria' });
+  await maria.patch(`/stops/${stop.id}`, { note: 'Later, from Maria', notePrivate: false });
   api.clock.advance(MINUTE_MS);
   await phone.sync();
 
@@ -75,7 +75,8 @@ test('a clock that is hours fast wins nothing, even after a cold start offline, 
   assert.equal(phone.engine.viewOf(trip.id).stops[0].note, 'Later, from Maria');
   await phone.actions.insistOn(notice);
   await phone.sync();
-  assert.equal((await stored())[0].note, 'Earlier, from Tom');
+  const [{ note, notePrivate }] = await stored();
+  assert.deepEqual([note, notePrivate], ['Earlier, from Tom', true]);
   assert.deepEqual(phone.state().notices, []);
 });
 

@@ -66,9 +66,11 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
 
   const edits = editActions({ edit, newId, userId });
 
-  /** Writes to a stop, day or trip note by the kind of edit that does so. */
-  const rewrite = (tripId, { kind, targetId, changes }) =>
-    kind === 'editTripNote' ? edits.editTripNote(tripId, changes) : edits[kind](tripId, targetId, changes);
+  /** Puts earlier changes back. A note returns private unless they say otherwise: the one that it replaces may be public. */
+  function rewrite(tripId, { kind, targetId, changes: earlier }) {
+    const changes = { ...('note' in earlier && { notePrivate: true }), ...earlier };
+    return kind === 'editTripNote' ? edits.editTripNote(tripId, changes) : edits[kind](tripId, targetId, changes);
+  }
 
   const actions = {
     ...edits,

@@ -5,6 +5,7 @@ export default {
     ChangeName: 'Change name',
     SavedPlaces: 'Saved places',
     AlertSettings: 'Alert settings',
+    HiddenContributors: 'Hidden contributors',
     Moderation: 'Moderation',
     ChangePassword: 'Change password',
     Credits: 'Data credits',

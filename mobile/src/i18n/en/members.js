@@ -21,7 +21,7 @@ export default {
   invite: {
     heading: 'Invite someone',
     label: 'Who is it for? (optional)',
-    labelExample: 'Grandma',
+    labelExample: 'A name, such as Grandma',
     create: 'Create invite',
     unlabelled: 'Invite',
     for: 'Invite for {{label}}',
@@ -69,7 +69,7 @@ export default {
     register: 'Create an account to join',
     signIn: 'Sign in to join',
     openApp: 'Have the app? Open it there',
-    free: 'Joining is free. The invite will be waiting once you are signed in.',
+    free: 'Joining is free. You will come straight back here.',
     seenAs: 'The others will see you as {{name}}.',
     retype: 'Enter another code',
     usedByYou: 'If it was you who used it, go back and sign in. The trip is in your list.',

@@ -1,6 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Linking } from 'react-native';
-import { Card, Icon, ListRow, Page, SafetyNotice, toastError } from '../../components';
+import { Card, ListRow, Page, SafetyNotice, toastError } from '../../components';
 import { t } from '../../i18n';
 
 const SOURCES = {
@@ -21,7 +21,7 @@ export default function CreditsScreen() {
             key={name}
             title={t(`account.credits.${name}.title`)}
             detail={t(`account.credits.${name}.detail`)}
-            end={<Icon glyph={ExternalLink} size={18} tone="muted" />}
+            icon={ExternalLink}
             onPress={() => Linking.openURL(url).catch(toastError)}
           />
         ))}

@@ -1,12 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';
-import { Avatar, Card, Icon, ListRow, Page, PillChoice, RoundButton, Text } from '../../components';
+import { Avatar, Card, ListRow, Page, PillChoice, RoundButton, Text } from '../../components';
 import { t } from '../../i18n';
 import { useUser } from '../../store/session';
 import { useThemeChoice } from '../../theme';
@@ -24,7 +24,6 @@ export default function ProfileScreen({ navigation }) {
     <ListRow
       icon={icon}
       title={t(`account.links.${screen}`)}
-      end={<Icon glyph={ChevronRight} size={18} tone="muted" />}
       onPress={() => navigation.navigate(screen)}
       {...options}
     />
@@ -51,6 +50,7 @@ export default function ProfileScreen({ navigation }) {
       <Card style={{ gap: 0 }}>
         {link('SavedPlaces', Bookmark)}
         {link('AlertSettings', Bell)}
+        {link('HiddenContributors', EyeOff)}
         {user.isModerator && link('Moderation', Shield)}
       </Card>
       <Card>

@@ -35,15 +35,15 @@ function statusOf({ offline, stall, waiting, update, trip }) {
     : { icon: CloudCheck, text: t('members.sync.saved') };
 }
 
-/** One quiet line: offline, how many edits wait, or who has just changed the trip. */
-export function SyncStatus({ tripId }) {
+/** One quiet line: offline, how many edits wait, or who has just changed the trip, unless a conflict's notice says so. */
+export function SyncStatus({ tripId, hasConflict }) {
   const { colors } = useTheme();
   const focused = useIsFocused();
   const trip = useCachedTrip(tripId);
   const update = useSync((state) => state.updates[tripId]);
   const waiting = useSync((state) => state.ops.length);
   const stall = useSync((state) => state.stall);
-  const status = statusOf({ offline: useOffline(), stall, waiting, update, trip });
+  const status = statusOf({ offline: useOffline(), stall, waiting, update: !hasConflict && update, trip });
 
   useEffect(() => {
     if (!update || !focused) return undefined;

@@ -4,6 +4,7 @@ import { Button, confirm, Notice, Row, Text, toast, toastError } from '../../com
 import { t } from '../../i18n';
 import { tripActions, useCachedTrip } from '../../sync';
 import { typedTextOf } from '../../sync/notices';
+import { space } from '../../theme';
 import { memberName } from './SyncStatus';
 
 function wordsFor(notice, trip, hasText) {
@@ -49,7 +50,11 @@ export function UnsentEditNotice({ notice, moreCount }) {
     <Button small kind={kind} title={t(`members.sync.${key}`)} onPress={() => run().catch(toastError)} />
   );
   return (
-    <Notice tone={notice.kind === 'refused' ? 'danger' : 'warning'} {...wordsFor(notice, trip, Boolean(typed))}>
+    <Notice
+      style={{ marginVertical: space.xs }}
+      tone={notice.kind === 'refused' ? 'danger' : 'warning'}
+      {...wordsFor(notice, trip, Boolean(typed))}
+    >
       {typed ? (
         <Text selectable numberOfLines={3}>
           {t('members.sync.typed', { text: typed })}
@@ -57,7 +62,7 @@ export function UnsentEditNotice({ notice, moreCount }) {
       ) : null}
       <Row wrap gap="xs">
         {canInsist && action('useMine', 'card', () => tripActions.insistOn(notice))}
-        {typed ? action('copy', 'card', copy) : null}
+        {typed && !canInsist ? action('copy', 'card', copy) : null}
         {action(canInsist ? 'keepTheirs' : 'dismiss', 'quiet', dismiss)}
       </Row>
       {moreCount > 0 && <Text variant="meta">{t('members.sync.more', { count: moreCount })}</Text>}

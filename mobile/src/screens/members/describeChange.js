@@ -47,7 +47,5 @@ const TARGETS = {
 export function restoringEdit({ kind, targetId }, field, text, trip) {
   const record = TARGETS[kind]?.find(trip, targetId);
   if (!record || record[field] === text) return null;
-  // The old note may have been private when the present one is not.
-  const changes = field === 'note' ? { note: text, notePrivate: true } : { [field]: text };
-  return { kind: TARGETS[kind].kind, targetId, changes };
+  return { kind: TARGETS[kind].kind, targetId, changes: { [field]: text } };
 }

@@ -1,12 +1,11 @@
-import { deviceDate } from '../../../../domain/dates.js';
+import { deviceDate, formatDate } from '../../../../domain/dates.js';
 import { isExpiredInvite } from '../../../../domain/plans.js';
 import { serverNow } from '../../api/client';
 import { t } from '../../i18n';
-import { shortDay } from '../../i18n/format';
 
 export const hasExpired = (invite) => isExpiredInvite(invite, serverNow());
 
 export const expiryText = (invite) =>
   t(hasExpired(invite) ? 'members.invite.expiredOn' : 'members.invite.expiresOn', {
-    date: shortDay(deviceDate(invite.inviteExpiresAt)),
+    date: formatDate(deviceDate(invite.inviteExpiresAt), 'D MMM'),
   });

@@ -8,7 +8,7 @@ export function SyncNotices({ tripId }) {
   const [notice, ...more] = useSync((state) => state.notices).filter((each) => !tripId || each.tripId === tripId);
   return (
     <>
-      <SyncStatus tripId={tripId} />
+      <SyncStatus tripId={tripId} hasConflict={notice?.kind === 'conflict'} />
       {notice && <UnsentEditNotice key={notice.id} notice={notice} moreCount={more.length} />}
       {!tripId && <HeldInviteNotice />}
     </>
