@@ -17,7 +17,8 @@ export function createBasemap(map, onDetail) {
   let seen = new Map();
 
   function tilesInView() {
-    const bounds = map.wrapLatLngBounds(map.getBounds());
+    // A little inside the edge, as Leaflet does not load a tile that overlaps by less than a pixel.
+    const bounds = map.wrapLatLngBounds(map.getBounds().pad(-0.02));
     const box = { south: bounds.getSouth(), north: bounds.getNorth(), west: bounds.getWest(), east: bounds.getEast() };
     const zoom = Math.min(STREET_MAX_ZOOM, Math.round(map.getZoom()) - ZOOM_OFFSET);
     return [...tilesInBox(box, zoom)].map((tile) => seen.get(tileKey(tile)));
