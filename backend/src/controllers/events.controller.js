@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { eventDates, isLikelyDuplicate, SAME_AREA_M, timingProblem } from '../../../domain/events.js';
+import { distanceM } from '../../../domain/geo.js';
+import { ApiError, forbidden, idTaken, invalidField, notFound } from '../http/errors.js';
+import { readCursor, toPage } from '../http/paging.js';
+import { findEvent, findEvents, listUpcomingEvents, lockEvent } from '../models/events.js';
+import { findPlace } from '../models/places.js';
+import { presentEvent } from '../services/events/eventView.js';
+import { areaOfCity } from '../services/events/locality.js';
+import { addEvent, changeEvent, placeAndTime } from '../services/events/writing.js';
+import { findCity } from '../services/gazetteer.js';
+import { canSeePlace } from '../services/placeView.js';
+
+const MAX_COMPARED = 200;
+const MAX_DUPLICATES = 3;
+
+const idsOf = (rows) => rows.map((row) => row.id);
+
+function areaOf({ cityId, near, radiusKm }) {
+  if (!cityId) return near && { ...near, radiusM: radiusKm * 1000 };
+  const city = findCity(cityId);
+  if (!city) throw notFound('city');
+  return areaOfCity(city, city.id);
+}
+
+export async function list(context) {
+  const { db, user, query, at } = context;
+  const { from, to, limit, cursor } = query;
+  const area = areaOf(query);
+  const after = readCursor(cursor, z.tuple([z.string(), z.string()]));
+  const found = await listUpcomingEvents(db, { userId: user.id, at, area, from, to, after, limit: limit + 1 });
+  const { items, next } = toPage(found, limit, (event) => [event.startsAt, event.id]);
+  const present = (event) => ({ ...presentEvent(event, context), distanceM: area && distanceM(area, event) });
+  return { items: (await findEvents(db, idsOf(items))).map(present), next };
+}
+
+function requireVisible(event, user) {
+  if (!event || (event.hidden && event.createdBy !== user.id && !user.isModerator)) throw notFound('event');
+  return event;
+}
+
+export const show = async (context) =>
+  presentEvent(requireVisible(await findEvent(context.db, context.params.id), context.user), context);
+
+function checkedPlaceAndTime(fields, nowMs) {
+  const placed = placeAndTime(fields);
+  const problem = timingProblem(placed, nowMs);
+  if (problem) throw invalidField('endsAt', problem);
+  return placed;
+}
+
+/** An event may be held at a private pin, but does not point to it. */
+async function publicPlaceId({ db, user }, placeId) {
+  if (!placeId) return placeId;
+  const place = await findPlace(db, placeId);
+  if (!canSeePlace(place, user)) throw invalidField('placeId', 'We could not find that place.');
+  return place.source === 'user' ? null : place.id;
+}
+
+export async function create(context) {
+  const { db, user, body, now, at } = context;
+  const { id = randomUUID() } = body;
+  const fields = { ...body, ...checkedPlaceAndTime(body, now), placeId: await publicPlaceId(context, body.placeId) };
+  const event =
+    (await addEvent(db, { ...fields, id, source: 'community', createdBy: user.id }, at)) ?? (await findEvent(db, id));
+  if (event.createdBy !== user.id) throw idTaken();
+  return presentEvent(event, context);
+}
+
+export async function duplicates(context) {
+  const { db, user, body, now, at } = context;
+  const draft = { title: body.title, ...checkedPlaceAndTime(body, now) };
+  const { startDate: from, endDate: to } = eventDates(draft);
+  const area = { lat: draft.lat, lng: draft.lng, radiusM: SAME_AREA_M };
+  const nearby = await listUpcomingEvents(db, { userId: user.id, at, area, from, to });
+  const likely = (await findEvents(db, idsOf(nearby.slice(0, MAX_COMPARED)))).filter(
+    (event) => event.id !== body.id && isLikelyDuplicate(draft, event),
+  );
+  return { items: likely.slice(0, MAX_DUPLICATES).map((event) => presentEvent(event, context)), next: null };
+}
+
+async function lockOwnEvent({ db, user, params }) {
+  const event = requireVisible(await lockEvent(db, params.id), user);
+  if (event.createdBy !== user.id) throw forbidden('Only the person who posted an event can change it.');
+  return event;
+}
+
+export async function update(context) {
+  const { db, body, now, at } = context;
+  const event = await lockOwnEvent(context);
+  if (event.cancelledAt) throw new ApiError(409, 'event_cancelled', 'This event is cancelled. Post a new one instead.');
+  const placed = checkedPlaceAndTime({ ...event, ...body }, now);
+  const changes = { ...body, ...placed, placeId: await publicPlaceId(context, body.placeId) };
+  return presentEvent(await changeEvent(db, event, changes, at), context);
+}
+
+export async function cancel(context) {
+  const { db, at } = context;
+  const event = await lockOwnEvent(context);
+  return presentEvent(event.cancelledAt ? event : await changeEvent(db, event, { cancelledAt: at }, at), context);
+}

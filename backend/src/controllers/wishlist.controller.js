@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { ALERT_RULES } from '../../../domain/alerts.js';
+import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
+import { lockUsers } from '../models/alerts.js';
+import { findEvent, listUpcomingEvents } from '../models/events.js';
+import { deleteWishlistCity, insertWishlistCity, listWishlist } from '../models/wishlist.js';
+import { presentEvent } from '../services/events/eventView.js';
+import { areaOfCity } from '../services/events/locality.js';
+import { findCity } from '../services/gazetteer.js';
+
+async function withEvents(context, followed) {
+  const { db, user, at } = context;
+  const upcoming = await listUpcomingEvents(db, { userId: user.id, at, area: areaOfCity(followed, followed.cityId) });
+  const nextEvent = upcoming.length > 0 ? presentEvent(await findEvent(db, upcoming[0].id), context) : null;
+  return { ...followed, eventCount: upcoming.length, nextEvent };
+}
+
+export async function list(context) {
+  const items = [];
+  for (const followed of await listWishlist(context.db, context.user.id))
+    items.push(await withEvents(context, followed));
+  return { items, next: null };
+}
+
+export async function follow(context) {
+  const { db, user, body, at } = context;
+  const city = findCity(body.cityId);
+  if (!city) throw invalidField('cityId', 'We do not know that city. Pick one from the suggestions.');
+
+  await lockUsers(db, [user.id]);
+  const wishlist = await listWishlist(db, user.id);
+  const existing = wishlist.find(({ cityId }) => cityId === city.id);
+  if (existing) return withEvents(context, existing);
+  if (wishlist.length >= ALERT_RULES.wishlistCities)
+    throw limitReached(`You can follow at most ${ALERT_RULES.wishlistCities} cities.`);
+
+  const { id: cityId, name: cityName, region, countryCode, lat, lng } = city;
+  const fields = { cityId, cityName, region, countryCode, lat, lng };
+  const followed = await insertWishlistCity(db, {
+    id: body.id ?? randomUUID(),
+    userId: user.id,
+    ...fields,
+    createdAt: at,
+  });
+  if (!followed) throw idTaken();
+  return withEvents(context, followed);
+}
+
+export async function unfollow({ db, user, params }) {
+  if (!(await deleteWishlistCity(db, user.id, params.id))) throw notFound('followed city');
+}

@@ -1,0 +1,155 @@
+import { sql } from 'kysely';
+import { ALERT_TOGGLES } from '../../../domain/alerts.js';
+import { isPostgres } from '../db/columns.js';
+
+const SUBJECT_TABLES = { event: 'events', food_truck: 'truckStops', new_spot: 'places' };
+
+/** The events, truck stops and places that `refs` (`{ kind, refId }`) are about, by id, each with its `kind`. */
+export async function findSubjects(db, refs) {
+  const subjects = new Map();
+  for (const [kind, table] of Object.entries(SUBJECT_TABLES)) {
+    const ids = refs.filter((ref) => ref.kind === kind).map((ref) => ref.refId);
+    if (ids.length === 0) continue;
+    for (const row of await db.selectFrom(table).selectAll().where('id', 'in', ids).execute())
+      subjects.set(row.id, { revision: 0, ...row, kind });
+  }
+  return subjects;
+}
+
+/** Holds these users' rows until the transaction ends, so that two servers cannot both see a free slot. */
+export async function lockUsers(db, userIds) {
+  // SQLite has one writer at a time.
+  if (isPostgres(db))
+    await db.selectFrom('users').select('id').where('id', 'in', userIds).orderBy('id').forNoKeyUpdate().execute();
+}
+
+/** Those of these users who have this kind of alert on, did not post the subject and have not muted its author. */
+export async function filterListeners(db, userIds, { kind, createdBy }) {
+  const muters = db
+    .selectFrom('mutedContributors')
+    .select('userId')
+    .whereRef('userId', '=', 'users.id')
+    .where('contributorId', '=', createdBy);
+  const rows = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .where(ALERT_TOGGLES[kind], '=', true)
+    .$if(Boolean(createdBy), (query) => query.where('id', '!=', createdBy).where((eb) => eb.not(eb.exists(muters))))
+    .execute();
+  return new Set(rows.map((row) => row.id));
+}
+
+const countWhere = (condition) => sql`count(case when ${condition} then 1 end)`;
+const NO_ALERTS = { sent: 0, waited: 0, waiting: 0, told: 0 };
+
+/** Gives `userId => standing` (see domain/alerts.js). `told` is 1 when the user already has an alert about `refId`. */
+export async function readStandings(db, userIds, { since, refId = '' }) {
+  const rows = await db
+    .selectFrom('alerts')
+    .select([
+      'userId',
+      countWhere(sql`"sentAt" > ${since}`).as('sent'),
+      countWhere(sql`"sentAt" > ${since} and waited`).as('waited'),
+      countWhere(sql`"sentAt" is null`).as('waiting'),
+      countWhere(sql`"refId" = ${refId}`).as('told'),
+    ])
+    .where('userId', 'in', userIds)
+    .groupBy('userId')
+    .execute();
+  const byUser = new Map(rows.map((row) => [row.userId, row]));
+  return (userId) => byUser.get(userId) ?? NO_ALERTS;
+}
+
+const oldestSentSince = (userId, since) =>
+  sql`coalesce((select min(sent."sentAt") from alerts sent where sent."userId" = ${userId} and sent."sentAt" > ${since}), ${since})`;
+
+/** One alert for each user. With no `sentAt` they wait. */
+export function insertAlerts(db, userIds, subject, { reason, reasonName, sentAt, since }) {
+  const values = {
+    userId: sql.ref('users.id'),
+    refId: sql.val(subject.id),
+    kind: sql.val(subject.kind),
+    reason: sql.val(reason),
+    reasonName: sql.val(reasonName),
+    sentRevision: sql.lit(subject.revision),
+    ...(sentAt ? { sentAt: sql.val(sentAt) } : { waitsBehind: oldestSentSince(sql.ref('users.id'), since) }),
+  };
+  const selection = Object.entries(values).map(([column, value]) => value.as(column));
+  return db
+    .insertInto('alerts')
+    .columns(Object.keys(values))
+    .expression(db.selectFrom('users').select(selection).where('id', 'in', userIds))
+    .execute();
+}
+
+/** Users with a waiting alert whose way may be clear, now that alerts sent up to `since` no longer count. */
+export async function listUsersToRelease(db, since, limit) {
+  const rows = await db.selectFrom('alerts').select('userId').where('waitsBehind', '<=', since).limit(limit).execute();
+  return [...new Set(rows.map((row) => row.userId))];
+}
+
+export const listWaiting = (db, userIds) =>
+  db
+    .selectFrom('alerts')
+    .select(['userId', 'kind', 'refId'])
+    .where('userId', 'in', userIds)
+    .where('sentAt', 'is', null)
+    .execute();
+
+export const sendWaiting = (db, userIds, subject, { reason, reasonName, sentAt }) =>
+  db
+    .updateTable('alerts')
+    .set({ reason, reasonName, sentAt, waitsBehind: null, waited: true, sentRevision: subject.revision })
+    .where('userId', 'in', userIds)
+    .where('refId', '=', subject.id)
+    .execute();
+
+export const dropWaiting = (db, userIds, refId) =>
+  db.deleteFrom('alerts').where('userId', 'in', userIds).where('refId', '=', refId).execute();
+
+export const keepWaiting = (db, userIds, since) =>
+  db
+    .updateTable('alerts')
+    .set({ waitsBehind: oldestSentSince(sql.ref('alerts.userId'), since) })
+    .where('userId', 'in', userIds)
+    .where('sentAt', 'is', null)
+    .execute();
+
+const sentTo = (userId) => (eb) => eb.and([eb('userId', '=', userId), eb('sentAt', 'is not', null)]);
+
+// Reading is recorded against the event's revision, so one write to an event makes all its alerts unread again.
+const subjectRevision = sql`coalesce((select revision from events where events.id = alerts."refId"), 0)`;
+
+export const listAlerts = (db, userId, { before, limit }) =>
+  db
+    .selectFrom('alerts')
+    .selectAll()
+    .where(sentTo(userId))
+    .$if(Boolean(before), (query) => query.where((eb) => eb(eb.refTuple('sentAt', 'refId'), '<', eb.tuple(...before))))
+    .orderBy('sentAt', 'desc')
+    .orderBy('refId', 'desc')
+    .limit(limit)
+    .execute();
+
+export const findAlerts = (db, userId, refIds) =>
+  db.selectFrom('alerts').selectAll().where(sentTo(userId)).where('refId', 'in', refIds).orderBy('sentAt').execute();
+
+export const countAlerts = (db, userId) =>
+  db
+    .selectFrom('alerts')
+    .select([
+      countWhere(sql`"sentAt" is not null and "readRevision" < ${subjectRevision}`).as('unread'),
+      countWhere(sql`"sentAt" is null`).as('waiting'),
+    ])
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+
+/** With no `refIds`, all of them. */
+export const markAlertsRead = (db, userId, refIds) =>
+  db
+    .updateTable('alerts')
+    .set({ readRevision: subjectRevision })
+    .where(sentTo(userId))
+    .$if(Boolean(refIds), (query) => query.where('refId', 'in', refIds))
+    .execute();

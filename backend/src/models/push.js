@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared.js';
+
+/** A token names one device, so an earlier session that registered it stops getting its alerts. */
+export async function saveDevice(db, { id, userId, token }) {
+  await db
+    .deleteFrom('pushDevices')
+    .where('userId', '=', userId)
+    .where('token', '=', token)
+    .where('id', '!=', id)
+    .execute();
+  await db
+    .insertInto('pushDevices')
+    .values({ id, userId, token })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ token }))
+    .execute();
+}
+
+const selectOutbox = prepared((db, $) =>
+  db
+    .selectFrom('pushDevices')
+    .leftJoin('pushOutbox', 'pushOutbox.deviceId', 'pushDevices.id')
+    .select('refId')
+    .where('pushDevices.id', '=', $.deviceId),
+);
+
+/** The ids of the alerts that a device has yet to show, or null when it is not registered. */
+export async function listOutbox(db, deviceId) {
+  const rows = await selectOutbox(db, { deviceId });
+  return rows.length === 0 ? null : rows.map((row) => row.refId).filter(Boolean);
+}
+
+export const addToOutboxes = (db, userIds, refId, at) =>
+  db
+    .insertInto('pushOutbox')
+    .columns(['deviceId', 'refId', 'createdAt'])
+    .expression(
+      db
+        .selectFrom('pushDevices')
+        .select(['id', sql.val(refId).as('refId'), sql.val(at).as('createdAt')])
+        .where('userId', 'in', userIds),
+    )
+    .execute();
+
+export const deleteFromOutbox = (db, deviceId, refIds) =>
+  db.deleteFrom('pushOutbox').where('deviceId', '=', deviceId).where('refId', 'in', refIds).execute();
+
+/** Gives how many went, which is at most `limit`. */
+export async function deleteOutboxBefore(db, instant, limit) {
+  const old = db.selectFrom('pushOutbox').select(['deviceId', 'refId']).where('createdAt', '<', instant).limit(limit);
+  const { numDeletedRows } = await db
+    .deleteFrom('pushOutbox')
+    .where((eb) => eb(eb.refTuple('deviceId', 'refId'), 'in', old))
+    .executeTakeFirst();
+  return Number(numDeletedRows);
+}

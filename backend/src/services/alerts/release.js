@@ -1,0 +1,64 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { compareTurns, isWorthAlerting, slotsForWaiting } from '../../../../domain/alerts.js';
+import { DAY_MS, toInstant } from '../../../../domain/dates.js';
+import { inChunks } from '../../db/columns.js';
+import * as alerts from '../../models/alerts.js';
+import { addToOutboxes } from '../../models/push.js';
+import { audienceOf, bestMatches, groupByReason } from './audience.js';
+
+const USERS_AT_ONCE = 100;
+
+async function stillMatching(db, subject, userIds, nowMs) {
+  if (!isWorthAlerting(subject, nowMs)) return new Map();
+  const listeners = await alerts.filterListeners(db, userIds, subject);
+  const matches = [];
+  for await (const page of audienceOf(db, subject, nowMs, userIds)) matches.push(...page);
+  return bestMatches(matches.filter(({ userId }) => listeners.has(userId)));
+}
+
+/** What these users wait for, in turn, as `{ subject, userIds }`. A subject that is gone counts as hidden. */
+async function queueOf(db, userIds) {
+  const queue = new Map();
+  for (const { userId, kind, refId } of await alerts.listWaiting(db, userIds)) {
+    if (!queue.has(refId)) queue.set(refId, { kind, refId, subject: { id: refId, hidden: true }, userIds: [] });
+    queue.get(refId).userIds.push(userId);
+  }
+  for (const refs of inChunks([...queue.values()]))
+    for (const [refId, subject] of await alerts.findSubjects(db, refs)) queue.get(refId).subject = subject;
+  return [...queue.values()].sort((a, b) => compareTurns(a.subject, b.subject));
+}
+
+async function releaseFor(db, userIds, now) {
+  await alerts.lockUsers(db, userIds);
+  const nowMs = now();
+  const [sentAt, since] = [toInstant(nowMs), toInstant(nowMs - DAY_MS)];
+  const standingOf = await alerts.readStandings(db, userIds, { since });
+  const slots = new Map(userIds.map((userId) => [userId, slotsForWaiting(standingOf(userId))]));
+
+  for (const { subject, userIds: waiting } of await queueOf(db, userIds)) {
+    // A match is checked only when its turn comes, so a long queue costs no more than a short one.
+    const inTurn = isWorthAlerting(subject, nowMs) ? waiting.filter((userId) => slots.get(userId) > 0) : waiting;
+    if (inTurn.length === 0) continue;
+    const matches = await stillMatching(db, subject, inTurn, nowMs);
+    const lapsed = inTurn.filter((userId) => !matches.has(userId));
+    if (lapsed.length > 0) await alerts.dropWaiting(db, lapsed, subject.id);
+    for (const { userIds: group, ...why } of groupByReason(matches.values())) {
+      await alerts.sendWaiting(db, group, subject, { ...why, sentAt });
+      await addToOutboxes(db, group, subject.id, sentAt);
+      for (const userId of group) slots.set(userId, slots.get(userId) - 1);
+    }
+  }
+  await alerts.keepWaiting(db, userIds, since);
+}
+
+/** Sends the waiting alerts that now have a slot, and drops those that are no longer wanted. */
+export async function releaseWaiting({ db, now }, signal) {
+  const since = toInstant(now() - DAY_MS);
+  for (;;) {
+    const userIds = await alerts.listUsersToRelease(db, since, USERS_AT_ONCE);
+    if (userIds.length === 0) return;
+    signal.throwIfAborted();
+    await db.transaction().execute((trx) => releaseFor(trx, userIds, now));
+    await letOthersRun();
+  }
+}

@@ -1,0 +1,48 @@
+// Submitted and imported events are stored the same way, so both alert and mark trips alike.
+import { toInstant } from '../../../../domain/dates.js';
+import { upsetsPlans } from '../../../../domain/events.js';
+import { namesZone } from '../../../../domain/schemas/events.js';
+import { momentOfWall, wallAt } from '../../../../domain/wallClock.js';
+import { insertEvent, reviseTripsAtEvent, updateEvent } from '../../models/events.js';
+import { scheduleAlerts } from '../alerts/fanOut.js';
+import { localityOf } from './locality.js';
+
+/** An event's city, zone, instants and local times. A time with no zone is read on the venue's clock. */
+export function placeAndTime({ lat, lng, startsAt, endsAt }) {
+  const locality = localityOf({ lat, lng });
+  const [start, end] = [startsAt, endsAt].map((time) =>
+    namesZone(time) ? Date.parse(time) : momentOfWall(time.slice(0, 16), locality.timeZone),
+  );
+  return {
+    lat,
+    lng,
+    ...locality,
+    startsAt: toInstant(start),
+    endsAt: toInstant(end),
+    localStart: wallAt(start, locality.timeZone),
+    localEnd: wallAt(end, locality.timeZone),
+  };
+}
+
+/** Undefined when its id or import key is taken. */
+export async function addEvent(db, fields, at) {
+  const event = await insertEvent(db, { ...fields, createdAt: at, updatedAt: at });
+  if (event) await scheduleAlerts(db, { ...event, kind: 'event' });
+  return event;
+}
+
+export async function changeEvent(db, event, changes, at) {
+  const after = { ...event, ...changes };
+  const moved = upsetsPlans(event, after);
+  const isNews = moved || after.cancelledAt !== event.cancelledAt;
+  const changed = await updateEvent(db, event.id, {
+    ...changes,
+    updatedAt: at,
+    changedAt: moved ? at : event.changedAt,
+    revision: event.revision + Number(isNews),
+  });
+  await reviseTripsAtEvent(db, event.id);
+  // It may now concern other people, or enter its window at another time.
+  if (isNews) await scheduleAlerts(db, { ...changed, kind: 'event' });
+  return changed;
+}

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { EVENT_LIMITS } from '../events.js';
+import { LIMITS } from '../limits.js';
+import {
+  calendarDate,
+  cityId,
+  id,
+  latitude,
+  longitude,
+  optionalText,
+  paging,
+  point,
+  requiredText,
+  webLink,
+} from './common.js';
+
+/** An instant, or with no zone what the venue's clocks show. The server converts. */
+const eventTime = (label) =>
+  z.iso
+    .datetime({ offset: true, local: true, error: `${label} needs a date and a time.`, abort: true })
+    .refine((value) => value >= '1970' && value < '2200', { error: `${label} must be between 1970 and 2199.` });
+
+export const namesZone = (time) => /(Z|[+-]\d\d:\d\d)$/.test(time);
+
+const required = {
+  title: requiredText('The title', EVENT_LIMITS.title),
+  lat: latitude,
+  lng: longitude,
+  startsAt: eventTime('The start'),
+  endsAt: eventTime('The end'),
+};
+
+const optional = z
+  .object({
+    placeId: id.nullable(),
+    venueName: optionalText('The venue’s name', EVENT_LIMITS.venueName),
+    address: optionalText('The address', LIMITS.address),
+    description: optionalText('The description', EVENT_LIMITS.description),
+    link: z.preprocess((link) => (typeof link === 'string' ? link.trim() || null : link), webLink.nullable()),
+  })
+  .partial().shape;
+
+export const newEventInput = z.object({ id: id.optional(), ...required, ...optional });
+
+export const eventChanges = z
+  .object({ ...required, ...optional })
+  .partial()
+  .refine((changes) => typeof changes.lat === typeof changes.lng, {
+    path: ['lat'],
+    error: 'Give lat and lng together.',
+  });
+
+const radiusError = { error: 'radiusKm must be above 0 and at most 500.' };
+
+// An instant stands for the date that it is written with.
+const rangeEnd = (label) => z.preprocess((value) => String(value).split('T')[0], calendarDate(label)).optional();
+
+export const eventSearch = z
+  .object({
+    near: point.optional(),
+    cityId: cityId.optional(),
+    radiusKm: z.coerce.number(radiusError).gt(0, radiusError).max(500, radiusError).default(25),
+    from: rangeEnd('from'),
+    to: rangeEnd('to'),
+    ...paging,
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'to must not be before from.' });
