@@ -17,6 +17,23 @@ export function stretchBox(box, lat, lng) {
   box.east = Math.max(box.east, lng);
 }
 
+const STRAY_SHARE = 0.01;
+const MARGIN = { share: 0.25, degrees: 0.005 };
+
+function spanOfMost(values) {
+  const strays = Math.floor(values.sort().length * STRAY_SHARE);
+  const [low, high] = [values[strays], values.at(-1 - strays)];
+  const margin = (high - low) * MARGIN.share + MARGIN.degrees;
+  return [low - margin, high + margin];
+}
+
+/** A generous box around points, less the strays: an extract keeps ferry routes whole, far beyond what it covers. */
+export function boxOfMost(points) {
+  const [south, north] = spanOfMost(Float64Array.from(points, ({ lat }) => lat));
+  const [west, east] = spanOfMost(Float64Array.from(points, ({ lng }) => lng));
+  return { south, north, west, east };
+}
+
 /** What two boxes share, or undefined. */
 export function overlapOf(a, b) {
   const [south, west] = [Math.max(a.south, b.south), Math.max(a.west, b.west)];

@@ -52,6 +52,5 @@ export async function buildRegion({ file, folder, cutTo, date, previous, report 
   await runStep('tiles', { pbfFile, outFile: path.join(folder, REGION_FILES.tiles), box }, report);
   const hasRoads = await runStep('roads', { pbfFile, folder }, report);
   await rm(cutFile, { force: true });
-  const covered = (box && overlapOf(box, found.extent)) ?? found.extent;
-  return { box: covered, dataDate, hasSearch: true, hasRoads, counts: found.counts };
+  return { box: found.box, dataDate, hasSearch: true, hasRoads, counts: found.counts };
 }

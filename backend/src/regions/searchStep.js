@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { OperatorError } from '../http/errors.js';
 import { writeSearchIndex } from '../models/regionIndexWriter.js';
+import { boxOfMost, overlapOf } from './boxes.js';
 import { REGION_FILES } from './catalog.js';
 import { readEntries } from './extract/readEntries.js';
 
@@ -21,5 +22,5 @@ export function buildSearch({ folder, onProgress, ...source }) {
 
   const counts = { poi: 0, street: 0, address: 0, listing: listings.length };
   for (const { kind } of entries) counts[kind] += 1;
-  return { counts, extent, newestEditMs };
+  return { counts, box: overlapOf(source.box ?? boxOfMost(entries), extent) ?? extent, newestEditMs };
 }

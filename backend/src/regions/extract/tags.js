@@ -9,7 +9,6 @@ const LODGING = oneOf('hotel hostel motel guest_house apartment chalet camp_site
 const PARKING = oneOf('parking parking_entrance');
 const OUTINGS = oneOf('theatre cinema arts_centre place_of_worship library planetarium casino nightclub beach peak');
 const SIGHT_KEYS = oneOf('tourism historic leisure');
-const STREET_FURNITURE = oneOf('information bench waste_basket vending_machine post_box atm recycling tree shelter');
 const NOT_STREETS = oneOf('bus_stop platform proposed construction elevator corridor');
 const STATIONS = oneOf('station halt aerodrome terminal');
 const POI_KEYS = [...oneOf('tourism amenity shop leisure historic office craft healthcare natural man_made place')];
@@ -29,7 +28,7 @@ export function poiKindOf(tags) {
     POI_KEYS.find((one) => tags[one]) ??
     ['railway', 'aeroway'].find((one) => STATIONS.has(tags[one])) ??
     (tags.building && 'building');
-  if (!key || STREET_FURNITURE.has(tags[key])) return undefined;
+  if (!key) return undefined;
   const category = key === 'building' || tags[key] === 'yes' ? key : tags[key];
   return { category, type: stopTypeOf(key, category) };
 }

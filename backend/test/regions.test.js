@@ -1,0 +1,191 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import http from 'node:http';
+import path from 'node:path';
+import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { pointText } from '../../domain/geo.js';
+import { STARTER_DIR } from '../src/config/paths.js';
+import { findPlace } from '../src/models/places.js';
+import { addRegion } from '../src/regions/addRegion.js';
+import { currentRegions, regionsFolder } from '../src/regions/catalog.js';
+import { removeRegion } from '../src/regions/storage.js';
+import { seedStarterRegion } from '../src/seed/starterRegion.js';
+import { placeIdOf } from '../src/services/osmPlaces.js';
+import { addStop, createTrip, startApi } from './support/api.js';
+import { CLI } from './support/process.js';
+import { admin, alongRoad, KAMP, villageExtract } from './support/regions.js';
+
+const HELSINKI = path.join(STARTER_DIR, 'helsinki-centre.osm.pbf');
+const GLUTEN = 'diet:gluten_free';
+const LINDE = { id: 101, step: 1, name: 'Zur Linde', [GLUTEN]: 'only' };
+const KRONE = { id: 102, step: 5, name: 'Krone', [GLUTEN]: 'yes' };
+const ADLER = { id: 103, step: 9, name: 'Adler', [GLUTEN]: 'limited' };
+
+const addVillage = (api, date, venues, name = 'village') =>
+  addRegion(api.server, { name, source: villageExtract(api, date, venues) });
+const placeOf = (api, { id }) => findPlace(api.db, placeIdOf(`node/${id}`));
+const found = async (user, q, near = KAMP) =>
+  (await user.get('/search', { q, near: pointText(near) })).items.map(({ name }) => name);
+const regionNames = async (api) => (await currentRegions(api.server)).map(({ name }) => name);
+
+test('a running server picks up a region that is added, listed and removed', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  assert.deepEqual(await found(user, 'Hotel Kämp'), []);
+
+  assert.match((await admin(api, 'region', 'add', HELSINKI)).output, /Road graph .*100%[^]*Imported helsinki-centre/);
+  assert.equal((await found(user, 'Hotel Kämp'))[0], 'Hotel Kämp');
+  assert.match((await admin(api, 'region', 'list')).output, /helsinki-centre[^]*2019-04-21[^]*addresses/);
+
+  await admin(api, 'region', 'remove', 'helsinki-centre');
+  assert.ok(!(await found(user, 'Hotel Kämp')).includes('Hotel Kämp'));
+  assert.match((await admin(api, 'region', 'remove', 'helsinki-centre')).output, /no region called/);
+});
+
+test('a later import updates places, withdraws dropped claims, announces new ones and keeps stops and saves', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  const announced = async () =>
+    (await api.db.selectFrom('jobs').select('payload').where('kind', '=', 'place-added').execute()).map(
+      ({ payload }) => JSON.parse(payload).placeId,
+    );
+  const closing = { id: 104, step: 3, name: 'Rose', [GLUTEN]: 'yes' };
+  const refusing = { id: 105, step: 7, name: 'Gluten Free Dreams', [GLUTEN]: 'no' };
+  await addVillage(api, '2024-01-01', [LINDE, KRONE, closing, refusing]);
+  const linde = await placeOf(api, LINDE);
+  assert.deepEqual([linde.gfLevel, linde.sourceDate, linde.source], ['dedicated', '2024-01-01', 'osm']);
+  assert.equal(await placeOf(api, refusing), undefined);
+  assert.deepEqual(await announced(), []);
+
+  const trip = await createTrip(user);
+  await addStop(user, trip, 0, { placeId: linde.id, title: linde.name });
+  await user.post('/saved-places', { placeId: linde.id });
+  assert.equal((await user.get(`/trips/${trip.id}`)).places[linde.id].gfLevel, 'dedicated');
+
+  const later = [{ ...LINDE, [GLUTEN]: 'no' }, { ...KRONE, name: 'Goldene Krone' }, ADLER];
+  const { listings } = await addVillage(api, '2025-01-01', later);
+  assert.deepEqual(listings, { added: 1, updated: 1, withdrawn: 2, outdated: 0 });
+  assert.equal((await user.get(`/trips/${trip.id}`)).places[linde.id].gfLevel, 'unknown');
+  assert.equal((await user.get('/saved-places')).items[0].placeId, linde.id);
+  assert.equal((await placeOf(api, closing)).gfLevel, 'unknown');
+  assert.deepEqual(await announced(), [(await placeOf(api, ADLER)).id]);
+  const { items } = await user.get('/search', { q: 'goldene', near: pointText(alongRoad(0)) });
+  assert.deepEqual([items[0].kind, items[0].name], ['place', 'Goldene Krone']);
+  assert.equal(readdirSync(regionsFolder(api.server)).length, 1);
+});
+
+test('older data never overwrites newer, under the same name or another', async (t) => {
+  const api = await startApi(t);
+  await addVillage(api, '2025-01-01', [{ ...LINDE, [GLUTEN]: 'yes' }, ADLER]);
+  const sinceDropped = { id: 110, step: 1.5, name: 'Post', [GLUTEN]: 'only' };
+  await assert.rejects(addVillage(api, '2020-01-01', [LINDE]), /already has newer data, from 2025-01-01/);
+
+  await addVillage(api, '2020-01-01', [LINDE, sinceDropped], 'old-village');
+  assert.equal((await placeOf(api, LINDE)).gfLevel, 'options');
+  assert.equal((await placeOf(api, ADLER)).gfLevel, 'options');
+  assert.equal(await placeOf(api, sinceDropped), undefined);
+});
+
+test('a wrong, damaged or oversized file is refused with its cause, and the region stays', async (t) => {
+  const api = await startApi(t);
+  await addVillage(api, '2024-01-01');
+  const [{ version }] = await currentRegions(api.server);
+  const source = path.join(api.env.DATA_DIR, 'given.osm.pbf');
+  const good = readFileSync(HELSINKI);
+  const refuses = (message, options) =>
+    assert.rejects(addRegion(api.server, { name: 'given', source, date: '2025-01-01', ...options }), message);
+
+  await refuses(/no file at/);
+  for (const [bytes, message] of [
+    ['', /empty/],
+    ['<!DOCTYPE html><p>Not found', /web page/],
+    ['<?xml version="1.0"?><osm/>', /XML/],
+    [gzipSync(good), /compressed archive/],
+    ['a shopping list', /unknown format/],
+    ['PMTiles\u0003', /archive is damaged or cut short/],
+    [good.subarray(0, good.length - 100), /cut short/],
+    [Buffer.from(good).fill(7, 5000, 6000), /damaged at byte/],
+  ]) {
+    writeFileSync(source, bytes);
+    await refuses(message);
+  }
+  truncateSync(source, 250e6);
+  await refuses(/250 MB.*--around CITY/);
+  await refuses(/--date/, { name: 'village', source: villageExtract(api, undefined), date: undefined });
+  await refuses(/outside the extract/, { source: HELSINKI, cutTo: { south: 0, north: 1, west: 0, east: 1 } });
+  assert.deepEqual(readdirSync(regionsFolder(api.server)), [`village@${version}`]);
+});
+
+test('bad options are refused in words', async (t) => {
+  const api = await startApi(t);
+  for (const [options, message] of [
+    [['--box=1,2,3'], /WEST,SOUTH,EAST,NORTH/],
+    [['--around', 'Qqqqzz'], /No town is called/],
+    [['--around', 'Helsinki', '--radius', 'far'], /number of kilometres/],
+    [['--date', '2999-01-01'], /a day that has come/],
+  ]) {
+    const { failed, output } = await admin(api, 'region', 'add', HELSINKI, ...options);
+    assert.ok(failed);
+    assert.match(output, message);
+  }
+});
+
+test('a killed import leaves the previous data in service, and the next clears up after it', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  await addVillage(api, '2015-01-01', [KRONE]);
+  const env = { ...process.env, DATABASE_URL: '', ...api.env };
+  const importing = spawn(process.execPath, [CLI, 'region', 'add', HELSINKI, '--name', 'village'], { env });
+  await once(importing.stdout, 'data');
+  importing.kill('SIGKILL');
+  await once(importing, 'close');
+
+  assert.equal((await found(user, 'Hauptstraße', alongRoad(0)))[0], 'Hauptstraße');
+  await addVillage(api, '2016-01-01', [KRONE]);
+  assert.equal(readdirSync(regionsFolder(api.server)).length, 1);
+});
+
+test('an extract from a URL is cut to a box, and routes only inside it', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  const bytes = readFileSync(villageExtract(api, '2024-01-01', [LINDE, ADLER]));
+  const host = http.createServer((req, res) =>
+    req.url.includes('village') ? res.end(bytes) : res.writeHead(404).end(),
+  );
+  await once(host.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => host.close());
+  const url = `http://127.0.0.1:${host.address().port}`;
+
+  assert.match((await admin(api, 'region', 'add', `${url}/gone.osm.pbf`)).output, /answered 404/);
+  await admin(api, 'region', 'add', `${url}/village-latest.osm.pbf`, '--box=10.49,48.49,10.545,48.51');
+  assert.deepEqual(await regionNames(api), ['village']);
+  assert.ok(await placeOf(api, LINDE));
+  assert.equal(await placeOf(api, ADLER), undefined);
+  const routeTo = (step) => user.get('/route', { from: pointText(alongRoad(1)), to: pointText(alongRoad(step)) });
+  assert.ok(Math.abs((await routeTo(4)).distanceM - 2210) < 30);
+  assert.equal((await routeTo(9)).reason, 'no_coverage');
+});
+
+test('a ready tile archive is added as it is', async (t) => {
+  const api = await startApi(t);
+  await addVillage(api, '2024-01-01');
+  const source = path.join((await currentRegions(api.server))[0].folder, 'tiles.pmtiles');
+  await assert.rejects(addRegion(api.server, { name: 'village', source }), /its own --name/);
+  await addRegion(api.server, { name: 'ready', source });
+  const ready = (await currentRegions(api.server)).find(({ name }) => name === 'ready');
+  assert.deepEqual(readFileSync(path.join(ready.folder, 'tiles.pmtiles')), readFileSync(source));
+  assert.ok(Math.abs(ready.box.west - 10.5) < 0.001);
+});
+
+test('two servers starting at once end with one starter region, which stays removed once it is removed', async (t) => {
+  const api = await startApi(t);
+  const other = await api.startServer();
+  await Promise.all([seedStarterRegion(api.server), seedStarterRegion(other.server)]);
+  assert.deepEqual(await regionNames(api), ['helsinki-centre']);
+  await removeRegion(api.server, 'helsinki-centre');
+  await seedStarterRegion(api.server);
+  assert.deepEqual(await regionNames(api), []);
+});

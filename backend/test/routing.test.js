@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import pino from 'pino';
+import { distanceM, pointText } from '../../domain/geo.js';
+import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../domain/routes.js';
+import { addRegion } from '../src/regions/addRegion.js';
+import { currentRegions } from '../src/regions/catalog.js';
+import { seedStarterRegion } from '../src/seed/starterRegion.js';
+import { startApi } from './support/api.js';
+import { alongRoad, KAMP, KIASMA, villageExtract } from './support/regions.js';
+
+const route = (user, from, to) => user.get('/route', { from: pointText(from), to: pointText(to) });
+const addVillage = (api) => addRegion(api.server, { name: 'village', source: villageExtract(api, '2024-01-01') });
+
+test('drives in Helsinki', async (t) => {
+  const api = await startApi(t);
+  await seedStarterRegion(api.server);
+  const user = await api.user();
+
+  await t.test('a route has a time, a distance and the roads taken', async () => {
+    const found = await route(user, KAMP, KIASMA);
+    assert.ok(found.durationS > 60 && found.durationS < 600);
+    assert.ok(found.distanceM > found.straightLineM && found.distanceM < 3000);
+    const points = decodePolyline(found.polyline).map(([lat, lng]) => ({ lat, lng }));
+    assert.ok(distanceM(points[0], KAMP) < 100 && distanceM(points.at(-1), KIASMA) < 100);
+    const drawnM = points.slice(1).reduce((sum, point, i) => sum + distanceM(points[i], point), 0);
+    assert.ok(Math.abs(drawnM - found.distanceM) < 20);
+  });
+
+  await t.test('a stop beside a one-way street out of the extract still gets a route', async () => {
+    assert.equal((await route(user, KIASMA, KAMP)).available, true);
+  });
+
+  await t.test('a point outside every region never gets a time', async () => {
+    const [justOutside, espoo] = [
+      { lat: 60.1635, lng: 24.94 },
+      { lat: 60.205, lng: 24.655 },
+    ];
+    for (const [from, to] of [
+      [justOutside, espoo],
+      [KAMP, justOutside],
+      [espoo, espoo],
+    ]) {
+      const straightLineM = Math.round(distanceM(from, to));
+      assert.deepEqual(await route(user, from, to), { available: false, straightLineM, reason: 'no_coverage' });
+    }
+  });
+
+  await t.test('a batch answers in order without sign-in, up to its limit', async () => {
+    const pairs = [
+      { from: KAMP, to: { lat: 0, lng: 0 } },
+      { from: KAMP, to: KIASMA },
+    ];
+    const { items } = await api.anonymous.post('/routes', { pairs });
+    assert.deepEqual(items, [await route(user, KAMP, pairs[0].to), await route(user, KAMP, KIASMA)]);
+    const refused = await user.raw.post('/routes', { pairs: Array(MAX_LEGS_PER_BATCH + 1).fill(pairs[0]) });
+    assert.deepEqual([refused.status, refused.body.message], [400, 'Send at most 200 pairs at a time.']);
+    assert.equal((await user.raw.get('/route', { from: 'here', to: '1,1' })).status, 400);
+  });
+});
+
+test('a shorter order keeps fixed points in place and reports the itinerary’s own times', async (t) => {
+  const api = await startApi(t);
+  await addVillage(api);
+  const user = await api.user();
+  const points = [0, 6, 2, 7, 9, 8].map((step, i) => ({ ...alongRoad(step), fixed: i === 0 || i === 3 }));
+  const { order, beforeS, afterS } = await user.post('/routes/shorter-order', { points });
+  assert.deepEqual(order, [0, 2, 1, 3, 5, 4]);
+  const pairs = order.slice(1).map((to, i) => ({ from: points[order[i]], to: points[to] }));
+  const { items } = await user.post('/routes', { pairs });
+  assert.equal(
+    afterS,
+    items.reduce((sum, leg) => sum + leg.durationS, 0),
+  );
+  assert.ok(beforeS > afterS);
+  assert.deepEqual(await user.post('/routes/shorter-order', { points: [...points, KAMP] }), {
+    available: false,
+    reason: 'no_coverage',
+  });
+});
+
+test('a broken road graph gives the straight line, and the server goes on', async (t) => {
+  const api = await startApi(t, { log: pino({ level: 'silent' }) });
+  await addVillage(api);
+  const graph = path.join((await currentRegions(api.server))[0].folder, 'roads');
+  for (const file of readdirSync(graph, { recursive: true }).filter((name) => name.endsWith('.gph')))
+    writeFileSync(path.join(graph, file), 'damaged');
+  const reply = await route(await api.user(), alongRoad(1), alongRoad(4));
+  assert.deepEqual([reply.available, reply.durationS, reply.straightLineM], [false, undefined, 2210]);
+});

@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { distanceM, pointText } from '../../domain/geo.js';
+import { insertPlaces } from '../src/models/places.js';
+import { addRegion } from '../src/regions/addRegion.js';
+import { seedStarterRegion } from '../src/seed/starterRegion.js';
+import { parseCoordinates } from '../src/services/search/coordinates.js';
+import { startApi } from './support/api.js';
+import { alongRoad, KAMP, villageExtract } from './support/regions.js';
+
+const search = async (user, q, near = KAMP) => (await user.get('/search', { q, near: pointText(near) })).items;
+
+test('search and geocoding in the starter data', async (t) => {
+  const api = await startApi(t, { starterPlaces: true });
+  await seedStarterRegion(api.server);
+  const user = await api.user();
+  async function expectFirst(expected, texts) {
+    for (const text of texts) {
+      const [first = {}] = await search(user, text);
+      assert.deepEqual({ ...first, ...expected }, first, text);
+    }
+  }
+
+  await t.test('a hotel is found in any case, order or spelling, as lodging', () =>
+    expectFirst({ kind: 'poi', name: 'Hotel Kämp', type: 'lodging' }, [
+      'Hotel Kämp',
+      'HOTEL KAMP',
+      'kamp hotel',
+      'hotel kä',
+      'hotle kamp',
+      'hotelkamp',
+      'Hotel Kämp, Pohjoisesplanadi 29, 00100 Helsinki, Suomi',
+    ]),
+  );
+
+  await t.test('an address is found number first, pasted in full or mistyped', () =>
+    expectFirst({ kind: 'address', name: 'Pohjoisesplanadi 29' }, [
+      'Pohjoisesplanadi 29',
+      '29 pohjoisespl',
+      'Pohjoisesplanadi 29, 00100 Helsinki, Finland',
+      'pohjoisesplanadi 29 00100 helsinki finland',
+      'Pohjoisesplandi 29',
+    ]),
+  );
+
+  await t.test('an unknown house number gives its street, and a kind of place gives one', async () => {
+    await expectFirst({ name: 'Pohjoisesplanadi' }, ['Pohjoisesplanadi 999']);
+    await expectFirst({ type: 'parking' }, ['parking']);
+    await expectFirst({ type: 'activity' }, ['museum']);
+  });
+
+  await t.test('cities are found without accents and by their own names', async () => {
+    for (const [text, name] of Object.entries({ 'sao paulo': 'São Paulo', tromso: 'Tromsø', Munchen: 'Munich' }))
+      await expectFirst({ kind: 'city', name }, [text]);
+  });
+
+  await t.test('listed places come with their listing, near the trip or in the town named', async () => {
+    const rome = { lat: 41.9, lng: 12.48 };
+    for (const [first] of [await search(user, 'pizza', rome), await search(user, 'pizza rome')]) {
+      assert.equal(first.place.source, 'osm');
+      assert.ok(distanceM(first, rome) < 10_000);
+    }
+  });
+
+  await t.test('a pasted or dropped point keeps its position and takes the nearest address', async () => {
+    await expectFirst({ name: 'Pohjoisesplanadi 29', lat: 60.168, lng: 24.947 }, ['60.168, 24.947']);
+    await expectFirst({ lat: 0, lng: 0 }, ['0,0']);
+    assert.equal((await user.get('/reverse', { at: '60.168,24.947' })).name, 'Pohjoisesplanadi 29');
+    assert.equal(await user.get('/reverse', { at: '10,10' }), null);
+  });
+
+  await t.test('geocoding gives no pin when in doubt', async () => {
+    const sure = { 'Hotel Kämp': 'Hotel Kämp', 'Room 3, Acme Ltd, Pohjoisesplanadi 29': 'Pohjoisesplanadi 29' };
+    const doubtful = ['Zoom', 'Helsinki', 'hotel', 'Parking', '', 'Pohjoisesplanadi 999', 'Hotel Kämp, Stockholm'];
+    const { items } = await user.post('/geocode', { texts: [...Object.keys(sure), ...doubtful], near: KAMP });
+    assert.deepEqual(
+      items.map((item) => item?.name ?? null),
+      [...Object.values(sure), ...doubtful.map(() => null)],
+    );
+    const far = await user.post('/geocode', { texts: ['Hotel Kämp'], near: { lat: 41.9, lng: 12.5 } });
+    assert.deepEqual(far.items, [null]);
+  });
+
+  await t.test('any text is only text', async () => {
+    const odd = fc.string({ unit: 'grapheme', maxLength: 40 }).filter((text) => !text.includes('\0'));
+    const texts = ['"', 'a" OR "b', 'NEAR(', '%', '*', 'x '.repeat(99), '東京 𠮷野家', 'ab𠮷cd'];
+    for (const q of [...texts, ...fc.sample(odd, { seed: 1, numRuns: 60 })])
+      assert.equal((await user.raw.get('/search', { q })).status, 200, q);
+    assert.equal((await user.raw.get('/search', { q: 'a', near: '91,0' })).status, 400);
+    assert.equal((await api.anonymous.raw.get('/search', { q: 'a' })).status, 401);
+  });
+});
+
+test('a community place is found at once, and a private or hidden one never', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  const shared = { type: 'restaurant', ...KAMP, sourceDate: '2030-05-01', createdAt: api.clock.instant() };
+  const place = (name, fields) => ({ id: randomUUID(), name, createdBy: user.id, hidden: false, ...shared, ...fields });
+  await insertPlaces(api.db, [
+    place('Buckwheat Bakery', { source: 'community' }),
+    place('Buckwheat Home', { source: 'user' }),
+    place('Buckwheat Fraud', { source: 'community', hidden: true }),
+  ]);
+  for (const text of ['buckwh', 'bukwheat']) {
+    const items = (await search(user, text)).filter(({ kind }) => kind !== 'city');
+    assert.deepEqual(
+      items.map(({ name, place: { createdBy } }) => [name, createdBy]),
+      [['Buckwheat Bakery', undefined]],
+    );
+  }
+});
+
+test('abbreviations and house letters match, the nearer namesake leads, and a listed venue shows once', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  const source = villageExtract(api, '2024-01-01', [
+    { id: 101, step: 1, name: 'Krone', 'addr:street': 'Main Street', 'addr:housenumber': '12' },
+    { id: 102, step: 2, 'addr:street': 'Main Street', 'addr:housenumber': '120' },
+    { id: 103, step: 3, 'addr:street': 'Hauptstraße', 'addr:housenumber': '7a' },
+    { id: 104, step: 9, name: 'Krone', 'diet:gluten_free': 'yes' },
+  ]);
+  await addRegion(api.server, { name: 'village', source });
+  const firstName = async (text) => (await search(user, text, alongRoad(2)))[0].name;
+  for (const text of ['12 Main St', 'Main Street 12']) assert.equal(await firstName(text), 'Main Street 12');
+  for (const text of ['Hauptstr. 7 A', 'haupt strasse 7a']) assert.equal(await firstName(text), 'Hauptstraße 7a');
+
+  const kindsNear = async (step) =>
+    (await search(user, 'Krone', alongRoad(step))).filter(({ name }) => name === 'Krone').map(({ kind }) => kind);
+  assert.deepEqual(await kindsNear(1), ['poi', 'place']);
+  assert.deepEqual(await kindsNear(9), ['place', 'poi']);
+});
+
+test('coordinates are read in the forms that people paste', () => {
+  const forms = ['-33.5, 151.25', '-33.5 151.25', '(-33.5,151.25)', '33.5° S, 151.25° E', `33°30'00"S 151°15'00"E`];
+  const links = ['geo:-33.5,151.25?z=3', 'https://maps.example/place/@-33.5,151.25,17z'];
+  for (const text of [...forms, ...links]) assert.deepEqual(parseCoordinates(text), { lat: -33.5, lng: 151.25 }, text);
+  for (const text of ['12 34', '95, 10', '12, 5th Avenue']) assert.equal(parseCoordinates(text), undefined, text);
+});
