@@ -8,7 +8,10 @@ import { publishTrip } from './support/community.js';
 import { addModerator, decideFirstCase, report, reportByStrangers } from './support/moderation.js';
 import { PANTHEON, addPlace, addTruckStop, namesNear } from './support/places.js';
 
+const FAIR = { title: 'Fair', ...PANTHEON, startsAt: '2030-05-10T10:00', endsAt: '2030-05-10T16:00' };
+
 const KINDS = {
+  event: { path: '/events', add: (author) => author.post('/events', FAIR) },
   place: { path: '/places', add: addPlace },
   truck_stop: { path: '/truck-stops', add: addTruckStop },
   trip: { path: '/community/trips', add: async (author) => (await publishTrip(author)).shared },

@@ -10,7 +10,8 @@ import { cityArea } from './useSearchArea';
 const settingsAction = () =>
   Linking.openSettings && { title: t('common.openSettings'), onPress: () => Linking.openSettings() };
 
-export function AreaSearch({ onArea, onLocate, isBusy }) {
+/** `children` are further buttons. They make way for the suggestions while a city is typed. */
+export function AreaSearch({ onArea, onLocate, isBusy, children }) {
   const { colors } = useTheme();
   const [text, setText] = useState('');
 
@@ -29,18 +30,24 @@ export function AreaSearch({ onArea, onLocate, isBusy }) {
       <Stack grow>
         <CityField hideLabel label={t('explore.searchCity')} value={text} onChange={setText} onPick={pick} />
       </Stack>
-      <View style={styles.side}>
-        {isBusy ? (
-          <ActivityIndicator color={colors.action} aria-label={t('common.loading')} />
-        ) : (
-          <RoundButton icon={LocateFixed} label={t('explore.useLocation')} onPress={locate} />
-        )}
-      </View>
+      {!text && (
+        <Row style={styles.buttons}>
+          <View style={styles.locate}>
+            {isBusy ? (
+              <ActivityIndicator color={colors.action} aria-label={t('common.loading')} />
+            ) : (
+              <RoundButton icon={LocateFixed} label={t('explore.useLocation')} onPress={locate} />
+            )}
+          </View>
+          {children}
+        </Row>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  side: { width: TARGET, height: 50, justifyContent: 'center' },
+  buttons: { minHeight: 50 },
+  locate: { width: TARGET },
 });

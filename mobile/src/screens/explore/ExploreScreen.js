@@ -4,14 +4,14 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { narrowResults, NO_FILTERS } from '../../../../domain/explore.js';
 import { serverNow } from '../../api/client';
 import { useExploreResults, useLastResults } from '../../api/explore';
 import { Button, Notice, Page, RoundButton, Stack, useBottomClearance } from '../../components';
 import { t } from '../../i18n';
 import { useOffline } from '../../store/connection';
-import { space, themedStyles } from '../../theme';
+import { space } from '../../theme';
 import { AreaSearch } from './AreaSearch';
 import { Filters } from './Filters';
 import { ResultList } from './ResultList';
@@ -39,7 +39,6 @@ function StaleNotice({ query: { data, error, refetch } }) {
 }
 
 export default function ExploreScreen({ navigation }) {
-  const styles = useStyles();
   const clearance = useBottomClearance({ tab: true });
   const [filters, setFilters] = useState(NO_FILTERS);
   const [wantsMap, setWantsMap] = useState(false);
@@ -72,7 +71,17 @@ export default function ExploreScreen({ navigation }) {
       }
     >
       <Stack gap="sm" style={styles.search}>
-        <AreaSearch onArea={setArea} onLocate={locate} isBusy={isLocating || (query.isFetching && !query.isCurrent)} />
+        <AreaSearch onArea={setArea} onLocate={locate} isBusy={isLocating || (query.isFetching && !query.isCurrent)}>
+          {found && (
+            <Button
+              small
+              kind="soft"
+              icon={showsMap ? List : MapIcon}
+              title={t(showsMap ? 'explore.showList' : 'explore.showMap')}
+              onPress={() => setWantsMap(!showsMap)}
+            />
+          )}
+        </AreaSearch>
         <StaleNotice query={query} />
       </Stack>
       {found && <Filters filters={filters} onChange={setFilters} />}
@@ -81,7 +90,7 @@ export default function ExploreScreen({ navigation }) {
           area={data.area}
           found={found}
           isCurrent={query.isCurrent}
-          bottom={clearance + 48}
+          bottom={clearance}
           onSearch={(view) => setArea(mapArea(view, data.area))}
         />
       ) : (
@@ -91,26 +100,11 @@ export default function ExploreScreen({ navigation }) {
           isWaiting={Boolean(area) || isLocating}
           onClearFilters={filters.type || filters.level ? () => setFilters(NO_FILTERS) : null}
           onSubmit={submit}
-          bottom={clearance + 56}
+          bottom={clearance}
         />
-      )}
-      {found && (
-        <View style={[styles.switchAnchor, { bottom: clearance - space.sm }]}>
-          <Button
-            small
-            icon={showsMap ? List : MapIcon}
-            title={t(showsMap ? 'explore.showList' : 'explore.showMap')}
-            onPress={() => setWantsMap(!showsMap)}
-            style={styles.switch}
-          />
-        </View>
       )}
     </Page>
   );
 }
 
-const useStyles = themedStyles(({ shadow }) => ({
-  search: { paddingHorizontal: space.md, paddingBottom: space.xs },
-  switchAnchor: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
-  switch: { paddingHorizontal: space.lg, ...shadow },
-}));
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.md, paddingBottom: space.xs } });

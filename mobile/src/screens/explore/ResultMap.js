@@ -8,6 +8,9 @@ import { radius, space, themedStyles } from '../../theme';
 import { EventCard } from '../alerts/EventCard';
 import { OpenablePlaceRow, TruckRow } from './ResultRows';
 
+// The card for a tapped pin stays clear of the map's credit.
+const CREDIT_HEIGHT = 20;
+
 const pinsOf = ({ places, events, truckStops }) => [
   ...places.map((place) => ({ ...place, title: place.name })),
   ...events.map((event) => ({ ...event, type: 'event' })),
@@ -23,7 +26,7 @@ function PinCard({ found, id }) {
   return <Card>{place ? <OpenablePlaceRow place={place} /> : <TruckRow truckStop={truckStop} />}</Card>;
 }
 
-/** `bottom` is the room that floating controls take at its foot. */
+/** `bottom` is the room that the tab bar takes at its foot. */
 export function ResultMap({ area, found, isCurrent, bottom, onSearch }) {
   const styles = useStyles();
   const [selectedId, setSelectedId] = useState(null);
@@ -42,7 +45,7 @@ export function ResultMap({ area, found, isCurrent, bottom, onSearch }) {
         pins={pins}
         center={{ lat: area.lat, lng: area.lng, zoom: 12 }}
         fitKey={area.fitKey}
-        insets={{ bottom: bottom - 48 }}
+        insets={{ bottom: bottom + CREDIT_HEIGHT, credit: bottom - space.sm }}
         selectedId={selectedId}
         onPinPress={setSelectedId}
         onMapPress={() => setSelectedId(null)}
@@ -61,7 +64,7 @@ export function ResultMap({ area, found, isCurrent, bottom, onSearch }) {
           />
         </View>
       ) : null}
-      <View style={[styles.foot, { bottom }]}>
+      <View style={[styles.foot, { bottom: bottom + CREDIT_HEIGHT }]}>
         <PinCard found={found} id={selectedId} />
         {isCurrent && pins.length === 0 && <Notice message={t('explore.emptyMap')} />}
       </View>

@@ -57,4 +57,7 @@ export function VenueCard({ place }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 180, borderRadius: radius.field, overflow: 'hidden' } });
+// The map takes no touches, so that a swipe over it scrolls the page.
+const styles = StyleSheet.create({
+  map: { height: 180, borderRadius: radius.field, overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -4,7 +4,7 @@ import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../../../../doma
 import { hasLocation, pointText } from '../../../../domain/geo.js';
 import { currentPosition } from '../../services/location';
 import { useUser } from '../../store/session';
-import { useCachedTrip, useCachedTripCards } from '../../sync';
+import { useCachedTrip, useTripCards } from '../../sync';
 
 /** `kind` is here, city, home or map. The map refits when `fitKey` changes. */
 const areaAround = (kind, { lat, lng }, fields) => ({
@@ -25,7 +25,7 @@ export const mapArea = (view, { fitKey }) =>
 /** Where someone who has not searched yet is likely to want food: their next trip, or else home. */
 export function useLikelyArea() {
   const user = useUser();
-  const next = useCachedTripCards()?.find((card) => card.endDate >= deviceDate(new Date()));
+  const next = useTripCards().data?.find((card) => card.endDate >= deviceDate(new Date()));
   const trip = useCachedTrip(next?.id);
   const home = { lat: user?.homeLat, lng: user?.homeLng };
   if (hasLocation(trip)) return cityArea({ ...trip, id: trip.cityId, name: trip.destinationCity });
