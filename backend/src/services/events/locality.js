@@ -10,9 +10,12 @@ const REMOTE_M = 100_000;
 // The gazetteer lists districts and suburbs too. Weighing size against distance gives "Rome", not "Trevi".
 const pull = (city) => city.population / (city.distanceM + 2000) ** 2;
 
-/** The zone lookup is rough near borders, so a town close by is trusted first. */
-export const zoneAt = (point) =>
-  citiesAround(point, IN_TOWN_M)[0]?.timeZone ?? require('@photostructure/tz-lookup')(point.lat, point.lng);
+/** The zone lookup is rough near borders, so it gives way when every town close by disagrees with it. */
+export function zoneAt(point) {
+  const lookedUp = require('@photostructure/tz-lookup')(point.lat, point.lng);
+  const zones = citiesAround(point, IN_TOWN_M).map((city) => city.timeZone);
+  return zones.length === 0 || zones.includes(lookedUp) ? lookedUp : zones[0];
+}
 
 /** The city that a venue counts as being in, and its zone. */
 export function localityOf(point) {
