@@ -1,5 +1,6 @@
 import { button, expect, field, PASSWORD, test, text, titlesByDay } from './support/fixtures.js';
-import { addStopInApp, goOffline, sharedTrip, stopCard, writeNote } from './support/sharing.js';
+import { stopRow } from './support/itinerary.js';
+import { addStopInApp, goOffline, sharedTrip, writeNote } from './support/sharing.js';
 
 const noteOnServer = async (member, trip) => (await member.get(`/trips/${trip.id}`)).stops[0].note;
 
@@ -37,7 +38,7 @@ test('check 10: a trip that was never opened starts cold in airplane mode, and i
   page = await coldStart(page);
   await expect(text(page, 'Offline · 1 edit waiting')).toBeVisible();
   await page.context().setOffline(false);
-  await expect(stopCard(owner, 'They have a separate oven')).toBeVisible();
+  await expect(stopRow(owner, 'They have a separate oven')).toBeVisible();
   await expect(text(page, /edit waiting/)).toHaveCount(0);
 
   const kept = await page.evaluate(async () => {
@@ -78,14 +79,14 @@ test('a stale edit gets the banner and can be put back, and History restores wha
 
   await expect(text(page, 'because theirs came later')).toBeVisible();
   await expect(text(page, 'Updated by Maria').first()).toBeVisible();
-  await expect(stopCard(page, 'Maria: booked for 8')).toBeVisible();
+  await expect(stopRow(page, 'Maria: booked for 8')).toBeVisible();
   await button(page, 'Use mine').click();
   await expect.poll(() => noteOnServer(maria, trip)).toBe('Tom: booked for 7');
 
   const history = await phone(maria, `/trips/${trip.id}/history`);
   await expect(text(history, 'Tom changed Forno')).toBeVisible();
   await button(history, 'Restore this text').first().click();
-  await expect(stopCard(page, 'Maria: booked for 8')).toBeVisible();
+  await expect(stopRow(page, 'Maria: booked for 8')).toBeVisible();
 });
 
 test('demoted while offline: the edit is rolled back and its author is told', async ({ account, phone }) => {
@@ -96,7 +97,7 @@ test('demoted while offline: the edit is rolled back and its author is told', as
   await maria.patch(`/members/${seat.id}`, { role: 'viewer' });
   await page.context().setOffline(false);
   await expect(text(page, 'Your new stop “Market” was not saved')).toBeVisible();
-  await expect(stopCard(page, 'Market')).toHaveCount(0);
+  await expect(stopRow(page, 'Market')).toHaveCount(0);
   await expect(button(page, /^Add stop/)).toHaveCount(0);
 });
 

@@ -1,5 +1,6 @@
-import { addStop, button, expect, field, test, text } from './support/fixtures.js';
-import { sharedTrip, stopCard } from './support/sharing.js';
+import { addStop, button, expect, field, test, text, titlesByDay } from './support/fixtures.js';
+import { stopRow } from './support/itinerary.js';
+import { sharedTrip } from './support/sharing.js';
 
 test('check 5: a viewer has no way to add or change a stop, until the owner makes them an editor', async ({
   account,
@@ -7,7 +8,7 @@ test('check 5: a viewer has no way to add or change a stop, until the owner make
 }) => {
   const { maria, tom, trip, seat } = await sharedTrip(account, 'viewer');
   const page = await phone(tom, `/trips/${trip.id}`);
-  await stopCard(page, 'Forno').getByRole('button').click();
+  await stopRow(page, 'Forno').getByRole('button').click();
   await expect(page.getByRole('dialog')).toContainText('Ask about the fryer');
   await expect(button(page, /^(Edit|Delete|Move|Mark)/)).toHaveCount(0);
   await button(page, 'Close').click();
@@ -26,8 +27,8 @@ test('another member’s change moves nothing on screen and leaves a draft alone
   const { maria, tom, trip, stop } = await sharedTrip(account);
   for (let i = 1; i <= 14; i++) await addStop(maria, trip, 0, { title: `Stop ${i}.` });
   const page = await phone(tom, `/trips/${trip.id}`);
-  const watched = stopCard(page, 'Stop 6.');
-  await stopCard(page, 'Forno').hover();
+  const watched = stopRow(page, 'Stop 6.');
+  await stopRow(page, 'Forno').hover();
   await page.mouse.wheel(0, 600);
   await expect(watched).toBeInViewport();
   await watched.hover();
@@ -46,4 +47,20 @@ test('another member’s change moves nothing on screen and leaves a draft alone
   await expect
     .poll(async () => (await maria.get(`/trips/${trip.id}`)).stops.find(({ id }) => id === stop.id))
     .toMatchObject({ note: 'Half a thought', time: '13:00' });
+});
+
+test('a drag goes on through another member’s change', async ({ account, phone }) => {
+  const { maria, tom, trip } = await sharedTrip(account);
+  await addStop(maria, trip, 0, { title: 'Market' });
+  const page = await phone(tom, `/trips/${trip.id}`);
+  await stopRow(page, 'Market').getByTestId('drag-handle').hover();
+  const first = await stopRow(page, 'Forno').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(first.x + first.width / 2, first.y + first.height, { steps: 5 });
+
+  await addStop(maria, trip, 0, { title: 'Gelato' });
+  await expect(text(page, 'Updated by Maria')).toBeVisible();
+  await page.mouse.move(first.x + first.width / 2, first.y + 5, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(async () => (await titlesByDay(maria, trip))[0]).toEqual(['Market', 'Forno', 'Gelato']);
 });

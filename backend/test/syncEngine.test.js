@@ -171,3 +171,21 @@ test('a damaged copy does not cost the queue', async (t) => {
   await phone.sync();
   assert.equal((await stored())[0].note, 'Booked');
 });
+
+test('opening a mistyped trip address purges nothing', async (t) => {
+  const { trip, phone } = await sharedTrip(t);
+  phone.online = true;
+  await assert.rejects(phone.actions.refreshTrip(trip.id.slice(0, 8)), { status: 404 });
+  await phone.restart();
+  assert.deepEqual([phone.engine.viewOf(trip.id).title, phone.state().notices], [trip.title, []]);
+});
+
+test('a removed member is told, until they join again', async (t) => {
+  const { maria, tom, trip, seat, phone } = await sharedTrip(t);
+  await maria.delete(`/members/${seat.id}`);
+  await phone.sync();
+  assert.equal(phone.state().notices[0].tripTitle, trip.title);
+  const { inviteCode } = await maria.post(`/trips/${trip.id}/invites`, { role: 'viewer' });
+  await phone.actions.takeTrip(await tom.post(`/invites/${inviteCode}/accept`));
+  assert.deepEqual(phone.state().notices, []);
+});

@@ -1,4 +1,5 @@
 import { addStop, button, createTrip, expect, field, inDays, text } from './fixtures.js';
+import { stopRow } from './itinerary.js';
 
 export const invite = (owner, trip, fields) => owner.post(`/trips/${trip.id}/invites`, { role: 'editor', ...fields });
 
@@ -12,23 +13,21 @@ export async function sharedTrip(account, role = 'editor') {
   return { maria, tom, trip, stop, seat };
 }
 
-export const stopCard = (page, title) => page.getByTestId('stop').filter({ hasText: title, visible: true });
-
 export async function addStopInApp(page, title) {
   await button(page, 'Add stop to day 1').click();
   await button(page, 'Write your own').click();
   await field(page, 'Name').fill(title);
   await button(page, 'Add stop').click();
-  await expect(stopCard(page, title).or(button(page, 'Done'))).toBeVisible();
+  await expect(stopRow(page, title).or(button(page, 'Done'))).toBeVisible();
   if (await button(page, 'Done').isVisible()) await button(page, 'Done').click();
 }
 
 export async function writeNote(page, title, note) {
-  await stopCard(page, title).getByRole('button').click();
+  await stopRow(page, title).getByRole('button').click();
   await button(page, 'Edit').click();
   await field(page, /^Note/).fill(note);
   await button(page, 'Save').click();
-  await expect(stopCard(page, note)).toBeVisible();
+  await expect(stopRow(page, note)).toBeVisible();
 }
 
 /** Waits until the browser holds the app's own files, then cuts the network. */

@@ -84,7 +84,12 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
     markUpdatesSeen: (tripId) => store.setState(({ updates }) => ({ updates: { ...updates, [tripId]: undefined } })),
     refreshTrip: cache.refreshTrip,
     refreshCards: cache.refreshCards,
-    takeTrip: cache.take,
+    async takeTrip(trip) {
+      await cache.take(trip);
+      // Someone who is invited back no longer needs telling that the trip is gone, unless that notice holds their edits.
+      const loss = store.getState().notices.find(({ kind, tripId }) => kind === 'lost' && tripId === trip.id);
+      if (loss?.edits.length === 0) await queue.dismissNotice(loss.id);
+    },
     async forgetTrip(tripId) {
       await queue.abandonTrip(tripId, { byChoice: true });
       await cache.forget(tripId);

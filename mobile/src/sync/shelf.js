@@ -1,3 +1,5 @@
+const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
 function parseOrNull(json) {
   try {
     return JSON.parse(json);
@@ -58,7 +60,10 @@ export function openShelf(storage, userId) {
     saveCards: (cards) => putCopy('cache:cards', cards),
     saveSnapshot: (snapshot) => putCopy(`cache:trip:${snapshot.trip.id}`, snapshot),
     /** The trip, and whatever else the app has cached under its id. */
-    dropTrip: async (tripId) => storage.multiRemove((await keysOf('cache:')).filter((key) => key.includes(tripId))),
+    dropTrip: async (tripId) =>
+      storage.multiRemove(
+        (await keysOf('cache:')).filter((key) => key.slice(prefix.length).match(UUIDS)?.includes(tripId)),
+      ),
     saveOp: (op) => putOriginal(`op:${op.key}`, op),
     dropOp: (op) => drop(`op:${op.key}`),
     saveNotice: (notice) => putOriginal(`notice:${notice.id}`, notice),

@@ -150,7 +150,7 @@ export async function simulate(api, seed, tally = { faults: 0, applied: 0, repor
   for (const straggler of world.stragglers) await straggler();
   for (const device of world.devices) await Object.assign(device, { network: device.reliable }).sync();
   await check(world).catch((error) => {
-    throw Object.assign(error, { message: `Seed ${seed}: ${error.message}` });
+    throw new Error(`Seed ${seed}: ${error.message}`, { cause: error });
   });
   return tally;
 }

@@ -129,7 +129,7 @@ export default {
     stalled_other: 'The server is busy · {{count}} edits waiting',
     sending_one: 'Sending 1 edit',
     sending_other: 'Sending {{count}} edits',
-    saved: 'Shared · all changes saved',
+    saved: 'Shared trip · up to date',
     updatedBy: 'Updated by {{names}}',
     someone: 'another member',
     edits: {
