@@ -1,1 +1,53 @@
-export const ReceiveAlerts = () => null;
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { coarsePosition } from '../../../domain/alerts.js';
+import { MINUTE_MS } from '../../../domain/dates.js';
+import { ALERTS, markAlertsRead } from '../api/alerts';
+import { api } from '../api/client';
+import { navigateWhenReady } from '../navigation/actions';
+import { subjectScreen } from '../screens/alerts/alertText';
+import { currentPosition } from '../services/location';
+import { clearNotifications } from '../services/notifier';
+import { createPushChannel } from '../services/pushChannel';
+import { useSession } from '../store/session';
+import { startBackgroundAlerts, stopBackgroundAlerts } from './tasks';
+
+const DRAIN_EVERY_MS = 8000;
+const LOCATE_EVERY_MS = 15 * MINUTE_MS;
+
+/** Only with permission that was already given, and only while the app is in front. */
+async function shareRoughPosition() {
+  const position = await currentPosition();
+  if (position) await api.put('/me/location', coarsePosition(position));
+  return null;
+}
+
+export function ReceiveAlerts({ createChannel = createPushChannel }) {
+  const client = useQueryClient();
+  const { token, user } = useSession();
+  const userId = user?.id;
+  const channel = useMemo(() => createChannel({ token, userId }), [createChannel, token, userId]);
+
+  useQuery({ queryKey: ['outbox', userId], queryFn: () => channel.drain().then(() => null), refetchInterval: DRAIN_EVERY_MS, staleTime: 0 });
+  useQuery({ queryKey: ['position', userId], queryFn: shareRoughPosition, enabled: Boolean(user?.alertFoodTrucks), refetchInterval: LOCATE_EVERY_MS, staleTime: LOCATE_EVERY_MS });
+
+  useEffect(() => {
+    const stops = [
+      channel.onReceive(() => client.invalidateQueries({ queryKey: ALERTS })),
+      channel.onOpen((alert) => {
+        navigateWhenReady(...subjectScreen(alert));
+        markAlertsRead(client, [alert.id]).catch(console.warn);
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [channel, client]);
+
+  useEffect(() => {
+    startBackgroundAlerts().catch(console.warn);
+    return () => {
+      if (!useSession.getState().token) Promise.all([stopBackgroundAlerts(), clearNotifications()]).catch(console.warn);
+    };
+  }, []);
+
+  return null;
+}

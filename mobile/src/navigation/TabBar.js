@@ -3,7 +3,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import Luggage from 'lucide-react-native/icons/luggage';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
-import { useUnreadAlertCount } from '../api/unreadAlerts';
+import { useUnreadAlertCount } from '../api/alerts';
 import { Icon, Text, Touchable } from '../components';
 import { t } from '../i18n';
 import { radius, space, themedStyles } from '../theme';

@@ -12,3 +12,12 @@ export function leaveScreen(navigation) {
 /** Opens a trip with only the Trips list behind it. */
 export const openTrip = (tripId, params) =>
   navigationRef.resetRoot({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Trip', params: { tripId, ...params } }] });
+
+/** For a cold start, when the screens may not be mounted yet. */
+export function navigateWhenReady(name, params) {
+  if (navigationRef.isReady()) return navigationRef.navigate(name, params);
+  const stop = navigationRef.addListener('ready', () => {
+    stop();
+    navigationRef.navigate(name, params);
+  });
+}

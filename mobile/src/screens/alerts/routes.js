@@ -1,1 +1,8 @@
-export default [];
+export default [
+  { name: 'Alerts', path: 'alerts', tab: true, load: () => import('./AlertsScreen') },
+  { name: 'AlertSettings', path: 'alert-settings', load: () => import('./AlertSettingsScreen') },
+  { name: 'FollowCity', path: 'follow', load: () => import('./FollowCityScreen') },
+  { name: 'City', path: 'cities/:cityId', load: () => import('./CityScreen') },
+  { name: 'Event', path: 'events/:eventId', load: () => import('./EventScreen') },
+  { name: 'EventEditor', path: 'event-editor', load: () => import('./EventEditorScreen') },
+];

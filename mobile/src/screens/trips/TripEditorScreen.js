@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { tripLength } from '../../../../domain/dates.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { newTrip } from '../../../../domain/schemas/trips.js';
 import { clip } from '../../../../domain/text.js';
-import { api } from '../../api/client';
+import { useCity } from '../../api/alerts';
 import { Button, CityField, DateField, Loaded, Notice, Page, Row, TextField } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
@@ -20,7 +19,7 @@ import { changeOutline, createTrip } from './saveTrip';
 export default function TripEditorScreen({ route }) {
   const { tripId, cityId, ...given } = route.params ?? {};
   const trip = useTrip(tripId);
-  const city = useQuery({ queryKey: ['city', cityId], queryFn: () => api.get(`/cities/${cityId}`), enabled: Boolean(cityId), staleTime: Infinity });
+  const city = useCity(cityId);
   const awaited = (tripId && trip) || (cityId && city);
   if (awaited && !awaited.data) return <Page><Loaded query={awaited} /></Page>;
   return <TripForm trip={trip.data} startCity={city.data} {...given} />;

@@ -14,6 +14,8 @@ import { itineraryRows } from './rows';
 import { ShownTrip, StopRow } from './StopRow';
 import { useStopDrag } from './useStopDrag';
 
+// Another member's new stop above the view must not push the reader's place down.
+const KEEP_PLACE = { minIndexForVisible: 0 };
 const REVEAL_RETRY_MS = 150;
 
 export const Itinerary = memo(function Itinerary({ trip, legs, dayId, selectedId, revealId, onOpenStop }) {
@@ -68,7 +70,7 @@ export const Itinerary = memo(function Itinerary({ trip, legs, dayId, selectedId
           maxToRenderPerBatch={2}
           updateCellsBatchingPeriod={16}
           windowSize={draggedId ? 15 : 5}
-          scrollEventThrottle={16}
+          scrollEventThrottle={16} maintainVisibleContentPosition={KEEP_PLACE}
           onScroll={drag.onScroll}
           onScrollToIndexFailed={approach}
           contentContainerStyle={[styles.list, { paddingBottom }]}

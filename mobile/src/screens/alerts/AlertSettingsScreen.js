@@ -1,0 +1,56 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { Linking } from 'react-native';
+import { api } from '../../api/client';
+import { Button, Card, Notice, Page, stopIcon, SwitchRow, Text, toastError } from '../../components';
+import { t } from '../../i18n';
+import { askToNotify, mayNotify } from '../../services/notifier';
+import { setUser, useUser } from '../../store/session';
+import { FollowedCities } from './FollowedCities';
+import { HomeArea } from './HomeArea';
+import { QuietHours } from './QuietHours';
+
+const TOGGLES = { alertEvents: 'event', alertFoodTrucks: 'food_truck', alertNewSpots: 'restaurant' };
+
+function PermissionNotice() {
+  const { data: allowed, refetch } = useQuery({ queryKey: ['may-notify'], queryFn: mayNotify, staleTime: 0 });
+
+  async function allow() {
+    // Once refused, the system asks no more. A browser has no settings page to open.
+    if (!(await askToNotify())) await Linking.openSettings?.();
+    await refetch();
+  }
+
+  return (
+    <Notice icon={BellOff} message={allowed === false && t('alerts.settings.notificationsOff')}>
+      <Button small kind="card" title={t('alerts.settings.allow')} onPress={() => allow().catch(toastError)} />
+    </Notice>
+  );
+}
+
+export default function AlertSettingsScreen() {
+  const stored = useUser();
+  const save = useMutation({ mutationFn: (changes) => api.patch('/me', changes), onSuccess: setUser, onError: toastError, scope: { id: 'me' } });
+  const user = { ...stored, ...(save.isPending && save.variables) };
+
+  function toggle(name, on) {
+    save.mutate({ [name]: on });
+    if (name === 'alertFoodTrucks' && !on) api.delete('/me/location').catch(toastError);
+  }
+
+  return (
+    <Page title={t('alerts.settings.title')}>
+      <PermissionNotice />
+      <Card>
+        <Text variant="kicker">{t('alerts.settings.tellMe')}</Text>
+        {Object.entries(TOGGLES).map(([name, type]) => (
+          <SwitchRow key={name} icon={stopIcon(type)} title={t(`alerts.settings.${name}.title`)} detail={t(`alerts.settings.${name}.detail`)} value={user[name]} onChange={(on) => toggle(name, on)} />
+        ))}
+      </Card>
+      <HomeArea user={user} onChange={save.mutate} />
+      <FollowedCities />
+      <QuietHours />
+      <Text variant="meta">{t('alerts.settings.limits')}</Text>
+    </Page>
+  );
+}

@@ -1,0 +1,89 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Settings from 'lucide-react-native/icons/settings-2';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useCallback } from 'react';
+import { FlatList } from 'react-native';
+import { addDays, deviceDate } from '../../../../domain/dates.js';
+import { ALERTS, markAlertsRead, useAlertCounts, useAlertHistory, WISHLIST } from '../../api/alerts';
+import { Badge, Card, ListRow, Loaded, Notice, Page, Placeholder, RoundButton, Row, Stack, StopMarker, Text, toastError, useBottomClearance } from '../../components';
+import { t } from '../../i18n';
+import { shortDay } from '../../i18n/format';
+import { space } from '../../theme';
+import { alertDetail, alertReason, subjectScreen } from './alertText';
+import { StatusBadge } from './EventCard';
+import { FollowedCities } from './FollowedCities';
+
+const MARKERS = { event: 'event', food_truck: 'food_truck', new_spot: 'restaurant' };
+
+function dayHeading(sentAt) {
+  const [date, today] = [deviceDate(sentAt), deviceDate(new Date())];
+  return { [today]: t('alerts.today'), [addDays(today, -1)]: t('alerts.yesterday') }[date] ?? shortDay(date);
+}
+
+const AlertCard = ({ alert, onPress }) => (
+  <Card onPress={onPress} testID="alert">
+    <ListRow start={<StopMarker type={MARKERS[alert.kind]} />} title={alert.title ?? t(`alerts.kinds.${alert.kind}`)} detail={alert.title && alertDetail(alert)}>
+      <Row wrap style={{ marginTop: 2, rowGap: space.xs }}>
+        {!alert.read && <Badge title={t('alerts.unread')} />}
+        <Badge kind="soft" title={alertReason(alert)} />
+        <StatusBadge status={alert.status} />
+      </Row>
+    </ListRow>
+  </Card>
+);
+
+export default function AlertsScreen({ navigation }) {
+  const client = useQueryClient();
+  const history = useAlertHistory();
+  const { unread, waiting } = useAlertCounts();
+  const paddingBottom = useBottomClearance({ tab: true });
+  useFocusEffect(
+    useCallback(() => {
+      for (const queryKey of [ALERTS, WISHLIST]) client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    }, [client]),
+  );
+
+  function open(alert) {
+    if (alert.status !== 'hidden') navigation.navigate(...subjectScreen(alert));
+    // Offline it simply stays unread.
+    if (!alert.read) markAlertsRead(client, [alert.id]).catch(() => null);
+  }
+
+  function renderAlert({ item, index }) {
+    const heading = dayHeading(item.sentAt);
+    return (
+      <Stack gap="sm">
+        {(index === 0 || heading !== dayHeading(history.data[index - 1].sentAt)) && <Text variant="kicker" style={{ marginTop: space.sm }}>{heading}</Text>}
+        <AlertCard alert={item} onPress={() => open(item)} />
+      </Stack>
+    );
+  }
+
+  const actions = (
+    <>
+      {unread > 0 && <RoundButton icon={CheckCheck} label={t('alerts.markAllRead')} onPress={() => markAlertsRead(client).catch(toastError)} />}
+      <RoundButton icon={Settings} label={t('alerts.settings.title')} onPress={() => navigation.navigate('AlertSettings')} />
+    </>
+  );
+  return (
+    <Page tab scroll={false} kicker={t('alerts.kicker')} title={t('alerts.title')} actions={actions}>
+      <FlatList
+        data={history.data}
+        renderItem={renderAlert}
+        onEndReached={history.loadMore}
+        contentContainerStyle={{ paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom, gap: space.sm }}
+        ListHeaderComponent={
+          <Stack gap="sm">
+            <Notice icon={WifiOff} message={history.data && history.error && t('alerts.kept')} />
+            <FollowedCities />
+            <Notice message={waiting > 0 && t('alerts.waiting', { count: waiting })} />
+          </Stack>
+        }
+        ListEmptyComponent={<Loaded query={history}>{() => <Placeholder icon={Bell} title={t('alerts.emptyTitle')} message={t('alerts.emptyMessage')} />}</Loaded>}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,99 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { newEventInput } from '../../../../domain/schemas/events.js';
+import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
+import { refreshEventLists, useCity, useEvent } from '../../api/alerts';
+import { api } from '../../api/client';
+import { Button, confirm, DateField, Labelled, Loaded, Notice, Page, Row, TextField, TimeField } from '../../components';
+import { VenuePicker } from '../../components/VenuePicker';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { leaveScreen } from '../../navigation/actions';
+import { newId } from '../../services/newId';
+import { timesText } from './alertText';
+
+export default function EventEditorScreen({ route, navigation }) {
+  const { eventId, cityId } = route.params ?? {};
+  const query = useEvent(eventId);
+  const city = useCity(cityId).data;
+  if (eventId && !query.data) return <Page><Loaded query={query} /></Page>;
+  return <EventForm event={query.data} city={city} navigation={navigation} />;
+}
+
+// The form's `startsAt`, `endsAt` and `lat` are named as the API names them, so its refusals land beside them.
+const momentOf = (wall) => ({ date: wall ? dateOfWall(wall) : null, time: wall ? timeOfWall(wall) : null });
+
+const valuesOf = (event = {}) => ({
+  title: event.title ?? '',
+  lat: event.id ? { name: event.venueName || event.address, address: event.address, lat: event.lat, lng: event.lng, place: { id: event.placeId } } : null,
+  startsAt: momentOf(event.localStart),
+  endsAt: momentOf(event.localEnd),
+  description: event.description ?? '',
+  link: event.link ?? '',
+});
+
+const toInput = ({ lat: venue, startsAt, endsAt, ...text }) => ({
+  ...text,
+  lat: venue?.lat,
+  lng: venue?.lng,
+  venueName: venue?.name,
+  address: venue?.address ?? '',
+  placeId: venue?.place?.id ?? null,
+  startsAt: `${startsAt.date}T${startsAt.time}`,
+  endsAt: `${endsAt.date ?? startsAt.date}T${endsAt.time}`,
+});
+
+function MomentFields({ name, value, error, onChange }) {
+  return (
+    <Labelled error={error}>
+      <Row style={{ alignItems: 'flex-start' }}>
+        <DateField label={t(`alerts.editor.${name}Date`)} value={value.date} onChange={(date) => onChange({ ...value, date })} style={{ flex: 6 }} />
+        <TimeField label={t(`alerts.editor.${name}Time`)} value={value.time} onChange={(time) => onChange({ ...value, time })} style={{ flex: 5 }} />
+      </Row>
+    </Labelled>
+  );
+}
+
+async function isWantedDespiteDuplicates(input) {
+  const [twin] = (await api.post('/events/duplicates', input)).items;
+  if (!twin) return true;
+  const message = t('alerts.editor.duplicateMessage', { title: twin.title, when: timesText(twin) });
+  return confirm({ title: t('alerts.editor.duplicateTitle'), message, confirmLabel: t('alerts.editor.postAnyway') });
+}
+
+function EventForm({ event, city, navigation }) {
+  const client = useQueryClient();
+  const [id] = useState(newId);
+
+  async function save(input) {
+    if (event) await api.patch(`/events/${event.id}`, input);
+    else if (await isWantedDespiteDuplicates({ ...input, id })) await api.post('/events', { ...input, id });
+    else return;
+    refreshEventLists(client);
+    if (event) leaveScreen(navigation);
+    else navigation.replace('Event', { eventId: id });
+  }
+
+  const form = useForm({ schema: newEventInput, initial: valuesOf(event), toInput, onSubmit: save });
+  useDiscardGuard(form.dirty && !form.busy);
+  const { startsAt, endsAt } = form.values;
+
+  const footer = (
+    <>
+      <Notice tone="danger" message={form.problem} />
+      <Button title={t(event ? 'common.save' : 'alerts.editor.post')} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Page kicker={city?.name} title={t(event ? 'alerts.editor.edit' : 'alerts.editor.new')} footer={footer}>
+      <TextField label={t('alerts.editor.title')} {...form.field('title')} />
+      <VenuePicker label={t('alerts.editor.venue')} type="event" near={event ?? city} {...form.field('lat')} error={form.errors.lat && t('alerts.editor.venueNeeded')} />
+      <MomentFields name="start" {...form.field('startsAt')} />
+      <MomentFields name="end" {...form.field('endsAt')} value={{ ...endsAt, date: endsAt.date ?? startsAt.date }} />
+      <Notice message={t(event ? 'alerts.editor.changeHint' : 'alerts.editor.hint')} />
+      <TextField multiline label={t('alerts.editor.description')} {...form.field('description')} />
+      <TextField label={t('alerts.editor.link')} placeholder="https://" inputMode="url" autoCapitalize="none" autoCorrect={false} {...form.field('link')} />
+    </Page>
+  );
+}
