@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '../../../domain/dates.js';
+import { inChunks } from '../../src/db/columns.js';
 import { findCity } from '../../src/services/gazetteer.js';
 import { ROME } from './api.js';
 
@@ -35,3 +37,26 @@ export async function alertsOf(api, user) {
 }
 
 export const alertTitles = async (api, user) => (await alertsOf(api, user)).map((alert) => alert.title).sort();
+
+/** Many followers of Rome at once, each signed in on one registered device. */
+export async function insertFollowers(db, count) {
+  const createdAt = new Date(0).toISOString();
+  const rome = { cityId: ROME.cityId, cityName: 'Rome', countryCode: 'IT', ...ROME_CENTRE };
+  const rowsOf = {
+    users: ({ userId }) => ({
+      id: userId,
+      email: `${userId}@example.com`,
+      passwordHash: '',
+      displayName: 'Follower',
+      createdAt,
+    }),
+    wishlistCities: ({ userId }) => ({ id: userId, userId, ...rome, createdAt }),
+    sessions: ({ userId, deviceId }) => ({ id: deviceId, userId, createdAt }),
+    pushDevices: ({ userId, deviceId }) => ({ id: deviceId, userId, token: deviceId }),
+  };
+  const people = Array.from({ length: count }, () => ({ userId: randomUUID(), deviceId: randomUUID() }));
+  await db.transaction().execute(async (trx) => {
+    for (const [table, rowOf] of Object.entries(rowsOf))
+      for (const chunk of inChunks(people)) await trx.insertInto(table).values(chunk.map(rowOf)).execute();
+  });
+}

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { ALERT_RULES } from '../../../../domain/alerts.js';
+import { wallAt } from '../../../../domain/wallClock.js';
 import { citiesAround } from '../gazetteer.js';
 
 const require = createRequire(import.meta.url);
@@ -17,12 +18,18 @@ export function zoneAt(point) {
   return zones.length === 0 || zones.includes(lookedUp) ? lookedUp : zones[0];
 }
 
+const WINTER_AND_SUMMER = [Date.UTC(2030, 0, 15), Date.UTC(2030, 6, 15)];
+const clocksAgree = (a, b) => WINTER_AND_SUMMER.every((ms) => wallAt(ms, a) === wallAt(ms, b));
+
 /** The city that a venue counts as being in, and its zone. */
 export function localityOf(point) {
   const city =
     citiesAround(point, ALERT_RULES.cityRadiusM).sort((a, b) => pull(b) - pull(a))[0] ??
     citiesAround(point, REMOTE_M)[0];
-  return { cityId: city?.id ?? null, cityName: city?.name ?? null, timeZone: zoneAt(point) };
+  // Western Rome looks up as the Vatican's zone. Where the clocks agree, the city's own zone is the better name.
+  const zone = zoneAt(point);
+  const timeZone = city && clocksAgree(city.timeZone, zone) ? city.timeZone : zone;
+  return { cityId: city?.id ?? null, cityName: city?.name ?? null, timeZone };
 }
 
 /** Where a city's events are looked for. */

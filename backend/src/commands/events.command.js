@@ -1,0 +1,52 @@
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { LIMITS } from '../../../domain/limits.js';
+import { OperatorError } from '../http/errors.js';
+import { searchCities } from '../services/gazetteer.js';
+
+async function readCalendarFile(file) {
+  const found = await stat(file).catch(() => null);
+  if (!found?.isFile()) throw new OperatorError(`There is no file at ${file}.`);
+  if (found.size > LIMITS.calendarBytes)
+    throw new OperatorError(`A calendar file can be at most ${LIMITS.calendarBytes / 2 ** 20} MB.`);
+  return readFile(file, 'utf8');
+}
+
+function cityCalled(name) {
+  const [city] = searchCities(name, 1);
+  if (!city) throw new OperatorError(`No city is called ${name}.`);
+  console.log(`Looking for venues around ${[city.name, city.region, city.country].filter(Boolean).join(', ')}.`);
+  return city;
+}
+
+const calendarNameIn = (text) => /^X-WR-CALNAME[^:\n]*:(.+)$/im.exec(text)?.[1].replace(/\\(.)/g, '$1').trim();
+
+const describeSkipped = ({ title, start, reason }) =>
+  `  ${title || '(no title)'}${start ? ` (${start.slice(0, 10)})` : ''}: ${reason}`;
+
+export default {
+  name: 'events import',
+  args: ['FILE'],
+  usage: '[--city NAME] [--source NAME]',
+  summary: 'Load the coming year of an .ics calendar as public events. Run it again to update them.',
+  options: { city: { type: 'string' }, source: { type: 'string' } },
+  async run(server, [file], { city, source }) {
+    // Every command's file is read at start, and only this one needs ical.js.
+    const { CalendarError } = await import('../../../domain/ics.js');
+    const { importCalendar } = await import('../services/events/importCalendar.js');
+
+    const text = await readCalendarFile(file);
+    const options = {
+      sourceName: source || calendarNameIn(text) || path.parse(file).name,
+      near: city && cityCalled(city),
+    };
+    const { added, updated, cancelled, unchanged, skipped } = await importCalendar(server, text, options).catch(
+      (error) => {
+        throw error instanceof CalendarError ? new OperatorError(error.message) : error;
+      },
+    );
+    console.log(`${added} added, ${updated} updated, ${cancelled} cancelled, ${unchanged} unchanged.`);
+    if (skipped.length > 0)
+      console.log([`${skipped.length} could not be placed:`, ...skipped.map(describeSkipped)].join('\n'));
+  },
+};

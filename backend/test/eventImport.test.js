@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { test } from 'node:test';
+import { promisify } from 'node:util';
+import { DAY_MS, toInstant } from '../../domain/dates.js';
+import { seedStarterRegion } from '../src/seed/starterRegion.js';
+import { importCalendar } from '../src/services/events/importCalendar.js';
+import { alertsOf, followerOf } from './support/alerts.js';
+import { startApi } from './support/api.js';
+import { CLI } from './support/process.js';
+
+const IN_ROME = 'GEO:41.8986;12.4769';
+const calendar = (...events) =>
+  [
+    'BEGIN:VCALENDAR',
+    'X-WR-CALNAME:Sample association',
+    ...events.flatMap((lines) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT']),
+    'END:VCALENDAR',
+  ].join('\r\n');
+const load = (api, ...events) => importCalendar(api.server, calendar(...events), { sourceName: 'Sample association' });
+const counts = ({ added, updated, cancelled, unchanged }) => [added, updated, cancelled, unchanged];
+
+test('importing again updates by UID, and the one alert follows', async (t) => {
+  const api = await startApi(t);
+  const follower = await followerOf(api);
+  const fair = (...lines) => [
+    'UID:fair',
+    'SUMMARY:Fair',
+    'DURATION:PT2H',
+    'URL:javascript:alert(1)',
+    IN_ROME,
+    ...lines,
+  ];
+  const seen = async () => (await alertsOf(api, follower)).map(({ status, localStart }) => [status, localStart]);
+
+  assert.deepEqual(counts(await load(api, fair('DTSTART:20300602T180000'))), [1, 0, 0, 0]);
+  assert.deepEqual(await seen(), [['current', '2030-06-02T18:00']]);
+  const [event] = (await follower.get('/events')).items;
+  assert.deepEqual([event.source, event.sourceName, event.link], ['calendar', 'Sample association', null]);
+
+  assert.deepEqual(counts(await load(api, fair('DTSTART:20300602T160000Z'))), [0, 0, 0, 1]);
+  assert.deepEqual(counts(await load(api, fair('DTSTART:20300603T100000'))), [0, 1, 0, 0]);
+  assert.deepEqual(await seen(), [['changed', '2030-06-03T10:00']]);
+  assert.deepEqual(counts(await load(api, fair('DTSTART:20300603T100000', 'STATUS:CANCELLED'))), [0, 0, 1, 0]);
+  assert.deepEqual(await seen(), [['cancelled', '2030-06-03T10:00']]);
+});
+
+test('each repeat is an event, and one that is dropped is cancelled', async (t) => {
+  const api = await startApi(t);
+  const market = ['UID:market', 'SUMMARY:Market', 'DTSTART;VALUE=DATE:20300601', 'RRULE:FREQ=WEEKLY;COUNT=3', IN_ROME];
+  assert.deepEqual(counts(await load(api, market)), [3, 0, 0, 0]);
+  assert.deepEqual(counts(await load(api, [...market, 'EXDATE;VALUE=DATE:20300608'])), [0, 0, 1, 2]);
+  const { items } = await (await api.user()).get('/events');
+  assert.deepEqual(
+    items.map(({ localStart, allDay }) => [localStart, allDay]),
+    [
+      ['2030-06-01T00:00', true],
+      ['2030-06-15T00:00', true],
+    ],
+  );
+});
+
+test('the command finds venues by address, lists what it could not place, and refuses other files', async (t) => {
+  const api = await startApi(t, { startsAt: toInstant(Date.now()) });
+  await seedStarterRegion(api.server);
+  const file = path.join(api.env.DATA_DIR, 'events.ics');
+  const run = (...args) =>
+    promisify(execFile)(process.execPath, [CLI, 'events', 'import', ...args], {
+      env: { ...process.env, DATABASE_URL: '', ...api.env },
+    });
+  const start = `DTSTART;VALUE=DATE:${api.clock
+    .instant(9 * DAY_MS)
+    .slice(0, 10)
+    .replaceAll('-', '')}`;
+  await writeFile(
+    file,
+    calendar(
+      ['UID:a', 'SUMMARY:Baking class', start, 'LOCATION:Aleksanterinkatu 52\\, Helsinki'],
+      ['UID:b', 'SUMMARY:Webinar', start, 'LOCATION:Video call'],
+      ['UID:c', 'SUMMARY:Picnic', start],
+    ),
+  );
+
+  const { stdout } = await run(file, '--city', 'Helsinki');
+  assert.match(
+    stdout,
+    /1 added.*\n2 could not be placed:\n {2}Webinar .*"Video call" was not found.*\n {2}Picnic .*no location/,
+  );
+  assert.match((await run(file)).stdout, /0 added, 0 updated, 0 cancelled, 1 unchanged/);
+  const [event] = (await (await api.user()).get('/events')).items;
+  assert.deepEqual([event.cityName, event.sourceName], ['Helsinki', 'Sample association']);
+
+  await writeFile(file, 'name,date');
+  await assert.rejects(run(file), { code: 1, stderr: /^This is not a calendar file/ });
+  await assert.rejects(run(`${file}.missing`), { code: 1, stderr: /^There is no file/ });
+});
