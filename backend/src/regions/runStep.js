@@ -1,14 +1,19 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { statSync } from 'node:fs';
 import { OperatorError } from '../http/errors.js';
 
-const HEAP_MB = 3072;
+// V8 collects lazily under a generous limit, so the limit follows the extract's size.
+const HEAP_MB = { least: 1024, perExtractMb: 13, most: 3072 };
+
+const heapMbFor = (file) =>
+  Math.ceil(Math.min(HEAP_MB.most, Math.max(HEAP_MB.least, (statSync(file).size / 1e6) * HEAP_MB.perExtractMb)));
 
 /** Runs a step of stepProcess.js, and gives its result. `report(step, share)` follows its progress. */
 export async function runStep(step, input, report) {
   report(step, 0);
   const child = fork(new URL('stepProcess.js', import.meta.url), [step, JSON.stringify(input)], {
-    execArgv: [`--max-old-space-size=${HEAP_MB}`],
+    execArgv: [`--max-old-space-size=${heapMbFor(input.pbfFile)}`],
   });
   let outcome = {};
   child.on('message', (message) => (message.share ? report(step, message.share) : (outcome = message)));

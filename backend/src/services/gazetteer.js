@@ -50,21 +50,25 @@ export const citiesAround = (point, radiusM) =>
     .sort((a, b) => a.distanceM - b.distanceM);
 
 const AREA_CELLS_PER_DEGREE = 20;
-const AREA_REACH_M = 40_000;
+const AREA_REACH_M = { usual: 12_000, remote: 60_000 };
 
-function ownNameOfCountry(region) {
-  const { language } = new Intl.Locale('und', { region }).maximize();
-  return new Intl.DisplayNames(language, { type: 'region' }).of(region);
-}
+const ownCountryNames = new LRUCache({
+  max: 300,
+  memoMethod(region) {
+    const { language } = new Intl.Locale('und', { region }).maximize();
+    return new Intl.DisplayNames(language, { type: 'region' }).of(region);
+  },
+});
 
 const areas = new LRUCache({
   max: 2000,
   memoMethod(cell) {
     const [lat, lng] = cell.split(' ').map((steps) => steps / AREA_CELLS_PER_DEGREE);
-    const towns = citiesAround({ lat, lng }, AREA_REACH_M);
+    const near = citiesAround({ lat, lng }, AREA_REACH_M.usual);
+    const towns = near.length > 0 ? near : citiesAround({ lat, lng }, AREA_REACH_M.remote);
     if (towns.length === 0) return { towns, words: new Set() };
     const [{ id, countryCode }] = towns;
-    const words = foldText(`${query('areaById').get(id)} ${ownNameOfCountry(countryCode)}`).split(' ');
+    const words = foldText(`${query('areaById').get(id)} ${ownCountryNames.memo(countryCode)}`).split(' ');
     const largest = towns.reduce((a, b) => (b.population > a.population ? b : a));
     return { towns: [...towns.slice(0, 6), largest], countryCode, words: new Set(words) };
   },
@@ -80,12 +84,19 @@ export function townAt(point) {
   return areaAt(point).towns.toSorted((a, b) => remoteness(a) - remoteness(b))[0];
 }
 
-function matchesOf(prefix, areaWords) {
-  const candidates =
+// While the later words are typed, the first ones are asked for again with every key.
+const candidatesByPrefix = new LRUCache({
+  maxSize: 10_000,
+  sizeCalculation: (cities) => cities.length + 1,
+  memoMethod: (prefix) =>
     prefix.length >= FULL_SEARCH_FROM
       ? query('byPrefix').all({ prefix })
-      : [...query('byShortPrefix').all({ prefix }), ...citiesNamed(prefix).map((city) => ({ ...city, area: '' }))];
-  return candidates
+      : [...query('byShortPrefix').all({ prefix }), ...citiesNamed(prefix).map((city) => ({ ...city, area: '' }))],
+});
+
+function matchesOf(prefix, areaWords) {
+  return candidatesByPrefix
+    .memo(prefix)
     .filter(({ area }) => areaWords.every((word) => area.includes(` ${word}`)))
     .map(({ area: _area, ...city }) => city);
 }

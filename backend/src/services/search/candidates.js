@@ -10,15 +10,18 @@ const PLACE_TERMS = 3;
 const CITIES = 4;
 const BOOST = { place: 0.03, street: 0.01, cityByTenfoldPopulation: 0.06 };
 
-export const lookupOf = (term, withTypos) => ({
+// One Latin letter starts too many of the world's places and towns to say anything.
+const isOneLetter = (text) => /^\w$/.test(text);
+
+const lookupOf = (term, withTypos) => ({
   words: withTypos ? [...term.synonyms, ...term.typos()] : term.synonyms,
   prefix: term.isUnfinished ? term.word : undefined,
 });
 
 export async function placeCandidates(db, { terms, near, userId, withTypos }) {
-  const telling = terms.filter((term) => terms.length === 1 || term.word.length > 1).slice(0, PLACE_TERMS);
+  const telling = terms.filter(({ word }) => terms.length === 1 || word.length > 1).slice(0, PLACE_TERMS);
   if (telling.length === 0) return [];
-  const lookups = telling.map((term) => lookupOf(term, withTypos));
+  const lookups = telling.map((term) => (isOneLetter(term.word) ? { words: [term.word] } : lookupOf(term, withTypos)));
   return (await findPlacesByWords(db, { terms: lookups, near, userId, limit: PLACES })).map((place) => {
     const { id, osmId, name, address, lat, lng, type, category } = place;
     return {
@@ -64,7 +67,7 @@ export async function entryCandidates(server, { termSets, wholeNames = [], near,
 }
 
 export function cityCandidates(text) {
-  if (hasDigit(text)) return [];
+  if (hasDigit(text) || isOneLetter(text)) return [];
   // The gazetteer also knows a town by its names in other languages.
   const calledExactlyThat = new Set(citiesNamed(text).map(({ id }) => id));
   return searchCities(text, CITIES).map(({ id, name, region, country, lat, lng, population }) => {
