@@ -7,7 +7,7 @@ import { notMutedBy } from './mutes.js';
 const LAST_CHARACTER = '\u{10ffff}';
 const NEAR_DEGREES = 0.5;
 // A word as common as "cafe" is read only this far, beyond the area around the trip.
-const FAR_ROWS = 300;
+const FAR_ROWS = 150;
 
 export async function indexPlaces(db, places) {
   const rows = places
@@ -24,20 +24,28 @@ export async function reindexPlace(db, place) {
 }
 
 // One parameter for the whole list, so that the statement's text does not change with its length.
+// The subquery keeps PostgreSQL's planner from weighing each of several hundred typos.
 const isOneOf = (db, words) =>
-  isPostgres(db) ? sql`word = any(${words})` : sql`word in (select value from json_each(${JSON.stringify(words)}))`;
+  isPostgres(db)
+    ? sql`word = any(array(select unnest(${words}::text[])))`
+    : sql`word in (select value from json_each(${JSON.stringify(words)}))`;
 
-/** Visible places that have the most of `terms`, nearest first. A term is `{ words, prefix? }`. */
+/** Visible places that have the most of `terms`, nearest first. A term is `{ words, typos?, prefix? }`. */
 export function findPlacesByWords(db, { terms, near, limit, userId }) {
   const { lat, lng } = near ?? { lat: 0, lng: 0 };
-  const conditions = terms.flatMap(({ words, prefix }, term) => [
-    [term, isOneOf(db, words)],
-    ...(prefix ? [[term, sql`word > ${prefix} and word < ${prefix + LAST_CHARACTER}`]] : []),
-  ]);
   const isNear = sql`lat between ${lat - NEAR_DEGREES} and ${lat + NEAR_DEGREES}`;
-  const hits = conditions.flatMap(([term, condition]) => {
-    const rows = sql`select ${sql.lit(term)} as term, "placeId", lat, lng from "placeWords" where ${condition}`;
-    return [sql`${rows} and ${isNear}`, sql`select * from (${rows} limit ${sql.lit(FAR_ROWS)}) as far`];
+  const hits = terms.flatMap(({ words, typos, prefix }, term) => {
+    const rows = (condition) =>
+      sql`select ${sql.lit(term)} as term, "placeId", lat, lng from "placeWords" where ${condition}`;
+    const nearAndSomeFar = (condition) => [
+      sql`${rows(condition)} and ${isNear}`,
+      sql`select * from (${rows(condition)} limit ${sql.lit(FAR_ROWS)}) as far`,
+    ];
+    return [
+      ...nearAndSomeFar(isOneOf(db, words)),
+      ...(prefix ? nearAndSomeFar(sql`word > ${prefix} and word < ${prefix + LAST_CHARACTER}`) : []),
+      ...(typos?.length > 0 ? [rows(isOneOf(db, typos))] : []),
+    ];
   });
   const best = sql`(
     select "placeId" from (${sql.join(hits, sql` union all `)}) as hits group by "placeId"

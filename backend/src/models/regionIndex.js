@@ -17,7 +17,8 @@ const WORDS_PER_PREFIX = 16;
 
 const cellOf = (share) => Math.min(2 ** CURVE_ZOOM - 1, Math.floor(share * 2 ** CURVE_ZOOM));
 
-export const curvePosition = ({ lat, lng }) => zxyToTileId(CURVE_ZOOM, cellOf((lng + 180) / 360), cellOf((lat + 90) / 180));
+export const curvePosition = ({ lat, lng }) =>
+  zxyToTileId(CURVE_ZOOM, cellOf((lng + 180) / 360), cellOf((lat + 90) / 180));
 
 export const rowOf = (lat) => Math.floor(lat * ROWS_PER_DEGREE);
 
@@ -29,7 +30,9 @@ export function openRegionIndex(path) {
   const outward = (table, comparison, order) => `select * from (select rowid from ${table}
     where ${table} match :match and rowid ${comparison} :position order by rowid ${order} limit ${MATCHES_EACH_WAY})`;
   const matchingIn = (table) =>
-    file.prepare(`select * from entries where id in (${outward(table, '>=', 'asc')} union all ${outward(table, '<', 'desc')})`);
+    file.prepare(
+      `select * from entries where id in (${outward(table, '>=', 'asc')} union all ${outward(table, '<', 'desc')})`,
+    );
   const byTable = Object.fromEntries(WORD_TABLES.map((table) => [table, matchingIn(table)]));
   const knownWords = file.prepare('select word from json_each(?) cross join words on word = value').pluck();
   const completions = file.prepare(`select word, sum(uses) over () as total from words
@@ -50,7 +53,7 @@ export function openRegionIndex(path) {
   const choicesByTerm = new WeakMap();
   function choicesFor(term) {
     if (!choicesByTerm.has(term)) {
-      const words = knownWords.all(JSON.stringify(term.words)).map(quoted);
+      const words = knownWords.all(JSON.stringify([...term.words, ...term.typos])).map(quoted);
       choicesByTerm.set(term, [...words, ...(term.prefix ? completionsOf(term.prefix) : [])].join(' OR '));
     }
     return choicesByTerm.get(term);
@@ -60,7 +63,7 @@ export function openRegionIndex(path) {
   const positionOf = (near) => BigInt(near ? curvePosition(near) : 0);
 
   return {
-    /** Entries near a point that have, for every term, one of its `words` or a word that starts with its `prefix`. */
+    /** Entries near a point that have, for every term, one of its `words` or `typos`, or a word that starts with its `prefix`. */
     matching(table, terms, near) {
       const choices = terms.map(choicesFor);
       if (choices.includes('')) return [];

@@ -14,7 +14,8 @@ const BOOST = { place: 0.03, street: 0.01, cityByTenfoldPopulation: 0.06 };
 const isOneLetter = (text) => /^\w$/.test(text);
 
 const lookupOf = (term, withTypos) => ({
-  words: withTypos ? [...term.synonyms, ...term.typos()] : term.synonyms,
+  words: term.synonyms,
+  typos: withTypos ? [...term.typos()] : [],
   prefix: term.isUnfinished ? term.word : undefined,
 });
 

@@ -4,8 +4,8 @@ import { cityCandidates, entryCandidates, placeCandidates } from './candidates.j
 import { parseQuery } from './query.js';
 import { distanceCost, matchOf } from './ranking.js';
 
-// Past this score, looking harder would find nothing better.
-const GOOD_SCORE = 0.8;
+// With a complete match of this score, the wider search would find nothing better.
+const SCORE_TO_SKIP = { typos: 0.8, thinning: 0.55 };
 // A loose match is worth showing only when it is near.
 const LOOSE = { matchBelow: 0.68, minScore: 0.35 };
 const SAME_VENUE_WITHIN_M = 80;
@@ -57,18 +57,20 @@ export async function rankedMatches(server, text, { near, userId, typing, limit 
       if (fit.match >= LOOSE.matchBelow || (fit.match > 0 && score >= LOOSE.minScore))
         found.set(candidate.key, Object.assign(candidate, fit, { score }));
     }
-    return [...found.values()].some(({ isComplete, score }) => isComplete && score >= GOOD_SCORE);
   }
+
+  const hasAnswer = (minScore) => [...found.values()].some(({ isComplete, score }) => isComplete && score >= minScore);
 
   async function look(wholeNames, withTypos) {
     const places = await placeCandidates(server.db, { terms, near, userId, withTypos });
     const entries = await entryCandidates(server, { termSets: [terms], wholeNames, near, withTypos });
-    return rank([...places, ...entries], withTypos);
+    rank([...places, ...entries], withTypos);
   }
 
   rank(cityCandidates(text), false);
-  const isAnswered = (await look([query.whole], false)) || (await look([...query.wholeTypos()], true));
-  if (!isAnswered && terms.length > 1) {
+  await look([query.whole], false);
+  if (!hasAnswer(SCORE_TO_SKIP.typos)) await look([...query.wholeTypos()], true);
+  if (!hasAnswer(SCORE_TO_SKIP.thinning) && terms.length > 1) {
     const focus = focusOf(terms, near);
     if (focus !== near) rank(await placeCandidates(server.db, { terms, near: focus, userId }), true);
     rank(await entryCandidates(server, { termSets: thinnedSets(terms), near: focus, withTypos: true }), true);
