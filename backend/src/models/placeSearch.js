@@ -6,7 +6,7 @@ import { prepared } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';
 import { stripTable, stripsAround } from './nearby.js';
 
-const FIRST_REACH_M = 700;
+const FIRST_REACH_M = 300;
 const FINEST_STEP_M = 50;
 
 const oneOf = (db, column, json) =>
@@ -36,6 +36,8 @@ async function findEnough(read, { near, radiusM, limit }) {
   let [tooFewM, tooManyM, reachM, cap] = [0, null, Math.min(FIRST_REACH_M, radiusM), 200 + limit * 4];
   for (;;) {
     const rows = await read(reachM, cap);
+    // At the density seen so far, this much wider holds half as many again as are needed.
+    const growth = Math.min(4, Math.max(1.3, Math.sqrt((1.5 * limit) / rows.length)));
     if (rows.length === cap) tooManyM = reachM;
     else {
       const found = rows
@@ -44,7 +46,7 @@ async function findEnough(read, { near, radiusM, limit }) {
       if (found.length >= limit || reachM === radiusM) return found;
       tooFewM = reachM;
     }
-    if (tooManyM === null) reachM = Math.min(reachM * 3, radiusM);
+    if (tooManyM === null) reachM = Math.min(reachM * growth, radiusM);
     else if (tooManyM - tooFewM > FINEST_STEP_M) reachM = (tooFewM + tooManyM) / 2;
     else [reachM, tooManyM, cap] = [tooManyM, null, cap * 4];
   }

@@ -106,7 +106,7 @@ export function ResultList({ bottom, ...results }) {
           <Text variant="meta" style={styles.grow}>
             {t('explore.follow', { name: area.name })}
           </Text>
-          <FollowCityButton cityId={area.cityId} />
+          <FollowCityButton cityId={area.cityId} style={styles.follow} />
         </Row>
       )}
       <Results {...results} />
@@ -132,4 +132,5 @@ export function ResultList({ bottom, ...results }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md, paddingTop: space.xs, gap: space.md },
   grow: { flex: 1 },
+  follow: { maxWidth: '60%' },
 });

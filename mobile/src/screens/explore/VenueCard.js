@@ -57,7 +57,6 @@ export function VenueCard({ place }) {
   );
 }
 
-// The map takes no touches, so that a swipe over it scrolls the page.
 const styles = StyleSheet.create({
-  map: { height: 180, borderRadius: radius.field, overflow: 'hidden', pointerEvents: 'none' },
+  map: { height: 180, borderRadius: radius.field, overflow: 'hidden' },
 });
