@@ -27,6 +27,10 @@ const SUITES = {
 // Slow, so they run only when named, as .ci/run does.
 const RELEASE_SUITES = {
   phones: () => runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', '.expo/export', ...(process.arch === 'arm64' ? ['--no-bytecode'] : [])]),
+  cluster() {
+    if (!process.env.TEST_DATABASE_URL) throw new Error('Two servers need PostgreSQL. Set TEST_DATABASE_URL.');
+    runTool('@playwright/test', 'playwright', ['test', '--grep', 'acceptance']);
+  },
   package: () => nodeTests('e2e/package'),
 };
 const ALL = { ...SUITES, ...RELEASE_SUITES };

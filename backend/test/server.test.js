@@ -5,6 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import pino from 'pino';
 import supertest from 'supertest';
+import { seedSamples } from '../src/seed/samples.js';
 import { createTrip, PASSWORD, startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
 import { CLI } from './support/process.js';
@@ -60,4 +61,15 @@ test('the OpenAPI file describes calls from their schemas', async (t) => {
   const { paths } = (await (await startApi(t)).anonymous.raw.get('/openapi.json')).body;
   assert.equal(paths['/trips'].post.requestBody.content['application/json'].schema.properties.title.maxLength, 80);
   assert.deepEqual(Object.keys(paths['/stops/{id}']).sort(), ['delete', 'patch']);
+});
+
+test('the demo content is added once, and all of it says that it is a sample', async (t) => {
+  const api = await startApi(t, { starterPlaces: true });
+  await seedSamples(api.server);
+  await seedSamples(api.server);
+  const user = await api.user();
+  for (const list of ['/events', '/truck-stops', '/community/trips']) {
+    const { items } = await user.get(list, { near: '41.89,12.51' });
+    assert.deepEqual(items.map((item) => (item.title ?? item.truckName).slice(0, 7)), ['Sample:']);
+  }
 });

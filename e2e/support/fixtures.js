@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from '../../backend/test/support/api.js';
 import { apiClient } from '../../backend/test/support/client.js';
-import { spawnServer } from '../../backend/test/support/process.js';
 import { createSandbox } from '../../backend/test/support/sandbox.js';
 import { addDays, deviceDate } from '../../domain/dates.js';
+import { startServers } from './servers.js';
 
 export { addStop, createTrip, PASSWORD, ROME, titlesByDay } from '../../backend/test/support/api.js';
 export { expect };
@@ -47,11 +47,11 @@ export const test = base.extend({
   server: [
     async ({ browserName: _browserName }, use) => {
       const sandbox = await createSandbox();
-      let running = await spawnServer(sandbox.env);
+      let running = await startServers(sandbox.env);
       const env = { ...sandbox.env, PORT: new URL(running.url).port };
       async function restart() {
         await running.stop();
-        running = await spawnServer(env);
+        running = await startServers(env);
       }
       await use({ url: running.url, env, restart });
       await running.stop();
