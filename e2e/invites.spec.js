@@ -1,7 +1,7 @@
 import { addStop, button, createTrip, expect, field, PASSWORD, test, text } from './support/fixtures.js';
 import { addStopInApp, invite, sharedTrip } from './support/sharing.js';
 
-test('check 3: a free owner’s fifth invite is blocked with an upgrade prompt', async ({ account, phone }) => {
+test('acceptance 3: a free owner’s fifth invite is blocked with an upgrade prompt', async ({ account, phone }) => {
   const { maria, trip } = await sharedTrip(account);
   await invite(maria, trip, { label: 'Grandma' });
   const page = await phone(maria, `/trips/${trip.id}/members`);
@@ -22,7 +22,7 @@ test('check 3: a free owner’s fifth invite is blocked with an upgrade prompt',
   await expect(text(page, 'Invite for Uncle Joe')).toBeVisible();
 });
 
-test('check 4: a companion joins from the link in 1 tap, and their stop reaches the owner within 10 s', async ({
+test('acceptance 4: a companion joins from the link in 1 tap, and their stop reaches the owner within 10 s', async ({
   account,
   phone,
 }) => {

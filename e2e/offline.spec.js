@@ -20,7 +20,7 @@ async function signIn(page, { email }) {
   await button(page, 'Sign in').click();
 }
 
-test('check 10: a trip that was never opened starts cold in airplane mode, and its edit syncs on reconnecting', async ({
+test('acceptance 10: a trip that was never opened starts cold in airplane mode, and its edit syncs on reconnecting', async ({
   account,
   phone,
 }) => {

@@ -2,7 +2,7 @@ import { addStop, button, expect, field, test, text, titlesByDay } from './suppo
 import { stopRow } from './support/itinerary.js';
 import { sharedTrip } from './support/sharing.js';
 
-test('check 5: a viewer has no way to add or change a stop, until the owner makes them an editor', async ({
+test('acceptance 5: a viewer has no way to add or change a stop, until the owner makes them an editor', async ({
   account,
   phone,
 }) => {
