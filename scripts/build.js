@@ -1,3 +1,3 @@
 import { build } from './buildSteps.js';
 
-await build({ except: process.argv.includes('--no-web') ? ['web'] : [] });
+await build({ web: !process.argv.includes('--no-web') });

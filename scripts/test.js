@@ -26,7 +26,17 @@ const SUITES = {
 
 // Slow, so they run only when named, as .ci/run does.
 const RELEASE_SUITES = {
-  phones: () => runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', '.expo/export', ...(process.arch === 'arm64' ? ['--no-bytecode'] : [])]),
+  phones: () =>
+    runExpo([
+      'export',
+      '--platform',
+      'ios',
+      '--platform',
+      'android',
+      '--output-dir',
+      '.expo/export',
+      ...(process.arch === 'arm64' ? ['--no-bytecode'] : []),
+    ]),
   cluster() {
     if (!process.env.TEST_DATABASE_URL) throw new Error('Two servers need PostgreSQL. Set TEST_DATABASE_URL.');
     runTool('@playwright/test', 'playwright', ['test', '--grep', 'acceptance']);
@@ -43,7 +53,7 @@ if (!chosen.every((name) => name in ALL)) {
 
 await installPackages();
 ensureProgram(FFMPEG);
-await build({ except: chosen.every((name) => ['lint', 'domain', 'app'].includes(name)) ? ['web'] : [] });
+await build();
 for (const name of chosen) {
   console.log(`\n── ${name} ──`);
   ALL[name]();

@@ -1,6 +1,7 @@
 import { cardOf, presentCard } from '../../../domain/communityCard.js';
 import { itineraryOf, stopsOfSnapshot } from '../../../domain/publishing.js';
 import { ApiError } from '../http/errors.js';
+import { publicOrigin } from '../http/publicOrigin.js';
 import { findPublicPlaces, findPublished, listCards } from '../models/publications.js';
 import { presentPlace } from './placeView.js';
 
@@ -12,8 +13,7 @@ export async function findVisiblePublication(db, id, viewer) {
 
 export const notPublished = () => new ApiError(404, 'not_found', 'This trip is not published, or no longer is.');
 
-export const publicLink = ({ server, req }, id) =>
-  new URL(`/community/${id}`, server.settings.publicUrl ?? `${req.protocol}://${req.host}`).href;
+export const publicLink = (context, id) => `${publicOrigin(context)}/community/${id}`;
 
 // A place under review shows nothing of its own, least of all its gluten claim.
 const publicPlace = (place) =>
