@@ -43,13 +43,13 @@ export async function buildRegion({ file, folder, cutTo, date, previous, report 
 
   const withInfo = !statedDate;
   const cutFile = path.join(folder, 'cut.osm.pbf');
-  const cutting = { pbfFile: file, outFile: cutFile, box, maxBytes: MAX_EXTRACT_BYTES, withInfo };
+  const cutting = { pbfFile: file, outFile: cutFile, box: cutTo, maxBytes: MAX_EXTRACT_BYTES, withInfo };
   const cut = cutTo && (await runStep('cut', cutting, report));
   const pbfFile = cut ? cutFile : file;
 
-  const found = await runStep('search', { pbfFile, folder, box, withInfo }, report);
+  const found = await runStep('search', { pbfFile, folder, box: cutTo, statedBox: box, withInfo }, report);
   const dataDate = checkedDate(statedDate ?? dayOf((cut || found).newestEditMs), previous);
-  await runStep('tiles', { pbfFile, outFile: path.join(folder, REGION_FILES.tiles), box }, report);
+  await runStep('tiles', { pbfFile, outFile: path.join(folder, REGION_FILES.tiles), box: found.box }, report);
   const hasRoads = await runStep('roads', { pbfFile, folder }, report);
   await rm(cutFile, { force: true });
   return { box: found.box, dataDate, hasSearch: true, hasRoads, counts: found.counts };

@@ -2,14 +2,22 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { OperatorError } from '../http/errors.js';
 import { writeSearchIndex } from '../models/regionIndexWriter.js';
-import { boxOfMost, overlapOf } from './boxes.js';
+import { boxOfMost, overlapOf, stretchBox } from './boxes.js';
 import { REGION_FILES } from './catalog.js';
 import { readEntries } from './extract/readEntries.js';
 
 const READING_SHARE = 0.7;
 
+/** Some tools write more than the header's box says, so it is widened to hold every address. */
+function coveredBox(entries, statedBox) {
+  if (!statedBox) return boxOfMost(entries);
+  const box = { ...statedBox };
+  for (const { kind, lat, lng } of entries) if (kind === 'address') stretchBox(box, lat, lng);
+  return box;
+}
+
 /** Writes a region's search index and its gluten listings, and says what the extract holds. */
-export function buildSearch({ folder, onProgress, ...source }) {
+export function buildSearch({ folder, statedBox, onProgress, ...source }) {
   const { entries, listings, extent, newestEditMs, wayCount } = readEntries({
     ...source,
     onProgress: (share) => onProgress(share * READING_SHARE),
@@ -22,5 +30,5 @@ export function buildSearch({ folder, onProgress, ...source }) {
 
   const counts = { poi: 0, street: 0, address: 0, listing: listings.length };
   for (const { kind } of entries) counts[kind] += 1;
-  return { counts, box: overlapOf(source.box ?? boxOfMost(entries), extent) ?? extent, newestEditMs };
+  return { counts, box: overlapOf(coveredBox(entries, statedBox), extent) ?? extent, newestEditMs };
 }

@@ -9,7 +9,7 @@ const NUMBER_FIRST = new Set('US CA GB IE AU NZ FR MC LU ZA IN SG MY PH VI PR'.s
 // Things of one name and kind that are closer than this are one thing, mapped in pieces or twice.
 const SAME_WITHIN_M = { street: 1500, address: 150, poi: 40 };
 const CELL_DEGREES = 0.1;
-const MAX_NUMBERS_PER_BUILDING = 8;
+const MAX_NUMBERS_PER_BUILDING = 40;
 
 const toPoint = (lng, lat) => ({ lat: lat / UNITS_PER_DEGREE, lng: lng / UNITS_PER_DEGREE });
 
