@@ -11,6 +11,10 @@ export function openSqliteHandle(file) {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Savepoints would otherwise journal to a temporary file.
+  database.pragma('temp_store = MEMORY');
+  // Edits rewrite the same few pages, so rarer checkpoints copy far less. The log stays near 16 MB.
+  database.pragma('wal_autocheckpoint = 4000');
 
   const statements = new LRUCache({
     max: 500,

@@ -13,25 +13,18 @@ export async function runOnce(context, write) {
     throw invalidField('Idempotency-Key', `An Idempotency-Key can have at most ${MAX_KEY_LENGTH} characters.`);
 
   const request = `${req.method} ${req.path}`;
-  function replay(reply) {
-    if (reply.request !== request)
-      throw new ApiError(409, 'key_reused', 'That Idempotency-Key was used for another request.');
-    return new Serialized(reply.json);
-  }
-
-  const earlier = await findReply(db, { userId: user.id, key });
-  if (earlier) return replay(earlier);
   try {
     return await db.transaction().execute(async (trx) => {
-      const inTransaction = { ...context, db: trx };
-      const json = toJson(await write(inTransaction));
+      const json = toJson(await write({ ...context, db: trx }));
       await saveReply(trx, { userId: user.id, key, request, json, createdAt: at });
       return new Serialized(json);
     });
   } catch (error) {
-    // A twin of this request may have committed while this one waited for its turn.
-    const twin = await findReply(db, { userId: user.id, key });
-    if (twin) return replay(twin);
-    throw error;
+    // A repeat always ends here, rolled back: either the write refused it or its key was taken.
+    const first = await findReply(db, { userId: user.id, key });
+    if (!first) throw error;
+    if (first.request !== request)
+      throw new ApiError(409, 'key_reused', 'That Idempotency-Key was used for another request.');
+    return new Serialized(first.json);
   }
 }
