@@ -207,6 +207,20 @@ test('the feed filters, sorts, pages, and tells a failure from an empty list', a
   await expect(text(page, 'No trips match')).toHaveCount(0);
 });
 
+test('a city’s page shows its trips, and See all keeps to that city', async ({ account, phone }) => {
+  const word = uniqueWord();
+  const owner = await account('Olivia', { plus: true });
+  const trip = await createTrip(owner, { title: word, cityId: '2147714', destinationCity: 'Sydney' });
+  await addStop(owner, trip, 0);
+  await owner.post(`/trips/${trip.id}/publish`);
+
+  const page = await phone(await account(), '/cities/2147714');
+  await expect(button(page, new RegExp(word))).toBeVisible();
+  await button(page, 'See all community trips').click();
+  await expect(button(page, 'Remove filter: Sydney')).toBeVisible();
+  await expect(button(page, /\d stops?/)).toHaveText([new RegExp(word)]);
+});
+
 test('deleting an account names its shared trips and needs the password', async ({ account, phone }) => {
   const { owner, trip, shared } = await publishedTrip(account, 'Family reunion');
   const friend = await account();
