@@ -3,16 +3,16 @@ import { timeOfWall, wallAt } from '../../../domain/wallClock.js';
 import { bearerToken } from '../middleware/authenticate.js';
 import { findAlerts } from '../models/alerts.js';
 import { findQuietHours } from '../models/alertSettings.js';
-import { deleteFromOutbox, listOutbox, saveDevice } from '../models/push.js';
+import { deleteFromOutbox, deviceIdOf, listOutbox, saveDevice } from '../models/push.js';
 import { sessionIdOf } from '../models/sessions.js';
 import { updateUser } from '../models/users.js';
 import { presentAlerts } from '../services/alerts/alertView.js';
 
-const deviceIdOf = (req) => sessionIdOf(bearerToken(req));
+const signInOf = ({ req, user }) => ({ userId: user.id, sessionId: sessionIdOf(bearerToken(req)) });
 
 export async function register({ db, req, user, body }) {
   await updateUser(db, user.id, { pushToken: body.token });
-  await saveDevice(db, { id: deviceIdOf(req), userId: user.id, token: body.token });
+  await saveDevice(db, { ...signInOf({ req, user }), token: body.token });
 }
 
 async function isQuietNow({ db, user, now }) {
@@ -23,17 +23,18 @@ async function isQuietNow({ db, user, now }) {
 const isStillNews = ({ read, status }) => !read && (status === 'current' || status === 'changed');
 
 export async function outbox(context) {
-  const { db, req, user, now } = context;
-  const refIds = await listOutbox(db, deviceIdOf(req));
+  const { db, user, now } = context;
+  const deviceId = deviceIdOf(signInOf(context));
+  const refIds = await listOutbox(db, deviceId);
   const reply = { registered: refIds !== null, items: [], next: null };
   if (!refIds?.length || (await isQuietNow(context))) return reply;
 
   const alerts = await presentAlerts(db, await findAlerts(db, user.id, refIds), now);
   const stale = alerts.filter((alert) => !isStillNews(alert)).map((alert) => alert.refId);
-  if (stale.length > 0) await deleteFromOutbox(db, deviceIdOf(req), stale);
+  if (stale.length > 0) await deleteFromOutbox(db, deviceId, stale);
   return { ...reply, items: alerts.filter(isStillNews) };
 }
 
-export async function acknowledge({ db, req, body }) {
-  if (body.ids.length > 0) await deleteFromOutbox(db, deviceIdOf(req), body.ids);
+export async function acknowledge({ db, req, user, body }) {
+  if (body.ids.length > 0) await deleteFromOutbox(db, deviceIdOf(signInOf({ req, user })), body.ids);
 }

@@ -25,14 +25,16 @@ export async function up(db) {
     .where('waitsBehind', 'is not', null)
     .execute();
 
-  // A device has its session's id, so signing out takes it and its outbox away.
+  // A device belongs to its session, so signing out takes it and its outbox away.
   await db.schema
     .createTable('pushDevices')
-    .addColumn('id', text, (column) => ownedBy('sessions')(column.primaryKey()))
+    .addColumn('id', text, primaryKey)
+    .addColumn('sessionId', text, ownedBy('sessions'))
     .addColumn('userId', text, ownedBy('users'))
     .addColumn('token', text, required)
     .execute();
   await addIndex(db, 'pushDevices', ['userId', 'id']);
+  await addIndex(db, 'pushDevices', ['sessionId']);
 
   await db.schema
     .createTable('pushOutbox')

@@ -1,8 +1,12 @@
 import { sql } from 'kysely';
 import { prepared } from '../db/prepared.js';
 
+/** The user's id leads, so that a fan-out, which goes in user order, writes to neighbouring pages of the outbox. */
+export const deviceIdOf = ({ userId, sessionId }) => `${userId} ${sessionId.slice(0, 16)}`;
+
 /** A token names one device, so an earlier session that registered it stops getting its alerts. */
-export async function saveDevice(db, { id, userId, token }) {
+export async function saveDevice(db, { userId, sessionId, token }) {
+  const id = deviceIdOf({ userId, sessionId });
   await db
     .deleteFrom('pushDevices')
     .where('userId', '=', userId)
@@ -11,7 +15,7 @@ export async function saveDevice(db, { id, userId, token }) {
     .execute();
   await db
     .insertInto('pushDevices')
-    .values({ id, userId, token })
+    .values({ id, userId, sessionId, token })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ token }))
     .execute();
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '../../../domain/dates.js';
 import { inChunks } from '../../src/db/columns.js';
+import { deviceIdOf } from '../../src/models/push.js';
 import { findCity } from '../../src/services/gazetteer.js';
 import { ROME } from './api.js';
 
@@ -51,10 +52,10 @@ export async function insertFollowers(db, count) {
       createdAt,
     }),
     wishlistCities: ({ userId }) => ({ id: userId, userId, ...rome, createdAt }),
-    sessions: ({ userId, deviceId }) => ({ id: deviceId, userId, createdAt }),
-    pushDevices: ({ userId, deviceId }) => ({ id: deviceId, userId, token: deviceId }),
+    sessions: ({ userId, sessionId }) => ({ id: sessionId, userId, createdAt }),
+    pushDevices: (person) => ({ id: deviceIdOf(person), ...person, token: person.sessionId }),
   };
-  const people = Array.from({ length: count }, () => ({ userId: randomUUID(), deviceId: randomUUID() }));
+  const people = Array.from({ length: count }, () => ({ userId: randomUUID(), sessionId: randomUUID() }));
   await db.transaction().execute(async (trx) => {
     for (const [table, rowOf] of Object.entries(rowsOf))
       for (const chunk of inChunks(people)) await trx.insertInto(table).values(chunk.map(rowOf)).execute();
