@@ -39,7 +39,7 @@ export function findPlacesByWords(db, { terms, near, limit, userId }) {
       sql`select ${sql.lit(term)} as term, "placeId", lat, lng from "placeWords" where ${condition}`;
     const nearAndSomeFar = (condition) => [
       sql`${rows(condition)} and ${isNear}`,
-      sql`select * from (${rows(condition)} limit ${sql.lit(FAR_ROWS)}) as far`,
+      sql`select * from (${rows(condition)} order by word limit ${sql.lit(FAR_ROWS)}) as far`,
     ];
     return [
       ...nearAndSomeFar(isOneOf(db, words)),
@@ -51,10 +51,11 @@ export function findPlacesByWords(db, { terms, near, limit, userId }) {
     select "placeId" from (${sql.join(hits, sql` union all `)}) as hits group by "placeId"
     order by count(distinct term) desc, min(abs(lat - ${lat}) + abs(lng - ${lng}) * ${Math.cos((lat * Math.PI) / 180)})
     limit ${limit})`;
+  // Left to join, PostgreSQL may read every place.
   return db
     .selectFrom('places')
     .selectAll()
-    .where('id', 'in', best)
+    .where(isPostgres(db) ? sql`id = any(array${best})` : sql`id in ${best}`)
     .where('source', '!=', 'user')
     .where('hidden', '=', false)
     .$if(Boolean(userId), (query) => query.where(notMutedBy(userId, 'places.createdBy')))
