@@ -1,1 +1,46 @@
-export const BackUpPhotos = () => null;
+import { useEffect } from 'react';
+import { removeCopiesExcept } from '../api/media';
+import { closeOwnPhotos, openOwnPhotos, useOwnPhotos } from '../store/photos';
+import { useIsPlus, useSession } from '../store/session';
+import { readTrip, tripActions, useCachedTripCards } from '../sync';
+import { backUpDuePhotos } from './photoBackup';
+
+const CHECK_EVERY_MS = 1000;
+
+export function BackUpPhotos() {
+  const userId = useSession((session) => session.user?.id);
+  const isPlus = useIsPlus();
+  const cards = useCachedTripCards();
+
+  useEffect(() => {
+    if (!userId) return undefined;
+    openOwnPhotos(userId).catch(console.warn);
+    return () => {
+      closeOwnPhotos();
+      removeCopiesExcept([]).catch(console.warn);
+    };
+  }, [userId]);
+
+  useEffect(() => {
+    if (!cards) return;
+    removeCopiesExcept(cards.map((card) => card.id)).catch(console.warn);
+    // Past trips are not kept fresh, so a first acceptance would go unnoticed there. A failure is tried with the next list.
+    const waiting = useOwnPhotos.getState().photos.filter((photo) => photo.backupState === 'local');
+    for (const { id, revision } of cards)
+      if (waiting.some((photo) => photo.tripId === id) && !(readTrip(id)?.revision >= revision))
+        tripActions.refreshTrip(id).catch(() => null);
+  }, [cards]);
+
+  useEffect(() => {
+    if (!isPlus) return undefined;
+    let running = null;
+    const check = () =>
+      (running ??= backUpDuePhotos('plus')
+        .catch(console.warn)
+        .finally(() => (running = null)));
+    const timer = setInterval(check, CHECK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [isPlus]);
+
+  return null;
+}

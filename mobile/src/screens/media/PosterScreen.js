@@ -1,0 +1,118 @@
+import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { hasLocation } from '../../../../domain/geo.js';
+import { homeOf, isMasked } from '../../../../domain/masking.js';
+import { PHOTO_LIMITS } from '../../../../domain/photos.js';
+import { api } from '../../api/client';
+import { photoQuery } from '../../api/media';
+import { useKeptQuery } from '../../api/useKeptQuery';
+import { Button, Card, Notice, Page, Text, toast, toastError } from '../../components';
+import { t } from '../../i18n';
+import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
+import { shareFile } from '../../services/shareFile';
+import { useUser } from '../../store/session';
+import { space } from '../../theme';
+import { PhotoGrid } from './PhotoGrid';
+import { fitFrame } from './poster/mapFrame';
+import { loadMapShapes } from './poster/mapShapes';
+import { Poster, POSTER_MARGIN } from './poster/Poster';
+import { PosterMap } from './poster/PosterMap';
+import { TripPage } from './TripPage';
+import { photosAt, useTripPhotos } from './tripPhotos';
+import { usePhotoChoice } from './usePhotoChoice';
+
+const MAX_WIDTH = 420;
+
+/** The stops that publishing would show. Only the owner can read their own choices of what to mask. */
+function useShownStops(trip) {
+  const home = homeOf(useUser() ?? {});
+  const { data: masks = {} } = useKeptQuery({
+    keepAs: `masks:${trip.id}`,
+    queryKey: ['poster-masks', trip.id],
+    queryFn: async () => (await api.get(`/trips/${trip.id}/publish`)).choices.masks,
+    enabled: trip.role === 'owner',
+  });
+  return trip.stops.filter((stop) => !isMasked(stop, { masks, home, places: trip.places }));
+}
+
+function PosterMaker({ trip }) {
+  const poster = useRef(null);
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * space.md);
+  const shown = useShownStops(trip);
+  const photos = photosAt(shown, useTripPhotos(trip));
+  const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perPoster);
+  const images = useQueries({ queries: chosen.map((photo) => photoQuery(photo, 'small')) });
+
+  const pinned = shown.filter(hasLocation);
+  const points = pinned.length > 0 ? pinned : [trip].filter(hasLocation);
+  const mapWidth = width - 2 * POSTER_MARGIN;
+  const frame =
+    points.length > 0 && fitFrame(points, mapWidth, Math.round(mapWidth * (chosen.length > 0 ? 0.85 : 1.15)));
+  const shapes = useQuery({
+    queryKey: ['poster-map', frame],
+    queryFn: () => loadMapShapes(frame),
+    enabled: Boolean(frame),
+    gcTime: 0,
+  });
+
+  const exporting = useMutation({
+    async mutationFn(deliver) {
+      const uri = await captureRef(poster, { format: 'png' }).catch(() =>
+        Promise.reject(new Error(t('media.poster.failed'))),
+      );
+      return deliver({ uri, name: `${trip.title}.png`, mimeType: 'image/png' });
+    },
+    onSuccess: (message) => message && toast(message),
+    onError: toastError,
+  });
+  const busy = exporting.isPending || shapes.isLoading || images.some((image) => image.isLoading);
+  const maskedCount = trip.stops.length - shown.length;
+  const footer = (
+    <>
+      <Button
+        busy={busy}
+        title={t(HAS_PHOTO_LIBRARY ? 'media.poster.save' : 'media.poster.download')}
+        onPress={() => exporting.mutate(saveImage)}
+      />
+      {HAS_PHOTO_LIBRARY && (
+        <Button
+          kind="soft"
+          disabled={busy}
+          title={t('media.poster.share')}
+          onPress={() => exporting.mutate(shareFile)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Page title={t('media.poster.title')} footer={footer}>
+      <View style={{ alignItems: 'center' }}>
+        <Poster
+          ref={poster}
+          trip={trip}
+          width={width}
+          map={frame && <PosterMap frame={frame} stops={pinned} shapes={shapes.data} />}
+          photoUris={images.map((image) => image.data).filter(Boolean)}
+        />
+      </View>
+      <Notice message={maskedCount > 0 && t('media.poster.masked', { count: maskedCount })} />
+      {photos.length > 0 && (
+        <Card>
+          <Text variant="heading">{t('media.poster.choose', { count: PHOTO_LIMITS.perPoster })}</Text>
+          <PhotoGrid photos={photos} chosenIds={chosenIds} onPress={toggle} />
+        </Card>
+      )}
+    </Page>
+  );
+}
+
+export default function PosterScreen({ route }) {
+  return (
+    <TripPage tripId={route.params.tripId} title={t('media.poster.title')}>
+      {(trip) => <PosterMaker trip={trip} />}
+    </TripPage>
+  );
+}

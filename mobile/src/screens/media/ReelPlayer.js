@@ -1,0 +1,30 @@
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { StyleSheet } from 'react-native';
+import { useReelVideo } from '../../api/media';
+import { Button, Loaded, toastError } from '../../components';
+import { t } from '../../i18n';
+import { shareFile } from '../../services/shareFile';
+import { radius } from '../../theme';
+
+function Video({ uri }) {
+  const player = useVideoPlayer(uri);
+  return <VideoView player={player} aria-label={t('media.reel.player')} style={styles.video} />;
+}
+
+export const ReelPlayer = ({ reel, title }) => (
+  <Loaded query={useReelVideo(reel)}>
+    {(uri) => (
+      <>
+        <Video uri={uri} />
+        <Button
+          title={t('media.reel.share')}
+          onPress={() => shareFile({ name: `${title}.mp4`, mimeType: 'video/mp4', uri }).catch(toastError)}
+        />
+      </>
+    )}
+  </Loaded>
+);
+
+const styles = StyleSheet.create({
+  video: { alignSelf: 'center', width: 270, height: 480, borderRadius: radius.card, overflow: 'hidden' },
+});

@@ -1,0 +1,114 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { can } from '../../../../domain/permissions.js';
+import { PHOTO_LIMITS } from '../../../../domain/photos.js';
+import { isBeingMade, startReel, useLatestReel } from '../../api/media';
+import { Button, Card, confirm, Notice, Page, Placeholder, Text } from '../../components';
+import { t } from '../../i18n';
+import { flushQueue } from '../../sync';
+import { radius, themedStyles } from '../../theme';
+import { PhotoGrid } from './PhotoGrid';
+import { ReelPlayer } from './ReelPlayer';
+import { TripPage } from './TripPage';
+import { photosAt, useTripPhotos } from './tripPhotos';
+import { usePhotoChoice } from './usePhotoChoice';
+
+function Progress({ state, progress = 0 }) {
+  const styles = useStyles();
+  const percent = Math.round(progress * 100);
+  return (
+    <Card>
+      <Text variant="heading">{t(`media.reel.${state}`)}</Text>
+      <View
+        role="progressbar"
+        aria-label={t('media.reel.title')}
+        aria-valuenow={percent}
+        aria-valuemax={100}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { width: `${Math.max(3, percent)}%` }]} />
+      </View>
+      <Text variant="meta">{t(state === 'sending' ? 'media.reel.stay' : 'media.reel.canLeave')}</Text>
+    </Card>
+  );
+}
+
+function Reel({ trip }) {
+  const queryClient = useQueryClient();
+  const { data: reel, error: pollError } = useLatestReel(trip.id);
+  const [setAsideId, setAside] = useState(null);
+  const photos = photosAt(
+    trip.stops.filter((stop) => stop.visited),
+    useTripPhotos(trip),
+  );
+  const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perReel);
+  const send = useMutation({
+    mutationFn: () => flushQueue().then(() => startReel(trip.id, chosen)),
+    onSuccess: (started) => queryClient.setQueryData(['reel', trip.id], started),
+  });
+
+  async function make() {
+    const count = chosen.filter((photo) => photo.backupState !== 'backed_up').length;
+    const consent = {
+      title: t('media.reel.consentTitle'),
+      message: t('media.reel.consent', { count }),
+      confirmLabel: t('media.reel.consentConfirm'),
+    };
+    if (count === 0 || (await confirm(consent))) send.mutate();
+  }
+
+  const page = { title: t('media.reel.title'), kicker: trip.title };
+  if (send.isPending || isBeingMade(reel))
+    return (
+      <Page {...page}>
+        <Progress {...(send.isPending ? { state: 'sending' } : { state: reel.state, progress: reel.progress })} />
+        <Notice message={pollError?.message} />
+      </Page>
+    );
+  if (reel?.state === 'ready' && reel.id !== setAsideId)
+    return (
+      <Page {...page}>
+        <ReelPlayer reel={reel} title={trip.title} />
+        <Button kind="soft" title={t('media.reel.another')} onPress={() => setAside(reel.id)} />
+      </Page>
+    );
+  const lack = can(trip.role, 'edit') ? photos.length === 0 && 'empty' : 'viewer';
+  if (lack)
+    return (
+      <Page {...page}>
+        <Placeholder
+          icon={Clapperboard}
+          title={t(`media.reel.${lack}Title`)}
+          message={t(`media.reel.${lack}Message`)}
+        />
+      </Page>
+    );
+
+  const failure = send.error?.message ?? reel?.error;
+  const title = failure ? t('media.reel.tryAgain') : t('media.reel.make', { count: chosen.length });
+  return (
+    <Page {...page} footer={<Button icon={Clapperboard} title={title} disabled={chosen.length === 0} onPress={make} />}>
+      <Notice tone="danger" title={t('media.reel.failed')} message={failure} />
+      <Card>
+        <Text variant="heading">{t('media.reel.choose', { count: PHOTO_LIMITS.perReel })}</Text>
+        <Text variant="meta">{t('media.reel.order')}</Text>
+        <PhotoGrid photos={photos} chosenIds={chosenIds} onPress={toggle} />
+      </Card>
+    </Page>
+  );
+}
+
+export default function ReelScreen({ route }) {
+  return (
+    <TripPage tripId={route.params.tripId} title={t('media.reel.title')}>
+      {(trip) => <Reel trip={trip} />}
+    </TripPage>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  track: { borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.line },
+  bar: { height: 10, backgroundColor: colors.action },
+}));
