@@ -6,10 +6,23 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { accountDeletion } from '../../../../domain/schemas/community.js';
 import { api } from '../../api/client';
-import { Button, Card, IconTile, ListRow, Loaded, Notice, Page, Text, TextField, toast } from '../../components';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListRow,
+  Loaded,
+  Notice,
+  Page,
+  Text,
+  TextField,
+  toast,
+  toastError,
+} from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { signOut } from '../../store/account';
+import { forgetPhotosOf } from '../../store/photos';
 import { useSession } from '../../store/session';
 
 async function deleteAccount(input) {
@@ -18,6 +31,7 @@ async function deleteAccount(input) {
   await api.delete('/me', input);
   await signOut({ forgetAll: true, session });
   toast(t('community.deletion.done'));
+  await forgetPhotosOf(session.user.id).catch(toastError);
 }
 
 const Loss = ({ icon, ...row }) => <ListRow start={<IconTile icon={icon} tone="brown" />} {...row} />;
