@@ -12,7 +12,7 @@ async function chooseFile(page, content) {
   await (await chooser).setFiles({ name: 'trip.ics', mimeType: 'text/calendar', buffer: Buffer.from(content) });
 }
 
-test('an event in the trip’s dates becomes a stop with its time and location, and is not offered twice', async ({
+test('acceptance 6: an event in the trip’s dates becomes a stop with its time and location, and is not offered twice', async ({
   account,
   phone,
 }) => {

@@ -11,7 +11,18 @@ const TRIES_A_ROUTE = 40;
 const ODD_VALUES = [
   ...[null, true, -1, 0, 1.5, 1e308, 2 ** 53, -181, [], [[]], [null], {}, { toString: 1 }, { lat: 'x' }],
   ...['', ' ', 'a\0b', '\ud800', "' or 1=1 --", '"', '%', '<b>', '__proto__', 'constructor', 'x'.repeat(6000)],
-  ...['2030-02-30', '0000-01-01', '9999-12-31', '2030-06-01T25:00', '9999-12-31T23:59:59-23:00', '24:00', '91,0', '90,180', '1e999,0', 'NaN'],
+  ...[
+    '2030-02-30',
+    '0000-01-01',
+    '9999-12-31',
+    '2030-06-01T25:00',
+    '9999-12-31T23:59:59-23:00',
+    '24:00',
+    '91,0',
+    '90,180',
+    '1e999,0',
+    'NaN',
+  ],
 ];
 const LIKELY = { date: '2030-06-02', 'date-time': '2030-06-02T10:00:00Z', uri: 'https://example.org' };
 const LIKELY_TEXT = ['Rome', '41.9,12.5', '3169070', '12:00', '2030-06-02T10:00', 'a@example.com'];
@@ -35,7 +46,11 @@ function around(schema, ids) {
 
 async function fingerprint(db) {
   const tables = (await db.introspection.getTables()).map(({ name }) => name).sort();
-  const contents = await Promise.all(tables.map(async (name) => (await sql`select * from ${sql.table(name)}`.execute(db)).rows.map((row) => JSON.stringify(row)).sort()));
+  const contents = await Promise.all(
+    tables.map(async (name) =>
+      (await sql`select * from ${sql.table(name)}`.execute(db)).rows.map((row) => JSON.stringify(row)).sort(),
+    ),
+  );
   return hash('sha1', JSON.stringify(contents));
 }
 
@@ -44,12 +59,18 @@ async function furnishedCaller(api) {
   const trip = await createTrip(caller);
   const stop = await addStop(caller, trip, 0, { lat: 41.9, lng: 12.5, visited: true });
   const member = await api.addMember(trip, await api.user(), 'editor');
-  return { caller, ids: { trips: trip.id, days: trip.days[0].id, stops: stop.id, members: member.id, other: randomUUID() } };
+  return {
+    caller,
+    ids: { trips: trip.id, days: trip.days[0].id, stops: stop.id, members: member.id, other: randomUUID() },
+  };
 }
 
 const queryText = (query) =>
   Object.entries(query)
-    .map(([name, value]) => `${name}=${encodeURIComponent(typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value))}`)
+    .map(
+      ([name, value]) =>
+        `${name}=${encodeURIComponent(typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value))}`,
+    )
     .join('&');
 
 test('malformed input to any route gives no 500, and a refusal changes nothing', async (t) => {
@@ -57,10 +78,28 @@ test('malformed input to any route gives no 500, and a refusal changes nothing',
   const faults = [];
   for (const route of (await loadRoutes()).filter(({ page }) => !page)) {
     const { caller, ids } = await furnishedCaller(api);
-    const shaped = (schema) => (schema ? around(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), Object.values(ids)) : fc.constant({}));
+    const shaped = (schema) =>
+      schema
+        ? around(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), Object.values(ids))
+        : fc.constant({});
     const ownId = ids[route.path.split('/')[1]] ?? ids.other;
-    const param = fc.constantFrom(ownId, ownId, ownId, ownId, '0', '-1', '99999999999999999999', '%00', '%E0%A4', '..%2F..', "'");
-    const calls = fc.sample(fc.record({ param, query: shaped(route.query), body: shaped(route.body) }), { seed: 7, numRuns: route.body || route.query ? TRIES_A_ROUTE : 10 });
+    const param = fc.constantFrom(
+      ownId,
+      ownId,
+      ownId,
+      ownId,
+      '0',
+      '-1',
+      '99999999999999999999',
+      '%00',
+      '%E0%A4',
+      '..%2F..',
+      "'",
+    );
+    const calls = fc.sample(fc.record({ param, query: shaped(route.query), body: shaped(route.body ?? route.form) }), {
+      seed: 7,
+      numRuns: route.body || route.form || route.query ? TRIES_A_ROUTE : 10,
+    });
 
     let before = await fingerprint(api.db);
     for (const { param: value, query, body } of calls) {

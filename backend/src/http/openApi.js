@@ -4,10 +4,16 @@ const inputSchema = (schema) => z.toJSONSchema(schema, { io: 'input', unrepresen
 
 const json = (schema) => ({ 'application/json': { schema } });
 
-const envelope = (success, properties) => ({ type: 'object', properties: { success: { const: success }, ...properties } });
+const envelope = (success, properties) => ({
+  type: 'object',
+  properties: { success: { const: success }, ...properties },
+});
 
 const RESPONSES = {
-  Success: { description: 'Done. Lists give `{ items, next }` as `data`.', content: json(envelope(true, { data: {} })) },
+  Success: {
+    description: 'Done. Lists give `{ items, next }` as `data`.',
+    content: json(envelope(true, { data: {} })),
+  },
   Refusal: {
     description: 'Refused. `message` is fit to show, and bad input has `data.fields`.',
     content: json(envelope(false, { code: { type: 'string' }, message: { type: 'string' }, data: {} })),
@@ -17,9 +23,27 @@ const RESPONSES = {
 const ROLES = { read: 'any member', edit: 'an editor or the owner', manage: 'the owner' };
 
 function parametersOf(route) {
-  const inPath = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => ({ name, in: 'path', required: true, schema: { type: 'string' } }));
+  const inPath = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => ({
+    name,
+    in: 'path',
+    required: true,
+    schema: { type: 'string' },
+  }));
   const { properties = {}, required = [] } = route.query ? inputSchema(route.query) : {};
-  return [...inPath, ...Object.entries(properties).map(([name, schema]) => ({ name, in: 'query', required: required.includes(name), schema }))];
+  return [
+    ...inPath,
+    ...Object.entries(properties).map(([name, schema]) => ({
+      name,
+      in: 'query',
+      required: required.includes(name),
+      schema,
+    })),
+  ];
+}
+
+function requestBodyOf({ body, form }) {
+  if (form) return { content: { 'multipart/form-data': { schema: inputSchema(form) } } };
+  return body && { content: json(inputSchema(body)) };
 }
 
 function operationOf(route) {
@@ -30,9 +54,11 @@ function operationOf(route) {
     tags: [route.path.split('/')[1]],
     security: { none: [], optional: [{}, { token: [] }] }[route.auth],
     parameters: parametersOf(route),
-    requestBody: route.body && { content: json(inputSchema(route.body)) },
+    requestBody: requestBodyOf(route),
     responses: {
-      [route.status ?? 200]: route.raw ? { description: 'The file itself.' } : { $ref: '#/components/responses/Success' },
+      [route.status ?? 200]: route.raw
+        ? { description: 'The file itself.' }
+        : { $ref: '#/components/responses/Success' },
       default: { $ref: '#/components/responses/Refusal' },
     },
   };

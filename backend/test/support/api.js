@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { cp } from 'node:fs/promises';
 import bcrypt from 'bcryptjs';
 import { DAY_MS, toInstant } from '../../../domain/dates.js';
 import { listen } from '../../server.js';
@@ -31,8 +32,12 @@ function testClock(startsAt) {
 }
 
 /** A real server on its own empty database, closed when test `t` ends. Jobs run only in `api.jobs.drain()`. */
-export async function startApi(t, { env = {}, starterPlaces = false, startsAt = '2030-05-01T12:00:00Z', log } = {}) {
+export async function startApi(
+  t,
+  { env = {}, starterPlaces = false, startsAt = '2030-05-01T12:00:00Z', log, dataFrom } = {},
+) {
   const sandbox = await createSandbox();
+  if (dataFrom) await cp(dataFrom, sandbox.env.DATA_DIR, { recursive: true });
   const clock = testClock(startsAt);
   const servers = [];
   t.after(async () => {
