@@ -1,5 +1,16 @@
 import { addDays, formatDate } from '../domain/dates.js';
-import { addStop, button, createTrip, expect, field, inDays, PASSWORD, test, text, titlesByDay } from './support/fixtures.js';
+import {
+  addStop,
+  button,
+  createTrip,
+  expect,
+  field,
+  inDays,
+  PASSWORD,
+  test,
+  text,
+  titlesByDay,
+} from './support/fixtures.js';
 import { dragStop, expectItinerary, mapPins, stopRow } from './support/itinerary.js';
 
 const TALL = { viewport: { width: 390, height: 1300 } };
@@ -7,7 +18,10 @@ const calendarDay = (page, date) => button(page, formatDate(date, 'dddd, D MMMM 
 const PANTHEON = { lat: 41.8986, lng: 12.4769 };
 const COLOSSEUM = { lat: 41.8902, lng: 12.4922 };
 
-test('acceptance 1: a newcomer registers, sees the empty prompt and creates a 3-day trip', async ({ phone, server }) => {
+test('acceptance 1: a newcomer registers, sees the empty prompt and creates a 3-day trip', async ({
+  phone,
+  server,
+}) => {
   const page = await phone(null);
   await button(page, 'New here? Create an account').click();
   await field(page, 'Your name').fill('Traveller');
@@ -31,14 +45,27 @@ test('acceptance 1: a newcomer registers, sees the empty prompt and creates a 3-
   await button(page, 'Create trip').click();
   await expectItinerary(page, ['Day 1', 'Day 2', 'Day 3']);
 
-  const { token } = await (await page.request.post('/api/auth/login', { data: { email: 'newcomer@example.com', password: PASSWORD } })).json().then(({ data }) => data);
-  const get = async (path) => (await (await page.request.get(`${server.url}/api${path}`, { headers: { Authorization: `Bearer ${token}` } })).json()).data;
+  const { token } = await (
+    await page.request.post('/api/auth/login', { data: { email: 'newcomer@example.com', password: PASSWORD } })
+  )
+    .json()
+    .then(({ data }) => data);
+  const get = async (path) =>
+    (
+      await (
+        await page.request.get(`${server.url}/api${path}`, { headers: { Authorization: `Bearer ${token}` } })
+      ).json()
+    ).data;
   await expect.poll(async () => (await get('/trips')).items.length).toBe(1);
   const trip = await get(`/trips/${(await get('/trips')).items[0].id}`);
   expect([trip.title, trip.days.length]).toEqual(['Munich, 3 days', 3]);
 });
 
-test('seven taps lead from the list to a trip with a real place, which outlives a restart', async ({ phone, account, server }) => {
+test('seven taps lead from the list to a trip with a real place, which outlives a restart', async ({
+  phone,
+  account,
+  server,
+}) => {
   const owner = await account();
   const page = await phone(owner);
   const firstDay = `${inDays(0).slice(0, 8)}10`;
@@ -49,7 +76,10 @@ test('seven taps lead from the list to a trip with a real place, which outlives 
   await calendarDay(page, firstDay).click();
   await calendarDay(page, addDays(firstDay, 2)).click();
   await button(page, 'Create trip').click();
-  await page.getByRole('button', { name: /^Add stop to day/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Add stop to day/ })
+    .first()
+    .click();
   await expect(text(page, /^Listed /).first()).toHaveText(/dedicated/);
   await page.getByRole('button', { name: /^Add / }).first().click();
 
@@ -71,7 +101,9 @@ test('acceptance 2: a stop dragged to day 2 is there on the map and after a relo
 
   // The first reply is lost, so the move is sent twice, with polls landing in between.
   await page.route('**/api/stops/*', async (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await dragStop(page, 'Colosseum', page.getByTestId('day').nth(1), () => page.waitForResponse(`**/api/trips/${trip.id}`));
+  await dragStop(page, 'Colosseum', page.getByTestId('day').nth(1), () =>
+    page.waitForResponse(`**/api/trips/${trip.id}`),
+  );
   await expectItinerary(page, ['Day 1', 'Pantheon', 'Day 2', 'Colosseum', 'Day 3']);
   await expect(page.getByLabel('Waiting to be sent')).toHaveCount(0);
   expect(await titlesByDay(owner, trip)).toEqual([['Pantheon'], ['Colosseum'], []]);
@@ -84,6 +116,42 @@ test('acceptance 2: a stop dragged to day 2 is there on the map and after a relo
   await expect(mapPins(page)).toHaveCount(1);
   await mapPins(page).click();
   await expect(page.getByTestId('pin-card')).toContainText('Colosseum');
+});
+
+/** A finger on a stop's handle. Playwright has taps only, so the touches go through Chromium's own protocol. */
+async function holdStop(page, title) {
+  const { x, y } = await stopRow(page, title).getByTestId('drag-handle').boundingBox();
+  const chromium = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => chromium.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let at = y + 20;
+  await touch('touchStart', { x: x + 20, y: at });
+  return {
+    async moveTo(toY) {
+      for (let step = 1; step <= 10; step += 1)
+        await touch('touchMove', { x: x + 20, y: at + ((toY - at) * step) / 10 });
+      at = toY;
+    },
+    lift: () => touch('touchEnd'),
+  };
+}
+
+test('a finger drags a stop within its day, then scrolls it to the end of a long trip', async ({ phone, account }) => {
+  const owner = await account();
+  const trip = await createTrip(owner, { endDate: '2030-06-30' });
+  for (const title of ['Alpha', 'Bravo']) await addStop(owner, trip, 0, { title });
+  const page = await phone(owner, `/trips/${trip.id}`, { hasTouch: true, isMobile: true });
+
+  const bravo = await stopRow(page, 'Bravo').boundingBox();
+  const short = await holdStop(page, 'Alpha');
+  await short.moveTo(bravo.y + bravo.height - 10);
+  await short.lift();
+  await expectItinerary(page, ['Day 1', 'Bravo', 'Alpha', 'Day 2']);
+
+  const long = await holdStop(page, 'Bravo');
+  await long.moveTo(page.viewportSize().height - 4);
+  await expect(button(page, 'Add stop to day 30')).toBeInViewport({ timeout: 60_000 });
+  await long.lift();
+  await expect.poll(async () => (await titlesByDay(owner, trip)).at(-1)).toEqual(['Bravo']);
 });
 
 test('the stop’s menu moves, marks visited and deletes with Undo', async ({ phone, account }) => {
@@ -109,7 +177,8 @@ test('the stop’s menu moves, marks visited and deletes with Undo', async ({ ph
 test('a stop with no pin says so, and the leg skips it', async ({ phone, account }) => {
   const owner = await account();
   const trip = await createTrip(owner);
-  for (const stop of [{ title: 'Alpha', ...PANTHEON }, { title: 'Bravo' }, { title: 'Charlie', ...COLOSSEUM }]) await addStop(owner, trip, 0, stop);
+  for (const stop of [{ title: 'Alpha', ...PANTHEON }, { title: 'Bravo' }, { title: 'Charlie', ...COLOSSEUM }])
+    await addStop(owner, trip, 0, stop);
   const page = await phone(owner, `/trips/${trip.id}`, TALL);
   await expect(stopRow(page, 'Bravo')).toContainText('No location');
   await expect(text(page, /straight line/)).toHaveText(['1.6 km in a straight line · route unavailable']);
@@ -143,7 +212,9 @@ test('a draft outlives a stray tap and two polls, and leaving asks first', async
   await expect(field(page, 'Note')).toHaveValue('Ask about the fryer');
   await button(page, 'Save').click();
   await expect(stopRow(page, 'Alpha')).toContainText('Ask about the fryer');
-  await expect.poll(async () => (await owner.get(`/trips/${trip.id}`)).stops[0]).toMatchObject({ note: 'Ask about the fryer', activity: 'Lunch' });
+  await expect
+    .poll(async () => (await owner.get(`/trips/${trip.id}`)).stops[0])
+    .toMatchObject({ note: 'Ask about the fryer', activity: 'Lunch' });
 });
 
 test('a dropped pin and a written stop take a type and a time', async ({ phone, account }) => {
@@ -158,7 +229,9 @@ test('a dropped pin and a written stop take a type and a time', async ({ phone, 
   await page.getByRole('radio', { name: 'Lodging' }).click();
   await button(page, 'Add stop').click();
   await expect(stopRow(page, 'Our flat')).toContainText('15:00 · Lodging');
-  await expect.poll(async () => (await owner.get(`/trips/${trip.id}`)).stops[0]).toMatchObject({ dayId: trip.days[1].id, lat: expect.closeTo(41.9, 1) });
+  await expect
+    .poll(async () => (await owner.get(`/trips/${trip.id}`)).stops[0])
+    .toMatchObject({ dayId: trip.days[1].id, lat: expect.closeTo(41.9, 1) });
 });
 
 test('shortening a trip asks with the count, and the owner can delete it', async ({ phone, account }) => {
@@ -195,7 +268,10 @@ test('dates and times read the same in every time zone', async ({ phone, account
 
   const trip = await owner.get(`/trips/${(await owner.get('/trips')).items[0].id}`);
   await addStop(owner, trip, 0, { title: 'Alpha', time: '09:00' });
-  await expectItinerary(await phone(owner, `/trips/${trip.id}`, { timezoneId: 'America/Los_Angeles' }), ['Saturday, 30 October', '09:00']);
+  await expectItinerary(await phone(owner, `/trips/${trip.id}`, { timezoneId: 'America/Los_Angeles' }), [
+    'Saturday, 30 October',
+    '09:00',
+  ]);
 });
 
 test('an evening in Chicago can still start a trip that day', async ({ phone, account }) => {
@@ -207,7 +283,9 @@ test('an evening in Chicago can still start a trip that day', async ({ phone, ac
   await calendarDay(page, '2030-06-15').click();
   await calendarDay(page, '2030-06-16').click();
   await button(page, 'Create trip').click();
-  await expect.poll(async () => (await owner.get('/trips')).items[0]).toMatchObject({ startDate: '2030-06-15', endDate: '2030-06-16', cityId: null });
+  await expect
+    .poll(async () => (await owner.get('/trips')).items[0])
+    .toMatchObject({ startDate: '2030-06-15', endDate: '2030-06-16', cityId: null });
 });
 
 test('a failed list shows an error with Retry, not the empty prompt', async ({ phone, account }) => {

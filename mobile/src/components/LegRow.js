@@ -1,6 +1,7 @@
 import Car from 'lucide-react-native/icons/car';
 import MoveDown from 'lucide-react-native/icons/move-down';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { t } from '../i18n';
 import { durationText, kilometresText } from '../i18n/format';
 import { Meta } from './Meta';
@@ -14,12 +15,19 @@ function legText(leg) {
   });
 }
 
-const LegLine = memo(function LegLine({ routed, text }) {
-  return (
-    <Meta icon={routed ? Car : MoveDown} style={{ paddingLeft: 29, paddingBottom: 8 }}>
-      {text}
-    </Meta>
-  );
-});
+// Every edit makes a trip's legs anew, though few of them change.
+const looksSame = (a, b) =>
+  ['available', 'pending', 'durationS', 'distanceM', 'straightLineM'].every((field) => a[field] === b[field]);
 
-export const LegRow = ({ leg }) => <LegLine routed={leg.available} text={legText(leg)} />;
+export const LegRow = memo(
+  function LegRow({ leg }) {
+    return (
+      <Meta icon={leg.available ? Car : MoveDown} style={styles.leg}>
+        {legText(leg)}
+      </Meta>
+    );
+  },
+  (before, after) => looksSame(before.leg, after.leg),
+);
+
+const styles = StyleSheet.create({ leg: { paddingLeft: 29, paddingBottom: 8 } });

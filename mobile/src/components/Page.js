@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { memo } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
@@ -12,13 +13,42 @@ import { Text } from './Text';
 /** The padding that keeps a list's last row clear of the home bar and, on a tab, the floating bar. */
 export const useBottomClearance = ({ tab } = {}) => useSafeAreaInsets().bottom + (tab ? TAB_BAR_CLEARANCE : space.lg);
 
+const Heading = memo(function Heading({ title, kicker, actions, tab, wide }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Row style={[styles.header, tab && styles.tabHeader, !wide && styles.column]}>
+      {!tab && (
+        <RoundButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          onPress={() => leaveScreen(navigation)}
+          style={styles.back}
+        />
+      )}
+      <Stack grow gap="none">
+        {kicker ? (
+          <Text variant="kicker" numberOfLines={1}>
+            {kicker}
+          </Text>
+        ) : null}
+        {title ? (
+          <Text variant="title" numberOfLines={2} style={!tab && styles.compactTitle}>
+            {title}
+          </Text>
+        ) : null}
+      </Stack>
+      {actions}
+    </Row>
+  );
+});
+
 /**
  * A screen. `tab` gives the large title and no Back button. With `scroll={false}` the children fill
  * the screen and bring their own padding. `footer` stays above the keyboard. `wide` lifts the column's limit.
  */
 export function Page({ title, kicker, actions, tab, scroll = true, wide, footer, children }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance({ tab });
   const column = !wide && styles.column;
@@ -29,29 +59,7 @@ export function Page({ title, kicker, actions, tab, scroll = true, wide, footer,
       role="main"
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <Row style={[styles.header, tab && styles.tabHeader, column]}>
-        {!tab && (
-          <RoundButton
-            icon={ChevronLeft}
-            label={t('common.back')}
-            onPress={() => leaveScreen(navigation)}
-            style={styles.back}
-          />
-        )}
-        <Stack grow gap="none">
-          {kicker ? (
-            <Text variant="kicker" numberOfLines={1}>
-              {kicker}
-            </Text>
-          ) : null}
-          {title ? (
-            <Text variant="title" numberOfLines={2} style={!tab && styles.compactTitle}>
-              {title}
-            </Text>
-          ) : null}
-        </Stack>
-        {actions}
-      </Row>
+      <Heading title={title} kicker={kicker} actions={actions} tab={tab} wide={wide} />
       {scroll ? (
         <ScrollView
           tabIndex={0}

@@ -1,5 +1,6 @@
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { MINUTE_MS } from '../../../../domain/dates.js';
 import { wallAt } from '../../../../domain/wallClock.js';
 
 const TICK_MS = 20_000;
@@ -13,6 +14,10 @@ function watchClock(onTick) {
   };
 }
 
-/** What clocks in the zone show now, as YYYY-MM-DDTHH:mm. With `part`, it draws again only when that part changes. */
-export const useWallClock = (timeZone, part = (wall) => wall) =>
-  useSyncExternalStore(watchClock, () => part(wallAt(Date.now(), timeZone)));
+const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+
+/** What clocks in the zone show now, as YYYY-MM-DDTHH:mm. Zone arithmetic is slow, so it is done once a minute. */
+export function useWallClock(timeZone) {
+  const minute = useSyncExternalStore(watchClock, thisMinute);
+  return useMemo(() => wallAt(minute, timeZone), [minute, timeZone]);
+}

@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useLegs } from '../../api/legs';
 import { Loaded, Page, RoundButton, Segments, Stack } from '../../components';
@@ -13,6 +13,7 @@ import { dateRangeText } from '../../i18n/format';
 import { useTrip } from '../../sync';
 import { radius, space, themedStyles, WIDE_FROM } from '../../theme';
 import { Itinerary } from './itinerary/Itinerary';
+import { Legs } from './itinerary/Legs';
 import { MapSegment } from './MapSegment';
 import { SyncNotices } from './slots/SyncNotices';
 import { useToday } from './slots/useToday';
@@ -32,11 +33,20 @@ export default function TripScreen({ route, navigation }) {
   );
 }
 
+const ViewChoice = memo(function ViewChoice(choice) {
+  const options = [
+    { value: 'itinerary', title: t('trips.detail.itinerary'), icon: List },
+    { value: 'map', title: t('trips.detail.map'), icon: MapIcon },
+  ];
+  return <Segments options={options} style={useStyles().inset} {...choice} />;
+});
+
 const OpenTrip = memo(function OpenTrip({ trip, navigation }) {
   const styles = useStyles();
   const wide = useWindowDimensions().width >= WIDE_FROM;
   const today = useToday(trip);
-  const legs = useLegs(trip.days, trip.stops, { tripId: trip.id });
+  const tripId = trip.id;
+  const legs = useLegs(trip.days, trip.stops, { tripId });
   const [segment, setSegment] = useState('itinerary');
   const [chosenDayId, setChosenDayId] = useState(() => trip.days.find((day) => day.date === today)?.id ?? null);
   const [selectedId, setSelectedId] = useState(null);
@@ -62,39 +72,40 @@ const OpenTrip = memo(function OpenTrip({ trip, navigation }) {
     setSegment('map');
   }
 
-  const shared = { trip, legs, dayId, selectedId, onOpenStop: openStop };
-  const segments = [
-    { value: 'itinerary', title: t('trips.detail.itinerary'), icon: List },
-    { value: 'map', title: t('trips.detail.map'), icon: MapIcon },
-  ];
-  const actions = (
-    <>
-      <RoundButton
-        icon={Users}
-        label={t('trips.menu.members')}
-        onPress={() => navigation.navigate('Members', { tripId: trip.id })}
-      />
-      <RoundButton icon={Ellipsis} label={t('trips.menu.title')} onPress={() => setSheet('menu')} />
-    </>
+  const shared = { trip, dayId, selectedId, onOpenStop: openStop };
+  const actions = useMemo(
+    () => (
+      <>
+        <RoundButton
+          icon={Users}
+          label={t('trips.menu.members')}
+          onPress={() => navigation.navigate('Members', { tripId })}
+        />
+        <RoundButton icon={Ellipsis} label={t('trips.menu.title')} onPress={() => setSheet('menu')} />
+      </>
+    ),
+    [navigation, tripId],
   );
-  const map = <MapSegment {...shared} onSelect={selectPin} />;
+  const map = <MapSegment {...shared} legs={legs} onSelect={selectPin} />;
   const mapShown = !wide && segment === 'map';
 
   return (
     <Page wide={wide} scroll={false} kicker={dateRangeText(trip)} title={trip.title} actions={actions}>
       <View style={styles.panes}>
         <Stack gap="xs" style={wide ? styles.sidePane : styles.fill}>
-          {!wide && <Segments options={segments} value={segment} onChange={setSegment} style={styles.inset} />}
+          {!wide && <ViewChoice value={segment} onChange={setSegment} />}
           {trip.days.length > 1 && (
             <DayPills withAll days={trip.days} value={dayId} onChange={setChosenDayId} contentStyle={styles.pills} />
           )}
           <View style={styles.inset}>
-            <SyncNotices tripId={trip.id} />
+            <SyncNotices tripId={tripId} />
           </View>
           <View style={styles.fill}>
             {/* Stays laid out under the map, so that it keeps its place and can scroll to the tapped pin's stop. */}
             <View style={[styles.fill, mapShown && styles.covered]} aria-hidden={mapShown}>
-              <Itinerary {...shared} revealId={tappedPinId} />
+              <Legs value={legs}>
+                <Itinerary {...shared} revealId={tappedPinId} />
+              </Legs>
             </View>
             {mapShown && <View style={styles.cover}>{map}</View>}
           </View>

@@ -1,7 +1,7 @@
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { deviceDate, tripPhase } from '../../../../domain/dates.js';
 import { Button, Loaded, Page, Placeholder, RoundButton, Stack, Text, useBottomClearance } from '../../components';
@@ -14,17 +14,27 @@ import { SyncNotices } from './slots/SyncNotices';
 import { TripCard } from './TripCard';
 
 export function TripsScreen({ navigation }) {
-  const trips = useTripCards();
-  const cards = useWhileFocused(trips.data);
+  const { data, error, refetch } = useTripCards();
+  return (
+    <TripList
+      cards={useWhileFocused(data)}
+      today={deviceDate(new Date())}
+      error={error}
+      refetch={refetch}
+      navigation={navigation}
+    />
+  );
+}
+
+const TripList = memo(function TripList({ cards, today, error, refetch, navigation }) {
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomClearance({ tab: true });
-  const today = deviceDate(new Date());
   const firstPast = cards?.find((trip) => tripPhase(trip, today) === 'past');
   const create = () => navigation.navigate('TripEditor');
 
   function refresh() {
     setRefreshing(true);
-    trips.refetch().finally(() => setRefreshing(false));
+    refetch().finally(() => setRefreshing(false));
   }
 
   const renderTrip = ({ item }) => (
@@ -54,7 +64,7 @@ export function TripsScreen({ navigation }) {
         onRefresh={refresh}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ListEmptyComponent={
-          <Loaded query={trips}>
+          <Loaded query={{ data: cards, error, refetch }}>
             {() => (
               <Placeholder
                 icon={Luggage}
@@ -79,7 +89,7 @@ export function TripsScreen({ navigation }) {
       />
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notices: { paddingHorizontal: space.md },

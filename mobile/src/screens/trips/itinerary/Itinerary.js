@@ -2,26 +2,27 @@ import { memo, useEffect, useEffectEvent, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { can } from '../../../../../domain/permissions.js';
 import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
-import { LegRow } from '../../../components/LegRow';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
 import { HiddenNotice } from '../slots/HiddenNotice';
 import { OfflineReadiness } from '../slots/OfflineReadiness';
 import { TodayCard } from '../slots/TodayCard';
+import { Cell, Dragging } from './Cell';
 import { DayFoot, DayHead } from './DayRows';
 import { DragOverlay } from './DragOverlay';
 import { itineraryRows } from './rows';
-import { ShownTrip, StopRow } from './StopRow';
+import { StopRow } from './StopRow';
 import { useStopDrag } from './useStopDrag';
 
 // Another member's new stop above the view must not push the reader's place down.
 const KEEP_PLACE = { minIndexForVisible: 0 };
 const REVEAL_RETRY_MS = 150;
 
-export const Itinerary = memo(function Itinerary({ trip, legs, dayId, selectedId, revealId, onOpenStop }) {
+export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, revealId, onOpenStop }) {
   const { drag, draggedId, fingerY, lineY } = useStopDrag();
   const { attachFrame, attachList } = drag;
   const rows = useMemo(() => itineraryRows(trip, dayId), [trip, dayId]);
+  const dragging = useMemo(() => ({ drag, draggedId }), [drag, draggedId]);
   const paddingBottom = useBottomClearance();
   const dragged = draggedId && trip.stops.find((stop) => stop.id === draggedId);
 
@@ -37,31 +38,32 @@ export const Itinerary = memo(function Itinerary({ trip, legs, dayId, selectedId
     setTimeout(() => drag.scrollToIndex({ index, viewPosition: 0.4 }), REVEAL_RETRY_MS);
   }
 
-  const renderRow = ({ item: row }) => (
-    <View ref={drag.attachRow(row)} collapsable={false}>
-      {row.kind === 'head' && <DayHead trip={trip} row={row} legs={legs} />}
-      {row.kind === 'foot' && <DayFoot trip={trip} row={row} />}
-      {row.kind === 'stop' && legs.has(row.key) && <LegRow leg={legs.get(row.key)} />}
-      {row.kind === 'stop' && (
-        <StopRow
-          stop={row.stop}
-          place={trip.places[row.stop.placeId]}
-          pending={trip.pendingIds.has(row.key)}
-          updated={trip.updatedIds.has(row.key)}
-          outOfOrder={row.outOfOrder}
-          highlighted={row.key === selectedId}
-          dragged={row.key === draggedId}
-          drag={can(trip.role, 'edit') ? drag : null}
-          onOpen={onOpenStop}
-        />
-      )}
-    </View>
-  );
+  function renderRow({ item: row }) {
+    if (row.kind === 'head') return <DayHead trip={trip} row={row} />;
+    if (row.kind === 'foot') return <DayFoot trip={trip} row={row} />;
+    return (
+      <StopRow
+        stop={row.stop}
+        date={row.day.date}
+        place={trip.places[row.stop.placeId]}
+        event={trip.events?.[row.stop.eventId]}
+        pending={trip.pendingIds.has(row.key)}
+        updated={trip.updatedIds.has(row.key)}
+        outOfOrder={row.outOfOrder}
+        highlighted={row.key === selectedId}
+        dragged={row.key === draggedId}
+        editable={can(trip.role, 'edit')}
+        drag={drag}
+        onOpen={onOpenStop}
+      />
+    );
+  }
 
   return (
     <View ref={attachFrame} collapsable={false} style={styles.fill}>
-      <ShownTrip value={trip}>
+      <Dragging value={dragging}>
         <FlatList
+          CellRendererComponent={Cell}
           ref={attachList}
           testID="itinerary"
           data={rows}
@@ -69,8 +71,9 @@ export const Itinerary = memo(function Itinerary({ trip, legs, dayId, selectedId
           initialNumToRender={4}
           maxToRenderPerBatch={2}
           updateCellsBatchingPeriod={16}
-          windowSize={draggedId ? 15 : 5}
-          scrollEventThrottle={16} maintainVisibleContentPosition={KEEP_PLACE}
+          windowSize={5}
+          scrollEventThrottle={16}
+          maintainVisibleContentPosition={KEEP_PLACE}
           onScroll={drag.onScroll}
           onScrollToIndexFailed={approach}
           contentContainerStyle={[styles.list, { paddingBottom }]}
@@ -88,7 +91,7 @@ export const Itinerary = memo(function Itinerary({ trip, legs, dayId, selectedId
             </Stack>
           }
         />
-      </ShownTrip>
+      </Dragging>
       {dragged && <DragOverlay stop={dragged} fingerY={fingerY} lineY={lineY} />}
     </View>
   );

@@ -1,9 +1,10 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { createContext, memo, useContext, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { shallow } from 'zustand/shallow';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
 import { StopSummary } from '../../../components/StopSummary';
 import { t } from '../../../i18n';
@@ -11,9 +12,8 @@ import { readTrip, tripActions } from '../../../sync';
 import { space, TARGET, themedStyles } from '../../../theme';
 import { StopEventMark } from '../slots/StopEventMark';
 import { StopHoursMark } from '../slots/StopHoursMark';
+import { LegInto } from './Legs';
 import { moveInto } from './rows';
-
-export const ShownTrip = createContext(null);
 
 async function dropStop(drag, tripId, stopId, y) {
   const gap = await drag.drop(y);
@@ -45,53 +45,52 @@ const DragHandle = memo(function DragHandle({ drag, tripId, stopId }) {
   );
 });
 
-/** Only these small marks need the whole trip, so an edit elsewhere draws them again and not the row. */
-function StopMarks({ stop }) {
-  const trip = useContext(ShownTrip);
-  return (
-    <>
-      <StopHoursMark trip={trip} stop={stop} />
-      <StopEventMark trip={trip} stop={stop} />
-    </>
-  );
-}
+// A move renumbers its day twice, which leaves equal copies of the stops that it passed over.
+const showsSameStop = ({ stop: a, ...restOfA }, { stop: b, ...restOfB }) => shallow(a, b) && shallow(restOfA, restOfB);
 
 export const StopRow = memo(function StopRow({
   stop,
+  date,
   place,
+  event,
   outOfOrder,
   pending,
   updated,
   highlighted,
   dragged,
+  editable,
   drag,
   onOpen,
 }) {
   const styles = useStyles();
   return (
-    <Card
-      testID="stop"
-      style={[styles.card, updated && styles.updated, highlighted && styles.highlighted, dragged && styles.dragged]}
-    >
-      <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !drag && styles.withoutHandle]}>
-        <StopSummary stop={stop} place={place} number={stop.orderIndex + 1} noteLines={3}>
-          {outOfOrder && (
-            <Meta icon={Clock} tone="warning">
-              {t('trips.stop.outOfOrder')}
-            </Meta>
-          )}
-          <StopMarks stop={stop} />
-        </StopSummary>
-      </Touchable>
-      {drag && <DragHandle drag={drag} tripId={stop.tripId} stopId={stop.id} />}
-      {pending && (
-        <View role="img" aria-label={t('trips.stop.pending')} style={styles.pending}>
-          <Icon glyph={CloudUpload} size={15} tone="brown" />
-        </View>
-      )}
-    </Card>
+    <>
+      <LegInto stopId={stop.id} />
+      <Card
+        testID="stop"
+        style={[styles.card, updated && styles.updated, highlighted && styles.highlighted, dragged && styles.dragged]}
+      >
+        <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !editable && styles.withoutHandle]}>
+          <StopSummary stop={stop} place={place} number={stop.orderIndex + 1} noteLines={3}>
+            {outOfOrder && (
+              <Meta icon={Clock} tone="warning">
+                {t('trips.stop.outOfOrder')}
+              </Meta>
+            )}
+            <StopHoursMark stop={stop} date={date} />
+            <StopEventMark stop={stop} date={date} event={event} />
+          </StopSummary>
+        </Touchable>
+        {editable && <DragHandle drag={drag} tripId={stop.tripId} stopId={stop.id} />}
+        {pending && (
+          <View role="img" aria-label={t('trips.stop.pending')} style={styles.pending}>
+            <Icon glyph={CloudUpload} size={15} tone="brown" />
+          </View>
+        )}
+      </Card>
+    </>
   );
-});
+}, showsSameStop);
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { flexDirection: 'row', padding: 0, gap: 0, marginBottom: space.sm, borderWidth: 2, borderColor: colors.card },

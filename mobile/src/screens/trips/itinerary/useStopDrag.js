@@ -24,7 +24,8 @@ function createDrag({ fingerY, lineY, onChange }) {
   let active = null;
 
   async function findGap(y) {
-    const rows = await Promise.all([...mounted.values()].map(async ({ row, view }) => ({ row, ...(await measure(view)) })));
+    const shown = parts.list?.props.data.filter((row) => mounted.has(row.key)) ?? [];
+    const rows = await Promise.all(shown.map(async (row) => ({ row, ...(await measure(mounted.get(row.key))) })));
     const measured = rows.filter(({ height }) => height > 0);
     return measured.length > 0 ? gapAt(measured, y) : null;
   }
@@ -34,7 +35,7 @@ function createDrag({ fingerY, lineY, onChange }) {
     // A drag that starts near an edge scrolls only once it heads that way.
     if (past * (y - startY) <= 0) return;
     const step = Math.max(-1, Math.min(1, past / EDGE)) * MAX_SCROLL_STEP;
-    parts.list.scrollToOffset({ offset: Math.max(0, scrollY + step), animated: false });
+    parts.list?.scrollToOffset({ offset: Math.max(0, scrollY + step), animated: false });
   }
 
   async function follow(drag) {
@@ -57,7 +58,7 @@ function createDrag({ fingerY, lineY, onChange }) {
     cancel,
     attachFrame: (view) => void (parts.frame = view),
     attachList: (list) => void (parts.list = list),
-    attachRow: (row) => (view) => void (view ? mounted.set(row.key, { row, view }) : mounted.delete(row.key)),
+    attachRow: (key, view) => void (view ? mounted.set(key, view) : mounted.delete(key)),
     scrollToIndex: (options) => options.index < parts.list?.props.data.length && parts.list.scrollToIndex(options),
     scrollToOffset: (options) => parts.list?.scrollToOffset(options),
     onScroll: (event) => void (scrollY = event.nativeEvent.contentOffset.y),

@@ -2,7 +2,7 @@ import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { checkMeals } from '../../../../../domain/meals.js';
 import { can } from '../../../../../domain/permissions.js';
 import { Icon, Row, Text, Touchable } from '../../../components';
@@ -18,6 +18,25 @@ const LOOKS = {
   gap: { icon: Plus, tone: 'muted' },
 };
 
+const MealChip = memo(function MealChip({ meal, state, date, editable, onOpen }) {
+  const styles = useStyles();
+  const { icon, tone } = LOOKS[state];
+  const words = { meal: t(`meals.names.${meal}`), state: t(`meals.states.${state}`), day: shortDay(date) };
+  return (
+    <Touchable label={t('meals.slot', words)} onPress={() => onOpen(meal)} style={[styles.meal, styles[state]]}>
+      <Row gap="xs">
+        {(state !== 'gap' || editable) && <Icon glyph={icon} size={13} tone={tone} />}
+        <Text variant="label" tone={tone}>
+          {words.meal}
+        </Text>
+      </Row>
+      <Text variant="meta" tone={tone} style={styles.state}>
+        {words.state}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function MealCheck({ trip, day, stops }) {
   const styles = useStyles();
   const [openMeal, setOpenMeal] = useState(null);
@@ -26,28 +45,16 @@ export function MealCheck({ trip, day, stops }) {
 
   return (
     <Row wrap style={styles.row}>
-      {checks.map(({ meal, state }) => {
-        const { icon, tone } = LOOKS[state];
-        const words = { meal: t(`meals.names.${meal}`), state: t(`meals.states.${state}`), day: shortDay(day.date) };
-        return (
-          <Touchable
-            key={meal}
-            label={t('meals.slot', words)}
-            onPress={() => setOpenMeal(meal)}
-            style={[styles.meal, styles[state]]}
-          >
-            <Row gap="xs">
-              {(state !== 'gap' || can(trip.role, 'edit')) && <Icon glyph={icon} size={13} tone={tone} />}
-              <Text variant="label" tone={tone}>
-                {words.meal}
-              </Text>
-            </Row>
-            <Text variant="meta" tone={tone} style={styles.state}>
-              {words.state}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {checks.map(({ meal, state }) => (
+        <MealChip
+          key={meal}
+          meal={meal}
+          state={state}
+          date={day.date}
+          editable={can(trip.role, 'edit')}
+          onOpen={setOpenMeal}
+        />
+      ))}
       {open && <MealSheet trip={trip} day={day} stops={stops} check={open} onClose={() => setOpenMeal(null)} />}
     </Row>
   );

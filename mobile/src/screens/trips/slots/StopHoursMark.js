@@ -6,10 +6,9 @@ import { t } from '../../../i18n';
 import { HoursLine } from '../../meals/HoursLine';
 
 /** Speaks up only when the place is listed as closed then, or someone has checked with it. */
-export function StopHoursMark({ trip, stop }) {
-  const hours = useHoursByTrip((byTrip) => byTrip[trip.id]?.[stop.placeId]);
-  const date = hours && trip.days.find(({ id }) => id === stop.dayId)?.date;
-  const isClosed = Boolean(date) && !stop.visited && hoursState(hours, date, stop.time) === 'closed';
+export function StopHoursMark({ stop, date }) {
+  const hours = useHoursByTrip((byTrip) => byTrip[stop.tripId]?.[stop.placeId]);
+  const isClosed = Boolean(hours) && !stop.visited && hoursState(hours, date, stop.time) === 'closed';
   return (
     <>
       {isClosed && <HoursLine brief hours={hours} date={date} time={stop.time} />}
