@@ -1,14 +1,9 @@
 import sharp from 'sharp';
-import { NEEDS_FFMPEG, addVisitedStop, jpeg } from '../backend/test/support/media.js';
+import { NEEDS_FFMPEG, addVisitedStop } from '../backend/test/support/media.js';
 import { addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
+import { attachPhoto } from './support/photos.js';
 
 const PIN_COLORS = { grocery: '#0B7A75', event: '#B02E7A', food_truck: '#BF4B0A', lodging: '#5B4BC4' };
-
-async function attach(page, hue = 200) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, /^Attach photos/).click();
-  await (await choosing).setFiles({ name: 'IMG_1.jpg', mimeType: 'image/jpeg', buffer: await jpeg({ hue }) });
-}
 
 test('acceptance 7: a free user’s photo stays local across a restart, and is backed up after upgrading', async ({
   account,
@@ -21,7 +16,7 @@ test('acceptance 7: a free user’s photo stays local across a restart, and is b
   await addVisitedStop(owner, trip);
 
   const page = await phone(owner, `/trips/${trip.id}/photos`);
-  await attach(page);
+  await attachPhoto(page);
   await expect(button(page, /On this device only/)).toBeVisible();
   await page.reload();
   await expect(button(page, /On this device only/).locator('img')).toHaveJSProperty('naturalWidth', 800);
@@ -58,7 +53,7 @@ test('an exported poster holds the map and 3 pins, and leaves out lodging', asyn
   for (const [i, [type, lat]] of Object.entries(others).entries())
     await addStop(owner, trip, 0, { type, lat, lng: 24.953 - i * 0.004 });
   const page = await phone(owner, `/trips/${trip.id}/photos`, { deviceScaleFactor: 2 });
-  await attach(page);
+  await attachPhoto(page);
   await expect(button(page, /On this device only/)).toBeVisible();
   await page.goto(`/trips/${trip.id}/poster`);
 
@@ -83,7 +78,7 @@ test('a reel is made from a phone-only photo after consent, and can be shared', 
   const trip = await createTrip(owner);
   await addVisitedStop(owner, trip);
   const page = await phone(owner, `/trips/${trip.id}/photos`);
-  await attach(page);
+  await attachPhoto(page);
   await expect(button(page, /On this device only/)).toBeVisible();
   await page.goto(`/trips/${trip.id}/reel`);
   await button(page, 'Make a reel of 1 photo').click();

@@ -25,6 +25,8 @@ async function copyOf(tripId, file, url) {
 export const removeCopiesExcept = (tripIds) =>
   removeFiles((name) => name.startsWith(COPY) && !tripIds.includes(name.split('.')[1]));
 
+export const removeCopiesOf = ({ id, tripId }) => removeFiles((name) => name.startsWith(`${COPY}${tripId}.${id}.`));
+
 export async function photoUri({ id, tripId }, size) {
   const own = findOwnPhoto(id);
   const ownUri = own && (await mediaStore.uriOf(ownFileName(own)));

@@ -11,6 +11,8 @@ export function BackUpPhotos() {
   const userId = useSession((session) => session.user?.id);
   const isPlus = useIsPlus();
   const cards = useCachedTripCards();
+  // The photos load after the cards when the app starts.
+  const hasPhotos = useOwnPhotos(({ photos }) => photos.length > 0);
 
   useEffect(() => {
     if (!userId) return undefined;
@@ -22,14 +24,17 @@ export function BackUpPhotos() {
   }, [userId]);
 
   useEffect(() => {
-    if (!cards) return;
-    removeCopiesExcept(cards.map((card) => card.id)).catch(console.warn);
+    if (cards) removeCopiesExcept(cards.map((card) => card.id)).catch(console.warn);
+  }, [cards]);
+
+  useEffect(() => {
+    if (!cards || !hasPhotos || !isPlus) return;
     // Past trips are not kept fresh, so a first acceptance would go unnoticed there. A failure is tried with the next list.
     const waiting = useOwnPhotos.getState().photos.filter((photo) => photo.backupState === 'local');
     for (const { id, revision } of cards)
       if (waiting.some((photo) => photo.tripId === id) && !(readTrip(id)?.revision >= revision))
         tripActions.refreshTrip(id).catch(() => null);
-  }, [cards]);
+  }, [cards, hasPhotos, isPlus]);
 
   useEffect(() => {
     if (!isPlus) return undefined;

@@ -24,7 +24,13 @@ export const mediaStore = {
   async write(name, arrayBuffer) {
     const file = fileNamed(name);
     file.create({ overwrite: true });
-    file.write(new Uint8Array(arrayBuffer));
+    try {
+      file.write(new Uint8Array(arrayBuffer));
+    } catch (error) {
+      // On a full phone, what was written would pass for the whole file from then on.
+      file.delete();
+      throw error;
+    }
   },
   uriOf: async (name) => (fileNamed(name).exists ? fileNamed(name).uri : undefined),
   formPart: async (name) => ({ uri: fileNamed(name).uri, name: 'photo.jpg', type: 'image/jpeg' }),

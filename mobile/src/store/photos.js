@@ -21,7 +21,10 @@ export const closeOwnPhotos = () => useOwnPhotos.setState({ userId: null, photos
 export async function openOwnPhotos(userId) {
   useOwnPhotos.setState({ userId, photos: [] });
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(accountKey(userId, 'photo:')));
-  const photos = (await storage.multiGet(keys)).map(([, json]) => JSON.parse(json));
+  const photos = (await storage.multiGet(keys))
+    .map(([, json]) => JSON.parse(json))
+    // An upload does not outlive the app, and may no longer be allowed.
+    .map((photo) => (photo.backupState === 'uploading' ? { ...photo, backupState: 'local' } : photo));
   if (useOwnPhotos.getState().userId === userId) useOwnPhotos.setState({ photos });
 }
 

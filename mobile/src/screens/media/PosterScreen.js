@@ -12,6 +12,7 @@ import { Button, Card, Notice, Page, Text, toast, toastError } from '../../compo
 import { t } from '../../i18n';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
 import { shareFile } from '../../services/shareFile';
+import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
 import { PhotoGrid } from './PhotoGrid';
@@ -28,19 +29,24 @@ const MAX_WIDTH = 420;
 /** The stops that publishing would show. Only the owner can read their own choices of what to mask. */
 function useShownStops(trip) {
   const home = homeOf(useUser() ?? {});
-  const { data: masks = {} } = useKeptQuery({
+  const { data: masks = {}, isFetching } = useKeptQuery({
     keepAs: `masks:${trip.id}`,
     queryKey: ['poster-masks', trip.id],
     queryFn: async () => (await api.get(`/trips/${trip.id}/publish`)).choices.masks,
     enabled: trip.role === 'owner',
+    staleTime: 0,
   });
-  return trip.stops.filter((stop) => !isMasked(stop, { masks, home, places: trip.places }));
+  const offline = useOffline();
+  return {
+    shown: trip.stops.filter((stop) => !isMasked(stop, { masks, home, places: trip.places })),
+    isChecking: isFetching && !offline,
+  };
 }
 
 function PosterMaker({ trip }) {
   const poster = useRef(null);
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * space.md);
-  const shown = useShownStops(trip);
+  const { shown, isChecking } = useShownStops(trip);
   const photos = photosAt(shown, useTripPhotos(trip));
   const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perPoster);
   const images = useQueries({ queries: chosen.map((photo) => photoQuery(photo, 'small')) });
@@ -67,7 +73,7 @@ function PosterMaker({ trip }) {
     onSuccess: (message) => message && toast(message),
     onError: toastError,
   });
-  const busy = exporting.isPending || shapes.isLoading || images.some((image) => image.isLoading);
+  const busy = exporting.isPending || isChecking || shapes.isLoading || images.some((image) => image.isLoading);
   const maskedCount = trip.stops.length - shown.length;
   const footer = (
     <>

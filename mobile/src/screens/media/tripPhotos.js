@@ -1,4 +1,5 @@
 import { api } from '../../api/client';
+import { removeCopiesOf } from '../../api/media';
 import { changeOwnPhoto, findOwnPhoto, removeOwnPhoto, useOwnPhotos } from '../../store/photos';
 import { tripActions } from '../../sync';
 
@@ -33,5 +34,5 @@ export async function deletePhoto(photo) {
   const isStored = photo.backupState === 'backed_up';
   if (isStored) await api.delete(`/photos/${photo.id}`);
   if (findOwnPhoto(photo.id)) await removeOwnPhoto(photo);
-  if (isStored) await tripActions.refreshTrip(photo.tripId);
+  if (isStored) await Promise.all([removeCopiesOf(photo), tripActions.refreshTrip(photo.tripId)]);
 }

@@ -1,0 +1,216 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as Picker from 'expo-image-picker';
+import * as Library from 'expo-media-library/legacy';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+import { api } from '../src/api/client';
+import { photoUri } from '../src/api/media';
+import { backUpDuePhotos, retryBackup } from '../src/background/photoBackup';
+import { AttachPhotos } from '../src/screens/media/AttachPhotos';
+import { savePhoto } from '../src/screens/media/savePhoto';
+import { deletePhoto } from '../src/screens/media/tripPhotos';
+import { mediaStore } from '../src/services/mediaStore';
+import { shareFile } from '../src/services/shareFile';
+import { storage } from '../src/services/storage';
+import { useConnection } from '../src/store/connection';
+import {
+  addOwnPhoto,
+  changeOwnPhoto,
+  forgetPhotosOf,
+  openOwnPhotos,
+  removeFiles,
+  useOwnPhotos,
+} from '../src/store/photos';
+import { readTrip } from '../src/sync';
+import { renderInApp } from './support/render';
+
+// Files are real expo-file-system objects, on the in-memory disk that the package ships for tests.
+jest.mock('expo-image-picker', () => ({
+  getMediaLibraryPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-media-library/legacy', () => ({ requestPermissionsAsync: jest.fn(), saveToLibraryAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('../src/api/client', () => ({ api: { get: jest.fn(), post: jest.fn(), delete: jest.fn() } }));
+jest.mock('../src/services/newId', () => ({ newId: () => require('node:crypto').randomUUID() }));
+jest.mock('../src/sync', () => ({ readTrip: jest.fn(), tripActions: { refreshTrip: jest.fn() } }));
+
+const ASSET = { uri: 'file:///mock/cache/IMG_1.heic', width: 3000, height: 4000 };
+const GRANTED = { status: 'granted', granted: true };
+const DENIED = { status: 'denied', granted: false };
+const ACTIVE = { state: 'active' };
+const resize = jest.fn();
+
+const photo = () => useOwnPhotos.getState().photos[0];
+const attach = () => addOwnPhoto({ tripId: 'trip', stopId: 'stop', asset: ASSET });
+const showButton = () => renderInApp(<AttachPhotos tripId="trip" stop={{ id: 'stop', title: 'Forno' }} />);
+const attachButton = () => screen.getByLabelText('Attach photos to Forno');
+
+async function saveAsync() {
+  const file = new File(Paths.cache, 'converted.jpg');
+  file.create({ overwrite: true });
+  file.write('jpeg bytes');
+  return { uri: file.uri };
+}
+
+beforeEach(async () => {
+  // The phone's FormData, which takes `{ uri, name, type }` for a file.
+  global.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+  jest.clearAllMocks();
+  api.post.mockReset();
+  ImageManipulator.manipulate.mockReturnValue({
+    resize,
+    release() {},
+    renderAsync: async () => ({ saveAsync, release() {} }),
+  });
+  readTrip.mockReturnValue({ role: 'owner', members: [ACTIVE, ACTIVE], pendingIds: new Set() });
+  useConnection.setState({ offline: false });
+  await storage.multiRemove(await storage.getAllKeys());
+  await removeFiles(() => true);
+  await openOwnPhotos('maria');
+});
+
+describe('attaching', () => {
+  test('a picked photo is scaled down, leaves the cache, and is there after a restart', async () => {
+    Picker.getMediaLibraryPermissionsAsync.mockResolvedValue(GRANTED);
+    Picker.requestMediaLibraryPermissionsAsync.mockResolvedValue(GRANTED);
+    Picker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [ASSET] });
+    showButton();
+    fireEvent.press(attachButton());
+    await waitFor(() => expect(Picker.getMediaLibraryPermissionsAsync).toHaveBeenCalledTimes(2));
+    screen.unmount();
+    expect(resize).toHaveBeenCalledWith({ height: 2560 });
+
+    await openOwnPhotos('maria');
+    const uri = await photoUri(photo(), 'full');
+    expect(uri.startsWith(Paths.document.uri)).toBe(true);
+    expect(await new File(uri).text()).toBe('jpeg bytes');
+  });
+
+  test('a refused permission disables attaching, explains why and links to Settings', async () => {
+    Picker.getMediaLibraryPermissionsAsync.mockResolvedValue({ status: 'undetermined', granted: false });
+    Picker.requestMediaLibraryPermissionsAsync.mockImplementation(async () => {
+      Picker.getMediaLibraryPermissionsAsync.mockResolvedValue(DENIED);
+      return DENIED;
+    });
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    showButton();
+    fireEvent.press(attachButton());
+    await screen.findByText(/may not read your photo library/);
+    expect(attachButton()).toBeDisabled();
+    expect(Picker.launchImageLibraryAsync).not.toHaveBeenCalled();
+    fireEvent.press(screen.getByText(/^Open settings$/i));
+    expect(openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('backing up', () => {
+  beforeEach(attach);
+
+  test('sends the stored file, for Plus only', async () => {
+    await backUpDuePhotos('free');
+    expect(api.post).not.toHaveBeenCalled();
+    await backUpDuePhotos('plus');
+    expect(api.post.mock.calls[0][1].getParts()).toContainEqual(
+      expect.objectContaining({ fieldName: 'photo', uri: await photoUri(photo()), type: 'image/jpeg' }),
+    );
+    expect(photo().backupState).toBe('backed_up');
+  });
+
+  test('retries after 2, 6 and 18 seconds, then waits for the retry button', async () => {
+    const now = jest.spyOn(Date, 'now');
+    const triedAt = [];
+    api.post.mockImplementation(async () => {
+      triedAt.push(Date.now() / 1000);
+      throw Object.assign(new Error('Busy'), { status: 503 });
+    });
+    for (let second = 0; second < 120; second += 1) {
+      now.mockReturnValue(second * 1000);
+      await backUpDuePhotos('plus');
+    }
+    now.mockRestore();
+    expect(triedAt).toEqual([0, 2, 8, 26]);
+    expect(photo()).toMatchObject({ backupState: 'failed', error: 'Busy' });
+
+    api.post.mockReset();
+    await retryBackup(photo());
+    await backUpDuePhotos('plus');
+    expect(photo().backupState).toBe('backed_up');
+  });
+
+  test('time offline uses no tries', async () => {
+    api.post.mockRejectedValue({ offline: true, status: 0 });
+    for (let i = 0; i < 6; i += 1) await backUpDuePhotos('plus');
+    useConnection.setState({ offline: true });
+    await backUpDuePhotos('plus');
+    expect(api.post).toHaveBeenCalledTimes(6);
+    expect(photo().backupState).toBe('local');
+    expect(photo().failures).toBeUndefined();
+  });
+
+  test('a photo deleted during its upload is deleted on the server too', async () => {
+    const { id } = photo();
+    api.post.mockImplementation(() => deletePhoto(photo()));
+    await backUpDuePhotos('plus');
+    expect(api.delete).toHaveBeenCalledWith(`/photos/${id}`);
+    expect(await mediaStore.list()).toEqual([]);
+  });
+
+  test('an upload cut short by closing the app no longer shows as running', async () => {
+    await changeOwnPhoto(photo().id, { backupState: 'uploading' });
+    await openOwnPhotos('maria');
+    expect(photo().backupState).toBe('local');
+  });
+});
+
+describe('files', () => {
+  const members = { id: 'theirs', tripId: 'trip', backupState: 'backed_up' };
+  beforeEach(() => api.get.mockResolvedValue(new ArrayBuffer(4)));
+
+  test('a member’s photo is downloaded once, and deleting it removes the download', async () => {
+    expect(await photoUri(members, 'small')).toBe(await photoUri(members, 'small'));
+    expect(api.get).toHaveBeenCalledTimes(1);
+    await deletePhoto(members);
+    expect(await mediaStore.list()).toEqual([]);
+  });
+
+  test('a download that does not fit leaves no broken file', async () => {
+    const write = jest.spyOn(File.prototype, 'write').mockImplementation(() => {
+      throw new Error('No space left');
+    });
+    await expect(photoUri(members, 'small')).rejects.toThrow('No space left');
+    write.mockRestore();
+    expect(await mediaStore.list()).toEqual([]);
+  });
+
+  test('saving to the library needs permission to add, and says so when refused', async () => {
+    await attach();
+    Library.requestPermissionsAsync.mockResolvedValueOnce(DENIED).mockResolvedValueOnce(GRANTED);
+    await expect(savePhoto(photo())).rejects.toThrow(/Settings/);
+    await savePhoto(photo());
+    expect(Library.saveToLibraryAsync.mock.calls).toEqual([[await photoUri(photo())]]);
+  });
+
+  test('a file can be shared twice under one name', async () => {
+    await attach();
+    const file = { name: 'Rome.jpg', mimeType: 'image/jpeg', uri: await photoUri(photo()) };
+    await shareFile(file);
+    await shareFile(file);
+    expect(await new File(shareAsync.mock.calls[1][0]).text()).toBe('jpeg bytes');
+  });
+
+  test('deleting an account removes its files and no one else’s', async () => {
+    await attach();
+    await openOwnPhotos('tom');
+    await attach();
+    await forgetPhotosOf('maria');
+    expect(await mediaStore.list()).toEqual([`tom.${photo().id}.jpg`]);
+  });
+});
