@@ -190,3 +190,13 @@ test('bad choices are refused with the field named', async (t) => {
     assert.ok(Object.keys(reply.body.data.fields)[0].startsWith(Object.keys(body)[0]));
   }
 });
+
+test('setting a home masks the published stops near it at once', async (t) => {
+  const { owner, view } = await setUp(t);
+  const { shared } = await publishTrip(owner, { stop: { title: 'Downstairs' } });
+  assert.deepEqual(await feedTitles(owner, { q: 'downstairs' }), [shared.title]);
+
+  await owner.patch('/me', { homeLat: PANTHEON.lat, homeLng: PANTHEON.lng });
+  assert.equal((await view(shared)).stops[0].masked, true);
+  assert.deepEqual(await feedTitles(owner, { q: 'downstairs' }), []);
+});

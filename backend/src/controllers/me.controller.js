@@ -3,6 +3,7 @@ import { createSession, deleteSessionsOf } from '../models/sessions.js';
 import { reviseTripsOfUser } from '../models/trips.js';
 import { findUser, updateUser } from '../models/users.js';
 import { hashPassword, isPasswordOf } from '../services/passwords.js';
+import { withdrawFromPublicationsOf } from '../services/publicationPrivacy.js';
 import { presentUser } from '../services/userView.js';
 
 export const show = async ({ db, user, now }) => presentUser(await findUser(db, user.id), now);
@@ -11,6 +12,7 @@ export async function update(context) {
   const { db, user, body } = context;
   if (Object.keys(body).length > 0) await updateUser(db, user.id, body);
   if (body.displayName) await reviseTripsOfUser(db, user.id);
+  if (typeof body.homeLat === 'number') await withdrawFromPublicationsOf(db, user.id);
   return show(context);
 }
 

@@ -14,8 +14,6 @@ export const insertTrip = (db, trip) =>
 
 export const findTrip = (db, id) => db.selectFrom('trips').selectAll().where('id', '=', id).executeTakeFirst();
 
-export const findTrips = (db, ids) => db.selectFrom('trips').selectAll().where('id', 'in', ids).execute();
-
 export const updateTrip = (db, id, changes) => db.updateTable('trips').set(changes).where('id', '=', id).execute();
 
 export const deleteTrip = (db, id) => db.deleteFrom('trips').where('id', '=', id).execute();
@@ -31,6 +29,16 @@ export const reviseTrips = (db, tripIds) =>
 
 export const reviseTripsOfUser = (db, userId) =>
   reviseTrips(db, db.selectFrom('tripMembers').select('tripId').where('userId', '=', userId));
+
+/** Locks the owner's published trips and gives their ids. */
+export const revisePublishedTripsOf = (db, ownerId) =>
+  db
+    .updateTable('trips')
+    .set({ revision: nextRevision })
+    .where('ownerId', '=', ownerId)
+    .where('status', '=', 'published')
+    .returning('id')
+    .execute();
 
 export const reviseTripsAtPlaces = (db, placeIds) =>
   reviseTrips(db, db.selectFrom('stops').select('tripId').where('placeId', 'in', placeIds));

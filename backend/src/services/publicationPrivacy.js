@@ -1,5 +1,6 @@
 import { withdrawFromSnapshot } from '../../../domain/publishing.js';
 import { findPublicationOfTrip } from '../models/publications.js';
+import { revisePublishedTripsOf } from '../models/trips.js';
 import { loadForPublishing, storeSnapshot } from './publishing.js';
 
 /**
@@ -13,4 +14,9 @@ export async function withdrawFromPublication(db, tripId) {
   const kept = withdrawFromSnapshot(publication, trip, masking);
   if (JSON.stringify(kept.snapshot) !== JSON.stringify(publication.snapshot))
     await storeSnapshot(db, trip, kept, Date.parse(trip.updatedAt));
+}
+
+/** Stops near the owner's home are masked, so a new home can mask stops in any of their published trips. */
+export async function withdrawFromPublicationsOf(db, ownerId) {
+  for (const { id } of await revisePublishedTripsOf(db, ownerId)) await withdrawFromPublication(db, id);
 }
