@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addStop, createTrip, startApi } from './support/api.js';
+import { alertTitles, followerOf, livingAt, postEvent, postTruck, ROME_CENTRE } from './support/alerts.js';
+import { addStop, createTrip, ROME, startApi } from './support/api.js';
 import { feedTitles, publishTrip } from './support/community.js';
 import { addModerator, decideFirstCase, report, reportByStrangers } from './support/moderation.js';
 import { addPlace, namesNear } from './support/places.js';
@@ -122,4 +123,17 @@ test('a case outlives unpublishing, and goes with its trip', async (t) => {
   assert.equal((await moderator.get('/moderation/cases')).items[0].content, null);
   await owner.delete(`/trips/${trip.id}`);
   assert.deepEqual((await moderator.get('/moderation/cases')).items, []);
+});
+
+test('an event or truck that came due while hidden alerts once it is restored', async (t) => {
+  const api = await startApi(t);
+  const [author, moderator] = [await api.user(), await addModerator(api)];
+  const follower = await followerOf(api, ROME.cityId, livingAt(ROME_CENTRE, 5));
+  await reportByStrangers(api, { targetType: 'event', targetId: (await postEvent(api, author)).id }, 3);
+  await reportByStrangers(api, { targetType: 'truck_stop', targetId: (await postTruck(api, author)).id }, 3);
+  assert.deepEqual(await alertTitles(api, follower), []);
+
+  await decideFirstCase(moderator, 'restore');
+  await decideFirstCase(moderator, 'restore');
+  assert.deepEqual(await alertTitles(api, follower), ['Arepa van', 'Pizza festival']);
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { countReports, tallyReasons } from '../../../domain/reports.js';
 import { notFound } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
+import { enqueueJob } from '../models/jobs.js';
 import {
   dismissReports,
   insertDecision,
@@ -11,6 +12,7 @@ import {
   updateCase,
 } from '../models/reports.js';
 import { findTarget, flagTarget } from '../models/reportTargets.js';
+import { findSubject, scheduleAlerts } from '../services/alerts/fanOut.js';
 
 const sortKey = z.tuple([z.string(), z.string()]);
 
@@ -37,6 +39,12 @@ export async function list({ db, query: { state, cursor, limit } }) {
   return { items: await Promise.all(items.map((row) => presentCase(db, row))), next };
 }
 
+// An event or truck can enter its window while it is hidden. Nobody who already has the alert gets a second.
+const RESUME_ALERTS = {
+  truck_stop: (db, truckStopId) => enqueueJob(db, 'truck-stop-added', { truckStopId }),
+  event: async (db, eventId) => scheduleAlerts(db, await findSubject(db, 'event', eventId)),
+};
+
 export async function decide({ db, user, params, body, at }) {
   const hidden = body.action === 'hide';
   const decided = await updateCase(db, params.id, { state: hidden ? 'hidden' : 'restored', updatedAt: at });
@@ -48,5 +56,6 @@ export async function decide({ db, user, params, body, at }) {
   await insertDecision(db, { ...body, caseId, number, moderatorId: user.id, reportCount, createdAt: at });
   if (!hidden) await dismissReports(db, caseId);
   await flagTarget(db, decided, { hidden, reportCount: hidden ? reportCount : 0 });
+  if (!hidden) await RESUME_ALERTS[decided.targetType]?.(db, decided.targetId);
   return presentCase(db, decided);
 }
