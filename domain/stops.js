@@ -1,3 +1,4 @@
+import { distanceM, hasLocation } from './geo.js';
 import { LIMITS } from './limits.js';
 
 const BLANK_STOP = {
@@ -18,12 +19,21 @@ const BLANK_STOP = {
 
 export const newStop = (fields, { userId, at }) => ({ ...BLANK_STOP, ...fields, updatedBy: userId, updatedAt: at });
 
+// Dragging a pin onto the right door is not a change of venue.
+const SAME_DOOR_M = 25;
+
+/** Many stops have no place, so for them only the position tells one venue from the next. */
+function changesVenue(stop, fields) {
+  const edited = { ...stop, ...fields };
+  if (edited.placeId !== stop.placeId) return true;
+  return hasLocation(stop) && (!hasLocation(edited) || distanceM(stop, edited) > SAME_DOOR_M);
+}
+
 /** The stored fields that an edit sets. Position is left to ordering.js. */
 export function stopEdits(stop, { venueChecked, dayId: _dayId, orderIndex: _orderIndex, ...fields }, { userId, at }) {
   const edits = { ...fields, updatedBy: userId, updatedAt: at };
   // A check made with one venue says nothing about the next.
-  const venueChanged = 'placeId' in fields && fields.placeId !== stop.placeId;
-  if (venueChanged || venueChecked === false) Object.assign(edits, { checkedBy: null, checkedAt: null });
+  if (changesVenue(stop, fields) || venueChecked === false) Object.assign(edits, { checkedBy: null, checkedAt: null });
   if (venueChecked) Object.assign(edits, { checkedBy: userId, checkedAt: at });
   return edits;
 }

@@ -97,3 +97,42 @@ test('adds that race never pass the day’s limit', async (t) => {
     [...Array(100).keys()],
   );
 });
+
+test('a check with the venue survives nudging the pin, but not a move to another venue', async (t) => {
+  const { owner, trip } = await emptyTrip(t);
+  const path = `/stops/${(await addStop(owner, trip, 0, { lat: 41.9, lng: 12.5 })).id}`;
+  await owner.patch(path, { venueChecked: true });
+  assert.equal((await owner.patch(path, { lat: 41.9001, lng: 12.5 })).checkedBy, owner.id);
+  assert.equal((await owner.patch(path, { title: 'Pizzeria', lat: 41.91, lng: 12.5 })).checkedBy, null);
+});
+
+test('Undo does not double a calendar stop that was imported again', async (t) => {
+  const { owner, trip } = await emptyTrip(t);
+  const fields = { title: 'Dinner', calendarEventId: 'dinner@2030-06-01' };
+  const first = await addStop(owner, trip, 0, fields);
+  await owner.delete(`/stops/${first.id}`);
+  await addStop(owner, trip, 0, fields);
+  assert.equal((await owner.raw.post(`/stops/${first.id}/restore`)).body.code, 'already_imported');
+  assert.deepEqual((await titlesByDay(owner, trip))[0], ['Dinner']);
+});
+
+test('a companion can plan a second stop at a private pin of the trip, and an outsider cannot', async (t) => {
+  const { api, owner, trip } = await emptyTrip(t);
+  const [editor, outsider] = [await api.user(), await api.user()];
+  const pin = await owner.post('/places', { name: 'Nonna', type: 'other', lat: 41.9, lng: 12.5, source: 'user' });
+  await addStop(owner, trip, 0, { placeId: pin.id });
+  await api.addMember(trip, editor, 'editor');
+  assert.equal((await addStop(editor, trip, 1, { placeId: pin.id })).lat, 41.9);
+  await assert.rejects(addStop(outsider, await createTrip(outsider), 0, { placeId: pin.id }), /400/);
+});
+
+test('edits queued for a removed day can make its note private, but not grow it past the limit', async (t) => {
+  const { owner, trip } = await emptyTrip(t);
+  const removed = `/days/${trip.days[2].id}`;
+  await owner.patch(removed, { note: 'Door code 4411', notePrivate: false });
+  await owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-02' });
+
+  const lastDay = await owner.patch(removed, { notePrivate: true });
+  assert.deepEqual([lastDay.id, lastDay.note, lastDay.notePrivate], [trip.days[1].id, 'Door code 4411', true]);
+  await assert.rejects(owner.patch(removed, { note: 'x'.repeat(5000) }), /at most 5,000 characters/);
+});

@@ -1,18 +1,31 @@
 import { mergeNotes } from '../../../domain/days.js';
 import { nextVersion } from '../../../domain/lastWriteWins.js';
-import { staleWrite } from '../http/errors.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { codePointCount } from '../../../domain/text.js';
+import { limitReached, staleWrite } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
 import { findLandingDay, updateDay } from '../models/days.js';
 import { overwrittenText } from '../services/overwrittenText.js';
+
+/** A note written for a day that has since been removed joins the last day's, and replaces nothing. */
+function joinedNote(lastDay, { note = '', notePrivate }) {
+  const joined = mergeNotes([lastDay, { note, notePrivate: notePrivate ?? true }]);
+  if (note && codePointCount(joined.note) > LIMITS.note) {
+    throw limitReached(
+      `That day was removed, and its note does not fit in the last day’s: a note holds at most ${LIMITS.note.toLocaleString('en')} characters.`,
+    );
+  }
+  // The removed day's old note is already part of the last day's, so making it private covers the whole.
+  return notePrivate ? { ...joined, notePrivate } : joined;
+}
 
 export async function update(context) {
   const { db, trip, user, params, body, now } = context;
   const { updatedAt, baseUpdatedAt, ...given } = body;
   const day = await findLandingDay(db, trip.id, params.id);
 
-  // A note written for a day that has since been removed joins the last day's, and replaces nothing.
   const redirected = day.id !== params.id;
-  const changes = redirected ? mergeNotes([day, { notePrivate: true, ...given }]) : given;
+  const changes = redirected ? joinedNote(day, given) : given;
   const version = nextVersion(day.updatedAt, redirected ? {} : { updatedAt, baseUpdatedAt }, now);
   if (!version) throw staleWrite(day);
 

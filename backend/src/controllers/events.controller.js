@@ -5,12 +5,11 @@ import { distanceM } from '../../../domain/geo.js';
 import { ApiError, forbidden, idTaken, invalidField, notFound } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { findEvent, findEvents, listUpcomingEvents, lockEvent } from '../models/events.js';
-import { findPlace } from '../models/places.js';
 import { presentEvent } from '../services/events/eventView.js';
 import { areaOfCity } from '../services/events/locality.js';
 import { addEvent, changeEvent, placeAndTime } from '../services/events/writing.js';
 import { findCity } from '../services/gazetteer.js';
-import { canSeePlace } from '../services/placeView.js';
+import { requireUsablePlace } from '../services/placeAccess.js';
 
 const MAX_COMPARED = 200;
 const MAX_DUPLICATES = 3;
@@ -51,10 +50,9 @@ function checkedPlaceAndTime(fields, nowMs) {
 }
 
 /** An event may be held at a private pin, but does not point to it. */
-async function publicPlaceId({ db, user }, placeId) {
+async function publicPlaceId(context, placeId) {
   if (!placeId) return placeId;
-  const place = await findPlace(db, placeId);
-  if (!canSeePlace(place, user)) throw invalidField('placeId', 'We could not find that place.');
+  const place = await requireUsablePlace(context, placeId);
   return place.source === 'user' ? null : place.id;
 }
 

@@ -2,19 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { toInstant } from '../../../domain/dates.js';
 import { nextVersion } from '../../../domain/lastWriteWins.js';
 import { isMove, moveTarget, newStop, stopEdits } from '../../../domain/stops.js';
-import { ApiError, idTaken, invalidField, staleWrite } from '../http/errors.js';
+import { ApiError, idTaken, staleWrite } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
-import { findPlace } from '../models/places.js';
 import { findCalendarStop, findStop, insertStops, updateStop } from '../models/stops.js';
 import { overwrittenText } from '../services/overwrittenText.js';
-import { canSeePlace } from '../services/placeView.js';
+import { requireUsablePlace } from '../services/placeAccess.js';
 import { closeGapOf, makeRoomFor } from '../services/stopPlacement.js';
 
 /** A stop at a place takes the place's position and address unless it gives its own. */
-async function placeDefaults({ db, user }, placeId) {
+async function placeDefaults(context, placeId) {
   if (!placeId) return {};
-  const place = await findPlace(db, placeId);
-  if (!canSeePlace(place, user)) throw invalidField('placeId', 'We could not find that place.');
+  const place = await requireUsablePlace(context, placeId);
   return { lat: place.lat, lng: place.lng, address: place.address };
 }
 
@@ -82,6 +80,8 @@ export async function restore(context) {
   const { db, params } = context;
   const stop = await findStop(db, params);
   if (!stop.deletedAt) return stop;
+  if (stop.calendarEventId && (await findCalendarStop(db, stop.tripId, stop.calendarEventId)))
+    throw new ApiError(409, 'already_imported', `“${stop.title}” has been imported from the calendar again.`);
   const edits = { deletedAt: null, ...(await makeRoomFor(db, stop, { dayId: stop.dayId, position: stop.orderIndex })) };
   await updateStop(db, stop.id, edits);
   await recordChange(context, 'stop_restored', stop.id, { title: stop.title });

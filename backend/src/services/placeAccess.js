@@ -1,4 +1,4 @@
-import { notFound } from '../http/errors.js';
+import { invalidField, notFound } from '../http/errors.js';
 import { findPlace } from '../models/places.js';
 import { isPlaceInTripOf } from '../models/placeSearch.js';
 import { findSavedPlace } from '../models/savedPlaces.js';
@@ -15,5 +15,13 @@ async function mayOpen(db, place, user) {
 export async function openPlace({ db, user }, id) {
   const place = await findPlace(db, id);
   if (!place || !(await mayOpen(db, place, user))) throw notFound('place');
+  return place;
+}
+
+/** The place that a stop or event names. One under review still counts, since the edit may have been queued before. */
+export async function requireUsablePlace({ db, user }, id) {
+  const place = await findPlace(db, id);
+  if (!place || (place.source === 'user' && !(await mayOpen(db, place, user))))
+    throw invalidField('placeId', 'We could not find that place.');
   return place;
 }
