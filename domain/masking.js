@@ -1,7 +1,7 @@
 import { distanceM, hasLocation } from './geo.js';
 import { foldText } from './text.js';
 
-export const HOME_MASK_RADIUS_M = 300;
+const HOME_MASK_RADIUS_M = 300;
 
 // Written against folded text. A false match only masks a stop that its owner can show again.
 const STREET_ADDRESSES = [
@@ -31,9 +31,7 @@ export function maskReason(stop, { home, places } = {}) {
   return isTitledByAddress(stop) ? 'address' : null;
 }
 
-export const isMaskedByDefault = (stop, surroundings) => maskReason(stop, surroundings) !== null;
-
 /** `masks` holds the owner's own choices by stop id, which beat the default either way. */
-export const isMasked = (stop, { masks, ...surroundings }) => masks[stop.id] ?? isMaskedByDefault(stop, surroundings);
+export const isMasked = (stop, { masks, ...surroundings }) => masks[stop.id] ?? maskReason(stop, surroundings) !== null;
 
 export const homeOf = (user) => ({ lat: user.homeLat, lng: user.homeLng });

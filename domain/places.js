@@ -3,6 +3,8 @@ export const STOP_TYPES = ['restaurant', 'grocery', 'event', 'lodging', 'parking
 /** Strongest claim first. */
 export const GF_LEVELS = ['dedicated', 'gf_menu', 'options', 'unknown'];
 
+export const LISTED_LEVELS = GF_LEVELS.filter((level) => level !== 'unknown');
+
 export const isFoodType = (type) => type === 'restaurant' || type === 'food_truck';
 
 /** A place that is under review keeps its stops but loses its claim. */

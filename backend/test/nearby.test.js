@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { distanceM } from '../../domain/geo.js';
+import { findGroceriesAndBakeries } from '../src/models/dining.js';
 import { bandOf, stripsAround } from '../src/models/nearby.js';
 import { insertPlaces } from '../src/models/places.js';
 import { searchPlaces } from '../src/models/placeSearch.js';
 import { startApi } from './support/api.js';
+import { addPlace, PANTHEON } from './support/community.js';
 
 const between = (min, max) => fc.integer({ min: min * 1e5, max: max * 1e5 }).map((steps) => steps / 1e5);
 
@@ -58,4 +60,21 @@ test('the nearest places equal a full scan beside a dense city, and with hundred
       expected.map((place) => place.id),
     );
   }
+});
+
+test('groceries and bakeries come as one list, nearest first, without restaurants or unlisted shops', async (t) => {
+  const api = await startApi(t);
+  const places = [
+    { name: 'Restaurant' },
+    { name: 'Unlisted', type: 'grocery', gfLevel: 'unknown' },
+    { name: 'Bakery', category: 'bakery' },
+    { name: 'Grocery', type: 'grocery' },
+    { name: 'Far bakery', category: 'bakery' },
+  ];
+  for (const [n, fields] of places.entries()) await addPlace(api, { ...fields, lat: PANTHEON.lat + n / 100 });
+  const found = await findGroceriesAndBakeries(api.db, { near: PANTHEON, radiusM: 15_000, limit: 2, userId: 'nobody' });
+  assert.deepEqual(
+    found.map((place) => place.name),
+    ['Bakery', 'Grocery'],
+  );
 });

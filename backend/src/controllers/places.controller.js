@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { GF_LEVELS } from '../../../domain/places.js';
+import { LISTED_LEVELS } from '../../../domain/places.js';
 import { compareSuggestions, distinctVenues } from '../../../domain/venues.js';
 import { idTaken } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';
@@ -9,8 +9,6 @@ import { searchPlaces } from '../models/placeSearch.js';
 import { insertSavedPlace } from '../models/savedPlaces.js';
 import { openPlace } from '../services/placeAccess.js';
 import { presentPlace } from '../services/placeView.js';
-
-const LISTED_LEVELS = GF_LEVELS.filter((level) => level !== 'unknown');
 
 const areaOf = ({ user, query }) => ({
   near: query.near,

@@ -7,6 +7,7 @@ import { idTaken, invalidField, notFound } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';
 import { enqueueJob } from '../models/jobs.js';
 import { findTruckStop, insertTruckStop, listTruckStopsAround } from '../models/truckStops.js';
+import { localityOf } from '../services/events/locality.js';
 
 /** Who added it is never told. `localStart` and `localEnd` are what clocks at the truck show. */
 const present = ({ band: _band, createdBy: _createdBy, ...truckStop }) => ({
@@ -31,9 +32,8 @@ export async function show({ db, user, params }) {
   return present(truckStop);
 }
 
-async function inVenueZone({ lat, lng, startsAt, endsAt }) {
-  const { default: zoneAt } = await import('@photostructure/tz-lookup');
-  const timeZone = zoneAt(lat, lng);
+function inVenueZone({ lat, lng, startsAt, endsAt }) {
+  const { timeZone } = localityOf({ lat, lng });
   const resolve = (time) => (time.endsWith('Z') ? time : toInstant(momentOfWall(time, timeZone)));
   return { timeZone, startsAt: resolve(startsAt), endsAt: resolve(endsAt) };
 }
@@ -43,7 +43,7 @@ export async function create({ db, user, body, now, at }) {
   const repeated = await findTruckStop(db, id);
   if (repeated?.createdBy === user.id) return present(repeated);
 
-  const times = await inVenueZone(fields);
+  const times = inVenueZone(fields);
   const problem = truckEndProblem(times, now);
   if (problem) throw invalidField('endsAt', problem);
 

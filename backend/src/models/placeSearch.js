@@ -15,7 +15,7 @@ const oneOf = (db, column, json) =>
     : sql`${sql.ref(column)} in (select value from json_each(${json}))`;
 
 // Reads only the places_search index. A cross join keeps the strips as SQLite's outer loop.
-const findInStrips = prepared((db, $) =>
+const inStrips = (db, $) =>
   db
     .selectFrom(stripTable(db, $.strips).as('strip'))
     .crossJoin('places')
@@ -25,8 +25,14 @@ const findInStrips = prepared((db, $) =>
     .where(sql`places.band = strip.band and lng between west and east and lat between south and north`)
     .where(sql`not hidden and source <> 'user'`)
     .where((eb) => eb.or([eb('createdBy', 'is', null), notMutedBy($.userId, 'places.createdBy')(eb)]))
-    .limit($.cap),
-);
+    .limit($.cap);
+
+const findInStrips = prepared(inStrips);
+
+// The index does not hold the category, so this one reads the rows that pass the other filters.
+const findCategoryInStrips = prepared((db, $) => inStrips(db, $).where('category', '=', $.category));
+
+export const nearestFirst = (a, b) => a.distanceM - b.distanceM || (a.id < b.id ? -1 : 1);
 
 /**
  * Looks for a circle that holds enough places but not far more. It widens while there are too few; a read that hits
@@ -52,14 +58,12 @@ async function findEnough(read, { near, radiusM, limit }) {
   }
 }
 
-/** The nearest public places of any of these types and gluten levels, each with `distanceM`. */
-export async function searchPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVELS, userId, ...area }) {
-  const filters = { types: JSON.stringify(types), gfLevels: JSON.stringify(gfLevels), userId };
-  const read = (reachM, cap) =>
-    findInStrips(db, { ...filters, cap, strips: JSON.stringify(stripsAround(area.near, reachM)) });
-  const nearest = (await findEnough(read, area))
-    .sort((a, b) => a.distanceM - b.distanceM || (a.id < b.id ? -1 : 1))
-    .slice(0, area.limit);
+/** The nearest public places of any of these types and gluten levels, and of `category` if given, each with `distanceM`. */
+export async function searchPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVELS, category, userId, ...area }) {
+  const filters = { types: JSON.stringify(types), gfLevels: JSON.stringify(gfLevels), category, userId };
+  const find = category ? findCategoryInStrips : findInStrips;
+  const read = (reachM, cap) => find(db, { ...filters, cap, strips: JSON.stringify(stripsAround(area.near, reachM)) });
+  const nearest = (await findEnough(read, area)).sort(nearestFirst).slice(0, area.limit);
 
   const places = new Map();
   for (const ids of inChunks(nearest.map(({ id }) => id)))
