@@ -1,11 +1,17 @@
 import path from 'node:path';
-import { Kysely, Migrator, PostgresDialect } from 'kysely';
+import { CompiledQuery, Kysely, Migrator, PostgresDialect } from 'kysely';
 import { importFolder } from '../config/discover.js';
 import { OperatorError } from '../http/errors.js';
 import { isStorageOutage } from './outages.js';
 import { sqliteDialect } from './sqlite.js';
 
 export const sqliteFile = (settings) => path.join(settings.dataDir, 'planner.sqlite');
+
+// Every query here is short and indexed. PostgreSQL's defaults suit reports on spinning disks: they scan
+// whole tables for a few hundred keys, and spend longer compiling or sharing out a query than running it.
+const PLAN_FOR_SHORT_QUERIES = CompiledQuery.raw(
+  'set random_page_cost = 1.1; set jit = off; set max_parallel_workers_per_gather = 0',
+);
 
 async function postgresDialect(connectionString, log) {
   const { default: pg } = await import('pg');
@@ -16,7 +22,10 @@ async function postgresDialect(connectionString, log) {
   // Without listeners, a dropped connection would end the process. The query in flight fails by itself.
   pool.on('error', (error) => log.warn({ code: error.code }, 'database connection lost'));
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool,
+    onCreateConnection: (connection) => connection.executeQuery(PLAN_FOR_SHORT_QUERIES),
+  });
 }
 
 async function migrate(db) {

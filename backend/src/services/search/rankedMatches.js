@@ -3,11 +3,13 @@ import { foldText } from '../../../../domain/text.js';
 import { cityCandidates, entryCandidates, placeCandidates } from './candidates.js';
 import { parseQuery } from './query.js';
 import { distanceCost, matchOf } from './ranking.js';
+import { hasDigit } from './words.js';
 
 // With a complete match of this score, the wider search would find nothing better.
 const SCORE_TO_SKIP = { typos: 0.8, thinning: 0.55 };
 // A loose match is worth showing only when it is near.
 const LOOSE = { matchBelow: 0.68, minScore: 0.35 };
+const MOST_OF_A_NAME = 0.5;
 const SAME_VENUE_WITHIN_M = 80;
 const MAX_TERMS_TO_THIN = 6;
 const LARGE_TOWN = 50_000;
@@ -59,7 +61,10 @@ export async function rankedMatches(server, text, { near, userId, typing, limit 
     }
   }
 
-  const hasAnswer = (minScore) => [...found.values()].some(({ isComplete, score }) => isComplete && score >= minScore);
+  // A shop can match every word of a pasted address through its own address, which is not yet the address itself.
+  const isShopAtAddress = ({ nameCover }) => nameCover < MOST_OF_A_NAME && hasDigit(text);
+  const hasAnswer = (minScore) =>
+    [...found.values()].some((one) => one.isComplete && one.score >= minScore && !isShopAtAddress(one));
 
   async function look(wholeNames, withTypos) {
     const places = await placeCandidates(server.db, { terms, near, userId, withTypos });
