@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { Linking, Platform } from 'react-native';
-import { DateField, GlutenLevel, TimeField } from '../src/components';
+import { Alert, Linking, Platform } from 'react-native';
+import { confirm, DateField, GlutenLevel, TimeField } from '../src/components';
 import { gapAt, itineraryRows, moveInto } from '../src/screens/trips/itinerary/rows';
 import { openInMapsApp } from '../src/services/mapsApp';
 import { writeToken } from '../src/services/secureToken';
@@ -36,6 +36,15 @@ test('on Android the system dialog opens on the stop’s time and gives wall-clo
   expect([value.getHours(), value.getMinutes()]).toEqual([9, 30]);
   onValueChange({}, new Date(2000, 0, 15, 19, 5));
   expect(onChange).toHaveBeenCalledWith('19:05');
+});
+
+test('on iOS a question is the system’s alert, and gives its answer', async () => {
+  const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+  const answer = confirm({ title: 'Delete Rome?', confirmLabel: 'Delete trip', destructive: true });
+  const [cancel, destroy] = alert.mock.lastCall[2];
+  expect([cancel.text, destroy.text, destroy.style]).toEqual(['Cancel', 'Delete trip', 'destructive']);
+  destroy.onPress();
+  expect(await answer).toBe(true);
 });
 
 test('the token goes to the secure store', async () => {

@@ -1,7 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { deviceDate } from '../../../domain/dates.js';
 import { hasLocation } from '../../../domain/geo.js';
 import { keepsMapOn } from '../../../domain/offlineTiles.js';
+import { useDebounced } from '../hooks/useDebounced';
 import { deviceTiles } from '../map/deviceTiles';
 import { keepTripMaps } from '../map/keepTripMaps';
 import { keepWorldMap } from '../services/worldMap';
@@ -34,7 +36,9 @@ function tripsToKeep({ snapshots, ops }) {
 const report = (tripId, status) => useOfflineMaps.setState({ [tripId]: status });
 
 export function KeepMapsOffline() {
-  const tripsJson = useSync(tripsToKeep);
+  // Listing every pin is slow in a long trip, so it waits until an edit has been drawn.
+  const stored = useDebounced(useSync(useShallow(({ snapshots, ops }) => ({ snapshots, ops }))));
+  const tripsJson = useMemo(() => tripsToKeep(stored), [stored]);
   const offline = useOffline();
 
   useEffect(() => {

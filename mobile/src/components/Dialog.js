@@ -1,4 +1,4 @@
-import { Modal, ScrollView } from 'react-native';
+import { Alert, Modal, Platform, ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { t } from '../i18n';
 import { space, themedStyles } from '../theme';
@@ -8,9 +8,17 @@ import { Text } from './Text';
 
 const useQuestion = create(() => ({ question: null }));
 
+// iOS may refuse a modal while a sheet's is still leaving. Its own alert has a window to itself.
+const askWithAlert = ({ title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive }, resolve) =>
+  Alert.alert(title, message, [
+    { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+    { text: confirmLabel, style: destructive ? 'destructive' : 'default', onPress: () => resolve(true) },
+  ]);
+
 /** Asks `{ title, message, confirmLabel, cancelLabel?, destructive? }` and resolves to the answer. */
 export const confirm = (question) =>
   new Promise((resolve) => {
+    if (Platform.OS === 'ios') return askWithAlert(question, resolve);
     useQuestion.getState().question?.resolve(false);
     useQuestion.setState({ question: { ...question, resolve } });
   });
@@ -32,7 +40,7 @@ export function DialogHost() {
       aria-label={question.title}
       onRequestClose={answer(false)}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrim} contentContainerStyle={styles.centre}>
         <Card style={styles.card}>
           <Text variant="heading">{question.title}</Text>
           <Text tone="muted" style={styles.message}>

@@ -28,13 +28,16 @@ const SCREENS = [
   { screen: 'Publish', icon: Globe, needs: 'manage' },
   { screen: 'Photos', icon: Images, needs: 'read' },
   { screen: 'Poster', icon: Frame, needs: 'read' },
-  { screen: 'Reel', icon: Clapperboard, needs: 'read' },
+  { screen: 'Reel', icon: Clapperboard, needs: 'edit' },
   { screen: 'History', icon: ListRestart, needs: 'read' },
 ];
 
 async function deleteTrip(trip, navigation) {
   const others = trip.members.filter((member) => member.state === 'active').length - 1;
-  const question = { title: t('trips.menu.deleteTitle', { title: trip.title }), message: t('trips.menu.deleteMessage', { count: others }) };
+  const question = {
+    title: t('trips.menu.deleteTitle', { title: trip.title }),
+    message: t('trips.menu.deleteMessage', { count: others }),
+  };
   if (!(await confirm({ ...question, confirmLabel: t('trips.menu.delete'), destructive: true }))) return;
   await flushQueue();
   await api.delete(`/trips/${trip.id}`);
@@ -54,10 +57,22 @@ export function TripMenu({ trip, onClose }) {
       {trip.cityId && <FollowCityButton cityId={trip.cityId} />}
       <Stack gap="none">
         {SCREENS.filter(({ needs }) => can(trip.role, needs)).map(({ screen, icon }) => (
-          <ListRow key={screen} icon={icon} title={t(`trips.menu.${screen}`)} onPress={choose(() => navigation.navigate(screen, { tripId: trip.id }))} />
+          <ListRow
+            key={screen}
+            icon={icon}
+            title={t(`trips.menu.${screen}`)}
+            onPress={choose(() => navigation.navigate(screen, { tripId: trip.id }))}
+          />
         ))}
         <ListRow icon={CalendarArrowDown} title={t('trips.menu.export')} onPress={choose(() => exportCalendar(trip))} />
-        {can(trip.role, 'manage') && <ListRow destructive icon={Trash} title={t('trips.menu.delete')} onPress={choose(() => deleteTrip(trip, navigation))} />}
+        {can(trip.role, 'manage') && (
+          <ListRow
+            destructive
+            icon={Trash}
+            title={t('trips.menu.delete')}
+            onPress={choose(() => deleteTrip(trip, navigation))}
+          />
+        )}
       </Stack>
     </Sheet>
   );

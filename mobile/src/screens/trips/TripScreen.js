@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useLegs } from '../../api/legs';
 import { Loaded, Page, RoundButton, Segments, Stack } from '../../components';
@@ -20,10 +20,15 @@ import { useToday } from './slots/useToday';
 import { StopSheet } from './StopSheet';
 import { TripMenu } from './TripMenu';
 
+// Changes to a longer trip are drawn in slices, so that they never hold up scrolling.
+const MOST_STOPS_AT_ONCE = 150;
+
 export default function TripScreen({ route, navigation }) {
   const { tripId } = route.params;
   const query = useTrip(tripId);
-  const trip = useWhileFocused(query.data);
+  const latest = useWhileFocused(query.data);
+  const deferred = useDeferredValue(latest);
+  const trip = deferred?.id === tripId && latest?.stops.length > MOST_STOPS_AT_ONCE ? deferred : latest;
   if (trip) return <OpenTrip key={tripId} trip={trip} navigation={navigation} />;
   return (
     <Page>

@@ -10,6 +10,7 @@ import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { t } from '../../i18n';
 import { useTripCards } from '../../sync';
 import { space } from '../../theme';
+import { KeptPhotosNotice } from '../media/KeptPhotosNotice';
 import { SyncNotices } from './slots/SyncNotices';
 import { TripCard } from './TripCard';
 
@@ -54,6 +55,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
     >
       <Stack style={styles.notices}>
         <SyncNotices />
+        <KeptPhotosNotice />
       </Stack>
       <FlatList
         data={cards}

@@ -14,8 +14,8 @@ import { itineraryRows } from './rows';
 import { StopRow } from './StopRow';
 import { useStopDrag } from './useStopDrag';
 
-// Another member's new stop above the view must not push the reader's place down.
-const KEEP_PLACE = { minIndexForVisible: 0 };
+// Another member's new stop above the view must not push the reader's place down. At the very top, a growing header shows.
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 8 };
 const REVEAL_RETRY_MS = 150;
 
 export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, revealId, onOpenStop }) {
