@@ -1,4 +1,4 @@
-import { cp, rename } from 'node:fs/promises';
+import { cp, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { NEEDS_FFMPEG, addVisitedStop, uploadPhoto } from '../backend/test/support/media.js';
@@ -115,18 +115,21 @@ test('a poster with no photos is exported offline', async ({ account, phone }) =
   expect(pixels.includes(Buffer.from('0B7A75'.repeat(4), 'hex')), 'the grocery’s pin is drawn').toBe(true);
 });
 
-test('a reel that failed says why, and is made on the next try', async ({ account, phone, server }) => {
+test('a reel whose render failed says so, and is made on the next try', async ({ account, phone, server }) => {
   test.skip(Boolean(NEEDS_FFMPEG.skip), 'ffmpeg is not installed');
   const { maria, trip, stop } = await backedUpTrip(account);
   await uploadPhoto(maria, stop);
   const page = await phone(maria, `/trips/${trip.id}/reel`);
   await expect(page.getByRole('checkbox').locator('img')).toHaveJSProperty('naturalWidth', 720);
   const media = path.join(server.env.DATA_DIR, 'media');
-  await rename(media, `${media}-away`);
+  await cp(media, `${media}-intact`, { recursive: true });
+  for (const entry of await readdir(media, { recursive: true, withFileTypes: true }))
+    if (entry.isFile()) await writeFile(path.join(entry.parentPath, entry.name), 'damaged');
   await button(page, 'Make a reel of 1 photo').click();
   await expect(text(page, 'The reel could not be made').first()).toBeVisible({ timeout: 40_000 });
+  expect((await maria.get(`/trips/${trip.id}/reels`)).items).toMatchObject([{ state: 'failed' }]);
   await picture(page, 'reel');
-  await cp(`${media}-away`, media, { recursive: true });
+  await cp(`${media}-intact`, media, { recursive: true });
   await button(page, 'Try again').click();
   await expect(button(page, 'Share reel')).toBeVisible({ timeout: 60_000 });
 });
