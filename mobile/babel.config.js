@@ -1,1 +1,4 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  ...(api.env('test') && { overrides: [{ test: './src', plugins: ['./test/support/importAsRequire.js'] }] }),
+});

@@ -7,7 +7,7 @@ module.exports = {
     '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native.*|expo.*|@expo.*|@react-navigation|@gorhom|standard-navigation)/)',
+    '/node_modules/(?!(.*react-native.*|expo.*|@expo.*|@react-navigation|@gorhom|@mapbox|pbf|standard-navigation)/)',
   ],
   testTimeout: 60_000,
 };

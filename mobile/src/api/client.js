@@ -42,7 +42,15 @@ export async function sendAs(token, { headers, ...config }) {
   return { status: reply.status, data: config.responseType ? reply.data : reply.data?.data, etag: reply.headers.etag };
 }
 
-const call = async (config) => (await sendAs(useSession.getState().token, config)).data;
+async function call(config) {
+  const { token, user: asker } = useSession.getState();
+  const { data } = await sendAs(token, config);
+  // Callers store replies for whoever is signed in, so a slow one must not reach the next account on this phone.
+  const { user } = useSession.getState();
+  if (asker && user && user.id !== asker.id) throw new RequestError(401);
+  return data;
+}
+
 const write = (method) => (url, data, config) => call({ method, url, data, ...config });
 
 /** Calls as the signed-in user, giving the reply's `data`. */

@@ -6,11 +6,20 @@ const CHANNEL_ID = 'alerts';
 const TOKEN_WAIT_MS = 3000;
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
 });
 
 // Android 13 shows its permission prompt only once a channel exists. On iOS this does nothing.
-const ensureChannel = () => Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: t('alerts.title'), importance: Notifications.AndroidImportance.DEFAULT });
+const ensureChannel = () =>
+  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t('alerts.title'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
 
 export const mayNotify = async () => (await Notifications.getPermissionsAsync()).granted;
 
@@ -22,12 +31,20 @@ export async function askToNotify() {
 /** The token only names this device's outbox. Without Firebase, Android has none to give, and a random one serves. */
 export function deviceToken() {
   const given = Notifications.getDevicePushTokenAsync().then(({ data }) => String(data), newId);
-  return Promise.race([given, new Promise((resolve) => setTimeout(() => resolve(newId()), TOKEN_WAIT_MS))]);
+  let timer;
+  const gaveUp = new Promise((resolve) => {
+    timer = setTimeout(() => resolve(newId()), TOKEN_WAIT_MS);
+  });
+  return Promise.race([given, gaveUp]).finally(() => clearTimeout(timer));
 }
 
 export async function showNotification({ id, title, body, data }) {
   await ensureChannel();
-  await Notifications.scheduleNotificationAsync({ identifier: id, content: { title, body, data }, trigger: { channelId: CHANNEL_ID } });
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data },
+    trigger: { channelId: CHANNEL_ID },
+  });
 }
 
 /** Also reports the notification that started the app, once. */

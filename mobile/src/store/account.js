@@ -28,6 +28,8 @@ export async function restoreSession() {
 
 /** Takes the `{ token, user }` of a sign-in, a registration or a password change. */
 export async function startSession(session) {
+  // A password change has ended the old token, and a poll's 401 for it must not sign the user out meanwhile.
+  if (useSession.getState().user?.id === session.user.id) useSession.setState({ token: session.token });
   await Promise.all([writeToken(session.token), storage.setItem(USER_KEY, JSON.stringify(session.user))]);
   await enter(session);
   queryClient.invalidateQueries();

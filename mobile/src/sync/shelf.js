@@ -33,15 +33,22 @@ export function openShelf(storage, userId) {
   const readOriginals = async (kind) =>
     (await storage.multiGet(await keysOf(kind))).map(([, json]) => parseOrNull(json)).filter(Boolean);
 
+  // Android writes a value over its limit, and then refuses to read it.
+  const sizeOf = (key) =>
+    storage.getItem(key).then(
+      (json) => json?.length ?? 0,
+      () => Number.MAX_SAFE_INTEGER,
+    );
+
   /** An edit exists nowhere else, so on a full phone the copies make way for it, largest first. */
   async function putOriginal(name, value) {
     try {
       return await put(name, value);
     } catch (cause) {
-      const copies = await storage.multiGet(await keysOf('cache:'));
-      const [largest] = copies.sort((a, b) => (b[1]?.length ?? 0) - (a[1]?.length ?? 0));
+      const copies = await Promise.all((await keysOf('cache:')).map(async (key) => ({ key, size: await sizeOf(key) })));
+      const [largest] = copies.sort((a, b) => b.size - a.size);
       if (!largest) throw Object.assign(new Error('Storage is full.', { cause }), { code: 'storage_full' });
-      await storage.removeItem(largest[0]);
+      await storage.removeItem(largest.key);
       return putOriginal(name, value);
     }
   }
