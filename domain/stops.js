@@ -34,6 +34,8 @@ export function stopEdits(stop, { venueChecked, dayId: _dayId, orderIndex: _orde
   const edits = { ...fields, updatedBy: userId, updatedAt: at };
   // A check made with one venue says nothing about the next.
   if (changesVenue(stop, fields) || venueChecked === false) Object.assign(edits, { checkedBy: null, checkedAt: null });
+  // Nor does a place's gluten listing follow a pin that is moved away from it.
+  if (changesVenue(stop, fields) && !('placeId' in fields)) edits.placeId = null;
   if (venueChecked) Object.assign(edits, { checkedBy: userId, checkedAt: at });
   return edits;
 }

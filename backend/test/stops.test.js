@@ -136,3 +136,17 @@ test('edits queued for a removed day can make its note private, but not grow it 
   assert.deepEqual([lastDay.id, lastDay.note, lastDay.notePrivate], [trip.days[1].id, 'Door code 4411', true]);
   await assert.rejects(owner.patch(removed, { note: 'x'.repeat(5000) }), /at most 5,000 characters/);
 });
+
+test('a stop moved away from its place no longer shows that place’s listing', async (t) => {
+  const { owner, trip } = await emptyTrip(t);
+  const place = await owner.post('/places', {
+    name: 'Forno',
+    type: 'restaurant',
+    gfLevel: 'dedicated',
+    lat: 41.9,
+    lng: 12.5,
+  });
+  const path = `/stops/${(await addStop(owner, trip, 0, { placeId: place.id })).id}`;
+  assert.equal((await owner.patch(path, { lat: 41.9001, lng: 12.5 })).placeId, place.id);
+  assert.equal((await owner.patch(path, { lat: 41.95, lng: 12.5 })).placeId, null);
+});

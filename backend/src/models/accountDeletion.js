@@ -44,12 +44,19 @@ export const listBelongings = async (db, userId) => ({
 
 /** Other people's stored replies that hold any of these ids. */
 export async function listRepliesMentioning(db, ids, exceptUserId) {
+  // Only someone who was ever on a trip with them can have been sent anything of theirs.
+  const companions = db
+    .selectFrom('tripMembers as theirs')
+    .innerJoin('tripMembers as others', 'others.tripId', 'theirs.tripId')
+    .select('others.userId')
+    .where('theirs.userId', '=', exceptUserId);
   const found = new Map();
   for (const chunk of inChunks(ids, 100)) {
     const replies = await db
       .selectFrom('replies')
       .select(['userId', 'key', 'json'])
       .where('userId', '!=', exceptUserId)
+      .where('userId', 'in', companions)
       .where((eb) => eb.or(chunk.map((id) => eb('json', 'like', `%${id}%`))))
       .execute();
     for (const reply of replies) found.set(reply.userId + reply.key, reply);
