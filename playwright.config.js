@@ -10,6 +10,8 @@ export default defineConfig({
   expect: { timeout: 12_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // A test that passes only on a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   use: {
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,

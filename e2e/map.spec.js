@@ -1,7 +1,13 @@
-import { addStop, createTrip, expect, inDays, test, text } from './support/fixtures.js';
+import { appKeptOffline, addStop, createTrip, expect, inDays, test, text } from './support/fixtures.js';
 import { mapPins } from './support/itinerary.js';
 
-const HELSINKI = { title: 'Helsinki', cityId: '658225', destinationCity: 'Helsinki', startDate: inDays(10), endDate: inDays(11) };
+const HELSINKI = {
+  title: 'Helsinki',
+  cityId: '658225',
+  destinationCity: 'Helsinki',
+  startDate: inDays(10),
+  endDate: inDays(11),
+};
 const KAMP = { title: 'Hotel Kämp', type: 'lodging', lat: 60.168, lng: 24.947 };
 const CATHEDRAL = { title: 'Cathedral', type: 'activity', lat: 60.1704, lng: 24.9522 };
 const PANTHEON = { lat: 41.8986, lng: 12.4769 };
@@ -31,7 +37,7 @@ async function tripWith(owner, fields, stops) {
 }
 
 async function restartOffline(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await appKeptOffline(page);
   await page.context().setOffline(true);
   await page.reload();
 }
@@ -53,7 +59,11 @@ test('a title with quotes and tags shows as typed, and a map with no streets say
 test('stops at one address can each be tapped, or reached by keyboard', async ({ phone, account }) => {
   const owner = await account();
   const titles = ['Breakfast', 'Lunch', 'Coffee', 'Dinner'];
-  const trip = await tripWith(owner, {}, titles.map((title) => ({ title, ...PANTHEON })));
+  const trip = await tripWith(
+    owner,
+    {},
+    titles.map((title) => ({ title, ...PANTHEON })),
+  );
   const page = await phone(owner, `/trips/${trip.id}`);
   await openMap(page);
 
@@ -77,7 +87,11 @@ test('many stops are grouped, and a group opens into its pins', async ({ phone, 
   await expect(pin(page, '36. Florence')).toBeVisible();
   await pin(page, '35 pins here. Zoom in').click();
   await expect(pin(page, '35 pins here. Zoom in')).toHaveCount(0);
-  await expect(mapOf(page).getByRole('button', { name: /pins here/ }).first()).toBeVisible();
+  await expect(
+    mapOf(page)
+      .getByRole('button', { name: /pins here/ })
+      .first(),
+  ).toBeVisible();
 });
 
 test('the Helsinki trip’s street map works offline, though it was never opened online', async ({ phone, account }) => {
@@ -94,7 +108,10 @@ test('the Helsinki trip’s street map works offline, though it was never opened
   await expect(mapOf(page).getByRole('status')).toBeEmpty();
 });
 
-test('offline, a place with no saved tiles still has its coast, and sharpens when the signal is back', async ({ phone, account }) => {
+test('offline, a place with no saved tiles still has its coast, and sharpens when the signal is back', async ({
+  phone,
+  account,
+}) => {
   const owner = await account();
   const pastTrip = { ...HELSINKI, startDate: inDays(-9), endDate: inDays(-8) };
   const trip = await tripWith(owner, pastTrip, [KAMP, { title: 'Suomenlinna', lat: 60.1454, lng: 24.9881 }]);

@@ -1,6 +1,6 @@
 import { hoursState } from '../domain/openingHours.js';
 import { stopFieldsFromPlace } from '../domain/stops.js';
-import { addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
+import { appKeptOffline, addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
 
 const PANTHEON = { lat: 41.8986, lng: 12.4769 };
 
@@ -77,7 +77,7 @@ test('in airplane mode, the meal check, Plan B, groceries and the dining card st
   // The trip is never opened while online.
   const page = await phone(owner);
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('dining:')));
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await appKeptOffline(page);
   await page.context().setOffline(true);
   await page.goto(`/trips/${trip.id}`);
 

@@ -89,3 +89,6 @@ export const test = base.extend({
     expect(faults).toEqual([]);
   },
 });
+
+/** Waits until the service worker holds the whole build, so that the next page load needs no network. */
+export const appKeptOffline = (page) => page.evaluate(() => navigator.serviceWorker.ready.then(() => null));
