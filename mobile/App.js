@@ -13,11 +13,17 @@ import { ToastHost } from './src/components/Toast';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { restoreSession } from './src/store/account';
 import { useSession } from './src/store/session';
-import { useTheme } from './src/theme';
+import { ThemeRoot, useTheme } from './src/theme';
 
 SplashScreen.preventAutoHideAsync();
 
-export function App() {
+export const App = () => (
+  <ThemeRoot>
+    <ThemedApp />
+  </ThemeRoot>
+);
+
+function ThemedApp() {
   const { colors, dark } = useTheme();
   const restored = useSession((session) => session.restored);
 

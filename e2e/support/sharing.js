@@ -1,4 +1,4 @@
-import { addStop, button, createTrip, expect, field, inDays, text } from './fixtures.js';
+import { appKeptOffline, addStop, button, createTrip, expect, field, inDays, text } from './fixtures.js';
 import { stopRow } from './itinerary.js';
 
 export const invite = (owner, trip, fields) => owner.post(`/trips/${trip.id}/invites`, { role: 'editor', ...fields });
@@ -32,7 +32,7 @@ export async function writeNote(page, title, note) {
 
 /** Waits until the browser holds the app's own files, then cuts the network. */
 export async function goOffline(page) {
-  await page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
+  await appKeptOffline(page);
   await page.context().setOffline(true);
   await expect(text(page, /^Offline ·/).first()).toBeVisible();
 }

@@ -29,7 +29,11 @@ export function PinDropper({ pin, near, type = 'other', onPick }) {
       <Text variant="meta">{t('common.venue.tapMap')}</Text>
       <View style={styles.map}>
         <MapView
-          pins={hasLocation(pin) ? [{ id: 'pin', lat: pin.lat, lng: pin.lng, type, title: t('common.venue.droppedPin') }] : []}
+          pins={
+            hasLocation(pin)
+              ? [{ id: 'pin', lat: pin.lat, lng: pin.lng, type, title: t('common.venue.droppedPin') }]
+              : []
+          }
           center={start && { lat: start.lat, lng: start.lng, zoom: 14 }}
           onMapPress={drop}
           onViewChange={(centre) => (view.current = centre)}
@@ -37,7 +41,12 @@ export function PinDropper({ pin, near, type = 'other', onPick }) {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <Button small kind="plain" title={t('common.venue.useCentre')} onPress={() => (view.current ?? start) && drop(view.current ?? start)} />
+      <Button
+        small
+        kind="plain"
+        title={t('common.venue.useCentre')}
+        onPress={() => (view.current ?? start) && drop(view.current ?? start)}
+      />
     </Stack>
   );
 }

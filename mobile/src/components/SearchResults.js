@@ -17,6 +17,17 @@ export function SearchResults({ text, near, renderResult }) {
     enabled: q.length > 0,
     placeholderData: (earlier) => earlier,
   });
-  return <Loaded query={results}>{({ items }) => (items.length > 0 ? <Card>{items.map(renderResult)}</Card> : <Text tone="muted" center>{t('common.venue.none')}</Text>)}</Loaded>;
+  return (
+    <Loaded query={results}>
+      {({ items }) =>
+        items.length > 0 ? (
+          <Card>{items.map(renderResult)}</Card>
+        ) : (
+          <Text tone="muted" center>
+            {t('common.venue.none')}
+          </Text>
+        )
+      }
+    </Loaded>
+  );
 }
-

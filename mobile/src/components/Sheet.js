@@ -8,6 +8,7 @@ import { COLUMN_WIDTH, radius, space, themedStyles } from '../theme';
 import { RoundButton } from './Button';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { ToastHost } from './Toast';
 
 const OPENING = { duration: 180 };
 
@@ -59,6 +60,7 @@ export function Sheet({ title, kicker, onClose, children }) {
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
+        <ToastHost inSheet />
       </GestureHandlerRootView>
     </Modal>
   );

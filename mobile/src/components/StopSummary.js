@@ -13,7 +13,8 @@ import { Text } from './Text';
 
 const NO_LISTING = { gfLevel: 'unknown' };
 
-export const stopKicker = (stop) => [stop.time, stop.activity, t(`common.stopTypes.${stop.type}`)].filter(Boolean).join(' · ');
+export const stopKicker = (stop) =>
+  [stop.time, stop.activity, t(`common.stopTypes.${stop.type}`)].filter(Boolean).join(' · ');
 
 /** A stop's claim: its place's, or for food with no place, that it has none. */
 export function StopListing({ stop, place }) {
@@ -21,7 +22,12 @@ export function StopListing({ stop, place }) {
   return shown ? <GlutenLevel place={shown} /> : null;
 }
 
-export const NoteLine = ({ note, notePrivate, lines }) => (note ? <Meta icon={notePrivate ? Lock : StickyNote} lines={lines}>{note}</Meta> : null);
+export const NoteLine = ({ note, notePrivate, lines }) =>
+  note ? (
+    <Meta icon={notePrivate ? Lock : StickyNote} lines={lines}>
+      {note}
+    </Meta>
+  ) : null;
 
 /** A stop as an itinerary shows it. `children` go below. */
 export const StopSummary = ({ stop, place, number, noteLines, children }) => (
@@ -33,7 +39,11 @@ export const StopSummary = ({ stop, place, number, noteLines, children }) => (
       <StopListing stop={stop} place={place} />
       <NoteLine note={stop.note} notePrivate={stop.notePrivate} lines={noteLines} />
       {!hasLocation(stop) && <Meta icon={MapPinOff}>{t('trips.stop.noLocation')}</Meta>}
-      {stop.visited && <Meta icon={CircleCheck} tone="action">{t('trips.stop.visited')}</Meta>}
+      {stop.visited && (
+        <Meta icon={CircleCheck} tone="action">
+          {t('trips.stop.visited')}
+        </Meta>
+      )}
       {children}
     </Stack>
   </Row>

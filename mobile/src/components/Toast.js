@@ -6,7 +6,7 @@ import { radius, space, TAB_BAR_CLEARANCE, TARGET, themedStyles } from '../theme
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const useToast = create(() => ({ current: null }));
+const useToast = create(() => ({ current: null, sheetCount: 0 }));
 const hide = () => useToast.setState({ current: null });
 
 /** A passing message, with an optional `{ title, onPress }`. */
@@ -15,9 +15,10 @@ export const toast = (message, action) => useToast.setState({ current: { message
 /** For `.catch`, so that a failed action is never silent. */
 export const toastError = (error) => toast(error.message);
 
-export function ToastHost() {
+/** A sheet covers the app's own host, so it brings one `inSheet` that takes over while it is open. */
+export function ToastHost({ inSheet = false }) {
   const styles = useStyles();
-  const { current } = useToast();
+  const current = useToast((state) => (inSheet === state.sheetCount > 0 ? state.current : null));
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -26,6 +27,13 @@ export function ToastHost() {
     const timer = setTimeout(hide, current.action ? 8000 : 4000);
     return () => clearTimeout(timer);
   }, [current]);
+
+  useEffect(() => {
+    if (!inSheet) return undefined;
+    // A toast from before the sheet opened would only cover its buttons.
+    useToast.setState(({ sheetCount }) => ({ current: null, sheetCount: sheetCount + 1 }));
+    return () => useToast.setState(({ sheetCount }) => ({ sheetCount: sheetCount - 1 }));
+  }, [inSheet]);
 
   function act() {
     hide();

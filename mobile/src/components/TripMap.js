@@ -9,15 +9,38 @@ const pointOf = ({ lat, lng }) => [lat, lng];
 /** Numbered pins joined in order, for one day or with `dayId` null for all. Other props are MapView's. */
 export function TripMap({ days, stops, legs, dayId, destination, ...map }) {
   const { pins, lines } = useMemo(() => {
-    const shown = [...stopsByDay(days.filter((day) => !dayId || day.id === dayId), stops).values()];
+    const shown = [
+      ...stopsByDay(
+        days.filter((day) => !dayId || day.id === dayId),
+        stops,
+      ).values(),
+    ];
     const located = shown
-      .flatMap((dayStops) => dayStops.map(({ id, lat, lng, type, title }, i) => ({ id, lat, lng, type, title, label: String(i + 1) })))
+      .flatMap((dayStops) =>
+        dayStops.map(({ id, lat, lng, type, title }, i) => ({ id, lat, lng, type, title, label: String(i + 1) })),
+      )
       .filter(hasLocation);
     const joined = located.map((pin) => legs.get(pin.id)).filter(Boolean);
-    return { pins: located, lines: joined.map((leg) => ({ id: leg.to.id, points: leg.points ?? [pointOf(leg.from), pointOf(leg.to)], dashed: !leg.available })) };
+    return {
+      pins: located,
+      lines: joined.map((leg) => ({
+        id: leg.to.id,
+        points: leg.points ?? [pointOf(leg.from), pointOf(leg.to)],
+        dashed: !leg.available,
+      })),
+    };
   }, [days, stops, legs, dayId]);
 
   const center = hasLocation(destination) ? { lat: destination.lat, lng: destination.lng, zoom: 12 } : undefined;
   // Another member's new stop should not move the map under the reader, so only the day and the first pin refit it.
-  return <MapView pins={pins} lines={lines} center={center} fitKey={`${dayId} ${pins.length > 0}`} accessibilityLabel={t('trips.map.label')} {...map} />;
+  return (
+    <MapView
+      pins={pins}
+      lines={lines}
+      center={center}
+      fitKey={`${dayId} ${pins.length > 0}`}
+      accessibilityLabel={t('trips.map.label')}
+      {...map}
+    />
+  );
 }

@@ -25,16 +25,37 @@ export function VenuePicker({ label, value, near, type, error, startPinning = fa
   return (
     <Labelled label={label} error={error}>
       {value ? (
-        <Card><ListRow icon={MapPinned} title={value.name} detail={value.address !== value.name && value.address} end={change} /></Card>
+        <Card>
+          <ListRow
+            icon={MapPinned}
+            title={value.name}
+            detail={value.address !== value.name && value.address}
+            end={change}
+          />
+        </Card>
       ) : (
-        <TextField hideLabel icon={Search} label={t('common.venue.search')} value={text} onChange={setText} autoCorrect={false} />
+        <TextField
+          hideLabel
+          icon={Search}
+          label={t('common.venue.search')}
+          value={text}
+          onChange={setText}
+          autoCorrect={false}
+        />
       )}
       {!value && text.trim() ? (
-        <SearchResults text={text} near={near} renderResult={(result, i) => <PlaceRow key={i} place={result} listing={result.place ?? null} onPress={() => pick(result)} />} />
+        <SearchResults
+          text={text}
+          near={near}
+          renderResult={(result, i) => (
+            <PlaceRow key={i} place={result} listing={result.place ?? null} onPress={() => pick(result)} />
+          )}
+        />
       ) : null}
       {pinning && <PinDropper pin={value} near={near} type={type} onPick={onChange} />}
-      {!pinning && !value && <Button small kind="soft" icon={MapPinned} title={t('common.venue.dropPin')} onPress={() => setPinning(true)} />}
+      {!pinning && !value && (
+        <Button small kind="soft" icon={MapPinned} title={t('common.venue.dropPin')} onPress={() => setPinning(true)} />
+      )}
     </Labelled>
   );
 }
-

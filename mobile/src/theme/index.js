@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect } from 'react';
+import { Appearance, StyleSheet, useColorScheme } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { PALETTES } from './tokens';
@@ -19,11 +20,17 @@ export const useThemeChoice = create(
   persist(() => ({ choice: 'system' }), { name: 'theme', storage: createJSONStorage(() => AsyncStorage) }),
 );
 
-export function useTheme() {
+const CurrentTheme = createContext(THEMES.light);
+
+export function ThemeRoot({ children }) {
   const system = useColorScheme();
   const choice = useThemeChoice((state) => state.choice);
-  return THEMES[choice] ?? THEMES[system] ?? THEMES.light;
+  // The keyboard and the system's dialogs follow the choice too. Browsers have no such call.
+  useEffect(() => Appearance.setColorScheme?.(choice === 'system' ? 'unspecified' : choice), [choice]);
+  return <CurrentTheme value={THEMES[choice] ?? THEMES[system] ?? THEMES.light}>{children}</CurrentTheme>;
 }
+
+export const useTheme = () => useContext(CurrentTheme);
 
 /** Makes a hook for a component's styles, which are built once for each theme. */
 export function themedStyles(build) {

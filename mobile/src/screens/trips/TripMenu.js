@@ -64,7 +64,11 @@ export function TripMenu({ trip, onClose }) {
             onPress={choose(() => navigation.navigate(screen, { tripId: trip.id }))}
           />
         ))}
-        <ListRow icon={CalendarArrowDown} title={t('trips.menu.export')} onPress={choose(() => exportCalendar(trip))} />
+        <ListRow
+          icon={CalendarArrowDown}
+          title={t('trips.menu.export')}
+          onPress={() => exportCalendar(trip).finally(onClose)}
+        />
         {can(trip.role, 'manage') && (
           <ListRow
             destructive
