@@ -28,7 +28,7 @@ export async function askToNotify() {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
-/** The token only names this device's outbox. Without Firebase, Android has none to give, and a random one serves. */
+/** The token only names this device's outbox. With no push vendor, Android has none to give, and a random one serves. */
 export function deviceToken() {
   const given = Notifications.getDevicePushTokenAsync().then(({ data }) => String(data), newId);
   let timer;
