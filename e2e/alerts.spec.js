@@ -4,9 +4,19 @@ import { expectItinerary, stopRow } from './support/itinerary.js';
 const TALL = { viewport: { width: 390, height: 1300 } };
 
 const postEvent = (author, fields) =>
-  author.post('/events', { lat: 41.9, lng: 12.5, venueName: 'Market hall', startsAt: `${inDays(21)}T18:00`, endsAt: `${inDays(21)}T22:00`, ...fields });
+  author.post('/events', {
+    lat: 41.9,
+    lng: 12.5,
+    venueName: 'Market hall',
+    startsAt: `${inDays(21)}T18:00`,
+    endsAt: `${inDays(21)}T22:00`,
+    ...fields,
+  });
 
-test('from following Rome to having its festival in a trip, and hearing that it is cancelled', async ({ phone, account }) => {
+test('from following Rome to having its festival in a trip, and hearing that it is cancelled', async ({
+  phone,
+  account,
+}) => {
   const [follower, author] = [await account(), await account()];
   const page = await phone(follower, '/alerts', TALL);
   await button(page, 'Follow a city').click();
@@ -23,7 +33,9 @@ test('from following Rome to having its festival in a trip, and hearing that it 
   await button(page, 'Add to trip').click();
   await button(page, 'Create trip').click();
   await expect(stopRow(page, 'Rice flour festival')).toContainText('18:00');
-  await expect.poll(async () => (await follower.get('/trips')).items).toMatchObject([{ ...ROME, startDate: inDays(21), stopCount: 1 }]);
+  await expect
+    .poll(async () => (await follower.get('/trips')).items)
+    .toMatchObject([{ ...ROME, startDate: inDays(21), stopCount: 1 }]);
 
   await author.post(`/events/${event.id}/cancel`);
   await expect(stopRow(page, 'Rice flour festival')).toContainText('This event is cancelled');
@@ -44,11 +56,19 @@ test('Add to trip picks the event’s day and time in a trip that has it', async
 
 test('a bad event keeps its form, and a likely duplicate is pointed out', async ({ phone, account }) => {
   const author = await account();
-  await postEvent(await account(), { title: 'Baking class', lat: 60.1681, lng: 24.9471, startsAt: `${inDays(9)}T10:00`, endsAt: `${inDays(9)}T12:00` });
+  await postEvent(await account(), {
+    title: 'Baking class',
+    lat: 60.1681,
+    lng: 24.9471,
+    startsAt: `${inDays(9)}T10:00`,
+    endsAt: `${inDays(9)}T12:00`,
+  });
   const page = await phone(author, '/event-editor?cityId=658225', TALL);
   await field(page, 'Title').fill('Gluten-free baking class');
   await field(page, 'Search places and addresses').fill('hotel kamp');
-  await button(page, /Hotel Kämp/).first().click();
+  await button(page, /Hotel Kämp/)
+    .first()
+    .click();
   await field(page, 'Start date').fill(inDays(9));
   await field(page, 'Start time').fill('10:00');
   await field(page, 'End time').fill('09:00');
@@ -78,6 +98,10 @@ test('the home area, toggles and quiet hours are saved', async ({ phone, account
   await expect(text(page, 'Within 5 km')).toBeVisible();
   await page.getByRole('switch', { name: 'New spots' }).click();
   await page.getByRole('switch', { name: 'Quiet hours' }).click();
-  await expect.poll(() => user.get('/me')).toMatchObject({ homeLat: expect.closeTo(44.5, 1), homeRadiusKm: 5, alertNewSpots: false });
-  await expect.poll(() => user.get('/me/quiet-hours')).toMatchObject({ start: '22:00', end: '08:00', timeZone: 'Europe/Rome' });
+  await expect
+    .poll(() => user.get('/me'))
+    .toMatchObject({ homeLat: expect.closeTo(44.5, 1), homeRadiusKm: 5, alertNewSpots: false });
+  await expect
+    .poll(() => user.get('/me/quiet-hours'))
+    .toMatchObject({ start: '22:00', end: '08:00', timeZone: 'Europe/Rome' });
 });

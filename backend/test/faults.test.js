@@ -19,7 +19,8 @@ test('killing the server loses no acknowledged write and doubles no alert', asyn
 
 /** Caps the file's size, which makes SQLite fail exactly as it does on a full disk. */
 async function fullDisk(api) {
-  const capPages = (pages) => api.db.transaction().execute((trx) => sql`pragma max_page_count = ${sql.lit(pages)}`.execute(trx));
+  const capPages = (pages) =>
+    api.db.transaction().execute((trx) => sql`pragma max_page_count = ${sql.lit(pages)}`.execute(trx));
   return { url: api.url, fail: () => capPages(1), recover: () => capPages(1_000_000) };
 }
 
@@ -36,7 +37,9 @@ async function lostConnection(api, t) {
   });
   await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
   t.after(() => relay.close());
-  const { url } = await api.startServer({ DATABASE_URL: Object.assign(new URL(database), { host: `127.0.0.1:${relay.address().port}` }).href });
+  const { url } = await api.startServer({
+    DATABASE_URL: Object.assign(new URL(database), { host: `127.0.0.1:${relay.address().port}` }).href,
+  });
   function fail() {
     up = false;
     for (const socket of sockets) socket.destroy();

@@ -10,7 +10,8 @@ import { createTrip, PASSWORD, startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
 import { CLI } from './support/process.js';
 
-const admin = (env, ...words) => spawnSync(process.execPath, [CLI, ...words], { env: { ...process.env, ...env }, encoding: 'utf8' });
+const admin = (env, ...words) =>
+  spawnSync(process.execPath, [CLI, ...words], { env: { ...process.env, ...env }, encoding: 'utf8' });
 
 test('bad settings stop the start and are each named', () => {
   const { status, stderr } = admin({ PORT: 'eighty', DATABASE_URL: 'mysql://x', PUBLIC_URL: 'trips' }, 'serve');
@@ -33,7 +34,9 @@ test('the operator makes moderators and resets passwords', async (t) => {
 test('with a certificate the server speaks HTTPS and asks browsers to keep to it', async (t) => {
   const { env } = await startApi(t);
   const [TLS_CERT, TLS_KEY] = ['cert.pem', 'key.pem'].map((name) => path.join(env.DATA_DIR, name));
-  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1'.split(' ');
+  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1'.split(
+    ' ',
+  );
   execFileSync('openssl', [...request, '-out', TLS_CERT, '-keyout', TLS_KEY], { stdio: 'ignore' });
   const { url } = await startApi(t, { env: { TLS_CERT, TLS_KEY } });
   const reply = await supertest(url).get('/api/health').ca(readFileSync(TLS_CERT));
@@ -45,7 +48,11 @@ test('a public server grants no Plus, and logs no token, password or invite code
   const lines = [];
   const log = pino({ level: 'debug' }, { write: (line) => lines.push(line) });
   const api = await startApi(t, { env: { PUBLIC_URL: 'https://trips.example.org' }, log });
-  const { token } = await api.anonymous.post('/auth/register', { email: 'a@example.com', password: PASSWORD, displayName: 'A' });
+  const { token } = await api.anonymous.post('/auth/register', {
+    email: 'a@example.com',
+    password: PASSWORD,
+    displayName: 'A',
+  });
   const owner = apiClient(api.url, token);
   await owner.raw.post('/billing/purchase');
   assert.equal((await owner.get('/me')).plan, 'free');
@@ -70,6 +77,9 @@ test('the demo content is added once, and all of it says that it is a sample', a
   const user = await api.user();
   for (const list of ['/events', '/truck-stops', '/community/trips']) {
     const { items } = await user.get(list, { near: '41.89,12.51' });
-    assert.deepEqual(items.map((item) => (item.title ?? item.truckName).slice(0, 7)), ['Sample:']);
+    assert.deepEqual(
+      items.map((item) => (item.title ?? item.truckName).slice(0, 7)),
+      ['Sample:'],
+    );
   }
 });

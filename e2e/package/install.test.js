@@ -11,7 +11,8 @@ import { spawnListener } from '../../backend/test/support/process.js';
 import { ROOT } from '../../scripts/shell.js';
 
 const { TEST_DATABASE_URL: _url, PLANNER_SETUP: _setup, NODE_TEST_CONTEXT: _context, ...env } = process.env;
-const npm = (cwd, ...args) => execFileSync('npm', args, { cwd, env, stdio: ['ignore', 'ignore', 'pipe'], maxBuffer: 2 ** 26 });
+const npm = (cwd, ...args) =>
+  execFileSync('npm', args, { cwd, env, stdio: ['ignore', 'ignore', 'pipe'], maxBuffer: 2 ** 26 });
 
 const SOURCES = {
   'a packed tarball'(folder) {
@@ -27,7 +28,11 @@ async function planAndRestart(start) {
     const page = await (await fetch(running.url)).text();
     assert.equal((await fetch(new URL(/<script src="([^"]+)"/.exec(page)[1], running.url))).status, 200);
 
-    const { token } = await apiClient(running.url).post('/auth/register', { email: 'a@example.com', password: PASSWORD, displayName: 'A' });
+    const { token } = await apiClient(running.url).post('/auth/register', {
+      email: 'a@example.com',
+      password: PASSWORD,
+      displayName: 'A',
+    });
     const owner = apiClient(running.url, token);
     const trip = await createTrip(owner);
     const [place] = (await owner.get('/places/suggestions', { near: `${trip.lat},${trip.lng}` })).items;

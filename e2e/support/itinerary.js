@@ -2,7 +2,11 @@ import { expect } from './fixtures.js';
 
 export const stopRow = (page, title) => page.getByTestId('stop').filter({ hasText: title, visible: true });
 
-export const mapPins = (page) => page.locator('iframe:visible').contentFrame().getByRole('button', { name: /^\d+\. / });
+export const mapPins = (page) =>
+  page
+    .locator('iframe:visible')
+    .contentFrame()
+    .getByRole('button', { name: /^\d+\. / });
 
 const centreOf = async (locator) => {
   const { x, y, width, height } = await locator.boundingBox();
@@ -21,4 +25,5 @@ export async function dragStop(page, title, target, midway) {
 }
 
 /** Waits until the list shows these day headings and stop titles, in this order. */
-export const expectItinerary = (page, lines) => expect(page.getByTestId(/^(day|stop)$/).filter({ visible: true })).toContainText(lines);
+export const expectItinerary = (page, lines) =>
+  expect(page.getByTestId(/^(day|stop)$/).filter({ visible: true })).toContainText(lines);

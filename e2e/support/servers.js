@@ -8,7 +8,9 @@ async function alternatingServers(env) {
   let turn = 0;
   const proxy = http.createServer((request, response) => {
     const { url } = servers[(turn += 1) % servers.length];
-    const onward = http.request(url + request.url, { method: request.method, headers: request.headers }, (reply) => reply.pipe(response.writeHead(reply.statusCode, reply.headers)));
+    const onward = http.request(url + request.url, { method: request.method, headers: request.headers }, (reply) =>
+      reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
+    );
     request.pipe(onward.on('error', () => response.destroy()));
   });
   proxy.keepAliveTimeout = 0;

@@ -42,8 +42,15 @@ afterAll(async () => {
 async function signUp(name) {
   const { sendAs } = require('../src/api/client');
   const call = (token) => async (method, url, data) => (await sendAs(token, { method, url, data })).data;
-  const { token, user } = await call()('post', '/auth/register', { email: `${name}@example.com`, password: 'polenta and risotto', displayName: name });
-  return { call: call(token), channel: require('../src/services/pushChannel').createPushChannel({ token, userId: user.id }) };
+  const { token, user } = await call()('post', '/auth/register', {
+    email: `${name}@example.com`,
+    password: 'polenta and risotto',
+    displayName: name,
+  });
+  return {
+    call: call(token),
+    channel: require('../src/services/pushChannel').createPushChannel({ token, userId: user.id }),
+  };
 }
 
 /** Someone whose home area is 5 km wide, once another user's truck 2 km away and due in an hour has been alerted. */
@@ -52,8 +59,15 @@ async function alertedNeighbour(name, homeLat) {
   await neighbour.call('patch', '/me', { homeLat, homeLng: 12.5, homeRadiusKm: 5 });
   const deviceToken = await neighbour.channel.register();
   const [startsAt, endsAt] = [1, 3].map((hours) => new Date(Date.now() + hours * HOUR_MS).toISOString());
-  const truck = await poster.call('post', '/truck-stops', { truckName: 'Arepa van', lat: homeLat + 0.018, lng: 12.5, startsAt, endsAt });
-  while ((await neighbour.call('get', '/alerts')).items.length === 0) await new Promise((resolve) => setTimeout(resolve, 100));
+  const truck = await poster.call('post', '/truck-stops', {
+    truckName: 'Arepa van',
+    lat: homeLat + 0.018,
+    lng: 12.5,
+    startsAt,
+    endsAt,
+  });
+  while ((await neighbour.call('get', '/alerts')).items.length === 0)
+    await new Promise((resolve) => setTimeout(resolve, 100));
   return { ...neighbour, truck, deviceToken };
 }
 
@@ -69,7 +83,11 @@ test('acceptance 9: a truck near home is pushed once and stored as an alert', as
 
   expect(deviceToken).toBe('device-token');
   expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
-    [{ content: { title: 'Arepa van', body: expect.stringContaining('In your home area'), data: { refId: truck.id } } }],
+    [
+      {
+        content: { title: 'Arepa van', body: expect.stringContaining('In your home area'), data: { refId: truck.id } },
+      },
+    ],
   ]);
   expect(received).toHaveBeenCalledTimes(1);
   expect((await call('get', '/alerts')).items).toMatchObject([{ kind: 'food_truck', refId: truck.id, read: false }]);

@@ -46,7 +46,9 @@ export default [
       const regions = await currentRegions(server);
       if (regions.length === 0) console.log('There are no regions. Add one with `region add FILE_OR_URL`.');
       for (const region of regions)
-        console.log(`${region.name} (${Math.ceil((await folderBytes(region.folder)) / 1e6)} MB)\n${describeRegion(region)}`);
+        console.log(
+          `${region.name} (${Math.ceil((await folderBytes(region.folder)) / 1e6)} MB)\n${describeRegion(region)}`,
+        );
     },
   },
   {

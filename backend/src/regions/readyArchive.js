@@ -22,7 +22,9 @@ export async function adoptArchive(file, folder) {
     throw new OperatorError('The archive’s tiles must be compressed with gzip or brotli, or not at all.');
   const layers = (await archive.getMetadata().catch(unreadable)).vector_layers?.map(({ id }) => id);
   if (layers && !layers.includes('roads'))
-    throw new OperatorError(`The archive is not in the Protomaps basemap schema. Its layers are: ${layers.join(', ')}.`);
+    throw new OperatorError(
+      `The archive is not in the Protomaps basemap schema. Its layers are: ${layers.join(', ')}.`,
+    );
 
   const target = path.join(folder, REGION_FILES.tiles);
   await (path.dirname(file) === folder ? rename(file, target) : copyFile(file, target, constants.COPYFILE_FICLONE));

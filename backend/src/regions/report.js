@@ -37,7 +37,10 @@ export function describeRegion({ box, dataDate, hasSearch, hasRoads, counts, lis
   }
   if (listings) {
     const { added, updated, withdrawn, outdated } = listings;
-    rows.push(['Gluten-free', `${added} added, ${updated} updated, ${withdrawn} withdrawn, ${outdated} left to newer data`]);
+    rows.push([
+      'Gluten-free',
+      `${added} added, ${updated} updated, ${withdrawn} withdrawn, ${outdated} left to newer data`,
+    ]);
   }
   return rows.map(([label, value]) => `  ${label.padEnd(13)}${value}`).join('\n');
 }

@@ -6,7 +6,8 @@ import { listVersions, REGION_FILES, regionsFolder } from './catalog.js';
 
 const WORK_FOLDER = /^\.work (\d+) (\S*) /;
 
-const workFolderPath = (server) => path.join(regionsFolder(server), `.work ${process.pid} ${hostname()} ${randomUUID()}`);
+const workFolderPath = (server) =>
+  path.join(regionsFolder(server), `.work ${process.pid} ${hostname()} ${randomUUID()}`);
 
 export const deleteFolder = (folder) => rm(folder, { recursive: true, force: true, maxRetries: 3 });
 

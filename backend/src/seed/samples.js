@@ -22,12 +22,29 @@ const MEALS = [
 
 async function publishSampleTrip(context, city, startDate) {
   const { db, user } = context;
-  const { id, days } = await createTrip(context, { title: `Sample: eating in ${city.name}`, destinationCity: city.name, cityId: city.id, startDate, endDate: addDays(startDate, 1) });
+  const { id, days } = await createTrip(context, {
+    title: `Sample: eating in ${city.name}`,
+    destinationCity: city.name,
+    cityId: city.id,
+    startDate,
+    endDate: addDays(startDate, 1),
+  });
   const trip = await findMembership(db, { tripId: id, userId: user.id });
   const slots = days.flatMap((day) => MEALS.map((meal) => ({ ...meal, dayId: day.id })));
-  const places = await searchPlaces(db, { near: city, radiusM: 5000, limit: slots.length, types: ['restaurant'], gfLevels: ['dedicated', 'options'] });
-  for (const [i, place] of places.entries()) await stops.create({ ...context, trip, body: { ...stopFieldsFromPlace(place), ...slots[i] } });
-  await publish({ ...context, trip, body: { summary: 'A sample that nobody has travelled, made from the nearest listed places.' } });
+  const places = await searchPlaces(db, {
+    near: city,
+    radiusM: 5000,
+    limit: slots.length,
+    types: ['restaurant'],
+    gfLevels: ['dedicated', 'options'],
+  });
+  for (const [i, place] of places.entries())
+    await stops.create({ ...context, trip, body: { ...stopFieldsFromPlace(place), ...slots[i] } });
+  await publish({
+    ...context,
+    trip,
+    body: { summary: 'A sample that nobody has travelled, made from the nearest listed places.' },
+  });
 }
 
 /** Adds content that is marked as a sample, for `--demo`. Its author's password is thrown away. */
@@ -42,10 +59,23 @@ export async function seedSamples(server) {
   await server.db.transaction().execute(async (db) => {
     if (!(await markSeeded(db, 'samples'))) return;
     const id = randomUUID();
-    const user = await insertUser(db, { id, email: `${id}@sample.invalid`, displayName: 'Sample', passwordHash, plusExpiresAt: toInstant(now + DAY_MS), createdAt: at });
+    const user = await insertUser(db, {
+      id,
+      email: `${id}@sample.invalid`,
+      displayName: 'Sample',
+      passwordHash,
+      plusExpiresAt: toInstant(now + DAY_MS),
+      createdAt: at,
+    });
     const context = { server, db, user, now, at };
-    await events.create({ ...context, body: newEventInput.parse({ ...lunchtime, title: 'Sample: food festival (not a real event)' }) });
-    await truckStops.create({ ...context, body: newTruckStopInput.parse({ ...lunchtime, truckName: 'Sample: food truck (not a real truck)' }) });
+    await events.create({
+      ...context,
+      body: newEventInput.parse({ ...lunchtime, title: 'Sample: food festival (not a real event)' }),
+    });
+    await truckStops.create({
+      ...context,
+      body: newTruckStopInput.parse({ ...lunchtime, truckName: 'Sample: food truck (not a real truck)' }),
+    });
     await publishSampleTrip(context, city, date);
   });
 }

@@ -9,13 +9,22 @@ export const WISHLIST = ['wishlist'];
 const COUNT_EVERY_MS = 30_000;
 
 export const useAlertCounts = () =>
-  useQuery({ queryKey: [...ALERTS, 'counts'], queryFn: () => api.get('/alerts/counts'), refetchInterval: COUNT_EVERY_MS }).data ?? { unread: 0, waiting: 0 };
+  useQuery({
+    queryKey: [...ALERTS, 'counts'],
+    queryFn: () => api.get('/alerts/counts'),
+    refetchInterval: COUNT_EVERY_MS,
+  }).data ?? { unread: 0, waiting: 0 };
 
 export const useUnreadAlertCount = () => useAlertCounts().unread;
 
 /** The newest alerts, which open offline, and `loadMore` for older ones. */
 export function useAlertHistory() {
-  const newest = useKeptQuery({ keepAs: 'alerts', queryKey: [...ALERTS, 'newest'], queryFn: () => api.get('/alerts'), staleTime: 0 });
+  const newest = useKeptQuery({
+    keepAs: 'alerts',
+    queryKey: [...ALERTS, 'newest'],
+    queryFn: () => api.get('/alerts'),
+    staleTime: 0,
+  });
   const from = newest.data?.next;
   const older = useInfiniteQuery({
     queryKey: [...ALERTS, 'older', from],
@@ -25,7 +34,11 @@ export function useAlertHistory() {
     enabled: false,
   });
   const data = newest.data && [newest.data, ...(older.data?.pages ?? [])].flatMap((page) => page.items);
-  return { ...newest, data, loadMore: () => from && !older.isFetching && (!older.data || older.hasNextPage) && older.fetchNextPage() };
+  return {
+    ...newest,
+    data,
+    loadMore: () => from && !older.isFetching && (!older.data || older.hasNextPage) && older.fetchNextPage(),
+  };
 }
 
 /** With no `ids`, all of them. */
@@ -34,11 +47,24 @@ export async function markAlertsRead(client, ids) {
   await client.invalidateQueries({ queryKey: ALERTS });
 }
 
-export const useWishlist = () => useKeptQuery({ keepAs: 'wishlist', queryKey: WISHLIST, queryFn: async () => (await api.get('/wishlist')).items });
+export const useWishlist = () =>
+  useKeptQuery({ keepAs: 'wishlist', queryKey: WISHLIST, queryFn: async () => (await api.get('/wishlist')).items });
 
 export const useCity = (cityId) =>
-  useQuery({ queryKey: ['city', cityId], queryFn: () => api.get(`/cities/${cityId}`), enabled: Boolean(cityId), staleTime: Infinity });
+  useQuery({
+    queryKey: ['city', cityId],
+    queryFn: () => api.get(`/cities/${cityId}`),
+    enabled: Boolean(cityId),
+    staleTime: Infinity,
+  });
 
-export const useEvent = (eventId) => useQuery({ queryKey: ['events', eventId], queryFn: () => api.get(`/events/${eventId}`), enabled: Boolean(eventId), staleTime: 0 });
+export const useEvent = (eventId) =>
+  useQuery({
+    queryKey: ['events', eventId],
+    queryFn: () => api.get(`/events/${eventId}`),
+    enabled: Boolean(eventId),
+    staleTime: 0,
+  });
 
-export const refreshEventLists = (client) => Promise.all([['events'], ['explore'], WISHLIST, ALERTS].map((queryKey) => client.invalidateQueries({ queryKey })));
+export const refreshEventLists = (client) =>
+  Promise.all([['events'], ['explore'], WISHLIST, ALERTS].map((queryKey) => client.invalidateQueries({ queryKey })));

@@ -28,8 +28,19 @@ export function ReceiveAlerts({ createChannel = createPushChannel }) {
   const userId = user?.id;
   const channel = useMemo(() => createChannel({ token, userId }), [createChannel, token, userId]);
 
-  useQuery({ queryKey: ['outbox', userId], queryFn: () => channel.drain().then(() => null), refetchInterval: DRAIN_EVERY_MS, staleTime: 0 });
-  useQuery({ queryKey: ['position', userId], queryFn: shareRoughPosition, enabled: Boolean(user?.alertFoodTrucks), refetchInterval: LOCATE_EVERY_MS, staleTime: LOCATE_EVERY_MS });
+  useQuery({
+    queryKey: ['outbox', userId],
+    queryFn: () => channel.drain().then(() => null),
+    refetchInterval: DRAIN_EVERY_MS,
+    staleTime: 0,
+  });
+  useQuery({
+    queryKey: ['position', userId],
+    queryFn: shareRoughPosition,
+    enabled: Boolean(user?.alertFoodTrucks),
+    refetchInterval: LOCATE_EVERY_MS,
+    staleTime: LOCATE_EVERY_MS,
+  });
 
   useEffect(() => {
     const stops = [

@@ -20,6 +20,7 @@ TaskManager.defineTask(FETCH_ALERTS, async () => {
   }
 });
 
-export const startBackgroundAlerts = () => BackgroundTask.registerTaskAsync(FETCH_ALERTS, { minimumInterval: EVERY_MINUTES });
+export const startBackgroundAlerts = () =>
+  BackgroundTask.registerTaskAsync(FETCH_ALERTS, { minimumInterval: EVERY_MINUTES });
 
 export const stopBackgroundAlerts = () => BackgroundTask.unregisterTaskAsync(FETCH_ALERTS);

@@ -20,7 +20,8 @@ const BottomTabs = createBottomTabNavigator();
 
 const TAB_ROUTES = Object.keys(TAB_ICONS).flatMap((name) => ROUTES.filter((route) => route.name === name));
 const stackRoutes = (access) => ROUTES.filter((route) => !route.tab && route.access === access);
-const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path, parse, stringify }) => [name, { path, parse, stringify }]));
+const pathsOf = (routes) =>
+  Object.fromEntries(routes.map(({ name, path, parse, stringify }) => [name, { path, parse, stringify }]));
 
 const screenLayout = ({ children }) => (
   <CrashGuard>

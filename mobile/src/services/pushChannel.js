@@ -26,7 +26,12 @@ export function createPushChannel({ token, userId }) {
     if (shown.includes(alert.id)) return;
     if (await mayNotify()) {
       const body = `${alertDetail(alert)}\n${alertReason(alert)}`;
-      await showNotification({ id: alert.id, title: alert.title, body, data: { id: alert.id, kind: alert.kind, refId: alert.refId } });
+      await showNotification({
+        id: alert.id,
+        title: alert.title,
+        body,
+        data: { id: alert.id, kind: alert.kind, refId: alert.refId },
+      });
     }
     await storage.setItem(shownKey, JSON.stringify([...shown, alert.id].slice(-REMEMBERED)));
     for (const receiver of receivers) receiver(alert);

@@ -45,7 +45,7 @@ function* framesOf(file) {
     return bytes;
   }
   try {
-    for (let end = 0; end < size; ) {
+    for (let end = 0; end < size;) {
       const offset = end;
       const headerLength = bytesAt(offset, 4).readUInt32BE();
       if (headerLength > MAX_HEADER_BYTES) throw damaged(offset);

@@ -11,9 +11,23 @@ export default {
   emptyTitle: 'No alerts yet',
   emptyMessage: 'You hear once about each gluten-free event in a city that you follow or are travelling to.',
   kinds: { event: 'Event', food_truck: 'Food truck', new_spot: 'New spot' },
-  reasons: { wishlist: 'You follow {{city}}', trip: 'Your trip to {{city}}', home: 'In your home area', nearby: 'Near where you were' },
-  status: { changed: 'Time or venue changed', cancelled: 'Cancelled', ended: 'Ended', hidden: 'Reported, under review' },
-  stopMark: { changed: 'Event changed: now {{when}}, {{where}}', cancelled: 'This event is cancelled', hidden: 'Event reported, under review' },
+  reasons: {
+    wishlist: 'You follow {{city}}',
+    trip: 'Your trip to {{city}}',
+    home: 'In your home area',
+    nearby: 'Near where you were',
+  },
+  status: {
+    changed: 'Time or venue changed',
+    cancelled: 'Cancelled',
+    ended: 'Ended',
+    hidden: 'Reported, under review',
+  },
+  stopMark: {
+    changed: 'Event changed: now {{when}}, {{where}}',
+    cancelled: 'This event is cancelled',
+    hidden: 'Event reported, under review',
+  },
   city: {
     wishlist: 'Cities you follow',
     none: 'Follow a city that you would like to visit, and hear when a gluten-free event is posted there.',
@@ -87,7 +101,13 @@ export default {
     within: 'Within {{km}} km',
     smaller: 'Smaller area',
     larger: 'Larger area',
-    quiet: { title: 'Quiet hours', detail: 'Notifications wait. Alerts are still listed at once.', start: 'From', end: 'Until' },
-    limits: 'You get at most 5 alerts a day. While the app is closed, the phone decides when to check, so one can come hours late.',
+    quiet: {
+      title: 'Quiet hours',
+      detail: 'Notifications wait. Alerts are still listed at once.',
+      start: 'From',
+      end: 'Until',
+    },
+    limits:
+      'You get at most 5 alerts a day. While the app is closed, the phone decides when to check, so one can come hours late.',
   },
 };

@@ -21,7 +21,10 @@ async function addToItsDay(tripId, event) {
   const date = firstSharedDate(event, trip);
   const dayIndex = trip.days.findIndex((day) => day.date === date);
   await tripActions.addStop(tripId, { ...stopFieldsFromEvent(event, date), dayId: trip.days[dayIndex].id });
-  toast(t('trips.addStop.added', { title: event.title, number: dayIndex + 1 }), { title: t('trips.addTo.open'), onPress: () => openTrip(tripId) });
+  toast(t('trips.addStop.added', { title: event.title, number: dayIndex + 1 }), {
+    title: t('trips.addTo.open'),
+    onPress: () => openTrip(tripId),
+  });
 }
 
 /** Offers the trips whose dates meet the event's, or a new trip on those dates. */
@@ -34,7 +37,11 @@ export function AddEventToTrip({ event }) {
 
   function startTrip() {
     setChoosing(false);
-    navigation.navigate('TripEditor', { ...dates, ...(event.cityId && { cityId: event.cityId }), firstStop: stopFieldsFromEvent(event, dates.startDate) });
+    navigation.navigate('TripEditor', {
+      ...dates,
+      ...(event.cityId && { cityId: event.cityId }),
+      firstStop: stopFieldsFromEvent(event, dates.startDate),
+    });
   }
 
   function choose(tripId) {
@@ -45,7 +52,12 @@ export function AddEventToTrip({ event }) {
 
   return (
     <>
-      <Button icon={Plus} title={t('trips.addTo.title')} busy={add.isPending} onPress={trips.length > 0 ? () => setChoosing(true) : startTrip} />
+      <Button
+        icon={Plus}
+        title={t('trips.addTo.title')}
+        busy={add.isPending}
+        onPress={trips.length > 0 ? () => setChoosing(true) : startTrip}
+      />
       {choosing && (
         <Sheet kicker={event.title} title={t('trips.addTo.title')} onClose={() => setChoosing(false)}>
           {trips.map((trip) => (
@@ -53,7 +65,11 @@ export function AddEventToTrip({ event }) {
               key={trip.id}
               icon={holds(trip.id, event) ? Check : Luggage}
               title={trip.title}
-              detail={holds(trip.id, event) ? t('alerts.event.inTrip') : `${trip.destinationCity} · ${shortDay(firstSharedDate(event, trip))}`}
+              detail={
+                holds(trip.id, event)
+                  ? t('alerts.event.inTrip')
+                  : `${trip.destinationCity} · ${shortDay(firstSharedDate(event, trip))}`
+              }
               onPress={() => choose(trip.id)}
             />
           ))}

@@ -30,7 +30,12 @@ function PermissionNotice() {
 
 export default function AlertSettingsScreen() {
   const stored = useUser();
-  const save = useMutation({ mutationFn: (changes) => api.patch('/me', changes), onSuccess: setUser, onError: toastError, scope: { id: 'me' } });
+  const save = useMutation({
+    mutationFn: (changes) => api.patch('/me', changes),
+    onSuccess: setUser,
+    onError: toastError,
+    scope: { id: 'me' },
+  });
   const user = { ...stored, ...(save.isPending && save.variables) };
 
   function toggle(name, on) {
@@ -44,7 +49,14 @@ export default function AlertSettingsScreen() {
       <Card>
         <Text variant="kicker">{t('alerts.settings.tellMe')}</Text>
         {Object.entries(TOGGLES).map(([name, type]) => (
-          <SwitchRow key={name} icon={stopIcon(type)} title={t(`alerts.settings.${name}.title`)} detail={t(`alerts.settings.${name}.detail`)} value={user[name]} onChange={(on) => toggle(name, on)} />
+          <SwitchRow
+            key={name}
+            icon={stopIcon(type)}
+            title={t(`alerts.settings.${name}.title`)}
+            detail={t(`alerts.settings.${name}.detail`)}
+            value={user[name]}
+            onChange={(on) => toggle(name, on)}
+          />
         ))}
       </Card>
       <HomeArea user={user} onChange={save.mutate} />

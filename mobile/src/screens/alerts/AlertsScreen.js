@@ -8,7 +8,22 @@ import { useCallback } from 'react';
 import { FlatList } from 'react-native';
 import { addDays, deviceDate } from '../../../../domain/dates.js';
 import { ALERTS, markAlertsRead, useAlertCounts, useAlertHistory, WISHLIST } from '../../api/alerts';
-import { Badge, Card, ListRow, Loaded, Notice, Page, Placeholder, RoundButton, Row, Stack, StopMarker, Text, toastError, useBottomClearance } from '../../components';
+import {
+  Badge,
+  Card,
+  ListRow,
+  Loaded,
+  Notice,
+  Page,
+  Placeholder,
+  RoundButton,
+  Row,
+  Stack,
+  StopMarker,
+  Text,
+  toastError,
+  useBottomClearance,
+} from '../../components';
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { space } from '../../theme';
@@ -25,7 +40,11 @@ function dayHeading(sentAt) {
 
 const AlertCard = ({ alert, onPress }) => (
   <Card onPress={onPress} testID="alert">
-    <ListRow start={<StopMarker type={MARKERS[alert.kind]} />} title={alert.title ?? t(`alerts.kinds.${alert.kind}`)} detail={alert.title && alertDetail(alert)}>
+    <ListRow
+      start={<StopMarker type={MARKERS[alert.kind]} />}
+      title={alert.title ?? t(`alerts.kinds.${alert.kind}`)}
+      detail={alert.title && alertDetail(alert)}
+    >
       <Row wrap style={{ marginTop: 2, rowGap: space.xs }}>
         {!alert.read && <Badge title={t('alerts.unread')} />}
         <Badge kind="soft" title={alertReason(alert)} />
@@ -56,7 +75,11 @@ export default function AlertsScreen({ navigation }) {
     const heading = dayHeading(item.sentAt);
     return (
       <Stack gap="sm">
-        {(index === 0 || heading !== dayHeading(history.data[index - 1].sentAt)) && <Text variant="kicker" style={{ marginTop: space.sm }}>{heading}</Text>}
+        {(index === 0 || heading !== dayHeading(history.data[index - 1].sentAt)) && (
+          <Text variant="kicker" style={{ marginTop: space.sm }}>
+            {heading}
+          </Text>
+        )}
         <AlertCard alert={item} onPress={() => open(item)} />
       </Stack>
     );
@@ -64,8 +87,18 @@ export default function AlertsScreen({ navigation }) {
 
   const actions = (
     <>
-      {unread > 0 && <RoundButton icon={CheckCheck} label={t('alerts.markAllRead')} onPress={() => markAlertsRead(client).catch(toastError)} />}
-      <RoundButton icon={Settings} label={t('alerts.settings.title')} onPress={() => navigation.navigate('AlertSettings')} />
+      {unread > 0 && (
+        <RoundButton
+          icon={CheckCheck}
+          label={t('alerts.markAllRead')}
+          onPress={() => markAlertsRead(client).catch(toastError)}
+        />
+      )}
+      <RoundButton
+        icon={Settings}
+        label={t('alerts.settings.title')}
+        onPress={() => navigation.navigate('AlertSettings')}
+      />
     </>
   );
   return (
@@ -82,7 +115,11 @@ export default function AlertsScreen({ navigation }) {
             <Notice message={waiting > 0 && t('alerts.waiting', { count: waiting })} />
           </Stack>
         }
-        ListEmptyComponent={<Loaded query={history}>{() => <Placeholder icon={Bell} title={t('alerts.emptyTitle')} message={t('alerts.emptyMessage')} />}</Loaded>}
+        ListEmptyComponent={
+          <Loaded query={history}>
+            {() => <Placeholder icon={Bell} title={t('alerts.emptyTitle')} message={t('alerts.emptyMessage')} />}
+          </Loaded>
+        }
       />
     </Page>
   );

@@ -17,26 +17,67 @@ export default function CityScreen({ route, navigation }) {
   const { cityId } = route.params;
   const query = useCity(cityId);
   const city = query.data;
-  const events = useQuery({ queryKey: ['events', 'city', cityId], queryFn: () => api.get('/events', { cityId, limit: 100 }), staleTime: 0 });
+  const events = useQuery({
+    queryKey: ['events', 'city', cityId],
+    queryFn: () => api.get('/events', { cityId, limit: 100 }),
+    staleTime: 0,
+  });
   const places = useQuery({
     queryKey: ['explore', 'city', cityId],
     queryFn: () => api.get('/places/suggestions', { near: pointText(city), limit: PLACES_SHOWN }),
     enabled: Boolean(city),
   });
-  if (!city) return <Page><Loaded query={query} /></Page>;
+  if (!city)
+    return (
+      <Page>
+        <Loaded query={query} />
+      </Page>
+    );
 
   const none = (key) => <Text tone="muted">{t(key, { city: city.name })}</Text>;
-  const renderPlace = (place) => <PlaceRow key={place.id} place={place} onPress={() => navigation.navigate('Place', { placeId: place.id })} />;
+  const renderPlace = (place) => (
+    <PlaceRow key={place.id} place={place} onPress={() => navigation.navigate('Place', { placeId: place.id })} />
+  );
   return (
-    <Page kicker={cityArea(city)} title={city.name} footer={<Button icon={Luggage} title={t('alerts.city.plan')} onPress={() => navigation.navigate('TripEditor', { cityId })} />}>
+    <Page
+      kicker={cityArea(city)}
+      title={city.name}
+      footer={
+        <Button
+          icon={Luggage}
+          title={t('alerts.city.plan')}
+          onPress={() => navigation.navigate('TripEditor', { cityId })}
+        />
+      }
+    >
       <FollowCityButton cityId={cityId} />
       <Text variant="heading">{t('alerts.city.events')}</Text>
-      <Loaded query={events}>{({ items }) => (items.length > 0 ? items.map((event) => <EventCard key={event.id} event={event} />) : none('alerts.city.noEventsIn'))}</Loaded>
-      <Button small kind="plain" icon={Plus} title={t('alerts.editor.new')} onPress={() => navigation.navigate('EventEditor', { cityId })} />
+      <Loaded query={events}>
+        {({ items }) =>
+          items.length > 0
+            ? items.map((event) => <EventCard key={event.id} event={event} />)
+            : none('alerts.city.noEventsIn')
+        }
+      </Loaded>
+      <Button
+        small
+        kind="plain"
+        icon={Plus}
+        title={t('alerts.editor.new')}
+        onPress={() => navigation.navigate('EventEditor', { cityId })}
+      />
       <CommunityStrip cityId={cityId} />
       <Text variant="heading">{t('alerts.city.places')}</Text>
-      <Loaded query={places}>{({ items }) => (items.length > 0 ? <Card>{items.map(renderPlace)}</Card> : none('alerts.city.noPlacesIn'))}</Loaded>
-      <Button small kind="plain" icon={Plus} title={t('trips.addStop.submit')} onPress={() => navigation.navigate('SubmitPlace', { lat: city.lat, lng: city.lng })} />
+      <Loaded query={places}>
+        {({ items }) => (items.length > 0 ? <Card>{items.map(renderPlace)}</Card> : none('alerts.city.noPlacesIn'))}
+      </Loaded>
+      <Button
+        small
+        kind="plain"
+        icon={Plus}
+        title={t('trips.addStop.submit')}
+        onPress={() => navigation.navigate('SubmitPlace', { lat: city.lat, lng: city.lng })}
+      />
       <SafetyNotice />
     </Page>
   );

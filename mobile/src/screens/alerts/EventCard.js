@@ -11,7 +11,8 @@ import { timesText } from './alertText';
 
 const STATUS_LOOKS = { cancelled: 'danger', changed: 'warning', hidden: 'warning', ended: 'neutral' };
 
-export const StatusBadge = ({ status }) => (STATUS_LOOKS[status] ? <Badge kind={STATUS_LOOKS[status]} title={t(`alerts.status.${status}`)} /> : null);
+export const StatusBadge = ({ status }) =>
+  STATUS_LOOKS[status] ? <Badge kind={STATUS_LOOKS[status]} title={t(`alerts.status.${status}`)} /> : null;
 
 export function EventCard({ event }) {
   const styles = useStyles();
@@ -23,7 +24,9 @@ export function EventCard({ event }) {
       <Row gap="md" style={styles.row}>
         <View aria-hidden style={styles.date}>
           <Text variant="kicker">{formatDate(date, 'MMM')}</Text>
-          <Text variant="strong" tone="brown" style={styles.day}>{formatDate(date, 'D')}</Text>
+          <Text variant="strong" tone="brown" style={styles.day}>
+            {formatDate(date, 'D')}
+          </Text>
         </View>
         <Stack grow gap="xs">
           <Text variant="strong">{event.title}</Text>
@@ -38,6 +41,12 @@ export function EventCard({ event }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { alignItems: 'flex-start' },
-  date: { minWidth: 56, alignItems: 'center', padding: space.sm, borderRadius: radius.tile, backgroundColor: colors.brownTint },
+  date: {
+    minWidth: 56,
+    alignItems: 'center',
+    padding: space.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.brownTint,
+  },
   day: { fontSize: 22, lineHeight: 26, fontWeight: '900' },
 }));

@@ -4,7 +4,18 @@ import { newEventInput } from '../../../../domain/schemas/events.js';
 import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
 import { refreshEventLists, useCity, useEvent } from '../../api/alerts';
 import { api } from '../../api/client';
-import { Button, confirm, DateField, Labelled, Loaded, Notice, Page, Row, TextField, TimeField } from '../../components';
+import {
+  Button,
+  confirm,
+  DateField,
+  Labelled,
+  Loaded,
+  Notice,
+  Page,
+  Row,
+  TextField,
+  TimeField,
+} from '../../components';
 import { VenuePicker } from '../../components/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
@@ -17,7 +28,12 @@ export default function EventEditorScreen({ route, navigation }) {
   const { eventId, cityId } = route.params ?? {};
   const query = useEvent(eventId);
   const city = useCity(cityId).data;
-  if (eventId && !query.data) return <Page><Loaded query={query} /></Page>;
+  if (eventId && !query.data)
+    return (
+      <Page>
+        <Loaded query={query} />
+      </Page>
+    );
   return <EventForm event={query.data} city={city} navigation={navigation} />;
 }
 
@@ -26,7 +42,15 @@ const momentOf = (wall) => ({ date: wall ? dateOfWall(wall) : null, time: wall ?
 
 const valuesOf = (event = {}) => ({
   title: event.title ?? '',
-  lat: event.id ? { name: event.venueName || event.address, address: event.address, lat: event.lat, lng: event.lng, place: { id: event.placeId } } : null,
+  lat: event.id
+    ? {
+        name: event.venueName || event.address,
+        address: event.address,
+        lat: event.lat,
+        lng: event.lng,
+        place: { id: event.placeId },
+      }
+    : null,
   startsAt: momentOf(event.localStart),
   endsAt: momentOf(event.localEnd),
   description: event.description ?? '',
@@ -48,8 +72,18 @@ function MomentFields({ name, value, error, onChange }) {
   return (
     <Labelled error={error}>
       <Row style={{ alignItems: 'flex-start' }}>
-        <DateField label={t(`alerts.editor.${name}Date`)} value={value.date} onChange={(date) => onChange({ ...value, date })} style={{ flex: 6 }} />
-        <TimeField label={t(`alerts.editor.${name}Time`)} value={value.time} onChange={(time) => onChange({ ...value, time })} style={{ flex: 5 }} />
+        <DateField
+          label={t(`alerts.editor.${name}Date`)}
+          value={value.date}
+          onChange={(date) => onChange({ ...value, date })}
+          style={{ flex: 6 }}
+        />
+        <TimeField
+          label={t(`alerts.editor.${name}Time`)}
+          value={value.time}
+          onChange={(time) => onChange({ ...value, time })}
+          style={{ flex: 5 }}
+        />
       </Row>
     </Labelled>
   );
@@ -88,12 +122,25 @@ function EventForm({ event, city, navigation }) {
   return (
     <Page kicker={city?.name} title={t(event ? 'alerts.editor.edit' : 'alerts.editor.new')} footer={footer}>
       <TextField label={t('alerts.editor.title')} {...form.field('title')} />
-      <VenuePicker label={t('alerts.editor.venue')} type="event" near={event ?? city} {...form.field('lat')} error={form.errors.lat && t('alerts.editor.venueNeeded')} />
+      <VenuePicker
+        label={t('alerts.editor.venue')}
+        type="event"
+        near={event ?? city}
+        {...form.field('lat')}
+        error={form.errors.lat && t('alerts.editor.venueNeeded')}
+      />
       <MomentFields name="start" {...form.field('startsAt')} />
       <MomentFields name="end" {...form.field('endsAt')} value={{ ...endsAt, date: endsAt.date ?? startsAt.date }} />
       <Notice message={t(event ? 'alerts.editor.changeHint' : 'alerts.editor.hint')} />
       <TextField multiline label={t('alerts.editor.description')} {...form.field('description')} />
-      <TextField label={t('alerts.editor.link')} placeholder="https://" inputMode="url" autoCapitalize="none" autoCorrect={false} {...form.field('link')} />
+      <TextField
+        label={t('alerts.editor.link')}
+        placeholder="https://"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('link')}
+      />
     </Page>
   );
 }

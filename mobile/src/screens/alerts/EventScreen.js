@@ -7,7 +7,19 @@ import { Linking } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { refreshEventLists, useEvent } from '../../api/alerts';
 import { api } from '../../api/client';
-import { Button, Card, confirm, ListRow, Loaded, Notice, Page, RoundButton, SafetyNotice, Text, toastError } from '../../components';
+import {
+  Button,
+  Card,
+  confirm,
+  ListRow,
+  Loaded,
+  Notice,
+  Page,
+  RoundButton,
+  SafetyNotice,
+  Text,
+  toastError,
+} from '../../components';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { VenueCard } from '../explore/VenueCard';
@@ -16,37 +28,101 @@ import { AddEventToTrip } from './AddEventToTrip';
 import { timesText } from './alertText';
 import { FollowCityButton } from './FollowCityButton';
 
-const sourceText = (event) => (event.source === 'community' ? t('common.gluten.source.community') : t('alerts.event.imported', { name: event.sourceName || t('alerts.event.anAssociation') }));
+const sourceText = (event) =>
+  event.source === 'community'
+    ? t('common.gluten.source.community')
+    : t('alerts.event.imported', { name: event.sourceName || t('alerts.event.anAssociation') });
 
 export default function EventScreen({ route, navigation }) {
   const { eventId } = route.params;
   const client = useQueryClient();
   const query = useEvent(eventId);
-  const cancel = useMutation({ mutationFn: () => api.post(`/events/${eventId}/cancel`), onSuccess: () => refreshEventLists(client), onError: toastError });
+  const cancel = useMutation({
+    mutationFn: () => api.post(`/events/${eventId}/cancel`),
+    onSuccess: () => refreshEventLists(client),
+    onError: toastError,
+  });
   const event = query.data;
-  if (!event) return <Page title={t('alerts.kinds.event')}><Loaded query={query} /></Page>;
+  if (!event)
+    return (
+      <Page title={t('alerts.kinds.event')}>
+        <Loaded query={query} />
+      </Page>
+    );
 
   async function askToCancel() {
-    const question = { title: t('alerts.event.cancelTitle'), message: t('alerts.event.cancelMessage'), confirmLabel: t('alerts.event.cancel'), cancelLabel: t('alerts.event.keep') };
+    const question = {
+      title: t('alerts.event.cancelTitle'),
+      message: t('alerts.event.cancelMessage'),
+      confirmLabel: t('alerts.event.cancel'),
+      cancelLabel: t('alerts.event.keep'),
+    };
     if (await confirm({ ...question, destructive: true })) cancel.mutate();
   }
 
   const isOn = event.status === 'scheduled';
-  const edit = <RoundButton icon={Pencil} label={t('alerts.editor.edit')} onPress={() => navigation.navigate('EventEditor', { eventId })} />;
+  const edit = (
+    <RoundButton
+      icon={Pencil}
+      label={t('alerts.editor.edit')}
+      onPress={() => navigation.navigate('EventEditor', { eventId })}
+    />
+  );
   return (
-    <Page kicker={[t('alerts.kinds.event'), event.cityName].filter(Boolean).join(' · ')} title={event.title} actions={isOn && event.mine && edit} footer={isOn && <AddEventToTrip event={event} />}>
-      {!isOn && <Notice tone={event.status === 'cancelled' ? 'danger' : 'warning'} message={t(`alerts.event.${event.status}`)} />}
-      {isOn && event.changedAt ? <Notice tone="warning" message={t('alerts.event.changed', { date: fullDate(deviceDate(event.changedAt)) })} /> : null}
+    <Page
+      kicker={[t('alerts.kinds.event'), event.cityName].filter(Boolean).join(' · ')}
+      title={event.title}
+      actions={isOn && event.mine && edit}
+      footer={isOn && <AddEventToTrip event={event} />}
+    >
+      {!isOn && (
+        <Notice
+          tone={event.status === 'cancelled' ? 'danger' : 'warning'}
+          message={t(`alerts.event.${event.status}`)}
+        />
+      )}
+      {isOn && event.changedAt ? (
+        <Notice tone="warning" message={t('alerts.event.changed', { date: fullDate(deviceDate(event.changedAt)) })} />
+      ) : null}
       <Card>
-        <ListRow icon={Clock} title={timesText(event)} detail={t('alerts.event.localTime', { year: event.localStart.slice(0, 4), zone: event.timeZone.replaceAll('_', ' ') })} />
-        <ListRow icon={Users} title={sourceText(event)} detail={t('alerts.event.posted', { date: fullDate(deviceDate(event.createdAt)) })} />
-        {event.link ? <ListRow icon={Link} title={t('alerts.event.link')} detail={event.link} onPress={() => Linking.openURL(event.link).catch(toastError)} /> : null}
+        <ListRow
+          icon={Clock}
+          title={timesText(event)}
+          detail={t('alerts.event.localTime', {
+            year: event.localStart.slice(0, 4),
+            zone: event.timeZone.replaceAll('_', ' '),
+          })}
+        />
+        <ListRow
+          icon={Users}
+          title={sourceText(event)}
+          detail={t('alerts.event.posted', { date: fullDate(deviceDate(event.createdAt)) })}
+        />
+        {event.link ? (
+          <ListRow
+            icon={Link}
+            title={t('alerts.event.link')}
+            detail={event.link}
+            onPress={() => Linking.openURL(event.link).catch(toastError)}
+          />
+        ) : null}
         {event.description ? <Text selectable>{event.description}</Text> : null}
       </Card>
-      <VenueCard place={{ id: event.id, type: 'event', lat: event.lat, lng: event.lng, name: event.venueName || event.title, address: [...new Set([event.venueName, event.address])].filter(Boolean).join(', ') }} />
+      <VenueCard
+        place={{
+          id: event.id,
+          type: 'event',
+          lat: event.lat,
+          lng: event.lng,
+          name: event.venueName || event.title,
+          address: [...new Set([event.venueName, event.address])].filter(Boolean).join(', '),
+        }}
+      />
       <SafetyNotice />
       {event.cityId && <FollowCityButton cityId={event.cityId} />}
-      {isOn && event.mine && <Button kind="danger" title={t('alerts.event.cancel')} busy={cancel.isPending} onPress={askToCancel} />}
+      {isOn && event.mine && (
+        <Button kind="danger" title={t('alerts.event.cancel')} busy={cancel.isPending} onPress={askToCancel} />
+      )}
       {!event.mine && <ReportButton targetType="event" targetId={eventId} />}
     </Page>
   );

@@ -15,7 +15,15 @@ export default function FollowCityScreen({ navigation }) {
 
   return (
     <Page title={t('alerts.city.add')}>
-      <CityField autoFocus label={t('alerts.city.label')} hint={t('alerts.city.hint')} value={text} picked={toggle.isPending} onChange={setText} onPick={follow} />
+      <CityField
+        autoFocus
+        label={t('alerts.city.label')}
+        hint={t('alerts.city.hint')}
+        value={text}
+        picked={toggle.isPending}
+        onChange={setText}
+        onPick={follow}
+      />
     </Page>
   );
 }

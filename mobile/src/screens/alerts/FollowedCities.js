@@ -9,7 +9,13 @@ import { shortDay } from '../../i18n/format';
 import { useFollowing } from './useFollowing';
 
 const comingText = ({ eventCount, nextEvent }) =>
-  nextEvent ? t('alerts.city.next', { count: eventCount, title: nextEvent.title, date: shortDay(dateOfWall(nextEvent.localStart)) }) : t('alerts.city.noEvents');
+  nextEvent
+    ? t('alerts.city.next', {
+        count: eventCount,
+        title: nextEvent.title,
+        date: shortDay(dateOfWall(nextEvent.localStart)),
+      })
+    : t('alerts.city.noEvents');
 
 export function FollowedCities() {
   const navigation = useNavigation();
@@ -21,14 +27,32 @@ export function FollowedCities() {
       title={[entry.cityName, entry.region].filter(Boolean).join(', ')}
       detail={comingText(entry)}
       onPress={() => navigation.navigate('City', { cityId: entry.cityId })}
-      end={<RoundButton icon={X} kind="quiet" label={t('alerts.city.unfollow', { city: entry.cityName })} disabled={toggle.isPending} onPress={() => toggle.mutate(entry.cityId)} />}
+      end={
+        <RoundButton
+          icon={X}
+          kind="quiet"
+          label={t('alerts.city.unfollow', { city: entry.cityName })}
+          disabled={toggle.isPending}
+          onPress={() => toggle.mutate(entry.cityId)}
+        />
+      }
     />
   );
   return (
     <Card>
       <Text variant="kicker">{t('alerts.city.wishlist')}</Text>
-      <Loaded query={wishlist}>{(entries) => (entries.length > 0 ? entries.map(renderCity) : <Text tone="muted">{t('alerts.city.none')}</Text>)}</Loaded>
-      <Button small kind="soft" icon={Plus} title={t('alerts.city.add')} onPress={() => navigation.navigate('FollowCity')} />
+      <Loaded query={wishlist}>
+        {(entries) =>
+          entries.length > 0 ? entries.map(renderCity) : <Text tone="muted">{t('alerts.city.none')}</Text>
+        }
+      </Loaded>
+      <Button
+        small
+        kind="soft"
+        icon={Plus}
+        title={t('alerts.city.add')}
+        onPress={() => navigation.navigate('FollowCity')}
+      />
     </Card>
   );
 }

@@ -36,22 +36,58 @@ export function HomeArea({ user, onChange }) {
       {hasLocation(home) && (
         <>
           <View style={styles.map}>
-            <MapView circle={{ ...home, radiusM: radiusKm * 1000 }} fitKey={`${home.lat} ${home.lng} ${radiusKm}`} onMapPress={moveTo} accessibilityLabel={t('alerts.settings.homeMap')} />
+            <MapView
+              circle={{ ...home, radiusM: radiusKm * 1000 }}
+              fitKey={`${home.lat} ${home.lng} ${radiusKm}`}
+              onMapPress={moveTo}
+              accessibilityLabel={t('alerts.settings.homeMap')}
+            />
           </View>
           <Row>
-            <RoundButton icon={Minus} kind="soft" label={t('alerts.settings.smaller')} disabled={!smaller} onPress={() => onChange({ homeRadiusKm: smaller })} />
-            <Text variant="strong" center aria-live="polite" style={styles.grow}>{t('alerts.settings.within', { km: radiusKm })}</Text>
-            <RoundButton icon={Plus} kind="soft" label={t('alerts.settings.larger')} disabled={!larger} onPress={() => onChange({ homeRadiusKm: larger })} />
+            <RoundButton
+              icon={Minus}
+              kind="soft"
+              label={t('alerts.settings.smaller')}
+              disabled={!smaller}
+              onPress={() => onChange({ homeRadiusKm: smaller })}
+            />
+            <Text variant="strong" center aria-live="polite" style={styles.grow}>
+              {t('alerts.settings.within', { km: radiusKm })}
+            </Text>
+            <RoundButton
+              icon={Plus}
+              kind="soft"
+              label={t('alerts.settings.larger')}
+              disabled={!larger}
+              onPress={() => onChange({ homeRadiusKm: larger })}
+            />
           </Row>
         </>
       )}
       <CityField hideLabel label={t('alerts.settings.findTown')} value={text} onChange={setText} onPick={moveTo} />
       <Row wrap>
-        <Button small kind="soft" icon={LocateFixed} title={t('alerts.settings.useLocation')} onPress={locate} style={styles.grow} />
-        {hasLocation(home) && <Button small kind="quiet" title={t('alerts.settings.removeHome')} onPress={() => moveTo({ lat: null, lng: null })} />}
+        <Button
+          small
+          kind="soft"
+          icon={LocateFixed}
+          title={t('alerts.settings.useLocation')}
+          onPress={locate}
+          style={styles.grow}
+        />
+        {hasLocation(home) && (
+          <Button
+            small
+            kind="quiet"
+            title={t('alerts.settings.removeHome')}
+            onPress={() => moveTo({ lat: null, lng: null })}
+          />
+        )}
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 240, borderRadius: radius.tile, overflow: 'hidden' }, grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  map: { height: 240, borderRadius: radius.tile, overflow: 'hidden' },
+  grow: { flexGrow: 1 },
+});

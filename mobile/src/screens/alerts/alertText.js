@@ -12,9 +12,14 @@ export function timesText({ localStart, localEnd, allDay }) {
   return startDate === endDate ? `${first}, ${from}–${to}` : `${first}, ${from} – ${last}, ${to}`;
 }
 
-export const alertDetail = (alert) => [alert.localStart ? timesText(alert) : t(`alerts.kinds.${alert.kind}`), alert.where].filter(Boolean).join(' · ');
+export const alertDetail = (alert) =>
+  [alert.localStart ? timesText(alert) : t(`alerts.kinds.${alert.kind}`), alert.where].filter(Boolean).join(' · ');
 
 export const alertReason = (alert) => t(`alerts.reasons.${alert.reason}`, { city: alert.reasonName });
 
 export const subjectScreen = ({ kind, refId }) =>
-  ({ event: ['Event', { eventId: refId }], food_truck: ['TruckStop', { truckStopId: refId }], new_spot: ['Place', { placeId: refId }] })[kind];
+  ({
+    event: ['Event', { eventId: refId }],
+    food_truck: ['TruckStop', { truckStopId: refId }],
+    new_spot: ['Place', { placeId: refId }],
+  })[kind];

@@ -11,9 +11,16 @@ export function ActionGrid({ actions }) {
   return (
     <View style={styles.grid}>
       {actions.map(({ title, icon, tone, onPress }) => (
-        <Touchable key={title} label={title} onPress={onPress} style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}>
+        <Touchable
+          key={title}
+          label={title}
+          onPress={onPress}
+          style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}
+        >
           <IconTile icon={icon} tone={tone} size={46} />
-          <Text variant="label" center style={styles.title}>{title}</Text>
+          <Text variant="label" center style={styles.title}>
+            {title}
+          </Text>
         </Touchable>
       ))}
     </View>

@@ -23,7 +23,10 @@ export default function AddToTripScreen({ route, navigation }) {
   const add = useMutation({
     async mutationFn({ dayId, number }) {
       for (const { place, ...fields } of stops) await tripActions.addStop(tripId, { ...fields, dayId }, { place });
-      toast(t('trips.addStop.added', { title: what, number }), { title: t('trips.addTo.open'), onPress: () => openTrip(tripId) });
+      toast(t('trips.addStop.added', { title: what, number }), {
+        title: t('trips.addTo.open'),
+        onPress: () => openTrip(tripId),
+      });
       leaveScreen(navigation);
     },
   });
@@ -40,7 +43,13 @@ export default function AddToTripScreen({ route, navigation }) {
             trips.length > 0 ? (
               <Card>
                 {trips.map((trip) => (
-                  <ListRow key={trip.id} icon={Luggage} title={trip.title} detail={dateRangeText(trip)} onPress={() => setChosenId(trip.id)} />
+                  <ListRow
+                    key={trip.id}
+                    icon={Luggage}
+                    title={trip.title}
+                    detail={dateRangeText(trip)}
+                    onPress={() => setChosenId(trip.id)}
+                  />
                 ))}
               </Card>
             ) : (
@@ -66,7 +75,11 @@ function DayChoice({ tripId, date, disabled, onChoose }) {
               key={day.id}
               icon={CalendarDays}
               title={dayTitle(day, i)}
-              detail={day.date === date ? t('trips.addTo.suits') : t('trips.stopCount', { count: trip.stops.filter((stop) => stop.dayId === day.id).length })}
+              detail={
+                day.date === date
+                  ? t('trips.addTo.suits')
+                  : t('trips.stopCount', { count: trip.stops.filter((stop) => stop.dayId === day.id).length })
+              }
               disabled={disabled}
               onPress={() => onChoose({ dayId: day.id, number: i + 1 })}
             />

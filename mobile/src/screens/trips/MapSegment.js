@@ -20,12 +20,30 @@ export function MapSegment({ trip, legs, dayId, selectedId, onSelect, onOpenStop
 
   return (
     <>
-      <TripMap days={trip.days} stops={trip.stops} legs={legs} dayId={dayId} destination={trip} selectedId={selected?.id} onPinPress={onSelect} onMapPress={() => onSelect(null)} insets={{ top: BUTTON_ROOM, bottom: bottom + (selected ? CARD_ROOM : 0) }} style={StyleSheet.absoluteFill} />
-      {can(trip.role, 'edit') && <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} style={styles.add} />}
+      <TripMap
+        days={trip.days}
+        stops={trip.stops}
+        legs={legs}
+        dayId={dayId}
+        destination={trip}
+        selectedId={selected?.id}
+        onPinPress={onSelect}
+        onMapPress={() => onSelect(null)}
+        insets={{ top: BUTTON_ROOM, bottom: bottom + (selected ? CARD_ROOM : 0) }}
+        style={StyleSheet.absoluteFill}
+      />
+      {can(trip.role, 'edit') && (
+        <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} style={styles.add} />
+      )}
       {selected && (
         <View style={[styles.overlay, { bottom: bottom + space.md }]}>
           <Card onPress={() => onOpenStop(selected.id)} testID="pin-card" style={styles.card}>
-            <StopSummary stop={selected} place={trip.places[selected.placeId]} number={selected.orderIndex + 1} noteLines={1} />
+            <StopSummary
+              stop={selected}
+              place={trip.places[selected.placeId]}
+              number={selected.orderIndex + 1}
+              noteLines={1}
+            />
           </Card>
         </View>
       )}

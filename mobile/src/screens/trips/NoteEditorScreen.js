@@ -10,7 +10,11 @@ import { NoteFields } from './NoteFields';
 import { WithTrip } from './WithTrip';
 
 export default function NoteEditorScreen({ route: { params }, navigation }) {
-  return <WithTrip tripId={params.tripId}>{(trip) => <NoteForm trip={trip} dayId={params.dayId} navigation={navigation} />}</WithTrip>;
+  return (
+    <WithTrip tripId={params.tripId}>
+      {(trip) => <NoteForm trip={trip} dayId={params.dayId} navigation={navigation} />}
+    </WithTrip>
+  );
 }
 
 function NoteForm({ trip, dayId, navigation }) {
@@ -23,14 +27,21 @@ function NoteForm({ trip, dayId, navigation }) {
     async onSubmit(input) {
       const changes = Object.fromEntries(form.changed.map((name) => [name, input[name]]));
       const base = { baseUpdatedAt: opened.updatedAt };
-      if (form.dirty) await (dayIndex >= 0 ? tripActions.editDay(trip.id, dayId, changes, base) : tripActions.editTripNote(trip.id, changes, base));
+      if (form.dirty)
+        await (dayIndex >= 0
+          ? tripActions.editDay(trip.id, dayId, changes, base)
+          : tripActions.editTripNote(trip.id, changes, base));
       leaveScreen(navigation);
     },
   });
   useDiscardGuard(form.dirty && !form.busy);
 
   return (
-    <Page kicker={trip.title} title={dayIndex >= 0 ? t('trips.note.ofDay', { number: dayIndex + 1 }) : t('trips.note.ofTrip')} footer={<Button title={t('common.save')} busy={form.busy} onPress={form.submit} />}>
+    <Page
+      kicker={trip.title}
+      title={dayIndex >= 0 ? t('trips.note.ofDay', { number: dayIndex + 1 }) : t('trips.note.ofTrip')}
+      footer={<Button title={t('common.save')} busy={form.busy} onPress={form.submit} />}
+    >
       <NoteFields form={form} autoFocus />
       <Notice tone="danger" message={form.problem} />
     </Page>

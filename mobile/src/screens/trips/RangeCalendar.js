@@ -12,7 +12,9 @@ const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
 /** The dates of the Monday-to-Sunday weeks that a month touches. */
 function weeksOf(month) {
   const monday = addDays(month, -((Number(formatDate(month, 'd')) + 6) % 7));
-  return Array.from({ length: 42 }, (_, i) => addDays(monday, i)).filter((_date, i, dates) => firstOfMonth(dates[i - (i % 7)]) <= month);
+  return Array.from({ length: 42 }, (_, i) => addDays(monday, i)).filter(
+    (_date, i, dates) => firstOfMonth(dates[i - (i % 7)]) <= month,
+  );
 }
 
 /** The first tap picks the first day, and the second the last. */
@@ -37,20 +39,41 @@ export function RangeCalendar({ startDate, endDate, onChange }) {
     <Card style={styles.card}>
       <Row>
         <RoundButton icon={ChevronLeft} kind="quiet" label={t('trips.editor.previousMonth')} onPress={turn(-1)} />
-        <Text variant="strong" center style={styles.month}>{formatDate(month, 'MMMM YYYY')}</Text>
+        <Text variant="strong" center style={styles.month}>
+          {formatDate(month, 'MMMM YYYY')}
+        </Text>
         <RoundButton icon={ChevronRight} kind="quiet" label={t('trips.editor.nextMonth')} onPress={turn(31)} />
       </Row>
       <View style={styles.grid}>
         {dates.slice(0, 7).map((date) => (
-          <Text key={date} variant="meta" center aria-hidden maxFontSizeMultiplier={1.4} style={styles.column}>{formatDate(date, 'dd')}</Text>
+          <Text key={date} variant="meta" center aria-hidden maxFontSizeMultiplier={1.4} style={styles.column}>
+            {formatDate(date, 'dd')}
+          </Text>
         ))}
         {dates.map((date) => {
           const isEdge = date === startDate || date === endDate;
           const inRange = date >= startDate && date <= endDate;
           return (
-            <Touchable key={`day ${date}`} label={formatDate(date, 'dddd, D MMMM YYYY')} onPress={() => pick(date)} style={[styles.column, styles.day, inRange && styles.inRange, date === startDate && styles.first, date === endDate && styles.last]}>
+            <Touchable
+              key={`day ${date}`}
+              label={formatDate(date, 'dddd, D MMMM YYYY')}
+              onPress={() => pick(date)}
+              style={[
+                styles.column,
+                styles.day,
+                inRange && styles.inRange,
+                date === startDate && styles.first,
+                date === endDate && styles.last,
+              ]}
+            >
               <View style={[styles.disc, date === today && styles.today, isEdge && styles.edge]}>
-                <Text variant={isEdge ? 'strong' : 'body'} maxFontSizeMultiplier={1.4} tone={(isEdge && 'onAction') || (firstOfMonth(date) === month ? 'text' : 'muted')}>{Number(date.slice(8))}</Text>
+                <Text
+                  variant={isEdge ? 'strong' : 'body'}
+                  maxFontSizeMultiplier={1.4}
+                  tone={(isEdge && 'onAction') || (firstOfMonth(date) === month ? 'text' : 'muted')}
+                >
+                  {Number(date.slice(8))}
+                </Text>
               </View>
             </Touchable>
           );

@@ -8,7 +8,9 @@ import { WithTrip } from './WithTrip';
 
 /** Edits `stopId`, or with none writes a new stop for `dayId`, starting from a `title` or by dropping a `pin`. */
 export default function StopEditorScreen({ route: { params }, navigation }) {
-  return <WithTrip tripId={params.tripId}>{(trip) => <Editor trip={trip} {...params} navigation={navigation} />}</WithTrip>;
+  return (
+    <WithTrip tripId={params.tripId}>{(trip) => <Editor trip={trip} {...params} navigation={navigation} />}</WithTrip>
+  );
 }
 
 function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, navigation }) {
@@ -23,10 +25,23 @@ function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, naviga
   async function change(input, { changed, place }) {
     const names = changed.some((name) => name === 'lat' || name === 'lng') ? [...changed, 'lat', 'lng'] : changed;
     const changes = Object.fromEntries(names.map((name) => [name, input[name]]));
-    if (names.length > 0) await tripActions.editStop(trip.id, stopId, changes, { place, baseUpdatedAt: opened.updatedAt });
+    if (names.length > 0)
+      await tripActions.editStop(trip.id, stopId, changes, { place, baseUpdatedAt: opened.updatedAt });
     leaveScreen(navigation);
   }
 
-  if (opened) return <StopForm trip={trip} stop={opened} title={t('trips.stop.edit')} saveTitle={t('common.save')} onSave={change} />;
-  return <StopForm trip={trip} stop={newStop({ dayId, title, type: 'other' }, {})} title={t('trips.stop.new')} saveTitle={t('trips.addStop.title')} pinFirst={Boolean(pin)} onSave={add} />;
+  if (opened)
+    return (
+      <StopForm trip={trip} stop={opened} title={t('trips.stop.edit')} saveTitle={t('common.save')} onSave={change} />
+    );
+  return (
+    <StopForm
+      trip={trip}
+      stop={newStop({ dayId, title, type: 'other' }, {})}
+      title={t('trips.stop.new')}
+      saveTitle={t('trips.addStop.title')}
+      pinFirst={Boolean(pin)}
+      onSave={add}
+    />
+  );
 }

@@ -1,7 +1,17 @@
 import { useRef, useState } from 'react';
 import { hasLocation } from '../../../../domain/geo.js';
 import { newStopInput } from '../../../../domain/schemas/stops.js';
-import { Button, Labelled, Notice, Page, PillChoice, Row, stopTypeOptions, TextField, TimeField } from '../../components';
+import {
+  Button,
+  Labelled,
+  Notice,
+  Page,
+  PillChoice,
+  Row,
+  stopTypeOptions,
+  TextField,
+  TimeField,
+} from '../../components';
 import { DayPills } from '../../components/DayPills';
 import { VenuePicker } from '../../components/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -10,12 +20,26 @@ import { t } from '../../i18n';
 import { NoteFields } from './NoteFields';
 import { anchorOf, stopFieldsOf } from './venues';
 
-const FIELDS = ['title', 'type', 'dayId', 'time', 'activity', 'note', 'notePrivate', 'placeId', 'lat', 'lng', 'address'];
+const FIELDS = [
+  'title',
+  'type',
+  'dayId',
+  'time',
+  'activity',
+  'note',
+  'notePrivate',
+  'placeId',
+  'lat',
+  'lng',
+  'address',
+];
 const NOWHERE = { placeId: null, lat: null, lng: null, address: '' };
 
 /** Every field of a stop. `onSave(input, { changed, place })` stores it and leaves. */
 export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
-  const [venue, setVenue] = useState(hasLocation(stop) ? { ...stop, name: trip.places[stop.placeId]?.name ?? stop.title } : null);
+  const [venue, setVenue] = useState(
+    hasLocation(stop) ? { ...stop, name: trip.places[stop.placeId]?.name ?? stop.title } : null,
+  );
   const form = useForm({
     schema: newStopInput,
     initial: Object.fromEntries(FIELDS.map((name) => [name, stop[name]])),
@@ -40,18 +64,35 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
 
   const footer = (
     <>
-      <Notice tone="danger" message={form.problem ?? (Object.keys(form.errors).length > 0 && t('trips.editor.checkFields'))} />
+      <Notice
+        tone="danger"
+        message={form.problem ?? (Object.keys(form.errors).length > 0 && t('trips.editor.checkFields'))}
+      />
       <Button title={saveTitle} busy={form.busy} onPress={form.submit} />
     </>
   );
-  const where = <VenuePicker label={t('trips.stop.where')} value={venue} type={form.values.type} near={anchorOf(trip, form.values.dayId)} startPinning={pinFirst} onChange={chooseVenue} />;
+  const where = (
+    <VenuePicker
+      label={t('trips.stop.where')}
+      value={venue}
+      type={form.values.type}
+      near={anchorOf(trip, form.values.dayId)}
+      startPinning={pinFirst}
+      onChange={chooseVenue}
+    />
+  );
   return (
     <Page kicker={trip.title} title={title} footer={footer}>
       {pinFirst && where}
       <TextField label={t('trips.stop.name')} {...form.field('title')} onChange={rename} />
       <Row style={{ alignItems: 'flex-start' }}>
         <TimeField clearable label={t('trips.stop.time')} style={{ flex: 1 }} {...form.field('time')} />
-        <TextField label={t('trips.stop.activity')} placeholder={t('trips.stop.activityExample')} style={{ flex: 1 }} {...form.field('activity')} />
+        <TextField
+          label={t('trips.stop.activity')}
+          placeholder={t('trips.stop.activityExample')}
+          style={{ flex: 1 }}
+          {...form.field('activity')}
+        />
       </Row>
       <NoteFields form={form} />
       <Labelled label={t('trips.stop.type')}>

@@ -48,7 +48,17 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   if (choosingDay) {
     return (
       <Sheet kicker={t('trips.stop.moveToDay')} title={stop.title} onClose={onClose}>
-        {trip.days.map((day, i) => day.id !== stop.dayId && <ListRow key={day.id} icon={CalendarDays} title={dayTitle(day, i)} onPress={thenClose(() => edit({ dayId: day.id }))} />)}
+        {trip.days.map(
+          (day, i) =>
+            day.id !== stop.dayId && (
+              <ListRow
+                key={day.id}
+                icon={CalendarDays}
+                title={dayTitle(day, i)}
+                onPress={thenClose(() => edit({ dayId: day.id }))}
+              />
+            ),
+        )}
       </Sheet>
     );
   }
@@ -56,15 +66,27 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   const action = (key, icon, onPress, tone) => ({ title: t(key), icon, onPress, tone });
   const actions = [
     editable && action('common.edit', Pencil, open('StopEditor', { tripId: trip.id, stopId: stop.id })),
-    editable && action(stop.visited ? 'trips.stop.markUnvisited' : 'trips.stop.markVisited', CircleCheck, () => edit({ visited: !stop.visited })),
+    editable &&
+      action(stop.visited ? 'trips.stop.markUnvisited' : 'trips.stop.markVisited', CircleCheck, () =>
+        edit({ visited: !stop.visited }),
+      ),
     place && action('trips.stop.placeDetails', Info, open('Place', { placeId: place.id, tripId: trip.id })),
     stop.eventId && action('trips.stop.eventDetails', Ticket, open('Event', { eventId: stop.eventId })),
     hasLocation(stop) && action('trips.stop.showOnMap', MapIcon, onShowOnMap),
-    hasLocation(stop) && action('trips.stop.openInMaps', Navigation, () => openInMapsApp(stop, stop.title).catch(toastError)),
+    hasLocation(stop) &&
+      action('trips.stop.openInMaps', Navigation, () => openInMapsApp(stop, stop.title).catch(toastError)),
     editable && stop.orderIndex > 0 && action('trips.stop.moveUp', ArrowUp, moveBy(-1), 'brown'),
     editable && !isLast && action('trips.stop.moveDown', ArrowDown, moveBy(1), 'brown'),
-    editable && trip.days.length > 1 && action('trips.stop.moveToDay', CalendarDays, () => setChoosingDay(true), 'brown'),
-    editable && action('common.delete', Trash, thenClose(() => deleteWithUndo(trip, stop).catch(toastError)), 'danger'),
+    editable &&
+      trip.days.length > 1 &&
+      action('trips.stop.moveToDay', CalendarDays, () => setChoosingDay(true), 'brown'),
+    editable &&
+      action(
+        'common.delete',
+        Trash,
+        thenClose(() => deleteWithUndo(trip, stop).catch(toastError)),
+        'danger',
+      ),
   ];
 
   return (

@@ -21,7 +21,12 @@ export default function TripEditorScreen({ route }) {
   const trip = useTrip(tripId);
   const city = useCity(cityId);
   const awaited = (tripId && trip) || (cityId && city);
-  if (awaited && !awaited.data) return <Page><Loaded query={awaited} /></Page>;
+  if (awaited && !awaited.data)
+    return (
+      <Page>
+        <Loaded query={awaited} />
+      </Page>
+    );
   return <TripForm trip={trip.data} startCity={city.data} {...given} />;
 }
 
@@ -34,21 +39,41 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, firs
   const [city, setCity] = useState(startCity);
   const [noteVersion] = useState(trip?.noteUpdatedAt);
   const navigation = useNavigation();
-  const start = trip ?? { title: null, destinationCity: startCity?.name ?? '', cityId: startCity?.id ?? null, startDate, endDate, note: '' };
+  const start = trip ?? {
+    title: null,
+    destinationCity: startCity?.name ?? '',
+    cityId: startCity?.id ?? null,
+    startDate,
+    endDate,
+    note: '',
+  };
 
   async function save(input) {
     if (!trip) return openTrip(await createTrip(input, city, firstStop));
     const { note, ...outline } = Object.fromEntries(form.changed.map((name) => [name, input[name]]));
-    if (Object.keys(outline).length > 0 && !(await changeOutline(trip.id, { cityId: input.cityId, ...outline }))) return;
+    if (Object.keys(outline).length > 0 && !(await changeOutline(trip.id, { cityId: input.cityId, ...outline })))
+      return;
     if (note !== undefined) await tripActions.editTripNote(trip.id, { note }, { baseUpdatedAt: noteVersion });
     return leaveScreen(navigation);
   }
 
   const form = useForm({
     schema: newTrip,
-    initial: { title: start.title, destinationCity: start.destinationCity, cityId: start.cityId, startDate: start.startDate, endDate: start.endDate, note: start.note },
+    initial: {
+      title: start.title,
+      destinationCity: start.destinationCity,
+      cityId: start.cityId,
+      startDate: start.startDate,
+      endDate: start.endDate,
+      note: start.note,
+    },
     // The title follows the destination and dates until the user writes their own.
-    toInput: (values) => ({ ...values, title: values.title ?? suggestedTitle(values), startDate: values.startDate ?? undefined, endDate: values.endDate ?? undefined }),
+    toInput: (values) => ({
+      ...values,
+      title: values.title ?? suggestedTitle(values),
+      startDate: values.startDate ?? undefined,
+      endDate: values.endDate ?? undefined,
+    }),
     onSubmit: save,
   });
   useDiscardGuard(form.dirty && !form.busy);
@@ -61,7 +86,10 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, firs
 
   const footer = (
     <>
-      <Notice tone="danger" message={form.problem ?? (Object.keys(form.errors).length > 0 && t('trips.editor.checkFields'))} />
+      <Notice
+        tone="danger"
+        message={form.problem ?? (Object.keys(form.errors).length > 0 && t('trips.editor.checkFields'))}
+      />
       <Button title={t(trip ? 'common.save' : 'trips.editor.create')} busy={form.busy} onPress={form.submit} />
     </>
   );
@@ -86,8 +114,17 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, firs
         <DateField label={t('trips.editor.lastDay')} style={{ flex: 1 }} {...form.field('endDate')} />
       </Row>
       <RangeCalendar startDate={values.startDate} endDate={values.endDate} onChange={form.set} />
-      <TextField label={t('trips.editor.title')} {...form.field('title')} value={values.title ?? suggestedTitle(values)} />
-      <TextField multiline label={t('trips.note.optional')} hint={(!trip || trip.notePrivate) && t('trips.note.privateHint')} {...form.field('note')} />
+      <TextField
+        label={t('trips.editor.title')}
+        {...form.field('title')}
+        value={values.title ?? suggestedTitle(values)}
+      />
+      <TextField
+        multiline
+        label={t('trips.note.optional')}
+        hint={(!trip || trip.notePrivate) && t('trips.note.privateHint')}
+        {...form.field('note')}
+      />
     </Page>
   );
 }

@@ -7,5 +7,11 @@ export function WithTrip({ tripId, children }) {
   const query = useTrip(tripId);
   const [last, setLast] = useState(query.data);
   if (query.data && query.data !== last) setLast(query.data);
-  return last ? children(last) : <Page><Loaded query={{ ...query, data: undefined }} /></Page>;
+  return last ? (
+    children(last)
+  ) : (
+    <Page>
+      <Loaded query={{ ...query, data: undefined }} />
+    </Page>
+  );
 }

@@ -8,7 +8,11 @@ import { flushQueue, readTrip, tripActions } from '../../sync';
 /** Queued like any edit, so a trip can be started with no connection. `firstStop` is one stop or several. Gives its id. */
 export async function createTrip(fields, city, firstStop = []) {
   const destination = city && { countryCode: city.countryCode, timeZone: city.timeZone, lat: city.lat, lng: city.lng };
-  const tripId = await tripActions.createTrip(fields, { dayCount: tripLength(fields), destination, displayName: useSession.getState().user.displayName });
+  const tripId = await tripActions.createTrip(fields, {
+    dayCount: tripLength(fields),
+    destination,
+    displayName: useSession.getState().user.displayName,
+  });
   for (const { place, date, ...stop } of [firstStop].flat()) {
     const day = readTrip(tripId).days[Math.max(0, datesOf(fields).indexOf(date))];
     await tripActions.addStop(tripId, { ...stop, dayId: day.id }, { place });

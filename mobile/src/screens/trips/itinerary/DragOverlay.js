@@ -16,7 +16,9 @@ export function DragOverlay({ stop, fingerY, lineY }) {
         <Card style={styles.card}>
           <Row>
             <StopMarker type={stop.type} />
-            <Text variant="strong" numberOfLines={1} style={styles.title}>{stop.title}</Text>
+            <Text variant="strong" numberOfLines={1} style={styles.title}>
+              {stop.title}
+            </Text>
           </Row>
         </Card>
       </Animated.View>
@@ -26,7 +28,14 @@ export function DragOverlay({ stop, fingerY, lineY }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'none' },
-  line: { position: 'absolute', left: space.md, right: space.md, height: 4, borderRadius: 2, backgroundColor: colors.action },
+  line: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.action,
+  },
   held: { position: 'absolute', left: '25%', right: space.md },
   card: { padding: space.sm, borderWidth: 2, borderColor: colors.accent },
   title: { flex: 1 },

@@ -12,7 +12,14 @@ export function itineraryRows(trip, dayId) {
     const outOfOrder = outOfOrderIds(stops);
     return [
       { key: `head ${day.id}`, kind: 'head', day, dayIndex, stops, position: 0 },
-      ...stops.map((stop, position) => ({ key: stop.id, kind: 'stop', day, stop, position, outOfOrder: outOfOrder.has(stop.id) })),
+      ...stops.map((stop, position) => ({
+        key: stop.id,
+        kind: 'stop',
+        day,
+        stop,
+        position,
+        outOfOrder: outOfOrder.has(stop.id),
+      })),
       { key: `foot ${day.id}`, kind: 'foot', day, dayIndex, stops, position: stops.length },
     ];
   });
@@ -21,9 +28,15 @@ export function itineraryRows(trip, dayId) {
 /** The gap nearest to a finger at `y`, among measured rows. `lineY` is where to draw it. */
 export function gapAt(measured, y) {
   const distance = ({ top, height }) => Math.max(top - y, y - top - height, 0);
-  const { row, top, height } = measured.reduce((nearest, other) => (distance(other) < distance(nearest) ? other : nearest));
+  const { row, top, height } = measured.reduce((nearest, other) =>
+    distance(other) < distance(nearest) ? other : nearest,
+  );
   const below = row.kind === 'head' || (row.kind === 'stop' && y > top + height / 2);
-  return { dayId: row.day.id, position: row.position + Number(below && row.kind === 'stop'), lineY: below ? top + height : top };
+  return {
+    dayId: row.day.id,
+    position: row.position + Number(below && row.kind === 'stop'),
+    lineY: below ? top + height : top,
+  };
 }
 
 /** The edit that puts a stop in a gap, or null if it is there already. */
