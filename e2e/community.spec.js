@@ -180,12 +180,23 @@ test('the feed filters, sorts, pages, and tells a failure from an empty list', a
 
   const page = await phone(reader, '/community');
   const cards = button(page, new RegExp(word));
-  await field(page, 'Search trips').fill(word);
+  const scrollTo = (title) =>
+    expect(async () => {
+      await cards.last().scrollIntoViewIfNeeded();
+      await expect(cards.last()).toContainText(title, { timeout: 500 });
+    }).toPass();
   await expect(cards.first()).toContainText('Number 21');
-  await expect(async () => {
-    await cards.last().scrollIntoViewIfNeeded();
-    await expect(cards.last()).toContainText('Oldest', { timeout: 500 });
-  }).toPass();
+
+  // The reader gets to the end of the old results while the search is still on its way.
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  const asked = page.waitForRequest(/community\/trips\?q=/);
+  await page.route(/community\/trips\?q=/, (route) => held.then(() => route.continue()));
+  await field(page, 'Search trips').fill(word);
+  await asked;
+  await scrollTo('Number 2 ');
+  answer();
+  await scrollTo('Oldest');
   await page.getByRole('radio', { name: 'Most copied' }).click();
   await expect(cards.first()).toContainText('Oldest');
 

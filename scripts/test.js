@@ -10,7 +10,10 @@ const nodeTests = (folder, env) => {
 };
 
 const SUITES = {
-  lint: () => runTool('eslint', 'eslint', ['.', '--max-warnings', '0']),
+  lint() {
+    runTool('eslint', 'eslint', ['.', '--max-warnings', '0']);
+    runTool('prettier', 'prettier', ['--check', '--log-level', 'warn', '.']);
+  },
   domain: () => nodeTests('domain/test'),
   sqlite: () => nodeTests('backend/test', { TEST_DATABASE_URL: '' }),
   postgres() {

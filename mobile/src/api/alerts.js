@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useLoadMore } from '../hooks/useLoadMore';
 import { api } from './client';
 import { useKeptQuery } from './useKeptQuery';
 
@@ -34,11 +35,14 @@ export function useAlertHistory() {
     enabled: false,
   });
   const data = newest.data && [newest.data, ...(older.data?.pages ?? [])].flatMap((page) => page.items);
-  return {
-    ...newest,
-    data,
-    loadMore: () => from && !older.isFetching && (!older.data || older.hasNextPage) && older.fetchNextPage(),
-  };
+  const loadMore = useLoadMore({
+    ...older,
+    hasNextPage: older.data ? older.hasNextPage : Boolean(from),
+    isFetching: newest.isFetching || older.isFetching,
+    // This list has no Retry button, so reaching its end again is the retry.
+    isFetchNextPageError: false,
+  });
+  return { ...newest, data, loadMore };
 }
 
 /** With no `ids`, all of them. */

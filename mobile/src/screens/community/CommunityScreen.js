@@ -24,6 +24,7 @@ import {
   useBottomClearance,
 } from '../../components';
 import { useDebounced } from '../../hooks/useDebounced';
+import { useLoadMore } from '../../hooks/useLoadMore';
 import { t } from '../../i18n';
 import { currentPosition } from '../../services/location';
 import { useUser } from '../../store/session';
@@ -65,6 +66,7 @@ export default function CommunityScreen({ navigation, route }) {
   const q = useDebounced(text.trim());
   const { cityId, tag, length } = filters;
   const feed = useCommunityFeed({ q, cityId, tag, ...TRIP_LENGTHS[length], ...order });
+  const loadMore = useLoadMore(feed);
 
   // A trip whose copy count rose between two pages can be on both.
   const trips = [...new Map(feed.data?.pages.flatMap((page) => page.items).map((trip) => [trip.id, trip])).values()];
@@ -142,7 +144,7 @@ export default function CommunityScreen({ navigation, route }) {
         )}
         ListHeaderComponent={header}
         ListFooterComponent={footer()}
-        onEndReached={() => feed.hasNextPage && !feed.isFetching && !feed.isError && feed.fetchNextPage()}
+        onEndReached={loadMore}
         refreshing={false}
         onRefresh={feed.refetch}
         keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { FlatList } from 'react-native';
 import { useHistory } from '../../api/members';
 import { Loaded, LoadFailure, Loading, Page, Placeholder, useBottomClearance } from '../../components';
+import { useLoadMore } from '../../hooks/useLoadMore';
 import { t } from '../../i18n';
 import { useTrip } from '../../sync';
 import { space } from '../../theme';
@@ -11,7 +12,8 @@ import { ChangeCard } from './ChangeCard';
 function Changes({ trip }) {
   const history = useHistory(trip);
   const paddingBottom = useBottomClearance();
-  const { refetch, fetchNextPage, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } = history;
+  const { refetch, fetchNextPage, isFetchingNextPage, isFetchNextPageError } = history;
+  const loadMore = useLoadMore(history);
 
   useEffect(() => {
     refetch({ cancelRefetch: false });
@@ -23,7 +25,7 @@ function Changes({ trip }) {
       extraData={trip}
       keyExtractor={({ revision, kind, targetId }) => `${revision} ${kind} ${targetId}`}
       renderItem={({ item }) => <ChangeCard change={item} trip={trip} />}
-      onEndReached={() => hasNextPage && !isFetching && !isFetchNextPageError && fetchNextPage()}
+      onEndReached={loadMore}
       contentContainerStyle={{ padding: space.md, paddingTop: space.sm, paddingBottom, gap: space.sm }}
       ListEmptyComponent={
         <Loaded query={history}>
