@@ -1,5 +1,6 @@
 import { distanceM, hasLocation } from './geo.js';
 import { LIMITS } from './limits.js';
+import { message } from './messages.js';
 
 const BLANK_STOP = {
   placeId: null,
@@ -50,9 +51,8 @@ export function moveTarget(stop, changes) {
 
 /** Why one more stop does not fit, or null. */
 export function stopLimitProblem({ dayCount, tripCount }) {
-  if (tripCount >= LIMITS.stopsPerTrip)
-    return `A trip holds at most ${LIMITS.stopsPerTrip.toLocaleString('en')} stops.`;
-  return dayCount >= LIMITS.stopsPerDay ? `A day holds at most ${LIMITS.stopsPerDay} stops.` : null;
+  if (tripCount >= LIMITS.stopsPerTrip) return message('fullTrip', { max: LIMITS.stopsPerTrip.toLocaleString('en') });
+  return dayCount >= LIMITS.stopsPerDay ? message('fullDay', { max: LIMITS.stopsPerDay }) : null;
 }
 
 export const stopFieldsFromPlace = (place) => ({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { refusal } from '../messages.js';
 import { isKnownZone } from '../wallClock.js';
 import { cityId, clockTime, id, latitude, longitude, requiredText } from './common.js';
 
@@ -20,7 +21,7 @@ export const quietHours = z
   })
   .refine(({ start, end }) => start !== end, {
     path: ['end'],
-    error: 'Quiet hours must end at another time than they start.',
+    ...refusal('quietHours'),
   });
 
 export const pushDevice = z.object({ token: requiredText('token', 500) });

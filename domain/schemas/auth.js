@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { refusal } from '../messages.js';
 import { flag, latitude, longitude, requiredText } from './common.js';
 
-const emailError = { error: 'Enter an email address, such as name@example.com.' };
+const emailError = refusal('email');
 
 export const email = z
   .string(emailError)
@@ -12,21 +13,19 @@ export const email = z
   .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, emailError);
 
 const fitsBcrypt = (password) => new TextEncoder().encode(password).length <= LIMITS.passwordBytes;
-const tooLong = {
-  error: `A password can have at most ${LIMITS.passwordBytes} bytes. Accented letters and emoji take several each.`,
-};
+const tooLong = refusal('longPassword', { max: LIMITS.passwordBytes });
 
 export const currentPassword = z
-  .string({ error: 'Enter your password.' })
-  .min(1, { error: 'Enter your password.' })
+  .string(refusal('enterPassword'))
+  .min(1, refusal('enterPassword'))
   .refine(fitsBcrypt, tooLong);
 
 export const newPassword = z
-  .string({ error: 'Choose a password.' })
-  .min(LIMITS.passwordMin, { error: `Use at least ${LIMITS.passwordMin} characters.` })
+  .string(refusal('choosePassword'))
+  .min(LIMITS.passwordMin, refusal('shortPassword', { min: LIMITS.passwordMin }))
   .refine(fitsBcrypt, tooLong);
 
-export const displayName = requiredText('Your name', LIMITS.displayName);
+export const displayName = requiredText('ownName', LIMITS.displayName);
 
 export const registration = z.object({ displayName, email, password: newPassword });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { refusal } from '../messages.js';
 import { codePointCount } from '../text.js';
 
 // Half of a surrogate pair cannot be stored as UTF-8.
@@ -7,50 +8,46 @@ const LONE_SURROGATE = /\p{Surrogate}/u;
 
 const boundedText = (base, label, max) =>
   base
-    .refine((value) => value.length <= max || codePointCount(value) <= max, {
-      error: `${label} can have at most ${max.toLocaleString('en')} characters.`,
-    })
-    .refine((value) => !LONE_SURROGATE.test(value), { error: `${label} has a broken character.` })
+    .refine(
+      (value) => value.length <= max || codePointCount(value) <= max,
+      refusal('tooLong', { label, max: max.toLocaleString('en') }),
+    )
+    .refine((value) => !LONE_SURROGATE.test(value), refusal('brokenCharacter', { label }))
     .meta({ maxLength: max });
 
 /** Trimmed text that may be empty, counted in code points. */
-export const optionalText = (label, max) =>
-  boundedText(z.string({ error: `${label} must be text.` }).trim(), label, max);
+export const optionalText = (label, max) => boundedText(z.string(refusal('text', { label })).trim(), label, max);
 
 export function requiredText(label, max) {
-  const error = `${label} is required.`;
-  return boundedText(z.string({ error }).trim().min(1, { error }), label, max);
+  const missing = refusal('required', { label });
+  return boundedText(z.string(missing).trim().min(1, missing), label, max);
 }
 
 export const id = z.guid({ error: 'That id is not a UUID.' }).toLowerCase();
 
 export const cityId = z.coerce.string().regex(/^\d{1,10}$/, { error: 'Pick a city from the suggestions.' });
 
-export const note = boundedText(z.string({ error: 'A note must be text.' }), 'A note', LIMITS.note);
+export const note = boundedText(z.string(refusal('text', { label: 'note' })), 'note', LIMITS.note);
 
 export const flag = z.boolean({ error: 'This must be true or false.' });
 
 export const calendarDate = (label) =>
-  z.iso
-    .date({ error: `${label} must be a real date, as YYYY-MM-DD.`, abort: true })
-    .refine((date) => date >= '1900' && date < '2200', {
-      error: `${label} must be between 1900 and 2199.`,
-      abort: true,
-    });
+  z.iso.date({ ...refusal('date', { label }), abort: true }).refine((date) => date >= '1900' && date < '2200', {
+    ...refusal('years', { label, first: 1900, last: 2199 }),
+    abort: true,
+  });
 
-export const clockTime = z
-  .string()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, { error: 'Enter the time as HH:mm, such as 09:30.' });
+export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, refusal('time'));
 
 /** A moment with a zone, stored as UTC text so that it sorts. */
 export const instant = (label) =>
   z.iso
     .datetime({
       offset: true,
-      error: `${label} must be a date and time with a zone, such as 2030-06-01T18:00:00Z.`,
+      ...refusal('instant', { label }),
       abort: true,
     })
-    .refine((value) => value >= '1900' && value < '9000', { error: `${label} is out of range.` })
+    .refine((value) => value >= '1900' && value < '9000', refusal('years', { label, first: 1900, last: 8999 }))
     .transform((value) => new Date(value).toISOString());
 
 const within = (label, bound) => {
@@ -71,8 +68,8 @@ export const point = z
   .pipe(z.object({ lat: latitude, lng: longitude }));
 
 export const webLink = z
-  .url({ protocol: /^https?$/, error: 'A link must start with http:// or https://.' })
-  .max(500, { error: 'A link can have at most 500 characters.' });
+  .url({ protocol: /^https?$/, ...refusal('link') })
+  .max(500, refusal('tooLong', { label: 'link', max: 500 }));
 
 export const searchText = optionalText('The search', 200);
 

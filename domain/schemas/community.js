@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { refusal } from '../messages.js';
 import { FEED_SORTS, PUBLISH_LIMITS, TRIP_TAGS } from '../publishing.js';
 import { currentPassword } from './auth.js';
 import { calendarDate, cityId, flag, id, optionalText, paging, point, searchText } from './common.js';
@@ -8,10 +9,10 @@ const tag = z.enum(TRIP_TAGS, { error: `A tag must be one of: ${TRIP_TAGS.join('
 
 export const publishChoices = z
   .object({
-    summary: optionalText('The summary', PUBLISH_LIMITS.summary),
+    summary: optionalText('summary', PUBLISH_LIMITS.summary),
     tags: z
       .array(tag, { error: 'tags must be a list.' })
-      .max(PUBLISH_LIMITS.tags, { error: `Pick at most ${PUBLISH_LIMITS.tags} tags.` }),
+      .max(PUBLISH_LIMITS.tags, refusal('tags', { max: PUBLISH_LIMITS.tags })),
     masks: z.record(id, flag, { error: 'masks must map stop ids to true (masked) or false (shown).' }),
   })
   .partial();
@@ -40,6 +41,6 @@ export const feedQuery = z
     error: 'Sorting by nearest needs near=lat,lng.',
   });
 
-export const copyRequest = z.object({ id: id.optional(), startDate: calendarDate('The first day') });
+export const copyRequest = z.object({ id: id.optional(), startDate: calendarDate('firstDay') });
 
 export const accountDeletion = z.object({ password: currentPassword });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { EVENT_LIMITS } from '../events.js';
 import { LIMITS } from '../limits.js';
+import { refusal } from '../messages.js';
 import {
   calendarDate,
   cityId,
@@ -17,25 +18,25 @@ import {
 /** An instant, or with no zone what the venue's clocks show. The server converts. */
 const eventTime = (label) =>
   z.iso
-    .datetime({ offset: true, local: true, error: `${label} needs a date and a time.`, abort: true })
-    .refine((value) => value >= '1970' && value < '2200', { error: `${label} must be between 1970 and 2199.` });
+    .datetime({ offset: true, local: true, ...refusal('dateAndTime', { label }), abort: true })
+    .refine((value) => value >= '1970' && value < '2200', refusal('years', { label, first: 1970, last: 2199 }));
 
 export const namesZone = (time) => /(Z|[+-]\d\d:\d\d)$/.test(time);
 
 const required = {
-  title: requiredText('The title', EVENT_LIMITS.title),
+  title: requiredText('title', EVENT_LIMITS.title),
   lat: latitude,
   lng: longitude,
-  startsAt: eventTime('The start'),
-  endsAt: eventTime('The end'),
+  startsAt: eventTime('start'),
+  endsAt: eventTime('end'),
 };
 
 const optional = z
   .object({
     placeId: id.nullable(),
-    venueName: optionalText('The venue’s name', EVENT_LIMITS.venueName),
-    address: optionalText('The address', LIMITS.address),
-    description: optionalText('The description', EVENT_LIMITS.description),
+    venueName: optionalText('venueName', EVENT_LIMITS.venueName),
+    address: optionalText('address', LIMITS.address),
+    description: optionalText('description', EVENT_LIMITS.description),
     link: z.preprocess((link) => (typeof link === 'string' ? link.trim() || null : link), webLink.nullable()),
   })
   .partial().shape;

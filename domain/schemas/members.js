@@ -7,7 +7,7 @@ const role = z.enum(INVITE_ROLES, { error: 'The role must be editor or viewer.' 
 export const newInvite = z.object({
   id: id.optional(),
   role: role.default('editor'),
-  label: optionalText('The label', INVITE_LABEL_LENGTH).default(''),
+  label: optionalText('label', INVITE_LABEL_LENGTH).default(''),
 });
 
 export const memberChanges = z.object({ role });

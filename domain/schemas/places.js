@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../explore.js';
 import { LIMITS } from '../limits.js';
+import { refusal } from '../messages.js';
 import { GF_LEVELS } from '../places.js';
 import { id, latitude, longitude, optionalText, paging, point, requiredText, webLink } from './common.js';
 import { stopType } from './stops.js';
@@ -37,18 +38,18 @@ export const venueClaim = {
   id: id.optional(),
   lat: latitude,
   lng: longitude,
-  address: optionalText('The address', LIMITS.address).default(''),
+  address: optionalText('address', LIMITS.address).default(''),
   gfLevel: gfLevel.default('unknown'),
-  gfNote: optionalText('The gluten note', GF_NOTE_LENGTH).default(''),
+  gfNote: optionalText('gfNote', GF_NOTE_LENGTH).default(''),
 };
 
 const phone = z
   .string()
   .trim()
-  .regex(/^\+?[\d\s()./-]{3,30}$/, { error: 'Enter a phone number with digits, such as +39 06 123 4567.' });
+  .regex(/^\+?[\d\s()./-]{3,30}$/, refusal('phone'));
 
 export const newPlaceInput = z.object({
-  name: requiredText('The name', LIMITS.stopTitle),
+  name: requiredText('name', LIMITS.stopTitle),
   type: stopType,
   ...venueClaim,
   phone: phone.nullish(),

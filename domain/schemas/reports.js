@@ -4,7 +4,7 @@ import { id, optionalText, paging } from './common.js';
 
 const oneOf = (label, values) => z.enum(values, { error: `${label} must be one of: ${values.join(', ')}.` });
 
-const note = optionalText('The note', REPORT_NOTE_LENGTH).default('');
+const note = optionalText('note', REPORT_NOTE_LENGTH).default('');
 
 /** For a trip, `targetId` is the community trip's id. */
 export const reportTarget = z.object({ targetType: oneOf('targetType', REPORT_TARGETS), targetId: id });

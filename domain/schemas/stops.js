@@ -5,16 +5,16 @@ import { clockTime, editStamp, flag, id, latitude, longitude, note, optionalText
 
 export const stopType = z.enum(STOP_TYPES, { error: `The type must be one of: ${STOP_TYPES.join(', ')}.` });
 
-const required = { dayId: id, type: stopType, title: requiredText('The name', LIMITS.stopTitle) };
+const required = { dayId: id, type: stopType, title: requiredText('name', LIMITS.stopTitle) };
 
 const optional = z
   .object({
     placeId: id.nullable(),
     lat: latitude.nullable(),
     lng: longitude.nullable(),
-    address: optionalText('The address', LIMITS.address),
+    address: optionalText('address', LIMITS.address),
     time: clockTime.nullable(),
-    activity: optionalText('The activity', LIMITS.activity),
+    activity: optionalText('activity', LIMITS.activity),
     note,
     notePrivate: flag,
     visited: flag,

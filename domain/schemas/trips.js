@@ -2,23 +2,24 @@ import { z } from 'zod';
 import { tripLength } from '../dates.js';
 import { MEALS } from '../days.js';
 import { LIMITS } from '../limits.js';
+import { message } from '../messages.js';
 import { calendarDate, cityId, editStamp, flag, id, note, requiredText } from './common.js';
 
-const dates = { startDate: calendarDate('The first day'), endDate: calendarDate('The last day') };
+const dates = { startDate: calendarDate('firstDay'), endDate: calendarDate('lastDay') };
 
 function checkRange(range, context) {
   const length = tripLength(range);
   const problem =
-    (length < 1 && 'The last day cannot be before the first.') ||
-    (length > LIMITS.tripDays && `A trip can last at most ${LIMITS.tripDays} days. This one has ${length}.`);
+    (length < 1 && message('endsBeforeStart')) ||
+    (length > LIMITS.tripDays && message('longTrip', { max: LIMITS.tripDays, length }));
   if (problem) context.addIssue({ code: 'custom', path: ['endDate'], message: problem });
 }
 
 export const dateRange = z.object(dates).superRefine(checkRange);
 
 const tripFields = {
-  title: requiredText('The title', LIMITS.tripTitle),
-  destinationCity: requiredText('The destination', 120),
+  title: requiredText('title', LIMITS.tripTitle),
+  destinationCity: requiredText('destination', 120),
   cityId: cityId.nullish(),
   ...dates,
   note: note.optional(),

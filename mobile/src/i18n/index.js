@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { getLocales } from 'expo-localization';
 import { initReactI18next } from 'react-i18next';
+import { MESSAGES, translateMessagesWith } from '../../../domain/messages.js';
 import common from './en/common';
 import auth from './en/auth';
 import trips from './en/trips';
@@ -31,6 +32,7 @@ const en = {
   media,
   meals,
   calendar,
+  rules: MESSAGES,
 };
 
 i18next.use(initReactI18next).init({
@@ -42,3 +44,5 @@ i18next.use(initReactI18next).init({
 });
 
 export const t = (key, values) => i18next.t(key, values);
+
+translateMessagesWith((key, values) => t(`rules.${key}`, values));
