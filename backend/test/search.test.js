@@ -73,7 +73,7 @@ test('search and geocoding in the starter data', async (t) => {
 
   await t.test('geocoding gives no pin when in doubt', async () => {
     const sure = { 'Hotel Kämp': 'Hotel Kämp', 'Room 3, Acme Ltd, Pohjoisesplanadi 29': 'Pohjoisesplanadi 29' };
-    const doubtful = ['Zoom', 'Helsinki', 'hotel', 'Parking', '', 'Pohjoisesplanadi 999', 'Hotel Kämp, Stockholm'];
+    const doubtful = ['Zoom', 'Espoo', 'hotel', 'Parking', '', 'Pohjoisesplanadi 999', 'Hotel Kämp, Stockholm'];
     const { items } = await user.post('/geocode', { texts: [...Object.keys(sure), ...doubtful], near: KAMP });
     assert.deepEqual(
       items.map((item) => item?.name ?? null),
@@ -81,6 +81,15 @@ test('search and geocoding in the starter data', async (t) => {
     );
     const far = await user.post('/geocode', { texts: ['Hotel Kämp'], near: { lat: 41.9, lng: 12.5 } });
     assert.deepEqual(far.items, [null]);
+  });
+
+  await t.test('a bare town is pinned only when it is the one that the trip goes to', async () => {
+    const [maine, oregon] = [await user.get('/cities/4975802'), await user.get('/cities/5746545')];
+    const texts = ['Portland', 'portland, Maine, USA', 'Portland, Oregon', 'Port', 'Boston', 'Video call'];
+    const found = async (near) => (await user.post('/geocode', { texts, near })).items.map((item) => item?.lng ?? null);
+    assert.deepEqual(await found(maine), [maine.lng, maine.lng, null, null, null, null]);
+    assert.deepEqual(await found({ lat: 45.55, lng: -122.65 }), [oregon.lng, null, oregon.lng, null, null, null]);
+    assert.deepEqual(await found(undefined), Array(texts.length).fill(null));
   });
 
   await t.test('any text is only text', async () => {

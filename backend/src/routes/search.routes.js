@@ -1,6 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { geocodeInput, reverseQuery, searchQuery } from '../../../domain/schemas/geography.js';
-import { describePoint, geocodeText, searchText } from '../services/geocode.js';
+import { describePoint, geocodeText, ownTownNamed, searchText } from '../services/geocode.js';
 
 export default [
   {
@@ -23,13 +23,13 @@ export default [
   {
     method: 'post',
     path: '/geocode',
-    summary: 'The position of each text, in order. A doubtful match is null.',
+    summary: 'The position of each text, in order. A doubtful match is null, and so is any town but the one at `near`.',
     transaction: false,
     body: geocodeInput,
     async handler({ server, body }) {
       const items = [];
       for (const text of body.texts) {
-        items.push(await geocodeText(server, text, body.near));
+        items.push(ownTownNamed(text, body.near) ?? (await geocodeText(server, text, body.near)));
         await breathe();
       }
       return { items };

@@ -1,4 +1,6 @@
 import { distanceM } from '../../../domain/geo.js';
+import { foldText } from '../../../domain/text.js';
+import { areaAt, citiesNamed, townAt } from './gazetteer.js';
 import { parseCoordinates } from './search/coordinates.js';
 import { rankedMatches } from './search/rankedMatches.js';
 import { indexesNear, presentEntry } from './search/regionEntries.js';
@@ -8,6 +10,7 @@ const ADDRESS_WITHIN_M = 120;
 const LANDMARK_WITHIN_M = 300;
 const SURE = { nameCover: 0.72, withinM: 150_000, lead: 0.06, rivalBeyondM: 300 };
 const MAX_PARTS_SKIPPED = 2;
+const AT_CENTRE_M = 1000;
 
 /** What to call a point: the nearest address, or else the nearest street or named place. */
 export async function describePoint(server, point) {
@@ -49,7 +52,19 @@ async function sureMatch(server, text, near) {
   return item.kind === 'city' || others.some(isRival) ? undefined : item;
 }
 
-/** The one place that a finished text means, or null when that is in doubt. */
+/** The centre of the town at `near`, if the text is only that town's name, with or without its region and country. */
+export function ownTownNamed(text, near) {
+  if (!near) return undefined;
+  const [name, ...area] = text.split(/[,\n]/);
+  const areaWords = foldText(area.join(' ')).split(' ').filter(Boolean);
+  if (!areaWords.every((word) => areaAt(near).words.has(word))) return undefined;
+  const town = citiesNamed(name).find((city) => distanceM(city, near) <= AT_CENTRE_M || city.id === townAt(near)?.id);
+  if (!town) return undefined;
+  const address = [town.region, town.country].filter(Boolean).join(', ');
+  return { name: town.name, address, lat: town.lat, lng: town.lng, type: 'other' };
+}
+
+/** The one venue or address that a finished text means, or null when that is in doubt. */
 export async function geocodeText(server, text, near) {
   // "Room 3, Acme Ltd, Main Street 12" is found by its address once the unknown parts are left off.
   const parts = text.split(/[,\n]/);
