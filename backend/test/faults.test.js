@@ -7,15 +7,20 @@ import pino from 'pino';
 import { addStop, createTrip, startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
 import { killDuringWrites } from './support/killing.js';
+import { NEEDS_FFMPEG } from './support/media.js';
 import { createSandbox, POSTGRES_URL } from './support/sandbox.js';
 
-test('killing the server loses no acknowledged write and doubles no alert', async (t) => {
-  const sandbox = await createSandbox();
-  t.after(sandbox.remove);
-  const { writes, lost, trucks, alerts } = await killDuringWrites(sandbox.env, 3);
-  assert.ok(writes > 0);
-  assert.deepEqual({ lost, alerts }, { lost: 0, alerts: trucks });
-});
+test(
+  'killing the server loses no acknowledged write and neither loses nor doubles an alert or a reel',
+  NEEDS_FFMPEG,
+  async (t) => {
+    const sandbox = await createSandbox();
+    t.after(sandbox.remove);
+    const { writes, ...counts } = await killDuringWrites(sandbox.env, 3);
+    assert.ok(writes > 0);
+    assert.deepEqual(counts, { lost: 0, alerts: 3, reels: 3, playable: 3, videoFiles: 3 });
+  },
+);
 
 /** Caps the file's size, which makes SQLite fail exactly as it does on a full disk. */
 async function fullDisk(api) {

@@ -3,14 +3,30 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { HOUR_MS, toInstant } from '../../../domain/dates.js';
 import { createTrip, PASSWORD } from './api.js';
 import { apiClient } from './client.js';
+import { addVisitedStop, jpeg, mediaFiles, sendReel } from './media.js';
 import { spawnServer } from './process.js';
 
 const WRITERS = 4;
-const HOME = { homeLat: 41.9, homeLng: 12.5, homeRadiusKm: 5 };
+// Nobody gets more than 5 alerts a day, so each few trucks have a neighbour of their own.
+const TRUCKS_PER_HOME = 4;
+const SETTLE_TRIES = 1500;
+
+const homeOf = (kill) => Math.floor(kill / TRUCKS_PER_HOME);
+const placeOf = (home) => ({ lat: 20 + home, lng: 12.5 });
+
+/** Spreads the kills over a reel's life, from its upload to the end of its render. */
+const delayBeforeKillMs = (kill) => (kill * 370) % 2500;
 
 const register = async (url, name) =>
   (await apiClient(url).post('/auth/register', { email: `${name}@example.com`, password: PASSWORD, displayName: name }))
     .token;
+
+async function registerNeighbour(url, home) {
+  const token = await register(url, `neighbour-${home}`);
+  const { lat, lng } = placeOf(home);
+  await apiClient(url, token).patch('/me', { homeLat: lat, homeLng: lng, homeRadiusKm: 5 });
+  return token;
+}
 
 /** Adds stops until the server dies, noting each one that was acknowledged. */
 async function writeUntilKilled(owner, acknowledged) {
@@ -26,45 +42,98 @@ async function writeUntilKilled(owner, acknowledged) {
   }
 }
 
-const truckSoon = (number) => ({
-  truckName: `Truck ${number}`,
-  lat: HOME.homeLat,
-  lng: HOME.homeLng,
+const truckSoon = (kill) => ({
+  truckName: `Truck ${kill}`,
+  ...placeOf(homeOf(kill)),
   startsAt: toInstant(Date.now() + HOUR_MS),
   endsAt: toInstant(Date.now() + 2 * HOUR_MS),
 });
 
-/** Kills the real server during writes and alert fan-outs, then counts what a new one has. */
+/** A trip of its own, and a request for its reel that can be sent again, as a phone does when it gets no reply. */
+async function planReel(owner, bytes) {
+  const trip = await createTrip(owner);
+  const photos = [{ id: randomUUID(), stopId: (await addVisitedStop(owner, trip)).id, bytes }];
+  const id = randomUUID();
+  return { trip, send: (client) => sendReel(client, trip, photos, { id }).expect(201) };
+}
+
+async function countLostStops(owner, acknowledged) {
+  let lost = 0;
+  for (const [tripId, ids] of acknowledged) {
+    const stored = new Set((await owner.get(`/trips/${tripId}`)).stops.map((stop) => stop.id));
+    lost += ids.filter((id) => !stored.has(id)).length;
+  }
+  return lost;
+}
+
+/** The items of several lists, once `isSettled` or the wait runs out. */
+async function settledItems(readLists, isSettled) {
+  for (let tries = 1; ; tries += 1) {
+    const items = (await Promise.all(readLists())).flatMap((list) => list.items);
+    if (isSettled(items) || tries === SETTLE_TRIES) return items;
+    await pause(200);
+  }
+}
+
+async function hasWholeVideo(owner, reel) {
+  const { ok, body } = await owner.raw.get(`/reels/${reel.id}/video`);
+  // ffmpeg writes the index, `moov`, last.
+  return ok && body.includes('moov');
+}
+
+/**
+ * Kills the real server during writes, alert fan-outs and reels, then counts what a new one has.
+ * Each kill follows one truck and one reel, so `alerts`, `reels`, `playable` and `videoFiles` should each equal `kills`.
+ */
 export async function killDuringWrites(env, kills) {
   let running = await spawnServer(env);
-  const [writer, follower] = [await register(running.url, 'writer'), await register(running.url, 'follower')];
-  await apiClient(running.url, follower).patch('/me', HOME);
-  const acknowledged = new Map();
-  const trucks = Math.min(kills, 4);
-
+  const as = (token) => apiClient(running.url, token);
   try {
+    const writer = await register(running.url, 'writer');
+    const homes = Array.from({ length: homeOf(kills - 1) + 1 }, (_, home) => home);
+    const neighbours = await Promise.all(homes.map((home) => registerNeighbour(running.url, home)));
+    const photo = await jpeg();
+    const acknowledged = new Map();
+    const reelTrips = [];
+
     for (let kill = 0; kill < kills; kill += 1) {
-      const owner = apiClient(running.url, writer);
+      const owner = as(writer);
+      const reel = await planReel(owner, photo);
+      reelTrips.push(reel.trip);
       const tripsBefore = acknowledged.size;
       const writing = Promise.allSettled(Array.from({ length: WRITERS }, () => writeUntilKilled(owner, acknowledged)));
       while (acknowledged.size === tripsBefore) await pause(10);
-      if (kill < trucks) await owner.post('/truck-stops', truckSoon(kill));
+      const asking = Promise.allSettled([reel.send(owner)]);
+      await pause(delayBeforeKillMs(kill));
+      await owner.post('/truck-stops', truckSoon(kill));
       await pause((kill * 37) % 300);
       await running.stop('SIGKILL');
-      await writing;
+      const [[asked]] = await Promise.all([asking, writing]);
       running = await spawnServer(env);
+      if (asked.status === 'rejected') await reel.send(as(writer));
     }
 
-    let lost = 0;
-    for (const [tripId, ids] of acknowledged) {
-      const stored = new Set(
-        (await apiClient(running.url, writer).get(`/trips/${tripId}`)).stops.map((stop) => stop.id),
-      );
-      lost += ids.filter((id) => !stored.has(id)).length;
-    }
-    const alerts = async () => (await apiClient(running.url, follower).get('/alerts')).items;
-    for (let wait = 0; wait < 300 && (await alerts()).length < trucks; wait += 1) await pause(200);
-    return { writes: [...acknowledged.values()].flat().length, lost, trucks, alerts: (await alerts()).length };
+    const owner = as(writer);
+    const alerts = await settledItems(
+      () => neighbours.map((token) => as(token).get('/alerts')),
+      (items) => items.length >= kills,
+    );
+    const reels = await settledItems(
+      () => reelTrips.map((trip) => owner.get(`/trips/${trip.id}/reels`)),
+      (items) => items.every(({ state }) => state === 'ready' || state === 'failed'),
+    );
+    const whole = await Promise.all(reels.map((reel) => hasWholeVideo(owner, reel)));
+    const lost = await countLostStops(owner, acknowledged);
+    // Stopping waits for the last render to clear up after itself.
+    await running.stop();
+    return {
+      writes: [...acknowledged.values()].flat().length,
+      lost,
+      alerts: alerts.length,
+      reels: reels.length,
+      playable: whole.filter(Boolean).length,
+      videoFiles: (await mediaFiles({ env })).filter((name) => name.endsWith('.mp4')).length,
+    };
   } finally {
     await running.stop();
   }
