@@ -83,20 +83,22 @@ export const stopFieldsFromEvent = (event, date) => ({
   time: !event.allDay && date === dateOfWall(event.localStart) ? timeOfWall(event.localStart) : null,
 });
 
+const isOn = (event, date) => firstSharedDate(event, { startDate: date, endDate: date }) !== null;
+
 function stopFitsEvent(stop, date, event) {
-  if (!firstSharedDate(event, { startDate: date, endDate: date })) return false;
+  if (!isOn(event, date)) return false;
   const planned = `${date}T${stop.time}`;
   if (stop.time && (planned < event.localStart || planned > event.localEnd)) return false;
   return !hasLocation(stop) || distanceM(stop, event) <= SAME_VENUE_M;
 }
 
 /**
- * `hidden`, `cancelled`, `changed` or null, for a stop on `date` that was made from the event.
+ * `hidden`, `cancelled`, `changed`, `otherDay` or null, for a stop on `date` that was made from the event.
  * A change stays marked until the stop has been edited since and fits the event.
  */
 export function stopEventMark(stop, date, event) {
   if (event.hidden) return 'hidden';
   if (event.cancelledAt) return 'cancelled';
-  if (!event.changedAt) return null;
+  if (!event.changedAt) return isOn(event, date) ? null : 'otherDay';
   return event.changedAt > stop.updatedAt || !stopFitsEvent(stop, date, event) ? 'changed' : null;
 }

@@ -1,8 +1,8 @@
 import { addDays } from './dates.js';
+import { eventDates } from './events.js';
 import { distanceM } from './geo.js';
 import { GF_LEVELS } from './places.js';
 import { distinctVenues } from './venues.js';
-import { dateOfWall } from './wallClock.js';
 
 export const MAX_SEARCH_RADIUS_KM = 200;
 export const DEFAULT_SEARCH_RADIUS_KM = 25;
@@ -14,9 +14,11 @@ export const levelsFrom = (level) => GF_LEVELS.slice(0, GF_LEVELS.indexOf(level)
 
 export const nextDays = (today, count) => ({ from: today, to: addDays(today, count - 1) });
 
-/** Whether an event or truck stop touches these dates, by the clocks where it is. Either end may be open. */
-export const touchesDates = ({ localStart, localEnd }, { from, to }) =>
-  (!from || dateOfWall(localEnd) >= from) && (!to || dateOfWall(localStart) <= to);
+/** Whether an event or truck stop is on any of these dates, by the clocks where it is. Either end may be open. */
+export function touchesDates(item, { from, to }) {
+  const { startDate, endDate } = eventDates(item);
+  return (!from || endDate >= from) && (!to || startDate <= to);
+}
 
 /** Events make no gluten claim, so a level filter leaves them out. */
 export const wantsEvents = ({ type, level }) => (!type || type === 'event') && !level;

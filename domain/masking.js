@@ -27,6 +27,7 @@ export function maskReason(stop, { home, places } = {}) {
   if (stop.calendarEventId) return 'calendar';
   if (hasLocation(home) && hasLocation(stop) && distanceM(home, stop) <= HOME_MASK_RADIUS_M) return 'home';
   if (isAtPublicPlace(stop, places)) return null;
+  if (stop.placeId) return 'pin';
   if (stop.type === 'other' && (hasLocation(stop) || stop.address)) return 'pin';
   return isTitledByAddress(stop) ? 'address' : null;
 }

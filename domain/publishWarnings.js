@@ -1,3 +1,4 @@
+import { distanceM, hasLocation } from './geo.js';
 import { foldText } from './text.js';
 
 const EMAIL = /[^\s@]{1,64}@[^\s@]{1,255}\.\p{L}{2,}/u;
@@ -5,6 +6,7 @@ const DIGIT_RUN = /\+?\(?\d[\d\s().-]{5,24}\d/g;
 const DATE_OR_HOURS = /\d{4}-\d\d-\d\d|\b\d\d?\.\d\d?\.\d{4}\b|\b\d\d?\.\d\d\s?-\s?\d\d?\.\d\d\b/g;
 const PHONE_DIGITS = 7;
 const SHORTEST_NAME_PART = 3;
+const SAME_SPOT_M = 30;
 
 const findPhone = (text) =>
   text
@@ -36,9 +38,22 @@ function publicTexts(snapshot) {
   ].filter(({ text }) => text);
 }
 
+/** Shown stops that point to masked lodging, such as breakfast at the hotel. */
+function lodgingWarnings({ snapshot, sources }, trip) {
+  const maskedIds = new Set(
+    sources.flatMap(({ stopIds }, d) => stopIds.filter((_id, s) => snapshot.days[d].stops[s].masked)),
+  );
+  const lodgings = trip.stops.filter((stop) => stop.type === 'lodging' && maskedIds.has(stop.id) && hasLocation(stop));
+  return snapshot.days.flatMap((day, d) =>
+    day.stops
+      .filter((stop) => hasLocation(stop) && lodgings.some((lodging) => distanceM(lodging, stop) <= SAME_SPOT_M))
+      .map(({ title }) => ({ kind: 'lodging', found: title, field: 'title', dayNumber: d + 1, stopTitle: title })),
+  );
+}
+
 /**
  * What the owner may not mean to publish: `{ kind, found, field, dayNumber?, stopTitle? }`, where `kind` is
- * `name`, `email`, `phone` or `event`. Warnings never block publishing.
+ * `name`, `email`, `phone`, `lodging` or `event`. Warnings never block publishing.
  */
 export function publishWarnings({ snapshot, sources }, trip) {
   const names = [...new Set(trip.members.flatMap((member) => [member.displayName, member.label]).filter(Boolean))];
@@ -61,7 +76,7 @@ export function publishWarnings({ snapshot, sources }, trip) {
       .filter((stop, s) => !stop.masked && (stop.type === 'event' || listedEvents.has(sources[d].stopIds[s])))
       .map(({ title }) => ({ kind: 'event', found: title, field: 'title', dayNumber: d + 1, stopTitle: title })),
   );
-  return [...inText, ...events];
+  return [...inText, ...lodgingWarnings({ snapshot, sources }, trip), ...events];
 }
 
 /** Counts of what stays private in this snapshot of the trip. */

@@ -151,3 +151,13 @@ test('a followed city shows its next event and how many are coming', async (t) =
   await follower.delete(`/wishlist/${items[0].id}`);
   assert.deepEqual((await follower.get('/wishlist')).items, []);
 });
+
+test('a stop on a day that its event is not on is marked', async (t) => {
+  const api = await startApi(t);
+  const event = await postEvent(api, await api.user(), JUNE_2);
+  const stop = stopFieldsFromEvent(event, '2030-06-02');
+  assert.deepEqual(
+    ['2030-06-01', '2030-06-02'].map((date) => stopEventMark(stop, date, event)),
+    ['otherDay', null],
+  );
+});

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { insertPlaces } from '../src/models/places.js';
+import { placeFromOsm } from '../src/services/osmPlaces.js';
 import { alertTitles, followerOf, livingAt, postEvent, postTruck, ROME_CENTRE } from './support/alerts.js';
 import { addStop, createTrip, ROME, startApi } from './support/api.js';
 import { feedTitles, publishTrip } from './support/community.js';
@@ -136,4 +138,23 @@ test('an event or truck that came due while hidden alerts once it is restored', 
   await decideFirstCase(moderator, 'restore');
   await decideFirstCase(moderator, 'restore');
   assert.deepEqual(await alertTitles(api, follower), ['Arepa van', 'Pizza festival']);
+});
+
+test('a restored submission alerts as a new spot, and a restored import does not', async (t) => {
+  const api = await startApi(t);
+  const [author, moderator] = [await api.user(), await addModerator(api)];
+  const neighbour = await api.user('Neighbour', livingAt(ROME_CENTRE, 5));
+  const imported = placeFromOsm(
+    { osmId: 'node/1', name: 'Imported', ...ROME_CENTRE },
+    '2030-01-01',
+    api.clock.instant(0),
+  );
+  await insertPlaces(api.db, [imported]);
+  for (const { id } of [await addPlace(author, { name: 'Submitted', ...ROME_CENTRE }), imported])
+    await reportByStrangers(api, { targetType: 'place', targetId: id }, 3);
+  assert.deepEqual(await alertTitles(api, neighbour), []);
+
+  await decideFirstCase(moderator, 'restore');
+  await decideFirstCase(moderator, 'restore');
+  assert.deepEqual(await alertTitles(api, neighbour), ['Submitted']);
 });

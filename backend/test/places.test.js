@@ -4,6 +4,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { distanceM, pointText } from '../../domain/geo.js';
 import { insertPlaces } from '../src/models/places.js';
+import { listingOf } from '../src/regions/extract/tags.js';
+import { placeFromOsm } from '../src/services/osmPlaces.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 import { PANTHEON, addPlace, namesNear } from './support/places.js';
 
@@ -157,4 +159,14 @@ test('saved places page newest first, ignore repeats, and belong to one account'
 
   await user.delete(`/saved-places/${places[1].id}`);
   assert.equal((await user.get('/saved-places')).items.length, 2);
+});
+
+test('only a check of the gluten tag dates the gluten claim', () => {
+  const datesOf = (tags) => {
+    const listing = listingOf({ name: 'Forno', 'diet:gluten_free': 'yes', ...tags }, { category: 'bakery' });
+    const { checkedOn, gfCheckedOn } = placeFromOsm(listing, '2030-01-01');
+    return [checkedOn, gfCheckedOn];
+  };
+  assert.deepEqual(datesOf({ check_date: '2029-03-09' }), ['2029-03-09', null]);
+  assert.deepEqual(datesOf({ 'check_date:diet:gluten_free': '2021-05-01' }), [null, '2021-05-01']);
 });

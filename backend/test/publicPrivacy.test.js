@@ -29,7 +29,7 @@ const tripPlan = fc.record({
 const shouldBeMasked = ({ choice, type, origin }) =>
   choice ??
   (['lodging', 'parking'].includes(type) ||
-    ['calendar', 'address', 'nearHome'].includes(origin) ||
+    ['calendar', 'address', 'nearHome', 'ownPin'].includes(origin) ||
     (type === 'other' && origin !== 'place'));
 
 let planted = 0;

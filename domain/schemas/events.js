@@ -16,7 +16,7 @@ import {
 } from './common.js';
 
 /** An instant, or with no zone what the venue's clocks show. The server converts. */
-const eventTime = (label) =>
+export const venueTime = (label) =>
   z.iso
     .datetime({ offset: true, local: true, ...refusal('dateAndTime', { label }), abort: true })
     .refine((value) => value >= '1970' && value < '2200', refusal('years', { label, first: 1970, last: 2199 }));
@@ -27,8 +27,8 @@ const required = {
   title: requiredText('title', EVENT_LIMITS.title),
   lat: latitude,
   lng: longitude,
-  startsAt: eventTime('start'),
-  endsAt: eventTime('end'),
+  startsAt: venueTime('start'),
+  endsAt: venueTime('end'),
 };
 
 const optional = z
@@ -54,7 +54,7 @@ export const eventChanges = z
 const radiusError = { error: 'radiusKm must be above 0 and at most 500.' };
 
 // An instant stands for the date that it is written with.
-const rangeEnd = (label) => z.preprocess((value) => String(value).split('T')[0], calendarDate(label)).optional();
+export const rangeEnd = (label) => z.preprocess((value) => String(value).split('T')[0], calendarDate(label)).optional();
 
 export const eventSearch = z
   .object({

@@ -44,7 +44,7 @@ test('which stops are masked by default, and why', () => {
     [{ lat: 0.0028, lng: 0 }, null],
     [{ lat: null, lng: null }, null],
     [{ type: 'other' }, 'pin'],
-    [{ type: 'other', placeId: 'own' }, 'pin'],
+    [{ type: 'restaurant', placeId: 'own' }, 'pin'],
     [{ type: 'other', placeId: 'osm' }, null],
     [{ title: 'Bulevardi 7', address: 'Bulevardi 7, Helsinki' }, 'address'],
     ...['12 Elm Street', 'Hauptstraße 5', 'Via del Corso 18', '4 rue Cler', '41.8986, 12.4769'].map((title) => [
@@ -110,4 +110,11 @@ test('warnings find names, emails, phone numbers and events', () => {
   assert.deepEqual(kindsIn({ type: 'event' }), ['event']);
   assert.deepEqual(kindsIn({ eventId: 'e' }), ['event']);
   assert.deepEqual(kindsIn({ type: 'event', calendarEventId: 'c' }), []);
+});
+
+test('a shown stop at masked lodging is warned of', () => {
+  const hotel = { type: 'lodging', title: 'Hotel', lat: 41.9, lng: 12.5 };
+  const trip = tripWith([hotel, { title: 'Breakfast', lat: 41.9001, lng: 12.5 }, { lat: 41.901, lng: 12.5 }]);
+  const found = (masks) => publishWarnings(buildSnapshot(trip, { ...CHOICES, masks }), trip).map((one) => one.found);
+  assert.deepEqual([found({}), found({ s0: false }), found({ s1: true })], [['Breakfast'], [], []]);
 });

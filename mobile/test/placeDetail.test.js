@@ -33,7 +33,7 @@ test('Call and Website hand the phone a number that dials and the whole link', (
 test('a claim has its source and both dates', () => {
   renderInApp(<ClaimCard place={place} />);
   expect(screen.getByText('From OpenStreetMap contributors, as of 1 Nov 2026')).toBeTruthy();
-  expect(screen.getByText(/last checked the listing on 9 Mar 2024/)).toBeTruthy();
+  expect(screen.getByText(/last checked the gluten claim on 9 Mar 2024/)).toBeTruthy();
 });
 
 test('a place under review loses its claim and note, and keeps the safety notice', () => {

@@ -4,7 +4,7 @@ import { eventDates, isLikelyDuplicate, SAME_AREA_M, timingProblem } from '../..
 import { distanceM } from '../../../domain/geo.js';
 import { ApiError, forbidden, idTaken, invalidField, notFound } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { findEvent, findEvents, listUpcomingEvents, lockEvent } from '../models/events.js';
+import { findEvent, listUpcomingEvents, lockEvent } from '../models/events.js';
 import { presentEvent } from '../services/events/eventView.js';
 import { areaOfCity } from '../services/events/locality.js';
 import { addEvent, changeEvent, placeAndTime } from '../services/events/writing.js';
@@ -13,8 +13,6 @@ import { requireUsablePlace } from '../services/placeAccess.js';
 
 const MAX_COMPARED = 200;
 const MAX_DUPLICATES = 3;
-
-const idsOf = (rows) => rows.map((row) => row.id);
 
 function areaOf({ cityId, near, radiusKm }) {
   if (!cityId) return near && { ...near, radiusM: radiusKm * 1000 };
@@ -31,7 +29,7 @@ export async function list(context) {
   const found = await listUpcomingEvents(db, { userId: user.id, at, area, from, to, after, limit: limit + 1 });
   const { items, next } = toPage(found, limit, (event) => [event.startsAt, event.id]);
   const present = (event) => ({ ...presentEvent(event, context), distanceM: area && distanceM(area, event) });
-  return { items: (await findEvents(db, idsOf(items))).map(present), next };
+  return { items: items.map(present), next };
 }
 
 function requireVisible(event, user) {
@@ -71,10 +69,8 @@ export async function duplicates(context) {
   const draft = { title: body.title, ...checkedPlaceAndTime(body, now) };
   const { startDate: from, endDate: to } = eventDates(draft);
   const area = { lat: draft.lat, lng: draft.lng, radiusM: SAME_AREA_M };
-  const nearby = await listUpcomingEvents(db, { userId: user.id, at, area, from, to });
-  const likely = (await findEvents(db, idsOf(nearby.slice(0, MAX_COMPARED)))).filter(
-    (event) => event.id !== body.id && isLikelyDuplicate(draft, event),
-  );
+  const nearby = await listUpcomingEvents(db, { userId: user.id, at, area, from, to, limit: MAX_COMPARED });
+  const likely = nearby.filter((event) => event.id !== body.id && isLikelyDuplicate(draft, event));
   return { items: likely.slice(0, MAX_DUPLICATES).map((event) => presentEvent(event, context)), next: null };
 }
 

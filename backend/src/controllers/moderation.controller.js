@@ -39,8 +39,13 @@ export async function list({ db, query: { state, cursor, limit } }) {
   return { items: await Promise.all(items.map((row) => presentCase(db, row))), next };
 }
 
-// An event or truck can enter its window while it is hidden. Nobody who already has the alert gets a second.
+// Hiding holds back or drops a subject's alerts. Nobody who already has the alert gets a second.
 const RESUME_ALERTS = {
+  // An imported place may be from the starter data or a first import, which alert nobody.
+  async place(db, placeId) {
+    if ((await findSubject(db, 'new_spot', placeId)).source === 'community')
+      await enqueueJob(db, 'place-added', { placeId });
+  },
   truck_stop: (db, truckStopId) => enqueueJob(db, 'truck-stop-added', { truckStopId }),
   event: async (db, eventId) => scheduleAlerts(db, await findSubject(db, 'event', eventId)),
 };

@@ -7,8 +7,11 @@ import { enqueueJob } from '../models/jobs.js';
 import { findPlace, insertPlaces } from '../models/places.js';
 import { searchPlaces } from '../models/placeSearch.js';
 import { insertSavedPlace } from '../models/savedPlaces.js';
+import { authorFor } from '../services/authorship.js';
 import { openPlace } from '../services/placeAccess.js';
 import { presentPlace } from '../services/placeView.js';
+
+const presentTo = (user) => (place) => ({ ...presentPlace(place), createdBy: authorFor(user, place) });
 
 const areaOf = ({ user, query }) => ({
   near: query.near,
@@ -22,7 +25,7 @@ export async function list(context) {
   const { items, next } = await pageByOffset(query, (limit) =>
     searchPlaces(db, { ...areaOf(context), gfLevels: query.gfLevel, limit }),
   );
-  return { items: items.map(presentPlace), next };
+  return { items: items.map(presentTo(context.user)), next };
 }
 
 /** Dedicated places are worth a longer walk, but take at most half of the list from what is close by. */
@@ -34,10 +37,10 @@ export async function suggest(context) {
   const items = distinctVenues([...dedicated, ...closeBy])
     .slice(0, query.limit)
     .sort(compareSuggestions);
-  return { items: items.map(presentPlace), next: null };
+  return { items: items.map(presentTo(context.user)), next: null };
 }
 
-export const show = async (context) => presentPlace(await openPlace(context, context.params.id));
+export const show = async (context) => presentTo(context.user)(await openPlace(context, context.params.id));
 
 export async function create({ db, user, body, at }) {
   const { id = randomUUID(), ...fields } = body;
@@ -47,11 +50,11 @@ export async function create({ db, user, body, at }) {
 
   const place = repeated ?? (await findPlace(db, id));
   if (place.createdBy !== user.id) throw idTaken();
-  if (repeated) return presentPlace(place);
+  if (repeated) return presentTo(user)(place);
 
   // A private pin is in no search, so the saved list is where its owner finds it again.
   if (place.source === 'user')
     await insertSavedPlace(db, { id: randomUUID(), userId: user.id, placeId: id, createdAt: at });
   else await enqueueJob(db, 'place-added', { placeId: id });
-  return presentPlace(place);
+  return presentTo(user)(place);
 }

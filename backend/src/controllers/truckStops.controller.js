@@ -1,54 +1,47 @@
 import { randomUUID } from 'node:crypto';
-import { toInstant } from '../../../domain/dates.js';
-import { touchesDates } from '../../../domain/explore.js';
+import { z } from 'zod';
+import { distanceM } from '../../../domain/geo.js';
 import { truckEndProblem } from '../../../domain/truckStops.js';
-import { momentOfWall, wallAt } from '../../../domain/wallClock.js';
 import { idTaken, invalidField, notFound } from '../http/errors.js';
-import { pageByOffset } from '../http/offsetPaging.js';
+import { readCursor, toPage } from '../http/paging.js';
 import { enqueueJob } from '../models/jobs.js';
-import { findTruckStop, insertTruckStop, listTruckStopsAround } from '../models/truckStops.js';
-import { localityOf } from '../services/events/locality.js';
+import { findTruckStop, insertTruckStop, listUpcomingTruckStops } from '../models/truckStops.js';
+import { authorFor } from '../services/authorship.js';
+import { placeAndTime } from '../services/events/writing.js';
 
-/** Who added it is never told. `localStart` and `localEnd` are what clocks at the truck show. */
-const present = ({ band: _band, createdBy: _createdBy, ...truckStop }) => ({
+const present = ({ band: _band, ...truckStop }, user) => ({
   ...truckStop,
   source: 'community',
-  localStart: wallAt(Date.parse(truckStop.startsAt), truckStop.timeZone),
-  localEnd: wallAt(Date.parse(truckStop.endsAt), truckStop.timeZone),
+  createdBy: authorFor(user, truckStop),
 });
 
-export function list({ db, user, query, at }) {
-  const { near, radiusKm, gfLevel } = query;
-  return pageByOffset(query, async () => {
-    const area = { near, radiusM: radiusKm * 1000, gfLevels: gfLevel, userId: user.id, at };
-    return (await listTruckStopsAround(db, area)).map(present).filter((truckStop) => touchesDates(truckStop, query));
-  });
+export async function list({ db, user, query, at }) {
+  const { near, radiusKm, gfLevel, from, to, limit, cursor } = query;
+  const after = readCursor(cursor, z.tuple([z.string(), z.string()]));
+  const search = { userId: user.id, at, area: { ...near, radiusM: radiusKm * 1000 }, gfLevels: gfLevel, from, to };
+  const found = await listUpcomingTruckStops(db, { ...search, after, limit: limit + 1 });
+  const { items, next } = toPage(found, limit, (truckStop) => [truckStop.startsAt, truckStop.id]);
+  return { items: items.map((row) => ({ ...present(row, user), distanceM: distanceM(near, row) })), next };
 }
 
 export async function show({ db, user, params }) {
   const truckStop = await findTruckStop(db, params.id);
   if (!truckStop || (truckStop.hidden && truckStop.createdBy !== user.id && !user.isModerator))
     throw notFound('food truck stop');
-  return present(truckStop);
-}
-
-function inVenueZone({ lat, lng, startsAt, endsAt }) {
-  const { timeZone } = localityOf({ lat, lng });
-  const resolve = (time) => (time.endsWith('Z') ? time : toInstant(momentOfWall(time, timeZone)));
-  return { timeZone, startsAt: resolve(startsAt), endsAt: resolve(endsAt) };
+  return present(truckStop, user);
 }
 
 export async function create({ db, user, body, now, at }) {
   const { id = randomUUID(), ...fields } = body;
   const repeated = await findTruckStop(db, id);
-  if (repeated?.createdBy === user.id) return present(repeated);
+  if (repeated?.createdBy === user.id) return present(repeated, user);
 
-  const times = inVenueZone(fields);
+  const { cityId: _cityId, cityName: _cityName, ...times } = placeAndTime(fields);
   const problem = truckEndProblem(times, now);
   if (problem) throw invalidField('endsAt', problem);
 
   const truckStop = await insertTruckStop(db, { ...fields, ...times, id, createdBy: user.id, createdAt: at });
   if (!truckStop) throw idTaken();
   await enqueueJob(db, 'truck-stop-added', { truckStopId: id });
-  return present(truckStop);
+  return present(truckStop, user);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ALERT_RULES } from '../../../domain/alerts.js';
 import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
 import { lockUsers } from '../models/alerts.js';
-import { findEvent, listUpcomingEvents } from '../models/events.js';
+import { countUpcomingEvents, listUpcomingEvents } from '../models/events.js';
 import { deleteWishlistCity, insertWishlistCity, listWishlist } from '../models/wishlist.js';
 import { presentEvent } from '../services/events/eventView.js';
 import { areaOfCity } from '../services/events/locality.js';
@@ -10,9 +10,10 @@ import { findCity } from '../services/gazetteer.js';
 
 async function withEvents(context, followed) {
   const { db, user, at } = context;
-  const upcoming = await listUpcomingEvents(db, { userId: user.id, at, area: areaOfCity(followed, followed.cityId) });
-  const nextEvent = upcoming.length > 0 ? presentEvent(await findEvent(db, upcoming[0].id), context) : null;
-  return { ...followed, eventCount: upcoming.length, nextEvent };
+  const search = { userId: user.id, at, area: areaOfCity(followed, followed.cityId) };
+  const [next] = await listUpcomingEvents(db, { ...search, limit: 1 });
+  if (!next) return { ...followed, eventCount: 0, nextEvent: null };
+  return { ...followed, eventCount: await countUpcomingEvents(db, search), nextEvent: presentEvent(next, context) };
 }
 
 export async function list(context) {

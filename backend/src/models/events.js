@@ -1,7 +1,8 @@
-import { distanceM } from '../../../domain/geo.js';
-import { notMutedBy } from './mutes.js';
-import { bandOf, inBoxAround } from './nearby.js';
+import { DAY_MS, toInstant } from '../../../domain/dates.js';
+import { EVENT_LIMITS } from '../../../domain/events.js';
+import { bandOf } from './nearby.js';
 import { reviseTrips } from './trips.js';
+import { soonestFirst, upcoming } from './upcoming.js';
 
 /** Undefined when the id or import key is taken. */
 export const insertEvent = (db, event) =>
@@ -48,29 +49,15 @@ export const listImportedEvents = (db, prefix) =>
 export const reviseTripsAtEvent = (db, eventId) =>
   reviseTrips(db, db.selectFrom('stops').select('tripId').where('eventId', '=', eventId));
 
-/**
- * The `id` and `startsAt` of public events that have not ended, soonest first. `area` is `{ lat, lng, radiusM, cityId? }`,
- * `from` and `to` are dates at the venue, and `after` is the `[startsAt, id]` of the last one seen.
- * Without an area, `limit` bounds the read.
- */
-export async function listUpcomingEvents(db, { userId, at, area, from, to, after, limit }) {
-  const inArea = (eb) =>
-    eb.or([inBoxAround(area, area.radiusM)(eb), ...(area.cityId ? [eb('cityId', '=', area.cityId)] : [])]);
-  const rows = await db
-    .selectFrom('events')
-    .select(['id', 'startsAt', 'lat', 'lng', 'cityId'])
-    .where('endsAt', '>=', at)
-    .where('hidden', '=', false)
-    .where('cancelledAt', 'is', null)
-    .where(notMutedBy(userId, 'events.createdBy'))
-    .$call((query) => (area ? query.where(inArea) : query.limit(limit)))
-    .$if(Boolean(from), (query) =>
-      query.where((eb) => eb.or([eb('localEnd', '>', `${from}T00:00`), eb('localStart', '>=', from)])),
-    )
-    .$if(Boolean(to), (query) => query.where('localStart', '<=', `${to}T23:59`))
-    .$if(Boolean(after), (query) => query.where((eb) => eb(eb.refTuple('startsAt', 'id'), '>', eb.tuple(...after))))
-    .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
-  return area ? rows.filter((row) => row.cityId === area.cityId || distanceM(area, row) <= area.radiusM) : rows;
+function upcomingEvents(db, search) {
+  const events = upcoming(db, 'events', search).where('cancelledAt', 'is', null);
+  // With no area the index of starts is walked, from the earliest start of anything that can still be on.
+  return search.area
+    ? events
+    : events.where('startsAt', '>=', toInstant(Date.parse(search.at) - EVENT_LIMITS.days * DAY_MS));
 }
+
+export const listUpcomingEvents = (db, search) => soonestFirst(upcomingEvents(db, search), search);
+
+export const countUpcomingEvents = async (db, search) =>
+  (await upcomingEvents(db, search).select(db.fn.countAll().as('count')).executeTakeFirstOrThrow()).count;

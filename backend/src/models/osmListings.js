@@ -2,9 +2,8 @@ import { bandOf, inBoxAround } from './nearby.js';
 import { reindexPlace } from './placeWords.js';
 
 // Reports and moderation are this server's own, and outlive every import.
-const IMPORTED = 'name type category lat lng address gfLevel gfCheckedOn sourceDate phone website openingHours'.split(
-  ' ',
-);
+const IMPORTED =
+  'name type category lat lng address gfLevel checkedOn gfCheckedOn sourceDate phone website openingHours'.split(' ');
 
 const osmPlaces = (db) => db.selectFrom('places').selectAll().where('source', '=', 'osm');
 

@@ -58,3 +58,11 @@ export async function deleteOutboxBefore(db, instant, limit) {
     .executeTakeFirst();
   return Number(numDeletedRows);
 }
+
+/** Call after ending sessions: the user's `pushToken` becomes that of a device that is still signed in, or null. */
+export const refreshPushToken = (db, userId) =>
+  db
+    .updateTable('users')
+    .set({ pushToken: db.selectFrom('pushDevices').select('token').where('userId', '=', userId).limit(1) })
+    .where('id', '=', userId)
+    .execute();

@@ -1,6 +1,5 @@
-import { distanceM } from '../../../domain/geo.js';
-import { notMutedBy } from './mutes.js';
-import { bandOf, inBoxAround } from './nearby.js';
+import { bandOf } from './nearby.js';
+import { soonestFirst, upcoming } from './upcoming.js';
 
 /** Undefined when the id is taken. */
 export const insertTruckStop = (db, truckStop) =>
@@ -14,18 +13,7 @@ export const insertTruckStop = (db, truckStop) =>
 export const findTruckStop = (db, id) =>
   db.selectFrom('truckStops').selectAll().where('id', '=', id).executeTakeFirst();
 
-/** Stops that have not ended, soonest first, each with `distanceM`. */
-export async function listTruckStopsAround(db, { near, radiusM, gfLevels, userId, at }) {
-  const rows = await db
-    .selectFrom('truckStops')
-    .selectAll()
-    .where(inBoxAround(near, radiusM))
-    .where('endsAt', '>', at)
-    .where('hidden', '=', false)
-    .where(notMutedBy(userId, 'truckStops.createdBy'))
-    .$if(Boolean(gfLevels), (query) => query.where('gfLevel', 'in', gfLevels))
-    .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
-  return rows.map((row) => ({ ...row, distanceM: distanceM(near, row) })).filter((row) => row.distanceM <= radiusM);
+export function listUpcomingTruckStops(db, { gfLevels, ...search }) {
+  const stops = upcoming(db, 'truckStops', search).where('endsAt', '!=', search.at);
+  return soonestFirst(gfLevels ? stops.where('gfLevel', 'in', gfLevels) : stops, search);
 }

@@ -19,9 +19,11 @@ function toWebLink(text) {
   return URL.canParse(link) ? link : null;
 }
 
+const wholeDate = (text) => (/^\d{4}-\d\d-\d\d$/.test(text ?? '') ? text : null);
+
 /** A `places` row from an OpenStreetMap listing, as of `sourceDate`. */
 export const placeFromOsm = (
-  { osmId, lat, lng, name, level, category, address, website, phone, opening_hours, check_date },
+  { osmId, lat, lng, name, level, category, address, website, phone, opening_hours, check_date, gluten_check_date },
   sourceDate,
   createdAt,
 ) => ({
@@ -34,7 +36,8 @@ export const placeFromOsm = (
   lng,
   address: address ?? '',
   gfLevel: gfLevelOfTag(level) ?? 'unknown',
-  gfCheckedOn: /^\d{4}-\d\d-\d\d$/.test(check_date ?? '') ? check_date : null,
+  checkedOn: wholeDate(check_date),
+  gfCheckedOn: wholeDate(gluten_check_date),
   source: 'osm',
   sourceDate,
   phone: phone?.split(';')[0].trim() ?? null,

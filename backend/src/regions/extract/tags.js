@@ -61,5 +61,6 @@ export const listingOf = (tags, kind) =>
     website: tags.website ?? tags['contact:website'],
     phone: tags.phone ?? tags['contact:phone'],
     opening_hours: tags.opening_hours,
-    check_date: tags['check_date:diet:gluten_free'] ?? tags.check_date,
+    check_date: tags.check_date,
+    gluten_check_date: tags['check_date:diet:gluten_free'],
   };

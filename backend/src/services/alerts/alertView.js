@@ -1,5 +1,4 @@
 import { eventStatus } from '../../../../domain/events.js';
-import { wallAt } from '../../../../domain/wallClock.js';
 import { findSubjects } from '../../models/alerts.js';
 
 const DETAILS = {
@@ -10,10 +9,11 @@ const DETAILS = {
     localEnd,
     allDay,
   }),
-  food_truck: ({ truckName, startsAt, endsAt, timeZone }) => ({
+  food_truck: ({ truckName, address, localStart, localEnd }) => ({
     title: truckName,
-    localStart: wallAt(Date.parse(startsAt), timeZone),
-    localEnd: wallAt(Date.parse(endsAt), timeZone),
+    where: address,
+    localStart,
+    localEnd,
   }),
   new_spot: ({ name, address }) => ({ title: name, where: address }),
 };

@@ -1,7 +1,8 @@
 import { eventStatus } from '../../../../domain/events.js';
+import { authorFor } from '../authorship.js';
 
-/** An event as a user sees it. Who posted it is told only to them, as `mine`. */
 export const presentEvent = (event, { user, now }) => {
-  const { band: _band, createdBy, importKey: _importKey, ...fields } = event;
-  return { ...fields, status: eventStatus(event, now), mine: createdBy === user.id };
+  const { band: _band, importKey: _importKey, ...fields } = event;
+  const createdBy = authorFor(user, event);
+  return { ...fields, createdBy, mine: createdBy !== null, status: eventStatus(event, now) };
 };

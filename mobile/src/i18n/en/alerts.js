@@ -25,6 +25,7 @@ export default {
   },
   stopMark: {
     changed: 'Event changed: now {{when}}, {{where}}',
+    otherDay: 'The event is not on this day',
     cancelled: 'This event is cancelled',
     hidden: 'Event reported, under review',
   },

@@ -130,6 +130,7 @@ export default {
       name: '{{where}} mentions {{found}}.',
       email: '{{where}} has an email address: {{found}}',
       phone: '{{where}} has what looks like a phone number: {{found}}',
+      lodging: '{{where}} is at your masked lodging, so it shows where you sleep.',
       event: '“{{found}}” is a named event, so it can give away your dates.',
       more: 'And {{count}} more.',
       trip: {

@@ -71,8 +71,9 @@ export default {
       community: 'Added by a traveller on {{date}}',
       user: 'A private pin, added on {{date}}',
     },
-    checked: 'A mapper last checked the listing on {{date}}',
-    neverChecked: 'No record of when the listing was last checked',
+    checked: 'A mapper last checked the gluten claim on {{date}}',
+    placeChecked: 'No record of a check of the gluten claim. The place itself was last checked on {{date}}.',
+    neverChecked: 'No record of a check of the gluten claim',
   },
   place: {
     title: 'Place',
