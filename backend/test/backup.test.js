@@ -59,12 +59,14 @@ test('a backup taken during uploads restores whole, with photos and regions', as
   assert.equal(await readFile(path.join(target.env.DATA_DIR, regionFile), 'utf8'), 'tiles');
 });
 
-test('a backup refuses a folder that is in use or inside DATA_DIR', async (t) => {
+test('a backup refuses an unused database, and a folder that is in use or inside DATA_DIR', async (t) => {
   const api = await startApi(t);
   const used = await createSandbox();
   t.after(used.remove);
   await writeFile(path.join(used.env.DATA_DIR, 'notes.txt'), 'mine');
 
+  await assert.rejects(backUp(api, path.join(used.env.DATA_DIR, 'copy')), /No server has used/);
+  await api.user();
   await assert.rejects(backUp(api, used.env.DATA_DIR), /is not empty/);
   await assert.rejects(backUp(api, path.join(api.env.DATA_DIR, 'copy')), /outside DATA_DIR/);
   assert.deepEqual(await readdir(used.env.DATA_DIR), ['notes.txt']);

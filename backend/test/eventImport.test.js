@@ -79,14 +79,14 @@ test('the command finds venues by address, lists what it could not place, and re
     calendar(
       ['UID:a', 'SUMMARY:Baking class', start, 'LOCATION:Aleksanterinkatu 52\\, Helsinki'],
       ['UID:b', 'SUMMARY:Webinar', start, 'LOCATION:Video call'],
-      ['UID:c', 'SUMMARY:Picnic', start],
+      ['UID:c', 'SUMMARY:Picnic', start, 'RRULE:FREQ=WEEKLY;COUNT=3'],
     ),
   );
 
   const { stdout } = await run(file, '--city', 'Helsinki');
   assert.match(
     stdout,
-    /1 added.*\n2 could not be placed:\n {2}Webinar .*"Video call" was not found.*\n {2}Picnic .*no location/,
+    /1 added.*\n4 could not be placed:\n {2}Webinar .*"Video call" was not found.*\n {2}Picnic .*and 2 more.*no location/,
   );
   assert.match((await run(file)).stdout, /0 added, 0 updated, 0 cancelled, 1 unchanged/);
   const [event] = (await (await api.user()).get('/events')).items;

@@ -14,6 +14,8 @@ import { currentRegions, regionsFolder } from '../src/regions/catalog.js';
 import { removeRegion } from '../src/regions/storage.js';
 import { seedStarterRegion } from '../src/seed/starterRegion.js';
 import { placeIdOf } from '../src/services/osmPlaces.js';
+import { writeArchive } from '../src/tiles/archiveWriter.js';
+import { EARTH, encodeTile } from '../src/tiles/vectorTile.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 import { CLI } from './support/process.js';
 import { admin, alongRoad, KAMP, villageExtract } from './support/regions.js';
@@ -40,7 +42,7 @@ test('a running server picks up a region that is added, listed and removed', asy
   assert.equal((await found(user, 'Hotel Kämp'))[0], 'Hotel Kämp');
   assert.match((await admin(api, 'region', 'list')).output, /helsinki-centre[^]*2019-04-21[^]*addresses/);
 
-  await admin(api, 'region', 'remove', 'helsinki-centre');
+  await admin(api, 'region', 'remove', 'Helsinki Centre');
   assert.ok(!(await found(user, 'Hotel Kämp')).includes('Hotel Kämp'));
   assert.match((await admin(api, 'region', 'remove', 'helsinki-centre')).output, /no region called/);
 });
@@ -105,6 +107,7 @@ test('a wrong, damaged or oversized file is refused with its cause, and the regi
     ['<?xml version="1.0"?><osm/>', /XML/],
     [gzipSync(good), /compressed archive/],
     ['a shopping list', /unknown format/],
+    ['PM\u0002\0', /early PMTiles format/],
     ['PMTiles\u0003', /archive is damaged or cut short/],
     [good.subarray(0, good.length - 100), /cut short/],
     [Buffer.from(good).fill(7, 5000, 6000), /damaged at byte/],
@@ -178,6 +181,35 @@ test('a ready tile archive is added as it is', async (t) => {
   const ready = (await currentRegions(api.server)).find(({ name }) => name === 'ready');
   assert.deepEqual(readFileSync(path.join(ready.folder, 'tiles.pmtiles')), readFileSync(source));
   assert.ok(Math.abs(ready.box.west - 10.5) < 0.001);
+});
+
+test('an archive that the map could not draw is refused', async (t) => {
+  const api = await startApi(t);
+  const source = path.join(api.env.DATA_DIR, 'given.pmtiles');
+  const box = { south: 0, north: 1, west: 0, east: 1 };
+  for (const [layer, message] of [
+    [{ id: 'transportation' }, /Its layers are: transportation/],
+    [{ id: 'roads', fields: { 'pmap:kind': 'String' } }, /version 4 or later/],
+  ]) {
+    await writeArchive(source, { minZoom: 0, maxZoom: 0, box, metadata: { vector_layers: [layer] } }, (add) =>
+      add({ z: 0, x: 0, y: 0 }, encodeTile([EARTH])),
+    );
+    await assert.rejects(addRegion(api.server, { name: 'given', source }), message);
+  }
+});
+
+test('the operator is told that a drive between bordering regions gets no time, until one covers both', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  const source = villageExtract(api, '2024-01-01', [LINDE, ADLER]);
+  const add = async (...options) => (await admin(api, 'region', 'add', source, ...options)).output;
+  const across = () => user.get('/route', { from: pointText(alongRoad(1)), to: pointText(alongRoad(9)) });
+
+  assert.doesNotMatch(await add('--name=west', '--box=10.49,48.49,10.55,48.51'), /borders/);
+  assert.match(await add('--name=east', '--box=10.54,48.49,10.61,48.51'), /It borders west\./);
+  assert.equal((await across()).reason, 'no_coverage');
+  assert.doesNotMatch(await add('--name=both'), /borders/);
+  assert.equal((await across()).available, true);
 });
 
 test('two servers starting at once end with one starter region, which stays removed once it is removed', async (t) => {

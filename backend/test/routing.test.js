@@ -9,7 +9,9 @@ import { addRegion } from '../src/regions/addRegion.js';
 import { currentRegions } from '../src/regions/catalog.js';
 import { seedStarterRegion } from '../src/seed/starterRegion.js';
 import { startApi } from './support/api.js';
-import { alongRoad, KAMP, KIASMA, villageExtract } from './support/regions.js';
+import { apiClient } from './support/client.js';
+import { spawnServer } from './support/process.js';
+import { admin, alongRoad, KAMP, KIASMA, villageExtract } from './support/regions.js';
 
 const route = (user, from, to) => user.get('/route', { from: pointText(from), to: pointText(to) });
 const addVillage = (api) => addRegion(api.server, { name: 'village', source: villageExtract(api, '2024-01-01') });
@@ -89,4 +91,27 @@ test('a broken road graph gives the straight line, and the server goes on', asyn
     writeFileSync(path.join(graph, file), 'damaged');
   const reply = await route(await api.user(), alongRoad(1), alongRoad(4));
   assert.deepEqual([reply.available, reply.durationS, reply.straightLineM], [false, undefined, 2210]);
+});
+
+test('on a platform with no engine a region has search but no times, whichever platform imported it', async (t) => {
+  const api = await startApi(t);
+  await addVillage(api);
+  // Valhalla's package picks its build by os.platform().
+  const otherPlatform = path.join(api.env.DATA_DIR, 'otherPlatform.cjs');
+  writeFileSync(otherPlatform, "require('node:os').platform = () => 'win32';");
+  const env = { ...api.env, NODE_OPTIONS: `--require ${JSON.stringify(otherPlatform)}` };
+  const running = await spawnServer(env);
+  try {
+    const user = apiClient(running.url, (await api.user()).token);
+    assert.match((await admin({ env }, 'region', 'list')).output, /helsinki-centre[^]*no routing engine/);
+    assert.equal((await user.get('/search', { q: 'Hotel Kämp', near: pointText(KAMP) })).items[0].name, 'Hotel Kämp');
+    assert.deepEqual(await route(user, KAMP, KIASMA), { available: false, straightLineM: 716, reason: 'no_coverage' });
+    assert.deepEqual(await route(user, alongRoad(1), alongRoad(4)), {
+      available: false,
+      straightLineM: 2210,
+      reason: 'no_coverage',
+    });
+  } finally {
+    await running.stop();
+  }
 });

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import pino from 'pino';
 import supertest from 'supertest';
+import { publicServerWarnings, readSettings } from '../src/config/settings.js';
 import { seedSamples } from '../src/seed/samples.js';
 import { createTrip, PASSWORD, startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
@@ -17,6 +18,45 @@ test('bad settings stop the start and are each named', () => {
   const { status, stderr } = admin({ PORT: 'eighty', DATABASE_URL: 'mysql://x', PUBLIC_URL: 'trips' }, 'serve');
   assert.equal(status, 1);
   for (const name of ['PORT', 'DATABASE_URL', 'PUBLIC_URL']) assert.match(stderr, new RegExp(`${name}: must`));
+});
+
+test('settings are read as people type them, and a doubtful one is refused', () => {
+  const { trustProxy, billing, corsOrigins } = readSettings({
+    TRUST_PROXY: 'TRUE',
+    BILLING: 'Off',
+    CORS_ORIGINS: 'https://a.example/, http://b.example:8081',
+  });
+  assert.deepEqual([trustProxy, billing, corsOrigins], [1, 'off', ['https://a.example', 'http://b.example:8081']]);
+  assert.deepEqual(readSettings({ TRUST_PROXY: '10.0.0.0/8, ::1' }).trustProxy, ['10.0.0.0/8', '::1']);
+  const doubtful = {
+    TRUST_PROXY: 'yes',
+    DATA_DIR: '~/trips',
+    DATABASE_URL: 'postgres://me:p#w@db/x',
+    CORS_ORIGINS: '*',
+  };
+  for (const [name, value] of Object.entries(doubtful))
+    assert.throws(() => readSettings({ [name]: value }), new RegExp(`${name}: must`));
+});
+
+test('a public server warns of settings that weaken it', () => {
+  const warnings = (env) =>
+    publicServerWarnings(readSettings({ PUBLIC_URL: 'https://trips.example.org', ...env })).join();
+  assert.equal(warnings({ TRUST_PROXY: 'true' }), '');
+  assert.match(warnings({ BILLING: 'local', RATE_LIMITS: 'off' }), /TRUST_PROXY.*BILLING.*RATE_LIMITS/);
+  assert.match(warnings({ PUBLIC_URL: 'http://trips.example.org' }), /plain HTTP/);
+});
+
+test('a refusal names the field that is missing or of the wrong kind', async (t) => {
+  const user = await (await startApi(t)).user();
+  const stops = `/trips/${(await createTrip(user)).id}/stops`;
+  for (const [request, message] of [
+    [user.raw.get('/cities'), 'q is required.'],
+    [user.raw.get('/route', { from: '1,1', to: 'Rome' }), 'to must be a position, as lat,lng.'],
+    [user.raw.post(stops, { type: 'other', title: 'Walk' }), 'dayId must be a UUID.'],
+    [user.raw.patch('/me', { alertEvents: 'no' }), 'alertEvents must be true or false.'],
+    [user.raw.patch('/me', []), 'The request must be an object.'],
+  ])
+    assert.equal((await request).body.message, message);
 });
 
 test('the operator makes moderators and resets passwords', async (t) => {
@@ -68,6 +108,9 @@ test('the OpenAPI file describes calls from their schemas', async (t) => {
   const { paths } = (await (await startApi(t)).anonymous.raw.get('/openapi.json')).body;
   assert.equal(paths['/trips'].post.requestBody.content['application/json'].schema.properties.title.maxLength, 80);
   assert.deepEqual(Object.keys(paths['/stops/{id}']).sort(), ['delete', 'patch']);
+  const names = Object.values(paths).flatMap((calls) => Object.values(calls).map(({ operationId }) => operationId));
+  assert.ok(names.includes('getTripsIdMembers'));
+  assert.equal(new Set(names).size, names.length);
 });
 
 test('the demo content is added once, and all of it says that it is a sample', async (t) => {

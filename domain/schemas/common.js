@@ -23,13 +23,18 @@ export function requiredText(label, max) {
   return boundedText(z.string(missing).trim().min(1, missing), label, max);
 }
 
-export const id = z.guid({ error: 'That id is not a UUID.' }).toLowerCase();
+/** For a rule that several fields share: its message starts with the name of the one that broke it. */
+const naming = (rule) => ({
+  error: ({ path }) => `${path?.findLast((key) => typeof key === 'string') ?? 'This'} ${rule}.`,
+});
+
+export const id = z.guid(naming('must be a UUID')).toLowerCase();
 
 export const cityId = z.coerce.string().regex(/^\d{1,10}$/, { error: 'Pick a city from the suggestions.' });
 
 export const note = boundedText(z.string(refusal('text', { label: 'note' })), 'note', LIMITS.note);
 
-export const flag = z.boolean({ error: 'This must be true or false.' });
+export const flag = z.boolean(naming('must be true or false'));
 
 export const calendarDate = (label) =>
   z.iso.date({ ...refusal('date', { label }), abort: true }).refine((date) => date >= '1900' && date < '2200', {
@@ -59,8 +64,8 @@ export const longitude = within('Longitude', 180);
 
 /** `lat,lng` in a query. */
 export const point = z
-  .string({ error: 'Give a position as lat,lng.' })
-  .regex(/^\s*-?\d[\d.e-]*\s*,\s*-?\d[\d.e-]*\s*$/, { error: 'Give a position as lat,lng.' })
+  .string(naming('must be a position, as lat,lng'))
+  .regex(/^\s*-?\d[\d.e-]*\s*,\s*-?\d[\d.e-]*\s*$/)
   .transform((text) => {
     const [lat, lng] = text.split(',').map(Number);
     return { lat, lng };
@@ -71,7 +76,7 @@ export const webLink = z
   .url({ protocol: /^https?$/, ...refusal('link') })
   .max(500, refusal('tooLong', { label: 'link', max: 500 }));
 
-export const searchText = optionalText('The search', 200);
+export const searchText = boundedText(z.string().trim(), 'The search', 200);
 
 const pageSizeError = { error: `limit must be a whole number from 1 to ${LIMITS.pageSize}.` };
 

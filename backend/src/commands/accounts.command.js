@@ -1,12 +1,14 @@
 import { randomBytes } from 'node:crypto';
+import { describeDatabase } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
 import { deleteSessionsOf } from '../models/sessions.js';
 import { findUserByEmail, updateUser } from '../models/users.js';
+import { endPlus, grantPlus } from '../services/billing.js';
 import { hashPassword } from '../services/passwords.js';
 
-export async function requireAccount(db, email) {
+async function requireAccount({ db, settings }, email) {
   const user = await findUserByEmail(db, email.trim().toLowerCase());
-  if (!user) throw new OperatorError(`No account has the email ${email}.`);
+  if (!user) throw new OperatorError(`No account in ${describeDatabase(settings)} has the email ${email}.`);
   return user;
 }
 
@@ -17,10 +19,26 @@ export default [
     usage: '[--remove]',
     summary: 'Make an account a moderator, or stop it being one.',
     options: { remove: { type: 'boolean' } },
-    async run({ db }, [email], { remove }) {
-      const user = await requireAccount(db, email);
-      await updateUser(db, user.id, { isModerator: !remove });
+    async run(server, [email], { remove }) {
+      const user = await requireAccount(server, email);
+      await updateUser(server.db, user.id, { isModerator: !remove });
       console.log(`${user.email} is ${remove ? 'no longer' : 'now'} a moderator.`);
+    },
+  },
+  {
+    name: 'plan',
+    args: ['EMAIL', 'plus|free'],
+    summary: 'Give an account a year of Plus, or put it back on the free plan.',
+    async run(server, [email, plan]) {
+      const { db, now } = server;
+      if (plan !== 'plus' && plan !== 'free') throw new OperatorError('The plan must be plus or free.');
+      const { id } = await requireAccount(server, email);
+      const user = await (plan === 'plus' ? grantPlus(db, id, now()) : endPlus(db, id));
+      console.log(
+        plan === 'plus'
+          ? `${user.email} has Plus until ${user.plusExpiresAt.slice(0, 10)}.`
+          : `${user.email} is on the free plan.`,
+      );
     },
   },
   {
@@ -28,7 +46,7 @@ export default [
     args: ['EMAIL'],
     summary: 'Give an account a new random password and sign it out everywhere.',
     async run(server, [email]) {
-      const user = await requireAccount(server.db, email);
+      const user = await requireAccount(server, email);
       const password = randomBytes(12).toString('base64url');
       const passwordHash = await hashPassword(server, password);
       await server.db.transaction().execute(async (trx) => {

@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { LIMITS } from '../../../domain/limits.js';
+import { typedPath } from '../config/paths.js';
 import { OperatorError } from '../http/errors.js';
 import { searchCities } from '../services/gazetteer.js';
 
@@ -21,8 +22,18 @@ function cityCalled(name) {
 
 const calendarNameIn = (text) => /^X-WR-CALNAME[^:\n]*:(.+)$/im.exec(text)?.[1].replace(/\\(.)/g, '$1').trim();
 
-const describeSkipped = ({ title, start, reason }) =>
-  `  ${title || '(no title)'}${start ? ` (${start.slice(0, 10)})` : ''}: ${reason}`;
+/** A line for each event. Its repeats are counted, not listed. */
+function describeSkipped(skipped) {
+  const events = new Map();
+  for (const one of skipped) {
+    const key = `${one.title} ${one.reason}`;
+    events.set(key, { ...one, ...events.get(key), count: (events.get(key)?.count ?? 0) + 1 });
+  }
+  return [...events.values()].map(({ title, start, reason, count }) => {
+    const when = start ? ` (${start.slice(0, 10)}${count > 1 ? ` and ${count - 1} more` : ''})` : '';
+    return `  ${title || '(no title)'}${when}: ${reason}`;
+  });
+}
 
 export default {
   name: 'events import',
@@ -35,7 +46,7 @@ export default {
     const { CalendarError } = await import('../../../domain/ics.js');
     const { importCalendar } = await import('../services/events/importCalendar.js');
 
-    const text = await readCalendarFile(file);
+    const text = await readCalendarFile(typedPath(file));
     const options = {
       sourceName: source || calendarNameIn(text) || path.parse(file).name,
       near: city && cityCalled(city),
@@ -47,6 +58,7 @@ export default {
     );
     console.log(`${added} added, ${updated} updated, ${cancelled} cancelled, ${unchanged} unchanged.`);
     if (skipped.length > 0)
-      console.log([`${skipped.length} could not be placed:`, ...skipped.map(describeSkipped)].join('\n'));
+      console.log([`${skipped.length} could not be placed:`, ...describeSkipped(skipped)].join('\n'));
+    else if (added + updated + cancelled + unchanged === 0) console.log('The file has no events in the coming year.');
   },
 };

@@ -1,10 +1,10 @@
-import path from 'node:path';
 import { toInstant } from '../../../domain/dates.js';
 import { calendarDate } from '../../../domain/schemas/common.js';
+import { typedPath } from '../config/paths.js';
 import { OperatorError } from '../http/errors.js';
 import { areaFromOptions } from '../regions/areaOptions.js';
-import { currentRegions } from '../regions/catalog.js';
-import { describeRegion, progressBar } from '../regions/report.js';
+import { currentRegions, regionsFolder } from '../regions/catalog.js';
+import { describeNeighbours, describeRegion, progressBar } from '../regions/report.js';
 import { isUrl, nameOfSource, slugOf } from '../regions/source.js';
 import { folderBytes, removeRegion } from '../regions/storage.js';
 import { seedStarterPlaces } from '../seed/starterPlaces.js';
@@ -12,8 +12,8 @@ import { seedStarterPlaces } from '../seed/starterPlaces.js';
 const text = { type: 'string' };
 
 async function add(server, [given], { date, ...options }) {
-  // npm runs scripts in the package's folder, not where the command was typed.
-  const source = isUrl(given) ? given : path.resolve(process.env.INIT_CWD ?? '', given);
+  if (!isUrl(given) && given.includes('://')) throw new OperatorError('Give a file, or an http or https address.');
+  const source = isUrl(given) ? given : typedPath(given);
   const { cutTo, city } = areaFromOptions(options);
   const name = slugOf(options.name ?? city?.name ?? nameOfSource(source));
   if (!name) throw new OperatorError('Give the region a name with --name.');
@@ -27,7 +27,8 @@ async function add(server, [given], { date, ...options }) {
   const startedAt = performance.now();
   const region = await addRegion(server, { source, name, cutTo, date, report: progressBar(process.stdout) });
   const seconds = Math.ceil((performance.now() - startedAt) / 1000);
-  console.log(`\nImported ${name} in ${seconds} s. Running servers use it from now on.\n${describeRegion(region)}`);
+  console.log(`\nImported ${name} into ${regionsFolder(server)} in ${seconds} s. Running servers use it from now on.`);
+  console.log(describeRegion(region) + describeNeighbours(region, await currentRegions(server)));
 }
 
 export default [
@@ -56,7 +57,7 @@ export default [
     args: ['NAME'],
     summary: 'Remove a region’s streets, search entries and roads. Its gluten-free places stay.',
     async run(server, [name]) {
-      if (!(await removeRegion(server, name)))
+      if (!(await removeRegion(server, slugOf(name))))
         throw new OperatorError(`There is no region called "${name}". See \`region list\`.`);
       console.log(`Removed ${name}.`);
     },

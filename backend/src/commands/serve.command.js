@@ -1,4 +1,8 @@
+import { existsSync } from 'node:fs';
 import { serve } from '../../server.js';
+import { GAZETTEER_FILE } from '../config/paths.js';
+import { publicServerWarnings } from '../config/settings.js';
+import { OperatorError } from '../http/errors.js';
 
 export default {
   name: 'serve',
@@ -6,5 +10,9 @@ export default {
   summary: 'Serve the API and the web app (the default).',
   options: { demo: { type: 'boolean' } },
   keepsRunning: true,
-  run: (server, _args, options) => serve(server, options),
+  run(server, _args, options) {
+    if (!existsSync(GAZETTEER_FILE)) throw new OperatorError('Nothing is built yet. Run `npm run build` first.');
+    for (const warning of publicServerWarnings(server.settings)) server.log.warn(warning);
+    return serve(server, options);
+  },
 };

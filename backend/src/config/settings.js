@@ -2,38 +2,66 @@ import path from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from '../http/errors.js';
 
+const listIn = (text) => text.split(/[\s,]+/).filter(Boolean);
+
+const oneOf = (...words) =>
+  z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(words, { error: `must be one of: ${words.join(', ')}` }));
+
+const portError = { error: 'must be a whole number from 0 to 65535' };
+
+const origin = z
+  .url({ protocol: /^https?$/, error: 'must be an address such as https://trips.example.org', abort: true })
+  .refine((url) => new URL(url).pathname === '/', { error: 'must have no path' })
+  .transform((url) => new URL(url).origin);
+
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
+
+/** `true` means one proxy: trusting every hop would let a client choose its own address. */
+function proxyTrust(value) {
+  if (value === 'false') return false;
+  if (value === 'true') return 1;
+  return /^\d+$/.test(value) ? Number(value) : listIn(value);
+}
+
 const schema = z
   .object({
-    PORT: z.coerce.number({ error: 'must be a number' }).int().min(0).max(65535).default(4000),
+    PORT: z.coerce.number(portError).int(portError).min(0, portError).max(65535, portError).default(4000),
     HOST: z.string().default('127.0.0.1'),
-    DATA_DIR: z.string().default('var'),
+    // No shell reads a .env file, so `~` would become a folder of that name.
+    DATA_DIR: z
+      .string()
+      .refine((folder) => !folder.startsWith('~'), { error: 'must be written out, without ~' })
+      .default('var'),
     DATABASE_URL: z
       .string()
-      .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://' })
+      .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://', abort: true })
+      .refine((url) => URL.canParse(url), {
+        error: 'must be postgres://USER:PASSWORD@HOST/NAME, with any # / or ? in the password percent-encoded',
+      })
       .optional(),
-    PUBLIC_URL: z
-      .url({ protocol: /^https?$/, error: 'must be an address such as https://trips.example.org', abort: true })
-      .refine((url) => new URL(url).pathname === '/', { error: 'must have no path' })
-      .optional(),
+    PUBLIC_URL: origin.optional(),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
-    TRUST_PROXY: z.string().optional(),
-    CORS_ORIGINS: z.string().optional(),
-    BILLING: z.enum(['local', 'off']).optional(),
-    RATE_LIMITS: z.enum(['on', 'off']).default('on'),
-    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    TRUST_PROXY: z
+      .string()
+      .toLowerCase()
+      .transform(proxyTrust)
+      .refine((trust) => !Array.isArray(trust) || z.array(proxyAddress).safeParse(trust).success, {
+        error: 'must be true, false, a number of proxies, or their IP addresses',
+      })
+      .default(false),
+    CORS_ORIGINS: z.string().transform(listIn).pipe(z.array(origin)).optional(),
+    BILLING: oneOf('local', 'off').optional(),
+    RATE_LIMITS: oneOf('on', 'off').default('on'),
+    LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
   })
   .refine((env) => Boolean(env.TLS_CERT) === Boolean(env.TLS_KEY), {
     path: ['TLS_KEY'],
     error: 'must be set together with TLS_CERT',
   });
-
-/** `true` means one proxy: trusting every hop would let a client choose its own address. */
-function proxyTrust(value) {
-  if (!value || value === 'false') return false;
-  if (value === 'true') return 1;
-  return /^\d+$/.test(value) ? Number(value) : value;
-}
 
 export function readSettings(environment) {
   const result = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')));
@@ -47,12 +75,28 @@ export function readSettings(environment) {
     host: env.HOST,
     dataDir: path.resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
-    publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
+    publicUrl: env.PUBLIC_URL,
     tls: env.TLS_CERT && { certFile: env.TLS_CERT, keyFile: env.TLS_KEY },
-    trustProxy: proxyTrust(env.TRUST_PROXY),
-    corsOrigins: env.CORS_ORIGINS?.split(',').map((origin) => origin.trim()),
+    trustProxy: env.TRUST_PROXY,
+    corsOrigins: env.CORS_ORIGINS,
     billing: env.BILLING ?? (env.PUBLIC_URL ? 'off' : 'local'),
     rateLimits: env.RATE_LIMITS === 'on',
     logLevel: env.LOG_LEVEL,
   };
+}
+
+/** Where the data is, for messages. A command run with other settings than the server's finds an empty database. */
+export const describeDatabase = ({ databaseUrl, dataDir }) =>
+  databaseUrl ? `the PostgreSQL database ${new URL(databaseUrl).pathname.slice(1)}` : `the database in ${dataDir}`;
+
+/** Settings that are allowed on a public server but are seldom meant. */
+export function publicServerWarnings({ publicUrl, tls, trustProxy, billing, rateLimits }) {
+  if (!publicUrl) return [];
+  const isHttps = publicUrl.startsWith('https:');
+  return [
+    !isHttps && 'PUBLIC_URL is plain HTTP: passwords travel unencrypted, and release builds of the app refuse it.',
+    isHttps && !tls && !trustProxy && 'Set TRUST_PROXY, or everyone behind the proxy shares one address’s limits.',
+    billing === 'local' && 'BILLING=local lets anyone switch on Plus at no charge.',
+    !rateLimits && 'RATE_LIMITS=off lets passwords and invite codes be guessed without limit.',
+  ].filter(Boolean);
 }

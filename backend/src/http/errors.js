@@ -33,8 +33,17 @@ export function tooFast(waitMs) {
   return new ApiError(429, 'too_fast', `Too many tries. Wait ${wait} and try again.`, { retryAfterS });
 }
 
+const KINDS = { string: 'text', int: 'a whole number', array: 'a list', object: 'an object', record: 'an object' };
+
+/** For the rules that have no message of their own, where zod's would not name the field. */
+function nameTheField({ code, path = [], expected, input }) {
+  const name = path.join('.') || 'The request';
+  if (code !== 'invalid_type') return `${name} is not valid.`;
+  return input === undefined ? `${name} is required.` : `${name} must be ${KINDS[expected] ?? `a ${expected}`}.`;
+}
+
 export function parseInput(schema, input) {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { error: nameTheField });
   if (result.success) return result.data;
   throw new ApiError(400, 'invalid_input', result.error.issues[0].message, { fields: fieldErrors(result.error) });
 }

@@ -1,17 +1,27 @@
 import { z } from 'zod';
 
-const inputSchema = (schema) => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
+/** A `format` says the same as zod's long pattern for it. */
+function dropSpelledOutFormat({ jsonSchema }) {
+  if (jsonSchema.format) delete jsonSchema.pattern;
+}
+
+function inputSchema(schema) {
+  const options = { io: 'input', unrepresentable: 'any', override: dropSpelledOutFormat };
+  const { $schema: _dialect, ...described } = z.toJSONSchema(schema, options);
+  return described;
+}
 
 const json = (schema) => ({ 'application/json': { schema } });
 
 const envelope = (success, properties) => ({
   type: 'object',
+  required: ['success'],
   properties: { success: { const: success }, ...properties },
 });
 
 const RESPONSES = {
   Success: {
-    description: 'Done. Lists give `{ items, next }` as `data`.',
+    description: 'Done. Lists give `{ items, next }` as `data`. docs/api.md lists the fields of each record.',
     content: json(envelope(true, { data: {} })),
   },
   Refusal: {
@@ -19,6 +29,15 @@ const RESPONSES = {
     content: json(envelope(false, { code: { type: 'string' }, message: { type: 'string' }, data: {} })),
   },
 };
+
+const IDEMPOTENCY_KEY = {
+  name: 'Idempotency-Key',
+  in: 'header',
+  description: 'A repeat with the same key gets the first reply and changes nothing.',
+  schema: { type: 'string', maxLength: 200 },
+};
+
+const FILE = { type: 'string', contentMediaType: 'application/octet-stream' };
 
 const ROLES = { read: 'any member', edit: 'an editor or the owner', manage: 'the owner' };
 
@@ -38,17 +57,26 @@ function parametersOf(route) {
       required: required.includes(name),
       schema,
     })),
+    ...((route.transaction ?? route.method !== 'get') ? [IDEMPOTENCY_KEY] : []),
   ];
 }
 
 function requestBodyOf({ body, form }) {
-  if (form) return { content: { 'multipart/form-data': { schema: inputSchema(form) } } };
-  return body && { content: json(inputSchema(body)) };
+  if (!body && !form) return undefined;
+  const schema = inputSchema(body ?? form);
+  const content = form
+    ? { 'multipart/form-data': { schema: { ...schema, additionalProperties: FILE } } }
+    : json(schema);
+  return { required: Boolean(schema.required?.length), content };
 }
+
+/** `GET /trips/:id/members` is `getTripsIdMembers`. Client generators name their methods by it. */
+const operationIdOf = ({ method, path }) => method + path.replace(/\W+(\w)/g, (_, letter) => letter.toUpperCase());
 
 function operationOf(route) {
   const caller = route.auth === 'moderator' ? 'a moderator' : ROLES[route.trip?.action];
   return {
+    operationId: operationIdOf(route),
     summary: route.summary,
     description: caller && `The caller must be ${caller}.`,
     tags: [route.path.split('/')[1]],

@@ -13,3 +13,5 @@ export const findUserByEmail = (db, email) =>
 
 export const updateUser = (db, id, changes) =>
   db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+
+export const hasUsers = async (db) => Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());

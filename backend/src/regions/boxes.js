@@ -5,6 +5,9 @@ const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 export const boxHolds = ({ south, north, west, east }, { lat, lng }) =>
   lat >= south && lat <= north && lng >= west && lng <= east;
 
+export const holdsBox = (outer, { south, north, west, east }) =>
+  boxHolds(outer, { lat: south, lng: west }) && boxHolds(outer, { lat: north, lng: east });
+
 export const distanceToBoxM = ({ south, north, west, east }, point) =>
   distanceM(point, { lat: clamp(point.lat, south, north), lng: clamp(point.lng, west, east) });
 

@@ -15,7 +15,7 @@ export function refuseIfTooLarge(bytes) {
   if (bytes <= MAX_EXTRACT_BYTES) return;
   throw new OperatorError(
     `The extract is ${Math.round(bytes / 1e6)} MB, and the tile builder takes up to ${MAX_EXTRACT_BYTES / 1e6} MB. ` +
-      'Cut it with --around CITY [--radius KM] or --box WEST,SOUTH,EAST,NORTH.',
+      'Cut it with --around CITY [--radius KM] or --box=WEST,SOUTH,EAST,NORTH.',
   );
 }
 

@@ -11,6 +11,18 @@ const unreadable = (error) => {
   throw new OperatorError(`The archive is damaged or cut short (${error.message}).`);
 };
 
+function checkSchema(layers) {
+  if (!layers) return;
+  const roads = layers.find(({ id }) => id === 'roads');
+  if (!roads) {
+    const names = layers.map(({ id }) => id).join(', ');
+    throw new OperatorError(`The archive is not in the Protomaps basemap schema. Its layers are: ${names}.`);
+  }
+  // The map would draw it with no streets, since every style rule reads `kind`.
+  if (roads.fields?.['pmap:kind'] && !roads.fields.kind)
+    throw new OperatorError('The archive is in an old Protomaps basemap schema. Use one of version 4 or later.');
+}
+
 /** Copies a PMTiles archive in the Protomaps basemap schema into a region's folder. */
 export async function adoptArchive(file, folder) {
   const archive = openArchive(file);
@@ -20,11 +32,7 @@ export async function adoptArchive(file, folder) {
   if (header.tileType !== TileType.Mvt) throw new OperatorError('The archive holds pictures, not vector tiles.');
   if (!READABLE.includes(header.tileCompression))
     throw new OperatorError('The archive’s tiles must be compressed with gzip or brotli, or not at all.');
-  const layers = (await archive.getMetadata().catch(unreadable)).vector_layers?.map(({ id }) => id);
-  if (layers && !layers.includes('roads'))
-    throw new OperatorError(
-      `The archive is not in the Protomaps basemap schema. Its layers are: ${layers.join(', ')}.`,
-    );
+  checkSchema((await archive.getMetadata().catch(unreadable)).vector_layers);
 
   const target = path.join(folder, REGION_FILES.tiles);
   await (path.dirname(file) === folder ? rename(file, target) : copyFile(file, target, constants.COPYFILE_FICLONE));

@@ -1,5 +1,5 @@
 // What the region commands print.
-import { boxText } from './boxes.js';
+import { boxText, holdsBox, overlapOf } from './boxes.js';
 
 const STEP_TITLES = {
   download: 'Downloading',
@@ -43,4 +43,15 @@ export function describeRegion({ box, dataDate, hasSearch, hasRoads, counts, lis
     ]);
   }
   return rows.map(([label, value]) => `  ${label.padEnd(13)}${value}`).join('\n');
+}
+
+/** Each region has a road graph of its own, which an operator who adds the one next door would not expect. */
+export function describeNeighbours({ box, hasRoads }, regions) {
+  const isBeside = (other) => overlapOf(box, other.box) && !holdsBox(box, other.box) && !holdsBox(other.box, box);
+  const names = regions.filter((other) => hasRoads && other.hasRoads && isBeside(other)).map(({ name }) => name);
+  if (names.length === 0) return '';
+  return (
+    `\n\nIt borders ${names.join(', ')}. A drive from one region to another gets no time. ` +
+    'For that, add one extract that covers both, or join theirs with `osmium merge`.'
+  );
 }

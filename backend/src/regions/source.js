@@ -14,6 +14,7 @@ const WRONG_FILES = [
   [/^\s*<(!doctype|html)/i, 'The file is a web page. The download may have failed.'],
   [/^\s*<(\?xml|osm)/, 'The file is XML. Convert it with `osmium cat FILE -o NEW.osm.pbf`.'],
   [/^(.\x8b|BZh|PK)/, 'The file is a compressed archive. Unpack it first.'],
+  [/^PM.\0/, 'The file is in an early PMTiles format. Use a current archive.'],
   [/^SQLite format/, 'The file is a SQLite database, such as MBTiles. Convert it with `pmtiles convert`.'],
 ];
 

@@ -4,6 +4,7 @@ import { distanceM, pointText } from '../../../domain/geo.js';
 import { shorterOrder } from '../../../domain/shortening.js';
 import { boxHolds } from '../regions/boxes.js';
 import { currentRegions, REGION_FILES } from '../regions/catalog.js';
+import { engineFolder } from '../regions/roads/engine.js';
 import { routerOf } from '../regions/roads/router.js';
 import { perServer } from '../runtime.js';
 
@@ -21,9 +22,12 @@ const routeCache = perServer(
     }),
 );
 
+// A DATA_DIR can come from a platform that had one.
+const hasEngine = perServer(() => Boolean(engineFolder()));
+
 /** Each region has its own graph, so a drive is routed only where one region holds all of its points. */
 const graphsHolding = async (server, points) =>
-  (await currentRegions(server))
+  (hasEngine(server) ? await currentRegions(server) : [])
     .filter(({ hasRoads, box }) => hasRoads && points.every((point) => boxHolds(box, point)))
     .map(({ folder }) => path.join(folder, REGION_FILES.roads));
 
