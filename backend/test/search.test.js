@@ -102,6 +102,14 @@ test('search and geocoding in the starter data', async (t) => {
   });
 });
 
+test('towns that bear the typed name come before those that merely have it as a nickname', async (t) => {
+  const user = await (await startApi(t)).user();
+  const names = async (q) => (await user.get('/cities', { q, limit: 3 })).items.map(({ name }) => name);
+  assert.deepEqual(await names('rome'), ['Rome', 'Rome', 'Rome']);
+  assert.ok((await names('wie')).includes('Vienna'));
+  assert.equal((await names('firenze'))[0], 'Florence');
+});
+
 test('a community place is found at once, and a private or hidden one never', async (t) => {
   const api = await startApi(t);
   const user = await api.user();

@@ -10,6 +10,7 @@ const CITY = 'cast(cities.id as text) as id, name, region, country, countryCode,
 const CANDIDATES = 200;
 // Shorter prefixes match tens of thousands of names, so they search only the larger towns.
 const FULL_SEARCH_FROM = 4;
+const CONTENDER_SHARE = 0.5;
 
 let queries;
 
@@ -17,7 +18,7 @@ function openQueries() {
   const file = new Database(GAZETTEER_FILE, { readonly: true, fileMustExist: true });
   const byPrefix = (table) =>
     file.prepare(`
-      select ${CITY}, area from (
+      select ${CITY}, area, score from (
         select cityId, max(weight * case when folded = :prefix then 8 else 1 end) as score from ${table}
         where folded >= :prefix and folded < :prefix || char(1114111) group by cityId order by score desc limit ${CANDIDATES}
       ) join cities on cities.id = cityId order by score desc`);
@@ -84,21 +85,33 @@ export function townAt(point) {
   return areaAt(point).towns.toSorted((a, b) => remoteness(a) - remoteness(b))[0];
 }
 
+/** Lomé is also called "Rome". A town that matches only by such a name goes last, unless it is a contender for first. */
+function ownNamesFirst(prefix, cities) {
+  const isAfterthought = ({ name, score }) =>
+    score < cities[0].score * CONTENDER_SHARE && !foldText(name).includes(prefix);
+  const [own, others] = [[], []];
+  for (const city of cities) (isAfterthought(city) ? others : own).push(city);
+  return [...own, ...others];
+}
+
 // While the later words are typed, the first ones are asked for again with every key.
 const candidatesByPrefix = new LRUCache({
   maxSize: 10_000,
   sizeCalculation: (cities) => cities.length + 1,
   memoMethod: (prefix) =>
     prefix.length >= FULL_SEARCH_FROM
-      ? query('byPrefix').all({ prefix })
-      : [...query('byShortPrefix').all({ prefix }), ...citiesNamed(prefix).map((city) => ({ ...city, area: '' }))],
+      ? ownNamesFirst(prefix, query('byPrefix').all({ prefix }))
+      : [
+          ...ownNamesFirst(prefix, query('byShortPrefix').all({ prefix })),
+          ...citiesNamed(prefix).map((city) => ({ ...city, area: '' })),
+        ],
 });
 
 function matchesOf(prefix, areaWords) {
   return candidatesByPrefix
     .memo(prefix)
     .filter(({ area }) => areaWords.every((word) => area.includes(` ${word}`)))
-    .map(({ area: _area, ...city }) => city);
+    .map(({ area: _area, score: _score, ...city }) => city);
 }
 
 /** Best first. Trailing words may name the region or country, as in "portland maine". */
