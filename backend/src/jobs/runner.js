@@ -1,9 +1,11 @@
 import { collectDefaults } from '../config/discover.js';
+import { isStorageOutage } from '../db/outages.js';
 import { claimJob, deleteJob, enqueueJob, rescheduleJob } from '../models/jobs.js';
 
 const POLL_MS = 250;
 const LEASE_MS = 9000;
 const MAX_ATTEMPTS = 8;
+const REST_IN_OUTAGE_MS = 3000;
 
 const backoffMs = (attempts) => 1000 * 2 ** attempts;
 
@@ -12,12 +14,13 @@ const backoffMs = (attempts) => 1000 * 2 ** attempts;
  * if it recurs and `giveUp(server, payload, error)` if it must record a final failure. A job can run
  * twice after a crash, so it must be harmless to repeat. Each kind has its own lane, so a slow one holds up no other.
  */
-export async function createJobRunner(server) {
+export async function createJobRunner(server, definitions) {
   const { db, log, now } = server;
-  const definitions = await collectDefaults(new URL('.', import.meta.url), '.job.js');
+  definitions ??= await collectDefaults(new URL('.', import.meta.url), '.job.js');
   const stopping = new AbortController();
   const lanes = new Map();
   let poller;
+  let restsUntilMs = 0;
 
   const report = (kind) => (error) => log.error({ job: kind, code: error.code, stack: error.stack }, 'job failed');
 
@@ -25,6 +28,9 @@ export async function createJobRunner(server) {
     if (stopping.signal.aborted) return rescheduleJob(db, job, { runAtMs: now(), attempts: job.attempts - 1 });
     report(job.kind)(error);
     if (definition.everyMs) return rescheduleJob(db, job, { runAtMs: now() + definition.everyMs, attempts: 0 });
+    // An outage can outlast any number of tries, and is no fault of the job's.
+    if (isStorageOutage(error))
+      return rescheduleJob(db, job, { runAtMs: now() + REST_IN_OUTAGE_MS, attempts: job.attempts - 1 });
     if (job.attempts < MAX_ATTEMPTS) return rescheduleJob(db, job, { runAtMs: now() + backoffMs(job.attempts) });
     await definition.giveUp?.(server, job.payload, error);
     return deleteJob(db, job);
@@ -68,6 +74,18 @@ export async function createJobRunner(server) {
     return lanes.get(kind);
   }
 
+  /** When the queue itself is out of reach every lane fails alike, so it is logged once and all of them rest. */
+  function rest(error) {
+    if (now() < restsUntilMs) return;
+    restsUntilMs = now() + REST_IN_OUTAGE_MS;
+    log.error({ code: error.code, stack: error.stack }, 'the job queue cannot be reached');
+  }
+
+  function poll() {
+    if (now() < restsUntilMs) return;
+    for (const definition of definitions) if (!lanes.has(definition.kind)) runLane(definition).catch(rest);
+  }
+
   for (const { kind, everyMs } of definitions) if (everyMs) await enqueueJob(db, kind, {}, { id: kind });
 
   server.onClose(async () => {
@@ -78,10 +96,7 @@ export async function createJobRunner(server) {
 
   return {
     start() {
-      poller = setInterval(() => {
-        for (const definition of definitions)
-          if (!lanes.has(definition.kind)) runLane(definition).catch(report(definition.kind));
-      }, POLL_MS);
+      poller = setInterval(poll, POLL_MS);
     },
     /** Runs everything that is due, and whatever that makes due. */
     async drain() {

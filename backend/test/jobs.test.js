@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import pino from 'pino';
+import { HOUR_MS } from '../../domain/dates.js';
+import { createJobRunner } from '../src/jobs/runner.js';
+import { enqueueJob } from '../src/models/jobs.js';
+import { startApi } from './support/api.js';
+
+/** What becomes of a job that throws `error` on its first 20 tries. */
+async function fateAfterFailing(t, error) {
+  const api = await startApi(t, { log: pino({ level: 'silent' }) });
+  const fate = { tries: 0, gaveUp: false };
+  async function run() {
+    fate.tries += 1;
+    if (fate.tries <= 20) throw error;
+  }
+  const runner = await createJobRunner(api.server, [{ kind: 'trial', run, giveUp: () => (fate.gaveUp = true) }]);
+  await enqueueJob(api.db, 'trial');
+  for (let round = 0; round < 30; round += 1) {
+    await runner.drain();
+    api.clock.advance(HOUR_MS);
+  }
+  return fate;
+}
+
+test('a job that keeps failing is given up after 8 tries', async (t) => {
+  assert.deepEqual(await fateAfterFailing(t, new Error('A fault')), { tries: 8, gaveUp: true });
+});
+
+test('a job outlasts a full disk, and then runs once', async (t) => {
+  const full = Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+  assert.deepEqual(await fateAfterFailing(t, full), { tries: 21, gaveUp: false });
+});
