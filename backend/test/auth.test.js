@@ -16,9 +16,11 @@ test('register, accept the disclaimer, sign out and sign in', async (t) => {
 
   const session = apiClient(api.url, token);
   assert.equal((await session.post('/me/disclaimer')).disclaimerAcceptedAt, api.clock.instant());
+  await session.put('/push/device', { token: 'phone' });
   await session.post('/auth/logout');
   assert.equal((await session.raw.get('/me')).status, 401);
-  assert.equal((await api.anonymous.post('/auth/login', account)).user.id, user.id);
+  const { id, pushToken } = (await api.anonymous.post('/auth/login', account)).user;
+  assert.deepEqual([id, pushToken], [user.id, null]);
   assert.equal((await api.anonymous.raw.post('/auth/register', account)).status, 409);
 });
 

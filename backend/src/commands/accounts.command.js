@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { describeDatabase } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
-import { deleteSessionsOf } from '../models/sessions.js';
 import { findUserByEmail, updateUser } from '../models/users.js';
 import { endPlus, grantPlus } from '../services/billing.js';
-import { hashPassword } from '../services/passwords.js';
+import { hashPassword, replacePassword } from '../services/passwords.js';
 
 async function requireAccount({ db, settings }, email) {
   const user = await findUserByEmail(db, email.trim().toLowerCase());
@@ -49,10 +48,7 @@ export default [
       const user = await requireAccount(server, email);
       const password = randomBytes(12).toString('base64url');
       const passwordHash = await hashPassword(server, password);
-      await server.db.transaction().execute(async (trx) => {
-        await updateUser(trx, user.id, { passwordHash });
-        await deleteSessionsOf(trx, user.id);
-      });
+      await server.db.transaction().execute((trx) => replacePassword(trx, user.id, passwordHash));
       console.log(`The new password for ${user.email} is: ${password}`);
     },
   },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../http/errors.js';
 import { bearerToken } from '../middleware/authenticate.js';
+import { refreshPushToken } from '../models/push.js';
 import { createSession, deleteSession } from '../models/sessions.js';
 import { findUserByEmail, insertUser } from '../models/users.js';
 import { hashPassword, isPasswordOf } from '../services/passwords.js';
@@ -36,6 +37,7 @@ export async function logIn(context) {
   return signIn(db, user, context);
 }
 
-export async function logOut({ db, req }) {
+export async function logOut({ db, req, user }) {
   await deleteSession(db, bearerToken(req));
+  await refreshPushToken(db, user.id);
 }

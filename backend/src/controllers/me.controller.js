@@ -1,8 +1,8 @@
 import { invalidField } from '../http/errors.js';
-import { createSession, deleteSessionsOf } from '../models/sessions.js';
+import { createSession } from '../models/sessions.js';
 import { reviseTripsOfUser } from '../models/trips.js';
 import { findUser, updateUser } from '../models/users.js';
-import { hashPassword, isPasswordOf } from '../services/passwords.js';
+import { hashPassword, isPasswordOf, replacePassword } from '../services/passwords.js';
 import { withdrawFromPublicationsOf } from '../services/publicationPrivacy.js';
 import { presentUser } from '../services/userView.js';
 
@@ -28,8 +28,7 @@ export async function changePassword({ server, db, user, body, now, at }) {
   }
   const passwordHash = await hashPassword(server, body.newPassword);
   return db.transaction().execute(async (trx) => {
-    const changed = await updateUser(trx, user.id, { passwordHash });
-    await deleteSessionsOf(trx, user.id);
+    const changed = await replacePassword(trx, user.id, passwordHash);
     return { token: await createSession(trx, user.id, at), user: presentUser(changed, now) };
   });
 }

@@ -7,7 +7,7 @@ import { inspectExtract } from './extract/readExtract.js';
 import { runStep } from './runStep.js';
 
 // The tile builder holds every shape in memory.
-export const MAX_EXTRACT_BYTES = 200e6;
+const MAX_EXTRACT_BYTES = 200e6;
 // Tools that strip edit times leave values in 1970.
 const OSM_BEGAN_MS = Date.parse('2004-08-09');
 

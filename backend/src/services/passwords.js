@@ -1,4 +1,6 @@
 import { availableParallelism } from 'node:os';
+import { deleteSessionsOf } from '../models/sessions.js';
+import { updateUser } from '../models/users.js';
 import { perServer } from '../runtime.js';
 
 const IDLE_MS = 10_000;
@@ -23,4 +25,10 @@ export async function isPasswordOf(server, user, password) {
   if (user) return (await hashers(server)).run({ password, passwordHash: user.passwordHash }, { name: 'matches' });
   await hashPassword(server, password);
   return false;
+}
+
+/** Signs the account out everywhere, and gives its row. Call it in a transaction. */
+export async function replacePassword(db, userId, passwordHash) {
+  await deleteSessionsOf(db, userId);
+  return updateUser(db, userId, { passwordHash, pushToken: null });
 }
