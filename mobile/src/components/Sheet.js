@@ -82,5 +82,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: 2,
     backgroundColor: colors.line,
   },
-  content: { paddingHorizontal: space.md, gap: space.sm },
+  content: { paddingHorizontal: space.md, gap: 12 },
 }));

@@ -2,6 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../domain/geo.js';
 import { isFoodType } from '../../../domain/places.js';
 import { t } from '../i18n';
@@ -22,29 +24,47 @@ export function StopListing({ stop, place }) {
   return shown ? <GlutenLevel place={shown} /> : null;
 }
 
-export const NoteLine = ({ note, notePrivate, lines }) =>
-  note ? (
+export const NoteLine = memo(function NoteLine({ note, notePrivate, lines }) {
+  return note ? (
     <Meta icon={notePrivate ? Lock : StickyNote} lines={lines}>
       {note}
     </Meta>
   ) : null;
+});
+
+// A move changes a stop's number, and none of this.
+const SHOWN = ['time', 'activity', 'type', 'title', 'note', 'notePrivate', 'lat', 'lng', 'visited'];
+
+const Details = memo(
+  function Details({ stop, place, noteLines }) {
+    return (
+      <>
+        <Text variant="kicker">{stopKicker(stop)}</Text>
+        <Text variant="strong">{stop.title}</Text>
+        <StopListing stop={stop} place={place} />
+        <NoteLine note={stop.note} notePrivate={stop.notePrivate} lines={noteLines} />
+        {!hasLocation(stop) && <Meta icon={MapPinOff}>{t('trips.stop.noLocation')}</Meta>}
+        {stop.visited && (
+          <Meta icon={CircleCheck} tone="action">
+            {t('trips.stop.visited')}
+          </Meta>
+        )}
+      </>
+    );
+  },
+  (a, b) =>
+    a.place === b.place && a.noteLines === b.noteLines && SHOWN.every((field) => a.stop[field] === b.stop[field]),
+);
 
 /** A stop as an itinerary shows it. `children` go below. */
 export const StopSummary = ({ stop, place, number, noteLines, children }) => (
-  <Row style={{ alignItems: 'flex-start', gap: 12 }}>
+  <Row style={styles.summary}>
     <StopMarker type={stop.type} number={number} />
-    <Stack grow style={{ gap: 3 }}>
-      <Text variant="kicker">{stopKicker(stop)}</Text>
-      <Text variant="strong">{stop.title}</Text>
-      <StopListing stop={stop} place={place} />
-      <NoteLine note={stop.note} notePrivate={stop.notePrivate} lines={noteLines} />
-      {!hasLocation(stop) && <Meta icon={MapPinOff}>{t('trips.stop.noLocation')}</Meta>}
-      {stop.visited && (
-        <Meta icon={CircleCheck} tone="action">
-          {t('trips.stop.visited')}
-        </Meta>
-      )}
+    <Stack grow style={styles.details}>
+      <Details stop={stop} place={place} noteLines={noteLines} />
       {children}
     </Stack>
   </Row>
 );
+
+const styles = StyleSheet.create({ summary: { alignItems: 'flex-start', gap: 12 }, details: { gap: 3 } });

@@ -95,8 +95,8 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
       {stop.address ? <Meta icon={MapPin}>{stop.address}</Meta> : null}
       <NoteLine note={stop.note} notePrivate={stop.notePrivate} />
       <ActionGrid actions={actions.filter(Boolean)} />
-      <StopPhotos trip={trip} stop={stop} onDone={onClose} />
       <StopDining trip={trip} stop={stop} onDone={onClose} />
+      <StopPhotos trip={trip} stop={stop} onDone={onClose} />
     </Sheet>
   );
 }

@@ -1,23 +1,36 @@
-import { createContext, useCallback, useContext, useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { createContext, memo, useCallback, useContext, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { looksSame } from './rows';
 
 /** `{ drag, draggedId }`, from `useStopDrag`. */
 export const Dragging = createContext(null);
 
-/** The list's frame around a row, which a drag measures. */
-export function Cell({ item: { key }, style, onLayout, onFocusCapture, children }) {
-  const { drag, draggedId } = useContext(Dragging);
-  const attach = useCallback((view) => drag.attachRow(key, view), [drag, key]);
+/** The list's frame around a row, which a drag measures. It is drawn again only when its row changes. */
+export const Cell = memo(
+  function Cell({ item: { key }, style, onLayout, onFocusCapture, children }) {
+    const { drag, draggedId } = useContext(Dragging);
+    const attach = useCallback((view) => drag.attachRow(key, view), [drag, key]);
+    const held = key === draggedId;
 
-  // A list keeps its last focused row mounted. Unmounting the held one would end the drag, however far it has scrolled.
-  const keepMounted = useEffectEvent(() => onFocusCapture());
-  useEffect(() => {
-    if (key === draggedId) keepMounted();
-  }, [key, draggedId]);
+    // A list keeps its last focused row mounted. Unmounting the held one would end the drag, however far it has scrolled.
+    const keepMounted = useEffectEvent(() => onFocusCapture());
+    useEffect(() => {
+      if (held) keepMounted();
+    }, [held]);
 
-  return (
-    <View ref={attach} collapsable={false} style={style} onLayout={onLayout} onFocusCapture={onFocusCapture}>
-      {children}
-    </View>
-  );
-}
+    return (
+      <View
+        ref={attach}
+        collapsable={false}
+        style={[style, held && styles.held]}
+        onLayout={onLayout}
+        onFocusCapture={onFocusCapture}
+      >
+        {children}
+      </View>
+    );
+  },
+  (before, after) => looksSame(before.item, after.item),
+);
+
+const styles = StyleSheet.create({ held: { opacity: 0.35 } });

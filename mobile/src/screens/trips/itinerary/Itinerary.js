@@ -1,6 +1,5 @@
 import { memo, useEffect, useEffectEvent, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { can } from '../../../../../domain/permissions.js';
 import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
@@ -18,10 +17,19 @@ import { useStopDrag } from './useStopDrag';
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 8 };
 const REVEAL_RETRY_MS = 150;
 
+const Footer = memo(function Footer(trip) {
+  return (
+    <Stack gap="sm">
+      <OfflineReadiness trip={trip} />
+      <SafetyNotice />
+    </Stack>
+  );
+});
+
 export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, revealId, onOpenStop }) {
   const { drag, draggedId, fingerY, lineY } = useStopDrag();
   const { attachFrame, attachList } = drag;
-  const rows = useMemo(() => itineraryRows(trip, dayId), [trip, dayId]);
+  const rows = useMemo(() => itineraryRows(trip, dayId, selectedId), [trip, dayId, selectedId]);
   const dragging = useMemo(() => ({ drag, draggedId }), [drag, draggedId]);
   const paddingBottom = useBottomClearance();
   const dragged = draggedId && trip.stops.find((stop) => stop.id === draggedId);
@@ -39,24 +47,9 @@ export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, reve
   }
 
   function renderRow({ item: row }) {
-    if (row.kind === 'head') return <DayHead trip={trip} row={row} />;
-    if (row.kind === 'foot') return <DayFoot trip={trip} row={row} />;
-    return (
-      <StopRow
-        stop={row.stop}
-        date={row.day.date}
-        place={trip.places[row.stop.placeId]}
-        event={trip.events?.[row.stop.eventId]}
-        pending={trip.pendingIds.has(row.key)}
-        updated={trip.updatedIds.has(row.key)}
-        outOfOrder={row.outOfOrder}
-        highlighted={row.key === selectedId}
-        dragged={row.key === draggedId}
-        editable={can(trip.role, 'edit')}
-        drag={drag}
-        onOpen={onOpenStop}
-      />
-    );
+    if (row.kind === 'head') return <DayHead row={row} />;
+    if (row.kind === 'foot') return <DayFoot row={row} />;
+    return <StopRow row={row} drag={drag} onOpen={onOpenStop} />;
   }
 
   return (
@@ -84,12 +77,7 @@ export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, reve
               <Notice tone="action" title={t('trips.note.ofTrip')} message={trip.note} />
             </Stack>
           }
-          ListFooterComponent={
-            <Stack gap="sm">
-              <OfflineReadiness trip={trip} />
-              <SafetyNotice />
-            </Stack>
-          }
+          ListFooterComponent={<Footer id={trip.id} startDate={trip.startDate} endDate={trip.endDate} />}
         />
       </Dragging>
       {dragged && <DragOverlay stop={dragged} fingerY={fingerY} lineY={lineY} />}

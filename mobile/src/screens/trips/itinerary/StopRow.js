@@ -4,7 +4,6 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { shallow } from 'zustand/shallow';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
 import { StopSummary } from '../../../components/StopSummary';
 import { t } from '../../../i18n';
@@ -45,31 +44,13 @@ const DragHandle = memo(function DragHandle({ drag, tripId, stopId }) {
   );
 });
 
-// A move renumbers its day twice, which leaves equal copies of the stops that it passed over.
-const showsSameStop = ({ stop: a, ...restOfA }, { stop: b, ...restOfB }) => shallow(a, b) && shallow(restOfA, restOfB);
-
-export const StopRow = memo(function StopRow({
-  stop,
-  date,
-  place,
-  event,
-  outOfOrder,
-  pending,
-  updated,
-  highlighted,
-  dragged,
-  editable,
-  drag,
-  onOpen,
-}) {
+export function StopRow({ row, drag, onOpen }) {
+  const { stop, day, place, event, outOfOrder, pending, updated, highlighted, editable } = row;
   const styles = useStyles();
   return (
     <>
       <LegInto stopId={stop.id} />
-      <Card
-        testID="stop"
-        style={[styles.card, updated && styles.updated, highlighted && styles.highlighted, dragged && styles.dragged]}
-      >
+      <Card testID="stop" style={[styles.card, updated && styles.updated, highlighted && styles.highlighted]}>
         <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !editable && styles.withoutHandle]}>
           <StopSummary stop={stop} place={place} number={stop.orderIndex + 1} noteLines={3}>
             {outOfOrder && (
@@ -77,8 +58,8 @@ export const StopRow = memo(function StopRow({
                 {t('trips.stop.outOfOrder')}
               </Meta>
             )}
-            <StopHoursMark stop={stop} date={date} />
-            <StopEventMark stop={stop} date={date} event={event} />
+            <StopHoursMark stop={stop} date={day.date} />
+            <StopEventMark stop={stop} date={day.date} event={event} />
           </StopSummary>
         </Touchable>
         {editable && <DragHandle drag={drag} tripId={stop.tripId} stopId={stop.id} />}
@@ -90,13 +71,12 @@ export const StopRow = memo(function StopRow({
       </Card>
     </>
   );
-}, showsSameStop);
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { flexDirection: 'row', padding: 0, gap: 0, marginBottom: space.sm, borderWidth: 2, borderColor: colors.card },
   highlighted: { borderColor: colors.accent },
   updated: { backgroundColor: colors.actionTint, borderColor: colors.accent },
-  dragged: { opacity: 0.35 },
   body: { flex: 1, paddingVertical: 14, paddingLeft: 14 },
   withoutHandle: { paddingRight: 14 },
   handle: { width: TARGET, alignItems: 'center', justifyContent: 'center', cursor: 'pointer' },

@@ -1,29 +1,42 @@
+import { shallow } from 'zustand/shallow';
 import { outOfOrderIds, stopsByDay } from '../../../../../domain/ordering.js';
+import { can } from '../../../../../domain/permissions.js';
 
 /**
  * The itinerary as one flat list, so that it can be virtualised: each day is a head, its stops and a foot.
- * `position` is where a stop dropped on the row's upper half goes.
+ * A row holds all that it shows. `position` is where a stop dropped on the row's upper half goes.
  */
-export function itineraryRows(trip, dayId) {
+export function itineraryRows(trip, dayId, selectedId) {
+  const editable = can(trip.role, 'edit');
   const grouped = stopsByDay(trip.days, trip.stops);
   return trip.days.flatMap((day, dayIndex) => {
     if (dayId && day.id !== dayId) return [];
     const stops = grouped.get(day.id);
     const outOfOrder = outOfOrderIds(stops);
     return [
-      { key: `head ${day.id}`, kind: 'head', day, dayIndex, stops, position: 0 },
+      { key: `head ${day.id}`, kind: 'head', trip, editable, day, dayIndex, stops, position: 0 },
       ...stops.map((stop, position) => ({
         key: stop.id,
         kind: 'stop',
         day,
         stop,
         position,
+        editable,
+        place: trip.places[stop.placeId],
+        event: trip.events?.[stop.eventId],
         outOfOrder: outOfOrder.has(stop.id),
+        pending: trip.pendingIds.has(stop.id),
+        updated: trip.updatedIds.has(stop.id),
+        highlighted: stop.id === selectedId,
       })),
-      { key: `foot ${day.id}`, kind: 'foot', day, dayIndex, stops, position: stops.length },
+      { key: `foot ${day.id}`, kind: 'foot', trip, editable, day, dayIndex, stops, position: stops.length },
     ];
   });
 }
+
+// A move renumbers its day twice, which leaves equal copies of the stops that it passed over.
+export const looksSame = ({ stop: a, ...restOfA }, { stop: b, ...restOfB }) =>
+  shallow(a, b) && shallow(restOfA, restOfB);
 
 /** The gap nearest to a finger at `y`, among measured rows. `lineY` is where to draw it. */
 export function gapAt(measured, y) {
