@@ -1,6 +1,7 @@
 // Kysely's own SQLite driver prepares every statement anew and flushes the disk for each transaction.
 // This one keeps statements, reads on a second connection, and lets concurrent transactions share a flush.
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { backgroundCheckpoints } from './sqliteCheckpoints.js';
 import { openSqliteHandle } from './sqliteHandle.js';
 import { groupCommitter } from './sqliteWriter.js';
 
@@ -14,7 +15,8 @@ class Adapter extends SqliteAdapter {
 function createDriver(file) {
   const writeHandle = openSqliteHandle(file);
   const readHandle = openSqliteHandle(file);
-  const writer = groupCommitter(writeHandle);
+  const checkpoints = backgroundCheckpoints(file);
+  const writer = groupCommitter(writeHandle, checkpoints.afterCommit);
 
   async function writeAlone(query) {
     await writer.begin();
@@ -33,7 +35,9 @@ function createDriver(file) {
     inTransaction: false,
     async executeQuery(query) {
       if (this.inTransaction) return writer.execute(query);
-      return readHandle.onlyReads(query.sql) ? readHandle.execute(query) : writeAlone(query);
+      // A commit empties every other connection's page cache, so reads use the writer's own whenever it is free.
+      const handle = writeHandle.database.inTransaction ? readHandle : writeHandle;
+      return handle.onlyReads(query.sql) ? handle.execute(query) : writeAlone(query);
     },
   });
 
@@ -56,6 +60,7 @@ function createDriver(file) {
     },
     async destroy() {
       await writer.finish();
+      await checkpoints.stop();
       readHandle.close();
       writeHandle.close();
     },

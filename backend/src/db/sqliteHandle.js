@@ -5,6 +5,14 @@ const KEPT_STATEMENT_TEXT = 200_000;
 
 const toParameter = (value) => (typeof value === 'boolean' ? Number(value) : value);
 
+/** Rows made by an object literal are several times quicker to build, copy and serialise than ones filled in a loop. */
+function rowMaker(columns) {
+  const valueAt = (i, type) =>
+    type === 'boolean' ? `values[${i}] === null ? null : values[${i}] === 1` : `values[${i}]`;
+  const fields = columns.map(({ name, type }, i) => `${JSON.stringify(name)}: ${valueAt(i, type)}`);
+  return new Function('values', `return { ${fields.join()} };`);
+}
+
 /** One SQLite connection that takes and returns booleans as PostgreSQL does. */
 export function openSqliteHandle(file) {
   const database = new Database(file);
@@ -22,26 +30,17 @@ export function openSqliteHandle(file) {
     sizeCalculation: (_entry, sql) => sql.length,
     memoMethod(sql) {
       const statement = database.prepare(sql);
-      const columns = statement.reader ? statement.raw().columns() : [];
-      return { statement, columns: columns.map(({ name, type }) => ({ name, isBoolean: type === 'boolean' })) };
+      return { statement, toRow: statement.reader && rowMaker(statement.raw().columns()) };
     },
   });
-
-  function toRow(values, columns) {
-    const row = {};
-    for (let i = 0; i < columns.length; i += 1) {
-      row[columns[i].name] = columns[i].isBoolean && values[i] !== null ? values[i] === 1 : values[i];
-    }
-    return row;
-  }
 
   return {
     database,
     onlyReads: (sql) => statements.memo(sql).statement.readonly,
     execute({ sql, parameters = [] }) {
-      const { statement, columns } = statements.memo(sql);
+      const { statement, toRow } = statements.memo(sql);
       const values = parameters.map(toParameter);
-      if (statement.reader) return { rows: statement.all(values).map((row) => toRow(row, columns)) };
+      if (statement.reader) return { rows: statement.all(values).map(toRow) };
       return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
     },
     close: () => database.close(),

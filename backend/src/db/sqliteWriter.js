@@ -8,7 +8,7 @@ const RETRY_MS = 5;
  * at the end of the event loop's turn. `commit` resolves only after that, so nothing is acknowledged
  * before it is on disk.
  */
-export function groupCommitter(handle) {
+export function groupCommitter(handle, afterCommit) {
   const run = (sql) => handle.execute({ sql });
   const waiting = [];
   let taken = false;
@@ -41,6 +41,7 @@ export function groupCommitter(handle) {
       run('commit');
       for (const member of batch) member.resolve();
       batch = null;
+      afterCommit();
     } catch (error) {
       failBatch(error);
     } finally {

@@ -13,7 +13,7 @@ import { perServer } from '../runtime.js';
 import { presentMember } from './memberView.js';
 import { presentPlace } from './placeView.js';
 
-const CACHED_CHARACTERS = 16_000_000;
+const CACHED_CHARACTERS = 6_000_000;
 
 // Each part is `async (db, trip) => fields`, and adds its feature's share of a trip.
 const parts = await collectDefaults(new URL('tripParts/', import.meta.url), '.part.js');
