@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { distanceM } from '../../../../domain/geo.js';
 import { foldText } from '../../../../domain/text.js';
 import { cityCandidates, entryCandidates, placeCandidates } from './candidates.js';
@@ -67,9 +68,12 @@ export async function rankedMatches(server, text, { near, userId, typing, limit 
     [...found.values()].some((one) => one.isComplete && one.score >= minScore && !isShopAtAddress(one));
 
   async function look(wholeNames, withTypos) {
-    const places = await placeCandidates(server.db, { terms, near, userId, withTypos });
-    const entries = await entryCandidates(server, { termSets: [terms], wholeNames, near, withTypos });
-    rank([...places, ...entries], withTypos);
+    const sources = await Promise.all([
+      placeCandidates(server.db, { terms, near, userId, withTypos }),
+      // Reading a region's file holds this thread, so PostgreSQL is sent its question first and works meanwhile.
+      nextTurn().then(() => entryCandidates(server, { termSets: [terms], wholeNames, near, withTypos })),
+    ]);
+    rank(sources.flat(), withTypos);
   }
 
   rank(cityCandidates(text), false);
