@@ -5,10 +5,11 @@ import fc from 'fast-check';
 import { distanceM } from '../../domain/geo.js';
 import { inChunks } from '../src/db/columns.js';
 import { searchListings, toListingRow } from '../src/models/listings.js';
+import { recountSpot, spotOf } from '../src/models/listingSpots.js';
 import { startApi } from './support/api.js';
 
 const SEED = 100;
-const degrees = (bound) => fc.integer({ min: -bound * 1000, max: bound * 1000 }).map((n) => n / 1000);
+const degrees = (bound) => fc.integer({ min: -bound * 20, max: bound * 20 }).map((n) => n / 20);
 const position = fc.record({ lat: degrees(89), lng: degrees(179) });
 const [crowded, ...scattered] = fc.sample(position, { seed: SEED, numRuns: 40, unbiased: true });
 
@@ -31,6 +32,7 @@ async function insertListings(db, listings) {
   };
   for (const [table, toRows] of Object.entries(tables))
     for (const chunk of inChunks(listings)) await db.insertInto(table).values(chunk.flatMap(toRows)).execute();
+  for (const point of [crowded, ...scattered]) await recountSpot(db, spotOf(point));
 }
 
 function plainSearch(listings, { words, tag, minDays, sort, near }) {

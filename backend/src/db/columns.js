@@ -29,6 +29,9 @@ export const addIndex = (db, table, columns, { unique = false } = {}) => {
   return (unique ? index.unique() : index).execute();
 };
 
+/** `id` is among a subquery's few results. Left to join them, PostgreSQL may read the whole table. */
+export const idAmong = (db, subquery) => (isPostgres(db) ? sql`id = any(array${subquery})` : sql`id in ${subquery}`);
+
 /** Splits rows so that one statement stays under both databases' limits on parameters. */
 export function* inChunks(items, size = 500) {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);

@@ -1,6 +1,6 @@
 // The text index of public places: one row for each word of a name.
 import { sql } from 'kysely';
-import { inChunks, isPostgres } from '../db/columns.js';
+import { idAmong, inChunks, isPostgres } from '../db/columns.js';
 import { wordsOf } from '../services/search/words.js';
 import { notMutedBy } from './mutes.js';
 
@@ -51,11 +51,10 @@ export function findPlacesByWords(db, { terms, near, limit, userId }) {
     select "placeId" from (${sql.join(hits, sql` union all `)}) as hits group by "placeId"
     order by count(distinct term) desc, min(abs(lat - ${lat}) + abs(lng - ${lng}) * ${Math.cos((lat * Math.PI) / 180)})
     limit ${limit})`;
-  // Left to join, PostgreSQL may read every place.
   return db
     .selectFrom('places')
     .selectAll()
-    .where(isPostgres(db) ? sql`id = any(array${best})` : sql`id in ${best}`)
+    .where(idAmong(db, best))
     .where('source', '!=', 'user')
     .where('hidden', '=', false)
     .$if(Boolean(userId), (query) => query.where(notMutedBy(userId, 'places.createdBy')))
