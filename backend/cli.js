@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import dotenv from 'dotenv';
 import { collectDefaults } from './src/config/discover.js';
 import { readSettings } from './src/config/settings.js';
+import { isStorageOutage } from './src/db/outages.js';
 import { OperatorError } from './src/http/errors.js';
 import { openServer } from './src/runtime.js';
 
@@ -44,6 +45,7 @@ async function main(words) {
 }
 
 await main(process.argv.slice(2)).catch((error) => {
-  console.error(error instanceof OperatorError ? error.message : error);
+  // A system call's message names the file and the cause, so its stack adds nothing.
+  console.error(error instanceof OperatorError || error.syscall || isStorageOutage(error) ? error.message : error);
   process.exitCode = 1;
 });

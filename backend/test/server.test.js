@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import pino from 'pino';
@@ -10,6 +10,7 @@ import { seedSamples } from '../src/seed/samples.js';
 import { createTrip, PASSWORD, startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
 import { CLI } from './support/process.js';
+import { createSandbox } from './support/sandbox.js';
 
 const admin = (env, ...words) =>
   spawnSync(process.execPath, [CLI, ...words], { env: { ...process.env, ...env }, encoding: 'utf8' });
@@ -18,6 +19,16 @@ test('bad settings stop the start and are each named', () => {
   const { status, stderr } = admin({ PORT: 'eighty', DATABASE_URL: 'mysql://x', PUBLIC_URL: 'trips' }, 'serve');
   assert.equal(status, 1);
   for (const name of ['PORT', 'DATABASE_URL', 'PUBLIC_URL']) assert.match(stderr, new RegExp(`${name}: must`));
+});
+
+test('storage that cannot be used stops the start with one line', async (t) => {
+  const { env, remove } = await createSandbox();
+  t.after(remove);
+  const damaged = path.join(env.DATA_DIR, 'planner.sqlite');
+  writeFileSync(damaged, 'This is not a database, but it is long enough to be read as one.');
+  const DATABASE_URL = env.DATABASE_URL ? `${env.DATABASE_URL}_missing` : '';
+  assert.match(admin({ ...env, DATABASE_URL }, 'serve').stderr, /^The database cannot be used: .*\n$/);
+  assert.match(admin({ ...env, DATA_DIR: damaged }, 'serve').stderr, /^EEXIST.*planner.sqlite'\n$/);
 });
 
 test('settings are read as people type them, and a doubtful one is refused', () => {

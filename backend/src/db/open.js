@@ -13,7 +13,18 @@ const PLAN_FOR_SHORT_QUERIES = CompiledQuery.raw(
   'set random_page_cost = 1.1; set jit = off; set max_parallel_workers_per_gather = 0',
 );
 
-async function postgresDialect(connectionString, log) {
+const SILENCE_MS = 15_000;
+
+/** A cut cable closes no socket, so a connection that is in use and hears nothing is dropped. */
+function dropSilentConnections(pool) {
+  const hangUp = function () {
+    this.destroy(Object.assign(new Error('The database stopped answering.'), { code: 'ETIMEDOUT' }));
+  };
+  pool.on('acquire', (client) => client.connection.stream.setTimeout(SILENCE_MS, hangUp));
+  pool.on('release', (_error, client) => client.connection.stream.setTimeout(0, hangUp));
+}
+
+async function postgresPool(connectionString, log) {
   const { default: pg } = await import('pg');
   const types = new pg.TypeOverrides();
   // Counts arrive as text by default.
@@ -22,31 +33,38 @@ async function postgresDialect(connectionString, log) {
   // Without listeners, a dropped connection would end the process. The query in flight fails by itself.
   pool.on('error', (error) => log.warn({ code: error.code }, 'database connection lost'));
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new PostgresDialect({
-    pool,
-    onCreateConnection: (connection) => connection.executeQuery(PLAN_FOR_SHORT_QUERIES),
-  });
+  return pool;
 }
+
+const postgresDialect = (pool) =>
+  new PostgresDialect({ pool, onCreateConnection: (connection) => connection.executeQuery(PLAN_FOR_SHORT_QUERIES) });
 
 async function migrate(db) {
   const files = await importFolder(new URL('../migrations/', import.meta.url), '.js');
   const provider = { getMigrations: async () => Object.fromEntries(files.map(({ name, module }) => [name, module])) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
   if (error) throw error;
 }
 
+function explain(error) {
+  if (isStorageOutage(error)) return `The database cannot be reached: ${error.message || error.code}`;
+  if (error.message.startsWith('corrupted migrations')) return 'The database was last used by a newer release.';
+  // A wrong password, a missing database, no rights in it, or a damaged file.
+  if (/^(28|3D|42501|SQLITE_(NOTADB|CORRUPT))/.test(error.code)) return `The database cannot be used: ${error.message}`;
+  return undefined;
+}
+
 export async function openDatabase(settings, log) {
-  const dialect = settings.databaseUrl
-    ? await postgresDialect(settings.databaseUrl, log)
-    : sqliteDialect(sqliteFile(settings));
-  const db = new Kysely({ dialect });
+  const pool = settings.databaseUrl && (await postgresPool(settings.databaseUrl, log));
+  let db;
   try {
+    db = new Kysely({ dialect: pool ? postgresDialect(pool) : sqliteDialect(sqliteFile(settings)) });
     await migrate(db);
   } catch (error) {
-    await db.destroy();
-    throw isStorageOutage(error)
-      ? new OperatorError(`The database cannot be reached: ${error.message || error.code}`)
-      : error;
+    await db?.destroy();
+    throw explain(error) ? new OperatorError(explain(error)) : error;
   }
+  // Only now, since a migration can rightly take long.
+  if (pool) dropSilentConnections(pool);
   return db;
 }
