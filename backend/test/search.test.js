@@ -137,6 +137,7 @@ test('abbreviations and house letters match, the nearer namesake leads, and a li
     { id: 102, step: 2, 'addr:street': 'Main Street', 'addr:housenumber': '120' },
     { id: 103, step: 3, 'addr:street': 'Hauptstraße', 'addr:housenumber': '7a' },
     { id: 104, step: 9, name: 'Krone', 'diet:gluten_free': 'yes' },
+    { id: 105, step: 2, 'addr:street': 'Main Street', 'addr:housenumber': '1-2' },
   ]);
   await addRegion(api.server, { name: 'village', source });
   const firstName = async (text) => (await search(user, text, alongRoad(2)))[0].name;

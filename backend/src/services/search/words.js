@@ -21,8 +21,8 @@ export const wordsOf = (text) =>
     .split(' ')
     .filter(Boolean);
 
-/** A whole name without its spaces, so that "Haupt Straße" finds "Hauptstraße". */
-export const compact = (words) => words.join('');
+/** A whole name without its spaces, so that "Haupt Straße" finds "Hauptstraße". House "1-3" is not house "13". */
+export const compact = (words) => words.join(' ').replace(/(?<!\d) | (?!\d)/g, '');
 
 /** The word, its abbreviations and what it abbreviates. */
 export function synonymsOf(word) {
