@@ -15,8 +15,10 @@ import { Text } from './Text';
 
 const NO_LISTING = { gfLevel: 'unknown' };
 
-export const stopKicker = (stop) =>
-  [stop.time, stop.activity, t(`common.stopTypes.${stop.type}`)].filter(Boolean).join(' · ');
+export function stopKicker({ time, activity, type }) {
+  const typeAddsNothing = activity && (type === 'activity' || type === 'other');
+  return [time, activity, !typeAddsNothing && t(`common.stopTypes.${type}`)].filter(Boolean).join(' · ');
+}
 
 /** A stop's claim: its place's, or for food with no place, that it has none. */
 export function StopListing({ stop, place }) {
