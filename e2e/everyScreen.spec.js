@@ -1,115 +1,278 @@
-// Set SCREENSHOTS to a folder to keep a picture of each screen.
+// Set SCREENSHOTS to a folder to keep a picture of each view in each look.
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
-import { HOUR_MS, toInstant } from '../domain/dates.js';
+import { addVisitedStop, uploadPhoto } from '../backend/test/support/media.js';
+import { report } from '../backend/test/support/moderation.js';
+import { addPlace } from '../backend/test/support/places.js';
 import { stopFieldsFromPlace } from '../domain/stops.js';
 import { addStop, button, createTrip, expect, field, inDays, ROME, test } from './support/fixtures.js';
-import { expectItinerary, stopRow } from './support/itinerary.js';
+import { expectItinerary, mapPins, stopRow } from './support/itinerary.js';
+import { attachPhoto } from './support/photos.js';
 
-const LOOKS = [
-  { colorScheme: 'light', viewport: { width: 390, height: 844 } },
-  { colorScheme: 'dark', viewport: { width: 320, height: 640 } },
-  { colorScheme: 'light', viewport: { width: 1280, height: 800 } },
+const SIZES = [
+  { width: 390, height: 844 },
+  { width: 320, height: 640 },
+  { width: 1280, height: 800 },
 ];
+const SCHEMES = ['light', 'dark'];
+const SCREENS_FOLDER = 'mobile/src/screens';
 
-/** An account with something on every screen, and each screen's address. */
+/** An owner with something on every screen, and the ids that the addresses below name. */
 async function furnish(account) {
-  const [owner, other] = [await account('Trip owner', { plus: true }), await account('Companion')];
+  const [owner, other] = [await account('Maria Rossi', { plus: true }), await account('Tom')];
   const trip = await createTrip(owner, { startDate: inDays(20), endDate: inDays(22) });
   const { items: places } = await owner.get('/places/suggestions', { near: '41.8986,12.4769' });
-  await addStop(owner, trip, 0, {
-    type: 'activity',
-    title: 'Pantheon',
-    lat: 41.8986,
-    lng: 12.4769,
-    time: '10:30',
-    activity: 'Guided tour',
-  });
-  const stop = await addStop(owner, trip, 0, {
-    ...stopFieldsFromPlace(places[0]),
-    time: '13:00',
-    note: 'Ask about the fryer',
-    visited: true,
-  });
+  const sight = (title, lat, lng) => ({ type: 'activity', title, lat, lng });
+  await addStop(owner, trip, 0, { ...sight('Pantheon', 41.8986, 12.4769), time: '10:30', activity: 'Guided tour' });
+  const lunch = { ...stopFieldsFromPlace(places[0]), time: '13:00', note: 'Ask about the fryer' };
+  const stop = await addVisitedStop(owner, trip, lunch);
   await addStop(owner, trip, 0, { ...stopFieldsFromPlace(places[1]), time: '20:00' });
+  await addStop(owner, trip, 1, sight('Colosseum', 41.8902, 12.4922));
+  await addStop(owner, trip, 1, sight('Villa Borghese', 41.9142, 12.4923));
+  await addStop(owner, trip, 1, sight('Roman Forum', 41.8925, 12.4853));
+
+  const invite = () => owner.post(`/trips/${trip.id}/invites`, { role: 'editor' });
+  await other.post(`/invites/${(await invite()).inviteCode}/accept`);
   await owner.post('/saved-places', { placeId: places[0].id });
   await owner.post('/wishlist', ROME);
-  const where = {
-    lat: 41.9,
-    lng: 12.5,
-    startsAt: toInstant(Date.now() + 500 * HOUR_MS),
-    endsAt: toInstant(Date.now() + 503 * HOUR_MS),
+  const where = { lat: 41.9, lng: 12.5, startsAt: `${inDays(21)}T09:00:00Z`, endsAt: `${inDays(21)}T16:00:00Z` };
+  const ids = {
+    trip: trip.id,
+    stop: stop.id,
+    place: places[0].id,
+    city: ROME.cityId,
+    photo: (await uploadPhoto(owner, stop)).id,
+    event: (await other.post('/events', { ...where, title: 'Sample: baking fair', venueName: 'Market hall' })).id,
+    truck: (await other.post('/truck-stops', { ...where, truckName: 'Sample: arepa van' })).id,
+    published: (await owner.post(`/trips/${trip.id}/publish`)).id,
+    code: (await invite()).inviteCode,
+    stops: encodeURIComponent(JSON.stringify([sight('Trevi Fountain', 41.9009, 12.4833)])),
   };
-  const event = await other.post('/events', { ...where, title: 'Sample: baking fair', venueName: 'Market hall' });
-  const truck = await other.post('/truck-stops', { ...where, truckName: 'Sample: arepa van' });
-  const published = await owner.post(`/trips/${trip.id}/publish`);
-  const { inviteCode } = await owner.post(`/trips/${trip.id}/invites`, { role: 'editor' });
-
-  const ofTrip = [
-    '',
-    '/add',
-    `/stop?stopId=${stop.id}`,
-    '/note',
-    '/members',
-    '/history',
-    '/publish',
-    '/dining-card',
-    '/calendar',
-    '/photos',
-    '/poster',
-    '/reel',
-  ];
-  const signedIn = [
-    ...['/', '/trip-editor', ...ofTrip.map((screen) => `/trips/${trip.id}${screen}`)],
-    ...['/explore', `/places/${places[0].id}`, `/truck-stops/${truck.id}`, '/saved', '/submit', '/community'],
-    ...['/alerts', '/alert-settings', '/follow', `/cities/${ROME.cityId}`, `/events/${event.id}`, '/event-editor'],
-    ...[
-      '/profile',
-      '/profile/name',
-      '/profile/password',
-      '/profile/credits',
-      '/hidden-contributors',
-      `/report/place/${places[0].id}`,
-      '/join',
-      '/plus',
-      '/delete-account',
-    ],
-  ];
-  return [
-    [owner, signedIn],
-    [null, ['/sign-in', '/register', `/join/${inviteCode}`, `/community/${published.id}`]],
-  ];
+  return { owner, other, ids };
 }
 
-async function problemsOn(page, address) {
+const press = (name) => (page) => button(page, name).first().click();
+const openSheet = (name) => (page) => press(name)(page).then(() => expect(page.getByRole('dialog')).toBeVisible());
+
+async function selectPin(page) {
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await mapPins(page).nth(1).click();
+  await expect(page.getByTestId('pin-card')).toBeVisible();
+}
+
+async function openStop(page) {
+  await stopRow(page, 'Ask about the fryer').getByRole('button').first().click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+}
+
+async function askToDelete(page) {
+  await press('Trip menu')(page);
+  await press('Delete trip')(page);
+  await expect(button(page, 'Cancel')).toBeVisible();
+}
+
+async function keepPhotoOfDeletedTrip(page, { owner }) {
+  const trip = await createTrip(owner);
+  await addVisitedStop(owner, trip);
+  await page.goto(`/trips/${trip.id}`);
+  await stopRow(page, 'Trattoria').getByRole('button').first().click();
+  await attachPhoto(page);
+  await expect(button(page, /On this device only/)).toBeVisible();
+  await page.goto('/profile');
+  await owner.delete(`/trips/${trip.id}`);
+  await page.goto('/');
+  await press('Save or delete them')(page);
+  await expect(button(page, 'Save all')).toBeVisible();
+}
+
+const VISITORS = {
+  owner: ({ owner }) => owner,
+  stranger: () => null,
+  newcomer: (_world, { account }) => account('Sam'),
+  async moderator({ owner, other }, { server }) {
+    const place = await addPlace(owner, { name: 'Sample: corner deli', lat: -54.8, lng: -68.3 });
+    await report(other, { targetType: 'place', targetId: place.id });
+    execFileSync(process.execPath, ['backend/cli.js', 'moderator', other.email], {
+      env: { ...process.env, ...server.env },
+    });
+    return { ...other, user: await other.get('/me') };
+  },
+};
+
+/** Each row is a route's name (with `-state` for another view of it), its address, and any step to take there. */
+const TOURS = [
+  {
+    name: 'a trip',
+    visitor: 'owner',
+    views: [
+      ['Trips', '/'],
+      ['Trip', '/trips/:trip'],
+      ['Trip-map', '/trips/:trip', selectPin],
+      ['Trip-stop', '/trips/:trip', openStop],
+      ['Trip-menu', '/trips/:trip', openSheet('Trip menu')],
+      ['Trip-meal', '/trips/:trip', openSheet(/^Breakfast on/)],
+      ['Trip-delete', '/trips/:trip', askToDelete],
+    ],
+  },
+  {
+    name: 'planning together',
+    visitor: 'owner',
+    views: [
+      ['TripEditor', '/trip-editor'],
+      ['AddStop', '/trips/:trip/add'],
+      ['StopEditor', '/trips/:trip/stop?stopId=:stop'],
+      ['NoteEditor', '/trips/:trip/note'],
+      ['AddToTrip', '/add-to-trip?stops=:stops'],
+      ['DiningCard', '/trips/:trip/dining-card'],
+      ['CalendarImport', '/trips/:trip/calendar'],
+      ['Members', '/trips/:trip/members'],
+      ['Members-invite', '/trips/:trip/members', openSheet(/, Pending/)],
+      ['Members-member', '/trips/:trip/members', openSheet(/^Tom, /)],
+      ['History', '/trips/:trip/history'],
+    ],
+  },
+  {
+    name: 'publishing and photos',
+    visitor: 'owner',
+    views: [
+      ['Publish', '/trips/:trip/publish'],
+      ['Community', '/community'],
+      ['CommunityTrip-copy', '/community/:published', openSheet('Copy to my trips')],
+      ['Photos', '/trips/:trip/photos'],
+      ['Photo', '/trips/:trip/photos/:photo'],
+      ['Poster', '/trips/:trip/poster'],
+      ['Reel', '/trips/:trip/reel'],
+      ['KeptPhotos', '/kept-photos', keepPhotoOfDeletedTrip],
+    ],
+  },
+  {
+    name: 'exploring and alerts',
+    visitor: 'owner',
+    views: [
+      ['Explore', '/explore'],
+      ['Explore-map', '/explore', press('Map')],
+      ['Place', '/places/:place'],
+      ['TruckStop', '/truck-stops/:truck'],
+      ['SavedPlaces', '/saved'],
+      ['SubmitPlace', '/submit'],
+      ['Alerts', '/alerts'],
+      ['AlertSettings', '/alert-settings'],
+      ['FollowCity', '/follow'],
+      ['City', '/cities/:city'],
+      ['Event', '/events/:event'],
+      ['EventEditor', '/event-editor'],
+    ],
+  },
+  {
+    name: 'a new account',
+    visitor: 'newcomer',
+    views: [
+      ['Trips-empty', '/'],
+      ['Alerts-empty', '/alerts'],
+      ['Join', '/join'],
+      ['Profile', '/profile'],
+      ['Paywall', '/plus'],
+      ['ChangeName', '/profile/name'],
+      ['ChangePassword', '/profile/password'],
+      ['Credits', '/profile/credits'],
+      ['HiddenContributors', '/hidden-contributors'],
+      ['Report', '/report/place/:place'],
+      ['DeleteAccount', '/delete-account'],
+    ],
+  },
+  {
+    name: 'signed out',
+    visitor: 'stranger',
+    views: [
+      ['SignIn', '/sign-in'],
+      ['Register', '/register'],
+      ['Join-invited', '/join/:code'],
+      ['CommunityTrip', '/community/:published'],
+    ],
+  },
+  { name: 'moderating', visitor: 'moderator', views: [['Moderation', '/moderation']] },
+];
+
+/** Runs in the page. Gives the text that sticks out of the window, or is cut short where it names the screen. */
+function misfits() {
+  const scrollsSideways = (node) =>
+    node && (/auto|scroll/.test(getComputedStyle(node).overflowX) || scrollsSideways(node.parentElement));
+  const isCut = (node) => node.scrollWidth > node.clientWidth + 1 || node.scrollHeight > node.clientHeight + 2;
+  const sticksOut = (node) => node.getBoundingClientRect().right > window.innerWidth + 1 && !scrollsSideways(node);
+  const found = [...document.querySelectorAll('[dir=auto]')].filter(
+    (node) =>
+      node.checkVisibility({ visibilityProperty: true }) &&
+      (sticksOut(node) || (node.closest('[data-testid=page-heading]') && isCut(node))),
+  );
+  if (document.documentElement.scrollWidth > window.innerWidth) found.push(document.documentElement);
+  return found.map((node) => `does not fit: ${node.textContent.slice(0, 60)}`);
+}
+
+async function settle(page) {
+  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const problems = violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`);
-  if (await page.evaluate(() => document.documentElement.scrollWidth > window.innerWidth))
-    problems.push('wider than the window');
-  // An address that matches no screen falls back to the first one.
-  if (new URL(page.url()).pathname !== address.split('?')[0]) problems.push('did not open');
-  return problems.map((problem) => `${address}: ${problem}`);
 }
 
-for (const look of LOOKS) {
-  const name = `${look.colorScheme}-${look.viewport.width}`;
-  test(`every screen opens, fits and passes an axe scan: ${name}`, async ({ phone, account }) => {
-    test.setTimeout(400_000);
-    const problems = [];
-    let count = 0;
-    for (const [user, addresses] of await furnish(account)) {
-      const page = await phone(user, '/', look);
-      for (const address of addresses) {
-        await page.goto(address);
-        problems.push(...(await problemsOn(page, address)));
-        if (process.env.SCREENSHOTS)
-          await page.screenshot({
-            path: `${process.env.SCREENSHOTS}/${name}-${String((count += 1)).padStart(2, '0')}.png`,
-          });
+/** Putting axe into a page costs more than a scan, so later scans use the first one's copy and leave out the map. */
+async function seriousFaults(page, isFirstScan) {
+  const axe = new AxeBuilder({ page, axeSource: isFirstScan ? undefined : ';' });
+  const { violations } = await axe
+    .setLegacyMode()
+    .options({ iframes: isFirstScan, resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`);
+}
+
+async function problemsInEveryLook(page, name) {
+  const problems = [];
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    for (const colorScheme of SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await settle(page);
+      const look = `${name}.${colorScheme}-${size.width}`;
+      const isFirstScan = size === SIZES[0] && colorScheme === SCHEMES[0];
+      const found = [...(await seriousFaults(page, isFirstScan)), ...(await page.evaluate(misfits))];
+      problems.push(...found.map((problem) => `${look}: ${problem}`));
+      if (process.env.SCREENSHOTS) {
+        // Sheets and map tiles are still moving after a resize.
+        await page.waitForTimeout(500);
+        await page.screenshot({ path: `${process.env.SCREENSHOTS}/${look}.png` });
       }
+    }
+  }
+  return problems;
+}
+
+test('every route is on a tour', () => {
+  const routes = readdirSync(SCREENS_FOLDER, { recursive: true })
+    .filter((file) => file.endsWith('routes.js'))
+    .flatMap((file) => [...readFileSync(`${SCREENS_FOLDER}/${file}`, 'utf8').matchAll(/\bname: '(\w+)'/g)])
+    .map(([, name]) => name);
+  const toured = TOURS.flatMap(({ views }) => views.map(([name]) => name.split('-')[0]));
+  expect(new Set(toured)).toEqual(new Set(routes));
+});
+
+for (const { name: tour, visitor, views } of TOURS) {
+  test(`screens fit and pass axe, light and dark, at three widths: ${tour}`, async ({ phone, account, server }) => {
+    test.setTimeout(60_000 * (views.length + 1));
+    const world = await furnish(account);
+    const page = await phone(await VISITORS[visitor](world, { account, server }));
+    const problems = [];
+    for (const [name, pattern, step] of views) {
+      const address = pattern.replace(/:(\w+)/g, (_match, key) => world.ids[key]);
+      await page.setViewportSize(SIZES[0]);
+      await page.emulateMedia({ colorScheme: SCHEMES[0] });
+      await page.goto(address);
+      await settle(page);
+      await step?.(page, world);
+      problems.push(...(await problemsInEveryLook(page, name)));
+      // An address that matches no screen falls back to the first one.
+      expect(new URL(page.url()).pathname, name).toBe(address.split('?')[0]);
     }
     expect(problems).toEqual([]);
   });

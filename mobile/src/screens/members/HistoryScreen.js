@@ -21,6 +21,7 @@ function Changes({ trip }) {
 
   return (
     <FlatList
+      tabIndex={0}
       data={history.data}
       extraData={trip}
       keyExtractor={({ revision, kind, targetId }) => `${revision} ${kind} ${targetId}`}
