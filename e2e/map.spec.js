@@ -18,9 +18,9 @@ const mapOf = (page) => page.locator('iframe:visible').contentFrame();
 const pin = (page, name) => mapOf(page).getByRole('button', { name, exact: true });
 const openMap = (page) => page.getByRole('tab', { name: 'Map' }).click();
 
-const pixelsOf = (page, color) =>
+const pixelsOf = (page, color, within = '#map') =>
   mapOf(page)
-    .locator('canvas')
+    .locator(`${within} canvas`)
     .evaluateAll((canvases, wanted) => {
       let count = 0;
       for (const canvas of canvases.filter(({ width }) => width > 0)) {
@@ -54,6 +54,35 @@ test('a title with quotes and tags shows as typed, and a map with no streets say
   await expect(page.getByTestId('pin-card')).toContainText(title);
   await expect(mapOf(page).getByText('No street map for this area')).toBeVisible();
   await expect(mapOf(page).getByText(/© OpenStreetMap contributors/)).toBeVisible();
+});
+
+test('with no streets, rings measure from the chosen stop, and a small map shows the coast', async ({
+  phone,
+  account,
+}) => {
+  const owner = await account();
+  const trip = await tripWith(owner, {}, [
+    { title: 'Pantheon', ...PANTHEON },
+    { title: 'Colosseum', lat: 41.8902, lng: 12.4922 },
+  ]);
+  const page = await phone(owner, `/trips/${trip.id}`, { viewport: { width: 1280, height: 800 } });
+  await expect.poll(() => pixelsOf(page, WATER, '#locator')).toBeGreaterThan(1000);
+  await expect(mapOf(page).locator('.ring-size')).toHaveText(['250 m', '500 m', '750 m', '1 km']);
+
+  const middleOf = async (locator) => locator.boundingBox().then((box) => box.x + box.width / 2);
+  const offCentre = async (name) =>
+    Math.abs((await middleOf(mapOf(page).locator('.ring').first())) - (await middleOf(pin(page, name))));
+  await expect.poll(() => offCentre('1. Pantheon')).toBeLessThan(3);
+  await pin(page, '2. Colosseum').click();
+  await expect.poll(() => offCentre('2. Colosseum')).toBeLessThan(3);
+});
+
+test('a lone pin with no streets is shown among the towns around it', async ({ phone, account }) => {
+  const owner = await account();
+  const trip = await tripWith(owner, {}, [{ title: 'Pantheon', ...PANTHEON }]);
+  const page = await phone(owner, `/trips/${trip.id}`);
+  await openMap(page);
+  await expect(mapOf(page).locator('.leaflet-control-scale')).toHaveText('3 km');
 });
 
 test('stops at one address can each be tapped, or reached by keyboard', async ({ phone, account }) => {
@@ -105,6 +134,7 @@ test('the Helsinki trip’s street map works offline, though it was never opened
   await openMap(page);
   await expect(mapPins(page)).toHaveCount(2);
   await expect.poll(() => pixelsOf(page, BUILDING)).toBeGreaterThan(30_000);
+  await expect(mapOf(page).locator('.ring')).toHaveCount(0);
   await expect(mapOf(page).getByRole('status')).toBeEmpty();
 });
 

@@ -1,14 +1,8 @@
-import { leafletLayer, TileCache, View } from 'protomaps-leaflet';
 import { STREET_MAX_ZOOM, tileKey, tilesInBox } from '../../domain/tiles.js';
-import { labelRules } from './labelRules.js';
-import { paintRules } from './paintRules.js';
+import { addGround, ZOOM_OFFSET } from './ground.js';
 import { canGetTile, STREET_ZOOM, tileSource } from './tileSource.js';
 
-// Tiles are drawn 512 pixels wide, so their zoom is one less than the map's.
-const TILE_PIXELS = 512;
-const ZOOM_OFFSET = 1;
 const RETRY_MS = 10_000;
-const MAX_PIXEL_RATIO = 2;
 
 /** The ground under the pins. `onDetail` hears `streets`, `none`, `unreachable`, or `wide` where no streets are due. */
 export function createBasemap(map, onDetail) {
@@ -38,18 +32,7 @@ export function createBasemap(map, onDetail) {
       reportDetail();
     });
     layer?.remove();
-    layer = leafletLayer({
-      sources: {},
-      paintRules: paintRules(palette),
-      labelRules: labelRules(palette),
-      backgroundColor: palette.land,
-      devicePixelRatio: Math.min(MAX_PIXEL_RATIO, Math.ceil(window.devicePixelRatio)),
-      maxZoom: map.getMaxZoom(),
-      updateWhenIdle: false,
-      updateWhenZooming: false,
-    });
-    layer.views.set('', new View(new TileCache(source, TILE_PIXELS), STREET_MAX_ZOOM, ZOOM_OFFSET));
-    layer.addTo(map);
+    layer = addGround(map, source, palette);
   }
 
   // Sharpens the map by itself once the connection is back.

@@ -1,11 +1,12 @@
 import L from 'leaflet';
 import { gathered, nearestCopy } from './longitudes.js';
+import { STREET_ZOOM } from './tileSource.js';
 
 const WORLD_VIEW = { lat: 30, lng: 5, zoom: 2 };
 const TOWN_ZOOM = 13;
 const CLOSEST_FIT = 16;
-// A pin stands above its position, so the top needs more room.
-const MARGIN = { side: 26, besideZoomButtons: 76, top: 56, bottom: 30 };
+// A pin stands above its position. Below it are its caption and the map's credit.
+const MARGIN = { side: 28, besideZoomButtons: 76, top: 56, bottom: 64 };
 const LEAST_OPEN_HEIGHT = 60;
 
 /** Decides what the map looks at, and tells `onViewChange` what that came to be. */
@@ -30,7 +31,8 @@ export function createCamera(map, onViewChange) {
 
   function boundsToFit({ pins, lines, circle }) {
     if (circle) return L.latLng(circle).toBounds(circle.radiusM * 2);
-    const points = [...pins.map(({ lat, lng }) => [lat, lng]), ...lines.flatMap((line) => line.points)];
+    const fitted = pins.filter(({ outlier }) => !outlier);
+    const points = [...fitted.map(({ lat, lng }) => [lat, lng]), ...lines.flatMap((line) => line.points)];
     return points.length > 0 ? L.latLngBounds(gathered(points)) : undefined;
   }
 
@@ -77,6 +79,11 @@ export function createCamera(map, onViewChange) {
 
   return {
     fit,
+    /** Close up, a lone pin with no streets stands on nothing, so the view widens to the towns around it. */
+    showStreetless(isStreetless) {
+      if (isStreetless && !hasUserMoved && state.pins.length === 1 && !state.circle && map.getZoom() > STREET_ZOOM)
+        map.setZoomAround(state.pins[0], STREET_ZOOM, { animate: false });
+    },
     show(next) {
       const before = state;
       state = next;

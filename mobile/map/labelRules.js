@@ -6,13 +6,14 @@ const LANDMARKS = new Set(
   'aerodrome station museum attraction theatre townhall university stadium marketplace'.split(' '),
 );
 
-// Font sizes by population rank. Each is a rule of its own, so that a city displaces its suburb from another tile.
-const TOWN_SIZES = [
-  [14, 15],
-  [13, 14],
-  [12, 14],
-  [10, 13],
-  [0, 12],
+const CITY_RANK = 12;
+// Fonts by population rank. Each is a rule of its own, so that a city displaces its suburb from another tile.
+const TOWN_FONTS = [
+  [14, '700 14px'],
+  [13, '700 13px'],
+  [12, '600 13px'],
+  [10, '500 12px'],
+  [0, '500 11px'],
 ];
 
 /** In order of precedence: an earlier label keeps its place. */
@@ -40,12 +41,12 @@ export function labelRules(palette) {
   const water = { fill: palette.waterLabel, font: `italic 500 11px ${FONT}` };
 
   return [
-    ...TOWN_SIZES.map(([least, size], i) =>
+    ...TOWN_FONTS.map(([least, font], i) =>
       pointLabel(
         'places',
-        { fill: palette.town, font: `700 ${size}px ${FONT}` },
+        { fill: least >= CITY_RANK ? palette.town : palette.label, font: `${font} ${FONT}` },
         ({ kind, population_rank: rank = 0 }) =>
-          kind === 'locality' && rank >= least && rank < (TOWN_SIZES[i - 1]?.[0] ?? Infinity),
+          kind === 'locality' && rank >= least && rank < (TOWN_FONTS[i - 1]?.[0] ?? Infinity),
       ),
     ),
     pointLabel(

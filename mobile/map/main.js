@@ -4,8 +4,10 @@ import { createBasemap } from './basemap.js';
 import { createCamera } from './camera.js';
 import { createControls } from './controls.js';
 import { listen, tell } from './host.js';
+import { createLocator } from './locator.js';
 import { PALETTES } from './palette.js';
 import { createPins } from './pins.js';
+import { createRings } from './rings.js';
 import { createShapes } from './shapes.js';
 
 const isStill = window.matchMedia('(prefers-reduced-motion: reduce)').matches;
@@ -23,9 +25,14 @@ const map = L.map('map', {
 
 const camera = createCamera(map, (view) => tell({ type: 'viewChange', view }));
 const controls = createControls(map, { onFit: camera.fit });
-const basemap = createBasemap(map, controls.showDetail);
 const shapes = createShapes(map);
 const pins = createPins(map, (id) => tell({ type: 'pinPress', id }));
+const rings = createRings(map);
+const locator = createLocator(map);
+const basemap = createBasemap(map, (detail) => {
+  controls.showDetail(detail);
+  for (const part of [camera, rings, locator]) part.showStreetless(detail === 'none' || detail === 'unreachable');
+});
 
 map.on('click', ({ latlng }) => {
   const { lat, lng } = latlng.wrap();
@@ -36,7 +43,7 @@ listen({
   show({ state }) {
     const palette = PALETTES[state.dark ? 'dark' : 'light'];
     for (const [name, color] of Object.entries(palette)) document.body.style.setProperty(`--${name}`, color);
-    for (const part of [controls, camera, shapes, pins]) part.show(state);
-    basemap.setPalette(palette);
+    for (const part of [controls, camera, shapes, pins, rings]) part.show(state);
+    for (const part of [locator, basemap]) part.setPalette(palette);
   },
 });

@@ -127,6 +127,12 @@ button svg {
   box-shadow: 0 2px 8px #0004;
   pointer-events: none;
 }
+[data-edge='left'] .title {
+  left: 0;
+}
+[data-edge='right'] .title {
+  right: 0;
+}
 .pin[aria-pressed='true'] .head {
   transform: scale(1.2);
   box-shadow:
@@ -143,10 +149,10 @@ body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-presse
   top: 52px;
   bottom: auto;
   max-width: 120px;
-  padding: 1px 4px;
-  background: var(--land);
+  padding: 1px 6px;
+  border-radius: 7px;
   font-size: 12px;
-  box-shadow: none;
+  box-shadow: 0 1px 3px #0002;
 }
 .cluster .head {
   min-width: 36px;
@@ -175,6 +181,20 @@ body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-presse
   fill: var(--accent);
   fill-opacity: 0.12;
 }
+.ring {
+  stroke: var(--accent);
+  stroke-width: 1;
+  stroke-opacity: 0.28;
+  fill: #8bc34a;
+  fill-opacity: 0.06;
+}
+.ring-size span {
+  position: absolute;
+  color: var(--parkLabel);
+  font-size: 10px;
+  white-space: nowrap;
+  transform: translate(-50%, -50%) rotate(45deg) translateY(-7px);
+}
 
 #overlay {
   position: absolute;
@@ -199,16 +219,46 @@ body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-presse
 #buttons svg {
   vertical-align: middle;
 }
+#locator {
+  position: absolute;
+  width: 108px;
+  height: 108px;
+  border: 3px solid var(--card);
+  border-radius: 18px;
+  background: var(--land);
+  box-shadow: 0 2px 8px #0003;
+}
+#locator::after {
+  content: '';
+  position: absolute;
+  z-index: 1000;
+  inset: 28px;
+  border: 1.5px solid var(--accent);
+  border-radius: 50%;
+  background: #8bc34a33;
+}
+[data-corner='bottom-right'] {
+  right: 8px;
+  bottom: 28px;
+}
+[data-corner='top-left'] {
+  left: 12px;
+  top: 16px;
+}
+[data-corner='bottom-left'] {
+  left: 8px;
+  bottom: 58px;
+}
 #notice {
   position: absolute;
   left: 8px;
   bottom: 28px;
-  max-width: calc(100% - 96px);
-  padding: 5px 10px;
+  max-width: calc(100% - 32px);
+  padding: 3px 8px;
   border-radius: 13px;
   background: var(--card);
   color: var(--label);
-  font-size: 12px;
+  font-size: 11px;
   box-shadow: 0 1px 4px #0002;
 }
 #notice:empty {
@@ -238,6 +288,12 @@ body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-presse
   background: var(--land);
   color: inherit;
   text-shadow: none;
+}
+
+@media (max-width: 290px) {
+  #footer .leaflet-control-scale {
+    display: none;
+  }
 }
 
 /* A small map is zoomed by pinching, and keeps its room for the pins. */

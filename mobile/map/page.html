@@ -10,6 +10,7 @@
     <div id="map" role="group"></div>
     <div id="overlay">
       <div id="buttons"><button id="zoomIn"></button><button id="zoomOut"></button><button id="fit"></button></div>
+      <div id="locator" aria-hidden="true" hidden></div>
       <div id="notice" role="status"></div>
       <div id="footer"><span id="credit"></span></div>
     </div>

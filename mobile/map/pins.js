@@ -6,6 +6,8 @@ import { roomForCaptions, spread } from './spread.js';
 
 // More pins than this cannot be spread out legibly, so they are clustered even unasked.
 const MOST_SPREAD = 30;
+// Closer to an edge than this, a title centred on its pin would be cut off.
+const TITLE_REACH = 64;
 const CLUSTERS = { radius: 56, extent: 256, maxZoom: 16, minPoints: 3 };
 
 const pinItem = (pin) => ({ key: JSON.stringify(pin), pin, at: [pin.lat, pin.lng] });
@@ -65,6 +67,8 @@ export function createPins(map, onPress) {
       if (item.pin) button.setAttribute('aria-pressed', isSelected);
       button.marker.setLatLng(positions[i]).setZIndexOffset(isSelected ? 10_000 : 0);
       button.classList.toggle('has-room', hasRoom[i]);
+      const { x } = map.latLngToContainerPoint(positions[i]).add(shifts[i]);
+      button.dataset.edge = x < TITLE_REACH ? 'left' : x > map.getSize().x - TITLE_REACH ? 'right' : '';
       shiftPin(button, shifts[i]);
     });
   }

@@ -70,7 +70,7 @@ export const tileSource = (onTile) => ({
 
     const hasStreets = DETAIL_LAYERS.some((name) => layers.get(name)?.length > 0);
     if (!hasStreets) layers.set(NO_STREETS_LAYER, layers.get('earth') ?? []);
-    onTile(wanted, { hasStreets, isStandIn: !found || scale > 1 });
+    onTile?.(wanted, { hasStreets, isStandIn: !found || scale > 1 });
     return layers;
   },
 });

@@ -31,14 +31,14 @@ export function MapView({
   // Counts the page's starts, since a page that has started again must be told everything again.
   const [starts, setStarts] = useState(0);
   const [isUnavailable, setUnavailable] = useState(false);
-  const title = accessibilityLabel ?? t('map.label');
+  const name = accessibilityLabel ?? t('map.label');
 
   const showMessage = JSON.stringify({
     type: 'show',
     state: {
       pins: pins
         .filter(hasLocation)
-        .map((pin) => ({ id: pin.id, lat: pin.lat, lng: pin.lng, type: pin.type, label: pin.label, title: pin.title })),
+        .map(({ id, lat, lng, type, label, title, outlier }) => ({ id, lat, lng, type, label, title, outlier })),
       lines: lines.map(({ points, dashed }) => ({
         points: points.filter((point) => point.every(Number.isFinite)),
         dashed,
@@ -51,7 +51,12 @@ export function MapView({
       cluster,
       dark,
       language: i18n.language,
-      text: { map: title, ...Object.fromEntries(PAGE_TEXTS.map((key) => [key, t(`map.${key}`)])) },
+      text: {
+        map: name,
+        metres: t('common.metres', { value: '#' }),
+        kilometres: t('common.kilometres', { value: '#' }),
+        ...Object.fromEntries(PAGE_TEXTS.map((key) => [key, t(`map.${key}`)])),
+      },
     },
   });
   useEffect(() => {
@@ -72,7 +77,7 @@ export function MapView({
 
   return (
     <View style={[styles.map, { backgroundColor: colors.page }, style]}>
-      <MapFrame ref={frame} title={title} onMessage={receive} onUnavailable={() => setUnavailable(true)} />
+      <MapFrame ref={frame} title={name} onMessage={receive} onUnavailable={() => setUnavailable(true)} />
       {starts === 0 && (
         <View style={styles.waiting}>
           {isUnavailable ? (
