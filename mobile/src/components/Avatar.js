@@ -46,7 +46,7 @@ export function Avatar({ name, text = initialsOf(name), size = 36, style }) {
 }
 
 export function AvatarStack({ names, size = 30 }) {
-  const overlap = { marginLeft: -size / 4 };
+  const overlap = { marginLeft: -size / 7 };
   return (
     <View role="img" aria-label={names.join(', ')} style={{ flexDirection: 'row' }}>
       {names.slice(0, SHOWN).map((name, i) => (

@@ -1,4 +1,4 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { space, useTheme } from '../theme';
 import { IconTile } from './IconTile';
 import { Row, Stack } from './Layout';
@@ -25,6 +25,7 @@ export function ListRow({ icon, start, title, detail, destructive, end, onPress,
   );
 }
 
+/** A switch is smaller than a thumb, so a tap anywhere on its row works it too. */
 export function SwitchRow({ value, onChange, disabled, ...row }) {
   const { colors } = useTheme();
   const look = {
@@ -33,14 +34,17 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
     activeThumbColor: '#FFFFFF',
   };
   return (
-    <ListRow
-      {...row}
-      end={<Switch aria-label={row.title} value={value} onValueChange={onChange} disabled={disabled} {...look} />}
-    />
+    <Row>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => disabled || onChange(!value)} style={styles.grow}>
+        <ListRow {...row} />
+      </Pressable>
+      <Switch aria-label={row.title} value={value} onValueChange={onChange} disabled={disabled} {...look} />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: space.xs },
+  grow: { flex: 1 },
   text: { gap: 2 },
 });

@@ -26,7 +26,7 @@ const MODES = {
   },
 };
 
-export function MomentInput({ mode, label, value, onChange, error }) {
+export function MomentInput({ mode, label, value, onChange, error, style }) {
   const styles = useFieldStyles();
   const { name: themeName } = useTheme();
   const [draft, setDraft] = useState(null);
@@ -50,7 +50,7 @@ export function MomentInput({ mode, label, value, onChange, error }) {
       <Touchable
         label={`${label}, ${shown}`}
         onPress={open}
-        style={[styles.box, error && styles.invalid, { justifyContent: 'center' }]}
+        style={[styles.box, error && styles.invalid, { justifyContent: 'center' }, style]}
       >
         <Text tone={value ? 'text' : 'muted'}>{shown}</Text>
       </Touchable>

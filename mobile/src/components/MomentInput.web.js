@@ -2,7 +2,7 @@ import { unstable_createElement as createElement } from 'react-native-web';
 import { useTheme } from '../theme';
 import { useFieldStyles } from './TextField';
 
-export function MomentInput({ mode, label, value, onChange, error }) {
+export function MomentInput({ mode, label, value, onChange, error, style }) {
   const styles = useFieldStyles();
   const { name } = useTheme();
   return createElement('input', {
@@ -23,6 +23,7 @@ export function MomentInput({ mode, label, value, onChange, error }) {
         fontFamily: 'System',
         colorScheme: name,
       },
+      style,
     ],
   });
 }

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../i18n';
 import { radius, useTheme } from '../theme';
@@ -40,6 +41,8 @@ export function Notice({
   );
 }
 
-export const SafetyNotice = () => <Notice icon={ShieldAlert} message={t('common.gluten.notice')} />;
+export const SafetyNotice = memo(function SafetyNotice() {
+  return <Notice icon={ShieldAlert} message={t('common.gluten.notice')} />;
+});
 
 const styles = StyleSheet.create({ notice: { alignItems: 'flex-start', padding: 12, borderRadius: radius.field } });

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { memo } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { leaveScreen } from '../navigation/actions';
-import { COLUMN_WIDTH, space, TAB_BAR_CLEARANCE, themedStyles } from '../theme';
+import { COLUMN_WIDTH, NARROW_BELOW, space, TAB_BAR_CLEARANCE, themedStyles } from '../theme';
 import { RoundButton } from './Button';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -13,9 +13,13 @@ import { Text } from './Text';
 /** The padding that keeps a list's last row clear of the home bar and, on a tab, the floating bar. */
 export const useBottomClearance = ({ tab } = {}) => useSafeAreaInsets().bottom + (tab ? TAB_BAR_CLEARANCE : space.lg);
 
+// The heading never scrolls away, so large text must leave room for the screen below it.
+const HEADING_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
+
 const Heading = memo(function Heading({ title, kicker, actions, tab, wide }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   return (
     <Row style={[styles.header, tab && styles.tabHeader, !wide && styles.column]}>
       {!tab && (
@@ -26,14 +30,14 @@ const Heading = memo(function Heading({ title, kicker, actions, tab, wide }) {
           style={styles.back}
         />
       )}
-      <Stack grow gap="none">
+      <Stack grow gap="none" testID="page-heading">
         {kicker ? (
-          <Text variant="kicker" numberOfLines={1}>
+          <Text variant="kicker" {...HEADING_TEXT}>
             {kicker}
           </Text>
         ) : null}
         {title ? (
-          <Text variant="title" numberOfLines={2} style={!tab && styles.compactTitle}>
+          <Text variant="title" {...HEADING_TEXT} style={!tab && (isNarrow ? styles.narrowTitle : styles.compactTitle)}>
             {title}
           </Text>
         ) : null}
@@ -72,9 +76,11 @@ export function Page({ title, kicker, actions, tab, scroll = true, wide, footer,
         <View style={[styles.fill, column]}>{children}</View>
       )}
       {footer ? (
-        <Stack gap="sm" style={[styles.footer, column, { paddingBottom: insets.bottom + space.md }]}>
-          {footer}
-        </Stack>
+        <View style={[styles.foot, { paddingBottom: Math.max(insets.bottom, 12) }]}>
+          <Stack gap="sm" style={[styles.footer, column]}>
+            {footer}
+          </Stack>
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -87,7 +93,9 @@ const useStyles = themedStyles(({ colors }) => ({
   tabHeader: { paddingTop: space.lg },
   back: { marginRight: space.xs },
   compactTitle: { fontSize: 21, lineHeight: 26 },
+  narrowTitle: { fontSize: 18, lineHeight: 22 },
   content: { paddingHorizontal: space.md, paddingTop: space.xs, gap: space.md },
   fill: { flex: 1 },
-  footer: { paddingHorizontal: space.md, paddingTop: space.sm },
+  foot: { borderTopWidth: 1, borderColor: colors.line },
+  footer: { paddingHorizontal: space.md, paddingTop: 12 },
 }));

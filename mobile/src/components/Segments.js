@@ -22,7 +22,7 @@ export function Segments({ options, value, onChange, style }) {
             style={[styles.segment, selected && styles.selected]}
           >
             {option.icon && <Icon glyph={option.icon} size={16} tone={tone} />}
-            <Text variant="label" tone={tone}>
+            <Text variant="label" tone={tone} center style={styles.title}>
               {option.title}
             </Text>
           </Touchable>
@@ -51,5 +51,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 3,
     borderColor: colors.card,
   },
+  title: { flexShrink: 1 },
   selected: { backgroundColor: colors.actionTint },
 }));

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { themedStyles, TYPE } from '../theme';
+import { MAX_TEXT_SCALE, themedStyles, TYPE } from '../theme';
 
 const DEFAULT_TONES = { meta: 'muted', kicker: 'brown' };
 
@@ -11,6 +11,7 @@ export function Text({ variant = 'body', tone = DEFAULT_TONES[variant] ?? 'text'
     <NativeText
       role={isHeading ? 'heading' : undefined}
       aria-level={variant === 'heading' ? 2 : undefined}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[styles[variant], styles[`${tone}Tone`], center && styles.center, style]}
       {...rest}
     />

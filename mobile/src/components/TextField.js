@@ -1,5 +1,10 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { radius, space, themedStyles, useTheme } from '../theme';
+import { t } from '../i18n';
+import { MAX_TEXT_SCALE, radius, space, TARGET, themedStyles, useTheme } from '../theme';
+import { RoundButton } from './Button';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -18,10 +23,25 @@ export const Labelled = ({ label, error, hint, style, children }) => (
   </Stack>
 );
 
+// A keyboard would otherwise correct and learn a password while it is shown.
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
+
 /** `onChange` gets the text. With `hideLabel`, the label is read out and shown as the placeholder. */
-export function TextField({ label, hideLabel, icon, error, hint, onChange, multiline, style, ...rest }) {
+export function TextField({
+  label,
+  hideLabel,
+  icon,
+  error,
+  hint,
+  onChange,
+  multiline,
+  secureTextEntry,
+  style,
+  ...rest
+}) {
   const styles = useFieldStyles();
   const { colors } = useTheme();
+  const [isRevealed, setRevealed] = useState(false);
   return (
     <Labelled label={hideLabel ? null : label} error={error} hint={hint} style={style}>
       <View>
@@ -30,14 +50,33 @@ export function TextField({ label, hideLabel, icon, error, hint, onChange, multi
           aria-invalid={Boolean(error)}
           placeholder={hideLabel ? label : undefined}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           multiline={multiline}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          {...(secureTextEntry && AS_TYPED)}
           onChangeText={onChange}
-          style={[styles.box, multiline && styles.tall, icon && styles.afterIcon, error && styles.invalid]}
+          style={[
+            styles.box,
+            multiline && styles.tall,
+            icon && styles.afterIcon,
+            secureTextEntry && styles.beforeEye,
+            error && styles.invalid,
+          ]}
           {...rest}
         />
         {icon && (
           <View style={styles.icon}>
             <Icon glyph={icon} size={18} tone="muted" />
+          </View>
+        )}
+        {secureTextEntry && (
+          <View style={styles.eye}>
+            <RoundButton
+              kind="quiet"
+              icon={isRevealed ? EyeOff : Eye}
+              label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+              onPress={() => setRevealed(!isRevealed)}
+            />
           </View>
         )}
       </View>
@@ -55,9 +94,12 @@ export const useFieldStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     color: colors.text,
     fontSize: 16,
+    outlineColor: colors.action,
   },
   tall: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
   afterIcon: { paddingLeft: 42 },
+  beforeEye: { paddingRight: TARGET },
+  eye: { position: 'absolute', right: 2, top: 0, bottom: 0, justifyContent: 'center' },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
   icon: {
     position: 'absolute',

@@ -74,9 +74,13 @@ export const radius = { tile: 14, field: 14, card: 24, pill: 999 };
 
 export const TARGET = 44;
 export const COLUMN_WIDTH = 640;
+export const NARROW_BELOW = 360;
 export const WIDE_FROM = 900;
 /** Room to leave at the foot of a tab's screen for the floating bar, above the safe area. */
 export const TAB_BAR_CLEARANCE = 96;
+
+/** iOS offers text over three times its size, which leaves a row room for one word. */
+export const MAX_TEXT_SCALE = 2;
 
 export const TYPE = {
   title: { fontSize: 29, lineHeight: 35, fontWeight: '900', letterSpacing: -0.4 },

@@ -14,6 +14,8 @@ export default {
   undo: 'Undo',
   loading: 'Loading',
   openSettings: 'Open Settings',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
   choose: 'Choose',
   offlineTitle: 'You are offline',
   needsConnection: 'This needs a connection. Try again when you are back online.',
@@ -61,7 +63,7 @@ export default {
   },
   venue: {
     search: 'Search places and addresses',
-    none: 'Nothing found for that. Try fewer words, or drop a pin.',
+    none: 'Nothing found. Where the map has no streets, we know only towns and places with a gluten-free listing. You can drop a pin instead.',
     dropPin: 'Drop a pin',
     tapMap: 'Tap the map where it is.',
     pinMap: 'Map for dropping a pin',
