@@ -28,6 +28,7 @@ test('from following Rome to having its festival in a trip, and hearing that it 
   const event = await postEvent(author, { title: 'Rice flour festival' });
   await expect(page.getByRole('tab', { name: 'Alerts, 1 unread' })).toBeVisible({ timeout: 20_000 });
   await expect(page.getByTestId('alert')).toContainText(['You follow Rome']);
+  await expect(text(page, /events? coming/)).toBeVisible();
   await page.getByTestId('alert').click();
   await expect(text(page, /18:00–22:00/)).toBeVisible();
   await button(page, 'Add to trip').click();
@@ -52,6 +53,58 @@ test('Add to trip picks the event’s day and time in a trip that has it', async
   await button(page, /Spring break/).click();
   await button(page, 'Open trip').click();
   await expectItinerary(page, ['Day 1', 'Day 2', /18:00.*Polenta evening/, 'Day 3']);
+});
+
+test('a trip started for an event and made longer has it on its own day, and it opens offline', async ({
+  phone,
+  account,
+}) => {
+  const event = await postEvent(await account(), { title: 'Chestnut fair', description: 'Gates open at five' });
+  const page = await phone(await account(), `/events/${event.id}`, TALL);
+  await button(page, 'Add to trip').click();
+  await field(page, 'First day').fill(inDays(20));
+  await field(page, 'Last day').fill(inDays(22));
+
+  await button(page, 'Create trip').click();
+  await expectItinerary(page, ['Day 1', 'Day 2', /18:00.*Chestnut fair/, 'Day 3']);
+
+  await expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain('Gates open');
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto(`/events/${event.id}`);
+  await expect(text(page, 'Gates open at five')).toBeVisible();
+  await expect(text(page, 'This is the copy kept on your phone.')).toBeVisible();
+});
+
+test('an event at a dropped pin takes the venue that was typed, and a link with no scheme', async ({
+  phone,
+  account,
+}) => {
+  const author = await account();
+  const page = await phone(author, '/event-editor?cityId=3133895', TALL);
+  await field(page, 'Title').fill('Arctic waffles');
+  await field(page, 'Address (optional)').fill('Storgata 1');
+  await button(page, 'Drop a pin').click();
+  await button(page, 'Pin the map’s centre').click();
+  await field(page, 'Start date').fill(inDays(9));
+  await field(page, 'Start time').fill('10:00');
+  await field(page, 'End time').fill('12:00');
+  await field(page, 'Link (optional)').fill('example.org/waffles');
+  await button(page, 'Post event').click();
+  await expect(page).toHaveURL(/\/events\//);
+  expect(await author.get(new URL(page.url()).pathname)).toMatchObject({
+    venueName: '',
+    address: 'Storgata 1',
+    link: 'https://example.org/waffles',
+  });
+});
+
+test('quiet hours move to the zone that the phone is in', async ({ phone, account }) => {
+  const user = await account();
+  await user.put('/me/quiet-hours', { start: '22:00', end: '08:00', timeZone: 'America/New_York' });
+  await phone(user, '/', { timezoneId: 'Europe/Rome' });
+  await expect
+    .poll(() => user.get('/me/quiet-hours'))
+    .toEqual({ start: '22:00', end: '08:00', timeZone: 'Europe/Rome' });
 });
 
 test('a bad event keeps its form, and a likely duplicate is pointed out', async ({ phone, account }) => {

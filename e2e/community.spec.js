@@ -56,7 +56,11 @@ test('acceptance 8: a published trip appears in Community with private notes hid
 
   await expect(text(page, /1 masked stop[^]*3 private notes/)).toBeVisible();
   await field(page, 'Summary').fill('Olivia loved it');
-  await expect(text(page, /The summary mentions Olivia Owner/)).toBeVisible();
+  await expect(text(page, /The summary may name Olivia Owner/)).toBeVisible();
+  await button(page, 'Publish trip').click();
+  await expect(page.getByRole('dialog')).toContainText('Publish with personal details?');
+  await button(page, 'Go back').click();
+  expect((await owner.get(`/trips/${trip.id}`)).status).toBe('private');
   await field(page, 'Summary').fill('Easy with a celiac child');
   await expect(text(page, 'Check before you publish')).toHaveCount(0);
   await page.getByRole('checkbox', { name: 'Family' }).click();

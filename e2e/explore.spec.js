@@ -36,6 +36,8 @@ test('without location, a searched city is listed, filtered, saved from, and sti
   await page.goto('/explore');
   await expect(text(page, 'These are your last results (Around Rome).')).toBeVisible();
   await expect(text(page, 'You are offline')).toBeVisible();
+  await expect(text(page, 'Listed with GF options').first()).toBeVisible();
+  await pill(page, 'Dedicated only').click();
   await text(page, name, { exact: true }).click();
   await expect(text(page, 'This is the copy kept on your phone.')).toBeVisible();
 });

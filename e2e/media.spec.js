@@ -61,6 +61,7 @@ test('an exported poster holds the map and 3 pins, and leaves out lodging', asyn
   await button(page, 'Download poster').click();
   const file = test.info().outputPath('poster.png');
   await (await downloading).saveAs(file);
+  expect((await sharp(file).metadata()).width).toBeGreaterThan(1000);
   const pixels = await sharp(file).removeAlpha().raw().toBuffer();
   const has = (color) => pixels.includes(Buffer.from(color.slice(1).repeat(8), 'hex'));
   expect(['grocery', 'event', 'food_truck', 'lodging'].map((type) => has(PIN_COLORS[type]))).toEqual([
@@ -90,4 +91,21 @@ test('a reel is made from a phone-only photo after consent, and can be shared', 
   expect((await downloading).suggestedFilename()).toBe('Rome-3-days.mp4');
   await page.screenshot({ path: test.info().outputPath('reel.png') });
   expect((await owner.get(`/trips/${trip.id}`)).photos).toEqual([]);
+});
+
+test('a reel leaves out photos of lodging until they are chosen, and then says what it will name', async ({
+  account,
+  phone,
+}) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  await addVisitedStop(owner, trip, { type: 'lodging', title: 'Hotel Secret' });
+  const page = await phone(owner, `/trips/${trip.id}/reel`);
+  await button(page, 'Add photos').click();
+  await attachPhoto(page);
+  await expect(button(page, /On this device only/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Make a reel of 0 photos')).toBeDisabled();
+  await page.getByRole('checkbox', { name: /Hotel Secret/ }).click();
+  await expect(text(page, /will read: “Hotel Secret”/)).toBeVisible();
 });

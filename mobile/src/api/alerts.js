@@ -3,7 +3,7 @@ import { useLoadMore } from '../hooks/useLoadMore';
 import { api } from './client';
 import { useKeptQuery } from './useKeptQuery';
 
-export const ALERTS = ['alerts'];
+const ALERTS = ['alerts'];
 export const WISHLIST = ['wishlist'];
 
 // New alerts also arrive through the push channel; this catches changes and quiet hours.
@@ -43,6 +43,11 @@ export function useAlertHistory() {
     isFetchNextPageError: false,
   });
   return { ...newest, data, loadMore };
+}
+
+/** A new alert often means a new event in a followed city, so the two are read again together. */
+export function refreshAlerts(client) {
+  for (const queryKey of [ALERTS, WISHLIST]) client.invalidateQueries({ queryKey }, { cancelRefetch: false });
 }
 
 /** With no `ids`, all of them. */

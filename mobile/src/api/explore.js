@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { levelsFrom, wantsEvents, wantsTrucks } from '../../../domain/explore.js';
+import { levelsFrom, NO_FILTERS, wantsEvents, wantsTrucks } from '../../../domain/explore.js';
 import { pointText } from '../../../domain/geo.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { api } from './client';
@@ -33,22 +33,33 @@ async function search(area, filters, signal) {
   };
 }
 
+const resultsKey = (area, filters) => ['explore', 'results', area, filters];
+
+/** Results carry the area's `unfiltered` ones, so that the copy for offline use is not cut down to the last filter. */
+async function searchAndWiden(area, filters, signal) {
+  const isFiltered = Boolean(filters.type || filters.level);
+  const unfiltered = isFiltered ? queryClient.getQueryData(resultsKey(area, NO_FILTERS)) : undefined;
+  return { ...(await search(area, filters, signal)), unfiltered };
+}
+
+const widest = (results) => results?.unfiltered ?? results;
+
 /** What is in an area. While a search loads, or if it fails, `data` is the last result, with the `area` that it is for. */
 export function useExploreResults(area, filters) {
   const query = useKeptQuery({
     keepAs: KEEP_AS,
-    queryKey: ['explore', 'results', area, filters],
-    queryFn: ({ signal }) => search(area, filters, signal),
+    queryKey: resultsKey(area, filters),
+    queryFn: ({ signal }) => searchAndWiden(area, filters, signal),
     enabled: Boolean(area),
   });
   const [latest, setLatest] = useState();
   const fresh = query.isKept ? undefined : query.data;
   if (fresh && fresh !== latest) setLatest(fresh);
-  return { ...query, data: fresh ?? latest ?? query.data, isCurrent: Boolean(fresh) };
+  return { ...query, data: fresh ?? widest(latest ?? query.data), isCurrent: Boolean(fresh) };
 }
 
 export const useLastResults = () =>
-  useKeptQuery({ keepAs: KEEP_AS, queryKey: ['explore', 'last'], enabled: false }).data;
+  widest(useKeptQuery({ keepAs: KEEP_AS, queryKey: ['explore', 'last'], enabled: false }).data);
 
 /** One record, with a copy from this phone standing in until it loads. A record that is gone shows no old copy. */
 function useRecord(path, copy) {

@@ -1,8 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
 import { useEffect, useMemo } from 'react';
 import { coarsePosition } from '../../../domain/alerts.js';
 import { MINUTE_MS } from '../../../domain/dates.js';
-import { ALERTS, markAlertsRead } from '../api/alerts';
+import { markAlertsRead, refreshAlerts } from '../api/alerts';
 import { api } from '../api/client';
 import { navigateWhenReady } from '../navigation/actions';
 import { subjectScreen } from '../screens/alerts/alertText';
@@ -19,6 +20,13 @@ const LOCATE_EVERY_MS = 15 * MINUTE_MS;
 async function shareRoughPosition() {
   const position = await currentPosition();
   if (position) await api.put('/me/location', coarsePosition(position));
+  return null;
+}
+
+/** Quiet hours are the traveller's night wherever they are, so their zone follows the phone's. */
+async function moveQuietHours() {
+  const [hours, [{ timeZone }]] = [await api.get('/me/quiet-hours'), getCalendars()];
+  if (hours && timeZone && hours.timeZone !== timeZone) await api.put('/me/quiet-hours', { ...hours, timeZone });
   return null;
 }
 
@@ -42,9 +50,11 @@ export function ReceiveAlerts({ createChannel = createPushChannel }) {
     staleTime: LOCATE_EVERY_MS,
   });
 
+  useQuery({ queryKey: ['quiet-hours-zone', userId], queryFn: moveQuietHours, staleTime: LOCATE_EVERY_MS });
+
   useEffect(() => {
     const stops = [
-      channel.onReceive(() => client.invalidateQueries({ queryKey: ALERTS })),
+      channel.onReceive(() => refreshAlerts(client)),
       channel.onOpen((alert) => {
         navigateWhenReady(...subjectScreen(alert));
         markAlertsRead(client, [alert.id]).catch(console.warn);

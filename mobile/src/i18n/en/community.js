@@ -1,6 +1,6 @@
 export default {
   title: 'Community trips',
-  kicker: 'Trips that worked',
+  kicker: 'Shared by travellers',
   seeAll: 'See all',
   seeAllLabel: 'See all community trips',
   day: 'Day {{number}}',
@@ -26,7 +26,8 @@ export default {
   },
   strip: {
     none: 'No one has published a trip yet. Open one of yours and choose Publish to be the first.',
-    noneInCity: 'No one has published a trip to this city yet. Open one of yours and choose Publish to be the first.',
+    noneInCity:
+      'No one has published a trip to this city yet. Plan one, and choose Publish in its menu to be the first.',
     offline: 'Community trips need a connection.',
   },
   feed: {
@@ -80,6 +81,7 @@ export default {
     message: 'You get a private trip of your own to edit.',
     masked_one: 'One private stop comes as a blank for you to fill in.',
     masked_other: '{{count}} private stops come as blanks for you to fill in.',
+    dated: 'Its events and food trucks may not be there on your dates.',
     confirm: 'Copy trip',
     done: 'Copied. This trip is yours to edit.',
   },
@@ -88,7 +90,7 @@ export default {
     preview: 'Preview',
     intro: 'This is exactly what the public will see. Dashed boxes are for your eyes only.',
     summary: 'Summary',
-    summaryHint: 'What made it work gluten-free? {{left}} characters left.',
+    summaryHint: 'What should the next traveller know? {{left}} characters left.',
     tags: 'Tags',
     tagsHint: 'Up to {{count}}.',
     submit: 'Publish trip',
@@ -127,7 +129,10 @@ export default {
     warnings: {
       title: 'Check before you publish',
       intro: 'Anyone will be able to read these.',
-      name: '{{where}} mentions {{found}}.',
+      question: 'Publish with personal details?',
+      publishAnyway: 'Publish anyway',
+      goBack: 'Go back',
+      name: '{{where}} may name {{found}}.',
       email: '{{where}} has an email address: {{found}}',
       phone: '{{where}} has what looks like a phone number: {{found}}',
       lodging: '{{where}} is at your masked lodging, so it shows where you sleep.',

@@ -97,20 +97,19 @@ export default {
     add: 'Add',
   },
   truck: {
-    hours: '{{start}} – {{end}}',
-    zone: 'Local time ({{zone}})',
     upcoming: 'Coming up',
     serving: 'There now',
     ended: 'Ended',
   },
   submit: {
     title: 'Submit a place',
-    invite: 'Add a place, a food truck stop or an event.',
+    invite: 'A restaurant, a shop or a food truck stop.',
+    inviteEvent: 'People who follow its city get an alert.',
     kinds: { community: 'Place', truck: 'Truck stop', user: 'Private pin' },
     intro: {
       community: 'Everyone sees it at once, marked as community-added. Your name is not shown.',
       truck: 'Everyone sees it until it ends, and people nearby get an alert. Your name is not shown.',
-      user: 'Only you see it, and the members of trips that you add it to.',
+      user: 'Only you see it, and the members of trips that you add it to. Publishing a trip masks it.',
     },
     where: 'Where is it?',
     pickVenue: 'Search for the address, or drop a pin.',
@@ -139,6 +138,6 @@ export default {
     openDuplicate: 'Open it',
     fix: 'Check the fields marked in red.',
     send: { community: 'Add place', truck: 'Add truck stop', user: 'Save private pin' },
-    event: 'Add an event instead',
+    event: 'Post an event instead',
   },
 };

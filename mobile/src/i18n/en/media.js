@@ -44,7 +44,7 @@ export default {
     upgrade: 'Back up with Plus',
     obstacle: {
       plan: 'Your photos are only on this device. Plus backs them up, so everyone on the trip can see them.',
-      not_shared: 'Your photos are only on this device. Plus backs up the photos of trips that you share.',
+      not_shared: 'Your photos are only on this device. With Plus, they are backed up once someone joins this trip.',
       role: 'Your photos are only on this device, because viewers cannot add photos to a trip.',
     },
   },
@@ -72,6 +72,7 @@ export default {
     save: 'Save to photos',
     download: 'Download poster',
     share: 'Share',
+    more: 'and {{count}} more',
     failed: 'The poster could not be made. Try again.',
   },
   reel: {
@@ -83,6 +84,9 @@ export default {
     make_other: 'Make a reel of {{count}} photos',
     emptyTitle: 'No photos for a reel yet',
     emptyMessage: 'A reel is a short video made from the photos of your visited stops.',
+    emptyAction: 'Add photos',
+    namesPrivate: 'Anyone you share this reel with will read: {{titles}}.',
+    leftOut: 'Photos of private stops, such as lodging, are left out unless you tap them.',
     viewerTitle: 'Reels are made by editors',
     viewerMessage: 'Ask the trip’s owner to make you an editor.',
     consentTitle: 'Send these photos to make the reel?',

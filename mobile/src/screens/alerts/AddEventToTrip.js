@@ -40,7 +40,7 @@ export function AddEventToTrip({ event }) {
     navigation.navigate('TripEditor', {
       ...dates,
       ...(event.cityId && { cityId: event.cityId }),
-      firstStop: stopFieldsFromEvent(event, dates.startDate),
+      firstStop: { ...stopFieldsFromEvent(event, dates.startDate), date: dates.startDate },
     });
   }
 

@@ -4,10 +4,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { FlatList } from 'react-native';
 import { addDays, deviceDate } from '../../../../domain/dates.js';
-import { ALERTS, markAlertsRead, useAlertCounts, useAlertHistory, WISHLIST } from '../../api/alerts';
+import { markAlertsRead, refreshAlerts, useAlertCounts, useAlertHistory } from '../../api/alerts';
 import {
   Badge,
   Card,
@@ -26,11 +26,13 @@ import {
 } from '../../components';
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
+import { useUser } from '../../store/session';
 import { space } from '../../theme';
 import { alertDetail, alertReason, subjectScreen } from './alertText';
 import { StatusBadge } from './EventCard';
 import { FollowedCities } from './FollowedCities';
 
+const CITIES_SHOWN = 3;
 const MARKERS = { event: 'event', food_truck: 'food_truck', new_spot: 'restaurant' };
 
 function dayHeading(sentAt) {
@@ -54,16 +56,30 @@ const AlertCard = ({ alert, onPress }) => (
   </Card>
 );
 
+function NoAlerts({ onSetHome }) {
+  const needsHome = useUser()?.homeLat === null;
+  return (
+    <Placeholder
+      icon={Bell}
+      title={t('alerts.emptyTitle')}
+      message={[t('alerts.emptyMessage'), needsHome && t('alerts.emptyHome')].filter(Boolean).join(' ')}
+      action={needsHome && { title: t('alerts.emptyAction'), kind: 'soft', onPress: onSetHome }}
+    />
+  );
+}
+
 export default function AlertsScreen({ navigation }) {
   const client = useQueryClient();
   const history = useAlertHistory();
   const { unread, waiting } = useAlertCounts();
   const paddingBottom = useBottomClearance({ tab: true });
-  useFocusEffect(
-    useCallback(() => {
-      for (const queryKey of [ALERTS, WISHLIST]) client.invalidateQueries({ queryKey }, { cancelRefetch: false });
-    }, [client]),
-  );
+  useFocusEffect(useCallback(() => refreshAlerts(client), [client]));
+  // During quiet hours, or when an event changes, the count is the only sign of news.
+  useEffect(() => {
+    if (unread > 0) refreshAlerts(client);
+  }, [client, unread]);
+
+  const openSettings = () => navigation.navigate('AlertSettings');
 
   function open(alert) {
     if (alert.status !== 'hidden') navigation.navigate(...subjectScreen(alert));
@@ -94,11 +110,7 @@ export default function AlertsScreen({ navigation }) {
           onPress={() => markAlertsRead(client).catch(toastError)}
         />
       )}
-      <RoundButton
-        icon={Settings}
-        label={t('alerts.settings.title')}
-        onPress={() => navigation.navigate('AlertSettings')}
-      />
+      <RoundButton icon={Settings} label={t('alerts.settings.title')} onPress={openSettings} />
     </>
   );
   return (
@@ -111,15 +123,11 @@ export default function AlertsScreen({ navigation }) {
         ListHeaderComponent={
           <Stack gap="sm">
             <Notice icon={WifiOff} message={history.data && history.error && t('alerts.kept')} />
-            <FollowedCities />
+            <FollowedCities first={CITIES_SHOWN} />
             <Notice message={waiting > 0 && t('alerts.waiting', { count: waiting })} />
           </Stack>
         }
-        ListEmptyComponent={
-          <Loaded query={history}>
-            {() => <Placeholder icon={Bell} title={t('alerts.emptyTitle')} message={t('alerts.emptyMessage')} />}
-          </Loaded>
-        }
+        ListEmptyComponent={<Loaded query={history}>{() => <NoAlerts onSetHome={openSettings} />}</Loaded>}
       />
     </Page>
   );

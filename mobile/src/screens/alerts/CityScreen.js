@@ -13,6 +13,8 @@ import { FollowCityButton } from './FollowCityButton';
 
 const PLACES_SHOWN = 10;
 
+const AddButton = (button) => <Button small kind="soft" icon={Plus} {...button} />;
+
 export default function CityScreen({ route, navigation }) {
   const { cityId } = route.params;
   const query = useCity(cityId);
@@ -35,6 +37,9 @@ export default function CityScreen({ route, navigation }) {
     );
 
   const none = (key) => <Text tone="muted">{t(key, { city: city.name })}</Text>;
+  const postEvent = (
+    <AddButton title={t('alerts.editor.new')} onPress={() => navigation.navigate('EventEditor', { cityId })} />
+  );
   const renderPlace = (place) => (
     <PlaceRow key={place.id} place={place} onPress={() => navigation.navigate('Place', { placeId: place.id })} />
   );
@@ -54,30 +59,34 @@ export default function CityScreen({ route, navigation }) {
       <Text variant="heading">{t('alerts.city.events')}</Text>
       <Loaded query={events}>
         {({ items }) =>
-          items.length > 0
-            ? items.map((event) => <EventCard key={event.id} event={event} />)
-            : none('alerts.city.noEventsIn')
+          items.length > 0 ? (
+            <>
+              {items.map((event) => (
+                <EventCard key={event.id} event={event} />
+              ))}
+              {postEvent}
+            </>
+          ) : (
+            <Card>
+              {none('alerts.city.noEventsIn')}
+              {postEvent}
+            </Card>
+          )
         }
       </Loaded>
-      <Button
-        small
-        kind="plain"
-        icon={Plus}
-        title={t('alerts.editor.new')}
-        onPress={() => navigation.navigate('EventEditor', { cityId })}
-      />
       <CommunityStrip cityId={cityId} />
       <Text variant="heading">{t('alerts.city.places')}</Text>
       <Loaded query={places}>
-        {({ items }) => (items.length > 0 ? <Card>{items.map(renderPlace)}</Card> : none('alerts.city.noPlacesIn'))}
+        {({ items }) => (
+          <Card>
+            {items.length > 0 ? items.map(renderPlace) : none('alerts.city.noPlacesIn')}
+            <AddButton
+              title={t('explore.submit.title')}
+              onPress={() => navigation.navigate('SubmitPlace', { lat: city.lat, lng: city.lng })}
+            />
+          </Card>
+        )}
       </Loaded>
-      <Button
-        small
-        kind="plain"
-        icon={Plus}
-        title={t('trips.addStop.submit')}
-        onPress={() => navigation.navigate('SubmitPlace', { lat: city.lat, lng: city.lng })}
-      />
       <SafetyNotice />
     </Page>
   );

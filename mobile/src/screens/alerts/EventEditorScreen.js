@@ -22,6 +22,7 @@ import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { newId } from '../../services/newId';
+import { typedLink } from '../explore/submission';
 import { timesText } from './alertText';
 
 export default function EventEditorScreen({ route, navigation }) {
@@ -44,45 +45,53 @@ const valuesOf = (event = {}) => ({
   title: event.title ?? '',
   lat: event.id
     ? {
-        name: event.venueName || event.address,
+        name: event.venueName || event.address || t('common.venue.droppedPin'),
         address: event.address,
         lat: event.lat,
         lng: event.lng,
         place: { id: event.placeId },
       }
     : null,
+  venueName: event.venueName ?? '',
+  address: event.address ?? '',
   startsAt: momentOf(event.localStart),
   endsAt: momentOf(event.localEnd),
   description: event.description ?? '',
   link: event.link ?? '',
 });
 
-const toInput = ({ lat: venue, startsAt, endsAt, ...text }) => ({
+const toInput = ({ lat: venue, startsAt, endsAt, link, ...text }) => ({
   ...text,
+  link: typedLink(link),
   lat: venue?.lat,
   lng: venue?.lng,
-  venueName: venue?.name,
-  address: venue?.address ?? '',
+
   placeId: venue?.place?.id ?? null,
   startsAt: `${startsAt.date}T${startsAt.time}`,
   endsAt: `${endsAt.date ?? startsAt.date}T${endsAt.time}`,
 });
 
+/** The words that a picked venue brings. A bare pin brings none. */
+const wordsOf = (venue) => ({
+  venueName: venue && venue.name !== t('common.venue.droppedPin') ? venue.name : '',
+  address: venue?.address ?? '',
+});
+
 function MomentFields({ name, value, error, onChange }) {
   return (
     <Labelled error={error}>
-      <Row style={{ alignItems: 'flex-start' }}>
+      <Row wrap style={{ alignItems: 'flex-start' }}>
         <DateField
           label={t(`alerts.editor.${name}Date`)}
           value={value.date}
           onChange={(date) => onChange({ ...value, date })}
-          style={{ flex: 6 }}
+          style={{ flexGrow: 6, flexBasis: 160 }}
         />
         <TimeField
           label={t(`alerts.editor.${name}Time`)}
           value={value.time}
           onChange={(time) => onChange({ ...value, time })}
-          style={{ flex: 5 }}
+          style={{ flexGrow: 5, flexBasis: 140 }}
         />
       </Row>
     </Labelled>
@@ -113,9 +122,19 @@ function EventForm({ event, city, navigation }) {
   useDiscardGuard(form.dirty && !form.busy);
   const { startsAt, endsAt } = form.values;
 
+  // What the user typed stays, and what came with the last venue makes way for the next one's.
+  function pickVenue(venue) {
+    const [before, words] = [wordsOf(form.values.lat), wordsOf(venue)];
+    const isTyped = (name) => form.values[name] && form.values[name] !== before[name];
+    form.set({ lat: venue, ...Object.fromEntries(Object.entries(words).filter(([name]) => !isTyped(name))) });
+  }
+
   const footer = (
     <>
-      <Notice tone="danger" message={form.problem} />
+      <Notice
+        tone="danger"
+        message={form.problem ?? (Object.keys(form.errors).length > 0 && t('explore.submit.fix'))}
+      />
       <Button title={t(event ? 'common.save' : 'alerts.editor.post')} busy={form.busy} onPress={form.submit} />
     </>
   );
@@ -128,7 +147,10 @@ function EventForm({ event, city, navigation }) {
         near={event ?? city}
         {...form.field('lat')}
         error={form.errors.lat && t('alerts.editor.venueNeeded')}
+        onChange={pickVenue}
       />
+      <TextField label={t('alerts.editor.venueName')} {...form.field('venueName')} />
+      <TextField label={t('alerts.editor.address')} {...form.field('address')} />
       <MomentFields name="start" {...form.field('startsAt')} />
       <MomentFields name="end" {...form.field('endsAt')} value={{ ...endsAt, date: endsAt.date ?? startsAt.date }} />
       <Notice message={t(event ? 'alerts.editor.changeHint' : 'alerts.editor.hint')} />

@@ -3,9 +3,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Linking } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
-import { refreshEventLists, useEvent } from '../../api/alerts';
+import { refreshEventLists } from '../../api/alerts';
 import { api } from '../../api/client';
 import {
   Button,
@@ -25,8 +26,9 @@ import { fullDate } from '../../i18n/format';
 import { VenueCard } from '../explore/VenueCard';
 import { ReportButton } from '../moderation/ReportButton';
 import { AddEventToTrip } from './AddEventToTrip';
-import { timesText } from './alertText';
+import { timesText, zoneText } from './alertText';
 import { FollowCityButton } from './FollowCityButton';
+import { useEventOrCopy } from './useEventOrCopy';
 
 const sourceText = (event) =>
   event.source === 'community'
@@ -36,7 +38,7 @@ const sourceText = (event) =>
 export default function EventScreen({ route, navigation }) {
   const { eventId } = route.params;
   const client = useQueryClient();
-  const query = useEvent(eventId);
+  const query = useEventOrCopy(eventId);
   const cancel = useMutation({
     mutationFn: () => api.post(`/events/${eventId}/cancel`),
     onSuccess: () => refreshEventLists(client),
@@ -75,6 +77,7 @@ export default function EventScreen({ route, navigation }) {
       actions={isOn && event.mine && edit}
       footer={isOn && <AddEventToTrip event={event} />}
     >
+      {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
       {!isOn && (
         <Notice
           tone={event.status === 'cancelled' ? 'danger' : 'warning'}
@@ -85,14 +88,7 @@ export default function EventScreen({ route, navigation }) {
         <Notice tone="warning" message={t('alerts.event.changed', { date: fullDate(deviceDate(event.changedAt)) })} />
       ) : null}
       <Card>
-        <ListRow
-          icon={Clock}
-          title={timesText(event)}
-          detail={t('alerts.event.localTime', {
-            year: event.localStart.slice(0, 4),
-            zone: event.timeZone.replaceAll('_', ' '),
-          })}
-        />
+        <ListRow icon={Clock} title={timesText(event)} detail={zoneText(event)} />
         <ListRow
           icon={Users}
           title={sourceText(event)}

@@ -1,11 +1,18 @@
+import Luggage from 'lucide-react-native/icons/luggage';
 import { useState } from 'react';
-import { CityField, Page } from '../../components';
+import { Card, CityField, ListRow, Page, Text } from '../../components';
 import { t } from '../../i18n';
+import { useCachedTripCards } from '../../sync';
 import { useFollowing } from './useFollowing';
+
+const SUGGESTED = 5;
 
 export default function FollowCityScreen({ navigation }) {
   const [text, setText] = useState('');
   const { follows, toggle } = useFollowing();
+
+  const trips = (useCachedTripCards() ?? []).filter(({ cityId }) => cityId && !follows(cityId));
+  const suggested = [...new Map(trips.map((trip) => [trip.cityId, trip])).values()].slice(0, SUGGESTED);
 
   function follow(city) {
     const showCity = () => navigation.replace('City', { cityId: city.id });
@@ -18,12 +25,28 @@ export default function FollowCityScreen({ navigation }) {
       <CityField
         autoFocus
         label={t('alerts.city.label')}
+        placeholder={t('alerts.city.example')}
         hint={t('alerts.city.hint')}
         value={text}
         picked={toggle.isPending}
         onChange={setText}
         onPick={follow}
       />
+      {!text && suggested.length > 0 && (
+        <Card>
+          <Text variant="kicker">{t('alerts.city.fromTrips')}</Text>
+          {suggested.map(({ cityId, destinationCity, title }) => (
+            <ListRow
+              key={cityId}
+              icon={Luggage}
+              title={destinationCity}
+              detail={title}
+              disabled={toggle.isPending}
+              onPress={() => follow({ id: cityId })}
+            />
+          ))}
+        </Card>
+      )}
     </Page>
   );
 }

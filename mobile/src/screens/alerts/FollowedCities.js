@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { dateOfWall } from '../../../../domain/wallClock.js';
 import { Button, Card, ListRow, Loaded, RoundButton, Text } from '../../components';
 import { t } from '../../i18n';
@@ -17,7 +18,13 @@ const comingText = ({ eventCount, nextEvent }) =>
       })
     : t('alerts.city.noEvents');
 
-export function FollowedCities() {
+// A city with no event sorts after every start.
+const nextStart = ({ nextEvent }) => nextEvent?.startsAt ?? 'none';
+const soonestFirst = (entries) => [...entries].sort((a, b) => nextStart(a).localeCompare(nextStart(b)));
+
+/** Soonest event first. With `first`, only that many show until the user asks for the rest. */
+export function FollowedCities({ first = Infinity }) {
+  const [most, setMost] = useState(first);
   const navigation = useNavigation();
   const { wishlist, toggle } = useFollowing();
   const renderCity = (entry) => (
@@ -43,9 +50,21 @@ export function FollowedCities() {
       <Text variant="kicker">{t('alerts.city.wishlist')}</Text>
       <Loaded query={wishlist}>
         {(entries) =>
-          entries.length > 0 ? entries.map(renderCity) : <Text tone="muted">{t('alerts.city.none')}</Text>
+          entries.length > 0 ? (
+            soonestFirst(entries).slice(0, most).map(renderCity)
+          ) : (
+            <Text tone="muted">{t('alerts.city.none')}</Text>
+          )
         }
       </Loaded>
+      {wishlist.data?.length > most && (
+        <Button
+          small
+          kind="plain"
+          title={t('alerts.city.showAll', { count: wishlist.data.length })}
+          onPress={() => setMost(Infinity)}
+        />
+      )}
       <Button
         small
         kind="soft"

@@ -23,6 +23,12 @@ export function HomeArea({ user, onChange }) {
     onChange({ homeLat: lat, homeLng: lng });
   }
 
+  // A stray tap must not cost the home, which also decides what publishing masks.
+  function moveWithUndo(point, message) {
+    moveTo(point);
+    toast(t(message), { title: t('common.undo'), onPress: () => moveTo(home) });
+  }
+
   async function locate() {
     const position = await currentPosition({ ask: true });
     if (position) moveTo(position);
@@ -39,7 +45,7 @@ export function HomeArea({ user, onChange }) {
             <MapView
               circle={{ ...home, radiusM: radiusKm * 1000 }}
               fitKey={`${home.lat} ${home.lng} ${radiusKm}`}
-              onMapPress={moveTo}
+              onMapPress={(point) => moveWithUndo(point, 'alerts.settings.homeMoved')}
               accessibilityLabel={t('alerts.settings.homeMap')}
             />
           </View>
@@ -79,7 +85,7 @@ export function HomeArea({ user, onChange }) {
             small
             kind="quiet"
             title={t('alerts.settings.removeHome')}
-            onPress={() => moveTo({ lat: null, lng: null })}
+            onPress={() => moveWithUndo({ lat: null, lng: null }, 'alerts.settings.homeRemoved')}
           />
         )}
       </Row>

@@ -1,12 +1,17 @@
+import { deviceDate } from '../../../../domain/dates.js';
 import { eventDates } from '../../../../domain/events.js';
 import { timeOfWall } from '../../../../domain/wallClock.js';
 import { t } from '../../i18n';
-import { shortDay } from '../../i18n/format';
+import { fullDate, shortDay } from '../../i18n/format';
+
+const dayText = (date) => (date.slice(0, 4) === deviceDate(new Date()).slice(0, 4) ? shortDay(date) : fullDate(date));
+
+export const zoneText = ({ timeZone }) => t('alerts.event.localTime', { zone: timeZone.replaceAll('_', ' ') });
 
 /** When something is on, by its venue's clock. */
 export function timesText({ localStart, localEnd, allDay }) {
   const { startDate, endDate } = eventDates({ localStart, localEnd });
-  const [first, last] = [shortDay(startDate), shortDay(endDate)];
+  const [first, last] = [dayText(startDate), dayText(endDate)];
   if (allDay) return startDate === endDate ? first : `${first} – ${last}`;
   const [from, to] = [timeOfWall(localStart), timeOfWall(localEnd)];
   return startDate === endDate ? `${first}, ${from}–${to}` : `${first}, ${from} – ${last}, ${to}`;

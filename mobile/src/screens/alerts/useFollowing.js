@@ -1,7 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useWishlist, WISHLIST } from '../../api/alerts';
 import { api } from '../../api/client';
-import { toastError } from '../../components';
+import { toast, toastError } from '../../components';
+import { t } from '../../i18n';
 import { askToNotify } from '../../services/notifier';
 
 /** The wishlist, with `toggle.mutate(cityId)` to follow or unfollow. */
@@ -9,14 +10,25 @@ export function useFollowing() {
   const client = useQueryClient();
   const wishlist = useWishlist();
   const entryOf = (cityId) => wishlist.data?.find((entry) => entry.cityId === cityId);
+  const refresh = () => client.invalidateQueries({ queryKey: WISHLIST });
+
+  async function unfollow({ id, cityId, cityName }) {
+    await api.delete(`/wishlist/${id}`);
+    const undo = {
+      title: t('common.undo'),
+      onPress: () => api.post('/wishlist', { cityId }).then(refresh, toastError),
+    };
+    toast(t('alerts.city.unfollowed', { city: cityName }), undo);
+  }
+
   const toggle = useMutation({
     async mutationFn(cityId) {
-      if (entryOf(cityId)) return api.delete(`/wishlist/${entryOf(cityId).id}`);
+      if (entryOf(cityId)) return unfollow(entryOf(cityId));
       // The first city is when the reason to allow notifications is plain. Following does not wait for the answer.
       if (!wishlist.data?.length) askToNotify().catch(console.warn);
       return api.post('/wishlist', { cityId });
     },
-    onSuccess: () => client.invalidateQueries({ queryKey: WISHLIST }),
+    onSuccess: refresh,
     onError: toastError,
   });
   return { wishlist, follows: (cityId) => Boolean(entryOf(cityId)), toggle };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCommunityStrip } from '../../api/community';
-import { Button, Loading, Notice, Row, Stack, Text } from '../../components';
+import { Button, Card, Loading, Notice, Row, Stack, Text } from '../../components';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 import { CommunityCard } from './CommunityCard';
@@ -16,7 +16,11 @@ function Cards({ query: { data, error, refetch }, cityId }) {
       </Notice>
     );
   if (data.items.length === 0)
-    return <Text tone="muted">{t(cityId ? 'community.strip.noneInCity' : 'community.strip.none')}</Text>;
+    return (
+      <Card style={styles.none}>
+        <Text tone="muted">{t(cityId ? 'community.strip.noneInCity' : 'community.strip.none')}</Text>
+      </Card>
+    );
   return (
     <ScrollView
       horizontal
@@ -64,5 +68,6 @@ const styles = StyleSheet.create({
   bleed: { marginHorizontal: -space.md, flexGrow: 0 },
   row: { gap: 12, paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.md },
   card: { width: 252 },
+  none: { marginTop: space.xs },
   retry: { alignSelf: 'flex-start' },
 });

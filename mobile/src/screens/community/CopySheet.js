@@ -28,6 +28,7 @@ export function CopySheet({ trip, onClose }) {
     },
   });
   const { startDate } = form.values;
+  const hasDatedStops = trip.stops.some(({ type, masked }) => !masked && (type === 'event' || type === 'food_truck'));
   const maskedCount = trip.stops.filter((stop) => stop.masked).length;
 
   return (
@@ -35,6 +36,7 @@ export function CopySheet({ trip, onClose }) {
       <Text tone="muted">
         {t('community.copy.message')} {maskedCount > 0 && t('community.copy.masked', { count: maskedCount })}
       </Text>
+      <Notice message={hasDatedStops && t('community.copy.dated')} />
       <DateField
         label={t('community.copy.start')}
         hint={startDate && t('community.copy.ends', { date: fullDate(addDays(startDate, trip.dayCount - 1)) })}

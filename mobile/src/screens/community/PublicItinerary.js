@@ -55,12 +55,16 @@ export function PublicItinerary({ trip, legs, dayId, header, dayAction, dayTools
     const grouped = stopsByDay(days, stops);
     return days
       .filter((day) => !dayId || day.id === dayId)
-      .flatMap((day) => [{ day, stops: grouped.get(day.id) }, ...grouped.get(day.id).map((stop) => ({ stop }))]);
+      .flatMap((day) => [
+        { day, stops: grouped.get(day.id) },
+        ...grouped.get(day.id).map((stop, i, all) => ({ stop, followsMask: all[i - 1]?.masked })),
+      ]);
   }, [days, stops, dayId]);
 
-  function renderRow({ item: { stop, ...heading } }) {
+  function renderRow({ item: { stop, followsMask, ...heading } }) {
     if (!stop) return <DayHeading {...heading} action={dayAction?.(heading)} tools={dayTools?.(heading.day)} />;
-    const leg = legs.get(stop.id);
+    // A leg skips a masked stop, but drawn under one it would read as the way from there.
+    const leg = !followsMask && legs.get(stop.id);
     return (
       <>
         {leg && <LegRow leg={leg} />}

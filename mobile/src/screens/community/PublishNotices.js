@@ -8,6 +8,8 @@ import { t } from '../../i18n';
 import { shareTrip } from './shareTrip';
 
 const WARNINGS_SHOWN = 8;
+const WARNINGS_ASKED = 3;
+const GROW = { flexGrow: 1 };
 
 const say = (key, values) => t(`community.publish.${key}`, values);
 
@@ -40,17 +42,30 @@ function placeOf({ field, dayNumber, stopTitle }) {
   return dayNumber ? say('warnings.day', { dayNumber }) : say(`warnings.trip.${field}`);
 }
 
-export function Warnings({ warnings }) {
+function linesOf(warnings, most) {
   const lines = [
     ...new Set(warnings.map((one) => say(`warnings.${one.kind}`, { found: one.found, where: placeOf(one) }))),
   ];
-  const more = lines.length > WARNINGS_SHOWN ? [say('warnings.more', { count: lines.length - WARNINGS_SHOWN })] : [];
-  if (lines.length === 0) return null;
-  return (
+  return lines.length > most ? [...lines.slice(0, most), say('warnings.more', { count: lines.length - most })] : lines;
+}
+
+export const Warnings = ({ warnings }) =>
+  warnings.length > 0 && (
     <Notice tone="warning" icon={TriangleAlert} title={say('warnings.title')} message={say('warnings.intro')}>
-      <Bullets lines={[...lines.slice(0, WARNINGS_SHOWN), ...more]} />
+      <Bullets lines={linesOf(warnings, WARNINGS_SHOWN)} />
     </Notice>
   );
+
+/** The button is in reach before the warnings have been scrolled to, so personal details are asked about. */
+export async function isWantedDespite(warnings) {
+  const personal = warnings.filter(({ kind }) => kind !== 'event');
+  if (personal.length === 0) return true;
+  return confirm({
+    title: say('warnings.question'),
+    message: linesOf(personal, WARNINGS_ASKED).join('\n\n'),
+    confirmLabel: say('warnings.publishAnyway'),
+    cancelLabel: say('warnings.goBack'),
+  });
 }
 
 export function PublishedStatus({ trip, published, copyCount, onView, onUnpublish }) {
@@ -77,13 +92,20 @@ export function PublishedStatus({ trip, published, copyCount, onView, onUnpublis
               small
               kind="soft"
               icon={Share2}
+              style={GROW}
               title={t('community.view.share')}
               onPress={() => shareTrip({ title: trip.title, url: published.url })}
             />
-            <Button small kind="soft" title={say('view')} label={say('viewLabel')} onPress={onView} />
+            <Button small kind="soft" title={say('view')} label={say('viewLabel')} style={GROW} onPress={onView} />
           </>
         )}
-        <Button small kind="danger" title={say('unpublish')} onPress={() => unpublish().catch(toastError)} />
+        <Button
+          small
+          kind="danger"
+          style={GROW}
+          title={say('unpublish')}
+          onPress={() => unpublish().catch(toastError)}
+        />
       </Row>
     </Card>
   );

@@ -4,6 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { homeOf, maskReason } from '../../../../domain/masking.js';
 import { buildSnapshot, fingerprintOf, publishBlocker } from '../../../../domain/publishing.js';
+import { publishWarnings } from '../../../../domain/publishWarnings.js';
 import { publishChoices } from '../../../../domain/schemas/community.js';
 import { useLegs } from '../../api/legs';
 import { Button, Loaded, Notice, Page, SafetyNotice, Stack, Text, toast } from '../../components';
@@ -17,7 +18,7 @@ import { CommunityCard } from './CommunityCard';
 import { NoteTools, StopTools } from './OwnerTools';
 import { dayName, PublicItinerary } from './PublicItinerary';
 import { PublishFields } from './PublishFields';
-import { HeldBack, PublishedStatus, Warnings } from './PublishNotices';
+import { HeldBack, isWantedDespite, PublishedStatus, Warnings } from './PublishNotices';
 import { usePreview } from './usePreview';
 import { usePublishing } from './usePublishing';
 
@@ -62,8 +63,9 @@ function Preview({ trip, standing, publishing }) {
     schema: publishChoices,
     initial: { summary: saved.summary, tags: saved.tags },
     async onSubmit(fields) {
-      const { snapshot } = buildSnapshot(trip, { ...fields, ...masking });
-      await publishing.publish({ ...fields, fingerprint: fingerprintOf(snapshot) });
+      const draft = buildSnapshot(trip, { ...fields, ...masking });
+      if (!(await isWantedDespite(publishWarnings(draft, trip)))) return;
+      await publishing.publish({ ...fields, fingerprint: fingerprintOf(draft.snapshot) });
       toast(say(trip.status === 'hidden' ? 'stillHidden' : published ? 'updated' : 'done'));
     },
   });
@@ -108,14 +110,15 @@ function Preview({ trip, standing, publishing }) {
           onUnpublish={publishing.unpublish}
         />
       )}
-      <HeldBack {...held} />
-      <PublishFields form={form} />
-      <Warnings warnings={warnings} />
+
       <Stack gap="none">
         <Text variant="heading">{say('preview')}</Text>
         <Text variant="meta">{say('intro')}</Text>
       </Stack>
       <CommunityCard trip={{ ...view, copyCount }} />
+      <HeldBack {...held} />
+      <PublishFields form={form} />
+      <Warnings warnings={warnings} />
       <SafetyNotice />
       {view.note ? <Text>{view.note}</Text> : null}
       <NoteTools holder={trip} name={say('theTrip')} onEdit={(changes) => tripActions.editTripNote(trip.id, changes)} />

@@ -4,7 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { narrowResults, NO_FILTERS } from '../../../../domain/explore.js';
 import { serverNow } from '../../api/client';
 import { useExploreResults, useLastResults } from '../../api/explore';
@@ -17,6 +17,8 @@ import { Filters } from './Filters';
 import { ResultList } from './ResultList';
 import { ResultMap } from './ResultMap';
 import { mapArea, useLikelyArea, useSearchArea } from './useSearchArea';
+
+const NARROW_BELOW = 360;
 
 const areaName = (area) => t(`explore.area.${area.kind}`, { name: area.name });
 
@@ -38,6 +40,14 @@ function StaleNotice({ query: { data, error, refetch } }) {
   );
 }
 
+/** On a small phone it drops its word, to leave room for the city's name. */
+function ViewSwitch({ showsMap, onPress }) {
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
+  const label = t(showsMap ? 'explore.showList' : 'explore.showMap');
+  const button = { kind: 'soft', icon: showsMap ? List : MapIcon, label, onPress };
+  return isNarrow ? <RoundButton {...button} /> : <Button small title={label} {...button} />;
+}
+
 export default function ExploreScreen({ navigation }) {
   const clearance = useBottomClearance({ tab: true });
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -51,6 +61,7 @@ export default function ExploreScreen({ navigation }) {
   const { data } = query;
   const found = useMemo(() => data && narrowResults(data, filters, serverNow()), [data, filters]);
   const showsMap = wantsMap && Boolean(found);
+  const filterPills = found && <Filters filters={filters} onChange={setFilters} />;
   const submit = () => navigation.navigate('SubmitPlace');
 
   return (
@@ -72,19 +83,11 @@ export default function ExploreScreen({ navigation }) {
     >
       <Stack gap="sm" style={styles.search}>
         <AreaSearch onArea={setArea} onLocate={locate} isBusy={isLocating || (query.isFetching && !query.isCurrent)}>
-          {found && (
-            <Button
-              small
-              kind="soft"
-              icon={showsMap ? List : MapIcon}
-              title={t(showsMap ? 'explore.showList' : 'explore.showMap')}
-              onPress={() => setWantsMap(!showsMap)}
-            />
-          )}
+          {found && <ViewSwitch showsMap={showsMap} onPress={() => setWantsMap(!showsMap)} />}
         </AreaSearch>
         <StaleNotice query={query} />
       </Stack>
-      {found && <Filters filters={filters} onChange={setFilters} />}
+      {showsMap && filterPills}
       {showsMap ? (
         <ResultMap
           area={data.area}
@@ -95,6 +98,7 @@ export default function ExploreScreen({ navigation }) {
         />
       ) : (
         <ResultList
+          header={filterPills}
           query={query}
           found={found}
           isWaiting={Boolean(area) || isLocating}

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
-import { useState } from 'react';
+
 import { StyleSheet, View } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { nextDays, NO_FILTERS } from '../../../../domain/explore.js';
@@ -23,8 +23,7 @@ const levelOptions = () => [
   { value: 'options', title: t('explore.filters.options') },
 ];
 
-function DateRange({ from, to, onChange }) {
-  const [span, setSpan] = useState('any');
+function DateRange({ span = 'any', from, to, onChange }) {
   const options = ['any', ...Object.keys(DAY_SPANS), 'chosen'].map((value) => ({
     value,
     title: t(`explore.filters.when.${value}`),
@@ -32,9 +31,8 @@ function DateRange({ from, to, onChange }) {
   }));
 
   function choose(value) {
-    setSpan(value);
-    if (value === 'any') onChange({ from: null, to: null });
-    else if (DAY_SPANS[value]) onChange(nextDays(deviceDate(new Date()), DAY_SPANS[value]));
+    if (value === 'any') onChange({ span: value, from: null, to: null });
+    else onChange({ span: value, ...(DAY_SPANS[value] && nextDays(deviceDate(new Date()), DAY_SPANS[value])) });
   }
 
   return (
@@ -81,7 +79,7 @@ export function Filters({ filters, onChange }) {
         contentStyle={styles.padded}
       />
       {filters.type === 'event' ? (
-        <DateRange from={filters.from} to={filters.to} onChange={change} />
+        <DateRange span={filters.span} from={filters.from} to={filters.to} onChange={change} />
       ) : (
         <PillChoice
           label={t('explore.filters.level')}

@@ -3,9 +3,11 @@ import Compass from 'lucide-react-native/icons/compass';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { searchPoint } from '../../api/explore';
+import { useHiddenContributors } from '../../api/moderation';
 import {
   Button,
   Card,
@@ -91,8 +93,10 @@ function Results({ query, found, isWaiting, onClearFilters, onSubmit }) {
   );
 }
 
-export function ResultList({ bottom, ...results }) {
+/** `header` scrolls away with the results, and brings its own side padding. */
+export function ResultList({ bottom, header, ...results }) {
   const navigation = useNavigation();
+  const hidesSomeone = useHiddenContributors().data?.length > 0;
   const area = results.query.data?.area;
   return (
     <ScrollView
@@ -101,6 +105,7 @@ export function ResultList({ bottom, ...results }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
     >
+      {header && <View style={styles.header}>{header}</View>}
       {area?.cityId && (
         <Row>
           <Text variant="meta" style={styles.grow}>
@@ -120,10 +125,18 @@ export function ResultList({ bottom, ...results }) {
           onPress={results.onSubmit}
         />
         <ListRow
-          icon={EyeOff}
-          title={t('moderation.muted.title')}
-          onPress={() => navigation.navigate('HiddenContributors')}
+          icon={Ticket}
+          title={t('alerts.editor.new')}
+          detail={t('explore.submit.inviteEvent')}
+          onPress={() => navigation.navigate('EventEditor', { cityId: area?.cityId })}
         />
+        {hidesSomeone && (
+          <ListRow
+            icon={EyeOff}
+            title={t('moderation.muted.title')}
+            onPress={() => navigation.navigate('HiddenContributors')}
+          />
+        )}
       </Card>
     </ScrollView>
   );
@@ -131,6 +144,7 @@ export function ResultList({ bottom, ...results }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md, paddingTop: space.xs, gap: space.md },
+  header: { marginHorizontal: -space.md, marginTop: -space.xs, marginBottom: -space.md },
   grow: { flex: 1 },
   follow: { maxWidth: '60%' },
 });

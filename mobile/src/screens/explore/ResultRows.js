@@ -1,19 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
 import { Meta, PlaceRow } from '../../components';
-import { t } from '../../i18n';
-import { shortDay } from '../../i18n/format';
+import { timesText } from '../alerts/alertText';
 import { SavePlaceButton } from './SavePlaceButton';
-
-export function truckHoursText({ localStart, localEnd }) {
-  const wallText = (wall) => `${shortDay(dateOfWall(wall))}, ${timeOfWall(wall)}`;
-  const sameDay = dateOfWall(localStart) === dateOfWall(localEnd);
-  return t('explore.truck.hours', {
-    start: wallText(localStart),
-    end: sameDay ? timeOfWall(localEnd) : wallText(localEnd),
-  });
-}
 
 /** A truck stop in the shape of a place, for the parts that show a name and a claim. */
 export const truckAsPlace = (truckStop) => ({
@@ -42,7 +31,7 @@ export function TruckRow({ truckStop }) {
       onPress={() => navigation.navigate('TruckStop', { truckStopId: truckStop.id })}
     >
       <Meta icon={Clock} tone="brown">
-        {truckHoursText(truckStop)}
+        {timesText(truckStop)}
       </Meta>
     </PlaceRow>
   );

@@ -103,6 +103,13 @@ export default function SubmitPlaceScreen({ route, navigation }) {
         onChange={setKind}
       />
       <Text tone="muted">{t(`explore.submit.intro.${kind}`)}</Text>
+      <Button
+        small
+        kind="soft"
+        icon={Ticket}
+        title={t('explore.submit.event')}
+        onPress={() => navigation.replace('EventEditor', { cityId: area?.cityId })}
+      />
       <TextField
         label={t(isTruck ? 'explore.submit.truckName' : 'explore.submit.name')}
         value={values.name}
@@ -124,12 +131,6 @@ export default function SubmitPlaceScreen({ route, navigation }) {
       {isTruck ? <TruckTimeFields form={form} /> : <TypeField form={form} />}
       <ClaimFields form={form} />
       {!isTruck && <ContactFields form={form} />}
-      <Button
-        kind="plain"
-        icon={Ticket}
-        title={t('explore.submit.event')}
-        onPress={() => navigation.replace('EventEditor', area?.cityId ? { cityId: area.cityId } : undefined)}
-      />
     </Page>
   );
 }

@@ -7,9 +7,10 @@ import { serverNow } from '../../api/client';
 import { useTruckStop } from '../../api/explore';
 import { Badge, Button, Card, ListRow, Loaded, Notice, Page } from '../../components';
 import { t } from '../../i18n';
+import { timesText, zoneText } from '../alerts/alertText';
 import { ReportButton } from '../moderation/ReportButton';
 import { ClaimCard } from './ClaimCard';
-import { truckAsPlace, truckHoursText } from './ResultRows';
+import { truckAsPlace } from './ResultRows';
 import { VenueCard } from './VenueCard';
 
 const PHASE_LOOKS = { upcoming: 'brown', serving: 'green', ended: 'neutral' };
@@ -24,7 +25,7 @@ export default function TruckStopScreen({ route, navigation }) {
       </Page>
     );
 
-  const { id, truckName, lat, lng, address, localStart, timeZone } = truckStop;
+  const { id, truckName, lat, lng, address, localStart } = truckStop;
   const place = truckAsPlace(truckStop);
   const phase = truckPhase(truckStop, serverNow());
   const stop = { type: 'food_truck', title: truckName, lat, lng, address, time: timeOfWall(localStart) };
@@ -39,11 +40,7 @@ export default function TruckStopScreen({ route, navigation }) {
       {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
       <Card>
         <Badge kind={PHASE_LOOKS[phase]} title={t(`explore.truck.${phase}`)} />
-        <ListRow
-          icon={Clock}
-          title={truckHoursText(truckStop)}
-          detail={t('explore.truck.zone', { zone: timeZone.replaceAll('_', ' ') })}
-        />
+        <ListRow icon={Clock} title={timesText(truckStop)} detail={zoneText(truckStop)} />
       </Card>
       <ClaimCard place={place} />
       <VenueCard place={place} />

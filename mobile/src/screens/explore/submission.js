@@ -2,7 +2,11 @@
 import { addDays } from '../../../../domain/dates.js';
 
 /** People type "example.com". Any scheme that they did type is left for the schema to judge. */
-const withScheme = (link) => (/^[a-z][a-z\d+-]*:/i.test(link) ? link : `https://${link}`);
+export function typedLink(text) {
+  const link = text.trim();
+  if (!link) return null;
+  return /^[a-z][a-z\d+-]*:/i.test(link) ? link : `https://${link}`;
+}
 
 const wall = (date, time) => (date && time ? `${date}T${time}` : undefined);
 
@@ -14,7 +18,6 @@ export function toSubmission(kind, values) {
     const endDate = date && overnight ? addDays(date, 1) : date;
     return { ...shared, truckName, startsAt: wall(date, startsAt), endsAt: wall(endDate, endsAt) };
   }
-  const [phone, website] = [values.phone.trim(), values.website.trim()];
-  const { name, type } = values;
-  return { ...shared, name, type, source: kind, phone: phone || null, website: website ? withScheme(website) : null };
+  const { name, type, phone, website } = values;
+  return { ...shared, name, type, source: kind, phone: phone.trim() || null, website: typedLink(website) };
 }

@@ -3,45 +3,28 @@ import { useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { hasLocation } from '../../../../domain/geo.js';
-import { homeOf, isMasked } from '../../../../domain/masking.js';
 import { PHOTO_LIMITS } from '../../../../domain/photos.js';
-import { api } from '../../api/client';
 import { photoQuery } from '../../api/media';
-import { useKeptQuery } from '../../api/useKeptQuery';
 import { Button, Card, Notice, Page, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
 import { shareFile } from '../../services/shareFile';
-import { useOffline } from '../../store/connection';
-import { useUser } from '../../store/session';
 import { space } from '../../theme';
 import { PhotoGrid } from './PhotoGrid';
+import { ForExport } from './poster/ForExport';
 import { fitFrame } from './poster/mapFrame';
 import { loadMapShapes } from './poster/mapShapes';
+import { posterPins } from './poster/pins';
 import { Poster, POSTER_MARGIN } from './poster/Poster';
 import { PosterMap } from './poster/PosterMap';
 import { TripPage } from './TripPage';
 import { photosAt, useTripPhotos } from './tripPhotos';
 import { usePhotoChoice } from './usePhotoChoice';
+import { useShownStops } from './useShownStops';
 
 const MAX_WIDTH = 420;
-
-/** The stops that publishing would show. Only the owner can read their own choices of what to mask. */
-function useShownStops(trip) {
-  const home = homeOf(useUser() ?? {});
-  const { data: masks = {}, isFetching } = useKeptQuery({
-    keepAs: `masks:${trip.id}`,
-    queryKey: ['poster-masks', trip.id],
-    queryFn: async () => (await api.get(`/trips/${trip.id}/publish`)).choices.masks,
-    enabled: trip.role === 'owner',
-    staleTime: 0,
-  });
-  const offline = useOffline();
-  return {
-    shown: trip.stops.filter((stop) => !isMasked(stop, { masks, home, places: trip.places })),
-    isChecking: isFetching && !offline,
-  };
-}
+// With no stop to show, the map is of the country around the destination.
+const REGION_ZOOM = 7;
 
 function PosterMaker({ trip }) {
   const poster = useRef(null);
@@ -51,11 +34,12 @@ function PosterMaker({ trip }) {
   const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perPoster);
   const images = useQueries({ queries: chosen.map((photo) => photoQuery(photo, 'small')) });
 
-  const pinned = shown.filter(hasLocation);
-  const points = pinned.length > 0 ? pinned : [trip].filter(hasLocation);
+  const route = shown.filter(hasLocation);
+  const pins = posterPins(route);
+  const points = route.length > 0 ? route : [trip].filter(hasLocation);
   const mapWidth = width - 2 * POSTER_MARGIN;
-  const frame =
-    points.length > 0 && fitFrame(points, mapWidth, Math.round(mapWidth * (chosen.length > 0 ? 0.85 : 1.15)));
+  const mapHeight = Math.round(mapWidth * (chosen.length > 0 ? 0.8 : 1));
+  const frame = points.length > 0 && fitFrame(points, mapWidth, mapHeight, route.length > 0 ? undefined : REGION_ZOOM);
   const shapes = useQuery({
     queryKey: ['poster-map', frame],
     queryFn: () => loadMapShapes(frame),
@@ -96,13 +80,15 @@ function PosterMaker({ trip }) {
   return (
     <Page title={t('media.poster.title')} footer={footer}>
       <View style={{ alignItems: 'center' }}>
-        <Poster
-          ref={poster}
-          trip={trip}
-          width={width}
-          map={frame && <PosterMap frame={frame} stops={pinned} shapes={shapes.data} />}
-          photoUris={images.map((image) => image.data).filter(Boolean)}
-        />
+        <ForExport ref={poster} width={width}>
+          <Poster
+            trip={trip}
+            width={width}
+            pins={pins}
+            map={frame && <PosterMap frame={frame} route={route} pins={pins} shapes={shapes.data} />}
+            photoUris={images.map((image) => image.data).filter(Boolean)}
+          />
+        </ForExport>
       </View>
       <Notice message={maskedCount > 0 && t('media.poster.masked', { count: maskedCount })} />
       {photos.length > 0 && (

@@ -14,6 +14,7 @@ import { ReelPlayer } from './ReelPlayer';
 import { TripPage } from './TripPage';
 import { photosAt, useTripPhotos } from './tripPhotos';
 import { usePhotoChoice } from './usePhotoChoice';
+import { useShownStops } from './useShownStops';
 
 function Progress({ state, progress = 0 }) {
   const styles = useStyles();
@@ -35,7 +36,7 @@ function Progress({ state, progress = 0 }) {
   );
 }
 
-function Reel({ trip }) {
+function Reel({ trip, navigation }) {
   const queryClient = useQueryClient();
   const { data: reel, error: pollError } = useLatestReel(trip.id);
   const [setAsideId, setAside] = useState(null);
@@ -43,7 +44,10 @@ function Reel({ trip }) {
     trip.stops.filter((stop) => stop.visited),
     useTripPhotos(trip),
   );
-  const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perReel);
+  const shownIds = new Set(useShownStops(trip).shown.map((stop) => stop.id));
+  const isShown = (photo) => shownIds.has(photo.stopId);
+  const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perReel, photos.filter(isShown));
+  const privateTitles = new Set(chosen.filter((photo) => !isShown(photo)).map(({ stop }) => `“${stop.title}”`));
   const send = useMutation({
     mutationFn: () => flushQueue().then(() => startReel(trip.id, chosen)),
     onSuccess: (started) => queryClient.setQueryData(['reel', trip.id], started),
@@ -82,6 +86,12 @@ function Reel({ trip }) {
           icon={Clapperboard}
           title={t(`media.reel.${lack}Title`)}
           message={t(`media.reel.${lack}Message`)}
+          action={
+            lack === 'empty' && {
+              title: t('media.reel.emptyAction'),
+              onPress: () => navigation.navigate('Photos', { tripId: trip.id }),
+            }
+          }
         />
       </Page>
     );
@@ -96,14 +106,19 @@ function Reel({ trip }) {
         <Text variant="meta">{t('media.reel.order')}</Text>
         <PhotoGrid photos={photos} chosenIds={chosenIds} onPress={toggle} />
       </Card>
+      {privateTitles.size > 0 ? (
+        <Notice tone="warning" message={t('media.reel.namesPrivate', { titles: [...privateTitles].join(', ') })} />
+      ) : (
+        <Notice message={!photos.every(isShown) && t('media.reel.leftOut')} />
+      )}
     </Page>
   );
 }
 
-export default function ReelScreen({ route }) {
+export default function ReelScreen({ route, navigation }) {
   return (
     <TripPage tripId={route.params.tripId} title={t('media.reel.title')}>
-      {(trip) => <Reel trip={trip} />}
+      {(trip) => <Reel trip={trip} navigation={navigation} />}
     </TripPage>
   );
 }

@@ -1,22 +1,35 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
+import { clip, codePointCount } from '../../../../../domain/text.js';
 import { t } from '../../../i18n';
 import { dateRangeText } from '../../../i18n/format';
 import { PALETTES, radius, space, TYPE } from '../../../theme';
 
 export const POSTER_MARGIN = space.md;
+const KEY_LENGTH = 32;
 
 // A poster is a picture, so it follows neither the theme nor the text size.
 const INKS = PALETTES.light;
 const Words = (props) => <Text allowFontScaling={false} {...props} />;
 
-export const Poster = ({ ref, trip, width, map, photoUris }) => (
-  <View
-    ref={ref}
-    collapsable={false}
-    role="img"
-    aria-label={t('media.poster.preview', { title: trip.title })}
-    style={[styles.poster, { width }]}
-  >
+// Cut here, since the capture on the web draws no ellipsis of its own.
+const shortened = (title) => (codePointCount(title) > KEY_LENGTH ? `${clip(title, KEY_LENGTH - 1).trimEnd()}…` : title);
+
+const Key = ({ numbered, rest }) => (
+  <View style={styles.key}>
+    {numbered.map(({ id, title }, i) => (
+      <View key={id} style={styles.entry}>
+        <Words style={[styles.keyText, styles.number]}>{i + 1}</Words>
+        <Words style={[styles.keyText, styles.name]}>{shortened(title)}</Words>
+      </View>
+    ))}
+    {rest.length > 0 && (
+      <Words style={[styles.keyText, styles.more]}>{t('media.poster.more', { count: rest.length })}</Words>
+    )}
+  </View>
+);
+
+export const Poster = ({ trip, width, map, pins, photoUris }) => (
+  <View role="img" aria-label={t('media.poster.preview', { title: trip.title })} style={[styles.poster, { width }]}>
     <View>
       <Words style={[TYPE.kicker, styles.tinted]}>{trip.destinationCity}</Words>
       <Words style={[TYPE.title, styles.white]}>{trip.title}</Words>
@@ -24,15 +37,18 @@ export const Poster = ({ ref, trip, width, map, photoUris }) => (
         style={[TYPE.strong, styles.tinted]}
       >{`${dateRangeText(trip)} · ${t('trips.stopCount', { count: trip.stops.length })}`}</Words>
     </View>
-    {map && <View style={styles.rounded}>{map}</View>}
+    {map && (
+      <View style={styles.rounded}>
+        {map}
+        {pins.numbered.length > 0 && <Key {...pins} />}
+      </View>
+    )}
     {photoUris.length > 0 && (
       <View style={styles.photos}>
         {photoUris.map((uri) => (
-          <Image
-            key={uri}
-            source={{ uri }}
-            style={[styles.rounded, styles.photo, { aspectRatio: 2 / Math.min(2, photoUris.length) }]}
-          />
+          <View key={uri} style={[styles.rounded, styles.photo, { aspectRatio: 2 / Math.min(2, photoUris.length) }]}>
+            <Image source={{ uri }} style={styles.fine} />
+          </View>
         ))}
       </View>
     )}
@@ -50,4 +66,18 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: radius.tile, overflow: 'hidden' },
   photos: { flexDirection: 'row', gap: 6 },
   photo: { flex: 1 },
+  // The capture on the web samples an image at its laid-out size, so it is laid out large and shrunk.
+  fine: {
+    position: 'absolute',
+    width: '400%',
+    height: '400%',
+    transform: [{ scale: 0.25 }],
+    transformOrigin: 'top left',
+  },
+  key: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 3, padding: 10, backgroundColor: INKS.card },
+  entry: { width: '50%', flexDirection: 'row', gap: 5 },
+  keyText: { fontSize: 10.5, lineHeight: 14, color: INKS.text },
+  number: { width: 14, textAlign: 'right', fontWeight: '800', color: INKS.brown },
+  name: { flex: 1, fontWeight: '600' },
+  more: { paddingLeft: 19, color: INKS.muted },
 });
