@@ -50,7 +50,7 @@ test('acceptance 8: with Plus and no stops, Publish is disabled and says why', a
 test('acceptance 8: a published trip appears in Community with private notes hidden', async ({ account, phone }) => {
   const owner = await account('Olivia Owner', { plus: true });
   const word = uniqueWord();
-  const { trip } = await plannedTrip(owner, `Helsinki ${word}`);
+  const { trip, place } = await plannedTrip(owner, `Helsinki ${word}`);
   const page = await phone(owner, `/trips/${trip.id}`);
   await openPublish(page);
 
@@ -77,6 +77,7 @@ test('acceptance 8: a published trip appears in Community with private notes hid
     'Easy with a celiac child',
     'Family',
     'Ask for the oat bread',
+    place.name,
     /confirm gluten safety/,
     /^Listed/,
   ])

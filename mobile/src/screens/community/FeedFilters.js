@@ -1,20 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { TRIP_LENGTHS, TRIP_TAGS } from '../../../../domain/publishing.js';
-import { api } from '../../api/client';
+import { useCity } from '../../api/alerts';
 import { Button, Card, CityField, Labelled, Pill, PillChoice, Row } from '../../components';
 import { t } from '../../i18n';
 
 export const NO_FILTERS = { cityId: undefined, length: undefined, tag: undefined };
 
 function useCityName(cityId) {
-  const { data } = useQuery({
-    queryKey: ['community-city', cityId],
-    queryFn: () => api.get(`/cities/${cityId}`),
-    enabled: Boolean(cityId),
-    staleTime: Infinity,
-  });
+  const { data } = useCity(cityId);
   return cityId ? (data?.name ?? t('community.feed.thisCity')) : undefined;
 }
 

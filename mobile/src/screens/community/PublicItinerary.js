@@ -13,10 +13,13 @@ export const dayName = (day) => t('community.day', { number: day.number });
 
 export function PublicStop({ stop, places, noteLines }) {
   const number = stop.orderIndex + 1;
+  const place = places[stop.placeId];
+  // A title can say anything, so the venue that the gluten claim is about is named too.
+  const where = [place?.name !== stop.title && !place?.hidden && place?.name, stop.address].filter(Boolean).join(', ');
   if (!stop.masked)
     return (
-      <StopSummary stop={{ ...stop, note: '' }} place={places[stop.placeId]} number={number}>
-        {stop.address ? <Meta icon={MapPin}>{stop.address}</Meta> : null}
+      <StopSummary stop={{ ...stop, note: '' }} place={place} number={number}>
+        {where ? <Meta icon={MapPin}>{where}</Meta> : null}
         <NoteLine note={stop.note} lines={noteLines} />
       </StopSummary>
     );

@@ -66,7 +66,7 @@ export default function PlaceScreen({ route, navigation }) {
           ))}
         </Card>
       )}
-      <PlacePhotos place={place} tripId={tripId} />
+      <PlacePhotos visits={visits} />
       {place.source !== 'user' && <ReportButton targetType="place" targetId={place.id} />}
     </Page>
   );

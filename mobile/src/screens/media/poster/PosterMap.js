@@ -64,11 +64,13 @@ export function PosterMap({ frame, route, pins: { numbered, rest }, shapes }) {
         />
       )}
       {overEarth}
-      {townsWithRoom(shapes?.towns ?? [], [...heads, ...spots], frame).map(({ name, x, y }, i) => (
-        <Text key={i} x={x} y={y + 3} fill={INKS.label} fontSize={9} {...LETTERING}>
-          {name.toUpperCase()}
-        </Text>
-      ))}
+      {townsWithRoom(shapes?.towns ?? [], [...heads, ...rest.map(({ index }) => spots[index])], frame).map(
+        ({ name, x, y }, i) => (
+          <Text key={i} x={x} y={y + 3} fill={INKS.label} fontSize={9} {...LETTERING}>
+            {name.toUpperCase()}
+          </Text>
+        ),
+      )}
       <Polyline
         points={route.map((_stop, i) => `${spots[i].x},${spots[i].y}`).join(' ')}
         {...LINE}
