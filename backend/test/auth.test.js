@@ -68,3 +68,19 @@ test('password guessing is limited across servers until the window ends', async 
   api.clock.advance(15 * 60_000);
   assert.equal((await other.raw.post('/auth/login', { email, password: PASSWORD })).status, 200);
 });
+
+test('sign-ins that race a password change leave the old password no session', async (t) => {
+  const api = await startApi(t);
+  const owner = apiClient(api.url, (await api.anonymous.post('/auth/register', account)).token);
+  const tokens = [];
+  async function signInUntilRefused() {
+    for (let reply; (reply = await api.anonymous.raw.post('/auth/login', account)).ok;)
+      tokens.push(reply.body.data.token);
+  }
+  await Promise.all([
+    owner.post('/me/password', { currentPassword: PASSWORD, newPassword: 'buckwheat galette' }),
+    ...Array.from({ length: 3 }, signInUntilRefused),
+  ]);
+  for (const token of tokens) await apiClient(api.url, token).raw.get('/me').expect(401);
+  assert.equal((await api.db.selectFrom('sessions').select('id').execute()).length, 1);
+});

@@ -3,9 +3,11 @@ import { ApiError } from '../http/errors.js';
 import { bearerToken } from '../middleware/authenticate.js';
 import { refreshPushToken } from '../models/push.js';
 import { createSession, deleteSession } from '../models/sessions.js';
-import { findUserByEmail, insertUser } from '../models/users.js';
+import { findUserByEmail, insertUser, lockIfPasswordUnchanged } from '../models/users.js';
 import { hashPassword, isPasswordOf } from '../services/passwords.js';
 import { presentUser } from '../services/userView.js';
+
+const wrongCredentials = () => new ApiError(401, 'wrong_credentials', 'That email and password do not match.');
 
 const signIn = async (db, user, { at, now }) => ({
   token: await createSession(db, user.id, at),
@@ -32,9 +34,12 @@ export async function register(context) {
 export async function logIn(context) {
   const { server, db, body } = context;
   const user = await findUserByEmail(db, body.email);
-  if (!(await isPasswordOf(server, user, body.password)))
-    throw new ApiError(401, 'wrong_credentials', 'That email and password do not match.');
-  return signIn(db, user, context);
+  if (!(await isPasswordOf(server, user, body.password))) throw wrongCredentials();
+  // The check is slow. A password changed meanwhile must not leave the old one with a session.
+  return db.transaction().execute(async (trx) => {
+    if (!(await lockIfPasswordUnchanged(trx, user))) throw wrongCredentials();
+    return signIn(trx, user, context);
+  });
 }
 
 export async function logOut({ db, req, user }) {

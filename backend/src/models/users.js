@@ -15,3 +15,13 @@ export const updateUser = (db, id, changes) =>
   db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 
 export const hasUsers = async (db) => Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());
+
+/** Locks the user's row, and gives undefined if the account or the password that `user` was read with is gone. */
+export const lockIfPasswordUnchanged = (db, { id, passwordHash }) =>
+  db
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('id', '=', id)
+    .where('passwordHash', '=', passwordHash)
+    .returning('id')
+    .executeTakeFirst();

@@ -29,6 +29,7 @@ export async function isPasswordOf(server, user, password) {
 
 /** Signs the account out everywhere, and gives its row. Call it in a transaction. */
 export async function replacePassword(db, userId, passwordHash) {
+  const user = await updateUser(db, userId, { passwordHash, pushToken: null });
   await deleteSessionsOf(db, userId);
-  return updateUser(db, userId, { passwordHash, pushToken: null });
+  return user;
 }
