@@ -33,7 +33,7 @@ const RESPONSES = {
 const IDEMPOTENCY_KEY = {
   name: 'Idempotency-Key',
   in: 'header',
-  description: 'A repeat with the same key gets the first reply and changes nothing.',
+  description: 'A repeat with the same key succeeds and changes nothing.',
   schema: { type: 'string', maxLength: 200 },
 };
 
@@ -57,7 +57,7 @@ function parametersOf(route) {
       required: required.includes(name),
       schema,
     })),
-    ...((route.transaction ?? route.method !== 'get') ? [IDEMPOTENCY_KEY] : []),
+    ...(route.form || (route.transaction ?? route.method !== 'get') ? [IDEMPOTENCY_KEY] : []),
   ];
 }
 

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, toInstant } from '../../../domain/dates.js';
+import { removeAbandonedUploads } from '../middleware/uploads.js';
 import { deleteExpiredAttempts } from '../models/attempts.js';
 import { deleteRepliesBefore } from '../models/replies.js';
 
@@ -11,5 +12,6 @@ export default {
   async run({ db, now }) {
     await deleteExpiredAttempts(db, now());
     await deleteRepliesBefore(db, toInstant(now() - REPLIES_KEPT_MS));
+    await removeAbandonedUploads();
   },
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { openEngine } from '../../../../mobile/src/sync/engine.js';
 
 /** AsyncStorage in a Map. `beforeWrite` can throw, as a full or dying phone does. */
-export function memoryStorage(entries = new Map(), beforeWrite = () => {}) {
+function memoryStorage(entries = new Map(), beforeWrite = () => {}) {
   const removeItem = async (key) => {
     beforeWrite(key);
     entries.delete(key);
@@ -23,7 +23,7 @@ export function memoryStorage(entries = new Map(), beforeWrite = () => {}) {
 export const noReply = () => Object.assign(new Error('No reply.'), { status: 0 });
 
 /** Makes the engine's call over real HTTP, and answers or throws as the app's client does. */
-export async function callApi(url, token, { method, url: path, params = {}, data, headers }) {
+async function callApi(url, token, { method, url: path, params = {}, data, headers }) {
   const query = new URLSearchParams(Object.entries(params).filter(([, value]) => value !== undefined));
   const reply = await fetch(`${url}/api${path}?${query}`, {
     method: method.toUpperCase(),
