@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 
 const SLIDE_SECONDS = 2;
 const FADE_SECONDS = 0.4;
-const FRAME_RATE = 30;
+const FRAME_RATE = 25;
 const TIME_LIMIT_MS = 5 * 60_000;
 
 export const slideName = (index) => `slide-${index}.jpg`;
@@ -26,6 +26,8 @@ const ARGUMENTS = [
   ['-framerate', `1/${SLIDE_SECONDS}`, '-start_number', '0', '-i', slideName('%d')],
   ['-vf', FILTERS.join(), '-filter_threads', '1'],
   ['-c:v', 'libx264', '-preset', 'superfast', '-crf', '24', '-threads', '3'],
+  // Most frames repeat the last, so looking ahead for motion and cuts only costs time.
+  ['-x264-params', 'bframes=0:scenecut=0:aq-mode=0'],
   ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
   ['-movflags', '+faststart', VIDEO_NAME],
 ].flat();
