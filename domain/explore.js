@@ -20,6 +20,16 @@ export function touchesDates(item, { from, to }) {
   return (!from || endDate >= from) && (!to || startDate <= to);
 }
 
+const FEWEST_TO_TRIM = 10;
+const OUTLYING_MEDIANS = 2;
+
+/** Marks the few results that lie far beyond the rest, so that the map opens on where most of them are. */
+export function markOutliers(results) {
+  if (results.length < FEWEST_TO_TRIM) return results;
+  const medianM = results.map((result) => result.distanceM).sort((a, b) => a - b)[results.length >> 1];
+  return results.map((result) => ({ ...result, outlier: result.distanceM > OUTLYING_MEDIANS * medianM }));
+}
+
 /** Events make no gluten claim, so a level filter leaves them out. */
 export const wantsEvents = ({ type, level }) => (!type || type === 'event') && !level;
 

@@ -19,3 +19,6 @@ export const tallyReasons = (reports) =>
   }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);
+
+/** What is hidden still opens for its author, and for moderators. */
+export const isOpenTo = (user, { hidden, createdBy }) => !hidden || createdBy === user.id || user.isModerator;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { NO_FILTERS, narrowResults, nextDays, touchesDates } from '../explore.js';
+import { markOutliers, narrowResults, nextDays, NO_FILTERS, touchesDates } from '../explore.js';
 import { GF_LEVELS } from '../places.js';
 
 const NOW = Date.parse('2030-05-01T12:00:00Z');
@@ -41,4 +41,11 @@ test('a range of dates includes both of its ends, and anything that runs through
   assert.ok(touchesDates(timed('2030-04-20T10:00', '2030-05-20T10:00'), week));
   assert.ok(!touchesDates(timed('2030-05-08T00:00', '2030-05-08T01:00'), week));
   assert.ok(!touchesDates(timed('2030-04-30T20:00', '2030-04-30T23:59'), week));
+});
+
+test('a far result is an outlier among many, and never among a few', () => {
+  const outliers = (...distances) =>
+    markOutliers(distances.map((distanceM) => ({ distanceM }))).filter((result) => result.outlier);
+  assert.deepEqual(outliers(1, 2, 2, 3, 3, 3, 4, 4, 6, 25), [{ distanceM: 25, outlier: true }]);
+  assert.deepEqual(outliers(1, 2, 25), []);
 });

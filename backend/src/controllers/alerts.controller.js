@@ -1,12 +1,12 @@
-import { z } from 'zod';
 import { coarsePosition } from '../../../domain/alerts.js';
+import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { countAlerts, listAlerts, markAlertsRead } from '../models/alerts.js';
 import * as settings from '../models/alertSettings.js';
 import { presentAlerts } from '../services/alerts/alertView.js';
 
 export async function list({ db, user, query, now }) {
-  const before = readCursor(query.cursor, z.tuple([z.string(), z.string()]));
+  const before = readCursor(query.cursor, instantAndId);
   const rows = await listAlerts(db, user.id, { before, limit: query.limit + 1 });
   const { items, next } = toPage(rows, query.limit, (alert) => [alert.sentAt, alert.refId]);
   return { items: await presentAlerts(db, items, now), next };

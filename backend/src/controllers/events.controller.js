@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
 import { eventDates, isLikelyDuplicate, SAME_AREA_M, timingProblem } from '../../../domain/events.js';
 import { distanceM } from '../../../domain/geo.js';
+import { isOpenTo } from '../../../domain/reports.js';
+import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { ApiError, forbidden, idTaken, invalidField, notFound } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { findEvent, listUpcomingEvents, lockEvent } from '../models/events.js';
@@ -25,7 +26,7 @@ export async function list(context) {
   const { db, user, query, at } = context;
   const { from, to, limit, cursor } = query;
   const area = areaOf(query);
-  const after = readCursor(cursor, z.tuple([z.string(), z.string()]));
+  const after = readCursor(cursor, instantAndId);
   const found = await listUpcomingEvents(db, { userId: user.id, at, area, from, to, after, limit: limit + 1 });
   const { items, next } = toPage(found, limit, (event) => [event.startsAt, event.id]);
   const present = (event) => ({ ...presentEvent(event, context), distanceM: area && distanceM(area, event) });
@@ -33,7 +34,7 @@ export async function list(context) {
 }
 
 function requireVisible(event, user) {
-  if (!event || (event.hidden && event.createdBy !== user.id && !user.isModerator)) throw notFound('event');
+  if (!event || !isOpenTo(user, event)) throw notFound('event');
   return event;
 }
 

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { countReports, tallyReasons } from '../../../domain/reports.js';
+import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { notFound } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { enqueueJob } from '../models/jobs.js';
@@ -13,8 +13,6 @@ import {
 } from '../models/reports.js';
 import { findTarget, flagTarget } from '../models/reportTargets.js';
 import { findSubject, scheduleAlerts } from '../services/alerts/fanOut.js';
-
-const sortKey = z.tuple([z.string(), z.string()]);
 
 /** Names neither the author nor the reporters. `content` is null for a trip that has since been unpublished. */
 async function presentCase(db, { tripId: _tripId, ...moderationCase }) {
@@ -34,7 +32,7 @@ async function presentCase(db, { tripId: _tripId, ...moderationCase }) {
 }
 
 export async function list({ db, query: { state, cursor, limit } }) {
-  const rows = await listCases(db, { state, after: readCursor(cursor, sortKey), limit: limit + 1 });
+  const rows = await listCases(db, { state, after: readCursor(cursor, instantAndId), limit: limit + 1 });
   const { items, next } = toPage(rows, limit, (row) => [row.updatedAt, row.id]);
   return { items: await Promise.all(items.map((row) => presentCase(db, row))), next };
 }

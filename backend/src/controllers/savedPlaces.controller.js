@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
+import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { idTaken } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { deleteSavedPlace, findSavedPlace, insertSavedPlace, listSavedPlaces } from '../models/savedPlaces.js';
 import { openPlace } from '../services/placeAccess.js';
 import { presentPlace } from '../services/placeView.js';
 
-const sortKey = z.tuple([z.string(), z.string()]);
-
 export async function list({ db, user, query }) {
-  const rows = await listSavedPlaces(db, user.id, { after: readCursor(query.cursor, sortKey), limit: query.limit + 1 });
+  const rows = await listSavedPlaces(db, user.id, {
+    after: readCursor(query.cursor, instantAndId),
+    limit: query.limit + 1,
+  });
   const saved = rows.map(({ savedId, savedAt, ...place }) => ({
     id: savedId,
     userId: user.id,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
 import { distanceM } from '../../../domain/geo.js';
+import { isOpenTo } from '../../../domain/reports.js';
 import { truckEndProblem } from '../../../domain/truckStops.js';
+import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { idTaken, invalidField, notFound } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { enqueueJob } from '../models/jobs.js';
@@ -17,7 +18,7 @@ const present = ({ band: _band, ...truckStop }, user) => ({
 
 export async function list({ db, user, query, at }) {
   const { near, radiusKm, gfLevel, from, to, limit, cursor } = query;
-  const after = readCursor(cursor, z.tuple([z.string(), z.string()]));
+  const after = readCursor(cursor, instantAndId);
   const search = { userId: user.id, at, area: { ...near, radiusM: radiusKm * 1000 }, gfLevels: gfLevel, from, to };
   const found = await listUpcomingTruckStops(db, { ...search, after, limit: limit + 1 });
   const { items, next } = toPage(found, limit, (truckStop) => [truckStop.startsAt, truckStop.id]);
@@ -26,8 +27,7 @@ export async function list({ db, user, query, at }) {
 
 export async function show({ db, user, params }) {
   const truckStop = await findTruckStop(db, params.id);
-  if (!truckStop || (truckStop.hidden && truckStop.createdBy !== user.id && !user.isModerator))
-    throw notFound('food truck stop');
+  if (!truckStop || !isOpenTo(user, truckStop)) throw notFound('food truck stop');
   return present(truckStop, user);
 }
 

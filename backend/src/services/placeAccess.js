@@ -1,3 +1,4 @@
+import { isOpenTo } from '../../../domain/reports.js';
 import { invalidField, notFound } from '../http/errors.js';
 import { findPlace } from '../models/places.js';
 import { isPlaceInTripOf } from '../models/placeSearch.js';
@@ -5,7 +6,7 @@ import { findSavedPlace } from '../models/savedPlaces.js';
 
 async function mayOpen(db, place, user) {
   const isPublic = place.source !== 'user';
-  if (place.createdBy === user.id || (isPublic && (!place.hidden || user.isModerator))) return true;
+  if (isPublic ? isOpenTo(user, place) : place.createdBy === user.id) return true;
   // Those who planned around a place need to learn that it is under review.
   if (isPublic && (await findSavedPlace(db, user.id, place.id))) return true;
   return isPlaceInTripOf(db, user.id, place.id);

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { markOutliers } from '../../../../domain/explore.js';
 import { Button, Card, Notice } from '../../components';
 import { t } from '../../i18n';
 import { MapView } from '../../map/MapView';
@@ -31,7 +32,7 @@ export function ResultMap({ area, found, isCurrent, bottom, onSearch }) {
   const styles = useStyles();
   const [selectedId, setSelectedId] = useState(null);
   const [movedTo, setMovedTo] = useState(null);
-  const pins = pinsOf(found);
+  const pins = markOutliers(pinsOf(found));
 
   function searchHere() {
     onSearch(movedTo);
