@@ -5,8 +5,10 @@ const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 export const boxHolds = ({ south, north, west, east }, { lat, lng }) =>
   lat >= south && lat <= north && lng >= west && lng <= east;
 
-export const holdsBox = (outer, { south, north, west, east }) =>
-  boxHolds(outer, { lat: south, lng: west }) && boxHolds(outer, { lat: north, lng: east });
+const centreOf = ({ south, north, west, east }) => ({ lat: (south + north) / 2, lng: (west + east) / 2 });
+
+/** They touch or overlap, and neither is mostly part of the other. */
+export const areSideBySide = (a, b) => overlapOf(a, b) && !boxHolds(a, centreOf(b)) && !boxHolds(b, centreOf(a));
 
 export const distanceToBoxM = ({ south, north, west, east }, point) =>
   distanceM(point, { lat: clamp(point.lat, south, north), lng: clamp(point.lng, west, east) });

@@ -1,5 +1,5 @@
 // What the region commands print.
-import { boxText, holdsBox, overlapOf } from './boxes.js';
+import { areSideBySide, boxText } from './boxes.js';
 
 const STEP_TITLES = {
   download: 'Downloading',
@@ -47,8 +47,7 @@ export function describeRegion({ box, dataDate, hasSearch, hasRoads, counts, lis
 
 /** Each region has a road graph of its own, which an operator who adds the one next door would not expect. */
 export function describeNeighbours({ box, hasRoads }, regions) {
-  const isBeside = (other) => overlapOf(box, other.box) && !holdsBox(box, other.box) && !holdsBox(other.box, box);
-  const names = regions.filter((other) => hasRoads && other.hasRoads && isBeside(other)).map(({ name }) => name);
+  const names = regions.filter((other) => hasRoads && other.hasRoads && areSideBySide(box, other.box)).map(({ name }) => name);
   if (names.length === 0) return '';
   return (
     `\n\nIt borders ${names.join(', ')}. A drive from one region to another gets no time. ` +
