@@ -1,12 +1,13 @@
 // Set SCREENSHOTS to a folder to keep a picture of each view in each look.
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { addVisitedStop, uploadPhoto } from '../backend/test/support/media.js';
 import { report } from '../backend/test/support/moderation.js';
 import { addPlace } from '../backend/test/support/places.js';
 import { stopFieldsFromPlace } from '../domain/stops.js';
-import { addStop, button, createTrip, expect, field, inDays, ROME, test } from './support/fixtures.js';
+import { addStop, button, createTrip, expect, field, inDays, PASSWORD, ROME, test } from './support/fixtures.js';
 import { expectItinerary, mapPins, stopRow } from './support/itinerary.js';
 import { attachPhoto } from './support/photos.js';
 
@@ -84,6 +85,14 @@ async function keepPhotoOfDeletedTrip(page, { owner }) {
   await page.goto('/');
   await press('Save or delete them')(page);
   await expect(button(page, 'Save all')).toBeVisible();
+}
+
+async function register(page) {
+  await field(page, 'Your name').fill('Sam');
+  await field(page, 'Email').fill(`${randomUUID()}@example.com`);
+  await field(page, 'Password').fill(PASSWORD);
+  await press('Create account')(page);
+  await expect(button(page, 'I will confirm with each venue')).toBeVisible();
 }
 
 const VISITORS = {
@@ -189,6 +198,7 @@ const TOURS = [
       ['Register', '/register'],
       ['Join-invited', '/join/:code'],
       ['CommunityTrip', '/community/:published'],
+      ['Register-disclaimer', '/register', register],
     ],
   },
   { name: 'moderating', visitor: 'moderator', views: [['Moderation', '/moderation']] },
@@ -215,12 +225,19 @@ async function settle(page) {
   await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
 }
 
-/** Putting axe into a page costs more than a scan, so later scans use the first one's copy and leave out the map. */
-async function seriousFaults(page, isFirstScan) {
-  const axe = new AxeBuilder({ page, axeSource: isFirstScan ? undefined : ';' });
-  const { violations } = await axe
+/**
+ * Putting axe into a page costs more than a scan, so later scans use the first one's copy and leave out the map.
+ * Dark differs from light only in its colours.
+ */
+async function seriousFaults(page, size, colorScheme) {
+  const isFirstScan = size === SIZES[0] && colorScheme === 'light';
+  const { violations } = await new AxeBuilder({ page, axeSource: isFirstScan ? undefined : ';' })
     .setLegacyMode()
-    .options({ iframes: isFirstScan, resultTypes: ['violations'] })
+    .options({
+      iframes: isFirstScan,
+      resultTypes: ['violations'],
+      ...(colorScheme === 'dark' && { runOnly: ['color-contrast'] }),
+    })
     .analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
@@ -235,8 +252,7 @@ async function problemsInEveryLook(page, name) {
       await page.emulateMedia({ colorScheme });
       await settle(page);
       const look = `${name}.${colorScheme}-${size.width}`;
-      const isFirstScan = size === SIZES[0] && colorScheme === SCHEMES[0];
-      const found = [...(await seriousFaults(page, isFirstScan)), ...(await page.evaluate(misfits))];
+      const found = [...(await seriousFaults(page, size, colorScheme)), ...(await page.evaluate(misfits))];
       problems.push(...found.map((problem) => `${look}: ${problem}`));
       if (process.env.SCREENSHOTS) {
         // Sheets and map tiles are still moving after a resize.
@@ -269,10 +285,10 @@ for (const { name: tour, visitor, views } of TOURS) {
       await page.emulateMedia({ colorScheme: SCHEMES[0] });
       await page.goto(address);
       await settle(page);
-      await step?.(page, world);
-      problems.push(...(await problemsInEveryLook(page, name)));
       // An address that matches no screen falls back to the first one.
       expect(new URL(page.url()).pathname, name).toBe(address.split('?')[0]);
+      await step?.(page, world);
+      problems.push(...(await problemsInEveryLook(page, name)));
     }
     expect(problems).toEqual([]);
   });
