@@ -101,6 +101,7 @@ test('a cached trip, its map and every tab open with no signal', async () => {
   expect(await screen.findAllByText('Harbour bakery')).not.toHaveLength(0);
   await press('tab', 'Map');
   expect(screen.UNSAFE_getByType('WebView')).toBeTruthy();
+  expect(navigationRef.getCurrentOptions().fullScreenGestureEnabled).toBe(false);
   await press('button', 'Back');
 
   for (const name of ['Explore', 'Alerts', 'Profile']) {

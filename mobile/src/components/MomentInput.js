@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { t } from '../i18n';
 import { fullDate } from '../i18n/format';
 import { useTheme } from '../theme';
@@ -34,6 +34,7 @@ export function MomentInput({ mode, label, value, onChange, error, style }) {
   const choose = (date) => onChange(dayjs(date).format(pattern));
 
   function open() {
+    Keyboard.dismiss();
     if (Platform.OS === 'android')
       DateTimePickerAndroid.open({ mode, value: toDate(value), onValueChange: (_event, date) => choose(date) });
     else setDraft(toDate(value));

@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { radius, space, TAB_BAR_CLEARANCE, TARGET, themedStyles } from '../theme';
@@ -15,11 +15,24 @@ export const toast = (message, action) => useToast.setState({ current: { message
 /** For `.catch`, so that a failed action is never silent. */
 export const toastError = (error) => toast(error.message);
 
+function useKeyboardHeight() {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setHeight(endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return height;
+}
+
 /** A sheet covers the app's own host, so it brings one `inSheet` that takes over while it is open. */
 export function ToastHost({ inSheet = false }) {
   const styles = useStyles();
   const current = useToast((state) => (inSheet === state.sheetCount > 0 ? state.current : null));
   const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
 
   useEffect(() => {
     if (!current) return undefined;
@@ -41,7 +54,7 @@ export function ToastHost({ inSheet = false }) {
   }
 
   return (
-    <View role="status" style={[styles.anchor, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+    <View role="status" style={[styles.anchor, { bottom: bottom + Math.max(TAB_BAR_CLEARANCE, keyboard + space.sm) }]}>
       {current && (
         <View style={[styles.toast, current.action ? styles.aroundAction : styles.untouchable]}>
           <Text tone="page" style={[styles.message, styles.untouchable]}>

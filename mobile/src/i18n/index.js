@@ -1,6 +1,5 @@
 import i18next from 'i18next';
 import { getLocales } from 'expo-localization';
-import { initReactI18next } from 'react-i18next';
 import { MESSAGES, translateMessagesWith } from '../../../domain/messages.js';
 import common from './en/common';
 import auth from './en/auth';
@@ -35,13 +34,16 @@ const en = {
   rules: MESSAGES,
 };
 
-i18next.use(initReactI18next).init({
+i18next.init({
   resources: { en: { translation: en } },
   lng: getLocales()[0]?.languageCode ?? 'en',
   fallbackLng: 'en',
   // React escapes text itself.
   interpolation: { escapeValue: false },
 });
+
+/** The language of the text, which may not be the phone's. */
+export const textLanguage = () => i18next.resolvedLanguage;
 
 export const t = (key, values) => i18next.t(key, values);
 

@@ -29,6 +29,8 @@ export function MapFrame({ ref, onMessage }) {
       bounces={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}
+      textZoom={100}
+      dataDetectorTypes={['none']}
       automaticallyAdjustContentInsets={false}
       style={styles.page}
     />

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { hasLocation } from '../../../domain/geo.js';
 import { Text } from '../components/Text';
+import { t, textLanguage } from '../i18n';
 import { useTheme } from '../theme';
 import { answerPage } from './answerPage';
 import { MapFrame } from './MapFrame';
@@ -25,7 +25,6 @@ export function MapView({
   accessibilityLabel,
   style,
 }) {
-  const { t, i18n } = useTranslation();
   const { colors, dark } = useTheme();
   const frame = useRef(null);
   // Counts the page's starts, since a page that has started again must be told everything again.
@@ -50,7 +49,7 @@ export function MapView({
       fitKey,
       cluster,
       dark,
-      language: i18n.language,
+      language: textLanguage(),
       text: {
         map: name,
         metres: t('common.metres', { value: '#' }),

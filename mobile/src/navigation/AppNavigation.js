@@ -23,6 +23,9 @@ const stackRoutes = (access) => ROUTES.filter((route) => !route.tab && route.acc
 const pathsOf = (routes) =>
   Object.fromEntries(routes.map(({ name, path, parse, stringify }) => [name, { path, parse, stringify }]));
 
+// iOS 26 goes back on a swipe anywhere, which would take over panning the map. The edge swipe stays.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const screenLayout = ({ children }) => (
   <CrashGuard>
     <Suspense fallback={<Loading />}>{children}</Suspense>
@@ -73,7 +76,7 @@ export function AppNavigation() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <View style={{ flex: 1, display: mustAccept ? 'none' : 'flex' }}>
-        <Screens.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+        <Screens.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>
           {routes.map(({ name, component }) => (
             <Screens.Screen key={name} name={name} component={component} />
           ))}
