@@ -1,6 +1,7 @@
 import { mkdtemp, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
+import { inChunks } from '../db/columns.js';
 import { isStorageOutage } from '../db/outages.js';
 import { advanceReel, findReel } from '../models/reels.js';
 import { flushToDisk, reelSourceFolder, reelVideoFile, removeFolder } from '../services/mediaFiles.js';
@@ -8,6 +9,7 @@ import { VIDEO_NAME, encodeSlides, slideName } from '../services/reelEncoder.js'
 import { drawOpening, drawSlide } from '../services/reelSlides.js';
 
 const DRAWING_SHARE = 0.3;
+const DRAWN_AT_ONCE = 2;
 const STOP_NOTICE_MS = 200;
 // sharp's errors carry no code.
 const SHARP_WRITE_FAILURE = /write error|unable to (open for )?write/i;
@@ -30,11 +32,14 @@ async function render(server, reel, signal) {
 
   // Each try has its own folder, because the ffmpeg of a killed server can still be writing in the last one.
   const folder = await mkdtemp(path.join(sources, 'try-'));
-  await drawOpening(sourceOf(slides[0]), opening, path.join(folder, slideName(0)));
-  for (const [index, slide] of slides.entries()) {
+  const drawings = [
+    (file) => drawOpening(sourceOf(slides[0]), opening, file),
+    ...slides.map((slide) => (file) => drawSlide(sourceOf(slide), slide, file)),
+  ];
+  for (const batch of inChunks([...drawings.entries()], DRAWN_AT_ONCE)) {
     signal.throwIfAborted();
-    await drawSlide(sourceOf(slide), slide, path.join(folder, slideName(index + 1)));
-    await report((DRAWING_SHARE * (index + 1)) / slides.length);
+    await Promise.all(batch.map(([index, draw]) => draw(path.join(folder, slideName(index)))));
+    await report((DRAWING_SHARE * batch.at(-1)[0]) / slides.length);
   }
   const onProgress = (share) => report(DRAWING_SHARE + (1 - DRAWING_SHARE) * share);
   await encodeSlides({ folder, slideCount: slides.length + 1, signal, log, onProgress });

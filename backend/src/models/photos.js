@@ -1,7 +1,12 @@
+import { prepared } from '../db/prepared.js';
+
 export const findPhoto = (db, id) => db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
 
-export const listPhotos = (db, tripId) =>
-  db.selectFrom('photos').selectAll().where('tripId', '=', tripId).orderBy('takenAt').orderBy('id').execute();
+const selectPhotos = prepared((db, $) =>
+  db.selectFrom('photos').selectAll().where('tripId', '=', $.tripId).orderBy('takenAt').orderBy('id'),
+);
+
+export const listPhotos = (db, tripId) => selectPhotos(db, { tripId });
 
 export const countPhotos = async (db, tripId) =>
   (await db.selectFrom('photos').select(db.fn.countAll().as('count')).where('tripId', '=', tripId).executeTakeFirst())

@@ -1,4 +1,5 @@
 import { inChunks } from '../db/columns.js';
+import { prepared } from '../db/prepared.js';
 import { bandOf } from './nearby.js';
 import { indexPlaces } from './placeWords.js';
 
@@ -17,13 +18,16 @@ export async function insertPlaces(db, places) {
 
 export const findPlace = (db, id) => db.selectFrom('places').selectAll().where('id', '=', id).executeTakeFirst();
 
-export const listPlacesOfTrips = (db, tripIds) =>
+const selectPlacesOfTrip = prepared((db, $) =>
   db
     .selectFrom('places')
     .selectAll()
     .where(
       'id',
       'in',
-      db.selectFrom('stops').select('placeId').where('tripId', 'in', tripIds).where('deletedAt', 'is', null),
-    )
-    .execute();
+      db.selectFrom('stops').select('placeId').where('tripId', '=', $.tripId).where('deletedAt', 'is', null),
+    ),
+);
+
+export const listPlacesOfTrips = async (db, tripIds) =>
+  (await Promise.all(tripIds.map((tripId) => selectPlacesOfTrip(db, { tripId })))).flat();

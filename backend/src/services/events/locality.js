@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
+import { LRUCache } from 'lru-cache';
 import { ALERT_RULES } from '../../../../domain/alerts.js';
+import { pointText } from '../../../../domain/geo.js';
 import { wallAt } from '../../../../domain/wallClock.js';
 import { citiesAround } from '../gazetteer.js';
 
@@ -21,8 +23,7 @@ export function zoneAt(point) {
 const WINTER_AND_SUMMER = [Date.UTC(2030, 0, 15), Date.UTC(2030, 6, 15)];
 const clocksAgree = (a, b) => WINTER_AND_SUMMER.every((ms) => wallAt(ms, a) === wallAt(ms, b));
 
-/** The city that a venue counts as being in, and its zone. */
-export function localityOf(point) {
+function findLocality(point) {
   const city =
     citiesAround(point, ALERT_RULES.cityRadiusM).sort((a, b) => pull(b) - pull(a))[0] ??
     citiesAround(point, REMOTE_M)[0];
@@ -31,6 +32,12 @@ export function localityOf(point) {
   const timeZone = city && clocksAgree(city.timeZone, zone) ? city.timeZone : zone;
   return { cityId: city?.id ?? null, cityName: city?.name ?? null, timeZone };
 }
+
+// A calendar's venues repeat, and each look-up reads every town around.
+const localities = new LRUCache({ max: 1000, memoMethod: (_key, _stale, { context }) => findLocality(context) });
+
+/** The city that a venue counts as being in, and its zone. */
+export const localityOf = (point) => localities.memo(pointText(point), { context: point });
 
 /** Where a city's events are looked for. */
 export const areaOfCity = ({ lat, lng }, cityId) => ({ lat, lng, cityId, radiusM: ALERT_RULES.cityRadiusM });

@@ -10,11 +10,7 @@ export function ForExport({ ref, width, children }) {
   const isSharp = scale <= 1;
   return (
     <>
-      <View
-        ref={isSharp ? ref : undefined}
-
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      >
+      <View ref={isSharp ? ref : undefined} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         {children}
       </View>
       {!isSharp && (
@@ -29,5 +25,5 @@ export function ForExport({ ref, width, children }) {
 }
 
 const styles = StyleSheet.create({
-  outOfSight: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
+  outOfSight: { position: 'absolute', left: -10 * EXPORT_PIXELS, width: 0, height: 0, overflow: 'hidden' },
 });
