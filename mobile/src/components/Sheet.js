@@ -11,6 +11,7 @@ import { Text } from './Text';
 import { ToastHost } from './Toast';
 
 const OPENING = { duration: 180 };
+const ORIENTATIONS = ['portrait', 'landscape'];
 
 const Backing = ({ style }) => <View style={style} />;
 
@@ -27,6 +28,7 @@ export function Sheet({ title, kicker, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       animationType="none"
       aria-label={title}
       onRequestClose={onClose}
