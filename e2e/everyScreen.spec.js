@@ -213,6 +213,7 @@ function misfits() {
   const found = [...document.querySelectorAll('[dir=auto]')].filter(
     (node) =>
       node.checkVisibility({ visibilityProperty: true }) &&
+      !node.closest('[aria-hidden=true]') &&
       (sticksOut(node) || (node.closest('[data-testid=page-heading]') && isCut(node))),
   );
   if (document.documentElement.scrollWidth > window.innerWidth) found.push(document.documentElement);
@@ -293,6 +294,17 @@ for (const { name: tour, visitor, views } of TOURS) {
     expect(problems).toEqual([]);
   });
 }
+
+test('a screen whose code did not arrive offers Back, and opens on Retry', async ({ phone, account }) => {
+  const page = await phone(await account(), '/profile', { serviceWorkers: 'block' });
+  await page.route(/SavedPlacesScreen/, (route) => route.abort());
+  await press('Saved places')(page);
+  await expect(button(page, 'Retry')).toBeVisible();
+  await expect(button(page, 'Back')).toBeVisible();
+  await page.unrouteAll();
+  await press('Retry')(page);
+  await expect(page.getByRole('heading', { name: 'Saved places', exact: true })).toBeVisible();
+});
 
 test('the core job works by keyboard alone', async ({ phone, account }) => {
   const page = await phone(await account(), '/', { viewport: { width: 390, height: 1300 } });

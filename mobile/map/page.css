@@ -127,6 +127,9 @@ button svg {
   box-shadow: 0 2px 8px #0004;
   pointer-events: none;
 }
+[data-edge='beyond'] .title {
+  visibility: hidden;
+}
 [data-edge='left'] .title {
   left: 0;
 }

@@ -12,6 +12,12 @@ const CLUSTERS = { radius: 56, extent: 256, maxZoom: 16, minPoints: 3 };
 
 const pinItem = (pin) => ({ key: JSON.stringify(pin), pin, at: [pin.lat, pin.lng] });
 
+function edgeAt(x, width) {
+  if (x < 0 || x > width) return 'beyond';
+  if (x < TITLE_REACH) return 'left';
+  return x > width - TITLE_REACH ? 'right' : '';
+}
+
 export function createPins(map, onPress) {
   const markers = new Map();
   let state = { pins: [] };
@@ -68,7 +74,7 @@ export function createPins(map, onPress) {
       button.marker.setLatLng(positions[i]).setZIndexOffset(isSelected ? 10_000 : 0);
       button.classList.toggle('has-room', hasRoom[i]);
       const { x } = map.latLngToContainerPoint(positions[i]).add(shifts[i]);
-      button.dataset.edge = x < TITLE_REACH ? 'left' : x > map.getSize().x - TITLE_REACH ? 'right' : '';
+      button.dataset.edge = edgeAt(x, map.getSize().x);
       shiftPin(button, shifts[i]);
     });
   }

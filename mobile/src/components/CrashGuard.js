@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component } from 'react';
 import { View } from 'react-native';
 import { t } from '../i18n';
+import { Button } from './Button';
 import { Placeholder } from './Placeholder';
 
 export class CrashGuard extends Component {
@@ -9,9 +10,14 @@ export class CrashGuard extends Component {
 
   static getDerivedStateFromError = () => ({ crashed: true });
 
+  componentDidCatch() {
+    this.props.onCrash?.();
+  }
+
   render() {
     if (!this.state.crashed) return this.props.children;
     const action = { title: t('common.retry'), onPress: () => this.setState({ crashed: false }) };
+    const { onLeave } = this.props;
     return (
       <View style={{ flex: 1, justifyContent: 'center' }}>
         <Placeholder
@@ -21,6 +27,7 @@ export class CrashGuard extends Component {
           message={t('common.crash.message')}
           action={action}
         />
+        {onLeave && <Button kind="quiet" title={t('common.back')} onPress={onLeave} />}
       </View>
     );
   }

@@ -11,7 +11,8 @@ import { t } from '../i18n';
 import { Disclaimer } from '../screens/auth/Disclaimer';
 import { useUser } from '../store/session';
 import { useTheme } from '../theme';
-import { navigationRef } from './actions';
+import { leaveScreen, navigationRef } from './actions';
+import { forgetFailedScreens } from './onDemand';
 import { ROUTES } from './routes';
 import { TAB_ICONS, TabBar } from './TabBar';
 
@@ -26,8 +27,8 @@ const pathsOf = (routes) =>
 // iOS 26 goes back on a swipe anywhere, which would take over panning the map. The edge swipe stays.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-const screenLayout = ({ children }) => (
-  <CrashGuard>
+const screenLayout = ({ children, navigation }) => (
+  <CrashGuard onCrash={forgetFailedScreens} onLeave={() => leaveScreen(navigation)}>
     <Suspense fallback={<Loading />}>{children}</Suspense>
   </CrashGuard>
 );

@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import auth from '../screens/auth/routes';
 import trips from '../screens/trips/routes';
 import members from '../screens/members/routes';
@@ -10,11 +9,9 @@ import community from '../screens/community/routes';
 import media from '../screens/media/routes';
 import meals from '../screens/meals/routes';
 import calendar from '../screens/calendar/routes';
+import { onDemand } from './onDemand';
 
-/**
- * Each area lists `{ name, path, load, tab?, access? }`. `access` is `public` (anyone) or `signedOut`; the default is signed in.
- * A screen's code is fetched when it first opens.
- */
+/** Each area lists `{ name, path, load, tab?, access? }`. `access` is `public` (anyone) or `signedOut`; the default is signed in. */
 export const ROUTES = [auth, trips, members, account, alerts, explore, moderation, community, media, meals, calendar]
   .flat()
-  .map((route) => ({ ...route, component: route.component ?? lazy(route.load) }));
+  .map((route) => ({ ...route, component: route.component ?? onDemand(route.load) }));
