@@ -198,6 +198,9 @@ body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-presse
   white-space: nowrap;
   transform: translate(-50%, -50%) rotate(45deg) translateY(-7px);
 }
+.ring-size.west span {
+  transform: translate(-50%, -50%) rotate(-45deg) translateY(-7px);
+}
 
 #overlay {
   position: absolute;

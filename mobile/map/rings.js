@@ -15,22 +15,24 @@ export function createRings(map) {
 
   function ringsInView() {
     const chosen = state.pins.find(({ id }) => id === state.selectedId);
-    const pin = chosen ?? (state.cluster ? undefined : state.pins[0]);
+    const pin = chosen ?? (state.cluster ? undefined : (state.pins[0] ?? state.center));
     if (!isWanted || !pin || state.circle) return undefined;
     const centre = L.latLng(pin.lat, nearestCopy(pin.lng, map.getCenter().lng));
     const leastM = centre.distanceTo(map.unproject(map.project(centre).add([LEAST_GAP, 0])));
-    return { centre, stepM: STEPS_M.find((step) => step >= leastM) ?? STEPS_M.at(-1) };
+    const stepM = STEPS_M.find((step) => step >= leastM) ?? STEPS_M.at(-1);
+    return { centre, stepM, side: centre.lng > map.getCenter().lng ? 'west' : 'east' };
   }
 
-  function addRing(centre, radius) {
+  function addRing({ centre, side }, radius) {
     const shared = { pane: 'rings', interactive: false };
     group.addLayer(L.circle(centre, { ...shared, radius, className: 'ring' }));
     const [unit, value] = radius < 1000 ? ['metres', radius] : ['kilometres', radius / 1000];
     const html = Object.assign(document.createElement('span'), { textContent: state.text[unit].replace('#', value) });
     html.setAttribute('aria-hidden', 'true');
-    const icon = L.divIcon({ html, className: 'ring-size', iconSize: [0, 0] });
-    // To the north-east, which is clear of the pin and its caption.
-    const at = centre.toBounds(radius * Math.SQRT2).getNorthEast();
+    const icon = L.divIcon({ html, className: `ring-size ${side}`, iconSize: [0, 0] });
+    // On a diagonal, which is clear of the pin and its caption, and towards the middle of the map.
+    const square = centre.toBounds(radius * Math.SQRT2);
+    const at = side === 'east' ? square.getNorthEast() : square.getNorthWest();
     group.addLayer(L.marker(at, { ...shared, icon, keyboard: false }));
   }
 
@@ -40,7 +42,7 @@ export function createRings(map) {
     if (print === drawn) return;
     drawn = print;
     group.clearLayers();
-    if (rings) for (const count of RINGS) addRing(rings.centre, rings.stepM * count);
+    if (rings) for (const count of RINGS) addRing(rings, rings.stepM * count);
   }
 
   map.on('moveend', draw);
