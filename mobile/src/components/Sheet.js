@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,33 @@ import { ToastHost } from './Toast';
 
 const OPENING = { duration: 180 };
 const ORIENTATIONS = ['portrait', 'landscape'];
+
+const TAKE_APART_AFTER_MS = 150;
+
+const Hidden = createContext(false);
+
+/**
+ * Hides the sheet inside it at once, and calls `onGone` a moment later. Taking a sheet apart takes longer
+ * than drawing the change that closed it, so that change goes first.
+ */
+export function Lingering({ hidden, onGone, children }) {
+  const [lastShown, setLastShown] = useState(children);
+  if (!hidden && lastShown !== children) setLastShown(children);
+  useEffect(() => {
+    const timer = hidden && setTimeout(onGone, TAKE_APART_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [hidden, onGone]);
+  return <Hidden value={hidden}>{lastShown}</Hidden>;
+}
+
+function Scrim({ children }) {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={[styles.scrim, useContext(Hidden) && styles.hidden]}>
+      {children}
+    </GestureHandlerRootView>
+  );
+}
 
 const Backing = ({ style }) => <View style={style} />;
 
@@ -33,7 +61,7 @@ export function Sheet({ title, kicker, onClose, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.scrim}>
+      <Scrim>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={styles.column}>
           <BottomSheet
@@ -63,7 +91,7 @@ export function Sheet({ title, kicker, onClose, children }) {
           </BottomSheet>
         </View>
         <ToastHost inSheet />
-      </GestureHandlerRootView>
+      </Scrim>
     </Modal>
   );
 }
@@ -74,6 +102,7 @@ function Grip() {
 
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  hidden: { display: 'none' },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
   sheet: { backgroundColor: colors.card, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   grip: {

@@ -30,7 +30,7 @@ async function deleteWithUndo(trip, stop) {
   toast(t('trips.stop.deleted', { title: stop.title }), { title: t('common.undo'), onPress: undo });
 }
 
-export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
+export function StopSheet({ trip, stop, onShowOnMap, onMove, onClose }) {
   const navigation = useNavigation();
   const [choosingDay, setChoosingDay] = useState(false);
   const editable = can(trip.role, 'edit');
@@ -43,7 +43,11 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
     action();
   };
   const open = (screen, params) => thenClose(() => navigation.navigate(screen, params));
-  const moveBy = (steps) => thenClose(() => edit({ dayId: stop.dayId, orderIndex: stop.orderIndex + steps }));
+  const move = (target) => () => {
+    onMove();
+    edit(target);
+  };
+  const moveBy = (steps) => move({ dayId: stop.dayId, orderIndex: stop.orderIndex + steps });
 
   if (choosingDay) {
     return (
@@ -51,12 +55,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
         {trip.days.map(
           (day, i) =>
             day.id !== stop.dayId && (
-              <ListRow
-                key={day.id}
-                icon={CalendarDays}
-                title={dayTitle(day, i)}
-                onPress={thenClose(() => edit({ dayId: day.id }))}
-              />
+              <ListRow key={day.id} icon={CalendarDays} title={dayTitle(day, i)} onPress={move({ dayId: day.id })} />
             ),
         )}
       </Sheet>

@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useLegs } from '../../api/legs';
 import { Loaded, Page, RoundButton, Segments, Stack } from '../../components';
 import { DayPills } from '../../components/DayPills';
+import { Lingering } from '../../components/Sheet';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { t } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
@@ -59,8 +60,8 @@ const OpenTrip = memo(function OpenTrip({ trip, navigation }) {
   const [sheet, setSheet] = useState(null);
 
   const dayId = trip.days.some((day) => day.id === chosenDayId) ? chosenDayId : null;
-  const sheetStop = sheet === 'stop' && trip.stops.find((stop) => stop.id === selectedId);
-  const closeSheet = () => setSheet(null);
+  const sheetStop = (sheet === 'stop' || sheet === 'moved') && trip.stops.find((stop) => stop.id === selectedId);
+  const closeSheet = useCallback(() => setSheet(null), []);
   const openStop = useCallback((stopId) => {
     setSelectedId(stopId);
     setSheet('stop');
@@ -117,7 +118,17 @@ const OpenTrip = memo(function OpenTrip({ trip, navigation }) {
         </Stack>
         {wide && <View style={styles.mapPane}>{map}</View>}
       </View>
-      {sheetStop && <StopSheet trip={trip} stop={sheetStop} onShowOnMap={showOnMap} onClose={closeSheet} />}
+      {sheetStop && (
+        <Lingering hidden={sheet === 'moved'} onGone={closeSheet}>
+          <StopSheet
+            trip={trip}
+            stop={sheetStop}
+            onShowOnMap={showOnMap}
+            onMove={() => setSheet('moved')}
+            onClose={closeSheet}
+          />
+        </Lingering>
+      )}
       {sheet === 'menu' && <TripMenu trip={trip} onClose={closeSheet} />}
     </Page>
   );

@@ -1,11 +1,18 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { Card, Row, StopMarker, Text } from '../../../components';
 import { space, themedStyles } from '../../../theme';
 
 const HALF_CARD = 30;
 
-export function DragOverlay({ stop, fingerY, lineY }) {
+export function DragOverlay({ drag, stops }) {
+  const heldId = useStore(drag.heldId);
+  const stop = heldId && stops.find(({ id }) => id === heldId);
+  return stop ? <HeldStop stop={stop} fingerY={drag.fingerY} lineY={drag.lineY} /> : null;
+}
+
+function HeldStop({ stop, fingerY, lineY }) {
   const styles = useStyles();
   const atLine = useAnimatedStyle(() => ({ transform: [{ translateY: lineY.get() - 6 }] }));
   const atFinger = useAnimatedStyle(() => ({ transform: [{ translateY: fingerY.get() - HALF_CARD }] }));

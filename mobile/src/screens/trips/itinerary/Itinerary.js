@@ -27,12 +27,10 @@ const Footer = memo(function Footer(trip) {
 });
 
 export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, revealId, onOpenStop }) {
-  const { drag, draggedId, fingerY, lineY } = useStopDrag();
+  const drag = useStopDrag();
   const { attachFrame, attachList } = drag;
   const rows = useMemo(() => itineraryRows(trip, dayId, selectedId), [trip, dayId, selectedId]);
-  const dragging = useMemo(() => ({ drag, draggedId }), [drag, draggedId]);
   const paddingBottom = useBottomClearance();
-  const dragged = draggedId && trip.stops.find((stop) => stop.id === draggedId);
 
   const reveal = useEffectEvent((stopId) => {
     const index = rows.findIndex((row) => row.key === stopId);
@@ -54,7 +52,7 @@ export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, reve
 
   return (
     <View ref={attachFrame} collapsable={false} style={styles.fill}>
-      <Dragging value={dragging}>
+      <Dragging value={drag}>
         <FlatList
           CellRendererComponent={Cell}
           ref={attachList}
@@ -68,6 +66,7 @@ export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, reve
           scrollEventThrottle={16}
           maintainVisibleContentPosition={KEEP_PLACE}
           onScroll={drag.onScroll}
+          onContentSizeChange={drag.onContentSizeChange}
           onScrollToIndexFailed={approach}
           contentContainerStyle={[styles.list, { paddingBottom }]}
           ListHeaderComponent={
@@ -80,7 +79,7 @@ export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, reve
           ListFooterComponent={<Footer id={trip.id} startDate={trip.startDate} endDate={trip.endDate} />}
         />
       </Dragging>
-      {dragged && <DragOverlay stop={dragged} fingerY={fingerY} lineY={lineY} />}
+      <DragOverlay drag={drag} stops={trip.stops} />
     </View>
   );
 });

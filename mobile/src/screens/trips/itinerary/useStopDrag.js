@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { gapAt } from './rows';
 
 const TICK_MS = 32;
@@ -17,17 +19,27 @@ const measure = (view) =>
  * Rows do not move during a drag: a card follows the finger and a line marks the gap. So the list can stay
  * virtualised, and a poll that lands mid-drag breaks nothing. Only mounted rows are measured.
  */
-function createDrag({ fingerY, lineY, onChange }) {
+function createDrag({ fingerY, lineY }) {
+  const heldId = createStore(() => null);
   const mounted = new Map();
   const parts = {};
   let scrollY = 0;
+  let contentHeight = 0;
   let active = null;
+  let last = null;
 
-  async function findGap(y) {
+  async function measureGap(y) {
     const shown = parts.list?.props.data.filter((row) => mounted.has(row.key)) ?? [];
     const rows = await Promise.all(shown.map(async (row) => ({ row, ...(await measure(mounted.get(row.key))) })));
     const measured = rows.filter(({ height }) => height > 0);
     return measured.length > 0 ? gapAt(measured, y) : null;
+  }
+
+  /** A finger at rest needs no new measurements, so it drops at once on the line that it sees. */
+  async function findGap(y) {
+    const view = { y, scrollY, contentHeight, rows: parts.list?.props.data };
+    if (!shallow(last?.view, view)) last = { view, gap: measureGap(y) };
+    return last.gap;
   }
 
   function scrollNearEdge({ y, frame, startY }) {
@@ -51,10 +63,13 @@ function createDrag({ fingerY, lineY, onChange }) {
 
   function cancel() {
     active = null;
-    onChange(null);
+    heldId.setState(null, true);
   }
 
   return {
+    heldId,
+    fingerY,
+    lineY,
     cancel,
     attachFrame: (view) => void (parts.frame = view),
     attachList: (list) => void (parts.list = list),
@@ -62,11 +77,13 @@ function createDrag({ fingerY, lineY, onChange }) {
     scrollToIndex: (options) => options.index < parts.list?.props.data.length && parts.list.scrollToIndex(options),
     scrollToOffset: (options) => parts.list?.scrollToOffset(options),
     onScroll: (event) => void (scrollY = event.nativeEvent.contentOffset.y),
+    onContentSizeChange: (_width, height) => void (contentHeight = height),
     start(stopId, y) {
+      last = null;
       active = { y, startY: y };
       fingerY.set(-999);
       lineY.set(-999);
-      onChange(stopId);
+      heldId.setState(stopId, true);
       follow(active);
     },
     move(y) {
@@ -81,8 +98,7 @@ function createDrag({ fingerY, lineY, onChange }) {
 export function useStopDrag() {
   const fingerY = useSharedValue(0);
   const lineY = useSharedValue(0);
-  const [draggedId, setDraggedId] = useState(null);
-  const [drag] = useState(() => createDrag({ fingerY, lineY, onChange: setDraggedId }));
+  const [drag] = useState(() => createDrag({ fingerY, lineY }));
   useEffect(() => drag.cancel, [drag]);
-  return { drag, draggedId, fingerY, lineY };
+  return drag;
 }
