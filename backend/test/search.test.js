@@ -153,6 +153,8 @@ test('abbreviations and house letters match, the nearer namesake leads, and a li
 test('coordinates are read in the forms that people paste', () => {
   const forms = ['-33.5, 151.25', '-33.5 151.25', '(-33.5,151.25)', '33.5° S, 151.25° E', `33°30'00"S 151°15'00"E`];
   const links = ['geo:-33.5,151.25?z=3', 'https://maps.example/place/@-33.5,151.25,17z'];
-  for (const text of [...forms, ...links]) assert.deepEqual(parseCoordinates(text), { lat: -33.5, lng: 151.25 }, text);
+  const withCommas = ['-33,5, 151,25', '-33,5 151,25', '-33,5;151,25', '33,5° S 151,25° E'];
+  for (const text of [...forms, ...links, ...withCommas])
+    assert.deepEqual(parseCoordinates(text), { lat: -33.5, lng: 151.25 }, text);
   for (const text of ['12 34', '95, 10', '12, 5th Avenue']) assert.equal(parseCoordinates(text), undefined, text);
 });

@@ -6,6 +6,8 @@ const DECIMAL = new RegExp(
 const ANGLE = String.raw`(${NUMBER})\s*°?\s*(?:(${NUMBER})\s*['′’]\s*)?(?:(${NUMBER})\s*["″”]\s*)?`;
 const COMPASS = new RegExp(String.raw`^${ANGLE}([NS])[\s,;]*${ANGLE}([EW])$`, 'i');
 
+const DECIMAL_COMMAS = /^(\(?-?\d{1,2}),(\d+\D+\d{1,3}),(\d+\D*)$/;
+
 const toDegrees = ([degrees, minutes = 0, seconds = 0, side]) =>
   (Number(degrees) + minutes / 60 + seconds / 3600) * (/[SW]/i.test(side) ? -1 : 1);
 
@@ -19,6 +21,6 @@ function readPair(text) {
 
 /** The point in pasted text: decimal degrees, degrees with a compass side, a `geo:` link or a map link. */
 export function parseCoordinates(text) {
-  const [lat, lng] = readPair(text.trim().replaceAll('−', '-')) || [];
+  const [lat, lng] = readPair(text.trim().replaceAll('−', '-').replace(DECIMAL_COMMAS, '$1.$2.$3')) || [];
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : undefined;
 }
