@@ -1,4 +1,5 @@
 import { distanceM, hasLocation } from './geo.js';
+import { statedMeal } from './meals.js';
 import { hoursState } from './openingHours.js';
 import { hasGlutenListing, isFoodType } from './places.js';
 import { isSameVenue } from './venues.js';
@@ -16,6 +17,8 @@ const isGroceryOrBakery = (place) => place.type === 'grocery' || place.category 
 
 // Ice cream shops are listed as cafés.
 const servesSnacks = (place) => place.category === 'bakery' || place.category === 'cafe';
+
+const isUnfitFor = (meal, place) => meal === 'dinner' && servesSnacks(place);
 
 /** A stop may be at a venue without pointing at it, or at its twin when it is mapped twice. */
 const isAt = (stop, place) =>
@@ -50,7 +53,7 @@ export function suggestMeals(places, slot, planned = []) {
   const leastM = Math.min(...options.map(({ detourM }) => detourM));
   const keysOf = ({ place, hoursState: state, detourM }) => [
     state === 'closed',
-    meal === 'dinner' && servesSnacks(place),
+    isUnfitFor(meal, place),
     !(place.gfLevel === 'dedicated' && detourM - leastM <= DEDICATED_DETOUR_M),
     meal === 'lunch' && servesSnacks(place),
     state !== 'open',
@@ -59,20 +62,20 @@ export function suggestMeals(places, slot, planned = []) {
   return options.sort(byKeys(keysOf)).slice(0, SUGGESTIONS);
 }
 
-function nearestTo(stop, places, when) {
+function nearestTo(stop, places, { meal, ...when }) {
   return optionsAmong(places, when)
     .map((option) => ({ ...option, distanceM: distanceM(stop, option.place) }))
     .filter((option) => option.distanceM <= DINING_REACH_M)
-    .sort(byKeys((option) => [option.hoursState === 'closed', option.distanceM]))
+    .sort(byKeys((option) => [option.hoursState === 'closed', isUnfitFor(meal, option.place), option.distanceM]))
     .slice(0, ALTERNATIVES);
 }
 
-/** The nearest other places to eat. Those listed as closed at the stop's time come last. */
+/** The nearest other places to eat. For dinner, cafés follow restaurants. Those listed as closed then come last. */
 export const planB = (stop, places, date) =>
   nearestTo(
     stop,
     places.filter((place) => isFoodType(place.type) && !isAt(stop, place)),
-    { date, time: stop.time },
+    { date, time: stop.time, meal: statedMeal(stop) },
   );
 
 export const groceriesNear = (lodging, places, date) => nearestTo(lodging, places.filter(isGroceryOrBakery), { date });

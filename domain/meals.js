@@ -27,7 +27,7 @@ const LOCAL_TIMES = {
 const mealAtTime = (time) => MEALS.find((meal) => MEAL_HOURS[meal].from <= time && time <= MEAL_HOURS[meal].to);
 
 /** The meal that a stop names in its activity, or else the one at its time. */
-const statedMeal = ({ activity, time }) =>
+export const statedMeal = ({ activity, time }) =>
   MEALS.find((meal) => MEAL_WORDS[meal].test(activity)) ?? (time ? mealAtTime(time) : undefined);
 
 /** The food stops of each meal. One that says nothing takes an empty meal that fits between its timed neighbours. */

@@ -27,3 +27,17 @@ export function hoursState(hours, date, time) {
   if (matching.length === 0) return 'closed';
   return matching.some(([, , unsure]) => !unsure) ? 'open' : 'unknown';
 }
+
+const isSmallHours = (span) => span?.[0] === '00:00' && span[1] <= '06:00';
+
+/** A date's spans as a sign on the door gives them: a late night belongs to the evening that it began on. */
+export function spansAsPosted(hours, date, time) {
+  const spans = spansOn(hours, date);
+  const [nextMorning] = spansOn(hours, addDays(date, 1)) ?? [];
+  return spans
+    .filter((span) => !isSmallHours(span) || spans.length === 1 || time < span[1])
+    .map(([opens, closes, ...unsure]) => {
+      const runsLate = opens !== '00:00' && closes === '24:00' && isSmallHours(nextMorning) && !nextMorning[2];
+      return [opens, runsLate ? nextMorning[1] : closes, ...unsure];
+    });
+}

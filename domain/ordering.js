@@ -13,7 +13,7 @@ export function stopsByDay(days, stops) {
 }
 
 /** A timed stop goes before the first one that is later; any other goes last. */
-function naturalPosition(dayStops, time) {
+export function naturalPosition(dayStops, time) {
   const later = time ? dayStops.findIndex((stop) => stop.time && stop.time > time) : -1;
   return later === -1 ? dayStops.length : later;
 }

@@ -1,5 +1,6 @@
 import { addStop, button, createTrip, expect, inDays, test, text, titlesByDay } from './support/fixtures.js';
 import { expectItinerary } from './support/itinerary.js';
+import { goOffline } from './support/sharing.js';
 
 const TALL = { viewport: { width: 390, height: 1300 } };
 const ROUTED = /^\d+ min drive · \d/;
@@ -50,7 +51,7 @@ test('acceptance 11: legs show routed times, then the straight line when routing
 }) => {
   const owner = await account();
   const trip = await helsinkiTrip(owner, [KAMP, KIASMA, MARKET]);
-  const page = await phone(owner, '/', TALL);
+  const page = await phone(owner, '/api/health', TALL);
   const batches = [];
   page.on(
     'request',
@@ -72,10 +73,21 @@ test('acceptance 11: legs show routed times, then the straight line when routing
   await expect(text(page, ROUTED)).toHaveCount(3);
 });
 
+test('an upcoming trip that was never opened has its drive times with no signal', async ({ phone, account }) => {
+  const owner = await account();
+  await helsinkiTrip(owner, [KAMP, KIASMA]);
+  const page = await phone(owner);
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes(':cache:legs:')));
+  await goOffline(page);
+  await page.reload();
+  await button(page, /Helsinki/).click();
+  await expect(text(page, ROUTED)).toBeVisible();
+});
+
 test('a slow router holds up nothing, and a leg beyond every region gets no time', async ({ phone, account }) => {
   const owner = await account();
   const trip = await helsinkiTrip(owner, [KAMP, { title: 'Porvoo', lat: 60.3932, lng: 25.665 }]);
-  const page = await phone(owner, '/', TALL);
+  const page = await phone(owner, '/api/health', TALL);
   const held = [];
   await page.route('**/api/routes', (route) => held.push(route));
   await page.goto(`/trips/${trip.id}`);

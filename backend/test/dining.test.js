@@ -49,6 +49,14 @@ test('the first suggestion fills every lunch and dinner in Rome, London and New 
   );
 });
 
+test('a dedicated kitchen within the allowed detour leads, however many places are nearer', async (t) => {
+  const owner = await (await startApi(t, { starterPlaces: true })).user();
+  const trip = await createTrip(owner, ROME);
+  const [first, second] = (await suggestionsFor(owner, trip, trip.days[0], 'dinner')).items;
+  assert.equal(first.place.gfLevel, 'dedicated');
+  assert.ok(first.distanceM > 2500 && second.distanceM < 2500);
+});
+
 test('at least 90% of the starter places’ listed hours are read', async (t) => {
   const { server, db } = await startApi(t, { starterPlaces: true });
   const listed = await db.selectFrom('places').select('openingHours').where('openingHours', 'is not', null).execute();

@@ -105,6 +105,24 @@ test('edits for a removed day land on the last day', async (t) => {
   assert.deepEqual(await titlesByDay(owner, trip), [[], ['Late']]);
 });
 
+test('a meal marked for a removed day is marked on the last day, beside that day’s own', async (t) => {
+  const { owner, trip } = await tripWithStops(t, {}, {});
+  const mark = async (index, selfCatered) => (await owner.patch(`/days/${trip.days[index].id}`, { selfCatered })).selfCatered;
+  await mark(1, ['dinner']);
+  await mark(2, ['breakfast']);
+  await owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-02' });
+  assert.deepEqual(await mark(2, ['breakfast', 'lunch']), ['lunch', 'dinner']);
+  assert.deepEqual(await mark(2, ['breakfast']), ['dinner']);
+});
+
+test('dates are not changed if the gathered notes would pass the limit', async (t) => {
+  const { owner, trip } = await tripWithStops(t, {}, {});
+  for (const day of trip.days.slice(1)) await owner.patch(`/days/${day.id}`, { note: 'x'.repeat(2500) });
+  const before = await owner.get(`/trips/${trip.id}`);
+  await assert.rejects(owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-02' }), /at most 5,000 characters/);
+  assert.deepEqual(await owner.get(`/trips/${trip.id}`), before);
+});
+
 test('only the owner renames or deletes, and an outsider sees nothing', async (t) => {
   const { api, owner, trip } = await tripWithStops(t, {}, ['A']);
   const [editor, outsider] = [await api.user(), await api.user()];

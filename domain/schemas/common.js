@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { refusal } from '../messages.js';
+import { message, refusal } from '../messages.js';
 import { codePointCount } from '../text.js';
 
 // Half of a surrogate pair cannot be stored as UTF-8.
@@ -37,7 +37,7 @@ export const note = boundedText(z.string(refusal('text', { label: 'note' })), 'n
 export const flag = z.boolean(naming('must be true or false'));
 
 export const calendarDate = (label) =>
-  z.iso.date({ ...refusal('date', { label }), abort: true }).refine((date) => date >= '1900' && date < '2200', {
+  z.iso.date({ error: ({ input }) => message(input ? 'date' : 'required', { label }), abort: true }).refine((date) => date >= '1900' && date < '2200', {
     ...refusal('years', { label, first: 1900, last: 2199 }),
     abort: true,
   });

@@ -5,7 +5,7 @@ import { MEALS } from '../days.js';
 import { guideCovers, guideNeeds } from '../diningGuide.js';
 import { checkMeals, countMeals, mealSlot } from '../meals.js';
 import { groceriesNear, planB, suggestMeals } from '../mealSuggestions.js';
-import { packHours } from '../openingHours.js';
+import { packHours, spansAsPosted } from '../openingHours.js';
 import { outOfOrderIds } from '../ordering.js';
 import { nextStop } from '../today.js';
 
@@ -122,6 +122,20 @@ test('Plan B leaves out the stop’s own venue, and lodging gets groceries and b
   const stop = { title: 'Da Rosa', lat: 0, lng: 0, time: '13:00' };
   assert.deepEqual(namesOf(planB(stop, places, DATE)), ['bakery', 'shut']);
   assert.deepEqual(namesOf(groceriesNear(stop, places, DATE)), ['bakery', 'grocer']);
+});
+
+test('Plan B for a dinner is a restaurant before it is a nearer café', () => {
+  const places = [placeAt('ice cream', 0.001, { category: 'cafe' }), placeAt('trattoria', 0.005)];
+  const stop = { title: 'Da Rosa', lat: 0, lng: 0, time: '20:00' };
+  assert.deepEqual(namesOf(planB(stop, places, DATE)), ['trattoria', 'ice cream']);
+});
+
+test('hours past midnight are shown with the evening that they began on', () => {
+  const late = [['00:00', '01:00'], ['11:30', '24:00']];
+  const hours = packHours(DATE, [late, late]);
+  assert.deepEqual(spansAsPosted(hours, DATE, '20:00'), [['11:30', '01:00']]);
+  assert.deepEqual(spansAsPosted(hours, DATE, '00:30'), [late[0], ['11:30', '01:00']]);
+  assert.deepEqual(spansAsPosted(hours, '2030-06-02', null), [late[1]]);
 });
 
 test('a guide serves until the trip gains a food stop somewhere new or changes dates', () => {

@@ -15,10 +15,11 @@ const FEWEST_PER_SPOT = 4;
 
 async function eateriesAround({ db, user }, near, limit) {
   const search = { near, userId: user.id };
-  return [
-    ...(await findEateries(db, { ...search, radiusM: DINING_REACH_M, limit })),
-    ...(await findDedicatedEateries(db, { ...search, radiusM: DEDICATED_DETOUR_M / 2, limit: Math.floor(limit / 3) })),
-  ];
+  const nearest = await findEateries(db, { ...search, radiusM: DINING_REACH_M, limit });
+  if (nearest.length < limit) return nearest;
+  // A detour is there and back, and a dedicated kitchen's is counted beyond the least one.
+  const radiusM = nearest[0].distanceM + DEDICATED_DETOUR_M / 2;
+  return [...nearest, ...(await findDedicatedEateries(db, { ...search, radiusM, limit: Math.floor(limit / 3) }))];
 }
 
 const listingOf = ({ distanceM: _distanceM, ...place }) => presentPlace(place);

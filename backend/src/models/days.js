@@ -26,17 +26,23 @@ export const listDays = async (db, tripIds) =>
       .execute()
   ).map(fromRow);
 
-/** The day where an edit for `dayId` lands: that day, or the last one if it was removed. */
-export async function findLandingDay(db, tripId, dayId) {
+/** A day of the trip, with `removed`. */
+export async function findDay(db, tripId, dayId) {
   const row = await db
     .selectFrom('tripDays')
     .select([...DAY_COLUMNS, 'removed'])
     .where('id', '=', dayId)
     .where('tripId', '=', tripId)
     .executeTakeFirst();
-  if (!row) return undefined;
-  const { removed, ...day } = row;
-  return removed ? (await listDays(db, [tripId])).at(-1) : fromRow(day);
+  return row && fromRow(row);
+}
+
+/** The day where an edit for `dayId` lands: that day, or the last one if it was removed. */
+export async function findLandingDay(db, tripId, dayId) {
+  const found = await findDay(db, tripId, dayId);
+  if (!found) return undefined;
+  const { removed, ...day } = found;
+  return removed ? (await listDays(db, [tripId])).at(-1) : day;
 }
 
 export const updateDay = (db, id, changes) =>

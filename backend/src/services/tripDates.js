@@ -3,6 +3,7 @@ import { mergeNotes, newDay, planDateChange } from '../../../domain/days.js';
 import { nextVersion } from '../../../domain/lastWriteWins.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { stopsOfDay } from '../../../domain/ordering.js';
+import { codePointCount } from '../../../domain/text.js';
 import { ApiError, limitReached } from '../http/errors.js';
 import { insertDays, listDays, updateDay } from '../models/days.js';
 import { listStops, savePositions } from '../models/stops.js';
@@ -27,6 +28,12 @@ export async function changeTripDates({ db, trip, user, now, at }, range, confir
       `The last day would have ${total} stops, and a day holds at most ${LIMITS.stopsPerDay}. Move or delete some first.`,
     );
   }
+  const merged = plan.removedDays.some((day) => day.note) && mergeNotes([lastDay, ...plan.removedDays]);
+  if (merged && codePointCount(merged.note) > LIMITS.note) {
+    throw limitReached(
+      `The notes of the removed days do not fit in the last day’s: a note holds at most ${LIMITS.note.toLocaleString('en')} characters. Shorten some first.`,
+    );
+  }
   if (plan.redatedStopCount > 0 && !confirmed) throw confirmationNeeded(plan);
 
   const added = days.filter((_day, i) => !plan.slots[i].day);
@@ -34,9 +41,9 @@ export async function changeTripDates({ db, trip, user, now, at }, range, confir
   for (const { date, day } of plan.slots) if (day && day.date !== date) await updateDay(db, day.id, { date });
   for (const day of plan.removedDays) await updateDay(db, day.id, { removed: true, note: '' });
 
-  if (plan.removedDays.some((day) => day.note)) {
+  if (merged) {
     const updatedAt = nextVersion(lastDay.updatedAt, {}, now);
-    await updateDay(db, lastDay.id, { ...mergeNotes([lastDay, ...plan.removedDays]), updatedBy: user.id, updatedAt });
+    await updateDay(db, lastDay.id, { ...merged, updatedBy: user.id, updatedAt });
   }
   await savePositions(
     db,

@@ -48,6 +48,35 @@ async function askForRoutes(legs) {
   );
 }
 
+const legsIn = (days, stops) => [...stopsByDay(days, stops).values()].flatMap(legsOf);
+const byKey = (legs) => new Map(legs.map((leg) => [keyOf(leg), leg]));
+const shelfOf = (userId, tripId) => (userId && tripId ? accountKey(userId, `cache:legs:${tripId}`) : null);
+
+const knownRoutes = (storageKey) => ({
+  queryKey: ['known-routes', storageKey],
+  queryFn: async () => (storageKey && (await readRoutes(storageKey))) ?? NO_ROUTES,
+  staleTime: Infinity,
+});
+
+/** Asks for the `wanted` legs whose known route `isEnough` turns down, and keeps the answers. */
+async function fillRoutes(client, { userId, storageKey, wanted, isEnough }) {
+  const query = knownRoutes(storageKey);
+  const known = await client.ensureQueryData(query);
+  const missing = [...wanted.values()].filter((leg) => !isEnough(known[keyOf(leg)]));
+  while (missing.length > 0) {
+    const answers = await askForRoutes(missing.splice(0, MAX_LEGS_PER_BATCH));
+    const routes = client.setQueryData(query.queryKey, (before) => before && withAnswers(before, answers, wanted));
+    if (routes && storageKey && userId === useSession.getState().user?.id) await writeRoutes(storageKey, routes);
+  }
+}
+
+/** Puts a trip's drives on the phone, unless it is open and so asks for its own. */
+export async function keepRoutes(client, userId, trip) {
+  const storageKey = shelfOf(userId, trip.id);
+  if (client.getQueryCache().find({ queryKey: knownRoutes(storageKey).queryKey })?.isActive()) return;
+  await fillRoutes(client, { userId, storageKey, wanted: byKey(legsIn(trip.days, trip.stops)), isEnough: Boolean });
+}
+
 const decoded = new WeakMap();
 
 function presentLeg(leg, route, isAsking) {
@@ -64,29 +93,15 @@ function presentLeg(leg, route, isAsking) {
 export function useLegs(days, stops, { tripId } = {}) {
   const client = useQueryClient();
   const userId = useSession((session) => session.user?.id);
-  const storageKey = userId && tripId ? accountKey(userId, `cache:legs:${tripId}`) : null;
-  const legs = useMemo(() => [...stopsByDay(days, stops).values()].flatMap(legsOf), [days, stops]);
-  const wanted = useMemo(() => new Map(legs.map((leg) => [keyOf(leg), leg])), [legs]);
+  const storageKey = shelfOf(userId, tripId);
+  const legs = useMemo(() => legsIn(days, stops), [days, stops]);
+  const wanted = useMemo(() => byKey(legs), [legs]);
   const signature = useMemo(() => [...wanted.keys()].sort().join(), [wanted]);
-
-  const knownKey = ['known-routes', storageKey];
-  const { data: known } = useQuery({
-    queryKey: knownKey,
-    queryFn: async () => (storageKey && (await readRoutes(storageKey))) ?? NO_ROUTES,
-    staleTime: Infinity,
-  });
+  const { data: known } = useQuery(knownRoutes(storageKey));
 
   const { isFetched } = useQuery({
     queryKey: ['routes', storageKey, signature],
-    async queryFn() {
-      const missing = [...wanted.values()].filter((leg) => !isFresh(client.getQueryData(knownKey)?.[keyOf(leg)]));
-      while (missing.length > 0) {
-        const answers = await askForRoutes(missing.splice(0, MAX_LEGS_PER_BATCH));
-        const routes = client.setQueryData(knownKey, (before) => before && withAnswers(before, answers, wanted));
-        if (routes && storageKey && userId === useSession.getState().user?.id) await writeRoutes(storageKey, routes);
-      }
-      return null;
-    },
+    queryFn: () => fillRoutes(client, { userId, storageKey, wanted, isEnough: isFresh }).then(() => null),
     enabled: Boolean(known) && wanted.size > 0,
     refetchInterval: CHECK_EVERY_MS,
     staleTime: 0,

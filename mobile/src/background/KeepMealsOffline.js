@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { addDays, deviceDate } from '../../../domain/dates.js';
 import { guideName, hoursInGuide, useDiningGuide, useHoursByTrip } from '../api/meals';
 import { storage } from '../services/storage';
 import { accountKey, useSession } from '../store/session';
 import { useSync } from '../sync';
+import { tripsNotOver } from './tripsNotOver';
 
 function KeepGuide({ tripId }) {
   const { data: guide } = useDiningGuide(tripId);
@@ -22,11 +22,6 @@ async function dropOtherGuides(userId, tripIds) {
   await storage.multiRemove(
     keys.filter((key) => key.startsWith(prefix) && !tripIds.includes(key.slice(prefix.length))),
   );
-}
-
-function tripsNotOver({ snapshots }) {
-  const yesterday = addDays(deviceDate(new Date()), -1);
-  return Object.keys(snapshots).filter((id) => snapshots[id].trip.endDate >= yesterday);
 }
 
 /** Keeps the dining guide of every current and upcoming trip on the phone, opened or not. */

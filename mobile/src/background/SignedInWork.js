@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { refreshUser } from '../store/account';
 import { BackUpPhotos } from './BackUpPhotos';
+import { KeepDrivesOffline } from './KeepDrivesOffline';
 import { KeepMapsOffline } from './KeepMapsOffline';
 import { KeepMealsOffline } from './KeepMealsOffline';
 import { ReceiveAlerts } from './ReceiveAlerts';
@@ -13,6 +14,7 @@ export function SignedInWork() {
       <ReceiveAlerts />
       <KeepMapsOffline />
       <KeepMealsOffline />
+      <KeepDrivesOffline />
       <BackUpPhotos />
     </>
   );

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { fieldErrors } from '../../../domain/schemas/fieldErrors.js';
 
+const keepFields = (fields, keeps) => Object.fromEntries(Object.entries(fields).filter(([name]) => keeps(name)));
+
 /**
  * A form checked by the same schema as the server. `toInput` turns what was typed into the schema's input.
  * A refusal is shown beside its field, or as `problem`, and nothing typed is lost.
@@ -8,25 +10,25 @@ import { fieldErrors } from '../../../domain/schemas/fieldErrors.js';
 export function useForm({ schema, initial, toInput = (values) => values, onSubmit }) {
   const [start] = useState(initial);
   const [values, setValues] = useState(start);
-  const [errors, setErrors] = useState({});
+  const [refused, setRefused] = useState({ fields: {}, bySchema: false });
   const [problem, setProblem] = useState(null);
   const [busy, setBusy] = useState(false);
   const submitting = useRef(false);
 
   function set(changes) {
     setValues((current) => ({ ...current, ...changes }));
-    setErrors((current) => Object.fromEntries(Object.entries(current).filter(([name]) => !(name in changes))));
+    setRefused((current) => ({ ...current, fields: keepFields(current.fields, (name) => !(name in changes)) }));
   }
 
-  function refuse(fields, message) {
-    setErrors(fields ?? {});
+  function refuse(fields, message, { bySchema } = {}) {
+    setRefused({ fields: fields ?? {}, bySchema });
     setProblem(Object.keys(fields ?? {}).some((name) => name in values) ? null : message);
   }
 
   async function submit() {
     if (submitting.current) return;
     const parsed = schema.safeParse(toInput(values));
-    if (!parsed.success) return refuse(fieldErrors(parsed.error), parsed.error.issues[0].message);
+    if (!parsed.success) return refuse(fieldErrors(parsed.error), parsed.error.issues[0].message, { bySchema: true });
     refuse(null, null);
     submitting.current = true;
     setBusy(true);
@@ -42,6 +44,14 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
     }
   }
 
+  /** Changing one field can put another right, as a first day does for a last day that was before it. */
+  function standingErrors() {
+    if (!refused.bySchema) return refused.fields;
+    const { error } = schema.safeParse(toInput(values));
+    return keepFields(error ? fieldErrors(error) : {}, (name) => name in refused.fields);
+  }
+
+  const errors = standingErrors();
   const changed = Object.keys(values).filter((name) => values[name] !== start[name]);
   const field = (name) => ({ value: values[name], onChange: (value) => set({ [name]: value }), error: errors[name] });
   return { values, errors, problem, busy, changed, dirty: changed.length > 0, set, field, submit };

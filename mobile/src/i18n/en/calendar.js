@@ -16,7 +16,6 @@ export default {
     message:
       'To list the events within your trip, the app needs to read your calendar. You can allow that in Settings.',
   },
-  viewer: { title: 'You can only view this trip', message: 'Ask its owner to make you an editor.' },
   empty: {
     title: 'Nothing new to import',
     message: 'There are no events from {{dates}} that are not in the trip already.',

@@ -10,6 +10,7 @@ export default {
   detour: '{{distance}} detour',
   noDetour: 'On your way',
   away: '{{distance}} away',
+  alsoOnDay: 'Already on day {{number}}',
   categories: { cafe: 'Café', bakery: 'Bakery', supermarket: 'Supermarket' },
   add: 'Add',
   addPlace: 'Add {{name}}',
@@ -53,6 +54,7 @@ export default {
     kicker: 'Today · {{time}} in {{city}}',
     next: 'Next: {{title}}',
     kickerWithoutZone: 'Today',
+    nothing: 'Nothing is planned today',
     nothingLeft: 'Nothing more is planned today',
   },
   card: {

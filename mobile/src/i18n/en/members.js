@@ -114,6 +114,7 @@ export default {
       venueChecked: 'Venue check',
       meals: 'Meals',
       place: 'Place',
+      position: 'Day or order',
       destination: 'Destination',
       dates: 'Dates',
     },
@@ -144,6 +145,9 @@ export default {
     refused: '{{what}} was not saved',
     conflict: '{{what}} was not saved, because theirs came later.',
     typed: '“{{text}}”',
+    mine: 'Yours: “{{text}}”',
+    theirs: 'Theirs: “{{text}}”',
+    changed: 'You changed: {{fields}}',
     lost: {
       title: 'A trip is no longer available',
       title_named: '“{{title}}” is no longer available',

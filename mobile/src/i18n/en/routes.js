@@ -4,7 +4,7 @@ export default {
   saves: 'Saves {{time}} of driving',
   comparison: '{{after}} instead of {{before}}',
   rule: 'The first stop, lodging, and timed or visited stops keep their place.',
-  stays: 'Stays',
+  stays: 'Not moved',
   was: 'Was {{number}}',
   apply: 'Use this order',
   applied: 'Day reordered, saving {{time}}',

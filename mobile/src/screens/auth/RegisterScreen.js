@@ -6,16 +6,18 @@ import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { startSession } from '../../store/account';
 import { EmailField } from './EmailField';
+import { useGreeting } from './useGreeting';
 import { Welcome } from './Welcome';
 
 export default function RegisterScreen({ navigation }) {
+  const greeting = useGreeting();
   const form = useForm({
     schema: registration,
     initial: { displayName: '', email: '', password: '' },
     onSubmit: async (input) => startSession(await api.post('/auth/register', input)),
   });
   return (
-    <Welcome title={t('auth.register')} message={t('auth.pitch')}>
+    <Welcome title={t('auth.register')} message={greeting}>
       <TextField label={t('auth.name')} hint={t('auth.nameHint')} autoComplete="name" {...form.field('displayName')} />
       <EmailField {...form.field('email')} />
       <TextField

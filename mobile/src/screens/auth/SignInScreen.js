@@ -5,16 +5,18 @@ import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { startSession } from '../../store/account';
 import { EmailField } from './EmailField';
+import { useGreeting } from './useGreeting';
 import { Welcome } from './Welcome';
 
 export default function SignInScreen({ navigation }) {
+  const greeting = useGreeting();
   const form = useForm({
     schema: credentials,
     initial: { email: '', password: '' },
     onSubmit: async (input) => startSession(await api.post('/auth/login', input)),
   });
   return (
-    <Welcome title={t('common.appName')} message={t('auth.pitch')}>
+    <Welcome title={t('common.appName')} message={greeting}>
       <EmailField {...form.field('email')} />
       <TextField
         label={t('auth.password')}

@@ -1,12 +1,11 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { Linking } from 'react-native';
-import { can } from '../../../../domain/permissions.js';
 import { Button, Loaded, Notice, Page, Placeholder, Stack, toastError } from '../../components';
 import { t } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { CALENDAR_SOURCE } from '../../services/calendar';
-import { useTrip } from '../../sync';
+import { WithTrip } from '../trips/WithTrip';
 import { OfferList } from './OfferList';
 import { useCalendarEvents } from './useCalendarEvents';
 
@@ -58,15 +57,5 @@ function Importer({ trip }) {
 }
 
 export default function CalendarImportScreen({ route }) {
-  const query = useTrip(route.params.tripId);
-  if (query.data && can(query.data.role, 'edit')) return <Importer trip={query.data} />;
-  return (
-    <Page title={t('calendar.title')}>
-      <Loaded query={query}>
-        {() => (
-          <Placeholder icon={CalendarOff} title={t('calendar.viewer.title')} message={t('calendar.viewer.message')} />
-        )}
-      </Loaded>
-    </Page>
-  );
+  return <WithTrip tripId={route.params.tripId}>{(trip) => <Importer trip={trip} />}</WithTrip>;
 }

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import { hoursState, spansOn } from '../../../../domain/openingHours.js';
+import { hoursState, spansAsPosted } from '../../../../domain/openingHours.js';
 import { Meta } from '../../components';
 import { t } from '../../i18n';
 
@@ -12,7 +12,7 @@ const spanText = ([opens, closes, unsure]) => {
 function hoursText(hours, date, time, brief) {
   const state = hoursState(hours, date, time);
   if (state === 'unknown') return t('meals.hours.unknown');
-  const spans = spansOn(hours, date).map(spanText).join(', ');
+  const spans = spansAsPosted(hours, date, time).map(spanText).join(', ');
   if (state === 'open') return t('meals.hours.open', { spans });
   if (!spans) return t('meals.hours.closedAllDay');
   return t(brief ? 'meals.hours.closedAt' : 'meals.hours.closedWithSpans', { time, spans });

@@ -38,7 +38,7 @@ function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDon
     <PlaceOption
       key={place.id}
       {...{ trip, place, date, time }}
-      distance={t('meals.away', { distance: distanceText(distanceM) })}
+      details={[t('meals.away', { distance: distanceText(distanceM) })]}
       action={actionFor?.(place)}
       onLeave={onDone}
     />

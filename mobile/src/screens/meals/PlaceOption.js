@@ -6,7 +6,7 @@ import { themedStyles } from '../../theme';
 import { HoursLine } from './HoursLine';
 
 /** A place on offer in a sheet. `action` is a Button's props, and `onLeave` closes the sheet. */
-export function PlaceOption({ trip, place, distance, date, time, action, onLeave }) {
+export function PlaceOption({ trip, place, details, date, time, action, onLeave }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const kind = t([`meals.categories.${place.category}`, `common.stopTypes.${place.type}`]);
@@ -20,7 +20,7 @@ export function PlaceOption({ trip, place, distance, date, time, action, onLeave
     <Stack gap="xs" style={styles.option}>
       <ListRow
         title={place.name}
-        detail={`${kind} · ${distance}`}
+        detail={[kind, ...details].filter(Boolean).join(' · ')}
         onPress={open}
         end={action && <Button small kind="soft" {...action} />}
       />

@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import { tripActions, useCachedTrip } from '../../sync';
 import { typedTextOf } from '../../sync/notices';
 import { space } from '../../theme';
+import { fieldNames } from './describeChange';
 import { memberName } from './SyncStatus';
 
 function wordsFor(notice, trip, hasText) {
@@ -23,11 +24,20 @@ function wordsFor(notice, trip, hasText) {
   };
 }
 
+/** What "Use mine" would do: the note that it replaces, or for an edit with no text, what it changes. */
+function stakesOf({ edits: [{ targetId, changes }] }, trip, hasText) {
+  const record = [...trip.stops, ...trip.days, trip].find(({ id }) => id === targetId);
+  if ('note' in changes && record?.note) return t('members.sync.theirs', { text: record.note });
+  const fields = fieldNames(Object.keys(changes)).join(', ');
+  return !hasText && fields ? t('members.sync.changed', { fields }) : null;
+}
+
 /** An edit that did not land: why, what its author typed, and a way to put it back or keep a copy. */
 export function UnsentEditNotice({ notice, moreCount }) {
   const trip = useCachedTrip(notice.tripId);
   const typed = typedTextOf(notice);
   const canInsist = notice.kind === 'conflict' && Boolean(trip) && can(trip.role, 'edit');
+  const stakes = canInsist && stakesOf(notice, trip, Boolean(typed));
 
   async function copy() {
     if (await setStringAsync(typed)) toast(t('members.sync.copied'));
@@ -57,10 +67,11 @@ export function UnsentEditNotice({ notice, moreCount }) {
     >
       {typed ? (
         <Text selectable numberOfLines={3}>
-          {t('members.sync.typed', { text: typed })}
+          {t(canInsist ? 'members.sync.mine' : 'members.sync.typed', { text: typed })}
         </Text>
       ) : null}
-      <Row wrap gap="xs">
+      {stakes ? <Text variant="meta" numberOfLines={2}>{stakes}</Text> : null}
+      <Row wrap gap="xs" style={{ marginTop: space.xs }}>
         {canInsist && action('useMine', 'card', () => tripActions.insistOn(notice))}
         {typed && !canInsist ? action('copy', 'card', copy) : null}
         {action(canInsist ? 'keepTheirs' : 'dismiss', 'quiet', dismiss)}

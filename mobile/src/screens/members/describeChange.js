@@ -14,10 +14,17 @@ const FIELD_NAMES = {
   placeId: 'place',
   lat: 'place',
   address: 'place',
+  dayId: 'position',
+  orderIndex: 'position',
   destinationCity: 'destination',
   startDate: 'dates',
   endDate: 'dates',
 };
+
+export function fieldNames(fields) {
+  const names = new Set(fields.map((field) => FIELD_NAMES[field]).filter(Boolean));
+  return [...names].map((name) => t(`members.history.fields.${name}`));
+}
 
 /** One history entry as a sentence, and the names of the fields that it touched. */
 export function describeChange({ kind, userId, displayName, memberName, details }, trip, ownId) {
@@ -32,8 +39,7 @@ export function describeChange({ kind, userId, displayName, memberName, details 
     date: details.date && shortDay(details.date),
     day,
   });
-  const names = new Set((details.fields ?? []).map((field) => FIELD_NAMES[field]).filter(Boolean));
-  return { sentence, fields: [...names].map((name) => t(`members.history.fields.${name}`)) };
+  return { sentence, fields: fieldNames(details.fields ?? []) };
 }
 
 const TARGETS = {

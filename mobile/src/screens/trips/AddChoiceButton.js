@@ -1,26 +1,45 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef } from 'react';
-import { RoundButton, toastError } from '../../components';
+import { useRef, useState } from 'react';
+import { stopsOfDay } from '../../../../domain/ordering.js';
+import { RoundButton, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { readTrip, tripActions, useSync } from '../../sync';
 
-const hasStopLike = (trip, fields) =>
-  Boolean(trip?.stops.some((stop) => ['dayId', 'title', 'lat', 'lng'].every((name) => stop[name] === fields[name])));
+/** A day may begin and end at its lodging, so that counts as added only while it is the last stop. */
+function idOfStopLike(trip, fields) {
+  const dayStops = stopsOfDay(trip?.stops ?? [], fields.dayId);
+  const candidates = fields.type === 'lodging' ? dayStops.slice(-1) : dayStops;
+  return candidates.find((stop) => ['title', 'lat', 'lng'].every((name) => stop[name] === fields[name]))?.id;
+}
 
-/** Adds a stop with one tap, and is a tick for as long as the day has it. */
+/** Adds a stop with one tap, and is a tick for as long as the day has it. A second tap takes back the first. */
 export function AddChoiceButton({ tripId, fields, place, onAdded }) {
-  const added = useSync(() => hasStopLike(readTrip(tripId), fields));
-  const adding = useRef(false);
+  const stopId = useSync(() => idOfStopLike(readTrip(tripId), fields));
+  const [ownId, setOwnId] = useState(null);
+  const busy = useRef(false);
   const { title } = fields;
 
+  const alone = (work) => async () => {
+    if (busy.current) return;
+    busy.current = true;
+    await work().catch(toastError);
+    busy.current = false;
+  };
+
   async function add() {
-    if (adding.current) return;
-    adding.current = true;
-    await tripActions.addStop(tripId, fields, { place }).then(onAdded, toastError);
-    adding.current = false;
+    const id = await tripActions.addStop(tripId, fields, { place });
+    setOwnId(id);
+    onAdded(id);
   }
 
-  if (added) return <RoundButton disabled icon={Check} kind="plain" label={t('trips.addStop.isAdded', { title })} />;
-  return <RoundButton icon={Plus} kind="soft" label={t('trips.addStop.add', { title })} onPress={add} />;
+  async function remove() {
+    await tripActions.deleteStop(tripId, stopId);
+    toast(t('trips.stop.deleted', { title }));
+  }
+
+  if (!stopId) return <RoundButton icon={Plus} kind="soft" label={t('trips.addStop.add', { title })} onPress={alone(add)} />;
+  if (stopId === ownId)
+    return <RoundButton icon={Check} kind="primary" label={t('trips.addStop.remove', { title })} onPress={alone(remove)} />;
+  return <RoundButton disabled icon={Check} kind="plain" label={t('trips.addStop.isAdded', { title })} />;
 }

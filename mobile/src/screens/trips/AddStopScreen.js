@@ -3,7 +3,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
 import { memo, useState } from 'react';
 import { stopFieldsFromPlace } from '../../../../domain/stops.js';
-import { Button, Page, PlaceRow, Row, SafetyNotice, Segments, TextField, toast } from '../../components';
+import { Button, Card, Page, PlaceRow, Row, SafetyNotice, Segments, Text, TextField, toast } from '../../components';
 import { DayPills } from '../../components/DayPills';
 import { SearchResults } from '../../components/SearchResults';
 import { t } from '../../i18n';
@@ -11,7 +11,7 @@ import { leaveScreen } from '../../navigation/actions';
 import { readTrip } from '../../sync';
 import { AddChoiceButton } from './AddChoiceButton';
 import { SavedChoices, Suggestions } from './PlaceChoices';
-import { anchorOf, stopFieldsOf } from './venues';
+import { anchorOf, lodgingsOf, stopFieldsOf } from './venues';
 import { WithTrip } from './WithTrip';
 
 export default function AddStopScreen({ route: { params }, navigation }) {
@@ -29,18 +29,18 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
   // The anchor is fixed for each day, so that the list does not shift under a finger as stops are added.
   function focusOn(dayId) {
     const trip = readTrip(tripId);
-    return { dayId, near: trip && anchorOf(trip, dayId) };
+    return { dayId, near: trip && anchorOf(trip, dayId), lodgings: trip ? lodgingsOf(trip) : [] };
   }
-  const [{ dayId, near }, setFocus] = useState(() => focusOn(startDayId ?? days[0].id));
+  const [{ dayId, near, lodgings }, setFocus] = useState(() => focusOn(startDayId ?? days[0].id));
   const [text, setText] = useState('');
   const [source, setSource] = useState('suggested');
-  const number = days.findIndex((day) => day.id === dayId) + 1;
+  const number = days.findIndex((day) => day.id === dayId) + 1 || days.length;
 
   function renderChoice(key, shown, fields, place) {
     const onAdded = (stopId) =>
       toast(t('trips.addStop.added', { title: fields.title, number }), {
         title: t('trips.addStop.addDetails'),
-        onPress: () => navigation.navigate('StopEditor', { tripId, stopId }),
+        onPress: () => navigation.navigate('StopEditor', { tripId, stopId, justAdded: 'yes' }),
       });
     const end = <AddChoiceButton tripId={tripId} fields={{ ...fields, dayId }} place={place} onAdded={onAdded} />;
     const showPlace = () => navigation.navigate('Place', { placeId: place.id, tripId });
@@ -96,6 +96,12 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
         />
       </Row>
       {!searching && <Segments options={sources} value={source} onChange={setSource} />}
+      {!searching && source === 'suggested' && lodgings.length > 0 && (
+        <Card>
+          <Text variant="kicker">{t('trips.addStop.lodging')}</Text>
+          {lodgings.map((lodging, i) => renderChoice(i, lodging, stopFieldsOf(lodging), lodging.place))}
+        </Card>
+      )}
       {!searching &&
         (source === 'saved' ? (
           <SavedChoices near={near} renderPlace={renderPlace} />

@@ -1,24 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { distanceM, pointText } from '../../../../domain/geo.js';
 import { api } from '../../api/client';
+import { useDiningGuide } from '../../api/meals';
 import { useSavedPlaces } from '../../api/savedPlaces';
-import { useKeptQuery } from '../../api/useKeptQuery';
 import { Card, Loaded, Placeholder, Text } from '../../components';
 import { t } from '../../i18n';
 
+const KEPT_SHOWN = 20;
+
 const withDistance = (place, near) => ({ ...place, distanceM: near && distanceM(near, place) });
+
+const nearestFirst = (places, near) =>
+  places.map((place) => withDistance(place, near)).sort((a, b) => a.distanceM - b.distanceM);
 
 export function Suggestions({ tripId, near, renderPlace }) {
   const navigation = useNavigation();
-  const query = useKeptQuery({
-    keepAs: `suggestions:${tripId}`,
+  const query = useQuery({
     queryKey: ['suggestions', near?.lat, near?.lng],
     queryFn: () => api.get('/places/suggestions', { near: pointText(near) }),
     enabled: Boolean(near),
   });
+  const { data: guide } = useDiningGuide(tripId);
   if (!near)
     return (
       <Placeholder icon={Search} title={t('trips.addStop.nowhereTitle')} message={t('trips.addStop.nowhereMessage')} />
@@ -29,14 +35,21 @@ export function Suggestions({ tripId, near, renderPlace }) {
     kind: 'soft',
     onPress: () => navigation.navigate('SubmitPlace', { lat: near.lat, lng: near.lng }),
   };
-  // The kept list may be for another day, so it stands in only when no fresh one can come.
+  if (!query.data && query.error && guide?.nearby.length > 0) {
+    return (
+      <Card>
+        <Text variant="kicker">{t('trips.addStop.kept')}</Text>
+        {nearestFirst(guide.nearby, near).slice(0, KEPT_SHOWN).map(renderPlace)}
+      </Card>
+    );
+  }
   return (
-    <Loaded query={query.isKept && !query.error ? { data: undefined } : query}>
+    <Loaded query={query}>
       {({ items }) =>
         items.length > 0 ? (
           <Card>
             <Text variant="kicker">
-              {t(query.isKept ? 'trips.addStop.kept' : 'trips.addStop.near', { name: near.name })}
+              {t('trips.addStop.near', { name: near.name })}
             </Text>
             {items.map((place) => renderPlace(withDistance(place, near)))}
           </Card>
@@ -60,10 +73,7 @@ export function SavedChoices({ near, renderPlace }) {
       {(items) =>
         items.length > 0 ? (
           <Card>
-            {items
-              .map((place) => withDistance(place, near))
-              .sort((a, b) => a.distanceM - b.distanceM)
-              .map(renderPlace)}
+            {nearestFirst(items, near).map(renderPlace)}
           </Card>
         ) : (
           <Placeholder

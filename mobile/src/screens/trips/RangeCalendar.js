@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { addDays, deviceDate, formatDate } from '../../../../domain/dates.js';
+import { addDays, deviceDate, formatDate, tripLength } from '../../../../domain/dates.js';
 import { Card, RoundButton, Row, Text, Touchable } from '../../components';
 import { t } from '../../i18n';
 import { radius, space, TARGET, themedStyles } from '../../theme';
@@ -15,6 +15,12 @@ function weeksOf(month) {
   return Array.from({ length: 42 }, (_, i) => addDays(monday, i)).filter(
     (_date, i, dates) => firstOfMonth(dates[i - (i % 7)]) <= month,
   );
+}
+
+function promptFor(range, awaitsEnd) {
+  if (awaitsEnd) return t('trips.editor.tapLastDay');
+  const count = range.startDate && range.endDate ? tripLength(range) : 0;
+  return count > 0 ? t('trips.card.days', { count }) : t('trips.editor.tapFirstDay');
 }
 
 /** The first tap picks the first day, and the second the last. */
@@ -79,6 +85,9 @@ export function RangeCalendar({ startDate, endDate, onChange }) {
           );
         })}
       </View>
+      <Text variant="meta" center aria-live="polite" style={styles.prompt}>
+        {promptFor({ startDate, endDate }, awaitsEnd)}
+      </Text>
     </Card>
   );
 }
@@ -86,6 +95,7 @@ export function RangeCalendar({ startDate, endDate, onChange }) {
 const useStyles = themedStyles(({ colors }) => ({
   card: { padding: space.sm, gap: 0 },
   month: { flex: 1 },
+  prompt: { paddingVertical: space.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { width: '14.28%' },
   day: { height: TARGET, alignItems: 'center', justifyContent: 'center' },

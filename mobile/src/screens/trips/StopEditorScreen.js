@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { naturalPosition, stopsOfDay, withoutStop } from '../../../../domain/ordering.js';
 import { newStop } from '../../../../domain/stops.js';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
@@ -6,14 +7,17 @@ import { tripActions } from '../../sync';
 import { StopForm } from './StopForm';
 import { WithTrip } from './WithTrip';
 
-/** Edits `stopId`, or with none writes a new stop for `dayId`, starting from a `title` or by dropping a `pin`. */
+/**
+ * Edits `stopId`, or with none writes a new stop for `dayId`, starting from a `title` or by dropping a `pin`.
+ * A stop that was `justAdded` still counts as new, so its time decides where it goes.
+ */
 export default function StopEditorScreen({ route: { params }, navigation }) {
   return (
     <WithTrip tripId={params.tripId}>{(trip) => <Editor trip={trip} {...params} navigation={navigation} />}</WithTrip>
   );
 }
 
-function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, navigation }) {
+function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, justAdded, navigation }) {
   // The version that the user started from, whatever polls bring meanwhile.
   const [opened] = useState(trip.stops.find((stop) => stop.id === stopId));
 
@@ -25,6 +29,8 @@ function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, naviga
   async function change(input, { changed, place }) {
     const names = changed.some((name) => name === 'lat' || name === 'lng') ? [...changed, 'lat', 'lng'] : changed;
     const changes = Object.fromEntries(names.map((name) => [name, input[name]]));
+    if (justAdded && changes.time)
+      changes.orderIndex = naturalPosition(stopsOfDay(withoutStop(trip.stops, stopId), input.dayId), changes.time);
     if (names.length > 0)
       await tripActions.editStop(trip.id, stopId, changes, { place, baseUpdatedAt: opened.updatedAt });
     leaveScreen(navigation);

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../../domain/geo.js';
 import { newStopInput } from '../../../../domain/schemas/stops.js';
 import {
@@ -17,6 +18,7 @@ import { VenuePicker } from '../../components/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import { space } from '../../theme';
 import { NoteFields } from './NoteFields';
 import { anchorOf, stopFieldsOf } from './venues';
 
@@ -81,27 +83,41 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
       onChange={chooseVenue}
     />
   );
+  const kind = (
+<Labelled label={t('trips.stop.type')}>
+        <PillChoice wrap label={t('trips.stop.type')} options={stopTypeOptions()} {...form.field('type')} />
+      </Labelled>
+);
+  // What and where come first for a new stop. An edit is mostly of the time or the note.
+  const isNew = !stop.id;
   return (
     <Page kicker={trip.title} title={title} footer={footer}>
       {pinFirst && where}
       <TextField label={t('trips.stop.name')} {...form.field('title')} onChange={rename} />
-      <Row style={{ alignItems: 'flex-start' }}>
-        <TimeField clearable label={t('trips.stop.time')} style={{ flex: 1 }} {...form.field('time')} />
+      {isNew && !pinFirst && where}
+      {isNew && kind}
+      <Row wrap style={styles.pair}>
+        <TimeField clearable label={t('trips.stop.time')} style={styles.time} {...form.field('time')} />
         <TextField
           label={t('trips.stop.activity')}
           placeholder={t('trips.stop.activityExample')}
-          style={{ flex: 1 }}
+          style={styles.activity}
           {...form.field('activity')}
         />
       </Row>
       <NoteFields form={form} />
-      <Labelled label={t('trips.stop.type')}>
-        <PillChoice wrap label={t('trips.stop.type')} options={stopTypeOptions()} {...form.field('type')} />
-      </Labelled>
+      {!isNew && kind}
       <Labelled label={t('trips.dayFilter')}>
         <DayPills days={trip.days} {...form.field('dayId')} />
       </Labelled>
-      {!pinFirst && where}
+      {!isNew && where}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start', rowGap: space.md },
+  // Room for a twelve-hour time and its Clear button.
+  time: { flexGrow: 1, flexBasis: 200 },
+  activity: { flexGrow: 1, flexBasis: 130 },
+});

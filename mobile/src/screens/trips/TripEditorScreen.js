@@ -37,10 +37,10 @@ function suggestedTitle({ destinationCity, ...range }) {
 
 function TripForm({ trip, startCity, startDate = null, endDate = startDate, firstStop }) {
   const [city, setCity] = useState(startCity);
-  const [noteVersion] = useState(trip?.noteUpdatedAt);
+  // The version that the user started from, whatever polls bring meanwhile.
+  const [opened] = useState(trip);
   const navigation = useNavigation();
   const start = trip ?? {
-    title: null,
     destinationCity: startCity?.name ?? '',
     cityId: startCity?.id ?? null,
     startDate,
@@ -50,17 +50,18 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, firs
 
   async function save(input) {
     if (!trip) return openTrip(await createTrip(input, city, firstStop));
-    const { note, ...outline } = Object.fromEntries(form.changed.map((name) => [name, input[name]]));
+    const names = input.title === opened.title ? form.changed : [...form.changed, 'title'];
+    const { note, ...outline } = Object.fromEntries(names.map((name) => [name, input[name]]));
     if (Object.keys(outline).length > 0 && !(await changeOutline(trip.id, { cityId: input.cityId, ...outline })))
       return;
-    if (note !== undefined) await tripActions.editTripNote(trip.id, { note }, { baseUpdatedAt: noteVersion });
+    if (note !== undefined) await tripActions.editTripNote(trip.id, { note }, { baseUpdatedAt: opened.noteUpdatedAt });
     return leaveScreen(navigation);
   }
 
   const form = useForm({
     schema: newTrip,
     initial: {
-      title: start.title,
+      title: trip && trip.title !== suggestedTitle(trip) ? trip.title : null,
       destinationCity: start.destinationCity,
       cityId: start.cityId,
       startDate: start.startDate,
@@ -71,8 +72,6 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, firs
     toInput: (values) => ({
       ...values,
       title: values.title ?? suggestedTitle(values),
-      startDate: values.startDate ?? undefined,
-      endDate: values.endDate ?? undefined,
     }),
     onSubmit: save,
   });

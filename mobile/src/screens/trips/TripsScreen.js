@@ -32,6 +32,8 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
   const paddingBottom = useBottomClearance({ tab: true });
   const firstPast = cards?.find((trip) => tripPhase(trip, today) === 'past');
   const create = () => navigation.navigate('TripEditor');
+  // It goes before the past trips, so that years of them do not bury it.
+  const join = <Button title={t('trips.list.join')} icon={Ticket} kind="plain" onPress={() => navigation.navigate('Join')} />;
 
   function refresh() {
     setRefreshing(true);
@@ -40,6 +42,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
 
   const renderTrip = ({ item }) => (
     <Stack gap="sm">
+      {item === firstPast && join}
       {item === firstPast && <Text variant="kicker">{t('trips.list.past')}</Text>}
       <TripCard trip={item} today={today} navigation={navigation} />
     </Stack>
@@ -79,12 +82,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
         }
         ListFooterComponent={
           <Stack>
-            <Button
-              title={t('trips.list.join')}
-              icon={Ticket}
-              kind="plain"
-              onPress={() => navigation.navigate('Join')}
-            />
+            {!firstPast && join}
             <AdBanner />
           </Stack>
         }

@@ -1,17 +1,25 @@
+import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
-import { Loaded, Page } from '../../components';
+import { can } from '../../../../domain/permissions.js';
+import { Loaded, Page, Placeholder } from '../../components';
+import { t } from '../../i18n';
 import { useTrip } from '../../sync';
 
-/** Gives a form its trip. If the trip is lost meanwhile, the form keeps the last copy, and with it what was typed. */
+/**
+ * Gives a form its trip, if the user may edit it. If the trip or that right is lost meanwhile,
+ * the form keeps the last copy, and with it what was typed.
+ */
 export function WithTrip({ tripId, children }) {
   const query = useTrip(tripId);
-  const [last, setLast] = useState(query.data);
-  if (query.data && query.data !== last) setLast(query.data);
-  return last ? (
-    children(last)
-  ) : (
+  const editable = query.data && can(query.data.role, 'edit') ? query.data : null;
+  const [last, setLast] = useState(editable);
+  if (editable && editable !== last) setLast(editable);
+  if (last) return children(last);
+  return (
     <Page>
-      <Loaded query={{ ...query, data: undefined }} />
+      <Loaded query={query}>
+        {() => <Placeholder icon={Eye} title={t('trips.viewer.title')} message={t('trips.viewer.message')} />}
+      </Loaded>
     </Page>
   );
 }

@@ -15,7 +15,8 @@ export function TodayCard({ trip, onShowStop }) {
   const day = trip.days.find(({ date }) => date === dateOfWall(wall));
   if (!day) return null;
 
-  const stop = nextStop(stopsOfDay(trip.stops, day.id), wall);
+  const stops = stopsOfDay(trip.stops, day.id);
+  const stop = nextStop(stops, wall);
   const clock = { time: timeOfWall(wall), city: trip.destinationCity };
   return (
     <Card style={{ marginBottom: space.sm }}>
@@ -28,7 +29,7 @@ export function TodayCard({ trip, onShowStop }) {
           onPress={() => onShowStop(stop.id)}
         />
       ) : (
-        <Text variant="strong">{t('meals.today.nothingLeft')}</Text>
+        <Text variant="strong">{t(stops.length > 0 ? 'meals.today.nothingLeft' : 'meals.today.nothing')}</Text>
       )}
       <Button
         small
