@@ -107,7 +107,8 @@ test('edits for a removed day land on the last day', async (t) => {
 
 test('a meal marked for a removed day is marked on the last day, beside that day’s own', async (t) => {
   const { owner, trip } = await tripWithStops(t, {}, {});
-  const mark = async (index, selfCatered) => (await owner.patch(`/days/${trip.days[index].id}`, { selfCatered })).selfCatered;
+  const mark = async (index, selfCatered) =>
+    (await owner.patch(`/days/${trip.days[index].id}`, { selfCatered })).selfCatered;
   await mark(1, ['dinner']);
   await mark(2, ['breakfast']);
   await owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-02' });

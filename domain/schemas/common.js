@@ -37,10 +37,12 @@ export const note = boundedText(z.string(refusal('text', { label: 'note' })), 'n
 export const flag = z.boolean(naming('must be true or false'));
 
 export const calendarDate = (label) =>
-  z.iso.date({ error: ({ input }) => message(input ? 'date' : 'required', { label }), abort: true }).refine((date) => date >= '1900' && date < '2200', {
-    ...refusal('years', { label, first: 1900, last: 2199 }),
-    abort: true,
-  });
+  z.iso
+    .date({ error: ({ input }) => message(input ? 'date' : 'required', { label }), abort: true })
+    .refine((date) => date >= '1900' && date < '2200', {
+      ...refusal('years', { label, first: 1900, last: 2199 }),
+      abort: true,
+    });
 
 export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, refusal('time'));
 

@@ -131,7 +131,10 @@ test('Plan B for a dinner is a restaurant before it is a nearer café', () => {
 });
 
 test('hours past midnight are shown with the evening that they began on', () => {
-  const late = [['00:00', '01:00'], ['11:30', '24:00']];
+  const late = [
+    ['00:00', '01:00'],
+    ['11:30', '24:00'],
+  ];
   const hours = packHours(DATE, [late, late]);
   assert.deepEqual(spansAsPosted(hours, DATE, '20:00'), [['11:30', '01:00']]);
   assert.deepEqual(spansAsPosted(hours, DATE, '00:30'), [late[0], ['11:30', '01:00']]);

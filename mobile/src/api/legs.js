@@ -73,7 +73,13 @@ async function fillRoutes(client, { userId, storageKey, wanted, isEnough }) {
 /** Puts a trip's drives on the phone, unless it is open and so asks for its own. */
 export async function keepRoutes(client, userId, trip) {
   const storageKey = shelfOf(userId, trip.id);
-  if (client.getQueryCache().find({ queryKey: knownRoutes(storageKey).queryKey })?.isActive()) return;
+  if (
+    client
+      .getQueryCache()
+      .find({ queryKey: knownRoutes(storageKey).queryKey })
+      ?.isActive()
+  )
+    return;
   await fillRoutes(client, { userId, storageKey, wanted: byKey(legsIn(trip.days, trip.stops)), isEnough: Boolean });
 }
 

@@ -16,13 +16,13 @@ const SUGGESTION_WAIT_MS = 4000;
 export const guideName = (tripId) => `dining:${tripId}`;
 
 /** A trip's dining guide, kept on the phone. It is fetched again when the server's copy of the trip outgrows it. */
-export function useDiningGuide(tripId) {
+export function useDiningGuide(tripId, { mayFetch = true } = {}) {
   const trip = useSync((state) => state.snapshots[tripId]?.trip);
   const query = useKeptQuery({
     keepAs: guideName(tripId),
     queryKey: ['dining', tripId],
     queryFn: () => api.get(`/trips/${tripId}/dining`),
-    enabled: Boolean(trip),
+    enabled: mayFetch && Boolean(trip),
     staleTime: GUIDE_FRESH_MS,
     refetchInterval: ({ state }) => state.status === 'error' && GUIDE_RETRY_MS,
   });

@@ -25,7 +25,10 @@ export function KeepDrivesOffline() {
       for (const trip of tripsNotOver({ snapshots }).map((id) => snapshots[id].trip)) {
         if (!isCurrent || kept.has(trip)) continue;
         // One that fails is tried again with the next change or connection.
-        await keepRoutes(client, userId, trip).then(() => kept.add(trip), () => null);
+        await keepRoutes(client, userId, trip).then(
+          () => kept.add(trip),
+          () => null,
+        );
       }
     }
     const timer = setTimeout(keep, SETTLE_MS);

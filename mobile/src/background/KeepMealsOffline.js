@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { guideName, hoursInGuide, useDiningGuide, useHoursByTrip } from '../api/meals';
 import { storage } from '../services/storage';
@@ -6,14 +6,18 @@ import { accountKey, useSession } from '../store/session';
 import { useSync } from '../sync';
 import { tripsNotOver } from './tripsNotOver';
 
-function KeepGuide({ tripId }) {
-  const { data: guide } = useDiningGuide(tripId);
+const KeepGuide = memo(function KeepGuide({ tripId, mayFetch, hasTurn, setTurn }) {
+  const { data: guide, isKept, isError } = useDiningGuide(tripId, { mayFetch });
+  const isAnswered = isError || (Boolean(guide) && !isKept);
+  useEffect(() => {
+    if (hasTurn && isAnswered) setTurn((turn) => turn + 1);
+  }, [hasTurn, isAnswered, setTurn]);
   useEffect(() => {
     useHoursByTrip.setState({ [tripId]: guide && hoursInGuide(guide) });
     return () => useHoursByTrip.setState({ [tripId]: undefined });
   }, [tripId, guide]);
   return null;
-}
+});
 
 /** A guide tells where a trip's stops are, so it leaves the phone when the trip does. */
 async function dropOtherGuides(userId, tripIds) {
@@ -33,5 +37,9 @@ export function KeepMealsOffline() {
     if (userId && cachedIds) dropOtherGuides(userId, cachedIds).catch(console.warn);
   }, [userId, cachedIds]);
 
-  return useSync(useShallow(tripsNotOver)).map((tripId) => <KeepGuide key={tripId} tripId={tripId} />);
+  // Trips take turns, so that many of them never hold up the screen's own requests.
+  const [turn, setTurn] = useState(0);
+  return useSync(useShallow(tripsNotOver)).map((tripId, i) => (
+    <KeepGuide key={tripId} tripId={tripId} mayFetch={i <= turn} hasTurn={i === turn} setTurn={setTurn} />
+  ));
 }

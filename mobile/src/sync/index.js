@@ -95,12 +95,20 @@ export function useTrip(tripId) {
   return { data: useCachedTrip(tripId), error, refetch };
 }
 
+// Several parts of the app read the cards after each edit, and counting a long trip's meals is slow.
+const cardsByView = new WeakMap();
+
+function cardOf(trip) {
+  if (!cardsByView.has(trip)) cardsByView.set(trip, summarizeTrip(trip));
+  return cardsByView.get(trip);
+}
+
 /** The cards on this phone in list order, with no request. Undefined until they have loaded once. */
 export function useCachedTripCards() {
   const cards = useSync((state) => state.cards);
   const ops = useSync((state) => state.ops);
   return useMemo(() => {
-    const edited = [...new Set(ops.map((op) => op.tripId))].map(readTrip).filter(Boolean).map(summarizeTrip);
+    const edited = [...new Set(ops.map((op) => op.tripId))].map(readTrip).filter(Boolean).map(cardOf);
     if (!cards && edited.length === 0) return undefined;
     const untouched = (cards ?? []).filter((card) => !edited.some(({ id }) => id === card.id));
     return [...untouched, ...edited].sort(compareTripsOn(deviceDate(new Date())));

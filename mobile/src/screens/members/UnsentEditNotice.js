@@ -70,7 +70,11 @@ export function UnsentEditNotice({ notice, moreCount }) {
           {t(canInsist ? 'members.sync.mine' : 'members.sync.typed', { text: typed })}
         </Text>
       ) : null}
-      {stakes ? <Text variant="meta" numberOfLines={2}>{stakes}</Text> : null}
+      {stakes ? (
+        <Text variant="meta" numberOfLines={2}>
+          {stakes}
+        </Text>
+      ) : null}
       <Row wrap gap="xs" style={{ marginTop: space.xs }}>
         {canInsist && action('useMine', 'card', () => tripActions.insistOn(notice))}
         {typed && !canInsist ? action('copy', 'card', copy) : null}

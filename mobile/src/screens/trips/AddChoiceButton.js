@@ -6,6 +6,8 @@ import { RoundButton, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { readTrip, tripActions, useSync } from '../../sync';
 
+const DOUBLE_TAP_MS = 700;
+
 /** A day may begin and end at its lodging, so that counts as added only while it is the last stop. */
 function idOfStopLike(trip, fields) {
   const dayStops = stopsOfDay(trip?.stops ?? [], fields.dayId);
@@ -18,28 +20,36 @@ export function AddChoiceButton({ tripId, fields, place, onAdded }) {
   const stopId = useSync(() => idOfStopLike(readTrip(tripId), fields));
   const [ownId, setOwnId] = useState(null);
   const busy = useRef(false);
+  const addedAt = useRef(0);
   const { title } = fields;
 
-  const alone = (work) => async () => {
+  async function press() {
     if (busy.current) return;
     busy.current = true;
-    await work().catch(toastError);
+    await (stopId ? remove() : add()).catch(toastError);
     busy.current = false;
-  };
+  }
 
   async function add() {
     const id = await tripActions.addStop(tripId, fields, { place });
     setOwnId(id);
+    addedAt.current = Date.now();
     onAdded(id);
   }
 
   async function remove() {
+    if (Date.now() - addedAt.current < DOUBLE_TAP_MS) return;
+    const stop = readTrip(tripId).stops.find(({ id }) => id === stopId);
     await tripActions.deleteStop(tripId, stopId);
-    toast(t('trips.stop.deleted', { title }));
+    const undo = () => tripActions.restoreStop(tripId, stop, { place }).catch(toastError);
+    toast(t('trips.stop.deleted', { title }), { title: t('common.undo'), onPress: undo });
   }
 
-  if (!stopId) return <RoundButton icon={Plus} kind="soft" label={t('trips.addStop.add', { title })} onPress={alone(add)} />;
+  if (!stopId)
+    return <RoundButton icon={Plus} kind="soft" label={t('trips.addStop.add', { title })} onPress={press} />;
   if (stopId === ownId)
-    return <RoundButton icon={Check} kind="primary" label={t('trips.addStop.remove', { title })} onPress={alone(remove)} />;
+    return (
+      <RoundButton icon={Check} kind="primary" label={t('trips.addStop.remove', { title })} onPress={press} />
+    );
   return <RoundButton disabled icon={Check} kind="plain" label={t('trips.addStop.isAdded', { title })} />;
 }

@@ -2,6 +2,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
 import { memo, useState } from 'react';
+import { stopsOfDay } from '../../../../domain/ordering.js';
 import { stopFieldsFromPlace } from '../../../../domain/stops.js';
 import { Button, Card, Page, PlaceRow, Row, SafetyNotice, Segments, Text, TextField, toast } from '../../components';
 import { DayPills } from '../../components/DayPills';
@@ -29,9 +30,10 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
   // The anchor is fixed for each day, so that the list does not shift under a finger as stops are added.
   function focusOn(dayId) {
     const trip = readTrip(tripId);
-    return { dayId, near: trip && anchorOf(trip, dayId), lodgings: trip ? lodgingsOf(trip) : [] };
+    const plannedIds = stopsOfDay(trip?.stops ?? [], dayId).map(({ placeId }) => placeId);
+    return { dayId, plannedIds, near: trip && anchorOf(trip, dayId), lodgings: trip ? lodgingsOf(trip) : [] };
   }
-  const [{ dayId, near, lodgings }, setFocus] = useState(() => focusOn(startDayId ?? days[0].id));
+  const [{ dayId, near, lodgings, plannedIds }, setFocus] = useState(() => focusOn(startDayId ?? days[0].id));
   const [text, setText] = useState('');
   const [source, setSource] = useState('suggested');
   const number = days.findIndex((day) => day.id === dayId) + 1 || days.length;
@@ -106,7 +108,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
         (source === 'saved' ? (
           <SavedChoices near={near} renderPlace={renderPlace} />
         ) : (
-          <Suggestions tripId={tripId} near={near} renderPlace={renderPlace} />
+          <Suggestions tripId={tripId} near={near} plannedIds={plannedIds} renderPlace={renderPlace} />
         ))}
       <SafetyNotice />
     </Page>

@@ -12,13 +12,13 @@ export const CoverArt = memo(function CoverArt({ seed }) {
   const vary = (salt, range) => (number * salt) % range;
   const hill = (y, salt) =>
     `M0 ${y}Q${60 + vary(salt, 80)} ${y - 26 - vary(salt, 24)} 220 ${y - 4}T420 ${y - 14}V130H0z`;
-  const pins = [110, 215, 320].map((x, i) => ({ x: x + vary(i + 3, 30), y: 84 + vary(i * 5 + 7, 22) }));
+  const pins = [95, 195, 295].map((x, i) => ({ x: x + vary(i + 3, 30), y: 84 + vary(i * 5 + 7, 22) }));
   const path = pins.map(({ x, y }) => `S${x - 45} ${y + 14} ${x} ${y}`).join('');
 
   return (
     <Svg width="100%" height="100%" viewBox="0 0 400 120" preserveAspectRatio="xMidYMax slice" aria-hidden>
       <Rect width={400} height={120} fill={number % 2 ? colors.actionTint : colors.brownTint} />
-      <Circle cx={250 + vary(11, 110)} cy={42} r={20} fill={colors.brown} opacity={0.2} />
+      <Circle cx={240 + vary(11, 80)} cy={56} r={18} fill={STOP_COLORS.food_truck} opacity={0.3} />
       <Path d={hill(74, 13)} fill={colors.accent} opacity={0.28} />
       <Path d={hill(104, 29)} fill={colors.accent} opacity={0.42} />
       <Path

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { can } from '../../../../domain/permissions.js';
@@ -10,11 +11,11 @@ import { t } from '../../i18n';
 import { space } from '../../theme';
 
 const BUTTON_ROOM = 48;
-const CARD_ROOM = 140;
 
 export function MapSegment({ trip, legs, dayId, selectedId, onSelect, onOpenStop }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
+  const [cardHeight, setCardHeight] = useState(0);
   const selected = trip.stops.find((stop) => stop.id === selectedId && (!dayId || stop.dayId === dayId));
   const addStop = () => navigation.navigate('AddStop', { tripId: trip.id, dayId: dayId ?? trip.days[0].id });
 
@@ -29,14 +30,17 @@ export function MapSegment({ trip, legs, dayId, selectedId, onSelect, onOpenStop
         selectedId={selected?.id}
         onPinPress={onSelect}
         onMapPress={() => onSelect(null)}
-        insets={{ top: BUTTON_ROOM, bottom: bottom + (selected ? CARD_ROOM : 0) }}
+        insets={{ top: BUTTON_ROOM, bottom: bottom + (selected ? cardHeight + space.md : 0) }}
         style={StyleSheet.absoluteFill}
       />
       {can(trip.role, 'edit') && (
         <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} style={styles.add} />
       )}
       {selected && (
-        <View style={[styles.overlay, { bottom: bottom + space.md }]}>
+        <View
+          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+          style={[styles.overlay, { bottom: bottom + space.md }]}
+        >
           <Card onPress={() => onOpenStop(selected.id)} testID="pin-card" style={styles.card}>
             <StopSummary
               stop={selected}

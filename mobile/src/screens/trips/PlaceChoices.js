@@ -17,7 +17,7 @@ const withDistance = (place, near) => ({ ...place, distanceM: near && distanceM(
 const nearestFirst = (places, near) =>
   places.map((place) => withDistance(place, near)).sort((a, b) => a.distanceM - b.distanceM);
 
-export function Suggestions({ tripId, near, renderPlace }) {
+export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
   const navigation = useNavigation();
   const query = useQuery({
     queryKey: ['suggestions', near?.lat, near?.lng],
@@ -30,6 +30,7 @@ export function Suggestions({ tripId, near, renderPlace }) {
       <Placeholder icon={Search} title={t('trips.addStop.nowhereTitle')} message={t('trips.addStop.nowhereMessage')} />
     );
 
+  const isNew = (place) => !plannedIds.includes(place.id);
   const submit = {
     title: t('trips.addStop.submit'),
     kind: 'soft',
@@ -39,7 +40,7 @@ export function Suggestions({ tripId, near, renderPlace }) {
     return (
       <Card>
         <Text variant="kicker">{t('trips.addStop.kept')}</Text>
-        {nearestFirst(guide.nearby, near).slice(0, KEPT_SHOWN).map(renderPlace)}
+        {nearestFirst(guide.nearby.filter(isNew), near).slice(0, KEPT_SHOWN).map(renderPlace)}
       </Card>
     );
   }
@@ -48,10 +49,8 @@ export function Suggestions({ tripId, near, renderPlace }) {
       {({ items }) =>
         items.length > 0 ? (
           <Card>
-            <Text variant="kicker">
-              {t('trips.addStop.near', { name: near.name })}
-            </Text>
-            {items.map((place) => renderPlace(withDistance(place, near)))}
+            <Text variant="kicker">{t('trips.addStop.near', { name: near.name })}</Text>
+            {(items.some(isNew) ? items.filter(isNew) : items).map((place) => renderPlace(withDistance(place, near)))}
           </Card>
         ) : (
           <Placeholder
@@ -72,9 +71,7 @@ export function SavedChoices({ near, renderPlace }) {
     <Loaded query={query}>
       {(items) =>
         items.length > 0 ? (
-          <Card>
-            {nearestFirst(items, near).map(renderPlace)}
-          </Card>
+          <Card>{nearestFirst(items, near).map(renderPlace)}</Card>
         ) : (
           <Placeholder
             icon={Bookmark}

@@ -84,10 +84,10 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
     />
   );
   const kind = (
-<Labelled label={t('trips.stop.type')}>
-        <PillChoice wrap label={t('trips.stop.type')} options={stopTypeOptions()} {...form.field('type')} />
-      </Labelled>
-);
+    <Labelled label={t('trips.stop.type')}>
+      <PillChoice wrap label={t('trips.stop.type')} options={stopTypeOptions()} {...form.field('type')} />
+    </Labelled>
+  );
   // What and where come first for a new stop. An edit is mostly of the time or the note.
   const isNew = !stop.id;
   return (
@@ -97,11 +97,11 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
       {isNew && !pinFirst && where}
       {isNew && kind}
       <Row wrap style={styles.pair}>
-        <TimeField clearable label={t('trips.stop.time')} style={styles.time} {...form.field('time')} />
+        <TimeField clearable label={t('trips.stop.time')} style={styles.half} {...form.field('time')} />
         <TextField
           label={t('trips.stop.activity')}
           placeholder={t('trips.stop.activityExample')}
-          style={styles.activity}
+          style={styles.half}
           {...form.field('activity')}
         />
       </Row>
@@ -118,6 +118,5 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start', rowGap: space.md },
   // Room for a twelve-hour time and its Clear button.
-  time: { flexGrow: 1, flexBasis: 200 },
-  activity: { flexGrow: 1, flexBasis: 130 },
+  half: { flexGrow: 1, flexBasis: 170 },
 });

@@ -27,8 +27,8 @@ export const TripCard = memo(function TripCard({ trip, today, navigation }) {
         <TripCover trip={trip} style={StyleSheet.absoluteFill} />
         <Row wrap style={styles.badges}>
           <Badge title={countdown(trip, today)} kind={tripPhase(trip, today) === 'current' ? 'green' : 'brown'} />
-          {trip.role !== 'owner' && <Badge kind="neutral" title={t(`common.roles.${trip.role}`)} />}
-          {trip.status !== 'private' && <Badge kind="neutral" title={t(`trips.card.${trip.status}`)} />}
+          {trip.role !== 'owner' && <Badge kind="brown" title={t(`common.roles.${trip.role}`)} />}
+          {trip.status !== 'private' && <Badge kind="brown" title={t(`trips.card.${trip.status}`)} />}
         </Row>
       </View>
       <Row style={styles.body}>

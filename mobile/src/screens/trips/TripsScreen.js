@@ -33,7 +33,9 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
   const firstPast = cards?.find((trip) => tripPhase(trip, today) === 'past');
   const create = () => navigation.navigate('TripEditor');
   // It goes before the past trips, so that years of them do not bury it.
-  const join = <Button title={t('trips.list.join')} icon={Ticket} kind="plain" onPress={() => navigation.navigate('Join')} />;
+  const join = (
+    <Button title={t('trips.list.join')} icon={Ticket} kind="plain" onPress={() => navigation.navigate('Join')} />
+  );
 
   function refresh() {
     setRefreshing(true);

@@ -13,7 +13,14 @@ export function anchorOf(trip, dayId) {
 export function lodgingsOf({ stops, places }) {
   const lodgings = stops
     .filter(({ type }) => type === 'lodging')
-    .map(({ title, type, address, lat, lng, placeId }) => ({ name: title, type, address, lat, lng, place: places[placeId] }));
+    .map(({ title, type, address, lat, lng, placeId }) => ({
+      name: title,
+      type,
+      address,
+      lat,
+      lng,
+      place: places[placeId],
+    }));
   return [...new Map(lodgings.map((lodging) => [`${lodging.name} ${lodging.lat} ${lodging.lng}`, lodging])).values()];
 }
 
