@@ -79,7 +79,14 @@ test('a gluten claim shows its source and date, and none while the place is unde
 
 test('a dragged stop lands in the gap under the finger', () => {
   const stops = ['a', 'b', 'c'].map((id, orderIndex) => ({ id, dayId: 'one', orderIndex }));
-  const measured = itineraryRows({ days: [{ id: 'one' }, { id: 'two' }], stops }, null).map((row, i) => ({
+  const trip = {
+    days: [{ id: 'one' }, { id: 'two' }],
+    stops,
+    places: {},
+    pendingIds: new Set(),
+    updatedIds: new Set(),
+  };
+  const measured = itineraryRows(trip, null).map((row, i) => ({
     row,
     top: i * 100,
     height: 100,

@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 export const ROLE_ICONS = { editor: Pencil, viewer: Eye };
 
 export const RoleChoice = ({ value, onChange, error }) => (
-  <Labelled hint={t(`members.roleHints.${value}`)} error={error}>
+  <Labelled label={t('members.role')} hint={t(`members.roleHints.${value}`)} error={error}>
     <PillChoice
       wrap
       label={t('members.role')}

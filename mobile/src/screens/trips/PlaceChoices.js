@@ -17,6 +17,9 @@ const withDistance = (place, near) => ({ ...place, distanceM: near && distanceM(
 const nearestFirst = (places, near) =>
   places.map((place) => withDistance(place, near)).sort((a, b) => a.distanceM - b.distanceM);
 
+const dedicatedFirst = (places) =>
+  [...places].sort((a, b) => (b.gfLevel === 'dedicated') - (a.gfLevel === 'dedicated'));
+
 export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
   const navigation = useNavigation();
   const query = useQuery({
@@ -40,7 +43,7 @@ export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
     return (
       <Card>
         <Text variant="kicker">{t('trips.addStop.kept')}</Text>
-        {nearestFirst(guide.nearby.filter(isNew), near).slice(0, KEPT_SHOWN).map(renderPlace)}
+        {dedicatedFirst(nearestFirst(guide.nearby.filter(isNew), near).slice(0, KEPT_SHOWN)).map(renderPlace)}
       </Card>
     );
   }
