@@ -1,5 +1,5 @@
 /** Pins are kept this many pixels apart, so that each has a thumb's room. */
-const PIN_ROOM = 44;
+export const PIN_ROOM = 44;
 
 /** Offsets on a square grid, ring by ring, the nearest and highest first. */
 function* offsets() {
