@@ -67,6 +67,11 @@ async function openStop(page) {
   await expect(page.getByRole('dialog')).toBeVisible();
 }
 
+async function openShortening(page) {
+  await page.getByRole('radio', { name: 'Day 2' }).click();
+  await openSheet(/^Shorten this day/)(page);
+}
+
 async function askToDelete(page) {
   await press('Trip menu')(page);
   await press('Delete trip')(page);
@@ -121,6 +126,7 @@ const TOURS = [
       ['Trip-stop', '/trips/:trip', openStop],
       ['Trip-menu', '/trips/:trip', openSheet('Trip menu')],
       ['Trip-meal', '/trips/:trip', openSheet(/^Breakfast on/)],
+      ['Trip-shorten', '/trips/:trip', openShortening],
       ['Trip-delete', '/trips/:trip', askToDelete],
     ],
   },
