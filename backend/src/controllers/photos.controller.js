@@ -24,7 +24,7 @@ async function admit(context, { id, stopId }, { lock }) {
   if (existing?.ownerId === user.id && existing.tripId === trip.id) return existing;
   if (existing) throw idTaken();
   if (planInForce(user, now) !== 'plus') throw needsPlus('Photo backup is part of Plus.');
-  if (!isSharedTrip(await listMembers(db, [trip.id])))
+  if (!isSharedTrip(await listMembers(db, trip.id)))
     throw new ApiError(409, 'not_shared', 'Photos are backed up once a second person has joined the trip.');
   if ((await countPhotos(db, trip.id)) >= PHOTO_LIMITS.perTrip)
     throw limitReached(`A trip can have at most ${PHOTO_LIMITS.perTrip.toLocaleString('en')} backed-up photos.`);

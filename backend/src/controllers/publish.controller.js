@@ -47,7 +47,7 @@ export async function preview(context) {
     fingerprint,
     choices,
     blocker,
-    warnings: publishWarnings(draft, { ...trip, members: await listMembers(db, [trip.id]) }),
+    warnings: publishWarnings(draft, { ...trip, members: await listMembers(db, trip.id) }),
     heldBack: heldBack(draft.snapshot, trip),
     published: published ?? null,
     hasUnpublishedChanges: Boolean(published) && published.fingerprint !== fingerprint,

@@ -1,4 +1,4 @@
-import { prepared, slotsFor } from '../db/prepared.js';
+import { prepared, preparedOne, slotsFor } from '../db/prepared.js';
 
 const insertChange = prepared((db, $) =>
   db
@@ -29,6 +29,9 @@ export async function recordChange({ db, trip, user, at }, kind, targetId, detai
   }
 }
 
+const newestFirst = (query) =>
+  query.orderBy('changes.revision', 'desc').orderBy('changes.kind', 'desc').orderBy('changes.targetId', 'desc');
+
 /**
  * The latest changes, newest first, from before the change whose key is `after`.
  * Names are looked up and never stored, so a deleted account leaves none behind.
@@ -47,12 +50,16 @@ export async function listChanges(db, tripId, { after, limit }) {
         eb(refTuple('changes.revision', 'changes.kind', 'changes.targetId'), '<', tuple(...after)),
       ),
     )
-    .orderBy('changes.revision', 'desc')
-    .orderBy('changes.kind', 'desc')
-    .orderBy('changes.targetId', 'desc')
+    .$call(newestFirst)
     .limit(limit)
     .execute();
   return rows.map((row) => ({ ...row, details: JSON.parse(row.details) }));
 }
+
+export const findLastChange = preparedOne((db, $) =>
+  newestFirst(db.selectFrom('tripChanges as changes').select(['revision', 'userId', 'kind', 'targetId']))
+    .where('tripId', '=', $.tripId)
+    .limit(1),
+);
 
 export const changeKey = ({ revision, kind, targetId }) => [revision, kind, targetId];

@@ -1,3 +1,5 @@
+import { prepared } from '../db/prepared.js';
+
 const toRow = (day) => (day.selfCatered ? { ...day, selfCatered: JSON.stringify(day.selfCatered) } : day);
 
 const fromRow = (row) => ({ ...row, selfCatered: JSON.parse(row.selfCatered) });
@@ -15,34 +17,23 @@ export async function insertDays(db, days) {
   return inserted.length === days.length;
 }
 
-export const listDays = async (db, tripIds) =>
-  (
-    await db
-      .selectFrom('tripDays')
-      .select(DAY_COLUMNS)
-      .where('tripId', 'in', tripIds)
-      .where('removed', '=', false)
-      .orderBy('date')
-      .execute()
-  ).map(fromRow);
-
-/** A day of the trip, with `removed`. */
-export async function findDay(db, tripId, dayId) {
-  const row = await db
+const selectDays = prepared((db, $) =>
+  db
     .selectFrom('tripDays')
-    .select([...DAY_COLUMNS, 'removed'])
-    .where('id', '=', dayId)
-    .where('tripId', '=', tripId)
-    .executeTakeFirst();
-  return row && fromRow(row);
-}
+    .select(DAY_COLUMNS)
+    .where('tripId', '=', $.tripId)
+    .where('removed', '=', false)
+    .orderBy('date'),
+);
+
+export const listDays = async (db, tripId) => (await selectDays(db, { tripId })).map(fromRow);
 
 /** The day where an edit for `dayId` lands: that day, or the last one if it was removed. */
 export async function findLandingDay(db, tripId, dayId) {
   const found = await findDay(db, tripId, dayId);
   if (!found) return undefined;
   const { removed, ...day } = found;
-  return removed ? (await listDays(db, [tripId])).at(-1) : day;
+  return removed ? (await listDays(db, tripId)).at(-1) : day;
 }
 
 export const updateDay = (db, id, changes) =>

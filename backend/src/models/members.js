@@ -1,27 +1,27 @@
+import { prepared } from '../db/prepared.js';
+
 export const insertMember = (db, member) =>
   db.insertInto('tripMembers').values(member).returningAll().executeTakeFirstOrThrow();
 
-/** Active and pending members, in the order they were invited. */
-export const listMembers = (db, tripIds) =>
+const withNames = (db) =>
   db
     .selectFrom('tripMembers')
     .leftJoin('users', 'users.id', 'tripMembers.userId')
     .selectAll('tripMembers')
-    .select('users.displayName')
-    .where('tripId', 'in', tripIds)
+    .select('users.displayName');
+
+const selectMembers = prepared((db, $) =>
+  withNames(db)
+    .where('tripId', '=', $.tripId)
     .where('state', '!=', 'removed')
     .orderBy('invitedAt')
-    .orderBy('tripMembers.id')
-    .execute();
+    .orderBy('tripMembers.id'),
+);
 
-export const findMember = (db, id) =>
-  db
-    .selectFrom('tripMembers')
-    .leftJoin('users', 'users.id', 'tripMembers.userId')
-    .selectAll('tripMembers')
-    .select('users.displayName')
-    .where('tripMembers.id', '=', id)
-    .executeTakeFirst();
+/** Active and pending members, in the order they were invited. */
+export const listMembers = (db, tripId) => selectMembers(db, { tripId });
+
+export const findMember = (db, id) => withNames(db).where('tripMembers.id', '=', id).executeTakeFirst();
 
 export const updateMember = (db, id, changes) =>
   db.updateTable('tripMembers').set(changes).where('id', '=', id).execute();

@@ -29,5 +29,4 @@ const selectPlacesOfTrip = prepared((db, $) =>
     ),
 );
 
-export const listPlacesOfTrips = async (db, tripIds) =>
-  (await Promise.all(tripIds.map((tripId) => selectPlacesOfTrip(db, { tripId })))).flat();
+export const listPlacesOfTrip = (db, tripId) => selectPlacesOfTrip(db, { tripId });

@@ -6,8 +6,9 @@ const liveStops = (db) => db.selectFrom('stops').where('deletedAt', 'is', null);
 /** Finds deleted stops too: their `deletedAt` is set. */
 export const findStop = preparedOne((db, $) => db.selectFrom('stops').selectAll().where('id', '=', $.id));
 
-export const listStops = (db, tripIds) =>
-  liveStops(db).selectAll().where('tripId', 'in', tripIds).orderBy('orderIndex').execute();
+const selectStops = prepared((db, $) => liveStops(db).selectAll().where('tripId', '=', $.tripId).orderBy('orderIndex'));
+
+export const listStops = (db, tripId) => selectStops(db, { tripId });
 
 export const listPositions = (db, dayIds) =>
   liveStops(db).select(['id', 'dayId', 'orderIndex', 'time']).where('dayId', 'in', dayIds).execute();

@@ -12,7 +12,9 @@ export const insertTrip = (db, trip) =>
     .returning('id')
     .executeTakeFirst();
 
-export const findTrip = (db, id) => db.selectFrom('trips').selectAll().where('id', '=', id).executeTakeFirst();
+const selectTrip = preparedOne((db, $) => db.selectFrom('trips').selectAll().where('id', '=', $.id));
+
+export const findTrip = (db, id) => selectTrip(db, { id });
 
 export const updateTrip = (db, id, changes) => db.updateTable('trips').set(changes).where('id', '=', id).execute();
 

@@ -4,7 +4,7 @@ import { homeOf } from '../../../domain/masking.js';
 import { stopsOfSnapshot } from '../../../domain/publishing.js';
 import { listDays } from '../models/days.js';
 import { deleteListing, saveListing } from '../models/listings.js';
-import { listPlacesOfTrips } from '../models/places.js';
+import { listPlacesOfTrip } from '../models/places.js';
 import { listMasks, savePublication } from '../models/publications.js';
 import { listStops } from '../models/stops.js';
 import { findTrip } from '../models/trips.js';
@@ -15,11 +15,11 @@ import { findCity } from './gazetteer.js';
 export async function loadForPublishing(db, tripId) {
   const row = await findTrip(db, tripId);
   const owner = await findUser(db, row.ownerId);
-  const places = await listPlacesOfTrips(db, [tripId]);
+  const places = await listPlacesOfTrip(db, tripId);
   const trip = {
     ...row,
-    days: await listDays(db, [tripId]),
-    stops: await listStops(db, [tripId]),
+    days: await listDays(db, tripId),
+    stops: await listStops(db, tripId),
     places: Object.fromEntries(places.map((place) => [place.id, place])),
   };
   return { trip, owner, masking: { masks: await listMasks(db, tripId), home: homeOf(owner) } };

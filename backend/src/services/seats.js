@@ -5,7 +5,7 @@ import { findUser } from '../models/users.js';
 
 /** A trip's members and its seats, under the owner's plan as it is now. */
 export async function loadSeats({ db, trip, now }) {
-  const members = await listMembers(db, [trip.id]);
+  const members = await listMembers(db, trip.id);
   const ownerPlan = planInForce(await findUser(db, trip.ownerId), now);
   return { members, seats: countSeats(members, ownerPlan, now) };
 }

@@ -14,8 +14,8 @@ function confirmationNeeded({ redatedStopCount, displacedStops }) {
 }
 
 export async function changeTripDates({ db, trip, user, now, at }, range, confirmed) {
-  const stops = await listStops(db, [trip.id]);
-  const plan = planDateChange({ days: await listDays(db, [trip.id]), stops }, range);
+  const stops = await listStops(db, trip.id);
+  const plan = planDateChange({ days: await listDays(db, trip.id), stops }, range);
   const days = plan.slots.map(
     ({ date, day }) => day ?? newDay({ id: randomUUID(), tripId: trip.id, date }, { userId: user.id, at }),
   );

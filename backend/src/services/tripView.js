@@ -5,7 +5,7 @@ import { collectDefaults } from '../config/discover.js';
 import { Serialized } from '../http/respond.js';
 import { listDays } from '../models/days.js';
 import { listMembers } from '../models/members.js';
-import { listPlacesOfTrips } from '../models/places.js';
+import { listPlacesOfTrip } from '../models/places.js';
 import { listStops } from '../models/stops.js';
 import { findTrip } from '../models/trips.js';
 import { notFound } from '../http/errors.js';
@@ -23,15 +23,15 @@ export async function loadTripView(db, tripId, role) {
   const row = await findTrip(db, tripId);
   if (!row) throw notFound('trip');
   const { hidden, ...fields } = row;
-  const days = await listDays(db, [tripId]);
+  const days = await listDays(db, tripId);
   const trip = {
     ...fields,
     status: hidden ? 'hidden' : fields.status,
     role,
     days,
-    stops: [...stopsByDay(days, await listStops(db, [tripId])).values()].flat(),
-    members: (await listMembers(db, [tripId])).map((member) => presentMember(member, role)),
-    places: Object.fromEntries((await listPlacesOfTrips(db, [tripId])).map((place) => [place.id, presentPlace(place)])),
+    stops: [...stopsByDay(days, await listStops(db, tripId)).values()].flat(),
+    members: (await listMembers(db, tripId)).map((member) => presentMember(member, role)),
+    places: Object.fromEntries((await listPlacesOfTrip(db, tripId)).map((place) => [place.id, presentPlace(place)])),
   };
   for (const part of parts) Object.assign(trip, await part(db, trip));
   return trip;
