@@ -21,7 +21,8 @@ export async function runOnce(context, write) {
     });
   } catch (error) {
     // A repeat always ends here, rolled back: either the write refused it or its key was taken.
-    const first = await findReply(db, { userId: user.id, key });
+    // On SQLite only a transaction sees a first reply that still waits for its flush, and it waits for that too.
+    const first = await db.transaction().execute((trx) => findReply(trx, { userId: user.id, key }));
     if (!first) throw error;
     if (first.request !== request)
       throw new ApiError(409, 'key_reused', 'That Idempotency-Key was used for another request.');
