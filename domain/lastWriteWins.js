@@ -3,8 +3,9 @@ import { toInstant } from './dates.js';
 /**
  * Decides an edit against the stored version.
  * Returns the version to store, which always rises, or null when the edit is stale.
+ * An edit with no base may send back the version that it saw as its `updatedAt`.
  */
-export function nextVersion(storedAt, { updatedAt, baseUpdatedAt }, nowMs) {
+export function nextVersion(storedAt, { updatedAt, baseUpdatedAt = updatedAt }, nowMs) {
   const stored = Date.parse(storedAt);
   const madeAt = updatedAt ? Math.min(Date.parse(updatedAt), nowMs) : nowMs;
   const sawCurrent = Boolean(baseUpdatedAt) && Date.parse(baseUpdatedAt) === stored;

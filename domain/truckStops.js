@@ -1,6 +1,6 @@
 import { DAY_MS } from './dates.js';
 
-const LONGEST_STAY_DAYS = 7;
+export const LONGEST_STAY_DAYS = 7;
 
 /** What is wrong with a truck stop's end, or null. */
 export function truckEndProblem({ startsAt, endsAt }, nowMs) {

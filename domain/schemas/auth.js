@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { refusal } from '../messages.js';
-import { flag, latitude, longitude, requiredText } from './common.js';
+import { flag, instant, latitude, longitude, requiredText } from './common.js';
 
 const emailError = refusal('email');
 
@@ -44,6 +44,7 @@ export const profileChanges = z
     alertEvents: flag,
     alertFoodTrucks: flag,
     alertNewSpots: flag,
+    disclaimerAcceptedAt: instant('disclaimerAcceptedAt').nullable(),
   })
   .partial()
   .refine((changes) => typeof changes.homeLat === typeof changes.homeLng, {

@@ -4,13 +4,13 @@ import { id, instant } from './common.js';
 
 const namedId = (field) => z.guid({ error: `${field} must be a UUID.` }).toLowerCase();
 
-/** A multipart form holds only text, so lists and maps arrive as JSON. */
+/** A multipart form holds only text, so lists and maps arrive as JSON, or a list with commas between. */
 const orJsonText = (schema) =>
   z.preprocess((value) => {
     try {
       return typeof value === 'string' ? JSON.parse(value) : value;
     } catch {
-      return value;
+      return value.split(',');
     }
   }, schema);
 

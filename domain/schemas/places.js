@@ -22,7 +22,7 @@ const anyOf = (item) =>
 
 /** Spread into the query of a search around a point. */
 export const searchArea = {
-  near: point,
+  near: point.optional(),
   radiusKm: radiusKm.default(DEFAULT_SEARCH_RADIUS_KM),
   gfLevel: anyOf(gfLevel).optional(),
 };
@@ -30,8 +30,8 @@ export const searchArea = {
 export const placeSearch = z.object({ ...searchArea, type: anyOf(stopType).optional(), ...paging });
 
 export const suggestionSearch = placeSearch
-  .pick({ near: true, radiusKm: true, type: true })
-  .extend({ limit: paging.limit.unwrap().default(20) });
+  .pick({ radiusKm: true, type: true })
+  .extend({ near: point, limit: paging.limit.unwrap().default(20) });
 
 /** Spread into a submission: where it is and what is claimed for it. */
 export const venueClaim = {

@@ -9,11 +9,12 @@ import { presentUser } from '../services/userView.js';
 export const show = async ({ db, user, now }) => presentUser(await findUser(db, user.id), now);
 
 export async function update(context) {
-  const { db, user, body } = context;
+  const { db, user } = context;
+  const { disclaimerAcceptedAt, ...body } = context.body;
   if (Object.keys(body).length > 0) await updateUser(db, user.id, body);
   if (body.displayName) await reviseTripsOfUser(db, user.id);
   if (typeof body.homeLat === 'number') await withdrawFromPublicationsOf(db, user.id);
-  return show(context);
+  return disclaimerAcceptedAt ? acceptDisclaimer(context) : show(context);
 }
 
 export async function acceptDisclaimer(context) {

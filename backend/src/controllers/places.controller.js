@@ -5,7 +5,7 @@ import { idTaken } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';
 import { enqueueJob } from '../models/jobs.js';
 import { findPlace, insertPlaces } from '../models/places.js';
-import { searchPlaces } from '../models/placeSearch.js';
+import { listNewestPlaces, searchPlaces } from '../models/placeSearch.js';
 import { insertSavedPlace } from '../models/savedPlaces.js';
 import { authorFor } from '../services/authorship.js';
 import { openPlace } from '../services/placeAccess.js';
@@ -22,8 +22,9 @@ const areaOf = ({ user, query }) => ({
 
 export async function list(context) {
   const { db, query } = context;
+  const find = query.near ? searchPlaces : listNewestPlaces;
   const { items, next } = await pageByOffset(query, (limit) =>
-    searchPlaces(db, { ...areaOf(context), gfLevels: query.gfLevel, limit }),
+    find(db, { ...areaOf(context), gfLevels: query.gfLevel, limit }),
   );
   return { items: items.map(presentTo(context.user)), next };
 }

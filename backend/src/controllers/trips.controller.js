@@ -61,9 +61,11 @@ async function changeOutline(context, stored, { cityId, ...fields }, confirmed) 
   if (range.startDate !== stored.startDate || range.endDate !== stored.endDate)
     await changeTripDates(context, range, confirmed);
 
-  // A destination retyped as free text no longer lies where the old city does.
+  // A destination that is retyped no longer lies where the old city does.
   const retyped = 'destinationCity' in fields && fields.destinationCity !== stored.destinationCity;
-  await updateTrip(db, trip.id, { ...fields, ...((cityId !== undefined || retyped) && destinationFields(cityId)) });
+  const moved = retyped || (cityId !== undefined && cityId !== stored.cityId);
+  const changes = { ...fields, ...(moved && destinationFields({ ...fields, cityId })) };
+  if (Object.keys(changes).length > 0) await updateTrip(db, trip.id, changes);
   await recordChange(context, 'trip_changed', trip.id, {
     fields: Object.keys(fields),
     before: overwrittenText(stored, fields),

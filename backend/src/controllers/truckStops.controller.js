@@ -19,10 +19,11 @@ const present = ({ band: _band, ...truckStop }, user) => ({
 export async function list({ db, user, query, at }) {
   const { near, radiusKm, gfLevel, from, to, limit, cursor } = query;
   const after = readCursor(cursor, instantAndId);
-  const search = { userId: user.id, at, area: { ...near, radiusM: radiusKm * 1000 }, gfLevels: gfLevel, from, to };
+  const area = near && { ...near, radiusM: radiusKm * 1000 };
+  const search = { userId: user.id, at, area, gfLevels: gfLevel, from, to };
   const found = await listUpcomingTruckStops(db, { ...search, after, limit: limit + 1 });
   const { items, next } = toPage(found, limit, (truckStop) => [truckStop.startsAt, truckStop.id]);
-  return { items: items.map((row) => ({ ...present(row, user), distanceM: distanceM(near, row) })), next };
+  return { items: items.map((row) => ({ ...present(row, user), distanceM: near && distanceM(near, row) })), next };
 }
 
 export async function show({ db, user, params }) {

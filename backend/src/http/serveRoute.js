@@ -8,6 +8,9 @@ import { withdrawFromPublication } from '../services/publicationPrivacy.js';
 import { forbidden, parseInput } from './errors.js';
 import { sendData } from './respond.js';
 
+// Some platforms write UUIDs in capitals.
+const ID_PARAMS = ['id', 'placeId'];
+
 /**
  * Turns a route declaration into an Express handler. docs/architecture.md lists a declaration's keys.
  * A write runs in one transaction, which is the only `db` that its handler sees.
@@ -33,6 +36,7 @@ export function serveRoute(server, route) {
     if (!user && (auth === 'user' || auth === 'moderator')) throw signInRequired();
     if (auth === 'moderator' && !user.isModerator) throw forbidden('Only moderators can do this.');
     refuseNul(req.url);
+    for (const name of ID_PARAMS) if (req.params[name]) req.params[name] = req.params[name].toLowerCase();
 
     const context = {
       server,

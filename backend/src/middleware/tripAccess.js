@@ -28,8 +28,7 @@ export function requireTripAction(trip, action) {
  */
 export async function authorizeTrip(context, rule, { lock }) {
   const { db, user, params, at } = context;
-  const givenId = rule.id ? rule.id(context) : params.id.toLowerCase();
-  if (!rule.id) params.id = givenId;
+  const givenId = rule.id ? rule.id(context) : params.id;
   const tripId = rule.via ? await findTripIdOf(db, rule.via, givenId) : givenId;
   if (!tripId) throw tripNotFound();
 

@@ -1,5 +1,3 @@
-import { DAY_MS, toInstant } from '../../../domain/dates.js';
-import { EVENT_LIMITS } from '../../../domain/events.js';
 import { bandOf } from './nearby.js';
 import { reviseTrips } from './trips.js';
 import { soonestFirst, upcoming } from './upcoming.js';
@@ -49,13 +47,7 @@ export const listImportedEvents = (db, prefix) =>
 export const reviseTripsAtEvent = (db, eventId) =>
   reviseTrips(db, db.selectFrom('stops').select('tripId').where('eventId', '=', eventId));
 
-function upcomingEvents(db, search) {
-  const events = upcoming(db, 'events', search).where('cancelledAt', 'is', null);
-  // With no area the index of starts is walked, from the earliest start of anything that can still be on.
-  return search.area
-    ? events
-    : events.where('startsAt', '>=', toInstant(Date.parse(search.at) - EVENT_LIMITS.days * DAY_MS));
-}
+const upcomingEvents = (db, search) => upcoming(db, 'events', search).where('cancelledAt', 'is', null);
 
 export const listUpcomingEvents = (db, search) => soonestFirst(upcomingEvents(db, search), search);
 

@@ -8,6 +8,7 @@ import { stripTable, stripsAround } from './nearby.js';
 
 const FIRST_REACH_M = 300;
 const FINEST_STEP_M = 50;
+const NEWEST_READ = 2000;
 
 const oneOf = (db, column, json) =>
   isPostgres(db)
@@ -70,6 +71,18 @@ export async function searchPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVEL
     for (const place of await db.selectFrom('places').selectAll().where('id', 'in', ids).execute())
       places.set(place.id, place);
   return nearest.filter(({ id }) => places.has(id)).map((found) => ({ ...places.get(found.id), ...found }));
+}
+
+/** Filters only the latest public places, so that a filter that matches nothing does not read them all. */
+export function listNewestPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVELS, userId, limit }) {
+  const newestFirst = (query) => query.selectAll().orderBy('createdAt', 'desc').orderBy('id', 'desc');
+  const latest = newestFirst(db.selectFrom('places').where(sql`not hidden and source <> 'user'`)).limit(NEWEST_READ);
+  return newestFirst(db.selectFrom(latest.as('latest')))
+    .where('type', 'in', types)
+    .where('gfLevel', 'in', gfLevels)
+    .where(notMutedBy(userId, 'latest.createdBy'))
+    .limit(limit)
+    .execute();
 }
 
 export const isPlaceInTripOf = async (db, userId, placeId) =>

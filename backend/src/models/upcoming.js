@@ -1,10 +1,14 @@
 // Events and truck stops are searched alike: public, not yet over, in an area and on some dates, soonest first.
 import { sql } from 'kysely';
+import { DAY_MS, toInstant } from '../../../domain/dates.js';
+import { EVENT_LIMITS } from '../../../domain/events.js';
 import { boxesAround } from '../../../domain/geo.js';
+import { LONGEST_STAY_DAYS } from '../../../domain/truckStops.js';
 import { notMutedBy } from './mutes.js';
 import { inBoxAround } from './nearby.js';
 
 const RADIANS = Math.PI / 180;
+const LONGEST_DAYS = { events: EVENT_LIMITS.days, truckStops: LONGEST_STAY_DAYS };
 
 function inCircle(centre, radiusM) {
   const [{ south, north }] = boxesAround(centre, radiusM);
@@ -24,9 +28,12 @@ export function upcoming(db, table, { userId, at, area, from, to }) {
         eb.and([here, notOver(eb)]),
       ),
     );
+  // With no area the index of starts is walked, from the earliest start of anything that can still be on.
+  const anywhere = (eb) =>
+    eb.and([notOver(eb), eb('startsAt', '>=', toInstant(Date.parse(at) - LONGEST_DAYS[table] * DAY_MS))]);
   return db
     .selectFrom(table)
-    .where(area ? inArea : notOver)
+    .where(area ? inArea : anywhere)
     .where('hidden', '=', false)
     .where(notMutedBy(userId, `${table}.createdBy`))
     .$if(Boolean(from), (query) =>

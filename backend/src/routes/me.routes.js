@@ -10,7 +10,8 @@ export default [
   {
     method: 'patch',
     path: '/me',
-    summary: 'Change name, home area or alert toggles. Gives the user.',
+    summary:
+      'Change name, home area or alert toggles. Any `disclaimerAcceptedAt` accepts the disclaimer at the server’s time. Gives the user.',
     body: profileChanges,
     handler: me.update,
   },

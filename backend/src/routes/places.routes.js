@@ -6,7 +6,7 @@ export default [
   {
     method: 'get',
     path: '/places',
-    summary: 'Public places around a point, nearest first, each with `distanceM`.',
+    summary: 'Public places around a point, nearest first, each with `distanceM`. With no `near`, the newest.',
     query: placeSearch,
     handler: places.list,
   },

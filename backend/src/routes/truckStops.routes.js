@@ -6,7 +6,8 @@ export default [
   {
     method: 'get',
     path: '/truck-stops',
-    summary: 'Food truck stops around a point that have not ended, soonest first. `from` and `to` are local dates.',
+    summary:
+      'Food truck stops that have not ended, soonest first, around `near` if it is given. `from` and `to` are local dates.',
     query: truckStopSearch,
     handler: truckStops.list,
   },

@@ -7,7 +7,7 @@ import { presentPlace } from './placeView.js';
 
 /** The one check for public reads. Moderators can open a hidden trip, to review it. */
 export async function findVisiblePublication(db, id, viewer) {
-  const publication = await findPublished(db, id.toLowerCase(), viewer?.isModerator ? undefined : viewer?.id);
+  const publication = await findPublished(db, id, viewer?.isModerator ? undefined : viewer?.id);
   return publication && (!publication.hidden || viewer?.isModerator) ? publication : undefined;
 }
 

@@ -42,6 +42,20 @@ export const findCity = (id) => query('byId').get(id);
 
 export const citiesNamed = (name) => query('byName').all(foldText(name));
 
+const SURE_NAME = { population: 100_000, lead: 15 };
+
+/** The one town that "Rome" or "Portland, Maine" can mean. A bare "Portland", or a village's bare name, gives none. */
+export function cityMeantBy(text) {
+  const [name, ...area] = text.split(',');
+  const areaWords = foldText(area.join(' ')).split(' ').filter(Boolean);
+  const isInArea = ({ id }) => areaWords.every((word) => `${query('areaById').get(id)} `.includes(` ${word} `));
+  const [best, ...others] = citiesNamed(name).filter(isInArea);
+  if (!best || (areaWords.length === 0 && best.population < SURE_NAME.population)) return undefined;
+  const isRival = (city) =>
+    foldText(city.name) === foldText(name) && city.population * SURE_NAME.lead > best.population;
+  return others.some(isRival) ? undefined : best;
+}
+
 /** Towns within the radius, nearest first, each with `distanceM`. */
 export const citiesAround = (point, radiusM) =>
   boxesAround(point, radiusM)

@@ -5,19 +5,21 @@ import { idTaken, invalidField } from '../http/errors.js';
 import { insertDays } from '../models/days.js';
 import { insertMember } from '../models/members.js';
 import { findMembership, insertTrip } from '../models/trips.js';
-import { findCity } from './gazetteer.js';
+import { cityMeantBy, findCity } from './gazetteer.js';
 
-/** What a trip stores about its destination. Free text has no position or zone. */
-export function destinationFields(cityId) {
+/** What a trip stores about its destination. With a null `cityId` it is free text, which has no position or zone. */
+export function destinationFields({ destinationCity, cityId = cityMeantBy(destinationCity)?.id }) {
   if (!cityId) return { cityId: null, countryCode: null, timeZone: null, lat: null, lng: null };
   const city = findCity(cityId);
   if (!city) throw invalidField('cityId', 'We do not know that city. Pick one from the suggestions.');
-  return { cityId: city.id, countryCode: city.countryCode, timeZone: city.timeZone, lat: city.lat, lng: city.lng };
+  const { name, countryCode, timeZone, lat, lng } = city;
+  return { destinationCity: destinationCity ?? name, cityId: city.id, countryCode, timeZone, lat, lng };
 }
 
 /** Creates a trip with its days and owner. `days` is null when the caller had already created it. */
 export async function createTrip({ db, user, at }, { id = randomUUID(), dayIds = [], cityId, ...fields }) {
-  const row = { ...fields, ...destinationFields(cityId), id, ownerId: user.id, updatedAt: at, noteUpdatedAt: at };
+  const destination = destinationFields({ ...fields, cityId });
+  const row = { ...fields, ...destination, id, ownerId: user.id, updatedAt: at, noteUpdatedAt: at };
   if (!(await insertTrip(db, row))) {
     if ((await findMembership(db, { tripId: id, userId: user.id }))?.role !== 'owner') throw idTaken();
     return { id, days: null };
