@@ -28,6 +28,17 @@ const selectDays = prepared((db, $) =>
 
 export const listDays = async (db, tripId) => (await selectDays(db, { tripId })).map(fromRow);
 
+/** A day of the trip, with `removed`. */
+export async function findDay(db, tripId, dayId) {
+  const row = await db
+    .selectFrom('tripDays')
+    .select([...DAY_COLUMNS, 'removed'])
+    .where('id', '=', dayId)
+    .where('tripId', '=', tripId)
+    .executeTakeFirst();
+  return row && fromRow(row);
+}
+
 /** The day where an edit for `dayId` lands: that day, or the last one if it was removed. */
 export async function findLandingDay(db, tripId, dayId) {
   const found = await findDay(db, tripId, dayId);
