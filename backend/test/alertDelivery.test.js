@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { CompiledQuery } from 'kysely';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
+import { readStandings } from '../src/models/alerts.js';
 import { fanOut } from '../src/services/alerts/fanOut.js';
 import { releaseWaiting } from '../src/services/alerts/release.js';
 import {
@@ -17,6 +19,7 @@ import {
   ROME_CENTRE,
 } from './support/alerts.js';
 import { ROME, startApi } from './support/api.js';
+import { POSTGRES_URL } from './support/sandbox.js';
 
 const { signal } = new AbortController();
 
@@ -152,3 +155,16 @@ test('quiet hours delay the notification but not the record', async (t) => {
   assert.equal((await alertsOf(api, user)).length, 3);
   assert.deepEqual([await pending(9 * HOUR_MS - 1), await pending(1)], [0, 2]);
 });
+
+// The plan is read in SQLite's words.
+if (!POSTGRES_URL)
+  test('a fan-out finds each user’s standing without reading their older alerts', async (t) => {
+    const { db } = await startApi(t);
+    const executeQuery = t.mock.method(db.getExecutor(), 'executeQuery');
+    await readStandings(db, ['someone'], { since: '2030-01-01' });
+    const [query] = executeQuery.mock.calls[0].arguments;
+    const plan = await db.executeQuery(CompiledQuery.raw(`explain query plan ${query.sql}`, query.parameters));
+    const reads = plan.rows.map((step) => step.detail).filter((detail) => / alerts /.test(detail));
+    assert.ok(reads.length > 0);
+    for (const read of reads) assert.match(read, /userId=\? AND (sentAt|refId)/);
+  });

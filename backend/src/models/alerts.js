@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { ALERT_TOGGLES } from '../../../domain/alerts.js';
 import { isPostgres } from '../db/columns.js';
+import { prepared } from '../db/prepared.js';
 
 const SUBJECT_TABLES = { event: 'events', food_truck: 'truckStops', new_spot: 'places' };
 
@@ -40,25 +41,26 @@ export async function filterListeners(db, userIds, { kind, createdBy }) {
   return new Set(rows.map((row) => row.id));
 }
 
-const countWhere = (condition) => sql`count(case when ${condition} then 1 end)`;
-const NO_ALERTS = { sent: 0, waited: 0, waiting: 0, told: 0 };
+// Each count is one short range of an index, so years of old alerts cost a fan-out nothing.
+const selectStandings = prepared((db, $) => {
+  const given = isPostgres(db)
+    ? sql`jsonb_array_elements_text(${$.userIds}::jsonb) as given(value)`
+    : sql`json_each(${$.userIds}) as given`;
+  const count = (condition) => sql`(select count(*) from alerts where "userId" = given.value and ${condition})`;
+  const standings = sql`select given.value as "userId",
+    ${count(sql`"sentAt" > ${$.since}`)} as sent,
+    ${count(sql`"sentAt" > ${$.since} and waited`)} as waited,
+    ${count(sql`"sentAt" is null`)} as waiting,
+    ${count(sql`"refId" = ${$.refId}`)} as told
+    from ${given}`;
+  return { compile: () => standings.compile(db) };
+});
 
 /** Gives `userId => standing` (see domain/alerts.js). `told` is 1 when the user already has an alert about `refId`. */
 export async function readStandings(db, userIds, { since, refId = '' }) {
-  const rows = await db
-    .selectFrom('alerts')
-    .select([
-      'userId',
-      countWhere(sql`"sentAt" > ${since}`).as('sent'),
-      countWhere(sql`"sentAt" > ${since} and waited`).as('waited'),
-      countWhere(sql`"sentAt" is null`).as('waiting'),
-      countWhere(sql`"refId" = ${refId}`).as('told'),
-    ])
-    .where('userId', 'in', userIds)
-    .groupBy('userId')
-    .execute();
+  const rows = await selectStandings(db, { userIds: JSON.stringify(userIds), since, refId });
   const byUser = new Map(rows.map((row) => [row.userId, row]));
-  return (userId) => byUser.get(userId) ?? NO_ALERTS;
+  return (userId) => byUser.get(userId);
 }
 
 const oldestSentSince = (userId, since) =>
@@ -134,6 +136,8 @@ export const listAlerts = (db, userId, { before, limit }) =>
 
 export const findAlerts = (db, userId, refIds) =>
   db.selectFrom('alerts').selectAll().where(sentTo(userId)).where('refId', 'in', refIds).orderBy('sentAt').execute();
+
+const countWhere = (condition) => sql`count(case when ${condition} then 1 end)`;
 
 export const countAlerts = (db, userId) =>
   db

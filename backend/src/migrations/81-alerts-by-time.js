@@ -1,0 +1,5 @@
+import { addIndex } from '../db/columns.js';
+
+export async function up(db) {
+  await addIndex(db, 'alerts', ['userId', 'sentAt']);
+}
