@@ -42,7 +42,8 @@ export async function create({ db, user, body, now, at }) {
   if (problem) throw invalidField('endsAt', problem);
 
   const truckStop = await insertTruckStop(db, { ...fields, ...times, id, createdBy: user.id, createdAt: at });
-  if (!truckStop) throw idTaken();
-  await enqueueJob(db, 'truck-stop-added', { truckStopId: id });
-  return present(truckStop, user);
+  if (truckStop) await enqueueJob(db, 'truck-stop-added', { truckStopId: id });
+  const stored = truckStop ?? (await findTruckStop(db, id));
+  if (stored.createdBy !== user.id) throw idTaken();
+  return present(stored, user);
 }

@@ -1,10 +1,17 @@
+import { NoResultError } from 'kysely';
 import { isStorageOutage } from '../db/outages.js';
 import { ApiError } from '../http/errors.js';
+
+const MISSING_PARENT_CODES = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
+
+/** Handlers check what a write refers to, so these mean that another request deleted it after the check. */
+const lostToDeletion = (error) => error instanceof NoResultError || MISSING_PARENT_CODES.includes(error.code);
 
 function toRefusal(error) {
   if (error instanceof ApiError) return error;
   if (isStorageOutage(error))
     return new ApiError(503, 'unavailable', 'The server cannot reach its storage right now. Try again shortly.');
+  if (lostToDeletion(error)) return new ApiError(404, 'not_found', 'That has just been deleted.');
   // Express's own refusals, such as a path that does not decode.
   if (error.status >= 400 && error.status < 500)
     return new ApiError(error.status, 'invalid_input', 'The request could not be read.');
