@@ -4,7 +4,11 @@ import { addStop, button, createTrip, expect, field, PASSWORD, test, text, title
 const HELSINKI = { cityId: '658225', destinationCity: 'Helsinki' };
 
 // One worker's tests share a server, so each finds its own trips by a word that no other uses.
-const uniqueWord = () => `w${randomUUID().slice(0, 8)}`;
+// It has no digits, since a run of them would be taken for a phone number.
+const uniqueWord = () =>
+  `w${randomUUID()
+    .slice(0, 8)
+    .replace(/\d/g, (digit) => 'ghijklmnop'[digit])}`;
 
 async function plannedTrip(owner, title) {
   const trip = await createTrip(owner, { title, ...HELSINKI, note: 'Door code 4711' });
