@@ -1,15 +1,18 @@
 import { formatDate } from '../../../domain/dates.js';
 import { t } from '.';
+import { remembered } from './remembered';
 
-export const shortDay = (date) => formatDate(date, 'ddd, D MMM');
+const dateText = remembered(formatDate);
 
-export const fullDate = (date) => formatDate(date, 'D MMM YYYY');
+export const shortDay = (date) => dateText(date, 'ddd, D MMM');
+
+export const fullDate = (date) => dateText(date, 'D MMM YYYY');
 
 export function dateRangeText({ startDate, endDate }) {
   if (startDate === endDate) return fullDate(startDate);
   const sharesUpTo = (length) => startDate.slice(0, length) === endDate.slice(0, length);
-  if (sharesUpTo(7)) return `${formatDate(startDate, 'D')}–${fullDate(endDate)}`;
-  return `${sharesUpTo(4) ? formatDate(startDate, 'D MMM') : fullDate(startDate)} – ${fullDate(endDate)}`;
+  if (sharesUpTo(7)) return `${dateText(startDate, 'D')}–${fullDate(endDate)}`;
+  return `${sharesUpTo(4) ? dateText(startDate, 'D MMM') : fullDate(startDate)} – ${fullDate(endDate)}`;
 }
 
 export const kilometresText = (metres) =>

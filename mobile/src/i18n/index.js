@@ -15,6 +15,7 @@ import community from './en/community';
 import media from './en/media';
 import meals from './en/meals';
 import calendar from './en/calendar';
+import { remembered } from './remembered';
 
 const en = {
   common,
@@ -45,6 +46,6 @@ i18next.init({
 /** The language of the text, which may not be the phone's. */
 export const textLanguage = () => i18next.resolvedLanguage;
 
-export const t = (key, values) => i18next.t(key, values);
+export const t = remembered((key, values) => i18next.t(key, values));
 
 translateMessagesWith((key, values) => t(`rules.${key}`, values));

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { create } from 'zustand';
 import { addDays, compareTripsOn, deviceDate } from '../../../domain/dates.js';
 import { summarizeTrip } from '../../../domain/tripSummary.js';
@@ -49,7 +49,8 @@ export async function openSync({ token, userId }) {
     () => clearInterval(retry),
     opened.store.subscribe((state, before) => {
       useSync.setState(state);
-      if (state.ops.length > before.ops.length) flush();
+      // The edit is on the phone's disk by now, so drawing it goes before sending it.
+      if (state.ops.length > before.ops.length) setTimeout(flush);
     }),
     useConnection.subscribe(({ offline }) => offline || flush()),
     watchOtherTabs(shelfPrefix(userId), () => opened.reload().catch(console.warn)),
@@ -106,7 +107,8 @@ function cardOf(trip) {
 /** The cards on this phone in list order, with no request. Undefined until they have loaded once. */
 export function useCachedTripCards() {
   const cards = useSync((state) => state.cards);
-  const ops = useSync((state) => state.ops);
+  // An edit is made on another screen, which draws it first.
+  const ops = useDeferredValue(useSync((state) => state.ops));
   return useMemo(() => {
     const edited = [...new Set(ops.map((op) => op.tripId))].map(readTrip).filter(Boolean).map(cardOf);
     if (!cards && edited.length === 0) return undefined;
