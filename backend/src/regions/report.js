@@ -47,7 +47,9 @@ export function describeRegion({ box, dataDate, hasSearch, hasRoads, counts, lis
 
 /** Each region has a road graph of its own, which an operator who adds the one next door would not expect. */
 export function describeNeighbours({ box, hasRoads }, regions) {
-  const names = regions.filter((other) => hasRoads && other.hasRoads && areSideBySide(box, other.box)).map(({ name }) => name);
+  const names = regions
+    .filter((other) => hasRoads && other.hasRoads && areSideBySide(box, other.box))
+    .map(({ name }) => name);
   if (names.length === 0) return '';
   return (
     `\n\nIt borders ${names.join(', ')}. A drive from one region to another gets no time. ` +

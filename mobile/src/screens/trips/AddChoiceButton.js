@@ -45,11 +45,8 @@ export function AddChoiceButton({ tripId, fields, place, onAdded }) {
     toast(t('trips.stop.deleted', { title }), { title: t('common.undo'), onPress: undo });
   }
 
-  if (!stopId)
-    return <RoundButton icon={Plus} kind="soft" label={t('trips.addStop.add', { title })} onPress={press} />;
+  if (!stopId) return <RoundButton icon={Plus} kind="soft" label={t('trips.addStop.add', { title })} onPress={press} />;
   if (stopId === ownId)
-    return (
-      <RoundButton icon={Check} kind="primary" label={t('trips.addStop.remove', { title })} onPress={press} />
-    );
+    return <RoundButton icon={Check} kind="primary" label={t('trips.addStop.remove', { title })} onPress={press} />;
   return <RoundButton disabled icon={Check} kind="plain" label={t('trips.addStop.isAdded', { title })} />;
 }
