@@ -32,7 +32,6 @@ jest.mock('../src/services/worldMap', () => ({ keepWorldMap: async () => {} }));
 
 // A screen's code is compiled when it first opens.
 configure({ asyncUtilTimeout: 30_000 });
-jest.setTimeout(240_000);
 
 const now = new Date().toISOString();
 const today = deviceDate(new Date());

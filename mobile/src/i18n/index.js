@@ -46,6 +46,8 @@ i18next.init({
 /** The language of the text, which may not be the phone's. */
 export const textLanguage = () => i18next.resolvedLanguage;
 
-export const t = remembered((key, values) => i18next.t(key, values));
+const textIn = remembered((lng, key, values) => i18next.t(key, { ...values, lng }));
+
+export const t = (key, values) => textIn(i18next.language, key, values);
 
 translateMessagesWith((key, values) => t(`rules.${key}`, values));
