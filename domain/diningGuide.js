@@ -1,6 +1,6 @@
 // A trip's dining guide is what a phone keeps so that hours, Plan B and suggestions work with no signal.
 import { hasLocation } from './geo.js';
-import { isFoodType } from './places.js';
+import { isFoodStop } from './meals.js';
 
 /** Names a spot about 100 m across. Stops in the same spot share one search. */
 export const spotOf = ({ lat, lng }) => `${lat.toFixed(3)},${lng.toFixed(3)}`;
@@ -13,7 +13,7 @@ export function guideNeeds(trip) {
   return {
     startDate: trip.startDate,
     endDate: trip.endDate,
-    mealSpots: spotsOf([trip, ...trip.stops.filter(({ type }) => isFoodType(type)), ...lodgings]),
+    mealSpots: spotsOf([trip, ...trip.stops.filter(isFoodStop), ...lodgings]),
     grocerySpots: spotsOf(lodgings),
     placeIds: [...new Set(trip.stops.map(({ placeId }) => placeId).filter(Boolean))],
   };

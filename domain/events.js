@@ -2,15 +2,14 @@
 import { addDays, DAY_MS } from './dates.js';
 import { distanceM, hasLocation } from './geo.js';
 import { LIMITS } from './limits.js';
-import { clip, foldText } from './text.js';
+import { clip, withoutDietWords } from './text.js';
 import { dateOfWall, timeOfWall } from './wallClock.js';
 
 export const EVENT_LIMITS = { title: 120, venueName: 120, description: 2000, days: 60 };
 
 const SAME_VENUE_M = 150;
 export const SAME_AREA_M = 5000;
-// Every event here is gluten-free, so these words tell two titles nothing.
-const COMMON_WORDS = new Set(['gluten', 'free', 'gf', 'the', 'a', 'of', 'in', 'at', 'and']);
+const COMMON_WORDS = new Set(['', 'the', 'a', 'of', 'in', 'at', 'and']);
 
 export function eventStatus(event, nowMs) {
   if (event.hidden) return 'hidden';
@@ -39,7 +38,7 @@ export const upsetsPlans = (before, after) =>
 
 const tellingWords = (title) =>
   new Set(
-    foldText(title)
+    withoutDietWords(title)
       .split(' ')
       .filter((word) => !COMMON_WORDS.has(word)),
   );

@@ -20,6 +20,8 @@ const servesSnacks = (place) => place.category === 'bakery' || place.category ==
 
 const isUnfitFor = (meal, place) => meal === 'dinner' && servesSnacks(place);
 
+const isLightFor = (meal, place) => (meal === 'lunch' || meal === 'dinner') && servesSnacks(place);
+
 /** A stop may be at a venue without pointing at it, or at its twin when it is mapped twice. */
 const isAt = (stop, place) =>
   stop.placeId === place.id || (hasLocation(stop) && isSameVenue({ ...stop, name: stop.title }, place));
@@ -55,7 +57,7 @@ export function suggestMeals(places, slot, planned = []) {
     state === 'closed',
     isUnfitFor(meal, place),
     !(place.gfLevel === 'dedicated' && detourM - leastM <= DEDICATED_DETOUR_M),
-    meal === 'lunch' && servesSnacks(place),
+    isLightFor(meal, place),
     state !== 'open',
     detourM,
   ];
@@ -66,11 +68,11 @@ function nearestTo(stop, places, { meal, ...when }) {
   return optionsAmong(places, when)
     .map((option) => ({ ...option, distanceM: distanceM(stop, option.place) }))
     .filter((option) => option.distanceM <= DINING_REACH_M)
-    .sort(byKeys((option) => [option.hoursState === 'closed', isUnfitFor(meal, option.place), option.distanceM]))
+    .sort(byKeys((option) => [option.hoursState === 'closed', isLightFor(meal, option.place), option.distanceM]))
     .slice(0, ALTERNATIVES);
 }
 
-/** The nearest other places to eat. For dinner, cafés follow restaurants. Those listed as closed then come last. */
+/** The nearest other places to eat. After breakfast, cafés follow restaurants. Those listed as closed come last. */
 export const planB = (stop, places, date) =>
   nearestTo(
     stop,

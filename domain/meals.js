@@ -26,15 +26,21 @@ const LOCAL_TIMES = {
 
 const mealAtTime = (time) => MEALS.find((meal) => MEAL_HOURS[meal].from <= time && time <= MEAL_HOURS[meal].to);
 
+export const namedMeal = ({ activity }) =>
+  activity ? MEALS.find((meal) => MEAL_WORDS[meal].test(activity)) : undefined;
+
 /** The meal that a stop names in its activity, or else the one at its time. */
-export const statedMeal = ({ activity, time }) =>
-  MEALS.find((meal) => MEAL_WORDS[meal].test(activity)) ?? (time ? mealAtTime(time) : undefined);
+export const statedMeal = (stop) => namedMeal(stop) ?? (stop.time ? mealAtTime(stop.time) : undefined);
+
+/** "Breakfast" at a hotel is eaten there. "Buy breakfast" at a grocery is not. */
+export const isFoodStop = (stop) =>
+  isFoodType(stop.type) || (stop.type !== 'grocery' && stop.type !== 'parking' && Boolean(namedMeal(stop)));
 
 /** The food stops of each meal. One that says nothing takes an empty meal that fits between its timed neighbours. */
 function stopsByMeal(day, dayStops) {
   const byMeal = { breakfast: [], lunch: [], dinner: [] };
   const unstated = [];
-  for (const stop of dayStops.filter(({ type }) => isFoodType(type))) {
+  for (const stop of dayStops.filter(isFoodStop)) {
     const meal = statedMeal(stop);
     if (meal) byMeal[meal].push(stop);
     else if (!stop.time) unstated.push(stop);

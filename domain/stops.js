@@ -1,6 +1,7 @@
 import { distanceM, hasLocation } from './geo.js';
 import { LIMITS } from './limits.js';
 import { message } from './messages.js';
+import { foldText } from './text.js';
 
 const BLANK_STOP = {
   placeId: null,
@@ -23,21 +24,29 @@ export const newStop = (fields, { userId, at }) => ({ ...BLANK_STOP, ...fields, 
 // Dragging a pin onto the right door is not a change of venue.
 const SAME_DOOR_M = 25;
 
-/** Many stops have no place, so for them only the position tells one venue from the next. */
+/** Many stops have no place, so their position tells one venue from the next, or failing that their name. */
 function changesVenue(stop, fields) {
   const edited = { ...stop, ...fields };
   if (edited.placeId !== stop.placeId) return true;
-  return hasLocation(stop) && (!hasLocation(edited) || distanceM(stop, edited) > SAME_DOOR_M);
+  if (!hasLocation(stop)) return foldText(edited.title) !== foldText(stop.title);
+  return !hasLocation(edited) || distanceM(stop, edited) > SAME_DOOR_M;
 }
 
+export const venueOf = ({ placeId, lat, lng, title }) => ({ placeId, lat, lng, title });
+
+/** A check that waited in a queue may find the stop at another venue than the one that was asked. */
+export const checksOtherVenue = (stop, { venueChecked, checkedVenue }) =>
+  Boolean(venueChecked && checkedVenue) && changesVenue(checkedVenue, venueOf(stop));
+
 /** The stored fields that an edit sets. Position is left to ordering.js. */
-export function stopEdits(stop, { venueChecked, dayId: _dayId, orderIndex: _orderIndex, ...fields }, { userId, at }) {
+export function stopEdits(stop, changes, { userId, at }) {
+  const { venueChecked, checkedVenue: _venue, dayId: _dayId, orderIndex: _orderIndex, ...fields } = changes;
   const edits = { ...fields, updatedBy: userId, updatedAt: at };
   // A check made with one venue says nothing about the next.
   if (changesVenue(stop, fields) || venueChecked === false) Object.assign(edits, { checkedBy: null, checkedAt: null });
   // Nor does a place's gluten listing follow a pin that is moved away from it.
   if (changesVenue(stop, fields) && !('placeId' in fields)) edits.placeId = null;
-  if (venueChecked) Object.assign(edits, { checkedBy: userId, checkedAt: at });
+  if (venueChecked && !checksOtherVenue(stop, changes)) Object.assign(edits, { checkedBy: userId, checkedAt: at });
   return edits;
 }
 

@@ -11,6 +11,12 @@ export const foldText = (text) =>
     .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
     .trim();
 
+/** Folded text without the words that are true of everything here, and so tell nothing apart. */
+export const withoutDietWords = (text) =>
+  foldText(text)
+    .replace(/\b(gluten ?free|gf|co?eliac)\b ?/g, '')
+    .trim();
+
 export const codePointCount = (text) => [...text].length;
 
 export const clip = (text, maxCodePoints) => [...text].slice(0, maxCodePoints).join('');

@@ -1,13 +1,17 @@
 import { MINUTE_MS } from './dates.js';
 import { dateOfWall, wallToMs } from './wallClock.js';
 
-// A table booked for 13:00 is still the next stop at 13:20.
+// A table booked for 13:00 is the next stop from 12:00, and still is at 13:20.
+const DUE_MS = 60 * MINUTE_MS;
 const LATE_MS = 30 * MINUTE_MS;
 
-/** The first stop of today that is not visited and that the clock has not left behind. */
+/** A stop of today that is nearly due, or else the first that is not visited and that the clock has not left behind. */
 export function nextStop(dayStops, wall) {
-  const hasPassed = ({ time }) => time && wallToMs(`${dateOfWall(wall)}T${time}`) + LATE_MS < wallToMs(wall);
-  // An untimed stop is left behind once a later one has passed.
-  const lastPassed = dayStops.findLastIndex(hasPassed);
-  return dayStops.find((stop, i) => !stop.visited && (stop.time ? !hasPassed(stop) : i > lastPassed));
+  const msUntil = ({ time }) => wallToMs(`${dateOfWall(wall)}T${time}`) - wallToMs(wall);
+  const hasPassed = (stop) => stop.time && msUntil(stop) < -LATE_MS;
+  // An untimed stop is left behind once a later one has passed, and the lodging that a day sets out from always is.
+  const setsOutAt = dayStops.length > 1 && dayStops[0].type === 'lodging' ? 0 : -1;
+  const lastPassed = Math.max(dayStops.findLastIndex(hasPassed), setsOutAt);
+  const ahead = dayStops.filter((stop, i) => !stop.visited && (stop.time ? !hasPassed(stop) : i > lastPassed));
+  return ahead.find((stop) => stop.time && msUntil(stop) <= DUE_MS) ?? ahead[0];
 }

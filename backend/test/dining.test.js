@@ -74,6 +74,7 @@ test('hours run past midnight, follow the country’s holidays, and are unknown 
     '24/7',
     'when we feel like it',
     'sunrise-sunset',
+    'Mo-Sa',
     null,
   ];
   const places = texts.map((openingHours) => ({ openingHours }));
@@ -89,7 +90,23 @@ test('hours run past midnight, follow the country’s holidays, and are unknown 
   assert.deepEqual(lateStates, ['closed', 'open', 'open', 'closed']);
   assert.deepEqual([spansOn(lunches, '2030-05-26'), spansOn(lunches, '2030-06-02')], [[['12:00', '15:00']], []]);
   assert.deepEqual(spansOn(always, '2030-06-01'), [['00:00', '24:00']]);
-  assert.deepEqual(unknown, [null, null, null]);
+  assert.deepEqual(unknown, [null, null, null, null]);
+});
+
+test('a late night is kept whatever the next day’s own rule says, and is not added after a day off', async (t) => {
+  const { server } = await startApi(t);
+  // The spans of Saturday 1 June, Sunday and Monday.
+  const expected = {
+    'Mo-Fr 16:00-02:00; Sa 17:00-03:00': ['00:00-02:00 17:00-24:00', '00:00-03:00', '16:00-24:00'],
+    'Tu-Sa 12:00-15:00,18:00-26:00; Su off': ['00:00-02:00 12:00-15:00 18:00-24:00', '00:00-02:00', ''],
+    'Mo-Su 18:00-01:00; PH off': ['00:00-01:00 18:00-24:00', '00:00-01:00', '18:00-24:00'],
+    'Mo-Su 18:00-01:00; Su 12:00-00:00': ['00:00-01:00 18:00-24:00', '00:00-01:00 12:00-24:00', '18:00-24:00'],
+  };
+  const places = Object.keys(expected).map((openingHours) => ({ openingHours }));
+  const read = await withHours(server, places, { from: '2030-06-01', dayCount: 3, countryCode: 'IT' });
+  const asText = (spans) => spans.map((span) => span.join('-')).join(' ');
+  for (const { openingHours, hours } of read)
+    assert.deepEqual(hours.week.map(asText), expected[openingHours], openingHours);
 });
 
 test('where public holidays are not known, the ordinary week is still read', async (t) => {

@@ -42,6 +42,9 @@ test('a running server picks up a region that is added, listed and removed', asy
   assert.equal((await found(user, 'Hotel Kämp'))[0], 'Hotel Kämp');
   assert.match((await admin(api, 'region', 'list')).output, /helsinki-centre[^]*2019-04-21[^]*addresses/);
 
+  const elsewhere = await admin(api, 'region', 'add', HELSINKI, '--box=25.1,60.3,25.2,60.4');
+  assert.match(elsewhere.output, /covers another area.*--name/);
+
   await admin(api, 'region', 'remove', 'Helsinki Centre');
   assert.ok(!(await found(user, 'Hotel Kämp')).includes('Hotel Kämp'));
   assert.match((await admin(api, 'region', 'remove', 'helsinki-centre')).output, /no region called/);

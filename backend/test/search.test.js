@@ -56,6 +56,14 @@ test('search and geocoding in the starter data', async (t) => {
       await expectFirst({ kind: 'city', name }, [text]);
   });
 
+  await t.test('"gluten free" alone gives the listings nearby, whatever their names', async () => {
+    const rome = { lat: 41.9, lng: 12.48 };
+    for (const text of ['Gluten-free', 'gf']) {
+      const items = await search(user, text, rome);
+      assert.equal(items.filter((item) => item.place && distanceM(item, rome) < 30_000).length, 10);
+    }
+  });
+
   await t.test('listed places come with their listing, near the trip or in the town named', async () => {
     const rome = { lat: 41.9, lng: 12.48 };
     for (const [first] of [await search(user, 'pizza', rome), await search(user, 'pizza rome')]) {
@@ -108,6 +116,13 @@ test('towns that bear the typed name come before those that merely have it as a 
   assert.deepEqual(await names('rome'), ['Rome', 'Rome', 'Rome']);
   assert.ok((await names('wie')).includes('Vienna'));
   assert.equal((await names('firenze'))[0], 'Florence');
+});
+
+test('a country suggests its largest towns, and a mistyped town is still suggested', async (t) => {
+  const user = await (await startApi(t)).user();
+  const expected = { Ireland: 'Dublin', italy: 'Rome', UK: 'London', Barcelna: 'Barcelona', Amstredam: 'Amsterdam' };
+  for (const [q, name] of Object.entries(expected))
+    assert.equal((await user.get('/cities', { q })).items[0]?.name, name, q);
 });
 
 test('a community place is found at once, and a private or hidden one never', async (t) => {

@@ -40,7 +40,12 @@ export const newStopInput = z
   })
   .refine(...wholePoint);
 
+const checkedVenue = z.object(
+  { placeId: id.nullable(), lat: latitude.nullable(), lng: longitude.nullable(), title: required.title },
+  { error: 'Give checkedVenue as the stop’s { placeId, lat, lng, title }.' },
+);
+
 export const stopChanges = z
-  .object({ ...required, ...optional, venueChecked: flag, ...editStamp })
+  .object({ ...required, ...optional, venueChecked: flag, checkedVenue, ...editStamp })
   .partial()
   .refine(...wholePoint);

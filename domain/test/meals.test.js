@@ -41,6 +41,15 @@ test('a named meal beats the time, and a snack or a sight is no meal', () => {
   assert.deepEqual(statesOf(stopsOf(sight('13:00', 0), { time: '16:30' })), ['gap', 'gap', 'gap']);
 });
 
+test('a meal named at a hotel or a hand-written stop counts, and shopping for one does not', () => {
+  const stops = stopsOf(
+    { type: 'lodging', activity: 'Breakfast' },
+    { type: 'grocery', activity: 'Buy lunch', placeId: 'listed' },
+    { type: 'other', activity: 'Dinner with friends' },
+  );
+  assert.deepEqual(statesOf(stops), ['unlisted', 'gap', 'unlisted']);
+});
+
 test('untimed food stops take the meals that fit their position', () => {
   assert.deepEqual(statesOf(stopsOf({}, {})), ['gap', 'unlisted', 'unlisted']);
   assert.deepEqual(statesOf(stopsOf({}, sight('09:30', 0))), ['unlisted', 'gap', 'gap']);
@@ -124,10 +133,10 @@ test('Plan B leaves out the stop’s own venue, and lodging gets groceries and b
   assert.deepEqual(namesOf(groceriesNear(stop, places, DATE)), ['bakery', 'grocer']);
 });
 
-test('Plan B for a dinner is a restaurant before it is a nearer café', () => {
+test('Plan B for a lunch or dinner is a restaurant before it is a nearer café', () => {
   const places = [placeAt('ice cream', 0.001, { category: 'cafe' }), placeAt('trattoria', 0.005)];
-  const stop = { title: 'Da Rosa', lat: 0, lng: 0, time: '20:00' };
-  assert.deepEqual(namesOf(planB(stop, places, DATE)), ['trattoria', 'ice cream']);
+  const firstAt = (time) => namesOf(planB({ title: 'Da Rosa', lat: 0, lng: 0, time }, places, DATE))[0];
+  assert.deepEqual(['08:30', '13:00', '20:00'].map(firstAt), ['ice cream', 'trattoria', 'trattoria']);
 });
 
 test('hours past midnight are shown with the evening that they began on', () => {
@@ -153,4 +162,10 @@ test('the next stop is the first that is neither visited nor left behind', () =>
   const stops = stopsOf({ visited: true }, {}, { time: '13:00' }, {}, { time: '19:00' });
   const nextAt = (time) => nextStop(stops, `${DATE}T${time}`)?.id;
   assert.deepEqual(['09:00', '14:00', '22:00'].map(nextAt), ['s1', 's3', undefined]);
+});
+
+test('the hotel that a day sets out from is not its next stop, and a table that is nearly due is', () => {
+  const stops = stopsOf({ type: 'lodging' }, { type: 'activity' }, { time: '13:00' }, { type: 'lodging' });
+  const nextAt = (time) => nextStop(stops, `${DATE}T${time}`)?.id;
+  assert.deepEqual(['11:59', '12:00', '13:30', '13:31'].map(nextAt), ['s1', 's2', 's2', 's3']);
 });

@@ -127,6 +127,10 @@ button svg {
   box-shadow: 0 2px 8px #0004;
   pointer-events: none;
 }
+.title-below .title {
+  top: 47px;
+  bottom: auto;
+}
 [data-edge='beyond'] .title {
   visibility: hidden;
 }

@@ -2,7 +2,7 @@ import L from 'leaflet';
 import Supercluster from 'supercluster';
 import { nearestCopy } from './longitudes.js';
 import { clusterElement, pinElement, shiftPin } from './pinElement.js';
-import { roomForCaptions, spread } from './spread.js';
+import { isTitleBetterBelow, roomForCaptions, spread } from './spread.js';
 
 // More pins than this cannot be spread out legibly, so they are clustered even unasked.
 const MOST_SPREAD = 30;
@@ -65,7 +65,8 @@ export function createPins(map, onPress) {
     const positions = items.map(({ at: [lat, lng] }) => [lat, nearestCopy(lng, middle)]);
     const pixels = positions.map((at) => map.project(at).round());
     const shifts = spread(pixels);
-    const hasRoom = roomForCaptions(pixels.map((pixel, i) => pixel.add(shifts[i])));
+    const heads = pixels.map((pixel, i) => pixel.add(shifts[i]));
+    const hasRoom = roomForCaptions(heads);
     items.forEach((item, i) => {
       if (!markers.has(item.key)) markers.set(item.key, addMarker(item));
       const button = markers.get(item.key);
@@ -73,6 +74,7 @@ export function createPins(map, onPress) {
       if (item.pin) button.setAttribute('aria-pressed', isSelected);
       button.marker.setLatLng(positions[i]).setZIndexOffset(isSelected ? 10_000 : 0);
       button.classList.toggle('has-room', hasRoom[i]);
+      button.classList.toggle('title-below', isSelected && isTitleBetterBelow(heads[i], heads));
       const { x } = map.latLngToContainerPoint(positions[i]).add(shifts[i]);
       button.dataset.edge = edgeAt(x, map.getSize().x);
       shiftPin(button, shifts[i]);

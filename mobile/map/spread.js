@@ -28,18 +28,27 @@ export function spread(points) {
 
 const CAPTION = { width: 128, top: 28, bottom: 48 };
 
+/** Whether a title on this `side` of a pin, -1 for above and 1 for below, would lie over the other pin. */
+function titleCovers(pin, side, other) {
+  const apart = side * (other.y - pin.y);
+  const isInLine = Math.abs(other.x - pin.x) < (CAPTION.width + PIN_ROOM) / 2;
+  return isInLine && apart > CAPTION.top - PIN_ROOM / 2 && apart < CAPTION.bottom + PIN_ROOM / 2;
+}
+
+/** The selected pin's title stands above it, unless it would cover fewer pins below. */
+export function isTitleBetterBelow(pin, pins) {
+  const covered = (side) => pins.filter((other) => titleCovers(pin, side, other)).length;
+  return covered(1) < covered(-1);
+}
+
 /** Whether each pin has room for a caption under it, clear of other pins and of the captions before it. */
 export function roomForCaptions(pins) {
   const captioned = [];
-  const coversPin = (pin, other) =>
-    Math.abs(other.x - pin.x) < (CAPTION.width + PIN_ROOM) / 2 &&
-    other.y - pin.y > CAPTION.top - PIN_ROOM / 2 &&
-    other.y - pin.y < CAPTION.bottom + PIN_ROOM / 2;
   const coversCaption = (pin, other) =>
     Math.abs(other.x - pin.x) < CAPTION.width && Math.abs(other.y - pin.y) < CAPTION.bottom - CAPTION.top;
   return pins.map((pin) => {
     const hasRoom =
-      !pins.some((other) => coversPin(pin, other)) && !captioned.some((other) => coversCaption(pin, other));
+      !pins.some((other) => titleCovers(pin, 1, other)) && !captioned.some((other) => coversCaption(pin, other));
     if (hasRoom) captioned.push(pin);
     return hasRoom;
   });

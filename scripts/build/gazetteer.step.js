@@ -7,6 +7,7 @@ const require = createRequire(import.meta.url);
 
 const OUTPUT = 'dist/gazetteer.sqlite';
 const MAJOR_POPULATION = 15_000;
+const TOWNS_PER_COUNTRY = 4;
 // Other names include airport codes and old or far-fetched spellings, so they count for less.
 const OTHER_NAME_WEIGHT = 0.1;
 // Districts and former towns share names with the cities that people mean.
@@ -17,7 +18,20 @@ const SCHEMA = `
   create table cities (id integer primary key, name text, region text, country text, countryCode text,
     lat real, lng real, timeZone text, population integer, area text);
   create table names (folded text, cityId integer, weight integer, primary key (folded, cityId)) without rowid;
-  create table majorNames (folded text, cityId integer, weight integer, primary key (folded, cityId)) without rowid;`;
+  create table majorNames (folded text, cityId integer, weight integer, primary key (folded, cityId)) without rowid;
+  create table countryNames (folded text, cityId integer, primary key (folded, cityId)) without rowid;`;
+
+/** Files each country's largest towns under its names. */
+function addCountryNames(file) {
+  const addName = file.prepare('insert into countryNames values (?, ?)');
+  const largest = file.prepare(`
+    select id, country, countryCode from (
+      select *, row_number() over (partition by countryCode order by population desc) as rank from cities
+    ) where rank <= ${TOWNS_PER_COUNTRY}`);
+  for (const { id, country, countryCode } of largest.all())
+    for (const name of [country, ...(COUNTRY_NICKNAMES[countryCode]?.split(' ') ?? [])])
+      addName.run(foldText(name), id);
+}
 
 async function run() {
   const { default: Database } = await import('better-sqlite3');
@@ -43,6 +57,7 @@ async function run() {
       if (!/^[A-Z]{3}$/.test(other)) addName.run(foldText(other), id, Math.round(weight * OTHER_NAME_WEIGHT));
     }
   }
+  addCountryNames(file);
   file.exec(`
     insert into majorNames select names.* from names join cities on id = cityId where population >= ${MAJOR_POPULATION};
     create index cities_position on cities (lat, lng);

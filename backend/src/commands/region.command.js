@@ -3,6 +3,7 @@ import { calendarDate } from '../../../domain/schemas/common.js';
 import { typedPath } from '../config/paths.js';
 import { OperatorError } from '../http/errors.js';
 import { areaFromOptions } from '../regions/areaOptions.js';
+import { overlapOf } from '../regions/boxes.js';
 import { currentRegions, regionsFolder } from '../regions/catalog.js';
 import { describeNeighbours, describeRegion, progressBar } from '../regions/report.js';
 import { isUrl, nameOfSource, slugOf } from '../regions/source.js';
@@ -19,6 +20,11 @@ async function add(server, [given], { date, ...options }) {
   if (!name) throw new OperatorError('Give the region a name with --name.');
   if (date !== undefined && (!calendarDate('').safeParse(date).success || date > toInstant(server.now())))
     throw new OperatorError('--date takes a day that has come, as YYYY-MM-DD.');
+  const namesake = (await currentRegions(server)).find((region) => region.name === name);
+  if (namesake && cutTo && !options.name && !overlapOf(cutTo, namesake.box))
+    throw new OperatorError(
+      `A region called ${name} covers another area. Give this one its own --name, or --name ${name} to replace it.`,
+    );
   if (city) console.log(`Cutting around ${[city.name, city.region, city.country].filter(Boolean).join(', ')}.`);
 
   // Loaded first, so that their dates are weighed against the extract's even before a server has ever run.
@@ -28,6 +34,7 @@ async function add(server, [given], { date, ...options }) {
   const region = await addRegion(server, { source, name, cutTo, date, report: progressBar(process.stdout) });
   const seconds = Math.ceil((performance.now() - startedAt) / 1000);
   console.log(`\nImported ${name} into ${regionsFolder(server)} in ${seconds} s. Running servers use it from now on.`);
+  if (namesake) console.log('It replaces the earlier region of that name.');
   console.log(describeRegion(region) + describeNeighbours(region, await currentRegions(server)));
 }
 

@@ -5,7 +5,7 @@ import { codePointCount } from '../../../domain/text.js';
 import { limitReached, staleWrite } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
 import { findDay, findLandingDay, updateDay } from '../models/days.js';
-import { overwrittenText } from '../services/overwrittenText.js';
+import { changeDetails } from '../services/changeDetails.js';
 
 /** A note written for a day that has since been removed joins the last day's, and replaces nothing. */
 function joinedNote(lastDay, { note = '', notePrivate }) {
@@ -48,8 +48,7 @@ export async function update(context) {
   await updateDay(db, day.id, edits);
   await recordChange(context, 'day_changed', day.id, {
     date: day.date,
-    fields: Object.keys(changes),
-    before: overwrittenText(day, changes),
+    ...changeDetails(day, changes),
   });
   return { ...day, ...edits };
 }

@@ -12,6 +12,8 @@ const CANDIDATES_PER_POINT = 14;
 // A phone keeps a guide under one storage key, so a long trip gets fewer places for each stop.
 const GUIDE_PLACES = 800;
 const FEWEST_PER_SPOT = 4;
+// The last evening's closing time may fall on the day after it.
+const MORNING_AFTER = 1;
 
 async function eateriesAround({ db, user }, near, limit) {
   const search = { near, userId: user.id };
@@ -32,7 +34,7 @@ export async function suggest(context) {
   for (const near of from.lat === to.lat && from.lng === to.lng ? [from] : [from, to, midpointOf(from, to)])
     found.push(...(await eateriesAround(context, near, CANDIDATES_PER_POINT)));
 
-  const range = { from: date, dayCount: 1, countryCode };
+  const range = { from: date, dayCount: 1 + MORNING_AFTER, countryCode };
   const places = await withHours(context.server, distinctVenues(found).map(listingOf), range);
   return { items: suggestMeals(places, { ...context.query, to }), next: null };
 }
@@ -58,7 +60,7 @@ export async function guide(context) {
     findGroceriesAndBakeries(db, { near, userId: user.id, radiusM: DINING_REACH_M, limit: FEWEST_PER_SPOT }),
   );
 
-  const range = { from: trip.startDate, dayCount: tripLength(trip), countryCode: trip.countryCode };
+  const range = { from: trip.startDate, dayCount: tripLength(trip) + MORNING_AFTER, countryCode: trip.countryCode };
   const planned = await withHours(server, Object.values(trip.places), range);
   return {
     covers,

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { LISTED_LEVELS } from '../../../domain/places.js';
-import { compareSuggestions, distinctVenues } from '../../../domain/venues.js';
 import { idTaken } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';
 import { enqueueJob } from '../models/jobs.js';
@@ -9,6 +7,7 @@ import { listNewestPlaces, searchPlaces } from '../models/placeSearch.js';
 import { insertSavedPlace } from '../models/savedPlaces.js';
 import { authorFor } from '../services/authorship.js';
 import { openPlace } from '../services/placeAccess.js';
+import { suggestPlaces } from '../services/placeSuggestions.js';
 import { presentPlace } from '../services/placeView.js';
 
 const presentTo = (user) => (place) => ({ ...presentPlace(place), createdBy: authorFor(user, place) });
@@ -29,15 +28,8 @@ export async function list(context) {
   return { items: items.map(presentTo(context.user)), next };
 }
 
-/** Dedicated places are worth a longer walk, but take at most half of the list from what is close by. */
 export async function suggest(context) {
-  const { db, query } = context;
-  const nearest = (gfLevels, limit) => searchPlaces(db, { ...areaOf(context), gfLevels, limit });
-  const dedicated = await nearest(['dedicated'], Math.ceil(query.limit / 2));
-  const closeBy = await nearest(LISTED_LEVELS, query.limit * 2);
-  const items = distinctVenues([...dedicated, ...closeBy])
-    .slice(0, query.limit)
-    .sort(compareSuggestions);
+  const items = await suggestPlaces(context.db, areaOf(context), context.query.limit);
   return { items: items.map(presentTo(context.user)), next: null };
 }
 

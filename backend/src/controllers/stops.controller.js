@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '../../../domain/dates.js';
 import { nextVersion } from '../../../domain/lastWriteWins.js';
-import { isMove, moveTarget, newStop, stopEdits } from '../../../domain/stops.js';
+import { checksOtherVenue, isMove, moveTarget, newStop, stopEdits } from '../../../domain/stops.js';
 import { ApiError, idTaken, staleWrite } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
 import { findCalendarStop, findStop, insertStops, updateStop } from '../models/stops.js';
-import { overwrittenText } from '../services/overwrittenText.js';
+import { changeDetails } from '../services/changeDetails.js';
 import { requireUsablePlace } from '../services/placeAccess.js';
 import { closeGapOf, makeRoomFor } from '../services/stopPlacement.js';
 
@@ -42,6 +42,9 @@ export async function update(context) {
   const { updatedAt, baseUpdatedAt, ...changes } = body;
   const stop = await findStop(db, params);
   if (stop.deletedAt) throw new ApiError(404, 'stop_deleted', `“${stop.title}” has been deleted.`);
+  if (Object.keys(changes).length === 0) return stop;
+  if (checksOtherVenue(stop, changes))
+    throw new ApiError(409, 'venue_changed', `The stop has moved to another venue, “${stop.title}”. Ask there too.`);
 
   const version = nextVersion(stop.updatedAt, { updatedAt, baseUpdatedAt }, now);
   if (!version) throw staleWrite(stop);
@@ -59,8 +62,7 @@ export async function update(context) {
   await recordChange(context, isMove(changes) ? 'stop_moved' : 'stop_changed', stop.id, {
     title: changed.title,
     dayId: changed.dayId,
-    fields: Object.keys(changes),
-    before: overwrittenText(stop, changes),
+    ...changeDetails(stop, changes),
   });
   return changed;
 }

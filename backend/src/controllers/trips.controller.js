@@ -9,7 +9,7 @@ import { requireTripAction } from '../middleware/tripAccess.js';
 import { recordChange } from '../models/changes.js';
 import { enqueueJob } from '../models/jobs.js';
 import { deleteTrip, findTrip, listMemberships, updateTrip } from '../models/trips.js';
-import { overwrittenText } from '../services/overwrittenText.js';
+import { changeDetails } from '../services/changeDetails.js';
 import { createTrip, destinationFields } from '../services/tripCreation.js';
 import { changeTripDates } from '../services/tripDates.js';
 import { loadTripView, renderTrip, renderTripSummary, tripTag } from '../services/tripView.js';
@@ -51,7 +51,7 @@ async function changeNote(context, stored, noteChanges, stamp) {
   if (!noteUpdatedAt)
     throw staleWrite({ ...(await loadTripView(db, trip.id, trip.role)), revision: trip.revision - 1 });
   await updateTrip(db, trip.id, { ...noteChanges, noteUpdatedAt, noteUpdatedBy: user.id });
-  await recordChange(context, 'trip_note', trip.id, { before: overwrittenText(stored, noteChanges) });
+  await recordChange(context, 'trip_note', trip.id, { before: changeDetails(stored, noteChanges).before });
 }
 
 async function changeOutline(context, stored, { cityId, ...fields }, confirmed) {
@@ -66,10 +66,7 @@ async function changeOutline(context, stored, { cityId, ...fields }, confirmed) 
   const moved = retyped || (cityId !== undefined && cityId !== stored.cityId);
   const changes = { ...fields, ...(moved && destinationFields({ ...fields, cityId })) };
   if (Object.keys(changes).length > 0) await updateTrip(db, trip.id, changes);
-  await recordChange(context, 'trip_changed', trip.id, {
-    fields: Object.keys(fields),
-    before: overwrittenText(stored, fields),
-  });
+  await recordChange(context, 'trip_changed', trip.id, changeDetails(stored, fields));
 }
 
 export async function update(context) {

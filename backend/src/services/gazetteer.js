@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { boxesAround, distanceM } from '../../../domain/geo.js';
 import { foldText } from '../../../domain/text.js';
 import { GAZETTEER_FILE } from '../config/paths.js';
+import { typosOf } from './search/words.js';
 
 const CITY = 'cast(cities.id as text) as id, name, region, country, countryCode, lat, lng, timeZone, population';
 const CANDIDATES = 200;
@@ -30,6 +31,12 @@ function openQueries() {
     byName: file.prepare(
       `select ${CITY} from names join cities on cities.id = cityId where folded = ? order by weight desc`,
     ),
+    byCountry: file.prepare(
+      `select ${CITY} from countryNames join cities on cities.id = cityId where folded = ? order by population desc`,
+    ),
+    byAnyMajorName: file.prepare(`
+      select ${CITY} from majorNames join cities on cities.id = cityId
+      where folded in (select value from json_each(?)) order by weight desc`),
     inBox: file.prepare(
       `select ${CITY} from cities where lat between :south and :north and lng between :west and :east`,
     ),
@@ -137,4 +144,12 @@ export function searchCities(text, limit) {
       found.set(city.id, city);
   }
   return [...found.values()].slice(0, limit);
+}
+
+/** For someone to choose from, so it also guesses: a country's largest towns, and larger towns one typo away. */
+export function suggestCities(text, limit) {
+  const name = foldText(text);
+  const found = [...query('byCountry').all(name), ...searchCities(text, limit)];
+  const cities = found.length > 0 ? found : query('byAnyMajorName').all(JSON.stringify(typosOf(name)));
+  return [...new Map(cities.map((city) => [city.id, city])).values()].slice(0, limit);
 }

@@ -1,6 +1,9 @@
+import { DEFAULT_SEARCH_RADIUS_KM } from '../../../domain/explore.js';
 import { distanceM } from '../../../domain/geo.js';
-import { foldText } from '../../../domain/text.js';
+import { foldText, withoutDietWords } from '../../../domain/text.js';
 import { areaAt, citiesNamed, townAt } from './gazetteer.js';
+import { suggestPlaces } from './placeSuggestions.js';
+import { placeResult } from './search/candidates.js';
 import { parseCoordinates } from './search/coordinates.js';
 import { rankedMatches } from './search/rankedMatches.js';
 import { indexesNear, presentEntry } from './search/regionEntries.js';
@@ -34,6 +37,11 @@ async function pastedPoint(server, text) {
 export async function searchText(server, text, { near, userId, limit }) {
   const pasted = await pastedPoint(server, text);
   if (pasted) return [pasted];
+  // "Gluten free" alone asks for what is listed nearby, whatever it is called.
+  if (near && foldText(text) && !withoutDietWords(text)) {
+    const area = { near, radiusM: DEFAULT_SEARCH_RADIUS_KM * 1000, userId };
+    return (await suggestPlaces(server.db, area, limit)).map(placeResult);
+  }
   const matches = await rankedMatches(server, text, { near, userId, limit, typing: true });
   return matches.map((match) => match.present());
 }

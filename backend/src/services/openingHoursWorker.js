@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { DAY_MS } from '../../../domain/dates.js';
 import { packHours } from '../../../domain/openingHours.js';
+import { splitAtMidnight, withSmallHours } from './lateHours.js';
 
 // opening_hours counts in the process's own zone, where summer time skips or repeats an hour. Listed hours are
 // wall-clock text, so in this thread local time is UTC.
@@ -22,6 +23,9 @@ const { default: OpeningHours } = await import('opening_hours');
 
 // These need the place's own sky or school, and the library would guess.
 const NOT_BY_THE_CLOCK = /\b(sunrise|sunset|dawn|dusk|SH)\b/;
+
+// The library reads days with no times, such as "Mo-Sa", as open around the clock.
+const NAMES_HOURS = /\d|^(closed|off)$/;
 
 // The United Kingdom's holidays are only defined nation by nation.
 const STATES = { gb: 'England' };
@@ -61,11 +65,15 @@ function spansOfDay(schedule, dayMs) {
 }
 
 function readHours(text, { from, dayCount, countryCode }) {
-  if (NOT_BY_THE_CLOCK.test(text)) return null;
+  if (NOT_BY_THE_CLOCK.test(text) || !NAMES_HOURS.test(text)) return null;
   try {
     const country = (countryCode ?? 'ZZ').toLowerCase();
-    const schedule = parsed.memo(country + text, { context: { text, country } });
-    const spansByDay = Array.from({ length: dayCount }, (_, i) => spansOfDay(schedule, Date.parse(from) + i * DAY_MS));
+    const spansOf = (part, day) =>
+      spansOfDay(parsed.memo(country + part, { context: { text: part, country } }), Date.parse(from) + day * DAY_MS);
+    const { untilMidnight, afterMidnight } = splitAtMidnight(text);
+    const spansByDay = Array.from({ length: dayCount }, (_, day) =>
+      withSmallHours(spansOf(untilMidnight, day), afterMidnight ? spansOf(afterMidnight, day - 1) : []),
+    );
     return packHours(from, spansByDay);
   } catch {
     // Mappers' typing mistakes are common, and are shown as "hours unknown".

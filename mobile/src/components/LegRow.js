@@ -3,13 +3,16 @@ import MoveDown from 'lucide-react-native/icons/move-down';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../i18n';
-import { durationText, kilometresText } from '../i18n/format';
+import { distanceText, durationText, kilometresText } from '../i18n/format';
 import { Meta } from './Meta';
 
 /** Only a routed time is shown as a time. */
 function legText(leg) {
-  if (leg.available)
-    return t('trips.leg.routed', { time: durationText(leg.durationS), distance: kilometresText(leg.distanceM) });
+  if (leg.available) {
+    // Two doors on a car-free street join the road at the same point.
+    const distance = distanceText(Math.max(leg.distanceM, leg.straightLineM));
+    return t('trips.leg.routed', { time: durationText(leg.durationS), distance });
+  }
   return t(leg.pending ? 'trips.leg.straight' : 'trips.leg.unavailable', {
     distance: kilometresText(leg.straightLineM),
   });

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasLocation, pointText } from '../../../domain/geo.js';
+import { distanceM, hasLocation, pointText } from '../../../domain/geo.js';
 import { api } from '../api/client';
 import { t } from '../i18n';
 import { MapView } from '../map/MapView';
@@ -9,11 +9,24 @@ import { Button } from './Button';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
-/** A map to tap. `onPick` gets `{ name, address, lat, lng }`, named after the nearest address when one is known. */
-export function PinDropper({ pin, near, type = 'other', onPick }) {
+const MOST_LANDMARKS = 8;
+
+const nearestPins = (landmarks, point) =>
+  landmarks
+    .filter(hasLocation)
+    .sort((a, b) => distanceM(point, a) - distanceM(point, b))
+    .slice(0, MOST_LANDMARKS)
+    .map((landmark) => ({ ...landmark, outlier: true }));
+
+/**
+ * A map to tap. `onPick` gets `{ name, address, lat, lng }`, named after the nearest address when one is known.
+ * `landmarks` are stops to go by, which matter most where the map has no streets.
+ */
+export function PinDropper({ pin, near, landmarks = [], type = 'other', onPick }) {
   const view = useRef(null);
   const latest = useRef(null);
   const [start] = useState(() => [pin, near].find(hasLocation));
+  const [around] = useState(() => (start ? nearestPins(landmarks, start) : []));
 
   async function drop({ lat, lng }) {
     const point = { lat, lng };
@@ -29,11 +42,7 @@ export function PinDropper({ pin, near, type = 'other', onPick }) {
       <Text variant="meta">{t('common.venue.tapMap')}</Text>
       <View style={styles.map}>
         <MapView
-          pins={
-            hasLocation(pin)
-              ? [{ id: 'pin', lat: pin.lat, lng: pin.lng, type, title: t('common.venue.droppedPin') }]
-              : []
-          }
+          pins={[{ ...pin, id: 'pin', type, title: t('common.venue.droppedPin') }, ...around]}
           center={start && { lat: start.lat, lng: start.lng, zoom: 14 }}
           onMapPress={drop}
           onViewChange={(centre) => (view.current = centre)}

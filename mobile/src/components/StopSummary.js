@@ -5,7 +5,8 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../domain/geo.js';
-import { isFoodType } from '../../../domain/places.js';
+import { isFoodStop } from '../../../domain/meals.js';
+import { foldText } from '../../../domain/text.js';
 import { t } from '../i18n';
 import { GlutenLevel } from './GlutenLevel';
 import { Row, Stack } from './Layout';
@@ -22,8 +23,16 @@ export function stopKicker({ time, activity, type }) {
 
 /** A stop's claim: its place's, or for food with no place, that it has none. */
 export function StopListing({ stop, place }) {
-  const shown = place && (place.hidden || place.gfLevel !== 'unknown') ? place : isFoodType(stop.type) && NO_LISTING;
-  return shown ? <GlutenLevel place={shown} /> : null;
+  if (!place || (!place.hidden && place.gfLevel === 'unknown'))
+    return isFoodStop(stop) && <GlutenLevel place={NO_LISTING} />;
+  // A stop can be renamed to anything, and the claim must not seem to be about that.
+  const isRenamed = !place.hidden && stop.title !== place.name && !foldText(stop.title).includes(foldText(place.name));
+  return (
+    <>
+      {isRenamed && <Text variant="meta">{t('trips.stop.listingFor', { name: place.name })}</Text>}
+      <GlutenLevel place={place} />
+    </>
+  );
 }
 
 export const NoteLine = memo(function NoteLine({ note, notePrivate, lines }) {

@@ -11,7 +11,7 @@ import { SearchResults } from './SearchResults';
 import { Labelled, TextField } from './TextField';
 
 /** A form field for where something is. `value` is `{ name, address, lat, lng, place? }` or null. */
-export function VenuePicker({ label, value, near, type, error, startPinning = false, onChange }) {
+export function VenuePicker({ label, value, near, landmarks, type, error, startPinning = false, onChange }) {
   const [text, setText] = useState('');
   const [pinning, setPinning] = useState(startPinning);
 
@@ -52,7 +52,7 @@ export function VenuePicker({ label, value, near, type, error, startPinning = fa
           )}
         />
       ) : null}
-      {pinning && <PinDropper pin={value} near={near} type={type} onPick={onChange} />}
+      {pinning && <PinDropper pin={value} near={near} landmarks={landmarks} type={type} onPick={onChange} />}
       {!pinning && !value && (
         <Button small kind="soft" icon={MapPinned} title={t('common.venue.dropPin')} onPress={() => setPinning(true)} />
       )}

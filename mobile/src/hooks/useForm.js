@@ -1,11 +1,12 @@
 import { useRef, useState } from 'react';
 import { fieldErrors } from '../../../domain/schemas/fieldErrors.js';
+import { t } from '../i18n';
 
 const keepFields = (fields, keeps) => Object.fromEntries(Object.entries(fields).filter(([name]) => keeps(name)));
 
 /**
  * A form checked by the same schema as the server. `toInput` turns what was typed into the schema's input.
- * A refusal is shown beside its field, or as `problem`, and nothing typed is lost.
+ * A refusal is shown beside its field, or as `problem`, and nothing typed is lost. `summary` covers both, for a footer.
  */
 export function useForm({ schema, initial, toInput = (values) => values, onSubmit }) {
   const [start] = useState(initial);
@@ -54,5 +55,6 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
   const errors = standingErrors();
   const changed = Object.keys(values).filter((name) => values[name] !== start[name]);
   const field = (name) => ({ value: values[name], onChange: (value) => set({ [name]: value }), error: errors[name] });
-  return { values, errors, problem, busy, changed, dirty: changed.length > 0, set, field, submit };
+  const summary = problem ?? (Object.keys(errors).length > 0 && t('common.checkFields'));
+  return { values, errors, problem, summary, busy, changed, dirty: changed.length > 0, set, field, submit };
 }

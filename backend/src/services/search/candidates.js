@@ -19,6 +19,11 @@ const lookupOf = (term, withTypos) => ({
   prefix: term.isUnfinished ? term.word : undefined,
 });
 
+export function placeResult(place) {
+  const { name, address, lat, lng, type, category } = place;
+  return { kind: 'place', name, address, lat, lng, type, category, place: presentPlace(place) };
+}
+
 export async function placeCandidates(db, { terms, near, userId, withTypos }) {
   const telling = terms.filter(({ word }) => terms.length === 1 || word.length > 1).slice(0, PLACE_TERMS);
   if (telling.length === 0) return [];
@@ -34,7 +39,7 @@ export async function placeCandidates(db, { terms, near, userId, withTypos }) {
       lng,
       isPlace: true,
       boost: BOOST.place,
-      present: () => ({ kind: 'place', name, address, lat, lng, type, category, place: presentPlace(place) }),
+      present: () => placeResult(place),
     };
   });
 }

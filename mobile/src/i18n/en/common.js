@@ -19,6 +19,7 @@ export default {
   choose: 'Choose',
   offlineTitle: 'You are offline',
   needsConnection: 'This needs a connection. Try again when you are back online.',
+  checkFields: 'Check the fields marked in red.',
   loadFailed: 'That did not load',
   unexpected: 'Something went wrong. Try again.',
   storageFailed: 'This phone could not save that change. Free some space and try again.',
@@ -64,6 +65,7 @@ export default {
   venue: {
     search: 'Search places and addresses',
     none: 'Nothing found. Where the map has no streets, we know only towns and places with a gluten-free listing. You can drop a pin instead.',
+    noneNearby: 'Nothing nearby matches, so these are all far away. You can drop a pin instead.',
     dropPin: 'Drop a pin',
     tapMap: 'Tap the map where it is.',
     pinMap: 'Map for dropping a pin',

@@ -136,7 +136,6 @@ export default {
     localTimes: 'Times are local to where the truck stops.',
     duplicate: '“{{name}}” is already listed here.',
     openDuplicate: 'Open it',
-    fix: 'Check the fields marked in red.',
     send: { community: 'Add place', truck: 'Add truck stop', user: 'Save private pin' },
     event: 'Post an event instead',
   },

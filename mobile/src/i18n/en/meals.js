@@ -34,6 +34,7 @@ export default {
   swap: 'Swap',
   swapFor: 'Swap for {{name}}',
   swapped: 'Swapped for {{name}}',
+  noteAbout: 'About {{title}}: {{note}}',
   groceries: 'Groceries and bakeries nearby',
   venue: {
     title: 'Ask the venue',
@@ -62,6 +63,7 @@ export default {
     language: 'Language',
     machineTranslated: 'Machine-translated, and not checked by a native speaker. Make sure that staff understand it.',
     noLanguage: 'We have no card in the language of {{city}}, so this one is in English.',
+    noCountry: 'We do not know which country {{city}} is in. Choose a language above.',
     english: 'In English',
   },
 };

@@ -3,7 +3,7 @@ export default {
   shortenDay: 'Shorten this day, {{day}}',
   saves: 'Saves {{time}} of driving',
   comparison: '{{after}} instead of {{before}}',
-  rule: 'The first stop, lodging, and timed or visited stops keep their place.',
+  rule: 'The first stop, lodging, named meals, and timed or visited stops keep their place.',
   stays: 'Not moved',
   was: 'Was {{number}}',
   apply: 'Use this order',

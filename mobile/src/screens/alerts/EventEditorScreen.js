@@ -65,7 +65,6 @@ const toInput = ({ lat: venue, startsAt, endsAt, link, ...text }) => ({
   link: typedLink(link),
   lat: venue?.lat,
   lng: venue?.lng,
-
   placeId: venue?.place?.id ?? null,
   startsAt: `${startsAt.date}T${startsAt.time}`,
   endsAt: `${endsAt.date ?? startsAt.date}T${endsAt.time}`,
@@ -131,10 +130,7 @@ function EventForm({ event, city, navigation }) {
 
   const footer = (
     <>
-      <Notice
-        tone="danger"
-        message={form.problem ?? (Object.keys(form.errors).length > 0 && t('explore.submit.fix'))}
-      />
+      <Notice tone="danger" message={form.summary} />
       <Button title={t(event ? 'common.save' : 'alerts.editor.post')} busy={form.busy} onPress={form.submit} />
     </>
   );

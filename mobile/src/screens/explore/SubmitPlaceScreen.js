@@ -92,7 +92,7 @@ export default function SubmitPlaceScreen({ route, navigation }) {
       title={t('explore.submit.title')}
       footer={
         <>
-          <Notice tone="danger" message={form.problem ?? (Object.keys(errors).length > 0 && t('explore.submit.fix'))} />
+          <Notice tone="danger" message={form.summary} />
           <Button title={t(`explore.submit.send.${kind}`)} busy={form.busy} onPress={form.submit} />
         </>
       }

@@ -6,13 +6,11 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Card, ListRow, toast } from '../../components';
 import { t } from '../../i18n';
 import { MapView } from '../../map/MapView';
+import { dial } from '../../services/dialer';
 import { openInMapsApp } from '../../services/mapsApp';
 import { radius } from '../../theme';
 
 const orSayWhyNot = (opening) => opening.catch(() => toast(t('explore.place.cannotOpen')));
-
-// "+44 (0)20 …" writes the national prefix that an international call must leave out.
-const dialLink = (phone) => `tel:${phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '')}`;
 
 const siteName = (link) => link.replace(/^https?:\/\/(www\.)?/i, '').split(/[/?#]/)[0];
 
@@ -35,12 +33,7 @@ export function VenueCard({ place }) {
         onPress={() => orSayWhyNot(openInMapsApp(place, name))}
       />
       {phone ? (
-        <ListRow
-          icon={Phone}
-          title={t('explore.place.call')}
-          detail={phone}
-          onPress={() => orSayWhyNot(Linking.openURL(dialLink(phone)))}
-        />
+        <ListRow icon={Phone} title={t('explore.place.call')} detail={phone} onPress={() => orSayWhyNot(dial(phone))} />
       ) : null}
       {website ? (
         <ListRow

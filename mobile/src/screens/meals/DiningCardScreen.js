@@ -26,7 +26,11 @@ function Cards({ trip }) {
         value={language}
         onChange={setLanguage}
       />
-      {!local && language === 'en' && <Notice message={t('meals.card.noLanguage', { city: trip.destinationCity })} />}
+      {!local && language === 'en' && (
+        <Notice
+          message={t(`meals.card.${trip.countryCode ? 'noLanguage' : 'noCountry'}`, { city: trip.destinationCity })}
+        />
+      )}
       {english && <Meta icon={Languages}>{t('meals.card.machineTranslated')}</Meta>}
       <Card style={styles.card}>
         <Text variant="title" tone="action" style={[styles.headline, direction]} {...script}>

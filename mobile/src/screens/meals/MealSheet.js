@@ -1,14 +1,13 @@
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import { mealSlot } from '../../../../domain/meals.js';
 import { can } from '../../../../domain/permissions.js';
-import { GlutenLevel, ListRow, SafetyNotice, Sheet, StopMarker, SwitchRow, toastError } from '../../components';
+import { ListRow, SafetyNotice, Sheet, StopMarker, SwitchRow, toastError } from '../../components';
+import { StopListing } from '../../components/StopSummary';
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { tripActions } from '../../sync';
 import { MealSuggestions } from './MealSuggestions';
 import { PlanB } from './NearStop';
-
-const NO_LISTING = { gfLevel: 'unknown' };
 
 /** One meal of one day. `check` is its entry from `checkMeals`. */
 export function MealSheet({ trip, day, stops, check: { meal, state, stop }, onClose }) {
@@ -28,7 +27,7 @@ export function MealSheet({ trip, day, stops, check: { meal, state, stop }, onCl
     >
       {stop && (
         <ListRow start={<StopMarker type={stop.type} />} title={stop.title}>
-          <GlutenLevel place={trip.places[stop.placeId] ?? NO_LISTING} />
+          <StopListing stop={stop} place={trip.places[stop.placeId]} />
         </ListRow>
       )}
       {state !== 'listed' && (

@@ -29,12 +29,6 @@ function distanceOf(option, isTravelling) {
     : t('meals.detour', { distance: distanceText(option.detourM) });
 }
 
-/** So that filling a week from the top of each list does not mean the same table every night unawares. */
-function plannedDayText(trip, place) {
-  const planned = trip.stops.find((stop) => stop.placeId === place.id);
-  return planned && t('meals.alsoOnDay', { number: trip.days.findIndex(({ id }) => id === planned.dayId) + 1 });
-}
-
 /** Places for an empty meal: the server's, or with no connection those kept with the trip. */
 export function MealSuggestions({ trip, day, stops, slot, onDone }) {
   const candidates = useMealCandidates(slot, trip.countryCode ?? undefined);
@@ -66,7 +60,7 @@ export function MealSuggestions({ trip, day, stops, slot, onDone }) {
           key={option.place.id}
           trip={trip}
           place={option.place}
-          details={[distanceOf(option, isTravelling), plannedDayText(trip, option.place)]}
+          distance={distanceOf(option, isTravelling)}
           date={slot.date}
           time={slot.time}
           action={can(trip.role, 'edit') ? addAction(option.place) : undefined}

@@ -2,27 +2,13 @@ import { spotOf } from '../../../../domain/diningGuide.js';
 import { hasLocation } from '../../../../domain/geo.js';
 import { groceriesNear, planB } from '../../../../domain/mealSuggestions.js';
 import { can } from '../../../../domain/permissions.js';
-import { stopFieldsFromPlace } from '../../../../domain/stops.js';
 import { useDiningGuide } from '../../api/meals';
-import { Loading, Notice, Stack, Text, toast, toastError } from '../../components';
+import { Loading, Notice, Stack, Text, toastError } from '../../components';
 import { t } from '../../i18n';
 import { distanceText } from '../../i18n/format';
-import { tripActions } from '../../sync';
 import { space } from '../../theme';
 import { NoPlaceKnown, PlaceOption } from './PlaceOption';
-
-async function swap(trip, stop, place) {
-  const { placeId, type, title, lat, lng, address } = stop;
-  await tripActions.editStop(trip.id, stop.id, stopFieldsFromPlace(place), { place });
-  const undo = () =>
-    tripActions.editStop(
-      trip.id,
-      stop.id,
-      { placeId, type, title, lat, lng, address },
-      { place: trip.places[placeId] },
-    );
-  toast(t('meals.swapped', { name: place.name }), { title: t('common.undo'), onPress: () => undo().catch(toastError) });
-}
+import { swapMeal } from './swapMeal';
 
 function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDone }) {
   const { data: guide, isFetching } = useDiningGuide(trip.id);
@@ -38,7 +24,7 @@ function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDon
     <PlaceOption
       key={place.id}
       {...{ trip, place, date, time }}
-      details={[t('meals.away', { distance: distanceText(distanceM) })]}
+      distance={t('meals.away', { distance: distanceText(distanceM) })}
       action={actionFor?.(place)}
       onLeave={onDone}
     />
@@ -59,7 +45,7 @@ export function PlanB(props) {
     label: t('meals.swapFor', { name: place.name }),
     onPress() {
       onDone();
-      swap(trip, stop, place).catch(toastError);
+      swapMeal(trip, stop, place).catch(toastError);
     },
   });
   return (

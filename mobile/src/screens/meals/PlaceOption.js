@@ -5,8 +5,14 @@ import { t } from '../../i18n';
 import { themedStyles } from '../../theme';
 import { HoursLine } from './HoursLine';
 
+/** So that filling a week from the top of each list does not mean the same table every night unawares. */
+function plannedDayText(trip, place) {
+  const planned = trip.stops.find((stop) => stop.placeId === place.id);
+  return planned && t('meals.alsoOnDay', { number: trip.days.findIndex(({ id }) => id === planned.dayId) + 1 });
+}
+
 /** A place on offer in a sheet. `action` is a Button's props, and `onLeave` closes the sheet. */
-export function PlaceOption({ trip, place, details, date, time, action, onLeave }) {
+export function PlaceOption({ trip, place, distance, date, time, action, onLeave }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const kind = t([`meals.categories.${place.category}`, `common.stopTypes.${place.type}`]);
@@ -20,7 +26,7 @@ export function PlaceOption({ trip, place, details, date, time, action, onLeave 
     <Stack gap="xs" style={styles.option}>
       <ListRow
         title={place.name}
-        detail={[kind, ...details].filter(Boolean).join(' · ')}
+        detail={[kind, distance, plannedDayText(trip, place)].filter(Boolean).join(' · ')}
         onPress={open}
         end={action && <Button small kind="soft" {...action} />}
       />

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
-import { Linking } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { can } from '../../../../domain/permissions.js';
+import { venueOf } from '../../../../domain/stops.js';
 import { Button, ListRow, Meta, Row, Stack, SwitchRow, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';
+import { dial } from '../../services/dialer';
 import { tripActions } from '../../sync';
 import { space } from '../../theme';
 
@@ -25,9 +26,11 @@ export function VenueCheck({ trip, stop, onDone }) {
   const phone = trip.places[stop.placeId]?.phone;
   const check = { title: t('meals.venue.checked'), detail: checkText(trip, stop) };
 
-  // "+44 (0)20" is written for locals, and the zero must not be dialled after the country code.
+  const setChecked = (venueChecked) =>
+    tripActions.editStop(trip.id, stop.id, { venueChecked, checkedVenue: venueOf(stop) }).catch(toastError);
+
   const call = () =>
-    Linking.openURL(`tel:${phone.replace(/\(0\)|[^+\d]/g, '')}`).catch(() => {
+    dial(phone).catch(() => {
       onDone();
       toast(t('meals.venue.cannotCall', { phone }));
     });
@@ -60,11 +63,7 @@ export function VenueCheck({ trip, stop, onDone }) {
         {phone ? null : <Text variant="meta">{t('meals.venue.noPhone')}</Text>}
       </Row>
       {can(trip.role, 'edit') ? (
-        <SwitchRow
-          {...check}
-          value={Boolean(stop.checkedAt)}
-          onChange={(venueChecked) => tripActions.editStop(trip.id, stop.id, { venueChecked }).catch(toastError)}
-        />
+        <SwitchRow {...check} value={Boolean(stop.checkedAt)} onChange={setChecked} />
       ) : (
         stop.checkedAt && <ListRow {...check} />
       )}

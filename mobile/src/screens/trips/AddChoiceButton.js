@@ -2,9 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { stopsOfDay } from '../../../../domain/ordering.js';
-import { RoundButton, toast, toastError } from '../../components';
+import { RoundButton, toastError } from '../../components';
 import { t } from '../../i18n';
 import { readTrip, tripActions, useSync } from '../../sync';
+import { deleteWithUndo } from './deleteWithUndo';
 
 const DOUBLE_TAP_MS = 700;
 
@@ -38,11 +39,7 @@ export function AddChoiceButton({ tripId, fields, place, onAdded }) {
   }
 
   async function remove() {
-    if (Date.now() - addedAt.current < DOUBLE_TAP_MS) return;
-    const stop = readTrip(tripId).stops.find(({ id }) => id === stopId);
-    await tripActions.deleteStop(tripId, stopId);
-    const undo = () => tripActions.restoreStop(tripId, stop, { place }).catch(toastError);
-    toast(t('trips.stop.deleted', { title }), { title: t('common.undo'), onPress: undo });
+    if (Date.now() - addedAt.current >= DOUBLE_TAP_MS) await deleteWithUndo(tripId, stopId);
   }
 
   if (!stopId) return <RoundButton icon={Plus} kind="soft" label={t('trips.addStop.add', { title })} onPress={press} />;

@@ -6,7 +6,7 @@ import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { tripActions } from '../../sync';
-import { NoteFields } from './NoteFields';
+import { keepingNotePrivate, NoteFields } from './NoteFields';
 import { WithTrip } from './WithTrip';
 
 export default function NoteEditorScreen({ route: { params }, navigation }) {
@@ -25,7 +25,7 @@ function NoteForm({ trip, dayId, navigation }) {
     schema: dayChanges,
     initial: { note: opened.note, notePrivate: opened.notePrivate },
     async onSubmit(input) {
-      const changes = Object.fromEntries(form.changed.map((name) => [name, input[name]]));
+      const changes = keepingNotePrivate(Object.fromEntries(form.changed.map((name) => [name, input[name]])), input);
       const base = { baseUpdatedAt: opened.updatedAt };
       if (form.dirty)
         await (dayIndex >= 0
@@ -42,7 +42,7 @@ function NoteForm({ trip, dayId, navigation }) {
       title={dayIndex >= 0 ? t('trips.note.ofDay', { number: dayIndex + 1 }) : t('trips.note.ofTrip')}
       footer={<Button title={t('common.save')} busy={form.busy} onPress={form.submit} />}
     >
-      <NoteFields form={form} autoFocus />
+      <NoteFields form={form} trip={trip} autoFocus />
       <Notice tone="danger" message={form.problem} />
     </Page>
   );

@@ -4,6 +4,7 @@ import { newStop } from '../../../../domain/stops.js';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { tripActions } from '../../sync';
+import { keepingNotePrivate } from './NoteFields';
 import { StopForm } from './StopForm';
 import { WithTrip } from './WithTrip';
 
@@ -28,7 +29,7 @@ function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, justAd
 
   async function change(input, { changed, place }) {
     const names = changed.some((name) => name === 'lat' || name === 'lng') ? [...changed, 'lat', 'lng'] : changed;
-    const changes = Object.fromEntries(names.map((name) => [name, input[name]]));
+    const changes = keepingNotePrivate(Object.fromEntries(names.map((name) => [name, input[name]])), input);
     if (justAdded && changes.time)
       changes.orderIndex = naturalPosition(stopsOfDay(withoutStop(trip.stops, stopId), input.dayId), changes.time);
     if (names.length > 0)

@@ -66,10 +66,7 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
 
   const footer = (
     <>
-      <Notice
-        tone="danger"
-        message={form.problem ?? (Object.keys(form.errors).length > 0 && t('trips.editor.checkFields'))}
-      />
+      <Notice tone="danger" message={form.summary} />
       <Button title={saveTitle} busy={form.busy} onPress={form.submit} />
     </>
   );
@@ -79,6 +76,7 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
       value={venue}
       type={form.values.type}
       near={anchorOf(trip, form.values.dayId)}
+      landmarks={trip.stops.filter(({ id }) => id !== stop.id)}
       startPinning={pinFirst}
       onChange={chooseVenue}
     />
@@ -105,7 +103,7 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
           {...form.field('activity')}
         />
       </Row>
-      <NoteFields form={form} />
+      <NoteFields form={form} trip={trip} />
       {!isNew && kind}
       <Labelled label={t('trips.dayFilter')}>
         <DayPills days={trip.days} {...form.field('dayId')} />

@@ -14,7 +14,7 @@ import { useState } from 'react';
 import { hasLocation } from '../../../../domain/geo.js';
 import { stopsOfDay } from '../../../../domain/ordering.js';
 import { can } from '../../../../domain/permissions.js';
-import { ListRow, Meta, Sheet, toast, toastError } from '../../components';
+import { ListRow, Meta, Sheet, toastError } from '../../components';
 import { dayTitle } from '../../components/DayPills';
 import { NoteLine, stopKicker, StopListing } from '../../components/StopSummary';
 import { t } from '../../i18n';
@@ -22,13 +22,8 @@ import { openInMapsApp } from '../../services/mapsApp';
 import { tripActions } from '../../sync';
 import { StopPhotos } from '../media/StopPhotos';
 import { ActionGrid } from './ActionGrid';
+import { deleteWithUndo } from './deleteWithUndo';
 import { StopDining } from './slots/StopDining';
-
-async function deleteWithUndo(trip, stop) {
-  await tripActions.deleteStop(trip.id, stop.id);
-  const undo = () => tripActions.restoreStop(trip.id, stop, { place: trip.places[stop.placeId] }).catch(toastError);
-  toast(t('trips.stop.deleted', { title: stop.title }), { title: t('common.undo'), onPress: undo });
-}
 
 export function StopSheet({ trip, stop, onShowOnMap, onMove, onClose }) {
   const navigation = useNavigation();
@@ -83,7 +78,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onMove, onClose }) {
       action(
         'common.delete',
         Trash,
-        thenClose(() => deleteWithUndo(trip, stop).catch(toastError)),
+        thenClose(() => deleteWithUndo(trip.id, stop.id).catch(toastError)),
         'danger',
       ),
   ];

@@ -13,8 +13,9 @@ import { t } from '../../i18n';
 import { cityArea } from '../../i18n/format';
 import { leaveScreen, openTrip } from '../../navigation/actions';
 import { tripActions, useTrip } from '../../sync';
+import { keepingNotePrivate } from './NoteFields';
 import { RangeCalendar } from './RangeCalendar';
-import { changeOutline, createTrip } from './saveTrip';
+import { askWhichCity, changeOutline, createTrip } from './saveTrip';
 
 export default function TripEditorScreen({ route }) {
   const { tripId, cityId, ...given } = route.params ?? {};
@@ -48,13 +49,25 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, firs
     note: '',
   };
 
-  async function save(input) {
-    if (!trip) return openTrip(await createTrip(input, city, firstStop));
+  async function withDestination(input) {
+    if (input.cityId || !form.changed.includes('destinationCity')) return { input, town: city };
+    const town = await askWhichCity(input.destinationCity);
+    if (!town) return { input: { ...input, cityId: town } };
+    const placed = { ...input, cityId: town.id, destinationCity: town.name };
+    return { input: { ...placed, title: form.values.title === null ? suggestedTitle(placed) : input.title }, town };
+  }
+
+  async function save(typed) {
+    const { input, town } = await withDestination(typed);
+    if (!trip) return openTrip(await createTrip(input, town, firstStop));
     const names = input.title === opened.title ? form.changed : [...form.changed, 'title'];
     const { note, ...outline } = Object.fromEntries(names.map((name) => [name, input[name]]));
     if (Object.keys(outline).length > 0 && !(await changeOutline(trip.id, { cityId: input.cityId, ...outline })))
       return;
-    if (note !== undefined) await tripActions.editTripNote(trip.id, { note }, { baseUpdatedAt: opened.noteUpdatedAt });
+    if (note !== undefined)
+      await tripActions.editTripNote(trip.id, keepingNotePrivate({ note }, opened), {
+        baseUpdatedAt: opened.noteUpdatedAt,
+      });
     return leaveScreen(navigation);
   }
 
@@ -85,10 +98,7 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, firs
 
   const footer = (
     <>
-      <Notice
-        tone="danger"
-        message={form.problem ?? (Object.keys(form.errors).length > 0 && t('trips.editor.checkFields'))}
-      />
+      <Notice tone="danger" message={form.summary} />
       <Button title={t(trip ? 'common.save' : 'trips.editor.create')} busy={form.busy} onPress={form.submit} />
     </>
   );
@@ -121,7 +131,7 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, firs
       <TextField
         multiline
         label={t('trips.note.optional')}
-        hint={(!trip || trip.notePrivate) && t('trips.note.privateHint')}
+        hint={(!opened || opened.notePrivate) && t('trips.note.privateHint')}
         {...form.field('note')}
       />
     </Page>

@@ -60,7 +60,7 @@ export function TripMenu({ trip, onClose }) {
           <ListRow
             key={screen}
             icon={icon}
-            title={t(`trips.menu.${screen}`)}
+            title={t(`trips.menu.${screen}`, { context: trip.status })}
             onPress={choose(() => navigation.navigate(screen, { tripId: trip.id }))}
           />
         ))}

@@ -2,8 +2,30 @@ import { datesOf, tripLength } from '../../../../domain/dates.js';
 import { api } from '../../api/client';
 import { confirm } from '../../components';
 import { t } from '../../i18n';
+import { cityArea } from '../../i18n/format';
 import { useSession } from '../../store/session';
 import { flushQueue, readTrip, tripActions } from '../../sync';
+
+const CITY_WAIT_MS = 3000;
+
+/**
+ * The town for a destination that was typed and not picked: the likeliest, if the user agrees, or null to keep the
+ * text. With no connection it is undefined, which leaves it to the server to take a name that can mean only one town.
+ */
+export async function askWhichCity(text) {
+  const found = await api.get('/cities', { q: text, limit: 1 }, { timeout: CITY_WAIT_MS }).catch(() => null);
+  if (!found) return undefined;
+  const [city] = found.items;
+  if (!city) return null;
+  const say = (key) => t(`trips.editor.whichCity.${key}`, { name: city.name, area: cityArea(city) });
+  const question = {
+    title: say('title'),
+    message: say('message'),
+    confirmLabel: say('confirm'),
+    cancelLabel: say('cancel'),
+  };
+  return (await confirm(question)) ? city : null;
+}
 
 /** Queued like any edit, so a trip can be started with no connection. `firstStop` is one stop or several. Gives its id. */
 export async function createTrip(fields, city, firstStop = []) {

@@ -1,4 +1,4 @@
-import { isFoodType } from '../../../../../domain/places.js';
+import { isFoodStop } from '../../../../../domain/meals.js';
 import { hoursInGuide, useDiningGuide } from '../../../api/meals';
 import { HoursLine } from '../../meals/HoursLine';
 import { Groceries, PlanB } from '../../meals/NearStop';
@@ -12,7 +12,7 @@ function StopHours({ trip, stop, date }) {
 /** `onDone` closes the stop's sheet. */
 export function StopDining({ trip, stop, onDone }) {
   const props = { trip, stop, onDone, date: trip.days.find(({ id }) => id === stop.dayId).date };
-  const isFood = isFoodType(stop.type);
+  const isFood = isFoodStop(stop);
   const keepsHours = isFood || stop.type === 'grocery' || Boolean(trip.places[stop.placeId]?.openingHours);
   return (
     <>
