@@ -14,13 +14,21 @@ export const newDay = ({ id, tripId, date }, { userId, at }) => ({
   updatedAt: at,
 });
 
+const BETWEEN_NOTES = '\n\n';
+
 /** Joins notes into one, which stays private if any part was. */
 export function mergeNotes(days) {
   const written = days.filter((day) => day.note);
   return {
-    note: written.map((day) => day.note).join('\n\n'),
+    note: written.map((day) => day.note).join(BETWEEN_NOTES),
     notePrivate: written.length === 0 || written.some((day) => day.notePrivate),
   };
+}
+
+/** A merged note without its last part, if that is still `note`. */
+export function withoutMergedNote(merged, note) {
+  if (merged === note) return '';
+  return note && merged.endsWith(BETWEEN_NOTES + note) ? merged.slice(0, -(BETWEEN_NOTES + note).length) : merged;
 }
 
 /**

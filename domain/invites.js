@@ -8,11 +8,16 @@ export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 const WHOLE_CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 const CODE_IN_LINK = /\/join\/([a-z0-9-]+)/i;
-const SEPARATORS = /[\s\u2010-\u2015-]/g;
+const HALF = `[${CODE_ALPHABET}]{${CODE_LENGTH / 2}}`;
+// In capitals only, as the app writes it. Many an ordinary word would pass in small letters.
+const CODE_IN_TEXT = new RegExp(`\\b${HALF}[\u2010-\u2015-]?${HALF}\\b`, 'g');
+const SEPARATORS = /[^\p{L}\p{N}]/gu;
 
 /** The code in whatever was typed or pasted (a code in any case, a link, a whole message), or null. */
 export function readInviteCode(text) {
-  const code = (CODE_IN_LINK.exec(text)?.[1] ?? text).replace(SEPARATORS, '').toUpperCase();
+  const inText = text.match(CODE_IN_TEXT);
+  const written = CODE_IN_LINK.exec(text)?.[1] ?? (inText?.length === 1 ? inText[0] : text);
+  const code = written.replace(SEPARATORS, '').toUpperCase();
   return WHOLE_CODE.test(code) ? code : null;
 }
 

@@ -1,12 +1,17 @@
+import { datesOf } from './dates.js';
 import { distanceM, hasLocation } from './geo.js';
 import { foldText } from './text.js';
 
 const EMAIL = /[^\s@]{1,64}@[^\s@]{1,255}\.\p{L}{2,}/u;
 const DIGIT_RUN = /\+?\(?\d[\d\s().-]{5,24}\d/g;
 const DATE_OR_HOURS = /\d{4}-\d\d-\d\d|\b\d\d?\.\d\d?\.\d{4}\b|\b\d\d?\.\d\d\s?-\s?\d\d?\.\d\d\b/g;
+const MONTH_NAME = new Intl.DateTimeFormat('en', { month: 'long', timeZone: 'UTC' });
 const PHONE_DIGITS = 7;
 const SHORTEST_NAME_PART = 3;
 const SAME_SPOT_M = 30;
+// Says that there is lodging, and not which.
+const LODGING_WORDS =
+  /\b(the|our|my|at|check|in|out|hotel|hostel|apartment|flat|airbnb|b b|lodging|home|house|room)\b/g;
 
 const findPhone = (text) =>
   text
@@ -24,6 +29,21 @@ function namePatterns(name) {
   return parts.flatMap((part) => (UNSPACED.test(part) ? [part] : [` ${part} `, ` ${part}s `]));
 }
 
+/** The ways that a date is commonly written, folded. */
+function datePatterns(date) {
+  const [year, month, day] = date.split('-');
+  const name = MONTH_NAME.format(new Date(date)).toLowerCase();
+  const days = [day, ...['', 'st', 'nd', 'rd', 'th'].map((ending) => Number(day) + ending)];
+  const worded = [name, name.slice(0, 3)].flatMap((word) =>
+    days.flatMap((d) => [`${d} ${word}`, `${d} of ${word}`, `${word} ${d}`]),
+  );
+  const numeric = [
+    [day, month],
+    [Number(day), Number(month)],
+  ].flatMap(([d, m]) => [`${year} ${m} ${d}`, `${d} ${m} ${year}`, `${m} ${d} ${year}`]);
+  return [...worded, ...numeric].map((pattern) => ` ${pattern} `);
+}
+
 /** Each piece of public text, with where it is. */
 function publicTexts(snapshot) {
   const fields = (holder, names, where) => names.map((field) => ({ text: holder[field], field, ...where }));
@@ -38,12 +58,22 @@ function publicTexts(snapshot) {
   ].filter(({ text }) => text);
 }
 
-/** Shown stops that point to masked lodging, such as breakfast at the hotel. */
-function lodgingWarnings({ snapshot, sources }, trip) {
+function maskedLodgings({ snapshot, sources }, trip) {
   const maskedIds = new Set(
     sources.flatMap(({ stopIds }, d) => stopIds.filter((_id, s) => snapshot.days[d].stops[s].masked)),
   );
-  const lodgings = trip.stops.filter((stop) => stop.type === 'lodging' && maskedIds.has(stop.id) && hasLocation(stop));
+  return trip.stops.filter((stop) => stop.type === 'lodging' && maskedIds.has(stop.id));
+}
+
+/** The part of a lodging's name that tells it from others, unless that is only the destination's name. */
+function lodgingPatterns({ title }, { destinationCity }) {
+  const telling = foldText(foldText(title).replace(LODGING_WORDS, ''));
+  if (!telling) return [];
+  return [foldText(title), ...(telling === foldText(destinationCity) ? [] : [telling])].map((name) => ` ${name} `);
+}
+
+/** Shown stops that point to masked lodging, such as breakfast at the hotel. */
+function lodgingWarnings(snapshot, lodgings) {
   return snapshot.days.flatMap((day, d) =>
     day.stops
       .filter((stop) => hasLocation(stop) && lodgings.some((lodging) => distanceM(lodging, stop) <= SAME_SPOT_M))
@@ -53,16 +83,24 @@ function lodgingWarnings({ snapshot, sources }, trip) {
 
 /**
  * What the owner may not mean to publish: `{ kind, found, field, dayNumber?, stopTitle? }`, where `kind` is
- * `name`, `email`, `phone`, `lodging` or `event`. Warnings never block publishing.
+ * `name`, `email`, `phone`, `date`, `lodgingName`, `lodging` or `event`. Warnings never block publishing.
  */
 export function publishWarnings({ snapshot, sources }, trip) {
   const names = [...new Set(trip.members.flatMap((member) => [member.displayName, member.label]).filter(Boolean))];
   const people = names.map((name) => ({ name, patterns: namePatterns(name) }));
+  const dates = datesOf(trip).map((name) => ({ name, patterns: datePatterns(name) }));
+  const lodgings = maskedLodgings({ snapshot, sources }, trip);
+  const hotels = lodgings.map((stop) => ({ name: stop.title, patterns: lodgingPatterns(stop, trip) }));
 
   const inText = publicTexts(snapshot).flatMap(({ text, ...where }) => {
     const folded = ` ${foldText(text)} `;
+    const firstOf = (sought) =>
+      sought.find(({ patterns }) => patterns.some((pattern) => folded.includes(pattern)))?.name;
     const findings = {
-      name: people.find(({ patterns }) => patterns.some((pattern) => folded.includes(pattern)))?.name,
+      name: firstOf(people),
+      date: /\d/.test(text) && firstOf(dates),
+      // Hotels are often named after their street.
+      lodgingName: where.field !== 'address' && firstOf(hotels),
       email: text.includes('@') && EMAIL.exec(text)?.[0],
       // House numbers next to postcodes read like phone numbers.
       phone: where.field !== 'address' && findPhone(text),
@@ -76,7 +114,7 @@ export function publishWarnings({ snapshot, sources }, trip) {
       .filter((stop, s) => !stop.masked && (stop.type === 'event' || listedEvents.has(sources[d].stopIds[s])))
       .map(({ title }) => ({ kind: 'event', found: title, field: 'title', dayNumber: d + 1, stopTitle: title })),
   );
-  return [...inText, ...lodgingWarnings({ snapshot, sources }, trip), ...events];
+  return [...inText, ...lodgingWarnings(snapshot, lodgings.filter(hasLocation)), ...events];
 }
 
 /** Counts of what stays private in this snapshot of the trip. */

@@ -38,7 +38,7 @@ async function setUp(t) {
   await join(own.trip, leaver, friend);
   const pending = await leaver.post(`/trips/${own.trip.id}/invites`, { role: 'viewer' });
   await withKey(friend.raw.patch(`/stops/${own.stop.id}`, { time: '12:00' }), 'edit');
-  await leaver.patch(`/trips/${own.trip.id}/publish`, { masks: { [own.stop.id]: false }, summary: 'Own summary' });
+  await leaver.patch(`/trips/${own.trip.id}/publish`, { masks: { [own.stop.id]: true }, summary: 'Own summary' });
 
   const theirs = await publishTrip(friend, { title: 'Friend’s trip' });
   await join(theirs.trip, friend, leaver);
@@ -139,6 +139,14 @@ test('others keep their trips, their copies and the submissions, without the nam
   assert.equal((await friend.get(`/places/${submitted.id}`)).name, 'Submitted bakery');
   assert.deepEqual(await feedTitles(api.anonymous), ['Friend’s trip']);
   assert.equal((await leaver.raw.get('/me')).status, 401);
+});
+
+test('a stop at the leaver’s private pin stays masked', async (t) => {
+  const { leaver, friend, theirs } = await setUp(t);
+  await deleteAccount(leaver);
+  const republished = await friend.raw.post(`/trips/${theirs.trip.id}/publish`);
+  assert.ok(republished.ok);
+  assert.doesNotMatch(republished.text, /Left behind/);
 });
 
 test('a repeated request still changes nothing, and its stored reply has lost the name', async (t) => {

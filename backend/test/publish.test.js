@@ -165,7 +165,7 @@ test('the preview counts what is held back and warns about public text only', as
   const { owner } = await setUp(t);
   const trip = await createTrip(owner, { note: 'Call +39 06 555 0199' });
   await addStop(owner, trip, 0, { note: 'Anna’s favourite', notePrivate: false });
-  await addStop(owner, trip, 0, { type: 'lodging', note: 'anna@example.com', notePrivate: false });
+  await addStop(owner, trip, 0, { type: 'lodging', title: 'Hotel Sole', note: 'anna@example.com', notePrivate: false });
   const { warnings, heldBack } = await owner.get(pathOf(trip));
   assert.deepEqual(heldBack, { maskedStops: 1, notes: 2 });
   assert.deepEqual(warnings, [
@@ -189,6 +189,15 @@ test('bad choices are refused with the field named', async (t) => {
     assert.equal(reply.status, 400);
     assert.ok(Object.keys(reply.body.data.fields)[0].startsWith(Object.keys(body)[0]));
   }
+});
+
+test('a stop that was masked and shown again is still masked when it becomes a hotel', async (t) => {
+  const { owner, view } = await setUp(t);
+  const { trip, stop, shared } = await publishTrip(owner);
+  for (const masked of [true, false]) await owner.patch(pathOf(trip), { masks: { [stop.id]: masked } });
+  await owner.patch(`/stops/${stop.id}`, { type: 'lodging' });
+  await owner.post(pathOf(trip));
+  assert.equal((await view(shared)).stops[0].masked, true);
 });
 
 test('setting a home masks the published stops near it at once', async (t) => {

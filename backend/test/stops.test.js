@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { venueOf } from '../../domain/stops.js';
 import { addStop, createTrip, startApi, titlesByDay } from './support/api.js';
 
 async function emptyTrip(t) {
@@ -106,6 +107,15 @@ test('a check with the venue survives nudging the pin, but not a move to another
   assert.equal((await owner.patch(path, { title: 'Pizzeria', lat: 41.91, lng: 12.5 })).checkedBy, null);
 });
 
+test('a check made offline does not land on a stop that has become another venue', async (t) => {
+  const { owner, trip } = await emptyTrip(t);
+  const stop = await addStop(owner, trip, 0, { lat: 41.9, lng: 12.5 });
+  const [path, check] = [`/stops/${stop.id}`, { venueChecked: true, checkedVenue: venueOf(stop) }];
+  assert.equal((await owner.patch(path, check)).checkedBy, owner.id);
+  await owner.patch(path, { title: 'Pizzeria', lat: 41.91, lng: 12.5 });
+  assert.equal((await owner.raw.patch(path, check)).body.code, 'venue_changed');
+});
+
 test('Undo does not double a calendar stop that was imported again', async (t) => {
   const { owner, trip } = await emptyTrip(t);
   const fields = { title: 'Dinner', calendarEventId: 'dinner@2030-06-01' };
@@ -134,7 +144,22 @@ test('edits queued for a removed day can make its note private, but not grow it 
 
   const lastDay = await owner.patch(removed, { notePrivate: true });
   assert.deepEqual([lastDay.id, lastDay.note, lastDay.notePrivate], [trip.days[1].id, 'Door code 4411', true]);
+  await owner.patch(`/days/${lastDay.id}`, { note: 'Pack' });
   await assert.rejects(owner.patch(removed, { note: 'x'.repeat(5000) }), /at most 5,000 characters/);
+});
+
+test('a note rewritten for a removed day shows once, and replaces nobody else’s', async (t) => {
+  const { api, owner, trip } = await emptyTrip(t);
+  const companion = await api.user('Tom');
+  await api.addMember(trip, companion, 'editor');
+  const removed = `/days/${trip.days[2].id}`;
+  await owner.patch(`/days/${trip.days[1].id}`, { note: 'Pack' });
+  await owner.patch(removed, { note: 'Bakery' });
+  await owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-02' });
+
+  assert.equal((await companion.patch(removed, { note: 'Bakery at 9' })).note, 'Pack\n\nBakery at 9');
+  assert.equal((await companion.patch(removed, { note: 'Bakery at 10' })).note, 'Pack\n\nBakery at 10');
+  assert.equal((await owner.patch(removed, { note: 'Market' })).note, 'Pack\n\nBakery at 10\n\nMarket');
 });
 
 test('a stop moved away from its place no longer shows that place’s listing', async (t) => {

@@ -61,6 +61,33 @@ test('a 401 pauses the queue and keeps it', async (t) => {
   assert.equal((await stored())[0].note, 'Booked');
 });
 
+test('a conflict that a later edit in the queue settles leaves no notice about it', async (t) => {
+  const { api, maria, trip, stop, phone, stored } = await sharedTrip(t);
+  await phone.actions.editStop(trip.id, stop.id, { note: 'First thought', activity: 'Lunch' });
+  await phone.actions.editTripNote(trip.id, { note: 'First thought' });
+  api.clock.advance(MINUTE_MS);
+  for (const path of [`/stops/${stop.id}`, `/trips/${trip.id}`]) await maria.patch(path, { note: 'From Maria' });
+  api.clock.advance(MINUTE_MS);
+  await phone.actions.editStop(trip.id, stop.id, { note: 'Second thought' });
+  await phone.actions.editTripNote(trip.id, { note: 'Second thought' });
+  await phone.sync();
+  assert.equal((await stored())[0].note, 'Second thought');
+  assert.deepEqual(phone.state().notices.map(typedTextOf), ['Lunch']);
+});
+
+test('polls that the server cannot answer show as a stall until it can', async (t) => {
+  const { trip, phone } = await sharedTrip(t);
+  const healthy = phone.network;
+  Object.assign(phone, {
+    online: true,
+    network: () => Promise.reject(Object.assign(new Error('Busy'), { status: 503 })),
+  });
+  await assert.rejects(phone.actions.refreshTrip(trip.id));
+  assert.equal(phone.state().stall, 503);
+  await Object.assign(phone, { network: healthy }).actions.refreshTrip(trip.id);
+  assert.equal(phone.state().stall, null);
+});
+
 test('a clock that is hours fast wins nothing, even after a cold start offline, and the loser can insist', async (t) => {
   const { api, maria, trip, stop, phone, stored } = await sharedTrip(t, { skewMs: 5 * HOUR_MS });
   await phone.restart();

@@ -15,6 +15,7 @@ const tripWith = (stops, fields) => ({
   title: 'Trip',
   destinationCity: 'Rome',
   startDate: '2030-06-01',
+  endDate: '2030-06-01',
   note: '',
   days: [{ id: 'd', note: '' }],
   members: [{ displayName: 'Zoë Li' }, { displayName: null, label: 'Grandma' }, { displayName: '美咲' }],
@@ -104,12 +105,28 @@ test('warnings find names, emails, phone numbers and events', () => {
     ['Zoetrope museum, little lights', []],
     ['Write to a.b+c@example.co.uk.', ['email']],
     ['Ring +358 (0)9 123-4567', ['phone']],
-    ['Open 11.30-14.00 until 2030-06-01, €12.50, bus 64', []],
+    ['Open 11.30-14.00 until 2030-09-01, €12.50, bus 64', []],
+    ['Booked for June 1st', ['date']],
+    ['We came on 1.6.2030', ['date']],
+    ['Closed from June 12', []],
   ])
     assert.deepEqual(kindsIn({ note }), kinds, note);
   assert.deepEqual(kindsIn({ type: 'event' }), ['event']);
   assert.deepEqual(kindsIn({ eventId: 'e' }), ['event']);
   assert.deepEqual(kindsIn({ type: 'event', calendarEventId: 'c' }), []);
+});
+
+test('text that names masked lodging is warned of', () => {
+  const kindsFor = (title, note) => {
+    const trip = tripWith([
+      { type: 'lodging', title },
+      { note, notePrivate: false },
+    ]);
+    return publishWarnings(buildSnapshot(trip, CHOICES), trip).map((warning) => warning.kind);
+  };
+  assert.deepEqual(kindsFor('Hotel Artemide', 'Five minutes from the Artemide'), ['lodgingName']);
+  assert.deepEqual(kindsFor('Our hotel', 'Five minutes from our hotel'), []);
+  assert.deepEqual(kindsFor('Hotel Rome', 'The best in Rome'), []);
 });
 
 test('a shown stop at masked lodging is warned of', () => {

@@ -18,6 +18,8 @@ test('a code is found however it is typed or pasted', () => {
         formatInviteCode(code),
         formatInviteCode(code).replace('-', ' – '),
         `gftrips:/${invitePath(code)}`,
+        `“${code}”.`,
+        `The code is ${formatInviteCode(code)}, see you Saturday`,
         `Join my trip: https://trips.example.org${invitePath(code)}?from=chat. See you!`,
       ])
         assert.equal(readInviteCode(text), code);

@@ -65,6 +65,15 @@ test('the start, lodging, and timed, visited or unlocated stops do not move', ()
   assert.deepEqual([canShorten(day), canShorten(day.slice(0, 4))], [true, false]);
 });
 
+test('a stop named for its meal does not move', () => {
+  const food = { lat: 0, lng: 0, type: 'restaurant', title: 'Forno' };
+  const day = [food, { ...food, activity: 'Dinner' }, { ...food, activity: 'Gelato' }];
+  assert.deepEqual(
+    shorteningPlan(day).map(({ fixed }) => fixed),
+    [true, true, false],
+  );
+});
+
 test('the moves reach the wanted order, whatever was added or deleted since', () => {
   const someIds = fc.shuffledSubarray([...'abcdefgh']);
   fc.assert(

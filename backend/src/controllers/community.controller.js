@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { wordsOf } from '../../../domain/communityCard.js';
+import { readTripSearch } from '../../../domain/communitySearch.js';
 import { addDays } from '../../../domain/dates.js';
 import { copiedStopFields } from '../../../domain/publishing.js';
 import { dateRange } from '../../../domain/schemas/trips.js';
@@ -19,11 +20,10 @@ import {
   presentSnapshot,
   publicLink,
 } from '../services/communityView.js';
+import { cityMeantBy } from '../services/gazetteer.js';
 import { readAppPage, withLinkPreview } from '../services/linkPreview.js';
 import { createTrip } from '../services/tripCreation.js';
 import { loadTripView } from '../services/tripView.js';
-
-const MAX_SEARCH_WORDS = 8;
 
 const cursorKey = (rank) => z.tuple([rank, z.int(), z.guid()]);
 const CURSOR_KEYS = {
@@ -38,11 +38,19 @@ async function requirePublication({ db, params, user }) {
   return publication;
 }
 
+/** Trips are found by their city's English name, so "Roma" is searched as "Rome" when it finds nothing itself. */
+async function inEnglishIfNeeded(db, search) {
+  const city = search.words.length > 0 && cityMeantBy(search.words.join(' '));
+  if (!city || String(wordsOf(city.name)) === String(search.words)) return search;
+  const [match] = await searchListings(db, { ...search, sort: 'newest', after: null, limit: 1 });
+  return match ? search : { ...search, words: wordsOf(city.name) };
+}
+
 export async function list({ db, user, query }) {
-  const words = wordsOf(query.q).slice(0, MAX_SEARCH_WORDS);
   const after = readCursor(query.cursor, CURSOR_KEYS[query.sort]);
-  if (query.q && words.length === 0) return { items: [], next: null };
-  const rows = await searchListings(db, { ...query, words, after, limit: query.limit + 1, viewerId: user?.id });
+  if (query.q && wordsOf(query.q).length === 0) return { items: [], next: null };
+  const search = { ...readTripSearch(query.q), ...query, after, limit: query.limit + 1, viewerId: user?.id };
+  const rows = await searchListings(db, await inEnglishIfNeeded(db, search));
   const { items, next } = toPage(rows, query.limit, (row) => [row.rank, row.publishedMs, row.id]);
   const ids = items.map((row) => row.id);
   return { items: await presentCards(db, ids), next };

@@ -1,9 +1,10 @@
+import { maskReason } from '../../../domain/masking.js';
 import { planInForce } from '../../../domain/plans.js';
 import { buildSnapshot, fingerprintOf, publishBlocker } from '../../../domain/publishing.js';
 import { heldBack, publishWarnings } from '../../../domain/publishWarnings.js';
 import { ApiError, invalidField, needsPlus } from '../http/errors.js';
 import { listMembers } from '../models/members.js';
-import { findPublicationOfTrip, saveMasks, savePublication } from '../models/publications.js';
+import { dropMasks, findPublicationOfTrip, saveMasks, savePublication } from '../models/publications.js';
 import { updateTrip } from '../models/trips.js';
 import { presentPublication, presentSnapshot, publicLink } from '../services/communityView.js';
 import { withdrawFromPublication } from '../services/publicationPrivacy.js';
@@ -27,9 +28,25 @@ async function loadDraft({ db, trip: { id }, now }) {
   };
 }
 
+/** Showing a stop that shows anyway is no choice to keep: the stop may become a hotel later. */
+async function forgetNeedlessChoices(db, tripId) {
+  const {
+    trip,
+    masking: { masks, home },
+  } = await loadForPublishing(db, tripId);
+  const needless = trip.stops.filter(
+    (stop) => masks[stop.id] === false && !maskReason(stop, { home, places: trip.places }),
+  );
+  await dropMasks(
+    db,
+    needless.map(({ id }) => id),
+  );
+}
+
 async function storeChoices({ db, trip }, { masks, ...fields }) {
   if (masks && !(await saveMasks(db, trip.id, masks)))
     throw invalidField('masks', 'One of those stops is not on this trip.');
+  if (masks) await forgetNeedlessChoices(db, trip.id);
   await savePublication(db, trip, fields);
 }
 

@@ -11,6 +11,10 @@ import { sendData } from './respond.js';
 // Some platforms write UUIDs in capitals.
 const ID_PARAMS = ['id', 'placeId'];
 
+/** Forms and URL builders send `tag=` for no tag. An empty search is still a search. */
+const withoutBlanks = (query) =>
+  Object.fromEntries(Object.entries(query).filter(([name, value]) => value !== '' || name === 'q'));
+
 /**
  * Turns a route declaration into an Express handler. docs/architecture.md lists a declaration's keys.
  * A write runs in one transaction, which is the only `db` that its handler sees.
@@ -47,7 +51,7 @@ export function serveRoute(server, route) {
       now,
       at: toInstant(now),
       params: req.params,
-      query: route.query && parseInput(route.query, req.query),
+      query: route.query && parseInput(route.query, withoutBlanks(req.query)),
       body: route.body && parseInput(route.body, await readJsonBody(req, res)),
     };
     const work = () => (transactional ? runOnce(context, run) : run(context));

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { inChunks } from '../db/columns.js';
 
 /** The user's own trips, each with how many other people are on it. */
@@ -82,6 +83,20 @@ export const listEverSharedTripIds = async (db, userId) =>
       .where('userId', '!=', userId)
       .execute()
   ).map((trip) => trip.id);
+
+/** A stop is masked for being at a private pin, and has to stay so when the pin goes. */
+export const maskStopsAtPinsOf = (db, userId) =>
+  db
+    .insertInto('stopMasks')
+    .columns(['stopId', 'tripId', 'masked'])
+    .expression(
+      db
+        .selectFrom('stops')
+        .select(['id', 'tripId', sql`true`.as('masked')])
+        .where('placeId', 'in', privatePinsOf(db.selectFrom('places').select('id'), userId)),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 
 /** Foreign keys remove the rest of what the user owns, and take their id off what stays. */
 export async function deleteUser(db, userId) {

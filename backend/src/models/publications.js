@@ -89,6 +89,10 @@ export async function saveMasks(db, tripId, masks) {
   return true;
 }
 
+export async function dropMasks(db, stopIds) {
+  for (const chunk of inChunks(stopIds)) await db.deleteFrom('stopMasks').where('stopId', 'in', chunk).execute();
+}
+
 /** Public places as they are today, by id. `columns` narrows the rows. */
 export async function findPublicPlaces(db, ids, columns) {
   const places = {};

@@ -4,6 +4,7 @@ import {
   listBelongings,
   listEverSharedTripIds,
   listRepliesMentioning,
+  maskStopsAtPinsOf,
   rewriteReply,
   tripsShowing,
 } from '../models/accountDeletion.js';
@@ -43,5 +44,6 @@ export async function deleteAccount(db, userId) {
   await reviseTrips(db, tripsShowing(db, userId));
   await scrubReplies(db, userId);
   await forgetMediaOfUser(db, userId);
+  await maskStopsAtPinsOf(db, userId);
   await deleteUser(db, userId);
 }

@@ -39,7 +39,7 @@ export async function changeTripDates({ db, trip, user, now, at }, range, confir
   const added = days.filter((_day, i) => !plan.slots[i].day);
   if (added.length > 0) await insertDays(db, added);
   for (const { date, day } of plan.slots) if (day && day.date !== date) await updateDay(db, day.id, { date });
-  for (const day of plan.removedDays) await updateDay(db, day.id, { removed: true, note: '' });
+  for (const day of plan.removedDays) await updateDay(db, day.id, { removed: true });
 
   if (merged) {
     const updatedAt = nextVersion(lastDay.updatedAt, {}, now);

@@ -33,21 +33,24 @@ export const useHistory = (trip) =>
   });
 
 /** The trip may itself be waiting in the queue, so that goes first. If the refresh fails, the next poll brings the change. */
-async function changeMembers(tripId, call) {
+async function changeOnServer(tripId, call) {
   await flushQueue();
-  const member = await call();
+  const record = await call();
   await tripActions.refreshTrip(tripId).catch(() => null);
-  return member;
+  return record;
 }
 
 export const createInvite = (tripId, invite) =>
-  changeMembers(tripId, () => api.post(`/trips/${tripId}/invites`, invite));
+  changeOnServer(tripId, () => api.post(`/trips/${tripId}/invites`, invite));
 
-export const resendInvite = ({ id, tripId }) => changeMembers(tripId, () => api.post(`/members/${id}/resend`));
+export const resendInvite = ({ id, tripId }) => changeOnServer(tripId, () => api.post(`/members/${id}/resend`));
 
-export const changeRole = ({ id, tripId }, role) => changeMembers(tripId, () => api.patch(`/members/${id}`, { role }));
+export const changeRole = ({ id, tripId }, role) => changeOnServer(tripId, () => api.patch(`/members/${id}`, { role }));
 
-export const removeMember = ({ id, tripId }) => changeMembers(tripId, () => api.delete(`/members/${id}`));
+export const removeMember = ({ id, tripId }) => changeOnServer(tripId, () => api.delete(`/members/${id}`));
+
+/** For a stop that this phone no longer has a copy of, which the queue could not show until it was sent. */
+export const bringBackStop = (tripId, stopId) => changeOnServer(tripId, () => api.post(`/stops/${stopId}/restore`));
 
 export async function leaveTrip({ id, tripId }) {
   await flushQueue();

@@ -4,11 +4,11 @@ import { toInstant } from '../../../domain/dates.js';
 import { editActions } from './actions.js';
 import { openClock } from './clock.js';
 import { withOperations } from './operations.js';
-import { createQueue } from './queue.js';
+import { createQueue, isPassing } from './queue.js';
 import { openShelf } from './shelf.js';
 import { createTripCache } from './tripCache.js';
 
-/** `stall` is the status that holds the queue up (0 for no reply), and `updates` what others changed in each trip. */
+/** `stall` is the status that holds syncing up (0 for no reply), and `updates` what others changed in each trip. */
 export const EMPTY_STATE = { cards: null, snapshots: {}, ops: [], notices: [], stall: null, updates: {} };
 
 /**
@@ -25,8 +25,16 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
   const store = createStore(() => ({ ...EMPTY_STATE, ...copies, ...waiting }));
   let open = true;
 
+  function setStall(stall) {
+    if (stall !== store.getState().stall) store.setState({ stall });
+  }
+
   async function send(call) {
-    const reply = await request(call);
+    const reply = await request(call).catch((error) => {
+      setStall(isPassing(error) ? (error.status ?? 0) : null);
+      throw error;
+    });
+    setStall(null);
     if (open) await clock.learn(reply.serverTime);
     return reply;
   }

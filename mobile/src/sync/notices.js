@@ -1,7 +1,7 @@
 // A notice tells an author of edits that did not land, and holds what they wrote until they dismiss it.
 // `conflict` and `refused` are about one record; `lost` is about a trip that is no longer theirs to see.
 
-const TEXT_FIELDS = ['title', 'activity', 'note'];
+import { TEXT_FIELDS } from '../../../domain/typedText.js';
 
 const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -18,12 +18,15 @@ const joinEdits = (first, later) => ({
   changes: { ...first.changes, ...later.changes },
 });
 
+const queuedWith = (notices, op, kind) =>
+  notices.find(
+    (notice) => notice.kind === kind && notice.edits[0].targetId === op.targetId && op.sequence <= notice.queuedUpTo,
+  );
+
 /** The notice for a refusal. Edits of one record that waited in the queue together share one. */
 export function noticeOfRefusal({ notices, ops }, op, { code, message, data }) {
   const kind = code === 'stale_write' ? 'conflict' : 'refused';
-  const earlier = notices.find(
-    (notice) => notice.kind === kind && notice.edits[0].targetId === op.targetId && op.sequence <= notice.queuedUpTo,
-  );
+  const earlier = queuedWith(notices, op, kind);
   if (earlier) return { ...earlier, edits: [joinEdits(earlier.edits[0], editOf(op))] };
   return {
     id: op.key,
@@ -34,6 +37,18 @@ export function noticeOfRefusal({ notices, ops }, op, { code, message, data }) {
     message,
     byUserId: data?.noteUpdatedBy ?? data?.updatedBy ?? null,
   };
+}
+
+/**
+ * The conflict that an edit settles by landing, without the fields that it wrote. When a phone rewrites a note twice
+ * offline, the first may lose and the second win, and "Use mine" must not then bring the first back.
+ */
+export function conflictLeftBy({ notices }, op) {
+  const notice = queuedWith(notices, op, 'conflict');
+  if (!notice || !op.changes) return undefined;
+  const [edit] = notice.edits;
+  const changes = Object.fromEntries(Object.entries(edit.changes).filter(([field]) => !(field in op.changes)));
+  return { ...notice, edits: Object.keys(changes).length > 0 ? [{ ...edit, changes }] : [] };
 }
 
 /** One notice with everything that the author had not got onto a trip. */

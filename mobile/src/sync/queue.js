@@ -1,8 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { isAlreadySo, noticeOfLoss, noticeOfRefusal } from './notices.js';
+import { conflictLeftBy, isAlreadySo, noticeOfLoss, noticeOfRefusal } from './notices.js';
 import { OPERATIONS } from './operations.js';
 
-const isPassing = ({ status }) => !status || status === 401 || status === 408 || status === 429 || status >= 500;
+export const isPassing = ({ status }) => !status || status === 401 || status === 408 || status === 429 || status >= 500;
 
 /**
  * The serial queue of edits. One is on the phone's disk before it shows, and leaves it only once the server
@@ -88,6 +88,8 @@ export function createQueue({ store, shelf, cache, send, isOpen, exclusively }) 
     if (error && !(newer && isAlreadySo(op, newer))) await post(noticeOfRefusal(getState(), op, error));
     if (newer || !error) await takeRecord(op, newer ?? data);
     if (!error) await rebaseAfter(op, data);
+    const conflict = !error && conflictLeftBy(getState(), op);
+    if (conflict) await (conflict.edits.length > 0 ? post(conflict) : dropNotice(conflict.id));
     await dropOps([op]);
   });
 
@@ -97,10 +99,7 @@ export function createQueue({ store, shelf, cache, send, isOpen, exclusively }) 
       (error) => ({ error }),
     );
     const { error } = outcome;
-    if (!isOpen()) return false;
-    const stall = error && isPassing(error) ? (error.status ?? 0) : null;
-    if (stall !== getState().stall) setState({ stall });
-    if (stall !== null) return false;
+    if (!isOpen() || (error && isPassing(error))) return false;
 
     // The role may have changed or the trip be gone, and the phone should show that together with the refusal.
     if (error?.status === 403 || error?.status === 404) await cache.refreshTrip(op.tripId).catch(() => null);

@@ -22,6 +22,7 @@ export async function makeEdit({ chance, trip: { id: tripId }, made }, device) {
     writeNote,
     () => actions.editStop(tripId, stop.id, { dayId: day.id, orderIndex: chance.below(4) }),
     () => actions.editStop(tripId, stop.id, { visited: !stop.visited }),
+    () => actions.editStop(tripId, stop.id, { notePrivate: !stop.notePrivate }),
     () => actions.editDay(tripId, day.id, { note: text }),
     () => actions.editTripNote(tripId, { note: text }),
     () => actions.deleteStop(tripId, (device.lastDeleted = stop).id),

@@ -106,10 +106,25 @@ async function check({ api, devices, trip, made, accepted, needless, tally }) {
     assert.equal(changes.filter((change) => entry.test(change.kind)).length, applied.length, `no ${kind} is doubled`);
   }
 
+  /** Turned down, but its own phone has since written the same fields again. */
+  const isSuperseded = ({ device, op }) =>
+    !accepted.has(op.key) &&
+    op.kind.startsWith('edit') &&
+    Object.keys(op.changes).every((field) =>
+      made
+        .slice(made.findIndex((edit) => edit.op === op))
+        .some(
+          (later) =>
+            later.device === device &&
+            later.op.targetId === op.targetId &&
+            accepted.has(later.op.key) &&
+            field in { ...later.op.changes },
+        ),
+    );
   for (const { device, op, text } of made) {
     const reported = device.state().notices.some(({ edits }) => edits.some(({ keys }) => keys.includes(op.key)));
     tally[reported ? 'reported' : 'applied'] += 1;
-    if (reported) continue;
+    if (reported || isSuperseded({ device, op })) continue;
     // A move or tick that someone else also made is turned down by the server, and rightly needs no notice.
     assert.ok(accepted.has(op.key) || (!text && needless.has(op.key)), `${op.kind} is applied or reported`);
     if (text) assert.ok(everOnServer.includes(text), `“${text}” is on the trip or in its history`);

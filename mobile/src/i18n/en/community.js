@@ -135,6 +135,8 @@ export default {
       name: '{{where}} may name {{found}}.',
       email: '{{where}} has an email address: {{found}}',
       phone: '{{where}} has what looks like a phone number: {{found}}',
+      date: '{{where}} has one of your trip’s dates, {{found}}.',
+      lodgingName: '{{where}} may name your masked lodging, {{found}}.',
       lodging: '{{where}} is at your masked lodging, so it shows where you sleep.',
       event: '“{{found}}” is a named event, so it can give away your dates.',
       more: 'And {{count}} more.',

@@ -52,6 +52,11 @@ export default {
     displaced_one: 'The one on a removed day moves to the new last day.',
     displaced_other: 'The {{count}} on removed days move to the new last day.',
   },
+  gone: {
+    title: 'This trip is not here',
+    message: 'If it is someone else’s, ask them for an invite.',
+    back: 'Back to trips',
+  },
   viewer: { title: 'You can only view this trip', message: 'Ask its owner to make you an editor.' },
   detail: { itinerary: 'Itinerary', map: 'Map' },
   map: { label: 'Map of the trip’s stops' },

@@ -83,7 +83,7 @@ function PublishedTrip({ trip }) {
         icon={CalendarPlus}
         title={say('addDay')}
         label={say('addDayLabel', { number: day.number })}
-        onPress={() => addToTrip(navigation, stops, trip.places)}
+        onPress={() => addToTrip(navigation, stops, trip.places, day.note)}
       />
     );
 

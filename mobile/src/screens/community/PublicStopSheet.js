@@ -7,8 +7,9 @@ import { stopKicker, StopListing } from '../../components/StopSummary';
 import { t } from '../../i18n';
 import { SavePlaceButton } from '../explore/SavePlaceButton';
 
-export const addToTrip = (navigation, stops, places) =>
+export const addToTrip = (navigation, stops, places, note) =>
   navigation.navigate('AddToTrip', {
+    ...(note && { note }),
     stops: stops.map((stop) => ({ ...copiedStopFields(stop, places), place: places[stop.placeId] })),
   });
 

@@ -14,6 +14,7 @@ import { t } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 import { tripActions, useTrip } from '../../sync';
+import { HiddenNotice } from '../trips/slots/HiddenNotice';
 import { CommunityCard } from './CommunityCard';
 import { NoteTools, StopTools } from './OwnerTools';
 import { dayName, PublicItinerary } from './PublicItinerary';
@@ -110,6 +111,7 @@ function Preview({ trip, standing, publishing }) {
           onUnpublish={publishing.unpublish}
         />
       )}
+      <HiddenNotice trip={trip} />
 
       <Stack gap="none">
         <Text variant="heading">{say('preview')}</Text>

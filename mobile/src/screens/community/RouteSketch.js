@@ -1,6 +1,8 @@
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Defs, Pattern, Polyline, Rect } from 'react-native-svg';
+import Route from 'lucide-react-native/icons/route';
 import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, Pattern, Polyline, Rect } from 'react-native-svg';
+import { Icon } from '../../components';
 import { STOP_COLORS, useTheme } from '../../theme';
 
 /** A route's shape on dotted paper, filling its parent. `points` are `[x, y, stop type]` from 0 to 100. */
@@ -31,6 +33,13 @@ export function RouteSketch({ points }) {
           <Circle key={i} cx={x} cy={y} r={6.5} fill={STOP_COLORS[type]} stroke={colors.card} strokeWidth={2.2} />
         ))}
       </Svg>
+      {points.length === 0 && (
+        <View style={[StyleSheet.absoluteFill, styles.centred]}>
+          <Icon glyph={Route} size={32} tone="action" />
+        </View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ centred: { alignItems: 'center', justifyContent: 'center' } });

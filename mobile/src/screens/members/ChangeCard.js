@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { can } from '../../../../domain/permissions.js';
+import { bringBackStop } from '../../api/members';
 import { Avatar, Button, Card, Row, Stack, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { useUser } from '../../store/session';
@@ -31,6 +32,26 @@ function OverwrittenText({ change, field, text, trip }) {
   );
 }
 
+function BringBack({ change: { targetId, details }, trip }) {
+  const styles = useStyles();
+  if (!can(trip.role, 'edit') || trip.stops.some(({ id }) => id === targetId)) return null;
+  const bringBack = () =>
+    bringBackStop(trip.id, targetId).then(
+      () => toast(t('members.history.broughtBack', { title: details.title })),
+      toastError,
+    );
+  return (
+    <Button
+      small
+      kind="soft"
+      icon={Undo}
+      title={t('members.history.bringBack')}
+      style={styles.bringBack}
+      onPress={bringBack}
+    />
+  );
+}
+
 export function ChangeCard({ change, trip }) {
   const styles = useStyles();
   const { sentence, fields } = describeChange(change, trip, useUser().id);
@@ -43,6 +64,7 @@ export function ChangeCard({ change, trip }) {
           <Text variant="meta">{[dayjs(change.createdAt).format('D MMM, HH:mm'), ...fields].join(' · ')}</Text>
         </Stack>
       </Row>
+      {change.kind === 'stop_removed' && <BringBack change={change} trip={trip} />}
       {Object.entries(change.details.before ?? {}).map(([field, text]) => (
         <OverwrittenText key={field} change={change} field={field} text={text} trip={trip} />
       ))}
@@ -53,5 +75,6 @@ export function ChangeCard({ change, trip }) {
 const useStyles = themedStyles(({ colors }) => ({
   row: { gap: 12, alignItems: 'flex-start' },
   before: { marginLeft: 48, paddingLeft: 12, borderLeftWidth: 3, borderLeftColor: colors.line },
+  bringBack: { alignSelf: 'flex-start', marginLeft: 48 },
   restore: { alignSelf: 'flex-start', marginTop: space.xs },
 }));

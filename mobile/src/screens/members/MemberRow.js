@@ -32,7 +32,7 @@ export function MemberRow({ member, isSelf, onPress }) {
         <IconTile icon={Mail} tone="brown" size={44} />
       )}
       <Stack grow gap="none">
-        <Row wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
+        <Row wrap style={{ rowGap: 0 }}>
           <Text variant="strong" style={{ flexShrink: 1 }}>
             {name}
           </Text>

@@ -22,8 +22,7 @@ function statusOf({ offline, stall, waiting, update, trip }) {
     const text = waiting > 0 ? t('members.sync.offlineWaiting', { count: waiting }) : t('members.sync.offline');
     return { icon: CloudOff, tone: 'brown', text };
   }
-  if (waiting > 0 && stall)
-    return { icon: CloudAlert, tone: 'warning', text: t('members.sync.stalled', { count: waiting }) };
+  if (stall) return { icon: CloudAlert, tone: 'warning', text: t('members.sync.stalled', { count: waiting }) };
   if (update) {
     const names = update.userIds.map((userId) => memberName(trip, userId)).join(', ');
     return { icon: Users, tone: 'action', text: t('members.sync.updatedBy', { names }) };

@@ -1,6 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 import { can } from '../../../../domain/permissions.js';
-import { Button, confirm, Notice, Row, Text, toast, toastError } from '../../components';
+import { TEXT_FIELDS } from '../../../../domain/typedText.js';
+import { Button, confirm, Notice, Row, Sheet, Stack, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { tripActions, useCachedTrip } from '../../sync';
 import { typedTextOf } from '../../sync/notices';
@@ -24,20 +26,37 @@ function wordsFor(notice, trip, hasText) {
   };
 }
 
-/** What "Use mine" would do: the note that it replaces, or for an edit with no text, what it changes. */
-function stakesOf({ edits: [{ targetId, changes }] }, trip, hasText) {
+/** The text that "Use mine" would replace. */
+function theirTextOf({ edits: [{ targetId, changes }] }, trip) {
   const record = [...trip.stops, ...trip.days, trip].find(({ id }) => id === targetId);
-  if ('note' in changes && record?.note) return t('members.sync.theirs', { text: record.note });
-  const fields = fieldNames(Object.keys(changes)).join(', ');
-  return !hasText && fields ? t('members.sync.changed', { fields }) : null;
+  return TEXT_FIELDS.map((field) => field in changes && record?.[field])
+    .filter(Boolean)
+    .join('\n');
 }
+
+/** What "Use mine" would do: the text that it replaces, or for an edit with no text, what it changes. */
+function stakesOf({ edits: [{ changes }] }, mine, theirs) {
+  if (theirs) return t('members.sync.theirs', { text: theirs });
+  const fields = fieldNames(Object.keys(changes)).join(', ');
+  return !mine && fields ? t('members.sync.changed', { fields }) : null;
+}
+
+const Version = ({ whose, text }) =>
+  text ? (
+    <Stack gap="xs">
+      <Text variant="kicker">{t(`members.sync.compare.${whose}`)}</Text>
+      <Text selectable>{text}</Text>
+    </Stack>
+  ) : null;
 
 /** An edit that did not land: why, what its author typed, and a way to put it back or keep a copy. */
 export function UnsentEditNotice({ notice, moreCount }) {
   const trip = useCachedTrip(notice.tripId);
   const typed = typedTextOf(notice);
   const canInsist = notice.kind === 'conflict' && Boolean(trip) && can(trip.role, 'edit');
-  const stakes = canInsist && stakesOf(notice, trip, Boolean(typed));
+  const theirs = canInsist ? theirTextOf(notice, trip) : '';
+  const stakes = canInsist && stakesOf(notice, typed, theirs);
+  const [comparedId, setComparedId] = useState(null);
 
   async function copy() {
     if (await setStringAsync(typed)) toast(t('members.sync.copied'));
@@ -79,7 +98,19 @@ export function UnsentEditNotice({ notice, moreCount }) {
         {canInsist && action('useMine', 'card', () => tripActions.insistOn(notice))}
         {typed && !canInsist ? action('copy', 'card', copy) : null}
         {action(canInsist ? 'keepTheirs' : 'dismiss', 'quiet', dismiss)}
+        {canInsist && (typed || theirs) ? action('compare.open', 'quiet', async () => setComparedId(notice.id)) : null}
       </Row>
+      {canInsist && comparedId === notice.id && (
+        <Sheet title={t('members.sync.compare.title')} onClose={() => setComparedId(null)}>
+          <Version whose="mine" text={typed} />
+          <Version whose="theirs" text={theirs} />
+          <Row wrap gap="xs">
+            {action('useMine', 'soft', () => tripActions.insistOn(notice))}
+            {action('keepTheirs', 'soft', dismiss)}
+            {typed ? action('copy', 'quiet', copy) : null}
+          </Row>
+        </Sheet>
+      )}
       {moreCount > 0 && <Text variant="meta">{t('members.sync.more', { count: moreCount })}</Text>}
     </Notice>
   );

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { mergeNotes } from '../../../../domain/days.js';
 import { can } from '../../../../domain/permissions.js';
 import { Button, Card, ListRow, Loaded, Notice, Page, Placeholder, Text, toast } from '../../components';
 import { dayTitle } from '../../components/DayPills';
@@ -11,9 +12,9 @@ import { dateRangeText } from '../../i18n/format';
 import { leaveScreen, openTrip } from '../../navigation/actions';
 import { tripActions, useTrip, useTripCards } from '../../sync';
 
-/** Adds `stops` (fields, each with an optional `place`) to a day of a trip. `date` marks the day that suits. */
+/** Adds `stops` (fields, each with an optional `place`) and a `note` to a day. `date` marks the day that suits. */
 export default function AddToTripScreen({ route, navigation }) {
-  const { stops = [], date } = route.params ?? {};
+  const { stops = [], note, date } = route.params ?? {};
   const cards = useTripCards();
   const editable = cards.data?.filter((card) => can(card.role, 'edit'));
   const [chosenId, setChosenId] = useState(null);
@@ -21,8 +22,10 @@ export default function AddToTripScreen({ route, navigation }) {
   const what = stops.length === 1 ? stops[0].title : t('trips.stopCount', { count: stops.length });
 
   const add = useMutation({
-    async mutationFn({ dayId, number }) {
-      for (const { place, ...fields } of stops) await tripActions.addStop(tripId, { ...fields, dayId }, { place });
+    async mutationFn({ day, number }) {
+      for (const { place, ...fields } of stops)
+        await tripActions.addStop(tripId, { ...fields, dayId: day.id }, { place });
+      if (note) await tripActions.editDay(tripId, day.id, mergeNotes([day, { note, notePrivate: true }]));
       toast(t('trips.addStop.added', { title: what, number }), {
         title: t('trips.addTo.open'),
         onPress: () => openTrip(tripId),
@@ -30,7 +33,8 @@ export default function AddToTripScreen({ route, navigation }) {
       leaveScreen(navigation);
     },
   });
-  const startTrip = () => navigation.replace('TripEditor', { firstStop: stops, ...(date && { startDate: date }) });
+  const startTrip = () =>
+    navigation.replace('TripEditor', { firstStop: stops, ...(note && { note }), ...(date && { startDate: date }) });
 
   return (
     <Page kicker={what} title={t('trips.addTo.title')}>
@@ -81,7 +85,7 @@ function DayChoice({ tripId, date, disabled, onChoose }) {
                   : t('trips.stopCount', { count: trip.stops.filter((stop) => stop.dayId === day.id).length })
               }
               disabled={disabled}
-              onPress={() => onChoose({ dayId: day.id, number: i + 1 })}
+              onPress={() => onChoose({ day, number: i + 1 })}
             />
           ))}
         </Card>

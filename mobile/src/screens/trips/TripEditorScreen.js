@@ -36,7 +36,7 @@ function suggestedTitle({ destinationCity, ...range }) {
   return city && count > 0 && count <= LIMITS.tripDays ? t('trips.editor.suggestedTitle', { city, count }) : city;
 }
 
-function TripForm({ trip, startCity, startDate = null, endDate = startDate, firstStop }) {
+function TripForm({ trip, startCity, startDate = null, endDate = startDate, note: firstNote = '', firstStop }) {
   const [city, setCity] = useState(startCity);
   // The version that the user started from, whatever polls bring meanwhile.
   const [opened] = useState(trip);
@@ -46,7 +46,7 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, firs
     cityId: startCity?.id ?? null,
     startDate,
     endDate,
-    note: '',
+    note: firstNote,
   };
 
   async function withDestination(input) {

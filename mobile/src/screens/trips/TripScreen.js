@@ -1,16 +1,18 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
+import Luggage from 'lucide-react-native/icons/luggage';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
 import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useLegs } from '../../api/legs';
-import { Loaded, Page, RoundButton, Segments, Stack } from '../../components';
+import { Loaded, Page, Placeholder, RoundButton, Segments, Stack } from '../../components';
 import { DayPills } from '../../components/DayPills';
 import { Lingering } from '../../components/Sheet';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { t } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
+import { leaveScreen } from '../../navigation/actions';
 import { useTrip } from '../../sync';
 import { radius, space, themedStyles, WIDE_FROM } from '../../theme';
 import { Itinerary } from './itinerary/Itinerary';
@@ -34,7 +36,17 @@ export default function TripScreen({ route, navigation }) {
   return (
     <Page>
       <SyncNotices tripId={tripId} />
-      <Loaded query={{ ...query, data: undefined }} />
+      {query.error?.status === 404 ? (
+        <Placeholder
+          icon={Luggage}
+          tone="brown"
+          title={t('trips.gone.title')}
+          message={t('trips.gone.message')}
+          action={{ title: t('trips.gone.back'), kind: 'soft', onPress: () => leaveScreen(navigation) }}
+        />
+      ) : (
+        <Loaded query={{ ...query, data: undefined }} />
+      )}
     </Page>
   );
 }

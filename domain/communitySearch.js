@@ -1,0 +1,19 @@
+import { wordsOf } from './communityCard.js';
+import { withoutDietWords } from './text.js';
+
+const MAX_WORDS = 8;
+const LENGTH = /\b([1-9]\d?) ?days?\b/;
+const FILLER = new Set(['a', 'an', 'and', 'for', 'in', 'of', 'the', 'to', 'with', 'trip', 'trips', 'itinerary']);
+
+/** What "3 days in Rome, gluten free" asks of the feed: the `words` that a trip must have, and perhaps its length. */
+export function readTripSearch(text) {
+  const folded = withoutDietWords(text);
+  const dayCount = Number(LENGTH.exec(folded)?.[1]);
+  const words = wordsOf(folded.replace(LENGTH, ''));
+  // A lone filler word may be half typed: "to" is on its way to "Tokyo".
+  const telling = words.filter((word) => !FILLER.has(word));
+  return {
+    words: (telling.length > 0 || dayCount ? telling : words).slice(0, MAX_WORDS),
+    ...(dayCount && { minDays: dayCount, maxDays: dayCount }),
+  };
+}
