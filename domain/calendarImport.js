@@ -18,7 +18,8 @@ export const datesToRead = (trip) => ({ from: addDays(trip.startDate, -1), to: a
 export function occurrenceOfPhoneEvent(event, { platform, phoneZone }) {
   const [startMs, endMs] = [event.startDate, event.endDate ?? event.startDate].map((date) => new Date(date).getTime());
   const details = { uid: String(event.id), title: event.title?.trim() ?? '', location: event.location?.trim() ?? '' };
-  const status = event.status === 'canceled' ? 'cancelled' : 'confirmed';
+  // Android spells it with one l, and iOS with two.
+  const status = ['canceled', 'cancelled'].includes(event.status) ? 'cancelled' : 'confirmed';
 
   if (event.allDay) {
     // Android stores UTC midnight to an exclusive end; iOS stores local midnight to 23:59:59.

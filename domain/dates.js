@@ -39,3 +39,11 @@ export const compareTripsOn = (today) => (a, b) => {
   if (aPast !== bPast) return aPast ? 1 : -1;
   return compareText(a.startDate, b.startDate) * (aPast ? -1 : 1) || compareText(a.id, b.id);
 };
+
+export function formatDateRange({ startDate, endDate }, format = formatDate) {
+  const end = format(endDate, 'D MMM YYYY');
+  if (startDate === endDate) return end;
+  const sharesUpTo = (length) => startDate.slice(0, length) === endDate.slice(0, length);
+  if (sharesUpTo(7)) return `${format(startDate, 'D')}–${end}`;
+  return `${format(startDate, sharesUpTo(4) ? 'D MMM' : 'D MMM YYYY')} – ${end}`;
+}

@@ -56,10 +56,10 @@ export function isLikelyDuplicate(a, b) {
   return apartM <= SAME_VENUE_M || (apartM <= SAME_AREA_M && titlesAgree(a.title, b.title));
 }
 
-/** The first day of a trip that the event is on, or null. */
-export function firstSharedDate(event, trip) {
+/** The first day of a trip that the event is on, leaving out those before `today`, or null. */
+export function firstSharedDate(event, trip, today = trip.startDate) {
   const { startDate, endDate } = eventDates(event);
-  const date = startDate > trip.startDate ? startDate : trip.startDate;
+  const date = [startDate, trip.startDate, today].sort().at(-1);
   return date <= endDate && date <= trip.endDate ? date : null;
 }
 

@@ -9,14 +9,14 @@ export { CalendarError };
 
 const MAX_OCCURRENCES = 20_000;
 
-function parseEvents(text) {
+function parseCalendars(text) {
   const source = text.trim().replace(/\r(?!\n)/g, '\n');
   if (!/^BEGIN:VCALENDAR/i.test(source))
     throw new CalendarError('This is not a calendar file: an .ics file starts with BEGIN:VCALENDAR.');
   try {
     const parsed = ICAL.parse(source.replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1'));
     const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
-    return calendars.flatMap((calendar) => new ICAL.Component(calendar).getAllSubcomponents('vevent'));
+    return calendars.map((calendar) => new ICAL.Component(calendar));
   } catch (error) {
     throw new CalendarError(`This calendar file is damaged (${error.message.slice(0, 120)}). Export it again.`);
   }
@@ -29,7 +29,7 @@ const textOf = (event, name) =>
 
 function geoOf(event) {
   const apple = /^geo:([-\d.]+)\\?,([-\d.]+)/.exec(textOf(event, 'x-apple-structured-location'));
-  const [lat, lng] = (event.getFirstProperty('geo')?.jCal[3] ?? apple?.slice(1) ?? []).map(Number);
+  const [lat, lng] = [event.getFirstProperty('geo')?.jCal[3] ?? apple?.slice(1)].flat().map(Number);
   // Some calendars write 0;0 for "no position".
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat || lng) ? { lat, lng } : null;
 }
@@ -93,8 +93,8 @@ function occurrencesOf(event, { from, to, timeZone, walkRule, movedByUid }) {
 }
 
 /**
- * The occurrences in an .ics file that touch the dates `from` to `to`, earliest first, and the events that could
- * not be read, as `{ title, reason }`. Throws a CalendarError when the file as a whole cannot be read.
+ * An .ics file's `name`, its `occurrences` that touch the dates `from` to `to`, earliest first, and its `unreadable`
+ * events, as `{ title, reason }`. Throws a CalendarError when the file as a whole cannot be read.
  *
  * An occurrence has `uid`, `recurrenceId` (null unless it repeats; kept when one repeat is moved), `title`,
  * `location`, `geo`, `description`, `url`, `status` (`confirmed`, `tentative` or `cancelled`), `allDay`, and:
@@ -102,7 +102,10 @@ function occurrencesOf(event, { from, to, timeZone, walkRule, movedByUid }) {
  * - `startsAt` and `endsAt` as instants, or null when the file names no zone: see `momentOfWall`.
  */
 export function readCalendar(text, { from, to, timeZone }) {
-  const events = parseEvents(text);
+  const calendars = parseCalendars(text);
+  // ical.js leaves the escapes in properties that it does not know.
+  const name = textOf(calendars[0], 'x-wr-calname').replace(/\\(.)/g, '$1');
+  const events = calendars.flatMap((calendar) => calendar.getAllSubcomponents('vevent'));
   const movedByUid = new Map();
   for (const event of events.filter((each) => each.hasProperty('recurrence-id'))) {
     const uid = textOf(event, 'uid');
@@ -124,5 +127,5 @@ export function readCalendar(text, { from, to, timeZone }) {
     if (found.size > MAX_OCCURRENCES)
       throw new CalendarError(`This calendar has over ${MAX_OCCURRENCES.toLocaleString('en')} events on these dates.`);
   }
-  return { occurrences: [...found.values()].sort((a, b) => wallToMs(a.start) - wallToMs(b.start)), unreadable };
+  return { name, occurrences: [...found.values()].sort((a, b) => wallToMs(a.start) - wallToMs(b.start)), unreadable };
 }

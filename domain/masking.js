@@ -21,11 +21,14 @@ function isTitledByAddress({ title, address }) {
 /** Whether the stop is at a place that everyone can look up, rather than at somebody's own pin. */
 export const isAtPublicPlace = (stop, places) => Boolean(stop.placeId) && places?.[stop.placeId]?.source !== 'user';
 
+const isNearHome = (stop, home) =>
+  hasLocation(home) && hasLocation(stop) && distanceM(home, stop) <= HOME_MASK_RADIUS_M;
+
 /** Why a stop is masked unless its owner says otherwise, or null. `places` is the trip's places by id. */
 export function maskReason(stop, { home, places } = {}) {
   if (stop.type === 'lodging' || stop.type === 'parking') return stop.type;
   if (stop.calendarEventId) return 'calendar';
-  if (hasLocation(home) && hasLocation(stop) && distanceM(home, stop) <= HOME_MASK_RADIUS_M) return 'home';
+  if (isNearHome(stop, home)) return 'home';
   if (isAtPublicPlace(stop, places)) return null;
   if (stop.placeId) return 'pin';
   if (stop.type === 'other' && (hasLocation(stop) || stop.address)) return 'pin';
@@ -34,5 +37,11 @@ export function maskReason(stop, { home, places } = {}) {
 
 /** `masks` holds the owner's own choices by stop id, which beat the default either way. */
 export const isMasked = (stop, { masks, ...surroundings }) => masks[stop.id] ?? maskReason(stop, surroundings) !== null;
+
+/** Masked only because nobody has said that it is harmless, as a dropped pin or a calendar entry is. */
+export const isMaskedInCase = (stop, { masks, home, places }) =>
+  !(stop.id in masks) &&
+  !isNearHome(stop, home) &&
+  ['calendar', 'pin', 'address'].includes(maskReason(stop, { places }));
 
 export const homeOf = (user) => ({ lat: user.homeLat, lng: user.homeLng });

@@ -37,7 +37,7 @@ test('acceptance 7: a free user’s photo stays local across a restart, and is b
 test('acceptance 12: Explore shows the banner to a free user and not to a Plus user', async ({ account, phone }) => {
   await expect(button(await phone(await account(), '/explore'), /^Ad:/)).toHaveCount(1);
   const page = await phone(await account('Paid', { plus: true }), '/explore');
-  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(button(page, /^Post an event/), 'what follows the banner is drawn').toBeVisible();
   await expect(button(page, /^Ad:/)).toHaveCount(0);
 });
 

@@ -80,13 +80,37 @@ test('a stale edit gets the banner and can be put back, and History restores wha
   await expect(text(page, 'because theirs came later')).toBeVisible();
   await expect(text(page, 'Updated by Maria').first()).toBeVisible();
   await expect(stopRow(page, 'Maria: booked for 8')).toBeVisible();
-  await button(page, 'Use mine').click();
+  await button(page, 'Compare').click();
+  const versions = page.getByRole('dialog');
+  await expect(versions).toContainText(/Tom: booked for 7.*Maria: booked for 8/);
+  await button(versions, 'Use mine').click();
   await expect.poll(() => noteOnServer(maria, trip)).toBe('Tom: booked for 7');
 
   const history = await phone(maria, `/trips/${trip.id}/history`);
   await expect(text(history, 'Tom changed Forno')).toBeVisible();
   await button(history, 'Restore this text').first().click();
   await expect(stopRow(page, 'Maria: booked for 8')).toBeVisible();
+});
+
+test('History brings back a stop that someone removed, with its note', async ({ account, phone }) => {
+  const { maria, tom, trip, stop } = await sharedTrip(account);
+  await tom.delete(`/stops/${stop.id}`);
+  const page = await phone(maria, `/trips/${trip.id}/history`);
+  await button(page, 'Bring back').click();
+  await expect(button(page, 'Bring back')).toHaveCount(0);
+  expect(await noteOnServer(maria, trip)).toBe('Ask about the fryer');
+});
+
+test('a note written as private stays so, though someone shared the old one meanwhile', async ({ account, phone }) => {
+  const { maria, tom, trip, stop } = await sharedTrip(account);
+  const page = await phone(tom, `/trips/${trip.id}`);
+  await goOffline(page);
+  await maria.patch(`/stops/${stop.id}`, { notePrivate: false });
+  await writeNote(page, 'Forno', 'Door code 4411');
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await maria.get(`/trips/${trip.id}`)).stops[0])
+    .toMatchObject({ note: 'Door code 4411', notePrivate: true });
 });
 
 test('demoted while offline: the edit is rolled back and its author is told', async ({ account, phone }) => {

@@ -11,6 +11,23 @@ test('an error goes once another field has put it right', async ({ phone, accoun
   await expect(text(page, 'The first day is required.')).toBeVisible();
 });
 
+test('a form goes to its first error', async ({ phone, account }) => {
+  const page = await phone(await account(), '/trip-editor', { viewport: { width: 320, height: 480 } });
+  await field(page, /^Note/).fill('Bring bread');
+  await expect(field(page, 'Destination')).not.toBeInViewport();
+  await button(page, 'Create trip').click();
+  await expect(field(page, 'Destination')).toBeInViewport();
+});
+
+test('a destination that was typed and not picked is asked about', async ({ phone, account }) => {
+  const owner = await account();
+  const page = await phone(owner, '/trip-editor?startDate=2030-06-01');
+  await field(page, 'Destination').fill('barcelna');
+  await button(page, 'Create trip').click();
+  await button(page, 'Yes, Barcelona').click();
+  await expect.poll(async () => (await owner.get('/trips')).items).toMatchObject([{ title: 'Barcelona, 1 day' }]);
+});
+
 test('a suggested title follows new dates, and a written one stays', async ({ phone, account }) => {
   const owner = await account();
   for (const [title, after] of [

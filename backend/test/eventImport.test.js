@@ -62,6 +62,29 @@ test('each repeat is an event, and one that is dropped is cancelled', async (t) 
   );
 });
 
+test('a series that moves by an hour is changed, not cancelled and announced again', async (t) => {
+  const api = await startApi(t);
+  const at = (time) => ['UID:club', 'SUMMARY:Club', `DTSTART:20300601T${time}`, 'RRULE:FREQ=WEEKLY;COUNT=3', IN_ROME];
+  await load(api, at('180000'));
+  assert.deepEqual(counts(await load(api, at('190000'))), [0, 3, 0, 0]);
+});
+
+test('an event keeps its pin while its venue reads the same, and is called off when it moves somewhere unknown', async (t) => {
+  const api = await startApi(t);
+  const fair = (...lines) => ['UID:fair', 'SUMMARY:Fair', 'DTSTART:20300602T180000', ...lines];
+  await load(api, fair('LOCATION:Sala Qwrtz', IN_ROME));
+  assert.deepEqual(counts(await load(api, fair('LOCATION:Sala Qwrtz', 'GEO:41'))), [0, 0, 0, 1]);
+  const moved = await load(api, fair('LOCATION:Sala Zzyxq'));
+  assert.deepEqual([counts(moved), moved.skipped.length], [[0, 0, 1, 0], 1]);
+});
+
+test('a description in HTML is stored as text', async (t) => {
+  const api = await startApi(t);
+  const description = 'DESCRIPTION:<b>Bread</b> &amp\\; cake<br>Free';
+  await load(api, ['UID:fair', 'SUMMARY:Fair', 'DTSTART:20300602T180000', IN_ROME, description]);
+  assert.equal((await (await api.user()).get('/events')).items[0].description, 'Bread & cake\nFree');
+});
+
 test('the command finds venues by address, lists what it could not place, and refuses other files', async (t) => {
   const api = await startApi(t, { startsAt: toInstant(Date.now()) });
   await seedStarterRegion(api.server);

@@ -76,7 +76,9 @@ export const point = z
 
 export const webLink = z
   .url({ protocol: /^https?$/, ...refusal('link') })
-  .max(500, refusal('tooLong', { label: 'link', max: 500 }));
+  .max(500, refusal('tooLong', { label: 'link', max: 500 }))
+  // https://trusted.org@elsewhere.net reads as one site and opens another.
+  .refine((link) => !/^\w+:[/\\]*[^/?#]*@/.test(link), refusal('link'));
 
 export const searchText = boundedText(z.string().trim(), 'The search', 200);
 

@@ -37,5 +37,6 @@ test('a stop takes the first day that the trip and the event share, and a time o
     ['2030-06-02', '2030-06-04'].map((date) => stopFieldsFromEvent(fair, date).time),
     ['18:00', null],
   );
+  assert.equal(firstSharedDate(fair, { startDate: '2030-06-01', endDate: '2030-06-09' }, '2030-06-03'), '2030-06-03');
   assert.deepEqual(tripDatesFor(fair, '2030-06-03'), { startDate: '2030-06-03', endDate: '2030-06-04' });
 });

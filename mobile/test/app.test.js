@@ -1,7 +1,7 @@
 // The whole app on its native code path, started with no signal.
 import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { deviceDate } from '../../domain/dates.js';
 import { summarizeTrip } from '../../domain/tripSummary.js';
 import { App } from '../App';
@@ -94,17 +94,19 @@ afterEach(async () => {
   await storage.clear();
 });
 
+const TAB = Platform.select({ ios: 'button', android: 'tab' });
+
 test('a cached trip, its map and every tab open with no signal', async () => {
   await start();
   fireEvent.press(await screen.findByText('Helsinki weekend'));
   expect(await screen.findAllByText('Harbour bakery')).not.toHaveLength(0);
-  await press('tab', 'Map');
+  await press(TAB, 'Map');
   expect(screen.UNSAFE_getByType('WebView')).toBeTruthy();
   expect(navigationRef.getCurrentOptions().fullScreenGestureEnabled).toBe(false);
   await press('button', 'Back');
 
   for (const name of ['Explore', 'Alerts', 'Profile']) {
-    await press('tab', name);
+    await press(TAB, name);
     expect(await screen.findByRole('heading', { name })).toBeTruthy();
   }
 });

@@ -20,8 +20,6 @@ function cityCalled(name) {
   return city;
 }
 
-const calendarNameIn = (text) => /^X-WR-CALNAME[^:\n]*:(.+)$/im.exec(text)?.[1].replace(/\\(.)/g, '$1').trim();
-
 /** A line for each event. Its repeats are counted, not listed. */
 function describeSkipped(skipped) {
   const events = new Map();
@@ -48,7 +46,8 @@ export default {
 
     const text = await readCalendarFile(typedPath(file));
     const options = {
-      sourceName: source || calendarNameIn(text) || path.parse(file).name,
+      sourceName: source,
+      fileName: path.parse(file).name,
       near: city && cityCalled(city),
     };
     const { added, updated, cancelled, unchanged, skipped } = await importCalendar(server, text, options).catch(

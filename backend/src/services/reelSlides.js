@@ -12,8 +12,14 @@ const ACCENT = '#AED581';
 
 const fontfile = createRequire(import.meta.url).resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf');
 
+// The font has no emoji, and would draw a box for each.
+const EMOJI = /\p{Emoji_Presentation}\u200D?|\p{Extended_Pictographic}\uFE0F\u200D?|\uFE0F/gu;
+
 const toMarkup = (text) =>
-  text.replace(/[\p{Cc}\uFFFE\uFFFF]+/gu, ' ').replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+  text
+    .replace(EMOJI, '')
+    .replace(/[\p{Cc}\uFFFE\uFFFF]+/gu, ' ')
+    .replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 /** Draws `{ text, size, color }` lines, in smaller type until they fit the height. */
 async function drawText(sharp, lines, maxHeight) {

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { coarsePosition } from '../../../domain/alerts.js';
 import { levelsFrom, NO_FILTERS, wantsEvents, wantsTrucks } from '../../../domain/explore.js';
 import { pointText } from '../../../domain/geo.js';
 import { LIMITS } from '../../../domain/limits.js';
@@ -12,8 +13,7 @@ const KEEP_AS = 'explore-results';
 const NOTHING = { items: [], next: null };
 
 /** The point that the server is told. The user's own position is rounded to about 1 km. */
-export const searchPoint = ({ kind, lat, lng }) =>
-  kind === 'here' ? { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) } : { lat, lng };
+export const searchPoint = ({ kind, lat, lng }) => (kind === 'here' ? coarsePosition({ lat, lng }) : { lat, lng });
 
 async function search(area, filters, signal) {
   const around = { near: pointText(searchPoint(area)), radiusKm: area.radiusKm, limit: LIMITS.pageSize };
@@ -57,6 +57,12 @@ export function useExploreResults(area, filters) {
   if (fresh && fresh !== latest) setLatest(fresh);
   return { ...query, data: fresh ?? widest(latest ?? query.data), isCurrent: Boolean(fresh) };
 }
+
+export const refreshResults = () =>
+  queryClient.refetchQueries(
+    { queryKey: ['explore', 'results'], type: 'active', stale: true },
+    { cancelRefetch: false },
+  );
 
 export const useLastResults = () =>
   widest(useKeptQuery({ keepAs: KEEP_AS, queryKey: ['explore', 'last'], enabled: false }).data);

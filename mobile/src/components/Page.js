@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { memo } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { leaveScreen } from '../navigation/actions';
 import { COLUMN_WIDTH, NARROW_BELOW, space, TAB_BAR_CLEARANCE, themedStyles } from '../theme';
 import { RoundButton } from './Button';
+import { FormScroller } from './FormScroller';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -65,13 +66,13 @@ export function Page({ title, kicker, actions, tab, scroll = true, wide, footer,
     >
       <Heading title={title} kicker={kicker} actions={actions} tab={tab} wide={wide} />
       {scroll ? (
-        <ScrollView
+        <FormScroller
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, column, { paddingBottom: footer ? space.md : clearance }]}
         >
           {children}
-        </ScrollView>
+        </FormScroller>
       ) : (
         <View style={[styles.fill, column]}>{children}</View>
       )}

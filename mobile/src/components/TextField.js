@@ -5,13 +5,14 @@ import { TextInput, View } from 'react-native';
 import { t } from '../i18n';
 import { MAX_TEXT_SCALE, radius, space, TARGET, themedStyles, useTheme } from '../theme';
 import { RoundButton } from './Button';
+import { useRevealWhen } from './FormScroller';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
 /** A control with its label above, and its error or hint below. */
 export const Labelled = ({ label, error, hint, style, children }) => (
-  <Stack style={[{ gap: 6 }, style]}>
+  <Stack ref={useRevealWhen(Boolean(error))} style={[{ gap: 6 }, style]}>
     {label ? <Text variant="label">{label}</Text> : null}
     {children}
     {error ? (

@@ -1,4 +1,4 @@
-import { formatDate } from '../../../domain/dates.js';
+import { formatDate, formatDateRange } from '../../../domain/dates.js';
 import { t } from '.';
 import { remembered } from './remembered';
 
@@ -8,12 +8,7 @@ export const shortDay = (date) => dateText(date, 'ddd, D MMM');
 
 export const fullDate = (date) => dateText(date, 'D MMM YYYY');
 
-export function dateRangeText({ startDate, endDate }) {
-  if (startDate === endDate) return fullDate(startDate);
-  const sharesUpTo = (length) => startDate.slice(0, length) === endDate.slice(0, length);
-  if (sharesUpTo(7)) return `${dateText(startDate, 'D')}–${fullDate(endDate)}`;
-  return `${sharesUpTo(4) ? dateText(startDate, 'D MMM') : fullDate(startDate)} – ${fullDate(endDate)}`;
-}
+export const dateRangeText = (range) => formatDateRange(range, dateText);
 
 export const kilometresText = (metres) =>
   t('common.kilometres', { value: (metres / 1000).toFixed(metres < 100_000 ? 1 : 0) });

@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import { convert } from 'html-to-text';
 import { addDays, toInstant } from '../../../../domain/dates.js';
 import { EVENT_LIMITS, timingProblem } from '../../../../domain/events.js';
 import { readCalendar } from '../../../../domain/ics.js';
@@ -19,18 +20,37 @@ function bySeries(occurrences) {
   for (const occurrence of occurrences) {
     const prefix = keyPrefixOf(occurrence.uid);
     const keyed = series.get(prefix) ?? series.set(prefix, new Map()).get(prefix);
-    const key = prefix + (occurrence.recurrenceId ?? '');
+    // A repeat is known by its date, so a series that moves by an hour keeps its events.
+    const key = prefix + (occurrence.recurrenceId?.slice(0, 10) ?? '');
     keyed.set(keyed.has(key) ? `${key} ${occurrence.start}` : key, occurrence);
   }
   return series;
 }
 
+// Google Calendar writes descriptions as HTML.
+const plainText = (text) =>
+  /<(br|p|div|b|i|u|a|ul|ol|span)\b[^>]*>/i.test(text)
+    ? convert(text, {
+        wordwrap: false,
+        preserveNewlines: true,
+        limits: { maxDepth: 50 },
+        selectors: [{ selector: 'a', options: { hideLinkHrefIfSameAsText: true } }],
+      })
+    : text;
+
+function venueIn(location) {
+  const [venueName, ...address] = location.split(/\s*[,\n]\s*/);
+  return { venueName: clip(venueName, EVENT_LIMITS.venueName), address: clip(address.join(', '), LIMITS.address) };
+}
+
+const holdsAll = (stored, fields) => Object.entries(fields).every(([name, value]) => stored[name] === value);
+
 /** `{ fields }` to store, the `{ reason }` that it cannot be, or neither when it is over. */
-async function readOccurrence(occurrence, { locate, sourceName, nowMs }) {
+async function readOccurrence(occurrence, stored, { locate, sourceName, nowMs }) {
   const { title, location, geo, description, url, allDay, start, end, startsAt, endsAt } = occurrence;
   if (!title) return { reason: 'It has no title.' };
   if (!geo && !location) return { reason: 'It has no location.' };
-  const point = geo ?? (await locate(location));
+  const point = geo ?? (await locate(location)) ?? (stored && holdsAll(stored, venueIn(location)) && stored);
   if (!point) return { reason: `"${location}" was not found, or could be several places.` };
 
   const placed = placeAndTime({ lat: point.lat, lng: point.lng, startsAt: startsAt ?? start, endsAt: endsAt ?? end });
@@ -38,15 +58,13 @@ async function readOccurrence(occurrence, { locate, sourceName, nowMs }) {
   const reason = timingProblem(placed, nowMs);
   if (reason) return { reason };
 
-  const [venueName, ...address] = location.split(/\s*[,\n]\s*/);
   return {
     fields: {
       ...placed,
       title: clip(title, EVENT_LIMITS.title),
-      description: clip(description, EVENT_LIMITS.description),
+      description: clip(plainText(description), EVENT_LIMITS.description),
       link: webLink.safeParse(url).data ?? null,
-      venueName: clip(venueName, EVENT_LIMITS.venueName),
-      address: clip(address.join(', '), LIMITS.address),
+      ...venueIn(location),
       allDay,
       source: 'calendar',
       sourceName,
@@ -60,18 +78,19 @@ async function importOne({ db }, { importKey, occurrence, stored }, reading) {
   const change = (changes) =>
     db.transaction().execute(async (trx) => changeEvent(trx, await lockEvent(trx, stored.id), changes, at));
 
-  if (!occurrence || occurrence.status === 'cancelled') {
-    if (!stored || stored.cancelledAt || stored.endsAt < at) return {};
+  const isOn = occurrence && occurrence.status !== 'cancelled';
+  const { fields, reason } = isOn ? await readOccurrence(occurrence, stored, reading) : {};
+  if (!fields) {
+    if (!stored || stored.cancelledAt || stored.endsAt < at) return { reason };
+    // An event that has moved to somewhere unknown must not go on sending people to its old venue.
     await change({ cancelledAt: at });
-    return { outcome: 'cancelled' };
+    return { outcome: 'cancelled', reason };
   }
-  const { fields, reason } = await readOccurrence(occurrence, reading);
-  if (!fields) return { reason };
   if (!stored) {
     await db.transaction().execute((trx) => addEvent(trx, { ...fields, id: randomUUID(), importKey }, at));
     return { outcome: 'added' };
   }
-  if (Object.entries(fields).every(([name, value]) => stored[name] === value)) return { outcome: 'unchanged' };
+  if (holdsAll(stored, fields)) return { outcome: 'unchanged' };
   await change(fields);
   return { outcome: 'updated' };
 }
@@ -80,11 +99,12 @@ async function importOne({ db }, { importKey, occurrence, stored }, reading) {
  * Loads the coming year of an .ics file, updating earlier imports by UID. Gives the counts, and what was
  * `skipped` as `{ title, start?, reason }`. Throws a CalendarError when the file cannot be read at all.
  */
-export async function importCalendar(server, text, { sourceName, near }) {
+export async function importCalendar(server, text, { sourceName: givenName, fileName, near }) {
   const nowMs = server.now();
   const today = toInstant(nowMs).slice(0, 10);
   const range = { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD), timeZone: 'UTC' };
-  const { occurrences, unreadable } = readCalendar(text, range);
+  const { name, occurrences, unreadable } = readCalendar(text, range);
+  const sourceName = givenName || name || fileName;
 
   const located = new Map();
   const locate = (location) =>

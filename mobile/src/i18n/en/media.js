@@ -68,6 +68,8 @@ export default {
     credit: '© OpenStreetMap contributors',
     masked_one: '{{count}} private stop, such as lodging, is left off the map.',
     masked_other: '{{count}} private stops, such as lodging, are left off the map.',
+    ownStops: 'Show dropped pins and calendar stops',
+    ownStopsHint: 'Lodging, parking and your home stay off.',
     choose: 'Choose up to {{count}} photos',
     save: 'Save to photos',
     download: 'Download poster',

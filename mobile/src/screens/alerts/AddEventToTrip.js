@@ -4,21 +4,25 @@ import Check from 'lucide-react-native/icons/check';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { deviceDate } from '../../../../domain/dates.js';
 import { firstSharedDate, stopFieldsFromEvent, tripDatesFor } from '../../../../domain/events.js';
 import { can } from '../../../../domain/permissions.js';
+import { dateOfWall, wallAt } from '../../../../domain/wallClock.js';
 import { Button, ListRow, Sheet, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { dateRangeText, shortDay } from '../../i18n/format';
 import { openTrip } from '../../navigation/actions';
 import { readTrip, tripActions, useTripCards } from '../../sync';
 
+const todayAt = ({ timeZone }) => dateOfWall(wallAt(Date.now(), timeZone));
+
+const dateIn = (trip, event) => firstSharedDate(event, trip, todayAt(event));
+
 const holds = (tripId, event) => readTrip(tripId)?.stops.some((stop) => stop.eventId === event.id);
 
 async function addToItsDay(tripId, event) {
   if (!readTrip(tripId)) await tripActions.refreshTrip(tripId);
   const trip = readTrip(tripId);
-  const date = firstSharedDate(event, trip);
+  const date = dateIn(trip, event);
   const dayIndex = trip.days.findIndex((day) => day.date === date);
   await tripActions.addStop(tripId, { ...stopFieldsFromEvent(event, date), dayId: trip.days[dayIndex].id });
   toast(t('trips.addStop.added', { title: event.title, number: dayIndex + 1 }), {
@@ -31,9 +35,9 @@ async function addToItsDay(tripId, event) {
 export function AddEventToTrip({ event }) {
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
-  const trips = (useTripCards().data ?? []).filter((trip) => can(trip.role, 'edit') && firstSharedDate(event, trip));
+  const trips = (useTripCards().data ?? []).filter((trip) => can(trip.role, 'edit') && dateIn(trip, event));
   const add = useMutation({ mutationFn: (tripId) => addToItsDay(tripId, event), onError: toastError });
-  const dates = tripDatesFor(event, deviceDate(new Date()));
+  const dates = tripDatesFor(event, todayAt(event));
 
   function startTrip() {
     setChoosing(false);
@@ -68,7 +72,7 @@ export function AddEventToTrip({ event }) {
               detail={
                 holds(trip.id, event)
                   ? t('alerts.event.inTrip')
-                  : `${trip.destinationCity} · ${shortDay(firstSharedDate(event, trip))}`
+                  : `${trip.destinationCity} · ${shortDay(dateIn(trip, event))}`
               }
               onPress={() => choose(trip.id)}
             />

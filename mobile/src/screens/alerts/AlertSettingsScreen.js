@@ -1,32 +1,14 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import { Linking } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
 import { api } from '../../api/client';
-import { Button, Card, Notice, Page, stopIcon, SwitchRow, Text, toastError } from '../../components';
+import { Card, Page, stopIcon, SwitchRow, Text, toastError } from '../../components';
 import { t } from '../../i18n';
-import { askToNotify, mayNotify } from '../../services/notifier';
 import { setUser, useUser } from '../../store/session';
 import { FollowedCities } from './FollowedCities';
 import { HomeArea } from './HomeArea';
+import { PermissionNotice } from './PermissionNotice';
 import { QuietHours } from './QuietHours';
 
 const TOGGLES = { alertEvents: 'event', alertFoodTrucks: 'food_truck', alertNewSpots: 'restaurant' };
-
-function PermissionNotice() {
-  const { data: allowed, refetch } = useQuery({ queryKey: ['may-notify'], queryFn: mayNotify, staleTime: 0 });
-
-  async function allow() {
-    // Once refused, the system asks no more. A browser has no settings page to open.
-    if (!(await askToNotify())) await Linking.openSettings?.();
-    await refetch();
-  }
-
-  return (
-    <Notice icon={BellOff} message={allowed === false && t('alerts.settings.notificationsOff')}>
-      <Button small kind="card" title={t('alerts.settings.allow')} onPress={() => allow().catch(toastError)} />
-    </Notice>
-  );
-}
 
 export default function AlertSettingsScreen() {
   const stored = useUser();

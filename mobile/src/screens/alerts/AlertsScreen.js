@@ -7,7 +7,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useEffect } from 'react';
 import { FlatList } from 'react-native';
 import { addDays, deviceDate } from '../../../../domain/dates.js';
-import { markAlertsRead, refreshAlerts, useAlertCounts, useAlertHistory } from '../../api/alerts';
+import { markAlertsRead, refreshAlerts, useAlertCounts, useAlertHistory, useWishlist } from '../../api/alerts';
 import {
   Badge,
   Card,
@@ -31,6 +31,7 @@ import { space } from '../../theme';
 import { alertDetail, alertReason, subjectScreen } from './alertText';
 import { StatusBadge } from './EventCard';
 import { FollowedCities } from './FollowedCities';
+import { PermissionNotice } from './PermissionNotice';
 
 const CITIES_SHOWN = 3;
 const MARKERS = { event: 'event', food_truck: 'food_truck', new_spot: 'restaurant' };
@@ -72,6 +73,7 @@ export default function AlertsScreen({ navigation }) {
   const client = useQueryClient();
   const history = useAlertHistory();
   const { unread, waiting } = useAlertCounts();
+  const followsCity = useWishlist().data?.length > 0;
   const paddingBottom = useBottomClearance({ tab: true });
   useFocusEffect(useCallback(() => refreshAlerts(client), [client]));
   // During quiet hours, or when an event changes, the count is the only sign of news.
@@ -124,6 +126,7 @@ export default function AlertsScreen({ navigation }) {
           <Stack gap="sm">
             <Notice icon={WifiOff} message={history.data && history.error && t('alerts.kept')} />
             <FollowedCities first={CITIES_SHOWN} />
+            {followsCity && <PermissionNotice />}
             <Notice message={waiting > 0 && t('alerts.waiting', { count: waiting })} />
           </Stack>
         }

@@ -30,6 +30,9 @@ import { timesText, zoneText } from './alertText';
 import { FollowCityButton } from './FollowCityButton';
 import { useEventOrCopy } from './useEventOrCopy';
 
+// The page's heading is cut at two lines.
+const FITS_HEADING = 32;
+
 const sourceText = (event) =>
   event.source === 'community'
     ? t('common.gluten.source.community')
@@ -88,6 +91,7 @@ export default function EventScreen({ route, navigation }) {
         <Notice tone="warning" message={t('alerts.event.changed', { date: fullDate(deviceDate(event.changedAt)) })} />
       ) : null}
       <Card>
+        {event.title.length > FITS_HEADING && <Text variant="strong">{event.title}</Text>}
         <ListRow icon={Clock} title={timesText(event)} detail={zoneText(event)} />
         <ListRow
           icon={Users}

@@ -14,6 +14,7 @@ export function timesText({ localStart, localEnd, allDay }) {
   const [first, last] = [dayText(startDate), dayText(endDate)];
   if (allDay) return startDate === endDate ? first : `${first} – ${last}`;
   const [from, to] = [timeOfWall(localStart), timeOfWall(localEnd)];
+  if (localStart === localEnd) return `${first}, ${from}`;
   return startDate === endDate ? `${first}, ${from}–${to}` : `${first}, ${from} – ${last}, ${to}`;
 }
 

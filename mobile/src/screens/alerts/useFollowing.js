@@ -4,6 +4,7 @@ import { api } from '../../api/client';
 import { toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { askToNotify } from '../../services/notifier';
+import { MAY_NOTIFY } from './PermissionNotice';
 
 /** The wishlist, with `toggle.mutate(cityId)` to follow or unfollow. */
 export function useFollowing() {
@@ -25,7 +26,8 @@ export function useFollowing() {
     async mutationFn(cityId) {
       if (entryOf(cityId)) return unfollow(entryOf(cityId));
       // The first city is when the reason to allow notifications is plain. Following does not wait for the answer.
-      if (!wishlist.data?.length) askToNotify().catch(console.warn);
+      if (!wishlist.data?.length)
+        askToNotify().then((allowed) => client.setQueryData(MAY_NOTIFY, allowed), console.warn);
       return api.post('/wishlist', { cityId });
     },
     onSuccess: refresh,

@@ -1,24 +1,23 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { narrowResults, NO_FILTERS } from '../../../../domain/explore.js';
 import { serverNow } from '../../api/client';
-import { useExploreResults, useLastResults } from '../../api/explore';
+import { refreshResults, useExploreResults, useLastResults } from '../../api/explore';
 import { Button, Notice, Page, RoundButton, Stack, useBottomClearance } from '../../components';
 import { t } from '../../i18n';
 import { useOffline } from '../../store/connection';
-import { space } from '../../theme';
+import { NARROW_BELOW, space } from '../../theme';
 import { AreaSearch } from './AreaSearch';
 import { Filters } from './Filters';
 import { ResultList } from './ResultList';
 import { ResultMap } from './ResultMap';
 import { mapArea, useLikelyArea, useSearchArea } from './useSearchArea';
-
-const NARROW_BELOW = 360;
 
 const areaName = (area) => t(`explore.area.${area.kind}`, { name: area.name });
 
@@ -59,6 +58,11 @@ export default function ExploreScreen({ navigation }) {
 
   const query = useExploreResults(area, filters);
   const { data } = query;
+  useFocusEffect(
+    useCallback(() => {
+      refreshResults();
+    }, []),
+  );
   const found = useMemo(() => data && narrowResults(data, filters, serverNow()), [data, filters]);
   const showsMap = wantsMap && Boolean(found);
   const filterPills = found && <Filters filters={filters} onChange={setFilters} />;

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import Compass from 'lucide-react-native/icons/compass';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { searchPoint } from '../../api/explore';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { refreshResults, searchPoint } from '../../api/explore';
 import { useHiddenContributors } from '../../api/moderation';
 import {
   Button,
@@ -98,10 +99,12 @@ export function ResultList({ bottom, header, ...results }) {
   const navigation = useNavigation();
   const hidesSomeone = useHiddenContributors().data?.length > 0;
   const area = results.query.data?.area;
+  const pull = useMutation({ mutationFn: () => refreshResults() });
   return (
     <ScrollView
       key={area?.fitKey}
       tabIndex={0}
+      refreshControl={<RefreshControl refreshing={pull.isPending} onRefresh={pull.mutate} />}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
     >

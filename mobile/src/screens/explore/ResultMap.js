@@ -46,7 +46,7 @@ export function ResultMap({ area, found, isCurrent, bottom, onSearch }) {
         pins={pins}
         center={{ lat: area.lat, lng: area.lng, zoom: 12 }}
         fitKey={area.fitKey}
-        insets={{ bottom: bottom + CREDIT_HEIGHT, credit: bottom - space.sm }}
+        insets={{ bottom: bottom + CREDIT_HEIGHT }}
         selectedId={selectedId}
         onPinPress={setSelectedId}
         onMapPress={() => setSelectedId(null)}

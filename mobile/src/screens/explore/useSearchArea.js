@@ -1,7 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../../../../domain/explore.js';
-import { hasLocation, pointText } from '../../../../domain/geo.js';
+import { distanceM, hasLocation, pointText } from '../../../../domain/geo.js';
 import { currentPosition } from '../../services/location';
 import { useUser } from '../../store/session';
 import { useCachedTrip, useTripCards } from '../../sync';
@@ -32,17 +34,28 @@ export function useLikelyArea() {
   return hasLocation(home) ? areaAround('home', home) : null;
 }
 
-/** The area that the user chose. It starts at their position if they have allowed that, and never asks by itself. */
+const SAME_AREA_M = 250;
+
+const followedTo = (position) => (area) =>
+  !area || (area.kind === 'here' && distanceM(area, position) > SAME_AREA_M) ? areaAround('here', position) : area;
+
+/** The area that the user chose, or else their position, which is read again on each return. It never asks by itself. */
 export function useSearchArea() {
   const [area, setArea] = useState(null);
   const [isLocating, setLocating] = useState(true);
 
-  useEffect(() => {
-    currentPosition().then((position) => {
-      if (position) setArea((chosen) => chosen ?? areaAround('here', position));
-      setLocating(false);
-    });
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      async function follow() {
+        const position = await currentPosition();
+        if (position) setArea(followedTo(position));
+        setLocating(false);
+      }
+      follow();
+      const waking = AppState.addEventListener('change', (state) => state === 'active' && follow());
+      return () => waking.remove();
+    }, []),
+  );
 
   /** Resolves to whether a position was found. */
   async function locate() {

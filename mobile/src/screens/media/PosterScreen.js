@@ -1,11 +1,11 @@
 import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { hasLocation } from '../../../../domain/geo.js';
 import { PHOTO_LIMITS } from '../../../../domain/photos.js';
 import { photoQuery } from '../../api/media';
-import { Button, Card, Notice, Page, Text, toast, toastError } from '../../components';
+import { Button, Card, Notice, Page, SwitchRow, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
 import { shareFile } from '../../services/shareFile';
@@ -29,7 +29,8 @@ const REGION_ZOOM = 7;
 function PosterMaker({ trip }) {
   const poster = useRef(null);
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * space.md);
-  const { shown, isChecking } = useShownStops(trip);
+  const [withDoubtful, setWithDoubtful] = useState(false);
+  const { shown, hasDoubtful, isChecking } = useShownStops(trip, { withDoubtful });
   const photos = photosAt(shown, useTripPhotos(trip));
   const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perPoster);
   const images = useQueries({ queries: chosen.map((photo) => photoQuery(photo, 'small')) });
@@ -91,6 +92,14 @@ function PosterMaker({ trip }) {
         </ForExport>
       </View>
       <Notice message={maskedCount > 0 && t('media.poster.masked', { count: maskedCount })} />
+      {hasDoubtful && (
+        <SwitchRow
+          title={t('media.poster.ownStops')}
+          detail={t('media.poster.ownStopsHint')}
+          value={withDoubtful}
+          onChange={setWithDoubtful}
+        />
+      )}
       {photos.length > 0 && (
         <Card>
           <Text variant="heading">{t('media.poster.choose', { count: PHOTO_LIMITS.perPoster })}</Text>

@@ -1,12 +1,15 @@
-import { homeOf, isMasked } from '../../../../domain/masking.js';
+import { homeOf, isMasked, isMaskedInCase } from '../../../../domain/masking.js';
 import { stopsByDay } from '../../../../domain/ordering.js';
 import { api } from '../../api/client';
 import { useKeptQuery } from '../../api/useKeptQuery';
 import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 
-/** The stops that publishing would show, in order. Only the owner can read their own choices of what to mask. */
-export function useShownStops(trip) {
+/**
+ * The stops that publishing would show, in order, and `withDoubtful` those too that it masks only in case.
+ * Only the owner can read their own choices of what to mask.
+ */
+export function useShownStops(trip, { withDoubtful } = {}) {
   const home = homeOf(useUser() ?? {});
   const { data: masks = {}, isFetching } = useKeptQuery({
     keepAs: `masks:${trip.id}`,
@@ -16,10 +19,11 @@ export function useShownStops(trip) {
     staleTime: 0,
   });
   const offline = useOffline();
+  const masking = { masks, home, places: trip.places };
+  const stops = [...stopsByDay(trip.days, trip.stops).values()].flat();
   return {
-    shown: [...stopsByDay(trip.days, trip.stops).values()]
-      .flat()
-      .filter((stop) => !isMasked(stop, { masks, home, places: trip.places })),
+    shown: stops.filter((stop) => !isMasked(stop, masking) || (withDoubtful && isMaskedInCase(stop, masking))),
+    hasDoubtful: stops.some((stop) => isMaskedInCase(stop, masking)),
     isChecking: isFetching && !offline,
   };
 }

@@ -15,7 +15,8 @@ export function ForExport({ ref, width, children }) {
       </View>
       {!isSharp && (
         <View aria-hidden style={styles.outOfSight}>
-          <View ref={ref} style={{ width: width * scale, height: height * scale }}>
+          {/* The measured height is rounded, and half a pixel too much would leave a white line. */}
+          <View ref={ref} style={{ width: width * scale, height: Math.floor((height - 0.5) * scale) }}>
             <View style={{ width, transform: [{ scale }], transformOrigin: 'top left' }}>{children}</View>
           </View>
         </View>
