@@ -51,7 +51,7 @@ test('a stop at a closed hour is flagged, and its check stays with it through Sw
   const owner = await account('Ada');
   const trip = await createTrip(owner);
   const stop = await planLunch(owner, trip, '05:00');
-  await owner.patch(`/stops/${stop.id}`, { note: 'Own fryer', notePrivate: false, visited: true });
+  await owner.patch(`/stops/${stop.id}`, { note: 'Own fryer', notePrivate: false });
   const stopNow = async () => (await owner.get(`/trips/${trip.id}`)).stops[0];
   const page = await phone(owner, `/trips/${trip.id}`);
   await expect(text(page, 'Listed as closed at 05:00')).toBeVisible();
@@ -61,6 +61,7 @@ test('a stop at a closed hour is flagged, and its check stays with it through Sw
   await page.getByRole('switch', { name: 'Checked with the venue' }).click();
   await expect(text(page, /^By Ada on/)).toBeVisible();
   await expect.poll(stopNow).toMatchObject({ checkedBy: owner.id });
+  await owner.patch(`/stops/${stop.id}`, { visited: true });
 
   await button(page, /^Swap for/)
     .first()

@@ -264,6 +264,7 @@ test('dates and times read the same in every time zone', async ({ phone, account
   await field(kolkata, 'First day').fill('2027-10-30');
   await calendarDay(kolkata, '2027-10-30').click();
   await button(kolkata, 'Create trip').click();
+  await button(kolkata, 'Yes, Bangkok').click();
   await expect.poll(async () => (await owner.get('/trips')).items[0]?.startDate).toBe('2027-10-30');
 
   const trip = await owner.get(`/trips/${(await owner.get('/trips')).items[0].id}`);
@@ -283,6 +284,7 @@ test('an evening in Chicago can still start a trip that day', async ({ phone, ac
   await calendarDay(page, '2030-06-15').click();
   await calendarDay(page, '2030-06-16').click();
   await button(page, 'Create trip').click();
+  await button(page, 'No, keep what I typed').click();
   await expect
     .poll(async () => (await owner.get('/trips')).items[0])
     .toMatchObject({ startDate: '2030-06-15', endDate: '2030-06-16', cityId: null });
