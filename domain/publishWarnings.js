@@ -1,11 +1,10 @@
-import { datesOf } from './dates.js';
+import { datesOf, formatDate } from './dates.js';
 import { distanceM, hasLocation } from './geo.js';
 import { foldText } from './text.js';
 
 const EMAIL = /[^\s@]{1,64}@[^\s@]{1,255}\.\p{L}{2,}/u;
 const DIGIT_RUN = /\+?\(?\d[\d\s().-]{5,24}\d/g;
 const DATE_OR_HOURS = /\d{4}-\d\d-\d\d|\b\d\d?\.\d\d?\.\d{4}\b|\b\d\d?\.\d\d\s?-\s?\d\d?\.\d\d\b/g;
-const MONTH_NAME = new Intl.DateTimeFormat('en', { month: 'long', timeZone: 'UTC' });
 const PHONE_DIGITS = 7;
 const SHORTEST_NAME_PART = 3;
 const SAME_SPOT_M = 30;
@@ -32,7 +31,7 @@ function namePatterns(name) {
 /** The ways that a date is commonly written, folded. */
 function datePatterns(date) {
   const [year, month, day] = date.split('-');
-  const name = MONTH_NAME.format(new Date(date)).toLowerCase();
+  const name = formatDate(date, 'MMMM').toLowerCase();
   const days = [day, ...['', 'st', 'nd', 'rd', 'th'].map((ending) => Number(day) + ending)];
   const worded = [name, name.slice(0, 3)].flatMap((word) =>
     days.flatMap((d) => [`${d} ${word}`, `${d} of ${word}`, `${word} ${d}`]),

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { prepared, preparedOne, slotsFor } from '../db/prepared.js';
 
 const insertChange = prepared((db, $) =>
@@ -59,7 +60,8 @@ export async function listChanges(db, tripId, { after, limit }) {
 export const findLastChange = preparedOne((db, $) =>
   newestFirst(db.selectFrom('tripChanges as changes').select(['revision', 'userId', 'kind', 'targetId']))
     .where('tripId', '=', $.tripId)
-    .limit(1),
+    // SQLite plans a statement anew each time that its limit is bound.
+    .limit(sql.lit(1)),
 );
 
 export const changeKey = ({ revision, kind, targetId }) => [revision, kind, targetId];
