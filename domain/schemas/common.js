@@ -10,7 +10,8 @@ const boundedText = (base, label, max) =>
   base
     .refine(
       (value) => value.length <= max || codePointCount(value) <= max,
-      refusal('tooLong', { label, max: max.toLocaleString('en') }),
+      // Formatting a number first loads the locale data, which would slow every start.
+      { error: () => message('tooLong', { label, max: max.toLocaleString('en') }) },
     )
     .refine((value) => !LONE_SURROGATE.test(value), refusal('brokenCharacter', { label }))
     .meta({ maxLength: max });
