@@ -3,9 +3,12 @@ import pino from 'pino';
 import { openDatabase } from './db/open.js';
 
 /** What every request, job and command is given: settings, the migrated database, a clock and a log. */
-export async function openServer(settings, { now = Date.now, log = pino({ level: settings.logLevel }) } = {}) {
+export async function openServer(
+  settings,
+  { now = Date.now, log = pino({ level: settings.logLevel }), longQueries } = {},
+) {
   mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
-  const db = await openDatabase(settings, log);
+  const db = await openDatabase(settings, log, { longQueries });
   const closers = [() => db.destroy()];
   return {
     settings,

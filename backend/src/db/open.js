@@ -55,7 +55,7 @@ function explain(error) {
   return undefined;
 }
 
-export async function openDatabase(settings, log) {
+export async function openDatabase(settings, log, { longQueries } = {}) {
   const pool = settings.databaseUrl && (await postgresPool(settings.databaseUrl, log));
   let db;
   try {
@@ -66,6 +66,6 @@ export async function openDatabase(settings, log) {
     throw explain(error) ? new OperatorError(explain(error)) : error;
   }
   // Only now, since a migration can rightly take long.
-  if (pool) dropSilentConnections(pool);
+  if (pool && !longQueries) dropSilentConnections(pool);
   return db;
 }

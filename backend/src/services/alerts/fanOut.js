@@ -1,10 +1,13 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { goesAtOnce, isWorthAlerting, windowOpensAtMs } from '../../../../domain/alerts.js';
 import { DAY_MS, toInstant } from '../../../../domain/dates.js';
+import { isPostgres } from '../../db/columns.js';
 import { filterListeners, findSubjects, insertAlerts, lockUsers, readStandings } from '../../models/alerts.js';
 import { enqueueJob } from '../../models/jobs.js';
 import { addToOutboxes } from '../../models/push.js';
 import { audienceOf, bestMatches, groupByReason } from './audience.js';
+
+const PAGES_AT_ONCE = 4;
 
 export const findSubject = async (db, kind, refId) => (await findSubjects(db, [{ kind, refId }])).get(refId);
 
@@ -31,6 +34,19 @@ async function alertPage(db, subject, page, now) {
     await insertAlerts(db, group, subject, { ...why, since });
 }
 
+/** Lists of pages that can be written side by side. A person is told the first reason that finds them, so reasons take turns. */
+async function* sideBySide(pages, most) {
+  let together = [];
+  for await (const page of pages) {
+    if (together.length === most || (together.length > 0 && together[0][0]?.reason !== page[0]?.reason)) {
+      yield together;
+      together = [];
+    }
+    together.push(page);
+  }
+  yield together;
+}
+
 /**
  * Alerts everyone whom the subject concerns, in one short transaction a page. A page skips people who already
  * have the alert, so a run that was cut short is simply run again.
@@ -38,12 +54,13 @@ async function alertPage(db, subject, page, now) {
 export async function fanOut({ db, now }, kind, refId, signal) {
   const subject = await findSubject(db, kind, refId);
   if (!isWorthAlerting(subject, now())) return;
-  for await (const page of audienceOf(db, subject, now())) {
+  // SQLite has one writer at a time.
+  for await (const pages of sideBySide(audienceOf(db, subject, now()), isPostgres(db) ? PAGES_AT_ONCE : 1)) {
     signal.throwIfAborted();
-    if (page.length > 0) {
+    if (pages.some((page) => page.length > 0)) {
       // A long fan-out stops when its subject is hidden or cancelled.
       if (!isWorthAlerting(await findSubject(db, kind, refId), now())) return;
-      await db.transaction().execute((trx) => alertPage(trx, subject, page, now));
+      await Promise.all(pages.map((page) => db.transaction().execute((trx) => alertPage(trx, subject, page, now))));
     }
     await letOthersRun();
   }
