@@ -39,7 +39,8 @@ export function KeepMealsOffline() {
 
   // Trips take turns, so that many of them never hold up the screen's own requests.
   const [turn, setTurn] = useState(0);
-  return useSync(useShallow(tripsNotOver)).map((tripId, i) => (
+  const snapshots = useSync((state) => state.snapshots);
+  return tripsNotOver({ snapshots }).map((tripId, i) => (
     <KeepGuide key={tripId} tripId={tripId} mayFetch={i <= turn} hasTurn={i === turn} setTurn={setTurn} />
   ));
 }

@@ -17,19 +17,27 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 const TAKE_APART_AFTER_MS = 150;
 
 const Hidden = createContext(false);
+const SetHidden = createContext(null);
+
+export const useSetSheetHidden = () => useContext(SetHidden);
 
 /**
- * Hides the sheet inside it at once, and calls `onGone` a moment later. Taking a sheet apart takes longer
+ * Lets the sheet inside it hide at once, and calls `onGone` a moment later. Taking a sheet apart takes longer
  * than drawing the change that closed it, so that change goes first.
  */
-export function Lingering({ hidden, onGone, children }) {
+export function Lingering({ onGone, children }) {
+  const [hidden, setHidden] = useState(false);
   const [lastShown, setLastShown] = useState(children);
   if (!hidden && lastShown !== children) setLastShown(children);
   useEffect(() => {
     const timer = hidden && setTimeout(onGone, TAKE_APART_AFTER_MS);
     return () => clearTimeout(timer);
   }, [hidden, onGone]);
-  return <Hidden value={hidden}>{lastShown}</Hidden>;
+  return (
+    <SetHidden value={setHidden}>
+      <Hidden value={hidden}>{lastShown}</Hidden>
+    </SetHidden>
+  );
 }
 
 function Scrim({ children }) {

@@ -16,6 +16,7 @@ import { stopsOfDay } from '../../../../domain/ordering.js';
 import { can } from '../../../../domain/permissions.js';
 import { ListRow, Meta, Sheet, toastError } from '../../components';
 import { dayTitle } from '../../components/DayPills';
+import { useSetSheetHidden } from '../../components/Sheet';
 import { NoteLine, stopKicker, StopListing } from '../../components/StopSummary';
 import { t } from '../../i18n';
 import { openInMapsApp } from '../../services/mapsApp';
@@ -25,8 +26,9 @@ import { ActionGrid } from './ActionGrid';
 import { deleteWithUndo } from './deleteWithUndo';
 import { StopDining } from './slots/StopDining';
 
-export function StopSheet({ trip, stop, onShowOnMap, onMove, onClose }) {
+export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   const navigation = useNavigation();
+  const setHidden = useSetSheetHidden();
   const [choosingDay, setChoosingDay] = useState(false);
   const editable = can(trip.role, 'edit');
   const place = trip.places[stop.placeId];
@@ -39,7 +41,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onMove, onClose }) {
   };
   const open = (screen, params) => thenClose(() => navigation.navigate(screen, params));
   const move = (target) => () => {
-    onMove();
+    setHidden(true);
     edit(target);
   };
   const moveBy = (steps) => move({ dayId: stop.dayId, orderIndex: stop.orderIndex + steps });

@@ -70,13 +70,15 @@ const OpenTrip = memo(function OpenTrip({ trip, navigation }) {
   const [selectedId, setSelectedId] = useState(null);
   const [tappedPinId, setTappedPinId] = useState(null);
   const [sheet, setSheet] = useState(null);
+  const [timesOpened, setTimesOpened] = useState(0);
 
   const dayId = trip.days.some((day) => day.id === chosenDayId) ? chosenDayId : null;
-  const sheetStop = (sheet === 'stop' || sheet === 'moved') && trip.stops.find((stop) => stop.id === selectedId);
+  const sheetStop = sheet === 'stop' && trip.stops.find((stop) => stop.id === selectedId);
   const closeSheet = useCallback(() => setSheet(null), []);
   const openStop = useCallback((stopId) => {
     setSelectedId(stopId);
     setSheet('stop');
+    setTimesOpened((count) => count + 1);
   }, []);
 
   function selectPin(stopId) {
@@ -131,14 +133,8 @@ const OpenTrip = memo(function OpenTrip({ trip, navigation }) {
         {wide && <View style={styles.mapPane}>{map}</View>}
       </View>
       {sheetStop && (
-        <Lingering hidden={sheet === 'moved'} onGone={closeSheet}>
-          <StopSheet
-            trip={trip}
-            stop={sheetStop}
-            onShowOnMap={showOnMap}
-            onMove={() => setSheet('moved')}
-            onClose={closeSheet}
-          />
+        <Lingering key={timesOpened} onGone={closeSheet}>
+          <StopSheet trip={trip} stop={sheetStop} onShowOnMap={showOnMap} onClose={closeSheet} />
         </Lingering>
       )}
       {sheet === 'menu' && <TripMenu trip={trip} onClose={closeSheet} />}
