@@ -42,6 +42,7 @@ export const isMasked = (stop, { masks, ...surroundings }) => masks[stop.id] ?? 
 export const isMaskedInCase = (stop, { masks, home, places }) =>
   !(stop.id in masks) &&
   !isNearHome(stop, home) &&
-  ['calendar', 'pin', 'address'].includes(maskReason(stop, { places }));
+  !isTitledByAddress(stop) &&
+  ['calendar', 'pin'].includes(maskReason(stop, { places }));
 
 export const homeOf = (user) => ({ lat: user.homeLat, lng: user.homeLng });

@@ -11,6 +11,8 @@ const MEAL_HOURS = {
 };
 
 const MEAL_WORDS = { breakfast: /\bbreakfast\b/i, lunch: /\b(lunch|brunch)\b/i, dinner: /\b(dinner|supper)\b/i };
+// "Tour after lunch" is not lunch.
+const ANOTHER_TIME = /\b(after|before|then|until|till|pre|post)[ -]\w+/gi;
 
 const USUAL_TIMES = { breakfast: '08:30', lunch: '13:00', dinner: '19:00' };
 
@@ -27,7 +29,7 @@ const LOCAL_TIMES = {
 const mealAtTime = (time) => MEALS.find((meal) => MEAL_HOURS[meal].from <= time && time <= MEAL_HOURS[meal].to);
 
 export const namedMeal = ({ activity }) =>
-  activity ? MEALS.find((meal) => MEAL_WORDS[meal].test(activity)) : undefined;
+  activity ? MEALS.find((meal) => MEAL_WORDS[meal].test(activity.replace(ANOTHER_TIME, ''))) : undefined;
 
 /** The meal that a stop names in its activity, or else the one at its time. */
 export const statedMeal = (stop) => namedMeal(stop) ?? (stop.time ? mealAtTime(stop.time) : undefined);

@@ -19,16 +19,16 @@ export function spansOn(hours, date) {
   return hours.exceptions[date] ?? hours.week[daysBetween(hours.from, date) % 7];
 }
 
+const isSmallHours = (span) => span?.[0] === '00:00' && span[1] <= '06:00';
+
 /** open, closed or unknown. With no time, whether it opens at all that day. */
 export function hoursState(hours, date, time) {
   const spans = spansOn(hours, date);
   if (!spans) return 'unknown';
-  const matching = spans.filter(([opens, closes]) => !time || (opens <= time && time < closes));
+  const matching = spans.filter((span) => (time ? span[0] <= time && time < span[1] : !isSmallHours(span)));
   if (matching.length === 0) return 'closed';
   return matching.some(([, , unsure]) => !unsure) ? 'open' : 'unknown';
 }
-
-const isSmallHours = (span) => span?.[0] === '00:00' && span[1] <= '06:00';
 
 /** A date's spans as a sign on the door gives them: a late night belongs to the evening that it began on. */
 export function spansAsPosted(hours, date, time) {

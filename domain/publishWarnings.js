@@ -10,7 +10,7 @@ const SHORTEST_NAME_PART = 3;
 const SAME_SPOT_M = 30;
 // Says that there is lodging, and not which.
 const LODGING_WORDS =
-  /\b(the|our|my|at|check|in|out|hotel|hostel|apartment|flat|airbnb|b b|lodging|home|house|room)\b/g;
+  /\b(the|our|my|at|to|back|stay|night|check|in|out|hotel|hostel|apartment|flat|airbnb|b b|lodging|home|house|room)\b/g;
 
 const findPhone = (text) =>
   text
@@ -40,7 +40,20 @@ function datePatterns(date) {
     [day, month],
     [Number(day), Number(month)],
   ].flatMap(([d, m]) => [`${year} ${m} ${d}`, `${d} ${m} ${year}`, `${m} ${d} ${year}`]);
-  return [...worded, ...numeric].map((pattern) => ` ${pattern} `);
+  return [...worded, ...numeric];
+}
+
+/** Gives `words => name`, for the first of the `sought` whose folded `patterns` are among the words, in one pass. */
+function phraseFinder(sought) {
+  const tree = { next: new Map() };
+  const follow = ({ next }, word) => next.get(word) ?? next.set(word, { next: new Map() }).get(word);
+  for (const { name, patterns } of sought)
+    for (const pattern of patterns) pattern.split(' ').reduce(follow, tree).name = name;
+  return (words) => {
+    for (let start = 0; start < words.length; start += 1)
+      for (let [node, i] = [tree, start]; node; node = node.next.get(words[i++])) if (node.name) return node.name;
+    return undefined;
+  };
 }
 
 /** Each piece of public text, with where it is. */
@@ -66,9 +79,10 @@ function maskedLodgings({ snapshot, sources }, trip) {
 
 /** The part of a lodging's name that tells it from others, unless that is only the destination's name. */
 function lodgingPatterns({ title }, { destinationCity }) {
-  const telling = foldText(foldText(title).replace(LODGING_WORDS, ''));
-  if (!telling) return [];
-  return [foldText(title), ...(telling === foldText(destinationCity) ? [] : [telling])].map((name) => ` ${name} `);
+  const name = foldText(title.split(/[,(]/)[0]);
+  const telling = foldText(name.replace(LODGING_WORDS, ''));
+  if (!/\p{L}{3}/u.test(telling)) return [];
+  return telling === foldText(destinationCity) ? [name] : [name, telling];
 }
 
 /** Shown stops that point to masked lodging, such as breakfast at the hotel. */
@@ -87,19 +101,20 @@ function lodgingWarnings(snapshot, lodgings) {
 export function publishWarnings({ snapshot, sources }, trip) {
   const names = [...new Set(trip.members.flatMap((member) => [member.displayName, member.label]).filter(Boolean))];
   const people = names.map((name) => ({ name, patterns: namePatterns(name) }));
-  const dates = datesOf(trip).map((name) => ({ name, patterns: datePatterns(name) }));
+  const findDate = phraseFinder(datesOf(trip).map((name) => ({ name, patterns: datePatterns(name) })));
   const lodgings = maskedLodgings({ snapshot, sources }, trip);
-  const hotels = lodgings.map((stop) => ({ name: stop.title, patterns: lodgingPatterns(stop, trip) }));
+  const findLodging = phraseFinder(
+    lodgings.map((stop) => ({ name: stop.title, patterns: lodgingPatterns(stop, trip) })),
+  );
 
   const inText = publicTexts(snapshot).flatMap(({ text, ...where }) => {
     const folded = ` ${foldText(text)} `;
-    const firstOf = (sought) =>
-      sought.find(({ patterns }) => patterns.some((pattern) => folded.includes(pattern)))?.name;
+    const words = folded.trim().split(' ');
     const findings = {
-      name: firstOf(people),
-      date: /\d/.test(text) && firstOf(dates),
+      name: people.find(({ patterns }) => patterns.some((pattern) => folded.includes(pattern)))?.name,
+      date: findDate(words),
       // Hotels are often named after their street.
-      lodgingName: where.field !== 'address' && firstOf(hotels),
+      lodgingName: where.field !== 'address' && findLodging(words),
       email: text.includes('@') && EMAIL.exec(text)?.[0],
       // House numbers next to postcodes read like phone numbers.
       phone: where.field !== 'address' && findPhone(text),

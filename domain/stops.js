@@ -34,19 +34,22 @@ function changesVenue(stop, fields) {
 
 export const venueOf = ({ placeId, lat, lng, title }) => ({ placeId, lat, lng, title });
 
+const isAt = (stop, venue) => !venue || !changesVenue(venue, venueOf(stop));
+
 /** A check that waited in a queue may find the stop at another venue than the one that was asked. */
-export const checksOtherVenue = (stop, { venueChecked, checkedVenue }) =>
-  Boolean(venueChecked && checkedVenue) && changesVenue(checkedVenue, venueOf(stop));
+export const checksOtherVenue = (stop, { venueChecked, checkedVenue, ...fields }) =>
+  Boolean(venueChecked) && !isAt(stop, checkedVenue) && !isAt({ ...stop, ...fields }, checkedVenue);
 
 /** The stored fields that an edit sets. Position is left to ordering.js. */
 export function stopEdits(stop, changes, { userId, at }) {
-  const { venueChecked, checkedVenue: _venue, dayId: _dayId, orderIndex: _orderIndex, ...fields } = changes;
+  const { venueChecked, checkedVenue, dayId: _dayId, orderIndex: _orderIndex, ...fields } = changes;
   const edits = { ...fields, updatedBy: userId, updatedAt: at };
   // A check made with one venue says nothing about the next.
   if (changesVenue(stop, fields) || venueChecked === false) Object.assign(edits, { checkedBy: null, checkedAt: null });
   // Nor does a place's gluten listing follow a pin that is moved away from it.
   if (changesVenue(stop, fields) && !('placeId' in fields)) edits.placeId = null;
-  if (venueChecked && !checksOtherVenue(stop, changes)) Object.assign(edits, { checkedBy: userId, checkedAt: at });
+  if (venueChecked && isAt({ ...stop, ...edits }, checkedVenue))
+    Object.assign(edits, { checkedBy: userId, checkedAt: at });
   return edits;
 }
 

@@ -112,7 +112,7 @@ test('a check made offline does not land on a stop that has become another venue
   const stop = await addStop(owner, trip, 0, { lat: 41.9, lng: 12.5 });
   const [path, check] = [`/stops/${stop.id}`, { venueChecked: true, checkedVenue: venueOf(stop) }];
   assert.equal((await owner.patch(path, check)).checkedBy, owner.id);
-  await owner.patch(path, { title: 'Pizzeria', lat: 41.91, lng: 12.5 });
+  assert.equal((await owner.patch(path, { ...check, title: 'Pizzeria', lat: 41.91, lng: 12.5 })).checkedBy, null);
   assert.equal((await owner.raw.patch(path, check)).body.code, 'venue_changed');
 });
 

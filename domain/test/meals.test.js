@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { MEALS } from '../days.js';
 import { guideCovers, guideNeeds } from '../diningGuide.js';
-import { checkMeals, countMeals, mealSlot } from '../meals.js';
+import { checkMeals, isFoodStop, countMeals, mealSlot } from '../meals.js';
 import { groceriesNear, planB, suggestMeals } from '../mealSuggestions.js';
 import { packHours, spansAsPosted } from '../openingHours.js';
 import { outOfOrderIds } from '../ordering.js';
@@ -168,4 +168,9 @@ test('the hotel that a day sets out from is not its next stop, and a table that 
   const stops = stopsOf({ type: 'lodging' }, { type: 'activity' }, { time: '13:00' }, { type: 'lodging' });
   const nextAt = (time) => nextStop(stops, `${DATE}T${time}`)?.id;
   assert.deepEqual(['11:59', '12:00', '13:30', '13:31'].map(nextAt), ['s1', 's2', 's2', 's3']);
+});
+
+test('a stop that only mentions a meal is not where it is eaten', () => {
+  const isMeal = (activity) => isFoodStop({ type: 'activity', activity });
+  assert.deepEqual(['Picnic lunch', 'Tour after lunch', 'Pre-dinner walk'].map(isMeal), [true, false, false]);
 });

@@ -125,6 +125,8 @@ test('text that names masked lodging is warned of', () => {
     return publishWarnings(buildSnapshot(trip, CHOICES), trip).map((warning) => warning.kind);
   };
   assert.deepEqual(kindsFor('Hotel Artemide', 'Five minutes from the Artemide'), ['lodgingName']);
+  assert.deepEqual(kindsFor('Stay at Hotel Artemide, Rome', 'We slept at Hotel Artemide'), ['lodgingName']);
+  assert.deepEqual(kindsFor('Apartment 2', 'Table for 2'), []);
   assert.deepEqual(kindsFor('Our hotel', 'Five minutes from our hotel'), []);
   assert.deepEqual(kindsFor('Hotel Rome', 'The best in Rome'), []);
 });

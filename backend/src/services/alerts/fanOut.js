@@ -34,11 +34,13 @@ async function alertPage(db, subject, page, now) {
     await insertAlerts(db, group, subject, { ...why, since });
 }
 
+const reasonOf = ([first]) => `${first?.reason} ${first?.reasonName}`;
+
 /** Lists of pages that can be written side by side. A person is told the first reason that finds them, so reasons take turns. */
 async function* sideBySide(pages, most) {
   let together = [];
   for await (const page of pages) {
-    if (together.length === most || (together.length > 0 && together[0][0]?.reason !== page[0]?.reason)) {
+    if (together.length === most || (together.length > 0 && reasonOf(together[0]) !== reasonOf(page))) {
       yield together;
       together = [];
     }

@@ -45,16 +45,16 @@ function venueIn(location) {
 
 const holdsAll = (stored, fields) => Object.entries(fields).every(([name, value]) => stored[name] === value);
 
-/** `{ fields }` to store, the `{ reason }` that it cannot be, or neither when it is over. */
+/** `{ fields }` to store, the `{ reason }` that it cannot be, and `isOff` when nobody can be sent there. */
 async function readOccurrence(occurrence, stored, { locate, sourceName, nowMs }) {
   const { title, location, geo, description, url, allDay, start, end, startsAt, endsAt } = occurrence;
   if (!title) return { reason: 'It has no title.' };
-  if (!geo && !location) return { reason: 'It has no location.' };
+  if (!geo && !location) return { isOff: true, reason: 'It has no location.' };
   const point = geo ?? (await locate(location)) ?? (stored && holdsAll(stored, venueIn(location)) && stored);
-  if (!point) return { reason: `"${location}" was not found, or could be several places.` };
+  if (!point) return { isOff: true, reason: `"${location}" was not found, or could be several places.` };
 
   const placed = placeAndTime({ lat: point.lat, lng: point.lng, startsAt: startsAt ?? start, endsAt: endsAt ?? end });
-  if (Date.parse(placed.endsAt) < nowMs) return {};
+  if (Date.parse(placed.endsAt) < nowMs) return { isOff: true };
   const reason = timingProblem(placed, nowMs);
   if (reason) return { reason };
 
@@ -79,9 +79,9 @@ async function importOne({ db }, { importKey, occurrence, stored }, reading) {
     db.transaction().execute(async (trx) => changeEvent(trx, await lockEvent(trx, stored.id), changes, at));
 
   const isOn = occurrence && occurrence.status !== 'cancelled';
-  const { fields, reason } = isOn ? await readOccurrence(occurrence, stored, reading) : {};
+  const { fields, reason, isOff } = isOn ? await readOccurrence(occurrence, stored, reading) : { isOff: true };
   if (!fields) {
-    if (!stored || stored.cancelledAt || stored.endsAt < at) return { reason };
+    if (!isOff || !stored || stored.cancelledAt || stored.endsAt < at) return { reason };
     // An event that has moved to somewhere unknown must not go on sending people to its old venue.
     await change({ cancelledAt: at });
     return { outcome: 'cancelled', reason };

@@ -69,7 +69,7 @@ export default {
     masked_one: '{{count}} private stop, such as lodging, is left off the map.',
     masked_other: '{{count}} private stops, such as lodging, are left off the map.',
     ownStops: 'Show dropped pins and calendar stops',
-    ownStopsHint: 'Lodging, parking and your home stay off.',
+    ownStopsHint: 'Check that none of them shows where you sleep.',
     choose: 'Choose up to {{count}} photos',
     save: 'Save to photos',
     download: 'Download poster',

@@ -1,13 +1,14 @@
 import { LIMITS } from '../../../../domain/limits.js';
+import { isFoodType } from '../../../../domain/places.js';
 import { stopFieldsFromPlace } from '../../../../domain/stops.js';
 import { clip } from '../../../../domain/text.js';
 import { toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { tripActions } from '../../sync';
 
-/** Takes the meal off a stop, and gives the way back. A lodging is still where one sleeps, so it stays. */
+/** Takes the meal off a stop, and gives the way back. A hotel or a park is there for more than the meal, so it stays. */
 async function giveUp(trip, stop) {
-  if (stop.type === 'lodging') {
+  if (!isFoodType(stop.type)) {
     await tripActions.editStop(trip.id, stop.id, { activity: '', time: null });
     return () => tripActions.editStop(trip.id, stop.id, { activity: stop.activity, time: stop.time });
   }

@@ -23,7 +23,7 @@ export function useShownStops(trip, { withDoubtful } = {}) {
   const stops = [...stopsByDay(trip.days, trip.stops).values()].flat();
   return {
     shown: stops.filter((stop) => !isMasked(stop, masking) || (withDoubtful && isMaskedInCase(stop, masking))),
-    hasDoubtful: stops.some((stop) => isMaskedInCase(stop, masking)),
+    hasDoubtful: trip.role === 'owner' && stops.some((stop) => isMaskedInCase(stop, masking)),
     isChecking: isFetching && !offline,
   };
 }
