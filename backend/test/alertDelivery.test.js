@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { CompiledQuery } from 'kysely';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
+import { CompiledQuery } from '../src/db/kysely.js';
 import { readStandings } from '../src/models/alerts.js';
 import { fanOut } from '../src/services/alerts/fanOut.js';
 import { releaseWaiting } from '../src/services/alerts/release.js';

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { hash, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { loadRoutes } from '../src/app.js';
+import { sql } from '../src/db/kysely.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 
 const TRIES_A_ROUTE = 40;

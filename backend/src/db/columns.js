@@ -1,4 +1,4 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { PostgresAdapter, sql } from './kysely.js';
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 

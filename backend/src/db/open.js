@@ -1,7 +1,7 @@
 import path from 'node:path';
-import { CompiledQuery, Kysely, Migrator, PostgresDialect } from 'kysely';
 import { importFolder } from '../config/discover.js';
 import { OperatorError } from '../http/errors.js';
+import { CompiledQuery, Kysely, Migrator, PostgresDialect } from './kysely.js';
 import { isStorageOutage } from './outages.js';
 import { sqliteDialect } from './sqlite.js';
 

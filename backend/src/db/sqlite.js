@@ -1,6 +1,6 @@
 // Kysely's own SQLite driver prepares every statement anew and flushes the disk for each transaction.
 // This one keeps statements, reads on a second connection, and lets concurrent transactions share a flush.
-import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from './kysely.js';
 import { backgroundCheckpoints } from './sqliteCheckpoints.js';
 import { openSqliteHandle } from './sqliteHandle.js';
 import { groupCommitter } from './sqliteWriter.js';

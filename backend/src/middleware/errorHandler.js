@@ -1,4 +1,4 @@
-import { NoResultError } from 'kysely';
+import { NoResultError } from '../db/kysely.js';
 import { isStorageOutage } from '../db/outages.js';
 import { ApiError } from '../http/errors.js';
 

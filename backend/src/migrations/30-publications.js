@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { addIndex, columnTypes, defaulting, isPostgres, ownedBy, primaryKey, required } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 
 export async function up(db) {
   const { text, real, integer, bigint, boolean } = columnTypes(db);

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { columnTypes, required } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 
 /** The few thousand city centres that published trips share, so that "nearest" sorts those and not the trips. */
 export async function up(db) {

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { inChunks } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 
 /** The user's own trips, each with how many other people are on it. */
 export const listOwnTrips = (db, userId) =>

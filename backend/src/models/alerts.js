@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { ALERT_TOGGLES } from '../../../domain/alerts.js';
 import { isPostgres } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
 
 const SUBJECT_TABLES = { event: 'events', food_truck: 'truckStops', new_spot: 'places' };

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql } from '../db/kysely.js';
 
 export function countAttempt(db, key, nowMs, windowMs) {
   const expired = sql`attempts."resetAtMs" <= ${nowMs}`;

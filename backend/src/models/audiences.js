@@ -1,6 +1,6 @@
 // The people whom a subject may concern, a page at a time. With `userIds`, only those people are read.
-import { sql } from 'kysely';
 import { boxesAround } from '../../../domain/geo.js';
+import { sql } from '../db/kysely.js';
 
 const PAGE_SIZE = 250;
 

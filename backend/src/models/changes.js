@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql } from '../db/kysely.js';
 import { prepared, preparedOne, slotsFor } from '../db/prepared.js';
 
 const insertChange = prepared((db, $) =>

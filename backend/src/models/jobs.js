@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { sql } from '../db/kysely.js';
 import { preparedOne } from '../db/prepared.js';
 
 /** Call this in the transaction that causes the work. A job with an `id` that is already waiting is not added again. */

@@ -1,7 +1,7 @@
 // Where published trips lie. A position is a point on a unit sphere, where straight distance sorts as
 // distance over the ground does, with no special case for the poles or longitude 180.
-import { sql } from 'kysely';
 import { hasLocation } from '../../../domain/geo.js';
+import { sql } from '../db/kysely.js';
 
 // A trip with no position lies off the sphere, and so sorts last.
 const NOWHERE = { x: 0, y: 0, z: 4 };

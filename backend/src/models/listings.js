@@ -1,6 +1,6 @@
 // The feed's index: one listing for each published trip that has a stop, and one row for each of its words.
-import { sql } from 'kysely';
 import { idAmong } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 import { closenessTo, onSphere, recountSpot, runsOutward, spotOf } from './listingSpots.js';
 import { notMutedBy } from './mutes.js';
 

@@ -1,8 +1,8 @@
 // Nearby queries without a spatial extension: rows carry their band of latitude, and an index on
 // (band, lng) turns a box into a few short range scans on either database.
-import { sql } from 'kysely';
 import { boxesAround } from '../../../domain/geo.js';
 import { isPostgres } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 
 const BANDS_PER_DEGREE = 50;
 

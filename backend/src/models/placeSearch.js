@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { distanceM } from '../../../domain/geo.js';
 import { GF_LEVELS, STOP_TYPES } from '../../../domain/places.js';
 import { inChunks, isPostgres } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';
 import { stripTable, stripsAround } from './nearby.js';

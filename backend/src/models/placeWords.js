@@ -1,6 +1,6 @@
 // The text index of public places: one row for each word of a name.
-import { sql } from 'kysely';
 import { idAmong, inChunks, isPostgres } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 import { wordsOf } from '../services/search/words.js';
 import { notMutedBy } from './mutes.js';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { inChunks } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 import { notMutedBy } from './mutes.js';
 
 const JSON_COLUMNS = ['tags', 'card', 'snapshot', 'sources'];

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
 
 /** The user's id leads, so that a fan-out, which goes in user order, writes to neighbouring pages of the outbox. */

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql } from '../db/kysely.js';
 import { prepared, preparedOne } from '../db/prepared.js';
 
 const nextRevision = sql`revision + 1`;

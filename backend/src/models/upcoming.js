@@ -1,9 +1,9 @@
 // Events and truck stops are searched alike: public, not yet over, in an area and on some dates, soonest first.
-import { sql } from 'kysely';
 import { DAY_MS, toInstant } from '../../../domain/dates.js';
 import { EVENT_LIMITS } from '../../../domain/events.js';
 import { boxesAround } from '../../../domain/geo.js';
 import { LONGEST_STAY_DAYS } from '../../../domain/truckStops.js';
+import { sql } from '../db/kysely.js';
 import { notMutedBy } from './mutes.js';
 import { inBoxAround } from './nearby.js';
 
