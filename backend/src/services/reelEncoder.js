@@ -25,9 +25,9 @@ const ARGUMENTS = [
   ['-nostdin', '-loglevel', 'error', '-progress', 'pipe:1'],
   ['-framerate', `1/${SLIDE_SECONDS}`, '-start_number', '0', '-i', slideName('%d')],
   ['-vf', FILTERS.join(), '-filter_threads', '1'],
-  ['-c:v', 'libx264', '-preset', 'superfast', '-crf', '24', '-threads', '3'],
-  // Most frames repeat the last, so looking ahead for motion and cuts only costs time.
-  ['-x264-params', 'bframes=0:scenecut=0:aq-mode=0'],
+  ['-c:v', 'libx264', '-preset', 'ultrafast', '-crf', '24', '-threads', '3'],
+  // Most frames repeat the last, so the quickest preset will do. These three keep its stills small and smooth.
+  ['-x264-params', 'cabac=1:8x8dct=1:deblock=1'],
   ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
   ['-movflags', '+faststart', VIDEO_NAME],
 ].flat();
