@@ -6,6 +6,7 @@ import { distanceM } from '../../domain/geo.js';
 import { inChunks } from '../src/db/columns.js';
 import { searchListings, toListingRow } from '../src/models/listings.js';
 import { recountSpot, spotOf } from '../src/models/listingSpots.js';
+import { toWordRows } from '../src/models/listingWords.js';
 import { startApi } from './support/api.js';
 
 const SEED = 100;
@@ -13,13 +14,18 @@ const degrees = (bound) => fc.integer({ min: -bound * 20, max: bound * 20 }).map
 const position = fc.record({ lat: degrees(89), lng: degrees(179) });
 const [crowded, ...scattered] = fc.sample(position, { seed: SEED, numRuns: 40, unbiased: true });
 
-// Enough for one word to count as common and one position as crowded, which take other paths through the indexes.
+// Enough for common words, a pair of them that is rare, and a crowded position. Each takes its own path through the indexes.
 const listingsOf = (ownerId) =>
   Array.from({ length: 2400 }, (_, n) => ({
     ...{ id: randomUUID(), tripId: randomUUID(), ownerId, cityId: null },
     ...{ publishedMs: n % 900, copyCount: n % 7, dayCount: 1 + (n % 11), tags: n % 3 ? ['budget'] : ['family'] },
     position: n % 2 ? crowded : scattered[n % scattered.length],
-    words: [n % 10 ? 'common' : 'scarce', `group${n % 13}`],
+    words: [
+      n % 10 ? 'common' : 'scarce',
+      `group${n % 13}`,
+      ...(n % 7 < 5 ? ['early'] : []),
+      ...(n % 7 > 1 ? ['late'] : []),
+    ],
   }));
 
 async function insertListings(db, listings) {
@@ -28,7 +34,7 @@ async function insertListings(db, listings) {
     trips: ({ tripId, ownerId }) => ({ id: tripId, ownerId, title: 'Trip', destinationCity: 'Town', ...dates }),
     publications: ({ id, tripId, ownerId }) => ({ id, tripId, ownerId }),
     listings: toListingRow,
-    listingWords: ({ id, words }) => words.map((word) => ({ listingId: id, word })),
+    listingWords: (listing) => toWordRows(toListingRow(listing), listing.words),
   };
   for (const [table, toRows] of Object.entries(tables))
     for (const chunk of inChunks(listings)) await db.insertInto(table).values(chunk.flatMap(toRows)).execute();
@@ -50,13 +56,14 @@ test('paging through the indexes gives what filtering and sorting the whole list
   await insertListings(api.db, listings);
 
   const anySearch = fc.record({
-    words: fc.subarray(['comm', 'gro', 'group1', 'scarce'], { maxLength: 2 }),
+    words: fc.subarray(['comm', 'gro', 'group1', 'scarce', 'early', 'late'], { maxLength: 3 }),
     tag: fc.constantFrom(undefined, 'family'),
     minDays: fc.constantFrom(1, 8),
     sort: fc.constantFrom('newest', 'copied', 'nearest', 'nearest'),
     near: fc.oneof(fc.constant(crowded), position),
     limit: fc.integer({ min: 60, max: 300 }),
   });
+  const rarePair = { words: ['early', 'late', 'comm'], minDays: 1, sort: 'nearest', near: crowded, limit: 300 };
   const property = fc.asyncProperty(anySearch, async (search) => {
     const found = [];
     let page;
@@ -68,5 +75,5 @@ test('paging through the indexes gives what filtering and sorting the whole list
     const ids = (rows) => rows.map((row) => row.id);
     assert.deepEqual(ids(found), ids(plainSearch(listings, search)));
   });
-  await fc.assert(property, { seed: SEED, numRuns: 30, endOnFailure: true });
+  await fc.assert(property, { seed: SEED, numRuns: 40, examples: [[rarePair]], endOnFailure: true });
 });

@@ -29,8 +29,16 @@ export const addIndex = (db, table, columns, { unique = false } = {}) => {
   return (unique ? index.unique() : index).execute();
 };
 
-/** `id` is among a subquery's few results. Left to join them, PostgreSQL may read the whole table. */
-export const idAmong = (db, subquery) => (isPostgres(db) ? sql`id = any(array${subquery})` : sql`id in ${subquery}`);
+/** A column is among a subquery's few results. Left to join them, PostgreSQL may read the whole table. */
+export const isAmong = (db, column, subquery) =>
+  isPostgres(db) ? sql`${sql.ref(column)} = any(array${subquery})` : sql`${sql.ref(column)} in ${subquery}`;
+
+/** A JSON list of strings as a table with one column, `value`. */
+export const textsIn = (db, json) =>
+  isPostgres(db) ? sql`jsonb_array_elements_text(${json}::jsonb)` : sql`json_each(${json})`;
+
+/** A JSON list is one parameter, so that a statement's text and plan do not change with the list's length. */
+export const isOneOf = (db, column, json) => isAmong(db, column, sql`(select value from ${textsIn(db, json)})`);
 
 /** Splits rows so that one statement stays under both databases' limits on parameters. */
 export function* inChunks(items, size = 500) {

@@ -8,6 +8,17 @@ class Slot {
 
 const slots = new Proxy({}, { get: (_target, name) => sql.val(new Slot(name)) });
 
+// Each PostgreSQL connection holds a plan for every name that it has seen.
+const MOST_NAMES = 200;
+const names = new Map();
+
+export const statementName = (text) => names.get(text);
+
+function named(compiled) {
+  if (!names.has(compiled.sql) && names.size < MOST_NAMES) names.set(compiled.sql, `kept${names.size}`);
+  return compiled;
+}
+
 /**
  * A query that is built and compiled once, for calls that run on every request.
  * `build(db, $)` writes `$.name` where a value goes; the result is `(db, values) => rows`.
@@ -17,7 +28,7 @@ export function prepared(build) {
   return async (db, values) => {
     const executor = db.getExecutor();
     let compiled = compiledByDialect.get(executor.adapter);
-    if (!compiled) compiledByDialect.set(executor.adapter, (compiled = build(db, slots).compile()));
+    if (!compiled) compiledByDialect.set(executor.adapter, (compiled = named(build(db, slots).compile(db))));
     const parameters = compiled.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
     return (await executor.executeQuery({ ...compiled, parameters }, compiled.queryId)).rows;
   };
@@ -27,6 +38,17 @@ export function prepared(build) {
 export function preparedOne(build) {
   const query = prepared(build);
   return async (db, values) => (await query(db, values))[0];
+}
+
+/** Like `prepared`, for a query whose text depends on a small JSON `shape`. The result is `(db, shape, values) => rows`. */
+export function preparedByShape(build) {
+  const queries = new Map();
+  return (db, shape, values) => {
+    const key = JSON.stringify(shape);
+    const buildShape = (on, $) => build(on, $, shape);
+    if (!queries.has(key)) queries.set(key, prepared(buildShape));
+    return queries.get(key)(db, values);
+  };
 }
 
 /** `{ column: $.column }` for each column, for an insert or update. */

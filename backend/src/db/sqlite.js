@@ -12,6 +12,15 @@ class Adapter extends SqliteAdapter {
   }
 }
 
+class Compiler extends SqliteQueryCompiler {
+  // SQLite plans a statement anew each time that a bare parameter is bound as its limit.
+  visitLimit({ limit }) {
+    if (Number.isInteger(limit.value)) return this.append(`limit ${limit.value}`);
+    this.append('limit +');
+    return this.visitNode(limit);
+  }
+}
+
 function createDriver(file) {
   const writeHandle = openSqliteHandle(file);
   const readHandle = openSqliteHandle(file);
@@ -70,6 +79,6 @@ function createDriver(file) {
 export const sqliteDialect = (file) => ({
   createDriver: () => createDriver(file),
   createAdapter: () => new Adapter(),
-  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createQueryCompiler: () => new Compiler(),
   createIntrospector: (db) => new SqliteIntrospector(db),
 });

@@ -1,17 +1,10 @@
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
+import { rowReader } from './sqliteRows.js';
 
 const KEPT_STATEMENT_TEXT = 200_000;
 
 const toParameter = (value) => (typeof value === 'boolean' ? Number(value) : value);
-
-/** Rows made by an object literal are several times quicker to build, copy and serialise than ones filled in a loop. */
-function rowMaker(columns) {
-  const valueAt = (i, type) =>
-    type === 'boolean' ? `values[${i}] === null ? null : values[${i}] === 1` : `values[${i}]`;
-  const fields = columns.map(({ name, type }, i) => `${JSON.stringify(name)}: ${valueAt(i, type)}`);
-  return new Function('values', `return { ${fields.join()} };`);
-}
 
 /** One SQLite connection that takes and returns booleans as PostgreSQL does. */
 export function openSqliteHandle(file) {
@@ -30,7 +23,7 @@ export function openSqliteHandle(file) {
     sizeCalculation: (_entry, sql) => sql.length,
     memoMethod(sql) {
       const statement = database.prepare(sql);
-      return { statement, toRow: statement.reader && rowMaker(statement.raw().columns()) };
+      return { statement, readRows: statement.reader && rowReader(statement) };
     },
   });
 
@@ -38,9 +31,9 @@ export function openSqliteHandle(file) {
     database,
     onlyReads: (sql) => statements.memo(sql).statement.readonly,
     execute({ sql, parameters = [] }) {
-      const { statement, toRow } = statements.memo(sql);
+      const { statement, readRows } = statements.memo(sql);
       const values = parameters.map(toParameter);
-      if (statement.reader) return { rows: statement.all(values).map(toRow) };
+      if (readRows) return { rows: readRows(values) };
       return { rows: [], numAffectedRows: BigInt(statement.run(values).changes) };
     },
     close: () => database.close(),

@@ -1,6 +1,6 @@
 import { collectDefaults } from '../config/discover.js';
 import { isStorageOutage } from '../db/outages.js';
-import { claimJob, deleteJob, enqueueJob, rescheduleJob } from '../models/jobs.js';
+import { claimJob, deleteJob, enqueueJob, listKindsDue, rescheduleJob } from '../models/jobs.js';
 
 const POLL_MS = 250;
 const LEASE_MS = 9000;
@@ -20,6 +20,7 @@ export async function createJobRunner(server, definitions) {
   const stopping = new AbortController();
   const lanes = new Map();
   let poller;
+  let polling;
   let restsUntilMs = 0;
 
   const report = (kind) => (error) => log.error({ job: kind, code: error.code, stack: error.stack }, 'job failed');
@@ -81,9 +82,18 @@ export async function createJobRunner(server, definitions) {
     log.error({ code: error.code, stack: error.stack }, 'the job queue cannot be reached');
   }
 
+  async function startDueLanes() {
+    const idle = definitions.filter(({ kind }) => !lanes.has(kind));
+    const kinds = idle.map(({ kind }) => kind);
+    const due = await listKindsDue(db, kinds, now());
+    for (const definition of idle) if (due.includes(definition.kind)) runLane(definition).catch(rest);
+  }
+
   function poll() {
     if (now() < restsUntilMs) return;
-    for (const definition of definitions) if (!lanes.has(definition.kind)) runLane(definition).catch(rest);
+    polling ??= startDueLanes()
+      .catch(rest)
+      .finally(() => (polling = undefined));
   }
 
   for (const { kind, everyMs } of definitions) if (everyMs) await enqueueJob(db, kind, {}, { id: kind });
@@ -91,7 +101,7 @@ export async function createJobRunner(server, definitions) {
   server.onClose(async () => {
     clearInterval(poller);
     stopping.abort();
-    await Promise.allSettled(lanes.values());
+    await Promise.allSettled([polling, ...lanes.values()]);
   });
 
   return {

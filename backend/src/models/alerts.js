@@ -1,5 +1,5 @@
 import { ALERT_TOGGLES } from '../../../domain/alerts.js';
-import { isPostgres } from '../db/columns.js';
+import { isPostgres, textsIn } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
 
@@ -43,17 +43,13 @@ export async function filterListeners(db, userIds, { kind, createdBy }) {
 
 // Each count is one short range of an index, so years of old alerts cost a fan-out nothing.
 const selectStandings = prepared((db, $) => {
-  const given = isPostgres(db)
-    ? sql`jsonb_array_elements_text(${$.userIds}::jsonb) as given(value)`
-    : sql`json_each(${$.userIds}) as given`;
   const count = (condition) => sql`(select count(*) from alerts where "userId" = given.value and ${condition})`;
-  const standings = sql`select given.value as "userId",
+  return sql`select given.value as "userId",
     ${count(sql`"sentAt" > ${$.since}`)} as sent,
     ${count(sql`"sentAt" > ${$.since} and waited`)} as waited,
     ${count(sql`"sentAt" is null`)} as waiting,
     ${count(sql`"refId" = ${$.refId}`)} as told
-    from ${given}`;
-  return { compile: () => standings.compile(db) };
+    from ${textsIn(db, $.userIds)} as given`;
 });
 
 /** Gives `userId => standing` (see domain/alerts.js). `told` is 1 when the user already has an alert about `refId`. */

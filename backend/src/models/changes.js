@@ -1,4 +1,3 @@
-import { sql } from '../db/kysely.js';
 import { prepared, preparedOne, slotsFor } from '../db/prepared.js';
 
 const insertChange = prepared((db, $) =>
@@ -60,8 +59,7 @@ export async function listChanges(db, tripId, { after, limit }) {
 export const findLastChange = preparedOne((db, $) =>
   newestFirst(db.selectFrom('tripChanges as changes').select(['revision', 'userId', 'kind', 'targetId']))
     .where('tripId', '=', $.tripId)
-    // SQLite plans a statement anew each time that its limit is bound.
-    .limit(sql.lit(1)),
+    .limit(1),
 );
 
 export const changeKey = ({ revision, kind, targetId }) => [revision, kind, targetId];

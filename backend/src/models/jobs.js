@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { textsIn } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
-import { preparedOne } from '../db/prepared.js';
+import { prepared, preparedOne } from '../db/prepared.js';
 
 /** Call this in the transaction that causes the work. A job with an `id` that is already waiting is not added again. */
 export const enqueueJob = (db, kind, payload = {}, { id = randomUUID(), runAtMs = 0 } = {}) =>
@@ -17,8 +18,17 @@ const findDue = preparedOne((db, $) =>
     .where('kind', '=', $.kind)
     .where('runAtMs', '<=', $.nowMs)
     .orderBy('runAtMs')
-    .limit(sql.lit(1)),
+    .limit(1),
 );
+
+const selectKindsDue = prepared(
+  (db, $) => sql`select value as kind from ${textsIn(db, $.kinds)}
+    where (select min("runAtMs") from jobs where kind = value) <= ${$.nowMs}`,
+);
+
+/** One read for all kinds, since a server asks several times a second and mostly finds nothing. */
+export const listKindsDue = async (db, kinds, nowMs) =>
+  (await selectKindsDue(db, { kinds: JSON.stringify(kinds), nowMs })).map(({ kind }) => kind);
 
 /** Claiming moves `runAtMs` to the end of the lease, so the job of a server that died comes due again. */
 export async function claimJob(db, kind, nowMs, leaseMs) {

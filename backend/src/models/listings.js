@@ -1,12 +1,8 @@
-// The feed's index: one listing for each published trip that has a stop, and one row for each of its words.
-import { idAmong } from '../db/columns.js';
+// The feed's index: one listing for each published trip that has a stop.
 import { sql } from '../db/kysely.js';
 import { closenessTo, onSphere, recountSpot, runsOutward, spotOf } from './listingSpots.js';
+import { passing, saveWords, shortlistFor } from './listingWords.js';
 import { notMutedBy } from './mutes.js';
-
-// Below this many matches, it is quicker to fetch a word's trips and sort them than to walk the feed looking for it.
-const RARE_BELOW = 2000;
-const LAST_CHARACTER = String.fromCodePoint(0x10ffff);
 
 const spaced = (words) => ` ${words.join(' ')} `;
 
@@ -26,46 +22,29 @@ export async function saveListing(db, listing) {
     .onConflict((conflict) => conflict.column('id').doUpdateSet(changing))
     .execute();
   await recountSpot(db, changing);
-  await db.deleteFrom('listingWords').where('listingId', '=', id).execute();
-  if (listing.words.length === 0) return;
-  await db
-    .insertInto('listingWords')
-    .values(listing.words.map((word) => ({ listingId: id, word })))
-    .execute();
+  await saveWords(db, { id, ...changing }, listing.words);
 }
 
 export const deleteListing = (db, id) => db.deleteFrom('listings').where('id', '=', id).execute();
 
-const listingsWith = (db, prefix) =>
-  db
-    .selectFrom('listingWords')
-    .select('listingId')
-    .where('word', '>=', prefix)
-    .where('word', '<', prefix + LAST_CHARACTER);
+/** Every index of listings, and that of their words, answers these without reading a row. */
+const filtersOf = ({ tag, minDays, maxDays }) =>
+  [
+    minDays && ['dayCount', '>=', minDays],
+    maxDays && ['dayCount', '<=', maxDays],
+    tag && ['tags', 'like', `% ${tag} %`],
+  ].filter(Boolean);
 
-/** The word with the fewest matches, if any is rare. */
-async function rarestOf(db, words) {
-  let rarest = { count: RARE_BELOW };
-  for (const word of words) {
-    const { count } = await db
-      .selectFrom(listingsWith(db, word).limit(rarest.count).as('matches'))
-      .select(db.fn.countAll().as('count'))
-      .executeTakeFirstOrThrow();
-    if (count < rarest.count) rarest = { word, count };
-  }
-  return rarest.word;
-}
-
-function matching(db, { words, cityId, tag, minDays, maxDays, viewerId }, rareWord) {
-  let query = db.selectFrom('listings').select(['id', 'publishedMs']);
-  // Every index of listings answers these three without reading a row.
-  if (minDays) query = query.where('dayCount', '>=', minDays);
-  if (maxDays) query = query.where('dayCount', '<=', maxDays);
-  if (tag) query = query.where('tags', 'like', `% ${tag} %`);
-  if (rareWord) query = query.where(idAmong(db, listingsWith(db, rareWord)));
+function matching(db, search, shortlist) {
+  const { words, cityId, viewerId } = search;
+  let query = db
+    .selectFrom('listings')
+    .select(['id', 'publishedMs'])
+    .where(passing(filtersOf(search)));
+  if (shortlist) query = query.where(shortlist.condition);
   if (cityId) query = query.where('cityId', '=', cityId);
   // Folded words hold only letters and digits, so they need no escaping.
-  for (const word of words) if (word !== rareWord) query = query.where('words', 'like', `% ${word}%`);
+  for (const word of words) if (!shortlist?.words.includes(word)) query = query.where('words', 'like', `% ${word}%`);
   query = query.where(
     'tripId',
     'not in',
@@ -111,10 +90,10 @@ async function nearestFirst(db, query, { near, after, limit }) {
 
 /** Up to `limit` rows of `{ id, rank, publishedMs }`. Each of `words` must start a word of the trip. */
 export async function searchListings(db, search) {
-  const rareWord = await rarestOf(db, search.words);
-  const query = matching(db, search, rareWord);
+  const shortlist = await shortlistFor(db, search.words, filtersOf(search));
+  const query = matching(db, search, shortlist);
   if (search.sort === 'copied') return ranked(query, sql.ref('copyCount'), search);
   // One city's trips all lie at its centre.
   if (search.sort === 'newest' || search.cityId) return ranked(query, null, search);
-  return rareWord ? ranked(query, closenessTo(onSphere(search.near)), search) : nearestFirst(db, query, search);
+  return shortlist ? ranked(query, closenessTo(onSphere(search.near)), search) : nearestFirst(db, query, search);
 }

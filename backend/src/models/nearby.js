@@ -23,8 +23,8 @@ const haversine = (degrees) => Math.sin((degrees * RADIANS) / 2) ** 2;
 const cos = (degrees) => Math.cos(degrees * RADIANS);
 
 /**
- * The circle as `[band, south, north, west, east]` strips, each only as wide as the circle is in that band.
- * Unlike a box, they have no corners that could hold a whole city.
+ * The circle as `[band, south, north, west, east]` strips, nearest first, each only as wide as the circle is in
+ * that band. Unlike a box, they have no corners that could hold a whole city.
  */
 export function stripsAround(centre, radiusM) {
   const [{ south, north }] = boxesAround(centre, radiusM);
@@ -41,7 +41,7 @@ export function stripsAround(centre, radiusM) {
     if (west < -180) strips.push([band, south, north, west + 360, 180]);
     if (east > 180) strips.push([band, south, north, -180, east - 360]);
   }
-  return strips;
+  return strips.sort(([a], [b]) => Math.abs(a - bandOf(centre.lat)) - Math.abs(b - bandOf(centre.lat)));
 }
 
 /** A table of `band, south, north, west, east` from strips given as JSON text, so that one statement serves any circle. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { inChunks } from '../db/columns.js';
+import { inChunks, isOneOf } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
+import { prepared, preparedByShape } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';
 
 const JSON_COLUMNS = ['tags', 'card', 'snapshot', 'sources'];
@@ -44,9 +45,15 @@ export const findPublished = async (db, id, viewerId) =>
       .executeTakeFirst(),
   );
 
+const selectCards = prepared((db, $) =>
+  db
+    .selectFrom('publications')
+    .select(['id', 'copyCount', 'card'])
+    .where(isOneOf(db, 'id', $.ids)),
+);
+
 export async function listCards(db, ids) {
-  if (ids.length === 0) return [];
-  const rows = await db.selectFrom('publications').select(['id', 'copyCount', 'card']).where('id', 'in', ids).execute();
+  const rows = await selectCards(db, { ids: JSON.stringify(ids) });
   const byId = new Map(rows.map((row) => [row.id, fromRow(row)]));
   return ids.map((id) => byId.get(id)).filter((row) => row?.card);
 }
@@ -93,12 +100,16 @@ export async function dropMasks(db, stopIds) {
   for (const chunk of inChunks(stopIds)) await db.deleteFrom('stopMasks').where('stopId', 'in', chunk).execute();
 }
 
+const selectPublicPlaces = preparedByShape((db, $, columns) => {
+  const query = db
+    .selectFrom('places')
+    .where(isOneOf(db, 'id', $.ids))
+    .where('source', '!=', 'user');
+  return columns ? query.select(columns) : query.selectAll();
+});
+
 /** Public places as they are today, by id. `columns` narrows the rows. */
 export async function findPublicPlaces(db, ids, columns) {
-  const places = {};
-  for (const chunk of inChunks([...new Set(ids)])) {
-    const query = db.selectFrom('places').where('id', 'in', chunk).where('source', '!=', 'user');
-    for (const place of await (columns ? query.select(columns) : query.selectAll()).execute()) places[place.id] = place;
-  }
-  return places;
+  const places = await selectPublicPlaces(db, columns, { ids: JSON.stringify(ids) });
+  return Object.fromEntries(places.map((place) => [place.id, place]));
 }

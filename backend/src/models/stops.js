@@ -1,5 +1,5 @@
 import { inChunks } from '../db/columns.js';
-import { prepared, preparedOne, slotsFor } from '../db/prepared.js';
+import { prepared, preparedByShape, preparedOne, slotsFor } from '../db/prepared.js';
 
 const liveStops = (db) => db.selectFrom('stops').where('deletedAt', 'is', null);
 
@@ -29,19 +29,11 @@ export async function insertStops(db, stops) {
 }
 
 // Setting only the changed columns leaves the other columns' indexes alone.
-const updatesByColumns = new Map();
+const updateColumns = preparedByShape((db, $, columns) =>
+  db.updateTable('stops').set(slotsFor($, columns)).where('id', '=', $.id),
+);
 
-export function updateStop(db, id, changes) {
-  const columns = Object.keys(changes).sort();
-  const key = columns.join();
-  if (!updatesByColumns.has(key)) {
-    updatesByColumns.set(
-      key,
-      prepared((on, $) => on.updateTable('stops').set(slotsFor($, columns)).where('id', '=', $.id)),
-    );
-  }
-  return updatesByColumns.get(key)(db, { ...changes, id });
-}
+export const updateStop = (db, id, changes) => updateColumns(db, Object.keys(changes).sort(), { ...changes, id });
 
 /** Stores the day and position of each stop that ordering.js replaced. Versions stay, so neighbours' edits are not made stale. */
 export async function savePositions(db, before, after) {

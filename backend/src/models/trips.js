@@ -1,5 +1,5 @@
 import { sql } from '../db/kysely.js';
-import { prepared, preparedOne } from '../db/prepared.js';
+import { prepared, preparedByShape, preparedOne } from '../db/prepared.js';
 
 const nextRevision = sql`revision + 1`;
 
@@ -69,13 +69,6 @@ export const listMemberships = prepared((db, $) =>
   ]),
 );
 
-const tripIdLookups = new Map();
+const selectTripId = preparedByShape((db, $, table) => db.selectFrom(table).select('tripId').where('id', '=', $.id));
 
-export async function findTripIdOf(db, table, id) {
-  if (!tripIdLookups.has(table))
-    tripIdLookups.set(
-      table,
-      preparedOne((on, $) => on.selectFrom(table).select('tripId').where('id', '=', $.id)),
-    );
-  return (await tripIdLookups.get(table)(db, { id }))?.tripId;
-}
+export const findTripIdOf = async (db, table, id) => (await selectTripId(db, table, { id }))[0]?.tripId;
