@@ -3,6 +3,7 @@
 import Database from 'better-sqlite3';
 import { zxyToTileId } from 'pmtiles';
 import { boxesAround, distanceM } from '../../../domain/geo.js';
+import { rowReader } from '../db/sqliteRows.js';
 
 export const WORD_TABLES = ['names', 'addresses', 'namesAtAddresses'];
 export const INDEXED_PREFIX_LENGTHS = [1, 2, 3];
@@ -27,26 +28,28 @@ const quoted = (word) => `"${word}"`;
 export function openRegionIndex(path) {
   const file = new Database(path, { readonly: true, fileMustExist: true });
   file.pragma('cache_size = -8000');
+  const reader = (sql) => rowReader(file.prepare(sql));
   const outward = (table, comparison, order) => `select * from (select rowid from ${table}
     where ${table} match :match and rowid ${comparison} :position order by rowid ${order} limit ${MATCHES_EACH_WAY})`;
   const matchingIn = (table) =>
-    file.prepare(
+    reader(
       `select * from entries where id in (${outward(table, '>=', 'asc')} union all ${outward(table, '<', 'desc')})`,
     );
   const byTable = Object.fromEntries(WORD_TABLES.map((table) => [table, matchingIn(table)]));
   const knownWords = file.prepare('select word from json_each(?) cross join words on word = value').pluck();
-  const completions = file.prepare(`select word, sum(uses) over () as total from words
+  const completions = reader(`select word, sum(uses) over () as total from words
     where word >= :prefix and word < :prefix || char(1114111) order by uses desc limit ${WORDS_PER_PREFIX}`);
-  const byWholeName = file.prepare(`select * from entries where id in (
+  const byWholeName = reader(`select * from entries where id in (
     select entries.id from json_each(:names) cross join entries on wholeName = value
     order by abs(entries.id - :position) limit ${NAMESAKES})`);
-  const inBox = file.prepare(`select entries.* from json_each(:rows) cross join entries
+  const inBox = reader(`select entries.* from json_each(:rows) cross join entries
     on latRow = value and lng between :west and :east`);
 
   function completionsOf(prefix) {
     if (prefix.length <= INDEXED_PREFIX_LENGTHS.at(-1)) return [`${quoted(prefix)}*`];
-    const rows = completions.all({ prefix });
-    return rows[0]?.total <= MAX_PREFIX_ENTRIES ? [`${quoted(prefix)}*`] : rows.map(({ word }) => quoted(word));
+    const rows = completions({ prefix });
+    const isWorthMerging = rows.length === WORDS_PER_PREFIX && rows[0].total <= MAX_PREFIX_ENTRIES;
+    return isWorthMerging ? [`${quoted(prefix)}*`] : rows.map(({ word }) => quoted(word));
   }
 
   // One search asks for the same term in several combinations.
@@ -54,7 +57,8 @@ export function openRegionIndex(path) {
   function choicesFor(term) {
     if (!choicesByTerm.has(term)) {
       const words = knownWords.all(JSON.stringify([...term.words, ...term.typos])).map(quoted);
-      choicesByTerm.set(term, [...words, ...(term.prefix ? completionsOf(term.prefix) : [])].join(' OR '));
+      const choices = new Set([...words, ...(term.prefix ? completionsOf(term.prefix) : [])]);
+      choicesByTerm.set(term, [...choices].join(' OR '));
     }
     return choicesByTerm.get(term);
   }
@@ -67,14 +71,14 @@ export function openRegionIndex(path) {
     matching(table, terms, near) {
       const choices = terms.map(choicesFor);
       if (choices.includes('')) return [];
-      return byTable[table].all({ match: `(${choices.join(') AND (')})`, position: positionOf(near) });
+      return byTable[table]({ match: `(${choices.join(') AND (')})`, position: positionOf(near) });
     },
-    named: (wholeNames, near) => byWholeName.all({ names: JSON.stringify(wholeNames), position: positionOf(near) }),
+    named: (wholeNames, near) => byWholeName({ names: JSON.stringify(wholeNames), position: positionOf(near) }),
     around: (point, radiusM) =>
       boxesAround(point, radiusM)
         .flatMap(({ south, north, west, east }) => {
           const rows = Array.from({ length: rowOf(north) - rowOf(south) + 1 }, (_, i) => rowOf(south) + i);
-          return inBox.all({ rows: JSON.stringify(rows), west, east });
+          return inBox({ rows: JSON.stringify(rows), west, east });
         })
         .map((entry) => ({ ...entry, distanceM: distanceM(point, entry) }))
         .filter((entry) => entry.distanceM <= radiusM),

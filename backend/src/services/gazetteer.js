@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { boxesAround, distanceM } from '../../../domain/geo.js';
 import { foldText } from '../../../domain/text.js';
 import { GAZETTEER_FILE } from '../config/paths.js';
+import { rowReader } from '../db/sqliteRows.js';
 import { typosOf } from './search/words.js';
 
 const CITY = 'cast(cities.id as text) as id, name, region, country, countryCode, lat, lng, timeZone, population';
@@ -17,8 +18,9 @@ let queries;
 
 function openQueries() {
   const file = new Database(GAZETTEER_FILE, { readonly: true, fileMustExist: true });
+  const reader = (sql) => rowReader(file.prepare(sql));
   const byPrefix = (table) =>
-    file.prepare(`
+    reader(`
       select ${CITY}, area, score from (
         select cityId, max(weight * case when folded = :prefix then 8 else 1 end) as score from ${table}
         where folded >= :prefix and folded < :prefix || char(1114111) group by cityId order by score desc limit ${CANDIDATES}
@@ -28,18 +30,14 @@ function openQueries() {
     areaById: file.prepare('select area from cities where id = ?').pluck(),
     byPrefix: byPrefix('names'),
     byShortPrefix: byPrefix('majorNames'),
-    byName: file.prepare(
-      `select ${CITY} from names join cities on cities.id = cityId where folded = ? order by weight desc`,
-    ),
-    byCountry: file.prepare(
+    byName: reader(`select ${CITY} from names join cities on cities.id = cityId where folded = ? order by weight desc`),
+    byCountry: reader(
       `select ${CITY} from countryNames join cities on cities.id = cityId where folded = ? order by population desc`,
     ),
-    byAnyMajorName: file.prepare(`
+    byAnyMajorName: reader(`
       select ${CITY} from majorNames join cities on cities.id = cityId
       where folded in (select value from json_each(?)) order by weight desc`),
-    inBox: file.prepare(
-      `select ${CITY} from cities where lat between :south and :north and lng between :west and :east`,
-    ),
+    inBox: reader(`select ${CITY} from cities where lat between :south and :north and lng between :west and :east`),
   };
 }
 
@@ -47,7 +45,7 @@ const query = (name) => (queries ??= openQueries())[name];
 
 export const findCity = (id) => query('byId').get(id);
 
-export const citiesNamed = (name) => query('byName').all(foldText(name));
+export const citiesNamed = (name) => query('byName')(foldText(name));
 
 const SURE_NAME = { population: 100_000, lead: 15 };
 
@@ -66,7 +64,7 @@ export function cityMeantBy(text) {
 /** Towns within the radius, nearest first, each with `distanceM`. */
 export const citiesAround = (point, radiusM) =>
   boxesAround(point, radiusM)
-    .flatMap((box) => query('inBox').all(box))
+    .flatMap((box) => query('inBox')(box))
     .map((city) => ({ ...city, distanceM: distanceM(point, city) }))
     .filter((city) => city.distanceM <= radiusM)
     .sort((a, b) => a.distanceM - b.distanceM);
@@ -121,19 +119,15 @@ const candidatesByPrefix = new LRUCache({
   sizeCalculation: (cities) => cities.length + 1,
   memoMethod: (prefix) =>
     prefix.length >= FULL_SEARCH_FROM
-      ? ownNamesFirst(prefix, query('byPrefix').all({ prefix }))
+      ? ownNamesFirst(prefix, query('byPrefix')({ prefix }))
       : [
-          ...ownNamesFirst(prefix, query('byShortPrefix').all({ prefix })),
+          ...ownNamesFirst(prefix, query('byShortPrefix')({ prefix })),
           ...citiesNamed(prefix).map((city) => ({ ...city, area: '' })),
         ],
 });
 
-function matchesOf(prefix, areaWords) {
-  return candidatesByPrefix
-    .memo(prefix)
-    .filter(({ area }) => areaWords.every((word) => area.includes(` ${word}`)))
-    .map(({ area: _area, score: _score, ...city }) => city);
-}
+const matchesOf = (prefix, areaWords) =>
+  candidatesByPrefix.memo(prefix).filter(({ area }) => areaWords.every((word) => area.includes(` ${word}`)));
 
 /** Best first. Trailing words may name the region or country, as in "portland maine". */
 export function searchCities(text, limit) {
@@ -143,13 +137,13 @@ export function searchCities(text, limit) {
     for (const city of matchesOf(words.slice(0, nameLength).join(' '), words.slice(nameLength)))
       found.set(city.id, city);
   }
-  return [...found.values()].slice(0, limit);
+  return [...found.values()].slice(0, limit).map(({ area: _area, score: _score, ...city }) => city);
 }
 
 /** For someone to choose from, so it also guesses: a country's largest towns, and larger towns one typo away. */
 export function suggestCities(text, limit) {
   const name = foldText(text);
-  const found = [...query('byCountry').all(name), ...searchCities(text, limit)];
-  const cities = found.length > 0 ? found : query('byAnyMajorName').all(JSON.stringify(typosOf(name)));
+  const found = [...query('byCountry')(name), ...searchCities(text, limit)];
+  const cities = found.length > 0 ? found : query('byAnyMajorName')(JSON.stringify(typosOf(name)));
   return [...new Map(cities.map((city) => [city.id, city])).values()].slice(0, limit);
 }

@@ -33,7 +33,9 @@ export const routerOf = perServer((server) => {
   }
 
   function start() {
-    const started = fork(new URL('routerProcess.js', import.meta.url), { execArgv: [] });
+    // Valhalla loads the graph anew for each thread that it runs on.
+    const env = { ...process.env, UV_THREADPOOL_SIZE: '1' };
+    const started = fork(new URL('routerProcess.js', import.meta.url), { execArgv: [], env });
     const onGone = () => child === started && stop();
     return started
       .on('error', onGone)

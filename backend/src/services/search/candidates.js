@@ -5,7 +5,6 @@ import { presentPlace } from '../placeView.js';
 import { indexesNear, presentEntry } from './regionEntries.js';
 import { hasDigit } from './words.js';
 
-const PLACES = 24;
 const PLACE_TERMS = 3;
 const CITIES = 4;
 const BOOST = { place: 0.03, street: 0.01, cityByTenfoldPopulation: 0.06 };
@@ -28,7 +27,7 @@ export async function placeCandidates(db, { terms, near, userId, withTypos }) {
   const telling = terms.filter(({ word }) => terms.length === 1 || word.length > 1).slice(0, PLACE_TERMS);
   if (telling.length === 0) return [];
   const lookups = telling.map((term) => (isOneLetter(term.word) ? { words: [term.word] } : lookupOf(term, withTypos)));
-  return (await findPlacesByWords(db, { terms: lookups, near, userId, limit: PLACES })).map((place) => {
+  return (await findPlacesByWords(db, { terms: lookups, near, userId })).map((place) => {
     const { id, osmId, name, address, lat, lng, type, category } = place;
     return {
       key: id,

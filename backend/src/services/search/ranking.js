@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { distanceM } from '../../../../domain/geo.js';
 import { areaAt } from '../gazetteer.js';
 import { compact, hasDigit, wordsOf } from './words.js';
@@ -12,6 +13,15 @@ const TOWN_REACH_M = 30_000;
 
 // A short word is one letter away from many others, so a typo in it proves less.
 const typoFit = (word) => Math.min(0.9, 0.45 + 0.05 * word.length);
+
+// The same names come up with each key that is typed, and in each pass of one search.
+const splitTexts = new LRUCache({
+  max: 5000,
+  memoMethod(text) {
+    const words = wordsOf(text);
+    return { words, whole: compact(words) };
+  },
+});
 
 function fitOf(term, word, withTypos) {
   if (word === term.word) return FIT.same;
@@ -32,8 +42,8 @@ const namesTheArea = (term, point) =>
   areaAt(point).words.has(term.word) ||
   term.towns().some((town) => distanceM(town, point) < TOWN_REACH_M);
 
-function matchName(query, nameWords, candidate, withTypos) {
-  const whole = compact(nameWords);
+function matchName(query, name, candidate, withTypos) {
+  const { words: nameWords, whole } = splitTexts.memo(name);
   if (whole === query.whole) return { match: WHOLE_NAME_FIT, nameCover: 1, isComplete: true };
 
   const unused = [...nameWords];
@@ -46,8 +56,7 @@ function matchName(query, nameWords, candidate, withTypos) {
     } else {
       // Naming the town or country neither helps nor harms, unless it is the wrong one.
       if (i > 0 && inName + inContext > 0 && namesTheArea(term, candidate)) continue;
-      candidate.contextWords ??= wordsOf(candidate.context);
-      const contextFit = bestFit(term, candidate.contextWords, withTypos).fit;
+      const contextFit = bestFit(term, splitTexts.memo(candidate.context).words, withTypos).fit;
       inContext += contextFit * FIT.inContext;
       if (contextFit === 0) missed += 1;
     }
@@ -66,7 +75,7 @@ function matchName(query, nameWords, candidate, withTypos) {
  */
 export const matchOf = (query, candidate, withTypos) =>
   candidate.names
-    .map((name) => matchName(query, wordsOf(name), candidate, withTypos))
+    .map((name) => matchName(query, name, candidate, withTypos))
     .reduce((best, other) => (other.match > best.match ? other : best));
 
 export const distanceCost = (point, near) =>
