@@ -32,6 +32,23 @@ function checkedDate(dataDate, previous) {
   return dataDate;
 }
 
+/** Builds the road graph while `work` runs. If both fail, `work` says better what is wrong with the extract. */
+async function alongsideRoads(input, report, work) {
+  const givingUp = new AbortController();
+  const roads = runStep('roads', input, () => {}, givingUp.signal);
+  const roadsEnded = Promise.allSettled([roads]);
+  try {
+    const result = await work();
+    report('roads', 0);
+    const hasRoads = await roads;
+    report('roads', 1);
+    return { ...result, hasRoads };
+  } finally {
+    givingUp.abort();
+    await roadsEnded;
+  }
+}
+
 /** Turns an extract into a region's files in `folder`, and gives what region.json says about them. */
 export async function buildRegion({ file, folder, cutTo, date, previous, report }) {
   if (!cutTo) refuseIfTooLarge((await stat(file)).size);
@@ -47,10 +64,11 @@ export async function buildRegion({ file, folder, cutTo, date, previous, report 
   const cut = cutTo && (await runStep('cut', cutting, report));
   const pbfFile = cut ? cutFile : file;
 
-  const found = await runStep('search', { pbfFile, folder, box: cutTo, statedBox: box, withInfo }, report);
-  const dataDate = checkedDate(statedDate ?? dayOf((cut || found).newestEditMs), previous);
+  const { found, dataDate, hasRoads } = await alongsideRoads({ pbfFile, folder }, report, async () => {
+    const read = await runStep('search', { pbfFile, folder, box: cutTo, statedBox: box, withInfo }, report);
+    return { found: read, dataDate: checkedDate(statedDate ?? dayOf((cut || read).newestEditMs), previous) };
+  });
   await runStep('tiles', { pbfFile, outFile: path.join(folder, REGION_FILES.tiles), box: found.box }, report);
-  const hasRoads = await runStep('roads', { pbfFile, folder }, report);
   await rm(cutFile, { force: true });
   return { box: found.box, dataDate, hasSearch: true, hasRoads, counts: found.counts };
 }

@@ -1,10 +1,10 @@
-// Runs one step of an import and exits, which hands its memory back before the next begins.
+// Runs one step of an import and exits, which hands its memory back.
 import { OperatorError } from '../http/errors.js';
 
 const STEPS = {
   cut: async () => (await import('./extract/cutExtract.js')).cutExtract,
   search: async () => (await import('./searchStep.js')).buildSearch,
-  tiles: async () => (await import('./streetTiles.js')).buildStreetTiles,
+  tiles: async () => (await import('./streets/cutTiles.js')).cutTiles,
   roads: async () => (await import('./roads/buildRoads.js')).buildRoads,
 };
 
@@ -24,7 +24,7 @@ function onProgress(share) {
   if (share - reported >= 0.01) process.send({ share: (reported = share) });
 }
 
-process.on('disconnect', stop);
+process.on('disconnect', stop).on('message', stop);
 try {
   const run = await STEPS[step]();
   process.send({ done: true, result: await run({ ...input, onProgress, signal: stopping.signal }) }, stop);

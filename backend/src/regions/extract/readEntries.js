@@ -1,7 +1,7 @@
 import { distanceM } from '../../../../domain/geo.js';
 import { areaAt } from '../../services/gazetteer.js';
 import { emptyBox, stretchBox, boxHolds } from '../boxes.js';
-import { NodeIndex, UNITS_PER_DEGREE } from '../streets/nodeIndex.js';
+import { joinStretches, NodeIndex, UNITS_PER_DEGREE } from '../streets/nodeIndex.js';
 import { elementsOf } from './readExtract.js';
 import { isStreet, listingOf, nameOf, otherNamesOf, poiKindOf } from './tags.js';
 
@@ -40,12 +40,14 @@ function streetLines(tags, point) {
 /** Keeps the first of each group of entries that are the same thing. */
 function distinctEntries() {
   const entries = [];
-  const byName = new Map();
+  const cells = new Map();
   function add(entry) {
-    const key = `${entry.kind} ${Math.floor(entry.lat / CELL_DEGREES)} ${Math.floor(entry.lng / CELL_DEGREES)} ${entry.name}`;
-    const namesakes = byName.get(key) ?? byName.set(key, []).get(key);
-    if (namesakes.some((other) => distanceM(other, entry) < SAME_WITHIN_M[entry.kind])) return;
-    namesakes.push(entry);
+    const cell = `${entry.kind} ${Math.floor(entry.lat / CELL_DEGREES)} ${Math.floor(entry.lng / CELL_DEGREES)}`;
+    const byName = cells.get(cell) ?? cells.set(cell, new Map()).get(cell);
+    const namesakes = byName.get(entry.name);
+    if (namesakes?.some((other) => distanceM(other, entry) < SAME_WITHIN_M[entry.kind])) return;
+    if (namesakes) namesakes.push(entry);
+    else byName.set(entry.name, [entry]);
     entries.push(entry);
   }
   return { entries, add };
@@ -84,7 +86,7 @@ export function readEntries({ pbfFile, box, withInfo, onProgress }) {
       return tags && { lat, lng: lon };
     },
     way({ id, refs, tags }) {
-      const positions = [].concat(...nodes.stretchesOf(refs));
+      const positions = joinStretches(nodes.stretchesOf(refs));
       if (positions.length === 0) return undefined;
       const point = tags?.highway ? midpointOf(positions) : centreOf(positions);
       ways.add(id, point.lng, point.lat);
@@ -93,7 +95,7 @@ export function readEntries({ pbfFile, box, withInfo, onProgress }) {
     relation({ members, tags }) {
       if (tags?.type !== 'multipolygon') return undefined;
       const outline = members.filter(({ type, role }) => type === 'way' && role !== 'inner').map(({ ref }) => ref);
-      const positions = ways.stretchesOf(outline).flat();
+      const positions = joinStretches(ways.stretchesOf(outline));
       return positions.length > 0 && centreOf(positions);
     },
   };

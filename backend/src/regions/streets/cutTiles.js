@@ -83,8 +83,8 @@ function boxAround({ shapes, pool }) {
   return shapes.length > 0 ? all : WHOLE_WORLD;
 }
 
-export async function cutTiles({ pbfFile, outFile, box, onProgress }) {
-  const extract = await readShapes({ pbfFile, box, onProgress: (share) => onProgress(share * READING_SHARE) });
+export async function cutTiles({ pbfFile, outFile, box, onProgress = () => {} }) {
+  const extract = readShapes({ pbfFile, box, onProgress: (share) => onProgress(share * READING_SHARE) });
   const groups = BANDS.flatMap((band) => groupByTopTile(extract, band));
   const total = groups.reduce((sum, group) => sum + group.shapes.length, 0);
   const about = { minZoom: MIN_ZOOM, maxZoom: STREET_MAX_ZOOM, box: boxAround(extract), metadata: METADATA };

@@ -12,31 +12,28 @@ export class NodeIndex {
   ids = new Float64Array(1024);
   positions = new Int32Array(2048);
   size = 0;
-  isSorted = true;
+  lastFound = 0;
 
+  /** Ids come in rising order. Merged extracts can hold a node twice. */
   add(id, lng, lat) {
+    if (this.size > 0 && id === this.ids[this.size - 1]) this.size--;
     if (this.size === this.ids.length) this.ids = grown(this.ids);
     if (this.size * 2 + 2 > this.positions.length) this.positions = grown(this.positions);
-    if (id < this.ids[this.size - 1]) this.isSorted = false;
     this.ids[this.size] = id;
     this.positions[this.size * 2] = Math.round(lng * UNITS_PER_DEGREE);
     this.positions[this.size * 2 + 1] = Math.round(lat * UNITS_PER_DEGREE);
     this.size++;
   }
 
-  sort() {
-    const { ids, positions } = this;
-    const order = Uint32Array.from({ length: this.size }, (_, i) => i).sort((a, b) => ids[a] - ids[b]);
-    this.ids = ids.map((_, i) => ids[order[i]]);
-    this.positions = positions.map((_, i) => positions[order[i >> 1] * 2 + (i & 1)]);
-    this.isSorted = true;
-  }
-
+  /** A way's nodes were mostly made one after another, so the search begins beside the last one found. */
   indexOf(id) {
-    let [low, high] = [0, this.size - 1];
+    const { lastFound } = this;
+    const gap = id - this.ids[lastFound];
+    let low = gap >= 0 ? lastFound : Math.max(0, lastFound + gap);
+    let high = Math.min(this.size - 1, gap >= 0 ? lastFound + gap : lastFound);
     while (low <= high) {
       const middle = (low + high) >>> 1;
-      if (this.ids[middle] === id) return middle;
+      if (this.ids[middle] === id) return (this.lastFound = middle);
       if (this.ids[middle] < id) low = middle + 1;
       else high = middle - 1;
     }
@@ -45,13 +42,18 @@ export class NodeIndex {
 
   /** The stretches of a way whose nodes are all known, each as `[lng, lat, lng, lat, …]`. */
   stretchesOf(refs) {
-    if (!this.isSorted) this.sort();
-    const stretches = [[]];
+    const stretches = [];
+    let stretch = null;
     for (const ref of refs) {
       const i = this.indexOf(ref);
-      if (i >= 0) stretches.at(-1).push(this.positions[i * 2], this.positions[i * 2 + 1]);
-      else if (stretches.at(-1).length > 0) stretches.push([]);
+      if (i < 0) stretch = null;
+      else {
+        if (!stretch) stretches.push((stretch = []));
+        stretch.push(this.positions[i * 2], this.positions[i * 2 + 1]);
+      }
     }
-    return stretches.filter((stretch) => stretch.length > 0);
+    return stretches;
   }
 }
+
+export const joinStretches = (stretches) => (stretches.length === 1 ? stretches[0] : stretches.flat());

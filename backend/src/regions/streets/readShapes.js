@@ -1,8 +1,6 @@
-import { createReadStream, statSync } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-import { OSMTransform } from 'osm-pbf-parser-node';
 import { assemblePolygons, closeRing } from '../../tiles/rings.js';
-import { NodeIndex, UNITS_PER_DEGREE } from './nodeIndex.js';
+import { elementsOf } from '../extract/readExtract.js';
+import { joinStretches, NodeIndex, UNITS_PER_DEGREE } from './nodeIndex.js';
 import { PartPool } from './partPool.js';
 import { areaTags, COASTLINE, labelTags, lineTags } from './schema.js';
 import { boxOf, toPoints, zoomToShow } from './shapes.js';
@@ -21,7 +19,7 @@ const isNear = ({ south, north, west, east }, { lat, lon }) =>
   lon <= east + MARGIN_DEGREES;
 
 /** Everything that the map draws from an extract, read in one pass. */
-export async function readShapes({ pbfFile, box, onProgress }) {
+export function readShapes({ pbfFile, box, onProgress }) {
   const nodes = new NodeIndex();
   const pool = new PartPool();
   const wayMaps = Array.from({ length: WAY_MAPS }, () => new Map());
@@ -59,7 +57,7 @@ export async function readShapes({ pbfFile, box, onProgress }) {
 
     way({ id, refs, tags = {} }) {
       const stretches = nodes.stretchesOf(refs);
-      const known = [].concat(...stretches);
+      const known = joinStretches(stretches);
       if (known.length < 4) return;
       const part = pool.add(known);
       waysLike(id).set(id, part);
@@ -88,13 +86,6 @@ export async function readShapes({ pbfFile, box, onProgress }) {
     },
   };
 
-  const file = createReadStream(pbfFile);
-  const { size } = statSync(pbfFile);
-  await pipeline(file, new OSMTransform({ withTags: true }, { readableHighWaterMark: 1 }), async (blocks) => {
-    for await (const block of blocks) {
-      for (const element of block) readers[element.type]?.(element);
-      onProgress(file.bytesRead / size);
-    }
-  });
+  for (const element of elementsOf(pbfFile, { onProgress })) readers[element.type](element);
   return { shapes, pool };
 }
