@@ -2,7 +2,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../domain/geo.js';
 import { isFoodStop } from '../../../domain/meals.js';
@@ -35,44 +34,28 @@ export function StopListing({ stop, place }) {
   );
 }
 
-export const NoteLine = memo(function NoteLine({ note, notePrivate, lines }) {
-  return note ? (
+export const NoteLine = ({ note, notePrivate, lines }) =>
+  note ? (
     <Meta icon={notePrivate ? Lock : StickyNote} lines={lines}>
       {note}
     </Meta>
   ) : null;
-});
-
-// A move changes a stop's number, and none of this.
-const SHOWN = ['time', 'activity', 'type', 'title', 'note', 'notePrivate', 'lat', 'lng', 'visited'];
-
-const Details = memo(
-  function Details({ stop, place, noteLines }) {
-    return (
-      <>
-        <Text variant="kicker">{stopKicker(stop)}</Text>
-        <Text variant="strong">{stop.title}</Text>
-        <StopListing stop={stop} place={place} />
-        <NoteLine note={stop.note} notePrivate={stop.notePrivate} lines={noteLines} />
-        {!hasLocation(stop) && <Meta icon={MapPinOff}>{t('trips.stop.noLocation')}</Meta>}
-        {stop.visited && (
-          <Meta icon={CircleCheck} tone="action">
-            {t('trips.stop.visited')}
-          </Meta>
-        )}
-      </>
-    );
-  },
-  (a, b) =>
-    a.place === b.place && a.noteLines === b.noteLines && SHOWN.every((field) => a.stop[field] === b.stop[field]),
-);
 
 /** A stop as an itinerary shows it. `children` go below. */
 export const StopSummary = ({ stop, place, number, noteLines, children }) => (
   <Row style={styles.summary}>
     <StopMarker type={stop.type} number={number} />
     <Stack grow style={styles.details}>
-      <Details stop={stop} place={place} noteLines={noteLines} />
+      <Text variant="kicker">{stopKicker(stop)}</Text>
+      <Text variant="strong">{stop.title}</Text>
+      <StopListing stop={stop} place={place} />
+      <NoteLine note={stop.note} notePrivate={stop.notePrivate} lines={noteLines} />
+      {!hasLocation(stop) && <Meta icon={MapPinOff}>{t('trips.stop.noLocation')}</Meta>}
+      {stop.visited && (
+        <Meta icon={CircleCheck} tone="action">
+          {t('trips.stop.visited')}
+        </Meta>
+      )}
       {children}
     </Stack>
   </Row>

@@ -9,10 +9,13 @@ import { StopSummary } from '../../components/StopSummary';
 import { TripMap } from '../../components/TripMap';
 import { t } from '../../i18n';
 import { space } from '../../theme';
+import { useShownLegs, useShownTrip } from './shownTrip';
 
 const BUTTON_ROOM = 48;
 
-export function MapSegment({ trip, legs, dayId, selectedId, onSelect, onOpenStop }) {
+export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
+  const trip = useShownTrip();
+  const legs = useShownLegs();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const [cardHeight, setCardHeight] = useState(0);

@@ -17,6 +17,7 @@ import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { flushQueue, tripActions } from '../../sync';
 import { FollowCityButton } from '../alerts/FollowCityButton';
+import { useShownTrip } from './shownTrip';
 import { exportCalendar } from './slots/exportCalendar';
 import { OfflineReadiness } from './slots/OfflineReadiness';
 
@@ -45,7 +46,8 @@ async function deleteTrip(trip, navigation) {
   await tripActions.forgetTrip(trip.id);
 }
 
-export function TripMenu({ trip, onClose }) {
+export function TripMenu({ onClose }) {
+  const trip = useShownTrip();
   const navigation = useNavigation();
   const choose = (action) => () => {
     onClose();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatDate } from '../../../../../domain/dates.js';
 import { Button, RoundButton, Row, Stack, Text } from '../../../components';
@@ -9,12 +8,12 @@ import { NoteLine } from '../../../components/StopSummary';
 import { t } from '../../../i18n';
 import { durationText, kilometresText } from '../../../i18n/format';
 import { space } from '../../../theme';
+import { useShownLegs } from '../shownTrip';
 import { MealCheck } from '../slots/MealCheck';
 import { ShortenDay } from '../slots/ShortenDay';
-import { Legs } from './Legs';
 
-function drivingTotal(stops, legs) {
-  const dayLegs = stops.map((stop) => legs.get(stop.id)).filter(Boolean);
+function drivingTotal(dayId, legs) {
+  const dayLegs = [...legs.values()].filter(({ to }) => to.dayId === dayId);
   const routed = dayLegs.filter((leg) => leg.available);
   if (routed.length === 0) return null;
   const sum = (field) => routed.reduce((total, leg) => total + leg[field], 0);
@@ -24,65 +23,57 @@ function drivingTotal(stops, legs) {
   });
 }
 
-const DayName = memo(function DayName({ tripId, day, number, editable, summary }) {
+function DaySummary({ dayId, stopCount }) {
+  const parts = [t('trips.stopCount', { count: stopCount }), drivingTotal(dayId, useShownLegs())];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function DayHead({ row: { tripId, day, number, stopCount, mealStates, editable } }) {
   const navigation = useNavigation();
   return (
-    <Row>
-      <Stack grow gap="none">
-        <Text variant="kicker">{t('trips.day', { number })}</Text>
-        <Text variant="heading">{formatDate(day.date, 'dddd, D MMMM')}</Text>
-        <Text variant="meta">{summary}</Text>
-      </Stack>
-      {editable && (
-        <RoundButton
-          icon={NotebookPen}
-          kind="quiet"
-          label={t('trips.note.ofDay', { number })}
-          onPress={() => navigation.navigate('NoteEditor', { tripId, dayId: day.id })}
-        />
-      )}
-    </Row>
-  );
-});
-
-export function DayHead({ row: { trip, day, dayIndex, stops, editable } }) {
-  const summary = [t('trips.stopCount', { count: stops.length }), drivingTotal(stops, useContext(Legs))];
-  return (
     <Stack gap="sm" testID="day" style={styles.head}>
-      <DayName
-        tripId={trip.id}
-        day={day}
-        number={dayIndex + 1}
-        editable={editable}
-        summary={summary.filter(Boolean).join(' · ')}
-      />
+      <Row>
+        <Stack grow gap="none">
+          <Text variant="kicker">{t('trips.day', { number })}</Text>
+          <Text variant="heading">{formatDate(day.date, 'dddd, D MMMM')}</Text>
+          <Text variant="meta">
+            <DaySummary dayId={day.id} stopCount={stopCount} />
+          </Text>
+        </Stack>
+        {editable && (
+          <RoundButton
+            icon={NotebookPen}
+            kind="quiet"
+            label={t('trips.note.ofDay', { number })}
+            onPress={() => navigation.navigate('NoteEditor', { tripId, dayId: day.id })}
+          />
+        )}
+      </Row>
       <NoteLine note={day.note} notePrivate={day.notePrivate} />
-      <MealCheck trip={trip} day={day} stops={stops} />
+      <MealCheck day={day} states={mealStates} editable={editable} />
     </Stack>
   );
 }
 
-const AddStop = memo(function AddStop({ tripId, dayId, number }) {
+export function DayFoot({ row: { tripId, day, number, shortenable, editable } }) {
   const navigation = useNavigation();
   return (
-    <Button
-      small
-      kind="soft"
-      icon={Plus}
-      title={t('trips.addStop.title')}
-      label={t('trips.addStop.toDay', { number })}
-      onPress={() => navigation.navigate('AddStop', { tripId, dayId })}
-      style={styles.add}
-    />
+    <Row wrap style={styles.foot}>
+      {editable && (
+        <Button
+          small
+          kind="soft"
+          icon={Plus}
+          title={t('trips.addStop.title')}
+          label={t('trips.addStop.toDay', { number })}
+          onPress={() => navigation.navigate('AddStop', { tripId, dayId: day.id })}
+          style={styles.add}
+        />
+      )}
+      {editable && shortenable && <ShortenDay day={day} />}
+    </Row>
   );
-});
-
-export const DayFoot = ({ row: { trip, day, dayIndex, stops, editable } }) => (
-  <Row wrap style={styles.foot}>
-    {editable && <AddStop tripId={trip.id} dayId={day.id} number={dayIndex + 1} />}
-    {editable && <ShortenDay trip={trip} day={day} stops={stops} />}
-  </Row>
-);
+}
 
 const styles = StyleSheet.create({
   head: { paddingTop: space.sm, paddingBottom: 12 },

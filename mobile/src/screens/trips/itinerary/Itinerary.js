@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
+import { useShownTrip } from '../shownTrip';
 import { HiddenNotice } from '../slots/HiddenNotice';
 import { OfflineReadiness } from '../slots/OfflineReadiness';
 import { TodayCard } from '../slots/TodayCard';
@@ -26,7 +27,8 @@ const Footer = memo(function Footer(trip) {
   );
 });
 
-export const Itinerary = memo(function Itinerary({ trip, dayId, selectedId, revealId, onOpenStop }) {
+export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, onOpenStop }) {
+  const trip = useShownTrip();
   const drag = useStopDrag();
   const { attachFrame, attachList } = drag;
   const rows = useMemo(() => itineraryRows(trip, dayId, selectedId), [trip, dayId, selectedId]);

@@ -1,17 +1,19 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, useMemo } from 'react';
+import { createContext, memo, useContext, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { shallow } from 'zustand/shallow';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
+import { LegRow } from '../../../components/LegRow';
 import { StopSummary } from '../../../components/StopSummary';
 import { t } from '../../../i18n';
 import { readTrip, tripActions } from '../../../sync';
 import { space, TARGET, themedStyles } from '../../../theme';
+import { useShownLegs } from '../shownTrip';
 import { StopEventMark } from '../slots/StopEventMark';
 import { StopHoursMark } from '../slots/StopHoursMark';
-import { LegInto } from './Legs';
 import { moveInto } from './rows';
 
 async function dropStop(drag, tripId, stopId, y) {
@@ -44,6 +46,37 @@ const DragHandle = memo(function DragHandle({ drag, tripId, stopId }) {
   );
 });
 
+function LegInto({ stopId }) {
+  const leg = useShownLegs().get(stopId);
+  return leg ? <LegRow leg={leg} /> : null;
+}
+
+// A move renumbers every stop that it passes. Through this, only their digits are drawn again.
+const Position = createContext(0);
+const StopNumber = () => useContext(Position) + 1;
+const UNSHOWN = { orderIndex: null, updatedAt: null, updatedBy: null };
+
+const Body = memo(
+  function Body({ stop, date, place, event, outOfOrder, editable, onOpen }) {
+    const styles = useStyles();
+    return (
+      <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !editable && styles.withoutHandle]}>
+        <StopSummary stop={stop} place={place} number={<StopNumber />} noteLines={3}>
+          {outOfOrder && (
+            <Meta icon={Clock} tone="warning">
+              {t('trips.stop.outOfOrder')}
+            </Meta>
+          )}
+          <StopHoursMark stop={stop} date={date} />
+          <StopEventMark stop={stop} date={date} event={event} />
+        </StopSummary>
+      </Touchable>
+    );
+  },
+  ({ stop: a, ...restOfA }, { stop: b, ...restOfB }) =>
+    shallow({ ...a, ...UNSHOWN }, { ...b, ...UNSHOWN }) && shallow(restOfA, restOfB),
+);
+
 export function StopRow({ row, drag, onOpen }) {
   const { stop, day, place, event, outOfOrder, pending, updated, highlighted, editable } = row;
   const styles = useStyles();
@@ -51,17 +84,9 @@ export function StopRow({ row, drag, onOpen }) {
     <>
       <LegInto stopId={stop.id} />
       <Card testID="stop" style={[styles.card, updated && styles.updated, highlighted && styles.highlighted]}>
-        <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !editable && styles.withoutHandle]}>
-          <StopSummary stop={stop} place={place} number={stop.orderIndex + 1} noteLines={3}>
-            {outOfOrder && (
-              <Meta icon={Clock} tone="warning">
-                {t('trips.stop.outOfOrder')}
-              </Meta>
-            )}
-            <StopHoursMark stop={stop} date={day.date} />
-            <StopEventMark stop={stop} date={day.date} event={event} />
-          </StopSummary>
-        </Touchable>
+        <Position value={stop.orderIndex}>
+          <Body {...{ stop, date: day.date, place, event, outOfOrder, editable, onOpen }} />
+        </Position>
         {editable && <DragHandle drag={drag} tripId={stop.tripId} stopId={stop.id} />}
         {pending && (
           <View role="img" aria-label={t('trips.stop.pending')} style={styles.pending}>

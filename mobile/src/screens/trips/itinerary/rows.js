@@ -1,6 +1,8 @@
 import { shallow } from 'zustand/shallow';
+import { checkMeals } from '../../../../../domain/meals.js';
 import { outOfOrderIds, stopsByDay } from '../../../../../domain/ordering.js';
 import { can } from '../../../../../domain/permissions.js';
+import { canShorten } from '../../../../../domain/shortening.js';
 
 /**
  * The itinerary as one flat list, so that it can be virtualised: each day is a head, its stops and a foot.
@@ -13,8 +15,10 @@ export function itineraryRows(trip, dayId, selectedId) {
     if (dayId && day.id !== dayId) return [];
     const stops = grouped.get(day.id);
     const outOfOrder = outOfOrderIds(stops);
+    const mealStates = checkMeals(day, stops, trip.places).map(({ state }) => state);
+    const ofDay = { tripId: trip.id, day, number: dayIndex + 1, editable };
     return [
-      { key: `head ${day.id}`, kind: 'head', trip, editable, day, dayIndex, stops, position: 0 },
+      { key: `head ${day.id}`, kind: 'head', ...ofDay, stopCount: stops.length, mealStates, position: 0 },
       ...stops.map((stop, position) => ({
         key: stop.id,
         kind: 'stop',
@@ -29,14 +33,13 @@ export function itineraryRows(trip, dayId, selectedId) {
         updated: trip.updatedIds.has(stop.id),
         highlighted: stop.id === selectedId,
       })),
-      { key: `foot ${day.id}`, kind: 'foot', trip, editable, day, dayIndex, stops, position: stops.length },
+      { key: `foot ${day.id}`, kind: 'foot', ...ofDay, shortenable: canShorten(stops), position: stops.length },
     ];
   });
 }
 
 // A move renumbers its day twice, which leaves equal copies of the stops that it passed over.
-export const looksSame = ({ stop: a, ...restOfA }, { stop: b, ...restOfB }) =>
-  shallow(a, b) && shallow(restOfA, restOfB);
+export const looksSame = (a, b) => Object.keys(a).every((field) => shallow(a[field], b[field]));
 
 /** The gap nearest to a finger at `y`, among measured rows. `lineY` is where to draw it. */
 export function gapAt(measured, y) {

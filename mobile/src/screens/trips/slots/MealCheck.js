@@ -3,13 +3,15 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useState } from 'react';
+import { MEALS } from '../../../../../domain/days.js';
 import { checkMeals } from '../../../../../domain/meals.js';
-import { can } from '../../../../../domain/permissions.js';
+import { stopsOfDay } from '../../../../../domain/ordering.js';
 import { Icon, Row, Text, Touchable } from '../../../components';
 import { t } from '../../../i18n';
 import { shortDay } from '../../../i18n/format';
 import { radius, space, TARGET, themedStyles } from '../../../theme';
 import { MealSheet } from '../../meals/MealSheet';
+import { useShownTrip } from '../shownTrip';
 
 const LOOKS = {
   listed: { icon: Leaf, tone: 'action' },
@@ -37,25 +39,23 @@ const MealChip = memo(function MealChip({ meal, state, date, editable, onOpen })
   );
 });
 
-export function MealCheck({ trip, day, stops }) {
+function OpenMeal({ day, meal, onClose }) {
+  const trip = useShownTrip();
+  const stops = stopsOfDay(trip.stops, day.id);
+  const check = checkMeals(day, stops, trip.places).find((each) => each.meal === meal);
+  return <MealSheet trip={trip} day={day} stops={stops} check={check} onClose={onClose} />;
+}
+
+/** `states` are those of `checkMeals`, in the order of MEALS. */
+export function MealCheck({ day, states, editable }) {
   const styles = useStyles();
   const [openMeal, setOpenMeal] = useState(null);
-  const checks = checkMeals(day, stops, trip.places);
-  const open = checks.find(({ meal }) => meal === openMeal);
-
   return (
     <Row wrap style={styles.row}>
-      {checks.map(({ meal, state }) => (
-        <MealChip
-          key={meal}
-          meal={meal}
-          state={state}
-          date={day.date}
-          editable={can(trip.role, 'edit')}
-          onOpen={setOpenMeal}
-        />
+      {MEALS.map((meal, i) => (
+        <MealChip key={meal} meal={meal} state={states[i]} date={day.date} editable={editable} onOpen={setOpenMeal} />
       ))}
-      {open && <MealSheet trip={trip} day={day} stops={stops} check={open} onClose={() => setOpenMeal(null)} />}
+      {openMeal && <OpenMeal day={day} meal={openMeal} onClose={() => setOpenMeal(null)} />}
     </Row>
   );
 }

@@ -1,31 +1,30 @@
 import Route from 'lucide-react-native/icons/route';
-import { memo, useState } from 'react';
-import { canShorten } from '../../../../../domain/shortening.js';
+import { useState } from 'react';
+import { stopsOfDay } from '../../../../../domain/ordering.js';
 import { Button } from '../../../components';
 import { t } from '../../../i18n';
 import { shortDay } from '../../../i18n/format';
 import { ShortenSheet } from '../../shorten/ShortenSheet';
+import { useShownTrip } from '../shownTrip';
 
-const ShortenButton = memo(function ShortenButton({ date, setOpen }) {
-  return (
-    <Button
-      small
-      kind="secondary"
-      icon={Route}
-      title={t('routes.shorten')}
-      label={t('routes.shortenDay', { day: shortDay(date) })}
-      onPress={() => setOpen(true)}
-    />
-  );
-});
+function OpenShortening({ day, onClose }) {
+  const trip = useShownTrip();
+  return <ShortenSheet tripId={trip.id} day={day} stops={stopsOfDay(trip.stops, day.id)} onClose={onClose} />;
+}
 
-export function ShortenDay({ trip, day, stops }) {
+export function ShortenDay({ day }) {
   const [isOpen, setOpen] = useState(false);
-  if (!canShorten(stops)) return null;
   return (
     <>
-      <ShortenButton date={day.date} setOpen={setOpen} />
-      {isOpen && <ShortenSheet tripId={trip.id} day={day} stops={stops} onClose={() => setOpen(false)} />}
+      <Button
+        small
+        kind="secondary"
+        icon={Route}
+        title={t('routes.shorten')}
+        label={t('routes.shortenDay', { day: shortDay(day.date) })}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <OpenShortening day={day} onClose={() => setOpen(false)} />}
     </>
   );
 }

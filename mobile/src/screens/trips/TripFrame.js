@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import Users from 'lucide-react-native/icons/users';
+import { memo, useCallback, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Page, RoundButton, Segments, Stack } from '../../components';
+import { DayPills } from '../../components/DayPills';
+import { Lingering } from '../../components/Sheet';
+import { t } from '../../i18n';
+import { dateRangeText } from '../../i18n/format';
+import { radius, space, themedStyles, WIDE_FROM } from '../../theme';
+import { Itinerary } from './itinerary/Itinerary';
+import { MapSegment } from './MapSegment';
+import { useShownTrip } from './shownTrip';
+import { SyncNotices } from './slots/SyncNotices';
+import { useToday } from './slots/useToday';
+import { StopSheet } from './StopSheet';
+import { TripMenu } from './TripMenu';
+
+function OpenStop({ stopId, onShowOnMap, onClose }) {
+  const trip = useShownTrip();
+  const stop = trip.stops.find(({ id }) => id === stopId);
+  if (!stop) return null;
+  return (
+    <Lingering onGone={onClose}>
+      <StopSheet trip={trip} stop={stop} onShowOnMap={() => onShowOnMap(stop)} onClose={onClose} />
+    </Lingering>
+  );
+}
+
+/** Everything around the itinerary and the map. It is not given the stops, so their edits do not draw it again. */
+export const TripFrame = memo(function TripFrame({ tripId, title, days, startDate, endDate, timeZone }) {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const today = useToday({ timeZone });
+  const [segment, setSegment] = useState('itinerary');
+  const [chosenDayId, setChosenDayId] = useState(() => days.find((day) => day.date === today)?.id ?? null);
+  const [selectedId, setSelectedId] = useState(null);
+  const [tappedPinId, setTappedPinId] = useState(null);
+  const [sheet, setSheet] = useState(null);
+  const [timesOpened, setTimesOpened] = useState(0);
+
+  const dayId = days.some((day) => day.id === chosenDayId) ? chosenDayId : null;
+  const closeSheet = useCallback(() => setSheet(null), []);
+  const openStop = useCallback((stopId) => {
+    setSelectedId(stopId);
+    setSheet('stop');
+    setTimesOpened((count) => count + 1);
+  }, []);
+
+  function selectPin(stopId) {
+    setSelectedId(stopId);
+    setTappedPinId(stopId);
+  }
+
+  function showOnMap(stop) {
+    closeSheet();
+    setChosenDayId(stop.dayId);
+    setSegment('map');
+  }
+
+  const shared = { dayId, selectedId, onOpenStop: openStop };
+  const actions = (
+    <>
+      <RoundButton
+        icon={Users}
+        label={t('trips.menu.members')}
+        onPress={() => navigation.navigate('Members', { tripId })}
+      />
+      <RoundButton icon={Ellipsis} label={t('trips.menu.title')} onPress={() => setSheet('menu')} />
+    </>
+  );
+  const views = [
+    { value: 'itinerary', title: t('trips.detail.itinerary'), icon: List },
+    { value: 'map', title: t('trips.detail.map'), icon: MapIcon },
+  ];
+  const map = <MapSegment {...shared} onSelect={selectPin} />;
+  const mapShown = !wide && segment === 'map';
+
+  return (
+    <Page wide={wide} scroll={false} kicker={dateRangeText({ startDate, endDate })} title={title} actions={actions}>
+      <View style={styles.panes}>
+        <Stack gap="xs" style={wide ? styles.sidePane : styles.fill}>
+          {!wide && <Segments options={views} value={segment} onChange={setSegment} style={styles.inset} />}
+          {days.length > 1 && (
+            <DayPills withAll days={days} value={dayId} onChange={setChosenDayId} contentStyle={styles.pills} />
+          )}
+          <View style={styles.inset}>
+            <SyncNotices tripId={tripId} />
+          </View>
+          <View style={styles.fill}>
+            {/* Stays laid out under the map, so that it keeps its place and can scroll to the tapped pin's stop. */}
+            <View style={[styles.fill, mapShown && styles.covered]} aria-hidden={mapShown}>
+              <Itinerary {...shared} revealId={tappedPinId} />
+            </View>
+            {mapShown && <View style={styles.cover}>{map}</View>}
+          </View>
+        </Stack>
+        {wide && <View style={styles.mapPane}>{map}</View>}
+      </View>
+      {sheet === 'stop' && (
+        <OpenStop key={timesOpened} stopId={selectedId} onShowOnMap={showOnMap} onClose={closeSheet} />
+      )}
+      {sheet === 'menu' && <TripMenu onClose={closeSheet} />}
+    </Page>
+  );
+});
+
+const useStyles = themedStyles(() => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1, minWidth: 0 },
+  sidePane: { width: 460 },
+  inset: { marginHorizontal: space.md },
+  pills: { paddingHorizontal: space.md },
+  covered: { opacity: 0, visibility: 'hidden' },
+  cover: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  mapPane: { flex: 1, marginRight: space.md, marginBottom: space.md, overflow: 'hidden', borderRadius: radius.card },
+}));
