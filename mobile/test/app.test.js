@@ -5,12 +5,12 @@ import { Linking, Platform } from 'react-native';
 import { deviceDate } from '../../domain/dates.js';
 import { summarizeTrip } from '../../domain/tripSummary.js';
 import { App } from '../App';
-import { queryClient } from '../src/api/queryClient';
 import { navigationRef } from '../src/navigation/actions';
 import { ROUTES } from '../src/navigation/routes';
 import { storage } from '../src/services/storage';
 import { accountKey, USER_KEY, useSession } from '../src/store/session';
 import { withOperations } from '../src/sync/operations';
+import './support/appQueryClient';
 
 jest.mock('axios', () => {
   const noSignal = () => Promise.reject(new Error('Network Error'));
@@ -78,15 +78,6 @@ async function start({ signedIn = true, link = null } = {}) {
   // A phone crashes on a string outside <Text>, which a browser shows.
   render(<App />, { unstable_validateStringsRenderedWithinText: true });
 }
-
-// The timers that empty the cache would keep Jest running for minutes.
-beforeAll(() => {
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
-});
 
 afterEach(async () => {
   await cleanupAsync();

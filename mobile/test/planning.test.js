@@ -80,7 +80,7 @@ test('a gluten claim shows its source and date, and none while the place is unde
 test('a dragged stop lands in the gap under the finger', () => {
   const stops = ['a', 'b', 'c'].map((id, orderIndex) => ({ id, dayId: 'one', orderIndex }));
   const trip = {
-    days: [{ id: 'one' }, { id: 'two' }],
+    days: ['one', 'two'].map((id) => ({ id, selfCatered: [] })),
     stops,
     places: {},
     pendingIds: new Set(),

@@ -58,11 +58,8 @@ export function useExploreResults(area, filters) {
   return { ...query, data: fresh ?? widest(latest ?? query.data), isCurrent: Boolean(fresh) };
 }
 
-export const refreshResults = () =>
-  queryClient.refetchQueries(
-    { queryKey: ['explore', 'results'], type: 'active', stale: true },
-    { cancelRefetch: false },
-  );
+export const refreshResults = (only) =>
+  queryClient.refetchQueries({ queryKey: ['explore', 'results'], type: 'active', ...only }, { cancelRefetch: false });
 
 export const useLastResults = () =>
   widest(useKeptQuery({ keepAs: KEEP_AS, queryKey: ['explore', 'last'], enabled: false }).data);

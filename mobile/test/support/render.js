@@ -3,10 +3,12 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import '../../src/i18n';
 
-export function renderInApp(element) {
-  const client = new QueryClient({
+const newClient = () =>
+  new QueryClient({
     defaultOptions: { queries: { retry: false, gcTime: Infinity }, mutations: { gcTime: Infinity } },
   });
+
+export function renderInApp(element, client = newClient()) {
   return render(
     <QueryClientProvider client={client}>
       <NavigationContainer>{element}</NavigationContainer>

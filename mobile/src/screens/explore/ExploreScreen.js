@@ -60,7 +60,7 @@ export default function ExploreScreen({ navigation }) {
   const { data } = query;
   useFocusEffect(
     useCallback(() => {
-      refreshResults();
+      refreshResults({ stale: true });
     }, []),
   );
   const found = useMemo(() => data && narrowResults(data, filters, serverNow()), [data, filters]);
