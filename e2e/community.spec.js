@@ -132,10 +132,13 @@ test('two taps make an editable copy, and a double tap makes only one', async ({
   expect(await titlesByDay(reader, items[0])).toEqual([['Lodging', 'Lunch spot', 'Cathedral'], [], ['Market hall']]);
 });
 
-test('a reader saves one place and adds one day to a trip of their own', async ({ account, phone }) => {
-  const { shared, place } = await publishedTrip(account, 'Pick and mix');
+test('a reader saves one place and adds one day, with its note, to a trip of their own', async ({ account, phone }) => {
+  const { owner, trip, shared, place } = await publishedTrip(account, 'Pick and mix');
+  await owner.patch(`/days/${trip.days[0].id}`, { note: 'Go early', notePrivate: false });
+  await owner.post(`/trips/${trip.id}/publish`);
   const reader = await account();
   const own = await createTrip(reader);
+  await reader.patch(`/days/${own.days[1].id}`, { note: 'Ferry at six' });
   const page = await phone(reader, `/community/${shared.id}`);
 
   await button(page, /Lunch spot/).click();
@@ -148,6 +151,9 @@ test('a reader saves one place and adds one day to a trip of their own', async (
   await button(page, 'Add to a trip: day 1').click();
   await button(page, /^Day 2/).click();
   await expect.poll(() => titlesByDay(reader, own)).toEqual([[], ['Lodging', 'Lunch spot', 'Cathedral'], []]);
+  await expect
+    .poll(async () => (await reader.get(`/trips/${own.id}`)).days[1])
+    .toMatchObject({ note: expect.stringMatching(/^Ferry at six\s+Go early$/), notePrivate: true });
 });
 
 test('the link opens without an account, keeps markup as text, and maps no masked stop', async ({ account, phone }) => {

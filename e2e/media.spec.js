@@ -3,7 +3,13 @@ import { NEEDS_FFMPEG, addVisitedStop } from '../backend/test/support/media.js';
 import { addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
 import { attachPhoto } from './support/photos.js';
 
-const PIN_COLORS = { grocery: '#0B7A75', event: '#B02E7A', food_truck: '#BF4B0A', lodging: '#5B4BC4' };
+const PIN_COLORS = {
+  grocery: '#0B7A75',
+  event: '#B02E7A',
+  food_truck: '#BF4B0A',
+  lodging: '#5B4BC4',
+  other: '#5F676E',
+};
 
 test('acceptance 7: a free user’s photo stays local across a restart, and is backed up after upgrading', async ({
   account,
@@ -71,6 +77,20 @@ test('an exported poster holds the map and 3 pins, and leaves out lodging', asyn
     false,
   ]);
   expect(has('#D3E7BC'), 'Helsinki’s parks are drawn').toBe(true);
+});
+
+test('a poster shows dropped pins only when asked, and lodging never', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  for (const type of ['restaurant', 'other', 'lodging'])
+    await addStop(owner, trip, 0, { type, title: `Our ${type}`, lat: 41.9, lng: 12.5 + type.length / 100 });
+  const page = await phone(owner, `/trips/${trip.id}/poster`);
+
+  await expect(text(page, '2 private stops')).toBeVisible();
+  await page.getByRole('switch', { name: 'Show dropped pins' }).click();
+  await expect(text(page, '1 private stop,')).toBeVisible();
+  await expect(page.locator(`[fill="${PIN_COLORS.lodging}"]`)).toHaveCount(0);
+  await expect(page.locator(`[fill="${PIN_COLORS.other}"]`).first()).toBeVisible();
 });
 
 test('a reel is made from a phone-only photo after consent, and can be shared', async ({ account, phone }) => {

@@ -165,7 +165,9 @@ test('the stop’s menu moves, marks visited and deletes with Undo', async ({ ph
   }
 
   await choose('Bravo', 'Move up');
+  await expect(page.getByTestId('stop')).toHaveText([/^1.*Bravo/, /^2.*Alpha/, /^3.*Charlie/]);
   await choose('Charlie', 'Move to day', /^Day 3/);
+  await expect(page.getByTestId('day').last()).toContainText('1 stop');
   await choose('Alpha', 'Mark visited', 'Close');
   await choose('Bravo', 'Delete');
   await expect.poll(() => titlesByDay(owner, trip)).toEqual([['Alpha'], [], ['Charlie']]);

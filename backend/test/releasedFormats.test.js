@@ -26,6 +26,7 @@ for (const release of releases) {
     assert.equal((await firstOf('/saved-places')).place.name, 'Sample bakery');
     assert.equal((await firstOf('/alerts')).title, 'Sample festival');
     assert.equal((await firstOf('/community/trips')).title, trip.title);
+    assert.equal((await firstOf('/community/trips?q=bakery&minDays=3')).title, trip.title);
 
     const disk = new Map(Object.entries(JSON.parse(readFileSync(new URL(`${release}/phone.json`, FIXTURES)))));
     const phone = await startDevice(api, { ...user, token }, { disk, online: false });
