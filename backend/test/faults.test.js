@@ -34,10 +34,15 @@ async function lostConnection(api, t) {
   const database = new URL(api.env.DATABASE_URL);
   const sockets = new Set();
   let up = true;
+  let tries = 0;
   const relay = net.createServer((client) => {
-    if (!up) return client.destroy();
+    if (!up && ++tries % 5 === 1) return client.destroy();
     const upstream = net.connect(database.port || 5432, database.hostname);
     for (const socket of [client, upstream]) sockets.add(socket.on('error', () => socket.destroy()));
+    // A database that is going down refuses some clients, and fails the first query of others.
+    client
+      .on('data', (bytes) => up || !bytes.includes('set ') || client.destroy())
+      .on('close', () => upstream.destroy());
     return client.pipe(upstream).pipe(client);
   });
   await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
@@ -67,4 +72,14 @@ test(`${POSTGRES_URL ? 'a lost database connection' : 'a full disk'} gives 503, 
   await storage.recover();
   await addStop(owner, trip, 0, stop);
   assert.equal((await owner.get(`/trips/${trip.id}`)).stops.length, replies.length - refused.length + 1);
+});
+
+test('a running server gets over a column that a migration adds', async (t) => {
+  const api = await startApi(t, { log: pino({ level: 'silent' }) });
+  const user = await api.user();
+  const search = () => user.raw.get('/places', { near: '41.9,12.5' });
+  await search();
+  await sql`alter table places add column extra text`.execute(api.db);
+  for (let connection = 0; connection < 16; connection += 1) await search();
+  assert.equal((await search()).status, 200);
 });

@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { importFolder } from '../config/discover.js';
 import { OperatorError } from '../http/errors.js';
-import { Kysely, Migrator } from './kysely.js';
+import { Kysely, Migrator, PostgresDialect } from './kysely.js';
 import { isStorageOutage } from './outages.js';
-import { dropSilentConnections, postgresDialect, postgresPool } from './postgres.js';
+import { dropSilentConnections, postgresPool } from './postgres.js';
 import { sqliteDialect } from './sqlite.js';
 
 export const sqliteFile = (settings) => path.join(settings.dataDir, 'planner.sqlite');
@@ -27,7 +27,7 @@ export async function openDatabase(settings, log, { longQueries } = {}) {
   const pool = settings.databaseUrl && (await postgresPool(settings.databaseUrl, log));
   let db;
   try {
-    db = new Kysely({ dialect: pool ? postgresDialect(pool) : sqliteDialect(sqliteFile(settings)) });
+    db = new Kysely({ dialect: pool ? new PostgresDialect({ pool }) : sqliteDialect(sqliteFile(settings)) });
     await migrate(db);
   } catch (error) {
     await db?.destroy();
