@@ -175,6 +175,13 @@ test('an extract from a URL is cut to a box, and routes only inside it', async (
   assert.equal((await routeTo(9)).reason, 'no_coverage');
 });
 
+test('an extract with no roads gets its search and no drive times', async (t) => {
+  const api = await startApi(t);
+  const source = villageExtract(api, '2024-01-01', [KRONE], { waterway: 'river' });
+  assert.match((await admin(api, 'region', 'add', source, '--name', 'village')).output, /Drive times +no/);
+  assert.equal((await found(await api.user(), 'Krone', alongRoad(0)))[0], 'Krone');
+});
+
 test('a ready tile archive is added as it is', async (t) => {
   const api = await startApi(t);
   await addVillage(api, '2024-01-01');

@@ -55,7 +55,7 @@ test('an extract whose ways are cut at its edge gives named streets, parks and b
 
 test('a box leaves out what is far from it', async (t) => {
   const outFile = await tempFile(t);
-  await cutTiles({ pbfFile, outFile, box: { south: 60.15, north: 60.159, west: 24.93, east: 24.96 } });
+  await cutTiles({ pbfFile, outFile, box: { south: 60.15, north: 60.159, west: 24.93, east: 24.96 }, onProgress() {} });
   assert.notDeepEqual(await featuresAt(outFile, ESPLANADI, 15), []);
   assert.deepEqual(await featuresAt(outFile, KAISANIEMI, 15), []);
 });

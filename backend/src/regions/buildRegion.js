@@ -40,7 +40,8 @@ async function alongsideRoads(input, report, work) {
   try {
     const result = await work();
     report('roads', 0);
-    const hasRoads = await roads;
+    // Valhalla crashes on an extract with none.
+    const hasRoads = result.found.hasHighways && (await roads);
     report('roads', 1);
     return { ...result, hasRoads };
   } finally {

@@ -18,7 +18,7 @@ function coveredBox(entries, statedBox) {
 
 /** Writes a region's search index and its gluten listings, and says what the extract holds. */
 export function buildSearch({ folder, statedBox, onProgress, ...source }) {
-  const { entries, listings, extent, newestEditMs, wayCount } = readEntries({
+  const { entries, listings, extent, newestEditMs, hasHighways, wayCount } = readEntries({
     ...source,
     onProgress: (share) => onProgress(share * READING_SHARE),
   });
@@ -30,5 +30,5 @@ export function buildSearch({ folder, statedBox, onProgress, ...source }) {
 
   const counts = { poi: 0, street: 0, address: 0, listing: listings.length };
   for (const { kind } of entries) counts[kind] += 1;
-  return { counts, box: overlapOf(coveredBox(entries, statedBox), extent) ?? extent, newestEditMs };
+  return { counts, box: overlapOf(coveredBox(entries, statedBox), extent) ?? extent, newestEditMs, hasHighways };
 }

@@ -25,6 +25,7 @@ function onProgress(share) {
 }
 
 process.on('disconnect', stop).on('message', stop);
+if (!process.connected) stop();
 try {
   const run = await STEPS[step]();
   process.send({ done: true, result: await run({ ...input, onProgress, signal: stopping.signal }) }, stop);

@@ -20,13 +20,13 @@ export const admin = (api, ...args) =>
 export const alongRoad = (step) => ({ lat: 48.5, lng: 10.5 + step * 0.01 });
 
 /** Writes an extract of that village, as of `date`. Each of `venues` is `{ id, step, ...tags }`. */
-export function villageExtract(api, date, venues = []) {
+export function villageExtract(api, date, venues = [], wayTags = { highway: 'residential', name: 'Hauptstraße' }) {
   const node = (id, step, tags) => ({ type: 'node', id, lat: alongRoad(step).lat, lon: alongRoad(step).lng, tags });
   const refs = Array.from({ length: 11 }, (_, step) => step + 1);
   const elements = [
     ...refs.map((id) => node(id, id - 1)),
     ...venues.map(({ id, step, ...tags }) => node(id, step, { amenity: 'restaurant', ...tags })),
-    { type: 'way', id: 1, refs, tags: { highway: 'residential', name: 'Hauptstraße' } },
+    { type: 'way', id: 1, refs, tags: wayTags },
   ];
   const file = path.join(api.env.DATA_DIR, `${randomUUID()}.osm.pbf`);
   const box = { south: 48.4, north: 48.6, west: 10.4, east: 10.7 };

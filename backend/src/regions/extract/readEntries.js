@@ -60,6 +60,7 @@ export function readEntries({ pbfFile, box, withInfo, onProgress }) {
   const listings = [];
   const extent = emptyBox();
   let newestEditMs = 0;
+  let hasHighways = false;
 
   function collect({ type, id, tags }, point) {
     if (box && !boxHolds(box, point)) return;
@@ -88,6 +89,7 @@ export function readEntries({ pbfFile, box, withInfo, onProgress }) {
     way({ id, refs, tags }) {
       const positions = joinStretches(nodes.stretchesOf(refs));
       if (positions.length === 0) return undefined;
+      if (tags?.highway) hasHighways = true;
       const point = tags?.highway ? midpointOf(positions) : centreOf(positions);
       ways.add(id, point.lng, point.lat);
       return point;
@@ -105,5 +107,5 @@ export function readEntries({ pbfFile, box, withInfo, onProgress }) {
     const point = locate[element.type](element);
     if (point && element.tags) collect(element, point);
   }
-  return { entries, listings, extent, newestEditMs, wayCount: ways.size };
+  return { entries, listings, extent, newestEditMs, hasHighways, wayCount: ways.size };
 }

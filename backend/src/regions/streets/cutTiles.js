@@ -83,7 +83,7 @@ function boxAround({ shapes, pool }) {
   return shapes.length > 0 ? all : WHOLE_WORLD;
 }
 
-export async function cutTiles({ pbfFile, outFile, box, onProgress = () => {} }) {
+export async function cutTiles({ pbfFile, outFile, box, onProgress }) {
   const extract = readShapes({ pbfFile, box, onProgress: (share) => onProgress(share * READING_SHARE) });
   const groups = BANDS.flatMap((band) => groupByTopTile(extract, band));
   const total = groups.reduce((sum, group) => sum + group.shapes.length, 0);
