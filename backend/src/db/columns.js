@@ -40,6 +40,9 @@ export const textsIn = (db, json) =>
 /** A JSON list is one parameter, so that a statement's text and plan do not change with the list's length. */
 export const isOneOf = (db, column, json) => isAmong(db, column, sql`(select value from ${textsIn(db, json)})`);
 
+/** Sorts after every text that starts with `prefix`. */
+export const pastPrefix = (prefix) => `${prefix}\u{10ffff}`;
+
 /** Splits rows so that one statement stays under both databases' limits on parameters. */
 export function* inChunks(items, size = 500) {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);

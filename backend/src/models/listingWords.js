@@ -1,11 +1,10 @@
 // The text index of published trips: one row for each word, which repeats what the feed filters by.
-import { isAmong, isOneOf } from '../db/columns.js';
+import { isAmong, isOneOf, pastPrefix } from '../db/columns.js';
 
 // Below this many matches, it is quicker to fetch the trips and sort them than to walk the feed looking for them.
-const FEW = 1500;
+const FEW_BELOW = 1500;
 // Filters or a second word can leave few of a commoner word's trips, which is worth finding out only up to here.
-const COMMON = 10_000;
-const LAST_CHARACTER = String.fromCodePoint(0x10ffff);
+const MOST_COUNTED = 10_000;
 
 export const toWordRows = ({ id, dayCount, tags }, words) =>
   words.map((word) => ({ listingId: id, word, dayCount, tags }));
@@ -19,10 +18,7 @@ export async function saveWords(db, listingRow, words) {
 export const passing = (filters) => (eb) => eb.and(filters.map((filter) => eb(...filter)));
 
 const wordsStarting = (db, prefix) =>
-  db
-    .selectFrom('listingWords')
-    .where('word', '>=', prefix)
-    .where('word', '<', prefix + LAST_CHARACTER);
+  db.selectFrom('listingWords').where('word', '>=', prefix).where('word', '<', pastPrefix(prefix));
 
 /** How many of a word's rows pass the filters, or Infinity if it has `most` rows or more. */
 async function countMatches(db, word, filters, most) {
@@ -45,10 +41,10 @@ async function rarestFirst(db, words, filters, most) {
 export async function shortlistFor(db, words, filters) {
   const idsWith = (word) => wordsStarting(db, word).select('listingId').where(passing(filters));
   const canNarrow = filters.length > 0 || words.length > 1;
-  const [first, second] = await rarestFirst(db, words, filters, canNarrow ? COMMON : FEW);
-  if (first?.count < FEW) return { words: [first.word], condition: isAmong(db, 'id', idsWith(first.word)) };
+  const [first, second] = await rarestFirst(db, words, filters, canNarrow ? MOST_COUNTED : FEW_BELOW);
+  if (first?.count < FEW_BELOW) return { words: [first.word], condition: isAmong(db, 'id', idsWith(first.word)) };
   if (!second) return undefined;
-  const both = await idsWith(first.word).intersect(idsWith(second.word)).limit(FEW).execute();
+  const both = await idsWith(first.word).intersect(idsWith(second.word)).limit(FEW_BELOW).execute();
   const ids = JSON.stringify(both.map(({ listingId }) => listingId));
-  return both.length < FEW ? { words: [first.word, second.word], condition: isOneOf(db, 'id', ids) } : undefined;
+  return both.length < FEW_BELOW ? { words: [first.word, second.word], condition: isOneOf(db, 'id', ids) } : undefined;
 }

@@ -10,6 +10,8 @@ const FIRST_REACH_M = 300;
 const FINEST_STEP_M = 50;
 const NEWEST_READ = 2000;
 
+export const IS_PUBLIC = sql`not hidden and source <> 'user'`;
+
 // Reads only the places_search index. A cross join keeps the strips as SQLite's outer loop.
 const inStrips = (db, $) =>
   db
@@ -19,7 +21,7 @@ const inStrips = (db, $) =>
     .where(isOneOf(db, 'type', $.types))
     .where(isOneOf(db, 'gfLevel', $.gfLevels))
     .where(sql`places.band = strip.band and lng between west and east and lat between south and north`)
-    .where(sql`not hidden and source <> 'user'`)
+    .where(IS_PUBLIC)
     .where((eb) => eb.or([eb('createdBy', 'is', null), notMutedBy($.userId, 'places.createdBy')(eb)]))
     .limit($.cap);
 
@@ -80,7 +82,7 @@ export async function searchPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVEL
 /** Filters only the latest public places, so that a filter that matches nothing does not read them all. */
 export function listNewestPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVELS, userId, limit }) {
   const newestFirst = (query) => query.selectAll().orderBy('createdAt', 'desc').orderBy('id', 'desc');
-  const latest = newestFirst(db.selectFrom('places').where(sql`not hidden and source <> 'user'`)).limit(NEWEST_READ);
+  const latest = newestFirst(db.selectFrom('places').where(IS_PUBLIC)).limit(NEWEST_READ);
   return newestFirst(db.selectFrom(latest.as('latest')))
     .where('type', 'in', types)
     .where('gfLevel', 'in', gfLevels)

@@ -1,12 +1,12 @@
 // The text index of public places: one row for each word of a name.
-import { inChunks, isAmong, isOneOf } from '../db/columns.js';
+import { inChunks, isAmong, isOneOf, pastPrefix } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { preparedByShape } from '../db/prepared.js';
 import { wordsOf } from '../services/search/words.js';
 import { notMutedBy } from './mutes.js';
+import { IS_PUBLIC } from './placeSearch.js';
 
-const LAST_CHARACTER = '\u{10ffff}';
-const PLACES = 24;
+const MOST_PLACES = 24;
 const NEAR_DEGREES = 0.5;
 // A word as common as "cafe" is read only this far, beyond the area around the trip.
 const FAR_ROWS = 150;
@@ -44,12 +44,12 @@ const selectByWords = preparedByShape((db, $, terms) => {
   const best = sql`(
     select "placeId" from (${sql.join(hits, sql` union all `)}) as hits group by "placeId"
     order by count(distinct term) desc, min(abs(lat - ${$.lat}) + abs(lng - ${$.lng}) * ${$.lngScale})
-    limit ${sql.lit(PLACES)})`;
+    limit ${sql.lit(MOST_PLACES)})`;
   return db
     .selectFrom('places')
     .selectAll()
     .where(isAmong(db, 'id', best))
-    .where(sql`not hidden and source <> 'user'`)
+    .where(IS_PUBLIC)
     .where(notMutedBy($.userId, 'places.createdBy'));
 });
 
@@ -62,7 +62,7 @@ export function findPlacesByWords(db, { terms, near, userId = null }) {
     values[`words${i}`] = JSON.stringify(words);
     values[`typos${i}`] = JSON.stringify(typos);
     values[`prefix${i}`] = prefix;
-    values[`pastPrefix${i}`] = prefix + LAST_CHARACTER;
+    values[`pastPrefix${i}`] = prefix && pastPrefix(prefix);
   }
   const shape = terms.map(({ prefix, typos }) => ({ hasPrefix: Boolean(prefix), hasTypos: typos?.length > 0 }));
   return selectByWords(db, shape, values);

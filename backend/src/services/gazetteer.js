@@ -26,8 +26,8 @@ function openQueries() {
         where folded >= :prefix and folded < :prefix || char(1114111) group by cityId order by score desc limit ${CANDIDATES}
       ) join cities on cities.id = cityId order by score desc`);
   return {
-    byId: file.prepare(`select ${CITY} from cities where id = ?`),
-    areaById: file.prepare('select area from cities where id = ?').pluck(),
+    byId: reader(`select ${CITY} from cities where id = ?`),
+    areaById: reader('select area from cities where id = ?'),
     byPrefix: byPrefix('names'),
     byShortPrefix: byPrefix('majorNames'),
     byName: reader(`select ${CITY} from names join cities on cities.id = cityId where folded = ? order by weight desc`),
@@ -43,7 +43,9 @@ function openQueries() {
 
 const query = (name) => (queries ??= openQueries())[name];
 
-export const findCity = (id) => query('byId').get(id);
+export const findCity = (id) => query('byId')(id)[0];
+
+const areaOf = (id) => query('areaById')(id)[0].area;
 
 export const citiesNamed = (name) => query('byName')(foldText(name));
 
@@ -53,7 +55,7 @@ const SURE_NAME = { population: 100_000, lead: 15 };
 export function cityMeantBy(text) {
   const [name, ...area] = text.split(',');
   const areaWords = foldText(area.join(' ')).split(' ').filter(Boolean);
-  const isInArea = ({ id }) => areaWords.every((word) => `${query('areaById').get(id)} `.includes(` ${word} `));
+  const isInArea = ({ id }) => areaWords.every((word) => `${areaOf(id)} `.includes(` ${word} `));
   const [best, ...others] = citiesNamed(name).filter(isInArea);
   if (!best || (areaWords.length === 0 && best.population < SURE_NAME.population)) return undefined;
   const isRival = (city) =>
@@ -88,7 +90,7 @@ const areas = new LRUCache({
     const towns = near.length > 0 ? near : citiesAround({ lat, lng }, AREA_REACH_M.remote);
     if (towns.length === 0) return { towns, words: new Set() };
     const [{ id, countryCode }] = towns;
-    const words = foldText(`${query('areaById').get(id)} ${ownCountryNames.memo(countryCode)}`).split(' ');
+    const words = foldText(`${areaOf(id)} ${ownCountryNames.memo(countryCode)}`).split(' ');
     const largest = towns.reduce((a, b) => (b.population > a.population ? b : a));
     return { towns: [...towns.slice(0, 6), largest], countryCode, words: new Set(words) };
   },
