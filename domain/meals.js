@@ -1,5 +1,6 @@
 import { MEALS } from './days.js';
 import { hasLocation } from './geo.js';
+import { isClosedFor } from './openingHours.js';
 import { stopsByDay } from './ordering.js';
 import { hasGlutenListing, isFoodType } from './places.js';
 
@@ -61,15 +62,25 @@ function stopsByMeal(day, dayStops) {
   return byMeal;
 }
 
-/** `{ meal, state, stop }` for each meal of a day. `state` is listed, unlisted, selfCatered or gap. */
-export function checkMeals(day, dayStops, places) {
+const MOST_CAUTIOUS_FIRST = ['unlisted', 'closed', 'listed'];
+
+/**
+ * `{ meal, state, stop }` for each meal of a day. `state` is listed, closed, unlisted, selfCatered or gap. Of a meal's
+ * stops, those that name it count before the others, and the least promising one decides. `hours` is by place id.
+ */
+export function checkMeals(day, dayStops, places, hours = {}) {
+  function stateOf(stop) {
+    if (!hasGlutenListing(places[stop.placeId])) return 'unlisted';
+    return isClosedFor(stop, day.date, hours[stop.placeId]) ? 'closed' : 'listed';
+  }
+  const caution = (stop) => MOST_CAUTIOUS_FIRST.indexOf(stateOf(stop));
+
   const byMeal = stopsByMeal(day, dayStops);
   return MEALS.map((meal) => {
-    const listed = byMeal[meal].find((stop) => hasGlutenListing(places[stop.placeId]));
-    if (listed) return { meal, state: 'listed', stop: listed };
-    const [stop] = byMeal[meal];
-    if (day.selfCatered.includes(meal)) return { meal, state: 'selfCatered' };
-    return stop ? { meal, state: 'unlisted', stop } : { meal, state: 'gap' };
+    const named = byMeal[meal].filter(namedMeal);
+    const [stop] = (named.length > 0 ? named : byMeal[meal]).sort((a, b) => caution(a) - caution(b));
+    const state = stop ? stateOf(stop) : 'gap';
+    return { meal, stop, state: state !== 'listed' && day.selfCatered.includes(meal) ? 'selfCatered' : state };
   });
 }
 

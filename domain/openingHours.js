@@ -30,6 +30,8 @@ export function hoursState(hours, date, time) {
   return matching.some(([, , unsure]) => !unsure) ? 'open' : 'unknown';
 }
 
+export const isClosedFor = (stop, date, hours) => !stop.visited && hoursState(hours, date, stop.time) === 'closed';
+
 /** A date's spans as a sign on the door gives them: a late night belongs to the evening that it began on. */
 export function spansAsPosted(hours, date, time) {
   const spans = spansOn(hours, date);

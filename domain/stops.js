@@ -32,6 +32,9 @@ function changesVenue(stop, fields) {
   return !hasLocation(edited) || distanceM(stop, edited) > SAME_DOOR_M;
 }
 
+/** "Lunch at Mo's" still names Mo's. */
+export const namesVenue = (title, name) => title === name || foldText(title).includes(foldText(name));
+
 export const venueOf = ({ placeId, lat, lng, title }) => ({ placeId, lat, lng, title });
 
 const isAt = (stop, venue) => !venue || !changesVenue(venue, venueOf(stop));

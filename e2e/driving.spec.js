@@ -86,7 +86,11 @@ test('an upcoming trip that was never opened has its drive times with no signal'
 
 test('a slow router holds up nothing, and a leg beyond every region gets no time', async ({ phone, account }) => {
   const owner = await account();
-  const trip = await helsinkiTrip(owner, [KAMP, { title: 'Porvoo', lat: 60.3932, lng: 25.665 }]);
+  const trip = await helsinkiTrip(owner, [
+    { title: 'Station', lat: 60.171, lng: 24.9414 },
+    KAMP,
+    { title: 'Porvoo', lat: 60.3932, lng: 25.665 },
+  ]);
   const page = await phone(owner, '/api/health', TALL);
   const held = [];
   await page.route('**/api/routes', (route) => held.push(route));
@@ -95,6 +99,7 @@ test('a slow router holds up nothing, and a leg beyond every region gets no time
   await expect.poll(() => held.length).toBe(1);
   await held[0].continue();
   await expect(text(page, UNAVAILABLE)).toBeVisible();
+  await expect(text(page, 'lie beyond the street map')).toBeVisible();
 });
 
 test('“Shorten this day” keeps a timed stop in place, shows the saving and can be undone', async ({

@@ -55,6 +55,9 @@ test('a stop at a closed hour is flagged, and its check stays with it through Sw
   const stopNow = async () => (await owner.get(`/trips/${trip.id}`)).stops[0];
   const page = await phone(owner, `/trips/${trip.id}`);
   await expect(text(page, 'Listed as closed at 05:00')).toBeVisible();
+  await meal(page, 'Breakfast', 1, 'Closed then').click();
+  await expect(sheet(page).getByText('Listed as closed at 05:00', { exact: true })).toBeVisible();
+  await button(page, 'Close').click();
 
   await openStop(page, stop.title);
   await expect(button(page, `Call ${stop.title}`)).toBeVisible();
@@ -75,15 +78,23 @@ test('a stop at a closed hour is flagged, and its check stays with it through Sw
   await expect.poll(stopNow).toMatchObject({ id: stop.id, checkedBy: owner.id, visited: true, note: 'Own fryer' });
 });
 
-test('a stop that is renamed says whose listing it shows', async ({ account, phone }) => {
+test('a stop that is renamed says whose listing it shows, and can drop it', async ({ account, phone }) => {
   const owner = await account();
   const trip = await createTrip(owner);
   const stop = await planLunch(owner, trip);
   const page = await phone(owner, `/trips/${trip.id}`);
   await expect(text(page, stop.title, { exact: true })).toBeVisible();
   await expect(text(page, 'Listing for')).toBeHidden();
-  await owner.patch(`/stops/${stop.id}`, { title: 'The place next door' });
+  await owner.patch(`/stops/${stop.id}`, { title: 'The place next door', venueChecked: true });
   await expect(text(page, `Listing for ${stop.title}`)).toBeVisible();
+
+  await openStop(page, 'The place next door');
+  await button(page, 'Edit').click();
+  await button(page, 'It’s another venue').click();
+  await button(page, 'Save').click();
+  await expect(meal(page, 'Lunch', 1, 'No listing')).toBeVisible();
+  await expect(text(page, 'Not listed as gluten-free')).toBeVisible();
+  await expect(text(page, 'Checked with the venue')).toBeHidden();
 });
 
 test('in airplane mode, the meal check, Plan B, groceries and the dining card still open', async ({

@@ -74,12 +74,15 @@ test('a stale edit gets the banner and can be put back, and History restores wha
   const page = await phone(tom, `/trips/${trip.id}`);
   await goOffline(page);
   await writeNote(page, 'Forno', 'Tom: booked for 7');
+  await stopRow(page, 'Forno').getByRole('button').click();
+  for (const name of ['Mark visited', 'Close']) await button(page, name).click();
   await maria.patch(`/stops/${stop.id}`, { note: 'Maria: booked for 8' });
   await page.context().setOffline(false);
 
   await expect(text(page, 'because theirs came later')).toBeVisible();
   await expect(text(page, 'Updated by Maria').first()).toBeVisible();
   await expect(stopRow(page, 'Maria: booked for 8')).toBeVisible();
+  await expect(text(page, 'Yours also changes: Visited', { exact: true })).toBeVisible();
   await button(page, 'Compare').click();
   const versions = page.getByRole('dialog');
   await expect(versions).toContainText(/Tom: booked for 7.*Maria: booked for 8/);

@@ -112,6 +112,7 @@ test('acceptance 2: a stop dragged to day 2 is there on the map and after a relo
   await expectItinerary(page, ['Day 1', 'Pantheon', 'Day 2', 'Colosseum', 'Day 3']);
   await page.getByRole('tab', { name: 'Map' }).click();
   await expect(mapPins(page)).toHaveCount(2);
+  await expect(mapPins(page).last()).toHaveAccessibleName('1. Day 2 · Colosseum');
   await page.getByRole('radio', { name: 'Day 2' }).click();
   await expect(mapPins(page)).toHaveCount(1);
   await mapPins(page).click();

@@ -64,3 +64,22 @@ test('a drag goes on through another member’s change', async ({ account, phone
   await page.mouse.up();
   await expect.poll(async () => (await titlesByDay(maria, trip))[0]).toEqual(['Market', 'Forno', 'Gelato']);
 });
+
+test('a stop that another member deletes closes its sheet, and a late edit of it is refused by name', async ({
+  account,
+  phone,
+}) => {
+  const { maria, tom, trip, stop } = await sharedTrip(account);
+  const [reading, writing] = [await phone(tom, `/trips/${trip.id}`), await phone(tom, `/trips/${trip.id}`)];
+  for (const page of [reading, writing]) await stopRow(page, 'Forno').getByRole('button').click();
+  await button(writing, 'Edit').click();
+  await field(writing, 'Note').fill('Book a table');
+  await maria.delete(`/stops/${stop.id}`);
+  const polled = writing.waitForResponse((reply) => reply.url().endsWith(trip.id) && reply.status() === 200);
+
+  await expect(text(reading, 'That stop is no longer on the trip.')).toBeVisible();
+  await expect(reading.getByRole('dialog')).toHaveCount(0);
+  await polled;
+  await button(writing, 'Save').click();
+  await expect(text(writing, 'Your change to “Forno” was not saved')).toBeVisible();
+});

@@ -41,6 +41,25 @@ test('a named meal beats the time, and a snack or a sight is no meal', () => {
   assert.deepEqual(statesOf(stopsOf(sight('13:00', 0), { time: '16:30' })), ['gap', 'gap', 'gap']);
 });
 
+test('a listed café does not vouch for a lunch somewhere else', () => {
+  const cafe = { time: '11:00', placeId: 'listed' };
+  const lunchOf = (...stops) => checkMeals(DAY, stopsOf(...stops), PLACES)[1];
+  for (const pizzeria of [{ time: '13:30', activity: 'Lunch' }, { time: '13:30' }]) {
+    const { state, stop } = lunchOf(cafe, pizzeria);
+    assert.deepEqual([state, stop.time], ['unlisted', '13:30']);
+  }
+  assert.equal(lunchOf({ ...cafe, activity: 'Lunch' }, { time: '15:00', activity: 'Coffee' }).state, 'listed');
+});
+
+test('a meal at a closed hour says so until it is visited, and own food keeps its stop in view', () => {
+  const hours = { listed: openFor(['11:00', '15:00']).hours };
+  const dinnerOf = (fields, day = DAY) =>
+    checkMeals(day, stopsOf({ time: '22:30', placeId: 'listed', ...fields }), PLACES, hours)[2];
+  assert.deepEqual([dinnerOf().state, dinnerOf({ visited: true }).state], ['closed', 'listed']);
+  const { state, stop } = dinnerOf({ placeId: null }, { ...DAY, selfCatered: ['dinner'] });
+  assert.deepEqual([state, stop.time], ['selfCatered', '22:30']);
+});
+
 test('a meal named at a hotel or a hand-written stop counts, and shopping for one does not', () => {
   const stops = stopsOf(
     { type: 'lodging', activity: 'Breakfast' },
@@ -77,7 +96,13 @@ test('filling a slot closes its gap and puts no time out of order', () => {
   const property = fc.property(fc.array(stop, { maxLength: 7 }), fc.constantFrom(...MEALS), (plan, meal) => {
     const stops = stopsOf(...plan.map(({ type, timed }, i) => ({ type, time: timed ? `${10 + 2 * i}:15` : null })));
     const { position, time } = mealSlot({ days: [DAY], stops }, DAY, meal);
-    const filled = stops.toSpliced(position, 0, { id: 'new', type: 'restaurant', placeId: 'listed', time });
+    const filled = stops.toSpliced(position, 0, {
+      id: 'new',
+      type: 'restaurant',
+      placeId: 'listed',
+      time,
+      activity: meal,
+    });
     assert.equal(statesOf(filled)[MEALS.indexOf(meal)], 'listed');
     assert.equal(outOfOrderIds(filled).size, 0);
   });

@@ -86,7 +86,7 @@ test('a dragged stop lands in the gap under the finger', () => {
     pendingIds: new Set(),
     updatedIds: new Set(),
   };
-  const measured = itineraryRows(trip, null).map((row, i) => ({
+  const measured = itineraryRows(trip, {}).map((row, i) => ({
     row,
     top: i * 100,
     height: 100,

@@ -43,7 +43,7 @@ async function askForRoutes(legs) {
     items.flatMap(({ available, reason, durationS, distanceM, polyline }, i) =>
       reason === 'engine_failed'
         ? []
-        : [[keyOf(legs[i]), { available, durationS, distanceM, polyline, askedAtMs: Date.now() }]],
+        : [[keyOf(legs[i]), { available, reason, durationS, distanceM, polyline, askedAtMs: Date.now() }]],
     ),
   );
 }
@@ -86,7 +86,7 @@ export async function keepRoutes(client, userId, trip) {
 const decoded = new WeakMap();
 
 function presentLeg(leg, route, isAsking) {
-  if (!route?.available) return { ...leg, available: false, pending: !route && isAsking };
+  if (!route?.available) return { ...leg, available: false, reason: route?.reason, pending: !route && isAsking };
   if (!decoded.has(route)) decoded.set(route, decodePolyline(route.polyline));
   const { durationS, distanceM } = route;
   return { ...leg, available: true, durationS, distanceM, points: decoded.get(route) };

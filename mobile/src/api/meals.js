@@ -43,6 +43,8 @@ export const hoursInGuide = (guide) => ({
 /** `hoursInGuide` for each current and upcoming trip, so that hundreds of rows need no query each. */
 export const useHoursByTrip = create(() => ({}));
 
+export const useTripHours = (tripId) => useHoursByTrip((byTrip) => byTrip[tripId]);
+
 /** The server's candidates for a slot from `mealSlot`. */
 export function useMealCandidates({ from, to, date, time, meal }, countryCode) {
   const params = from && { from: pointText(from), to: pointText(to), date, time, meal, countryCode };

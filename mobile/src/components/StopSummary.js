@@ -5,7 +5,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../domain/geo.js';
 import { isFoodStop } from '../../../domain/meals.js';
-import { foldText } from '../../../domain/text.js';
+import { namesVenue } from '../../../domain/stops.js';
 import { t } from '../i18n';
 import { GlutenLevel } from './GlutenLevel';
 import { Row, Stack } from './Layout';
@@ -25,7 +25,7 @@ export function StopListing({ stop, place }) {
   if (!place || (!place.hidden && place.gfLevel === 'unknown'))
     return isFoodStop(stop) && <GlutenLevel place={NO_LISTING} />;
   // A stop can be renamed to anything, and the claim must not seem to be about that.
-  const isRenamed = !place.hidden && stop.title !== place.name && !foldText(stop.title).includes(foldText(place.name));
+  const isRenamed = !place.hidden && !namesVenue(stop.title, place.name);
   return (
     <>
       {isRenamed && <Text variant="meta">{t('trips.stop.listingFor', { name: place.name })}</Text>}

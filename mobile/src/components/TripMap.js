@@ -9,17 +9,17 @@ const pointOf = ({ lat, lng }) => [lat, lng];
 /** Numbered pins joined in order, for one day or with `dayId` null for all. Other props are MapView's. */
 export function TripMap({ days, stops, legs, dayId, destination, ...map }) {
   const { pins, lines } = useMemo(() => {
-    const shown = [
-      ...stopsByDay(
-        days.filter((day) => !dayId || day.id === dayId),
-        stops,
-      ).values(),
-    ];
-    const located = shown
-      .flatMap((dayStops) =>
-        dayStops.map(({ id, lat, lng, type, title }, i) => ({ id, lat, lng, type, title, label: String(i + 1) })),
-      )
-      .filter(hasLocation);
+    const grouped = stopsByDay(days, stops);
+    // Each day numbers its stops from 1, so among several days a pin says which is its own.
+    const mixesDays = !dayId && stops.some((stop) => stop.dayId !== stops[0].dayId);
+    const titleOn = (number, title) => (mixesDays ? t('trips.map.onDay', { number, title }) : title);
+    const pinsOf = (day, d) =>
+      grouped.get(day.id).map(({ id, lat, lng, type, title }, i) => ({
+        ...{ id, lat, lng, type },
+        title: titleOn(d + 1, title),
+        label: String(i + 1),
+      }));
+    const located = days.flatMap((day, d) => (!dayId || day.id === dayId ? pinsOf(day, d) : [])).filter(hasLocation);
     const joined = located.map((pin) => legs.get(pin.id)).filter(Boolean);
     return {
       pins: located,

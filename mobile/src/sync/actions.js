@@ -39,12 +39,12 @@ export function editActions({ edit, newId, userId }) {
         if (trip) requireRoom(trip, changes.dayId, { adding: true });
         return { changes, place, title: changes.title };
       }),
-    editStop: (tripId, stopId, changes, { place, baseUpdatedAt } = {}) =>
+    editStop: (tripId, stopId, changes, { place, title, baseUpdatedAt } = {}) =>
       edit('editStop', tripId, stopId, (trip) => {
         const stop = stopIn(trip, stopId);
         if (stop && changes.dayId && changes.dayId !== stop.dayId) requireRoom(trip, changes.dayId, { adding: false });
         const base = baseOf(baseUpdatedAt, stop?.updatedAt, stop?.updatedBy);
-        return { changes, place, title: stop?.title, baseUpdatedAt: base };
+        return { changes, place, title: stop?.title ?? title, baseUpdatedAt: base };
       }),
     deleteStop: (tripId, stopId) =>
       edit('deleteStop', tripId, stopId, (trip) => ({ title: stopIn(trip, stopId)?.title })),

@@ -50,7 +50,7 @@ export default {
     dedicated: 'Listed as dedicated GF kitchen',
     gf_menu: 'Listed with a GF menu',
     options: 'Listed with GF options',
-    unknown: 'No gluten listing',
+    unknown: 'Not listed as gluten-free',
     underReview: 'Reported, under review',
     source: { osm: 'OpenStreetMap', community: 'Community-added', user: 'Private pin' },
     claim: '{{source}}, {{date}}',

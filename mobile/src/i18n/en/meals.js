@@ -1,6 +1,12 @@
 export default {
   names: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner' },
-  states: { listed: 'GF listed', unlisted: 'No listing', selfCatered: 'Own food', gap: 'Not planned' },
+  states: {
+    listed: 'GF listed',
+    closed: 'Closed then',
+    unlisted: 'No listing',
+    selfCatered: 'Own food',
+    gap: 'Not planned',
+  },
   slot: '{{meal}} on {{day}}: {{state}}',
   summary: '{{planned}} of {{total}} meals planned',
   selfCatered: 'Self-catered',

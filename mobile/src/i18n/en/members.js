@@ -151,6 +151,7 @@ export default {
     mine: 'Yours: “{{text}}”',
     theirs: 'Theirs: “{{text}}”',
     changed: 'You changed: {{fields}}',
+    alsoChanged: 'Yours also changes: {{fields}}',
     lost: {
       title: 'A trip is no longer available',
       title_named: '“{{title}}” is no longer available',

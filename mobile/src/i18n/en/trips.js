@@ -59,7 +59,7 @@ export default {
   },
   viewer: { title: 'You can only view this trip', message: 'Ask its owner to make you an editor.' },
   detail: { itinerary: 'Itinerary', map: 'Map' },
-  map: { label: 'Map of the trip’s stops' },
+  map: { onDay: 'Day {{number}} · {{title}}', label: 'Map of the trip’s stops' },
   menu: {
     title: 'Trip menu',
     members: 'Members',
@@ -95,6 +95,7 @@ export default {
     straight: '{{distance}} in a straight line',
     unavailable: '{{distance}} in a straight line · route unavailable',
     total: '{{time}} driving, {{distance}}',
+    beyondMap: 'Some of this day’s stops lie beyond the street map, so their drives have no time.',
     partialTotal: 'at least {{time}} driving',
   },
   stop: {
@@ -121,6 +122,9 @@ export default {
     moveDown: 'Move down',
     moveToDay: 'Move to day',
     deleted: 'Deleted {{title}}',
+    gone: 'That stop is no longer on the trip.',
+    stillAt: 'This stop is still at {{name}}. Its listing and any check are about that venue.',
+    otherVenue: 'It’s another venue',
   },
   addStop: {
     title: 'Add stop',

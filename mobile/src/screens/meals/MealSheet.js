@@ -6,6 +6,7 @@ import { StopListing } from '../../components/StopSummary';
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { tripActions } from '../../sync';
+import { StopHoursMark } from '../trips/slots/StopHoursMark';
 import { MealSuggestions } from './MealSuggestions';
 import { PlanB } from './NearStop';
 
@@ -28,6 +29,7 @@ export function MealSheet({ trip, day, stops, check: { meal, state, stop }, onCl
       {stop && (
         <ListRow start={<StopMarker type={stop.type} />} title={stop.title}>
           <StopListing stop={stop} place={trip.places[stop.placeId]} />
+          <StopHoursMark stop={stop} date={day.date} />
         </ListRow>
       )}
       {state !== 'listed' && (
@@ -42,7 +44,7 @@ export function MealSheet({ trip, day, stops, check: { meal, state, stop }, onCl
       )}
       {state === 'gap' && <MealSuggestions trip={trip} day={day} stops={stops} slot={slot} onDone={onClose} />}
       {stop && <PlanB trip={trip} stop={stop} date={day.date} onDone={onClose} />}
-      {state !== 'selfCatered' && <SafetyNotice />}
+      {(stop || state === 'gap') && <SafetyNotice />}
     </Sheet>
   );
 }

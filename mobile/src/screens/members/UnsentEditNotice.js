@@ -34,11 +34,12 @@ function theirTextOf({ edits: [{ targetId, changes }] }, trip) {
     .join('\n');
 }
 
-/** What "Use mine" would do: the text that it replaces, or for an edit with no text, what it changes. */
-function stakesOf({ edits: [{ changes }] }, mine, theirs) {
-  if (theirs) return t('members.sync.theirs', { text: theirs });
-  const fields = fieldNames(Object.keys(changes)).join(', ');
-  return !mine && fields ? t('members.sync.changed', { fields }) : null;
+/** What "Keep theirs" gives up, besides the text that is shown. A note's privacy goes with the note. */
+function otherChangesOf({ edits: [{ changes }] }, typed) {
+  const isShown = (field) =>
+    (TEXT_FIELDS.includes(field) && changes[field]) || (field === 'notePrivate' && 'note' in changes);
+  const fields = fieldNames(Object.keys(changes).filter((field) => !isShown(field))).join(', ');
+  return fields ? t(typed ? 'members.sync.alsoChanged' : 'members.sync.changed', { fields }) : null;
 }
 
 const Version = ({ whose, text }) =>
@@ -55,7 +56,7 @@ export function UnsentEditNotice({ notice, moreCount }) {
   const typed = typedTextOf(notice);
   const canInsist = notice.kind === 'conflict' && Boolean(trip) && can(trip.role, 'edit');
   const theirs = canInsist ? theirTextOf(notice, trip) : '';
-  const stakes = canInsist && stakesOf(notice, typed, theirs);
+  const otherChanges = canInsist && otherChangesOf(notice, typed);
   const [comparedId, setComparedId] = useState(null);
 
   async function copy() {
@@ -89,9 +90,10 @@ export function UnsentEditNotice({ notice, moreCount }) {
           {t(canInsist ? 'members.sync.mine' : 'members.sync.typed', { text: typed })}
         </Text>
       ) : null}
-      {stakes ? (
+      {otherChanges && <Text variant="label">{otherChanges}</Text>}
+      {theirs ? (
         <Text variant="meta" numberOfLines={2}>
-          {stakes}
+          {t('members.sync.theirs', { text: theirs })}
         </Text>
       ) : null}
       <Row wrap gap="xs" style={{ marginTop: space.xs }}>
@@ -103,6 +105,7 @@ export function UnsentEditNotice({ notice, moreCount }) {
       {canInsist && comparedId === notice.id && (
         <Sheet title={t('members.sync.compare.title')} onClose={() => setComparedId(null)}>
           <Version whose="mine" text={typed} />
+          {otherChanges && <Text variant="label">{otherChanges}</Text>}
           <Version whose="theirs" text={theirs} />
           <Row wrap gap="xs">
             {action('useMine', 'soft', () => tripActions.insistOn(notice))}

@@ -10,6 +10,7 @@ import { TripMap } from '../../components/TripMap';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 import { useShownLegs, useShownTrip } from './shownTrip';
+import { StopHoursMark } from './slots/StopHoursMark';
 
 const BUTTON_ROOM = 48;
 
@@ -50,7 +51,9 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
               place={trip.places[selected.placeId]}
               number={selected.orderIndex + 1}
               noteLines={1}
-            />
+            >
+              <StopHoursMark stop={selected} date={trip.days.find(({ id }) => id === selected.dayId).date} />
+            </StopSummary>
           </Card>
         </View>
       )}

@@ -33,7 +33,11 @@ function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, justAd
     if (justAdded && changes.time)
       changes.orderIndex = naturalPosition(stopsOfDay(withoutStop(trip.stops, stopId), input.dayId), changes.time);
     if (names.length > 0)
-      await tripActions.editStop(trip.id, stopId, changes, { place, baseUpdatedAt: opened.updatedAt });
+      await tripActions.editStop(trip.id, stopId, changes, {
+        place,
+        title: opened.title,
+        baseUpdatedAt: opened.updatedAt,
+      });
     leaveScreen(navigation);
   }
 

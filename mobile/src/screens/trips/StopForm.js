@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../../domain/geo.js';
 import { newStopInput } from '../../../../domain/schemas/stops.js';
+import { namesVenue } from '../../../../domain/stops.js';
 import {
   Button,
   Labelled,
@@ -60,8 +61,8 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   function chooseVenue(next) {
     setVenue(next);
     if (!next) return form.set(NOWHERE);
-    const { title: name, type, ...where } = stopFieldsOf(next);
-    return form.set({ ...where, ...(!titleIsOwn.current && { title: name }), ...(next.type && { type }) });
+    const { title: venueName, type, ...where } = stopFieldsOf(next);
+    return form.set({ ...where, ...(!titleIsOwn.current && { title: venueName }), ...(next.type && { type }) });
   }
 
   const footer = (
@@ -86,12 +87,20 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
       <PillChoice wrap label={t('trips.stop.type')} options={stopTypeOptions()} {...form.field('type')} />
     </Labelled>
   );
+  const { title: name, placeId, lat } = form.values;
+  const hasClaim = Boolean(placeId) || (Boolean(stop.checkedAt) && lat === stop.lat);
+  const mayBeOtherVenue = venue && hasClaim && Boolean(name.trim()) && !namesVenue(name, venue.name);
   // What and where come first for a new stop. An edit is mostly of the time or the note.
   const isNew = !stop.id;
   return (
     <Page kicker={trip.title} title={title} footer={footer}>
       {pinFirst && where}
       <TextField label={t('trips.stop.name')} {...form.field('title')} onChange={rename} />
+      {mayBeOtherVenue && (
+        <Notice tone="warning" message={t('trips.stop.stillAt', { name: venue.name })}>
+          <Button small kind="card" title={t('trips.stop.otherVenue')} onPress={() => chooseVenue(null)} />
+        </Notice>
+      )}
       {isNew && !pinFirst && where}
       {isNew && kind}
       <Row wrap style={styles.pair}>

@@ -46,7 +46,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   };
   const moveBy = (steps) => move({ dayId: stop.dayId, orderIndex: stop.orderIndex + steps });
 
-  if (choosingDay) {
+  if (choosingDay && editable) {
     return (
       <Sheet kicker={t('trips.stop.moveToDay')} title={stop.title} onClose={onClose}>
         {trip.days.map(

@@ -3,9 +3,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Page, RoundButton, Segments, Stack } from '../../components';
+import { Page, RoundButton, Segments, Stack, toast } from '../../components';
 import { DayPills } from '../../components/DayPills';
 import { Lingering } from '../../components/Sheet';
 import { t } from '../../i18n';
@@ -22,7 +22,13 @@ import { TripMenu } from './TripMenu';
 function OpenStop({ stopId, onShowOnMap, onClose }) {
   const trip = useShownTrip();
   const stop = trip.stops.find(({ id }) => id === stopId);
-  if (!stop) return null;
+  const isGone = !stop;
+  useEffect(() => {
+    if (!isGone) return;
+    onClose();
+    toast(t('trips.stop.gone'));
+  }, [isGone, onClose]);
+  if (isGone) return null;
   return (
     <Lingering onGone={onClose}>
       <StopSheet trip={trip} stop={stop} onShowOnMap={() => onShowOnMap(stop)} onClose={onClose} />

@@ -12,8 +12,7 @@ import { useShownLegs } from '../shownTrip';
 import { MealCheck } from '../slots/MealCheck';
 import { ShortenDay } from '../slots/ShortenDay';
 
-function drivingTotal(dayId, legs) {
-  const dayLegs = [...legs.values()].filter(({ to }) => to.dayId === dayId);
+function drivingTotal(dayLegs) {
   const routed = dayLegs.filter((leg) => leg.available);
   if (routed.length === 0) return null;
   const sum = (field) => routed.reduce((total, leg) => total + leg[field], 0);
@@ -24,8 +23,12 @@ function drivingTotal(dayId, legs) {
 }
 
 function DaySummary({ dayId, stopCount }) {
-  const parts = [t('trips.stopCount', { count: stopCount }), drivingTotal(dayId, useShownLegs())];
-  return parts.filter(Boolean).join(' · ');
+  const legs = [...useShownLegs().values()];
+  const dayLegs = legs.filter(({ to }) => to.dayId === dayId);
+  const summary = [t('trips.stopCount', { count: stopCount }), drivingTotal(dayLegs)].filter(Boolean).join(' · ');
+  // Among routed drives, one with no route would look like a fault.
+  const leavesMap = dayLegs.some(({ reason }) => reason === 'no_coverage') && legs.some(({ available }) => available);
+  return leavesMap ? `${summary}\n${t('trips.leg.beyondMap')}` : summary;
 }
 
 export function DayHead({ row: { tripId, day, number, stopCount, mealStates, editable } }) {

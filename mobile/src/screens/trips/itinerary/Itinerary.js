@@ -1,5 +1,6 @@
 import { memo, useEffect, useEffectEvent, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useTripHours } from '../../../api/meals';
 import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
@@ -31,7 +32,8 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
   const trip = useShownTrip();
   const drag = useStopDrag();
   const { attachFrame, attachList } = drag;
-  const rows = useMemo(() => itineraryRows(trip, dayId, selectedId), [trip, dayId, selectedId]);
+  const hours = useTripHours(trip.id);
+  const rows = useMemo(() => itineraryRows(trip, { dayId, selectedId, hours }), [trip, dayId, selectedId, hours]);
   const paddingBottom = useBottomClearance();
 
   const reveal = useEffectEvent((stopId) => {

@@ -8,14 +8,14 @@ import { canShorten } from '../../../../../domain/shortening.js';
  * The itinerary as one flat list, so that it can be virtualised: each day is a head, its stops and a foot.
  * A row holds all that it shows. `position` is where a stop dropped on the row's upper half goes.
  */
-export function itineraryRows(trip, dayId, selectedId) {
+export function itineraryRows(trip, { dayId, selectedId, hours }) {
   const editable = can(trip.role, 'edit');
   const grouped = stopsByDay(trip.days, trip.stops);
   return trip.days.flatMap((day, dayIndex) => {
     if (dayId && day.id !== dayId) return [];
     const stops = grouped.get(day.id);
     const outOfOrder = outOfOrderIds(stops);
-    const mealStates = checkMeals(day, stops, trip.places).map(({ state }) => state);
+    const mealStates = checkMeals(day, stops, trip.places, hours).map(({ state }) => state);
     const ofDay = { tripId: trip.id, day, number: dayIndex + 1, editable };
     return [
       { key: `head ${day.id}`, kind: 'head', ...ofDay, stopCount: stops.length, mealStates, position: 0 },

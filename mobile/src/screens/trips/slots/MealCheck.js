@@ -1,3 +1,4 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,6 +7,7 @@ import { memo, useState } from 'react';
 import { MEALS } from '../../../../../domain/days.js';
 import { checkMeals } from '../../../../../domain/meals.js';
 import { stopsOfDay } from '../../../../../domain/ordering.js';
+import { useTripHours } from '../../../api/meals';
 import { Icon, Row, Text, Touchable } from '../../../components';
 import { t } from '../../../i18n';
 import { shortDay } from '../../../i18n/format';
@@ -16,6 +18,7 @@ import { useShownTrip } from '../shownTrip';
 const LOOKS = {
   listed: { icon: Leaf, tone: 'action' },
   unlisted: { icon: TriangleAlert, tone: 'warning' },
+  closed: { icon: ClockAlert, tone: 'warning' },
   selfCatered: { icon: CookingPot, tone: 'brown' },
   gap: { icon: Plus, tone: 'muted' },
 };
@@ -42,7 +45,7 @@ const MealChip = memo(function MealChip({ meal, state, date, editable, onOpen })
 function OpenMeal({ day, meal, onClose }) {
   const trip = useShownTrip();
   const stops = stopsOfDay(trip.stops, day.id);
-  const check = checkMeals(day, stops, trip.places).find((each) => each.meal === meal);
+  const check = checkMeals(day, stops, trip.places, useTripHours(trip.id)).find((each) => each.meal === meal);
   return <MealSheet trip={trip} day={day} stops={stops} check={check} onClose={onClose} />;
 }
 
@@ -75,6 +78,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   listed: { backgroundColor: colors.actionTint },
   unlisted: { backgroundColor: colors.warningTint },
+  closed: { backgroundColor: colors.warningTint },
   selfCatered: { backgroundColor: colors.brownTint },
   gap: { borderStyle: 'dashed', borderColor: colors.fieldLine },
   state: { fontSize: 11, lineHeight: 14 },
