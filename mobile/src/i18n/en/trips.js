@@ -95,7 +95,7 @@ export default {
     straight: '{{distance}} in a straight line',
     unavailable: '{{distance}} in a straight line · route unavailable',
     total: '{{time}} driving, {{distance}}',
-    beyondMap: 'Some of this day’s stops lie beyond the street map, so their drives have no time.',
+    beyondMap: 'Some stops lie beyond the street map',
     partialTotal: 'at least {{time}} driving',
   },
   stop: {
