@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { legsOf, pointText } from '../../../domain/geo.js';
 import { stopsByDay } from '../../../domain/ordering.js';
 import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../../domain/routes.js';
@@ -103,10 +103,12 @@ export function useLegs(days, stops, { tripId } = {}) {
   const legs = useMemo(() => legsIn(days, stops), [days, stops]);
   const wanted = useMemo(() => byKey(legs), [legs]);
   const signature = useMemo(() => [...wanted.keys()].sort().join(), [wanted]);
+  // An edit is drawn before its routes are asked for.
+  const askedFor = useDeferredValue(signature);
   const { data: known } = useQuery(knownRoutes(storageKey));
 
   const { isFetched } = useQuery({
-    queryKey: ['routes', storageKey, signature],
+    queryKey: ['routes', storageKey, askedFor],
     queryFn: () => fillRoutes(client, { userId, storageKey, wanted, isEnough: isFresh }).then(() => null),
     enabled: Boolean(known) && wanted.size > 0,
     refetchInterval: CHECK_EVERY_MS,
@@ -114,9 +116,10 @@ export function useLegs(days, stops, { tripId } = {}) {
     gcTime: 0,
   });
 
+  const isAsking = askedFor !== signature || !isFetched;
   return useMemo(
-    () => new Map(legs.map((leg) => [leg.to.id, presentLeg(leg, known?.[keyOf(leg)], !isFetched)])),
-    [legs, known, isFetched],
+    () => new Map(legs.map((leg) => [leg.to.id, presentLeg(leg, known?.[keyOf(leg)], isAsking)])),
+    [legs, known, isAsking],
   );
 }
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
 import { addDays, compareTripsOn, deviceDate } from '../../../domain/dates.js';
 import { summarizeTrip } from '../../../domain/tripSummary.js';
@@ -96,6 +96,17 @@ export function useTrip(tripId) {
   return { data: useCachedTrip(tripId), error, refetch };
 }
 
+/** The waiting edits, for parts of the app that should let the screen where one is made draw it first. */
+function useOpsWhenDrawn() {
+  const [ops, setOps] = useState(useSync.getState().ops);
+  useEffect(() => {
+    const catchUp = () => startTransition(() => setOps(useSync.getState().ops));
+    catchUp();
+    return useSync.subscribe(catchUp);
+  }, []);
+  return ops;
+}
+
 // Several parts of the app read the cards after each edit, and counting a long trip's meals is slow.
 const cardsByView = new WeakMap();
 
@@ -107,8 +118,7 @@ function cardOf(trip) {
 /** The cards on this phone in list order, with no request. Undefined until they have loaded once. */
 export function useCachedTripCards() {
   const cards = useSync((state) => state.cards);
-  // An edit is made on another screen, which draws it first.
-  const ops = useDeferredValue(useSync((state) => state.ops));
+  const ops = useOpsWhenDrawn();
   return useMemo(() => {
     const edited = [...new Set(ops.map((op) => op.tripId))].map(readTrip).filter(Boolean).map(cardOf);
     if (!cards && edited.length === 0) return undefined;

@@ -6,6 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Icon, Row, Text } from '../../components';
 import { t } from '../../i18n';
 import { useOffline } from '../../store/connection';
@@ -40,9 +41,8 @@ export function SyncStatus({ tripId, hasConflict }) {
   const focused = useIsFocused();
   const trip = useCachedTrip(tripId);
   const update = useSync((state) => state.updates[tripId]);
-  const waiting = useSync((state) => state.ops.length);
-  const stall = useSync((state) => state.stall);
-  const status = statusOf({ offline: useOffline(), stall, waiting, update: !hasConflict && update, trip });
+  const known = { offline: useOffline(), update: !hasConflict && update, trip };
+  const status = useSync(useShallow(({ stall, ops }) => statusOf({ ...known, stall, waiting: ops.length })));
 
   useEffect(() => {
     if (!update || !focused) return undefined;

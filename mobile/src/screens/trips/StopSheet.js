@@ -20,7 +20,7 @@ import { useSetSheetHidden } from '../../components/Sheet';
 import { NoteLine, stopKicker, StopListing } from '../../components/StopSummary';
 import { t } from '../../i18n';
 import { openInMapsApp } from '../../services/mapsApp';
-import { tripActions } from '../../sync';
+import { tripActions, useSync } from '../../sync';
 import { StopPhotos } from '../media/StopPhotos';
 import { ActionGrid } from './ActionGrid';
 import { deleteWithUndo } from './deleteWithUndo';
@@ -41,8 +41,9 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   };
   const open = (screen, params) => thenClose(() => navigation.navigate(screen, params));
   const move = (target) => () => {
-    setHidden(true);
-    edit(target);
+    // The sheet goes in the same drawing as the move, and stays if that is refused.
+    const stopWatching = useSync.subscribe(() => setHidden(true));
+    edit(target).finally(stopWatching);
   };
   const moveBy = (steps) => move({ dayId: stop.dayId, orderIndex: stop.orderIndex + steps });
 

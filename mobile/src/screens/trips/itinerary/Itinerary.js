@@ -73,12 +73,13 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
           onContentSizeChange={drag.onContentSizeChange}
           onScrollToIndexFailed={approach}
           contentContainerStyle={[styles.list, { paddingBottom }]}
+          ListHeaderComponentStyle={styles.header}
           ListHeaderComponent={
-            <Stack gap="sm">
+            <>
               <HiddenNotice trip={trip} />
               <TodayCard trip={trip} onShowStop={onOpenStop} />
               <Notice tone="action" title={t('trips.note.ofTrip')} message={trip.note} />
-            </Stack>
+            </>
           }
           ListFooterComponent={<Footer id={trip.id} startDate={trip.startDate} endDate={trip.endDate} />}
         />
@@ -88,4 +89,8 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
   );
 });
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, list: { paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: space.sm },
+  list: { paddingHorizontal: space.md },
+});

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { createContext, memo, useContext, useMemo } from 'react';
+import { createContext, memo, useContext, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { shallow } from 'zustand/shallow';
@@ -77,6 +77,17 @@ const Body = memo(
     shallow({ ...a, ...UNSHOWN }, { ...b, ...UNSHOWN }) && shallow(restOfA, restOfB),
 );
 
+/** Comes a frame after the edit that it marks, so as not to hold that up. */
+function PendingMark() {
+  const styles = useStyles();
+  if (!useDeferredValue(true, false)) return null;
+  return (
+    <View role="img" aria-label={t('trips.stop.pending')} style={styles.pending}>
+      <Icon glyph={CloudUpload} size={15} tone="brown" />
+    </View>
+  );
+}
+
 export function StopRow({ row, drag, onOpen }) {
   const { stop, day, place, event, outOfOrder, pending, updated, highlighted, editable } = row;
   const styles = useStyles();
@@ -88,11 +99,7 @@ export function StopRow({ row, drag, onOpen }) {
           <Body {...{ stop, date: day.date, place, event, outOfOrder, editable, onOpen }} />
         </Position>
         {editable && <DragHandle drag={drag} tripId={stop.tripId} stopId={stop.id} />}
-        {pending && (
-          <View role="img" aria-label={t('trips.stop.pending')} style={styles.pending}>
-            <Icon glyph={CloudUpload} size={15} tone="brown" />
-          </View>
-        )}
+        {pending && <PendingMark />}
       </Card>
     </>
   );
