@@ -101,10 +101,12 @@ test('acceptance 2: a stop dragged to day 2 is there on the map and after a relo
 
   // The first reply is lost, so the move is sent twice, with polls landing in between.
   await page.route('**/api/stops/*', async (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  const sentAgain = page.waitForResponse('**/api/stops/*', { timeout: 60_000 });
   await dragStop(page, 'Colosseum', page.getByTestId('day').nth(1), () =>
     page.waitForResponse(`**/api/trips/${trip.id}`),
   );
   await expectItinerary(page, ['Day 1', 'Pantheon', 'Day 2', 'Colosseum', 'Day 3']);
+  await sentAgain;
   await expect(page.getByLabel('Waiting to be sent')).toHaveCount(0);
   expect(await titlesByDay(owner, trip)).toEqual([['Pantheon'], ['Colosseum'], []]);
 
