@@ -15,6 +15,7 @@ import community from './en/community';
 import media from './en/media';
 import meals from './en/meals';
 import calendar from './en/calendar';
+import search from './en/search';
 import { remembered } from './remembered';
 
 const en = {
@@ -32,6 +33,7 @@ const en = {
   media,
   meals,
   calendar,
+  search,
   rules: MESSAGES,
 };
 
