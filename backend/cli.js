@@ -34,7 +34,7 @@ async function main(words) {
   if (words.some((word) => word === '--help' || word === '-h') || words[0] === 'help') return console.log(help());
   const { command, positionals, values } = readCommandLine(words);
   dotenv.config({ quiet: true });
-  const server = await openServer(readSettings(process.env));
+  const server = await openServer(readSettings({ ...process.env, ...command.environment?.(values) }));
   try {
     await command.run(server, positionals, values);
   } catch (error) {

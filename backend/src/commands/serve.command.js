@@ -1,14 +1,15 @@
 import { existsSync } from 'node:fs';
 import { serve } from '../../server.js';
-import { GAZETTEER_FILE } from '../config/paths.js';
+import { GAZETTEER_FILE, typedPath } from '../config/paths.js';
 import { publicServerWarnings } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
 
 export default {
   name: 'serve',
-  usage: '[--demo]',
+  usage: '[--demo] [--maps SOURCE]',
   summary: 'Serve the API and the web app (the default).',
-  options: { demo: { type: 'boolean' } },
+  options: { demo: { type: 'boolean' }, maps: { type: 'string' } },
+  environment: ({ maps }) => maps && { MAP_SOURCE: maps.includes('://') ? maps : typedPath(maps) },
   keepsRunning: true,
   run(server, _args, options) {
     if (!existsSync(GAZETTEER_FILE)) throw new OperatorError('Nothing is built yet. Run `npm run build` first.');

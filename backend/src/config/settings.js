@@ -17,6 +17,19 @@ const origin = z
   .refine((url) => new URL(url).pathname === '/', { error: 'must have no path' })
   .transform((url) => new URL(url).origin);
 
+// No shell reads a .env file, so `~` would become a folder of that name.
+const writtenOut = z.string().refine((given) => !given.startsWith('~'), { error: 'must be written out, without ~' });
+
+const isWebAddress = (given) => /^https?:\/\//i.test(given);
+
+const pathOrAddress = writtenOut
+  .refine((given) => (isWebAddress(given) ? URL.canParse(given) : !given.includes('://')), {
+    error: 'must be a folder, a file, or an http or https address',
+  })
+  .transform((given) => (isWebAddress(given) ? given : path.resolve(given)));
+
+const gigabytesError = { error: 'must be a number of gigabytes above 0' };
+
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
 
 /** `true` means one proxy: trusting every hop would let a client choose its own address. */
@@ -30,11 +43,7 @@ const schema = z
   .object({
     PORT: z.coerce.number(portError).int(portError).min(0, portError).max(65535, portError).default(4000),
     HOST: z.string().default('127.0.0.1'),
-    // No shell reads a .env file, so `~` would become a folder of that name.
-    DATA_DIR: z
-      .string()
-      .refine((folder) => !folder.startsWith('~'), { error: 'must be written out, without ~' })
-      .default('var'),
+    DATA_DIR: writtenOut.default('var'),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://', abort: true })
@@ -55,6 +64,9 @@ const schema = z
       .default(false),
     CORS_ORIGINS: z.string().transform(listIn).pipe(z.array(origin)).optional(),
     BILLING: oneOf('local', 'off').optional(),
+    REGISTRATION: oneOf('open', 'invite').default('open'),
+    MAP_SOURCE: pathOrAddress.optional(),
+    MAP_DISK_GB: z.coerce.number(gigabytesError).positive(gigabytesError).default(20),
     RATE_LIMITS: oneOf('on', 'off').default('on'),
     LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
   })
@@ -76,6 +88,10 @@ export function readSettings(environment) {
     dataDir: path.resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     publicUrl: env.PUBLIC_URL,
+    isPublic: Boolean(env.PUBLIC_URL),
+    registration: env.REGISTRATION,
+    mapSource: env.MAP_SOURCE,
+    mapDiskGb: env.MAP_DISK_GB,
     tls: env.TLS_CERT && { certFile: env.TLS_CERT, keyFile: env.TLS_KEY },
     trustProxy: env.TRUST_PROXY,
     corsOrigins: env.CORS_ORIGINS,

@@ -18,14 +18,16 @@ export function limitRequests(server, caller) {
 
 /**
  * Limits kept in the database, so that they hold across servers and restarts.
- * Each is `{ name, max, windowMs, by(context), failuresOnly }`. A try is counted before it runs,
+ * Each is `{ name, max, windowMs, by(context), applies?(context), failuresOnly? }`. A try is counted before it runs,
  * so that a burst cannot slip past.
  */
 export async function withAttemptLimits(context, limits, work) {
   const { server, now } = context;
   if (!server.settings.rateLimits) return work();
 
-  const counted = limits.map((limit) => ({ ...limit, key: `${limit.name}:${hash('sha256', limit.by(context))}` }));
+  const counted = limits
+    .filter((limit) => limit.applies?.(context) ?? true)
+    .map((limit) => ({ ...limit, key: `${limit.name}:${hash('sha256', limit.by(context))}` }));
   for (const { key, max, windowMs } of counted) {
     const { count, resetAtMs } = await countAttempt(server.db, key, now, windowMs);
     if (count > max) throw tooFast(resetAtMs - now);
