@@ -9,6 +9,7 @@ import { queryClient } from './src/api/queryClient';
 import { OfflineShell } from './src/background/OfflineShell';
 import { CrashGuard } from './src/components/CrashGuard';
 import { DialogHost } from './src/components/Dialog';
+import { TapShield } from './src/components/TapShield';
 import { ToastHost } from './src/components/Toast';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { restoreSession } from './src/store/account';
@@ -40,6 +41,7 @@ function ThemedApp() {
             {restored && <AppNavigation />}
             <ToastHost />
             <DialogHost />
+            <TapShield />
             <OfflineShell />
           </QueryClientProvider>
         </CrashGuard>

@@ -14,7 +14,7 @@ jest.mock('../src/sync', () => ({
   flushQueue: jest.fn(),
   tripActions: { refreshTrip: jest.fn() },
 }));
-jest.mock('../src/store/account', () => ({ refreshUser: jest.fn() }));
+jest.mock('../src/api/client', () => ({ ...jest.requireActual('../src/api/client'), refreshUser: jest.fn() }));
 jest.mock('../src/api/legs', () => ({ useLegs: () => new Map() }));
 
 const stop = (id, fields) => newStop({ id, dayId: 'day', orderIndex: Number(id), ...fields }, {});

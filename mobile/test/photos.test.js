@@ -38,7 +38,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-media-library/legacy', () => ({ requestPermissionsAsync: jest.fn(), saveToLibraryAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('../src/api/client', () => ({ api: { get: jest.fn(), post: jest.fn(), delete: jest.fn() } }));
+jest.mock('../src/api/client', () => ({ api: { get: jest.fn(), send: jest.fn(), delete: jest.fn() } }));
 jest.mock('../src/services/newId', () => ({ newId: () => require('node:crypto').randomUUID() }));
 jest.mock('../src/sync', () => ({ readTrip: jest.fn(), tripActions: { refreshTrip: jest.fn() } }));
 
@@ -64,7 +64,7 @@ beforeEach(async () => {
   // The phone's FormData, which takes `{ uri, name, type }` for a file.
   global.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
   jest.clearAllMocks();
-  api.post.mockReset();
+  api.send.mockReset();
   ImageManipulator.manipulate.mockReturnValue({
     resize,
     release() {},
@@ -116,9 +116,9 @@ describe('backing up', () => {
 
   test('sends the stored file, for Plus only', async () => {
     await backUpDuePhotos('free');
-    expect(api.post).not.toHaveBeenCalled();
+    expect(api.send).not.toHaveBeenCalled();
     await backUpDuePhotos('plus');
-    expect(api.post.mock.calls[0][1].getParts()).toContainEqual(
+    expect(api.send.mock.calls[0][2].getParts()).toContainEqual(
       expect.objectContaining({ fieldName: 'photo', uri: await photoUri(photo()), type: 'image/jpeg' }),
     );
     expect(photo().backupState).toBe('backed_up');
@@ -127,7 +127,7 @@ describe('backing up', () => {
   test('retries after 2, 6 and 18 seconds, then waits for the retry button', async () => {
     const now = jest.spyOn(Date, 'now');
     const triedAt = [];
-    api.post.mockImplementation(async () => {
+    api.send.mockImplementation(async () => {
       triedAt.push(Date.now() / 1000);
       throw Object.assign(new Error('Busy'), { status: 503 });
     });
@@ -139,25 +139,25 @@ describe('backing up', () => {
     expect(triedAt).toEqual([0, 2, 8, 26]);
     expect(photo()).toMatchObject({ backupState: 'failed', error: 'Busy' });
 
-    api.post.mockReset();
+    api.send.mockReset();
     await retryBackup(photo());
     await backUpDuePhotos('plus');
     expect(photo().backupState).toBe('backed_up');
   });
 
   test('time offline uses no tries', async () => {
-    api.post.mockRejectedValue({ offline: true, status: 0 });
+    api.send.mockRejectedValue({ offline: true, status: 0 });
     for (let i = 0; i < 6; i += 1) await backUpDuePhotos('plus');
     useConnection.setState({ offline: true });
     await backUpDuePhotos('plus');
-    expect(api.post).toHaveBeenCalledTimes(6);
+    expect(api.send).toHaveBeenCalledTimes(6);
     expect(photo().backupState).toBe('local');
     expect(photo().failures).toBeUndefined();
   });
 
   test('a photo deleted during its upload is deleted on the server too', async () => {
     const { id } = photo();
-    api.post.mockImplementation(() => deletePhoto(photo()));
+    api.send.mockImplementation(() => deletePhoto(photo()));
     await backUpDuePhotos('plus');
     expect(api.delete).toHaveBeenCalledWith(`/photos/${id}`);
     expect(await mediaStore.list()).toEqual([]);

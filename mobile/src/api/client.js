@@ -1,8 +1,10 @@
 import axios from 'axios';
 import { t } from '../i18n';
+import { newId } from '../services/newId';
 import { serverUrl } from '../services/serverAddress';
-import { setOffline } from '../store/connection';
-import { expireSession, useSession } from '../store/session';
+import { setOffline, useConnection } from '../store/connection';
+import { expireSession, setUser, useSession } from '../store/session';
+import { createWriter } from './lostReplies';
 
 export { serverUrl };
 
@@ -51,11 +53,36 @@ async function call(config) {
   return data;
 }
 
-const write = (method) => (url, data, config) => call({ method, url, data, ...config });
+const SETTLE_TIMEOUT_MS = 8000;
 
-/** Calls as the signed-in user, giving the reply's `data`. */
+const writeOnce = createWriter({
+  send: call,
+  settle: (key) => call({ method: 'post', url: `/requests/${key}/settle`, timeout: SETTLE_TIMEOUT_MS }),
+  newKey: newId,
+  isOffline: () => useConnection.getState().offline,
+  refusal: (code, status) => new RequestError(status, { code, message: t(`sending.${code}`) }),
+});
+
+export const refreshUser = async () => setUser(await call({ method: 'get', url: '/me' }));
+
+const write = (method) => async (url, data, config) => {
+  try {
+    return await writeOnce({ method, url, data, ...config }, useSession.getState().user?.id);
+  } catch (error) {
+    // The plan has ended since the phone last asked, and the screen that answers this refusal must know.
+    if (error.code === 'needs_plus') await refreshUser().catch(() => null);
+    throw error;
+  }
+};
+
+/**
+ * Calls as the signed-in user, giving the reply's `data`. A write whose reply is lost finds out what happened
+ * (see lostReplies.js). `send` is for the calls of which the server keeps no reply: a question asked by POST,
+ * an upload, or one that takes a password.
+ */
 export const api = {
   get: (url, params, config) => call({ method: 'get', url, params, ...config }),
+  send: (method, url, data, config) => call({ method, url, data, ...config }),
   post: write('post'),
   put: write('put'),
   patch: write('patch'),

@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { pointText } from '../../../domain/geo.js';
 import { useUser } from '../store/session';
+import { addDays } from '../../../domain/dates.js';
 import { api } from './client';
 import { queryClient } from './queryClient';
 import { useKeptQuery } from './useKeptQuery';
@@ -43,4 +44,11 @@ export function useCommunityTrip(id) {
   });
 }
 
-export const copyCommunityTrip = (id, request) => api.post(`${FEED}/${id}/copy`, request);
+/** If a try with another date turns out to have made the copy already, that copy moves to this date. */
+export const copyCommunityTrip = (id, { startDate }) =>
+  api.post(`${FEED}/${id}/copy`, { startDate }).catch((error) => {
+    const { earlier } = error;
+    if (!earlier) throw error;
+    const endDate = addDays(startDate, earlier.days.length - 1);
+    return api.patch(`/trips/${earlier.id}`, { startDate, endDate, confirm: true });
+  });

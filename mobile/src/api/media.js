@@ -11,7 +11,7 @@ export async function postPhotos(url, fields, files) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   for (const [name, photo] of files) form.append(name, await mediaStore.formPart(ownFileName(photo)));
-  return api.post(url, form, { timeout: TRANSFER_MS, headers: { 'Content-Type': 'multipart/form-data' } });
+  return api.send('post', url, form, { timeout: TRANSFER_MS, headers: { 'Content-Type': 'multipart/form-data' } });
 }
 
 /** A server's file, downloaded once so that it also shows offline. */

@@ -1,5 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { refreshUser } from '../store/account';
+import { useFreshUser } from '../api/account';
 import { BackUpPhotos } from './BackUpPhotos';
 import { KeepDrivesOffline } from './KeepDrivesOffline';
 import { KeepMapsOffline } from './KeepMapsOffline';
@@ -8,7 +7,7 @@ import { ReceiveAlerts } from './ReceiveAlerts';
 
 /** What goes on for as long as someone is signed in, whichever screen is open. */
 export function SignedInWork() {
-  useQuery({ queryKey: ['me'], queryFn: () => refreshUser().then(() => null) });
+  useFreshUser();
   return (
     <>
       <ReceiveAlerts />

@@ -4,6 +4,7 @@ import { t } from '../i18n';
 import { space, themedStyles } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 const useQuestion = create(() => ({ question: null }));
@@ -54,6 +55,7 @@ export function DialogHost() {
           <Button title={question.cancelLabel ?? t('common.cancel')} kind="quiet" onPress={answer(false)} />
         </Card>
       </ScrollView>
+      <TapShield />
     </Modal>
   );
 }

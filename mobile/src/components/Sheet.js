@@ -8,6 +8,7 @@ import { t } from '../i18n';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '../theme';
 import { RoundButton } from './Button';
 import { Row, Stack } from './Layout';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { ToastHost } from './Toast';
 
@@ -99,6 +100,7 @@ export function Sheet({ title, kicker, onClose, children }) {
           </BottomSheet>
         </View>
         <ToastHost inSheet />
+        <TapShield />
       </Scrim>
     </Modal>
   );

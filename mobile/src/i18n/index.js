@@ -16,6 +16,7 @@ import media from './en/media';
 import meals from './en/meals';
 import calendar from './en/calendar';
 import search from './en/search';
+import sending from './en/sending';
 import { remembered } from './remembered';
 
 const en = {
@@ -34,6 +35,7 @@ const en = {
   meals,
   calendar,
   search,
+  sending,
   rules: MESSAGES,
 };
 

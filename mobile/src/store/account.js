@@ -1,9 +1,9 @@
-import { api, sendAs } from '../api/client';
+import { sendAs } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { readToken, writeToken } from '../services/secureToken';
 import { storage } from '../services/storage';
 import { closeSync, openSync } from '../sync';
-import { accountKey, expireSession, setUser, USER_KEY, useSession } from './session';
+import { accountKey, expireSession, USER_KEY, useSession } from './session';
 
 // Nothing of one account's outlives its session in memory.
 useSession.subscribe((session, before) => {
@@ -13,7 +13,7 @@ useSession.subscribe((session, before) => {
 
 async function enter({ token, user }) {
   await openSync({ token, userId: user.id });
-  useSession.setState({ token, user });
+  useSession.setState({ token, user, endedBecause: null });
 }
 
 /** Needs no connection: only a real 401 ends a session. */
@@ -35,12 +35,10 @@ export async function startSession(session) {
   queryClient.invalidateQueries();
 }
 
-export const refreshUser = async () => setUser(await api.get('/me'));
-
 /** Removes the cached trips. Unsent edits and own photos wait for the account's next sign-in, unless `forgetAll`. */
 export async function signOut({ forgetAll = false, session = useSession.getState() } = {}) {
   const { token, user } = session;
-  await expireSession(token);
+  await expireSession(token, null);
   const prefix = accountKey(user.id, forgetAll ? '' : 'cache:');
   await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.startsWith(prefix)));
   // With no connection the token cannot be revoked, but it is gone from this phone.

@@ -10,6 +10,12 @@ export default {
   toRegister: 'New here? Create an account',
   toSignIn: 'I already have an account',
   forgotten: 'Forgotten your password? The person who runs this server can reset it.',
+  ended: {
+    expired:
+      'You were signed out, because your password was changed or the app went unused for 90 days. Edits that had not been sent are still on this phone.',
+    passwordChanged: 'Your password has been changed. Sign in with the new one.',
+    accountDeleted: 'Your account has been deleted. Nothing of it is left on this phone.',
+  },
   noServer: 'This build of the app has no HTTPS server address.',
   disclaimer: {
     title: 'Always ask the venue',

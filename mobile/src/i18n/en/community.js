@@ -189,6 +189,5 @@ export default {
       'Your edits in other people’s trips, and the places and events that you added, stay without your name. So do copies of trips that you published.',
     password: 'Your password',
     submit: 'Delete my account',
-    done: 'Your account has been deleted.',
   },
 };

@@ -1,18 +1,17 @@
 import { LIMITS } from '../../../../domain/limits.js';
 import { passwordChange } from '../../../../domain/schemas/auth.js';
-import { api } from '../../api/client';
+import { changePassword } from '../../api/account';
 import { Button, Notice, Page, TextField, toast } from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
-import { startSession } from '../../store/account';
 
 export default function ChangePasswordScreen({ navigation }) {
   const form = useForm({
     schema: passwordChange,
     initial: { currentPassword: '', newPassword: '' },
     async onSubmit(passwords) {
-      await startSession(await api.post('/me/password', passwords));
+      await changePassword(passwords);
       toast(t('account.password.done'));
       leaveScreen(navigation);
     },

@@ -5,6 +5,7 @@ import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { SEAT_LIMITS } from '../../../../domain/plans.js';
+import { useFreshUser } from '../../api/account';
 import { Button, Card, IconTile, ListRow, Notice, Page, Stack, Text, toast } from '../../components';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
@@ -44,6 +45,7 @@ function Purchase({ onDone }) {
 }
 
 export default function PaywallScreen({ navigation, route }) {
+  useFreshUser();
   const isPlus = useIsPlus();
   const asked = REASONS.find((reason) => reason === route.params?.reason) ?? 'general';
   const reason = isPlus ? 'active' : asked;

@@ -1,10 +1,9 @@
 import { LIMITS } from '../../../../domain/limits.js';
 import { registration } from '../../../../domain/schemas/auth.js';
-import { api } from '../../api/client';
+import { register } from '../../api/account';
 import { Button, Notice, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
-import { startSession } from '../../store/account';
 import { EmailField } from './EmailField';
 import { useGreeting } from './useGreeting';
 import { Welcome } from './Welcome';
@@ -14,7 +13,7 @@ export default function RegisterScreen({ navigation }) {
   const form = useForm({
     schema: registration,
     initial: { displayName: '', email: '', password: '' },
-    onSubmit: async (input) => startSession(await api.post('/auth/register', input)),
+    onSubmit: register,
   });
   return (
     <Welcome title={t('auth.register')} message={greeting}>

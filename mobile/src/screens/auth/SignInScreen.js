@@ -1,22 +1,24 @@
 import { credentials } from '../../../../domain/schemas/auth.js';
-import { api } from '../../api/client';
+import { signIn } from '../../api/account';
 import { Button, Notice, Text, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
-import { startSession } from '../../store/account';
+import { useSession } from '../../store/session';
 import { EmailField } from './EmailField';
 import { useGreeting } from './useGreeting';
 import { Welcome } from './Welcome';
 
 export default function SignInScreen({ navigation }) {
   const greeting = useGreeting();
+  const endedBecause = useSession((session) => session.endedBecause);
   const form = useForm({
     schema: credentials,
     initial: { email: '', password: '' },
-    onSubmit: async (input) => startSession(await api.post('/auth/login', input)),
+    onSubmit: signIn,
   });
   return (
     <Welcome title={t('common.appName')} message={greeting}>
+      <Notice message={endedBecause && t(`auth.ended.${endedBecause}`)} />
       <EmailField {...form.field('email')} />
       <TextField
         label={t('auth.password')}

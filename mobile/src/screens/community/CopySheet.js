@@ -1,5 +1,4 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import { useState } from 'react';
 import { addDays, deviceDate } from '../../../../domain/dates.js';
 import { copyRequest } from '../../../../domain/schemas/community.js';
 import { copyCommunityTrip, refreshCommunity } from '../../api/community';
@@ -8,22 +7,20 @@ import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { openTrip } from '../../navigation/actions';
-import { newId } from '../../services/newId';
 import { tripActions } from '../../sync';
 
 const DAYS_AHEAD = 7;
 
 export function CopySheet({ trip, onClose }) {
-  // One id for as long as the sheet is open, so that a second tap or a retry makes no second trip.
-  const [id] = useState(() => newId());
   const form = useForm({
     schema: copyRequest,
     initial: { startDate: addDays(deviceDate(new Date()), DAYS_AHEAD) },
     async onSubmit({ startDate }) {
-      await tripActions.takeTrip(await copyCommunityTrip(trip.id, { id, startDate }));
+      const copy = await copyCommunityTrip(trip.id, { startDate });
+      await tripActions.takeTrip(copy);
       refreshCommunity();
       onClose();
-      openTrip(id);
+      openTrip(copy.id);
       toast(t('community.copy.done'));
     },
   });

@@ -1,38 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import Images from 'lucide-react-native/icons/images';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import { accountDeletion } from '../../../../domain/schemas/community.js';
-import { api } from '../../api/client';
-import {
-  Button,
-  Card,
-  IconTile,
-  ListRow,
-  Loaded,
-  Notice,
-  Page,
-  Text,
-  TextField,
-  toast,
-  toastError,
-} from '../../components';
+import { deleteAccount, useDeletionLosses } from '../../api/account';
+import { Button, Card, IconTile, ListRow, Loaded, Notice, Page, Text, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
-import { signOut } from '../../store/account';
-import { forgetPhotosOf } from '../../store/photos';
-import { useSession } from '../../store/session';
-
-async function deleteAccount(input) {
-  // From here on any other request gets a 401 and ends the session, so it is read first.
-  const session = useSession.getState();
-  await api.delete('/me', input);
-  await signOut({ forgetAll: true, session });
-  toast(t('community.deletion.done'));
-  await forgetPhotosOf(session.user.id).catch(toastError);
-}
 
 const Loss = ({ icon, ...row }) => <ListRow start={<IconTile icon={icon} tone="brown" />} {...row} />;
 
@@ -63,7 +38,7 @@ const Losses = ({ tripCount, publishedCount, sharedTrips }) => (
 );
 
 export default function DeleteAccountScreen() {
-  const losses = useQuery({ queryKey: ['deletion'], queryFn: () => api.get('/me/deletion'), gcTime: 0 });
+  const losses = useDeletionLosses();
   const form = useForm({ schema: accountDeletion, initial: { password: '' }, onSubmit: deleteAccount });
   return (
     <Page title={t('community.deletion.title')}>

@@ -1,11 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api } from '../../api/client';
+import { api, refreshUser } from '../../api/client';
 import { refreshCommunity } from '../../api/community';
 import { queryClient } from '../../api/queryClient';
 import { toastError } from '../../components';
 import { t } from '../../i18n';
-import { refreshUser } from '../../store/account';
 import { useIsPlus } from '../../store/session';
 import { flushQueue, tripActions } from '../../sync';
 

@@ -1,25 +1,22 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { newInvite } from '../../../../domain/schemas/members.js';
 import { createInvite } from '../../api/members';
 import { Button, Card, Notice, Text, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
-import { newId } from '../../services/newId';
 import { space } from '../../theme';
 import { RoleChoice } from './RoleChoice';
 
 export function InviteForm({ tripId, onInvited, onNeedsPlus }) {
-  // Kept until an invite is made, so that trying again after a lost reply takes no second seat.
-  const inviteId = useRef(null);
+  const [earlier, setEarlier] = useState(null);
   const form = useForm({
     schema: newInvite,
     initial: { role: 'editor', label: '' },
     async onSubmit(input) {
-      inviteId.current ??= newId();
+      setEarlier(null);
       try {
-        onInvited(await createInvite(tripId, { ...input, id: inviteId.current }));
-        inviteId.current = null;
+        onInvited(await createInvite(tripId, input, { onEarlier: setEarlier }));
         form.set({ label: '' });
       } catch (error) {
         if (error.code !== 'needs_plus') throw error;
@@ -38,6 +35,7 @@ export function InviteForm({ tripId, onInvited, onNeedsPlus }) {
         onSubmitEditing={form.submit}
         {...form.field('label')}
       />
+      <Notice message={earlier && t(`sending.earlierInvite.${earlier.role}`)} />
       <Notice tone="danger" message={form.problem} />
       <Button title={t('members.invite.create')} icon={UserPlus} busy={form.busy} onPress={form.submit} />
     </Card>

@@ -1,0 +1,11 @@
+import * as requests from '../controllers/requests.controller.js';
+
+export default [
+  {
+    method: 'post',
+    path: '/requests/:key/settle',
+    summary:
+      'What became of the write with this Idempotency-Key. Gives `saved` and its `reply`. One that was not saved never will be.',
+    handler: requests.settle,
+  },
+];
