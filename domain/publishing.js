@@ -48,6 +48,7 @@ const shownStop = (stop, places) => ({
   lng: stop.lng,
   placeId: isAtPublicPlace(stop, places) ? stop.placeId : null,
   note: publicNote(stop),
+  meal: stop.meal,
 });
 
 /**
@@ -148,6 +149,6 @@ const PLACEHOLDER_TITLES = {
 /** A public stop as the fields of a new one. A masked stop keeps its slot, for the traveller to fill in. */
 export function copiedStopFields(stop, places) {
   if (stop.masked) return { type: stop.type, title: PLACEHOLDER_TITLES[stop.type] };
-  const { type, title, activity, time, address, lat, lng, note, placeId } = stop;
-  return { type, title, activity, time, address, lat, lng, note, placeId: places[placeId] ? placeId : null };
+  const { type, title, activity, meal, time, address, lat, lng, note, placeId } = stop;
+  return { type, title, activity, meal, time, address, lat, lng, note, placeId: places[placeId] ? placeId : null };
 }

@@ -6,12 +6,16 @@ import { foldText } from './text.js';
 const BLANK_STOP = {
   placeId: null,
   eventId: null,
+  truckStopId: null,
+  sourceSeen: null,
   calendarEventId: null,
   lat: null,
   lng: null,
   address: '',
   time: null,
   activity: '',
+  meal: null,
+  link: null,
   note: '',
   notePrivate: true,
   visited: false,
@@ -27,7 +31,7 @@ const SAME_DOOR_M = 25;
 /** Many stops have no place, so their position tells one venue from the next, or failing that their name. */
 function changesVenue(stop, fields) {
   const edited = { ...stop, ...fields };
-  if (edited.placeId !== stop.placeId) return true;
+  if (edited.placeId !== stop.placeId || edited.truckStopId !== stop.truckStopId) return true;
   if (!hasLocation(stop)) return foldText(edited.title) !== foldText(stop.title);
   return !hasLocation(edited) || distanceM(stop, edited) > SAME_DOOR_M;
 }
@@ -49,8 +53,11 @@ export function stopEdits(stop, changes, { userId, at }) {
   const edits = { ...fields, updatedBy: userId, updatedAt: at };
   // A check made with one venue says nothing about the next.
   if (changesVenue(stop, fields) || venueChecked === false) Object.assign(edits, { checkedBy: null, checkedAt: null });
-  // Nor does a place's gluten listing follow a pin that is moved away from it.
-  if (changesVenue(stop, fields) && !('placeId' in fields)) edits.placeId = null;
+  // Nor does the gluten claim of a place or truck follow a pin that is moved away from it.
+  if (changesVenue(stop, fields)) {
+    if (!('placeId' in fields)) edits.placeId = null;
+    if (!('truckStopId' in fields)) edits.truckStopId = null;
+  }
   if (venueChecked && isAt({ ...stop, ...edits }, checkedVenue))
     Object.assign(edits, { checkedBy: userId, checkedAt: at });
   return edits;

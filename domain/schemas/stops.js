@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { STOP_MEALS } from '../meals/guess.js';
 import { STOP_TYPES } from '../places.js';
-import { clockTime, editStamp, flag, id, latitude, longitude, note, optionalText, requiredText } from './common.js';
+import {
+  clockTime,
+  editStamp,
+  flag,
+  id,
+  latitude,
+  longitude,
+  note,
+  optionalText,
+  requiredText,
+  webLink,
+} from './common.js';
 
 export const stopType = z.enum(STOP_TYPES, { error: `The type must be one of: ${STOP_TYPES.join(', ')}.` });
 
@@ -10,11 +22,16 @@ const required = { dayId: id, type: stopType, title: requiredText('name', LIMITS
 const optional = z
   .object({
     placeId: id.nullable(),
+    truckStopId: id.nullable(),
+    sourceSeen: optionalText('sourceSeen', 4000).nullable(),
+    calendarEventId: requiredText('calendarEventId', 600).nullable(),
     lat: latitude.nullable(),
     lng: longitude.nullable(),
     address: optionalText('address', LIMITS.address),
     time: clockTime.nullable(),
     activity: optionalText('activity', LIMITS.activity),
+    meal: z.enum(STOP_MEALS, { error: `The meal must be one of: ${STOP_MEALS.join(', ')}, or null.` }).nullable(),
+    link: z.preprocess((link) => (typeof link === 'string' ? link.trim() || null : link), webLink.nullable()),
     note,
     notePrivate: flag,
     visited: flag,
@@ -35,7 +52,6 @@ export const newStopInput = z
     ...required,
     ...optional,
     eventId: id.nullish(),
-    calendarEventId: requiredText('calendarEventId', 600).nullish(),
     updatedAt: editStamp.updatedAt,
   })
   .refine(...wholePoint);

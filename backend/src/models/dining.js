@@ -1,4 +1,5 @@
 import { isFoodType, LISTED_LEVELS, STOP_TYPES } from '../../../domain/places.js';
+import { prepared } from '../db/prepared.js';
 import { nearestFirst, searchPlaces } from './placeSearch.js';
 
 const FOOD_TYPES = STOP_TYPES.filter(isFoodType);
@@ -14,3 +15,14 @@ export async function findGroceriesAndBakeries(db, search) {
   const bakeries = await searchPlaces(db, { ...listed, types: FOOD_TYPES, category: 'bakery' });
   return [...groceries, ...bakeries].sort(nearestFirst).slice(0, search.limit);
 }
+
+const selectMealsOfDay = prepared((db, $) =>
+  db
+    .selectFrom('stops')
+    .select(['time', 'meal'])
+    .where('dayId', '=', $.dayId)
+    .where('deletedAt', 'is', null)
+    .orderBy('orderIndex'),
+);
+
+export const listMealsOfDay = (db, dayId) => selectMealsOfDay(db, { dayId });

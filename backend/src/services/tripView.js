@@ -12,6 +12,7 @@ import { notFound } from '../http/errors.js';
 import { perServer } from '../runtime.js';
 import { presentMember } from './memberView.js';
 import { presentPlace } from './placeView.js';
+import { withTimeZone } from './trips/stopDetails.js';
 
 const CACHED_CHARACTERS = 6_000_000;
 
@@ -29,7 +30,9 @@ export async function loadTripView(db, tripId, role) {
     status: hidden ? 'hidden' : fields.status,
     role,
     days,
-    stops: [...stopsByDay(days, await listStops(db, tripId)).values()].flat(),
+    stops: [...stopsByDay(days, await listStops(db, tripId)).values()]
+      .flat()
+      .map((stop) => withTimeZone(stop, row.timeZone)),
     members: (await listMembers(db, tripId)).map((member) => presentMember(member, role)),
     places: Object.fromEntries((await listPlacesOfTrip(db, tripId)).map((place) => [place.id, presentPlace(place)])),
   };

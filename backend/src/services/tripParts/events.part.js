@@ -7,7 +7,9 @@ const SHOWN = [
 ];
 
 const inTrip = (event) =>
-  event.hidden ? { id: event.id, hidden: true } : Object.fromEntries(SHOWN.map((field) => [field, event[field]]));
+  event.hidden
+    ? { id: event.id, hidden: true, removed: Boolean(event.removed) }
+    : Object.fromEntries(SHOWN.map((field) => [field, event[field]]));
 
 /** The events that stops were made from, by id, so that a change or cancellation shows on the stop and each opens offline. */
 export default async (db, trip) => {

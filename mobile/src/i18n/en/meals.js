@@ -1,5 +1,6 @@
 export default {
-  names: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner' },
+  names: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack', none: 'No meal' },
+  field: { label: 'Meal', oddTime: 'This stop is at {{time}} and still counts as {{meal}}.' },
   states: {
     listed: 'GF listed',
     closed: 'Closed then',

@@ -1,0 +1,54 @@
+// What the server works out for a stop, whichever way it was made.
+import { LRUCache } from 'lru-cache';
+import { hasLocation } from '../../../../domain/geo.js';
+import { mealOfNewStop } from '../../../../domain/meals/guess.js';
+import { isFoodType } from '../../../../domain/places.js';
+import { seenText, sourceOf } from '../../../../domain/trips/stopSource.js';
+import { invalidField } from '../../http/errors.js';
+import { findLandingDay } from '../../models/days.js';
+import { listMealsOfDay } from '../../models/dining.js';
+import { findEvent } from '../../models/events.js';
+import { findPlace } from '../../models/places.js';
+import { findTruckStop } from '../../models/truckStops.js';
+import { localityOf, zoneAt } from '../events/locality.js';
+
+async function guessMeal(db, tripId, fields) {
+  const place = fields.placeId && (await findPlace(db, fields.placeId));
+  // Only a food stop with no time depends on the rest of its day.
+  const day = isFoodType(fields.type) && !fields.time && (await findLandingDay(db, tripId, fields.dayId));
+  return mealOfNewStop(fields, day ? { place, day, dayStops: await listMealsOfDay(db, day.id) } : { place });
+}
+
+/** The `sourceSeen` of a stop that an edit or its creation links to an event or truck. */
+export async function sourceDetails(db, { eventId, truckStopId, sourceSeen }) {
+  const event = eventId && (await findEvent(db, eventId));
+  const truck = truckStopId && (await findTruckStop(db, truckStopId));
+  if (truckStopId && !truck) throw invalidField('truckStopId', 'We could not find that food truck stop.');
+  const source = sourceOf(
+    { eventId, truckStopId },
+    { events: event && { [eventId]: event }, truckStops: truck && { [truckStopId]: truck } },
+  );
+  // What a hidden event or truck says must not reach the trip this way.
+  return source && !source.hidden ? { sourceSeen: sourceSeen ?? seenText(source) } : {};
+}
+
+/** The fields that a new stop gets without asking. `fields` are the request's, with `dayId` and any `orderIndex`. */
+export const newStopDetails = async (db, tripId, fields) => ({
+  meal: fields.meal === undefined ? await guessMeal(db, tripId, fields) : fields.meal,
+  ...(await sourceDetails(db, fields)),
+});
+
+// Stops within about a kilometre share one look-up, which keeps a long trip quick to open.
+const zones = new LRUCache({
+  max: 20_000,
+  memoMethod(_key, _stale, { context: { point, tripZone } }) {
+    return zoneAt(point) === tripZone ? tripZone : localityOf(point).timeZone;
+  },
+});
+
+/** A stop as a reply gives it: with the zone of its own position, or else the trip's. */
+export function withTimeZone(stop, tripZone) {
+  if (!hasLocation(stop)) return { ...stop, timeZone: tripZone };
+  const point = { lat: Math.round(stop.lat * 100) / 100, lng: Math.round(stop.lng * 100) / 100 };
+  return { ...stop, timeZone: zones.memo(`${point.lat} ${point.lng} ${tripZone}`, { context: { point, tripZone } }) };
+}

@@ -1,0 +1,71 @@
+// The one answer to "what is true of this stop?". Rows, sheets, pins, chips, cards, posters and exports only draw it.
+import { hoursState } from '../openingHours.js';
+import { hasGlutenListing, isFoodType } from '../places.js';
+import { namesVenue } from '../stops.js';
+import { isOnAt, isOnDate, sourceChanges, sourceOf } from './stopSource.js';
+
+const NO_LISTING = { gfLevel: 'unknown' };
+const UNCHANGED = { renamed: false, moved: false, retimed: false };
+
+export const isFoodStop = (stop) => isFoodType(stop.type) || Boolean(stop.meal);
+
+function sourceStatusOf(stop, date, source, changes) {
+  if (source.hidden) return source.removed ? 'removed' : 'hidden';
+  if (source.cancelledAt) return 'cancelled';
+  if (changes.renamed || changes.moved || changes.retimed) return 'changed';
+  return isOnDate(source, date) ? null : 'otherDay';
+}
+
+function hoursStateOf(stop, date, { truck, hours }) {
+  // Someone who has been there knows better than a listing.
+  if (stop.visited) return 'unknown';
+  if (truck) return truck.hidden ? 'unknown' : isOnAt(truck, date, stop.time) ? 'open' : 'closed';
+  return hoursState(hours, date, stop.time);
+}
+
+/**
+ * `trip` needs `places`, and may have `days`, `events` and `truckStops`. `hoursByPlace` is from the dining guide.
+ *
+ * - `claim`: the place or truck whose gluten claim to show, a claim of `unknown` for food with none, or null.
+ * - `claimIsFor`: that venue's name, when the stop's title does not name it.
+ * - `hours`: the place's listed hours, and `hoursState`: open, closed, unclear or unknown at the stop's time.
+ * - `source`, `sourceKind` (event or truck) and `sourceStatus`: hidden, removed, cancelled, changed, otherDay or null.
+ *   `renamed`, `moved` and `retimed` say what changed.
+ * - `warning`: the one thing that most needs saying: a `sourceStatus`, hidden or removed for a place, closed, or null.
+ * - `isOff`: there is nothing to go to, since it was cancelled or removed.
+ * - `mealState`: what it does for its meal: a gluten level, closed, unlisted or off.
+ */
+export function stopState(trip, stop, hoursByPlace) {
+  const date = trip.days?.find(({ id }) => id === stop.dayId)?.date;
+  const place = trip.places[stop.placeId];
+  const truck = trip.truckStops?.[stop.truckStopId];
+  const venue = truck ?? place;
+  const venueName = truck ? truck.truckName : place?.name;
+  const isListed = hasGlutenListing(venue);
+
+  const source = sourceOf(stop, trip);
+  const changes = source && !source.hidden ? sourceChanges(stop, source) : UNCHANGED;
+  const sourceStatus = source ? sourceStatusOf(stop, date, source, changes) : null;
+  const placeStatus = place?.hidden ? (place.removed ? 'removed' : 'hidden') : null;
+
+  const hours = place?.hidden ? undefined : hoursByPlace?.[stop.placeId];
+  const openState = hoursStateOf(stop, date, { truck, hours });
+  const isClosed = openState === 'closed' || sourceStatus === 'otherDay';
+  const isOff = sourceStatus === 'cancelled' || sourceStatus === 'removed';
+
+  return {
+    date,
+    claim: isListed || venue?.hidden ? venue : isFoodStop(stop) ? NO_LISTING : null,
+    // A stop can be renamed to anything, and the claim must not seem to be about that.
+    claimIsFor: isListed && !namesVenue(stop.title, venueName) ? venueName : null,
+    hours,
+    hoursState: openState,
+    source: truck ?? source,
+    sourceKind: truck ? 'truck' : source ? 'event' : null,
+    sourceStatus,
+    ...changes,
+    warning: sourceStatus ?? placeStatus ?? (isClosed ? 'closed' : null),
+    isOff,
+    mealState: isOff ? 'off' : isClosed ? 'closed' : isListed ? venue.gfLevel : 'unlisted',
+  };
+}
