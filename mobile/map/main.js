@@ -4,6 +4,7 @@ import { createBasemap } from './basemap.js';
 import { createCamera } from './camera.js';
 import { createControls } from './controls.js';
 import { listen, tell } from './host.js';
+import { createLandmarks } from './landmarks.js';
 import { createLocator } from './locator.js';
 import { PALETTES } from './palette.js';
 import { createPins } from './pins.js';
@@ -27,10 +28,11 @@ const camera = createCamera(map, (view) => tell({ type: 'viewChange', view }));
 const controls = createControls(map, { onFit: camera.fit });
 const shapes = createShapes(map);
 const pins = createPins(map, (id) => tell({ type: 'pinPress', id }));
+const landmarks = createLandmarks(map, (id) => tell({ type: 'landmarkPress', id }));
 const rings = createRings(map);
 const locator = createLocator(map);
 const basemap = createBasemap(map, (detail) => {
-  controls.showDetail(detail);
+  for (const part of [controls, landmarks]) part.showDetail(detail);
   for (const part of [camera, rings, locator]) part.showStreetless(detail === 'none' || detail === 'unreachable');
 });
 
@@ -43,7 +45,7 @@ listen({
   show({ state }) {
     const palette = PALETTES[state.dark ? 'dark' : 'light'];
     for (const [name, color] of Object.entries(palette)) document.body.style.setProperty(`--${name}`, color);
-    for (const part of [controls, camera, shapes, pins, rings]) part.show(state);
+    for (const part of [controls, camera, shapes, pins, landmarks, rings]) part.show(state);
     for (const part of [locator, basemap]) part.setPalette(palette);
   },
 });

@@ -86,6 +86,19 @@ button svg {
   width: 15px;
   height: 15px;
 }
+.mark {
+  position: absolute;
+  top: -9px;
+  right: -9px;
+  width: 15px;
+  height: 15px;
+  border: 1.5px solid #fff;
+  border-radius: 50%;
+  background: #b3261e;
+  font-size: 12px;
+  line-height: 15px;
+  text-align: center;
+}
 .pin:active .head {
   transform: scale(0.92);
 }
@@ -168,6 +181,52 @@ body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-presse
   background: var(--accent);
   color: var(--card);
   box-shadow: 0 0 0 4px #8bc34a66;
+}
+
+.landmark {
+  position: absolute;
+  left: -52px;
+  top: -12px;
+  width: 104px;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  padding-top: 7px;
+  color: var(--label);
+  font-size: 11px;
+  line-height: 13px;
+  text-shadow:
+    0 0 2px var(--land),
+    0 0 3px var(--land),
+    0 0 4px var(--land);
+  pointer-events: auto;
+}
+.landmark::before {
+  content: '';
+  flex: none;
+  box-sizing: border-box;
+  width: 10px;
+  height: 10px;
+  margin-bottom: 2px;
+  border: 2.5px solid var(--route);
+  border-radius: 50%;
+  background: var(--card);
+  opacity: 0.75;
+}
+.landmark span {
+  display: -webkit-box;
+  flex: none;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+.landmark:is(:active, [aria-pressed='true']) {
+  color: var(--text);
+  font-weight: 800;
+}
+.landmark:is(:active, [aria-pressed='true'])::before {
+  background: var(--route);
+  opacity: 1;
 }
 
 .route-edge {

@@ -1,5 +1,7 @@
 /* global PIN_STYLES -- each stop type's colour and icon, put in by the build from the app's tokens */
 
+const OFF_COLOR = '#6B6B70';
+
 function element(tag, className, text) {
   const made = Object.assign(document.createElement(tag), { className });
   if (text !== undefined) made.textContent = text;
@@ -24,11 +26,12 @@ function button(className, name, ...children) {
   return made;
 }
 
-export function pinElement({ type, label, title }) {
+export function pinElement({ type, label, title, mark }) {
   const { color, icon } = PIN_STYLES[type] ?? PIN_STYLES.other;
   const hasLabel = label !== undefined && label !== null && label !== '';
   const head = element('span', 'head');
   head.append(svgIcon(icon), hasLabel ? String(label) : '');
+  if (mark) head.append(element('span', 'mark', mark === 'off' ? '×' : '!'));
   const pin = button(
     'pin',
     hasLabel ? `${label}. ${title}` : title,
@@ -36,7 +39,7 @@ export function pinElement({ type, label, title }) {
     head,
     element('span', 'title', title),
   );
-  pin.style.setProperty('--pin', color);
+  pin.style.setProperty('--pin', mark === 'off' ? OFF_COLOR : color);
   return pin;
 }
 

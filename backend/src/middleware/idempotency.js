@@ -12,9 +12,10 @@ export function requireUsableKey(key) {
 }
 
 /** A queue may bring an edit's version stamps up to date between two tries, and it is still the same edit. */
-function digestOf({ updatedAt: _updatedAt, baseUpdatedAt: _baseUpdatedAt, ...input } = {}) {
-  return hash('sha1', JSON.stringify(input), 'base64');
-}
+const VERSION_STAMPS = new Set(['updatedAt', 'baseUpdatedAt', 'merge', 'seen']);
+
+const digestOf = (body = {}) =>
+  hash('sha1', JSON.stringify(Object.entries(body).filter(([name]) => !VERSION_STAMPS.has(name))), 'base64');
 
 /** Runs a write in a transaction. With an Idempotency-Key, a repeat gets the first reply and changes nothing. */
 export async function runOnce(context, write) {

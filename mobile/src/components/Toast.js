@@ -31,7 +31,7 @@ function useKeyboardHeight() {
 export function ToastHost({ inSheet = false }) {
   const styles = useStyles();
   const current = useToast((state) => (inSheet === state.sheetCount > 0 ? state.current : null));
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardHeight();
 
   useEffect(() => {
@@ -43,8 +43,11 @@ export function ToastHost({ inSheet = false }) {
 
   useEffect(() => {
     if (!inSheet) return undefined;
-    // A toast from before the sheet opened would only cover its buttons.
-    useToast.setState(({ sheetCount }) => ({ current: null, sheetCount: sheetCount + 1 }));
+    // An earlier message is of no more use, but its Undo may be.
+    useToast.setState(({ current: earlier, sheetCount }) => ({
+      current: earlier?.action ? earlier : null,
+      sheetCount: sheetCount + 1,
+    }));
     return () => useToast.setState(({ sheetCount }) => ({ sheetCount: sheetCount - 1 }));
   }, [inSheet]);
 
@@ -53,8 +56,12 @@ export function ToastHost({ inSheet = false }) {
     current.action.onPress();
   }
 
+  // Above a sheet it covers none of the sheet's buttons.
+  const place = inSheet
+    ? { top: top + space.sm }
+    : { bottom: bottom + Math.max(TAB_BAR_CLEARANCE, keyboard + space.sm) };
   return (
-    <View role="status" style={[styles.anchor, { bottom: bottom + Math.max(TAB_BAR_CLEARANCE, keyboard + space.sm) }]}>
+    <View role="status" style={[styles.anchor, place]}>
       {current && (
         <View style={[styles.toast, current.action ? styles.aroundAction : styles.untouchable]}>
           <Text tone="page" style={[styles.message, styles.untouchable]}>

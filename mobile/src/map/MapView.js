@@ -13,6 +13,7 @@ const PAGE_TEXTS = ['zoomIn', 'zoomOut', 'fit', 'cluster', 'credit', 'noStreets'
 export function MapView({
   pins = [],
   lines = [],
+  landmarks = [],
   circle,
   selectedId,
   center,
@@ -20,6 +21,7 @@ export function MapView({
   cluster = false,
   insets,
   onPinPress,
+  onLandmarkPress,
   onMapPress,
   onViewChange,
   accessibilityLabel,
@@ -37,11 +39,21 @@ export function MapView({
     state: {
       pins: pins
         .filter(hasLocation)
-        .map(({ id, lat, lng, type, label, title, outlier }) => ({ id, lat, lng, type, label, title, outlier })),
+        .map(({ id, lat, lng, type, label, title, mark, outlier }) => ({
+          id,
+          lat,
+          lng,
+          type,
+          label,
+          title,
+          mark,
+          outlier,
+        })),
       lines: lines.map(({ points, dashed }) => ({
         points: points.filter((point) => point.every(Number.isFinite)),
         dashed,
       })),
+      landmarks: landmarks.map(({ id, lat, lng, name }) => ({ id, lat, lng, name })),
       circle: hasLocation(circle) ? circle : undefined,
       center: hasLocation(center) ? { lat: center.lat, lng: center.lng, zoom: center.zoom } : undefined,
       insets: { top: insets?.top ?? 0, bottom: insets?.bottom ?? 0 },
@@ -66,6 +78,7 @@ export function MapView({
     const message = JSON.parse(text);
     if (message.type === 'ready') setStarts((count) => count + 1);
     else if (message.type === 'pinPress') onPinPress?.(message.id);
+    else if (message.type === 'landmarkPress') onLandmarkPress?.(landmarks.find(({ id }) => id === message.id));
     else if (message.type === 'mapPress') onMapPress?.(message.point);
     else if (message.type === 'viewChange') onViewChange?.(message.view);
     else {

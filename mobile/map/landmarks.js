@@ -1,0 +1,69 @@
+import L from 'leaflet';
+import { landmarksWithRoom } from '../../domain/geo/landmarks.js';
+import { nearestCopy } from './longitudes.js';
+
+// Wider than this, a city's sights would all stand on its own name.
+const FROM_ZOOM = 10;
+// The size of a landmark's button, and of a pin with its head above and its title below.
+const ROOM = { landmark: { width: 104, height: 46 }, pin: { width: 96, height: 92 } };
+
+/** Where there are no streets, well-known sights give the pins something to stand among. */
+export function createLandmarks(map, onPress) {
+  map.createPane('landmarks').style.zIndex = 450;
+  const markers = new Map();
+  let state = { landmarks: [], pins: [] };
+  let isWanted = false;
+
+  function addMarker({ id, name }, at) {
+    const button = Object.assign(document.createElement('button'), { className: 'landmark' });
+    button.append(Object.assign(document.createElement('span'), { textContent: name }));
+    L.DomEvent.on(button, 'click dblclick', L.DomEvent.stopPropagation);
+    button.addEventListener('click', () => onPress(id));
+    const icon = L.divIcon({ html: button, className: 'anchor', iconSize: [0, 0] });
+    return {
+      button,
+      marker: L.marker(at, { icon, pane: 'landmarks', keyboard: false, interactive: false }).addTo(map),
+    };
+  }
+
+  function inView() {
+    if (!isWanted || map.getZoom() < FROM_ZOOM) return [];
+    const middle = map.getCenter().lng;
+    const placed = (point) => {
+      const at = [point.lat, nearestCopy(point.lng, middle)];
+      return { ...point, at, ...map.latLngToContainerPoint(at) };
+    };
+    const { x: width, y: height } = map.getSize();
+    const isChosen = ({ id }) => id === state.selectedId;
+    return landmarksWithRoom(
+      [...state.landmarks]
+        .sort((a, b) => isChosen(b) - isChosen(a))
+        .map((landmark) => ({ ...placed(landmark), ...ROOM.landmark })),
+      state.pins.map((pin) => ({ ...placed(pin), ...ROOM.pin })),
+      { width, height, top: state.insets.top },
+    );
+  }
+
+  function draw() {
+    const shown = new Map(inView().map((landmark) => [landmark.id, landmark]));
+    for (const [id, { marker }] of markers) if (!shown.has(id) && markers.delete(id)) marker.remove();
+    for (const [id, landmark] of shown) {
+      if (!markers.has(id)) markers.set(id, addMarker(landmark, landmark.at));
+      const { button, marker } = markers.get(id);
+      marker.setLatLng(landmark.at);
+      button.setAttribute('aria-pressed', id === state.selectedId);
+    }
+  }
+
+  map.on('moveend', draw);
+  return {
+    show(next) {
+      state = next;
+      draw();
+    },
+    showDetail(detail) {
+      isWanted = detail !== 'streets';
+      draw();
+    },
+  };
+}
