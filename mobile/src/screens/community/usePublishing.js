@@ -16,7 +16,7 @@ export function usePublishing(tripId, revision) {
     queryKey,
     async queryFn() {
       // The trip may have been made offline a moment ago.
-      await flushQueue(trip.id);
+      await flushQueue(tripId);
       return api.get(path);
     },
     gcTime: 0,
@@ -47,7 +47,7 @@ export function usePublishing(tripId, revision) {
   }
 
   async function publish(request) {
-    if (!(await flushQueue(trip.id))) throw new Error(t('community.publish.unsent'));
+    if (!(await flushQueue(tripId))) throw new Error(t('community.publish.unsent'));
     try {
       await api.post(path, request);
     } catch (error) {
