@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { MAX_LEGS_PER_BATCH } from '../routes.js';
 import { MAX_STOPS_TO_SHORTEN } from '../shortening.js';
-import { flag, latitude, longitude, optionalText, paging, point, searchText } from './common.js';
+import { flag, latitude, longitude, optionalText, paging, point } from './common.js';
+import { searchArea } from './places.js';
 
+/** Room for a pasted map link. */
+export const MAX_SEARCH_LENGTH = 2000;
 const MAX_TEXTS_PER_BATCH = 100;
 
 const position = z.object({ lat: latitude, lng: longitude }, { error: 'Give a position as { lat, lng }.' });
@@ -11,9 +14,15 @@ const listOf = (item, name, max) =>
   z.array(item, { error: `${name} must be a list.` }).max(max, { error: `Send at most ${max} ${name} at a time.` });
 
 export const searchQuery = z.object({
-  q: searchText,
+  q: optionalText('The search', MAX_SEARCH_LENGTH),
   near: point.optional(),
   limit: paging.limit.unwrap().default(10),
+});
+
+export const sightsQuery = z.object({
+  near: point,
+  radiusKm: searchArea.radiusKm,
+  limit: paging.limit.unwrap().default(50),
 });
 
 export const reverseQuery = z.object({ at: point });

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { compact, wordsOf } from '../services/search/words.js';
+import { compact, tailsOf, wordsOf } from '../services/search/words.js';
 import { curvePosition, INDEXED_PREFIX_LENGTHS, rowOf, WORD_TABLES } from './regionIndex.js';
 
 const wordTable = (table) => `create virtual table ${table} using fts5(
@@ -7,7 +7,7 @@ const wordTable = (table) => `create virtual table ${table} using fts5(
 
 const SCHEMA = `
   create table entries (id integer primary key, kind text, name text, otherNames text, wholeName text, street text,
-    town text, category text, type text, osmId text, lat real, lng real, latRow integer);
+    town text, category text, type text, osmId text, lat real, lng real, latRow integer, details text);
   create table words (word text primary key, uses integer) without rowid;
   ${WORD_TABLES.map(wordTable).join('\n')}`;
 
@@ -18,12 +18,15 @@ const FINISH = `
 
 const rounded = (degrees) => Math.round(degrees * 1e7) / 1e7;
 
-/** Writes the file that regionIndex.js reads. An entry's `kind` is `poi`, `street` or `address`. */
+/**
+ * Writes the file that regionIndex.js reads. In a region, an entry's `kind` is `poi`, `street` or `address`.
+ * Its `details`, if any, are stored as JSON and not searched.
+ */
 export function writeSearchIndex(path, entries, onProgress = () => {}) {
   const file = new Database(path);
   file.unsafeMode();
   file.exec(`pragma journal_mode = off; pragma synchronous = off; pragma cache_size = -100000; ${SCHEMA} begin`);
-  const addEntry = file.prepare('insert into entries values (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  const addEntry = file.prepare('insert into entries values (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
   const adders = Object.fromEntries(
     WORD_TABLES.map((table) => [table, file.prepare(`insert into ${table} (rowid, words) values (?, ?)`)]),
   );
@@ -41,8 +44,25 @@ export function writeSearchIndex(path, entries, onProgress = () => {}) {
     const [lat, lng] = [rounded(entries[at].lat), rounded(entries[at].lng)];
     const words = wordsOf(name);
     id = Math.max(id + 1, positions[at]);
-    addEntry.run(id, kind, name, otherNames, compact(words), street, town, category, type, osmId, lat, lng, rowOf(lat));
+    const [wholeName, details] = [compact(words), JSON.stringify(entries[at].details)];
+    addEntry.run(
+      id,
+      kind,
+      name,
+      otherNames,
+      wholeName,
+      street,
+      town,
+      category,
+      type,
+      osmId,
+      lat,
+      lng,
+      rowOf(lat),
+      details,
+    );
     if (kind !== 'address') words.push(...wordsOf(`${otherNames} ${category ?? ''}`));
+    words.push(...new Set(words.flatMap(tailsOf)));
     addWords(kind === 'address' ? 'addresses' : 'names', id, words);
     if (street) addWords('namesAtAddresses', id, [...words, ...wordsOf(street)]);
     if (done % 10_000 === 0) onProgress(done / entries.length);

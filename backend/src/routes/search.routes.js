@@ -1,6 +1,9 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { geocodeInput, reverseQuery, searchQuery } from '../../../domain/schemas/geography.js';
+import { LISTED_WITHIN_M } from '../../../domain/geo/sights.js';
+import { geocodeInput, reverseQuery, searchQuery, sightsQuery } from '../../../domain/schemas/geography.js';
+import { countListedNear } from '../models/listedNearby.js';
 import { describePoint, geocodeText, ownTownNamed, searchText } from '../services/geocode.js';
+import { sightsAround } from '../services/search/sights.js';
 
 export default [
   {
@@ -12,6 +15,18 @@ export default [
       items: await searchText(server, q, { near, limit, userId: user.id }),
       next: null,
     }),
+  },
+  {
+    method: 'get',
+    path: '/sights',
+    summary:
+      'Sights and main stations around a point, best known first. `listedNearby` counts listed places within 1 km.',
+    query: sightsQuery,
+    async handler({ db, user, query: { near, radiusKm, limit } }) {
+      const sights = sightsAround(near, radiusKm * 1000).slice(0, limit);
+      const counts = await countListedNear(db, sights, { radiusM: LISTED_WITHIN_M, userId: user.id });
+      return { items: sights.map((sight, i) => ({ ...sight, listedNearby: counts[i] })), next: null };
+    },
   },
   {
     method: 'get',

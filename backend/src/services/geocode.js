@@ -1,6 +1,7 @@
 import { DEFAULT_SEARCH_RADIUS_KM } from '../../../domain/explore.js';
 import { distanceM } from '../../../domain/geo.js';
 import { foldText, withoutDietWords } from '../../../domain/text.js';
+import { zoneAt } from './events/locality.js';
 import { areaAt, citiesNamed, townAt } from './gazetteer.js';
 import { suggestPlaces } from './placeSuggestions.js';
 import { placeResult } from './search/candidates.js';
@@ -69,7 +70,7 @@ export function ownTownNamed(text, near) {
   const town = citiesNamed(name).find((city) => distanceM(city, near) <= AT_CENTRE_M || city.id === townAt(near)?.id);
   if (!town) return undefined;
   const address = [town.region, town.country].filter(Boolean).join(', ');
-  return { name: town.name, address, lat: town.lat, lng: town.lng, type: 'other' };
+  return { name: town.name, address, lat: town.lat, lng: town.lng, type: 'other', timeZone: town.timeZone };
 }
 
 /** The one venue or address that a finished text means, or null when that is in doubt. */
@@ -81,5 +82,7 @@ export async function geocodeText(server, text, near) {
 
   let item = await pastedPoint(server, text);
   for (const reading of readings) item ??= await sureMatch(server, reading, near);
-  return item ? { name: item.name, address: item.address, lat: item.lat, lng: item.lng, type: item.type } : null;
+  if (!item) return null;
+  const { name, address, lat, lng, type, place } = item;
+  return { name, address, lat, lng, type, timeZone: zoneAt(item), ...(place && { place }) };
 }

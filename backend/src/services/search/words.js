@@ -21,6 +21,23 @@ export const wordsOf = (text) =>
     .split(' ')
     .filter(Boolean);
 
+const UNSPACED = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}]/u;
+const MAX_TAILS = 30;
+
+/** Whether a word is in a script that puts no spaces between words, so that it may be several. */
+export const isUnspaced = (word) => UNSPACED.test(word);
+
+/** Such a word from each later letter on. With these indexed, a search by prefix finds any part of it. */
+export function tailsOf(word) {
+  if (!isUnspaced(word)) return [];
+  const letters = word.match(/\P{M}\p{M}*/gu) ?? [];
+  return letters
+    .slice(1, MAX_TAILS + 1)
+    .flatMap((letter, i) =>
+      isUnspaced(letters[i] + letter) ? [letters.slice(i + 1, i + 1 + MAX_TAILS).join('')] : [],
+    );
+}
+
 /** A whole name without its spaces, so that "Haupt Straße" finds "Hauptstraße". House "1-3" is not house "13". */
 export const compact = (words) => words.join(' ').replace(/(?<!\d) | (?!\d)/g, '');
 
