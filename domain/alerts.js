@@ -10,8 +10,11 @@ export const ALERT_RULES = {
   newSpotKeptMs: 7 * DAY_MS,
   locationKeptMs: 2 * HOUR_MS,
   perDay: 5,
-  waitedPerDay: 4,
+  unhurriedPerDay: 4,
+  perAuthorPerDay: 2,
   wishlistCities: 100,
+  hiddenContributors: 1000,
+  pushDevices: 20,
 };
 
 /** The user's setting that turns each kind of alert on. */
@@ -38,15 +41,25 @@ export const isTripSoon = ({ startDate, endDate }, today) =>
 
 const isUrgent = ({ startsAt }, nowMs) => Boolean(startsAt) && Date.parse(startsAt) - nowMs <= ALERT_RULES.truckLeadMs;
 
-// A user's standing is `{ sent, waited, waiting }`: alerts sent in the last 24 hours, how many of those
-// had waited, and how many wait now.
+// A user's standing is `{ sent, unhurried, waiting }`: the alerts sent in the last 24 hours, how many of those were
+// new spots or had waited, and how many now wait for a free slot.
 
-/** A new alert joins those that already wait unless it is due within hours, which keeps the fifth slot for it. */
-export const goesAtOnce = ({ sent, waiting }, subject, nowMs) =>
-  sent < ALERT_RULES.perDay && (waiting === 0 || isUrgent(subject, nowMs));
+/** How many more new spots and waiting alerts may be sent. They leave the day's last slot for a truck that is due. */
+export const slotsForWaiting = ({ sent, unhurried }) =>
+  Math.max(0, Math.min(ALERT_RULES.perDay - sent, ALERT_RULES.unhurriedPerDay - unhurried));
 
-export const slotsForWaiting = ({ sent, waited }) =>
-  Math.max(0, Math.min(ALERT_RULES.perDay - sent, ALERT_RULES.waitedPerDay - waited));
+/** A new alert joins those that already wait, unless it is due within hours. */
+export function goesAtOnce(standing, subject, nowMs) {
+  const slots = subject.kind === 'new_spot' ? slotsForWaiting(standing) : ALERT_RULES.perDay - standing.sent;
+  return slots > 0 && (standing.waiting === 0 || isUrgent(subject, nowMs));
+}
+
+/**
+ * Whose share of a person's day an alert about this subject uses, or null for what the operator loaded. Deleted
+ * accounts have one share between them, so that deleting an account does not set its waiting alerts free.
+ */
+export const shareHolderOf = ({ kind, source, createdBy }) =>
+  kind === 'food_truck' || source === 'community' ? (createdBy ?? 'deleted accounts') : null;
 
 const turnOf = ({ startsAt, createdAt, id }) => (startsAt ? `0${startsAt}${id}` : `1${createdAt}${id}`);
 

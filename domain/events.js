@@ -2,17 +2,17 @@
 import { addDays, DAY_MS } from './dates.js';
 import { distanceM, hasLocation } from './geo.js';
 import { LIMITS } from './limits.js';
-import { clip, withoutDietWords } from './text.js';
+import { clip, foldText, withoutDietWords } from './text.js';
 import { dateOfWall, timeOfWall } from './wallClock.js';
 
-export const EVENT_LIMITS = { title: 120, venueName: 120, description: 2000, days: 60 };
+export const EVENT_LIMITS = { title: 120, venueName: 120, description: 2000, days: 60, perAccount: 2000 };
 
 const SAME_VENUE_M = 150;
 export const SAME_AREA_M = 5000;
 const COMMON_WORDS = new Set(['', 'the', 'a', 'of', 'in', 'at', 'and']);
 
 export function eventStatus(event, nowMs) {
-  if (event.hidden) return 'hidden';
+  if (event.hidden) return event.removed ? 'removed' : 'hidden';
   if (event.cancelledAt) return 'cancelled';
   return Date.parse(event.endsAt) < nowMs ? 'ended' : 'scheduled';
 }
@@ -32,9 +32,26 @@ export function eventDates({ localStart, localEnd }) {
   return { startDate, endDate: endsAtMidnight ? addDays(lastDate, -1) : lastDate };
 }
 
-/** A new time or venue matters to people who planned around the event; new wording does not. */
-export const upsetsPlans = (before, after) =>
-  before.startsAt !== after.startsAt || before.endsAt !== after.endsAt || distanceM(before, after) > SAME_VENUE_M;
+const addressOf = ({ venueName, address }) => [...new Set([venueName, address])].filter(Boolean).join(', ');
+
+const readsTheSame = (a, b) => foldText(a) === foldText(b);
+
+/** The fields that record what an edit made `at` changes. A new time or venue upsets plans, and sets `changedAt`. */
+export function changeStamps(before, after, at) {
+  const rescheduled = before.startsAt !== after.startsAt || before.endsAt !== after.endsAt;
+  const relocated = distanceM(before, after) > SAME_VENUE_M || !readsTheSame(addressOf(before), addressOf(after));
+  return {
+    ...(rescheduled && { rescheduledAt: at, changedAt: at }),
+    ...(relocated && { relocatedAt: at, changedAt: at }),
+    ...(!readsTheSame(before.title, after.title) && { renamedAt: at, formerTitle: before.title }),
+  };
+}
+
+const CHANGE_STAMPS = { time: 'rescheduledAt', venue: 'relocatedAt', title: 'renamedAt' };
+
+/** Which of `time`, `venue` and `title` have changed after an instant. */
+export const changesSince = (event, instant) =>
+  Object.keys(CHANGE_STAMPS).filter((change) => (event[CHANGE_STAMPS[change]] ?? '') > instant);
 
 const tellingWords = (title) =>
   new Set(
@@ -78,7 +95,7 @@ export const stopFieldsFromEvent = (event, date) => ({
   title: event.title,
   lat: event.lat,
   lng: event.lng,
-  address: clip([event.venueName, event.address].filter(Boolean).join(', '), LIMITS.address),
+  address: clip(addressOf(event), LIMITS.address),
   time: !event.allDay && date === dateOfWall(event.localStart) ? timeOfWall(event.localStart) : null,
 });
 

@@ -161,3 +161,25 @@ test('a stop on a day that its event is not on is marked', async (t) => {
     ['otherDay', null],
   );
 });
+
+test('an alert says which of the title, time, venue and city changed', async (t) => {
+  const api = await startApi(t);
+  const [author, follower] = [await api.user(), await followerOf(api)];
+  async function alertAfter(changes) {
+    const { id } = await postEvent(api, author, { ...JUNE_2, venueName: 'Sala Uno', address: 'Via Appia 1' });
+    await api.jobs.drain();
+    await follower.post('/alerts/read', {});
+    api.clock.advance(DAY_MS);
+    await author.patch(`/events/${id}`, changes);
+    const alert = (await alertsOf(api, follower)).find(({ refId }) => refId === id);
+    return [alert.status, alert.read, alert.changes, alert.formerTitle, alert.cityName];
+  }
+  for (const [changes, expected] of [
+    [{ description: 'Free', address: 'via Appia, 1' }, ['current', true, [], null, 'Rome']],
+    [{ title: 'Pasta fair' }, ['current', true, ['title'], 'Pizza festival', 'Rome']],
+    [{ startsAt: '2030-06-02T19:00' }, ['changed', false, ['time'], null, 'Rome']],
+    [{ venueName: 'Sala Due', address: 'Via Cassia 9' }, ['changed', false, ['venue'], null, 'Rome']],
+    [{ lat: 45.4642, lng: 9.19 }, ['changed', false, ['venue', 'city'], null, 'Milan']],
+  ])
+    assert.deepEqual(await alertAfter(changes), expected);
+});

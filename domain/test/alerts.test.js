@@ -8,10 +8,10 @@ import { distanceM } from '../geo.js';
 const check = (...property) => fc.assert(fc.property(...property), { seed: 5 });
 const time = fc.nat(1439).map((minutes) => new Date(minutes * 60_000).toISOString().slice(11, 16));
 
-test('alerts that waited never pass four, nor take the day past five', () =>
-  check(fc.nat(5), fc.nat(4), (sent, waited) => {
-    const slots = slotsForWaiting({ sent, waited });
-    return sent + slots <= 5 && waited + slots <= 4 && (sent + slots === 5 || waited + slots === 4);
+test('new spots and alerts that waited never pass four, nor take the day past five', () =>
+  check(fc.nat(5), fc.nat(4), (sent, unhurried) => {
+    const slots = slotsForWaiting({ sent, unhurried });
+    return sent + slots <= 5 && unhurried + slots <= 4 && (sent + slots === 5 || unhurried + slots === 4);
   }));
 
 test('quiet hours and their opposite split the day between them', () =>

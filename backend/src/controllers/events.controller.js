@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { eventDates, isLikelyDuplicate, SAME_AREA_M, timingProblem } from '../../../domain/events.js';
+import { EVENT_LIMITS, eventDates, isLikelyDuplicate, SAME_AREA_M, timingProblem } from '../../../domain/events.js';
 import { distanceM } from '../../../domain/geo.js';
 import { isOpenTo } from '../../../domain/reports.js';
 import { instantAndId } from '../../../domain/schemas/cursors.js';
-import { ApiError, forbidden, idTaken, invalidField, notFound } from '../http/errors.js';
+import { ApiError, forbidden, idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { findEvent, listUpcomingEvents, lockEvent } from '../models/events.js';
+import { countEventsBy, findEvent, listUpcomingEvents, lockEvent } from '../models/events.js';
 import { presentEvent } from '../services/events/eventView.js';
 import { areaOfCity } from '../services/events/locality.js';
 import { addEvent, changeEvent, placeAndTime } from '../services/events/writing.js';
@@ -58,6 +58,8 @@ async function publicPlaceId(context, placeId) {
 export async function create(context) {
   const { db, user, body, now, at } = context;
   const { id = randomUUID() } = body;
+  if ((await countEventsBy(db, user.id)) >= EVENT_LIMITS.perAccount)
+    throw limitReached(`An account can post at most ${EVENT_LIMITS.perAccount.toLocaleString('en')} events.`);
   const fields = { ...body, ...checkedPlaceAndTime(body, now), placeId: await publicPlaceId(context, body.placeId) };
   const event =
     (await addEvent(db, { ...fields, id, source: 'community', createdBy: user.id }, at)) ?? (await findEvent(db, id));

@@ -30,9 +30,10 @@ export async function outbox(context) {
   if (!refIds?.length || (await isQuietNow(context))) return reply;
 
   const alerts = await presentAlerts(db, await findAlerts(db, user.id, refIds), now);
-  const stale = alerts.filter((alert) => !isStillNews(alert)).map((alert) => alert.refId);
+  const items = alerts.filter(isStillNews);
+  const stale = refIds.filter((refId) => !items.some((alert) => alert.refId === refId));
   if (stale.length > 0) await deleteFromOutbox(db, deviceId, stale);
-  return { ...reply, items: alerts.filter(isStillNews) };
+  return { ...reply, items };
 }
 
 export async function acknowledge({ db, req, user, body }) {

@@ -1,7 +1,8 @@
 import { ALERT_TOGGLES } from '../../../domain/alerts.js';
-import { isPostgres, textsIn } from '../db/columns.js';
+import { isOneOf, isPostgres, textsIn } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
+import { notMutedBy } from './mutes.js';
 
 const SUBJECT_TABLES = { event: 'events', food_truck: 'truckStops', new_spot: 'places' };
 
@@ -46,8 +47,8 @@ const selectStandings = prepared((db, $) => {
   const count = (condition) => sql`(select count(*) from alerts where "userId" = given.value and ${condition})`;
   return sql`select given.value as "userId",
     ${count(sql`"sentAt" > ${$.since}`)} as sent,
-    ${count(sql`"sentAt" > ${$.since} and waited`)} as waited,
-    ${count(sql`"sentAt" is null`)} as waiting,
+    ${count(sql`"sentAt" > ${$.since} and (waited or kind = 'new_spot')`)} as unhurried,
+    ${count(sql`"sentAt" is null and not "overShare"`)} as waiting,
     ${count(sql`"refId" = ${$.refId}`)} as told
     from ${textsIn(db, $.userIds)} as given`;
 });
@@ -59,11 +60,21 @@ export async function readStandings(db, userIds, { since, refId = '' }) {
   return (userId) => byUser.get(userId);
 }
 
+const selectSentSince = prepared((db, $) =>
+  db
+    .selectFrom('alerts')
+    .select(['userId', 'kind', 'refId'])
+    .where(isOneOf(db, 'userId', $.userIds))
+    .where('sentAt', '>', $.since),
+);
+
+export const listSentSince = (db, userIds, since) => selectSentSince(db, { userIds: JSON.stringify(userIds), since });
+
 const oldestSentSince = (userId, since) =>
   sql`coalesce((select min(sent."sentAt") from alerts sent where sent."userId" = ${userId} and sent."sentAt" > ${since}), ${since})`;
 
 /** One alert for each user. With no `sentAt` they wait. */
-export function insertAlerts(db, userIds, subject, { reason, reasonName, sentAt, since }) {
+export function insertAlerts(db, userIds, subject, { reason, reasonName, sentAt, since, overShare }) {
   const values = {
     userId: sql.ref('users.id'),
     refId: sql.val(subject.id),
@@ -72,6 +83,7 @@ export function insertAlerts(db, userIds, subject, { reason, reasonName, sentAt,
     reasonName: sql.val(reasonName),
     sentRevision: sql.lit(subject.revision),
     ...(sentAt ? { sentAt: sql.val(sentAt) } : { waitsBehind: oldestSentSince(sql.ref('users.id'), since) }),
+    ...(overShare && { overShare: sql.lit(true) }),
   };
   const selection = Object.entries(values).map(([column, value]) => value.as(column));
   return db
@@ -106,15 +118,30 @@ export const sendWaiting = (db, userIds, subject, { reason, reasonName, sentAt }
 export const dropWaiting = (db, userIds, refId) =>
   db.deleteFrom('alerts').where('userId', 'in', userIds).where('refId', '=', refId).execute();
 
+export const markOverShare = (db, userIds, refId) =>
+  db.updateTable('alerts').set({ overShare: true }).where('userId', 'in', userIds).where('refId', '=', refId).execute();
+
+/** Sets when the alerts that still wait are next looked at, and clears their `overShare`. */
 export const keepWaiting = (db, userIds, since) =>
   db
     .updateTable('alerts')
-    .set({ waitsBehind: oldestSentSince(sql.ref('alerts.userId'), since) })
+    .set({ waitsBehind: oldestSentSince(sql.ref('alerts.userId'), since), overShare: false })
     .where('userId', 'in', userIds)
     .where('sentAt', 'is', null)
     .execute();
 
-const sentTo = (userId) => (eb) => eb.and([eb('userId', '=', userId), eb('sentAt', 'is not', null)]);
+const subjectAuthor = sql`case alerts.kind ${sql.join(
+  Object.entries(SUBJECT_TABLES).map(
+    ([kind, table]) =>
+      sql`when ${sql.lit(kind)} then (select "createdBy" from ${sql.table(table)} as subject where subject.id = alerts."refId")`,
+  ),
+  sql` `,
+)} end`;
+
+// A hidden contributor's alerts are kept, so that they still count towards the day and come back if the user asks.
+const shownTo = (userId) => (eb) => eb.and([eb('userId', '=', userId), notMutedBy(userId, subjectAuthor)(eb)]);
+
+const sentTo = (userId) => (eb) => eb.and([shownTo(userId)(eb), eb('sentAt', 'is not', null)]);
 
 // Reading is recorded against the event's revision, so one write to an event makes all its alerts unread again.
 const subjectRevision = sql`coalesce((select revision from events where events.id = alerts."refId"), 0)`;
@@ -138,11 +165,9 @@ const countWhere = (condition) => sql`count(case when ${condition} then 1 end)`;
 export const countAlerts = (db, userId) =>
   db
     .selectFrom('alerts')
-    .select([
-      countWhere(sql`"sentAt" is not null and "readRevision" < ${subjectRevision}`).as('unread'),
-      countWhere(sql`"sentAt" is null`).as('waiting'),
-    ])
-    .where('userId', '=', userId)
+    .select([countWhere(sql`"sentAt" is not null`).as('unread'), countWhere(sql`"sentAt" is null`).as('waiting')])
+    .where(shownTo(userId))
+    .where('readRevision', '<', subjectRevision)
     .executeTakeFirstOrThrow();
 
 /** With no `refIds`, all of them. */
@@ -153,3 +178,12 @@ export const markAlertsRead = (db, userId, refIds) =>
     .where(sentTo(userId))
     .$if(Boolean(refIds), (query) => query.where('refId', 'in', refIds))
     .execute();
+
+/** Deletes every alert, sent or waiting, about what this account posted. */
+export async function deleteAlertsByAuthor(db, authorId) {
+  const [events, ...others] = Object.values(SUBJECT_TABLES).map((table) =>
+    db.selectFrom(table).select('id').where('createdBy', '=', authorId),
+  );
+  for (const table of ['alerts', 'pushOutbox'])
+    await db.deleteFrom(table).where('refId', 'in', events.unionAll(others)).execute();
+}

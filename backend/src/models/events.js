@@ -47,6 +47,19 @@ export const listImportedEvents = (db, prefix) =>
 export const reviseTripsAtEvent = (db, eventId) =>
   reviseTrips(db, db.selectFrom('stops').select('tripId').where('eventId', '=', eventId));
 
+const eventsBy = (db, userId) => db.selectFrom('events').where('createdBy', '=', userId);
+
+export const countEventsBy = async (db, userId) =>
+  (await eventsBy(db, userId).select(db.fn.countAll().as('count')).executeTakeFirstOrThrow()).count;
+
+export async function removeEventsBy(db, userId) {
+  await db.updateTable('events').set({ hidden: true, removed: true }).where('createdBy', '=', userId).execute();
+  await reviseTrips(
+    db,
+    db.selectFrom('stops').select('tripId').where('eventId', 'in', eventsBy(db, userId).select('id')),
+  );
+}
+
 const upcomingEvents = (db, search) => upcoming(db, 'events', search).where('cancelledAt', 'is', null);
 
 export const listUpcomingEvents = (db, search) => soonestFirst(upcomingEvents(db, search), search);

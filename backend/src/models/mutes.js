@@ -1,4 +1,4 @@
-/** A `where` condition that leaves out rows whose author, in `column`, this user chose not to see. */
+/** A `where` condition that leaves out rows whose author, in `column` (a name or an expression), this user chose not to see. */
 export const notMutedBy = (userId, column) => (eb) =>
   eb.not(
     eb.exists(
@@ -33,3 +33,8 @@ export const listMutes = (db, userId, limit) =>
 
 export const deleteMute = (db, userId, id) =>
   db.deleteFrom('mutedContributors').where('userId', '=', userId).where('id', '=', id).execute();
+
+export async function countMutes(db, userId) {
+  const mutes = db.selectFrom('mutedContributors').where('userId', '=', userId);
+  return (await mutes.select(db.fn.countAll().as('count')).executeTakeFirstOrThrow()).count;
+}

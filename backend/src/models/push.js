@@ -1,16 +1,29 @@
+import { ALERT_RULES } from '../../../domain/alerts.js';
 import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
 
 /** The user's id leads, so that a fan-out, which goes in user order, writes to neighbouring pages of the outbox. */
 export const deviceIdOf = ({ userId, sessionId }) => `${userId} ${sessionId.slice(0, 16)}`;
 
-/** A token names one device, so an earlier session that registered it stops getting its alerts. */
+/**
+ * A token names one device, so an earlier session that registered it stops getting its alerts. Past the limit on
+ * devices, the one that signed in longest ago makes room.
+ */
 export async function saveDevice(db, { userId, sessionId, token }) {
   const id = deviceIdOf({ userId, sessionId });
+  const newestOthers = db
+    .selectFrom('pushDevices')
+    .innerJoin('sessions', 'sessions.id', 'pushDevices.sessionId')
+    .select('pushDevices.id')
+    .where('pushDevices.userId', '=', userId)
+    .where('token', '!=', token)
+    .where('pushDevices.id', '!=', id)
+    .orderBy('sessions.createdAt', 'desc')
+    .limit(ALERT_RULES.pushDevices - 1);
   await db
     .deleteFrom('pushDevices')
     .where('userId', '=', userId)
-    .where('token', '=', token)
+    .where((eb) => eb.or([eb('token', '=', token), eb('id', 'not in', newestOthers)]))
     .where('id', '!=', id)
     .execute();
   await db

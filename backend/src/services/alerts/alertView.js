@@ -1,14 +1,22 @@
-import { eventStatus } from '../../../../domain/events.js';
+import { changesSince, eventStatus } from '../../../../domain/events.js';
 import { findSubjects } from '../../models/alerts.js';
+import { citiesOf } from './audience.js';
+
+/** What has changed since the alert was sent. `city` means that the event has left the city that the alert was for. */
+function changesOf(event, { sentAt, reasonName }) {
+  const changes = changesSince(event, sentAt);
+  const leftCity = changes.includes('venue') && !citiesOf(event).some((city) => city.name === reasonName);
+  return {
+    changes: leftCity ? [...changes, 'city'] : changes,
+    formerTitle: changes.includes('title') ? event.formerTitle : null,
+  };
+}
 
 const DETAILS = {
-  event: ({ title, venueName, cityName, localStart, localEnd, allDay }) => ({
-    title,
-    where: venueName || cityName,
-    localStart,
-    localEnd,
-    allDay,
-  }),
+  event(event, alert) {
+    const { title, venueName, cityName, localStart, localEnd, allDay } = event;
+    return { title, where: venueName || cityName, cityName, localStart, localEnd, allDay, ...changesOf(event, alert) };
+  },
   food_truck: ({ truckName, address, localStart, localEnd }) => ({
     title: truckName,
     where: address,
@@ -19,7 +27,7 @@ const DETAILS = {
 };
 
 function statusOf(alert, subject, nowMs) {
-  const status = subject ? eventStatus(subject, nowMs) : 'hidden';
+  const status = subject ? eventStatus(subject, nowMs) : 'removed';
   if (status !== 'scheduled') return status;
   return subject.revision > alert.sentRevision ? 'changed' : 'current';
 }
@@ -42,7 +50,7 @@ export async function presentAlerts(db, alerts, nowMs) {
       reason,
       reasonName,
       status,
-      ...(status !== 'hidden' && DETAILS[kind](subject)),
+      ...(subject && !subject.hidden && DETAILS[kind](subject, alert)),
     };
   });
 }

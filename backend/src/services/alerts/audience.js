@@ -14,7 +14,7 @@ const todayAt = (subject, nowMs) => dateOfWall(wallAt(nowMs, subject.timeZone ??
 const match = ({ userId }, reason, reasonName = null) => ({ userId, reason, reasonName });
 
 /** The event's own city first, then the towns around it, nearest first. */
-const citiesOf = (event) => [
+export const citiesOf = (event) => [
   ...(event.cityId ? [findCity(event.cityId)] : []).filter(Boolean),
   ...citiesAround(event, cityRadiusM).filter((city) => city.id !== event.cityId),
 ];

@@ -6,6 +6,7 @@ import { filterListeners, findSubjects, insertAlerts, lockUsers, readStandings }
 import { enqueueJob } from '../../models/jobs.js';
 import { addToOutboxes } from '../../models/push.js';
 import { audienceOf, bestMatches, groupByReason } from './audience.js';
+import { readShares } from './shares.js';
 
 const PAGES_AT_ONCE = 4;
 
@@ -15,7 +16,7 @@ export const findSubject = async (db, kind, refId) => (await findSubjects(db, [{
 export const scheduleAlerts = (db, subject) =>
   enqueueJob(db, `alert-${subject.kind}`, { refId: subject.id }, { runAtMs: windowOpensAtMs(subject) });
 
-async function alertPage(db, subject, page, now) {
+async function alertPage(db, subject, page, { now, settings }) {
   const matches = bestMatches(page);
   const userIds = [...matches.keys()];
   await lockUsers(db, userIds);
@@ -25,13 +26,22 @@ async function alertPage(db, subject, page, now) {
   const standingOf = await readStandings(db, userIds, { since, refId: subject.id });
 
   const untold = [...matches.values()].filter(({ userId }) => listeners.has(userId) && !standingOf(userId).told);
-  const goes = ({ userId }) => goesAtOnce(standingOf(userId), subject, nowMs);
-  for (const { userIds: group, ...why } of groupByReason(untold.filter(goes))) {
+  const alertedToday = userIds.filter((userId) => standingOf(userId).sent > 0);
+  const shares = await readShares(db, settings, alertedToday, since);
+  const [going, waiting, overShare] = [[], [], []];
+  for (const match of untold) {
+    if (shares.isUsedUp(match.userId, subject)) overShare.push(match);
+    else (goesAtOnce(standingOf(match.userId), subject, nowMs) ? going : waiting).push(match);
+  }
+
+  for (const { userIds: group, ...why } of groupByReason(going)) {
     await insertAlerts(db, group, subject, { ...why, sentAt: at });
     await addToOutboxes(db, group, subject.id, at);
   }
-  for (const { userIds: group, ...why } of groupByReason(untold.filter((each) => !goes(each))))
+  for (const { userIds: group, ...why } of groupByReason(waiting))
     await insertAlerts(db, group, subject, { ...why, since });
+  for (const { userIds: group, ...why } of groupByReason(overShare))
+    await insertAlerts(db, group, subject, { ...why, since, overShare: true });
 }
 
 const reasonOf = ([first]) => `${first?.reason} ${first?.reasonName}`;
@@ -53,7 +63,8 @@ async function* sideBySide(pages, most) {
  * Alerts everyone whom the subject concerns, in one short transaction a page. A page skips people who already
  * have the alert, so a run that was cut short is simply run again.
  */
-export async function fanOut({ db, now }, kind, refId, signal) {
+export async function fanOut(server, kind, refId, signal) {
+  const { db, now } = server;
   const subject = await findSubject(db, kind, refId);
   if (!isWorthAlerting(subject, now())) return;
   // SQLite has one writer at a time.
@@ -62,7 +73,7 @@ export async function fanOut({ db, now }, kind, refId, signal) {
     if (pages.some((page) => page.length > 0)) {
       // A long fan-out stops when its subject is hidden or cancelled.
       if (!isWorthAlerting(await findSubject(db, kind, refId), now())) return;
-      await Promise.all(pages.map((page) => db.transaction().execute((trx) => alertPage(trx, subject, page, now))));
+      await Promise.all(pages.map((page) => db.transaction().execute((trx) => alertPage(trx, subject, page, server))));
     }
     await letOthersRun();
   }

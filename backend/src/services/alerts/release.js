@@ -5,6 +5,7 @@ import { inChunks } from '../../db/columns.js';
 import * as alerts from '../../models/alerts.js';
 import { addToOutboxes } from '../../models/push.js';
 import { audienceOf, bestMatches, groupByReason } from './audience.js';
+import { readShares } from './shares.js';
 
 const USERS_AT_ONCE = 100;
 
@@ -28,16 +29,19 @@ async function queueOf(db, userIds) {
   return [...queue.values()].sort((a, b) => compareTurns(a.subject, b.subject));
 }
 
-async function releaseFor(db, userIds, now) {
+async function releaseFor(db, userIds, { now, settings }) {
   await alerts.lockUsers(db, userIds);
   const nowMs = now();
   const [sentAt, since] = [toInstant(nowMs), toInstant(nowMs - DAY_MS)];
   const standingOf = await alerts.readStandings(db, userIds, { since });
   const slots = new Map(userIds.map((userId) => [userId, slotsForWaiting(standingOf(userId))]));
+  const shares = await readShares(db, settings, userIds, since);
+  const queue = await queueOf(db, userIds);
 
-  for (const { subject, userIds: waiting } of await queueOf(db, userIds)) {
+  for (const { subject, userIds: waiting } of queue) {
+    const hasRoom = (userId) => slots.get(userId) > 0 && !shares.isUsedUp(userId, subject);
     // A match is checked only when its turn comes, so a long queue costs no more than a short one.
-    const inTurn = isWorthAlerting(subject, nowMs) ? waiting.filter((userId) => slots.get(userId) > 0) : waiting;
+    const inTurn = isWorthAlerting(subject, nowMs) ? waiting.filter(hasRoom) : waiting;
     if (inTurn.length === 0) continue;
     const matches = await stillMatching(db, subject, inTurn, nowMs);
     const lapsed = inTurn.filter((userId) => !matches.has(userId));
@@ -45,20 +49,28 @@ async function releaseFor(db, userIds, now) {
     for (const { userIds: group, ...why } of groupByReason(matches.values())) {
       await alerts.sendWaiting(db, group, subject, { ...why, sentAt });
       await addToOutboxes(db, group, subject.id, sentAt);
-      for (const userId of group) slots.set(userId, slots.get(userId) - 1);
+      for (const userId of group) {
+        slots.set(userId, slots.get(userId) - 1);
+        shares.use(userId, subject);
+      }
     }
   }
   await alerts.keepWaiting(db, userIds, since);
+  for (const { subject, userIds: waiting } of queue) {
+    const overShare = waiting.filter((userId) => shares.isUsedUp(userId, subject));
+    if (overShare.length > 0) await alerts.markOverShare(db, overShare, subject.id);
+  }
 }
 
 /** Sends the waiting alerts that now have a slot, and drops those that are no longer wanted. */
-export async function releaseWaiting({ db, now }, signal) {
+export async function releaseWaiting(server, signal) {
+  const { db, now } = server;
   const since = toInstant(now() - DAY_MS);
   for (;;) {
     const userIds = await alerts.listUsersToRelease(db, since, USERS_AT_ONCE);
     if (userIds.length === 0) return;
     signal.throwIfAborted();
-    await db.transaction().execute((trx) => releaseFor(trx, userIds, now));
+    await db.transaction().execute((trx) => releaseFor(trx, userIds, server));
     await letOthersRun();
   }
 }

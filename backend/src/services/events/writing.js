@@ -1,9 +1,10 @@
 // Submitted and imported events are stored the same way, so both alert and mark trips alike.
 import { toInstant } from '../../../../domain/dates.js';
-import { upsetsPlans } from '../../../../domain/events.js';
+import { changeStamps } from '../../../../domain/events.js';
 import { namesZone } from '../../../../domain/schemas/events.js';
 import { momentOfWall, wallAt } from '../../../../domain/wallClock.js';
-import { insertEvent, reviseTripsAtEvent, updateEvent } from '../../models/events.js';
+import { deleteAlertsByAuthor } from '../../models/alerts.js';
+import { insertEvent, removeEventsBy, reviseTripsAtEvent, updateEvent } from '../../models/events.js';
 import { scheduleAlerts } from '../alerts/fanOut.js';
 import { localityOf } from './locality.js';
 
@@ -33,16 +34,22 @@ export async function addEvent(db, fields, at) {
 
 export async function changeEvent(db, event, changes, at) {
   const after = { ...event, ...changes };
-  const moved = upsetsPlans(event, after);
-  const isNews = moved || after.cancelledAt !== event.cancelledAt;
+  const stamps = changeStamps(event, after, at);
+  const isNews = Boolean(stamps.changedAt) || after.cancelledAt !== event.cancelledAt;
   const changed = await updateEvent(db, event.id, {
     ...changes,
+    ...stamps,
     updatedAt: at,
-    changedAt: moved ? at : event.changedAt,
     revision: event.revision + Number(isNews),
   });
   await reviseTripsAtEvent(db, event.id);
   // It may now concern other people, or enter its window at another time.
   if (isNews) await scheduleAlerts(db, { ...changed, kind: 'event' });
   return changed;
+}
+
+/** For a suspended account: its events are removed, and every alert about anything that it posted goes. */
+export async function withdrawEventsAndAlertsOf(db, userId) {
+  await removeEventsBy(db, userId);
+  await deleteAlertsByAuthor(db, userId);
 }
