@@ -5,6 +5,8 @@ export const GF_LEVELS = ['dedicated', 'gf_menu', 'options', 'unknown'];
 
 export const LISTED_LEVELS = GF_LEVELS.filter((level) => level !== 'unknown');
 
+export const PLACE_LIMITS = { pins: 2000, saved: 5000 };
+
 export const isFoodType = (type) => type === 'restaurant' || type === 'food_truck';
 
 /** A place that is under review keeps its stops but loses its claim. */

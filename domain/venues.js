@@ -5,18 +5,23 @@ import { foldText } from './text.js';
 export const SAME_NAME_WITHIN_M = 100;
 const SAME_DOOR_WITHIN_M = 15;
 
-const houseNumber = (place) => /\d+/.exec(place.address ?? '')?.[0];
+/** What is compared of a listing. Make it once for a listing that is compared with many. */
+export function venueKeyOf({ name, address, lat, lng }) {
+  const folded = foldText(name);
+  return { name: `${folded} `, firstWord: folded.split(' ')[0], houseNumber: /\d+/.exec(address ?? '')?.[0], lat, lng };
+}
+
+/** Listings of one venue always share this, so it is how the database finds those worth comparing. */
+export const firstWordOf = (name) => venueKeyOf({ name }).firstWord;
 
 /** Mappers often enter one venue twice, as a point and as a building, and seldom spell it the same. */
-export function isSameVenue(a, b) {
-  const apartM = distanceM(a, b);
-  if (apartM > SAME_NAME_WITHIN_M) return false;
-  const [shorter, longer] = [foldText(a.name), foldText(b.name)].sort((x, y) => x.length - y.length);
-  if (!shorter) return false;
-  if (`${longer} `.startsWith(`${shorter} `)) return true;
-  const sameDoor = apartM <= SAME_DOOR_WITHIN_M && houseNumber(a) !== undefined && houseNumber(a) === houseNumber(b);
-  return sameDoor && shorter.split(' ')[0] === longer.split(' ')[0];
+export function isSameVenueKey(a, b) {
+  if (!a.firstWord || a.firstWord !== b.firstWord) return false;
+  if (a.name.startsWith(b.name) || b.name.startsWith(a.name)) return distanceM(a, b) <= SAME_NAME_WITHIN_M;
+  return a.houseNumber !== undefined && a.houseNumber === b.houseNumber && distanceM(a, b) <= SAME_DOOR_WITHIN_M;
 }
+
+export const isSameVenue = (a, b) => isSameVenueKey(venueKeyOf(a), venueKeyOf(b));
 
 const strength = (place) => GF_LEVELS.length - 1 - GF_LEVELS.indexOf(place.gfLevel);
 
@@ -34,5 +39,6 @@ export function distinctVenues(places) {
   return kept;
 }
 
-/** Strongest claim first, then nearest. */
-export const compareSuggestions = (a, b) => strength(b) - strength(a) || a.distanceM - b.distanceM;
+/** Unconfirmed submissions last, and otherwise the strongest claim first, then the nearest. */
+export const compareSuggestions = (a, b) =>
+  Boolean(a.unconfirmed) - Boolean(b.unconfirmed) || strength(b) - strength(a) || a.distanceM - b.distanceM;

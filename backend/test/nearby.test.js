@@ -38,7 +38,7 @@ test('the nearest places equal a full scan beside a dense city, and with hundred
   const places = [...crowd, ...Array(900).fill({ lat: 10.5, lng: 20 })].map((point, n) => ({
     ...point,
     id: String(n).padStart(4, '0'),
-    name: 'Spot',
+    name: `Spot${n}`,
     type: 'other',
     source: 'osm',
     sourceDate: '2030-01-01',

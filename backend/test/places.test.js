@@ -95,9 +95,9 @@ test('paged nearby search equals a full scan across longitude 180, at a pole and
     { lat: 89.6, lng: 20 },
     { lat: 0, lng: 0 },
   ]) {
-    const places = fc.sample(fc.tuple(offset, offset), { numRuns: 150, seed: 180 }).map(([north, east]) => ({
+    const places = fc.sample(fc.tuple(offset, offset), { numRuns: 150, seed: 180 }).map(([north, east], n) => ({
       id: randomUUID(),
-      name: 'Spot',
+      name: `Spot${n}`,
       type: 'other',
       lat: centre.lat + north,
       lng: wrap(centre.lng + east),

@@ -57,4 +57,16 @@ export const newPlaceInput = z.object({
   source: z.enum(['community', 'user'], { error: 'The source must be community or user.' }).default('community'),
 });
 
+/** A correction names only what changes, so nothing in it has a default. */
+export const changesTo = (submission) =>
+  z.object(
+    Object.fromEntries(
+      Object.entries(submission.shape)
+        .filter(([name]) => name !== 'id' && name !== 'source')
+        .map(([name, field]) => [name, (field instanceof z.ZodDefault ? field.unwrap() : field).optional()]),
+    ),
+  );
+
+export const placeChanges = changesTo(newPlaceInput);
+
 export const savedPlaceInput = z.object({ id: id.optional(), placeId: id });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { paging, requiredText } from './common.js';
 import { rangeEnd, venueTime } from './events.js';
-import { searchArea, venueClaim } from './places.js';
+import { changesTo, searchArea, venueClaim } from './places.js';
 
 export const newTruckStopInput = z.object({
   truckName: requiredText('name', LIMITS.stopTitle),
@@ -10,5 +10,7 @@ export const newTruckStopInput = z.object({
   startsAt: venueTime('start'),
   endsAt: venueTime('end'),
 });
+
+export const truckStopChanges = changesTo(newTruckStopInput);
 
 export const truckStopSearch = z.object({ ...searchArea, from: rangeEnd('from'), to: rangeEnd('to'), ...paging });

@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { idTaken } from '../http/errors.js';
+import { idTaken, unavailable } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';
-import { enqueueJob } from '../models/jobs.js';
-import { findPlace, insertPlaces } from '../models/places.js';
+import { findPlace } from '../models/places.js';
 import { listNewestPlaces, searchPlaces } from '../models/placeSearch.js';
-import { insertSavedPlace } from '../models/savedPlaces.js';
-import { authorFor } from '../services/authorship.js';
-import { openPlace } from '../services/placeAccess.js';
+import { openOwnPlace, openPlace } from '../services/placeAccess.js';
+import { addSubmission, correctPlace, withdrawPlace } from '../services/places/submissions.js';
 import { suggestPlaces } from '../services/placeSuggestions.js';
-import { presentPlace } from '../services/placeView.js';
+import { presentPlaceTo } from '../services/placeView.js';
 
-const presentTo = (user) => (place) => ({ ...presentPlace(place), createdBy: authorFor(user, place) });
+const presentTo = (user) => (place) => presentPlaceTo(user, place);
 
 const areaOf = ({ user, query }) => ({
   near: query.near,
@@ -33,21 +31,25 @@ export async function suggest(context) {
   return { items: items.map(presentTo(context.user)), next: null };
 }
 
-export const show = async (context) => presentTo(context.user)(await openPlace(context, context.params.id));
+export const show = async (context) => presentPlaceTo(context.user, await openPlace(context, context.params.id));
 
 export async function create({ db, user, body, at }) {
   const { id = randomUUID(), ...fields } = body;
-  const repeated = await findPlace(db, id);
-  if (!repeated)
-    await insertPlaces(db, [{ ...fields, id, sourceDate: at.slice(0, 10), createdBy: user.id, createdAt: at }]);
-
-  const place = repeated ?? (await findPlace(db, id));
+  const place =
+    (await findPlace(db, id)) ??
+    (await addSubmission(db, { ...fields, id, sourceDate: at.slice(0, 10), createdBy: user.id, createdAt: at }));
   if (place.createdBy !== user.id) throw idTaken();
-  if (repeated) return presentTo(user)(place);
+  return presentPlaceTo(user, place);
+}
 
-  // A private pin is in no search, so the saved list is where its owner finds it again.
-  if (place.source === 'user')
-    await insertSavedPlace(db, { id: randomUUID(), userId: user.id, placeId: id, createdAt: at });
-  else await enqueueJob(db, 'place-added', { placeId: id });
-  return presentTo(user)(place);
+export async function update(context) {
+  const { db, user, params, body, at } = context;
+  const place = await openOwnPlace(context, params.id);
+  // A moderator must see what was reported, so it cannot be changed while it is hidden.
+  if (place.hidden) throw unavailable('place', place);
+  return presentPlaceTo(user, await correctPlace(db, place, body, at));
+}
+
+export async function withdraw(context) {
+  await withdrawPlace(context.db, await openOwnPlace(context, context.params.id));
 }

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { idTaken } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { deleteSavedPlace, findSavedPlace, insertSavedPlace, listSavedPlaces } from '../models/savedPlaces.js';
+import { deleteSavedPlace, findSavedPlace, listSavedPlaces } from '../models/savedPlaces.js';
 import { openPlace } from '../services/placeAccess.js';
-import { presentPlace } from '../services/placeView.js';
+import { savePlace } from '../services/places/saving.js';
+import { presentPlaceTo } from '../services/placeView.js';
 
 export async function list({ db, user, query }) {
   const rows = await listSavedPlaces(db, user.id, {
@@ -16,7 +16,7 @@ export async function list({ db, user, query }) {
     userId: user.id,
     placeId: place.id,
     createdAt: savedAt,
-    place: presentPlace(place),
+    place: presentPlaceTo(user, place),
   }));
   return toPage(saved, query.limit, (item) => [item.createdAt, item.id]);
 }
@@ -24,10 +24,10 @@ export async function list({ db, user, query }) {
 export async function save(context) {
   const { db, user, body, at } = context;
   const place = await openPlace(context, body.placeId);
-  await insertSavedPlace(db, { id: body.id ?? randomUUID(), userId: user.id, placeId: place.id, createdAt: at });
+  await savePlace(db, { id: body.id, userId: user.id, placeId: place.id, createdAt: at });
   const saved = await findSavedPlace(db, user.id, place.id);
   if (!saved) throw idTaken();
-  return { ...saved, place: presentPlace(place) };
+  return { ...saved, place: presentPlaceTo(user, place) };
 }
 
 export async function forget({ db, user, params }) {

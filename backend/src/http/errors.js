@@ -16,6 +16,14 @@ export const invalidField = (field, message) =>
 
 export const notFound = (what) => new ApiError(404, 'not_found', `We could not find that ${what}.`);
 
+/** For what was public and has been taken down. `data.state` lets the app say so in place of a load error. */
+export const unavailable = (what, { removed }) =>
+  removed
+    ? new ApiError(404, 'not_found', `This ${what} has been removed.`, { state: 'removed' })
+    : new ApiError(404, 'not_found', `This ${what} was reported, and is hidden until a moderator has reviewed it.`, {
+        state: 'hidden',
+      });
+
 export const forbidden = (message) => new ApiError(403, 'forbidden', message);
 
 export const needsPlus = (message) => new ApiError(402, 'needs_plus', message);

@@ -1,48 +1,44 @@
 import { bandOf, inBoxAround } from './nearby.js';
-import { reindexPlace } from './placeWords.js';
 
-// Reports and moderation are this server's own, and outlive every import.
-const IMPORTED =
-  'name type category lat lng address gfLevel checkedOn gfCheckedOn sourceDate phone website openingHours'.split(' ');
+const claimsFrom = (db, source) =>
+  db.selectFrom('places').where('source', '=', source).where('ownLevel', '!=', 'unknown');
 
-const osmPlaces = (db) => db.selectFrom('places').selectAll().where('source', '=', 'osm');
-
-export function findOsmPlaces(db, places) {
-  const ids = places.map(({ id }) => id);
-  return osmPlaces(db).where('id', 'in', ids).execute();
-}
+/** The date of the newest OpenStreetMap data that has been imported, or undefined. */
+export const findNewestOsmDate = async (db) =>
+  (
+    await db
+      .selectFrom('places')
+      .select((eb) => eb.fn.max('sourceDate').as('date'))
+      .where('source', '=', 'osm')
+      .executeTakeFirst()
+  ).date ?? undefined;
 
 export const hasNewerListingNear = async (db, place, radiusM) =>
   Boolean(
-    await osmPlaces(db)
+    await db
+      .selectFrom('places')
+      .select('id')
+      .where('source', '=', 'osm')
       .where(inBoxAround(place, radiusM))
       .where('sourceDate', '>', place.sourceDate)
       .limit(1)
       .executeTakeFirst(),
   );
 
-/** Imported places with a gluten claim that is no newer than `date`. */
-export const listClaimsInBox = (db, { south, north, west, east }, date) =>
-  osmPlaces(db)
-    .where((eb) =>
-      eb.and([
-        eb.between('band', bandOf(south), bandOf(north)),
-        eb.between('lng', west, east),
-        eb.between('lat', south, north),
-      ]),
+/** Places imported from OpenStreetMap with a gluten claim of their own, in `box` if it is given. */
+export const listOsmClaims = (db, box) =>
+  claimsFrom(db, 'osm')
+    .select(['id', 'osmId', 'lat', 'lng'])
+    .$if(Boolean(box), (query) =>
+      query.where((eb) =>
+        eb.and([
+          eb.between('band', bandOf(box.south), bandOf(box.north)),
+          eb.between('lng', box.west, box.east),
+          eb.between('lat', box.south, box.north),
+        ]),
+      ),
     )
-    .where('gfLevel', '!=', 'unknown')
-    .where('sourceDate', '<=', date)
     .execute();
 
-/** Does nothing if the stored place is newer. */
-export async function updateOsmPlace(db, place) {
-  const updated = await db
-    .updateTable('places')
-    .set({ ...Object.fromEntries(IMPORTED.map((column) => [column, place[column]])), band: bandOf(place.lat) })
-    .where('id', '=', place.id)
-    .where('sourceDate', '<=', place.sourceDate)
-    .returning('id')
-    .executeTakeFirst();
-  if (updated) await reindexPlace(db, place);
-}
+export const listAssociationClaims = (db, sourceName) =>
+  claimsFrom(db, 'association').select(['id', 'name']).where('sourceName', '=', sourceName).execute();

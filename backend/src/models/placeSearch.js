@@ -2,7 +2,7 @@ import { distanceM } from '../../../domain/geo.js';
 import { GF_LEVELS, STOP_TYPES } from '../../../domain/places.js';
 import { isOneOf } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
-import { prepared } from '../db/prepared.js';
+import { prepared, preparedByShape } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';
 import { stripTable, stripsAround } from './nearby.js';
 
@@ -10,7 +10,8 @@ const FIRST_REACH_M = 300;
 const FINEST_STEP_M = 50;
 const NEWEST_READ = 2000;
 
-export const IS_PUBLIC = sql`not hidden and source <> 'user'`;
+/** What a search may find: of a venue's listings, only the one that stands for it. */
+export const IS_PUBLIC = sql`not hidden and source <> 'user' and "duplicateOf" is null`;
 
 // Reads only the places_search index. A cross join keeps the strips as SQLite's outer loop.
 const inStrips = (db, $) =>
@@ -25,17 +26,23 @@ const inStrips = (db, $) =>
     .where((eb) => eb.or([eb('createdBy', 'is', null), notMutedBy($.userId, 'places.createdBy')(eb)]))
     .limit($.cap);
 
-const findInStrips = prepared(inStrips);
+// The index does not hold the category, so a search by it reads the rows that pass the other filters.
+const findInStrips = preparedByShape((db, $, { byCategory, confirmedOnly }) =>
+  inStrips(db, $)
+    .$if(byCategory, (query) => query.where('category', '=', $.category))
+    .$if(confirmedOnly, (query) => query.where(sql`not unconfirmed`)),
+);
 
-// The index does not hold the category, so this one reads the rows that pass the other filters.
-const findCategoryInStrips = prepared((db, $) => inStrips(db, $).where('category', '=', $.category));
-
-const findByIds = prepared((db, $) =>
+const selectByIds = prepared((db, $) =>
   db
     .selectFrom('places')
     .selectAll()
     .where(isOneOf(db, 'id', $.ids)),
 );
+
+/** A map from id to place. */
+export const findPlacesById = async (db, ids) =>
+  new Map((await selectByIds(db, { ids: JSON.stringify(ids) })).map((place) => [place.id, place]));
 
 export const nearestFirst = (a, b) => a.distanceM - b.distanceM || (a.id < b.id ? -1 : 1);
 
@@ -68,15 +75,32 @@ async function findNearest(read, { near, radiusM, limit }) {
 }
 
 /** The nearest public places of any of these types and gluten levels, and of `category` if given, each with `distanceM`. */
-export async function searchPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVELS, category, userId, ...area }) {
-  const filters = { types: JSON.stringify(types), gfLevels: JSON.stringify(gfLevels), category, userId };
-  const find = category ? findCategoryInStrips : findInStrips;
-  const read = (reachM, cap) => find(db, { ...filters, cap, strips: JSON.stringify(stripsAround(area.near, reachM)) });
+export async function searchPlaces(db, search) {
+  const { types = STOP_TYPES, gfLevels = GF_LEVELS, category, confirmedOnly = false, userId, ...area } = search;
+  const filters = {
+    types: JSON.stringify(types),
+    gfLevels: JSON.stringify(gfLevels),
+    category: category ?? null,
+    userId,
+  };
+  const shape = { byCategory: Boolean(category), confirmedOnly };
+  const read = (reachM, cap) =>
+    findInStrips(db, shape, { ...filters, cap, strips: JSON.stringify(stripsAround(area.near, reachM)) });
   const nearest = await findNearest(read, area);
 
-  const rows = await findByIds(db, { ids: JSON.stringify(nearest.map(({ id }) => id)) });
-  const places = new Map(rows.map((place) => [place.id, place]));
+  const places = await findPlacesById(
+    db,
+    nearest.map(({ id }) => id),
+  );
   return nearest.filter(({ id }) => places.has(id)).map((found) => ({ ...places.get(found.id), ...found }));
+}
+
+/** Like `searchPlaces`, but unconfirmed submissions only fill what room is left, so that they cannot crowd listings out. */
+export async function searchConfirmedFirst(db, search) {
+  const confirmed = await searchPlaces(db, { ...search, confirmedOnly: true });
+  if (confirmed.length === search.limit) return confirmed;
+  const unconfirmed = (await searchPlaces(db, search)).filter((place) => place.unconfirmed);
+  return [...confirmed, ...unconfirmed].slice(0, search.limit);
 }
 
 /** Filters only the latest public places, so that a filter that matches nothing does not read them all. */

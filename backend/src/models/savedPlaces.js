@@ -32,3 +32,12 @@ export const listSavedPlaces = (db, userId, { after, limit }) =>
     .orderBy('savedPlaces.id', 'desc')
     .limit(limit)
     .execute();
+
+export async function countSavedPlaces(db, userId) {
+  const { count } = await db
+    .selectFrom('savedPlaces')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return Number(count);
+}

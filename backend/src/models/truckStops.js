@@ -1,4 +1,5 @@
 import { bandOf } from './nearby.js';
+import { reviseTrips } from './trips.js';
 import { soonestFirst, upcoming } from './upcoming.js';
 
 /** Undefined when the id is taken. */
@@ -13,7 +14,22 @@ export const insertTruckStop = (db, truckStop) =>
 export const findTruckStop = (db, id) =>
   db.selectFrom('truckStops').selectAll().where('id', '=', id).executeTakeFirst();
 
+export const findTruckStops = async (db, ids) =>
+  ids.length === 0 ? [] : db.selectFrom('truckStops').selectAll().where('id', 'in', ids).execute();
+
+export const updateTruckStop = (db, id, changes) =>
+  db
+    .updateTable('truckStops')
+    .set({ ...changes, ...('lat' in changes && { band: bandOf(changes.lat) }) })
+    .where('id', '=', id)
+    .where('withdrawn', '=', false)
+    .returningAll()
+    .executeTakeFirst();
+
 export function listUpcomingTruckStops(db, { gfLevels, ...search }) {
   const stops = upcoming(db, 'truckStops', search).where('endsAt', '!=', search.at);
   return soonestFirst(gfLevels ? stops.where('gfLevel', 'in', gfLevels) : stops, search);
 }
+
+export const reviseTripsAtTruckStop = (db, id) =>
+  reviseTrips(db, db.selectFrom('stops').select('tripId').where('truckStopId', '=', id));

@@ -1,19 +1,20 @@
-import { newPlaceInput, placeSearch, suggestionSearch } from '../../../domain/schemas/places.js';
+import { newPlaceInput, placeChanges, placeSearch, suggestionSearch } from '../../../domain/schemas/places.js';
 import * as places from '../controllers/places.controller.js';
-import { submissionLimit } from '../middleware/submissionLimit.js';
+import { correctionLimit, submissionLimit } from '../middleware/submissionLimit.js';
 
 export default [
   {
     method: 'get',
     path: '/places',
-    summary: 'Public places around a point, nearest first, each with `distanceM`. With no `near`, the newest.',
+    summary:
+      'Public places around a point, one for each venue, nearest first, each with `distanceM`. With no `near`, the newest.',
     query: placeSearch,
     handler: places.list,
   },
   {
     method: 'get',
     path: '/places/suggestions',
-    summary: 'Places with a gluten-free listing around a point, dedicated ones first. A venue mapped twice shows once.',
+    summary: 'Places with a gluten-free listing around a point, dedicated ones first and unconfirmed ones last.',
     query: suggestionSearch,
     handler: places.suggest,
   },
@@ -26,5 +27,19 @@ export default [
     limits: [submissionLimit],
     status: 201,
     handler: places.create,
+  },
+  {
+    method: 'patch',
+    path: '/places/:id',
+    summary: 'Correct a place or private pin that you added.',
+    body: placeChanges,
+    limits: [correctionLimit],
+    handler: places.update,
+  },
+  {
+    method: 'delete',
+    path: '/places/:id',
+    summary: 'Withdraw a place or private pin that you added. Stops there stay, without its claim.',
+    handler: places.withdraw,
   },
 ];

@@ -1,6 +1,6 @@
-import { newTruckStopInput, truckStopSearch } from '../../../domain/schemas/truckStops.js';
+import { newTruckStopInput, truckStopChanges, truckStopSearch } from '../../../domain/schemas/truckStops.js';
 import * as truckStops from '../controllers/truckStops.controller.js';
-import { submissionLimit } from '../middleware/submissionLimit.js';
+import { correctionLimit, submissionLimit } from '../middleware/submissionLimit.js';
 
 export default [
   {
@@ -20,5 +20,19 @@ export default [
     limits: [submissionLimit],
     status: 201,
     handler: truckStops.create,
+  },
+  {
+    method: 'patch',
+    path: '/truck-stops/:id',
+    summary: 'Correct a food truck stop that you added.',
+    body: truckStopChanges,
+    limits: [correctionLimit],
+    handler: truckStops.update,
+  },
+  {
+    method: 'delete',
+    path: '/truck-stops/:id',
+    summary: 'Withdraw a food truck stop that you added.',
+    handler: truckStops.withdraw,
   },
 ];

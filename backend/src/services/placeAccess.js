@@ -1,5 +1,5 @@
 import { isOpenTo } from '../../../domain/reports.js';
-import { invalidField, notFound } from '../http/errors.js';
+import { forbidden, invalidField, notFound, unavailable } from '../http/errors.js';
 import { findPlace } from '../models/places.js';
 import { isPlaceInTripOf } from '../models/placeSearch.js';
 import { findSavedPlace } from '../models/savedPlaces.js';
@@ -15,7 +15,13 @@ async function mayOpen(db, place, user) {
 /** A private pin or a hidden place is "not found" for everyone who has no part in it. */
 export async function openPlace({ db, user }, id) {
   const place = await findPlace(db, id);
-  if (!place || !(await mayOpen(db, place, user))) throw notFound('place');
+  if (place && (await mayOpen(db, place, user))) return place;
+  throw place && place.source !== 'user' ? unavailable('place', place) : notFound('place');
+}
+
+export async function openOwnPlace(context, id) {
+  const place = await openPlace(context, id);
+  if (place.createdBy !== context.user.id) throw forbidden('Only the person who added a place can change it.');
   return place;
 }
 
