@@ -16,9 +16,35 @@ const COUNTRIES = {
   en: 'US GB IE CA AU NZ ZA SG MT JM BS BB VI',
 };
 
+// Québec's border with Ontario, the United States and New Brunswick, as [lng, lat] from west to east.
+const QUEBEC_SOUTH = [
+  [-79.5, 47.4],
+  [-78.7, 46.32],
+  [-77.1, 45.86],
+  [-76.3, 45.48],
+  [-75.85, 45.38],
+  [-75.7, 45.43],
+  [-75.5, 45.51],
+  [-74.4, 45.64],
+  [-74.39, 45],
+  [-71.5, 45],
+  [-69.2, 47.45],
+  [-66.5, 48.03],
+  [-64, 48.1],
+];
+
+function isInQuebec({ lat, lng }) {
+  const east = QUEBEC_SOUTH.findIndex(([borderLng]) => borderLng >= lng);
+  const isLabrador = lat > 52 && lng > -67.5;
+  if (east < 1 || isLabrador) return false;
+  const [[lng0, lat0], [lng1, lat1]] = QUEBEC_SOUTH.slice(east - 1);
+  return lat > lat0 + ((lat1 - lat0) * (lng - lng0)) / (lng1 - lng0);
+}
+
 // In these countries the language depends on the region.
 const REGIONS = [
   { countryCode: 'BE', language: 'nl', contains: ({ lat }) => lat > 50.87 },
+  { countryCode: 'CA', language: 'fr', contains: isInQuebec },
   { countryCode: 'CH', language: 'fr', contains: ({ lng }) => lng < 7.2 },
   { countryCode: 'CH', language: 'it', contains: ({ lat, lng }) => lat < 46.4 && lng > 8.5 && lng < 9.3 },
 ];

@@ -1,6 +1,6 @@
 // A trip's dining guide is what a phone keeps so that hours, Plan B and suggestions work with no signal.
 import { hasLocation } from './geo.js';
-import { isFoodStop } from './meals.js';
+import { isFoodStop } from './trips/stopState.js';
 
 /** Names a spot about 100 m across. Stops in the same spot share one search. */
 export const spotOf = ({ lat, lng }) => `${lat.toFixed(3)},${lng.toFixed(3)}`;

@@ -1,5 +1,5 @@
 import { distanceM, hasLocation } from './geo.js';
-import { statedMeal } from './meals.js';
+import { isCafeOrBakery } from './meals/guess.js';
 import { hoursState } from './openingHours.js';
 import { hasGlutenListing, isFoodType } from './places.js';
 import { isSameVenue } from './venues.js';
@@ -15,12 +15,9 @@ const ALTERNATIVES = 3;
 
 const isGroceryOrBakery = (place) => place.type === 'grocery' || place.category === 'bakery';
 
-// Ice cream shops are listed as cafés.
-const servesSnacks = (place) => place.category === 'bakery' || place.category === 'cafe';
+const isUnfitFor = (meal, place) => meal === 'dinner' && isCafeOrBakery(place);
 
-const isUnfitFor = (meal, place) => meal === 'dinner' && servesSnacks(place);
-
-const isLightFor = (meal, place) => (meal === 'lunch' || meal === 'dinner') && servesSnacks(place);
+const isLightFor = (meal, place) => (meal === 'lunch' || meal === 'dinner') && isCafeOrBakery(place);
 
 /** A stop may be at a venue without pointing at it, or at its twin when it is mapped twice. */
 const isAt = (stop, place) =>
@@ -36,7 +33,8 @@ const optionsAmong = (places, { date, time }) =>
 
 /**
  * Places for a slot from `mealSlot`, as `{ place, hoursState, distanceM, detourM }`: dedicated kitchens first, then
- * those listed as open, then by least detour. Those listed as closed come last, and `planned` stops are left out.
+ * those listed as open, then by least detour. Unconfirmed submissions and those listed as closed come last,
+ * and `planned` stops are left out.
  */
 export function suggestMeals(places, slot, planned = []) {
   const { from, to, meal } = slot;
@@ -55,6 +53,7 @@ export function suggestMeals(places, slot, planned = []) {
   const leastM = Math.min(...options.map(({ detourM }) => detourM));
   const keysOf = ({ place, hoursState: state, detourM }) => [
     state === 'closed',
+    Boolean(place.unconfirmed),
     isUnfitFor(meal, place),
     !(place.gfLevel === 'dedicated' && detourM - leastM <= DEDICATED_DETOUR_M),
     isLightFor(meal, place),
@@ -65,19 +64,27 @@ export function suggestMeals(places, slot, planned = []) {
 }
 
 function nearestTo(stop, places, { meal, ...when }) {
+  const keysOf = ({ place, hoursState: state, distanceM: awayM }) => [
+    state === 'closed',
+    Boolean(place.unconfirmed),
+    isUnfitFor(meal, place),
+    state !== 'open',
+    isLightFor(meal, place),
+    awayM,
+  ];
   return optionsAmong(places, when)
     .map((option) => ({ ...option, distanceM: distanceM(stop, option.place) }))
     .filter((option) => option.distanceM <= DINING_REACH_M)
-    .sort(byKeys((option) => [option.hoursState === 'closed', isLightFor(meal, option.place), option.distanceM]))
+    .sort(byKeys(keysOf))
     .slice(0, ALTERNATIVES);
 }
 
-/** The nearest other places to eat. After breakfast, cafés follow restaurants. Those listed as closed come last. */
+/** The nearest other places to eat: those listed as open first, and after breakfast restaurants before cafés. */
 export const planB = (stop, places, date) =>
   nearestTo(
     stop,
     places.filter((place) => isFoodType(place.type) && !isAt(stop, place)),
-    { date, time: stop.time, meal: statedMeal(stop) },
+    { date, time: stop.time, meal: stop.meal },
   );
 
 export const groceriesNear = (lodging, places, date) => nearestTo(lodging, places.filter(isGroceryOrBakery), { date });

@@ -1,19 +1,8 @@
 import { MEALS } from './days.js';
 import { hasLocation } from './geo.js';
-import { isClosedFor } from './openingHours.js';
 import { stopsByDay } from './ordering.js';
-import { hasGlutenListing, isFoodType } from './places.js';
-
-// An ice cream at 16:30 is neither lunch nor dinner.
-const MEAL_HOURS = {
-  breakfast: { from: '05:00', to: '10:59' },
-  lunch: { from: '11:00', to: '15:59' },
-  dinner: { from: '17:00', to: '23:59' },
-};
-
-const MEAL_WORDS = { breakfast: /\bbreakfast\b/i, lunch: /\b(lunch|brunch)\b/i, dinner: /\b(dinner|supper)\b/i };
-// "Tour after lunch" is not lunch.
-const ANOTHER_TIME = /\b(after|before|then|until|till|pre|post)[ -]\w+/gi;
+import { LISTED_LEVELS } from './places.js';
+import { stopState } from './trips/stopState.js';
 
 const USUAL_TIMES = { breakfast: '08:30', lunch: '13:00', dinner: '19:00' };
 
@@ -27,73 +16,36 @@ const LOCAL_TIMES = {
   PT: { dinner: '20:00' },
 };
 
-const mealAtTime = (time) => MEALS.find((meal) => MEAL_HOURS[meal].from <= time && time <= MEAL_HOURS[meal].to);
+const MOST_CAUTIOUS_FIRST = ['off', 'unlisted', 'closed', ...[...LISTED_LEVELS].reverse()];
 
-export const namedMeal = ({ activity }) =>
-  activity ? MEALS.find((meal) => MEAL_WORDS[meal].test(activity.replace(ANOTHER_TIME, ''))) : undefined;
-
-/** The meal that a stop names in its activity, or else the one at its time. */
-export const statedMeal = (stop) => namedMeal(stop) ?? (stop.time ? mealAtTime(stop.time) : undefined);
-
-/** "Breakfast" at a hotel is eaten there. "Buy breakfast" at a grocery is not. */
-export const isFoodStop = (stop) =>
-  isFoodType(stop.type) || (stop.type !== 'grocery' && stop.type !== 'parking' && Boolean(namedMeal(stop)));
-
-/** The food stops of each meal. One that says nothing takes an empty meal that fits between its timed neighbours. */
-function stopsByMeal(day, dayStops) {
-  const byMeal = { breakfast: [], lunch: [], dinner: [] };
-  const unstated = [];
-  for (const stop of dayStops.filter(isFoodStop)) {
-    const meal = statedMeal(stop);
-    if (meal) byMeal[meal].push(stop);
-    else if (!stop.time) unstated.push(stop);
-  }
-
-  unstated.forEach((stop, i) => {
-    const at = dayStops.indexOf(stop);
-    const after = dayStops.slice(0, at).findLast(({ time }) => time)?.time ?? '00:00';
-    const before = dayStops.slice(at).find(({ time }) => time)?.time ?? '23:59';
-    const empty = MEALS.filter((meal) => byMeal[meal].length === 0 && !day.selfCatered.includes(meal));
-    const fitting = empty.filter((meal) => MEAL_HOURS[meal].to >= after && MEAL_HOURS[meal].from <= before);
-    // With too few stops to go round, breakfast is the meal least likely to be eaten out.
-    const meal = fitting[0] === 'breakfast' && fitting.length > unstated.length - i ? fitting[1] : fitting[0];
-    if (meal) byMeal[meal].push(stop);
-  });
-  return byMeal;
-}
-
-const MOST_CAUTIOUS_FIRST = ['unlisted', 'closed', 'listed'];
+/** Whether a state from `checkMeals` is a gluten level. */
+export const isListedMeal = (state) => LISTED_LEVELS.includes(state);
 
 /**
- * `{ meal, state, stop }` for each meal of a day. `state` is listed, closed, unlisted, selfCatered or gap. Of a meal's
- * stops, those that name it count before the others, and the least promising one decides. `hours` is by place id.
+ * `{ meal, state, stop }` for each meal of a day. `state` is its stop's `mealState`, or selfCatered or gap. When a
+ * meal has several stops, the least promising one decides, but one that is off gives way to its replacement.
  */
-export function checkMeals(day, dayStops, places, hours = {}) {
-  function stateOf(stop) {
-    if (!hasGlutenListing(places[stop.placeId])) return 'unlisted';
-    return isClosedFor(stop, day.date, hours[stop.placeId]) ? 'closed' : 'listed';
-  }
-  const caution = (stop) => MOST_CAUTIOUS_FIRST.indexOf(stateOf(stop));
-
-  const byMeal = stopsByMeal(day, dayStops);
+export function checkMeals(trip, day, dayStops, hoursByPlace) {
+  const caution = ({ state }) => MOST_CAUTIOUS_FIRST.indexOf(state);
   return MEALS.map((meal) => {
-    const named = byMeal[meal].filter(namedMeal);
-    const [stop] = (named.length > 0 ? named : byMeal[meal]).sort((a, b) => caution(a) - caution(b));
-    const state = stop ? stateOf(stop) : 'gap';
-    return { meal, stop, state: state !== 'listed' && day.selfCatered.includes(meal) ? 'selfCatered' : state };
+    const planned = dayStops
+      .filter((stop) => stop.meal === meal)
+      .map((stop) => ({ stop, state: stopState(trip, stop, hoursByPlace).mealState }))
+      .sort((a, b) => caution(a) - caution(b));
+    const { stop, state = 'gap' } = planned.find((each) => each.state !== 'off') ?? planned[0] ?? {};
+    return { meal, stop, state: !isListedMeal(state) && day.selfCatered.includes(meal) ? 'selfCatered' : state };
   });
 }
 
-export function countMeals({ days, stops, places = {} }) {
-  const grouped = stopsByDay(days, stops);
-  const meals = days.flatMap((day) => checkMeals(day, grouped.get(day.id), places));
-  return { planned: meals.filter(({ state }) => state !== 'gap').length, total: meals.length };
+export function countMeals(trip) {
+  const grouped = stopsByDay(trip.days, trip.stops);
+  const meals = trip.days.flatMap((day) => checkMeals(trip, day, grouped.get(day.id)));
+  return { planned: meals.filter(({ state }) => state !== 'gap' && state !== 'off').length, total: meals.length };
 }
 
 /** Among the untimed stops around that hour, breakfast goes first, lunch halfway and dinner last. */
-function positionOfMeal(day, dayStops, meal, time) {
-  const byMeal = stopsByMeal(day, dayStops);
-  const rankOf = (stop) => MEALS.findIndex((each) => byMeal[each].includes(stop));
+function positionOfMeal(dayStops, meal, time) {
+  const rankOf = (stop) => MEALS.indexOf(stop.meal);
   const isLater = (stop) => (stop.time ? stop.time > time : rankOf(stop) > MEALS.indexOf(meal));
   const firstLater = dayStops.findIndex(isLater);
   const latest = firstLater === -1 ? dayStops.length : firstLater;
@@ -116,7 +68,7 @@ export function mealSlot(trip, day, meal) {
   const grouped = stopsByDay(trip.days, trip.stops);
   const dayStops = grouped.get(day.id);
   const time = LOCAL_TIMES[trip.countryCode]?.[meal] ?? USUAL_TIMES[meal];
-  const position = positionOfMeal(day, dayStops, meal, time);
+  const position = positionOfMeal(dayStops, meal, time);
 
   const earlier = trip.days.flatMap(({ id, date }) => (date < day.date ? grouped.get(id) : [])).filter(hasLocation);
   const slept = earlier.findLast(({ type }) => type === 'lodging');

@@ -1,5 +1,5 @@
+import { MEALS } from './days.js';
 import { hasLocation } from './geo.js';
-import { namedMeal } from './meals.js';
 
 export const MAX_STOPS_TO_SHORTEN = 40;
 export const MIN_SAVING_S = 60;
@@ -7,11 +7,11 @@ export const MIN_SAVING_S = 60;
 // Up to this many free stops, every order is tried.
 const TRY_ALL_UP_TO = 7;
 
-/** A day's located stops. Where it starts, where one sleeps, named meals and what is timed or done stay put. */
+/** A day's located stops. Where it starts, where one sleeps, the three meals and what is timed or done stay put. */
 export const shorteningPlan = (dayStops) =>
   dayStops.filter(hasLocation).map((stop, i) => ({
     stop,
-    fixed: i === 0 || Boolean(stop.time || stop.visited || namedMeal(stop)) || stop.type === 'lodging',
+    fixed: i === 0 || Boolean(stop.time || stop.visited || MEALS.includes(stop.meal)) || stop.type === 'lodging',
   }));
 
 export function canShorten(dayStops) {

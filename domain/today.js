@@ -1,13 +1,16 @@
 import { MINUTE_MS } from './dates.js';
-import { dateOfWall, wallToMs } from './wallClock.js';
+import { wallToMs } from './wallClock.js';
 
 // A table booked for 13:00 is the next stop from 12:00, and still is at 13:20.
 const DUE_MS = 60 * MINUTE_MS;
 const LATE_MS = 30 * MINUTE_MS;
 
-/** A stop of today that is nearly due, or else the first that is not visited and that the clock has not left behind. */
-export function nextStop(dayStops, wall) {
-  const msUntil = ({ time }) => wallToMs(`${dateOfWall(wall)}T${time}`) - wallToMs(wall);
+/**
+ * A stop of `date` that is nearly due, or else the first that is not visited and that the clock has not left behind.
+ * `wallAtStop(stop)` is what clocks show where that stop is.
+ */
+export function nextStop(dayStops, date, wallAtStop) {
+  const msUntil = (stop) => wallToMs(`${date}T${stop.time}`) - wallToMs(wallAtStop(stop));
   const hasPassed = (stop) => stop.time && msUntil(stop) < -LATE_MS;
   // An untimed stop is left behind once a later one has passed, and the lodging that a day sets out from always is.
   const setsOutAt = dayStops.length > 1 && dayStops[0].type === 'lodging' ? 0 : -1;

@@ -1,4 +1,8 @@
 import { countMeals } from './meals.js';
+import { stopState } from './trips/stopState.js';
+
+/** Listed hours are not part of a trip, so this counts what has happened to its places, events and trucks. */
+const countWarnings = (trip) => trip.stops.filter((stop) => !stop.visited && stopState(trip, stop).warning).length;
 
 /** What a trip's card shows. The phone works it out too, for trips with unsent edits. */
 export const summarizeTrip = (trip) => ({
@@ -17,6 +21,7 @@ export const summarizeTrip = (trip) => ({
   role: trip.role,
   stopCount: trip.stops.length,
   meals: countMeals(trip),
+  warningCount: countWarnings(trip),
   members: trip.members
     .filter((member) => member.state === 'active')
     .map(({ userId, displayName, role }) => ({ userId, displayName, role })),

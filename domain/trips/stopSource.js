@@ -74,6 +74,6 @@ export function updateFromSource(stop, source, days) {
     ...(day && day !== ownDay && { dayId: day.id }),
     ...(!keepsTime && time !== stop.time && { time }),
     // A stop drops its link when its pin moves, unless the edit names the link.
-    ...(stop.truckStopId && { truckStopId: stop.truckStopId }),
+    ...(moved && stop.truckStopId && { truckStopId: stop.truckStopId }),
   };
 }

@@ -1,4 +1,5 @@
 // The one answer to "what is true of this stop?". Rows, sheets, pins, chips, cards, posters and exports only draw it.
+import { stopFieldsFromEvent } from '../events.js';
 import { hoursState } from '../openingHours.js';
 import { hasGlutenListing, isFoodType } from '../places.js';
 import { namesVenue } from '../stops.js';
@@ -19,8 +20,8 @@ function sourceStatusOf(stop, date, source, changes) {
 function hoursStateOf(stop, date, { truck, hours }) {
   // Someone who has been there knows better than a listing.
   if (stop.visited) return 'unknown';
-  if (truck) return truck.hidden ? 'unknown' : isOnAt(truck, date, stop.time) ? 'open' : 'closed';
-  return hoursState(hours, date, stop.time);
+  if (!truck || truck.hidden) return hoursState(hours, date, stop.time);
+  return isOnAt(truck, date, stop.time) ? 'open' : 'closed';
 }
 
 /**
@@ -30,7 +31,7 @@ function hoursStateOf(stop, date, { truck, hours }) {
  * - `claimIsFor`: that venue's name, when the stop's title does not name it.
  * - `hours`: the place's listed hours, and `hoursState`: open, closed, unclear or unknown at the stop's time.
  * - `source`, `sourceKind` (event or truck) and `sourceStatus`: hidden, removed, cancelled, changed, otherDay or null.
- *   `renamed`, `moved` and `retimed` say what changed.
+ *   `renamed`, `moved` and `retimed` say what changed, and `where` has the new `address`, `lat` and `lng` after a move.
  * - `warning`: the one thing that most needs saying: a `sourceStatus`, hidden or removed for a place, closed, or null.
  * - `isOff`: there is nothing to go to, since it was cancelled or removed.
  * - `mealState`: what it does for its meal: a gluten level, closed, unlisted or off.
@@ -50,17 +51,20 @@ export function stopState(trip, stop, hoursByPlace) {
 
   const hours = place?.hidden ? undefined : hoursByPlace?.[stop.placeId];
   const openState = hoursStateOf(stop, date, { truck, hours });
-  const isClosed = openState === 'closed' || sourceStatus === 'otherDay';
+  const isElsewhen = Boolean(source) && !source.hidden && !isOnDate(source, date);
+  const isClosed = openState === 'closed' || isElsewhen;
   const isOff = sourceStatus === 'cancelled' || sourceStatus === 'removed';
 
   return {
     date,
+    time: stop.time,
+    where: changes.moved ? stopFieldsFromEvent(source) : null,
     claim: isListed || venue?.hidden ? venue : isFoodStop(stop) ? NO_LISTING : null,
     // A stop can be renamed to anything, and the claim must not seem to be about that.
     claimIsFor: isListed && !namesVenue(stop.title, venueName) ? venueName : null,
     hours,
     hoursState: openState,
-    source: truck ?? source,
+    source,
     sourceKind: truck ? 'truck' : source ? 'event' : null,
     sourceStatus,
     ...changes,

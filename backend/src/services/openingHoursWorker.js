@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { DAY_MS } from '../../../domain/dates.js';
 import { packHours } from '../../../domain/openingHours.js';
 import { splitAtMidnight, withSmallHours } from './lateHours.js';
+import { unclearMarker, withTimelessRulesUnknown } from './unclearHours.js';
 
 // opening_hours counts in the process's own zone, where summer time skips or repeats an hour. Listed hours are
 // wall-clock text, so in this thread local time is UTC.
@@ -24,7 +25,6 @@ const { default: OpeningHours } = await import('opening_hours');
 // These need the place's own sky or school, and the library would guess.
 const NOT_BY_THE_CLOCK = /\b(sunrise|sunset|dawn|dusk|SH)\b/;
 
-// The library reads days with no times, such as "Mo-Sa", as open around the clock.
 const NAMES_HOURS = /\d|^(closed|off)$/;
 
 // The United Kingdom's holidays are only defined nation by nation.
@@ -70,9 +70,14 @@ function readHours(text, { from, dayCount, countryCode }) {
     const country = (countryCode ?? 'ZZ').toLowerCase();
     const spansOf = (part, day) =>
       spansOfDay(parsed.memo(country + part, { context: { text: part, country } }), Date.parse(from) + day * DAY_MS);
-    const { untilMidnight, afterMidnight } = splitAtMidnight(text);
+    const { untilMidnight, afterMidnight } = splitAtMidnight(withTimelessRulesUnknown(text));
+    const markUnclear = unclearMarker(untilMidnight);
+    const weekdayOf = (day) => new Date(Date.parse(from) + day * DAY_MS).getUTCDay();
     const spansByDay = Array.from({ length: dayCount }, (_, day) =>
-      withSmallHours(spansOf(untilMidnight, day), afterMidnight ? spansOf(afterMidnight, day - 1) : []),
+      withSmallHours(
+        markUnclear(spansOf(untilMidnight, day), weekdayOf(day)),
+        afterMidnight ? spansOf(afterMidnight, day - 1) : [],
+      ),
     );
     return packHours(from, spansByDay);
   } catch {

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { HOUR_MS } from '../../../domain/dates.js';
@@ -14,6 +14,25 @@ const GUIDE_RETRY_MS = 20_000;
 const SUGGESTION_WAIT_MS = 4000;
 
 export const guideName = (tripId) => `dining:${tripId}`;
+
+/** The hours of each place in a guide, by its id. */
+const hoursInGuide = (guide) => ({
+  ...Object.fromEntries(guide.nearby.map((place) => [place.id, place.hours])),
+  ...guide.hours,
+});
+
+// Everything that shows a stop reads its hours from here, so they agree and hundreds of rows need no query each.
+const useHoursByTrip = create(() => ({}));
+
+function shareHours(tripId, guide) {
+  const hours = replaceEqualDeep(hoursOnPhone(tripId), hoursInGuide(guide));
+  if (hours !== hoursOnPhone(tripId)) useHoursByTrip.setState({ [tripId]: hours });
+}
+
+/** Hours by place id, for `stopState`. They are there for current and upcoming trips, and any that has been opened. */
+export const useTripHours = (tripId) => useHoursByTrip((byTrip) => byTrip[tripId]);
+
+export const hoursOnPhone = (tripId) => useHoursByTrip.getState()[tripId];
 
 /** A trip's dining guide, kept on the phone. It is fetched again when the server's copy of the trip outgrows it. */
 export function useDiningGuide(tripId, { mayFetch = true } = {}) {
@@ -31,19 +50,11 @@ export function useDiningGuide(tripId, { mayFetch = true } = {}) {
   useEffect(() => {
     if (trip && guide && !isKept && !guideCovers(guide, trip)) refetch();
   }, [trip, guide, isKept, refetch]);
+  useEffect(() => {
+    if (guide) shareHours(tripId, guide);
+  }, [tripId, guide]);
   return query;
 }
-
-/** The hours of each place in a guide, by its id. */
-export const hoursInGuide = (guide) => ({
-  ...Object.fromEntries(guide.nearby.map((place) => [place.id, place.hours])),
-  ...guide.hours,
-});
-
-/** `hoursInGuide` for each current and upcoming trip, so that hundreds of rows need no query each. */
-export const useHoursByTrip = create(() => ({}));
-
-export const useTripHours = (tripId) => useHoursByTrip((byTrip) => byTrip[tripId]);
 
 /** The server's candidates for a slot from `mealSlot`. */
 export function useMealCandidates({ from, to, date, time, meal }, countryCode) {

@@ -1,6 +1,6 @@
 import { memo, useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { guideName, hoursInGuide, useDiningGuide, useHoursByTrip } from '../api/meals';
+import { guideName, useDiningGuide } from '../api/meals';
 import { storage } from '../services/storage';
 import { accountKey, useSession } from '../store/session';
 import { useSync } from '../sync';
@@ -12,10 +12,6 @@ const KeepGuide = memo(function KeepGuide({ tripId, mayFetch, hasTurn, setTurn }
   useEffect(() => {
     if (hasTurn && isAnswered) setTurn((turn) => turn + 1);
   }, [hasTurn, isAnswered, setTurn]);
-  useEffect(() => {
-    useHoursByTrip.setState({ [tripId]: guide && hoursInGuide(guide) });
-    return () => useHoursByTrip.setState({ [tripId]: undefined });
-  }, [tripId, guide]);
   return null;
 });
 

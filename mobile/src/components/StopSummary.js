@@ -1,38 +1,31 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../domain/geo.js';
-import { isFoodStop } from '../../../domain/meals.js';
-import { namesVenue } from '../../../domain/stops.js';
 import { t } from '../i18n';
 import { GlutenLevel } from './GlutenLevel';
 import { Row, Stack } from './Layout';
 import { Meta } from './Meta';
 import { StopMarker } from './StopMarker';
 import { Text } from './Text';
+import { StopWarning } from './trips/StopWarning';
 
-const NO_LISTING = { gfLevel: 'unknown' };
-
-export function stopKicker({ time, activity, type }) {
-  const typeAddsNothing = activity && (type === 'activity' || type === 'other');
-  return [time, activity, !typeAddsNothing && t(`common.stopTypes.${type}`)].filter(Boolean).join(' · ');
+export function stopKicker({ time, activity, meal, type }) {
+  const doing = activity || (meal && t(`meals.names.${meal}`));
+  const typeAddsNothing = doing && (type === 'activity' || type === 'other');
+  return [time, doing, !typeAddsNothing && t(`common.stopTypes.${type}`)].filter(Boolean).join(' · ');
 }
 
-/** A stop's claim: its place's, or for food with no place, that it has none. */
-export function StopListing({ stop, place }) {
-  if (!place || (!place.hidden && place.gfLevel === 'unknown'))
-    return isFoodStop(stop) && <GlutenLevel place={NO_LISTING} />;
-  // A stop can be renamed to anything, and the claim must not seem to be about that.
-  const isRenamed = !place.hidden && !namesVenue(stop.title, place.name);
-  return (
-    <>
-      {isRenamed && <Text variant="meta">{t('trips.stop.listingFor', { name: place.name })}</Text>}
-      <GlutenLevel place={place} />
-    </>
-  );
-}
+/** The gluten claim in a state from `stopState`. */
+export const StopListing = ({ state: { claim, claimIsFor } }) => (
+  <>
+    {claimIsFor ? <Text variant="meta">{t('trips.stop.listingFor', { name: claimIsFor })}</Text> : null}
+    {claim && <GlutenLevel place={claim} />}
+  </>
+);
 
 export const NoteLine = ({ note, notePrivate, lines }) =>
   note ? (
@@ -41,14 +34,17 @@ export const NoteLine = ({ note, notePrivate, lines }) =>
     </Meta>
   ) : null;
 
-/** A stop as an itinerary shows it. `children` go below. */
-export const StopSummary = ({ stop, place, number, noteLines, children }) => (
+/** A stop as an itinerary shows it. `state` is from `stopState`, and `children` go below. */
+export const StopSummary = ({ stop, state, number, noteLines, children }) => (
   <Row style={styles.summary}>
     <StopMarker type={stop.type} number={number} />
     <Stack grow style={styles.details}>
       <Text variant="kicker">{stopKicker(stop)}</Text>
-      <Text variant="strong">{stop.title}</Text>
-      <StopListing stop={stop} place={place} />
+      <Text variant="strong" style={state.isOff && styles.off}>
+        {stop.title}
+      </Text>
+      <StopListing state={state} />
+      <StopWarning state={state} />
       <NoteLine note={stop.note} notePrivate={stop.notePrivate} lines={noteLines} />
       {!hasLocation(stop) && <Meta icon={MapPinOff}>{t('trips.stop.noLocation')}</Meta>}
       {stop.visited && (
@@ -56,9 +52,14 @@ export const StopSummary = ({ stop, place, number, noteLines, children }) => (
           {t('trips.stop.visited')}
         </Meta>
       )}
+      {stop.checkedAt ? <Meta icon={PhoneCall}>{t('meals.venue.checked')}</Meta> : null}
       {children}
     </Stack>
   </Row>
 );
 
-const styles = StyleSheet.create({ summary: { alignItems: 'flex-start', gap: 12 }, details: { gap: 3 } });
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start', gap: 12 },
+  details: { gap: 3 },
+  off: { textDecorationLine: 'line-through' },
+});

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { stopsByDay } from '../../../../domain/ordering.js';
+import { stopState } from '../../../../domain/trips/stopState.js';
 import { Card, Meta, Row, Stack, StopMarker, Text } from '../../components';
 import { LegRow } from '../../components/LegRow';
 import { NoteLine, StopSummary } from '../../components/StopSummary';
@@ -18,7 +19,7 @@ export function PublicStop({ stop, places, noteLines }) {
   const where = [place?.name !== stop.title && !place?.hidden && place?.name, stop.address].filter(Boolean).join(', ');
   if (!stop.masked)
     return (
-      <StopSummary stop={{ ...stop, note: '' }} place={place} number={number}>
+      <StopSummary stop={{ ...stop, note: '' }} state={stopState({ places }, stop)} number={number}>
         {where ? <Meta icon={MapPin}>{where}</Meta> : null}
         <NoteLine note={stop.note} lines={noteLines} />
       </StopSummary>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Info from 'lucide-react-native/icons/info';
 import { copiedStopFields } from '../../../../domain/publishing.js';
+import { stopState } from '../../../../domain/trips/stopState.js';
 import { Button, Row, Sheet, Stack, Text } from '../../components';
 import { stopKicker, StopListing } from '../../components/StopSummary';
 import { t } from '../../i18n';
@@ -26,7 +27,7 @@ export function PublicStopSheet({ stop, places, onClose }) {
     <Sheet kicker={stopKicker(stop)} title={stop.title} onClose={onClose}>
       <Row>
         <Stack grow gap="xs">
-          <StopListing stop={stop} place={place} />
+          <StopListing state={stopState({ places }, stop)} />
           {stop.address ? <Text variant="meta">{stop.address}</Text> : null}
         </Stack>
         {isListed && <SavePlaceButton place={place} kind="soft" />}

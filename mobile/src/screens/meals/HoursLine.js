@@ -9,21 +9,21 @@ const spanText = ([opens, closes, unsure]) => {
   return opens === '00:00' && closes === '24:00' ? t('meals.hours.allDay') : `${opens}–${closes}`;
 };
 
-function hoursText(hours, date, time, brief) {
+function hoursText(hours, date, time) {
   const state = hoursState(hours, date, time);
-  if (state === 'unknown') return t('meals.hours.unknown');
+  if (state === 'unknown' || state === 'unclear') return t(`meals.hours.${state}`);
   const spans = spansAsPosted(hours, date, time).map(spanText).join(', ');
   if (state === 'open') return t('meals.hours.open', { spans });
   if (!spans) return t('meals.hours.closedAllDay');
-  return t(brief ? 'meals.hours.closedAt' : 'meals.hours.closedWithSpans', { time, spans });
+  return t(time ? 'meals.hours.closedWithSpans' : 'meals.hours.closedAllDay', { time, spans });
 }
 
-/** What the listed hours say of a date and time. `brief` leaves out when a closed place does open. */
-export function HoursLine({ hours, date, time, brief }) {
+/** What the listed hours say of a date and time. */
+export function HoursLine({ hours, date, time }) {
   const closed = hoursState(hours, date, time) === 'closed';
   return (
     <Meta icon={closed ? ClockAlert : Clock} tone={closed ? 'warning' : 'muted'}>
-      {hoursText(hours, date, time, brief)}
+      {hoursText(hours, date, time)}
     </Meta>
   );
 }

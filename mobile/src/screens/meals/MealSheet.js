@@ -1,18 +1,20 @@
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import { mealSlot } from '../../../../domain/meals.js';
+import { isListedMeal, mealSlot } from '../../../../domain/meals.js';
 import { can } from '../../../../domain/permissions.js';
+import { stopState } from '../../../../domain/trips/stopState.js';
 import { ListRow, SafetyNotice, Sheet, StopMarker, SwitchRow, toastError } from '../../components';
 import { StopListing } from '../../components/StopSummary';
+import { StopWarning } from '../../components/trips/StopWarning';
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { tripActions } from '../../sync';
-import { StopHoursMark } from '../trips/slots/StopHoursMark';
 import { MealSuggestions } from './MealSuggestions';
 import { PlanB } from './NearStop';
 
 /** One meal of one day. `check` is its entry from `checkMeals`. */
-export function MealSheet({ trip, day, stops, check: { meal, state, stop }, onClose }) {
+export function MealSheet({ trip, day, stops, check: { meal, state, stop }, hours, onClose }) {
   const slot = mealSlot(trip, day, meal);
+  const shown = stop && stopState(trip, stop, hours);
   const time = state === 'gap' ? slot.time : stop?.time;
 
   function setSelfCatered(isOn) {
@@ -28,11 +30,11 @@ export function MealSheet({ trip, day, stops, check: { meal, state, stop }, onCl
     >
       {stop && (
         <ListRow start={<StopMarker type={stop.type} />} title={stop.title}>
-          <StopListing stop={stop} place={trip.places[stop.placeId]} />
-          <StopHoursMark stop={stop} date={day.date} />
+          <StopListing state={shown} />
+          <StopWarning state={shown} />
         </ListRow>
       )}
-      {state !== 'listed' && (
+      {!isListedMeal(state) && (
         <SwitchRow
           icon={CookingPot}
           title={t('meals.selfCatered')}

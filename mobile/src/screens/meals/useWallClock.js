@@ -16,8 +16,10 @@ function watchClock(onTick) {
 
 const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 
+export const useMinute = () => useSyncExternalStore(watchClock, thisMinute);
+
 /** What clocks in the zone show now, as YYYY-MM-DDTHH:mm. Zone arithmetic is slow, so it is done once a minute. */
 export function useWallClock(timeZone) {
-  const minute = useSyncExternalStore(watchClock, thisMinute);
+  const minute = useMinute();
   return useMemo(() => wallAt(minute, timeZone), [minute, timeZone]);
 }

@@ -4,16 +4,21 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trash from 'lucide-react-native/icons/trash';
+import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { hasLocation } from '../../../../domain/geo.js';
 import { stopsOfDay } from '../../../../domain/ordering.js';
 import { can } from '../../../../domain/permissions.js';
+import { isFoodStop, stopState } from '../../../../domain/trips/stopState.js';
+import { useTripHours } from '../../api/meals';
 import { ListRow, Meta, Sheet, toastError } from '../../components';
 import { dayTitle } from '../../components/DayPills';
 import { useSetSheetHidden } from '../../components/Sheet';
@@ -21,10 +26,21 @@ import { NoteLine, stopKicker, StopListing } from '../../components/StopSummary'
 import { t } from '../../i18n';
 import { openInMapsApp } from '../../services/mapsApp';
 import { tripActions, useSync } from '../../sync';
+import { HoursLine } from '../meals/HoursLine';
 import { StopPhotos } from '../media/StopPhotos';
 import { ActionGrid } from './ActionGrid';
 import { deleteWithUndo } from './deleteWithUndo';
 import { StopDining } from './slots/StopDining';
+import { StopChangeNotice } from './StopChangeNotice';
+
+/** A truck's or event's own times stand in for hours, and a visit makes them moot. */
+const showsHours = (stop, place, state) =>
+  !stop.visited &&
+  !state.source &&
+  !place?.hidden &&
+  (isFoodStop(stop) || stop.type === 'grocery' || Boolean(place?.openingHours));
+
+const siteOf = (link) => link.replace(/^https?:\/\/(www\.)?([^/?#]*).*/i, '$2');
 
 export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   const navigation = useNavigation();
@@ -32,6 +48,8 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   const [choosingDay, setChoosingDay] = useState(false);
   const editable = can(trip.role, 'edit');
   const place = trip.places[stop.placeId];
+  const state = stopState(trip, stop, useTripHours(trip.id));
+  const where = state.where ?? stop;
   const isLast = stop.orderIndex === stopsOfDay(trip.stops, stop.dayId).length - 1;
 
   const edit = (changes) => tripActions.editStop(trip.id, stop.id, changes).catch(toastError);
@@ -69,9 +87,10 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
       ),
     place && action('trips.stop.placeDetails', Info, open('Place', { placeId: place.id, tripId: trip.id })),
     stop.eventId && action('trips.stop.eventDetails', Ticket, open('Event', { eventId: stop.eventId })),
+    stop.truckStopId && action('meals.truckDetails', Truck, open('TruckStop', { truckStopId: stop.truckStopId })),
     hasLocation(stop) && action('trips.stop.showOnMap', MapIcon, onShowOnMap),
-    hasLocation(stop) &&
-      action('trips.stop.openInMaps', Navigation, () => openInMapsApp(stop, stop.title).catch(toastError)),
+    (hasLocation(where) || where.address) &&
+      action('trips.stop.openInMaps', Navigation, () => openInMapsApp(where, stop.title).catch(toastError)),
     editable && stop.orderIndex > 0 && action('trips.stop.moveUp', ArrowUp, moveBy(-1), 'brown'),
     editable && !isLast && action('trips.stop.moveDown', ArrowDown, moveBy(1), 'brown'),
     editable &&
@@ -88,11 +107,20 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
 
   return (
     <Sheet kicker={stopKicker(stop)} title={stop.title} onClose={onClose}>
-      <StopListing stop={stop} place={place} />
-      {stop.address ? <Meta icon={MapPin}>{stop.address}</Meta> : null}
+      <StopListing state={state} />
+      <StopChangeNotice trip={trip} stop={stop} state={state} onDone={onClose} />
+      {showsHours(stop, place, state) && <HoursLine hours={state.hours} date={state.date} time={stop.time} />}
+      {where.address ? <Meta icon={MapPin}>{where.address}</Meta> : null}
       <NoteLine note={stop.note} notePrivate={stop.notePrivate} />
+      {stop.link ? (
+        <ListRow
+          icon={Link}
+          title={t('meals.openLink', { site: siteOf(stop.link) })}
+          onPress={() => Linking.openURL(stop.link).catch(toastError)}
+        />
+      ) : null}
       <ActionGrid actions={actions.filter(Boolean)} />
-      <StopDining trip={trip} stop={stop} onDone={onClose} />
+      <StopDining trip={trip} stop={stop} date={state.date} onDone={onClose} />
       <StopPhotos trip={trip} stop={stop} onDone={onClose} />
     </Sheet>
   );

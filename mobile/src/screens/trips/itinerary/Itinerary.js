@@ -1,6 +1,6 @@
-import { memo, useEffect, useEffectEvent, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useTripHours } from '../../../api/meals';
+import { useDiningGuide, useTripHours } from '../../../api/meals';
 import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
@@ -28,6 +28,12 @@ const Footer = memo(function Footer(trip) {
   );
 });
 
+/** Only current and upcoming trips have their hours loaded in the background, so an open trip asks for its own. */
+const LoadHours = memo(function LoadHours({ tripId }) {
+  useDiningGuide(tripId);
+  return null;
+});
+
 export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, onOpenStop }) {
   const trip = useShownTrip();
   const drag = useStopDrag();
@@ -36,11 +42,10 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
   const rows = useMemo(() => itineraryRows(trip, { dayId, selectedId, hours }), [trip, dayId, selectedId, hours]);
   const paddingBottom = useBottomClearance();
 
-  const reveal = useEffectEvent((stopId) => {
-    const index = rows.findIndex((row) => row.key === stopId);
+  useEffect(() => {
+    const index = drag.indexOfRow(revealId);
     if (index >= 0) drag.scrollToIndex({ index, viewPosition: 0.4 });
-  });
-  useEffect(() => reveal(revealId), [revealId]);
+  }, [drag, revealId]);
 
   // A far row has no known height yet, so the list goes near it and then tries again.
   function approach({ index, averageItemLength }) {
@@ -67,6 +72,8 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
           maxToRenderPerBatch={2}
           updateCellsBatchingPeriod={16}
           windowSize={5}
+          // Android would detach the dragged row once it scrolls out of view, which cancels the drag.
+          removeClippedSubviews={false}
           scrollEventThrottle={16}
           maintainVisibleContentPosition={KEEP_PLACE}
           onScroll={drag.onScroll}
@@ -77,13 +84,14 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
           ListHeaderComponent={
             <>
               <HiddenNotice trip={trip} />
-              <TodayCard trip={trip} onShowStop={onOpenStop} />
+              <TodayCard trip={trip} hours={hours} onShowStop={onOpenStop} />
               <Notice tone="action" title={t('trips.note.ofTrip')} message={trip.note} />
             </>
           }
           ListFooterComponent={<Footer id={trip.id} startDate={trip.startDate} endDate={trip.endDate} />}
         />
       </Dragging>
+      <LoadHours tripId={trip.id} />
       <DragOverlay drag={drag} stops={trip.stops} />
     </View>
   );

@@ -4,7 +4,6 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { createContext, memo, useContext, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { shallow } from 'zustand/shallow';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
 import { LegRow } from '../../../components/LegRow';
 import { StopSummary } from '../../../components/StopSummary';
@@ -12,9 +11,7 @@ import { t } from '../../../i18n';
 import { readTrip, tripActions } from '../../../sync';
 import { space, TARGET, themedStyles } from '../../../theme';
 import { useShownLegs } from '../shownTrip';
-import { StopEventMark } from '../slots/StopEventMark';
-import { StopHoursMark } from '../slots/StopHoursMark';
-import { moveInto } from './rows';
+import { looksSame, moveInto } from './rows';
 
 async function dropStop(drag, tripId, stopId, y) {
   const gap = await drag.drop(y);
@@ -57,24 +54,21 @@ const StopNumber = () => useContext(Position) + 1;
 const UNSHOWN = { orderIndex: null, updatedAt: null, updatedBy: null };
 
 const Body = memo(
-  function Body({ stop, date, place, event, outOfOrder, editable, onOpen }) {
+  function Body({ stop, state, outOfOrder, editable, onOpen }) {
     const styles = useStyles();
     return (
       <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !editable && styles.withoutHandle]}>
-        <StopSummary stop={stop} place={place} number={<StopNumber />} noteLines={3}>
+        <StopSummary stop={stop} state={state} number={<StopNumber />} noteLines={3}>
           {outOfOrder && (
             <Meta icon={Clock} tone="warning">
               {t('trips.stop.outOfOrder')}
             </Meta>
           )}
-          <StopHoursMark stop={stop} date={date} />
-          <StopEventMark stop={stop} date={date} event={event} />
         </StopSummary>
       </Touchable>
     );
   },
-  ({ stop: a, ...restOfA }, { stop: b, ...restOfB }) =>
-    shallow({ ...a, ...UNSHOWN }, { ...b, ...UNSHOWN }) && shallow(restOfA, restOfB),
+  (a, b) => looksSame({ ...a, stop: { ...a.stop, ...UNSHOWN } }, { ...b, stop: { ...b.stop, ...UNSHOWN } }),
 );
 
 /** Comes a frame after the edit that it marks, so as not to hold that up. */
@@ -89,14 +83,14 @@ function PendingMark() {
 }
 
 export function StopRow({ row, drag, onOpen }) {
-  const { stop, day, place, event, outOfOrder, pending, updated, highlighted, editable } = row;
+  const { stop, state, outOfOrder, pending, updated, highlighted, editable } = row;
   const styles = useStyles();
   return (
     <>
       <LegInto stopId={stop.id} />
       <Card testID="stop" style={[styles.card, updated && styles.updated, highlighted && styles.highlighted]}>
         <Position value={stop.orderIndex}>
-          <Body {...{ stop, date: day.date, place, event, outOfOrder, editable, onOpen }} />
+          <Body {...{ stop, state, outOfOrder, editable, onOpen }} />
         </Position>
         {editable && <DragHandle drag={drag} tripId={stop.tripId} stopId={stop.id} />}
         {pending && <PendingMark />}

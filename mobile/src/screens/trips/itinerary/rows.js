@@ -3,6 +3,7 @@ import { checkMeals } from '../../../../../domain/meals.js';
 import { outOfOrderIds, stopsByDay } from '../../../../../domain/ordering.js';
 import { can } from '../../../../../domain/permissions.js';
 import { canShorten } from '../../../../../domain/shortening.js';
+import { stopState } from '../../../../../domain/trips/stopState.js';
 
 /**
  * The itinerary as one flat list, so that it can be virtualised: each day is a head, its stops and a foot.
@@ -15,7 +16,7 @@ export function itineraryRows(trip, { dayId, selectedId, hours }) {
     if (dayId && day.id !== dayId) return [];
     const stops = grouped.get(day.id);
     const outOfOrder = outOfOrderIds(stops);
-    const mealStates = checkMeals(day, stops, trip.places, hours).map(({ state }) => state);
+    const mealStates = checkMeals(trip, day, stops, hours).map(({ state }) => state);
     const ofDay = { tripId: trip.id, day, number: dayIndex + 1, editable };
     return [
       { key: `head ${day.id}`, kind: 'head', ...ofDay, stopCount: stops.length, mealStates, position: 0 },
@@ -26,8 +27,7 @@ export function itineraryRows(trip, { dayId, selectedId, hours }) {
         stop,
         position,
         editable,
-        place: trip.places[stop.placeId],
-        event: trip.events?.[stop.eventId],
+        state: stopState(trip, stop, hours),
         outOfOrder: outOfOrder.has(stop.id),
         pending: trip.pendingIds.has(stop.id),
         updated: trip.updatedIds.has(stop.id),

@@ -75,6 +75,7 @@ function createDrag({ fingerY, lineY }) {
     attachList: (list) => void (parts.list = list),
     attachRow: (key, view) => void (view ? mounted.set(key, view) : mounted.delete(key)),
     scrollToIndex: (options) => options.index < parts.list?.props.data.length && parts.list.scrollToIndex(options),
+    indexOfRow: (key) => parts.list?.props.data.findIndex((row) => row.key === key) ?? -1,
     scrollToOffset: (options) => parts.list?.scrollToOffset(options),
     onScroll: (event) => void (scrollY = event.nativeEvent.contentOffset.y),
     onContentSizeChange: (_width, height) => void (contentHeight = height),

@@ -1,8 +1,10 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { memo, useState } from 'react';
 import { MEALS } from '../../../../../domain/days.js';
 import { checkMeals } from '../../../../../domain/meals.js';
@@ -16,9 +18,12 @@ import { MealSheet } from '../../meals/MealSheet';
 import { useShownTrip } from '../shownTrip';
 
 const LOOKS = {
-  listed: { icon: Leaf, tone: 'action' },
+  dedicated: { icon: WheatOff, tone: 'onAction' },
+  gf_menu: { icon: Leaf, tone: 'action' },
+  options: { icon: Leaf, tone: 'action' },
+  off: { icon: CalendarX, tone: 'danger' },
   unlisted: { icon: TriangleAlert, tone: 'warning' },
-  closed: { icon: ClockAlert, tone: 'warning' },
+  closed: { icon: ClockAlert, tone: 'danger' },
   selfCatered: { icon: CookingPot, tone: 'brown' },
   gap: { icon: Plus, tone: 'muted' },
 };
@@ -45,8 +50,9 @@ const MealChip = memo(function MealChip({ meal, state, date, editable, onOpen })
 function OpenMeal({ day, meal, onClose }) {
   const trip = useShownTrip();
   const stops = stopsOfDay(trip.stops, day.id);
-  const check = checkMeals(day, stops, trip.places, useTripHours(trip.id)).find((each) => each.meal === meal);
-  return <MealSheet trip={trip} day={day} stops={stops} check={check} onClose={onClose} />;
+  const hours = useTripHours(trip.id);
+  const check = checkMeals(trip, day, stops, hours).find((each) => each.meal === meal);
+  return <MealSheet trip={trip} day={day} stops={stops} check={check} hours={hours} onClose={onClose} />;
 }
 
 /** `states` are those of `checkMeals`, in the order of MEALS. */
@@ -76,9 +82,12 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  listed: { backgroundColor: colors.actionTint },
+  dedicated: { backgroundColor: colors.action },
+  gf_menu: { backgroundColor: colors.actionTint },
+  options: { backgroundColor: colors.actionTint },
+  off: { backgroundColor: colors.dangerTint },
   unlisted: { backgroundColor: colors.warningTint },
-  closed: { backgroundColor: colors.warningTint },
+  closed: { backgroundColor: colors.dangerTint },
   selfCatered: { backgroundColor: colors.brownTint },
   gap: { borderStyle: 'dashed', borderColor: colors.fieldLine },
   state: { fontSize: 11, lineHeight: 14 },

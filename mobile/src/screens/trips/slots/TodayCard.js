@@ -2,32 +2,42 @@ import { useNavigation } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
 import { stopsOfDay } from '../../../../../domain/ordering.js';
 import { nextStop } from '../../../../../domain/today.js';
-import { dateOfWall, timeOfWall } from '../../../../../domain/wallClock.js';
+import { stopState } from '../../../../../domain/trips/stopState.js';
+import { dateOfWall, timeOfWall, wallAt } from '../../../../../domain/wallClock.js';
 import { Button, Card, ListRow, StopMarker, Text } from '../../../components';
+import { StopListing } from '../../../components/StopSummary';
+import { StopWarning } from '../../../components/trips/StopWarning';
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
-import { useWallClock } from '../../meals/useWallClock';
+import { useMinute, useWallClock } from '../../meals/useWallClock';
 
 /** Shows only while the trip is under way. */
-export function TodayCard({ trip, onShowStop }) {
+export function TodayCard({ trip, hours, onShowStop }) {
   const navigation = useNavigation();
+  const minute = useMinute();
   const wall = useWallClock(trip.timeZone);
   const day = trip.days.find(({ date }) => date === dateOfWall(wall));
   if (!day) return null;
 
   const stops = stopsOfDay(trip.stops, day.id);
-  const stop = nextStop(stops, wall);
+  const stop = nextStop(stops, day.date, ({ timeZone }) =>
+    timeZone && timeZone !== trip.timeZone ? wallAt(minute, timeZone) : wall,
+  );
+  const state = stop && stopState(trip, stop, hours);
   const clock = { time: timeOfWall(wall), city: trip.destinationCity };
   return (
-    <Card style={{ marginBottom: space.sm }}>
+    <Card testID="today" style={{ marginBottom: space.sm }}>
       <Text variant="kicker">{t(trip.timeZone ? 'meals.today.kicker' : 'meals.today.kickerWithoutZone', clock)}</Text>
       {stop ? (
         <ListRow
           start={<StopMarker type={stop.type} />}
           title={t('meals.today.next', { title: stop.title })}
-          detail={[stop.time, stop.activity, stop.address].filter(Boolean).join(' · ')}
+          detail={[stop.time, stop.activity, (state.where ?? stop).address].filter(Boolean).join(' · ')}
           onPress={() => onShowStop(stop.id)}
-        />
+        >
+          <StopListing state={state} />
+          <StopWarning state={state} />
+        </ListRow>
       ) : (
         <Text variant="strong">{t(stops.length > 0 ? 'meals.today.nothingLeft' : 'meals.today.nothing')}</Text>
       )}
