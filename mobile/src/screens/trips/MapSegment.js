@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { can } from '../../../../domain/permissions.js';
+import { stopState } from '../../../../domain/trips/stopState.js';
+import { useTripHours } from '../../api/meals';
 import { Button, Card } from '../../components';
 import { StopSummary } from '../../components/StopSummary';
 import { TripMap } from '../../components/TripMap';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 import { useShownLegs, useShownTrip } from './shownTrip';
-import { StopHoursMark } from './slots/StopHoursMark';
 
 const BUTTON_ROOM = 48;
 
@@ -20,6 +21,8 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const [cardHeight, setCardHeight] = useState(0);
+  const hours = useTripHours(trip.id);
+  const stateOf = useCallback((stop) => stopState(trip, stop, hours), [trip, hours]);
   const selected = trip.stops.find((stop) => stop.id === selectedId && (!dayId || stop.dayId === dayId));
   const addStop = () => navigation.navigate('AddStop', { tripId: trip.id, dayId: dayId ?? trip.days[0].id });
 
@@ -31,6 +34,7 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
         legs={legs}
         dayId={dayId}
         destination={trip}
+        stateOf={stateOf}
         selectedId={selected?.id}
         onPinPress={onSelect}
         onMapPress={() => onSelect(null)}
@@ -46,14 +50,7 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
           style={[styles.overlay, { bottom: bottom + space.md }]}
         >
           <Card onPress={() => onOpenStop(selected.id)} testID="pin-card" style={styles.card}>
-            <StopSummary
-              stop={selected}
-              place={trip.places[selected.placeId]}
-              number={selected.orderIndex + 1}
-              noteLines={1}
-            >
-              <StopHoursMark stop={selected} date={trip.days.find(({ id }) => id === selected.dayId).date} />
-            </StopSummary>
+<StopSummary stop={selected} state={stateOf(selected)} number={selected.orderIndex + 1} noteLines={1} />
           </Card>
         </View>
       )}

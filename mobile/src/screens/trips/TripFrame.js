@@ -15,7 +15,7 @@ import { Itinerary } from './itinerary/Itinerary';
 import { MapSegment } from './MapSegment';
 import { useShownTrip } from './shownTrip';
 import { SyncNotices } from './slots/SyncNotices';
-import { useToday } from './slots/useToday';
+import { useChosenDay } from './slots/useToday';
 import { StopSheet } from './StopSheet';
 import { TripMenu } from './TripMenu';
 
@@ -41,9 +41,8 @@ export const TripFrame = memo(function TripFrame({ tripId, title, days, startDat
   const navigation = useNavigation();
   const styles = useStyles();
   const wide = useWindowDimensions().width >= WIDE_FROM;
-  const today = useToday({ timeZone });
   const [segment, setSegment] = useState('itinerary');
-  const [chosenDayId, setChosenDayId] = useState(() => days.find((day) => day.date === today)?.id ?? null);
+  const [chosenDayId, setChosenDayId] = useChosenDay({ days, timeZone });
   const [selectedId, setSelectedId] = useState(null);
   const [tappedPinId, setTappedPinId] = useState(null);
   const [sheet, setSheet] = useState(null);
