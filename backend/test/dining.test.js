@@ -180,3 +180,33 @@ test('where no place is known there are no suggestions, and bad input is refused
   const nowhere = await createTrip(owner, { cityId: null, destinationCity: 'Somewhere unlisted' });
   assert.deepEqual((await owner.get(`/trips/${nowhere.id}/dining`)).nearby, []);
 });
+
+test('hours that contradict themselves are unclear, and days with no times are unknown', async (t) => {
+  const { server } = await startApi(t);
+  const [monday, wednesday, saturday, sunday] = ['2030-06-03', '2030-06-05', '2030-06-08', '2030-06-09'];
+  const split = 'Su-Fr 12:00-15:30; Mo-Sa 19:00-22:00';
+  const cases = [
+    [split, wednesday, '13:00', 'unclear'],
+    [split, wednesday, '17:00', 'closed'],
+    [split, wednesday, '20:00', 'open'],
+    [split, saturday, '13:00', 'closed'],
+    [split, sunday, '13:00', 'open'],
+    [`${split}; Jun 05 off`, wednesday, '13:00', 'closed'],
+    ['12:00-15:00; 19:00-01:00', monday, '13:00', 'unclear'],
+    ['Su off; Mo-Su 10:00-20:00', sunday, '13:00', 'unclear'],
+    ['Mo-Sa 10:00-20:00; Sa,Su off', saturday, '13:00', 'unclear'],
+    ['Mo-Su 12:00-22:00; Su 12:00-15:00', sunday, '19:00', 'closed'],
+    ['Mo-Su 12:00-22:00; Su,PH off', sunday, '13:00', 'closed'],
+    ['Mo-Su 12:00-15:00, Fr,Sa 19:00-22:00', saturday, '13:00', 'open'],
+    ['Mo-Fr 09:00-18:00; Mo-Fr 12:00-13:00 off', monday, '10:00', 'open'],
+    ['Mo-Sa; Su 10:00-14:00', monday, '03:00', 'unknown'],
+    ['Mo-Sa; Su 10:00-14:00', monday, null, 'unknown'],
+    ['Mo-Sa; Su 10:00-14:00', sunday, '11:00', 'open'],
+    ['Mo-Sa open; Su 18:00-02:00', wednesday, '11:00', 'unknown'],
+  ];
+  const places = cases.map(([openingHours]) => ({ openingHours }));
+  const read = await withHours(server, places, { from: monday, dayCount: 7, countryCode: 'IT' });
+  cases.forEach(([text, date, time, state], i) =>
+    assert.equal(hoursState(read[i].hours, date, time), state, `${text} on ${date} at ${time}`),
+  );
+});

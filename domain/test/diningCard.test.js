@@ -25,3 +25,14 @@ test('the language follows the destination’s country and region', () => {
   ];
   assert.deepEqual(destinations.map(cardLanguageOf), ['it', 'pt', 'fr', 'de', 'nl', undefined, undefined]);
 });
+
+test('the card is French in Québec and English in the rest of Canada', () => {
+  const towns = {
+    fr: { Montréal: [45.509, -73.588], Québec: [46.812, -71.215], Gatineau: [45.477, -75.702], Gaspé: [48.83, -64.48] },
+    en: { Ottawa: [45.411, -75.698], Toronto: [43.7, -79.4], Moncton: [46.09, -64.8], Vancouver: [49.25, -123.12] },
+  };
+  for (const [language, points] of Object.entries(towns)) {
+    for (const [name, [lat, lng]] of Object.entries(points))
+      assert.equal(cardLanguageOf({ countryCode: 'CA', lat, lng }), language, name);
+  }
+});

@@ -67,7 +67,7 @@ test('the start, lodging, and timed, visited or unlocated stops do not move', ()
 
 test('a stop named for its meal does not move', () => {
   const food = { lat: 0, lng: 0, type: 'restaurant', title: 'Forno' };
-  const day = [food, { ...food, activity: 'Dinner' }, { ...food, activity: 'Gelato' }];
+  const day = [food, { ...food, meal: 'dinner' }, { ...food, meal: 'snack' }];
   assert.deepEqual(
     shorteningPlan(day).map(({ fixed }) => fixed),
     [true, true, false],

@@ -13,8 +13,7 @@ import { NoPlaceKnown, PlaceOption } from './PlaceOption';
 const NO_DETOUR_M = 50;
 
 async function addMeal(trip, day, { meal, time, position }, place) {
-  const activity = t(`meals.names.${meal}`);
-  const fields = { ...stopFieldsFromPlace(place), dayId: day.id, time, activity, orderIndex: position };
+  const fields = { ...stopFieldsFromPlace(place), dayId: day.id, time, meal, orderIndex: position };
   const stopId = await tripActions.addStop(trip.id, fields, { place });
   toast(t('meals.added', { name: place.name, time }), {
     title: t('common.undo'),

@@ -50,7 +50,7 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
           style={[styles.overlay, { bottom: bottom + space.md }]}
         >
           <Card onPress={() => onOpenStop(selected.id)} testID="pin-card" style={styles.card}>
-<StopSummary stop={selected} state={stateOf(selected)} number={selected.orderIndex + 1} noteLines={1} />
+            <StopSummary stop={selected} state={stateOf(selected)} number={selected.orderIndex + 1} noteLines={1} />
           </Card>
         </View>
       )}

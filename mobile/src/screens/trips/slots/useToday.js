@@ -1,4 +1,9 @@
 import { useState } from 'react';
+import { dateOfWall } from '../../../../../domain/wallClock.js';
+import { useWallClock } from '../../meals/useWallClock';
+
+/** Today's date by the destination's clock, or by the phone's when the trip has no zone. */
+export const useToday = (trip) => dateOfWall(useWallClock(trip?.timeZone));
 
 /** The day that a trip's screen shows, or null for all, and its setter. It starts on today, and moves on at midnight. */
 export function useChosenDay({ days, timeZone }) {
