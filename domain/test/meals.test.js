@@ -112,6 +112,7 @@ test('filling a slot closes its gap and puts no time out of order', () => {
   const stop = fc.record({ type: fc.constantFrom('activity', 'lodging', 'restaurant'), timed: fc.boolean() });
   const property = fc.property(fc.array(stop, { maxLength: 7 }), fc.constantFrom(...MEALS), (plan, meal) => {
     const stops = stopsOf(...plan.map(({ type, timed }, i) => ({ type, time: timed ? `${10 + 2 * i}:15` : null })));
+    fc.pre(statesOf(stops)[MEALS.indexOf(meal)] === 'gap');
     const { position, time } = mealSlot({ days: [DAY], stops }, DAY, meal);
     const filled = stops.toSpliced(position, 0, {
       id: 'new',

@@ -2,7 +2,6 @@ import { setImmediate as otherRequests } from 'node:timers/promises';
 import { tripLength } from '../../../domain/dates.js';
 import { guideNeeds } from '../../../domain/diningGuide.js';
 import { DEDICATED_DETOUR_M, DINING_REACH_M, suggestMeals } from '../../../domain/mealSuggestions.js';
-import { distinctVenues } from '../../../domain/venues.js';
 import { findDedicatedEateries, findEateries, findGroceriesAndBakeries } from '../models/dining.js';
 import { withHours } from '../services/openingHours.js';
 import { presentPlace } from '../services/placeView.js';
@@ -30,12 +29,14 @@ const midpointOf = (a, b) => ({ lat: (a.lat + b.lat) / 2, lng: (a.lng + b.lng) /
 
 export async function suggest(context) {
   const { from, to = from, date, countryCode } = context.query;
-  const found = [];
-  for (const near of from.lat === to.lat && from.lng === to.lng ? [from] : [from, to, midpointOf(from, to)])
-    found.push(...(await eateriesAround(context, near, CANDIDATES_PER_POINT)));
+  const found = new Map();
+  for (const near of from.lat === to.lat && from.lng === to.lng ? [from] : [from, to, midpointOf(from, to)]) {
+    for (const place of await eateriesAround(context, near, CANDIDATES_PER_POINT))
+      found.set(place.id, listingOf(place));
+  }
 
   const range = { from: date, dayCount: 1 + MORNING_AFTER, countryCode };
-  const places = await withHours(context.server, distinctVenues(found).map(listingOf), range);
+  const places = await withHours(context.server, [...found.values()], range);
   return { items: suggestMeals(places, { ...context.query, to }), next: null };
 }
 
@@ -50,7 +51,7 @@ export async function guide(context) {
   async function collect(spots, find) {
     for (const spot of spots) {
       const [lat, lng] = spot.split(',').map(Number);
-      for (const place of distinctVenues(await find({ lat, lng }))) nearby.set(place.id, listingOf(place));
+      for (const place of await find({ lat, lng })) nearby.set(place.id, listingOf(place));
       // SQLite answers without ever yielding, so a long trip would hold up everyone else.
       await otherRequests();
     }

@@ -1,13 +1,14 @@
 import { isFoodType, LISTED_LEVELS, STOP_TYPES } from '../../../domain/places.js';
 import { prepared } from '../db/prepared.js';
-import { nearestFirst, searchPlaces } from './placeSearch.js';
+import { nearestFirst, searchConfirmedFirst, searchPlaces } from './placeSearch.js';
 
 const FOOD_TYPES = STOP_TYPES.filter(isFoodType);
 
-export const findEateries = (db, search) => searchPlaces(db, { ...search, types: FOOD_TYPES, gfLevels: LISTED_LEVELS });
+export const findEateries = (db, search) =>
+  searchConfirmedFirst(db, { ...search, types: FOOD_TYPES, gfLevels: LISTED_LEVELS });
 
 export const findDedicatedEateries = (db, search) =>
-  searchPlaces(db, { ...search, types: FOOD_TYPES, gfLevels: ['dedicated'] });
+  searchPlaces(db, { ...search, types: FOOD_TYPES, gfLevels: ['dedicated'], confirmedOnly: true });
 
 export async function findGroceriesAndBakeries(db, search) {
   const listed = { ...search, gfLevels: LISTED_LEVELS };
