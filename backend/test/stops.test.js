@@ -140,7 +140,7 @@ test('edits queued for a removed day can make its note private, but not grow it 
   const { owner, trip } = await emptyTrip(t);
   const removed = `/days/${trip.days[2].id}`;
   await owner.patch(removed, { note: 'Door code 4411', notePrivate: false });
-  await owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-02' });
+  await owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-02', confirm: true });
 
   const lastDay = await owner.patch(removed, { notePrivate: true });
   assert.deepEqual([lastDay.id, lastDay.note, lastDay.notePrivate], [trip.days[1].id, 'Door code 4411', true]);
@@ -155,7 +155,7 @@ test('a note rewritten for a removed day shows once, and replaces nobody else’
   const removed = `/days/${trip.days[2].id}`;
   await owner.patch(`/days/${trip.days[1].id}`, { note: 'Pack' });
   await owner.patch(removed, { note: 'Bakery' });
-  await owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-02' });
+  await owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-02', confirm: true });
 
   assert.equal((await companion.patch(removed, { note: 'Bakery at 9' })).note, 'Pack\n\nBakery at 9');
   assert.equal((await companion.patch(removed, { note: 'Bakery at 10' })).note, 'Pack\n\nBakery at 10');

@@ -26,6 +26,11 @@ const ROWS = {
   'patch /stops/:id': [EDIT, { body: () => ({ note: 'Booked' }) }],
   'delete /stops/:id': [EDIT],
   'post /stops/:id/restore': [EDIT],
+  'post /stops/:id/swap': [ADD, { body: () => ({ type: 'restaurant', title: 'Forno' }) }],
+  // Editors pass the check, and are told that this stop came from no swap.
+  'post /stops/:id/unswap': [[404, 404, 403]],
+  'post /trips/:id/dates/undo': [[409, 403, 403]],
+  'delete /trips/:id/collisions/:collisionId': [READ],
   'get /trips/:id/members': [READ],
   'post /trips/:id/invites': [[201, 403, 403], { body: () => ({ role: 'viewer' }) }],
   'patch /members/:id': [MANAGE, { body: () => ({ role: 'viewer' }) }],

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { tripLength } from '../dates.js';
-import { MEALS } from '../days.js';
 import { LIMITS } from '../limits.js';
 import { message } from '../messages.js';
-import { calendarDate, cityId, editStamp, flag, id, note, requiredText } from './common.js';
+import { calendarDate, cityId, flag, id, note, requiredText } from './common.js';
+import { editBasis, selfCatered } from './edits.js';
 
 const dates = { startDate: calendarDate('firstDay'), endDate: calendarDate('lastDay') };
 
@@ -35,8 +35,8 @@ export const newTrip = z
   })
   .superRefine(checkRange);
 
-export const tripChanges = z.object({ ...tripFields, confirm: flag, ...editStamp }).partial();
+const moveTo = z.enum(['first', 'last'], { error: 'moveTo must be first or last.' });
 
-export const dayChanges = z
-  .object({ note, notePrivate: flag, selfCatered: z.array(z.enum(MEALS)).max(MEALS.length), ...editStamp })
-  .partial();
+export const tripChanges = z.object({ ...tripFields, confirm: flag, moveTo, ...editBasis }).partial();
+
+export const dayChanges = z.object({ note, notePrivate: flag, selfCatered, ...editBasis }).partial();

@@ -1,6 +1,7 @@
 import { ApiError, notFound } from '../http/errors.js';
 import { requireTripAction } from '../middleware/tripAccess.js';
 import { recordChange } from '../models/changes.js';
+import { deleteCollisionsFor } from '../models/collisions.js';
 import { findMember, updateMember } from '../models/members.js';
 import { presentMemberWithLink } from '../services/memberView.js';
 import { loadSeats } from '../services/seats.js';
@@ -34,6 +35,7 @@ export async function remove(context) {
   if (member.role === 'owner') throw ownerStays('The owner cannot leave a trip. Delete the trip instead.');
 
   await updateMember(db, member.id, { state: 'removed', label: '' });
+  if (member.userId) await deleteCollisionsFor(db, { tripId: trip.id, userId: member.userId });
   if (member.state === 'active') await recordChange(context, leaving ? 'member_left' : 'member_removed', member.id, {});
   return presentMemberWithLink(context, { ...member, state: 'removed', label: '' });
 }

@@ -1,91 +1,95 @@
 import { randomUUID } from 'node:crypto';
-import { toInstant } from '../../../domain/dates.js';
 import { nextVersion } from '../../../domain/lastWriteWins.js';
-import { checksOtherVenue, isMove, moveTarget, newStop, stopEdits } from '../../../domain/stops.js';
-import { ApiError, idTaken, staleWrite } from '../http/errors.js';
-import { recordChange } from '../models/changes.js';
-import { findCalendarStop, findStop, insertStops, updateStop } from '../models/stops.js';
-import { changeDetails } from '../services/changeDetails.js';
-import { requireUsablePlace } from '../services/placeAccess.js';
-import { closeGapOf, makeRoomFor } from '../services/stopPlacement.js';
+import { checksOtherVenue } from '../../../domain/stops.js';
+import { isSwappedOut, leftAfterSwap, replacementOf, takenBySwap, untouchedSince } from '../../../domain/trips/swap.js';
+import { ApiError, idTaken, notFound, staleWrite } from '../http/errors.js';
+import { findCalendarStop, findStop } from '../models/stops.js';
+import { deleteSwap, findSwap, insertSwap, listSwapsOf } from '../models/swaps.js';
+import { decideEdit, reportEditOfDeleted } from '../services/trips/collisions.js';
+import { withTimeZone } from '../services/trips/stopDetails.js';
+import { addStop, changeStop, removeStop, restoreStop } from '../services/trips/stopWriting.js';
 
-/** A stop at a place takes the place's position and address unless it gives its own. */
-async function placeDefaults(context, placeId) {
-  if (!placeId) return {};
-  const place = await requireUsablePlace(context, placeId);
-  return { lat: place.lat, lng: place.lng, address: place.address };
-}
+const present = ({ trip }, stop) => withTimeZone(stop, trip.timeZone);
+
+const stopDeleted = (stop) => new ApiError(404, 'stop_deleted', `“${stop.title}” has been deleted.`);
+
+const changeNow = (context, stop, changes) =>
+  changeStop(context, stop, changes, nextVersion(stop.updatedAt, {}, context.now));
 
 export async function create(context) {
-  const { db, trip, user, body, now, at } = context;
-  const { id = randomUUID(), dayId, orderIndex, updatedAt = at, ...fields } = body;
-
+  const { db, trip, body } = context;
+  const { id = randomUUID(), calendarEventId } = body;
   const existing =
-    (await findStop(db, { id })) ??
-    (fields.calendarEventId && (await findCalendarStop(db, trip.id, fields.calendarEventId)));
-  if (existing?.tripId === trip.id) return existing;
-  if (existing) throw idTaken();
-
-  const madeAt = toInstant(Math.min(Date.parse(updatedAt), now));
-  const stop = newStop(
-    { ...(await placeDefaults(context, fields.placeId)), ...fields, id, tripId: trip.id },
-    { userId: user.id, at: madeAt },
-  );
-  Object.assign(stop, await makeRoomFor(db, stop, { dayId, position: orderIndex }));
-  await insertStops(db, [stop]);
-  await recordChange(context, 'stop_added', id, { title: stop.title });
-  return { ...stop, deletedAt: null };
+    (await findStop(db, { id })) ?? (calendarEventId && (await findCalendarStop(db, trip.id, calendarEventId)));
+  if (existing && existing.tripId !== trip.id) throw idTaken();
+  return present(context, existing || (await addStop(context, { ...body, id })));
 }
 
 export async function update(context) {
-  const { db, user, params, body, now } = context;
-  const { updatedAt, baseUpdatedAt, ...changes } = body;
+  const { db, params, body } = context;
+  const { updatedAt, baseUpdatedAt, seen, merge, ...given } = body;
+  const basis = { updatedAt, baseUpdatedAt, seen, merge };
   const stop = await findStop(db, params);
-  if (stop.deletedAt) throw new ApiError(404, 'stop_deleted', `“${stop.title}” has been deleted.`);
-  if (Object.keys(changes).length === 0) return stop;
-  if (checksOtherVenue(stop, changes))
+  if (stop.deletedAt && !merge) throw stopDeleted(stop);
+  if (stop.deletedAt) return present(context, { ...stop, ...(await reportEditOfDeleted(context, stop, given, basis)) });
+  if (Object.keys(given).length === 0) return present(context, stop);
+  if (checksOtherVenue(stop, given))
     throw new ApiError(409, 'venue_changed', `The stop has moved to another venue, “${stop.title}”. Ask there too.`);
 
-  const version = nextVersion(stop.updatedAt, { updatedAt, baseUpdatedAt }, now);
-  if (!version) throw staleWrite(stop);
-
-  const defaults = changes.placeId === stop.placeId ? {} : await placeDefaults(context, changes.placeId);
-  const edits = stopEdits(stop, { ...defaults, ...changes }, { userId: user.id, at: version });
-  if (isMove(changes))
-    Object.assign(
-      edits,
-      await makeRoomFor(db, { ...stop, ...edits }, { ...moveTarget(stop, changes), fromDayId: stop.dayId }),
-    );
-  await updateStop(db, stop.id, edits);
-
-  const changed = { ...stop, ...edits };
-  await recordChange(context, isMove(changes) ? 'stop_moved' : 'stop_changed', stop.id, {
-    title: changed.title,
-    dayId: changed.dayId,
-    ...changeDetails(stop, changes),
-  });
-  return changed;
+  const decided = await decideEdit(context, stop, given, basis);
+  if (!decided) throw staleWrite(present(context, stop));
+  const { changes, version, outcome } = decided;
+  const changed = Object.keys(changes).length > 0 ? await changeStop(context, stop, changes, version) : stop;
+  return present(context, { ...changed, ...outcome });
 }
 
-/** Deleting beats any edit. The row stays as a tombstone, so a replayed create cannot revive it and Undo can. */
-export async function remove(context) {
-  const { db, params, at } = context;
+export const remove = async (context) =>
+  present(context, await removeStop(context, await findStop(context.db, context.params), context.body.seen));
+
+export const restore = async (context) =>
+  present(context, await restoreStop(context, await findStop(context.db, context.params)));
+
+const presentSwap = (context, { collided, ...original }, { collided: alsoCollided, ...replacement }) => ({
+  original: present(context, original),
+  replacement: present(context, replacement),
+  collided: Boolean(collided || alsoCollided),
+});
+
+/** Another venue is another stop, so that no check, visit or photo passes to it. The first swap of a meal stands. */
+export async function swap(context) {
+  const { db, params, body } = context;
+  const { id = randomUUID(), seen, ...fields } = body;
   const stop = await findStop(db, params);
-  if (stop.deletedAt) return stop;
-  await closeGapOf(db, stop);
-  await updateStop(db, stop.id, { deletedAt: at });
-  await recordChange(context, 'stop_removed', stop.id, { title: stop.title });
-  return { ...stop, deletedAt: at };
+  const existing = await findStop(db, { id });
+  if (existing && existing.tripId !== stop.tripId) throw idTaken();
+  if (existing) return presentSwap(context, stop, existing);
+
+  const earlier = (await listSwapsOf(db, stop.id)).find((other) => !other.deletedAt && isSwappedOut(stop));
+  if (earlier)
+    throw new ApiError(409, 'already_swapped', `Someone has already swapped “${stop.title}” for “${earlier.title}”.`);
+  if (stop.deletedAt) throw stopDeleted(stop);
+
+  // The old stop goes first, so that a full day still has room, and the new one then takes its position.
+  const left = leftAfterSwap(stop);
+  const original = left ? await changeNow(context, stop, left) : await removeStop(context, stop, seen);
+  const replacement = await addStop(context, { ...replacementOf(stop, fields), id });
+  await insertSwap(db, { id, stopId: stop.id, taken: takenBySwap(stop) });
+  return presentSwap(context, original, replacement);
 }
 
-export async function restore(context) {
-  const { db, params } = context;
-  const stop = await findStop(db, params);
-  if (!stop.deletedAt) return stop;
-  if (stop.calendarEventId && (await findCalendarStop(db, stop.tripId, stop.calendarEventId)))
-    throw new ApiError(409, 'already_imported', `“${stop.title}” has been imported from the calendar again.`);
-  const edits = { deletedAt: null, ...(await makeRoomFor(db, stop, { dayId: stop.dayId, position: stop.orderIndex })) };
-  await updateStop(db, stop.id, edits);
-  await recordChange(context, 'stop_restored', stop.id, { title: stop.title });
-  return { ...stop, ...edits };
+export async function unswap(context) {
+  const { db, params, body } = context;
+  const made = await findSwap(db, params.id);
+  if (!made) throw notFound('swap');
+  const added = await findStop(db, params);
+  if ((await listSwapsOf(db, added.id)).some((later) => !later.deletedAt))
+    throw new ApiError(409, 'already_swapped', `“${added.title}” has since been swapped for another place.`);
+
+  const replacement = await removeStop(context, added, body.seen);
+  const stop = await findStop(db, { id: made.stopId });
+  const changes = made.taken && !stop.deletedAt ? untouchedSince(stop, made.taken) : {};
+  let original = made.taken ? stop : await restoreStop(context, stop);
+  if (Object.keys(changes).length > 0) original = await changeNow(context, stop, changes);
+  await deleteSwap(db, made.id);
+  return presentSwap(context, original, replacement);
 }

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { compareTripsOn, HOUR_MS, toInstant } from '../../../domain/dates.js';
-import { nextVersion } from '../../../domain/lastWriteWins.js';
 import { dateRange } from '../../../domain/schemas/trips.js';
 import { parseInput, staleWrite } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
@@ -11,7 +10,8 @@ import { enqueueJob } from '../models/jobs.js';
 import { deleteTrip, findTrip, listMemberships, updateTrip } from '../models/trips.js';
 import { changeDetails } from '../services/changeDetails.js';
 import { createTrip, destinationFields } from '../services/tripCreation.js';
-import { changeTripDates } from '../services/tripDates.js';
+import { changeTripDates, undoDateChange } from '../services/tripDates.js';
+import { decideEdit } from '../services/trips/collisions.js';
 import { loadTripView, renderTrip, renderTripSummary, tripTag } from '../services/tripView.js';
 
 const listKey = z.object({ id: z.string(), startDate: z.string(), endDate: z.string() });
@@ -45,21 +45,25 @@ export function show({ server, req, trip }) {
   return clientHas(req, etag) ? new Serialized('', etag) : renderTrip(server, trip);
 }
 
-async function changeNote(context, stored, noteChanges, stamp) {
-  const { db, trip, user, now } = context;
-  const noteUpdatedAt = nextVersion(stored.noteUpdatedAt, stamp, now);
-  if (!noteUpdatedAt)
-    throw staleWrite({ ...(await loadTripView(db, trip.id, trip.role)), revision: trip.revision - 1 });
-  await updateTrip(db, trip.id, { ...noteChanges, noteUpdatedAt, noteUpdatedBy: user.id });
-  await recordChange(context, 'trip_note', trip.id, { before: changeDetails(stored, noteChanges).before });
+/** Gives what the reply should say about how the edit fared. */
+async function changeNote(context, stored, given, basis) {
+  const { db, trip, user } = context;
+  const { id, note, notePrivate, noteUpdatedAt: updatedAt, noteUpdatedBy: updatedBy } = stored;
+  const decided = await decideEdit(context, { id, note, notePrivate, updatedAt, updatedBy }, given, basis);
+  if (!decided) throw staleWrite({ ...(await loadTripView(db, trip.id, trip.role)), revision: trip.revision - 1 });
+  const { changes, version, outcome } = decided;
+  if (Object.keys(changes).length === 0) return outcome;
+  await updateTrip(db, trip.id, { ...changes, noteUpdatedAt: version, noteUpdatedBy: user.id });
+  await recordChange(context, 'trip_note', trip.id, { version, ...changeDetails(stored, changes) });
+  return outcome;
 }
 
-async function changeOutline(context, stored, { cityId, ...fields }, confirmed) {
+async function changeOutline(context, stored, { cityId, ...fields }, choices) {
   const { db, trip } = context;
   requireTripAction(trip, 'manage');
   const range = parseInput(dateRange, { ...stored, ...fields });
   if (range.startDate !== stored.startDate || range.endDate !== stored.endDate)
-    await changeTripDates(context, range, confirmed);
+    await changeTripDates(context, stored, range, choices);
 
   // A destination that is retyped no longer lies where the old city does.
   const retyped = 'destinationCity' in fields && fields.destinationCity !== stored.destinationCity;
@@ -71,11 +75,22 @@ async function changeOutline(context, stored, { cityId, ...fields }, confirmed) 
 
 export async function update(context) {
   const { db, trip, body } = context;
-  const { note, notePrivate, updatedAt, baseUpdatedAt, confirm, ...outline } = body;
+  const { note, notePrivate, updatedAt, baseUpdatedAt, seen, merge, confirm, moveTo, ...outline } = body;
   const noteChanges = { ...(note !== undefined && { note }), ...(notePrivate !== undefined && { notePrivate }) };
   const stored = await findTrip(db, trip.id);
-  if (Object.keys(outline).length > 0) await changeOutline(context, stored, outline, confirm);
-  if (Object.keys(noteChanges).length > 0) await changeNote(context, stored, noteChanges, { updatedAt, baseUpdatedAt });
+  if (Object.keys(outline).length > 0) await changeOutline(context, stored, outline, { confirm, moveTo });
+  const outcome =
+    Object.keys(noteChanges).length > 0 &&
+    (await changeNote(context, stored, noteChanges, { updatedAt, baseUpdatedAt, seen, merge }));
+  return { ...(await loadTripView(db, trip.id, trip.role)), ...outcome };
+}
+
+export async function undoDates(context) {
+  const { db, trip } = context;
+  const stored = await findTrip(db, trip.id);
+  const changes = await undoDateChange(context, stored);
+  await updateTrip(db, trip.id, changes);
+  await recordChange(context, 'trip_changed', trip.id, changeDetails(stored, changes));
   return loadTripView(db, trip.id, trip.role);
 }
 

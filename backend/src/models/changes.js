@@ -56,6 +56,17 @@ export async function listChanges(db, tripId, { after, limit }) {
   return rows.map((row) => ({ ...row, details: JSON.parse(row.details) }));
 }
 
+/** What happened to one stop, day or trip, newest first. */
+export async function listChangesOf(db, tripId, targetId) {
+  const rows = await newestFirst(db.selectFrom('tripChanges as changes'))
+    .select(['userId', 'kind', 'details', 'createdAt'])
+    .where('tripId', '=', tripId)
+    .where('targetId', '=', targetId)
+    .where('kind', 'not in', ['collision', 'trip_changed'])
+    .execute();
+  return rows.map((row) => ({ ...row, details: JSON.parse(row.details) }));
+}
+
 export const findLastChange = preparedOne((db, $) =>
   newestFirst(db.selectFrom('tripChanges as changes').select(['revision', 'userId', 'kind', 'targetId']))
     .where('tripId', '=', $.tripId)

@@ -28,23 +28,24 @@ const selectDays = prepared((db, $) =>
 
 export const listDays = async (db, tripId) => (await selectDays(db, { tripId })).map(fromRow);
 
-/** A day of the trip, with `removed`. */
+/** A day of the trip, with `removed` and the day that its stops were `movedTo`. */
 export async function findDay(db, tripId, dayId) {
   const row = await db
     .selectFrom('tripDays')
-    .select([...DAY_COLUMNS, 'removed'])
+    .select([...DAY_COLUMNS, 'removed', 'movedTo'])
     .where('id', '=', dayId)
     .where('tripId', '=', tripId)
     .executeTakeFirst();
   return row && fromRow(row);
 }
 
-/** The day where an edit for `dayId` lands: that day, or the last one if it was removed. */
+/** The day where an edit for `dayId` lands: that day, or if it was removed the one where its stops went. */
 export async function findLandingDay(db, tripId, dayId) {
   const found = await findDay(db, tripId, dayId);
   if (!found) return undefined;
-  const { removed, ...day } = found;
-  return removed ? (await listDays(db, tripId)).at(-1) : day;
+  const { removed, movedTo, ...day } = found;
+  if (!removed) return day;
+  return movedTo ? findLandingDay(db, tripId, movedTo) : (await listDays(db, tripId)).at(-1);
 }
 
 export const updateDay = (db, id, changes) =>

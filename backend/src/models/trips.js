@@ -54,7 +54,8 @@ const activeMemberships = (db, userId) =>
 
 export const findMembership = preparedOne((db, $) =>
   activeMemberships(db, $.userId)
-    .select(['trips.id', 'trips.ownerId', 'trips.status', 'trips.revision', 'trips.updatedAt', 'tripMembers.role'])
+    .select(['trips.id', 'trips.ownerId', 'trips.status', 'trips.revision', 'trips.updatedAt', 'trips.timeZone'])
+    .select('tripMembers.role')
     .where('tripMembers.tripId', '=', $.tripId),
 );
 

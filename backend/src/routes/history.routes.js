@@ -11,4 +11,11 @@ export default [
     query: z.object(paging),
     handler: history.list,
   },
+  {
+    method: 'delete',
+    path: '/trips/:id/collisions/:collisionId',
+    summary: 'Say that you have looked at one of your `collisions`. Both texts stay in the history.',
+    trip: { action: 'read' },
+    handler: history.dismissCollision,
+  },
 ];

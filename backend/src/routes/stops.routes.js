@@ -1,4 +1,5 @@
-import { newStopInput, stopChanges } from '../../../domain/schemas/stops.js';
+import { removalBasis, stopEdit, swapInput } from '../../../domain/schemas/edits.js';
+import { newStopInput } from '../../../domain/schemas/stops.js';
 import * as stops from '../controllers/stops.controller.js';
 
 const editStop = { action: 'edit', via: 'stops' };
@@ -9,7 +10,7 @@ export default [
     path: '/stops/:id',
     summary: 'Change or move a stop. The last write wins; a stale one gets 409 with the newer stop.',
     trip: editStop,
-    body: stopChanges,
+    body: stopEdit,
     handler: stops.update,
   },
   {
@@ -26,6 +27,7 @@ export default [
     path: '/stops/:id',
     summary: 'Delete a stop. Gives it with `deletedAt`.',
     trip: editStop,
+    body: removalBasis,
     handler: stops.remove,
   },
   {
@@ -34,5 +36,23 @@ export default [
     summary: 'Undo a stop’s deletion.',
     trip: editStop,
     handler: stops.restore,
+  },
+  {
+    method: 'post',
+    path: '/stops/:id/swap',
+    summary:
+      'Move a stop’s meal to the new stop in the body. Gives `original` and `replacement`, or 409 `already_swapped`.',
+    trip: editStop,
+    body: swapInput,
+    status: 201,
+    handler: stops.swap,
+  },
+  {
+    method: 'post',
+    path: '/stops/:id/unswap',
+    summary: 'Undo the swap that made this stop.',
+    trip: editStop,
+    body: removalBasis,
+    handler: stops.unswap,
   },
 ];

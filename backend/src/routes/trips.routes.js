@@ -31,10 +31,17 @@ export default [
     method: 'patch',
     path: '/trips/:id',
     summary:
-      'Change the note (editors) or title, destination and dates (owner). 409 `confirm_dates` when stops would change date without `confirm`.',
+      'Change the note (editors) or title, destination and dates (owner). 409 `confirm_dates` when stops or notes would change date without `confirm`.',
     trip: { action: 'edit' },
     body: tripChanges,
     handler: trips.update,
+  },
+  {
+    method: 'post',
+    path: '/trips/:id/dates/undo',
+    summary: 'Undo the latest change of dates. Stops and notes go back to their days.',
+    trip: { action: 'manage' },
+    handler: trips.undoDates,
   },
   {
     method: 'delete',

@@ -2,9 +2,11 @@ import { invitePath } from '../../../domain/invites.js';
 import { can } from '../../../domain/permissions.js';
 import { publicOrigin } from '../http/publicOrigin.js';
 
-/** Only the owner sees an invite's code. */
-export const presentMember = ({ inviteCode, ...member }, viewerRole) =>
-  can(viewerRole, 'manage') && member.state === 'pending' ? { ...member, inviteCode } : member;
+/** Only the owner sees an invite's code, and the label that they gave it. */
+export function presentMember({ inviteCode, ...member }, viewerRole) {
+  if (!can(viewerRole, 'manage')) return { ...member, label: '' };
+  return member.state === 'pending' ? { ...member, inviteCode } : member;
+}
 
 /** The same, with the link to share. */
 export function presentMemberWithLink(context, row) {

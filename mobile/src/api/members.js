@@ -34,14 +34,14 @@ export const useHistory = (trip) =>
 
 /** The trip may itself be waiting in the queue, so that goes first. If the refresh fails, the next poll brings the change. */
 async function changeOnServer(tripId, call) {
-  await flushQueue();
+  await flushQueue(tripId);
   const record = await call();
   await tripActions.refreshTrip(tripId).catch(() => null);
   return record;
 }
 
-export const createInvite = (tripId, invite) =>
-  changeOnServer(tripId, () => api.post(`/trips/${tripId}/invites`, invite));
+export const createInvite = (tripId, invite, config) =>
+  changeOnServer(tripId, () => api.post(`/trips/${tripId}/invites`, invite, config));
 
 export const resendInvite = ({ id, tripId }) => changeOnServer(tripId, () => api.post(`/members/${id}/resend`));
 
@@ -53,7 +53,7 @@ export const removeMember = ({ id, tripId }) => changeOnServer(tripId, () => api
 export const bringBackStop = (tripId, stopId) => changeOnServer(tripId, () => api.post(`/stops/${stopId}/restore`));
 
 export async function leaveTrip({ id, tripId }) {
-  await flushQueue();
+  await flushQueue(tripId);
   await api.delete(`/members/${id}`);
   await tripActions.forgetTrip(tripId);
 }

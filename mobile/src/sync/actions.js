@@ -1,6 +1,16 @@
+import { mealInTrip } from '../../../domain/meals/guess.js';
 import { stopLimitProblem } from '../../../domain/stops.js';
+import { seenFor, textsOf } from '../../../domain/trips/merging.js';
+import { leftAfterSwap, takenBySwap } from '../../../domain/trips/swap.js';
 
 const stopIn = (trip, stopId) => trip?.stops.find((stop) => stop.id === stopId);
+
+/** A stop, a day, or for the trip's own id its note, each with `updatedAt` and `updatedBy`. */
+export function findRecord(trip, id) {
+  if (trip?.id !== id) return stopIn(trip, id) ?? trip?.days.find((day) => day.id === id);
+  const { note, notePrivate, noteUpdatedAt: updatedAt, noteUpdatedBy: updatedBy } = trip;
+  return { id, note, notePrivate, updatedAt, updatedBy };
+}
 
 function requireRoom(trip, dayId, { adding }) {
   const problem = stopLimitProblem({
@@ -10,10 +20,21 @@ function requireRoom(trip, dayId, { adding }) {
   if (problem) throw new Error(problem);
 }
 
-/** The edits that can be queued. `edit(kind, tripId, targetId, details)` saves one; `details` gets the trip as it then stands. */
+/**
+ * The edits that can be queued. `edit(kind, tripId, targetId, details)` saves one; `details` gets the trip as it then
+ * stands. `linked` is the `{ place, event, truckStop }` that a stop links to. A form gives `seen`, the record as
+ * its user last read it, which polls may have overtaken.
+ */
 export function editActions({ edit, newId, userId }) {
-  // A form gives the version that it opened with. If only the user has written since, they have seen the current one.
-  const baseOf = (given, current, author) => (author === userId ? current : (given ?? current));
+  function basisOf(trip, targetId, changes, seen) {
+    const current = findRecord(trip, targetId);
+    const read = seen ?? current;
+    // If only the user has written since the form opened, they have seen the current version.
+    const baseUpdatedAt = (current?.updatedBy === userId ? current : read)?.updatedAt;
+    return { changes, baseUpdatedAt, seen: read && seenFor(read, changes) };
+  }
+
+  const removalOf = (stop) => ({ title: stop?.title, seen: stop && textsOf(stop) });
 
   return {
     createTrip(fields, { dayCount, destination, displayName }) {
@@ -24,31 +45,41 @@ export function editActions({ edit, newId, userId }) {
         displayName,
       }));
     },
-    editTripNote: (tripId, changes, { baseUpdatedAt } = {}) =>
-      edit('editTripNote', tripId, tripId, (trip) => ({
-        changes,
-        baseUpdatedAt: baseOf(baseUpdatedAt, trip?.noteUpdatedAt, trip?.noteUpdatedBy),
+    editTripNote: (tripId, changes, { seen } = {}) =>
+      edit('editTripNote', tripId, tripId, (trip) => basisOf(trip, tripId, changes, seen)),
+    editDay: (tripId, dayId, changes, { seen } = {}) =>
+      edit('editDay', tripId, dayId, (trip) => ({
+        ...basisOf(trip, dayId, changes, seen),
+        date: (findRecord(trip, dayId) ?? seen)?.date,
       })),
-    editDay: (tripId, dayId, changes, { baseUpdatedAt } = {}) =>
-      edit('editDay', tripId, dayId, (trip) => {
-        const day = trip?.days.find(({ id }) => id === dayId);
-        return { changes, baseUpdatedAt: baseOf(baseUpdatedAt, day?.updatedAt, day?.updatedBy) };
-      }),
-    addStop: (tripId, changes, { place } = {}) =>
+    addStop: (tripId, fields, linked = {}) =>
       edit('addStop', tripId, newId(), (trip) => {
-        if (trip) requireRoom(trip, changes.dayId, { adding: true });
-        return { changes, place, title: changes.title };
+        if (trip) requireRoom(trip, fields.dayId, { adding: true });
+        const changes = trip ? { ...fields, meal: mealInTrip(trip, fields, linked.place) } : fields;
+        return { ...linked, changes, title: fields.title };
       }),
-    editStop: (tripId, stopId, changes, { place, title, baseUpdatedAt } = {}) =>
+    editStop: (tripId, stopId, changes, { seen, ...linked } = {}) =>
       edit('editStop', tripId, stopId, (trip) => {
         const stop = stopIn(trip, stopId);
         if (stop && changes.dayId && changes.dayId !== stop.dayId) requireRoom(trip, changes.dayId, { adding: false });
-        const base = baseOf(baseUpdatedAt, stop?.updatedAt, stop?.updatedBy);
-        return { changes, place, title: stop?.title ?? title, baseUpdatedAt: base };
+        return { ...linked, ...basisOf(trip, stopId, changes, seen), title: (stop ?? seen)?.title };
       }),
-    deleteStop: (tripId, stopId) =>
-      edit('deleteStop', tripId, stopId, (trip) => ({ title: stopIn(trip, stopId)?.title })),
-    restoreStop: (tripId, stop, { place } = {}) =>
-      edit('restoreStop', tripId, stop.id, () => ({ stop, place, title: stop.title })),
+    deleteStop: (tripId, stopId) => edit('deleteStop', tripId, stopId, (trip) => removalOf(stopIn(trip, stopId))),
+    restoreStop: (tripId, stop, linked = {}) =>
+      edit('restoreStop', tripId, stop.id, () => ({ ...linked, stop, title: stop.title })),
+
+    /** Moves a stop's meal to a new stop with these fields. Gives a function that undoes it. */
+    async swapStop(tripId, stopId, fields, linked = {}) {
+      let undoing;
+      const id = await edit('swapStop', tripId, newId(), (trip) => {
+        const stop = stopIn(trip, stopId);
+        if (!stop) throw Object.assign(new Error('The stop is gone.'), { code: 'stop_gone' });
+        if (leftAfterSwap(stop)) requireRoom(trip, stop.dayId, { adding: true });
+        undoing = { stop, taken: takenBySwap(stop), place: trip.places[stop.placeId] };
+        return { ...linked, ...removalOf(stop), stop, changes: { meal: stop.meal, ...fields } };
+      });
+      return () =>
+        edit('unswapStop', tripId, id, (trip) => ({ ...undoing, ...removalOf(stopIn(trip, id)), title: fields.title }));
+    },
   };
 }

@@ -1,15 +1,22 @@
 // Nothing here touches React Native, so the simulation runs this very code in Node.
 import { createStore } from 'zustand/vanilla';
 import { toInstant } from '../../../domain/dates.js';
+import { can } from '../../../domain/permissions.js';
 import { editActions } from './actions.js';
 import { openClock } from './clock.js';
 import { withOperations } from './operations.js';
 import { createQueue, isPassing } from './queue.js';
 import { openShelf } from './shelf.js';
 import { createTripCache } from './tripCache.js';
+import { QUEUE_FORMAT, upgradeQueue } from './upgrade.js';
 
-/** `stall` is the status that holds syncing up (0 for no reply), and `updates` what others changed in each trip. */
-export const EMPTY_STATE = { cards: null, snapshots: {}, ops: [], notices: [], stall: null, updates: {} };
+/**
+ * `stall` is the status that holds syncing up (0 for no reply), `retries` the edit that each trip's queue is
+ * stuck on, and `updates` what others changed in each trip.
+ */
+export const EMPTY_STATE = { cards: null, snapshots: {}, ops: [], notices: [], stall: null, retries: {}, updates: {} };
+
+const refusal = (code) => Object.assign(new Error(code), { code });
 
 /**
  * One account's trips on one device. `request` makes an axios-style call as that account and no other,
@@ -22,7 +29,8 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
     shelf.loadCopies(),
     shelf.loadQueue(),
   ]);
-  const store = createStore(() => ({ ...EMPTY_STATE, ...copies, ...waiting }));
+  const ops = await upgradeQueue(shelf, waiting.ops, copies.snapshots);
+  const store = createStore(() => ({ ...EMPTY_STATE, ...copies, ...waiting, ops }));
   let open = true;
 
   function setStall(stall) {
@@ -40,8 +48,12 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
   }
 
   const parts = { store, shelf, send, userId, isOpen: () => open };
-  const cache = createTripCache({ ...parts, onGone: (tripId) => queue.abandonTrip(tripId) });
-  const queue = createQueue({ ...parts, cache, exclusively });
+  const cache = createTripCache({
+    ...parts,
+    onGone: (tripId) => queue.abandonTrip(tripId),
+    onNewRole: (trip) => queue.noteNewRole(trip),
+  });
+  const queue = createQueue({ ...parts, cache, exclusively, deviceNow });
 
   const views = new Map();
 
@@ -66,11 +78,22 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
     return view;
   }
 
-  async function edit(kind, tripId, targetId, details) {
+  async function enqueue(kind, tripId, targetId, details) {
     const madeAt = toInstant(clock.now());
-    await queue.enqueue(() => ({ key: newId(), kind, userId, tripId, targetId, madeAt, ...details(viewOf(tripId)) }));
+    const op = { format: QUEUE_FORMAT, kind, userId, tripId, targetId, madeAt };
+    await queue.enqueue(() => ({ ...op, key: newId(), ...details(viewOf(tripId)) }));
     return targetId;
   }
+
+  /** An edit that the phone knows would be refused is refused here, while its form is still open. */
+  const edit = (kind, tripId, targetId, details) =>
+    enqueue(kind, tripId, targetId, (trip) => {
+      if (trip && !can(trip.role, 'edit')) throw refusal('view_only');
+      if (!trip && cache.isGone(tripId)) throw refusal('trip_gone');
+      return details(trip);
+    });
+
+  const dismissCollision = (tripId, id) => enqueue('dismissCollision', tripId, id, () => ({}));
 
   const edits = editActions({ edit, newId, userId });
 
@@ -84,6 +107,15 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
     ...edits,
     rewrite,
     dismissNotice: queue.dismissNotice,
+    discardEdit: queue.discardEdit,
+    dismissCollision,
+    /** Settles two texts that collided by writing `text` in their field. */
+    async settleCollision(tripId, { id, targetId, field }, text) {
+      const isDay = viewOf(tripId).days.some((day) => day.id === targetId);
+      const kind = (targetId === tripId && 'editTripNote') || (isDay ? 'editDay' : 'editStop');
+      await rewrite(tripId, { kind, targetId, changes: { [field]: text } });
+      await dismissCollision(tripId, id);
+    },
     /** Makes the edit that lost a conflict again, now. */
     async insistOn(notice) {
       await rewrite(notice.tripId, notice.edits[0]);
@@ -109,6 +141,7 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
     viewOf,
     actions,
     flush: queue.flush,
+    flushDue: queue.flushDue,
     /** Takes in what another tab has saved. */
     reload: () => cache.reload().then(queue.reload),
     close: () => (open = false),

@@ -14,9 +14,9 @@ import { EMPTY_STATE, openEngine } from './engine';
 import { shelfPrefix } from './shelf';
 
 const POLL_MS = 5000;
-const RETRY_MS = 3000;
+const CHECK_QUEUE_MS = 1000;
 
-/** The signed-in account's `{ cards, snapshots, ops, notices, stall, updates }`. */
+/** The signed-in account's `{ cards, snapshots, ops, notices, stall, retries, updates }`. */
 export const useSync = create(() => EMPTY_STATE);
 
 let engine = null;
@@ -29,6 +29,9 @@ export function closeSync() {
   useSync.setState(EMPTY_STATE, true);
 }
 
+/** Undefined on a phone, which has no other tabs to take turns with. */
+const lockFor = (userId) => tabLock(userId) && ((work, tripId) => tabLock(`queue:${userId}:${tripId}`)(work));
+
 export async function openSync({ token, userId }) {
   engine?.close();
   const opened = await openEngine({
@@ -37,26 +40,34 @@ export async function openSync({ token, userId }) {
     request: async (call) => ({ ...(await sendAs(token, call)), serverTime: serverNow() }),
     deviceNow: Date.now,
     newId,
-    exclusively: tabLock(`queue:${userId}`),
+    exclusively: lockFor(userId),
   });
   closeSync();
   engine = opened;
   useSync.setState(opened.store.getState());
 
   const flush = () => opened.flush().catch(console.warn);
-  const retry = setInterval(flush, RETRY_MS);
+  const flushDue = () => opened.flushDue().catch(console.warn);
+  const retry = setInterval(flushDue, CHECK_QUEUE_MS);
   stopWatching = [
     () => clearInterval(retry),
     opened.store.subscribe((state, before) => {
       useSync.setState(state);
       // The edit is on the phone's disk by now, so drawing it goes before sending it.
-      if (state.ops.length > before.ops.length) setTimeout(flush);
+      if (state.ops.length > before.ops.length) setTimeout(flushDue);
     }),
     useConnection.subscribe(({ offline }) => offline || flush()),
     watchOtherTabs(shelfPrefix(userId), () => opened.reload().catch(console.warn)),
   ];
   flush();
 }
+
+const REFUSALS = {
+  storage_full: 'common.storageFailed',
+  stop_gone: 'trips.stop.gone',
+  view_only: 'members.access.cannotSave.viewer',
+  trip_gone: 'members.access.cannotSave.gone',
+};
 
 /** The engine's actions for whoever is signed in. docs/app.md lists them. */
 export const tripActions = new Proxy(
@@ -68,14 +79,14 @@ export const tripActions = new Proxy(
         try {
           return await engine.actions[name](...args);
         } catch (error) {
-          throw error.code === 'storage_full' ? new Error(t('common.storageFailed')) : error;
+          throw REFUSALS[error.code] ? new Error(t(REFUSALS[error.code])) : error;
         }
       },
   },
 );
 
-/** Sends what waits, for an action that needs the server to be up to date. Resolves to whether all was sent. */
-export const flushQueue = () => engine.flush();
+/** Sends a trip's waiting edits, for an action that needs the server to be up to date. Resolves to whether all were sent. */
+export const flushQueue = (tripId) => engine.flush(tripId);
 
 /** A trip as it stands on this phone, outside React. */
 export const readTrip = (tripId) => engine?.viewOf(tripId);

@@ -1,16 +1,27 @@
-// A notice tells an author of edits that did not land, and holds what they wrote until they dismiss it.
-// `conflict` and `refused` are about one record; `lost` is about a trip that is no longer theirs to see.
+// A notice holds news for the user, and any edits of theirs that did not land, until they dismiss it. `conflict` and
+// `refused` are about one record, `role` about what they may now do, and `lost` about a trip that they can no longer
+// see. Texts that collide are not notices of this kind: the server keeps those, as the trip's `collisions`.
 
 import { TEXT_FIELDS } from '../../../domain/typedText.js';
-
-const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
-
-/** True when the server already has what a stale edit wanted, as when two people tick the same stop. */
-export const isAlreadySo = (op, newer) =>
-  Object.entries(op.changes).every(([field, value]) => sameValue(newer[field], value));
+import { isEdit } from './operations.js';
 
 // Only what the author did. The rest of an operation is the trip's, and goes when the trip does.
-const editOf = ({ key, kind, targetId, title, changes = {} }) => ({ keys: [key], kind, targetId, title, changes });
+export const editOf = ({ key, kind, targetId, title, date, changes = {} }) => ({
+  keys: [key],
+  kind,
+  targetId,
+  title,
+  date,
+  changes,
+});
+
+/** What a merged edit lost besides its texts, which the server reports. A note's privacy goes with the note. */
+export function unreportedChanges({ changes }, unsaved) {
+  const isReported = (field) =>
+    TEXT_FIELDS.includes(field) ? Boolean(changes[field]) : field === 'notePrivate' && Boolean(changes.note);
+  const fields = unsaved.filter((field) => !isReported(field));
+  return fields.length > 0 ? Object.fromEntries(fields.map((field) => [field, changes[field]])) : null;
+}
 
 const joinEdits = (first, later) => ({
   ...first,
@@ -34,20 +45,22 @@ export function noticeOfRefusal({ notices, ops }, op, { code, message, data }) {
     tripId: op.tripId,
     edits: [editOf(op)],
     queuedUpTo: ops.at(-1).sequence,
+    code,
     message,
     byUserId: data?.noteUpdatedBy ?? data?.updatedBy ?? null,
   };
 }
 
 /**
- * The conflict that an edit settles by landing, without the fields that it wrote. When a phone rewrites a note twice
+ * The conflict that an edit settles by landing, without the fields that it wrote. When a phone changes a time twice
  * offline, the first may lose and the second win, and "Use mine" must not then bring the first back.
  */
-export function conflictLeftBy({ notices }, op) {
+export function conflictLeftBy({ notices }, op, unsaved = []) {
   const notice = queuedWith(notices, op, 'conflict');
   if (!notice || !op.changes) return undefined;
   const [edit] = notice.edits;
-  const changes = Object.fromEntries(Object.entries(edit.changes).filter(([field]) => !(field in op.changes)));
+  const isStillLost = ([field]) => !(field in op.changes) || unsaved.includes(field);
+  const changes = Object.fromEntries(Object.entries(edit.changes).filter(isStillLost));
   return { ...notice, edits: Object.keys(changes).length > 0 ? [{ ...edit, changes }] : [] };
 }
 
@@ -56,7 +69,7 @@ export function noticeOfLoss({ notices, ops }, tripId, tripTitle) {
   const earlier = notices.filter((notice) => notice.tripId === tripId);
   const edits = earlier.flatMap((notice) => notice.edits);
   const waiting = new Map();
-  for (const op of ops.filter((other) => other.tripId === tripId)) {
+  for (const op of ops.filter((other) => other.tripId === tripId && isEdit(other))) {
     const first = waiting.get(op.targetId);
     waiting.set(op.targetId, first ? joinEdits(first, editOf(op)) : editOf(op));
   }
@@ -68,6 +81,15 @@ export function noticeOfLoss({ notices, ops }, tripId, tripTitle) {
     edits: [...edits, ...waiting.values()],
   };
 }
+
+export const noticeOfRole = ({ id: tripId, title: tripTitle, role }) => ({
+  id: `role-${tripId}`,
+  kind: 'role',
+  tripId,
+  tripTitle,
+  role,
+  edits: [],
+});
 
 /** What the author typed, as plain text to show or copy. Empty when the edits hold none. */
 export const typedTextOf = (notice) =>

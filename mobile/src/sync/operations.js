@@ -4,13 +4,25 @@ import { datesOf } from '../../../domain/dates.js';
 import { newDay } from '../../../domain/days.js';
 import { withoutStop, withStopPlaced } from '../../../domain/ordering.js';
 import { isMove, moveTarget, newStop, stopEdits } from '../../../domain/stops.js';
+import { dayEdits } from '../../../domain/trips/merging.js';
+import { leftAfterSwap, replacementOf, untouchedSince } from '../../../domain/trips/swap.js';
 
 const findIn = (records, id) => records.find((record) => record.id === id);
 const replaceIn = (records, changed) => records.map((record) => (record.id === changed.id ? changed : record));
 const authorOf = (op) => ({ userId: op.userId, at: op.madeAt });
-const stamped = (op) => ({ ...op.changes, updatedAt: op.madeAt, baseUpdatedAt: op.baseUpdatedAt });
-const withPlace = (trip, place) =>
-  place && !trip.places[place.id] ? { ...trip, places: { ...trip.places, [place.id]: place } } : trip;
+const stamped = (op) => ({ ...op.changes, updatedAt: op.madeAt, baseUpdatedAt: op.baseUpdatedAt, seen: op.seen });
+
+const LINKED_LISTS = { place: 'places', event: 'events', truckStop: 'truckStops' };
+
+/** Adds the place, event or truck that an edit links to, so that its claim shows before the server answers. */
+const withLinked = (trip, op) =>
+  Object.entries(LINKED_LISTS).reduce(
+    (shown, [name, list]) =>
+      op[name] && !shown[list]?.[op[name].id]
+        ? { ...shown, [list]: { ...shown[list], [op[name].id]: op[name] } }
+        : shown,
+    trip,
+  );
 
 function placeStop(trip, stop, position) {
   const dayId = findIn(trip.days, stop.dayId) ? stop.dayId : trip.days.at(-1).id;
@@ -23,7 +35,25 @@ function placeStop(trip, stop, position) {
 const takeStop = (trip, stop, op) =>
   stop.deletedAt
     ? { ...trip, stops: withoutStop(trip.stops, stop.id) }
-    : placeStop(withPlace(trip, op.place), stop, stop.orderIndex);
+    : placeStop(withLinked(trip, op), stop, stop.orderIndex);
+
+const withoutStopIn = (trip, stopId) => ({ ...trip, stops: withoutStop(trip.stops, stopId) });
+
+function withNewStop(trip, op, fields) {
+  if (findIn(trip.stops, op.targetId)) return trip;
+  const stop = newStop({ ...fields, id: op.targetId, tripId: trip.id }, authorOf(op));
+  return placeStop(withLinked(trip, op), stop, fields.orderIndex);
+}
+
+const withStopBack = (trip, op, stop) =>
+  findIn(trip.stops, stop.id) ? trip : placeStop(withLinked(trip, op), stop, stop.orderIndex);
+
+const withStopChanged = (trip, stop, changes) => ({ ...trip, stops: replaceIn(trip.stops, { ...stop, ...changes }) });
+
+const withoutCollision = (trip, op) => ({
+  ...trip,
+  collisions: trip.collisions.filter(({ id }) => id !== op.targetId),
+});
 
 function draftTrip({ changes: { dayIds, ...fields }, destination, displayName, userId, madeAt }) {
   return {
@@ -40,6 +70,7 @@ function draftTrip({ changes: { dayIds, ...fields }, destination, displayName, u
     stops: [],
     places: {},
     photos: [],
+    collisions: [],
     members: [{ id: userId, userId, displayName, role: 'owner', state: 'active' }],
   };
 }
@@ -67,7 +98,9 @@ export const OPERATIONS = {
     request: (op) => ({ method: 'patch', url: `/days/${op.targetId}`, data: stamped(op) }),
     apply: (trip, op) => ({
       ...trip,
-      days: trip.days.map((day) => (day.id === op.targetId ? { ...day, ...op.changes, updatedBy: op.userId } : day)),
+      days: trip.days.map((day) =>
+        day.id === op.targetId ? { ...day, ...dayEdits(day, op.changes, op.seen), updatedBy: op.userId } : day,
+      ),
     }),
     take: (trip, day) => ({ ...trip, days: replaceIn(trip.days, day) }),
   },
@@ -77,14 +110,7 @@ export const OPERATIONS = {
       url: `/trips/${op.tripId}/stops`,
       data: { ...op.changes, id: op.targetId, updatedAt: op.madeAt },
     }),
-    apply(trip, op) {
-      if (findIn(trip.stops, op.targetId)) return trip;
-      return placeStop(
-        withPlace(trip, op.place),
-        newStop({ ...op.changes, id: op.targetId, tripId: trip.id }, authorOf(op)),
-        op.changes.orderIndex,
-      );
-    },
+    apply: (trip, op) => withNewStop(trip, op, op.changes),
     take: takeStop,
   },
   editStop: {
@@ -94,27 +120,64 @@ export const OPERATIONS = {
       if (!stop) return trip;
       // The version stays the server's, as the base of the next edit.
       const edited = { ...stop, ...stopEdits(stop, op.changes, authorOf(op)), updatedAt: stop.updatedAt };
-      if (!isMove(op.changes)) return { ...withPlace(trip, op.place), stops: replaceIn(trip.stops, edited) };
+      if (!isMove(op.changes)) return { ...withLinked(trip, op), stops: replaceIn(trip.stops, edited) };
       const { dayId, position } = moveTarget(stop, op.changes);
-      return placeStop(withPlace(trip, op.place), { ...edited, dayId }, position);
+      return placeStop(withLinked(trip, op), { ...edited, dayId }, position);
     },
     take: takeStop,
   },
   deleteStop: {
-    request: (op) => ({ method: 'delete', url: `/stops/${op.targetId}` }),
-    apply: (trip, op) => ({ ...trip, stops: withoutStop(trip.stops, op.targetId) }),
+    request: (op) => ({ method: 'delete', url: `/stops/${op.targetId}`, data: { seen: op.seen } }),
+    apply: (trip, op) => withoutStopIn(trip, op.targetId),
     take: takeStop,
-    // Neither sets the version, so the one in its reply may be another member's.
+    // Neither this nor restoring sets the version, so the one in the reply may be another member's.
     keepsVersion: true,
   },
   restoreStop: {
     request: (op) => ({ method: 'post', url: `/stops/${op.targetId}/restore` }),
-    apply: (trip, op) =>
-      findIn(trip.stops, op.targetId) ? trip : placeStop(withPlace(trip, op.place), op.stop, op.stop.orderIndex),
+    apply: (trip, op) => withStopBack(trip, op, op.stop),
     take: takeStop,
     keepsVersion: true,
   },
+  // The target of a swap and of its Undo is the new stop, and `stop` is the old one.
+  swapStop: {
+    request: (op) => ({
+      method: 'post',
+      url: `/stops/${op.stop.id}/swap`,
+      data: { ...op.changes, id: op.targetId, updatedAt: op.madeAt, seen: op.seen },
+    }),
+    apply(trip, op) {
+      const stop = findIn(trip.stops, op.stop.id);
+      if (!stop || findIn(trip.stops, op.targetId)) return trip;
+      const left = leftAfterSwap(stop);
+      const rest = left ? withStopChanged(trip, stop, left) : withoutStopIn(trip, stop.id);
+      return withNewStop(rest, op, replacementOf(stop, op.changes));
+    },
+    take: (trip, { original, replacement }, op) => takeStop(takeStop(trip, original, op), replacement, op),
+    versionOf: ({ replacement }) => replacement.updatedAt,
+  },
+  unswapStop: {
+    request: (op) => ({ method: 'post', url: `/stops/${op.targetId}/unswap`, data: { seen: op.seen } }),
+    apply(trip, op) {
+      if (!findIn(trip.stops, op.targetId)) return trip;
+      const rest = withoutStopIn(trip, op.targetId);
+      if (!op.taken) return withStopBack(rest, op, op.stop);
+      const stop = findIn(rest.stops, op.stop.id);
+      return stop ? withStopChanged(rest, stop, untouchedSince(stop, op.taken)) : rest;
+    },
+    take: (trip, { original, replacement }, op) => takeStop(takeStop(trip, replacement, op), original, op),
+    keepsVersion: true,
+  },
+  dismissCollision: {
+    request: (op) => ({ method: 'delete', url: `/trips/${op.tripId}/collisions/${op.targetId}` }),
+    apply: withoutCollision,
+    take: (trip, _reply, op) => withoutCollision(trip, op),
+    keepsVersion: true,
+  },
 };
+
+/** False for an operation that changes nothing of the plan, which nobody needs to count or be warned about. */
+export const isEdit = (op) => op.kind !== 'dismissCollision';
 
 /** A trip as the server last sent it, with the edits that still wait. */
 export const withOperations = (trip, ops) =>

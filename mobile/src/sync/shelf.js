@@ -1,3 +1,5 @@
+import { upgradeSnapshot } from './upgrade.js';
+
 const UUIDS = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 function parseOrNull(json) {
@@ -56,7 +58,10 @@ export function openShelf(storage, userId) {
   return {
     async loadCopies() {
       const [[cards = null], snapshots] = await Promise.all([readCopies('cache:cards'), readCopies('cache:trip:')]);
-      return { cards, snapshots: Object.fromEntries(snapshots.map((snapshot) => [snapshot.trip.id, snapshot])) };
+      return {
+        cards,
+        snapshots: Object.fromEntries(snapshots.map((snapshot) => [snapshot.trip.id, upgradeSnapshot(snapshot)])),
+      };
     },
     async loadQueue() {
       const [ops, notices] = await Promise.all([readOriginals('op:'), readOriginals('notice:')]);

@@ -10,16 +10,22 @@ function shareUnchanged(before, trip) {
   return { ...replaceEqualDeep(before, rest), stops: stops.map((stop) => replaceEqualDeep(known.get(stop.id), stop)) };
 }
 
-/** The server's copy of each trip, and of the list of their cards. `onGone(tripId)` runs before a trip that the server denies is purged. */
-export function createTripCache({ store, shelf, send, isOpen, userId, onGone }) {
+/**
+ * The server's copy of each trip, and of the list of their cards. `onGone(tripId)` runs before a trip that the
+ * server denies is purged, and `onNewRole(trip)` when the user's role in one has changed.
+ */
+export function createTripCache({ store, shelf, send, isOpen, userId, onGone, onNewRole }) {
   const { getState, setState } = store;
   // Replies can cross. One that was asked for before a trip's last change here may be older than that change.
   let tick = 0;
   const changedAt = new Map();
   const changedSince = (tripId, askedAt) => changedAt.get(tripId) > askedAt;
 
+  const goneIds = new Set();
+
   async function put(trip, etag, at) {
     changedAt.set(trip.id, at);
+    goneIds.delete(trip.id);
     const { snapshots, cards } = getState();
     const snapshot = { trip: shareUnchanged(snapshots[trip.id]?.trip, trip), etag };
     const newCards = cards && [...cards.filter((card) => card.id !== trip.id), summarizeTrip(trip)];
@@ -29,6 +35,7 @@ export function createTripCache({ store, shelf, send, isOpen, userId, onGone }) 
 
   async function forget(tripId) {
     changedAt.set(tripId, ++tick);
+    goneIds.add(tripId);
     const { [tripId]: _gone, ...snapshots } = getState().snapshots;
     const cards = getState().cards?.filter((card) => card.id !== tripId) ?? null;
     setState({ snapshots, cards });
@@ -57,7 +64,9 @@ export function createTripCache({ store, shelf, send, isOpen, userId, onGone }) 
       });
       if (reply.status === 304 || !isWanted()) return;
       noteOthersChanges(reply.data);
+      const role = getState().snapshots[tripId]?.trip.role;
       await put(reply.data, reply.etag, askedAt);
+      if (role && role !== reply.data.role) await onNewRole(reply.data);
     } catch (error) {
       if (error.status === 404 && isWanted()) {
         await onGone(tripId);
@@ -117,6 +126,7 @@ export function createTripCache({ store, shelf, send, isOpen, userId, onGone }) 
     refreshCards,
     reload,
     forget,
+    isGone: (tripId) => goneIds.has(tripId),
     /** Takes in a trip that a write changed. It has no ETag, so the next poll fetches it whole. */
     take: (trip) => put(trip, null, ++tick),
   };

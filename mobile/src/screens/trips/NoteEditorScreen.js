@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { dayChanges } from '../../../../domain/schemas/trips.js';
 import { Button, Notice, Page } from '../../components';
+import { NewerText, useNewerText } from '../../components/sync/NewerText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { tripActions } from '../../sync';
+import { findRecord } from '../../sync/actions';
 import { keepingNotePrivate, NoteFields } from './NoteFields';
 import { WithTrip } from './WithTrip';
 
@@ -19,14 +21,15 @@ export default function NoteEditorScreen({ route: { params }, navigation }) {
 
 function NoteForm({ trip, dayId, navigation }) {
   const [dayIndex] = useState(trip.days.findIndex((day) => day.id === dayId));
+  const current = findRecord(trip, dayIndex >= 0 ? dayId : trip.id);
   // The version that the user started from, whatever polls bring meanwhile.
-  const [opened] = useState(trip.days[dayIndex] ?? { ...trip, updatedAt: trip.noteUpdatedAt });
+  const [opened] = useState(current);
   const form = useForm({
     schema: dayChanges,
     initial: { note: opened.note, notePrivate: opened.notePrivate },
     async onSubmit(input) {
       const changes = keepingNotePrivate(Object.fromEntries(form.changed.map((name) => [name, input[name]])), input);
-      const base = { baseUpdatedAt: opened.updatedAt };
+      const base = { seen: newer.seen };
       if (form.dirty)
         await (dayIndex >= 0
           ? tripActions.editDay(trip.id, dayId, changes, base)
@@ -34,16 +37,22 @@ function NoteForm({ trip, dayId, navigation }) {
       leaveScreen(navigation);
     },
   });
+  const newer = useNewerText(form, opened, current);
   useDiscardGuard(form.dirty && !form.busy);
 
   return (
     <Page
       kicker={trip.title}
       title={dayIndex >= 0 ? t('trips.note.ofDay', { number: dayIndex + 1 }) : t('trips.note.ofTrip')}
-      footer={<Button title={t('common.save')} busy={form.busy} onPress={form.submit} />}
+      footer={
+        <>
+          <NewerText newer={newer} />
+          <Notice tone="danger" message={form.problem} />
+          <Button title={t('common.save')} busy={form.busy} disabled={newer.isWaiting} onPress={form.submit} />
+        </>
+      }
     >
       <NoteFields form={form} trip={trip} autoFocus />
-      <Notice tone="danger" message={form.problem} />
     </Page>
   );
 }

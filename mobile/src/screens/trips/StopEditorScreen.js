@@ -27,17 +27,12 @@ function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, justAd
     navigation.popTo('Trip', { tripId: trip.id });
   }
 
-  async function change(input, { changed, place }) {
+  async function change(input, { changed, place, seen = opened }) {
     const names = changed.some((name) => name === 'lat' || name === 'lng') ? [...changed, 'lat', 'lng'] : changed;
     const changes = keepingNotePrivate(Object.fromEntries(names.map((name) => [name, input[name]])), input);
     if (justAdded && changes.time)
       changes.orderIndex = naturalPosition(stopsOfDay(withoutStop(trip.stops, stopId), input.dayId), changes.time);
-    if (names.length > 0)
-      await tripActions.editStop(trip.id, stopId, changes, {
-        place,
-        title: opened.title,
-        baseUpdatedAt: opened.updatedAt,
-      });
+    if (names.length > 0) await tripActions.editStop(trip.id, stopId, changes, { place, seen });
     leaveScreen(navigation);
   }
 

@@ -13,6 +13,7 @@ import { t } from '../../i18n';
 import { cityArea } from '../../i18n/format';
 import { leaveScreen, openTrip } from '../../navigation/actions';
 import { tripActions, useTrip } from '../../sync';
+import { findRecord } from '../../sync/actions';
 import { keepingNotePrivate } from './NoteFields';
 import { RangeCalendar } from './RangeCalendar';
 import { askWhichCity, changeOutline, createTrip } from './saveTrip';
@@ -66,7 +67,7 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
       return;
     if (note !== undefined)
       await tripActions.editTripNote(trip.id, keepingNotePrivate({ note }, opened), {
-        baseUpdatedAt: opened.noteUpdatedAt,
+        seen: findRecord(opened, trip.id),
       });
     return leaveScreen(navigation);
   }

@@ -1,0 +1,44 @@
+import { prepared } from '../db/prepared.js';
+
+// Past this many unread notices in a trip the oldest go. Their texts are still in the history.
+const KEPT_PER_TRIP = 200;
+
+export const listCollisions = prepared((db, $) =>
+  db
+    .selectFrom('collisions')
+    .select(['id', 'userId', 'targetId', 'title', 'field', 'keptText', 'keptBy', 'lostText', 'lostBy'])
+    .where('tripId', '=', $.tripId)
+    .orderBy('revision')
+    .orderBy('id'),
+);
+
+export async function insertCollisions(db, tripId, rows) {
+  await db.insertInto('collisions').values(rows).execute();
+  const newest = db
+    .selectFrom('collisions')
+    .select('id')
+    .where('tripId', '=', tripId)
+    .orderBy('revision', 'desc')
+    .limit(KEPT_PER_TRIP);
+  await db.deleteFrom('collisions').where('tripId', '=', tripId).where('id', 'not in', newest).execute();
+}
+
+/** Removes the notices that these users have about one lost text. */
+export const deleteCollisionsOver = (db, { tripId, targetId, field, lostBy, lostText }, userIds) =>
+  db
+    .deleteFrom('collisions')
+    .where((eb) => eb.and({ tripId, targetId, field, lostBy, lostText }))
+    .where('userId', 'in', userIds)
+    .execute();
+
+export const deleteCollision = (db, { id, tripId, userId }) =>
+  db
+    .deleteFrom('collisions')
+    .where((eb) => eb.and({ id, tripId, userId }))
+    .execute();
+
+export const deleteCollisionsFor = (db, { tripId, userId }) =>
+  db
+    .deleteFrom('collisions')
+    .where((eb) => eb.and({ tripId, userId }))
+    .execute();

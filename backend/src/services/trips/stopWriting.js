@@ -1,0 +1,86 @@
+// The four things that can happen to a stop. A swap is two of them in one transaction.
+import { toInstant } from '../../../../domain/dates.js';
+import { isMove, moveTarget, newStop, stopEdits } from '../../../../domain/stops.js';
+import { ApiError } from '../../http/errors.js';
+import { recordChange } from '../../models/changes.js';
+import { findCalendarStop, insertStops, updateStop } from '../../models/stops.js';
+import { changeDetails } from '../changeDetails.js';
+import { requireUsablePlace } from '../placeAccess.js';
+import { closeGapOf, makeRoomFor } from '../stopPlacement.js';
+import { reportUnseenRemoval } from './collisions.js';
+import { newStopDetails, sourceDetails } from './stopDetails.js';
+
+/** A stop at a place takes the place's position and address unless it gives its own. */
+async function placeDefaults(context, placeId) {
+  if (!placeId) return {};
+  const place = await requireUsablePlace(context, placeId);
+  return { lat: place.lat, lng: place.lng, address: place.address };
+}
+
+async function requireNotImported(db, { tripId, calendarEventId }) {
+  const other = calendarEventId && (await findCalendarStop(db, tripId, calendarEventId));
+  if (other) throw new ApiError(409, 'already_imported', `“${other.title}” has been imported from the calendar again.`);
+}
+
+export async function addStop(context, { dayId, orderIndex, updatedAt = context.at, ...fields }) {
+  const { db, trip, user, now } = context;
+  const stop = newStop(
+    {
+      ...(await placeDefaults(context, fields.placeId)),
+      ...fields,
+      tripId: trip.id,
+      ...(await newStopDetails(db, trip.id, { ...fields, dayId, orderIndex })),
+    },
+    { userId: user.id, at: toInstant(Math.min(Date.parse(updatedAt), now)) },
+  );
+  Object.assign(stop, await makeRoomFor(db, stop, { dayId, position: orderIndex }));
+  await insertStops(db, [stop]);
+  await recordChange(context, 'stop_added', stop.id, { title: stop.title });
+  return { ...stop, deletedAt: null };
+}
+
+export async function changeStop(context, stop, changes, version) {
+  const { db, user } = context;
+  const isNew = (field) => Boolean(changes[field]) && changes[field] !== stop[field];
+  if (isNew('calendarEventId')) await requireNotImported(db, { ...stop, ...changes });
+
+  const defaults = isNew('placeId') ? await placeDefaults(context, changes.placeId) : {};
+  const edits = stopEdits(stop, { ...defaults, ...changes }, { userId: user.id, at: version });
+  if (isNew('truckStopId')) Object.assign(edits, await sourceDetails(db, changes));
+  if (isMove(changes))
+    Object.assign(
+      edits,
+      await makeRoomFor(db, { ...stop, ...edits }, { ...moveTarget(stop, changes), fromDayId: stop.dayId }),
+    );
+  await updateStop(db, stop.id, edits);
+
+  const changed = { ...stop, ...edits };
+  await recordChange(context, isMove(changes) ? 'stop_moved' : 'stop_changed', stop.id, {
+    title: changed.title,
+    dayId: changed.dayId,
+    version,
+    ...changeDetails(stop, changes),
+  });
+  return changed;
+}
+
+/** Deleting beats any edit. The row stays as a tombstone, so a replayed create cannot revive it and Undo can. */
+export async function removeStop(context, stop, seen) {
+  const { db, at } = context;
+  if (stop.deletedAt) return stop;
+  const outcome = await reportUnseenRemoval(context, stop, seen);
+  await closeGapOf(db, stop);
+  await updateStop(db, stop.id, { deletedAt: at });
+  await recordChange(context, 'stop_removed', stop.id, { title: stop.title });
+  return { ...stop, deletedAt: at, ...outcome };
+}
+
+export async function restoreStop(context, stop) {
+  const { db } = context;
+  if (!stop.deletedAt) return stop;
+  await requireNotImported(db, stop);
+  const edits = { deletedAt: null, ...(await makeRoomFor(db, stop, { dayId: stop.dayId, position: stop.orderIndex })) };
+  await updateStop(db, stop.id, edits);
+  await recordChange(context, 'stop_restored', stop.id, { title: stop.title });
+  return { ...stop, ...edits };
+}

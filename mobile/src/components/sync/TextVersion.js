@@ -1,0 +1,20 @@
+import { radius, themedStyles } from '../../theme';
+import { Stack } from '../Layout';
+import { Text } from '../Text';
+
+/** One person's text, under a line that says whose it is. */
+export function TextVersion({ whose, text, numberOfLines }) {
+  const styles = useStyles();
+  return (
+    <Stack gap="none" style={styles.version}>
+      <Text variant="kicker">{whose}</Text>
+      <Text selectable numberOfLines={numberOfLines}>
+        {text}
+      </Text>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  version: { paddingVertical: 6, paddingHorizontal: 10, borderRadius: radius.tile, backgroundColor: colors.card },
+}));
