@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import dotenv from 'dotenv';
 import { collectDefaults } from './src/config/discover.js';
-import { readSettings } from './src/config/settings.js';
+import { loadEnvFile } from './src/config/envFile.js';
+import { describeStorage, readSettings } from './src/config/settings.js';
 import { isStorageOutage } from './src/db/outages.js';
 import { OperatorError } from './src/http/errors.js';
 import { openServer } from './src/runtime.js';
@@ -33,15 +33,18 @@ function readCommandLine(given) {
 async function main(words) {
   if (words.some((word) => word === '--help' || word === '-h') || words[0] === 'help') return console.log(help());
   const { command, positionals, values } = readCommandLine(words);
-  dotenv.config({ quiet: true });
-  const server = await openServer(readSettings({ ...process.env, ...command.environment?.(values) }));
+  await loadEnvFile();
+  const settings = readSettings({ ...process.env, ...command.environment?.(values) });
+  const server = await openServer(settings, { servedOnly: !command.isServer });
+  // On standard error for a command, whose own output a script may be reading.
+  console[command.isServer ? 'log' : 'error'](`Using ${describeStorage(settings)}.`);
   try {
     await command.run(server, positionals, values);
   } catch (error) {
     await server.close();
     throw error;
   }
-  return command.keepsRunning || server.close();
+  return command.isServer || server.close();
 }
 
 await main(process.argv.slice(2)).catch((error) => {

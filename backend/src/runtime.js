@@ -5,10 +5,10 @@ import { openDatabase } from './db/open.js';
 /** What every request, job and command is given: settings, the migrated database, a clock and a log. */
 export async function openServer(
   settings,
-  { now = Date.now, log = pino({ level: settings.logLevel }), longQueries } = {},
+  { now = Date.now, log = pino({ level: settings.logLevel }), longQueries, servedOnly } = {},
 ) {
-  mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
-  const db = await openDatabase(settings, log, { longQueries });
+  if (!servedOnly) mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
+  const db = await openDatabase(settings, log, { longQueries, servedOnly });
   const closers = [() => db.destroy()];
   return {
     settings,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { mkdir, readFile, readdir, writeFile } from 'node:fs/promises';
+import { lstat, mkdir, readFile, readdir, rename, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
@@ -15,8 +15,8 @@ import { POSTGRES_URL, createSandbox } from './support/sandbox.js';
 
 const run = promisify(execFile);
 
-const backUp = ({ env }, folder) =>
-  run(process.execPath, [CLI, 'backup', folder], { env: { ...process.env, DATABASE_URL: '', ...env } });
+const backUp = ({ env }, ...words) =>
+  run(process.execPath, [CLI, 'backup', ...words], { env: { ...process.env, DATABASE_URL: '', ...env } });
 
 test('a backup taken during uploads restores whole, with photos and regions', async (t) => {
   const api = await startApi(t);
@@ -59,15 +59,47 @@ test('a backup taken during uploads restores whole, with photos and regions', as
   assert.equal(await readFile(path.join(target.env.DATA_DIR, regionFile), 'utf8'), 'tiles');
 });
 
-test('a backup refuses an unused database, and a folder that is in use or inside DATA_DIR', async (t) => {
+test('a backup refuses a folder that is in use or inside DATA_DIR', async (t) => {
   const api = await startApi(t);
   const used = await createSandbox();
   t.after(used.remove);
   await writeFile(path.join(used.env.DATA_DIR, 'notes.txt'), 'mine');
 
-  await assert.rejects(backUp(api, path.join(used.env.DATA_DIR, 'copy')), /No server has used/);
-  await api.user();
   await assert.rejects(backUp(api, used.env.DATA_DIR), /is not empty/);
   await assert.rejects(backUp(api, path.join(api.env.DATA_DIR, 'copy')), /outside DATA_DIR/);
   assert.deepEqual(await readdir(used.env.DATA_DIR), ['notes.txt']);
+});
+
+/** A server with one photo, and an empty folder outside its own. */
+async function serverWithPhoto(t) {
+  const api = await startApi(t);
+  const { owner, stop } = await sharedTrip(api);
+  const { tripId, remoteKey } = await uploadPhoto(owner, stop);
+  const scratch = await createSandbox();
+  t.after(scratch.remove);
+  const outside = (name) => path.join(scratch.env.DATA_DIR, name);
+  return { api, outside, photo: path.join('media', tripId, remoteKey, 'full.jpg') };
+}
+
+test('a backup holds the photos behind a linked media folder, and says what it holds', async (t) => {
+  const { api, outside, photo } = await serverWithPhoto(t);
+  const media = path.join(api.env.DATA_DIR, 'media');
+  await rename(media, outside('disk'));
+  await symlink(outside('disk'), media);
+
+  const { stdout } = await backUp(api, outside('copy'));
+  assert.match(stdout, /It holds 2 accounts, 1 trip, 1 photo, 0 reels, 0 regions/);
+  await assert.rejects(backUp(api, outside('disk/copy')), /is the backup itself/);
+  await rm(outside('disk'), { recursive: true });
+  assert.ok((await lstat(path.join(outside('copy'), photo))).size > 0);
+  await assert.rejects(backUp(api, outside('second')), /media is a link to something that is not there/);
+});
+
+test('a backup that lacks a file named by the database fails, and leaves no database to restore', async (t) => {
+  const { api, outside, photo } = await serverWithPhoto(t);
+  await rm(path.join(api.env.DATA_DIR, photo));
+  await assert.rejects(backUp(api, outside('copy')), ({ code, stderr }) => code === 1 && stderr.includes(photo));
+  const databases = (await readdir(outside('copy'))).filter((name) => /\.(sqlite|dump)$/.test(name));
+  assert.deepEqual(databases, []);
+  assert.match((await backUp(api, outside('rest'), '--allow-missing')).stdout, /It is not whole/);
 });

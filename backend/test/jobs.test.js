@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pino from 'pino';
-import { HOUR_MS } from '../../domain/dates.js';
+import { DAY_MS, HOUR_MS } from '../../domain/dates.js';
 import { createJobRunner } from '../src/jobs/runner.js';
 import { enqueueJob } from '../src/models/jobs.js';
 import { startApi } from './support/api.js';
@@ -30,4 +30,21 @@ test('a job that keeps failing is given up after 8 tries', async (t) => {
 test('a job outlasts a full disk, and then runs once', async (t) => {
   const full = Object.assign(new Error('No space left'), { code: 'ENOSPC' });
   assert.deepEqual(await fateAfterFailing(t, full), { tries: 21, gaveUp: false });
+});
+
+test('after the clock jumps ahead and back, recurring jobs and retries go on, and a job for later still waits', async (t) => {
+  const api = await startApi(t, { log: pino({ level: 'silent' }) });
+  const runs = { hourly: 0, failing: 0, later: 0 };
+  const runner = await createJobRunner(api.server, [
+    { kind: 'hourly', everyMs: HOUR_MS, run: async () => (runs.hourly += 1) },
+    { kind: 'failing', run: async () => assert.ok((runs.failing += 1) > 1) },
+    { kind: 'later', run: async () => (runs.later += 1) },
+  ]);
+  await enqueueJob(api.db, 'failing');
+  await enqueueJob(api.db, 'later', {}, { runAtMs: api.clock.now() + 40 * DAY_MS });
+  for (const jumpMs of [30 * DAY_MS, -30 * DAY_MS, HOUR_MS / 2, HOUR_MS / 2]) {
+    api.clock.advance(jumpMs);
+    await runner.drain();
+  }
+  assert.deepEqual(runs, { hourly: 3, failing: 2, later: 0 });
 });

@@ -1,25 +1,29 @@
 import { typedPath } from '../config/paths.js';
-import { describeDatabase } from '../config/settings.js';
+import { describeStorage } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
-import { isSeeded } from '../models/seeds.js';
-import { hasUsers } from '../models/users.js';
 import { POSTGRES_DUMP, backUp } from '../services/backup.js';
+
+const counted = ([noun, count]) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 export default {
   name: 'backup',
   args: ['DIR'],
+  usage: '[--allow-missing]',
   summary: 'Copy the database, photos, reels and regions into a new folder. The server can keep running.',
-  async run({ db, settings }, [given]) {
-    if (!(await hasUsers(db)) && !(await isSeeded(db, 'starterPlaces')))
-      throw new OperatorError(
-        `No server has used ${describeDatabase(settings)}. Give this command the server’s DATA_DIR and DATABASE_URL.`,
-      );
+  options: { 'allow-missing': { type: 'boolean' } },
+  async run({ settings }, [given], { 'allow-missing': allowMissing }) {
     const folder = typedPath(given);
-    const fileCount = await backUp(settings, folder).catch((error) => {
-      throw error.code ? new OperatorError(`The backup failed: ${error.message}`) : error;
+    const { counts, bytes, missing } = await backUp(settings, folder, { allowMissing }).catch((error) => {
+      throw error instanceof OperatorError || error.code
+        ? new OperatorError(`The backup failed. ${error.message}`)
+        : error;
     });
+    console.log(`Backed up ${describeStorage(settings)} to ${folder}.`);
+    console.log(`It holds ${Object.entries(counts).map(counted).join(', ')}, in ${(bytes / 1e6).toFixed(1)} MB.`);
     console.log(
-      `Backed up ${describeDatabase(settings)} and ${fileCount} ${fileCount === 1 ? 'file' : 'files'} to ${folder}.`,
+      missing.length > 0
+        ? ['It is not whole. These files are missing:', ...missing].join('\n  ')
+        : 'Every photo and reel that the database names is there.',
     );
     console.log(
       settings.databaseUrl

@@ -3,6 +3,7 @@ import { serve } from '../../server.js';
 import { GAZETTEER_FILE, typedPath } from '../config/paths.js';
 import { publicServerWarnings } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
+import { hasModerator } from '../models/users.js';
 
 export default {
   name: 'serve',
@@ -10,10 +11,12 @@ export default {
   summary: 'Serve the API and the web app (the default).',
   options: { demo: { type: 'boolean' }, maps: { type: 'string' } },
   environment: ({ maps }) => maps && { MAP_SOURCE: maps.includes('://') ? maps : typedPath(maps) },
-  keepsRunning: true,
-  run(server, _args, options) {
+  isServer: true,
+  async run(server, _args, options) {
     if (!existsSync(GAZETTEER_FILE)) throw new OperatorError('Nothing is built yet. Run `npm run build` first.');
     for (const warning of publicServerWarnings(server.settings)) server.log.warn(warning);
+    if (server.settings.isPublic && !(await hasModerator(server.db)))
+      server.log.warn('There is no moderator, so nobody reviews reports. Make one with the command `moderator EMAIL`.');
     return serve(server, options);
   },
 };

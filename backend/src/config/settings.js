@@ -105,6 +105,9 @@ export function readSettings(environment) {
 export const describeDatabase = ({ databaseUrl, dataDir }) =>
   databaseUrl ? `the PostgreSQL database ${new URL(databaseUrl).pathname.slice(1)}` : `the database in ${dataDir}`;
 
+export const describeStorage = (settings) =>
+  `the data folder ${settings.dataDir}${settings.databaseUrl ? ` with ${describeDatabase(settings)}` : ''}`;
+
 /** Settings that are allowed on a public server but are seldom meant. */
 export function publicServerWarnings({ publicUrl, tls, trustProxy, billing, rateLimits }) {
   if (!publicUrl) return [];

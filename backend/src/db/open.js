@@ -1,5 +1,7 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { importFolder } from '../config/discover.js';
+import { describeStorage } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
 import { Kysely, Migrator, PostgresDialect } from './kysely.js';
 import { isStorageOutage } from './outages.js';
@@ -23,11 +25,26 @@ function explain(error) {
   return undefined;
 }
 
-export async function openDatabase(settings, log, { longQueries } = {}) {
+const neverServed = (settings) =>
+  new OperatorError(
+    `No server has used ${describeStorage(settings)}. Give this command the server’s DATA_DIR and DATABASE_URL, or start the server first.`,
+  );
+
+/** Every server leaves its recurring jobs in the database, and nothing else writes them. */
+async function wasServed(db) {
+  if (!(await db.introspection.getTables()).some(({ name }) => name === 'jobs')) return false;
+  return Boolean(await db.selectFrom('jobs').select('id').where('id', '=', 'tidy').executeTakeFirst());
+}
+
+/** With `servedOnly`, storage that no server has used is refused and left as it is. */
+export async function openDatabase(settings, log, { longQueries, servedOnly } = {}) {
+  if (servedOnly && !existsSync(settings.databaseUrl ? settings.dataDir : sqliteFile(settings)))
+    throw neverServed(settings);
   const pool = settings.databaseUrl && (await postgresPool(settings.databaseUrl, log));
   let db;
   try {
     db = new Kysely({ dialect: pool ? new PostgresDialect({ pool }) : sqliteDialect(sqliteFile(settings)) });
+    if (servedOnly && !(await wasServed(db))) throw neverServed(settings);
     await migrate(db);
   } catch (error) {
     await db?.destroy();

@@ -4,6 +4,14 @@ class Slot {
   constructor(name) {
     this.name = name;
   }
+
+  /** A missing value would be sent as null, and the query would quietly match nothing. */
+  valueIn(values) {
+    const value = values[this.name];
+    if (value === undefined && !(this.name in values))
+      throw new Error(`A prepared query needs the value "${this.name}", and was given: ${Object.keys(values)}.`);
+    return value;
+  }
 }
 
 const slots = new Proxy({}, { get: (_target, name) => sql.val(new Slot(name)) });
@@ -29,7 +37,7 @@ export function prepared(build) {
     const executor = db.getExecutor();
     let compiled = compiledByDialect.get(executor.adapter);
     if (!compiled) compiledByDialect.set(executor.adapter, (compiled = named(build(db, slots).compile(db))));
-    const parameters = compiled.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
+    const parameters = compiled.parameters.map((value) => (value instanceof Slot ? value.valueIn(values) : value));
     return (await executor.executeQuery({ ...compiled, parameters }, compiled.queryId)).rows;
   };
 }

@@ -2,6 +2,15 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 const WAIT_FOR_OTHER_PROCESS_MS = 10_000;
 const RETRY_MS = 5;
+const STUCK_MS = 500;
+
+const stuckError = () =>
+  Object.assign(
+    new Error(
+      'A write is waiting for a transaction that has stopped. Inside a transaction, write through its own `db`, never `server.db`, and wait for nothing else.',
+    ),
+    { code: 'SQLITE_BUSY' },
+  );
 
 /**
  * Transactions take turns, each as a savepoint inside one shared SQLite transaction that is committed
@@ -13,17 +22,18 @@ export function groupCommitter(handle, afterCommit) {
   const waiting = [];
   let taken = false;
   let batch = null;
+  let statementCount = 0;
 
   // SQLite's own wait for a lock would block the event loop.
   handle.database.pragma('busy_timeout = 0');
 
-  async function takeTurn() {
-    if (taken) await new Promise((resolve) => waiting.push(resolve));
+  async function takeTurn({ patient = false } = {}) {
+    if (taken) await new Promise((resolve, reject) => waiting.push({ resolve, reject, patient }));
     taken = true;
   }
 
   function endTurn() {
-    if (waiting.length > 0) waiting.shift()();
+    if (waiting.length > 0) waiting.shift().resolve();
     else taken = false;
   }
 
@@ -34,8 +44,26 @@ export function groupCommitter(handle, afterCommit) {
     if (handle.database.inTransaction) run('rollback');
   }
 
+  /**
+   * A transaction that waits only for the database ends before the flush comes round. One that stands still may be
+   * waiting for a write that is queued behind it, which would stop every writer for good. Failing the queue frees it.
+   */
+  function watchForDeadlock() {
+    let seenCount = statementCount;
+    return setInterval(() => {
+      if (batch && statementCount === seenCount)
+        for (const waiter of waiting.splice(0)) {
+          if (waiter.patient) waiting.push(waiter);
+          else waiter.reject(stuckError());
+        }
+      seenCount = statementCount;
+    }, STUCK_MS);
+  }
+
   async function flush() {
-    await takeTurn();
+    const watch = taken ? watchForDeadlock() : undefined;
+    await takeTurn({ patient: true });
+    clearInterval(watch);
     try {
       if (!batch) return;
       run('commit');
@@ -50,14 +78,14 @@ export function groupCommitter(handle, afterCommit) {
   }
 
   async function openBatch() {
-    const giveUpAt = Date.now() + WAIT_FOR_OTHER_PROCESS_MS;
+    const giveUpAt = performance.now() + WAIT_FOR_OTHER_PROCESS_MS;
     while (!batch) {
       try {
         run('begin immediate');
         batch = [];
         setImmediate(flush);
       } catch (error) {
-        if (!error.code?.startsWith('SQLITE_BUSY') || Date.now() > giveUpAt) throw error;
+        if (!error.code?.startsWith('SQLITE_BUSY') || performance.now() > giveUpAt) throw error;
         await pause(RETRY_MS);
       }
     }
@@ -65,6 +93,7 @@ export function groupCommitter(handle, afterCommit) {
 
   function execute(query) {
     if (!batch) throw Object.assign(new Error('The transaction was rolled back.'), { code: 'SQLITE_IOERR' });
+    statementCount += 1;
     try {
       return handle.execute(query);
     } catch (error) {

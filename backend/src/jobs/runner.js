@@ -1,13 +1,15 @@
 import { collectDefaults } from '../config/discover.js';
 import { isStorageOutage } from '../db/outages.js';
-import { claimJob, deleteJob, enqueueJob, listKindsDue, rescheduleJob } from '../models/jobs.js';
+import { claimJob, deleteJob, enqueueJob, listJobsPutOffPast, listKindsDue, rescheduleJob } from '../models/jobs.js';
 
 const POLL_MS = 250;
 const LEASE_MS = 9000;
 const MAX_ATTEMPTS = 8;
 const REST_IN_OUTAGE_MS = 3000;
+const CLOCK_CHECK_MS = 10_000;
 
 const backoffMs = (attempts) => 1000 * 2 ** attempts;
+const LONGEST_BACKOFF_MS = backoffMs(MAX_ATTEMPTS);
 
 /**
  * Runs the `*.job.js` files here. Each default-exports `{ kind, run(server, payload, { signal }) }`, with `everyMs`
@@ -21,7 +23,9 @@ export async function createJobRunner(server, definitions) {
   const lanes = new Map();
   let poller;
   let polling;
+  // These two are on the monotonic clock.
   let restsUntilMs = 0;
+  let clockCheckAtMs = 0;
 
   const report = (kind) => (error) => log.error({ job: kind, code: error.code, stack: error.stack }, 'job failed');
 
@@ -77,12 +81,22 @@ export async function createJobRunner(server, definitions) {
 
   /** When the queue itself is out of reach every lane fails alike, so it is logged once and all of them rest. */
   function rest(error) {
-    if (now() < restsUntilMs) return;
-    restsUntilMs = now() + REST_IN_OUTAGE_MS;
+    if (performance.now() < restsUntilMs) return;
+    restsUntilMs = performance.now() + REST_IN_OUTAGE_MS;
     log.error({ code: error.code, stack: error.stack }, 'the job queue cannot be reached');
   }
 
+  /** A job that is put off for longer than this runner ever would was put off while the clock was ahead. */
+  async function recoverFromClockJump() {
+    clockCheckAtMs = performance.now() + CLOCK_CHECK_MS;
+    const everyMsOf = new Map(definitions.map(({ kind, everyMs = 0 }) => [kind, everyMs]));
+    for (const job of await listJobsPutOffPast(db, [...everyMsOf.keys()], now() + LONGEST_BACKOFF_MS))
+      if (job.runAtMs > now() + LONGEST_BACKOFF_MS + everyMsOf.get(job.kind) && !lanes.has(job.kind))
+        await rescheduleJob(db, job, { runAtMs: now() });
+  }
+
   async function startDueLanes() {
+    if (performance.now() >= clockCheckAtMs) await recoverFromClockJump();
     const idle = definitions.filter(({ kind }) => !lanes.has(kind));
     const kinds = idle.map(({ kind }) => kind);
     const due = await listKindsDue(db, kinds, now());
@@ -90,7 +104,7 @@ export async function createJobRunner(server, definitions) {
   }
 
   function poll() {
-    if (now() < restsUntilMs) return;
+    if (performance.now() < restsUntilMs) return;
     polling ??= startDueLanes()
       .catch(rest)
       .finally(() => (polling = undefined));
@@ -110,6 +124,7 @@ export async function createJobRunner(server, definitions) {
     },
     /** Runs everything that is due, and whatever that makes due. */
     async drain() {
+      await recoverFromClockJump();
       while ((await Promise.all(definitions.map(runLane))).some((count) => count > 0));
     },
   };

@@ -1,13 +1,15 @@
 import { sql } from '../db/kysely.js';
 
-export function countAttempt(db, key, nowMs, windowMs) {
-  const expired = sql`attempts."resetAtMs" <= ${nowMs}`;
+/** Adds `amount` to the key's count in its present window, and gives `{ count, resetAtMs }`. */
+export function countAttempt(db, key, nowMs, windowMs, amount = 1) {
+  // A window that ends too far ahead was begun while the clock was wrong.
+  const expired = sql`attempts."resetAtMs" not between ${nowMs + 1} and ${nowMs + 2 * windowMs}`;
   return db
     .insertInto('attempts')
-    .values({ key, count: 1, resetAtMs: nowMs + windowMs })
+    .values({ key, count: amount, resetAtMs: nowMs + windowMs })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
-        count: sql`case when ${expired} then 1 else attempts.count + 1 end`,
+        count: sql`case when ${expired} then 0 else attempts.count end + excluded.count`,
         resetAtMs: sql`case when ${expired} then excluded."resetAtMs" else attempts."resetAtMs" end`,
       }),
     )

@@ -44,6 +44,16 @@ export async function claimJob(db, kind, nowMs, leaseMs) {
   return job && { ...job, payload: JSON.parse(job.payload) };
 }
 
+/** Jobs that have run before, and whose next run, retry or end of lease is after `ms`. */
+export const listJobsPutOffPast = (db, kinds, ms) =>
+  db
+    .selectFrom('jobs')
+    .select(['id', 'kind', 'claim', 'runAtMs'])
+    .where('kind', 'in', kinds)
+    .where('runAtMs', '>', ms)
+    .where('claim', 'is not', null)
+    .execute();
+
 export const rescheduleJob = (db, job, changes) =>
   db.updateTable('jobs').set(changes).where('id', '=', job.id).where('claim', '=', job.claim).execute();
 

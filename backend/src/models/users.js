@@ -14,6 +14,9 @@ export const findUserByEmail = (db, email) =>
 export const updateUser = (db, id, changes) =>
   db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 
+export const hasModerator = async (db) =>
+  Boolean(await db.selectFrom('users').select('id').where('isModerator', '=', true).limit(1).executeTakeFirst());
+
 export const hasUsers = async (db) => Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());
 
 /** Locks the user's row, and gives undefined if the account or the password that `user` was read with is gone. */

@@ -1,66 +1,15 @@
-import { execFile } from 'node:child_process';
-import { constants } from 'node:fs';
-import { copyFile, lstat, mkdir, readdir, readlink, realpath, rename, rm, rmdir, symlink } from 'node:fs/promises';
+import { mkdir, readdir, realpath, rename, rmdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import Database from 'better-sqlite3';
 import { sqliteFile } from '../db/open.js';
 import { OperatorError } from '../http/errors.js';
-import { flushToDisk } from './mediaFiles.js';
+import { listVersions } from '../regions/catalog.js';
+import { copyChanges } from './backup/copyChanges.js';
+import { snapshotPostgres, snapshotSqlite } from './backup/snapshots.js';
+import { flushToDisk, photoFile, reelVideoFile } from './mediaFiles.js';
 
 export const POSTGRES_DUMP = 'database.dump';
 
-function snapshotSqlite(settings, outFile) {
-  const database = new Database(sqliteFile(settings), { readonly: true });
-  try {
-    database.prepare('vacuum into ?').run(outFile);
-  } finally {
-    database.close();
-  }
-}
-
-async function snapshotPostgres({ databaseUrl }, outFile) {
-  // Other users of the machine can read a command's arguments, but not its environment.
-  const url = new URL(databaseUrl);
-  const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
-  url.password = '';
-  await promisify(execFile)('pg_dump', ['--format=custom', '--no-password', `--file=${outFile}`, `--dbname=${url}`], {
-    env,
-  }).catch((error) => {
-    throw new OperatorError(
-      error.code === 'ENOENT'
-        ? 'Backing up PostgreSQL needs pg_dump. Install PostgreSQL’s client programs.'
-        : `pg_dump failed: ${error.stderr.trim()}`,
-    );
-  });
-}
-
-/** Copies what `seen` does not yet hold in its present version. The running server can delete a file at any moment. */
-async function copyChanges(from, to, { seen, skips }) {
-  try {
-    const stats = await lstat(from);
-    if (stats.isDirectory()) {
-      await mkdir(to, { recursive: true });
-      for (const name of await readdir(from))
-        if (!skips(path.join(from, name)))
-          await copyChanges(path.join(from, name), path.join(to, name), { seen, skips });
-      await flushToDisk(to);
-      return;
-    }
-    const version = `${stats.ino} ${stats.size} ${stats.mtimeMs}`;
-    if (seen.get(from) === version) return;
-    if (stats.isSymbolicLink()) {
-      await rm(to, { force: true });
-      await symlink(await readlink(from), to);
-    } else if (stats.isFile()) {
-      await copyFile(from, to, constants.COPYFILE_FICLONE);
-      await flushToDisk(to);
-    }
-    seen.set(from, version);
-  } catch (error) {
-    if (error.code !== 'ENOENT') throw error;
-  }
-}
+const MISSING_FILES_NAMED = 10;
 
 async function prepareFolder(folder, dataDir) {
   const made = await mkdir(folder, { recursive: true, mode: 0o700 });
@@ -71,24 +20,62 @@ async function prepareFolder(folder, dataDir) {
   if ((await readdir(folder)).length > 0) throw new OperatorError(`${folder} is not empty. Choose a new folder.`);
 }
 
-/** Makes `folder` a copy of the database and of DATA_DIR, and gives the number of files beside the database. */
-export async function backUp(settings, folder) {
+/** The live database is copied in its own way. Downloads and half-built regions can be made again. */
+function skipsIn(dataDir) {
+  const prefixes = [sqliteFile({ dataDir }), path.join(dataDir, 'regions', '.work ')];
+  const names = [POSTGRES_DUMP, 'downloads'].map((name) => path.join(dataDir, name));
+  return (file) => names.includes(file) || prefixes.some((prefix) => file.startsWith(prefix));
+}
+
+/** The files that the copied database names and that the backup lacks, as paths within the data folder. */
+function missingFiles(backup, { photos, reels }, copied) {
+  return [
+    ...photos.flatMap((photo) => [photoFile(backup, photo, 'full'), photoFile(backup, photo, 'small')]),
+    ...reels.map((reel) => reelVideoFile(backup, reel)),
+  ]
+    .filter((file) => !copied.get(file)?.bytes)
+    .map((file) => path.relative(backup.settings.dataDir, file));
+}
+
+const incomplete = (missing, dataDir) =>
+  new OperatorError(
+    [
+      `The database names files that are missing or empty in ${dataDir} (${missing.length} in all):`,
+      ...missing.slice(0, MISSING_FILES_NAMED).map((file) => `  ${file}`),
+      'Check DATA_DIR and its media folder. If the files are lost for good, --allow-missing backs up the rest.',
+    ].join('\n'),
+  );
+
+/** Makes `folder` a copy of the database and of DATA_DIR, and gives counts of what it holds. */
+export async function backUp(settings, folder, { allowMissing }) {
   const dataDir = await realpath(settings.dataDir);
   await prepareFolder(folder, dataDir);
-  const liveDatabase = sqliteFile({ dataDir });
-  const skips = (file) => file.startsWith(liveDatabase) || file === path.join(dataDir, POSTGRES_DUMP);
-  const copying = { seen: new Map(), skips };
+  const copying = { seen: new Map(), skips: skipsIn(dataDir), outerFolders: [await realpath(folder)] };
   const snapshot = settings.databaseUrl ? path.join(folder, POSTGRES_DUMP) : sqliteFile({ dataDir: folder });
   const unfinished = `${snapshot}.unfinished`;
 
   // The pass before the snapshot catches files deleted just after it; the pass after, files added just before it.
   await copyChanges(dataDir, folder, copying);
-  await (settings.databaseUrl ? snapshotPostgres : snapshotSqlite)(settings, unfinished);
+  const contents = await (settings.databaseUrl ? snapshotPostgres : snapshotSqlite)(settings, unfinished);
   await copyChanges(dataDir, folder, copying);
+
+  const backup = { settings: { dataDir: folder } };
+  const missing = missingFiles(backup, contents, copying.seen);
+  if (missing.length > 0 && !allowMissing) throw incomplete(missing, dataDir);
 
   // The database gets its name last, so a backup that was cut short cannot pass for a whole one.
   await flushToDisk(unfinished);
   await rename(unfinished, snapshot);
   await flushToDisk(folder);
-  return copying.seen.size;
+  return {
+    counts: {
+      account: Number(contents.accounts),
+      trip: Number(contents.trips),
+      photo: contents.photos.length,
+      reel: contents.reels.length,
+      region: new Set(listVersions(backup).map(({ name }) => name)).size,
+    },
+    bytes: [...copying.seen.values()].reduce((sum, file) => sum + file.bytes, (await stat(snapshot)).size),
+    missing,
+  };
 }
