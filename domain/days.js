@@ -16,20 +16,23 @@ export const newDay = ({ id, tripId, date }, { userId, at }) => ({
 
 const BETWEEN_NOTES = '\n\n';
 
+/** Joins notes into one, which stays private if any part was. */
+export function mergeNotes(days) {
+  const written = days.filter((day) => day.note);
+  return {
+    note: written.map((day) => day.note).join(BETWEEN_NOTES),
+    notePrivate: written.length === 0 || written.some((day) => day.notePrivate),
+  };
+}
+
 const labelled = ({ date, note }) => `From ${formatDate(date, 'ddd, D MMM')}: ${note}`;
 
 /**
- * A day's note with that of a removed day added, which stays private if either part was. A note from an earlier
- * date says so, since "We land at 9" would mislead on a later day.
+ * A day's note with that of a removed day added. A note from an earlier date says so, since "We land at 9" would
+ * mislead on a later day.
  */
-export function withMovedNote(day, removed) {
-  const moved = { ...removed, note: removed.note && removed.date < day.date ? labelled(removed) : removed.note };
-  const written = [day, moved].filter(({ note }) => note);
-  return {
-    note: written.map(({ note }) => note).join(BETWEEN_NOTES),
-    notePrivate: written.length === 0 || written.some(({ notePrivate }) => notePrivate),
-  };
-}
+export const withMovedNote = (day, removed) =>
+  mergeNotes([day, removed.note && removed.date < day.date ? { ...removed, note: labelled(removed) } : removed]);
 
 /** A note without the part that came from a removed day, if that part is still as it was. */
 export function withoutMovedNote(note, removed) {
