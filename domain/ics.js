@@ -1,10 +1,13 @@
+import zoneAtPoint from '@photostructure/tz-lookup';
 import ICAL from 'ical.js';
 import { overlapsDates } from './calendarImport.js';
 import { DAY_MS, toInstant } from './dates.js';
-import { createRuleWalker } from './ics/repeats.js';
-import { CalendarError, momentOf, refersTo, timesOf } from './ics/times.js';
+import { walkRule } from './ics/repeats.js';
+import { CalendarError, momentOf, namedByAny, timesOf } from './ics/times.js';
+import { createWorkLimit } from './ics/workLimit.js';
 import { msToWall, wallAt, wallToMs } from './wallClock.js';
 
+export { calendarText } from './ics/fileText.js';
 export { CalendarError };
 
 const MAX_OCCURRENCES = 20_000;
@@ -14,7 +17,10 @@ function parseCalendars(text) {
   if (!/^BEGIN:VCALENDAR/i.test(source))
     throw new CalendarError('This is not a calendar file: an .ics file starts with BEGIN:VCALENDAR.');
   try {
-    const parsed = ICAL.parse(source.replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1'));
+    // ical.js would read "60,1699" as 60, so GEO is given a name under which it stays text.
+    const parsed = ICAL.parse(
+      source.replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1').replace(/^GEO(?=[;:])/gim, 'X-GEO-TEXT'),
+    );
     const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
     return calendars.map((calendar) => new ICAL.Component(calendar));
   } catch (error) {
@@ -27,21 +33,34 @@ const textOf = (event, name) =>
     .replaceAll('\0', '')
     .trim();
 
-function geoOf(event) {
-  const apple = /^geo:([-\d.]+)\\?,([-\d.]+)/.exec(textOf(event, 'x-apple-structured-location'));
-  const [lat, lng] = [event.getFirstProperty('geo')?.jCal[3] ?? apple?.slice(1)].flat().map(Number);
+// The standard asks for "60.1699;24.9384". Writers also use their own decimal comma, or a comma between the two.
+const GEO_FORMS = [
+  /^([-+]?\d+(?:[.,]\d+)?) *; *([-+]?\d+(?:[.,]\d+)?)$/,
+  /^(?:geo:)?([-+]?\d+\.\d+) *, *([-+]?\d+\.\d+)(?:[,;].*)?$/,
+];
+
+function pointIn(text) {
+  const [, ...numbers] = GEO_FORMS.map((form) => form.exec(text.replaceAll('\\', ''))).find(Boolean) ?? [];
+  const [lat, lng] = numbers.map((number) => Number(number.replace(',', '.')));
   // Some calendars write 0;0 for "no position".
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat || lng) ? { lat, lng } : null;
 }
 
-const detailsOf = (event) => ({
-  title: textOf(event, 'summary'),
-  location: textOf(event, 'location'),
-  geo: geoOf(event),
-  description: textOf(event, 'description'),
-  url: textOf(event, 'url'),
-  status: textOf(event, 'status').toLowerCase() || 'confirmed',
-});
+// The standard says to treat a class that is not known as private.
+const isPrivate = (event) => !['', 'PUBLIC'].includes(textOf(event, 'class').toUpperCase());
+
+function detailsOf(event) {
+  const geo = pointIn(textOf(event, 'x-geo-text')) ?? pointIn(textOf(event, 'x-apple-structured-location'));
+  return {
+    title: textOf(event, 'summary'),
+    location: textOf(event, 'location'),
+    geo,
+    geoZone: geo && zoneAtPoint(geo.lat, geo.lng),
+    description: textOf(event, 'description'),
+    url: textOf(event, 'url'),
+    status: textOf(event, 'status').toLowerCase() || 'confirmed',
+  };
+}
 
 function statedLengthMs(event, start, end) {
   const lengthMs = end
@@ -58,10 +77,11 @@ function timingOf(time, lengthMs, timeZone) {
   const moment = momentOf(time);
   const start = time.isUtc ? wallAt(moment, timeZone) : time.wall;
   const [startsAt, endsAt] = [0, lengthMs].map((afterMs) => (time.toMoment ? toInstant(moment + afterMs) : null));
-  return { allDay: time.allDay, start, end: msToWall(wallToMs(start) + lengthMs), startsAt, endsAt };
+  const { allDay, isUtc = false, zone = null } = time;
+  return { allDay, isUtc, zone, start, end: msToWall(wallToMs(start) + lengthMs), startsAt, endsAt };
 }
 
-function occurrencesOf(event, { from, to, timeZone, walkRule, movedByUid }) {
+function occurrencesOf(event, { from, to, timeZone, movedByUid, privateUids }, spend) {
   const [first] = timesOf(event, 'dtstart');
   if (!first) throw new CalendarError('It has no start.');
   const details = detailsOf(event);
@@ -75,20 +95,35 @@ function occurrencesOf(event, { from, to, timeZone, walkRule, movedByUid }) {
 
   const [replaces] = timesOf(event, 'recurrence-id');
   const rules = replaces ? [] : event.getAllProperties('rrule').map((property) => property.getFirstValue());
-  const starts = [first, ...timesOf(event, 'rdate'), ...rules.flatMap((rule) => walkRule(rule, first, span))];
-  const moved = replaces ? [] : (movedByUid.get(uid) ?? []).flatMap((other) => timesOf(other, 'recurrence-id'));
-  const dropped = [...timesOf(event, 'exdate'), ...moved];
-  const repeats = Boolean(replaces) || rules.length > 0 || event.hasProperty('rdate');
+  const starts = [first, ...timesOf(event, 'rdate'), ...rules.flatMap((rule) => walkRule(rule, first, span, spend))];
+  const isNear = (time) => wallToMs(time.wall) >= span.fromMs && wallToMs(time.wall) <= span.toMs;
+  const near = starts.filter(isNear);
+  if (near.length === 0) return [];
 
-  return starts
-    .filter((time) => wallToMs(time.wall) >= span.fromMs && wallToMs(time.wall) <= span.toMs)
-    .filter((time) => !dropped.some((mark) => refersTo(mark, time)))
-    .map((time) => ({
-      uid,
-      recurrenceId: repeats ? (replaces ?? time).wall : null,
-      ...details,
-      ...timingOf(time, trueLengthMs(event, first, end), timeZone),
-    }))
+  const moved = replaces ? [] : (movedByUid.get(uid) ?? []);
+  spend(moved.length + near.length - 1);
+  const marks = [...timesOf(event, 'exdate'), ...moved.flatMap((other) => timesOf(other, 'recurrence-id'))].filter(
+    isNear,
+  );
+  spend(marks.length);
+  const isDropped = namedByAny(marks);
+  const repeats = Boolean(replaces) || rules.length > 0 || event.hasProperty('rdate');
+  const lengthMs = trueLengthMs(event, first, end);
+
+  return near
+    .filter((time) => !isDropped(time))
+    .map((time) => {
+      const timing = timingOf(time, lengthMs, timeZone);
+      const original = replaces ? timingOf(replaces, 0, timeZone) : timing;
+      return {
+        uid,
+        recurrenceId: repeats ? (replaces ?? time).wall : null,
+        repeatOf: repeats ? (original.startsAt ?? original.start) : null,
+        isPrivate: isPrivate(event) || privateUids.has(uid),
+        ...details,
+        ...timing,
+      };
+    })
     .filter((occurrence) => overlapsDates(occurrence, from, to));
 }
 
@@ -96,10 +131,13 @@ function occurrencesOf(event, { from, to, timeZone, walkRule, movedByUid }) {
  * An .ics file's `name`, its `occurrences` that touch the dates `from` to `to`, earliest first, and its `unreadable`
  * events, as `{ title, reason }`. Throws a CalendarError when the file as a whole cannot be read.
  *
- * An occurrence has `uid`, `recurrenceId` (null unless it repeats; kept when one repeat is moved), `title`,
- * `location`, `geo`, `description`, `url`, `status` (`confirmed`, `tentative` or `cancelled`), `allDay`, and:
- * - `start` and the exclusive `end`, as YYYY-MM-DDTHH:mm on the event's own clock. UTC times are put in `timeZone`.
+ * An occurrence has `uid`, `title`, `location`, `geo` with its `geoZone`, `description`, `url`, `isPrivate`, `status`
+ * (`confirmed`, `tentative` or `cancelled`), `allDay`, and:
+ * - `start` and the exclusive `end`, as YYYY-MM-DDTHH:mm on the event's own clock, whose IANA name is `zone` if it has
+ *   one. When `isUtc`, they are put in `timeZone`.
  * - `startsAt` and `endsAt` as instants, or null when the file names no zone: see `momentOfWall`.
+ * - `recurrenceId` and `repeatOf`, null unless it repeats: where its series put it, even if it was then moved. The
+ *   first is as the file writes it, and the second an instant where there is one.
  */
 export function readCalendar(text, { from, to, timeZone }) {
   const calendars = parseCalendars(text);
@@ -113,12 +151,17 @@ export function readCalendar(text, { from, to, timeZone }) {
     movedByUid.get(uid).push(event);
   }
 
-  const reading = { from, to, timeZone, movedByUid, walkRule: createRuleWalker() };
+  // A repeat that was moved out of a private series is private too.
+  const series = events.filter((event) => !event.hasProperty('recurrence-id'));
+  const privateUids = new Set(series.filter(isPrivate).map((event) => textOf(event, 'uid')));
+
+  const reading = { from, to, timeZone, movedByUid, privateUids };
+  const limitForEvent = createWorkLimit();
   const found = new Map();
   const unreadable = [];
   for (const event of events) {
     try {
-      for (const occurrence of occurrencesOf(event, reading))
+      for (const occurrence of occurrencesOf(event, reading, limitForEvent()))
         found.set(`${occurrence.uid} ${occurrence.start}`, occurrence);
     } catch (error) {
       const reason = error instanceof CalendarError ? error.message : 'Its dates are not written in a form we know.';

@@ -20,6 +20,9 @@ export function isKnownZone(timeZone) {
   }
 }
 
+/** UTC says when something happens, and nothing about which clock its people read. */
+export const isUtcName = (timeZone) => /^(Etc\/)?UTC$/i.test(timeZone);
+
 /** A wall as a number to count with, and back. */
 export const wallToMs = (wall) => Date.parse(`${wall}:00Z`);
 export const msToWall = (ms) => new Date(ms).toISOString().slice(0, 16);

@@ -122,3 +122,15 @@ test('past the limit on devices, the oldest sign-in stops getting notifications'
   const registered = await Promise.all(devices.map(async (device) => (await device.get('/push/outbox')).registered));
   assert.deepEqual(registered, [false, ...times(ALERT_RULES.pushDevices, true)]);
 });
+
+test('alerts and locations stamped by a clock that jumped ahead count for nothing once it is back', async (t) => {
+  const { api, user, author, titlesAfter } = await inRome(t);
+  const visitor = await api.user();
+  api.clock.advance(30 * DAY_MS);
+  await visitor.put('/me/location', ROME_CENTRE);
+  for (let i = 0; i < 6; i += 1) await postEvent(api, author, { title: 'Fair' });
+  assert.deepEqual(await titlesAfter(-30 * DAY_MS), times(6, 'Fair'));
+  await postTruck(api, author, { truckName: 'Truck' });
+  assert.ok((await alertTitles(api, user)).includes('Truck'));
+  assert.deepEqual(await alertsOf(api, visitor), []);
+});

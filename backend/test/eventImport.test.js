@@ -115,7 +115,37 @@ test('the command finds venues by address, lists what it could not place, and re
   const [event] = (await (await api.user()).get('/events')).items;
   assert.deepEqual([event.cityName, event.sourceName], ['Helsinki', 'Sample association']);
 
+  const fair = calendar(
+    ['UID:d', 'SUMMARY:Päivä', start, 'LOCATION:Hotel Kämp', 'GEO:60,1699;24,9384'],
+    ['UID:e', 'SUMMARY:Board', start, 'CLASS:PRIVATE'],
+  );
+  await writeFile(file, fair);
+  assert.match((await run(file)).stdout, /1 added.*\n1 left out as private:\n {2}Board/);
+  for (const saved of [Buffer.from(fair, 'latin1'), Buffer.from(`\uFEFF${fair}`, 'utf16le')]) {
+    await writeFile(file, saved);
+    assert.match((await run(file)).stdout, /0 added, 0 updated, 0 cancelled, 1 unchanged/);
+  }
+
   await writeFile(file, 'name,date');
-  await assert.rejects(run(file), { code: 1, stderr: /^This is not a calendar file/ });
-  await assert.rejects(run(`${file}.missing`), { code: 1, stderr: /^There is no file/ });
+  await assert.rejects(run(file), { code: 1, stderr: /^This is not a calendar file/m });
+  await assert.rejects(run(`${file}.missing`), { code: 1, stderr: /^There is no file/m });
+});
+
+test('a private event is left out and named, and one that becomes private is removed', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  const board = ['UID:board', 'SUMMARY:Board', 'DESCRIPTION:Door code 4711', IN_ROME];
+  const series = (kind) => [...board, 'DTSTART:20300602T180000', 'RRULE:FREQ=DAILY;COUNT=2', `CLASS:${kind}`];
+  const moved = [...board, 'RECURRENCE-ID:20300603T180000', 'DTSTART:20300603T190000'];
+  for (const kind of ['PRIVATE', 'confidential']) {
+    const report = await load(api, series(kind), moved);
+    assert.deepEqual([report.added, report.notPublic.map(({ title }) => title)], [0, ['Board', 'Board']]);
+  }
+
+  await load(api, series('PUBLIC'), moved);
+  const [{ id }] = (await user.get('/events')).items;
+  await load(api, series('PRIVATE'), moved);
+  assert.deepEqual((await user.get('/events')).items, []);
+  assert.equal((await user.raw.get(`/events/${id}`)).status, 404);
+  assert.equal((await load(api, series('PUBLIC'), moved)).added, 2);
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
 import { stopEventMark, stopFieldsFromEvent } from '../../domain/events.js';
+import { updateEvent } from '../src/models/events.js';
 import { alertsOf, followerOf, northOf, postEvent, ROME_CENTRE } from './support/alerts.js';
 import { addStop, createTrip, ROME, startApi } from './support/api.js';
 
@@ -182,4 +183,20 @@ test('an alert says which of the title, time, venue and city changed', async (t)
     [{ lat: 45.4642, lng: 9.19 }, ['changed', false, ['venue', 'city'], null, 'Milan']],
   ])
     assert.deepEqual(await alertAfter(changes), expected);
+});
+
+test('an event that is hidden or removed says which, to its page and in its alert', async (t) => {
+  const api = await startApi(t);
+  const follower = await followerOf(api);
+  const { id } = await postEvent(api, await api.user());
+  await api.jobs.drain();
+  for (const [removed, state] of [
+    [false, 'hidden'],
+    [true, 'removed'],
+  ]) {
+    await updateEvent(api.db, id, { hidden: true, removed });
+    const { status, body } = await follower.raw.get(`/events/${id}`);
+    const [alert] = await alertsOf(api, follower);
+    assert.deepEqual([status, body.data.state, alert.status, alert.title], [404, state, state, undefined]);
+  }
 });

@@ -1,7 +1,9 @@
-// A time in a calendar file, as `{ wall, allDay, isUtc, toMoment }`. `toMoment(wall)` is missing when no zone applies.
+// A time in a calendar file, as `{ wall, allDay, isUtc, zone, toMoment }`. `toMoment(wall)` is missing when no zone
+// applies, and `zone` when the zone has no IANA name.
 import ICAL from 'ical.js';
+import { findIana } from 'windows-iana';
 import { HOUR_MS } from '../dates.js';
-import { dateOfWall, isKnownZone, momentOfWall, msToWall, wallToMs } from '../wallClock.js';
+import { dateOfWall, isKnownZone, isUtcName, momentOfWall, msToWall, wallToMs } from '../wallClock.js';
 
 /** A file or an event that cannot be read. The message is fit to show to a user. */
 export class CalendarError extends Error {}
@@ -18,28 +20,42 @@ const changesYearly = (definition) =>
     .map((property) => property.getFirstValue())
     .every(({ freq, parts }) => freq === 'YEARLY' && parts.BYMONTH?.length === 1 && !parts.BYMINUTE && !parts.BYSECOND);
 
-/** IANA names are trusted over the file's own definition, which is often years old. Outlook's names need it. */
-function clockOf(tzid, calendar) {
-  if (isKnownZone(tzid)) return (wall) => momentOfWall(wall, tzid);
-  const defined = tzid && calendar.getTimeZoneByID(tzid);
-  if (!defined || !changesYearly(defined.component)) return undefined;
-  return (wall) => wallToMs(wall) - defined.utcOffset(toIcalTime(wall)) * 1000;
+const UTC = { isUtc: true, toMoment: wallToMs };
+
+// In CLDR's table, territory 001 is a Windows zone's main city.
+const ianaNameOf = (tzid) => (isKnownZone(tzid) ? tzid : findIana(tzid, '001').find(isKnownZone));
+
+/** IANA and Windows names are trusted over the file's own definition, which is often years old. */
+function findClock(tzid, calendar) {
+  const zone = ianaNameOf(tzid);
+  if (zone) return isUtcName(zone) ? UTC : { zone, toMoment: (wall) => momentOfWall(wall, zone) };
+  const defined = calendar.getTimeZoneByID(tzid);
+  if (!defined || !changesYearly(defined.component)) return {};
+  return { toMoment: (wall) => wallToMs(wall) - defined.utcOffset(toIcalTime(wall)) * 1000 };
 }
 
-export function parseTime(text, toMoment) {
+const clocksByCalendar = new WeakMap();
+
+function clockOf(tzid, calendar) {
+  if (!tzid) return {};
+  const clocks = clocksByCalendar.get(calendar) ?? clocksByCalendar.set(calendar, new Map()).get(calendar);
+  return clocks.get(tzid) ?? clocks.set(tzid, findClock(tzid, calendar)).get(tzid);
+}
+
+export function parseTime(text, clock) {
   const [, date, time, utc] = DATE_AND_TIME.exec(text) ?? [];
   const wall = `${date}T${time ?? '00:00'}`;
   if (Number.isNaN(wallToMs(wall)) || msToWall(wallToMs(wall)) !== wall)
     throw new CalendarError('It has a date or time that does not exist.');
   if (!time) return { wall, allDay: true };
-  return { wall, allDay: false, isUtc: Boolean(utc), toMoment: utc ? wallToMs : toMoment };
+  return { wall, allDay: false, ...(utc ? UTC : clock) };
 }
 
 /** Every value of a date property. A period counts as its start. */
 export const timesOf = (event, name) =>
   event.getAllProperties(name).flatMap((property) => {
-    const toMoment = clockOf(property.getParameter('tzid'), event.parent);
-    return property.jCal.slice(3).map((value) => parseTime([value].flat()[0], toMoment));
+    const clock = clockOf(property.getParameter('tzid'), event.parent);
+    return property.jCal.slice(3).map((value) => parseTime([value].flat()[0], clock));
   });
 
 export const momentOf = (time) => time.toMoment?.(time.wall);
@@ -48,9 +64,15 @@ export const momentOf = (time) => time.toMoment?.(time.wall);
 export const dayNamedBy = ({ wall, isUtc }) =>
   dateOfWall(isUtc && !wall.endsWith('59') ? msToWall(wallToMs(wall) + 12 * HOUR_MS) : wall);
 
-/** Whether an EXDATE or RECURRENCE-ID means this start. Writers often leave out its zone or its time. */
-export function refersTo(mark, start) {
-  if (Math.abs(wallToMs(mark.wall) - wallToMs(start.wall)) > 48 * HOUR_MS) return false;
-  if (mark.toMoment && start.toMoment) return momentOf(mark) === momentOf(start);
-  return (start.allDay ? dayNamedBy(mark) : dateOfWall(mark.wall)) === dateOfWall(start.wall);
+/** Gives `start => boolean`: whether one of these EXDATEs or RECURRENCE-IDs means it. Writers often leave out a mark's zone or time. */
+export function namedByAny(marks) {
+  const datesOf = (some) => new Set(some.map((mark) => dateOfWall(mark.wall)));
+  const moments = new Set(marks.filter((mark) => mark.toMoment).map(momentOf));
+  const [dates, datesWithoutZone] = [datesOf(marks), datesOf(marks.filter((mark) => !mark.toMoment))];
+  const wholeDays = new Set(marks.map(dayNamedBy));
+  return (start) => {
+    const date = dateOfWall(start.wall);
+    if (!start.toMoment) return (start.allDay ? wholeDays : dates).has(date);
+    return datesWithoutZone.has(date) || (moments.size > 0 && moments.has(momentOf(start)));
+  };
 }

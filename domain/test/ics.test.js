@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../dates.js';
-import { CalendarError, readCalendar } from '../ics.js';
-import { momentOfWall, wallAt } from '../wallClock.js';
+import { CalendarError, calendarText, readCalendar } from '../ics.js';
+import { momentOfWall, msToWall, wallAt } from '../wallClock.js';
 
 const JUNE = { from: '2030-06-10', to: '2030-06-12', timeZone: 'Europe/Rome' };
 const event = (...lines) => ['BEGIN:VEVENT', 'UID:a', 'SUMMARY:Dinner', ...lines, 'END:VEVENT'].join('\r\n');
@@ -82,4 +82,97 @@ test('a wall clock leads back to a moment that shows it', () => {
     assert.equal(wallAt(momentOfWall(wall, zone), zone), wall);
   });
   fc.assert(property, { seed: 7 });
+});
+
+const YEAR = { from: '2030-01-01', to: '2030-12-31', timeZone: 'UTC' };
+const onlyOf = (...lines) => readCalendar(calendar(event(...lines)), YEAR).occurrences[0];
+
+test('a Windows zone name needs no definition in the file', () => {
+  const read = (zone) => onlyOf(`DTSTART;TZID=${zone}:20300604T180000`);
+  assert.deepEqual(
+    ['China Standard Time', 'GMT Standard Time', '"Eastern Standard Time"'].map((zone) => read(zone).startsAt),
+    ['2030-06-04T10:00:00.000Z', '2030-06-04T17:00:00.000Z', '2030-06-04T22:00:00.000Z'],
+  );
+  assert.equal(read('China Standard Time').zone, 'Asia/Shanghai');
+});
+
+test('a position is read with a decimal comma, and is never half read', () => {
+  const geoOf = (value) => onlyOf('DTSTART:20300604T180000', `GEO:${value}`).geo;
+  for (const value of ['60.1699;24.9384', '60,1699;24,9384', '60\\,1699\\;24\\,9384', '60.1699, 24.9384'])
+    assert.deepEqual(geoOf(value), { lat: 60.1699, lng: 24.9384 });
+  for (const value of ['60°10′;24°56′', '60,1699', '0;0', '91;0']) assert.equal(geoOf(value), null);
+});
+
+test('a rule by week number is named as unreadable', () => {
+  const text = calendar(event('DTSTART:20290514T090000', 'RRULE:FREQ=YEARLY;BYWEEKNO=20;BYDAY=MO'));
+  const { occurrences, unreadable } = readCalendar(text, YEAR);
+  assert.deepEqual([occurrences, unreadable[0].title], [[], 'Dinner']);
+  assert.match(unreadable[0].reason, /week number/);
+});
+
+test('other rules that would be misread are named too, and February 29th comes only in leap years', () => {
+  for (const rule of ['YEARLY;BYDAY=20MO', 'YEARLY;BYDAY=MO;BYSETPOS=1', 'WEEKLY;BYDAY=MO,TU;BYSETPOS=1'])
+    assert.equal(
+      readCalendar(calendar(event('DTSTART:20290514T090000', `RRULE:FREQ=${rule}`)), YEAR).unreadable.length,
+      1,
+    );
+  const leapDay = calendar(event('DTSTART:20240229T090000', 'RRULE:FREQ=YEARLY'));
+  assert.deepEqual(startsOf(leapDay, { ...YEAR, to: '2032-12-31' }), ['2032-02-29T09:00']);
+});
+
+test('100 yearly rules from the year 1 are all read, and refused when each repeat must be counted', () => {
+  const read = (rule) => {
+    const yearly = (_, i) => event('DTSTART:00010611T090000', `RRULE:${rule}`).replace('UID:a', `UID:${i}`);
+    const { occurrences, unreadable } = readCalendar(calendar(...Array.from({ length: 100 }, yearly)), JUNE);
+    return [occurrences.length, unreadable.length];
+  };
+  assert.deepEqual(read('FREQ=YEARLY'), [100, 0]);
+  assert.deepEqual(read('FREQ=YEARLY;BYDAY=MO,TU,WE,TH,FR,SA,SU'), [300, 0]);
+  assert.deepEqual(read('FREQ=YEARLY;BYDAY=MO;COUNT=999999'), [0, 100]);
+});
+
+test('a calendar with 2,000 birthdays is read whole', () => {
+  const birthday = (_, i) =>
+    event(`DTSTART;VALUE=DATE:${1940 + (i % 80)}0611`, 'RRULE:FREQ=YEARLY').replace('UID:a', `UID:${i}`);
+  assert.equal(startsOf(calendar(...Array.from({ length: 2000 }, birthday))).length, 2000);
+});
+
+test('4,000 excluded dates are all left out', () => {
+  const hour = (i) => `${msToWall(Date.UTC(2030, 0, 1, i)).replace(/[-:]/g, '')}00`;
+  const excluded = Array.from({ length: 4000 }, (_, i) => `EXDATE;TZID=Asia/Tokyo:${hour(i)}`);
+  const series = event(`DTSTART;TZID=Asia/Tokyo:${hour(0)}`, 'RRULE:FREQ=HOURLY;COUNT=4001', ...excluded);
+  assert.deepEqual(startsOf(calendar(series), YEAR), [msToWall(Date.UTC(2030, 0, 1, 4000))]);
+});
+
+test('skipping months and years gives what walking them gives', () => {
+  const rules = ['MONTHLY', 'MONTHLY;BYDAY=2TU', 'MONTHLY;BYMONTHDAY=-1', 'YEARLY', 'YEARLY;BYMONTH=3,9;BYDAY=-1SU'];
+  const dates = fc.oneof(
+    fc.constantFrom('2024-02-29', '2025-01-31'),
+    fc.nat(2500).map((days) => addDays(YEAR.from, -days)),
+  );
+  const property = fc.property(
+    fc.constantFrom(...rules),
+    fc.integer({ min: 1, max: 5 }),
+    dates,
+    (rule, every, date) => {
+      const start = `DTSTART:${date.replaceAll('-', '')}T090000`;
+      const read = (count) => startsOf(calendar(event(start, `RRULE:FREQ=${rule};INTERVAL=${every}${count}`)), YEAR);
+      assert.deepEqual(read(''), read(';COUNT=9999'));
+    },
+  );
+  fc.assert(property, { seed: 7, numRuns: 150 });
+});
+
+test('a file reads the same in any encoding, and folded at any byte', () => {
+  const location = 'Hotel Kämp, Pohjoisesplanadi 29 – 上野“🍝”';
+  const file = (text) => calendar(event('DTSTART:20300611T090000', `LOCATION:${text}`));
+  const locationIn = (bytes) => readCalendar(calendarText(bytes), JUNE).occurrences[0].location;
+  assert.equal(locationIn(Buffer.from(file('Hotel Kämp'), 'latin1')), 'Hotel Kämp');
+  assert.equal(locationIn(Buffer.from(`\uFEFF${file(location)}`, 'utf16le')), location);
+  assert.equal(locationIn(Buffer.from(`\uFEFF${file(`上“${location}`)}`, 'utf16le').swap16()), `上“${location}`);
+
+  const clean = Buffer.from(file(location));
+  for (let i = clean.indexOf('Hotel'); i < clean.indexOf('\r\nEND:VEVENT'); i += 1)
+    for (const fold of ['\r\n ', '\n\t'])
+      assert.equal(locationIn(Buffer.concat([clean.subarray(0, i), Buffer.from(fold), clean.subarray(i)])), location);
 });

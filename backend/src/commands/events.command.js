@@ -10,7 +10,7 @@ async function readCalendarFile(file) {
   if (!found?.isFile()) throw new OperatorError(`There is no file at ${file}.`);
   if (found.size > LIMITS.calendarBytes)
     throw new OperatorError(`A calendar file can be at most ${LIMITS.calendarBytes / 2 ** 20} MB.`);
-  return readFile(file, 'utf8');
+  return readFile(file);
 }
 
 function cityCalled(name) {
@@ -41,23 +41,27 @@ export default {
   options: { city: { type: 'string' }, source: { type: 'string' } },
   async run(server, [file], { city, source }) {
     // Every command's file is read at start, and only this one needs ical.js.
-    const { CalendarError } = await import('../../../domain/ics.js');
+    const { CalendarError, calendarText } = await import('../../../domain/ics.js');
     const { importCalendar } = await import('../services/events/importCalendar.js');
 
-    const text = await readCalendarFile(typedPath(file));
+    const text = calendarText(await readCalendarFile(typedPath(file)));
     const options = {
       sourceName: source,
       fileName: path.parse(file).name,
       near: city && cityCalled(city),
     };
-    const { added, updated, cancelled, unchanged, skipped } = await importCalendar(server, text, options).catch(
-      (error) => {
-        throw error instanceof CalendarError ? new OperatorError(error.message) : error;
-      },
-    );
+    const { added, updated, cancelled, unchanged, skipped, notPublic } = await importCalendar(
+      server,
+      text,
+      options,
+    ).catch((error) => {
+      throw error instanceof CalendarError ? new OperatorError(error.message) : error;
+    });
     console.log(`${added} added, ${updated} updated, ${cancelled} cancelled, ${unchanged} unchanged.`);
-    if (skipped.length > 0)
-      console.log([`${skipped.length} could not be placed:`, ...describeSkipped(skipped)].join('\n'));
-    else if (added + updated + cancelled + unchanged === 0) console.log('The file has no events in the coming year.');
+    const leftOut = { 'could not be placed': skipped, 'left out as private': notPublic };
+    for (const [why, events] of Object.entries(leftOut))
+      if (events.length > 0) console.log([`${events.length} ${why}:`, ...describeSkipped(events)].join('\n'));
+    if (added + updated + cancelled + unchanged + skipped.length + notPublic.length === 0)
+      console.log('The file has no events in the coming year.');
   },
 };

@@ -3,7 +3,7 @@ import { EVENT_LIMITS, eventDates, isLikelyDuplicate, SAME_AREA_M, timingProblem
 import { distanceM } from '../../../domain/geo.js';
 import { isOpenTo } from '../../../domain/reports.js';
 import { instantAndId } from '../../../domain/schemas/cursors.js';
-import { ApiError, forbidden, idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
+import { ApiError, forbidden, idTaken, invalidField, limitReached, notFound, unavailable } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { countEventsBy, findEvent, listUpcomingEvents, lockEvent } from '../models/events.js';
 import { presentEvent } from '../services/events/eventView.js';
@@ -34,7 +34,8 @@ export async function list(context) {
 }
 
 function requireVisible(event, user) {
-  if (!event || !isOpenTo(user, event)) throw notFound('event');
+  if (!event) throw notFound('event');
+  if (!isOpenTo(user, event)) throw unavailable('event', event);
   return event;
 }
 
@@ -86,6 +87,7 @@ async function lockOwnEvent({ db, user, params }) {
 export async function update(context) {
   const { db, body, now, at } = context;
   const event = await lockOwnEvent(context);
+  if (event.removed) throw unavailable('event', event);
   if (event.cancelledAt) throw new ApiError(409, 'event_cancelled', 'This event is cancelled. Post a new one instead.');
   const placed = checkedPlaceAndTime({ ...event, ...body }, now);
   const changes = { ...body, ...placed, placeId: await publicPlaceId(context, body.placeId) };

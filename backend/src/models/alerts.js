@@ -1,4 +1,5 @@
 import { ALERT_TOGGLES } from '../../../domain/alerts.js';
+import { DAY_MS, toInstant } from '../../../domain/dates.js';
 import { isOneOf, isPostgres, textsIn } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
@@ -42,12 +43,17 @@ export async function filterListeners(db, userIds, { kind, createdBy }) {
   return new Set(rows.map((row) => row.id));
 }
 
+// "The last 24 hours" ends a day from now, so that alerts stamped by a clock that had jumped ahead use no slots.
+const untilOf = (since) => toInstant(Date.parse(since) + 2 * DAY_MS);
+
+const sentBetween = ({ since, until }) => sql`"sentAt" > ${since} and "sentAt" < ${until}`;
+
 // Each count is one short range of an index, so years of old alerts cost a fan-out nothing.
 const selectStandings = prepared((db, $) => {
   const count = (condition) => sql`(select count(*) from alerts where "userId" = given.value and ${condition})`;
   return sql`select given.value as "userId",
-    ${count(sql`"sentAt" > ${$.since}`)} as sent,
-    ${count(sql`"sentAt" > ${$.since} and (waited or kind = 'new_spot')`)} as unhurried,
+    ${count(sentBetween($))} as sent,
+    ${count(sql`${sentBetween($)} and (waited or kind = 'new_spot')`)} as unhurried,
     ${count(sql`"sentAt" is null and not "overShare"`)} as waiting,
     ${count(sql`"refId" = ${$.refId}`)} as told
     from ${textsIn(db, $.userIds)} as given`;
@@ -55,7 +61,7 @@ const selectStandings = prepared((db, $) => {
 
 /** Gives `userId => standing` (see domain/alerts.js). `told` is 1 when the user already has an alert about `refId`. */
 export async function readStandings(db, userIds, { since, refId = '' }) {
-  const rows = await selectStandings(db, { userIds: JSON.stringify(userIds), since, refId });
+  const rows = await selectStandings(db, { userIds: JSON.stringify(userIds), since, until: untilOf(since), refId });
   const byUser = new Map(rows.map((row) => [row.userId, row]));
   return (userId) => byUser.get(userId);
 }
@@ -65,13 +71,14 @@ const selectSentSince = prepared((db, $) =>
     .selectFrom('alerts')
     .select(['userId', 'kind', 'refId'])
     .where(isOneOf(db, 'userId', $.userIds))
-    .where('sentAt', '>', $.since),
+    .where(sentBetween($)),
 );
 
-export const listSentSince = (db, userIds, since) => selectSentSince(db, { userIds: JSON.stringify(userIds), since });
+export const listSentSince = (db, userIds, since) =>
+  selectSentSince(db, { userIds: JSON.stringify(userIds), since, until: untilOf(since) });
 
 const oldestSentSince = (userId, since) =>
-  sql`coalesce((select min(sent."sentAt") from alerts sent where sent."userId" = ${userId} and sent."sentAt" > ${since}), ${since})`;
+  sql`coalesce((select min(sent."sentAt") from alerts sent where sent."userId" = ${userId} and ${sentBetween({ since, until: untilOf(since) })}), ${since})`;
 
 /** One alert for each user. With no `sentAt` they wait. */
 export function insertAlerts(db, userIds, subject, { reason, reasonName, sentAt, since, overShare }) {
@@ -95,7 +102,12 @@ export function insertAlerts(db, userIds, subject, { reason, reasonName, sentAt,
 
 /** Users with a waiting alert whose way may be clear, now that alerts sent up to `since` no longer count. */
 export async function listUsersToRelease(db, since, limit) {
-  const rows = await db.selectFrom('alerts').select('userId').where('waitsBehind', '<=', since).limit(limit).execute();
+  const rows = await db
+    .selectFrom('alerts')
+    .select('userId')
+    .where((eb) => eb('waitsBehind', '<=', since).or('waitsBehind', '>=', untilOf(since)))
+    .limit(limit)
+    .execute();
   return [...new Set(rows.map((row) => row.userId))];
 }
 

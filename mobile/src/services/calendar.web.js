@@ -13,6 +13,7 @@ export async function readCalendarEvents(trip) {
   if (file.size > LIMITS.calendarBytes)
     throw new Error(t('calendar.file.tooLarge', { megabytes: LIMITS.calendarBytes / 1024 / 1024 }));
 
-  const { readCalendar } = await import('./icsFormat');
-  return { access: 'granted', ...readCalendar(await file.text(), { ...datesToRead(trip), timeZone: trip.timeZone }) };
+  const { calendarText, readCalendar } = await import('./icsFormat');
+  const text = calendarText(new Uint8Array(await file.arrayBuffer()));
+  return { access: 'granted', ...readCalendar(text, { ...datesToRead(trip), timeZone: trip.timeZone }) };
 }

@@ -1,6 +1,5 @@
 // Who a subject concerns, and why. New alerts and waiting ones are both checked here.
 import { ALERT_RULES, isTripSoon } from '../../../../domain/alerts.js';
-import { toInstant } from '../../../../domain/dates.js';
 import { distanceM } from '../../../../domain/geo.js';
 import { dateOfWall, wallAt } from '../../../../domain/wallClock.js';
 import * as audiences from '../../models/audiences.js';
@@ -41,10 +40,10 @@ async function* byHome(db, subject, _nowMs, userIds) {
 }
 
 async function* byCurrentLocation(db, subject, nowMs, userIds) {
-  const freshFrom = toInstant(nowMs - locationKeptMs);
+  const isFresh = ({ seenAt }) => Math.abs(nowMs - Date.parse(seenAt)) <= locationKeptMs;
   for await (const rows of audiences.locationsAround(db, subject, nearbyRadiusM, userIds))
     yield rows
-      .filter((row) => row.seenAt >= freshFrom && distanceM(row, subject) <= nearbyRadiusM)
+      .filter((row) => isFresh(row) && distanceM(row, subject) <= nearbyRadiusM)
       .map((row) => match(row, 'nearby'));
 }
 

@@ -78,6 +78,13 @@ async function importOne({ db }, { importKey, occurrence, stored }, reading) {
   const change = (changes) =>
     db.transaction().execute(async (trx) => changeEvent(trx, await lockEvent(trx, stored.id), changes, at));
 
+  if (occurrence?.isPrivate) {
+    if (!stored) return { reason: 'The calendar does not mark it as public.' };
+    // Without its key, the event is added afresh if the calendar makes it public again.
+    await change({ hidden: true, removed: true, description: '', link: null, importKey: null });
+    return { reason: 'It is no longer marked as public, so what was imported earlier is removed.' };
+  }
+
   const isOn = occurrence && occurrence.status !== 'cancelled';
   const { fields, reason, isOff } = isOn ? await readOccurrence(occurrence, stored, reading) : { isOff: true };
   if (!fields) {
@@ -97,7 +104,7 @@ async function importOne({ db }, { importKey, occurrence, stored }, reading) {
 
 /**
  * Loads the coming year of an .ics file, updating earlier imports by UID. Gives the counts, and what was
- * `skipped` as `{ title, start?, reason }`. Throws a CalendarError when the file cannot be read at all.
+ * `skipped` or `notPublic` as `{ title, start?, reason }`. Throws a CalendarError when the file cannot be read at all.
  */
 export async function importCalendar(server, text, { sourceName: givenName, fileName, near }) {
   const nowMs = server.now();
@@ -109,7 +116,7 @@ export async function importCalendar(server, text, { sourceName: givenName, file
   const located = new Map();
   const locate = (location) =>
     located.get(location) ?? located.set(location, geocodeText(server, location, near)).get(location);
-  const report = { added: 0, updated: 0, cancelled: 0, unchanged: 0, skipped: [...unreadable] };
+  const report = { added: 0, updated: 0, cancelled: 0, unchanged: 0, skipped: [...unreadable], notPublic: [] };
 
   for (const [prefix, listed] of bySeries(occurrences)) {
     const known = new Map((await listImportedEvents(server.db, prefix)).map((event) => [event.importKey, event]));
@@ -122,7 +129,12 @@ export async function importCalendar(server, text, { sourceName: givenName, file
         { locate, sourceName, nowMs },
       );
       if (outcome) report[outcome] += 1;
-      if (reason) report.skipped.push({ title: occurrence.title, start: occurrence.start, reason });
+      if (reason)
+        report[occurrence.isPrivate ? 'notPublic' : 'skipped'].push({
+          title: occurrence.title,
+          start: occurrence.start,
+          reason,
+        });
     }
   }
   return report;
