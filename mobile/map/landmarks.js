@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { landmarksWithRoom } from '../../domain/geo/landmarks.js';
+import { labelsWithRoom } from '../../domain/geo/labels.js';
 import { nearestCopy } from './longitudes.js';
 
 // Wider than this, a city's sights would all stand on its own name.
@@ -35,7 +35,7 @@ export function createLandmarks(map, onPress) {
     };
     const { x: width, y: height } = map.getSize();
     const isChosen = ({ id }) => id === state.selectedId;
-    return landmarksWithRoom(
+    return labelsWithRoom(
       [...state.landmarks]
         .sort((a, b) => isChosen(b) - isChosen(a))
         .map((landmark) => ({ ...placed(landmark), ...ROOM.landmark })),

@@ -79,7 +79,11 @@ async function endSessionWith(reason, call) {
   }
 }
 
-export const signIn = async (credentials) => startSession(await api.send('post', '/auth/login', credentials));
+/** Signing in twice does no harm, so a lost reply is simply asked for again. */
+export async function signIn(credentials) {
+  const logIn = () => api.send('post', '/auth/login', credentials);
+  await startSession(await logIn().catch((error) => (isReplyLost(error) ? logIn() : Promise.reject(error))));
+}
 
 /** If the account was made and only the reply lost, now or on an earlier try, the same password opens it. */
 export async function register(input) {

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { distanceM, hasLocation, pointText } from '../../../domain/geo.js';
 import { api } from '../api/client';
+import { useLandmarks } from '../hooks/useLandmarks';
 import { t } from '../i18n';
 import { MapView } from '../map/MapView';
 import { radius } from '../theme';
@@ -28,6 +29,18 @@ export function PinDropper({ pin, near, landmarks = [], type = 'other', onPick }
   const [start] = useState(() => [pin, near].find(hasLocation));
   const [around] = useState(() => (start ? nearestPins(landmarks, start) : []));
 
+  const sights = useLandmarks(start, around);
+
+  function pickSight({ name, address, lat, lng }) {
+    latest.current = null;
+    onPick({ name, address, lat, lng });
+  }
+
+  function follow(centre) {
+    view.current = centre;
+    sights.onViewChange(centre);
+  }
+
   async function drop({ lat, lng }) {
     const point = { lat, lng };
     latest.current = point;
@@ -45,7 +58,9 @@ export function PinDropper({ pin, near, landmarks = [], type = 'other', onPick }
           pins={[{ ...pin, id: 'pin', type, title: t('common.venue.droppedPin') }, ...around]}
           center={start && { lat: start.lat, lng: start.lng, zoom: 14 }}
           onMapPress={drop}
-          onViewChange={(centre) => (view.current = centre)}
+          landmarks={sights.landmarks}
+          onLandmarkPress={pickSight}
+          onViewChange={follow}
           accessibilityLabel={t('common.venue.pinMap')}
           style={StyleSheet.absoluteFill}
         />

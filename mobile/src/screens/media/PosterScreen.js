@@ -4,8 +4,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { hasLocation } from '../../../../domain/geo.js';
 import { PHOTO_LIMITS } from '../../../../domain/photos.js';
+import { stopState } from '../../../../domain/trips/stopState.js';
 import { photoQuery } from '../../api/media';
 import { Button, Card, Notice, Page, SwitchRow, Text, toast, toastError } from '../../components';
+import { useLandmarks } from '../../hooks/useLandmarks';
 import { t } from '../../i18n';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
 import { shareFile } from '../../services/shareFile';
@@ -35,12 +37,14 @@ function PosterMaker({ trip }) {
   const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perPoster);
   const images = useQueries({ queries: chosen.map((photo) => photoQuery(photo, 'small')) });
 
-  const route = shown.filter(hasLocation);
+  const takesPlace = (stop) => !stopState(trip, stop).isOff;
+  const route = shown.filter(hasLocation).filter(takesPlace);
   const pins = posterPins(route);
   const points = route.length > 0 ? route : [trip].filter(hasLocation);
   const mapWidth = width - 2 * POSTER_MARGIN;
   const mapHeight = Math.round(mapWidth * (chosen.length > 0 ? 0.8 : 1));
   const frame = points.length > 0 && fitFrame(points, mapWidth, mapHeight, route.length > 0 ? undefined : REGION_ZOOM);
+  const { landmarks } = useLandmarks(points[0], route);
   const shapes = useQuery({
     queryKey: ['poster-map', frame],
     queryFn: () => loadMapShapes(frame),
@@ -85,8 +89,9 @@ function PosterMaker({ trip }) {
           <Poster
             trip={trip}
             width={width}
+            stopCount={trip.stops.filter(takesPlace).length}
             pins={pins}
-            map={frame && <PosterMap frame={frame} route={route} pins={pins} shapes={shapes.data} />}
+            map={frame && <PosterMap frame={frame} route={route} pins={pins} shapes={shapes.data} sights={landmarks} />}
             photoUris={images.map((image) => image.data).filter(Boolean)}
           />
         </ForExport>

@@ -28,14 +28,14 @@ const Key = ({ numbered, rest }) => (
   </View>
 );
 
-export const Poster = ({ trip, width, map, pins, photoUris }) => (
+export const Poster = ({ trip, stopCount, width, map, pins, photoUris }) => (
   <View role="img" aria-label={t('media.poster.preview', { title: trip.title })} style={[styles.poster, { width }]}>
     <View>
       <Words style={[TYPE.kicker, styles.tinted]}>{trip.destinationCity}</Words>
       <Words style={[TYPE.title, styles.white]}>{trip.title}</Words>
       <Words
         style={[TYPE.strong, styles.tinted]}
-      >{`${dateRangeText(trip)} · ${t('trips.stopCount', { count: trip.stops.length })}`}</Words>
+      >{`${dateRangeText(trip)} · ${t('trips.stopCount', { count: stopCount })}`}</Words>
     </View>
     {map && (
       <View style={styles.rounded}>

@@ -1,6 +1,8 @@
 import Svg, { Circle, G, Line, Path, Polyline, Rect, Text } from 'react-native-svg';
+import { labelsWithRoom } from '../../../../../domain/geo/labels.js';
 import { PALETTES } from '../../../../map/palette.js';
 import { ON_STOP_COLOR, STOP_COLORS } from '../../../theme';
+import { spotIn } from './mapFrame';
 import { keepApart, PIN_RADIUS } from './pins';
 
 const INKS = PALETTES.light;
@@ -15,26 +17,30 @@ const LAYERS = {
 };
 
 const LETTERING = { fontFamily: 'sans-serif', fontWeight: 'bold', textAnchor: 'middle' };
-const LETTER_WIDTH = 6.5;
+const TOWN_LETTER_WIDTH = 6.5;
+const SIGHT_LETTER_WIDTH = 4.6;
 const MOST_TOWNS = 6;
+const MOST_SIGHTS = 10;
+// Wider than this, a city's sights would all stand on its own name.
+const SIGHTS_FROM_ZOOM = 9;
 const DOT_SPACING = 12;
 
 /** Stands in for streets, as on the app's own map. */
 const dottedGround = ({ width, height }) =>
   Array.from({ length: height / DOT_SPACING + 1 }, (_, row) => `M6 ${6 + row * DOT_SPACING}H${width}`).join('');
 
-/** The largest towns whose names fit in the frame, clear of the pins and of each other. */
-function townsWithRoom(towns, pinSpots, { width, height }) {
-  const taken = pinSpots.map((spot) => ({ ...spot, reach: PIN_RADIUS }));
-  const named = [];
-  for (const town of [...towns].sort((a, b) => b.rank - a.rank)) {
-    const { x, y } = town;
-    const reach = (town.name.length * LETTER_WIDTH) / 2 + 4;
-    const isClear = (other) => Math.abs(other.x - x) > other.reach + reach || Math.abs(other.y - y) > 18;
-    if (Math.min(x, width - x) > reach && Math.min(y, height - y) > 12 && [...taken, ...named].every(isClear))
-      named.push({ ...town, reach });
-  }
-  return named.slice(0, MOST_TOWNS);
+const labelBox = (label, letterWidth) => ({ ...label, width: label.name.length * letterWidth + 8, height: 24 });
+
+/** The largest towns, then the best-known sights, whose names fit in the frame clear of the pins and of each other. */
+function namesWithRoom({ towns, sights, pinSpots, frame }) {
+  const pins = pinSpots.map((spot) => ({ ...spot, width: 2 * PIN_RADIUS, height: 2 * PIN_RADIUS }));
+  const townBoxes = [...towns].sort((a, b) => b.rank - a.rank).map((town) => labelBox(town, TOWN_LETTER_WIDTH));
+  const namedTowns = labelsWithRoom(townBoxes, pins, frame).slice(0, MOST_TOWNS);
+  const sightBoxes = sights.map((sight) => labelBox({ name: sight.name, ...spotIn(frame, sight) }, SIGHT_LETTER_WIDTH));
+  return {
+    towns: namedTowns,
+    sights: labelsWithRoom(sightBoxes, [...pins, ...namedTowns], frame).slice(0, MOST_SIGHTS),
+  };
 }
 
 const Dot = ({ x, y, r, type }) => (
@@ -42,12 +48,18 @@ const Dot = ({ x, y, r, type }) => (
 );
 
 /** Drawn in SVG, because a WebView captures as black on Android. Without `shapes` the pins stand on plain ground. */
-export function PosterMap({ frame, route, pins: { numbered, rest }, shapes }) {
+export function PosterMap({ frame, route, pins: { numbered, rest }, shapes, sights }) {
   const { width, height, spots } = frame;
   const heads = keepApart(
     numbered.map(({ index }) => spots[index]),
     frame,
   );
+  const names = namesWithRoom({
+    towns: shapes?.towns ?? [],
+    sights: shapes?.streets || frame.z < SIGHTS_FROM_ZOOM ? [] : sights,
+    pinSpots: [...heads, ...rest.map(({ index }) => spots[index])],
+    frame,
+  });
   const layer = (name) => (shapes?.[name] ? <Path key={name} d={shapes[name]} {...LAYERS[name]} /> : null);
   const [earth, ...overEarth] = Object.keys(LAYERS).map(layer);
   return (
@@ -64,13 +76,19 @@ export function PosterMap({ frame, route, pins: { numbered, rest }, shapes }) {
         />
       )}
       {overEarth}
-      {townsWithRoom(shapes?.towns ?? [], [...heads, ...rest.map(({ index }) => spots[index])], frame).map(
-        ({ name, x, y }, i) => (
-          <Text key={i} x={x} y={y + 3} fill={INKS.label} fontSize={9} {...LETTERING}>
-            {name.toUpperCase()}
+      {names.towns.map(({ name, x, y }, i) => (
+        <Text key={i} x={x} y={y + 3} fill={INKS.label} fontSize={9} {...LETTERING}>
+          {name.toUpperCase()}
+        </Text>
+      ))}
+      {names.sights.map(({ name, x, y }, i) => (
+        <G key={i}>
+          <Circle cx={x} cy={y} r={2.2} fill={INKS.card} stroke={INKS.route} strokeWidth={1.2} />
+          <Text x={x} y={y + 11} fill={INKS.label} fontSize={8} {...LETTERING} fontWeight="normal">
+            {name}
           </Text>
-        ),
-      )}
+        </G>
+      ))}
       <Polyline
         points={route.map((_stop, i) => `${spots[i].x},${spots[i].y}`).join(' ')}
         {...LINE}

@@ -8,6 +8,13 @@ function worldPoint({ lat, lng }) {
   return { x: lng / 360 + 0.5, y: 0.5 - Math.atanh(sine) / (2 * Math.PI) };
 }
 
+/** Where a point falls in a frame, on the copy of the world that is nearest. */
+export function spotIn({ z, tileSize, left, top, width }, point) {
+  const { x, y } = worldPoint(point);
+  const size = tileSize * 2 ** z;
+  return { x: (x - Math.round(x - (left + width / 2) / size)) * size - left, y: y * size - top };
+}
+
 /** The zoom `z` and the `tileSize` at which the points just fit, the frame's corner in those pixels, and each point's place. */
 export function fitFrame(points, width, height, maxZoom = STREET_MAX_ZOOM) {
   const world = points.map(worldPoint);

@@ -5,7 +5,7 @@ const overlap = (a, b) =>
  * The labels that fit inside a frame, clear of what is `taken` and of each other. Earlier ones win.
  * Each is a box of `width` and `height` around its `x` and `y`.
  */
-export function landmarksWithRoom(labels, taken, { width, height, top = 0 }) {
+export function labelsWithRoom(labels, taken, { width, height, top = 0 }) {
   const placed = [];
   for (const label of labels) {
     const isInside =
