@@ -11,7 +11,7 @@ const ROOM = { landmark: { width: 104, height: 46 }, pin: { width: 96, height: 9
 export function createLandmarks(map, onPress) {
   map.createPane('landmarks').style.zIndex = 450;
   const markers = new Map();
-  let state = { landmarks: [], pins: [] };
+  let state = { landmarks: [], pins: [], insets: {} };
   let isWanted = false;
 
   function addMarker({ id, name }, at) {
