@@ -6,7 +6,7 @@ const KEPT_PER_TRIP = 200;
 export const listCollisions = prepared((db, $) =>
   db
     .selectFrom('collisions')
-    .select(['id', 'userId', 'targetId', 'title', 'field', 'keptText', 'keptBy', 'lostText', 'lostBy'])
+    .select(['id', 'tripId', 'userId', 'targetId', 'title', 'field', 'keptText', 'keptBy', 'lostText', 'lostBy'])
     .where('tripId', '=', $.tripId)
     .orderBy('revision')
     .orderBy('id'),

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { memo } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
@@ -13,6 +13,9 @@ import { Text } from './Text';
 
 /** The padding that keeps a list's last row clear of the home bar and, on a tab, the floating bar. */
 export const useBottomClearance = ({ tab } = {}) => useSafeAreaInsets().bottom + (tab ? TAB_BAR_CLEARANCE : space.lg);
+
+/** A notice about whatever surrounds a screen, such as its trip. The screen's Page shows it under the heading. */
+export const PageNotice = createContext(null);
 
 // The heading never scrolls away, so large text must leave room for the screen below it.
 const HEADING_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
@@ -57,6 +60,7 @@ export function Page({ title, kicker, actions, tab, scroll = true, wide, footer,
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance({ tab });
   const column = !wide && styles.column;
+  const notice = useContext(PageNotice);
 
   return (
     <KeyboardAvoidingView
@@ -65,6 +69,7 @@ export function Page({ title, kicker, actions, tab, scroll = true, wide, footer,
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <Heading title={title} kicker={kicker} actions={actions} tab={tab} wide={wide} />
+      {notice ? <View style={[styles.notice, column]}>{notice}</View> : null}
       {scroll ? (
         <FormScroller
           tabIndex={0}
@@ -96,6 +101,7 @@ const useStyles = themedStyles(({ colors }) => ({
   compactTitle: { fontSize: 21, lineHeight: 26 },
   narrowTitle: { fontSize: 18, lineHeight: 22 },
   content: { paddingHorizontal: space.md, paddingTop: space.xs, gap: space.md },
+  notice: { paddingHorizontal: space.md, paddingBottom: space.sm },
   fill: { flex: 1 },
   foot: { borderTopWidth: 1, borderColor: colors.line },
   footer: { paddingHorizontal: space.md, paddingTop: 12 },

@@ -12,6 +12,12 @@ export function findRecord(trip, id) {
   return { id, note, notePrivate, updatedAt, updatedBy };
 }
 
+/** The kind of edit that changes the record with this id. */
+export function editKindFor(trip, id) {
+  if (id === trip.id) return 'editTripNote';
+  return trip.days.some((day) => day.id === id) ? 'editDay' : 'editStop';
+}
+
 function requireRoom(trip, dayId, { adding }) {
   const problem = stopLimitProblem({
     dayCount: trip.stops.filter((stop) => stop.dayId === dayId).length,

@@ -2,7 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 import { toInstant } from '../../../domain/dates.js';
 import { can } from '../../../domain/permissions.js';
-import { editActions } from './actions.js';
+import { editActions, editKindFor } from './actions.js';
 import { openClock } from './clock.js';
 import { withOperations } from './operations.js';
 import { createQueue, isPassing } from './queue.js';
@@ -11,7 +11,7 @@ import { createTripCache } from './tripCache.js';
 import { QUEUE_FORMAT, upgradeQueue } from './upgrade.js';
 
 /**
- * `stall` is the status that holds syncing up (0 for no reply), `retries` the edit that each trip's queue is
+ * `stall` is the status that polls fail with (0 for no reply), `retries` the edit that each trip's queue is
  * stuck on, and `updates` what others changed in each trip.
  */
 export const EMPTY_STATE = { cards: null, snapshots: {}, ops: [], notices: [], stall: null, retries: {}, updates: {} };
@@ -39,7 +39,8 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
 
   async function send(call) {
     const reply = await request(call).catch((error) => {
-      setStall(isPassing(error) ? (error.status ?? 0) : null);
+      // An edit that fails says little about the server as a whole, and the queue keeps track of it.
+      if (call.method === 'get') setStall(isPassing(error) ? (error.status ?? 0) : null);
       throw error;
     });
     setStall(null);
@@ -111,8 +112,7 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
     dismissCollision,
     /** Settles two texts that collided by writing `text` in their field. */
     async settleCollision(tripId, { id, targetId, field }, text) {
-      const isDay = viewOf(tripId).days.some((day) => day.id === targetId);
-      const kind = (targetId === tripId && 'editTripNote') || (isDay ? 'editDay' : 'editStop');
+      const kind = editKindFor(viewOf(tripId), targetId);
       await rewrite(tripId, { kind, targetId, changes: { [field]: text } });
       await dismissCollision(tripId, id);
     },

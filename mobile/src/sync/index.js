@@ -94,8 +94,8 @@ export const readTrip = (tripId) => engine?.viewOf(tripId);
 /** A trip as it stands on this phone, with no request. */
 export const useCachedTrip = (tripId) => useSync(() => readTrip(tripId));
 
-/** A trip as a query result, polled while the screen is in view. `data` is there offline too. */
-export function useTrip(tripId) {
+/** Polls a trip while the screen is in view. However many parts of a screen ask, they share one poll. */
+export function useTripPoll(tripId) {
   const focused = useIsFocused();
   const { error, refetch } = useQuery({
     queryKey: ['trip', tripId],
@@ -104,8 +104,11 @@ export function useTrip(tripId) {
     refetchInterval: POLL_MS,
     staleTime: 0,
   });
-  return { data: useCachedTrip(tripId), error, refetch };
+  return { error, refetch };
 }
+
+/** A polled trip as a query result. `data` is there offline too. */
+export const useTrip = (tripId) => ({ ...useTripPoll(tripId), data: useCachedTrip(tripId) });
 
 /** The waiting edits, for parts of the app that should let the screen where one is made draw it first. */
 function useOpsWhenDrawn() {

@@ -100,3 +100,18 @@ export const typedTextOf = (notice) =>
       return [heading, changes.activity, changes.note].filter(Boolean).join('\n');
     })
     .join('\n\n');
+
+const STUCK_AFTER_FAILURES = 3;
+
+/** The edits that the server has failed on again and again. With no signal or no session, an edit only waits. */
+export const stuckEdits = ({ ops, retries }) =>
+  ops.filter(({ tripId, key }) => {
+    const retry = retries[tripId];
+    return retry?.key === key && retry.failures >= STUCK_AFTER_FAILURES && retry.status > 401;
+  });
+
+/** The texts that collided in any cached trip and that this user has not answered yet. */
+export const unreadCollisions = ({ snapshots, ops }, userId) =>
+  Object.values(snapshots)
+    .flatMap(({ trip }) => trip.collisions)
+    .filter((collision) => collision.userId === userId && !ops.some((op) => op.targetId === collision.id));

@@ -15,9 +15,11 @@ import { TextVersion } from './TextVersion';
 export function useNewerText(form, opened, current) {
   const [read, setRead] = useState({});
   const seen = { ...opened, ...read };
+  // Making a note public is a decision about its text too.
+  const isTouched = (name) => form.changed.includes(name) || (name === 'note' && form.changed.includes('notePrivate'));
   const field = TEXT_FIELDS.find(
     (name) =>
-      form.changed.includes(name) &&
+      isTouched(name) &&
       current?.[name] &&
       current[name] !== seen[name] &&
       current[name] !== form.values[name] &&

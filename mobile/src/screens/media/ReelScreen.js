@@ -49,7 +49,7 @@ function Reel({ trip, navigation }) {
   const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perReel, photos.filter(isShown));
   const privateTitles = new Set(chosen.filter((photo) => !isShown(photo)).map(({ stop }) => `“${stop.title}”`));
   const send = useMutation({
-    mutationFn: () => flushQueue().then(() => startReel(trip.id, chosen)),
+    mutationFn: () => flushQueue(trip.id).then(() => startReel(trip.id, chosen)),
     onSuccess: (started) => queryClient.setQueryData(['reel', trip.id], started),
   });
 

@@ -1,22 +1,23 @@
 import dayjs from 'dayjs';
+import Split from 'lucide-react-native/icons/split';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { can } from '../../../../domain/permissions.js';
 import { bringBackStop } from '../../api/members';
-import { Avatar, Button, Card, Row, Stack, Text, toast, toastError } from '../../components';
+import { Avatar, Button, Card, IconTile, Row, Stack, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { useUser } from '../../store/session';
 import { tripActions } from '../../sync';
 import { space, themedStyles } from '../../theme';
 import { describeChange, restoringEdit } from './describeChange';
 
-function OverwrittenText({ change, field, text, trip }) {
+function OverwrittenText({ change, field, text, label, trip }) {
   const styles = useStyles();
   const edit = can(trip.role, 'edit') && restoringEdit(change, field, text, trip);
   const restore = () =>
     tripActions.rewrite(trip.id, edit).then(() => toast(t(`members.history.restored.${field}`)), toastError);
   return (
     <Stack gap="xs" style={styles.before}>
-      <Text variant="kicker">{t(`members.history.before.${field}`)}</Text>
+      <Text variant="kicker">{label}</Text>
       <Text selectable>{text}</Text>
       {edit && (
         <Button
@@ -52,21 +53,34 @@ function BringBack({ change: { targetId, details }, trip }) {
   );
 }
 
+function textsOf({ kind, details: { before = {}, kept = {} } }) {
+  const listed = (texts, labelOf) =>
+    Object.entries(texts)
+      .filter(([, text]) => text)
+      .map(([field, text]) => ({ field, text, label: t(`members.history.${labelOf(field)}`) }));
+  if (kind !== 'collision') return listed(before, (field) => `before.${field}`);
+  return [...listed(kept, () => 'collided.kept'), ...listed(before, () => 'collided.lost')];
+}
+
 export function ChangeCard({ change, trip }) {
   const styles = useStyles();
   const { sentence, fields } = describeChange(change, trip, useUser().id);
   return (
     <Card>
       <Row style={styles.row}>
-        <Avatar name={change.displayName ?? '?'} />
+        {change.kind === 'collision' ? (
+          <IconTile icon={Split} tone="brown" size={36} />
+        ) : (
+          <Avatar name={change.displayName ?? '?'} />
+        )}
         <Stack grow gap="none">
           <Text variant="strong">{sentence}</Text>
           <Text variant="meta">{[dayjs(change.createdAt).format('D MMM, HH:mm'), ...fields].join(' · ')}</Text>
         </Stack>
       </Row>
       {change.kind === 'stop_removed' && <BringBack change={change} trip={trip} />}
-      {Object.entries(change.details.before ?? {}).map(([field, text]) => (
-        <OverwrittenText key={field} change={change} field={field} text={text} trip={trip} />
+      {textsOf(change).map((shown) => (
+        <OverwrittenText key={shown.label + shown.field} change={change} trip={trip} {...shown} />
       ))}
     </Card>
   );

@@ -23,7 +23,10 @@ function Members({ trip, navigation }) {
   const [chosen, setChosen] = useState(null);
   const manages = can(trip.role, 'manage');
   const active = trip.members.filter((member) => member.state === 'active').sort(ownerFirst);
-  const pending = trip.members.filter((member) => member.state === 'pending');
+  // A copy of the trip that an earlier release cached may still hold the owner's labels.
+  const pending = trip.members
+    .filter((member) => member.state === 'pending')
+    .map((invite) => (manages ? invite : { ...invite, label: '' }));
 
   // The sheet follows the poll, so it closes when its invite is accepted or its member goes.
   const current = trip.members.find(({ id, state }) => id === chosen?.id && state === chosen.state);

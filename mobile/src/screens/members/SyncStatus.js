@@ -8,15 +8,14 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Icon, Row, Text } from '../../components';
+import { memberName } from '../../components/sync/words';
 import { t } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { tripActions, useCachedTrip, useSync } from '../../sync';
+import { isEdit } from '../../sync/operations';
 import { radius, useTheme } from '../../theme';
 
 const UPDATE_SHOWN_MS = 10_000;
-
-export const memberName = (trip, userId) =>
-  trip?.members.find((member) => userId && member.userId === userId)?.displayName ?? t('members.sync.someone');
 
 function statusOf({ offline, stall, waiting, update, trip }) {
   if (offline) {
@@ -42,7 +41,14 @@ export function SyncStatus({ tripId, hasConflict }) {
   const trip = useCachedTrip(tripId);
   const update = useSync((state) => state.updates[tripId]);
   const known = { offline: useOffline(), update: !hasConflict && update, trip };
-  const status = useSync(useShallow(({ stall, ops }) => statusOf({ ...known, stall, waiting: ops.length })));
+  const status = useSync(
+    useShallow(({ stall, retries, ops }) => {
+      const waiting = ops.filter((op) => (!tripId || op.tripId === tripId) && isEdit(op));
+      // A trip's own line says nothing of another trip's failing edit.
+      const isFailing = waiting.some((op) => retries[op.tripId]?.status);
+      return statusOf({ ...known, stall: stall || isFailing, waiting: waiting.length });
+    }),
+  );
 
   useEffect(() => {
     if (!update || !focused) return undefined;

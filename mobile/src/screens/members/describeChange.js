@@ -1,5 +1,6 @@
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
+import { editKindFor, findRecord } from '../../sync/actions';
 
 const FIELD_NAMES = {
   title: 'name',
@@ -11,6 +12,8 @@ const FIELD_NAMES = {
   visited: 'visited',
   venueChecked: 'venueChecked',
   selfCatered: 'meals',
+  meal: 'meal',
+  link: 'link',
   placeId: 'place',
   lat: 'place',
   address: 'place',
@@ -26,12 +29,17 @@ export function fieldNames(fields) {
   return [...names].map((name) => t(`members.history.fields.${name}`));
 }
 
+function contextOf(kind, details, day) {
+  if (kind === 'collision' && !details.title) return details.date ? 'day' : 'trip';
+  return day > 0 && kind === 'stop_moved' ? 'day' : undefined;
+}
+
 /** One history entry as a sentence, and the names of the fields that it touched. */
 export function describeChange({ kind, userId, displayName, memberName, details }, trip, ownId) {
   const former = t('common.formerMember');
   const day = trip.days.findIndex(({ id }) => id === details.dayId) + 1;
   const sentence = t(`members.history.kinds.${kind}`, {
-    context: day > 0 && kind === 'stop_moved' ? 'day' : undefined,
+    context: contextOf(kind, details, day),
     name: userId === ownId ? t('members.history.you') : (displayName ?? former),
     member: memberName ?? former,
     role: details.role && t(`members.history.roles.${details.role}`),
@@ -42,16 +50,9 @@ export function describeChange({ kind, userId, displayName, memberName, details 
   return { sentence, fields: fieldNames(details.fields ?? []) };
 }
 
-const TARGETS = {
-  stop_changed: { kind: 'editStop', find: (trip, id) => trip.stops.find((stop) => stop.id === id) },
-  stop_moved: { kind: 'editStop', find: (trip, id) => trip.stops.find((stop) => stop.id === id) },
-  day_changed: { kind: 'editDay', find: (trip, id) => trip.days.find((day) => day.id === id) },
-  trip_note: { kind: 'editTripNote', find: (trip) => trip },
-};
-
-/** The queued edit that puts one overwritten field back, or null when its record is gone or already has that text. */
+/** The queued edit that puts one overwritten text back, or null when its record is gone or already has that text. */
 export function restoringEdit({ kind, targetId }, field, text, trip) {
-  const record = TARGETS[kind]?.find(trip, targetId);
+  const record = kind !== 'trip_changed' && findRecord(trip, targetId);
   if (!record || record[field] === text) return null;
-  return { kind: TARGETS[kind].kind, targetId, changes: { [field]: text } };
+  return { kind: editKindFor(trip, targetId), targetId, changes: { [field]: text } };
 }

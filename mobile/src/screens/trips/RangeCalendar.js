@@ -23,12 +23,12 @@ function promptFor(range, awaitsEnd) {
   return count > 0 ? t('trips.card.days', { count }) : t('trips.editor.tapFirstDay');
 }
 
-/** The first tap picks the first day, and the second the last. */
+/** The first tap picks the first day, and the second the last, which may be the same day. */
 export function RangeCalendar({ startDate, endDate, onChange }) {
   const styles = useStyles();
   const [today] = useState(() => deviceDate(new Date()));
   const [browsed, setBrowsed] = useState(null);
-  const [awaitsEnd, setAwaitsEnd] = useState(false);
+  const awaitsEnd = Boolean(startDate) && !endDate;
   const knownStart = /^(19|2[01])\d\d-/.test(startDate) ? startDate : today;
   const month = browsed?.from === startDate ? browsed.month : firstOfMonth(knownStart);
   const turn = (days) => () => setBrowsed({ from: startDate, month: firstOfMonth(addDays(month, days)) });
@@ -36,19 +36,30 @@ export function RangeCalendar({ startDate, endDate, onChange }) {
 
   function pick(date) {
     const isEnd = awaitsEnd && date >= startDate;
-    onChange({ startDate: isEnd ? startDate : date, endDate: date });
+    onChange(isEnd ? { startDate, endDate: date } : { startDate: date, endDate: null });
     setBrowsed({ from: isEnd ? startDate : date, month });
-    setAwaitsEnd(!isEnd);
   }
 
   return (
     <Card style={styles.card}>
       <Row>
-        <RoundButton icon={ChevronLeft} kind="quiet" label={t('trips.editor.previousMonth')} onPress={turn(-1)} />
+        <RoundButton
+          repeatable
+          icon={ChevronLeft}
+          kind="quiet"
+          label={t('trips.editor.previousMonth')}
+          onPress={turn(-1)}
+        />
         <Text variant="strong" center style={styles.month}>
           {formatDate(month, 'MMMM YYYY')}
         </Text>
-        <RoundButton icon={ChevronRight} kind="quiet" label={t('trips.editor.nextMonth')} onPress={turn(31)} />
+        <RoundButton
+          repeatable
+          icon={ChevronRight}
+          kind="quiet"
+          label={t('trips.editor.nextMonth')}
+          onPress={turn(31)}
+        />
       </Row>
       <View style={styles.grid}>
         {dates.slice(0, 7).map((date) => (
@@ -61,6 +72,7 @@ export function RangeCalendar({ startDate, endDate, onChange }) {
           const inRange = date >= startDate && date <= endDate;
           return (
             <Touchable
+              repeatable
               key={`day ${date}`}
               label={formatDate(date, 'dddd, D MMMM YYYY')}
               onPress={() => pick(date)}

@@ -7,29 +7,31 @@ import { newTrip } from '../../../../domain/schemas/trips.js';
 import { clip } from '../../../../domain/text.js';
 import { useCity } from '../../api/alerts';
 import { Button, CityField, DateField, Loaded, Notice, Page, Row, TextField } from '../../components';
+import { NewerText, useNewerText } from '../../components/sync/NewerText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { cityArea } from '../../i18n/format';
 import { leaveScreen, openTrip } from '../../navigation/actions';
-import { tripActions, useTrip } from '../../sync';
+import { tripActions } from '../../sync';
 import { findRecord } from '../../sync/actions';
+import { DateChangeSheet } from './DateChangeSheet';
 import { keepingNotePrivate } from './NoteFields';
 import { RangeCalendar } from './RangeCalendar';
 import { askWhichCity, changeOutline, createTrip } from './saveTrip';
+import { WithTrip } from './WithTrip';
 
 export default function TripEditorScreen({ route }) {
   const { tripId, cityId, ...given } = route.params ?? {};
-  const trip = useTrip(tripId);
   const city = useCity(cityId);
-  const awaited = (tripId && trip) || (cityId && city);
-  if (awaited && !awaited.data)
+  if (tripId) return <WithTrip tripId={tripId}>{(trip) => <TripForm trip={trip} />}</WithTrip>;
+  if (cityId && !city.data)
     return (
       <Page>
-        <Loaded query={awaited} />
+        <Loaded query={city} />
       </Page>
     );
-  return <TripForm trip={trip.data} startCity={city.data} {...given} />;
+  return <TripForm startCity={city.data} {...given} />;
 }
 
 function suggestedTitle({ destinationCity, ...range }) {
@@ -41,6 +43,7 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
   const [city, setCity] = useState(startCity);
   // The version that the user started from, whatever polls bring meanwhile.
   const [opened] = useState(trip);
+  const [dateQuestion, setDateQuestion] = useState(null);
   const navigation = useNavigation();
   const start = trip ?? {
     destinationCity: startCity?.name ?? '',
@@ -63,12 +66,14 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
     if (!trip) return openTrip(await createTrip(input, town, firstStop));
     const names = input.title === opened.title ? form.changed : [...form.changed, 'title'];
     const { note, ...outline } = Object.fromEntries(names.map((name) => [name, input[name]]));
-    if (Object.keys(outline).length > 0 && !(await changeOutline(trip.id, { cityId: input.cityId, ...outline })))
-      return;
+    const askAboutDates = (effects) =>
+      new Promise((onAnswer) => setDateQuestion({ range: input, effects, onAnswer })).finally(() =>
+        setDateQuestion(null),
+      );
+    const hasOutline = Object.keys(outline).length > 0;
+    if (hasOutline && !(await changeOutline(trip.id, { cityId: input.cityId, ...outline }, askAboutDates))) return;
     if (note !== undefined)
-      await tripActions.editTripNote(trip.id, keepingNotePrivate({ note }, opened), {
-        seen: findRecord(opened, trip.id),
-      });
+      await tripActions.editTripNote(trip.id, keepingNotePrivate({ note }, opened), { seen: newer.seen });
     return leaveScreen(navigation);
   }
 
@@ -89,6 +94,7 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
     }),
     onSubmit: save,
   });
+  const newer = useNewerText(form, trip && findRecord(opened, trip.id), trip && findRecord(trip, trip.id));
   useDiscardGuard(form.dirty && !form.busy);
   const { values } = form;
 
@@ -99,8 +105,14 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
 
   const footer = (
     <>
+      <NewerText newer={newer} />
       <Notice tone="danger" message={form.summary} />
-      <Button title={t(trip ? 'common.save' : 'trips.editor.create')} busy={form.busy} onPress={form.submit} />
+      <Button
+        title={t(trip ? 'common.save' : 'trips.editor.create')}
+        busy={form.busy}
+        disabled={newer.isWaiting}
+        onPress={form.submit}
+      />
     </>
   );
   return (
@@ -135,6 +147,7 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
         hint={(!opened || opened.notePrivate) && t('trips.note.privateHint')}
         {...form.field('note')}
       />
+      {dateQuestion && <DateChangeSheet {...dateQuestion} />}
     </Page>
   );
 }

@@ -40,7 +40,7 @@ async function deleteTrip(trip, navigation) {
     message: t('trips.menu.deleteMessage', { count: others }),
   };
   if (!(await confirm({ ...question, confirmLabel: t('trips.menu.delete'), destructive: true }))) return;
-  await flushQueue();
+  await flushQueue(trip.id);
   await api.delete(`/trips/${trip.id}`);
   leaveScreen(navigation);
   await tripActions.forgetTrip(trip.id);

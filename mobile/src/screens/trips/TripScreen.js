@@ -1,19 +1,15 @@
-import Luggage from 'lucide-react-native/icons/luggage';
 import { memo, useDeferredValue } from 'react';
 import { useLegs } from '../../api/legs';
-import { Loaded, Page, Placeholder } from '../../components';
+import { Loaded, Page } from '../../components';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
-import { t } from '../../i18n';
-import { leaveScreen } from '../../navigation/actions';
 import { useTrip } from '../../sync';
 import { Legs, ShownTrip } from './shownTrip';
-import { SyncNotices } from './slots/SyncNotices';
 import { TripFrame } from './TripFrame';
 
 // Changes to a longer trip are drawn in slices, so that they never hold up scrolling.
 const MOST_STOPS_AT_ONCE = 150;
 
-export default function TripScreen({ route, navigation }) {
+export default function TripScreen({ route }) {
   const { tripId } = route.params;
   const query = useTrip(tripId);
   const latest = useWhileFocused(query.data);
@@ -22,18 +18,7 @@ export default function TripScreen({ route, navigation }) {
   if (trip) return <OpenTrip key={tripId} trip={trip} />;
   return (
     <Page>
-      <SyncNotices tripId={tripId} />
-      {query.error?.status === 404 ? (
-        <Placeholder
-          icon={Luggage}
-          tone="brown"
-          title={t('trips.gone.title')}
-          message={t('trips.gone.message')}
-          action={{ title: t('trips.gone.back'), kind: 'soft', onPress: () => leaveScreen(navigation) }}
-        />
-      ) : (
-        <Loaded query={{ ...query, data: undefined }} />
-      )}
+      <Loaded query={{ ...query, data: undefined }} />
     </Page>
   );
 }

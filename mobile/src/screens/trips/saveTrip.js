@@ -1,8 +1,9 @@
 import { datesOf, tripLength } from '../../../../domain/dates.js';
 import { api } from '../../api/client';
-import { confirm } from '../../components';
+import { saveOutline, undoDateChange } from '../../api/tripOutline';
+import { confirm, toast, toastError } from '../../components';
 import { t } from '../../i18n';
-import { cityArea } from '../../i18n/format';
+import { cityArea, dateRangeText } from '../../i18n/format';
 import { useSession } from '../../store/session';
 import { flushQueue, readTrip, tripActions } from '../../sync';
 
@@ -35,30 +36,30 @@ export async function createTrip(fields, city, firstStop = []) {
     destination,
     displayName: useSession.getState().user.displayName,
   });
-  for (const { place, date, ...stop } of [firstStop].flat()) {
+  for (const { place, event, truckStop, date, ...stop } of [firstStop].flat()) {
     const day = readTrip(tripId).days[Math.max(0, datesOf(fields).indexOf(date))];
-    await tripActions.addStop(tripId, { ...stop, dayId: day.id }, { place });
+    await tripActions.addStop(tripId, { ...stop, dayId: day.id }, { place, event, truckStop });
   }
   return tripId;
 }
 
-function confirmDates({ redatedStopCount, displacedStopCount }) {
-  const displaced = displacedStopCount > 0 ? t('trips.editor.displaced', { count: displacedStopCount }) : '';
-  return confirm({
-    title: t('trips.editor.confirmDates'),
-    message: `${t('trips.editor.redated', { count: redatedStopCount })} ${displaced}`.trim(),
-    confirmLabel: t('trips.editor.changeDates'),
-  });
-}
-
-/** Title, destination and dates need a connection. False when the user backs out of moving stops. */
-export async function changeOutline(tripId, changes) {
-  await flushQueue();
+/**
+ * Title, destination and dates need a connection. When stops or notes would move, `askAboutDates(effects)` gives the
+ * user's choices, or null if they back out. Resolves to whether the trip was changed.
+ */
+export async function changeOutline(tripId, changes, askAboutDates) {
+  await flushQueue(tripId);
   try {
-    await tripActions.takeTrip(await api.patch(`/trips/${tripId}`, changes));
+    await tripActions.takeTrip(await saveOutline(tripId, changes));
     return true;
   } catch (error) {
     if (error.code !== 'confirm_dates') throw error;
-    return (await confirmDates(error.data)) && changeOutline(tripId, { ...changes, confirm: true });
+    const choices = await askAboutDates(error.data);
+    if (!choices) return false;
+    const trip = await saveOutline(tripId, { ...changes, ...choices, confirm: true });
+    await tripActions.takeTrip(trip);
+    const undo = () => undoDateChange(tripId).then(() => toast(t('trips.dates.undone')), toastError);
+    toast(t('trips.dates.changed', { dates: dateRangeText(trip) }), { title: t('common.undo'), onPress: undo });
+    return true;
   }
 }

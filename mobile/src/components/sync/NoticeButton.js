@@ -1,0 +1,16 @@
+import { setStringAsync } from 'expo-clipboard';
+import { t } from '../../i18n';
+import { Button } from '../Button';
+import { toast, toastError } from '../Toast';
+
+/** A small button whose failure is shown. */
+export const NoticeButton = ({ onPress, ...button }) => (
+  <Button small kind="card" onPress={() => onPress().catch(toastError)} {...button} />
+);
+
+export function CopyButton({ text, ...button }) {
+  async function copy() {
+    if (await setStringAsync(text)) toast(t('members.sync.copied'));
+  }
+  return <NoticeButton title={t('members.sync.copy')} onPress={copy} {...button} />;
+}
