@@ -155,3 +155,81 @@ test('a trip under way shows the next stop by the destination’s clock', async 
   await button(page, 'Dining card').click();
   await expect(text(page, '私はセリアック病です')).toBeVisible();
 });
+
+test('a swapped hotel breakfast leaves the check-out where it was', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  const hotel = {
+    type: 'lodging',
+    title: 'Albergo',
+    time: '09:00',
+    activity: 'Breakfast and check out',
+    note: 'Room 4',
+  };
+  await addStop(owner, trip, 0, { ...PANTHEON, ...hotel });
+  const stopsNow = async () => (await owner.get(`/trips/${trip.id}`)).stops;
+  const page = await phone(owner, `/trips/${trip.id}`);
+  await meal(page, 'Breakfast', 1, 'No listing').click();
+  await button(page, /^Swap for/)
+    .first()
+    .click();
+  await expect.poll(stopsNow).toMatchObject([
+    { ...hotel, activity: 'Check out', meal: null },
+    { time: '09:00', meal: 'breakfast', activity: '', note: '' },
+  ]);
+  await button(page, 'Undo').click();
+  await expect.poll(stopsNow).toMatchObject([{ ...hotel, meal: 'breakfast' }]);
+});
+
+test('in a past trip, the chip and the sheet agree that a place was closed', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner, { startDate: '2024-06-01', endDate: '2024-06-03' });
+  const stop = await planLunch(owner, trip, '05:00');
+  const page = await phone(owner, `/trips/${trip.id}`);
+  await expect(meal(page, 'Breakfast', 1, 'Closed then')).toBeVisible();
+  await openStop(page, stop.title);
+  await expect(
+    sheet(page)
+      .getByText(/^Listed as closed at 05:00/)
+      .first(),
+  ).toBeVisible();
+});
+
+test('left open overnight, the list follows the card to the new day', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  await addStop(owner, trip, 0, { title: 'Saturday supper', time: '20:00' });
+  await addStop(owner, trip, 1, { title: 'Sunday market', type: 'grocery', time: '10:00' });
+  const page = await phone(owner);
+  await page.clock.install({ time: new Date('2030-06-01T21:50:00Z') });
+  await page.goto(`/trips/${trip.id}`);
+  await expect(page.getByTestId('stop')).toContainText(['Saturday supper']);
+  await page.clock.fastForward('20:00');
+  await expect(text(page, 'Next: Sunday market')).toBeVisible();
+  await expect(page.getByTestId('stop')).toContainText(['Sunday market']);
+  await expect(page.getByTestId('stop')).toHaveCount(1);
+});
+
+test('a stop’s meal can be changed in its form, and its sheet opens its link and its unpinned address', async ({
+  account,
+  phone,
+}) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  await addStop(owner, trip, 0, {
+    title: 'Nonna',
+    time: '13:00',
+    address: 'Via Appia 9',
+    link: 'https://www.example.com/r/1',
+  });
+  const page = await phone(owner, `/trips/${trip.id}`);
+  await openStop(page, 'Nonna');
+  await expect(button(sheet(page), 'Open example.com')).toBeVisible();
+  await expect(button(sheet(page), 'Open in Maps')).toBeVisible();
+  await button(page, 'Edit').click();
+  await page.getByRole('radio', { name: 'Dinner' }).click();
+  await expect(text(page, 'This stop is at 13:00 and still counts as Dinner.')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(meal(page, 'Dinner', 1, 'No listing')).toBeVisible();
+  await expect(meal(page, 'Lunch', 1, 'Not planned')).toBeVisible();
+});

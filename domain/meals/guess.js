@@ -32,6 +32,7 @@ const MEAL_WORDS = {
 
 const patternsOf = (toSource) => STOP_MEALS.map((meal) => [meal, new RegExp(toSource(`(?:${MEAL_WORDS[meal]})`))]);
 const ANYWHERE = patternsOf((word) => `\\b${word}\\b`);
+const ALONE = patternsOf((word) => `^${word}$`);
 // "Lunch at Myto" and "Team dinner" are meals. "The Breakfast Club" is only a name.
 const AS_SUBJECT = patternsOf((word) => `^(?:\\S+ )?${word}(?: (?:at|in|with|chez|da|al|en|bei|im) .*)?$`);
 
@@ -45,13 +46,18 @@ function mealIn(text, patterns) {
   return patterns.find(([, pattern]) => pattern.test(folded))?.[0];
 }
 
-export const mealInActivity = (activity) => mealIn(activity, ANYWHERE);
+/** "Breakfast and check out" becomes "Check out". Words that are more than a meal's name are never dropped. */
+export function withoutMealName(activity) {
+  const parts = activity.split(/\s*(?:[,&+/]|\band\b|\bthen\b)\s*/i).filter(Boolean);
+  const kept = parts.filter((part) => !ALONE.some(([, pattern]) => pattern.test(foldText(part))));
+  return kept.length === parts.length ? activity : kept.join(', ').replace(/^./, (first) => first.toUpperCase());
+}
 
 /** "Breakfast" at a hotel is eaten there. "Buy breakfast" at a grocery is not. */
 function namedMeal(stop, place) {
   if (stop.type === 'grocery' || stop.type === 'parking') return undefined;
   const isOwnTitle = stop.type !== 'lodging' && stop.title !== place?.name;
-  return mealInActivity(stop.activity) ?? (isOwnTitle ? mealIn(stop.title, AS_SUBJECT) : undefined);
+  return mealIn(stop.activity, ANYWHERE) ?? (isOwnTitle ? mealIn(stop.title, AS_SUBJECT) : undefined);
 }
 
 export const mealAtTime = (time) => MEALS.find((meal) => MEAL_HOURS[meal].from <= time && time <= MEAL_HOURS[meal].to);

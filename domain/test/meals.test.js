@@ -9,6 +9,7 @@ import { groceriesNear, planB, suggestMeals } from '../mealSuggestions.js';
 import { packHours, spansAsPosted } from '../openingHours.js';
 import { outOfOrderIds } from '../ordering.js';
 import { nextStop } from '../today.js';
+import { leftAfterSwap } from '../trips/swap.js';
 
 const DATE = '2030-06-01';
 const DAY = { id: 'day', date: DATE, selfCatered: [] };
@@ -274,4 +275,13 @@ test('the next stop goes by the clock where each stop is', () => {
   const stops = stopsOf({ time: '12:00', timeZone: 'west' }, { time: '19:00' });
   const wallAtStop = ({ timeZone }) => `${DATE}T${timeZone === 'west' ? '12:00' : '13:00'}`;
   assert.equal(nextStop(stops, DATE, wallAtStop).id, 's0');
+});
+
+test('a lodging that gives up its breakfast keeps its time and whatever else is done there', () => {
+  const leftOf = (activity) => leftAfterSwap({ type: 'lodging', time: '08:00', meal: 'breakfast', activity });
+  assert.deepEqual(leftOf('Breakfast and check out'), { meal: null, activity: 'Check out' });
+  assert.deepEqual(
+    ['Petit-déjeuner', 'Breakfast before check-out', 'Pack, pay and go'].map((activity) => leftOf(activity).activity),
+    ['', 'Breakfast before check-out', 'Pack, pay and go'],
+  );
 });

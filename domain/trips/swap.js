@@ -1,10 +1,12 @@
+import { withoutMealName } from '../meals/guess.js';
 import { isFoodType } from '../places.js';
 
 /**
  * The changes to a stop whose meal moves to another venue, or null when the stop goes. A hotel or a park is there
- * for more than the meal, so it stays.
+ * for more than the meal, so it stays, with its time and whatever else is done there.
  */
-export const leftAfterSwap = (stop) => (isFoodType(stop.type) ? null : { meal: null });
+export const leftAfterSwap = (stop) =>
+  isFoodType(stop.type) ? null : { meal: null, activity: withoutMealName(stop.activity) };
 
 /** True when a stop has no meal left to swap. */
 export const isSwappedOut = (stop) => Boolean(stop.deletedAt) || (!isFoodType(stop.type) && !stop.meal);

@@ -1,0 +1,136 @@
+// One stop goes through each state, and every place that shows it must say the same.
+import { readFile } from 'node:fs/promises';
+import { stopFieldsFromEvent } from '../domain/events.js';
+import { addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
+import { stopRow } from './support/itinerary.js';
+
+const PANTHEON = { lat: 41.8986, lng: 12.4769 };
+const LUNCHTIME = { startsAt: '2030-06-01T12:00', endsAt: '2030-06-01T15:00' };
+// The list and the map are both in view at this width.
+const WIDE = { viewport: { width: 1280, height: 1000 } };
+
+async function exportedFile(page) {
+  await button(page, 'Trip menu').click();
+  const download = page.waitForEvent('download');
+  await button(page, /Export/).click();
+  return (await readFile(await (await download).path(), 'utf8')).replace(/\r\n /g, '').replaceAll('\\,', ',');
+}
+
+/** `says` is the warning that all of them carry, if any, and `claim` the gluten badge that the screens show. */
+async function expectEverywhere(page, trip, { title, says, claim, chip, status, isOff = false }) {
+  await page.goto('/');
+  await expect(text(page, `${isOff ? 0 : 1} of 9 meals planned`)).toBeVisible();
+  await expect(text(page, '1 stop needs a look')).toHaveCount(says ? 1 : 0);
+
+  await page.goto(`/trips/${trip.id}/poster`);
+  await expect(text(page, `${isOff ? '0 stops' : '1 stop'}`).first()).toBeVisible();
+
+  await page.goto(`/trips/${trip.id}`);
+  async function expectIn(part) {
+    await expect(part).toContainText(claim);
+    if (says) await expect(part).toContainText(says);
+    else await expect(part).not.toContainText(/changed|cancelled|review|removed|not here/i);
+  }
+  await expectIn(stopRow(page, title));
+  await expectIn(page.getByTestId('today'));
+
+  const pin = page.locator('iframe:visible').contentFrame().getByRole('button', { name: title });
+  if (says) await expect(pin).toHaveAccessibleName(says);
+  await pin.click();
+  await expectIn(page.getByTestId('pin-card'));
+
+  for (const opener of [
+    stopRow(page, title).getByText(title).first(),
+    button(page, new RegExp(`^Lunch on .*1 Jun: ${chip}$`)),
+  ]) {
+    await opener.click();
+    await expectIn(page.getByRole('dialog'));
+    await button(page, 'Close').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  const file = await exportedFile(page);
+  expect(/^STATUS:(\w+)/m.exec(file)?.[1]).toBe(status);
+  if (says) expect(file).toMatch(says);
+}
+
+async function onTheMorning(phone, owner) {
+  const page = await phone(owner, '/', WIDE);
+  await page.clock.setFixedTime(new Date('2030-06-01T08:00:00Z'));
+  return page;
+}
+
+test('a truck’s stop reads the same everywhere: listed, mistimed, under review', async ({ account, phone }) => {
+  const [owner, author] = [await account(), await account()];
+  const title = 'Arepa van';
+  const truck = await author.post('/truck-stops', {
+    truckName: title,
+    gfLevel: 'dedicated',
+    ...PANTHEON,
+    ...LUNCHTIME,
+  });
+  const trip = await createTrip(owner);
+  const stop = await addStop(owner, trip, 0, {
+    type: 'food_truck',
+    title,
+    time: '12:00',
+    truckStopId: truck.id,
+    ...PANTHEON,
+  });
+  const page = await onTheMorning(phone, owner);
+  const listed = { title, claim: /Dedicated/ };
+  await expectEverywhere(page, trip, { ...listed, chip: 'Dedicated GF' });
+
+  await owner.patch(`/stops/${stop.id}`, { time: '11:00' });
+  await expectEverywhere(page, trip, {
+    ...listed,
+    says: /not here at this time/,
+    chip: 'Closed then',
+    status: 'TENTATIVE',
+  });
+
+  for (let i = 0; i < 3; i += 1)
+    await (await account()).post('/reports', { targetType: 'truck_stop', targetId: truck.id, reason: 'wrong_info' });
+  const says = /under review/i;
+  await expectEverywhere(page, trip, { title, claim: says, says, chip: 'No listing', status: 'TENTATIVE' });
+  await expect(text(page, /Dedicated/)).toHaveCount(0);
+});
+
+test('an event’s stop reads the same everywhere: moved, updated, cancelled', async ({ account, phone }) => {
+  const [owner, author] = [await account(), await account()];
+  const title = 'Pizza fair';
+  const event = await author.post('/events', {
+    title,
+    venueName: 'Mercato',
+    address: 'Via Roma 1',
+    ...PANTHEON,
+    ...LUNCHTIME,
+  });
+  const trip = await createTrip(owner);
+  await addStop(owner, trip, 0, { ...stopFieldsFromEvent(event, trip.startDate), meal: 'lunch' });
+  const page = await onTheMorning(phone, owner);
+  const unlisted = { title, claim: 'Not listed as gluten-free', chip: 'No listing' };
+
+  await author.patch(`/events/${event.id}`, { venueName: 'Palazzo', address: 'Via Appia 9' });
+  await expectEverywhere(page, trip, {
+    ...unlisted,
+    says: /Event changed: now at Palazzo, Via Appia 9/,
+    status: 'TENTATIVE',
+  });
+
+  await page.goto(`/trips/${trip.id}`);
+  await text(page, `Next: ${title}`).click();
+  await expect(text(page, 'Via Roma 1')).toHaveCount(0);
+  await button(page, 'Update this stop').click();
+  await expect.poll(async () => (await owner.get(`/trips/${trip.id}`)).stops[0].address).toBe('Palazzo, Via Appia 9');
+  await expect(text(page, 'Event changed')).toHaveCount(0);
+
+  await author.post(`/events/${event.id}/cancel`);
+  await expectEverywhere(page, trip, {
+    ...unlisted,
+    says: /This event is cancelled/,
+    chip: 'Cancelled',
+    status: 'CANCELLED',
+    isOff: true,
+  });
+});
