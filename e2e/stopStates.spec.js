@@ -78,7 +78,7 @@ test('a truck’s stop reads the same everywhere: listed, mistimed, under review
     ...PANTHEON,
   });
   const page = await onTheMorning(phone, owner);
-  const listed = { title, claim: /Dedicated/ };
+  const listed = { title, claim: /Listed as dedicated GF kitchen.*Community-added/ };
   await expectEverywhere(page, trip, { ...listed, chip: 'Dedicated GF' });
 
   await owner.patch(`/stops/${stop.id}`, { time: '11:00' });
@@ -93,7 +93,7 @@ test('a truck’s stop reads the same everywhere: listed, mistimed, under review
     await (await account()).post('/reports', { targetType: 'truck_stop', targetId: truck.id, reason: 'wrong_info' });
   const says = /under review/i;
   await expectEverywhere(page, trip, { title, claim: says, says, chip: 'No listing', status: 'TENTATIVE' });
-  await expect(text(page, /Dedicated/)).toHaveCount(0);
+  await expect(text(page, /dedicated/i)).toHaveCount(0);
 });
 
 test('an event’s stop reads the same everywhere: moved, updated, cancelled', async ({ account, phone }) => {
