@@ -4,6 +4,8 @@ import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
+const SAYS_AIRPORT = /airport|a[eé]rop|flughafen|空港|机场|機場|공항|аэропорт/i;
+
 const splitList = (text, separator) =>
   text
     .split(separator)
@@ -43,8 +45,10 @@ export const readAirports = () =>
       country: airport.iso_country,
       lat: Number(airport.latitude_deg),
       lng: Number(airport.longitude_deg),
-      // The keywords hold local names, but also former codes and the codes of whole cities.
-      otherNames: splitList(airport.keywords, ',').filter((keyword) => !/^[A-Z\d]{2,4}$/.test(keyword)),
+      // The keywords hold local names, but also former codes, and towns, which the airport must not pass for.
+      otherNames: splitList(airport.keywords, ',')
+        .filter((keyword) => !/^[A-Z\d]{2,4}$/.test(keyword))
+        .map((keyword) => (SAYS_AIRPORT.test(keyword) ? keyword : `${keyword} Airport`)),
       isLarge: airport.type === 'large_airport',
       hasFlights: airport.scheduled_service === 'yes',
     }));

@@ -7,14 +7,14 @@ export default [
   {
     method: 'get',
     path: '/cities',
-    summary: 'Towns whose name starts with `q`, in any of their languages, best first. A country gives its largest.',
+    summary: 'Towns, islands and regions whose name starts with `q`, best first. A country gives its largest towns.',
     query: z.object({ q: searchText, limit: paging.limit.unwrap().default(8) }),
     handler: ({ query }) => ({ items: suggestCities(query.q, query.limit), next: null }),
   },
   {
     method: 'get',
     path: '/cities/:id',
-    summary: 'One town.',
+    summary: 'One town, island or region.',
     handler({ params }) {
       const city = findCity(parseInput(cityId, params.id));
       if (!city) throw notFound('city');

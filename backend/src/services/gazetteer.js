@@ -1,5 +1,6 @@
-// The world's towns, from GeoNames. They never change at run time, so they are a read-only file
-// that scripts/build/gazetteer.step.js makes, whichever database holds the users' data.
+// The world's towns, from GeoNames, and the islands, regions and parks of data/destinations, which have a `radiusKm`.
+// They never change at run time, so they are a read-only file that scripts/build/gazetteer.step.js makes,
+// whichever database holds the users' data.
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { boxesAround, distanceM } from '../../../domain/geo.js';
@@ -8,7 +9,8 @@ import { GAZETTEER_FILE } from '../config/paths.js';
 import { rowReader } from '../db/sqliteRows.js';
 import { typosOf } from './search/words.js';
 
-const CITY = 'cast(cities.id as text) as id, name, region, country, countryCode, lat, lng, timeZone, population';
+const CITY =
+  'cast(cities.id as text) as id, name, region, country, countryCode, lat, lng, timeZone, population, radiusKm';
 const CANDIDATES = 200;
 // Shorter prefixes match tens of thousands of names, so they search only the larger towns.
 const FULL_SEARCH_FROM = 4;
@@ -37,7 +39,9 @@ function openQueries() {
     byAnyMajorName: reader(`
       select ${CITY} from majorNames join cities on cities.id = cityId
       where folded in (select value from json_each(?)) order by weight desc`),
-    inBox: reader(`select ${CITY} from cities where lat between :south and :north and lng between :west and :east`),
+    inBox: reader(`select ${CITY} from cities
+      where lat between :south and :north and lng between :west and :east and radiusKm = 0`),
+    areas: reader(`select ${CITY} from cities where radiusKm > 0`)([]),
   };
 }
 
@@ -57,6 +61,7 @@ export function cityMeantBy(text) {
   const areaWords = foldText(area.join(' ')).split(' ').filter(Boolean);
   const isInArea = ({ id }) => areaWords.every((word) => `${areaOf(id)} `.includes(` ${word} `));
   const [best, ...others] = citiesNamed(name).filter(isInArea);
+  if (best?.radiusKm > 0) return best;
   if (!best || (areaWords.length === 0 && best.population < SURE_NAME.population)) return undefined;
   const isRival = (city) =>
     foldText(city.name) === foldText(name) && city.population * SURE_NAME.lead > best.population;
@@ -70,6 +75,15 @@ export const citiesAround = (point, radiusM) =>
     .map((city) => ({ ...city, distanceM: distanceM(point, city) }))
     .filter((city) => city.distanceM <= radiusM)
     .sort((a, b) => a.distanceM - b.distanceM);
+
+// California is a destination, but San Diego is not near San Francisco.
+const LARGEST_LOCAL_AREA_KM = 200;
+
+/** The islands, regions and parks that a point lies in, if they are small enough to cross on one trip. */
+export const areasHolding = (point) =>
+  query('areas').filter(
+    (area) => area.radiusKm <= LARGEST_LOCAL_AREA_KM && distanceM(point, area) <= area.radiusKm * 1000,
+  );
 
 const AREA_CELLS_PER_DEGREE = 20;
 const AREA_REACH_M = { usual: 12_000, remote: 60_000 };
@@ -88,15 +102,21 @@ const areas = new LRUCache({
     const [lat, lng] = cell.split(' ').map((steps) => steps / AREA_CELLS_PER_DEGREE);
     const near = citiesAround({ lat, lng }, AREA_REACH_M.usual);
     const towns = near.length > 0 ? near : citiesAround({ lat, lng }, AREA_REACH_M.remote);
-    if (towns.length === 0) return { towns, words: new Set() };
-    const [{ id, countryCode }] = towns;
-    const words = foldText(`${areaOf(id)} ${ownCountryNames.memo(countryCode)}`).split(' ');
+    if (towns.length === 0) return { towns, countryCodes: new Set(), words: new Set() };
     const largest = towns.reduce((a, b) => (b.population > a.population ? b : a));
-    return { towns: [...towns.slice(0, 6), largest], countryCode, words: new Set(words) };
+    const likely = [...towns.slice(0, 6), largest];
+    // By a border the nearest town may be on the other side, as Vatican City is for half of Rome, so all of them count.
+    const names = likely.map(({ id, countryCode }) => `${areaOf(id)} ${ownCountryNames.memo(countryCode)}`);
+    return {
+      towns: likely,
+      countryCode: towns[0].countryCode,
+      countryCodes: new Set(likely.map(({ countryCode }) => countryCode)),
+      words: new Set(foldText(names.join(' ')).split(' ')),
+    };
   },
 });
 
-/** What is around a point: some `towns`, the `countryCode`, and the `words` that name its region and country. */
+/** What is around a point: some `towns`, the nearest's `countryCode`, all their `countryCodes`, and the `words` that name them. */
 export const areaAt = ({ lat, lng }) =>
   areas.memo(`${Math.round(lat * AREA_CELLS_PER_DEGREE)} ${Math.round(lng * AREA_CELLS_PER_DEGREE)}`);
 
@@ -108,8 +128,8 @@ export function townAt(point) {
 
 /** Lomé is also called "Rome". A town that matches only by such a name goes last, unless it is a contender for first. */
 function ownNamesFirst(prefix, cities) {
-  const isAfterthought = ({ name, score }) =>
-    score < cities[0].score * CONTENDER_SHARE && !foldText(name).includes(prefix);
+  const isAfterthought = ({ name, score, radiusKm }) =>
+    radiusKm === 0 && score < cities[0].score * CONTENDER_SHARE && !foldText(name).includes(prefix);
   const [own, others] = [[], []];
   for (const city of cities) (isAfterthought(city) ? others : own).push(city);
   return [...own, ...others];

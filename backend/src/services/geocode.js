@@ -5,7 +5,7 @@ import { zoneAt } from './events/locality.js';
 import { areaAt, citiesNamed, townAt } from './gazetteer.js';
 import { suggestPlaces } from './placeSuggestions.js';
 import { placeResult } from './search/candidates.js';
-import { parseCoordinates } from './search/coordinates.js';
+import { readPasted } from './search/pasted.js';
 import { rankedMatches } from './search/rankedMatches.js';
 import { indexesNear, presentEntry } from './search/regionEntries.js';
 import { hasDigit } from './search/words.js';
@@ -15,6 +15,8 @@ const LANDMARK_WITHIN_M = 300;
 const SURE = { nameCover: 0.72, withinM: 150_000, lead: 0.06, rivalBeyondM: 300 };
 const MAX_PARTS_SKIPPED = 2;
 const AT_CENTRE_M = 1000;
+const KNOWN_VENUE_WITHIN_M = 150;
+const LODGING_WORDS = /\b(hotel|hotelli|hostel|hostal|motel|ryokan|riad|albergo|guest ?house|resort)\b/;
 
 /** What to call a point: the nearest address, or else the nearest street or named place. */
 export async function describePoint(server, point) {
@@ -27,17 +29,23 @@ export async function describePoint(server, point) {
   return { name, address };
 }
 
-async function pastedPoint(server, text) {
-  const point = parseCoordinates(text);
-  if (!point) return undefined;
-  const unnamed = { name: `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`, address: '' };
-  return { kind: 'address', ...((await describePoint(server, point)) ?? unnamed), ...point, type: 'other' };
+/** A pasted position keeps its own name and point. What is known there adds an address, a type and any listing. */
+async function pastedItem(server, { point, name, address }, userId) {
+  const nearest = await describePoint(server, point);
+  if (!name) {
+    const unnamed = { name: `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`, address: address ?? '' };
+    return { kind: 'address', ...(nearest ?? unnamed), ...point, type: 'other' };
+  }
+  const matches = await rankedMatches(server, name, { near: point, userId, limit: 5, typing: false });
+  const known = matches
+    .find((one) => one.isComplete && one.nameCover >= SURE.nameCover && distanceM(one, point) <= KNOWN_VENUE_WITHIN_M)
+    ?.present();
+  const venue = known?.kind === 'poi' || known?.kind === 'place' ? known : undefined;
+  const type = LODGING_WORDS.test(foldText(name)) ? 'lodging' : 'other';
+  return { kind: 'poi', type, ...venue, name, address: address || venue?.address || nearest?.address || '', ...point };
 }
 
-/** Suggestions for what the user has typed so far, best first. */
-export async function searchText(server, text, { near, userId, limit }) {
-  const pasted = await pastedPoint(server, text);
-  if (pasted) return [pasted];
+async function searchWords(server, text, { near, userId, limit }) {
   // "Gluten free" alone asks for what is listed nearby, whatever it is called.
   if (near && foldText(text) && !withoutDietWords(text)) {
     const area = { near, radiusM: DEFAULT_SEARCH_RADIUS_KM * 1000, userId };
@@ -47,9 +55,18 @@ export async function searchText(server, text, { near, userId, limit }) {
   return matches.map((match) => match.present());
 }
 
+/** Suggestions for what the user has typed so far or pasted, best first. Each carries the `link` that was in it. */
+export async function searchText(server, text, { near, userId, limit }) {
+  const pasted = readPasted(text, near);
+  const items = pasted.point
+    ? [await pastedItem(server, pasted, userId)]
+    : await searchWords(server, pasted.words, { near: pasted.near, userId, limit });
+  return pasted.link ? items.map((item) => ({ ...item, link: pasted.link })) : items;
+}
+
 async function sureMatch(server, text, near) {
   const [best, ...others] = await rankedMatches(server, text, { near, limit: 5, typing: false });
-  if (!best?.isComplete || best.nameCover < SURE.nameCover) return undefined;
+  if (!best?.isComplete || best.isUnconfirmed || best.nameCover < SURE.nameCover) return undefined;
   if (near && distanceM(best, near) > SURE.withinM) return undefined;
   const isRival = (other) =>
     other.isComplete &&
@@ -75,12 +92,14 @@ export function ownTownNamed(text, near) {
 
 /** The one venue or address that a finished text means, or null when that is in doubt. */
 export async function geocodeText(server, text, near) {
-  // "Room 3, Acme Ltd, Main Street 12" is found by its address once the unknown parts are left off.
-  const parts = text.split(/[,\n]/);
-  const tails = parts.slice(1, MAX_PARTS_SKIPPED + 1).map((_, i) => parts.slice(i + 1));
-  const readings = [text, ...tails.filter(([first]) => hasDigit(first)).map((tail) => tail.join(','))];
+  const pasted = readPasted(text, near);
+  let item = pasted.point && (await pastedItem(server, pasted));
+  const words = pasted.words ?? '';
 
-  let item = await pastedPoint(server, text);
+  // "Room 3, Acme Ltd, Main Street 12" is found by its address once the unknown parts are left off.
+  const parts = words.split(/[,\n]/);
+  const tails = parts.slice(1, MAX_PARTS_SKIPPED + 1).map((_, i) => parts.slice(i + 1));
+  const readings = [words, ...tails.filter(([first]) => hasDigit(first)).map((tail) => tail.join(','))];
   for (const reading of readings) item ??= await sureMatch(server, reading, near);
   if (!item) return null;
   const { name, address, lat, lng, type, place } = item;

@@ -3,11 +3,20 @@ import { findPlacesByWords } from '../../models/placeWords.js';
 import { citiesNamed, searchCities } from '../gazetteer.js';
 import { presentPlace } from '../placeView.js';
 import { indexesNear, presentEntry } from './regionEntries.js';
+import { readSight, sightIndex } from './sights.js';
 import { hasDigit } from './words.js';
 
 const PLACE_TERMS = 3;
 const CITIES = 4;
-const BOOST = { place: 0.03, street: 0.01, cityByTenfoldPopulation: 0.06 };
+const BOOST = {
+  place: 0.03,
+  unconfirmedPlace: -0.03,
+  street: 0.01,
+  sight: 0.04,
+  sightByFame: 0.06,
+  area: 0.16,
+  cityByTenfoldPopulation: 0.06,
+};
 
 // One Latin letter starts too many of the world's places and towns to say anything.
 const isOneLetter = (text) => /^\w$/.test(text);
@@ -37,7 +46,8 @@ export async function placeCandidates(db, { terms, near, userId, withTypos }) {
       lat,
       lng,
       isPlace: true,
-      boost: BOOST.place,
+      isUnconfirmed: place.unconfirmed,
+      boost: place.unconfirmed ? BOOST.unconfirmedPlace : BOOST.place,
       present: () => placeResult(place),
     };
   });
@@ -54,28 +64,34 @@ const entryCandidate = (entry) => ({
   present: () => presentEntry(entry),
 });
 
-/** Entries that have every one of some set of terms, or whose whole name is one of `wholeNames`. */
+function sightCandidate(entry) {
+  const { fame, item } = readSight(entry);
+  const boost = BOOST.sight + BOOST.sightByFame * fame;
+  return { ...entryCandidate(entry), isWellKnown: true, isSight: true, code: item.code, boost, present: () => item };
+}
+
+/** Sights and regions' entries that have every one of some set of terms, or whose whole name is one of `wholeNames`. */
 export async function entryCandidates(server, { termSets, wholeNames = [], near, withTypos }) {
   const lookups = new Map(termSets.flat().map((term) => [term, lookupOf(term, withTypos)]));
-  return (await indexesNear(server, near))
-    .flatMap((index) => {
-      const matches = termSets.flatMap((terms) => {
-        const wanted = terms.map((term) => lookups.get(term));
-        const named = index.matching('names', wanted, near);
-        if (terms.length === 1) return named;
-        const addresses = terms.some(({ word }) => hasDigit(word)) ? index.matching('addresses', wanted, near) : [];
-        return [...named, ...addresses, ...(named.length > 0 ? [] : index.matching('namesAtAddresses', wanted, near))];
-      });
-      return [...index.named(wholeNames, near), ...matches];
-    })
-    .map(entryCandidate);
+  const entriesIn = (index) => {
+    const matches = termSets.flatMap((terms) => {
+      const wanted = terms.map((term) => lookups.get(term));
+      const named = index.matching('names', wanted, near);
+      if (terms.length === 1) return named;
+      const addresses = terms.some(({ word }) => hasDigit(word)) ? index.matching('addresses', wanted, near) : [];
+      return [...named, ...addresses, ...(named.length > 0 ? [] : index.matching('namesAtAddresses', wanted, near))];
+    });
+    return [...index.named(wholeNames, near), ...matches];
+  };
+  const inRegions = (await indexesNear(server, near)).flatMap(entriesIn);
+  return [...entriesIn(sightIndex()).map(sightCandidate), ...inRegions.map(entryCandidate)];
 }
 
 export function cityCandidates(text) {
   if (hasDigit(text) || isOneLetter(text)) return [];
   // The gazetteer also knows a town by its names in other languages.
   const calledExactlyThat = new Set(citiesNamed(text).map(({ id }) => id));
-  return searchCities(text, CITIES).map(({ id, name, region, country, lat, lng, population }) => {
+  return searchCities(text, CITIES).map(({ id, name, region, country, lat, lng, population, radiusKm }) => {
     const address = [region, country].filter(Boolean).join(', ');
     return {
       key: `city ${id}`,
@@ -83,7 +99,8 @@ export function cityCandidates(text) {
       context: address,
       lat,
       lng,
-      boost: BOOST.cityByTenfoldPopulation * Math.log10((population + 100) / 10_000),
+      isWellKnown: true,
+      boost: radiusKm > 0 ? BOOST.area : BOOST.cityByTenfoldPopulation * Math.log10((population + 100) / 10_000),
       present: () => ({ kind: 'city', name, address, lat, lng, type: 'other', cityId: id }),
     };
   });

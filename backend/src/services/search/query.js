@@ -1,5 +1,5 @@
 import { citiesNamed } from '../gazetteer.js';
-import { compact, hasDigit, synonymsOf, typosOf, wordsOf } from './words.js';
+import { compact, hasDigit, isUnspaced, synonymsOf, typosOf, wordsOf } from './words.js';
 
 const MAX_TERMS = 14;
 const MAX_TOWN_WORDS = 3;
@@ -16,6 +16,15 @@ function looksLikePostcode(word, earlierWords) {
   return /^\d{5,6}$/.test(word) || (followsHouseNumber && /^(\d{4}|[a-z]{1,2}\d+|\d[a-z]{2})$/.test(word));
 }
 
+/** "RM" in "00153 Roma RM" is a province, which the map does not name either. */
+const looksLikeProvince = (word, earlierWords) =>
+  /^[a-z]{2}$/.test(word) && earlierWords.slice(1, -1).some((earlier) => /^\d{5}$/.test(earlier));
+
+const isOptional = (word, i, words) =>
+  looksLikePostcode(word, words.slice(0, i)) ||
+  looksLikeProvince(word, words.slice(0, i)) ||
+  (word === 'the' && i < words.length - 1);
+
 /** The towns named by any run of words that includes word `at`. The first word is never read as a town. */
 function townsNamedAt(words, at) {
   const towns = [];
@@ -25,17 +34,22 @@ function townsNamedAt(words, at) {
   return towns;
 }
 
-/** Splits text into terms. While `typing`, the last word may be unfinished. */
+/** Splits text into terms. While `typing`, the last word may be unfinished, and a Japanese one may be part of a name. */
 export function parseQuery(text, { typing }) {
   const words = wordsOf(text).slice(0, MAX_TERMS);
   const whole = compact(words);
   const terms = words.map((word, i) => ({
     word,
     synonyms: synonymsOf(word),
-    isUnfinished: typing && i === words.length - 1,
-    isPostcode: looksLikePostcode(word, words.slice(0, i)),
+    isUnfinished: typing && (i === words.length - 1 || isUnspaced(word)),
+    isOptional: isOptional(word, i, words),
     typos: once(() => new Set(typosOf(word))),
     towns: once(() => (hasDigit(word) ? [] : townsNamedAt(words, i))),
   }));
-  return { terms, whole, wholeTypos: once(() => new Set(typosOf(whole))) };
+  return {
+    terms,
+    whole,
+    isAddress: words.length > 3 && words.some(hasDigit),
+    wholeTypos: once(() => new Set(typosOf(whole))),
+  };
 }

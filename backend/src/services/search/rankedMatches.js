@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { distanceM } from '../../../../domain/geo.js';
 import { foldText } from '../../../../domain/text.js';
 import { cityCandidates, entryCandidates, placeCandidates } from './candidates.js';
+import { nearnessTo } from './nearness.js';
 import { parseQuery } from './query.js';
 import { distanceCost, matchOf } from './ranking.js';
 import { hasDigit } from './words.js';
@@ -12,6 +13,10 @@ const SCORE_TO_SKIP = { typos: 0.8, thinning: 0.55 };
 const LOOSE = { matchBelow: 0.68, minScore: 0.35 };
 const MOST_OF_A_NAME = 0.5;
 const SAME_VENUE_WITHIN_M = 80;
+// A park or a palace is large, and each source puts its point somewhere else in it.
+const SAME_SIGHT_WITHIN_M = 1000;
+// From another country, little-known things are shown only for about their whole name.
+const NAME_COVER_ABROAD = 0.85;
 const MAX_TERMS_TO_THIN = 6;
 const LARGE_TOWN = 50_000;
 const TRIP_REACH_M = 50_000;
@@ -20,17 +25,31 @@ const TRIP_REACH_M = 50_000;
 function thinnedSets(terms) {
   const heads = terms.slice(2).map((_, i) => terms.slice(0, i + 2));
   const lessOne = terms.length <= MAX_TERMS_TO_THIN ? terms.map((_, i) => terms.toSpliced(i, 1)) : [];
-  return [...heads, ...(terms.length > 2 ? lessOne.slice(0, -1) : lessOne)].filter((set) => set.length > 0);
+  const oneWordName = terms.some(({ word }) => hasDigit(word)) && terms.length > 3 ? [terms.slice(0, 1)] : [];
+  return [...oneWordName, ...heads, ...(terms.length > 2 ? lessOne.slice(0, -1) : lessOne)].filter(
+    (set) => set.length > 0,
+  );
 }
 
 /** "pizza rome" means Rome, wherever the trip is. */
 function focusOf(terms, near) {
   const towns = terms.slice(1).flatMap((term) => term.towns());
   if (near && towns.some((town) => distanceM(town, near) < TRIP_REACH_M)) return near;
-  return towns.filter((town) => town.population > LARGE_TOWN).sort((a, b) => b.population - a.population)[0] ?? near;
+  return (
+    towns
+      .filter((town) => town.population > LARGE_TOWN || town.radiusKm > 0)
+      .sort((a, b) => b.population - a.population)[0] ?? near
+  );
 }
 
+const shareName = (a, b) => a.names.some((name) => b.names.some((other) => foldText(name) === foldText(other)));
+
+// A café may be named after the sight beside it, and its listing must not pass to the sight.
+const isSameSight = (a, b) =>
+  a.isSight !== b.isSight && !a.isPlace && !b.isPlace && distanceM(a, b) < SAME_SIGHT_WITHIN_M && shareName(a, b);
+
 const isSameVenue = (a, b) =>
+  isSameSight(a, b) ||
   (a.osmId && a.osmId === b.osmId) ||
   (distanceM(a, b) < SAME_VENUE_WITHIN_M && foldText(a.names[0]) === foldText(b.names[0]));
 
@@ -46,19 +65,33 @@ function withoutRepeats(ranked, limit) {
   return kept;
 }
 
+/** Ten streets called Via Roma come before Rome, but the best match of all is not pushed off the list by them. */
+function inOrder(matches, limit) {
+  const [best] = matches.sort((a, b) => b.isComplete - a.isComplete || b.score - a.score);
+  const ranked = matches.toSorted((a, b) => b.isComplete - a.isComplete || b.comesFirst - a.comesFirst);
+  return limit > 1 && ranked.indexOf(best) >= limit ? ranked.toSpliced(limit - 1, 0, best) : ranked;
+}
+
 /** The best answers to a text. It looks for the words as typed, then for typos, then for fewer words. */
 export async function rankedMatches(server, text, { near, userId, typing, limit }) {
   const query = parseQuery(text, { typing });
-  const terms = query.terms.filter(({ isPostcode }) => !isPostcode);
+  const terms = query.terms.filter(({ isOptional }) => !isOptional);
   if (terms.length === 0) return [];
   const found = new Map();
+  const { isNear, isAbroad } = nearnessTo(near);
 
   function rank(candidates, withTypos) {
     for (const candidate of new Map(candidates.map((one) => [one.key, one])).values()) {
       const fit = matchOf(query, candidate, withTypos);
       const score = fit.match + candidate.boost - distanceCost(candidate, near);
-      if (fit.match >= LOOSE.matchBelow || (fit.match > 0 && score >= LOOSE.minScore))
-        found.set(candidate.key, Object.assign(candidate, fit, { score }));
+      if (fit.match < LOOSE.matchBelow && (fit.match === 0 || score < LOOSE.minScore)) continue;
+      const isSure = fit.isComplete && (candidate.isWellKnown || fit.namesArea || fit.nameCover >= NAME_COVER_ABROAD);
+      const isNamedWithAddress = query.isAddress && fit.namesArea;
+      if (!isSure && !isNamedWithAddress && isAbroad(candidate)) continue;
+      // What is near comes first, unless it takes a typo to match. An airport's code in capitals is meant as that.
+      const isAsTyped = !withTypos || matchOf(query, candidate, false).match === fit.match;
+      const comesFirst = candidate.code === text || (isAsTyped && isNear(candidate));
+      found.set(candidate.key, Object.assign(candidate, fit, { score, comesFirst }));
     }
   }
 
@@ -84,6 +117,5 @@ export async function rankedMatches(server, text, { near, userId, typing, limit 
     if (focus !== near) rank(await placeCandidates(server.db, { terms, near: focus, userId }), true);
     rank(await entryCandidates(server, { termSets: thinnedSets(terms), near: focus, withTypos: true }), true);
   }
-  const ranked = [...found.values()].sort((a, b) => b.isComplete - a.isComplete || b.score - a.score);
-  return withoutRepeats(ranked, limit);
+  return withoutRepeats(inOrder([...found.values()], limit), limit);
 }

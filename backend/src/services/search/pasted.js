@@ -1,0 +1,43 @@
+import { findPlusCode, parseCoordinates } from '../../../../domain/geo/coordinates.js';
+import { readMapLink } from '../../../../domain/geo/mapLinks.js';
+import { splitAddress, splitLink, trimPunctuation } from '../../../../domain/geo/pastedText.js';
+import { distanceM } from '../../../../domain/geo.js';
+import { citiesNamed, cityMeantBy, searchCities } from '../gazetteer.js';
+
+const SAME_TRIP_M = 100_000;
+const NAMESAKES = 10;
+
+/** The town in "Higashiyama Ward, Kyoto, Japan": the first part that names one, near the trip if it can be. */
+function townIn(text, near) {
+  // Postcodes and the two letters of a province or state are no part of a town's name.
+  const parts = text.split(',').map((part) => part.replace(/\d+|(?<=\p{L} )[A-Z]{2}\b/gu, ''));
+  const towns = [
+    ...parts.flatMap((_, i) => cityMeantBy(parts.slice(i).join(',')) ?? []),
+    ...parts.flatMap(citiesNamed),
+    ...searchCities(parts.join(' '), NAMESAKES),
+  ];
+  return (near && towns.find((town) => distanceM(town, near) < SAME_TRIP_M)) || towns[0];
+}
+
+function readWords(text, near) {
+  const code = findPlusCode(text);
+  if (!code) return { point: parseCoordinates(text) };
+  const [name, address] = [trimPunctuation(code.before), trimPunctuation(code.after)];
+  return { point: code.pointNear(code.isShort && (townIn(address || name, near) ?? near)), name, address };
+}
+
+/**
+ * What was typed or pasted: a `point` with any `name` and `address` that came with it, or else the `words` to search
+ * for and the place to search `near`. `link` is the link that it held.
+ */
+export function readPasted(text, near) {
+  const { link, words } = splitLink(text);
+  const linked = link ? readMapLink(link) : {};
+  if (linked.point) {
+    // Without a line break, the words around a link are more likely a sentence than a name.
+    const named = splitAddress(linked.name ?? (/\n/.test(words) ? words : ''));
+    return { link, point: linked.point, name: named.name, address: linked.address ?? named.address };
+  }
+  const wanted = [linked.name, linked.address].filter(Boolean).join(', ') || words;
+  return { link, words: wanted, near: linked.near ?? near, ...readWords(wanted, near) };
+}

@@ -1,0 +1,68 @@
+// Reads a position and a name out of the text of a map link. A link is never fetched, so a short one gives nothing.
+import { parseCoordinates, pointOf } from './coordinates.js';
+
+const NUMBER = String.raw`-?\d+(?:\.\d+)?`;
+const GOOGLE_MARKER = new RegExp(`!3d(?<lat>${NUMBER})!4d(?<lng>${NUMBER})`, 'g');
+const GOOGLE_WAYPOINT = new RegExp(`!1d(?<lng>${NUMBER})!2d(?<lat>${NUMBER})`, 'g');
+const CAMERA = new RegExp(`(?:/@|#map=[\\d.]+/)(?<lat>${NUMBER})[,/](?<lng>${NUMBER})`, 'g');
+const GOOGLE_PATH = /\/maps\/(place|dir|search)\/(.*)/;
+const LABELLED = /^(.*?)\s*\((.*)\)$/;
+
+// Parameters of Google's, Apple's and Waze's links. Each may hold a position or words.
+const DESTINATION_KEYS = ['destination', 'daddr', 'to'];
+const PLACE_KEYS = ['name', 'q', 'query', 'coordinate', 'latlng'];
+const CAMERA_KEYS = ['ll', 'center', 'sll'];
+
+function lastPoint(text, pattern) {
+  const found = [...text.matchAll(pattern)].at(-1);
+  return found && pointOf(Number(found.groups.lat), Number(found.groups.lng));
+}
+
+const decoded = (text) => new URLSearchParams(`text=${text.replaceAll('&', '%26')}`).get('text');
+
+/** "41.89,12.49", "41.89,12.49(Colosseum)" or "Colosseum". */
+function readValue(value) {
+  const [, position = value, label] = LABELLED.exec(value) ?? [];
+  const point = parseCoordinates(position.replace(/^(ll\.|loc:)/, ''));
+  if (point) return { point, name: label };
+  return /^place(_id:|\.)/.test(value) ? {} : { name: value.trim() };
+}
+
+function readGooglePath(path) {
+  const [, kind, rest] = GOOGLE_PATH.exec(path) ?? [];
+  if (!kind) return [];
+  const parts = rest.split('/').filter((part) => part && !/^(@|data=|am=)/.test(part));
+  const named = readValue(decoded(parts.at(kind === 'dir' ? -1 : 0) ?? ''));
+  if (kind === 'dir') return [named, { point: lastPoint(decoded(rest), GOOGLE_WAYPOINT) }];
+  return [{ point: lastPoint(decoded(rest), GOOGLE_MARKER) }, named];
+}
+
+/**
+ * What a link says: a `point`, a `name` and an `address`, any of which may be missing. A marker or a route's end
+ * comes before the centre of the view. A search or route that gives only words has that centre as `near` instead.
+ */
+export function readMapLink(link) {
+  const [, path, query = ''] = /^([^?#]*)(?:\?([^#]*))?/.exec(link);
+  const params = new URLSearchParams(query);
+  const valuesOf = (keys) => keys.filter((key) => params.get(key)).map((key) => readValue(params.get(key)));
+  const [, geoPosition = ''] = /^geo:([^,;]+,[^,;]+)/i.exec(path) ?? [];
+  // Android writes "geo:0,0?q=…" for a link whose position is all in its query.
+  const geoPoint =
+    params.has('q') && /^0(\.0+)?,0(\.0+)?$/.test(geoPosition) ? undefined : parseCoordinates(geoPosition);
+
+  const destinations = valuesOf(DESTINATION_KEYS);
+  const readings = [
+    ...(destinations.length > 0 ? destinations : [...readGooglePath(path), ...valuesOf(PLACE_KEYS)]),
+    { point: parseCoordinates(`${params.get('mlat')},${params.get('mlon')}`) },
+    { point: parseCoordinates(params.get('route')?.split(';').at(-1) ?? '') },
+    { point: geoPoint },
+  ];
+  const marker = readings.find(({ point }) => point)?.point;
+  const name = readings.find((reading) => reading.name)?.name;
+  const address = params.get('address') ?? undefined;
+  const camera = valuesOf(CAMERA_KEYS).find(({ point }) => point)?.point ?? lastPoint(link, CAMERA);
+
+  const isAboutCamera = !name || params.has('ll') || path.includes('/maps/place/');
+  const point = marker ?? (isAboutCamera && !(name && destinations.length > 0) ? camera : undefined);
+  return { point, name, address, near: point ? undefined : camera };
+}
