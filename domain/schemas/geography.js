@@ -25,6 +25,8 @@ export const sightsQuery = z.object({
   limit: paging.limit.unwrap().default(50),
 });
 
+export const coverageQuery = z.object({ near: point });
+
 export const reverseQuery = z.object({ at: point });
 
 export const geocodeInput = z.object({

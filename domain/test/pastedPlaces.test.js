@@ -30,6 +30,8 @@ test('coordinates are read in the forms that people paste', () => {
   assert.deepEqual(parseCoordinates('33.25 S 151.25 E'), { lat: -33.25, lng: 151.25 });
   for (const text of [
     '12 34',
+    '400,200',
+    '100,120',
     '95, 10',
     '12, 5th Avenue',
     '350 W 42',

@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { distanceM } from '../../domain/geo.js';
 import { readAirports, readSights } from '../sightLists.js';
 
 const OUTPUT = 'dist/sights.sqlite';
@@ -6,11 +7,13 @@ const OUTPUT = 'dist/sights.sqlite';
 // "Kinkaku-ji" and "Wat Pho" say what they are only to someone who knows the language.
 const KIND_BY_NAME = { temple: /-(ji|dera|in|do)$|^(wat|pura) /i, shrine: /taisha|jing[uū]|jinja|-g[uū]$/i };
 
+const SERVES_WITHIN_M = 100_000;
+const AIRPORTS_PER_DESTINATION = 2;
+
 const countries = new Intl.DisplayNames('en', { type: 'region' });
 const addressOf = (town, country) => [...new Set([town, countries.of(country)])].filter(Boolean).join(', ');
 
-function sightEntries() {
-  const sights = readSights();
+function sightEntries(sights) {
   const destinationOf = ({ destination, country }) => `${destination} ${country}`;
   const counts = new Map();
   for (const sight of sights) counts.set(destinationOf(sight), (counts.get(destinationOf(sight)) ?? 0) + 1);
@@ -48,10 +51,25 @@ const airportEntry = ({ name, code, town, country, otherNames, lat, lng, isLarge
   details: { fame: (isLarge + hasFlights - 1) * 0.9, shown: { address: addressOf(town, country), code } },
 });
 
+/** Kyoto has no airport of its own, so "Kyoto airport" should find the large ones nearest to it. */
+function nameAfterDestinations(airports, sights) {
+  const large = airports.filter(({ isLarge, hasFlights }) => isLarge && hasFlights);
+  for (const sight of sights.filter(({ rank }) => rank === 1)) {
+    const isInReach = (airport) => distanceM(airport, sight) <= SERVES_WITHIN_M;
+    if (airports.some((airport) => airport.town === sight.destination && airport.hasFlights && isInReach(airport)))
+      continue;
+    const nearest = large.filter(isInReach).sort((a, b) => distanceM(a, sight) - distanceM(b, sight));
+    for (const airport of nearest.slice(0, AIRPORTS_PER_DESTINATION))
+      airport.otherNames.push(`${sight.destination} Airport`);
+  }
+}
+
 async function run() {
   const { writeSearchIndex } = await import('../../backend/src/models/regionIndexWriter.js');
+  const [sights, airports] = [readSights(), readAirports()];
+  nameAfterDestinations(airports, sights);
   rmSync(OUTPUT, { force: true });
-  writeSearchIndex(OUTPUT, [...sightEntries(), ...readAirports().map(airportEntry)]);
+  writeSearchIndex(OUTPUT, [...sightEntries(sights), ...airports.map(airportEntry)]);
 }
 
 export default {

@@ -1,8 +1,15 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { LISTED_WITHIN_M } from '../../../domain/geo/sights.js';
-import { geocodeInput, reverseQuery, searchQuery, sightsQuery } from '../../../domain/schemas/geography.js';
+import {
+  coverageQuery,
+  geocodeInput,
+  reverseQuery,
+  searchQuery,
+  sightsQuery,
+} from '../../../domain/schemas/geography.js';
 import { countListedNear } from '../models/listedNearby.js';
 import { describePoint, geocodeText, ownTownNamed, searchText } from '../services/geocode.js';
+import { hasVenueData } from '../services/search/coverage.js';
 import { sightsAround } from '../services/search/sights.js';
 
 export default [
@@ -27,6 +34,14 @@ export default [
       const counts = await countListedNear(db, sights, { radiusM: LISTED_WITHIN_M, userId: user.id });
       return { items: sights.map((sight, i) => ({ ...sight, listedNearby: counts[i] })), next: null };
     },
+  },
+  {
+    method: 'get',
+    path: '/listing-coverage',
+    summary:
+      'Whether venues around a point were ever loaded. Without `hasData`, an empty list of places means nothing.',
+    query: coverageQuery,
+    handler: async ({ server, user, query }) => ({ hasData: await hasVenueData(server, query.near, user.id) }),
   },
   {
     method: 'get',

@@ -1,6 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
-import { distanceM, hasLocation, pointText } from '../../../domain/geo.js';
-import { api } from '../api/client';
+import { distanceM, hasLocation } from '../../../domain/geo.js';
+import { typedVenue } from '../../../domain/geo/typedVenue.js';
+import { useSearch } from '../api/search';
 import { useDebounced } from '../hooks/useDebounced';
 import { t } from '../i18n';
 import { Card } from './Card';
@@ -8,12 +8,13 @@ import { Notice } from './Notice';
 import { Loaded } from './Placeholder';
 import { Text } from './Text';
 
-const NEARBY_M = 50_000;
+const NEARBY_M = 100_000;
 
 /** A namesake on another continent must not pass for the place round the corner. */
-function Found({ items, near, renderResult }) {
+function Found({ items, near, isExact, renderResult }) {
   const results = hasLocation(near) ? items.map((item) => ({ ...item, distanceM: distanceM(near, item) })) : items;
-  const areAllFar = results[0].kind !== 'city' && results.every((result) => result.distanceM > NEARBY_M);
+  const isMeantFar = isExact || results[0].kind === 'city' || results[0].code;
+  const areAllFar = !isMeantFar && results.every((result) => result.distanceM > NEARBY_M);
   return (
     <>
       <Notice message={areAllFar && t('common.venue.noneNearby')} />
@@ -22,27 +23,32 @@ function Found({ items, near, renderResult }) {
   );
 }
 
-/** Search results for `text`, drawn by `renderResult`. Earlier results stay while the next ones load. */
-export function SearchResults({ text, near, renderResult }) {
+/**
+ * Search results for `text`, drawn by `renderResult`. `renderAsWritten(venue)` may offer to keep a link or an address
+ * that gave no position, or a position that was pasted with no connection.
+ */
+export function SearchResults({ text, near, renderResult, renderAsWritten }) {
   const q = useDebounced(text.trim());
-  const params = { q, near: hasLocation(near) ? pointText(near) : undefined, limit: 10 };
-  const results = useQuery({
-    queryKey: ['search', params],
-    queryFn: ({ signal }) => api.get('/search', params, { signal }),
-    enabled: q.length > 0,
-    placeholderData: (earlier) => earlier,
-  });
+  const results = useSearch(q, near);
+  const written = typedVenue(q);
+  const isExact = hasLocation(written);
+  const isBareLink = written.link && !written.name && !isExact;
+  const offersAsWritten = isExact ? results.isError : Boolean(written.link || written.address);
+  const nothing = isBareLink ? (
+    <Notice message={t('search.asWritten.noPosition')} />
+  ) : (
+    <Text tone="muted" center>
+      {t('common.venue.none')}
+    </Text>
+  );
   return (
-    <Loaded query={results}>
-      {({ items }) =>
-        items.length > 0 ? (
-          <Found items={items} near={near} renderResult={renderResult} />
-        ) : (
-          <Text tone="muted" center>
-            {t('common.venue.none')}
-          </Text>
-        )
-      }
-    </Loaded>
+    <>
+      <Loaded query={results}>
+        {({ items }) =>
+          items.length > 0 ? <Found items={items} near={near} isExact={isExact} renderResult={renderResult} /> : nothing
+        }
+      </Loaded>
+      {offersAsWritten && renderAsWritten?.(written)}
+    </>
   );
 }

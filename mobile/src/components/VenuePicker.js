@@ -6,54 +6,94 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { ListRow } from './ListRow';
 import { PinDropper } from './PinDropper';
-import { PlaceRow } from './PlaceRow';
+import { ResultRow } from './places/ResultRow';
 import { SearchResults } from './SearchResults';
 import { Labelled, TextField } from './TextField';
 
-/** A form field for where something is. `value` is `{ name, address, lat, lng, place? }` or null. */
-export function VenuePicker({ label, value, near, landmarks, type, error, startPinning = false, onChange }) {
-  const [text, setText] = useState('');
+/**
+ * A form field for where something is. `value` is `{ name, address, lat, lng, place? }` or null, and stays until
+ * another is picked or it is removed. A form that keeps unpicked text gives `onText`, and the `address` to start from.
+ */
+export function VenuePicker({
+  label,
+  value,
+  address = '',
+  near,
+  landmarks,
+  type,
+  error,
+  startPinning = false,
+  onChange,
+  onText,
+}) {
+  const [typed, setTyped] = useState(null);
+  const [changing, setChanging] = useState(false);
   const [pinning, setPinning] = useState(startPinning);
+  const text = typed ?? (value ? '' : address);
+  const isOpen = changing || !value;
 
-  function pick(result) {
-    setText('');
-    setPinning(false);
-    onChange(result);
+  function write(next) {
+    setTyped(next);
+    onText?.(next);
   }
 
-  const change = <Button small kind="soft" title={t('common.venue.change')} onPress={() => pick(null)} />;
+  function take(venue) {
+    setTyped(null);
+    setChanging(false);
+    onChange(venue);
+  }
+
+  function pick(result) {
+    setPinning(false);
+    take(result);
+  }
+
+  function change() {
+    setPinning(false);
+    setChanging(true);
+  }
+
+  function removePin() {
+    onChange(null);
+    if (typed) onText?.(typed);
+  }
+
+  const action = changing
+    ? { title: t('search.where.removePin'), onPress: removePin }
+    : { title: t('common.venue.change'), onPress: change };
+  const keptHint = [t('search.where.keptAsText'), value && t('search.where.pinStays')].filter(Boolean).join(' ');
   return (
     <Labelled label={label} error={error}>
-      {value ? (
+      {value && (
         <Card>
           <ListRow
             icon={MapPinned}
             title={value.name}
             detail={value.address !== value.name && value.address}
-            end={change}
+            end={<Button small kind="soft" {...action} />}
           />
         </Card>
-      ) : (
+      )}
+      {isOpen && (
         <TextField
           hideLabel
           icon={Search}
           label={t('common.venue.search')}
+          hint={onText && text.trim() ? keptHint : t('search.pasteHint')}
           value={text}
-          onChange={setText}
+          onChange={write}
           autoCorrect={false}
         />
       )}
-      {!value && text.trim() ? (
+      {isOpen && typed?.trim() ? (
         <SearchResults
-          text={text}
+          text={typed}
           near={near}
-          renderResult={(result, i) => (
-            <PlaceRow key={i} place={result} listing={result.place ?? null} onPress={() => pick(result)} />
-          )}
+          renderResult={(result, i) => <ResultRow key={i} result={result} onPress={() => pick(result)} />}
         />
       ) : null}
-      {pinning && <PinDropper pin={value} near={near} landmarks={landmarks} type={type} onPick={onChange} />}
-      {!pinning && !value && (
+      {pinning && <PinDropper pin={value} near={near} landmarks={landmarks} type={type} onPick={take} />}
+      {!pinning && isOpen && (
         <Button small kind="soft" icon={MapPinned} title={t('common.venue.dropPin')} onPress={() => setPinning(true)} />
       )}
     </Labelled>

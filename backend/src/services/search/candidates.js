@@ -8,6 +8,7 @@ import { hasDigit } from './words.js';
 
 const PLACE_TERMS = 3;
 const CITIES = 4;
+const WELL_KNOWN_POPULATION = 100_000;
 const BOOST = {
   place: 0.03,
   unconfirmedPlace: -0.03,
@@ -99,7 +100,8 @@ export function cityCandidates(text) {
       context: address,
       lat,
       lng,
-      isWellKnown: true,
+      isWellKnown: radiusKm > 0 || population >= WELL_KNOWN_POPULATION,
+      isCity: true,
       boost: radiusKm > 0 ? BOOST.area : BOOST.cityByTenfoldPopulation * Math.log10((population + 100) / 10_000),
       present: () => ({ kind: 'city', name, address, lat, lng, type: 'other', cityId: id }),
     };

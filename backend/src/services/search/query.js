@@ -38,11 +38,13 @@ function townsNamedAt(words, at) {
 export function parseQuery(text, { typing }) {
   const words = wordsOf(text).slice(0, MAX_TERMS);
   const whole = compact(words);
+  // A listing gives "7" where a pasted address has "7/9".
+  const secondDoors = text.match(/(?<=\d\/)\d+/g) ?? [];
   const terms = words.map((word, i) => ({
     word,
     synonyms: synonymsOf(word),
     isUnfinished: typing && (i === words.length - 1 || isUnspaced(word)),
-    isOptional: isOptional(word, i, words),
+    isOptional: isOptional(word, i, words) || (i > 1 && secondDoors.includes(word) && words[i - 1] !== word),
     typos: once(() => new Set(typosOf(word))),
     towns: once(() => (hasDigit(word) ? [] : townsNamedAt(words, i))),
   }));

@@ -88,9 +88,12 @@ export async function rankedMatches(server, text, { near, userId, typing, limit 
       const isSure = fit.isComplete && (candidate.isWellKnown || fit.namesArea || fit.nameCover >= NAME_COVER_ABROAD);
       const isNamedWithAddress = query.isAddress && fit.namesArea;
       if (!isSure && !isNamedWithAddress && isAbroad(candidate)) continue;
-      // What is near comes first, unless it takes a typo to match. An airport's code in capitals is meant as that.
+      // What is near comes first, unless it takes a typo to match. An airport's code in capitals, or the whole
+      // name of a large city, is meant as that wherever it is.
       const isAsTyped = !withTypos || matchOf(query, candidate, false).match === fit.match;
-      const comesFirst = candidate.code === text || (isAsTyped && isNear(candidate));
+      const isUnmistakable =
+        candidate.code === text || (candidate.isCity && candidate.isWellKnown && fit.nameCover === 1);
+      const comesFirst = isUnmistakable || (isAsTyped && isNear(candidate));
       found.set(candidate.key, Object.assign(candidate, fit, { score, comesFirst }));
     }
   }

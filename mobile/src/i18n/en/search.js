@@ -1,1 +1,64 @@
-export default {};
+export default {
+  pasteHint: 'You can paste a map link, a plus code or coordinates.',
+  eat: 'Eat',
+  see: 'See',
+  saved: 'Saved',
+  asWritten: {
+    title: 'Or keep it as it is',
+    noPosition: 'This link holds no position. You can keep it on a stop, and drop a pin later.',
+    linkName: 'Place from a link',
+    keepsLink: 'No pin · keeps the link',
+    keepsAddress: 'No pin · Open in Maps will search for it',
+  },
+  where: {
+    keptAsText: 'If you pick no result, this is kept as the address.',
+    pinStays: 'The pin stays here unless you pick another place.',
+    removePin: 'Remove pin',
+  },
+  link: { label: 'Link', example: 'A booking, menu or map link' },
+  sights: {
+    near: 'Top sights near {{name}}',
+    more: 'Show more',
+    listed_one: '{{count}} listed GF place within 1 km',
+    listed_other: '{{count}} listed GF places within 1 km',
+    noneListed: 'No GF listing known within 1 km',
+    about: 'about {{time}}',
+    source: 'Sights and visit times are model-compiled. Check opening hours before you go.',
+    noneTitle: 'No sights on our list near {{name}}',
+    noneMessage: 'Our list covers well-known destinations only. Paste a map link above, or drop a pin.',
+  },
+  categories: {
+    airport: 'Airport',
+    beach: 'Beach',
+    castle: 'Castle or palace',
+    district: 'District',
+    entertainment: 'Entertainment',
+    historic: 'Historic site',
+    landmark: 'Landmark',
+    market: 'Market',
+    museum: 'Museum',
+    nature: 'Nature',
+    park: 'Park',
+    religious: 'Place of worship',
+    square: 'Square',
+    station: 'Station',
+    street: 'Street',
+    viewpoint: 'Viewpoint',
+    zoo: 'Zoo or aquarium',
+  },
+  noListings: {
+    here: 'here',
+    searchMaps: 'Search your maps app',
+    mapsQuery: 'gluten free',
+    noData: {
+      title: 'We have no data near {{name}}',
+      message:
+        'That does not mean there is nowhere to eat. Look for gluten-free food in your maps app, and ask each venue.',
+    },
+    nothingListed: {
+      title: 'Nothing is listed near {{name}}',
+      message:
+        'We have this area’s data, and no place this close has a gluten-free listing. Your maps app may know of one.',
+    },
+  },
+};

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
+import { hasLocation } from '../../../../domain/geo.js';
 import { stopsOfDay } from '../../../../domain/ordering.js';
 import { RoundButton, toastError } from '../../components';
 import { t } from '../../i18n';
@@ -13,7 +14,8 @@ const DOUBLE_TAP_MS = 700;
 function idOfStopLike(trip, fields) {
   const dayStops = stopsOfDay(trip?.stops ?? [], fields.dayId);
   const candidates = fields.type === 'lodging' ? dayStops.slice(-1) : dayStops;
-  return candidates.find((stop) => ['title', 'lat', 'lng'].every((name) => stop[name] === fields[name]))?.id;
+  const telling = hasLocation(fields) ? ['title', 'lat', 'lng'] : ['title', 'lat', 'address', 'link'];
+  return candidates.find((stop) => telling.every((name) => stop[name] === (fields[name] ?? null)))?.id;
 }
 
 /** Adds a stop with one tap, and is a tick for as long as the day has it. A second tap takes back the first. */

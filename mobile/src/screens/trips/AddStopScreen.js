@@ -1,19 +1,45 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Link from 'lucide-react-native/icons/link';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, useState } from 'react';
+import { hasLocation } from '../../../../domain/geo.js';
+import { typedVenue } from '../../../../domain/geo/typedVenue.js';
 import { stopsOfDay } from '../../../../domain/ordering.js';
 import { stopFieldsFromPlace } from '../../../../domain/stops.js';
-import { Button, Card, Page, PlaceRow, Row, SafetyNotice, Segments, Text, TextField, toast } from '../../components';
+import {
+  Button,
+  Card,
+  ListRow,
+  Page,
+  Placeholder,
+  Row,
+  SafetyNotice,
+  Segments,
+  Text,
+  TextField,
+  toast,
+} from '../../components';
 import { DayPills } from '../../components/DayPills';
+import { ResultRow } from '../../components/places/ResultRow';
 import { SearchResults } from '../../components/SearchResults';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { readTrip } from '../../sync';
 import { AddChoiceButton } from './AddChoiceButton';
 import { SavedChoices, Suggestions } from './PlaceChoices';
+import { SightChoices } from './SightChoices';
 import { anchorOf, lodgingsOf, stopFieldsOf } from './venues';
 import { WithTrip } from './WithTrip';
+
+const SOURCES = [
+  { value: 'eat', icon: Utensils },
+  { value: 'see', icon: Landmark },
+  { value: 'saved', icon: Bookmark },
+];
 
 export default function AddStopScreen({ route: { params }, navigation }) {
   return (
@@ -35,26 +61,62 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
   }
   const [{ dayId, near, lodgings, plannedIds }, setFocus] = useState(() => focusOn(startDayId ?? days[0].id));
   const [text, setText] = useState('');
-  const [source, setSource] = useState('suggested');
+  const [source, setSource] = useState('eat');
   const number = days.findIndex((day) => day.id === dayId) + 1 || days.length;
 
-  function renderChoice(key, shown, fields, place) {
+  function renderAdd(venue, fields = stopFieldsOf(venue)) {
     const onAdded = (stopId) =>
       toast(t('trips.addStop.added', { title: fields.title, number }), {
         title: t('trips.addStop.addDetails'),
         onPress: () => navigation.navigate('StopEditor', { tripId, stopId, justAdded: 'yes' }),
       });
-    const end = <AddChoiceButton tripId={tripId} fields={{ ...fields, dayId }} place={place} onAdded={onAdded} />;
-    const showPlace = () => navigation.navigate('Place', { placeId: place.id, tripId });
+    return <AddChoiceButton tripId={tripId} fields={{ ...fields, dayId }} place={venue.place} onAdded={onAdded} />;
+  }
+
+  function renderChoice(venue, key, fields) {
+    const showPlace = venue.place && (() => navigation.navigate('Place', { placeId: venue.place.id, tripId }));
+    return <ResultRow key={key} result={venue} end={renderAdd(venue, fields)} onPress={showPlace} />;
+  }
+
+  function renderAsWritten(written) {
+    const venue = { ...written, name: written.name || t('search.asWritten.linkName') };
+    const kept = t(written.address ? 'search.asWritten.keepsAddress' : 'search.asWritten.keepsLink');
     return (
-      <PlaceRow key={key} place={shown} listing={place ?? null} end={end} onPress={place ? showPlace : undefined} />
+      <Card>
+        <Text variant="kicker">{t('search.asWritten.title')}</Text>
+        <ListRow
+          icon={written.link ? Link : PencilLine}
+          title={venue.name}
+          detail={!hasLocation(venue) && kept}
+          end={renderAdd(venue)}
+        />
+      </Card>
     );
   }
 
-  const renderPlace = (place) => renderChoice(place.id, place, stopFieldsFromPlace(place), place);
-  const write = (params) => () => navigation.navigate('StopEditor', { tripId, dayId, ...params });
+  const renderPlace = (place) => renderChoice({ ...place, place }, place.id, stopFieldsFromPlace(place));
   const searching = Boolean(text.trim());
-  const sources = ['suggested', 'saved'].map((value) => ({ value, title: t(`trips.addStop.${value}`) }));
+  const sources = SOURCES.map(({ value, icon }) => ({ value, icon, title: t(`search.${value}`) }));
+
+  function write(params) {
+    const { title: name, address, link } = stopFieldsOf(typedVenue(text));
+    const typed = { ...(name && { title: name }), ...(address && { address }), ...(link && { link }) };
+    navigation.navigate('StopEditor', { tripId, dayId, ...typed, ...params });
+  }
+
+  function renderSource() {
+    if (source === 'saved') return <SavedChoices near={near} renderPlace={renderPlace} />;
+    if (!near)
+      return (
+        <Placeholder
+          icon={Search}
+          title={t('trips.addStop.nowhereTitle')}
+          message={t('trips.addStop.nowhereMessage')}
+        />
+      );
+    if (source === 'see') return <SightChoices near={near} renderAdd={renderAdd} />;
+    return <Suggestions tripId={tripId} near={near} plannedIds={plannedIds} renderPlace={renderPlace} />;
+  }
 
   return (
     <Page
@@ -66,6 +128,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
         hideLabel
         icon={Search}
         label={t('common.venue.search')}
+        hint={!searching && t('search.pasteHint')}
         value={text}
         onChange={setText}
         autoCorrect={false}
@@ -76,7 +139,8 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
         <SearchResults
           text={text}
           near={near}
-          renderResult={(result, i) => renderChoice(i, result, stopFieldsOf(result), result.place)}
+          renderResult={(result, i) => renderChoice(result, i)}
+          renderAsWritten={renderAsWritten}
         />
       )}
       <Row wrap>
@@ -85,7 +149,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
           kind="secondary"
           icon={MapPinned}
           title={t('common.venue.dropPin')}
-          onPress={write({ pin: 'yes', ...(searching && { title: text.trim() }) })}
+          onPress={() => write({ pin: 'yes' })}
           style={{ flexGrow: 1 }}
         />
         <Button
@@ -93,23 +157,18 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
           kind="secondary"
           icon={PencilLine}
           title={t('trips.addStop.write')}
-          onPress={write(searching ? { title: text.trim() } : {})}
+          onPress={() => write()}
           style={{ flexGrow: 1 }}
         />
       </Row>
       {!searching && <Segments options={sources} value={source} onChange={setSource} />}
-      {!searching && source === 'suggested' && lodgings.length > 0 && (
+      {!searching && source === 'eat' && lodgings.length > 0 && (
         <Card>
           <Text variant="kicker">{t('trips.addStop.lodging')}</Text>
-          {lodgings.map((lodging, i) => renderChoice(i, lodging, stopFieldsOf(lodging), lodging.place))}
+          {lodgings.map((lodging, i) => renderChoice(lodging, i))}
         </Card>
       )}
-      {!searching &&
-        (source === 'saved' ? (
-          <SavedChoices near={near} renderPlace={renderPlace} />
-        ) : (
-          <Suggestions tripId={tripId} near={near} plannedIds={plannedIds} renderPlace={renderPlace} />
-        ))}
+      {!searching && renderSource()}
       <SafetyNotice />
     </Page>
   );

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Search from 'lucide-react-native/icons/search';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { distanceM, pointText } from '../../../../domain/geo.js';
 import { api } from '../../api/client';
 import { useDiningGuide } from '../../api/meals';
 import { useSavedPlaces } from '../../api/savedPlaces';
 import { Card, Loaded, Placeholder, Text } from '../../components';
+import { NoListings, SearchMapsButton } from '../../components/places/NoListings';
 import { t } from '../../i18n';
 
 const KEPT_SHOWN = 20;
+const FEW_LISTINGS = 10;
 
 const withDistance = (place, near) => ({ ...place, distanceM: near && distanceM(near, place) });
 
@@ -23,20 +23,14 @@ const dedicatedFirst = (places) =>
 export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
   const navigation = useNavigation();
   const query = useQuery({
-    queryKey: ['suggestions', near?.lat, near?.lng],
-    queryFn: () => api.get('/places/suggestions', { near: pointText(near) }),
-    enabled: Boolean(near),
+    queryKey: ['suggestions', near.lat, near.lng, near.reachKm],
+    queryFn: () => api.get('/places/suggestions', { near: pointText(near), radiusKm: near.reachKm }),
   });
   const { data: guide } = useDiningGuide(tripId);
-  if (!near)
-    return (
-      <Placeholder icon={Search} title={t('trips.addStop.nowhereTitle')} message={t('trips.addStop.nowhereMessage')} />
-    );
 
   const isNew = (place) => !plannedIds.includes(place.id);
   const submit = {
     title: t('trips.addStop.submit'),
-    kind: 'soft',
     onPress: () => navigation.navigate('SubmitPlace', { lat: near.lat, lng: near.lng }),
   };
   if (!query.data && query.error && guide?.nearby.length > 0) {
@@ -54,14 +48,10 @@ export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
           <Card>
             <Text variant="kicker">{t('trips.addStop.near', { name: near.name })}</Text>
             {(items.some(isNew) ? items.filter(isNew) : items).map((place) => renderPlace(withDistance(place, near)))}
+            {items.length < FEW_LISTINGS && <SearchMapsButton small kind="soft" near={near} />}
           </Card>
         ) : (
-          <Placeholder
-            icon={Utensils}
-            title={t('trips.addStop.noneTitle', { name: near.name })}
-            message={t('trips.addStop.noneMessage')}
-            action={submit}
-          />
+          <NoListings near={near} name={near.name} action={submit} />
         )
       }
     </Loaded>

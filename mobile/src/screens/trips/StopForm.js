@@ -1,6 +1,4 @@
-import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { hasLocation } from '../../../../domain/geo.js';
 import { newStopInput } from '../../../../domain/schemas/stops.js';
 import { namesVenue } from '../../../../domain/stops.js';
 import {
@@ -15,13 +13,15 @@ import {
   TimeField,
 } from '../../components';
 import { DayPills } from '../../components/DayPills';
+import { MealField } from '../../components/meals/MealField';
 import { VenuePicker } from '../../components/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 import { NoteFields } from './NoteFields';
-import { anchorOf, stopFieldsOf } from './venues';
+import { useStopVenue } from './useStopVenue';
+import { anchorOf } from './venues';
 
 const FIELDS = [
   'title',
@@ -35,14 +35,12 @@ const FIELDS = [
   'lat',
   'lng',
   'address',
+  'meal',
+  'link',
 ];
-const NOWHERE = { placeId: null, lat: null, lng: null, address: '' };
 
 /** Every field of a stop. `onSave(input, { changed, place })` stores it and leaves. */
 export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
-  const [venue, setVenue] = useState(
-    hasLocation(stop) ? { ...stop, name: trip.places[stop.placeId]?.name ?? stop.title } : null,
-  );
   const form = useForm({
     schema: newStopInput,
     initial: Object.fromEntries(FIELDS.map((name) => [name, stop[name]])),
@@ -50,20 +48,7 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   });
   useDiscardGuard(form.dirty && !form.busy);
 
-  // A name that the user wrote stays; one that came with a venue follows the next venue.
-  const titleIsOwn = useRef(Boolean(stop.title) && stop.title !== trip.places[stop.placeId]?.name);
-
-  function rename(text) {
-    titleIsOwn.current = Boolean(text);
-    form.set({ title: text });
-  }
-
-  function chooseVenue(next) {
-    setVenue(next);
-    if (!next) return form.set(NOWHERE);
-    const { title: venueName, type, ...where } = stopFieldsOf(next);
-    return form.set({ ...where, ...(!titleIsOwn.current && { title: venueName }), ...(next.type && { type }) });
-  }
+  const { venue, rename, choose: chooseVenue, writeAddress } = useStopVenue(trip, stop, form);
 
   const footer = (
     <>
@@ -75,6 +60,9 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
     <VenuePicker
       label={t('trips.stop.where')}
       value={venue}
+      address={form.values.address}
+      error={form.errors.address}
+      onText={writeAddress}
       type={form.values.type}
       near={anchorOf(trip, form.values.dayId)}
       landmarks={trip.stops.filter(({ id }) => id !== stop.id)}
@@ -112,7 +100,23 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
           {...form.field('activity')}
         />
       </Row>
+      <MealField
+        trip={trip}
+        stop={form.values}
+        place={venue?.place}
+        value={form.values.meal}
+        onChange={(meal) => form.set({ meal })}
+      />
       <NoteFields form={form} trip={trip} />
+      <TextField
+        label={t('search.link.label')}
+        placeholder={t('search.link.example')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('link')}
+        value={form.values.link ?? ''}
+      />
       {!isNew && kind}
       <Labelled label={t('trips.dayFilter')}>
         <DayPills days={trip.days} {...form.field('dayId')} />

@@ -1,0 +1,44 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { StyleSheet } from 'react-native';
+import { useListingCoverage } from '../../api/search';
+import { t } from '../../i18n';
+import { searchMapsApp } from '../../services/mapsApp';
+import { space } from '../../theme';
+import { Button } from '../Button';
+import { Stack } from '../Layout';
+import { Loading, Placeholder } from '../Placeholder';
+import { toastError } from '../Toast';
+
+export const SearchMapsButton = ({ near, ...button }) => (
+  <Button
+    icon={Navigation}
+    title={t('search.noListings.searchMaps')}
+    onPress={() => searchMapsApp(t('search.noListings.mapsQuery'), near).catch(toastError)}
+    {...button}
+  />
+);
+
+/**
+ * Stands where a list of gluten-free places is empty. An area that was never loaded must not look like one with
+ * nowhere to eat, so it says which this is. `name` is what to call `near`, and `action` is a second Button's props.
+ */
+export function NoListings({ near, name = t('search.noListings.here'), action }) {
+  const { data, error } = useListingCoverage(near);
+  if (!data && !error) return <Loading />;
+  const state = data?.hasData ? 'nothingListed' : 'noData';
+  return (
+    <Stack gap="sm" style={styles.centred}>
+      <Placeholder
+        icon={data?.hasData ? Utensils : MapPinOff}
+        title={t(`search.noListings.${state}.title`, { name })}
+        message={t(`search.noListings.${state}.message`)}
+      />
+      <SearchMapsButton near={near} style={styles.raised} />
+      {action && <Button kind="plain" {...action} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { alignItems: 'center' }, raised: { marginTop: -space.lg } });

@@ -1,0 +1,63 @@
+import { useRef, useState } from 'react';
+import { distanceM, hasLocation } from '../../../../domain/geo.js';
+import { splitLink } from '../../../../domain/geo/pastedText.js';
+import { typedVenue } from '../../../../domain/geo/typedVenue.js';
+import { useSearch } from '../../api/search';
+import { t } from '../../i18n';
+import { stopFieldsOf, storableLink } from './venues';
+
+const SAME_SPOT_M = 100;
+const NOWHERE = { placeId: null, lat: null, lng: null, address: '' };
+
+/** Whether a saved stop bears its venue's name. Unless that is a listed place, a search says what is at its pin. */
+function useHasVenueName(trip, stop) {
+  const place = trip.places[stop.placeId];
+  const { data } = useSearch(!place && hasLocation(stop) ? stop.title : '', stop);
+  const names = [
+    place?.name,
+    stop.link && typedVenue(stop.link).name,
+    t('common.venue.droppedPin'),
+    t('search.asWritten.linkName'),
+    ...(data?.items ?? []).filter((item) => distanceM(item, stop) <= SAME_SPOT_M).map((item) => item.name),
+  ];
+  return !stop.title || names.includes(stop.title);
+}
+
+/** Keeps a stop form's name, type, address and link in step with the venue in its Where field. */
+export function useStopVenue(trip, stop, form) {
+  const [venue, setVenue] = useState(
+    hasLocation(stop) ? { ...stop, name: trip.places[stop.placeId]?.name ?? stop.title } : null,
+  );
+  // A name or link that the user wrote stays; one that came with a venue follows the next venue.
+  const hadVenueName = useHasVenueName(trip, stop);
+  const wroteName = useRef(undefined);
+  const venueLink = useRef(stop.link && hasLocation(typedVenue(stop.link)) ? stop.link : null);
+
+  function rename(title) {
+    wroteName.current = Boolean(title);
+    form.set({ title });
+  }
+
+  function linkFields(link) {
+    if (form.values.link && form.values.link !== venueLink.current) return {};
+    venueLink.current = link;
+    return { link };
+  }
+
+  function choose(next) {
+    setVenue(next);
+    if (!next) return form.set({ ...NOWHERE, ...linkFields(null) });
+    const { title, type, link = null, ...where } = stopFieldsOf(next);
+    const keepsName = wroteName.current ?? !hadVenueName;
+    // A bare address or position says nothing of what is there, so the chosen type stands.
+    return form.set({ ...where, ...linkFields(link), ...(!keepsName && { title }), ...(type !== 'other' && { type }) });
+  }
+
+  function writeAddress(text) {
+    const { link, words } = splitLink(text);
+    const address = words || (venue?.address ?? '');
+    form.set({ address, ...(link && linkFields(storableLink(link))) });
+  }
+
+  return { venue, rename, choose, writeAddress };
+}
