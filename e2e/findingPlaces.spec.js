@@ -75,7 +75,7 @@ test('changing Where keeps the pin, the type and a name that the user wrote', as
   const owner = await account();
   const trip = await createTrip(owner, { destinationCity: 'Helsinki', cityId: '658225' });
   const [kamp] = (await owner.get('/search', { q: 'Hotel Kämp', near: `${KAMP.lat},${KAMP.lng}` })).items;
-  const stop = await addStop(owner, trip, { title: kamp.name, type: 'lodging', lat: kamp.lat, lng: kamp.lng });
+  const stop = await addStop(owner, trip, 0, { title: kamp.name, type: 'lodging', lat: kamp.lat, lng: kamp.lng });
   const page = await phone(owner);
   async function edit(where, pick, expected, before) {
     await page.goto(`/trips/${trip.id}/stop?stopId=${stop.id}`);

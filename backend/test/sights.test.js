@@ -9,6 +9,7 @@ import { up as indexTails } from '../src/migrations/96-place-word-tails.js';
 import { insertPlaces } from '../src/models/places.js';
 import { addRegion } from '../src/regions/addRegion.js';
 import { citiesAround, findCity } from '../src/services/gazetteer.js';
+import { findPlusCode } from '../src/services/search/plusCodes.js';
 import { startApi } from './support/api.js';
 import { alongRoad, villageExtract } from './support/regions.js';
 
@@ -182,4 +183,12 @@ test('a word from the middle of a Japanese name finds it, also for a place store
   assert.equal(await firstName('グルテン'), undefined);
   await indexTails(api.db);
   assert.equal(await firstName('グルテン'), '京都グルテンフリー食堂');
+});
+
+test('a short plus code needs a place nearby, and a full one does not', () => {
+  const rome = { lat: 41.9, lng: 12.48 };
+  for (const [text, near] of [['8FHJVFRR+3V'], ['8fhjvfrr+3vx'], ['VFRR+3V Rome', rome], ['VFRR+3VX', rome]])
+    assert.ok(distanceM(findPlusCode(text).pointNear(near), COLOSSEUM) < 15, text);
+  assert.equal(findPlusCode('VFRR+3V').pointNear(undefined), undefined);
+  assert.equal(findPlusCode('Call 2345+6789012345'), undefined);
 });

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { DayPills } from '../../components/DayPills';
 import { MealField } from '../../components/meals/MealField';
+import { NewerText, useNewerText } from '../../components/sync/NewerText';
 import { VenuePicker } from '../../components/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
@@ -43,17 +44,24 @@ const FIELDS = [
 export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   const form = useForm({
     schema: newStopInput,
-    initial: Object.fromEntries(FIELDS.map((name) => [name, stop[name]])),
-    onSubmit: (input) => onSave(input, { changed: form.changed, place: venue?.place }),
+    // A new stop's meal is guessed for as long as it is left undefined.
+    initial: { ...Object.fromEntries(FIELDS.map((name) => [name, stop[name]])), ...(!stop.id && { meal: undefined }) },
+    onSubmit: (input) => onSave(input, { changed: form.changed, place: venue?.place, seen: newer.seen }),
   });
+  const newer = useNewerText(
+    form,
+    stop,
+    trip.stops.find(({ id }) => id === stop.id),
+  );
   useDiscardGuard(form.dirty && !form.busy);
 
   const { venue, rename, choose: chooseVenue, writeAddress } = useStopVenue(trip, stop, form);
 
   const footer = (
     <>
+      <NewerText newer={newer} />
       <Notice tone="danger" message={form.summary} />
-      <Button title={saveTitle} busy={form.busy} onPress={form.submit} />
+      <Button title={saveTitle} busy={form.busy} disabled={newer.isWaiting} onPress={form.submit} />
     </>
   );
   const where = (
