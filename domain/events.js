@@ -1,6 +1,6 @@
 // An event's `localStart` and `localEnd` are what the venue's clocks show, as YYYY-MM-DDTHH:mm.
 import { addDays, DAY_MS } from './dates.js';
-import { distanceM, hasLocation } from './geo.js';
+import { distanceM } from './geo.js';
 import { LIMITS } from './limits.js';
 import { clip, foldText, withoutDietWords } from './text.js';
 import { dateOfWall, timeOfWall } from './wallClock.js';
@@ -98,23 +98,3 @@ export const stopFieldsFromEvent = (event, date) => ({
   address: clip(addressOf(event), LIMITS.address),
   time: !event.allDay && date === dateOfWall(event.localStart) ? timeOfWall(event.localStart) : null,
 });
-
-const isOn = (event, date) => firstSharedDate(event, { startDate: date, endDate: date }) !== null;
-
-function stopFitsEvent(stop, date, event) {
-  if (!isOn(event, date)) return false;
-  const planned = `${date}T${stop.time}`;
-  if (stop.time && (planned < event.localStart || planned > event.localEnd)) return false;
-  return !hasLocation(stop) || distanceM(stop, event) <= SAME_VENUE_M;
-}
-
-/**
- * `hidden`, `cancelled`, `changed`, `otherDay` or null, for a stop on `date` that was made from the event.
- * A change stays marked until the stop has been edited since and fits the event.
- */
-export function stopEventMark(stop, date, event) {
-  if (event.hidden) return 'hidden';
-  if (event.cancelledAt) return 'cancelled';
-  if (!event.changedAt) return isOn(event, date) ? null : 'otherDay';
-  return event.changedAt > stop.updatedAt || !stopFitsEvent(stop, date, event) ? 'changed' : null;
-}

@@ -158,3 +158,49 @@ test('the home area, toggles and quiet hours are saved', async ({ phone, account
     .poll(() => user.get('/me/quiet-hours'))
     .toMatchObject({ start: '22:00', end: '08:00', timeZone: 'Europe/Rome' });
 });
+
+test('an event’s end follows its start date when it is edited', async ({ phone, account }) => {
+  const author = await account();
+  const event = await postEvent(author, { title: 'Night market', lat: 64.1466, lng: -21.9426 });
+  const page = await phone(author, `/event-editor?eventId=${event.id}`, TALL);
+  for (const days of [25, 18]) {
+    await field(page, 'Start date').fill(inDays(days));
+    await expect(field(page, 'End date')).toHaveValue(inDays(days));
+  }
+  await field(page, 'End date').fill(inDays(19));
+  await field(page, 'Start date').fill(inDays(30));
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => author.get(`/events/${event.id}`))
+    .toMatchObject({ localStart: `${inDays(30)}T18:00`, localEnd: `${inDays(31)}T22:00` });
+});
+
+test('an event posted from a position starts its search and its pin there', async ({ phone, account }) => {
+  const author = await account();
+  const page = await phone(author, '/event-editor?lat=-41.29&lng=174.78', TALL);
+  const search = page.waitForRequest(/\/api\/search/);
+  await field(page, 'Where is it?').fill('Market');
+  expect(new URL((await search).url()).searchParams.get('near')).toMatch(/^-41.29.*,174.78/);
+  await field(page, 'Where is it?').fill('');
+  await button(page, 'Drop a pin').click();
+  await button(page, 'Pin the map’s centre').click();
+  await field(page, 'Title').fill('Harbour picnic');
+  await field(page, 'Start date').fill(inDays(9));
+  await field(page, 'Start time').fill('10:00');
+  await field(page, 'End time').fill('12:00');
+  await button(page, 'Post event').click();
+  await expect(page).toHaveURL(/\/events\//);
+  expect((await author.get(new URL(page.url()).pathname)).lat).toBeCloseTo(-41.29, 2);
+});
+
+test('an alert says that its event was renamed and has left the city', async ({ phone, account }) => {
+  const [follower, author] = [await account(), await account()];
+  await follower.post('/wishlist', { cityId: '2673730' });
+  const event = await postEvent(author, { title: 'Bun day', lat: 59.33, lng: 18.07 });
+  await expect.poll(async () => (await follower.get('/alerts')).items.length).toBe(1);
+  await author.patch(`/events/${event.id}`, { title: 'Cinnamon bun day', lat: 55.605, lng: 13.0 });
+  const page = await phone(follower, '/alerts');
+  await expect(page.getByTestId('alert')).toContainText(
+    /Cinnamon bun day.*Was “Bun day”.*Moved from Stockholm to Malmö/,
+  );
+});

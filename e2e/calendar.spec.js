@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
+import { addStop, button, createTrip, expect, field, test, text } from './support/fixtures.js';
 
 const PORTLAND_MAINE = { cityId: '4975802', destinationCity: 'Portland' };
 
@@ -63,4 +63,60 @@ test('the itinerary downloads as a calendar file, without private notes', async 
   expect(file).toContain('DTSTART:20300601T110000Z');
   expect(file).toContain('SUMMARY:Da Rosa');
   expect(file).not.toContain('4711');
+});
+
+async function importAll(page, trip, file, action) {
+  await page.goto(`/trips/${trip.id}/calendar`);
+  await chooseFile(page, file);
+  await button(page, 'Select all').click();
+  await button(page, action).click();
+}
+
+const stopsOf = (owner, trip) => async () => (await owner.get(`/trips/${trip.id}`)).stops;
+
+test('lunch at a listed place becomes a meal there, and importing again updates it', async ({ account, phone }) => {
+  const owner = await account();
+  const listing = { name: 'Mýto', type: 'restaurant', gfLevel: 'dedicated', lat: 43.658, lng: -70.257 };
+  const place = await (await account()).post('/places', listing);
+  const trip = await createTrip(owner, PORTLAND_MAINE);
+  const at = (time) => {
+    const lunch = event('a', 'Lunch at Mýto', 'LOCATION:Mýto', `DTSTART;TZID=Eastern Standard Time:20300602T${time}`);
+    return Buffer.from(`\uFEFF${calendar(lunch)}`, 'utf16le');
+  };
+  const page = await phone(owner, '/');
+  await importAll(page, trip, at('130000'), 'Add 1 stop');
+  const lunch = { title: 'Lunch at Mýto', type: 'restaurant', placeId: place.id, meal: 'lunch' };
+  await expect.poll(stopsOf(owner, trip)).toMatchObject([{ ...lunch, time: '13:00' }]);
+
+  await importAll(page, trip, at('133000'), 'Update 1 stop');
+  await expect.poll(stopsOf(owner, trip)).toMatchObject([{ ...lunch, time: '13:30' }]);
+  await page.goto(`/trips/${trip.id}/calendar`);
+  await chooseFile(page, at('133000'));
+  await expect(text(page, 'Nothing new to import')).toBeVisible();
+});
+
+test('a flight with no pin goes on the trip’s clock, and its note follows the ticket', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  const at = (time) => calendar(event('a', 'Flight to Rome', `DTSTART;TZID=America/New_York:20300601T${time}`));
+  const page = await phone(owner, '/');
+  await importAll(page, trip, at('162000'), 'Add 1 stop');
+  await expect.poll(stopsOf(owner, trip)).toMatchObject([{ time: '22:20', note: '16:20 New York time' }]);
+  await importAll(page, trip, at('165000'), 'Update 1 stop');
+  await expect.poll(stopsOf(owner, trip)).toMatchObject([{ time: '22:50', note: '16:50 New York time' }]);
+});
+
+test('UTC events in a trip with a typed destination wait for a clock', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner, { cityId: undefined, destinationCity: 'Grandma’s farm' });
+  const page = await phone(owner, `/trips/${trip.id}/calendar`);
+  await chooseFile(page, calendar(event('a', 'Tea ceremony', 'DTSTART:20300602T060000Z')));
+  await page.getByRole('checkbox', { name: /06:00 UTC/ }).click();
+  await expect(button(page, 'Choose a clock first')).toBeDisabled();
+  await field(page, 'A town on the same clock').fill('Kyoto');
+  await button(page, /^Kyoto, .*Japan/)
+    .first()
+    .click();
+  await button(page, 'Add 1 stop').click();
+  await expect.poll(stopsOf(owner, trip)).toMatchObject([{ time: '15:00' }]);
 });

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
-import { stopEventMark, stopFieldsFromEvent } from '../../domain/events.js';
+import { stopFieldsFromEvent } from '../../domain/events.js';
+import { updateFromSource } from '../../domain/trips/stopSource.js';
+import { stopState } from '../../domain/trips/stopState.js';
 import { updateEvent } from '../src/models/events.js';
 import { alertsOf, followerOf, northOf, postEvent, ROME_CENTRE } from './support/alerts.js';
 import { addStop, createTrip, ROME, startApi } from './support/api.js';
@@ -115,16 +117,17 @@ test('a changed or cancelled event updates its one alert and marks its stop', as
   async function after(change) {
     api.clock.advance(MINUTE_MS);
     await change();
-    const { stops, events } = await follower.get(`/trips/${trip.id}`);
+    const current = await follower.get(`/trips/${trip.id}`);
     const alerts = (await alertsOf(api, follower)).map(({ title, status, read }) => [title, status, read]);
-    return [alerts, stopEventMark(stops[0], '2030-06-02', events[event.id])];
+    return [alerts, stopState(current, current.stops[0]).sourceStatus];
   }
   const edit = (changes) => () => author.patch(`/events/${event.id}`, changes);
 
-  assert.deepEqual(await after(edit({ title: 'Fair' })), [[['Fair', 'current', true]], null]);
+  assert.deepEqual(await after(edit({ title: 'Fair' })), [[['Fair', 'current', true]], 'changed']);
   assert.deepEqual(await after(edit({ startsAt: '2030-06-02T19:00' })), [[['Fair', 'changed', false]], 'changed']);
   assert.equal((await after(() => follower.patch(`/stops/${stop.id}`, { note: 'Bring cash' })))[1], 'changed');
-  assert.equal((await after(() => follower.patch(`/stops/${stop.id}`, { time: '19:00' })))[1], null);
+  const update = updateFromSource(stop, await follower.get(`/events/${event.id}`), trip.days);
+  assert.equal((await after(() => follower.patch(`/stops/${stop.id}`, update)))[1], null);
   assert.deepEqual(await follower.post('/alerts/read', { ids: [event.id] }), { unread: 0, waiting: 0 });
   assert.deepEqual(await after(() => author.post(`/events/${event.id}/cancel`)), [
     [['Fair', 'cancelled', false]],
@@ -156,9 +159,12 @@ test('a followed city shows its next event and how many are coming', async (t) =
 test('a stop on a day that its event is not on is marked', async (t) => {
   const api = await startApi(t);
   const event = await postEvent(api, await api.user(), JUNE_2);
-  const stop = stopFieldsFromEvent(event, '2030-06-02');
+  const user = await api.user();
+  const trip = await createTrip(user);
+  for (const day of [0, 1]) await addStop(user, trip, day, stopFieldsFromEvent(event, '2030-06-02'));
+  const planned = await user.get(`/trips/${trip.id}`);
   assert.deepEqual(
-    ['2030-06-01', '2030-06-02'].map((date) => stopEventMark(stop, date, event)),
+    planned.stops.map((stop) => stopState(planned, stop).sourceStatus),
     ['otherDay', null],
   );
 });

@@ -54,7 +54,7 @@ beforeEach(() => {
 });
 
 test('with permission granted, an event becomes a stop with its time and location, and is not offered twice', async () => {
-  const geocode = jest.spyOn(api, 'post').mockResolvedValue({ items: [{ lat: 41.899, lng: 12.473 }] });
+  const geocode = jest.spyOn(api, 'send').mockResolvedValue({ items: [{ lat: 41.899, lng: 12.473 }] });
   Calendar.requestCalendarPermissionsAsync.mockResolvedValue(permission('granted'));
   open('undetermined');
   fireEvent.press(await screen.findByText('Allow calendar access'));
@@ -82,13 +82,13 @@ test('denied permission explains itself and links to Settings', async () => {
 });
 
 test('offline, events can still be added, with no pin', async () => {
-  jest.spyOn(api, 'post').mockRejectedValue(new RequestError(0));
+  jest.spyOn(api, 'send').mockRejectedValue(new RequestError(0));
   open('granted');
   fireEvent.press(await screen.findByText('Select all'));
   fireEvent.press(screen.getByText('Add 1 stop'));
   fireEvent.press(await screen.findByText('Add with no pins'));
   const unpinned = expect.objectContaining({ address: 'Piazza Navona', lat: null, lng: null });
-  await waitFor(() => expect(tripActions.addStop).toHaveBeenCalledWith('trip', unpinned));
+  await waitFor(() => expect(tripActions.addStop).toHaveBeenCalledWith('trip', unpinned, {}));
 });
 
 test('a phone with no calendars has nothing to import', async () => {

@@ -32,7 +32,8 @@ export function useAlertHistory() {
     queryFn: ({ pageParam }) => api.get('/alerts', { cursor: pageParam }),
     initialPageParam: from,
     getNextPageParam: (page) => page.next,
-    enabled: false,
+    // Older pages load only when asked for. From then on they are refreshed with the rest.
+    enabled: (query) => query.state.data !== undefined,
   });
   const data = newest.data && [newest.data, ...(older.data?.pages ?? [])].flatMap((page) => page.items);
   const loadMore = useLoadMore({
@@ -52,7 +53,7 @@ export function refreshAlerts(client) {
 
 /** With no `ids`, all of them. */
 export async function markAlertsRead(client, ids) {
-  await api.post('/alerts/read', { ids });
+  await api.post('/alerts/read', { ids }, { repeatable: true });
   await client.invalidateQueries({ queryKey: ALERTS });
 }
 

@@ -1,18 +1,56 @@
 import { hasLocation } from '../../../domain/geo.js';
+import { wallAt } from '../../../domain/wallClock.js';
 import { api } from './client';
 
 const TEXTS_PER_CALL = 50;
 
-/** The server's match, or null, for each location text that has no position of its own. Nothing else is sent. */
-export async function geocodeOffers(offers, trip) {
-  const texts = [...new Set(offers.filter(({ location, geo }) => location && !geo).map(({ location }) => location))];
-  const centre = [trip, ...trip.stops].find(hasLocation);
-  const near = centre && { lat: centre.lat, lng: centre.lng };
+const pointOf = (located) => located && { lat: located.lat, lng: located.lng };
+
+const isOnClockOf = (zone, { startsAt, start }) => Boolean(zone) && wallAt(Date.parse(startsAt), zone) === start;
+
+/** Where to look for an offer's location, in turn, as `{ near }`. A step gives nothing for an offer that it cannot help. */
+const stepsFor = (trip) => [
+  ({ geo }) => ({ near: pointOf(geo ?? [trip, ...trip.stops].find(hasLocation)) }),
+  // On a road trip, the day's own stops say more than the destination does.
+  ({ geo, date }) => {
+    const dayId = trip.days.find((day) => day.date === date).id;
+    const near = pointOf(trip.stops.findLast((stop) => stop.dayId === dayId && hasLocation(stop)));
+    return !geo && near && { near };
+  },
+  // An event on another clock, such as the flight out, can be anywhere that keeps that clock.
+  ({ geo, occurrence }) =>
+    !geo &&
+    occurrence.zone &&
+    !isOnClockOf(trip.timeZone, occurrence) && { accepts: (match) => isOnClockOf(match.timeZone, occurrence) },
+];
+
+async function geocode(texts, near) {
   const matches = new Map();
   for (let start = 0; start < texts.length; start += TEXTS_PER_CALL) {
     const batch = texts.slice(start, start + TEXTS_PER_CALL);
-    const { items } = await api.post('/geocode', { texts: batch, near });
+    const { items } = await api.send('post', '/geocode', { texts: batch, near });
     batch.forEach((text, i) => matches.set(text, items[i]));
   }
   return matches;
+}
+
+/** The server's match for each offer whose location it finds. Only location texts and positions are sent. */
+export async function geocodeOffers(offers, trip) {
+  const found = new Map();
+  for (const step of stepsFor(trip)) {
+    const byArea = new Map();
+    for (const offer of offers.filter((each) => each.location && !found.has(each))) {
+      const search = step(offer);
+      const area = JSON.stringify(search?.near);
+      if (search) byArea.set(area, [...(byArea.get(area) ?? []), { offer, ...search }]);
+    }
+    for (const searches of byArea.values()) {
+      const matches = await geocode([...new Set(searches.map(({ offer }) => offer.location))], searches[0].near);
+      for (const { offer, accepts = () => true } of searches) {
+        const match = matches.get(offer.location);
+        if (match && accepts(match)) found.set(offer, match);
+      }
+    }
+  }
+  return found;
 }

@@ -28,7 +28,7 @@ import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
-import { alertDetail, alertReason, subjectScreen } from './alertText';
+import { alertChanges, alertDetail, alertReason, subjectScreen } from './alertText';
 import { StatusBadge } from './EventCard';
 import { FollowedCities } from './FollowedCities';
 import { PermissionNotice } from './PermissionNotice';
@@ -41,6 +41,12 @@ function dayHeading(sentAt) {
   return { [today]: t('alerts.today'), [addDays(today, -1)]: t('alerts.yesterday') }[date] ?? shortDay(date);
 }
 
+function AlertStatus({ alert }) {
+  const changes = alertChanges(alert);
+  if (changes.length === 0) return <StatusBadge status={alert.status} />;
+  return changes.map((change) => <Badge key={change} kind="warning" title={change} />);
+}
+
 const AlertCard = ({ alert, onPress }) => (
   <Card onPress={onPress} testID="alert">
     <ListRow
@@ -48,10 +54,11 @@ const AlertCard = ({ alert, onPress }) => (
       title={alert.title ?? t(`alerts.kinds.${alert.kind}`)}
       detail={alert.title && alertDetail(alert)}
     >
+      {alert.formerTitle ? <Text variant="meta">{t('alerts.changes.title', { title: alert.formerTitle })}</Text> : null}
       <Row wrap style={{ marginTop: 2, rowGap: space.xs }}>
         {!alert.read && <Badge title={t('alerts.unread')} />}
         <Badge kind="soft" title={alertReason(alert)} />
-        <StatusBadge status={alert.status} />
+        <AlertStatus alert={alert} />
       </Row>
     </ListRow>
   </Card>
@@ -84,7 +91,7 @@ export default function AlertsScreen({ navigation }) {
   const openSettings = () => navigation.navigate('AlertSettings');
 
   function open(alert) {
-    if (alert.status !== 'hidden') navigation.navigate(...subjectScreen(alert));
+    navigation.navigate(...subjectScreen(alert));
     // Offline it simply stays unread.
     if (!alert.read) markAlertsRead(client, [alert.id]).catch(() => null);
   }

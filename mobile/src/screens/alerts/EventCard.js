@@ -9,7 +9,13 @@ import { t } from '../../i18n';
 import { radius, space, themedStyles } from '../../theme';
 import { timesText } from './alertText';
 
-const STATUS_LOOKS = { cancelled: 'danger', changed: 'warning', hidden: 'warning', ended: 'neutral' };
+const STATUS_LOOKS = {
+  cancelled: 'danger',
+  changed: 'warning',
+  hidden: 'warning',
+  removed: 'neutral',
+  ended: 'neutral',
+};
 
 export const StatusBadge = ({ status }) =>
   STATUS_LOOKS[status] ? <Badge kind={STATUS_LOOKS[status]} title={t(`alerts.status.${status}`)} /> : null;

@@ -1,5 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import { addDays, daysBetween } from '../../../../domain/dates.js';
+import { hasLocation } from '../../../../domain/geo.js';
 import { newEventInput } from '../../../../domain/schemas/events.js';
 import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
 import { refreshEventLists, useCity, useEvent } from '../../api/alerts';
@@ -21,12 +23,11 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
-import { newId } from '../../services/newId';
 import { typedLink } from '../explore/submission';
 import { timesText } from './alertText';
 
 export default function EventEditorScreen({ route, navigation }) {
-  const { eventId, cityId } = route.params ?? {};
+  const { eventId, cityId, lat, lng } = route.params ?? {};
   const query = useEvent(eventId);
   const city = useCity(cityId).data;
   if (eventId && !query.data)
@@ -35,7 +36,8 @@ export default function EventEditorScreen({ route, navigation }) {
         <Loaded query={query} />
       </Page>
     );
-  return <EventForm event={query.data} city={city} navigation={navigation} />;
+  const near = [query.data, { lat, lng }, city].find(hasLocation);
+  return <EventForm event={query.data} city={city} near={near} navigation={navigation} />;
 }
 
 // The form's `startsAt`, `endsAt` and `lat` are named as the API names them, so its refusals land beside them.
@@ -98,23 +100,27 @@ function MomentFields({ name, value, error, onChange }) {
 }
 
 async function isWantedDespiteDuplicates(input) {
-  const [twin] = (await api.post('/events/duplicates', input)).items;
+  const [twin] = (await api.send('post', '/events/duplicates', input)).items;
   if (!twin) return true;
   const message = t('alerts.editor.duplicateMessage', { title: twin.title, when: timesText(twin) });
   return confirm({ title: t('alerts.editor.duplicateTitle'), message, confirmLabel: t('alerts.editor.postAnyway') });
 }
 
-function EventForm({ event, city, navigation }) {
+function EventForm({ event, city, near, navigation }) {
   const client = useQueryClient();
-  const [id] = useState(newId);
+  // If a post whose reply was lost did land, what the user has changed since becomes an edit of it.
+  const post = (input) =>
+    api.post('/events', input).catch((error) => {
+      if (error.code !== 'already_saved') throw error;
+      return api.patch(`/events/${error.earlier.id}`, input);
+    });
 
   async function save(input) {
-    if (event) await api.patch(`/events/${event.id}`, input);
-    else if (await isWantedDespiteDuplicates({ ...input, id })) await api.post('/events', { ...input, id });
-    else return;
+    if (!event && !(await isWantedDespiteDuplicates(input))) return;
+    const saved = await (event ? api.patch(`/events/${event.id}`, input) : post(input));
     refreshEventLists(client);
     if (event) leaveScreen(navigation);
-    else navigation.replace('Event', { eventId: id });
+    else navigation.replace('Event', { eventId: saved.id });
   }
 
   const form = useForm({ schema: newEventInput, initial: valuesOf(event), toInput, onSubmit: save });
@@ -128,6 +134,23 @@ function EventForm({ event, city, navigation }) {
     form.set({ lat: venue, ...Object.fromEntries(Object.entries(words).filter(([name]) => !isTyped(name))) });
   }
 
+  // The event keeps its length in days. A date that is being typed is empty for a moment, so the length is kept apart.
+  const [extraDays, setExtraDays] = useState(
+    event ? daysBetween(dateOfWall(event.localStart), dateOfWall(event.localEnd)) : 0,
+  );
+
+  function moveStart(start) {
+    const hasNewDate = start.date && start.date !== startsAt.date;
+    form.set({ startsAt: start, ...(hasNewDate && { endsAt: { ...endsAt, date: addDays(start.date, extraDays) } }) });
+  }
+
+  function moveEnd(end) {
+    if (end.date && startsAt.date) setExtraDays(Math.max(0, daysBetween(startsAt.date, end.date)));
+    form.set({ endsAt: end });
+  }
+
+  const leavesPin = event && form.values.address !== event.address && form.values.lat?.lat === event.lat;
+
   const footer = (
     <>
       <Notice tone="danger" message={form.summary} />
@@ -140,15 +163,21 @@ function EventForm({ event, city, navigation }) {
       <VenuePicker
         label={t('alerts.editor.venue')}
         type="event"
-        near={event ?? city}
+        near={near}
         {...form.field('lat')}
         error={form.errors.lat && t('alerts.editor.venueNeeded')}
         onChange={pickVenue}
       />
       <TextField label={t('alerts.editor.venueName')} {...form.field('venueName')} />
       <TextField label={t('alerts.editor.address')} {...form.field('address')} />
-      <MomentFields name="start" {...form.field('startsAt')} />
-      <MomentFields name="end" {...form.field('endsAt')} value={{ ...endsAt, date: endsAt.date ?? startsAt.date }} />
+      <Notice tone="warning" message={leavesPin && t('alerts.editor.pinUnmoved')} />
+      <MomentFields name="start" {...form.field('startsAt')} onChange={moveStart} />
+      <MomentFields
+        name="end"
+        {...form.field('endsAt')}
+        value={{ ...endsAt, date: endsAt.date ?? startsAt.date }}
+        onChange={moveEnd}
+      />
       <Notice message={t(event ? 'alerts.editor.changeHint' : 'alerts.editor.hint')} />
       <TextField multiline label={t('alerts.editor.description')} {...form.field('description')} />
       <TextField

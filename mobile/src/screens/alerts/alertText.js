@@ -21,7 +21,17 @@ export function timesText({ localStart, localEnd, allDay }) {
 export const alertDetail = (alert) =>
   [alert.localStart ? timesText(alert) : t(`alerts.kinds.${alert.kind}`), alert.where].filter(Boolean).join(' · ');
 
-export const alertReason = (alert) => t(`alerts.reasons.${alert.reason}`, { city: alert.reasonName });
+/** Why the alert came or, for an event that has since left that city, where it went. */
+export function alertReason({ reason, reasonName, changes, cityName }) {
+  if (!changes?.includes('city')) return t(`alerts.reasons.${reason}`, { city: reasonName });
+  return t(cityName ? 'alerts.changes.city' : 'alerts.changes.away', { from: reasonName, to: cityName });
+}
+
+/** A few words for each of the time and the venue that has changed, while the event is still on. */
+export const alertChanges = ({ status, changes = [] }) =>
+  ['time', 'venue']
+    .filter((change) => status === 'changed' && changes.includes(change))
+    .map((change) => t(`alerts.changes.${change}`));
 
 export const subjectScreen = ({ kind, refId }) =>
   ({

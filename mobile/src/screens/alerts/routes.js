@@ -4,5 +4,10 @@ export default [
   { name: 'FollowCity', path: 'follow', load: () => import('./FollowCityScreen') },
   { name: 'City', path: 'cities/:cityId', load: () => import('./CityScreen') },
   { name: 'Event', path: 'events/:eventId', load: () => import('./EventScreen') },
-  { name: 'EventEditor', path: 'event-editor', load: () => import('./EventEditorScreen') },
+  {
+    name: 'EventEditor',
+    path: 'event-editor',
+    parse: { lat: Number, lng: Number },
+    load: () => import('./EventEditorScreen'),
+  },
 ];

@@ -6,6 +6,8 @@ import { t } from '../../i18n';
 import { askToNotify } from '../../services/notifier';
 import { MAY_NOTIFY } from './PermissionNotice';
 
+const follow = (cityId) => api.post('/wishlist', { cityId }, { repeatable: true });
+
 /** The wishlist, with `toggle.mutate(cityId)` to follow or unfollow. */
 export function useFollowing() {
   const client = useQueryClient();
@@ -17,7 +19,7 @@ export function useFollowing() {
     await api.delete(`/wishlist/${id}`);
     const undo = {
       title: t('common.undo'),
-      onPress: () => api.post('/wishlist', { cityId }).then(refresh, toastError),
+      onPress: () => follow(cityId).then(refresh, toastError),
     };
     toast(t('alerts.city.unfollowed', { city: cityName }), undo);
   }
@@ -28,7 +30,7 @@ export function useFollowing() {
       // The first city is when the reason to allow notifications is plain. Following does not wait for the answer.
       if (!wishlist.data?.length)
         askToNotify().then((allowed) => client.setQueryData(MAY_NOTIFY, allowed), console.warn);
-      return api.post('/wishlist', { cityId });
+      return follow(cityId);
     },
     onSuccess: refresh,
     onError: toastError,

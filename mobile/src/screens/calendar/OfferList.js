@@ -10,10 +10,18 @@ import { t } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { leaveScreen } from '../../navigation/actions';
 import { space } from '../../theme';
+import { ClockQuestion } from './ClockQuestion';
 import { importOffers, titleOf } from './importOffers';
 import { OfferRow } from './OfferRow';
 
 const keyOf = (offer) => offer.calendarEventId;
+
+function actionText(chosen) {
+  const updates = chosen.filter((offer) => offer.update).length;
+  const adds = chosen.length - updates;
+  if (updates === 0) return t('calendar.import', { count: adds });
+  return adds === 0 ? t('calendar.update', { count: updates }) : t('calendar.importAndUpdate', { adds, updates });
+}
 
 function ImportFailure({ error, onSkipLookUp }) {
   if (!(error instanceof RequestError)) return <Notice tone="danger" message={error?.message} />;
@@ -27,15 +35,17 @@ function ImportFailure({ error, onSkipLookUp }) {
 /** The events to choose from. `children` go below them. */
 export function OfferList({ trip, occurrences, unreadable, children }) {
   const navigation = useNavigation();
-  const [destinationClock, setDestinationClock] = useState(false);
+  const [asWritten, setAsWritten] = useState(false);
+  const [chosenZone, setChosenZone] = useState(null);
   const [selected, setSelected] = useState(new Set());
   const offers = useMemo(
-    () => offersFor(trip, occurrences, { destinationClock }),
-    [trip, occurrences, destinationClock],
+    () => offersFor(trip, occurrences, { asWritten, chosenZone }),
+    [trip, occurrences, asWritten, chosenZone],
   );
-  const hasTwoClocks = useMemo(() => clocksDiffer(occurrences, trip), [occurrences, trip]);
+  const hasTwoClocks = useMemo(() => clocksDiffer(trip, occurrences), [trip, occurrences]);
   const chosen = offers.filter((offer) => selected.has(keyOf(offer)));
   const allChosen = chosen.length === offers.length;
+  const lacksClock = chosen.some((offer) => offer.needsClock);
 
   const importing = useMutation({
     mutationFn: (options) => importOffers(trip, chosen, options),
@@ -61,15 +71,21 @@ export function OfferList({ trip, occurrences, unreadable, children }) {
           })}
         />
       )}
+      {(chosenZone || offers.some((offer) => offer.needsClock)) && (
+        <ClockQuestion trip={trip} onChoose={setChosenZone} />
+      )}
       {hasTwoClocks && (
-        <Segments
-          value={destinationClock}
-          onChange={setDestinationClock}
-          options={[
-            { value: false, title: t('calendar.ownClock') },
-            { value: true, title: t('calendar.destinationClock', { city: trip.destinationCity }) },
-          ]}
-        />
+        <>
+          <Segments
+            value={asWritten}
+            onChange={setAsWritten}
+            options={[
+              { value: false, title: t('calendar.localClock') },
+              { value: true, title: t('calendar.ownClock') },
+            ]}
+          />
+          <Text variant="meta">{t(asWritten ? 'calendar.ownClockHint' : 'calendar.localClockHint')}</Text>
+        </>
       )}
       {offers.length > 0 && (
         <Row style={styles.count}>
@@ -89,8 +105,8 @@ export function OfferList({ trip, occurrences, unreadable, children }) {
     <>
       <ImportFailure error={importing.error} onSkipLookUp={() => startImport({ lookUp: false })} />
       <Button
-        title={t('calendar.import', { count: chosen.length })}
-        disabled={chosen.length === 0}
+        title={lacksClock ? t('calendar.clock.needed') : actionText(chosen)}
+        disabled={chosen.length === 0 || lacksClock}
         busy={importing.isPending}
         onPress={() => startImport({ lookUp: true })}
       />
@@ -101,10 +117,16 @@ export function OfferList({ trip, occurrences, unreadable, children }) {
     <Page title={t('calendar.title')} kicker={trip.title} scroll={false} footer={footer}>
       <FlatList
         data={offers}
+        keyboardShouldPersistTaps="handled"
         extraData={selected}
         keyExtractor={keyOf}
         renderItem={({ item }) => (
-          <OfferRow offer={item} selected={selected.has(keyOf(item))} onToggle={() => toggle(keyOf(item))} />
+          <OfferRow
+            trip={trip}
+            offer={item}
+            selected={selected.has(keyOf(item))}
+            onToggle={() => toggle(keyOf(item))}
+          />
         )}
         ListHeaderComponent={header}
         ListFooterComponent={children || null}

@@ -1,14 +1,28 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
+import { isConverted } from '../../../../domain/calendarImport.js';
 import { Card, Icon, Meta, Stack, Text } from '../../components';
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { themedStyles } from '../../theme';
-import { titleOf } from './importOffers';
+import { titleOf, writtenTime } from './importOffers';
 
-export function OfferRow({ offer, selected, onToggle }) {
+function whenText(offer) {
+  const { date, time, occurrence, needsClock } = offer;
+  if (needsClock) return `${shortDay(occurrence.startsAt.slice(0, 10))} · ${occurrence.startsAt.slice(11, 16)} UTC`;
+  const when = `${shortDay(date)} · ${time ?? t(occurrence.allDay ? 'calendar.allDay' : 'calendar.noTime')}`;
+  return isConverted(offer) ? `${when} (${writtenTime(occurrence)})` : when;
+}
+
+function plannedText(trip, { title, dayId, time }) {
+  const when = [shortDay(trip.days.find(({ id }) => id === dayId).date), time].filter(Boolean).join(' · ');
+  return t('calendar.planned', { title, when });
+}
+
+export function OfferRow({ trip, offer, selected, onToggle }) {
   const styles = useStyles();
   return (
     <Card role="checkbox" aria-checked={selected} onPress={onToggle} style={styles.row}>
@@ -17,12 +31,17 @@ export function OfferRow({ offer, selected, onToggle }) {
       </View>
       <Stack grow gap="xs">
         <Text variant="strong">{titleOf(offer)}</Text>
-        <Meta icon={Clock}>{`${shortDay(offer.date)} · ${offer.time ?? t('calendar.allDay')}`}</Meta>
+        <Meta icon={Clock}>{whenText(offer)}</Meta>
         {offer.location ? (
           <Meta icon={MapPin} lines={2}>
             {offer.location}
           </Meta>
         ) : null}
+        {offer.update && (
+          <Meta icon={RefreshCw} tone="warning">
+            {plannedText(trip, offer.update.stop)}
+          </Meta>
+        )}
       </Stack>
     </Card>
   );
