@@ -13,7 +13,7 @@ export async function readCalendarEvents(trip) {
   if (file.size > LIMITS.calendarBytes)
     throw new Error(t('calendar.file.tooLarge', { megabytes: LIMITS.calendarBytes / 1024 / 1024 }));
 
-  const { calendarText, readCalendar } = await import('./icsFormat');
+  const { calendarText, readCalendar } = await import('./icsFormat.web');
   const text = calendarText(new Uint8Array(await file.arrayBuffer()));
   return { access: 'granted', ...readCalendar(text, { ...datesToRead(trip), timeZone: trip.timeZone }) };
 }

@@ -1,3 +1,2 @@
-// Import and export both load this on demand, which keeps ical.js in one chunk and out of the first load.
-export { calendarText, readCalendar } from '../../../domain/ics.js';
+// A phone imports from its own calendar and reads no file, so it needs only the writer.
 export { writeItinerary } from '../../../domain/ics/itinerary.js';
