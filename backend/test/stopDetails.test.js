@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { stopFieldsFromEvent } from '../../domain/events.js';
 import { stopFieldsFromPlace } from '../../domain/stops.js';
-import { keepStop, updateFromSource } from '../../domain/trips/stopSource.js';
+import { keepStop, seenFields, updateFromSource } from '../../domain/trips/stopSource.js';
 import { stopState } from '../../domain/trips/stopState.js';
 import { up as addMeals } from '../src/migrations/91-stop-meals.js';
 import { northOf } from './support/alerts.js';
@@ -135,6 +135,17 @@ test('a stop follows its event to another name and day, or stays as it is', asyn
   await change({ startsAt: '2030-06-09T18:00', endsAt: '2030-06-09T21:00' });
   await edit(keepStop((await read()).state.source));
   assert.equal((await read()).state.warning, 'otherDay');
+});
+
+test('a stop that was queued before its event moved is marked when it arrives', async (t) => {
+  const api = await startApi(t);
+  const owner = await api.user();
+  const event = await owner.post('/events', { title: 'Pizza fair', ...PANTHEON, ...SECOND_DAY });
+  const trip = await createTrip(owner);
+  await owner.patch(`/events/${event.id}`, northOf(PANTHEON, 2000));
+  await addStop(owner, trip, 1, { ...stopFieldsFromEvent(event, '2030-06-02'), ...seenFields({ event }) });
+  const { state } = await firstStop(owner, trip);
+  assert.deepEqual([state.warning, state.moved, state.where.address], ['changed', true, '']);
 });
 
 test('the migration gives stored, deleted and published stops their meals, and phones fetch them', async (t) => {

@@ -20,8 +20,14 @@ function detailsOf(source) {
   return { title, address, lat, lng, start: source.localStart, end: source.localEnd };
 }
 
-/** The value of `sourceSeen` for a stop that is up to date with its source. */
-export const seenText = (source) => JSON.stringify(detailsOf(source));
+/** The edit that accepts a change and leaves the stop as it is. */
+export const keepStop = (source) => ({ sourceSeen: JSON.stringify(detailsOf(source)) });
+
+/** The `sourceSeen` field of a stop that is made from this event or truck. A hidden one gives nothing away. */
+export function seenFields({ event, truckStop }) {
+  const source = truckStop ? truckAsEvent(truckStop) : event;
+  return source && !source.hidden ? keepStop(source) : {};
+}
 
 function lastSeen(stop, source) {
   try {
@@ -52,9 +58,6 @@ export function isOnDate(source, date) {
 
 export const isOnAt = (source, date, time) =>
   isOnDate(source, date) && (!time || (source.localStart <= `${date}T${time}` && `${date}T${time}` <= source.localEnd));
-
-/** The edit that accepts a change and leaves the stop as it is. */
-export const keepStop = (source) => ({ sourceSeen: seenText(source) });
 
 /**
  * The edit behind "Update this stop". It takes only what changed, so a title or time of the traveller's own stays

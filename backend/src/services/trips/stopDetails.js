@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { hasLocation } from '../../../../domain/geo.js';
 import { mealOfNewStop } from '../../../../domain/meals/guess.js';
 import { isFoodType } from '../../../../domain/places.js';
-import { seenText, sourceOf } from '../../../../domain/trips/stopSource.js';
+import { seenFields } from '../../../../domain/trips/stopSource.js';
 import { invalidField } from '../../http/errors.js';
 import { findLandingDay } from '../../models/days.js';
 import { listMealsOfDay } from '../../models/dining.js';
@@ -22,14 +22,10 @@ async function guessMeal(db, tripId, fields) {
 /** The `sourceSeen` of a stop that an edit or its creation links to an event or truck. */
 export async function sourceDetails(db, { eventId, truckStopId, sourceSeen }) {
   const event = eventId && (await findEvent(db, eventId));
-  const truck = truckStopId && (await findTruckStop(db, truckStopId));
-  if (truckStopId && !truck) throw invalidField('truckStopId', 'We could not find that food truck stop.');
-  const source = sourceOf(
-    { eventId, truckStopId },
-    { events: event && { [eventId]: event }, truckStops: truck && { [truckStopId]: truck } },
-  );
-  // What a hidden event or truck says must not reach the trip this way.
-  return source && !source.hidden ? { sourceSeen: sourceSeen ?? seenText(source) } : {};
+  const truckStop = truckStopId && (await findTruckStop(db, truckStopId));
+  if (truckStopId && !truckStop) throw invalidField('truckStopId', 'We could not find that food truck stop.');
+  // A phone sends what it saw, since the event may have changed while the stop waited in its queue.
+  return sourceSeen ? { sourceSeen } : seenFields({ event, truckStop });
 }
 
 /** The fields that a new stop gets without asking. `fields` are the request's, with `dayId` and any `orderIndex`. */

@@ -26,7 +26,7 @@ export default {
   addPlace: 'Add {{name}}',
   added: '{{name}} added at {{time}}',
   fromKept: 'No connection. These are the places saved with this trip.',
-  noneKnown: 'We know of no place with a gluten-free listing within {{distance}}.',
+  noneKnown: 'We know of no other place with a gluten-free listing within {{distance}}.',
   noneKept: 'Places near here are not on this phone yet. They load when you are online.',
   submit: 'Submit a place',
   noLocation: 'Add a stop with a location, and we can suggest places near it.',

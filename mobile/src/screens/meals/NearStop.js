@@ -1,14 +1,21 @@
 import { spotOf } from '../../../../domain/diningGuide.js';
 import { hasLocation } from '../../../../domain/geo.js';
-import { groceriesNear, planB } from '../../../../domain/mealSuggestions.js';
+import { DINING_REACH_M, groceriesNear, planB } from '../../../../domain/mealSuggestions.js';
 import { can } from '../../../../domain/permissions.js';
 import { useDiningGuide } from '../../api/meals';
 import { Loading, Notice, Stack, Text, toastError } from '../../components';
+import { SearchMapsButton } from '../../components/places/NoListings';
 import { t } from '../../i18n';
 import { distanceText } from '../../i18n/format';
 import { space } from '../../theme';
-import { NoPlaceKnown, PlaceOption } from './PlaceOption';
+import { PlaceOption } from './PlaceOption';
 import { swapMeal } from './swapMeal';
+
+const NoneNear = ({ stop }) => (
+  <Notice message={t('meals.noneKnown', { distance: t('common.kilometres', { value: DINING_REACH_M / 1000 }) })}>
+    <SearchMapsButton near={stop} small kind="card" style={{ alignSelf: 'flex-start' }} />
+  </Notice>
+);
 
 function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDone }) {
   const { data: guide, isFetching } = useDiningGuide(trip.id);
@@ -17,7 +24,7 @@ function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDon
   const options = guide ? find(stop, guide.nearby, date) : [];
   if (options.length === 0) {
     // "We know of none" is only true of a spot that the server has searched.
-    if (guide?.covers[searchedSpots].includes(spotOf(stop))) return <NoPlaceKnown near={stop} onLeave={onDone} />;
+    if (guide?.covers[searchedSpots].includes(spotOf(stop))) return <NoneNear stop={stop} />;
     return isFetching ? <Loading /> : <Notice message={t('meals.noneKept')} />;
   }
   return options.map(({ place, distanceM }) => (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { DINING_REACH_M } from '../../../../domain/mealSuggestions.js';
-import { Button, GlutenLevel, ListRow, Notice, Stack } from '../../components';
+import { Button, GlutenLevel, ListRow, Stack } from '../../components';
+import { NoListings } from '../../components/places/NoListings';
 import { t } from '../../i18n';
 import { themedStyles } from '../../theme';
 import { HoursLine } from './HoursLine';
@@ -36,17 +36,14 @@ export function PlaceOption({ trip, place, distance, date, time, action, onLeave
   );
 }
 
+/** For a meal with no suggestion. It says whether the area has no listings or was never loaded. */
 export function NoPlaceKnown({ near, onLeave }) {
   const navigation = useNavigation();
   function submit() {
     onLeave();
     navigation.navigate('SubmitPlace', { lat: near.lat, lng: near.lng });
   }
-  return (
-    <Notice message={t('meals.noneKnown', { distance: t('common.kilometres', { value: DINING_REACH_M / 1000 }) })}>
-      <Button small kind="card" title={t('meals.submit')} onPress={submit} style={{ alignSelf: 'flex-start' }} />
-    </Notice>
-  );
+  return <NoListings near={near} action={{ title: t('meals.submit'), onPress: submit }} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -12,7 +12,7 @@ import { dateRangeText } from '../../i18n/format';
 import { leaveScreen, openTrip } from '../../navigation/actions';
 import { tripActions, useTrip, useTripCards } from '../../sync';
 
-/** Adds `stops` (fields, each with an optional `place`) and a `note` to a day. `date` marks the day that suits. */
+/** Adds `stops` (fields, each with an optional `place`, `event` or `truckStop`) and a `note` to a day. `date` marks the day that suits. */
 export default function AddToTripScreen({ route, navigation }) {
   const { stops = [], note, date } = route.params ?? {};
   const cards = useTripCards();
@@ -23,8 +23,8 @@ export default function AddToTripScreen({ route, navigation }) {
 
   const add = useMutation({
     async mutationFn({ day, number }) {
-      for (const { place, ...fields } of stops)
-        await tripActions.addStop(tripId, { ...fields, dayId: day.id }, { place });
+      for (const { place, event, truckStop, ...fields } of stops)
+        await tripActions.addStop(tripId, { ...fields, dayId: day.id }, { place, event, truckStop });
       if (note) await tripActions.editDay(tripId, day.id, mergeNotes([day, { note, notePrivate: true }]));
       toast(t('trips.addStop.added', { title: what, number }), {
         title: t('trips.addTo.open'),
