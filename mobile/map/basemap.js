@@ -8,6 +8,7 @@ const RETRY_MS = 10_000;
 export function createBasemap(map, onDetail) {
   let layer;
   let palette;
+  let tileChanges;
   let seen = new Map();
 
   function tilesInView() {
@@ -43,9 +44,10 @@ export function createBasemap(map, onDetail) {
   map.on('moveend', reportDetail);
 
   return {
-    setPalette(next) {
-      if (next === palette) return;
-      palette = next;
+    /** Draws again in a new palette, and each time that the server's tiles have changed. */
+    show(nextPalette, nextTileChanges) {
+      if (nextPalette === palette && nextTileChanges === tileChanges) return;
+      [palette, tileChanges] = [nextPalette, nextTileChanges];
       draw();
     },
   };

@@ -46,6 +46,7 @@ listen({
     const palette = PALETTES[state.dark ? 'dark' : 'light'];
     for (const [name, color] of Object.entries(palette)) document.body.style.setProperty(`--${name}`, color);
     for (const part of [controls, camera, shapes, pins, landmarks, rings]) part.show(state);
-    for (const part of [locator, basemap]) part.setPalette(palette);
+    locator.setPalette(palette);
+    basemap.show(palette, state.tileChanges);
   },
 });

@@ -6,7 +6,7 @@ import { storage } from '../src/services/storage';
 import { useSession } from '../src/store/session';
 import { renderInApp } from './support/render';
 
-jest.mock('../src/api/client', () => ({ api: { post: jest.fn() } }));
+jest.mock('../src/api/client', () => ({ api: { send: jest.fn() } }));
 
 const DAYS = [{ id: 'day' }];
 const ROUTED = { available: true, durationS: 120, distanceM: 900, polyline: '??_ibE_ibE' };
@@ -21,11 +21,11 @@ function Legs({ stops }) {
 }
 
 const answerEachWith = (item) =>
-  api.post.mockImplementation(async (_url, { pairs }) => ({ items: pairs.map(() => item) }));
-const batchSizes = () => api.post.mock.calls.map(([, { pairs }]) => pairs.length);
+  api.send.mockImplementation(async (_method, _url, { pairs }) => ({ items: pairs.map(() => item) }));
+const batchSizes = () => api.send.mock.calls.map(([, , { pairs }]) => pairs.length);
 
 beforeEach(async () => {
-  api.post.mockReset();
+  api.send.mockReset();
   await storage.clear();
   useSession.setState({ user: { id: 'traveller' } });
 });
@@ -38,7 +38,7 @@ test('a long trip is routed in batches, and after a restart with no signal only 
   expect(batchSizes()).toEqual([200, 50]);
   screen.unmount();
 
-  api.post.mockRejectedValue(new Error('offline'));
+  api.send.mockRejectedValue(new Error('offline'));
   renderInApp(<Legs stops={stopsUpTo(252)} />);
   await screen.findByText('120 s to 0.1,0.1 then unavailable');
   expect(batchSizes()).toEqual([200, 50, 1]);

@@ -12,7 +12,7 @@ const TILE_BYTES = 5000;
 /** A phone's disk and a server. Each `start()` is a fresh start of the app. */
 function world({ maxTiles = 1000 } = {}) {
   const files = new Map();
-  const server = { isUp: true, version: 'v1' };
+  const server = { isUp: true, version: 'v1', others: [] };
   const reply = async (value) => (server.isUp ? value : Promise.reject(new Error('No signal')));
   const store = {
     list: async () => [...files.keys()],
@@ -24,7 +24,13 @@ function world({ maxTiles = 1000 } = {}) {
     createTileCache({
       store,
       maxBytes: maxTiles * TILE_BYTES,
-      fetchCoverage: () => reply({ version: server.version, boxes: [BOX] }),
+      fetchCoverage: () =>
+        reply({
+          version: server.version + server.others.length,
+          worldStamp: 7,
+          boxes: [BOX, ...server.others],
+          stamps: [Number(server.version[1]), ...server.others.map(() => 99)],
+        }),
       fetchTile: () => reply(new Uint8Array(TILE_BYTES).fill(Number(server.version[1]))),
     });
   const tileNames = () => [...files.keys()].filter((name) => name.startsWith('tile.'));
@@ -53,6 +59,23 @@ test('a trip’s streets are there after a restart with no signal, and other sto
   expect(await cache.best(tileAt(ROME, 15))).toBeUndefined();
   expect(await keep(cache, HELSINKI, ROME)).toBe('waiting');
 });
+
+test('a region added elsewhere leaves a trip’s saved tiles alone, and one added under it replaces them', async () => {
+  const { server, start, tileNames } = world();
+  const cache = start();
+  await keep(cache, HELSINKI);
+  const saved = tileNames();
+  expect(await cache.hasChanged()).toBe(false);
+
+  server.others.push({ south: 41, north: 42, west: 12, east: 13 });
+  expect(await cache.hasChanged()).toBe(true);
+  await keep(cache, HELSINKI);
+  expect(tileNames()).toEqual(saved);
+
+  server.others.push(BOX);
+  await keep(start(), HELSINKI);
+  expect(tileNames().filter((name) => saved.includes(name))).toEqual([]);
+}, 20_000);
 
 test('browsing stays under the cap, and never pushes out a trip’s tiles', async () => {
   const { server, start, tileNames } = world({ maxTiles: 40 });

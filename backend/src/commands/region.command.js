@@ -4,11 +4,11 @@ import { typedPath } from '../config/paths.js';
 import { OperatorError } from '../http/errors.js';
 import { areaFromOptions } from '../regions/areaOptions.js';
 import { overlapOf } from '../regions/boxes.js';
-import { currentRegions, regionsFolder } from '../regions/catalog.js';
+import { currentRegions, damagedRegions, regionsFolder } from '../regions/catalog.js';
 import { describeNeighbours, describeRegion, progressBar } from '../regions/report.js';
+import { pruneJoinedGraphs } from '../regions/roads/joinRoads.js';
 import { isUrl, nameOfSource, slugOf } from '../regions/source.js';
 import { folderBytes, removeRegion } from '../regions/storage.js';
-import { seedStarterPlaces } from '../seed/starterPlaces.js';
 
 const text = { type: 'string' };
 
@@ -27,8 +27,6 @@ async function add(server, [given], { date, ...options }) {
     );
   if (city) console.log(`Cutting around ${[city.name, city.region, city.country].filter(Boolean).join(', ')}.`);
 
-  // Loaded first, so that their dates are weighed against the extract's even before a server has ever run.
-  await seedStarterPlaces(server);
   const { addRegion } = await import('../regions/addRegion.js');
   const startedAt = performance.now();
   const region = await addRegion(server, { source, name, cutTo, date, report: progressBar(process.stdout) });
@@ -52,7 +50,13 @@ export default [
     summary: 'Show the imported regions.',
     async run(server) {
       const regions = await currentRegions(server);
-      if (regions.length === 0) console.log('There are no regions. Add one with `region add FILE_OR_URL`.');
+      const damaged = damagedRegions(server);
+      for (const { name, damagedFile } of damaged)
+        console.log(
+          `${name} is damaged and not in use: its ${damagedFile} cannot be read. Add it again, or remove it.`,
+        );
+      if (regions.length + damaged.length === 0)
+        console.log('There are no regions. Add one with `region add FILE_OR_URL`.');
       for (const region of regions)
         console.log(
           `${region.name} (${Math.ceil((await folderBytes(region.folder)) / 1e6)} MB)\n${describeRegion(region)}`,
@@ -66,6 +70,7 @@ export default [
     async run(server, [name]) {
       if (!(await removeRegion(server, slugOf(name))))
         throw new OperatorError(`There is no region called "${name}". See \`region list\`.`);
+      await pruneJoinedGraphs(server);
       console.log(`Removed ${name}.`);
     },
   },

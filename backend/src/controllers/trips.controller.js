@@ -12,6 +12,7 @@ import { changeDetails } from '../services/changeDetails.js';
 import { createTrip, destinationFields } from '../services/tripCreation.js';
 import { changeTripDates, undoDateChange } from '../services/tripDates.js';
 import { decideEdit } from '../services/trips/collisions.js';
+import { askForStreets } from '../services/trips/coverage.js';
 import { loadTripView, renderTrip, renderTripSummary, tripTag } from '../services/tripView.js';
 
 const listKey = z.object({ id: z.string(), startDate: z.string(), endDate: z.string() });
@@ -70,6 +71,7 @@ async function changeOutline(context, stored, { cityId, ...fields }, choices) {
   const moved = retyped || (cityId !== undefined && cityId !== stored.cityId);
   const changes = { ...fields, ...(moved && destinationFields({ ...fields, cityId })) };
   if (Object.keys(changes).length > 0) await updateTrip(db, trip.id, changes);
+  if (moved) await askForStreets(context, trip.id, { isNew: true });
   await recordChange(context, 'trip_changed', trip.id, changeDetails(stored, fields));
 }
 

@@ -1,7 +1,7 @@
 // Reads --box, --around and --radius.
-import { boxesAround } from '../../../domain/geo.js';
 import { OperatorError } from '../http/errors.js';
 import { searchCities } from '../services/gazetteer.js';
+import { squareAround } from './boxes.js';
 
 const DEFAULT_RADIUS_KM = 15;
 const MAX_RADIUS_KM = 500;
@@ -25,6 +25,5 @@ export function areaFromOptions({ box, around, radius }) {
     throw new OperatorError(`--radius takes a number of kilometres, up to ${MAX_RADIUS_KM}.`);
   const [city] = searchCities(around, 1);
   if (!city) throw new OperatorError(`No town is called "${around}". Check the spelling, or use --box.`);
-  const cutTo = boxesAround(city, radiusKm * 1000).find(({ west, east }) => west <= city.lng && city.lng <= east);
-  return { cutTo, city };
+  return { cutTo: squareAround(city, radiusKm * 1000), city };
 }

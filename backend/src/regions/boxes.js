@@ -1,11 +1,11 @@
-import { distanceM } from '../../../domain/geo.js';
+import { boxesAround, distanceM } from '../../../domain/geo.js';
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 export const boxHolds = ({ south, north, west, east }, { lat, lng }) =>
   lat >= south && lat <= north && lng >= west && lng <= east;
 
-const centreOf = ({ south, north, west, east }) => ({ lat: (south + north) / 2, lng: (west + east) / 2 });
+export const centreOf = ({ south, north, west, east }) => ({ lat: (south + north) / 2, lng: (west + east) / 2 });
 
 /** They touch or overlap, and neither is mostly part of the other. */
 export const areSideBySide = (a, b) => overlapOf(a, b) && !boxHolds(a, centreOf(b)) && !boxHolds(b, centreOf(a));
@@ -21,6 +21,27 @@ export function stretchBox(box, lat, lng) {
   box.west = Math.min(box.west, lng);
   box.east = Math.max(box.east, lng);
 }
+
+export const boxAroundAll = (boxes) =>
+  boxes.reduce(
+    (all, box) => ({
+      south: Math.min(all.south, box.south),
+      north: Math.max(all.north, box.north),
+      west: Math.min(all.west, box.west),
+      east: Math.max(all.east, box.east),
+    }),
+    emptyBox(),
+  );
+
+export const widened = ({ south, north, west, east }, degrees) => ({
+  south: south - degrees,
+  north: north + degrees,
+  west: west - degrees,
+  east: east + degrees,
+});
+
+/** The square around a point. It stops at longitude 180. */
+export const squareAround = (point, radiusM) => boxesAround(point, radiusM).find((box) => boxHolds(box, point));
 
 const STRAY_SHARE = 0.01;
 const MARGIN = { share: 0.25, degrees: 0.005 };

@@ -3,10 +3,12 @@ import { areSideBySide, boxText } from './boxes.js';
 
 const STEP_TITLES = {
   download: 'Downloading',
-  cut: 'Cutting',
+  scan: 'Reading',
   search: 'Search entries',
   tiles: 'Street tiles',
   roads: 'Road graph',
+  merge: 'Joining roads',
+  join: 'Joined graph',
 };
 const BAR_WIDTH = 30;
 
@@ -14,6 +16,7 @@ const BAR_WIDTH = 30;
 export function progressBar(stream) {
   let shown;
   return (step, share) => {
+    if (!STEP_TITLES[step]) return;
     const bar = '#'.repeat(Math.min(share, 1) * BAR_WIDTH).padEnd(BAR_WIDTH, '.');
     const line = `${STEP_TITLES[step].padEnd(15)}[${bar}] ${Math.floor(share * 100)}%`;
     if (line !== shown && (stream.isTTY || share === 1))
@@ -24,8 +27,9 @@ export function progressBar(stream) {
 
 const number = (value) => value.toLocaleString('en');
 
-export function describeRegion({ box, dataDate, hasSearch, hasRoads, counts, listings }) {
+export function describeRegion({ box, dataDate, hasSearch, hasRoads, counts, listings, automatic }) {
   const rows = [['Covers', boxText(box)]];
+  if (automatic) rows.push(['Added', 'for a trip, from MAP_SOURCE']);
   if (!hasSearch) rows.push(['Holds', 'street tiles only']);
   else {
     const { poi, street, address } = counts;
@@ -45,14 +49,19 @@ export function describeRegion({ box, dataDate, hasSearch, hasRoads, counts, lis
   return rows.map(([label, value]) => `  ${label.padEnd(13)}${value}`).join('\n');
 }
 
-/** Each region has a road graph of its own, which an operator who adds the one next door would not expect. */
-export function describeNeighbours({ box, hasRoads }, regions) {
-  const names = regions
-    .filter((other) => hasRoads && other.hasRoads && areSideBySide(box, other.box))
+/** Which drives to other regions get a time, after an import. */
+export function describeNeighbours({ box, hasRoads, joinedTo, joinProblem }, regions) {
+  const unjoinable = regions
+    .filter((other) => hasRoads && other.hasRoads && !other.extract && areSideBySide(box, other.box))
     .map(({ name }) => name);
-  if (names.length === 0) return '';
-  return (
-    `\n\nIt borders ${names.join(', ')}. A drive from one region to another gets no time. ` +
-    'For that, add one extract that covers both, or join theirs with `osmium merge`.'
-  );
+  return [
+    joinedTo.length > 0 && `Its roads are joined to those of ${joinedTo.join(', ')}.`,
+    joinProblem && `Its roads were not joined to other regions’. ${joinProblem}`,
+    unjoinable.length > 0 &&
+      `It borders ${unjoinable.join(', ')}, which an earlier version imported. ` +
+        'Add that again for drive times from one to the other.',
+  ]
+    .filter(Boolean)
+    .map((line) => `\n\n${line}`)
+    .join('');
 }

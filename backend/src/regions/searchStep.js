@@ -1,4 +1,3 @@
-import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { OperatorError } from '../http/errors.js';
 import { writeSearchIndex } from '../models/regionIndexWriter.js';
@@ -16,9 +15,9 @@ function coveredBox(entries, statedBox) {
   return box;
 }
 
-/** Writes a region's search index and its gluten listings, and says what the extract holds. */
+/** Writes a region's search index, and says what the extract holds. */
 export function buildSearch({ folder, statedBox, onProgress, ...source }) {
-  const { entries, listings, extent, newestEditMs, hasHighways, wayCount } = readEntries({
+  const { entries, extent, wayCount } = readEntries({
     ...source,
     onProgress: (share) => onProgress(share * READING_SHARE),
   });
@@ -26,9 +25,8 @@ export function buildSearch({ folder, statedBox, onProgress, ...source }) {
   writeSearchIndex(path.join(folder, REGION_FILES.search), entries, (share) =>
     onProgress(READING_SHARE + share * (1 - READING_SHARE)),
   );
-  writeFileSync(path.join(folder, REGION_FILES.listings), JSON.stringify(listings));
 
-  const counts = { poi: 0, street: 0, address: 0, listing: listings.length };
+  const counts = { poi: 0, street: 0, address: 0 };
   for (const { kind } of entries) counts[kind] += 1;
-  return { counts, box: overlapOf(coveredBox(entries, statedBox), extent) ?? extent, newestEditMs, hasHighways };
+  return { counts, box: overlapOf(coveredBox(entries, statedBox), extent) ?? extent };
 }

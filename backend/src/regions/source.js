@@ -1,8 +1,6 @@
-// Gets the file that the operator named, and says what it is.
-import { createWriteStream } from 'node:fs';
+// Names the file that the operator gave, and says what it is.
 import { open, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { foldText } from '../../../domain/text.js';
 import { OperatorError } from '../http/errors.js';
 
@@ -29,29 +27,6 @@ export const nameOfSource = (source) =>
       .basename(isUrl(source) ? new URL(source).pathname : source)
       .replace(/(-latest|-\d{6,8})?(\.osm)?\.(pbf|pmtiles)$/i, ''),
   );
-
-/** `checkSize(bytes)` may throw, to refuse a file before it has been fetched. */
-export async function download(url, file, { checkSize, onProgress }) {
-  try {
-    const response = await fetch(url);
-    if (!response.ok) throw new OperatorError(`The download failed: the server answered ${response.status}.`);
-    const total = Number(response.headers.get('content-length'));
-    let received = 0;
-    async function* counted(chunks) {
-      for await (const chunk of chunks) {
-        received += chunk.length;
-        checkSize(Math.max(total, received));
-        onProgress(total ? received / total : 0);
-        yield chunk;
-      }
-    }
-    await pipeline(response.body, counted, createWriteStream(file));
-    onProgress(1);
-  } catch (error) {
-    if (error instanceof OperatorError) throw error;
-    throw new OperatorError(`The download failed: ${error.cause?.message ?? error.message}.`);
-  }
-}
 
 /** `extract` or `archive`, by the file's first bytes. */
 export async function kindOfFile(file) {

@@ -32,8 +32,14 @@ export async function createWorkFolder(server) {
   return folder;
 }
 
+/** Gives what `work(folder)` does. The folder is deleted afterwards, unless the work has moved it into place. */
+export async function inWorkFolder(server, work) {
+  const folder = await createWorkFolder(server);
+  return work(folder).finally(() => deleteFolder(folder));
+}
+
 /** Renamed first, so that no server finds half of it. */
-async function retire(server, { folder }) {
+export async function retire(server, { folder }) {
   const hidden = workFolderPath(server);
   await rename(folder, hidden).catch((error) => (error.code === 'ENOENT' ? undefined : Promise.reject(error)));
   await deleteFolder(hidden);
@@ -49,17 +55,21 @@ async function filesIn(folder) {
 
 export const folderBytes = async (folder) => (await filesIn(folder)).reduce((sum, { stats }) => sum + stats.size, 0);
 
-/** Puts a built folder in service under `name`, then deletes the versions that it replaces. */
-export async function putInService(server, name, workFolder, about) {
-  await writeFile(path.join(workFolder, REGION_FILES.about), JSON.stringify(about, null, 2));
+export async function moveIntoPlace(workFolder, target) {
   // Without this, a power cut could keep the rename and lose the contents.
   for (const { file } of await filesIn(workFolder)) {
     const handle = await open(file, 'r+');
     await handle.sync().finally(() => handle.close());
   }
+  await rename(workFolder, target);
+}
+
+/** Puts a built folder in service under `name`, then deletes the versions that it replaces. */
+export async function putInService(server, name, workFolder, about) {
+  await writeFile(path.join(workFolder, REGION_FILES.about), JSON.stringify(about, null, 2));
   const replaced = versionsOf(server, name);
   const version = Math.max(Date.now(), Number(replaced.at(-1)?.version ?? 0) + 1);
-  await rename(workFolder, path.join(regionsFolder(server), `${name}@${version}`));
+  await moveIntoPlace(workFolder, path.join(regionsFolder(server), `${name}@${version}`));
   for (const old of replaced) await retire(server, old);
 }
 

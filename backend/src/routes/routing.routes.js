@@ -33,7 +33,7 @@ export default [
     body: routesInput,
     async handler(context) {
       await countLegs(context, context.body.pairs.length);
-      return { items: await routeEach(context.server, context.body.pairs) };
+      return { items: await routeEach(context.server, context.body.pairs, { isSignedIn: Boolean(context.user) }) };
     },
   },
   {

@@ -22,7 +22,7 @@ export default [
     method: 'get',
     path: '/tiles',
     auth: 'none',
-    summary: 'The `boxes` that have street maps, and a `version` that changes when they do.',
+    summary: 'The `boxes` that have street maps, a `version` that changes when any does, and a stamp for each.',
     handler: async ({ server }) => (await tileService()).tileCoverage(server),
   },
   {

@@ -2,9 +2,11 @@ import path from 'node:path';
 import { LRUCache } from 'lru-cache';
 import { distanceM, pointText } from '../../../domain/geo.js';
 import { shorterOrder } from '../../../domain/shortening.js';
+import { ApiError } from '../http/errors.js';
 import { boxHolds } from '../regions/boxes.js';
 import { currentRegions, REGION_FILES } from '../regions/catalog.js';
 import { engineFolder } from '../regions/roads/engine.js';
+import { joinedGraphs } from '../regions/roads/joinedGraphs.js';
 import { routerOf } from '../regions/roads/router.js';
 import { perServer } from '../runtime.js';
 
@@ -13,6 +15,7 @@ const BYTES_PER_ROUTE = 400;
 // Both ends may be moved up to 1 km to reach a road. A drive that covers little of the gap says nothing about it.
 const MIN_SHARE_OF_GAP = 0.5;
 const WALKABLE_M = 300;
+const SIGNED_IN = { isSignedIn: true };
 
 const routeCache = perServer(
   () =>
@@ -25,11 +28,14 @@ const routeCache = perServer(
 // A DATA_DIR can come from a platform that had one.
 const hasEngine = perServer(() => Boolean(engineFolder()));
 
-/** Each region has its own graph, so a drive is routed only where one region holds all of its points. */
-const graphsHolding = async (server, points) =>
-  (hasEngine(server) ? await currentRegions(server) : [])
-    .filter(({ hasRoads, box }) => hasRoads && points.every((point) => boxHolds(box, point)))
+/** The graphs whose regions hold all the points. Joined ones go first, since the best way may leave a region. */
+async function graphsHolding(server, points) {
+  const regions = (hasEngine(server) ? await currentRegions(server) : []).filter(({ hasRoads }) => hasRoads);
+  const ownGraphs = regions.map((region) => ({ folder: region.folder, members: [region] }));
+  return [...joinedGraphs(server, regions), ...ownGraphs]
+    .filter(({ members }) => points.every((point) => members.some(({ box }) => boxHolds(box, point))))
     .map(({ folder }) => path.join(folder, REGION_FILES.roads));
+}
 
 /** The first graph's answer that is not null, or the `reason` why there is none. */
 async function firstAnswer(server, points, askGraph) {
@@ -40,6 +46,7 @@ async function firstAnswer(server, points, askGraph) {
       if (answer) return { answer };
       if (reason === 'no_coverage') reason = 'no_road';
     } catch (error) {
+      if (error instanceof ApiError) throw error;
       server.log.warn({ problem: error.message }, 'routing failed');
       reason = 'engine_failed';
     }
@@ -47,15 +54,15 @@ async function firstAnswer(server, points, askGraph) {
   return { reason };
 }
 
-/** The driving route, or `available: false` with a `reason`. It never throws for want of a route. */
-export async function routeBetween(server, from, to) {
+/** The driving route, or `available: false` with a `reason`. It throws only when the engine is too busy. */
+export async function routeBetween(server, from, to, caller = SIGNED_IN) {
   const points = [from, to].map(({ lat, lng }) => ({ lat, lng }));
   const straightLineM = Math.round(distanceM(from, to));
   const { answer, reason } = await firstAnswer(server, points, async (graphFolder) => {
     const key = `${graphFolder} ${points.map(pointText)}`;
     let cached = routeCache(server).get(key);
     if (!cached) {
-      cached = { route: await routerOf(server).ask({ action: 'route', graphFolder, points }) };
+      cached = { route: await routerOf(server).ask({ action: 'route', graphFolder, points }, caller) };
       routeCache(server).set(key, cached);
     }
     const { route } = cached;
@@ -65,9 +72,9 @@ export async function routeBetween(server, from, to) {
 }
 
 /** One after another, so that other callers' legs get their turn in between. */
-export async function routeEach(server, pairs) {
+export async function routeEach(server, pairs, caller = SIGNED_IN) {
   const routes = [];
-  for (const { from, to } of pairs) routes.push(await routeBetween(server, from, to));
+  for (const { from, to } of pairs) routes.push(await routeBetween(server, from, to, caller));
   return routes;
 }
 
@@ -82,7 +89,7 @@ async function drivingTimeS(server, points) {
 /** A quicker order for points, of which the `fixed` ones stay put. Both times are those that the itinerary would show. */
 export async function proposeOrder(server, points) {
   const { answer: durations, reason } = await firstAnswer(server, points, (graphFolder) =>
-    routerOf(server).ask({ action: 'durations', graphFolder, points }),
+    routerOf(server).ask({ action: 'durations', graphFolder, points }, SIGNED_IN),
   );
   const beforeS = durations ? await drivingTimeS(server, points) : Infinity;
   if (beforeS === Infinity) return { available: false, reason: reason ?? 'no_road' };

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
-import { ancestorAt, tileAt, tileKey, WORLD_MAX_ZOOM } from '../../../domain/tiles.js';
+import { ancestorAt, mayDrawOn, tileKey, tileVersion, WORLD_MAX_ZOOM } from '../../../domain/tiles.js';
 import { COAST_FILE, WORLD_FILE } from '../tiles/worldFiles.js';
 import { currentRegions } from '../regions/catalog.js';
 import { PLACES_MIN_ZOOM } from '../regions/streets/schema.js';
@@ -36,20 +36,14 @@ async function readTile(archive, tile) {
   return { bytes: encodeTile(slicer(tileAsGeoJson(bytes, stored))(tile)), detail: stored.z };
 }
 
-function isNear({ south, north, west, east }, { z, x, y }) {
-  const first = tileAt({ lat: north, lng: west }, z);
-  const last = tileAt({ lat: south, lng: east }, z);
-  return x >= first.x - 1 && x <= last.x + 1 && y >= first.y - 1 && y <= last.y + 1;
-}
-
 /** The most detailed tiles that the regions have here. */
 async function regionTiles(server, regions, tile) {
   const reads = regions
-    .filter(({ box }) => isNear(box, tile))
-    .map(({ folder, version }) =>
+    .filter(({ box }) => mayDrawOn(box, tile))
+    .map(({ name, folder, version }) =>
       readTile(archiveAt(server, path.join(folder, 'tiles.pmtiles'), version), tile).catch((error) => {
-        // The region was removed or replaced after it was listed.
-        if (error.code !== 'ENOENT') throw error;
+        // A missing file means that the region was removed or replaced after it was listed.
+        if (error.code !== 'ENOENT') server.log.error({ region: name, problem: error.message }, 'a tile is damaged');
       }),
     );
   const found = (await Promise.all(reads)).filter(Boolean);
@@ -84,22 +78,27 @@ async function drawTile(server, regions, tile) {
   );
 }
 
-const versionOf = (server, regions) =>
-  hash('sha1', JSON.stringify([caches(server).coastBytes, regions.map(({ name, version }) => [name, version])])).slice(
-    0,
-    10,
-  );
+const stampOf = (...facts) => parseInt(hash('sha1', JSON.stringify(facts)).slice(0, 8), 16);
 
-/** Where there are streets, and a version that changes whenever any tile may have. */
-export async function tileCoverage(server) {
-  const regions = await currentRegions(server);
-  return { version: versionOf(server, regions), boxes: regions.map(({ box }) => box) };
+const coverages = new WeakMap();
+
+function coverageOf(server, regions) {
+  if (!coverages.has(regions)) {
+    const worldStamp = stampOf(caches(server).coastBytes);
+    const stamps = regions.map(({ name, version }) => stampOf(name, version));
+    const version = stampOf(worldStamp, stamps).toString(16);
+    coverages.set(regions, { version, boxes: regions.map(({ box }) => box), stamps, worldStamp });
+  }
+  return coverages.get(regions);
 }
+
+/** Where there are streets, a `version` that changes whenever any tile may have, and what `tileVersion` needs. */
+export const tileCoverage = async (server) => coverageOf(server, await currentRegions(server));
 
 /** A gzipped vector tile of anywhere on Earth. */
 export async function packedTile(server, tile) {
   const regions = await currentRegions(server);
-  const key = `${versionOf(server, regions)} ${tileKey(tile)}`;
+  const key = `${tileVersion(coverageOf(server, regions), tile)} ${tileKey(tile)}`;
   const { tiles } = caches(server);
   const packed = tiles.get(key) ?? (await pack(await drawTile(server, regions, tile)));
   tiles.set(key, packed);

@@ -6,6 +6,7 @@ import { insertDays } from '../models/days.js';
 import { insertMember } from '../models/members.js';
 import { findMembership, insertTrip } from '../models/trips.js';
 import { cityMeantBy, findCity } from './gazetteer.js';
+import { askForStreets } from './trips/coverage.js';
 
 /** What a trip stores about its destination. With a null `cityId` it is free text, which has no position or zone. */
 export function destinationFields({ destinationCity, cityId = cityMeantBy(destinationCity)?.id }) {
@@ -17,7 +18,8 @@ export function destinationFields({ destinationCity, cityId = cityMeantBy(destin
 }
 
 /** Creates a trip with its days and owner. `days` is null when the caller had already created it. */
-export async function createTrip({ db, user, at }, { id = randomUUID(), dayIds = [], cityId, ...fields }) {
+export async function createTrip(context, { id = randomUUID(), dayIds = [], cityId, ...fields }) {
+  const { db, user, at } = context;
   const destination = destinationFields({ ...fields, cityId });
   const row = { ...fields, ...destination, id, ownerId: user.id, updatedAt: at, noteUpdatedAt: at };
   if (!(await insertTrip(db, row))) {
@@ -36,5 +38,6 @@ export async function createTrip({ db, user, at }, { id = randomUUID(), dayIds =
     state: 'active',
     invitedAt: at,
   });
+  await askForStreets(context, id, { isNew: true });
   return { id, days };
 }

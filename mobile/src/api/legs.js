@@ -4,10 +4,11 @@ import { legsOf, pointText } from '../../../domain/geo.js';
 import { stopsByDay } from '../../../domain/ordering.js';
 import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../../domain/routes.js';
 import { storage } from '../services/storage';
+import { useMapVersion } from '../store/mapVersion';
 import { accountKey, useSession } from '../store/session';
 import { api } from './client';
 
-// Roads change slowly, but a missing route may appear as soon as the operator adds a region.
+// Roads change slowly, but a missing route may appear as soon as the server has more streets.
 const ASK_AGAIN_MS = { routed: 24 * 60 * 60_000, unrouted: 10 * 60_000 };
 const CHECK_EVERY_MS = 30_000;
 // Legs that the trip no longer has are kept for a while, so that undoing a move needs no request.
@@ -17,8 +18,13 @@ const NO_ROUTES = {};
 const positionOf = ({ lat, lng }) => ({ lat, lng });
 const keyOf = ({ from, to }) => `${pointText(from)} ${pointText(to)}`;
 
-const isFresh = (route) =>
-  Boolean(route) && Date.now() - route.askedAtMs < ASK_AGAIN_MS[route.available ? 'routed' : 'unrouted'];
+function isFresh(route) {
+  if (!route) return false;
+  const ageMs = Date.now() - route.askedAtMs;
+  if (route.available) return ageMs < ASK_AGAIN_MS.routed;
+  const { version = route.mapVersion } = useMapVersion.getState();
+  return ageMs < ASK_AGAIN_MS.unrouted && route.mapVersion === version;
+}
 
 // Routes can be asked for again, so a damaged or full store costs only the offline copy.
 const readRoutes = (storageKey) =>
@@ -38,12 +44,13 @@ function withAnswers(routes, answers, wanted) {
 /** Routes by key. An engine failure says nothing about the road, so it is left out and replaces nothing. */
 async function askForRoutes(legs) {
   const pairs = legs.map(({ from, to }) => ({ from: positionOf(from), to: positionOf(to) }));
-  const { items } = await api.post('/routes', { pairs });
+  const mapVersion = useMapVersion.getState().version;
+  const { items } = await api.send('post', '/routes', { pairs });
   return Object.fromEntries(
     items.flatMap(({ available, reason, durationS, distanceM, polyline }, i) =>
       reason === 'engine_failed'
         ? []
-        : [[keyOf(legs[i]), { available, reason, durationS, distanceM, polyline, askedAtMs: Date.now() }]],
+        : [[keyOf(legs[i]), { available, reason, durationS, distanceM, polyline, mapVersion, askedAtMs: Date.now() }]],
     ),
   );
 }
@@ -80,7 +87,8 @@ export async function keepRoutes(client, userId, trip) {
       ?.isActive()
   )
     return;
-  await fillRoutes(client, { userId, storageKey, wanted: byKey(legsIn(trip.days, trip.stops)), isEnough: Boolean });
+  const isEnough = (route) => route?.available || isFresh(route);
+  await fillRoutes(client, { userId, storageKey, wanted: byKey(legsIn(trip.days, trip.stops)), isEnough });
 }
 
 const decoded = new WeakMap();
@@ -128,7 +136,7 @@ export function useShorterOrder(plan) {
   const points = plan.map(({ stop, fixed }) => ({ ...positionOf(stop), fixed }));
   return useQuery({
     queryKey: ['shorter-order', points],
-    queryFn: () => api.post('/routes/shorter-order', { points }),
+    queryFn: () => api.send('post', '/routes/shorter-order', { points }),
     gcTime: 0,
   });
 }

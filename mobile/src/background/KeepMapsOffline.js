@@ -8,6 +8,7 @@ import { deviceTiles } from '../map/deviceTiles';
 import { keepTripMaps } from '../map/keepTripMaps';
 import { keepWorldMap } from '../services/worldMap';
 import { useOffline } from '../store/connection';
+import { useTileChanges } from '../store/mapVersion';
 import { useOfflineMaps } from '../store/offlineMaps';
 import { readTrip, useSync } from '../sync';
 
@@ -40,6 +41,7 @@ export function KeepMapsOffline() {
   const stored = useDebounced(useSync(useShallow(({ snapshots, ops }) => ({ snapshots, ops }))));
   const tripsJson = useMemo(() => tripsToKeep(stored), [stored]);
   const offline = useOffline();
+  const tileChanges = useTileChanges();
 
   useEffect(() => {
     const trips = JSON.parse(tripsJson);
@@ -57,7 +59,7 @@ export function KeepMapsOffline() {
       work.abort();
       clearTimeout(timer);
     };
-  }, [tripsJson, offline]);
+  }, [tripsJson, offline, tileChanges]);
 
   return null;
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { hasLocation } from '../../../domain/geo.js';
 import { Text } from '../components/Text';
 import { t, textLanguage } from '../i18n';
+import { useTileChanges } from '../store/mapVersion';
 import { useTheme } from '../theme';
 import { answerPage } from './answerPage';
 import { MapFrame } from './MapFrame';
@@ -28,6 +29,7 @@ export function MapView({
   style,
 }) {
   const { colors, dark } = useTheme();
+  const tileChanges = useTileChanges();
   const frame = useRef(null);
   // Counts the page's starts, since a page that has started again must be told everything again.
   const [starts, setStarts] = useState(0);
@@ -37,18 +39,16 @@ export function MapView({
   const showMessage = JSON.stringify({
     type: 'show',
     state: {
-      pins: pins
-        .filter(hasLocation)
-        .map(({ id, lat, lng, type, label, title, mark, outlier }) => ({
-          id,
-          lat,
-          lng,
-          type,
-          label,
-          title,
-          mark,
-          outlier,
-        })),
+      pins: pins.filter(hasLocation).map(({ id, lat, lng, type, label, title, mark, outlier }) => ({
+        id,
+        lat,
+        lng,
+        type,
+        label,
+        title,
+        mark,
+        outlier,
+      })),
       lines: lines.map(({ points, dashed }) => ({
         points: points.filter((point) => point.every(Number.isFinite)),
         dashed,
@@ -61,6 +61,7 @@ export function MapView({
       fitKey,
       cluster,
       dark,
+      tileChanges,
       language: textLanguage(),
       text: {
         map: name,

@@ -1,4 +1,5 @@
 import { hasStreetMap, tilesToKeep } from '../../../domain/offlineTiles.js';
+import { tileVersion } from '../../../domain/tiles.js';
 
 const AT_ONCE = 6;
 // Keeps a long trip's download well inside the server's rate limit.
@@ -22,7 +23,7 @@ export async function keepTripMaps({ trips, cache, keepWorldMap, report, signal 
 
   const plans = trips.map((trip) => ({ ...trip, tiles: tilesToKeep(trip.points, coverage.boxes) }));
   shelf.reserve(plans.flatMap(({ tiles }) => tiles));
-  const isOutdated = (tile) => shelf.versionOf(tile) !== coverage.version;
+  const isOutdated = (tile) => shelf.versionOf(tile) !== tileVersion(coverage, tile);
   const hasWorld = await keepWorldMap().then(
     () => true,
     () => false,
@@ -33,7 +34,7 @@ export async function keepTripMaps({ trips, cache, keepWorldMap, report, signal 
     const missing = tiles.filter(isOutdated);
     for (let i = 0; i < missing.length && !signal.aborted; i += AT_ONCE) {
       report(id, { state: 'saving', percent: Math.floor(100 * (1 - (missing.length - i) / tiles.length)) });
-      const save = async (tile) => shelf.put(tile, coverage.version, await cache.fetchTile(tile));
+      const save = async (tile) => shelf.put(tile, tileVersion(coverage, tile), await cache.fetchTile(tile));
       const [saved] = await Promise.all([
         Promise.all(missing.slice(i, i + AT_ONCE).map(save)).catch(() => null),
         pause(),

@@ -1,4 +1,4 @@
-import { ancestorAt, WORLD_MAX_ZOOM } from '../../../domain/tiles.js';
+import { ancestorAt, tileVersion, WORLD_MAX_ZOOM } from '../../../domain/tiles.js';
 import { openTileShelf } from './tileShelf';
 
 const MAX_BYTES = 150_000_000;
@@ -42,9 +42,10 @@ export function createTileCache({ store, fetchCoverage, fetchTile, maxBytes = MA
     async best(wanted) {
       const [tiles, coverage] = await Promise.all([shelf(), liveCoverage()]);
       if (coverage) {
-        const saved = tiles.versionOf(wanted) === coverage.version && (await tiles.read(wanted));
+        const version = tileVersion(coverage, wanted);
+        const saved = tiles.versionOf(wanted) === version && (await tiles.read(wanted));
         const bytes = saved || (await fetchTile(wanted).catch(goQuiet));
-        if (bytes && !saved) tiles.put(wanted, coverage.version, bytes);
+        if (bytes && !saved) tiles.put(wanted, version, bytes);
         if (bytes) return { tile: wanted, bytes };
       }
       for (let z = wanted.z; z > WORLD_MAX_ZOOM; z--) {
@@ -62,6 +63,14 @@ export function createTileCache({ store, fetchCoverage, fetchTile, maxBytes = MA
       // With no storage there are no tiles to account for later either.
       await store.write(COVERAGE_NAME, new TextEncoder().encode(JSON.stringify(live))).catch(console.warn);
       return { ...live, isLive: true };
+    },
+
+    /** Asks the server afresh, and gives whether its tiles differ from those that were being drawn. */
+    async hasChanged() {
+      const before = await check.coverage;
+      check = { until: 0 };
+      const now = await liveCoverage();
+      return Boolean(before) && before.version !== now?.version;
     },
 
     shelf,

@@ -1,15 +1,14 @@
 import { distanceM } from '../../../../domain/geo.js';
-import { areaAt } from '../../services/gazetteer.js';
+import { isClosed } from '../../services/places/osmTags.js';
 import { emptyBox, stretchBox, boxHolds } from '../boxes.js';
 import { joinStretches, NodeIndex, UNITS_PER_DEGREE } from '../streets/nodeIndex.js';
+import { joined, streetLines } from './addresses.js';
 import { elementsOf } from './readExtract.js';
-import { isStreet, listingOf, nameOf, otherNamesOf, poiKindOf } from './tags.js';
+import { isStreet, nameOf, otherNamesOf, poiKindOf } from './tags.js';
 
-const NUMBER_FIRST = new Set('US CA GB IE AU NZ FR MC LU ZA IN SG MY PH VI PR'.split(' '));
 // Things of one name and kind that are closer than this are one thing, mapped in pieces or twice.
 const SAME_WITHIN_M = { street: 1500, address: 150, poi: 40 };
 const CELL_DEGREES = 0.1;
-const MAX_NUMBERS_PER_BUILDING = 40;
 
 const toPoint = (lng, lat) => ({ lat: lat / UNITS_PER_DEGREE, lng: lng / UNITS_PER_DEGREE });
 
@@ -23,18 +22,6 @@ function centreOf(positions) {
 function midpointOf(positions) {
   const middle = (positions.length >> 2) * 2;
   return toPoint(positions[middle], positions[middle + 1]);
-}
-
-const joined = (parts, separator) => parts.filter(Boolean).join(separator);
-
-function streetLines(tags, point) {
-  const street = tags['addr:street'] ?? tags['addr:place'];
-  if (!street || !tags['addr:housenumber']) return [];
-  const numberFirst = NUMBER_FIRST.has(areaAt(point).countryCode);
-  return tags['addr:housenumber']
-    .split(/\s*[;,]\s*/, MAX_NUMBERS_PER_BUILDING)
-    .filter(Boolean)
-    .map((number) => (numberFirst ? `${number} ${street}` : `${street} ${number}`));
 }
 
 /** Keeps the first of each group of entries that are the same thing. */
@@ -53,14 +40,11 @@ function distinctEntries() {
   return { entries, add };
 }
 
-/** An extract's named places, streets and addresses, and its gluten listings. `box` leaves out what lies beyond it. */
-export function readEntries({ pbfFile, box, withInfo, onProgress }) {
+/** An extract's named places, streets and addresses. `box` leaves out what lies beyond it. */
+export function readEntries({ pbfFile, box, onProgress }) {
   const [nodes, ways] = [new NodeIndex(), new NodeIndex()];
   const { entries, add } = distinctEntries();
-  const listings = [];
   const extent = emptyBox();
-  let newestEditMs = 0;
-  let hasHighways = false;
 
   function collect({ type, id, tags }, point) {
     if (box && !boxHolds(box, point)) return;
@@ -73,11 +57,9 @@ export function readEntries({ pbfFile, box, withInfo, onProgress }) {
     const named = { name, otherNames: otherNamesOf(tags), town, ...point };
     if (type === 'way' && isStreet(tags)) add({ kind: 'street', ...named });
     const kind = poiKindOf(tags);
-    if (!kind) return;
+    if (!kind || isClosed(tags)) return;
     const [osmId, street] = [`${type}/${id}`, lines[0] ?? tags['addr:street']];
     add({ kind: 'poi', osmId, street, ...kind, ...named });
-    const listing = listingOf(tags, kind);
-    if (listing) listings.push({ ...listing, osmId, address: joined([street, tags['addr:city']], ', '), ...point });
   }
 
   const locate = {
@@ -89,7 +71,6 @@ export function readEntries({ pbfFile, box, withInfo, onProgress }) {
     way({ id, refs, tags }) {
       const positions = joinStretches(nodes.stretchesOf(refs));
       if (positions.length === 0) return undefined;
-      if (tags?.highway) hasHighways = true;
       const point = tags?.highway ? midpointOf(positions) : centreOf(positions);
       ways.add(id, point.lng, point.lat);
       return point;
@@ -102,10 +83,9 @@ export function readEntries({ pbfFile, box, withInfo, onProgress }) {
     },
   };
 
-  for (const element of elementsOf(pbfFile, { withInfo, onProgress })) {
-    newestEditMs = Math.max(newestEditMs, element.info?.timestamp ?? 0);
+  for (const element of elementsOf(pbfFile, { onProgress })) {
     const point = locate[element.type](element);
     if (point && element.tags) collect(element, point);
   }
-  return { entries, listings, extent, newestEditMs, hasHighways, wayCount: ways.size };
+  return { entries, extent, wayCount: ways.size };
 }

@@ -1,10 +1,8 @@
-// What OpenStreetMap's tags mean for search and for gluten listings.
-import { gfLevelOfTag } from '../../services/osmPlaces.js';
+// What OpenStreetMap's tags mean for search.
+import { EATING, GROCERIES } from '../../services/places/osmTags.js';
 
 const oneOf = (text) => new Set(text.split(' '));
 
-const EATING = oneOf('restaurant cafe fast_food food_court ice_cream pub bar biergarten bakery pastry');
-const GROCERIES = oneOf('supermarket convenience greengrocer health_food deli butcher farm grocery marketplace');
 const LODGING = oneOf('hotel hostel motel guest_house apartment chalet camp_site caravan_site alpine_hut resort');
 const PARKING = oneOf('parking parking_entrance');
 const OUTINGS = oneOf('theatre cinema arts_centre place_of_worship library planetarium casino nightclub beach peak');
@@ -43,24 +41,3 @@ export const otherNamesOf = (tags) =>
     .join(';');
 
 export const isStreet = (tags) => Boolean(tags.highway && tags.name) && !NOT_STREETS.has(tags.highway);
-
-const LISTING_CATEGORIES = oneOf('restaurant cafe bakery supermarket');
-
-function listingCategoryOf({ category, type }) {
-  if (LISTING_CATEGORIES.has(category)) return category;
-  return { restaurant: 'restaurant', grocery: 'supermarket' }[type] ?? 'other';
-}
-
-/** The fields that `placeFromOsm` takes, for a named venue that claims gluten-free food. */
-export const listingOf = (tags, kind) =>
-  tags.name &&
-  gfLevelOfTag(tags['diet:gluten_free']) && {
-    name: tags.name,
-    level: tags['diet:gluten_free'],
-    category: listingCategoryOf(kind),
-    website: tags.website ?? tags['contact:website'],
-    phone: tags.phone ?? tags['contact:phone'],
-    opening_hours: tags.opening_hours,
-    check_date: tags.check_date,
-    gluten_check_date: tags['check_date:diet:gluten_free'],
-  };

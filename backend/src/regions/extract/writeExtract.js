@@ -70,21 +70,27 @@ function frame(type, bytes) {
   return Buffer.concat([length, header, blob]);
 }
 
-/** Writes sorted elements as an .osm.pbf. `onSize(bytes)` is told how large the file has grown. */
-export function writeExtract(file, header, elements, onSize = () => {}) {
+/** An .osm.pbf is its header's frame followed by frames of data. */
+export const headerFrame = (header) => frame('OSMHeader', encodeHeader(header));
+
+/** The frames for sorted elements of one type. */
+export function dataFrames(elements) {
+  const frames = [];
+  for (let start = 0; start < elements.length; start += ELEMENTS_PER_BLOCK)
+    frames.push(frame('OSMData', encodeBlock(elements.slice(start, start + ELEMENTS_PER_BLOCK))));
+  return Buffer.concat(frames);
+}
+
+/** Writes sorted elements as an .osm.pbf. */
+export function writeExtract(file, header, elements) {
   const descriptor = openSync(file, 'w');
-  let size = 0;
   let block = [];
-  function append(bytes) {
-    writeFileSync(descriptor, bytes);
-    onSize((size += bytes.length));
-  }
   function flush() {
-    if (block.length > 0) append(frame('OSMData', encodeBlock(block)));
+    writeFileSync(descriptor, dataFrames(block));
     block = [];
   }
   try {
-    append(frame('OSMHeader', encodeHeader(header)));
+    writeFileSync(descriptor, headerFrame(header));
     for (const element of elements) {
       if (block.length === ELEMENTS_PER_BLOCK || element.type !== block[0]?.type) flush();
       block.push(element);

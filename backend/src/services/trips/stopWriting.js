@@ -1,5 +1,6 @@
 // The four things that can happen to a stop. A swap is two of them in one transaction.
 import { toInstant } from '../../../../domain/dates.js';
+import { hasLocation } from '../../../../domain/geo.js';
 import { isMove, moveTarget, newStop, stopEdits } from '../../../../domain/stops.js';
 import { ApiError } from '../../http/errors.js';
 import { recordChange } from '../../models/changes.js';
@@ -8,6 +9,7 @@ import { changeDetails } from '../changeDetails.js';
 import { requireUsablePlace } from '../placeAccess.js';
 import { closeGapOf, makeRoomFor } from '../stopPlacement.js';
 import { reportUnseenRemoval } from './collisions.js';
+import { askForStreets } from './coverage.js';
 import { newStopDetails, sourceDetails } from './stopDetails.js';
 
 /** A stop at a place takes the place's position and address unless it gives its own. */
@@ -35,6 +37,7 @@ export async function addStop(context, { dayId, orderIndex, updatedAt = context.
   );
   Object.assign(stop, await makeRoomFor(db, stop, { dayId, position: orderIndex }));
   await insertStops(db, [stop]);
+  if (hasLocation(stop)) await askForStreets(context, trip.id);
   await recordChange(context, 'stop_added', stop.id, { title: stop.title });
   return { ...stop, deletedAt: null };
 }
@@ -55,6 +58,7 @@ export async function changeStop(context, stop, changes, version) {
   await updateStop(db, stop.id, edits);
 
   const changed = { ...stop, ...edits };
+  if (changed.lat !== stop.lat || changed.lng !== stop.lng) await askForStreets(context, stop.tripId);
   await recordChange(context, isMove(changes) ? 'stop_moved' : 'stop_changed', stop.id, {
     title: changed.title,
     dayId: changed.dayId,

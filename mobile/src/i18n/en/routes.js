@@ -8,6 +8,27 @@ export default {
   was: 'Was {{number}}',
   apply: 'Use this order',
   applied: 'Day reordered, saving {{time}}',
+  streets: {
+    getting: 'Getting streets for {{name}}',
+    missing: 'No streets yet for {{name}}',
+    andMore_one: '{{name}} and 1 more area',
+    andMore_other: '{{name}} and {{count}} more areas',
+    percent: '{{percent}}%',
+    retry: 'Retry',
+    steps: {
+      queued: 'Waiting to start. You can keep planning.',
+      working: 'Finding the map. You can keep planning.',
+      download: 'Downloading. You can keep planning.',
+      build: 'Preparing the map, search and drive times.',
+      join: 'Connecting roads to nearby areas.',
+    },
+    reasons: {
+      download_failed: 'The server could not download the map.',
+      import_failed: 'The server could not prepare the map.',
+      no_space: 'The server has no room for more maps.',
+      daily_limit: 'You can ask for {{limit}} new areas a day. Open this trip again tomorrow.',
+    },
+  },
   alreadyShort: {
     title: 'No quicker order found',
     message: 'Moving the untimed stops would not save a minute of driving.',

@@ -1,0 +1,100 @@
+// Finds the extracts that hold a point. It is a step of its own, since a catalogue takes a while to read.
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from '../../http/errors.js';
+import { boxOfMost, emptyBox, overlapOf, stretchBox } from '../boxes.js';
+import { walkBlock } from '../extract/blockCursor.js';
+import { inspectExtract, readBlocks, sampleBlocks } from '../extract/readExtract.js';
+import { outlineArea, outlineHolds, outlineOfBox, partHolds } from '../outline.js';
+
+// An extract that holds more of the area is worth this many times the size, but a city is not worth a continent.
+const WORTH_TIMES_THE_SIZE = 3;
+const SAMPLES_PER_SIDE = 15;
+const SAMPLED_BLOCKS = 100;
+
+const ring = z.array(z.array(z.number()));
+const catalogueEntry = z.object({
+  properties: z.object({ urls: z.object({ pbf: z.string() }) }),
+  geometry: z.union([
+    z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(ring).min(1)) }),
+    z.object({ type: z.literal('Polygon'), coordinates: z.array(ring).min(1) }),
+  ]),
+});
+
+function readFeatures(file) {
+  try {
+    return z.object({ features: z.array(z.unknown()) }).parse(JSON.parse(readFileSync(file))).features;
+  } catch {
+    throw new OperatorError('MAP_SOURCE is not a catalogue of extracts: GeoJSON features that each have `urls.pbf`.');
+  }
+}
+
+/** `base` is the catalogue's own address, which its entries' addresses may be relative to. */
+function catalogueExtracts(file, base) {
+  // A catalogue from the web may not name this machine's files.
+  const protocols = ['http:', 'https:', new URL(base).protocol];
+  return readFeatures(file)
+    .map((feature) => catalogueEntry.safeParse(feature).data)
+    .filter((entry) => entry && URL.canParse(entry.properties.urls.pbf, base))
+    .map(({ properties, geometry: { type, coordinates } }) => ({
+      url: new URL(properties.urls.pbf, base).href,
+      outline: type === 'Polygon' ? [coordinates] : coordinates,
+    }))
+    .filter(({ url }) => protocols.includes(new URL(url).protocol));
+}
+
+/** For a file whose header has no box. */
+function boxOfNodes(file) {
+  const points = [];
+  const extent = emptyBox();
+  function node({ lat, lon }) {
+    points.push({ lat, lng: lon });
+    stretchBox(extent, lat, lon);
+  }
+  readBlocks(file, sampleBlocks(file, SAMPLED_BLOCKS), (bytes) => walkBlock(bytes, { node }));
+  if (points.length === 0) throw new OperatorError('The extract is empty.');
+  return overlapOf(boxOfMost(points), extent);
+}
+
+function folderExtracts(folder, skipped) {
+  const names = readdirSync(folder).filter((name) => name.endsWith('.pbf'));
+  return names.sort().flatMap((name) => {
+    const file = path.join(folder, name);
+    try {
+      const box = inspectExtract(file).box ?? boxOfNodes(file);
+      return [{ file, box, outline: outlineOfBox(box) }];
+    } catch (error) {
+      skipped.push(`${name}: ${error.message}`);
+      return [];
+    }
+  });
+}
+
+function samplesOf({ south, north, west, east }) {
+  const shares = Array.from({ length: SAMPLES_PER_SIDE }, (_, i) => (i + 0.5) / SAMPLES_PER_SIDE);
+  return shares.flatMap((y) =>
+    shares.map((x) => ({ lat: south + y * (north - south), lng: west + x * (east - west) })),
+  );
+}
+
+/**
+ * The `extracts` of a `folder` or a `catalogueFile` that hold `point`, the best first, and the files `skipped`.
+ * The best is the smallest, unless one that is not much larger holds more of `box`.
+ */
+export function chooseExtracts({ folder, catalogueFile, base, point, box }) {
+  const skipped = [];
+  const samples = samplesOf(box);
+  const smallestFirst = (folder ? folderExtracts(folder, skipped) : catalogueExtracts(catalogueFile, base))
+    .filter(({ outline }) => outlineHolds(outline, point))
+    .map(({ outline, ...extract }) => ({
+      ...extract,
+      outline: outline.filter((part) => partHolds(part, point)),
+      area: outlineArea(outline),
+      held: samples.filter((sample) => outlineHolds(outline, sample)).length,
+    }))
+    .sort((a, b) => a.area - b.area);
+  const isSmall = ({ area }) => area <= smallestFirst[0].area * WORTH_TIMES_THE_SIZE;
+  const small = smallestFirst.filter(isSmall).sort((a, b) => b.held - a.held);
+  return { extracts: [...small, ...smallestFirst.slice(small.length)], skipped };
+}
