@@ -1,19 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hasLocation } from '../../../../domain/geo.js';
+import { reachKmFrom } from '../../../../domain/geo/sights.js';
 import { can } from '../../../../domain/permissions.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { useTripHours } from '../../api/meals';
 import { Button, Card } from '../../components';
 import { StopSummary } from '../../components/StopSummary';
 import { TripMap } from '../../components/TripMap';
+import { useLandmarks } from '../../hooks/useLandmarks';
 import { t } from '../../i18n';
+import { useUser } from '../../store/session';
 import { space } from '../../theme';
+import { LandmarkCard } from './LandmarkCard';
 import { useShownLegs, useShownTrip } from './shownTrip';
 
 const BUTTON_ROOM = 48;
+
+/** Choosing a stop brings it into view. Another member's new stop must not move the map under the reader. */
+function useSelectOwnNewStop(stops, onSelect) {
+  const userId = useUser()?.id;
+  const known = useRef(stops);
+  useEffect(() => {
+    const knownIds = new Set(known.current.map(({ id }) => id));
+    known.current = stops;
+    const added = stops.findLast((stop) => !knownIds.has(stop.id) && stop.updatedBy === userId && hasLocation(stop));
+    if (added) onSelect(added.id);
+  }, [stops, userId, onSelect]);
+}
 
 export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
   const trip = useShownTrip();
@@ -24,7 +41,22 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
   const hours = useTripHours(trip.id);
   const stateOf = useCallback((stop) => stopState(trip, stop, hours), [trip, hours]);
   const selected = trip.stops.find((stop) => stop.id === selectedId && (!dayId || stop.dayId === dayId));
-  const addStop = () => navigation.navigate('AddStop', { tripId: trip.id, dayId: dayId ?? trip.days[0].id });
+  useSelectOwnNewStop(trip.stops, onSelect);
+
+  const { landmarks, onViewChange } = useLandmarks(trip, trip.stops, reachKmFrom(trip, trip));
+  const [sightId, setSightId] = useState(null);
+  const sight = !selected && landmarks.find(({ id }) => id === sightId);
+  function choose({ stopId = null, landmark }) {
+    onSelect(stopId);
+    setSightId(landmark?.id);
+  }
+
+  const dayIndex = Math.max(
+    0,
+    trip.days.findIndex(({ id }) => id === dayId),
+  );
+  const dayToAddTo = can(trip.role, 'edit') ? { id: trip.days[dayIndex].id, number: dayIndex + 1 } : undefined;
+  const addStop = () => navigation.navigate('AddStop', { tripId: trip.id, dayId: dayToAddTo.id });
 
   return (
     <>
@@ -35,23 +67,28 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
         dayId={dayId}
         destination={trip}
         stateOf={stateOf}
-        selectedId={selected?.id}
-        onPinPress={onSelect}
-        onMapPress={() => onSelect(null)}
-        insets={{ top: BUTTON_ROOM, bottom: bottom + (selected ? cardHeight + space.md : 0) }}
+        landmarks={landmarks}
+        selectedId={(selected || sight)?.id}
+        onPinPress={(stopId) => choose({ stopId })}
+        onLandmarkPress={(landmark) => choose({ landmark })}
+        onMapPress={() => choose({})}
+        onViewChange={onViewChange}
+        insets={{ top: BUTTON_ROOM, bottom: bottom + (selected || sight ? cardHeight + space.md : 0) }}
         style={StyleSheet.absoluteFill}
       />
-      {can(trip.role, 'edit') && (
-        <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} style={styles.add} />
-      )}
-      {selected && (
+      {dayToAddTo && <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} style={styles.add} />}
+      {(selected || sight) && (
         <View
           onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
           style={[styles.overlay, { bottom: bottom + space.md }]}
         >
-          <Card onPress={() => onOpenStop(selected.id)} testID="pin-card" style={styles.card}>
-            <StopSummary stop={selected} state={stateOf(selected)} number={selected.orderIndex + 1} noteLines={1} />
-          </Card>
+          {sight ? (
+            <LandmarkCard sight={sight} tripId={trip.id} day={dayToAddTo} style={styles.card} />
+          ) : (
+            <Card onPress={() => onOpenStop(selected.id)} testID="pin-card" style={styles.card}>
+              <StopSummary stop={selected} state={stateOf(selected)} number={selected.orderIndex + 1} noteLines={1} />
+            </Card>
+          )}
         </View>
       )}
     </>
