@@ -28,8 +28,10 @@ test('a sight on the pin map names the pin, and the poster shows sights among th
   const owner = await account();
   const trip = await createTrip(owner);
   const page = await phone(owner, `/trips/${trip.id}/stop?pin=yes`);
-  await onMap(page, 'Colosseum').click();
-  await expect(field(page, 'Name')).toHaveValue('Colosseum');
+  const sight = page.locator('iframe:visible').contentFrame().locator('.landmark').first();
+  const name = await sight.textContent();
+  await sight.click();
+  await expect(field(page, 'Name')).toHaveValue(name);
 
   await addStop(owner, trip, 0, PANTHEON);
   await addStop(owner, trip, 0, { ...PANTHEON, title: 'Picnic', lat: 41.88, lng: 12.5 });

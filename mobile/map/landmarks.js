@@ -11,7 +11,7 @@ const ROOM = { landmark: { width: 104, height: 46 }, pin: { width: 96, height: 9
 export function createLandmarks(map, onPress) {
   map.createPane('landmarks').style.zIndex = 450;
   const markers = new Map();
-  let state = { landmarks: [], pins: [], insets: {} };
+  let state = { landmarks: [], pins: [] };
   let isWanted = false;
 
   function addMarker({ id, name }, at) {
@@ -24,6 +24,14 @@ export function createLandmarks(map, onPress) {
       button,
       marker: L.marker(at, { icon, pane: 'landmarks', keyboard: false, interactive: false }).addTo(map),
     };
+  }
+
+  /** The map's own buttons and notes, and the strips that the app lays its controls over. */
+  function coveredParts(width, height) {
+    const open = document.getElementById('overlay').getBoundingClientRect();
+    const parts = [...document.querySelectorAll('#overlay > *')].map((part) => part.getBoundingClientRect());
+    const strips = [new DOMRect(0, 0, width, open.top), new DOMRect(0, open.bottom, width, height - open.bottom)];
+    return [...parts, ...strips].map((box) => ({ x: box.x + box.width / 2, y: box.y + box.height / 2, width: box.width, height: box.height }));
   }
 
   function inView() {
@@ -39,8 +47,8 @@ export function createLandmarks(map, onPress) {
       [...state.landmarks]
         .sort((a, b) => isChosen(b) - isChosen(a))
         .map((landmark) => ({ ...placed(landmark), ...ROOM.landmark })),
-      state.pins.map((pin) => ({ ...placed(pin), ...ROOM.pin })),
-      { width, height, top: state.insets.top },
+      [...state.pins.map((pin) => ({ ...placed(pin), ...ROOM.pin })), ...coveredParts(width, height)],
+      { width, height },
     );
   }
 
@@ -55,15 +63,17 @@ export function createLandmarks(map, onPress) {
     }
   }
 
-  map.on('moveend', draw);
+  // The other parts of the page take their places first.
+  const drawSoon = () => requestAnimationFrame(draw);
+  map.on('moveend', drawSoon);
   return {
     show(next) {
       state = next;
-      draw();
+      drawSoon();
     },
     showDetail(detail) {
       isWanted = detail !== 'streets';
-      draw();
+      drawSoon();
     },
   };
 }
