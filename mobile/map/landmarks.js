@@ -31,7 +31,12 @@ export function createLandmarks(map, onPress) {
     const open = document.getElementById('overlay').getBoundingClientRect();
     const parts = [...document.querySelectorAll('#overlay > *')].map((part) => part.getBoundingClientRect());
     const strips = [new DOMRect(0, 0, width, open.top), new DOMRect(0, open.bottom, width, height - open.bottom)];
-    return [...parts, ...strips].map((box) => ({ x: box.x + box.width / 2, y: box.y + box.height / 2, width: box.width, height: box.height }));
+    return [...parts, ...strips].map((box) => ({
+      x: box.x + box.width / 2,
+      y: box.y + box.height / 2,
+      width: box.width,
+      height: box.height,
+    }));
   }
 
   function inView() {

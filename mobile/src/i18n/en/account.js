@@ -70,7 +70,6 @@ export default {
     },
     geoNames: { title: 'GeoNames', detail: 'Towns and their time zones, under CC BY 4.0.' },
     ourAirports: { title: 'OurAirports', detail: 'Airports and their codes, in the public domain.' },
-    sights: { title: 'Sights', detail: 'Our own model-compiled list. A position can be wrong, so check it on the day.' },
     naturalEarth: { title: 'Natural Earth', detail: 'Borders, lakes and rivers, in the public domain.' },
     valhalla: { title: 'Valhalla', detail: 'Works out drive times.' },
     leaflet: { title: 'Leaflet and Protomaps', detail: 'Draw the map.' },

@@ -1,8 +1,5 @@
 export default {
   addToDay: 'Add to day {{number}}',
-  listedNearby_zero: 'No gluten listing within 1 km',
-  listedNearby_one: '1 listed place within 1 km',
-  listedNearby_other: '{{count}} listed places within 1 km',
   label: 'Map',
   loading: 'Loading the map',
   unavailable: 'The map needs a connection the first time. It will appear when you are back online.',

@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 const SOURCES = {
   openStreetMap: 'https://www.openstreetmap.org/copyright',
   geoNames: 'https://www.geonames.org/about.html',
+  ourAirports: 'https://ourairports.com/data/',
   naturalEarth: 'https://www.naturalearthdata.com/about/terms-of-use/',
   valhalla: 'https://github.com/valhalla/valhalla',
   leaflet: 'https://leafletjs.com/',

@@ -1,4 +1,5 @@
-import { Card, Row, Stack, Text, toast } from '../../components';
+import { Card, Text, toast } from '../../components';
+import { SightRow } from '../../components/places/ResultRow';
 import { t } from '../../i18n';
 import { AddChoiceButton } from './AddChoiceButton';
 import { stopFieldsOf } from './venues';
@@ -9,16 +10,16 @@ export function LandmarkCard({ sight, tripId, day, style }) {
   const onAdded = () => toast(t('trips.addStop.added', { title: fields.title, number: day.number }));
   return (
     <Card testID="landmark-card" style={style}>
-      <Row>
-        <Stack grow gap="none">
-          {day && <Text variant="kicker">{t('map.addToDay', { number: day.number })}</Text>}
-          <Text variant="strong">{sight.name}</Text>
-          <Text variant="meta">
-            {[sight.localName, t('map.listedNearby', { count: sight.listedNearby })].filter(Boolean).join(' · ')}
-          </Text>
-        </Stack>
-        {day && <AddChoiceButton tripId={tripId} fields={fields} onAdded={onAdded} />}
-      </Row>
+      {day && <Text variant="kicker">{t('map.addToDay', { number: day.number })}</Text>}
+      <SightRow
+        sight={{ ...sight, distanceM: undefined }}
+        note={
+          sight.listedNearby > 0
+            ? t('search.sights.listed', { count: sight.listedNearby })
+            : t('search.sights.noneListed')
+        }
+        end={day && <AddChoiceButton tripId={tripId} fields={fields} onAdded={onAdded} />}
+      />
     </Card>
   );
 }
