@@ -8,6 +8,7 @@ import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../domain/routes.js';
 import { addRegion } from '../src/regions/addRegion.js';
 import { currentRegions } from '../src/regions/catalog.js';
 import { seedStarterRegion } from '../src/seed/starterRegion.js';
+import { routeBetween } from '../src/services/routing.js';
 import { startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
 import { spawnServer } from './support/process.js';
@@ -81,6 +82,20 @@ test('a shorter order keeps fixed points in place and reports the itinerary’s 
     available: false,
     reason: 'no_coverage',
   });
+});
+
+test('signed-in users’ routes go before a crowd of signed-out ones, most of which are refused at once', async (t) => {
+  const api = await startApi(t);
+  await addVillage(api);
+  const answered = [];
+  const ask = (name, step, isSignedIn) =>
+    routeBetween(api.server, alongRoad(0), alongRoad(step), { isSignedIn }).then(() => answered.push(name));
+
+  const crowd = Array.from({ length: 600 }, (_, i) => ask('visitor', 1 + i / 100, false));
+  const outcomes = await Promise.allSettled([...crowd, ask('member', 9, true)]);
+  assert.equal(answered.indexOf('member'), 1, 'it waits only for the route that was under way');
+  assert.equal(answered.length, 21);
+  assert.equal(outcomes.filter(({ reason }) => reason?.status === 429).length, 580);
 });
 
 test('a broken road graph gives the straight line, and the server goes on', async (t) => {

@@ -8,8 +8,8 @@ import { walkBlock } from '../extract/blockCursor.js';
 import { inspectExtract, readBlocks, sampleBlocks } from '../extract/readExtract.js';
 import { outlineArea, outlineHolds, outlineOfBox, partHolds } from '../outline.js';
 
-// An extract that holds more of the area is worth this many times the size, but a city is not worth a continent.
-const WORTH_TIMES_THE_SIZE = 3;
+// An extract up to this many times the area's size is quick to fetch, so the smallest of those saves little.
+const CITY_SIZED = 2;
 const SAMPLES_PER_SIDE = 15;
 const SAMPLED_BLOCKS = 100;
 
@@ -80,7 +80,7 @@ function samplesOf({ south, north, west, east }) {
 
 /**
  * The `extracts` of a `folder` or a `catalogueFile` that hold `point`, the best first, and the files `skipped`.
- * The best is the smallest, unless one that is not much larger holds more of `box`.
+ * The best is the smallest, except that of several city-sized ones it is the one that holds most of `box`.
  */
 export function chooseExtracts({ folder, catalogueFile, base, point, box }) {
   const skipped = [];
@@ -94,7 +94,7 @@ export function chooseExtracts({ folder, catalogueFile, base, point, box }) {
       held: samples.filter((sample) => outlineHolds(outline, sample)).length,
     }))
     .sort((a, b) => a.area - b.area);
-  const isSmall = ({ area }) => area <= smallestFirst[0].area * WORTH_TIMES_THE_SIZE;
+  const isSmall = ({ area }) => area <= outlineArea(outlineOfBox(box)) * CITY_SIZED;
   const small = smallestFirst.filter(isSmall).sort((a, b) => b.held - a.held);
   return { extracts: [...small, ...smallestFirst.slice(small.length)], skipped };
 }
