@@ -192,7 +192,11 @@ test('a server that is killed while it downloads, and again while it builds, fin
   const user = await api.user();
   const trip = await createTrip(user, SALZBURG);
 
-  for (const isTime of [({ progress }) => progress > 0.1, ({ step }) => step === 'build', ({ state }) => state === 'ready']) {
+  for (const isTime of [
+    ({ progress }) => progress > 0.1,
+    ({ step }) => step === 'build',
+    ({ state }) => state === 'ready',
+  ]) {
     const running = await spawnServer(api.env);
     const watcher = apiClient(running.url, user.token);
     try {

@@ -14,6 +14,7 @@ import { radius, space, themedStyles, WIDE_FROM } from '../../theme';
 import { Itinerary } from './itinerary/Itinerary';
 import { MapSegment } from './MapSegment';
 import { useShownTrip } from './shownTrip';
+import { StreetsProgress } from './slots/StreetsProgress';
 import { SyncNotices } from './slots/SyncNotices';
 import { useChosenDay } from './slots/useToday';
 import { StopSheet } from './StopSheet';
@@ -95,6 +96,7 @@ export const TripFrame = memo(function TripFrame({ tripId, title, days, startDat
           )}
           <View style={styles.inset}>
             <SyncNotices tripId={tripId} />
+            <StreetsProgress tripId={tripId} />
           </View>
           <View style={styles.fill}>
             {/* Stays laid out under the map, so that it keeps its place and can scroll to the tapped pin's stop. */}
