@@ -116,3 +116,35 @@ test('a failed search is an error with Retry, never an empty list', async ({ acc
   await button(page, 'Retry').click();
   await expect(text(page, 'Around Rome', { exact: true })).toBeVisible();
 });
+
+test('places seen only under a filter open offline, also after the app is opened again', async ({ account, phone }) => {
+  const page = await phone(await account(), '/explore');
+  await searchCity(page, 'London');
+  const filtered = page.waitForResponse(/\/api\/places\?.*gfLevel=dedicated/);
+  await pill(page, 'Dedicated only').click();
+  const names = (await (await filtered).json()).data.items.slice(0, 5).map(({ name }) => name);
+  expect(names).toHaveLength(5);
+  const expectAll = () =>
+    Promise.all(names.map((name) => expect(text(page, name, { exact: true }).first()).toBeVisible()));
+  await expectAll();
+
+  await page.route('**/api/**', (route) => route.abort());
+  await text(page, names.at(-1), { exact: true }).first().click();
+  await expect(text(page, 'This is the copy kept on your phone.')).toBeVisible();
+
+  await page.goto('/explore');
+  await pill(page, 'Dedicated only').click();
+  await expectAll();
+  await text(page, names[0], { exact: true }).first().click();
+  await expect(text(page, 'Listed as serving only gluten-free food.')).toBeVisible();
+});
+
+test('an event posted from “Near you” is looked for there', async ({ account, phone }) => {
+  const geolocation = { latitude: REYKJAVIK.lat, longitude: REYKJAVIK.lng };
+  const page = await phone(await account(), '/explore', { geolocation, permissions: ['geolocation'] });
+  await expect(text(page, 'Near you')).toBeVisible();
+  await button(page, /^Post an event/).click();
+  const search = page.waitForRequest(/\/api\/search\?/);
+  await field(page, 'Search places and addresses').fill('Harpa');
+  expect(new URL((await search).url()).searchParams.get('near')).toBe('64.15,-21.94');
+});

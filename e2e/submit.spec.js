@@ -1,3 +1,5 @@
+import { addPlace, addTruckStop } from '../backend/test/support/places.js';
+import { reportByStrangers } from '../backend/test/support/moderation.js';
 import { button, expect, field, inDays, test, text } from './support/fixtures.js';
 
 const tab = (page, name) => page.getByRole('tab', { name });
@@ -17,7 +19,7 @@ test('a bad place keeps its form; mended, it is public at once, and a second try
   await field(page, 'Website (optional)').fill('example.com');
   await page.route('**/api/places', (route) => route.abort(), { times: 1 });
   await button(page, 'Add place').click();
-  await expect(text(page, 'This needs a connection.')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText(/connection/);
   await button(page, 'Add place').click();
   await expect(text(page, /^Community-added, /)).toBeVisible();
 
@@ -67,4 +69,86 @@ test('a truck stop that ends before it starts keeps its form, and is stored in t
   expect((await user.get('/truck-stops', { near: '35.68,139.69' })).items).toMatchObject([
     { startsAt: `${inDays(3)}T11:00:00.000Z`, endsAt: `${inDays(3)}T16:00:00.000Z` },
   ]);
+});
+
+test('a place published with a lost reply, then changed to a private pin, is owned up to and can be withdrawn', async ({
+  account,
+  phone,
+}) => {
+  const user = await account();
+  const page = await phone(user, '/submit?lat=-1.29&lng=36.82');
+  const publicNames = async () =>
+    (await user.get('/places', { near: '-1.29,36.82', radiusKm: 0.1 })).items.map(({ name }) => name);
+  await field(page, 'Name').fill('Gran’s kitchen');
+  await page.route('**/api/requests/**', (route) => route.abort());
+  await page.route('**/api/places', (route) => route.fetch().then(() => route.abort()));
+  await button(page, 'Add place').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await page.unrouteAll();
+
+  await tab(page, 'Private pin').click();
+  await button(page, 'Save private pin').click();
+  await expect(text(page, '“Gran’s kitchen” was already published')).toBeVisible();
+  expect(await publicNames()).toEqual(['Gran’s kitchen']);
+  await button(page, 'Withdraw it and save this').click();
+  await expect(text(page, /^A private pin, added on/)).toBeVisible();
+  expect(await publicNames()).toEqual([]);
+});
+
+test('an author corrects a level, a second traveller disagrees, and the author withdraws', async ({
+  account,
+  phone,
+}) => {
+  const author = await account();
+  const { id } = await addPlace(author, {
+    name: 'Lima Oven',
+    lat: -12.05,
+    lng: -77.04,
+    gfLevel: 'dedicated',
+    gfNote: 'Own fryer',
+  });
+  const page = await phone(author, `/places/${id}`);
+  await button(page, 'Correct').click();
+  await page.getByRole('radio', { name: /^GF menu/ }).click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Listed with a GF menu')).toBeVisible();
+  await expect(text(page, 'Unconfirmed', { exact: true })).toBeVisible();
+
+  const other = await phone(await account(), `/places/${id}`);
+  await button(other, 'Been here? Say what they offer').click();
+  await other.getByRole('radio', { name: /^GF options/ }).click();
+  await button(other, 'Add place').click();
+  await expect(text(other, 'Sources disagree', { exact: true })).toBeVisible();
+
+  await page.reload();
+  await expect(text(page, 'Listed with GF options')).toBeVisible();
+  await button(page, 'Withdraw').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Withdraw' }).click();
+  await expect(text(page, '“Lima Oven” has been withdrawn.')).toBeVisible();
+  await other.goto(`/places/${id}`);
+  await expect(text(other, 'Removed', { exact: true })).toBeVisible();
+  await expect(button(other, 'Retry')).toHaveCount(0);
+});
+
+test('an author corrects a truck’s time; once reports hide it, others read “Hidden for review”', async ({
+  account,
+  phone,
+}) => {
+  const author = await account();
+  const times = { startsAt: `${inDays(2)}T11:00`, endsAt: `${inDays(2)}T14:00` };
+  const { id } = await addTruckStop(author, { lat: 14.6, lng: 121, ...times });
+  const mine = await phone(author, `/truck-stops/${id}`);
+  await button(mine, 'Correct').click();
+  await field(mine, 'Ends').fill('15:30');
+  await button(mine, 'Save').click();
+  await expect(text(mine, 'You added this')).toBeVisible();
+  expect(await author.get(`/truck-stops/${id}`)).toMatchObject({
+    localStart: times.startsAt,
+    localEnd: `${inDays(2)}T15:30`,
+  });
+
+  await reportByStrangers({ user: account }, { targetType: 'truck_stop', targetId: id }, 3);
+  const page = await phone(await account(), `/truck-stops/${id}`);
+  await expect(text(page, 'Hidden for review')).toBeVisible();
+  await expect(button(page, 'Retry')).toHaveCount(0);
 });

@@ -1,15 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { coarsePosition } from '../../../domain/alerts.js';
-import { levelsFrom, NO_FILTERS, wantsEvents, wantsTrucks } from '../../../domain/explore.js';
+import { levelsFrom, mergeResults, wantsEvents, wantsTrucks } from '../../../domain/explore.js';
 import { pointText } from '../../../domain/geo.js';
 import { LIMITS } from '../../../domain/limits.js';
+import { readTrip, useCachedTripCards } from '../sync';
 import { api } from './client';
 import { queryClient } from './queryClient';
 import { SAVED_PLACES, useSavedPlaces } from './savedPlaces';
 import { useKeptQuery } from './useKeptQuery';
 
 const KEEP_AS = 'explore-results';
+const PATHS = { places: '/places', truckStops: '/truck-stops' };
 const NOTHING = { items: [], next: null };
 
 /** The point that the server is told. The user's own position is rounded to about 1 km. */
@@ -33,23 +35,24 @@ async function search(area, filters, signal) {
   };
 }
 
-const resultsKey = (area, filters) => ['explore', 'results', area, filters];
-
-/** Results carry the area's `unfiltered` ones, so that the copy for offline use is not cut down to the last filter. */
-async function searchAndWiden(area, filters, signal) {
-  const isFiltered = Boolean(filters.type || filters.level);
-  const unfiltered = isFiltered ? queryClient.getQueryData(resultsKey(area, NO_FILTERS)) : undefined;
-  return { ...(await search(area, filters, signal)), unfiltered };
-}
-
 const widest = (results) => results?.unfiltered ?? results;
+
+const searchedCircle = (area) => `${pointText(searchPoint(area))} ${area.radiusKm}`;
+
+/** Results carry, as `unfiltered`, all that was seen of their area under any filter. That is what shows offline. */
+async function searchAndKeep(area, filters, { signal, readKept }) {
+  const fresh = await search(area, filters, signal);
+  const earlier = widest(await readKept());
+  const isSameArea = earlier && searchedCircle(earlier.area) === searchedCircle(area);
+  return { ...fresh, unfiltered: isSameArea ? mergeResults(earlier, fresh, filters) : undefined };
+}
 
 /** What is in an area. While a search loads, or if it fails, `data` is the last result, with the `area` that it is for. */
 export function useExploreResults(area, filters) {
   const query = useKeptQuery({
     keepAs: KEEP_AS,
-    queryKey: resultsKey(area, filters),
-    queryFn: ({ signal }) => searchAndWiden(area, filters, signal),
+    queryKey: ['explore', 'results', area, filters],
+    queryFn: (context) => searchAndKeep(area, filters, context),
     enabled: Boolean(area),
   });
   const [latest, setLatest] = useState();
@@ -64,6 +67,11 @@ export const refreshResults = (only) =>
 export const useLastResults = () =>
   widest(useKeptQuery({ keepAs: KEEP_AS, queryKey: ['explore', 'last'], enabled: false }).data);
 
+/** The copy of one of Explore's `places`, `events` or `truckStops` that is kept on this phone. */
+export const useSeenInExplore = (list, id) => useLastResults()?.[list].find((item) => item.id === id);
+
+const pathOf = (list, id) => `${PATHS[list]}/${encodeURIComponent(id)}`;
+
 /** One record, with a copy from this phone standing in until it loads. A record that is gone shows no old copy. */
 function useRecord(path, copy) {
   const { data, error, refetch } = useQuery({ queryKey: ['explore', path], queryFn: () => api.get(path) });
@@ -73,18 +81,26 @@ function useRecord(path, copy) {
 /** `trips` are the cached trips that stop there. */
 export function usePlace(placeId, trips) {
   const saved = useSavedPlaces().data ?? [];
-  const found = useLastResults()?.places ?? [];
-  const copies = [...trips.map((trip) => trip.places[placeId]), ...saved, ...found];
+  const seen = useSeenInExplore('places', placeId);
+  const copies = [...trips.map((trip) => trip.places[placeId]), ...saved, seen];
   return useRecord(
-    `/places/${encodeURIComponent(placeId)}`,
+    pathOf('places', placeId),
     copies.find((place) => place?.id === placeId),
   );
 }
 
 export function useTruckStop(id) {
-  const copy = useLastResults()?.truckStops.find((truckStop) => truckStop.id === id);
-  return useRecord(`/truck-stops/${encodeURIComponent(id)}`, copy);
+  const inTrips = (useCachedTripCards() ?? []).map((card) => readTrip(card.id)?.truckStops?.[id]);
+  const copies = [...inTrips, useSeenInExplore('truckStops', id)];
+  return useRecord(
+    pathOf('truckStops', id),
+    copies.find((truckStop) => truckStop?.truckName),
+  );
 }
+
+/** A place or truck stop as it is on the server now, to fill a form from. */
+export const useSubmission = (list, id) =>
+  useQuery({ queryKey: ['submission', id], queryFn: () => api.get(pathOf(list, id)), gcTime: 0 });
 
 /** Listed places within `radiusM` of a point, to warn of a duplicate. */
 export const usePlacesAt = (point, radiusM) =>
@@ -94,12 +110,15 @@ export const usePlacesAt = (point, radiusM) =>
     enabled: Boolean(point),
   }).data?.items ?? [];
 
-async function submit(path, input) {
-  const record = await api.post(path, input);
+async function thenRefresh(writing) {
+  const record = await writing;
   for (const queryKey of [['explore'], SAVED_PLACES]) queryClient.invalidateQueries({ queryKey });
   return record;
 }
 
-export const submitPlace = (input) => submit('/places', input);
+// `list` is `places` or `truckStops`.
+export const addSubmission = (list, input) => thenRefresh(api.post(PATHS[list], input));
 
-export const submitTruckStop = (input) => submit('/truck-stops', input);
+export const correctSubmission = (list, id, changes) => thenRefresh(api.patch(pathOf(list, id), changes));
+
+export const withdrawSubmission = (list, id) => thenRefresh(api.delete(pathOf(list, id)));

@@ -21,7 +21,9 @@ export function useSaving(place, { onError }) {
   const { data } = useSavedPlaces();
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (save) =>
-      save ? api.post('/saved-places', { placeId: place.id }) : api.delete(`/saved-places/${place.id}`),
+      save
+        ? api.post('/saved-places', { placeId: place.id }, { repeatable: true })
+        : api.delete(`/saved-places/${place.id}`),
     onSuccess: () => client.invalidateQueries({ queryKey: SAVED_PLACES }),
     onError,
     scope: { id: `save:${place.id}` },

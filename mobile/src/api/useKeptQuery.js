@@ -5,13 +5,15 @@ import { accountKey, useSession } from '../store/session';
 /**
  * `useQuery`, with the last result kept on the phone under `keepAs` for this account.
  * Until a fresh one arrives, or if none can, `data` is the kept one and `isKept` is true.
+ * `queryFn` is also given `readKept()`, for a result that builds on the last one.
  */
 export function useKeptQuery({ keepAs, queryFn, ...options }) {
   const userId = useSession((session) => session.user?.id);
   const key = accountKey(userId, `cache:${keepAs}`);
+  const readKept = async () => JSON.parse(await storage.getItem(key));
   const kept = useQuery({
     queryKey: ['kept', key],
-    queryFn: async () => JSON.parse(await storage.getItem(key)),
+    queryFn: readKept,
     enabled: Boolean(userId),
     staleTime: 0,
     gcTime: 0,
@@ -19,7 +21,7 @@ export function useKeptQuery({ keepAs, queryFn, ...options }) {
   const live = useQuery({
     ...options,
     async queryFn(context) {
-      const data = await queryFn(context);
+      const data = await queryFn(Object.assign(context, { readKept }));
       // A full phone costs only the offline copy.
       if (userId && userId === useSession.getState().user?.id)
         await storage.setItem(key, JSON.stringify(data)).catch(console.warn);

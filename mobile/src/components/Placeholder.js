@@ -1,4 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import Flag from 'lucide-react-native/icons/flag';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { t } from '../i18n';
@@ -29,15 +31,30 @@ export function Loading() {
   );
 }
 
-export const LoadFailure = ({ error, onRetry }) => (
-  <Placeholder
-    icon={error.offline ? WifiOff : CircleAlert}
-    tone="brown"
-    title={t(error.offline ? 'common.offlineTitle' : 'common.loadFailed')}
-    message={error.message}
-    action={{ title: t('common.retry'), kind: 'soft', onPress: () => onRetry() }}
-  />
-);
+const TAKEN_DOWN_ICONS = { hidden: Flag, removed: CircleOff };
+
+/** What was hidden or removed says so, and has no Retry, which could not bring it back. */
+export function LoadFailure({ error, onRetry }) {
+  const state = error.status === 404 && error.data?.state;
+  if (TAKEN_DOWN_ICONS[state])
+    return (
+      <Placeholder
+        icon={TAKEN_DOWN_ICONS[state]}
+        tone="brown"
+        title={t(`explore.takenDown.${state}`)}
+        message={error.message}
+      />
+    );
+  return (
+    <Placeholder
+      icon={error.offline ? WifiOff : CircleAlert}
+      tone="brown"
+      title={t(error.offline ? 'common.offlineTitle' : 'common.loadFailed')}
+      message={error.message}
+      action={{ title: t('common.retry'), kind: 'soft', onPress: () => onRetry() }}
+    />
+  );
+}
 
 /** Shows `children(data)` once a query has data, and until then its loading or failure. */
 export function Loaded({ query, children }) {

@@ -20,8 +20,14 @@ export default {
   nearest: '{{count}} nearest',
   moreOnMap: 'There are more. Move the map and choose “Search this area”, or narrow the filters.',
   addToTrip: 'Add to trip',
-  sections: { places: 'Places', truckStops: 'Food trucks', events: 'Events' },
-  more: { places: 'Show more places', truckStops: 'Show more trucks', events: 'Show more events' },
+  takenDown: { hidden: 'Hidden for review', removed: 'Removed' },
+  sections: { places: 'Places', unconfirmed: 'Added by one traveller', truckStops: 'Food trucks', events: 'Events' },
+  more: {
+    places: 'Show more places',
+    unconfirmed: 'Show more',
+    truckStops: 'Show more trucks',
+    events: 'Show more events',
+  },
   start: {
     title: 'Where are you eating?',
     message: 'Search for a city, or use your location, to see gluten-free places, events and food trucks.',
@@ -34,6 +40,11 @@ export default {
   filtered: {
     title: 'Nothing matches',
     message: 'Nothing listed in this area fits these filters.',
+    action: 'Clear filters',
+  },
+  notKept: {
+    title: 'None on this phone',
+    message: 'None of the results kept on your phone fits these filters. There may be some when you are back online.',
     action: 'Clear filters',
   },
   filters: {
@@ -65,9 +76,17 @@ export default {
     unknown: 'Nobody has said whether this place has gluten-free food.',
     underReview:
       'People have reported this, so its gluten claim is withheld. Stops that you planned here stay in your trips.',
+    removed:
+      'This listing has been removed, and its gluten claim with it. Stops that you planned here stay in your trips.',
+    disputed: 'Sources disagree',
+    whyDisputed: 'The sources below disagree, so the most cautious claim is shown.',
+    unconfirmed: 'Unconfirmed',
+    whyUnconfirmed: 'Only one traveller has listed this, so it is suggested after other places.',
+    addYours: 'Been here? Say what they offer',
     note: '“{{note}}”',
     source: {
       osm: 'From OpenStreetMap contributors, as of {{date}}',
+      association: 'From {{name}}, as of {{date}}',
       community: 'Added by a traveller on {{date}}',
       user: 'A private pin, added on {{date}}',
     },
@@ -101,7 +120,26 @@ export default {
     serving: 'There now',
     ended: 'Ended',
   },
+  own: {
+    title: 'You added this',
+    correct: 'Correct',
+    withdraw: { community: 'Withdraw', user: 'Delete' },
+    question: { community: 'Withdraw “{{name}}”?', user: 'Delete “{{name}}”?' },
+    effect: {
+      community: 'It leaves Explore, search and alerts for everyone. Stops planned there stay, marked as removed.',
+      user: 'It leaves your saved places. Stops planned there stay in your trips.',
+    },
+    done: { community: '“{{name}}” has been withdrawn.', user: '“{{name}}” has been deleted.' },
+  },
   submit: {
+    correctTitle: 'Correct the details',
+    confirmTitle: 'Say what they offer',
+    earlier: {
+      community: '“{{name}}” was already published before the connection dropped. Everyone can see it.',
+      user: '“{{name}}” was already saved as a private pin before the connection dropped.',
+      replace: { community: 'Withdraw it and save this', user: 'Delete it and save this' },
+    },
+    sameVenue: 'What you add is shown beside that listing. If the two differ, the more cautious claim is used.',
     title: 'Submit a place',
     invite: 'A restaurant, a shop or a food truck stop.',
     inviteEvent: 'People who follow its city get an alert.',

@@ -1,8 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
 import Database from 'lucide-react-native/icons/database';
 import Flag from 'lucide-react-native/icons/flag';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { hasGlutenListing } from '../../../../domain/places.js';
-import { Card, GlutenLevel, Meta, Notice, SafetyNotice, Stack, Text } from '../../components';
+import { claimOf } from '../../../../domain/places/claims.js';
+import { Card, ListRow, Meta, Notice, SafetyNotice, Stack, Text } from '../../components';
+import { GlutenLevel, sourceLabel } from '../../components/GlutenLevel';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 
@@ -11,22 +16,64 @@ function checkText({ gfCheckedOn, checkedOn }) {
   return checkedOn ? t('explore.claim.placeChecked', { date: fullDate(checkedOn) }) : t('explore.claim.neverChecked');
 }
 
-/** What is claimed about gluten, who claims it and since when. A place under review shows no claim. */
-export function ClaimCard({ place }) {
-  const { gfLevel, gfNote, source, sourceDate, hidden } = place;
+const noteText = ({ gfNote }) =>
+  gfNote ? <Text tone="muted">{t('explore.claim.note', { note: gfNote })}</Text> : null;
+
+const OnlySource = ({ place }) => (
+  <>
+    {!place.hidden && noteText(place)}
+    <Stack gap="xs">
+      <Meta icon={Database}>
+        {t(`explore.claim.source.${place.source}`, { name: place.sourceName, date: fullDate(place.sourceDate) })}
+      </Meta>
+      {place.source === 'osm' && hasGlutenListing(place) && <Meta icon={CalendarCheck}>{checkText(place)}</Meta>}
+    </Stack>
+  </>
+);
+
+/** Another traveller's submission opens by itself, which is where it can be reported, or corrected by its author. */
+function SourceRow({ claim, placeId }) {
+  const navigation = useNavigation();
+  const isSubmission = claim.source === 'community';
+  const opens = isSubmission && claim.placeId !== placeId;
+  return (
+    <ListRow
+      icon={isSubmission ? UserRound : Database}
+      title={t(`explore.submit.levels.${claim.gfLevel}`)}
+      detail={t('common.gluten.claim', { source: sourceLabel(claim), date: fullDate(claim.date) })}
+      onPress={opens ? () => navigation.push('Place', { placeId: claim.placeId }) : undefined}
+    >
+      {noteText(claim)}
+    </ListRow>
+  );
+}
+
+function Explanation({ place }) {
+  if (place.removed) return <Notice icon={CircleOff} message={t('explore.claim.removed')} />;
+  if (place.hidden) return <Notice tone="warning" icon={Flag} message={t('explore.claim.underReview')} />;
+  return (
+    <>
+      <Text>{t(`explore.claim.${place.gfLevel}`)}</Text>
+      {place.gfDisputed && <Text tone="muted">{t('explore.claim.whyDisputed')}</Text>}
+      {place.unconfirmed && <Text tone="muted">{t('explore.claim.whyUnconfirmed')}</Text>}
+    </>
+  );
+}
+
+/** What is claimed about gluten, who claims it and since when. A hidden place shows no claim. */
+export function ClaimCard({ place, children }) {
+  const { gfSources } = claimOf(place);
+  const hasOtherSources = gfSources.some(({ placeId }) => placeId !== place.id);
   return (
     <Card>
       <GlutenLevel place={place} />
-      {hidden ? (
-        <Notice tone="warning" icon={Flag} message={t('explore.claim.underReview')} />
+      <Explanation place={place} />
+      {hasOtherSources ? (
+        gfSources.map((claim) => <SourceRow key={claim.placeId} claim={claim} placeId={place.id} />)
       ) : (
-        <Text>{t(`explore.claim.${gfLevel}`)}</Text>
+        <OnlySource place={place} />
       )}
-      {gfNote && !hidden ? <Text tone="muted">{t('explore.claim.note', { note: gfNote })}</Text> : null}
-      <Stack gap="xs">
-        <Meta icon={Database}>{t(`explore.claim.source.${source}`, { date: fullDate(sourceDate) })}</Meta>
-        {source === 'osm' && hasGlutenListing(place) && <Meta icon={CalendarCheck}>{checkText(place)}</Meta>}
-      </Stack>
+      {children}
       <SafetyNotice />
     </Card>
   );

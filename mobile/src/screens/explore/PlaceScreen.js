@@ -8,6 +8,7 @@ import { Button, Card, ListRow, Loaded, Notice, Page, Row, Text } from '../../co
 import { t } from '../../i18n';
 import { PlacePhotos } from '../media/PlacePhotos';
 import { ReportButton } from '../moderation/ReportButton';
+import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
 import { MarkVisited, visitText } from './MarkVisited';
 import { SavePlaceButton } from './SavePlaceButton';
@@ -50,7 +51,16 @@ export default function PlaceScreen({ route, navigation }) {
       }
     >
       {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
-      <ClaimCard place={place} />
+      <ClaimCard place={place}>
+        {place.unconfirmed && !place.createdBy && (
+          <Button
+            small
+            kind="soft"
+            title={t('explore.claim.addYours')}
+            onPress={() => navigation.navigate('SubmitPlace', { sameAs: place.id })}
+          />
+        )}
+      </ClaimCard>
       <VenueCard place={place} />
       {visits.length > 0 && (
         <Card>
@@ -67,7 +77,8 @@ export default function PlaceScreen({ route, navigation }) {
         </Card>
       )}
       <PlacePhotos visits={visits} />
-      {place.source !== 'user' && <ReportButton targetType="place" targetId={place.id} />}
+      <AuthorActions list="places" place={place} />
+      {place.source !== 'user' && !place.removed && <ReportButton targetType="place" targetId={place.id} />}
     </Page>
   );
 }

@@ -27,6 +27,7 @@ import { space } from '../../theme';
 import { EventCard } from '../alerts/EventCard';
 import { FollowCityButton } from '../alerts/FollowCityButton';
 import { CommunityStrip } from '../community/CommunityStrip';
+import { eventStart } from './submission';
 import { OpenablePlaceRow, TruckRow } from './ResultRows';
 
 const MORE_AT_A_TIME = 25;
@@ -58,6 +59,8 @@ function Section({ name, items, first, Frame = Card, footnote, children: renderI
   );
 }
 
+const placeRow = (place) => <OpenablePlaceRow key={place.id} place={place} />;
+
 function Results({ query, found, isWaiting, onClearFilters, onSubmit }) {
   if (!found) {
     if (query.error) return <LoadFailure error={query.error} onRetry={query.refetch} />;
@@ -67,7 +70,8 @@ function Results({ query, found, isWaiting, onClearFilters, onSubmit }) {
   const { places, events, truckStops } = found;
   if (places.length + events.length + truckStops.length === 0) {
     if (!query.isCurrent && query.isFetching) return <Loading />;
-    const reason = onClearFilters ? 'filtered' : 'empty';
+    const whyFilteredOut = query.isCurrent ? 'filtered' : 'notKept';
+    const reason = onClearFilters ? whyFilteredOut : 'empty';
     const action = { title: t(`explore.${reason}.action`), kind: 'soft', onPress: onClearFilters ?? onSubmit };
     return (
       <Placeholder
@@ -80,8 +84,16 @@ function Results({ query, found, isWaiting, onClearFilters, onSubmit }) {
   }
   return (
     <>
-      <Section name="places" items={places} first={5} footnote={query.data.hasMore && t('explore.moreOnMap')}>
-        {(place) => <OpenablePlaceRow key={place.id} place={place} />}
+      <Section
+        name="places"
+        items={places.filter((place) => !place.unconfirmed)}
+        first={5}
+        footnote={query.data.hasMore && t('explore.moreOnMap')}
+      >
+        {placeRow}
+      </Section>
+      <Section name="unconfirmed" items={places.filter((place) => place.unconfirmed)} first={3}>
+        {placeRow}
       </Section>
       <Section name="truckStops" items={truckStops} first={3}>
         {(truckStop) => <TruckRow key={truckStop.id} truckStop={truckStop} />}
@@ -131,7 +143,7 @@ export function ResultList({ bottom, header, ...results }) {
           icon={Ticket}
           title={t('alerts.editor.new')}
           detail={t('explore.submit.inviteEvent')}
-          onPress={() => navigation.navigate('EventEditor', { cityId: area?.cityId })}
+          onPress={() => navigation.navigate('EventEditor', eventStart(area))}
         />
         {hidesSomeone && (
           <ListRow

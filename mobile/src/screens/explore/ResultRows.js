@@ -9,7 +9,7 @@ export const truckAsPlace = (truckStop) => ({
   ...truckStop,
   name: truckStop.truckName,
   type: 'food_truck',
-  sourceDate: truckStop.createdAt.slice(0, 10),
+  sourceDate: truckStop.sourceDate ?? truckStop.createdAt.slice(0, 10),
 });
 
 export function OpenablePlaceRow({ place }) {

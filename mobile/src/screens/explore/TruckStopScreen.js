@@ -9,6 +9,7 @@ import { Badge, Button, Card, ListRow, Loaded, Notice, Page } from '../../compon
 import { t } from '../../i18n';
 import { timesText, zoneText } from '../alerts/alertText';
 import { ReportButton } from '../moderation/ReportButton';
+import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
 import { truckAsPlace } from './ResultRows';
 import { VenueCard } from './VenueCard';
@@ -28,23 +29,36 @@ export default function TruckStopScreen({ route, navigation }) {
   const { id, truckName, lat, lng, address, localStart } = truckStop;
   const place = truckAsPlace(truckStop);
   const phase = truckPhase(truckStop, serverNow());
-  const stop = { type: 'food_truck', title: truckName, lat, lng, address, time: timeOfWall(localStart) };
+  const stop = {
+    type: 'food_truck',
+    title: truckName,
+    lat,
+    lng,
+    address,
+    time: timeOfWall(localStart),
+    truckStopId: id,
+    truckStop,
+  };
   const addToTrip = () => navigation.navigate('AddToTrip', { stops: [stop], date: dateOfWall(localStart) });
 
   return (
     <Page
       kicker={t('common.stopTypes.food_truck')}
       title={truckName}
-      footer={phase !== 'ended' && <Button icon={Plus} title={t('explore.addToTrip')} onPress={addToTrip} />}
+      footer={
+        phase !== 'ended' &&
+        !truckStop.hidden && <Button icon={Plus} title={t('explore.addToTrip')} onPress={addToTrip} />
+      }
     >
       {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
       <Card>
-        <Badge kind={PHASE_LOOKS[phase]} title={t(`explore.truck.${phase}`)} />
+        {!truckStop.hidden && <Badge kind={PHASE_LOOKS[phase]} title={t(`explore.truck.${phase}`)} />}
         <ListRow icon={Clock} title={timesText(truckStop)} detail={zoneText(truckStop)} />
       </Card>
       <ClaimCard place={place} />
       <VenueCard place={place} />
-      <ReportButton targetType="truck_stop" targetId={id} />
+      {phase !== 'ended' && <AuthorActions list="truckStops" place={place} />}
+      {!truckStop.removed && <ReportButton targetType="truck_stop" targetId={id} />}
     </Page>
   );
 }

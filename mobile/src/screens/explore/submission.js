@@ -1,5 +1,61 @@
-// From what was typed in the Submit form to what the API takes. `kind` is community, user (a private pin) or truck.
-import { addDays } from '../../../../domain/dates.js';
+// Between the Submit form's fields and what the API takes. `kind` is community, user (a private pin) or truck.
+import { addDays, deviceDate } from '../../../../domain/dates.js';
+import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
+import { searchPoint } from '../../api/explore';
+import { t } from '../../i18n';
+
+/** The event editor's parameters, so that its search and its pin start in the area that Explore shows. */
+export const eventStart = (area) => (area ? { cityId: area.cityId, ...searchPoint(area) } : {});
+
+/** The two schemas call the one name field differently. */
+export const nameFields = (name) => ({ name, truckName: name });
+
+export const blankForm = (pin) => ({
+  venue: pin && { lat: pin.lat, lng: pin.lng, name: t('common.venue.droppedPin') },
+  lat: pin?.lat,
+  lng: pin?.lng,
+  address: '',
+  ...nameFields(''),
+  type: 'restaurant',
+  phone: '',
+  website: '',
+  gfLevel: 'unknown',
+  gfNote: '',
+  date: deviceDate(new Date()),
+  startsAt: null,
+  endsAt: null,
+  overnight: false,
+});
+
+/** A second traveller's word on a place starts from its name and position, and from no claim. */
+export function formAtVenue({ name, type, lat, lng, address }) {
+  return { ...blankForm({ lat, lng }), ...nameFields(name), type, address, venue: { name, lat, lng, address } };
+}
+
+export const formOfPlace = (place) => ({
+  ...formAtVenue(place),
+  ...place.submitted,
+  phone: place.phone ?? '',
+  website: place.website ?? '',
+});
+
+export function formOfTruckStop({ truckName, gfLevel, gfNote, localStart, localEnd, ...truckStop }) {
+  return {
+    ...formAtVenue({ ...truckStop, name: truckName, type: 'food_truck' }),
+    gfLevel,
+    gfNote,
+    date: dateOfWall(localStart),
+    startsAt: timeOfWall(localStart),
+    endsAt: timeOfWall(localEnd),
+    overnight: dateOfWall(localEnd) > dateOfWall(localStart),
+  };
+}
+
+/** Only what differs from the form as it was opened, so that a stay of several days, which the form cannot show, is kept. */
+export function changesOf(kind, initial, values) {
+  const [before, after] = [toSubmission(kind, initial), toSubmission(kind, values)];
+  return Object.fromEntries(Object.entries(after).filter(([field, value]) => value !== before[field]));
+}
 
 /** People type "example.com". Any scheme that they did type is left for the schema to judge. */
 export function typedLink(text) {
@@ -11,8 +67,8 @@ export function typedLink(text) {
 const wall = (date, time) => (date && time ? `${date}T${time}` : undefined);
 
 export function toSubmission(kind, values) {
-  const { id, lat, lng, address, gfLevel, gfNote } = values;
-  const shared = { id, lat, lng, address, gfLevel, gfNote };
+  const { lat, lng, address, gfLevel, gfNote } = values;
+  const shared = { lat, lng, address, gfLevel, gfNote };
   if (kind === 'truck') {
     const { truckName, date, startsAt, endsAt, overnight } = values;
     const endDate = date && overnight ? addDays(date, 1) : date;
