@@ -25,20 +25,6 @@ export const isSameVenue = (a, b) => isSameVenueKey(venueKeyOf(a), venueKeyOf(b)
 
 const strength = (place) => GF_LEVELS.length - 1 - GF_LEVELS.indexOf(place.gfLevel);
 
-/** Of two listings that disagree, the more cautious claim is the one to show. "Unknown" is no claim at all. */
-const replaces = (place, kept) => strength(place) > 0 && (strength(kept) === 0 || strength(place) < strength(kept));
-
-/** One listing for each venue, in the order given. */
-export function distinctVenues(places) {
-  const kept = [];
-  for (const place of places) {
-    const twin = kept.findIndex((other) => isSameVenue(other, place));
-    if (twin === -1) kept.push(place);
-    else if (replaces(place, kept[twin])) kept[twin] = place;
-  }
-  return kept;
-}
-
 /** Unconfirmed submissions last, and otherwise the strongest claim first, then the nearest. */
 export const compareSuggestions = (a, b) =>
   Boolean(a.unconfirmed) - Boolean(b.unconfirmed) || strength(b) - strength(a) || a.distanceM - b.distanceM;

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { GF_LEVELS } from '../places.js';
-import { distinctVenues, isSameVenue } from '../venues.js';
+import { settleClaims } from '../places/claims.js';
+import { isSameVenue } from '../venues.js';
 
 const at = (northM, name, fields) => ({
   name,
@@ -27,7 +28,12 @@ test('a venue is the same under a longer name nearby, or under its first word at
 test('listings of one venue become one, with the most cautious claim that any of them makes', () => {
   const listing = fc.record({ northM: fc.nat(90), gfLevel: fc.constantFrom(...GF_LEVELS) });
   const property = fc.property(fc.array(listing, { minLength: 1 }), (listings) => {
-    const kept = distinctVenues(listings.map(({ northM, gfLevel }) => at(northM, 'Forno', { gfLevel })));
+    const stored = listings.map(({ northM, gfLevel }, id) =>
+      at(northM, 'Forno', { id, source: 'osm', ownLevel: gfLevel }),
+    );
+    const settled = settleClaims(stored);
+    assert.deepEqual(settleClaims(stored.toReversed()), settled);
+    const kept = [...settled.values()].filter(({ duplicateOf }) => duplicateOf === null);
     const cautious = ['options', 'gf_menu', 'dedicated', 'unknown'].find((level) =>
       listings.some(({ gfLevel }) => gfLevel === level),
     );

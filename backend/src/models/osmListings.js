@@ -1,8 +1,5 @@
 import { bandOf, inBoxAround } from './nearby.js';
 
-const claimsFrom = (db, source) =>
-  db.selectFrom('places').where('source', '=', source).where('ownLevel', '!=', 'unknown');
-
 /** The date of the newest OpenStreetMap data that has been imported, or undefined. */
 export const findNewestOsmDate = async (db) =>
   (
@@ -27,7 +24,10 @@ export const hasNewerListingNear = async (db, place, radiusM) =>
 
 /** Places imported from OpenStreetMap with a gluten claim of their own, in `box` if it is given. */
 export const listOsmClaims = (db, box) =>
-  claimsFrom(db, 'osm')
+  db
+    .selectFrom('places')
+    .where('source', '=', 'osm')
+    .where('ownLevel', '!=', 'unknown')
     .select(['id', 'osmId', 'lat', 'lng'])
     .$if(Boolean(box), (query) =>
       query.where((eb) =>
@@ -40,5 +40,10 @@ export const listOsmClaims = (db, box) =>
     )
     .execute();
 
-export const listAssociationClaims = (db, sourceName) =>
-  claimsFrom(db, 'association').select(['id', 'name']).where('sourceName', '=', sourceName).execute();
+export const listAssociationPlaces = (db, sourceName) =>
+  db
+    .selectFrom('places')
+    .select(['id', 'name', 'address', 'lat', 'lng', 'ownLevel'])
+    .where('source', '=', 'association')
+    .where('sourceName', '=', sourceName)
+    .execute();

@@ -12,7 +12,7 @@ export const placeIdOf = (osmId) =>
   hash('md5', `osm:${osmId}`).replace(/^(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-8$3-8$4-');
 
 /** Mappers often leave the scheme off, or list several addresses. */
-function toWebLink(text) {
+export function toWebLink(text) {
   const first = text?.split(';')[0].trim();
   if (!first) return null;
   const link = /^https?:\/\//i.test(first) ? first : `https://${first}`;

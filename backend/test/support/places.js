@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { pointText } from '../../../domain/geo.js';
 
 export const PANTHEON = { lat: 41.8986, lng: 12.4769 };
@@ -17,3 +18,11 @@ export const addTruckStop = (author, fields) =>
 
 export const namesNear = async (user, query) =>
   (await user.get('/places', { near: pointText(PANTHEON), ...query })).items.map((place) => place.name);
+
+/** `expected` has any of the reply's `status`, `code` and `data`, and a pattern for its `message`. */
+export async function assertRefused(request, { message = /./, ...expected }) {
+  const { status, body } = await request;
+  const reply = { ...body, status };
+  assert.deepEqual(Object.fromEntries(Object.keys(expected).map((key) => [key, reply[key]])), expected);
+  assert.match(body.message, message);
+}

@@ -1,23 +1,13 @@
-import { findTruckStop } from '../../models/truckStops.js';
+import { findTruckStops } from '../../models/truckStops.js';
+import { presentTruckStop } from '../places/truckStopView.js';
 
-const SHOWN = [
-  ...['id', 'truckName', 'address', 'lat', 'lng', 'gfLevel', 'gfNote', 'createdAt'],
-  ...['startsAt', 'endsAt', 'localStart', 'localEnd', 'timeZone'],
-];
-
-const inTrip = (truck) =>
-  truck.hidden
-    ? { id: truck.id, hidden: true, removed: Boolean(truck.removed), gfLevel: 'unknown' }
-    : {
-        ...Object.fromEntries(SHOWN.map((field) => [field, truck[field]])),
-        source: 'community',
-        sourceDate: truck.createdAt.slice(0, 10),
-      };
+const inTrip = (truckStop) =>
+  truckStop.hidden
+    ? { id: truckStop.id, hidden: true, removed: truckStop.removed, gfLevel: 'unknown' }
+    : presentTruckStop(truckStop);
 
 /** The food truck stops that stops were made from, by id, so that each shows its claim and any change. */
 export default async (db, trip) => {
-  const truckStops = {};
-  for (const id of new Set(trip.stops.flatMap((stop) => stop.truckStopId ?? [])))
-    truckStops[id] = inTrip(await findTruckStop(db, id));
-  return { truckStops };
+  const truckStops = await findTruckStops(db, [...new Set(trip.stops.flatMap((stop) => stop.truckStopId ?? []))]);
+  return { truckStops: Object.fromEntries(truckStops.map((truckStop) => [truckStop.id, inTrip(truckStop)])) };
 };

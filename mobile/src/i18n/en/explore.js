@@ -32,20 +32,15 @@ export default {
     title: 'Where are you eating?',
     message: 'Search for a city, or use your location, to see gluten-free places, events and food trucks.',
   },
-  empty: {
-    title: 'Nothing listed here yet',
-    message: 'Know somewhere that serves gluten-free food? Add it for the next traveller.',
-    action: 'Add the first place',
-  },
+  addFirst: 'Add the first place',
+  clearFilters: 'Clear filters',
   filtered: {
     title: 'Nothing matches',
     message: 'Nothing listed in this area fits these filters.',
-    action: 'Clear filters',
   },
   notKept: {
     title: 'None on this phone',
     message: 'None of the results kept on your phone fits these filters. There may be some when you are back online.',
-    action: 'Clear filters',
   },
   filters: {
     type: 'Type',

@@ -22,6 +22,7 @@ import {
   Text,
 } from '../../components';
 import { AdBanner } from '../../components/AdBanner';
+import { NoListings } from '../../components/places/NoListings';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 import { EventCard } from '../alerts/EventCard';
@@ -70,15 +71,22 @@ function Results({ query, found, isWaiting, onClearFilters, onSubmit }) {
   const { places, events, truckStops } = found;
   if (places.length + events.length + truckStops.length === 0) {
     if (!query.isCurrent && query.isFetching) return <Loading />;
-    const whyFilteredOut = query.isCurrent ? 'filtered' : 'notKept';
-    const reason = onClearFilters ? whyFilteredOut : 'empty';
-    const action = { title: t(`explore.${reason}.action`), kind: 'soft', onPress: onClearFilters ?? onSubmit };
+    const { area } = query.data;
+    if (!onClearFilters)
+      return (
+        <NoListings
+          near={searchPoint(area)}
+          name={area.name}
+          action={{ title: t('explore.addFirst'), onPress: onSubmit }}
+        />
+      );
+    const reason = query.isCurrent ? 'filtered' : 'notKept';
     return (
       <Placeholder
         icon={SearchX}
         title={t(`explore.${reason}.title`)}
         message={t(`explore.${reason}.message`)}
-        action={action}
+        action={{ title: t('explore.clearFilters'), kind: 'soft', onPress: onClearFilters }}
       />
     );
   }

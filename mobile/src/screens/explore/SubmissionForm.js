@@ -97,10 +97,10 @@ export function SubmissionForm({ title, initial, fixedKind, correctsId }) {
     toInput: (values) => toSubmission(kind, values),
     onSubmit: correctsId ? correct : add,
   });
-  const send = (replacing) => () => {
+  function send(replacing) {
     replacesEarlier.current = replacing;
     form.submit();
-  };
+  }
   useDiscardGuard(form.dirty && !form.busy);
   const { values, errors } = form;
 
@@ -124,11 +124,11 @@ export function SubmissionForm({ title, initial, fixedKind, correctsId }) {
       footer={
         <>
           <Notice tone="danger" message={form.summary} />
-          {earlier && <EarlierNotice record={earlier.record} onReplace={send(true)} />}
+          {earlier && <EarlierNotice record={earlier.record} onReplace={() => send(true)} />}
           <Button
             title={t(correctsId ? 'common.save' : `explore.submit.send.${kind}`)}
             busy={form.busy}
-            onPress={send(false)}
+            onPress={() => send(false)}
           />
         </>
       }

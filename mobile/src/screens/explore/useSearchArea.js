@@ -18,7 +18,11 @@ const areaAround = (kind, { lat, lng }, fields) => ({
   ...fields,
 });
 
-export const cityArea = (city) => areaAround('city', city, { name: city.name, cityId: city.id });
+/** An island or a region has a `radiusKm` of its own. */
+export function cityArea(city) {
+  const radiusKm = Math.min(MAX_SEARCH_RADIUS_KM, Math.max(DEFAULT_SEARCH_RADIUS_KM, city.radiusKm ?? 0));
+  return areaAround('city', city, { name: city.name, cityId: city.id, radiusKm });
+}
 
 /** What the map shows now. It keeps the `fitKey` of the area before, so the map stays where the user put it. */
 export const mapArea = (view, { fitKey }) =>
@@ -30,7 +34,8 @@ export function useLikelyArea() {
   const next = useTripCards().data?.find((card) => card.endDate >= deviceDate(new Date()));
   const trip = useCachedTrip(next?.id);
   const home = { lat: user?.homeLat, lng: user?.homeLng };
-  if (hasLocation(trip)) return cityArea({ ...trip, id: trip.cityId, name: trip.destinationCity });
+  if (hasLocation(trip))
+    return cityArea({ ...trip, id: trip.cityId, name: trip.destinationCity, radiusKm: trip.destinationRadiusKm });
   return hasLocation(home) ? areaAround('home', home) : null;
 }
 
