@@ -75,3 +75,25 @@ test('a viewer who follows a link to a form is told why there is none', async ({
   for (const form of ['add', 'stop', 'note'])
     await expect(text(await phone(tom, `/trips/${trip.id}/${form}`), 'You can only view this trip')).toBeVisible();
 });
+
+test('one tapped date asks for the second, and a cut first day can go to the new first day and back', async ({
+  phone,
+  account,
+}) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  for (const [i, title] of ['Arrival', 'Museum', 'Flight home'].entries()) await addStop(owner, trip, i, { title });
+  const page = await phone(owner, `/trip-editor?tripId=${trip.id}`);
+  await button(page, 'Sunday, 2 June 2030').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'The last day is required.')).toBeVisible();
+
+  await button(page, 'Monday, 3 June 2030').click();
+  await button(page, 'Save').click();
+  await expect(text(page, /^Change the dates to 2\D+3 Jun/)).toBeVisible();
+  await page.getByRole('radio', { name: /^First day/ }).click();
+  await button(page, 'Change dates').click();
+  await expect.poll(() => titlesByDay(owner, trip)).toEqual([['Arrival', 'Museum'], ['Flight home']]);
+  await button(page, 'Undo').click();
+  await expect.poll(() => titlesByDay(owner, trip)).toEqual([['Arrival'], ['Museum'], ['Flight home']]);
+});

@@ -3,23 +3,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
 import { typedTextOf } from '../../mobile/src/sync/notices.js';
-import { addStop, createTrip, startApi, titlesByDay } from './support/api.js';
+import { addStop, titlesByDay } from './support/api.js';
 import { startDevice } from './support/sync/device.js';
-
-/** Maria's trip with one stop, and Tom's phone, which has it cached and is now offline. */
-async function sharedTrip(t, settings) {
-  const api = await startApi(t);
-  const [maria, tom] = [await api.user('Maria'), await api.user('Tom')];
-  const trip = await createTrip(maria);
-  const seat = await api.addMember(trip, tom, 'editor');
-  const stop = await addStop(maria, trip, 0, { title: 'Forno', note: 'Door code 4711' });
-  const phone = await startDevice(api, tom, settings);
-  await phone.sync();
-  phone.online = false;
-  api.clock.advance(MINUTE_MS);
-  const stored = async () => (await maria.get(`/trips/${trip.id}`)).stops;
-  return { api, maria, tom, trip, seat, stop, phone, stored };
-}
+import { sharedTrip } from './support/sync/sharedTrip.js';
 
 async function addEditAndMove({ actions }, trip) {
   const id = await actions.addStop(trip.id, { dayId: trip.days[0].id, type: 'grocery', title: 'Market' });

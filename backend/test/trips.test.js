@@ -153,3 +153,52 @@ test('cities are found however they are typed', async (t) => {
     assert.equal((await traveller.get('/cities', { q })).items[0].name, name);
   assert.equal((await traveller.get('/cities', { q: 'Portland, Maine' })).items[0].region, 'Maine');
 });
+
+test('a cut first day can go to the new first day, with its note labelled, and Undo takes it all back', async (t) => {
+  const { owner, trip } = await tripWithStops(t, {}, ['Arrival', 'Museum', 'Flight home']);
+  const path = `/trips/${trip.id}`;
+  await owner.patch(`/days/${trip.days[0].id}`, { note: 'We land at 9' });
+  await owner.patch(`/days/${trip.days[1].id}`, { note: 'Book ahead', notePrivate: false });
+  const cut = { startDate: '2030-06-02', title: 'Rome, 2 days' };
+  assert.equal((await owner.raw.patch(path, cut)).body.data.offersFirstDay, true);
+
+  const after = await owner.patch(path, { ...cut, confirm: true, moveTo: 'first' });
+  assert.deepEqual(
+    [after.days[0].note, after.days[0].notePrivate],
+    ['Book ahead\n\nFrom Sat, 1 Jun: We land at 9', true],
+  );
+  await addStop(owner, trip, 0, { title: 'Queued' });
+  assert.deepEqual(await titlesByDay(owner, trip), [['Arrival', 'Museum', 'Queued'], ['Flight home']]);
+
+  const undone = await owner.post(`${path}/dates/undo`);
+  assert.deepEqual([undone.title, undone.startDate], [trip.title, trip.startDate]);
+  assert.deepEqual(
+    undone.days.map(({ id, note, notePrivate }) => [id, note, notePrivate]),
+    [
+      [trip.days[0].id, 'We land at 9', true],
+      [trip.days[1].id, 'Book ahead', false],
+      [trip.days[2].id, '', true],
+    ],
+  );
+  assert.deepEqual(await titlesByDay(owner, trip), [['Arrival'], ['Museum', 'Queued'], ['Flight home']]);
+  assert.equal((await owner.raw.post(`${path}/dates/undo`)).body.code, 'nothing_to_undo');
+});
+
+test('a note alone does not move unasked', async (t) => {
+  const { owner, trip } = await tripWithStops(t, {}, {});
+  await owner.patch(`/days/${trip.days[0].id}`, { note: 'We land at 9' });
+  const { status, body } = await owner.raw.patch(`/trips/${trip.id}`, { startDate: '2030-06-02' });
+  assert.deepEqual([status, body.code, body.data.displacedNoteCount], [409, 'confirm_dates', 1]);
+});
+
+test('undoing a shift keeps what was put on a day that the shift added', async (t) => {
+  const { owner, trip } = await tripWithStops(t, {}, ['A', 'B', 'C']);
+  const shifted = await owner.patch(`/trips/${trip.id}`, {
+    startDate: '2030-06-02',
+    endDate: '2030-06-05',
+    confirm: true,
+  });
+  await addStop(owner, shifted, 3, { title: 'Later' });
+  await owner.post(`/trips/${trip.id}/dates/undo`);
+  assert.deepEqual(await titlesByDay(owner, trip), [['A'], ['B'], ['C', 'Later']]);
+});

@@ -9,7 +9,7 @@ import { StopForm } from './StopForm';
 import { WithTrip } from './WithTrip';
 
 /**
- * Edits `stopId`, or with none writes a new stop for `dayId`, starting from a `title` or by dropping a `pin`.
+ * Edits `stopId`, or with none writes a new stop for `dayId`, starting from a `title`, `address` and `link` or by dropping a `pin`.
  * A stop that was `justAdded` still counts as new, so its time decides where it goes.
  */
 export default function StopEditorScreen({ route: { params }, navigation }) {
@@ -18,7 +18,17 @@ export default function StopEditorScreen({ route: { params }, navigation }) {
   );
 }
 
-function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, justAdded, navigation }) {
+function Editor({
+  trip,
+  stopId,
+  dayId = trip.days[0].id,
+  title = '',
+  address = '',
+  link = null,
+  pin,
+  justAdded,
+  navigation,
+}) {
   // The version that the user started from, whatever polls bring meanwhile.
   const [opened] = useState(trip.stops.find((stop) => stop.id === stopId));
 
@@ -43,7 +53,7 @@ function Editor({ trip, stopId, dayId = trip.days[0].id, title = '', pin, justAd
   return (
     <StopForm
       trip={trip}
-      stop={newStop({ dayId, title, type: 'other' }, {})}
+      stop={newStop({ dayId, title, address, link, type: 'other' }, {})}
       title={t('trips.stop.new')}
       saveTitle={t('trips.addStop.title')}
       pinFirst={Boolean(pin)}
