@@ -1,6 +1,7 @@
 import { mealInTrip } from '../../../domain/meals/guess.js';
 import { stopLimitProblem } from '../../../domain/stops.js';
 import { seenFor, textsOf } from '../../../domain/trips/merging.js';
+import { seenFields } from '../../../domain/trips/stopSource.js';
 import { leftAfterSwap, takenBySwap } from '../../../domain/trips/swap.js';
 
 const stopIn = (trip, stopId) => trip?.stops.find((stop) => stop.id === stopId);
@@ -62,7 +63,7 @@ export function editActions({ edit, newId, userId }) {
       edit('addStop', tripId, newId(), (trip) => {
         if (trip) requireRoom(trip, fields.dayId, { adding: true });
         const changes = trip ? { ...fields, meal: mealInTrip(trip, fields, linked.place) } : fields;
-        return { ...linked, changes, title: fields.title };
+        return { ...linked, changes: { ...changes, ...seenFields(linked) }, title: fields.title };
       }),
     editStop: (tripId, stopId, changes, { seen, ...linked } = {}) =>
       edit('editStop', tripId, stopId, (trip) => {
@@ -82,7 +83,7 @@ export function editActions({ edit, newId, userId }) {
         if (!stop) throw Object.assign(new Error('The stop is gone.'), { code: 'stop_gone' });
         if (leftAfterSwap(stop)) requireRoom(trip, stop.dayId, { adding: true });
         undoing = { stop, taken: takenBySwap(stop), place: trip.places[stop.placeId] };
-        return { ...linked, ...removalOf(stop), stop, changes: { meal: stop.meal, ...fields } };
+        return { ...linked, ...removalOf(stop), stop, changes: { meal: stop.meal, ...fields, ...seenFields(linked) } };
       });
       return () =>
         edit('unswapStop', tripId, id, (trip) => ({ ...undoing, ...removalOf(stopIn(trip, id)), title: fields.title }));
