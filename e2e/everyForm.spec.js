@@ -147,7 +147,7 @@ const ROWS = {
     const page = await phone(user, `/submit?lat=${near.split(',')[0]}&lng=-120`);
     await fill(page, { Name: 'Crumbs' });
     const stored = () => countOf(user, '/places', { near, radiusKm: 0.1 });
-    return { page, press: 'Add place', write: ['POST', /places$/], shows: /Community-added/, stored, once: 1 };
+    return { page, press: 'Add place', write: ['POST', /places$/], shows: 'Added by a traveller', stored, once: 1 };
   },
   async EventEditorScreen({ phone, user }) {
     const title = `Waffles ${randomUUID()}`;
@@ -157,7 +157,7 @@ const ROWS = {
     await button(page, 'Pin the map’s centre').click();
     const stored = async () =>
       (await user.get('/events', { near: '-21.2,-159.78' })).items.filter((event) => event.title === title).length;
-    return { page, press: 'Post event', write: ['POST', /events$/], shows: 'Edit event', stored, once: 1 };
+    return { page, press: 'Post event', write: ['POST', /events$/], shows: 'Cancel event', stored, once: 1 };
   },
   async ReportScreen({ phone, user, account }) {
     const place = await addPlace(await account(), { name: randomUUID(), ...FAR_AWAY });

@@ -40,6 +40,11 @@ export function createCamera(map, onViewChange) {
     byUser = hasUserMoved = false;
     // The frame may have had no size yet when Leaflet last measured it.
     map.invalidateSize({ animate: false });
+    // A frame on a covered screen is not told that it lost its size, so it asks to hear its size again.
+    if (container.clientHeight === 0) {
+      sizeWatcher.unobserve(container);
+      sizeWatcher.observe(container);
+    }
     const bounds = boundsToFit(state);
     if (bounds) return map.fitBounds(bounds, { ...padding(), maxZoom: CLOSEST_FIT, animate: false });
     const { lat, lng, zoom = TOWN_ZOOM } = state.center ?? WORLD_VIEW;
@@ -71,11 +76,12 @@ export function createCamera(map, onViewChange) {
   });
 
   // A map in a hidden tab has no size, and is fitted again once it has one.
-  new ResizeObserver(() => {
+  const sizeWatcher = new ResizeObserver(() => {
     if (!state || container.clientHeight === 0) return;
     map.invalidateSize({ animate: false });
     if (!hasUserMoved) fit();
-  }).observe(container);
+  });
+  sizeWatcher.observe(container);
 
   return {
     fit,

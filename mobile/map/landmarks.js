@@ -5,7 +5,7 @@ import { nearestCopy } from './longitudes.js';
 // Wider than this, a city's sights would all stand on its own name.
 const FROM_ZOOM = 10;
 // The size of a landmark's button, and of a pin with its head above and its title below.
-const ROOM = { landmark: { width: 104, height: 46 }, pin: { width: 96, height: 92 } };
+const ROOM = { landmark: { width: 104, height: 46, below: 10 }, pin: { width: 96, height: 92 } };
 
 /** Where there are no streets, well-known sights give the pins something to stand among. */
 export function createLandmarks(map, onPress) {
@@ -29,7 +29,9 @@ export function createLandmarks(map, onPress) {
   /** The map's own buttons and notes, and the strips that the app lays its controls over. */
   function coveredParts(width, height) {
     const open = document.getElementById('overlay').getBoundingClientRect();
-    const parts = [...document.querySelectorAll('#overlay > *')].map((part) => part.getBoundingClientRect());
+    const parts = [...document.querySelectorAll('#overlay > *, .ring-size span')].map((part) =>
+      part.getBoundingClientRect(),
+    );
     const strips = [new DOMRect(0, 0, width, open.top), new DOMRect(0, open.bottom, width, height - open.bottom)];
     return [...parts, ...strips].map((box) => ({
       x: box.x + box.width / 2,
@@ -42,17 +44,15 @@ export function createLandmarks(map, onPress) {
   function inView() {
     if (!isWanted || map.getZoom() < FROM_ZOOM) return [];
     const middle = map.getCenter().lng;
-    const placed = (point) => {
+    const placed = (point, { below = 0, ...size }) => {
       const at = [point.lat, nearestCopy(point.lng, middle)];
-      return { ...point, at, ...map.latLngToContainerPoint(at) };
+      return { ...point, at, ...size, ...map.latLngToContainerPoint(at).add([0, below]) };
     };
     const { x: width, y: height } = map.getSize();
     const isChosen = ({ id }) => id === state.selectedId;
     return labelsWithRoom(
-      [...state.landmarks]
-        .sort((a, b) => isChosen(b) - isChosen(a))
-        .map((landmark) => ({ ...placed(landmark), ...ROOM.landmark })),
-      [...state.pins.map((pin) => ({ ...placed(pin), ...ROOM.pin })), ...coveredParts(width, height)],
+      [...state.landmarks].sort((a, b) => isChosen(b) - isChosen(a)).map((landmark) => placed(landmark, ROOM.landmark)),
+      [...state.pins.map((pin) => placed(pin, ROOM.pin)), ...coveredParts(width, height)],
       { width, height },
     );
   }

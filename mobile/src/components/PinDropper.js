@@ -56,7 +56,7 @@ export function PinDropper({ pin, near, landmarks = [], type = 'other', onPick }
       <View style={styles.map}>
         <MapView
           pins={[{ ...pin, id: 'pin', type, title: t('common.venue.droppedPin') }, ...around]}
-          center={start && { lat: start.lat, lng: start.lng, zoom: 14 }}
+          center={start && { lat: start.lat, lng: start.lng, zoom: 13 }}
           onMapPress={drop}
           landmarks={sights.landmarks}
           onLandmarkPress={pickSight}
