@@ -47,6 +47,7 @@ test('finding places with nothing set up', async (t) => {
       coloseum: 'Colosseum',
       'rome pantheon': 'Pantheon',
       'Vatican Museums': 'Vatican Museums',
+      'musei vatic ani': 'Vatican Museums',
       Trastevere: 'Trastevere',
       'Roma Termini': 'Termini',
       FCO: 'Fiumicino',

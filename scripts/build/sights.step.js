@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { compact, wordsOf } from '../../backend/src/services/search/words.js';
 import { distanceM } from '../../domain/geo.js';
 import { readAirports, readSights } from '../sightLists.js';
 
@@ -27,6 +28,8 @@ function sightEntries(sights) {
       kind: 'sight',
       name,
       otherNames: [localName, ...otherNames].filter(Boolean).join(';'),
+      // With these, "Stephans Dom" and "Stephansdom" both find a local name, however it is spaced.
+      keywords: [localName, ...otherNames].filter(Boolean).map((other) => compact(wordsOf(other))),
       street: destination,
       category: [category, ...kinds].join(' '),
       type: category === 'station' ? 'other' : 'activity',

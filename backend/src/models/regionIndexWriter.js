@@ -20,7 +20,7 @@ const rounded = (degrees) => Math.round(degrees * 1e7) / 1e7;
 
 /**
  * Writes the file that regionIndex.js reads. In a region, an entry's `kind` is `poi`, `street` or `address`.
- * Its `details`, if any, are stored as JSON and not searched.
+ * It may have `keywords`, which are searched and not stored, and `details`, which are stored as JSON and not searched.
  */
 export function writeSearchIndex(path, entries, onProgress = () => {}) {
   const file = new Database(path);
@@ -62,7 +62,7 @@ export function writeSearchIndex(path, entries, onProgress = () => {}) {
       details,
     );
     if (kind !== 'address') words.push(...wordsOf(`${otherNames} ${category ?? ''}`));
-    words.push(...new Set(words.flatMap(tailsOf)));
+    words.push(...new Set(words.flatMap(tailsOf)), ...(entries[at].keywords ?? []));
     addWords(kind === 'address' ? 'addresses' : 'names', id, words);
     if (street) addWords('namesAtAddresses', id, [...words, ...wordsOf(street)]);
     if (done % 10_000 === 0) onProgress(done / entries.length);

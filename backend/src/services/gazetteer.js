@@ -76,12 +76,14 @@ export const citiesAround = (point, radiusM) =>
     .filter((city) => city.distanceM <= radiusM)
     .sort((a, b) => a.distanceM - b.distanceM);
 
+export const listAreas = () => query('areas');
+
 // California is a destination, but San Diego is not near San Francisco.
 const LARGEST_LOCAL_AREA_KM = 200;
 
 /** The islands, regions and parks that a point lies in, if they are small enough to cross on one trip. */
 export const areasHolding = (point) =>
-  query('areas').filter(
+  listAreas().filter(
     (area) => area.radiusKm <= LARGEST_LOCAL_AREA_KM && distanceM(point, area) <= area.radiusKm * 1000,
   );
 

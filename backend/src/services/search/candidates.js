@@ -85,7 +85,8 @@ export async function entryCandidates(server, { termSets, wholeNames = [], near,
     return [...index.named(wholeNames, near), ...matches];
   };
   const inRegions = (await indexesNear(server, near)).flatMap(entriesIn);
-  return [...entriesIn(sightIndex()).map(sightCandidate), ...inRegions.map(entryCandidate)];
+  const byOtherName = sightIndex().matching('names', [{ words: wholeNames, typos: [] }], near);
+  return [...[...entriesIn(sightIndex()), ...byOtherName].map(sightCandidate), ...inRegions.map(entryCandidate)];
 }
 
 export function cityCandidates(text) {

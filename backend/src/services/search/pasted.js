@@ -6,12 +6,13 @@ import { citiesNamed, cityMeantBy, searchCities } from '../gazetteer.js';
 import { findPlusCode } from './plusCodes.js';
 
 const SAME_TRIP_M = 100_000;
+const MAX_ADDRESS_PARTS = 8;
 const NAMESAKES = 10;
 
 /** The town in "Higashiyama Ward, Kyoto, Japan": the first part that names one, near the trip if it can be. */
 function townIn(text, near) {
   // Postcodes and the two letters of a province or state are no part of a town's name.
-  const parts = text.split(',').map((part) => part.replace(/\d+|(?<=\p{L} )[A-Z]{2}\b/gu, ''));
+  const parts = text.split(',', MAX_ADDRESS_PARTS).map((part) => part.replace(/\d+|(?<=\p{L} )[A-Z]{2}\b/gu, ''));
   const towns = [
     ...parts.flatMap((_, i) => cityMeantBy(parts.slice(i).join(',')) ?? []),
     ...parts.flatMap(citiesNamed),

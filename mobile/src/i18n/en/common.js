@@ -64,7 +64,7 @@ export default {
   },
   venue: {
     search: 'Search places and addresses',
-    none: 'Nothing found. Where the map has no streets, we know only towns, top sights, airports and places with a gluten-free listing. Paste its link from your maps app, or drop a pin.',
+    none: 'Nothing found. We may not have this area’s streets. Paste the place’s link from your maps app, or drop a pin.',
     noneNearby: 'Nothing nearby matches, so these are all far away. You can drop a pin instead.',
     dropPin: 'Drop a pin',
     tapMap: 'Tap the map where it is.',

@@ -4,7 +4,7 @@ export default {
   see: 'See',
   saved: 'Saved',
   asWritten: {
-    title: 'Or keep it as it is',
+    title: 'Keep it as it is',
     noPosition: 'This link holds no position. You can keep it on a stop, and drop a pin later.',
     linkName: 'Place from a link',
     keepsLink: 'No pin · keeps the link',
@@ -22,7 +22,8 @@ export default {
     listed_one: '{{count}} listed GF place within 1 km',
     listed_other: '{{count}} listed GF places within 1 km',
     noneListed: 'No GF listing known within 1 km',
-    about: 'about {{time}}',
+    visit: '{{time}} visit',
+    hours: '{{hours}} h',
     source: 'Sights and visit times are model-compiled. Check opening hours before you go.',
     noneTitle: 'No sights on our list near {{name}}',
     noneMessage: 'Our list covers well-known destinations only. Paste a map link above, or drop a pin.',

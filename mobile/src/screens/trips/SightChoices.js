@@ -10,8 +10,11 @@ import { durationText } from '../../i18n/format';
 
 const FIRST_SHOWN = 15;
 
+const visitText = (minutes) =>
+  minutes % 30 === 0 && minutes >= 60 ? t('search.sights.hours', { hours: minutes / 60 }) : durationText(minutes * 60);
+
 const Sight = ({ sight, end }) => (
-  <SightRow sight={sight} note={t('search.sights.about', { time: durationText(sight.visitMin * 60) })} end={end}>
+  <SightRow sight={sight} note={t('search.sights.visit', { time: visitText(sight.visitMin) })} end={end}>
     <Meta icon={Utensils} tone={sight.listedNearby > 0 ? 'action' : 'muted'}>
       {sight.listedNearby > 0
         ? t('search.sights.listed', { count: sight.listedNearby })
