@@ -1,5 +1,6 @@
+import { MEALS } from './days.js';
 import { distanceM, hasLocation } from './geo.js';
-import { isCafeOrBakery } from './meals/guess.js';
+import { isCafeOrBakery, isNamedForSnacks } from './meals/guess.js';
 import { hoursState } from './openingHours.js';
 import { hasGlutenListing, isFoodType } from './places.js';
 import { isSameVenue } from './venues.js';
@@ -15,7 +16,8 @@ const ALTERNATIVES = 3;
 
 const isGroceryOrBakery = (place) => place.type === 'grocery' || place.category === 'bakery';
 
-const isUnfitFor = (meal, place) => meal === 'dinner' && isCafeOrBakery(place);
+const isUnfitFor = (meal, place) =>
+  (meal === 'dinner' && isCafeOrBakery(place)) || (MEALS.includes(meal) && isNamedForSnacks(place.name));
 
 const isLightFor = (meal, place) => (meal === 'lunch' || meal === 'dinner') && isCafeOrBakery(place);
 
@@ -23,10 +25,11 @@ const isLightFor = (meal, place) => (meal === 'lunch' || meal === 'dinner') && i
 const isAt = (stop, place) =>
   stop.placeId === place.id || (hasLocation(stop) && isSameVenue({ ...stop, name: stop.title }, place));
 
-const byKeys = (keysOf) => (a, b) => {
-  const others = keysOf(b);
-  return keysOf(a).reduce((order, key, i) => order || key - others[i], 0);
-};
+const sortedBy = (options, keysOf) =>
+  options
+    .map((option) => ({ option, keys: keysOf(option) }))
+    .sort((a, b) => a.keys.reduce((order, key, i) => order || key - b.keys[i], 0))
+    .map(({ option }) => option);
 
 const optionsAmong = (places, { date, time }) =>
   places.filter(hasGlutenListing).map((place) => ({ place, hoursState: hoursState(place.hours, date, time) }));
@@ -60,7 +63,7 @@ export function suggestMeals(places, slot, planned = []) {
     state !== 'open',
     detourM,
   ];
-  return options.sort(byKeys(keysOf)).slice(0, SUGGESTIONS);
+  return sortedBy(options, keysOf).slice(0, SUGGESTIONS);
 }
 
 function nearestTo(stop, places, { meal, ...when }) {
@@ -72,11 +75,10 @@ function nearestTo(stop, places, { meal, ...when }) {
     isLightFor(meal, place),
     awayM,
   ];
-  return optionsAmong(places, when)
+  const options = optionsAmong(places, when)
     .map((option) => ({ ...option, distanceM: distanceM(stop, option.place) }))
-    .filter((option) => option.distanceM <= DINING_REACH_M)
-    .sort(byKeys(keysOf))
-    .slice(0, ALTERNATIVES);
+    .filter((option) => option.distanceM <= DINING_REACH_M);
+  return sortedBy(options, keysOf).slice(0, ALTERNATIVES);
 }
 
 /** The nearest other places to eat: those listed as open first, and after breakfast restaurants before cafés. */

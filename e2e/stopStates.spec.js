@@ -134,3 +134,14 @@ test('an event’s stop reads the same everywhere: moved, updated, cancelled', a
     isOff: true,
   });
 });
+
+test('a tapped pin scrolls to its own row after the list has changed', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  const page = await phone(owner, `/trips/${trip.id}`, { viewport: { width: 1280, height: 700 } });
+  await expect(page.getByTestId('day').first()).toBeVisible();
+  for (let i = 0; i < 9; i += 1)
+    await addStop(owner, trip, 0, { type: 'activity', title: `Sight ${i}`, lat: 41.89 + i / 200, lng: 12.47 });
+  await page.locator('iframe:visible').contentFrame().getByRole('button', { name: 'Sight 8' }).click();
+  await expect(stopRow(page, 'Sight 8')).toBeInViewport();
+});

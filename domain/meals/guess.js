@@ -65,9 +65,11 @@ export const mealAtTime = (time) => MEALS.find((meal) => MEAL_HOURS[meal].from <
 /** Ice cream shops are listed as cafés. */
 export const isCafeOrBakery = (place) => place?.category === 'cafe' || place?.category === 'bakery';
 
+export const isNamedForSnacks = (name) => mealIn(name, ANYWHERE) === 'snack';
+
 function isSnack(stop, place) {
   if (isCafeOrBakery(place) && stop.time >= CAFE_LUNCH_ENDS) return true;
-  return mealIn(place?.name ?? stop.title, ANYWHERE) === 'snack';
+  return isNamedForSnacks(place?.name ?? stop.title);
 }
 
 /** The meals that a place is open for on any day, read from the times in its listing. All three when it gives none. */

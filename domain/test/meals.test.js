@@ -285,3 +285,9 @@ test('a lodging that gives up its breakfast keeps its time and whatever else is 
     ['', 'Breakfast before check-out', 'Pack, pay and go'],
   );
 });
+
+test('a dedicated ice cream shop is not the first suggestion for lunch', () => {
+  const places = [placeAt('Gelateria Neve', 0.001, { gfLevel: 'dedicated' }), placeAt('trattoria', 0.005)];
+  const here = { lat: 0, lng: 0 };
+  assert.equal(namesOf(suggestMeals(places, { meal: 'lunch', date: DATE, from: here, to: here }))[0], 'trattoria');
+});

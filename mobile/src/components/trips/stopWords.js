@@ -18,7 +18,7 @@ function changesText({ source, renamed, moved, retimed }) {
     moved && (address ? t('meals.change.at', { address }) : t('meals.change.atAnotherPin')),
   ]
     .filter(Boolean)
-    .join(', ');
+    .join(' · ');
 }
 
 /** The sentence for the `warning` of a state from `stopState`, or null. Screens and exports all use these words. */

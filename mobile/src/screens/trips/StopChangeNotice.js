@@ -5,6 +5,7 @@ import { needsWarningLine, warningLook } from '../../components/trips/StopWarnin
 import { warningText } from '../../components/trips/stopWords';
 import { t } from '../../i18n';
 import { tripActions } from '../../sync';
+import { space } from '../../theme';
 
 async function updateStop(trip, stop, changes) {
   const before = Object.fromEntries(Object.keys(changes).map((field) => [field, stop[field] ?? null]));
@@ -34,7 +35,7 @@ export function StopChangeNotice({ trip, stop, state, onDone }) {
     <Notice {...warningLook(state)} message={warningText(state)}>
       {isChanged && !isInTrip && <Text variant="meta">{t('meals.change.outsideTrip')}</Text>}
       {canUpdate && can(trip.role, 'edit') && (
-        <Row wrap>
+        <Row wrap style={{ marginTop: space.xs }}>
           <Button small title={t('meals.change.update')} onPress={update} />
           {isChanged && <Button small kind="card" title={t('meals.change.keep')} onPress={keep} />}
         </Row>
