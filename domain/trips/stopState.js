@@ -24,19 +24,7 @@ function hoursStateOf(stop, date, { truck, hours }) {
   return isOnAt(truck, date, stop.time) ? 'open' : 'closed';
 }
 
-/**
- * `trip` needs `places`, and may have `days`, `events` and `truckStops`. `hoursByPlace` is from the dining guide.
- *
- * - `claim`: the place or truck whose gluten claim to show, a claim of `unknown` for food with none, or null.
- * - `claimIsFor`: that venue's name, when the stop's title does not name it.
- * - `hours`: the place's listed hours, and `hoursState`: open, closed, unclear or unknown at the stop's time.
- * - `source`, `sourceKind` (event or truck) and `sourceStatus`: hidden, removed, cancelled, changed, otherDay or null.
- *   `renamed`, `moved` and `retimed` say what changed, and `where` has the new `address`, `lat` and `lng` after a move.
- * - `warning`: the one thing that most needs saying: a `sourceStatus`, hidden or removed for a place, closed, or null.
- * - `isOff`: there is nothing to go to, since it was cancelled or removed.
- * - `mealState`: what it does for its meal: a gluten level, closed, unlisted or off.
- */
-export function stopState(trip, stop, hoursByPlace) {
+function workOutState(trip, stop, hoursByPlace) {
   const date = trip.days?.find(({ id }) => id === stop.dayId)?.date;
   const place = trip.places[stop.placeId];
   const truck = trip.truckStops?.[stop.truckStopId];
@@ -72,4 +60,29 @@ export function stopState(trip, stop, hoursByPlace) {
     isOff,
     mealState: isOff ? 'off' : isClosed ? 'closed' : isListed ? venue.gfLevel : 'unlisted',
   };
+}
+
+// An edit replaces only the stops that it changes, so a long trip keeps the states of all the others.
+const known = new WeakMap();
+
+/**
+ * `trip` needs `places`, and may have `days`, `events` and `truckStops`. `hoursByPlace` is from the dining guide.
+ *
+ * - `claim`: the place or truck whose gluten claim to show, a claim of `unknown` for food with none, or null.
+ * - `claimIsFor`: that venue's name, when the stop's title does not name it.
+ * - `hours`: the place's listed hours, and `hoursState`: open, closed, unclear or unknown at the stop's time.
+ * - `source`, `sourceKind` (event or truck) and `sourceStatus`: hidden, removed, cancelled, changed, otherDay or null.
+ *   `renamed`, `moved` and `retimed` say what changed, and `where` has the new `address`, `lat` and `lng` after a move.
+ * - `warning`: the one thing that most needs saying: a `sourceStatus`, hidden or removed for a place, closed, or null.
+ * - `isOff`: there is nothing to go to, since it was cancelled or removed.
+ * - `mealState`: what it does for its meal: a gluten level, closed, unlisted or off.
+ */
+export function stopState(trip, stop, hoursByPlace) {
+  const inputs = [trip.days, trip.places, trip.events, trip.truckStops, hoursByPlace];
+  const last = known.get(stop);
+  if (last?.inputs.every((input, i) => input === inputs[i])) return last.state;
+  const state = workOutState(trip, stop, hoursByPlace);
+  // Cards ask without hours, and must not push out what the rows asked for.
+  if (hoursByPlace) known.set(stop, { inputs, state });
+  return state;
 }

@@ -1,4 +1,5 @@
 // What the server works out for a stop, whichever way it was made.
+import tzLookup from '@photostructure/tz-lookup';
 import { LRUCache } from 'lru-cache';
 import { hasLocation } from '../../../../domain/geo.js';
 import { mealOfNewStop } from '../../../../domain/meals/guess.js';
@@ -10,7 +11,7 @@ import { listMealsOfDay } from '../../models/dining.js';
 import { findEvent } from '../../models/events.js';
 import { findPlace } from '../../models/places.js';
 import { findTruckStop } from '../../models/truckStops.js';
-import { localityOf, zoneAt } from '../events/locality.js';
+import { localityOf } from '../events/locality.js';
 
 async function guessMeal(db, tripId, fields) {
   const place = fields.placeId && (await findPlace(db, fields.placeId));
@@ -34,17 +35,25 @@ export const newStopDetails = async (db, tripId, fields) => ({
   ...(await sourceDetails(db, fields)),
 });
 
+const BORDER_REACH_DEGREES = 0.1;
+
+const clamp = (degrees, bound) => Math.max(-bound, Math.min(bound, degrees));
+
+/** The zone table is quick, but rough near a border. There the towns around decide, which takes a millisecond. */
+function findZone(point) {
+  const zoneBeside = (north, east) =>
+    tzLookup(clamp(point.lat + north * BORDER_REACH_DEGREES, 90), clamp(point.lng + east * BORDER_REACH_DEGREES, 180));
+  const zone = zoneBeside(0, 0);
+  const isInside = [-1, 1].every((step) => zoneBeside(step, 0) === zone && zoneBeside(0, step) === zone);
+  return isInside ? zone : localityOf(point).timeZone;
+}
+
 // Stops within about a kilometre share one look-up, which keeps a long trip quick to open.
-const zones = new LRUCache({
-  max: 20_000,
-  memoMethod(_key, _stale, { context: { point, tripZone } }) {
-    return zoneAt(point) === tripZone ? tripZone : localityOf(point).timeZone;
-  },
-});
+const zones = new LRUCache({ max: 20_000, memoMethod: (_key, _stale, { context }) => findZone(context) });
 
 /** A stop as a reply gives it: with the zone of its own position, or else the trip's. */
 export function withTimeZone(stop, tripZone) {
   if (!hasLocation(stop)) return { ...stop, timeZone: tripZone };
   const point = { lat: Math.round(stop.lat * 100) / 100, lng: Math.round(stop.lng * 100) / 100 };
-  return { ...stop, timeZone: zones.memo(`${point.lat} ${point.lng} ${tripZone}`, { context: { point, tripZone } }) };
+  return { ...stop, timeZone: zones.memo(`${point.lat} ${point.lng}`, { context: point }) };
 }
