@@ -13,14 +13,18 @@ export { CalendarError };
 const MAX_OCCURRENCES = 20_000;
 
 function parseCalendars(text) {
-  const source = text.trim().replace(/\r(?!\n)/g, '\n');
+  // Lines are unfolded first, since a space before a fold is part of the text and one at the end of a line is not.
+  const lines = text
+    .trim()
+    .replace(/\r\n?/g, '\n')
+    .replace(/\n[ \t]/g, '')
+    .split('\n');
+  const source = lines.map((line) => line.trimEnd()).join('\n');
   if (!/^BEGIN:VCALENDAR/i.test(source))
     throw new CalendarError('This is not a calendar file: an .ics file starts with BEGIN:VCALENDAR.');
   try {
     // ical.js would read "60,1699" as 60, so GEO is given a name under which it stays text.
-    const parsed = ICAL.parse(
-      source.replace(/^((?:BEGIN|END):\w+)[ \t]+$/gim, '$1').replace(/^GEO(?=[;:])/gim, 'X-GEO-TEXT'),
-    );
+    const parsed = ICAL.parse(source.replace(/^GEO(?=[;:])/gim, 'X-GEO-TEXT'));
     const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
     return calendars.map((calendar) => new ICAL.Component(calendar));
   } catch (error) {

@@ -179,9 +179,9 @@ test('an event posted from a position starts its search and its pin there', asyn
   const author = await account();
   const page = await phone(author, '/event-editor?lat=-41.29&lng=174.78', TALL);
   const search = page.waitForRequest(/\/api\/search/);
-  await field(page, 'Where is it?').fill('Market');
+  await field(page, 'Search places and addresses').fill('Market');
   expect(new URL((await search).url()).searchParams.get('near')).toMatch(/^-41.29.*,174.78/);
-  await field(page, 'Where is it?').fill('');
+  await field(page, 'Search places and addresses').fill('');
   await button(page, 'Drop a pin').click();
   await button(page, 'Pin the map’s centre').click();
   await field(page, 'Title').fill('Harbour picnic');

@@ -206,3 +206,21 @@ test('an event that is hidden or removed says which, to its page and in its aler
     assert.deepEqual([status, body.data.state, alert.status, alert.title], [404, state, state, undefined]);
   }
 });
+
+test('following an island, or travelling to it, brings the events anywhere on it', async (t) => {
+  const api = await startApi(t);
+  const [author, traveller] = [await api.user(), await api.user()];
+  const [{ id: cityId }] = (await author.get('/cities', { q: 'Sicily' })).items;
+  const follower = await followerOf(api, cityId);
+  await createTrip(traveller, { cityId, destinationCity: 'Sicily' });
+  await postEvent(api, author, { title: 'In Palermo', lat: 38.1157, lng: 13.3615 });
+  await postEvent(api, author, { title: 'In Rome' });
+
+  for (const user of [follower, traveller])
+    assert.deepEqual(
+      (await alertsOf(api, user)).map(({ title, reasonName }) => [title, reasonName]),
+      [['In Palermo', 'Sicily']],
+    );
+  assert.deepEqual(titlesOf(await follower.get('/events', { cityId })), ['In Palermo']);
+  assert.equal((await follower.get('/wishlist')).items[0].eventCount, 1);
+});

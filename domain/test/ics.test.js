@@ -176,3 +176,9 @@ test('a file reads the same in any encoding, and folded at any byte', () => {
     for (const fold of ['\r\n ', '\n\t'])
       assert.equal(locationIn(Buffer.concat([clean.subarray(0, i), Buffer.from(fold), clean.subarray(i)])), location);
 });
+
+test('spaces at the ends of lines change nothing', () => {
+  const clean = calendar(event('DTSTART:20300610T090000', 'RRULE:FREQ=WEEKLY;BYDAY=MO,TU', 'GEO:60.17;24.94'));
+  assert.deepEqual(readCalendar(clean.replaceAll('\r\n', ' \r\n'), JUNE), readCalendar(clean, JUNE));
+  assert.equal(startsOf(clean).length, 2);
+});

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { LIMITS } from '../../../domain/limits.js';
 import { typedPath } from '../config/paths.js';
 import { OperatorError } from '../http/errors.js';
-import { searchCities } from '../services/gazetteer.js';
+import { cityCalled } from './cityOption.js';
 
 async function readCalendarFile(file) {
   const found = await stat(file).catch(() => null);
@@ -11,13 +11,6 @@ async function readCalendarFile(file) {
   if (found.size > LIMITS.calendarBytes)
     throw new OperatorError(`A calendar file can be at most ${LIMITS.calendarBytes / 2 ** 20} MB.`);
   return readFile(file);
-}
-
-function cityCalled(name) {
-  const [city] = searchCities(name, 1);
-  if (!city) throw new OperatorError(`No city is called ${name}.`);
-  console.log(`Looking for venues around ${[city.name, city.region, city.country].filter(Boolean).join(', ')}.`);
-  return city;
 }
 
 /** A line for each event. Its repeats are counted, not listed. */

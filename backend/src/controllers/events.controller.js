@@ -19,7 +19,7 @@ function areaOf({ cityId, near, radiusKm }) {
   if (!cityId) return near && { ...near, radiusM: radiusKm * 1000 };
   const city = findCity(cityId);
   if (!city) throw notFound('city');
-  return areaOfCity(city, city.id);
+  return areaOfCity(city);
 }
 
 export async function list(context) {

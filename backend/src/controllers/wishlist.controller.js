@@ -10,7 +10,9 @@ import { findCity } from '../services/gazetteer.js';
 
 async function withEvents(context, followed) {
   const { db, user, at } = context;
-  const search = { userId: user.id, at, area: areaOfCity(followed, followed.cityId) };
+  // A newer list of towns may have dropped one that is followed.
+  const city = findCity(followed.cityId) ?? { ...followed, id: followed.cityId, radiusKm: 0 };
+  const search = { userId: user.id, at, area: areaOfCity(city) };
   const [next] = await listUpcomingEvents(db, { ...search, limit: 1 });
   if (!next) return { ...followed, eventCount: 0, nextEvent: null };
   return { ...followed, eventCount: await countUpcomingEvents(db, search), nextEvent: presentEvent(next, context) };

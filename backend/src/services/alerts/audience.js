@@ -3,8 +3,8 @@ import { ALERT_RULES, isTripSoon } from '../../../../domain/alerts.js';
 import { distanceM } from '../../../../domain/geo.js';
 import { dateOfWall, wallAt } from '../../../../domain/wallClock.js';
 import * as audiences from '../../models/audiences.js';
-import { zoneAt } from '../events/locality.js';
-import { citiesAround, findCity } from '../gazetteer.js';
+import { reachOf, zoneAt } from '../events/locality.js';
+import { citiesAround, findCity, listAreas } from '../gazetteer.js';
 
 const WIDEST_HOME_M = 50_000;
 const { cityRadiusM, nearbyRadiusM, locationKeptMs } = ALERT_RULES;
@@ -12,10 +12,11 @@ const { cityRadiusM, nearbyRadiusM, locationKeptMs } = ALERT_RULES;
 const todayAt = (subject, nowMs) => dateOfWall(wallAt(nowMs, subject.timeZone ?? zoneAt(subject)));
 const match = ({ userId }, reason, reasonName = null) => ({ userId, reason, reasonName });
 
-/** The event's own city first, then the towns around it, nearest first. */
+/** The event's own city first, then the towns around it, nearest first, then the islands and regions that it is in. */
 export const citiesOf = (event) => [
   ...(event.cityId ? [findCity(event.cityId)] : []).filter(Boolean),
   ...citiesAround(event, cityRadiusM).filter((city) => city.id !== event.cityId),
+  ...listAreas().filter((area) => distanceM(area, event) <= reachOf(area)),
 ];
 
 async function* byCity(db, event, nowMs, userIds) {

@@ -39,5 +39,8 @@ const localities = new LRUCache({ max: 1000, memoMethod: (_key, _stale, { contex
 /** The city that a venue counts as being in, and its zone. */
 export const localityOf = (point) => localities.memo(pointText(point), { context: point });
 
+/** How far from its centre a city's events can be. An island or region reaches as far as it is wide. */
+export const reachOf = ({ radiusKm }) => Math.max(ALERT_RULES.cityRadiusM, radiusKm * 1000);
+
 /** Where a city's events are looked for. */
-export const areaOfCity = ({ lat, lng }, cityId) => ({ lat, lng, cityId, radiusM: ALERT_RULES.cityRadiusM });
+export const areaOfCity = (city) => ({ lat: city.lat, lng: city.lng, cityId: city.id, radiusM: reachOf(city) });

@@ -27,8 +27,8 @@ export default {
     removed: 'Removed',
   },
   changes: {
-    time: 'New time',
-    venue: 'New venue',
+    time: 'Time changed',
+    venue: 'Venue changed',
     city: 'Moved from {{from}} to {{to}}',
     away: 'No longer in {{from}}',
     title: 'Was “{{title}}”',

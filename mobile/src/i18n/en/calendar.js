@@ -38,7 +38,7 @@ export default {
     own: 'Use my clock ({{city}})',
     needed: 'Choose a clock first',
   },
-  planned: 'Moved in your calendar. Updates {{title}}, {{when}}',
+  planned: 'Changed in your calendar. Your trip has “{{title}}” on {{when}}.',
   found_one: '1 event',
   found_other: '{{count}} events',
   selectAll: 'Select all',

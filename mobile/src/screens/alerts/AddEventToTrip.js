@@ -24,7 +24,7 @@ async function addToItsDay(tripId, event) {
   const trip = readTrip(tripId);
   const date = dateIn(trip, event);
   const dayIndex = trip.days.findIndex((day) => day.date === date);
-  await tripActions.addStop(tripId, { ...stopFieldsFromEvent(event, date), dayId: trip.days[dayIndex].id });
+  await tripActions.addStop(tripId, { ...stopFieldsFromEvent(event, date), dayId: trip.days[dayIndex].id }, { event });
   toast(t('trips.addStop.added', { title: event.title, number: dayIndex + 1 }), {
     title: t('trips.addTo.open'),
     onPress: () => openTrip(tripId),
@@ -44,7 +44,7 @@ export function AddEventToTrip({ event }) {
     navigation.navigate('TripEditor', {
       ...dates,
       ...(event.cityId && { cityId: event.cityId }),
-      firstStop: { ...stopFieldsFromEvent(event, dates.startDate), date: dates.startDate },
+      firstStop: { ...stopFieldsFromEvent(event, dates.startDate), date: dates.startDate, event },
     });
   }
 

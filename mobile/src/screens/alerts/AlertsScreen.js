@@ -43,7 +43,8 @@ function dayHeading(sentAt) {
 
 function AlertStatus({ alert }) {
   const changes = alertChanges(alert);
-  if (changes.length === 0) return <StatusBadge status={alert.status} />;
+  if (alert.status !== 'changed' || !alert.changes?.some((change) => change !== 'title'))
+    return <StatusBadge status={alert.status} />;
   return changes.map((change) => <Badge key={change} kind="warning" title={change} />);
 }
 
@@ -57,7 +58,7 @@ const AlertCard = ({ alert, onPress }) => (
       {alert.formerTitle ? <Text variant="meta">{t('alerts.changes.title', { title: alert.formerTitle })}</Text> : null}
       <Row wrap style={{ marginTop: 2, rowGap: space.xs }}>
         {!alert.read && <Badge title={t('alerts.unread')} />}
-        <Badge kind="soft" title={alertReason(alert)} />
+        <Badge kind={alert.changes?.includes('city') ? 'warning' : 'soft'} title={alertReason(alert)} />
         <AlertStatus alert={alert} />
       </Row>
     </ListRow>

@@ -31,6 +31,7 @@ export function alertReason({ reason, reasonName, changes, cityName }) {
 export const alertChanges = ({ status, changes = [] }) =>
   ['time', 'venue']
     .filter((change) => status === 'changed' && changes.includes(change))
+    .filter((change) => change !== 'venue' || !changes.includes('city'))
     .map((change) => t(`alerts.changes.${change}`));
 
 export const subjectScreen = ({ kind, refId }) =>

@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 import { isConverted } from '../../../../domain/calendarImport.js';
+import { dateOfWall } from '../../../../domain/wallClock.js';
 import { Card, Icon, Meta, Stack, Text } from '../../components';
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
@@ -13,8 +14,9 @@ import { titleOf, writtenTime } from './importOffers';
 function whenText(offer) {
   const { date, time, occurrence, needsClock } = offer;
   if (needsClock) return `${shortDay(occurrence.startsAt.slice(0, 10))} · ${occurrence.startsAt.slice(11, 16)} UTC`;
-  const when = `${shortDay(date)} · ${time ?? t(occurrence.allDay ? 'calendar.allDay' : 'calendar.noTime')}`;
-  return isConverted(offer) ? `${when} (${writtenTime(occurrence)})` : when;
+  // The stop's own clock is not known until its location has been looked up, so this shows the calendar's.
+  if (isConverted(offer)) return `${shortDay(dateOfWall(occurrence.start))} · ${writtenTime(occurrence)}`;
+  return `${shortDay(date)} · ${time ?? t(occurrence.allDay ? 'calendar.allDay' : 'calendar.noTime')}`;
 }
 
 function plannedText(trip, { title, dayId, time }) {
