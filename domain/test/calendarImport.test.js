@@ -5,7 +5,7 @@ import { clocksDiffer, occurrenceOfPhoneEvent, offersFor, stopFromOffer } from '
 import { datesOf } from '../dates.js';
 import { readCalendar } from '../ics.js';
 import { writeItinerary } from '../ics/itinerary.js';
-import { seenText } from '../trips/stopSource.js';
+import { keepStop } from '../trips/stopSource.js';
 
 const tripOn = (startDate, endDate, timeZone) => {
   const days = datesOf({ startDate, endDate }).map((date) => ({ id: date, date }));
@@ -228,7 +228,7 @@ test('an export says that a stop’s event is cancelled or has moved, and never 
   const stop = {
     ...fair,
     eventId: 'fair',
-    sourceSeen: seenText({ ...fair, ...times }),
+    ...keepStop({ ...fair, ...times }),
     link: 'https://example.com/XK9P2L',
   };
   const fileFor = (changes) => {

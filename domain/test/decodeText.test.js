@@ -17,3 +17,8 @@ test('a file reads the same in UTF-8, UTF-16 and Windows-1252, with or without a
   assert.equal(decodeText(Buffer.from(`${TEXT}Lunch,5 \x80`, 'latin1')), `${TEXT}Lunch,5 €`);
   assert.equal(decodeText(new Uint8Array()), '');
 });
+
+test('a long file is read right when its first accent comes late', () => {
+  const text = 'Harbour Cafe,Main Street 1\n'.repeat(5000) + TEXT.repeat(2000);
+  for (const encoding of ['utf8', 'latin1']) assert.equal(decodeText(Buffer.from(text, encoding)), text);
+});
