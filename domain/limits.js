@@ -11,6 +11,8 @@ export const LIMITS = {
   passwordMin: 8,
   // bcrypt ignores everything past this, so longer passwords are refused.
   passwordBytes: 72,
+  sessions: 50,
+  sessionIdleDays: 90,
   pageSize: 100,
   photoBytes: 15 * 1024 * 1024,
   calendarBytes: 5 * 1024 * 1024,

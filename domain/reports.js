@@ -6,16 +6,31 @@ export const CASE_STATES = ['open', 'hidden', 'restored'];
 
 export const REPORTS_TO_HIDE = 3;
 
+/** On a public server, a report counts only from an account this old, and only this often in 24 hours. */
+export const REPORT_GUARDS = { accountAgeHours: 24, countedPerDay: 5 };
+
 export const REPORT_NOTE_LENGTH = 300;
 
-/** A report stands until a moderator restores its target. The author's own is shown to moderators, but never counts. */
-export const countReports = (reports) => reports.filter((report) => !report.dismissed && !report.byAuthor).length;
+/** A report stands until a moderator restores its target, except while its sender is suspended. */
+export const isStanding = (report) => !report.dismissed && !report.suspensionId;
+
+/** The author's own report, and one that a guard caught, are shown to moderators but never count. */
+export const isCounted = (report) => isStanding(report) && !report.byAuthor && !report.uncounted;
+
+export const countReports = (reports) => reports.filter(isCounted).length;
+
+/** Whether a target is out of public view (`hidden`), and whether that is settled and awaits no review (`removed`). */
+export function moderationFlags({ caseState, reports, authorSuspended }) {
+  const reportCount = countReports(reports);
+  const removed = caseState === 'hidden' || authorSuspended;
+  return { reportCount, removed, hidden: removed || reportCount >= REPORTS_TO_HIDE };
+}
 
 /** `{ reason, count }` for the reports that stand, most given first. */
 export const tallyReasons = (reports) =>
   REPORT_REASONS.map((reason) => ({
     reason,
-    count: reports.filter((report) => !report.dismissed && report.reason === reason).length,
+    count: reports.filter((report) => isStanding(report) && report.reason === reason).length,
   }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PASSWORD, startApi } from './support/api.js';
+import { DAY_MS } from '../../domain/dates.js';
+import { LIMITS } from '../../domain/limits.js';
+import { seedSamples } from '../src/seed/samples.js';
+import { presentUser } from '../src/services/userView.js';
+import { createTrip, PASSWORD, startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
 
 const account = { email: 'traveller@example.com', password: PASSWORD, displayName: 'Traveller' };
@@ -83,4 +87,100 @@ test('sign-ins that race a password change leave the old password no session', a
   ]);
   for (const token of tokens) await apiClient(api.url, token).raw.get('/me').expect(401);
   assert.equal((await api.db.selectFrom('sessions').select('id').execute()).length, 1);
+});
+
+test('a name with nothing visible in it is refused, and one that only contains a joiner is not', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  for (const displayName of ['\u200b', ' \u200d\u2060 ', '\u3164', '\u2800', '\u202e\u0007'])
+    for (const reply of [
+      await api.anonymous.raw.post('/auth/register', { ...account, displayName }),
+      await user.raw.patch('/me', { displayName }),
+    ])
+      assert.equal(reply.body.data.fields.displayName, 'Your name is required.');
+  for (const displayName of ['👩\u200d🍳', 'علی\u200cرضا', '李'])
+    assert.equal((await user.patch('/me', { displayName })).displayName, displayName);
+});
+
+test('a column that is added to users stays out of replies', () => {
+  assert.doesNotMatch(JSON.stringify(presentUser({ id: 'a', recoveryHash: 'secret' }, 0)), /secret/);
+});
+
+test('a token dies after 90 days unused, and lives for as long as it is used', async (t) => {
+  const api = await startApi(t);
+  const [regular, absent] = [await api.user(), await api.user()];
+  await absent.put('/push/device', { token: 'old phone' });
+  for (const days of [89, 1]) {
+    api.clock.advance(days * DAY_MS);
+    await regular.raw.get('/me').expect(200);
+  }
+  await absent.raw.get('/me').expect(401);
+  await api.jobs.drain();
+  assert.deepEqual(await api.db.selectFrom('sessions').select('userId').execute(), [{ userId: regular.id }]);
+  assert.equal((await api.anonymous.post('/auth/login', { ...account, email: absent.email })).user.pushToken, null);
+});
+
+test('a token that was stored with no time of use works after the upgrade, and its 90 days start then', async (t) => {
+  const api = await startApi(t);
+  const [returning, absent] = [await api.user(), await api.user()];
+  await api.db.updateTable('sessions').set({ lastUsedMs: null }).execute();
+  api.clock.advance(400 * DAY_MS);
+  await returning.raw.get('/me').expect(200);
+  await api.jobs.drain();
+  api.clock.advance(90 * DAY_MS);
+  await absent.raw.get('/me').expect(401);
+});
+
+test('past the limit on sessions, the one that has gone unused longest ends', async (t) => {
+  const api = await startApi(t);
+  const user = await api.user();
+  const tokens = [];
+  for (let i = 0; i < LIMITS.sessions; i += 1) {
+    api.clock.advance(1000);
+    tokens.push((await api.anonymous.post('/auth/login', { ...account, email: user.email })).token);
+  }
+  await user.raw.get('/me').expect(401);
+  await apiClient(api.url, tokens[0]).raw.get('/me').expect(200);
+});
+
+test('strangers’ wrong passwords lock an account out only where it has never been used', async (t) => {
+  const api = await startApi(t, { env: { RATE_LIMITS: 'on', TRUST_PROXY: 'true' } });
+  const { email } = await api.user();
+  const logIn = (address, password) =>
+    api.anonymous.raw.post('/auth/login', { email, password }).set('X-Forwarded-For', address);
+  await logIn('192.0.2.1', PASSWORD).expect(200);
+  for (let i = 0; i < 100; i += 1) await logIn(`198.51.100.${i}`, 'guess').expect(401);
+  await logIn('203.0.113.1', PASSWORD).expect(429);
+  await logIn('192.0.2.1', PASSWORD).expect(200);
+});
+
+test('a limit that was reached while the clock was 30 days ahead does not last 30 days', async (t) => {
+  const api = await startApi(t, { env: { RATE_LIMITS: 'on' } });
+  const { email } = await api.user();
+  api.clock.advance(30 * DAY_MS);
+  for (let i = 0; i < 10; i += 1) await api.anonymous.raw.post('/auth/login', { email, password: 'guess' });
+  api.clock.advance(-30 * DAY_MS);
+  await api.anonymous.raw.post('/auth/login', { email, password: PASSWORD }).expect(200);
+});
+
+test('with REGISTRATION=invite, each account after the first uses up a trip’s invite', async (t) => {
+  const api = await startApi(t, { env: { REGISTRATION: 'invite', RATE_LIMITS: 'on' }, starterPlaces: true });
+  await seedSamples(api.server);
+  const register = (email, inviteCode) => api.anonymous.raw.post('/auth/register', { ...account, email, inviteCode });
+  const owner = apiClient(api.url, (await register(account.email).expect(201)).body.data.token);
+  for (const inviteCode of [undefined, 'AAAA-AAAA']) {
+    const { body } = await register(account.email, inviteCode).expect(403);
+    assert.deepEqual([body.code, Object.keys(body.data.fields)], ['invite_needed', ['inviteCode']]);
+  }
+
+  const trip = await createTrip(owner);
+  const { url } = await owner.post(`/trips/${trip.id}/invites`, { role: 'viewer' });
+  await register(account.email, url).expect(409);
+  const replies = await Promise.all(['a@example.com', 'b@example.com'].map((email) => register(email, url)));
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 403]);
+  const guest = apiClient(api.url, replies.find(({ ok }) => ok).body.data.token);
+  assert.equal((await guest.get(`/trips/${trip.id}`)).role, 'viewer');
+
+  for (let i = 0; i < 15; i += 1) await register('c@example.com', 'AAAA-AAAA');
+  await register('c@example.com', 'AAAA-AAAA').expect(429);
 });

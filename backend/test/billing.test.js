@@ -15,7 +15,7 @@ test('a purchase gives a year of Plus, which a repeat does not lengthen and rest
   api.clock.advance(DAY_MS);
   assert.equal((await user.post('/billing/purchase')).plusExpiresAt, bought.plusExpiresAt);
   assert.equal((await user.post('/billing/restore')).plan, 'plus');
-  api.clock.advance(364 * DAY_MS);
+  await api.passTime(364 * DAY_MS);
   assert.equal((await user.post('/billing/restore')).plan, 'free');
 });
 

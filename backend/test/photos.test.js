@@ -49,7 +49,7 @@ test('backup needs Plus, a second active member and the right to edit; a lapse k
   assert.deepEqual(await mediaFiles(api), []);
 
   const photo = await uploadPhoto(owner, stop);
-  api.clock.advance(366 * DAY_MS);
+  await api.passTime(366 * DAY_MS);
   await sendPhoto(owner, { stopId: stop.id }, bytes).expect(402);
   await viewer.raw.get(`/photos/${photo.id}/file`).expect(200);
 });

@@ -133,7 +133,7 @@ test('publishing is refused when the trip changed after the preview', async (t) 
 test('after Plus lapses the trip stays, updates stop, and masking and unpublishing work', async (t) => {
   const { api, owner, view } = await setUp(t);
   const { trip, stop, shared } = await publishTrip(owner);
-  api.clock.advance(400 * DAY_MS);
+  await api.passTime(400 * DAY_MS);
   assert.equal((await owner.raw.post(pathOf(trip))).status, 402);
   await owner.patch(pathOf(trip), { masks: { [stop.id]: true } });
   assert.equal((await view(shared)).stops[0].masked, true);

@@ -87,7 +87,7 @@ test('when Plus lapses members keep access, and invites past 4 wait until there 
   const guests = await times(5, () => api.user());
   const sent = await times(4, invite);
   await times(4, (i) => tryAccept(guests[i], sent[i]));
-  api.clock.advance(364 * DAY_MS);
+  await api.passTime(364 * DAY_MS);
   const waiting = await invite();
   api.clock.advance(DAY_MS);
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { refusal } from '../messages.js';
-import { flag, instant, latitude, longitude, requiredText } from './common.js';
+import { flag, instant, latitude, longitude, optionalText, requiredText } from './common.js';
 
 const emailError = refusal('email');
 
@@ -27,7 +27,13 @@ export const newPassword = z
 
 export const displayName = requiredText('ownName', LIMITS.displayName);
 
-export const registration = z.object({ displayName, email, password: newPassword });
+export const registration = z.object({
+  displayName,
+  email,
+  password: newPassword,
+  // A code, or the link or message that holds it. It is read only where registering needs an invite.
+  inviteCode: optionalText('inviteCode', 1000).nullish(),
+});
 
 export const credentials = z.object({ email, password: currentPassword });
 

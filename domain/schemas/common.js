@@ -6,6 +6,9 @@ import { codePointCount } from '../text.js';
 // Half of a surrogate pair cannot be stored as UTF-8.
 const LONE_SURROGATE = /\p{Surrogate}/u;
 
+// Anything but spaces, control characters, zero-width and filler characters, and the blank Braille pattern.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 const boundedText = (base, label, max) =>
   base
     .refine(
@@ -21,7 +24,10 @@ export const optionalText = (label, max) => boundedText(z.string(refusal('text',
 
 export function requiredText(label, max) {
   const missing = refusal('required', { label });
-  return boundedText(z.string(missing).trim().min(1, missing), label, max);
+  return boundedText(z.string(missing).trim().min(1, missing), label, max).refine(
+    (value) => VISIBLE.test(value),
+    missing,
+  );
 }
 
 /** For a rule that several fields share: its message starts with the name of the one that broke it. */

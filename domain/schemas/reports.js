@@ -21,3 +21,6 @@ export const caseSearch = z.object({
 });
 
 export const decisionInput = z.object({ action: oneOf('The action', ['hide', 'restore']), note });
+
+/** With `reportId`, the account that sent that report. Otherwise the author of the case's content. */
+export const suspensionInput = z.object({ caseId: id, reportId: id.optional() });

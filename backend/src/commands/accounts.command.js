@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { toInstant } from '../../../domain/dates.js';
 import { describeDatabase } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
 import { findUserByEmail, updateUser } from '../models/users.js';
 import { endPlus, grantPlus } from '../services/billing.js';
+import { liftSuspension, suspend } from '../services/moderation/suspension.js';
 import { hashPassword, replacePassword } from '../services/passwords.js';
 
 async function requireAccount({ db, settings }, email) {
@@ -22,6 +24,22 @@ export default [
       const user = await requireAccount(server, email);
       await updateUser(server.db, user.id, { isModerator: !remove });
       console.log(`${user.email} is ${remove ? 'no longer' : 'now'} a moderator.`);
+    },
+  },
+  {
+    name: 'suspend',
+    args: ['EMAIL'],
+    usage: '[--remove]',
+    summary: 'Bar an account from signing in and withdraw its submissions and reports, or undo that.',
+    options: { remove: { type: 'boolean' } },
+    async run(server, [email], { remove }) {
+      const user = await requireAccount(server, email);
+      const record = { userId: user.id, cause: 'operator', createdAt: toInstant(server.now()) };
+      const { submissions, reports } = await server.db
+        .transaction()
+        .execute((trx) => (remove ? liftSuspension(trx, user.id) : suspend(trx, record)));
+      console.log(`${user.email} is ${remove ? 'no longer' : 'now'} suspended.`);
+      console.log(`Submissions ${remove ? 'put back' : 'withdrawn'}: ${submissions}. Reports: ${reports}.`);
     },
   },
   {

@@ -2,22 +2,35 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../http/errors.js';
 import { bearerToken } from '../middleware/authenticate.js';
 import { refreshPushToken } from '../models/push.js';
-import { createSession, deleteSession } from '../models/sessions.js';
-import { findUserByEmail, insertUser, lockIfPasswordUnchanged } from '../models/users.js';
+import { deleteSession } from '../models/sessions.js';
+import { findUserByEmail, hasPeople, insertUser, lockIfPasswordUnchanged } from '../models/users.js';
+import { startSession } from '../services/accounts/sessions.js';
 import { hashPassword, isPasswordOf } from '../services/passwords.js';
-import { presentUser } from '../services/userView.js';
+import * as invites from './invites.controller.js';
 
 const wrongCredentials = () => new ApiError(401, 'wrong_credentials', 'That email and password do not match.');
 
-const signIn = async (db, user, { at, now }) => ({
-  token: await createSession(db, user.id, at),
-  user: presentUser(user, now),
-});
+const inviteNeeded = (message) => new ApiError(403, 'invite_needed', message, { fields: { inviteCode: message } });
+
+const needsInvite = async ({ settings }, db) => settings.registration === 'invite' && (await hasPeople(db));
+
+/** Makes an invite call with the registration's code, and puts a refusal beside that field. */
+async function withInvite(context, call) {
+  const { body } = context;
+  if (!body.inviteCode)
+    throw inviteNeeded('This server is by invitation. Enter the code from an invite to a trip, or open its link.');
+  await call({ ...context, params: { code: body.inviteCode } }).catch((error) => {
+    throw error instanceof ApiError ? inviteNeeded(error.message) : error;
+  });
+}
 
 export async function register(context) {
   const { server, db, body, at } = context;
+  // First, so that a stranger costs no hashing and cannot learn which emails have accounts.
+  if (await needsInvite(server, db)) await withInvite(context, invites.preview);
   const passwordHash = await hashPassword(server, body.password);
   return db.transaction().execute(async (trx) => {
+    const invited = await needsInvite(server, trx);
     const user = await insertUser(trx, {
       id: randomUUID(),
       email: body.email,
@@ -25,9 +38,13 @@ export async function register(context) {
       passwordHash,
       createdAt: at,
     });
-    if (user) return signIn(trx, user, context);
-    const message = 'That email already has an account. Sign in instead.';
-    throw new ApiError(409, 'email_taken', message, { fields: { email: message } });
+    if (!user) {
+      const message = 'That email already has an account. Sign in instead.';
+      throw new ApiError(409, 'email_taken', message, { fields: { email: message } });
+    }
+    // Joining uses the invite up, so one code makes one account.
+    if (invited) await withInvite({ ...context, db: trx, user }, invites.accept);
+    return startSession({ ...context, db: trx }, user);
   });
 }
 
@@ -38,7 +55,7 @@ export async function logIn(context) {
   // The check is slow. A password changed meanwhile must not leave the old one with a session.
   return db.transaction().execute(async (trx) => {
     if (!(await lockIfPasswordUnchanged(trx, user))) throw wrongCredentials();
-    return signIn(trx, user, context);
+    return startSession({ ...context, db: trx }, user);
   });
 }
 

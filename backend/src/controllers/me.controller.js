@@ -1,7 +1,7 @@
 import { invalidField } from '../http/errors.js';
-import { createSession } from '../models/sessions.js';
 import { reviseTripsOfUser } from '../models/trips.js';
 import { findUser, updateUser } from '../models/users.js';
+import { startSession } from '../services/accounts/sessions.js';
 import { hashPassword, isPasswordOf, replacePassword } from '../services/passwords.js';
 import { withdrawFromPublicationsOf } from '../services/publicationPrivacy.js';
 import { presentUser } from '../services/userView.js';
@@ -23,13 +23,13 @@ export async function acceptDisclaimer(context) {
   return show(context);
 }
 
-export async function changePassword({ server, db, user, body, now, at }) {
+export async function changePassword(context) {
+  const { server, db, user, body } = context;
   if (!(await isPasswordOf(server, await findUser(db, user.id), body.currentPassword))) {
     throw invalidField('currentPassword', 'That is not your current password.');
   }
   const passwordHash = await hashPassword(server, body.newPassword);
-  return db.transaction().execute(async (trx) => {
-    const changed = await replacePassword(trx, user.id, passwordHash);
-    return { token: await createSession(trx, user.id, at), user: presentUser(changed, now) };
-  });
+  return db
+    .transaction()
+    .execute(async (trx) => startSession({ ...context, db: trx }, await replacePassword(trx, user.id, passwordHash)));
 }

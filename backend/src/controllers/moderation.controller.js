@@ -1,33 +1,50 @@
-import { countReports, tallyReasons } from '../../../domain/reports.js';
+import { countReports, isCounted, isStanding, tallyReasons } from '../../../domain/reports.js';
 import { instantAndId } from '../../../domain/schemas/cursors.js';
-import { notFound } from '../http/errors.js';
+import { forbidden, notFound } from '../http/errors.js';
+import { pageByOffset } from '../http/offsetPaging.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { enqueueJob } from '../models/jobs.js';
 import {
   dismissReports,
+  findCase,
   insertDecision,
   listCases,
   listDecisions,
   listReports,
   updateCase,
 } from '../models/reports.js';
-import { findTarget, flagTarget } from '../models/reportTargets.js';
-import { findSubject, scheduleAlerts } from '../services/alerts/fanOut.js';
+import { findSuspension, isSuspended, listSuspensions } from '../models/suspensions.js';
+import { findUser } from '../models/users.js';
+import { liftSuspension, suspend } from '../services/moderation/suspension.js';
+import { findTarget, settleTarget } from '../services/moderation/targets.js';
+
+const presentReport = (report) => ({
+  id: report.id,
+  reason: report.reason,
+  note: report.note,
+  counted: isCounted(report),
+  byAuthor: report.byAuthor,
+  canSuspend: Boolean(report.reporterId),
+  createdAt: report.createdAt,
+});
 
 /** Names neither the author nor the reporters. `content` is null for a trip that has since been unpublished. */
-async function presentCase(db, { tripId: _tripId, ...moderationCase }) {
-  const target = await findTarget(db, moderationCase);
-  const reports = await listReports(db, moderationCase.id);
+async function presentCase(db, { id, targetType, targetId, state, updatedAt }) {
+  const target = await findTarget(db, { targetType, targetId });
+  const reports = (await listReports(db, id)).filter(isStanding);
+  const authorSuspended = await isSuspended(db, target?.authorId);
   return {
-    ...moderationCase,
+    ...{ id, targetType, targetId, state, updatedAt },
     content: target
       ? { title: target.title, hidden: target.hidden, gfLevel: target.gfLevel, texts: target.texts.filter(Boolean) }
       : null,
+    authorSuspended,
+    canSuspendAuthor: Boolean(target?.authorId) && !authorSuspended,
     reportCount: countReports(reports),
     reasons: tallyReasons(reports),
-    reportedByAuthor: reports.some((report) => report.byAuthor && !report.dismissed),
-    notes: reports.filter((report) => report.note && !report.dismissed).map((report) => report.note),
-    decisions: await listDecisions(db, moderationCase.id),
+    reportedByAuthor: reports.some((report) => report.byAuthor),
+    notes: reports.map((report) => report.note).filter(Boolean),
+    reports: reports.map(presentReport),
+    decisions: await listDecisions(db, id),
   };
 }
 
@@ -36,17 +53,6 @@ export async function list({ db, query: { state, cursor, limit } }) {
   const { items, next } = toPage(rows, limit, (row) => [row.updatedAt, row.id]);
   return { items: await Promise.all(items.map((row) => presentCase(db, row))), next };
 }
-
-// Hiding holds back or drops a subject's alerts. Nobody who already has the alert gets a second.
-const RESUME_ALERTS = {
-  // An imported place may be from the starter data or a first import, which alert nobody.
-  async place(db, placeId) {
-    if ((await findSubject(db, 'new_spot', placeId)).source === 'community')
-      await enqueueJob(db, 'place-added', { placeId });
-  },
-  truck_stop: (db, truckStopId) => enqueueJob(db, 'truck-stop-added', { truckStopId }),
-  event: async (db, eventId) => scheduleAlerts(db, await findSubject(db, 'event', eventId)),
-};
 
 export async function decide({ db, user, params, body, at }) {
   const hidden = body.action === 'hide';
@@ -58,7 +64,38 @@ export async function decide({ db, user, params, body, at }) {
   const number = (await listDecisions(db, caseId)).length + 1;
   await insertDecision(db, { ...body, caseId, number, moderatorId: user.id, reportCount, createdAt: at });
   if (!hidden) await dismissReports(db, caseId);
-  await flagTarget(db, decided, { hidden, reportCount: hidden ? reportCount : 0 });
-  if (!hidden) await RESUME_ALERTS[decided.targetType]?.(db, decided.targetId);
+  await settleTarget(db, decided, { resumeAlerts: true });
   return presentCase(db, decided);
+}
+
+const presentSuspension = ({ id, cause, title, moderatorName, createdAt }) => ({
+  id,
+  cause,
+  title,
+  moderatorName,
+  createdAt,
+});
+
+export async function suspendAccount({ db, user, body: { caseId, reportId }, at }) {
+  const moderationCase = await findCase(db, caseId);
+  if (!moderationCase) throw notFound('case');
+  const target = await findTarget(db, moderationCase);
+  const userId = reportId
+    ? (await listReports(db, caseId)).find(({ id }) => id === reportId)?.reporterId
+    : target?.authorId;
+  if (!userId) throw notFound('account');
+  if ((await findUser(db, userId)).isModerator)
+    throw forbidden('That account is a moderator’s. Only the person who runs this server can suspend it.');
+
+  const cause = reportId ? 'reporter' : 'author';
+  return suspend(db, { userId, cause, title: target?.title, moderatorId: user.id, createdAt: at });
+}
+
+export const listSuspended = ({ db, query }) =>
+  pageByOffset(query, async (count) => (await listSuspensions(db, count)).map(presentSuspension));
+
+export async function lift({ db, params }) {
+  const suspension = await findSuspension(db, params.id);
+  if (!suspension) throw notFound('suspension');
+  await liftSuspension(db, suspension.userId);
 }

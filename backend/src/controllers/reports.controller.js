@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { REPORTS_TO_HIDE, countReports } from '../../../domain/reports.js';
-import { idTaken, invalidField, notFound } from '../http/errors.js';
+import { ALERT_RULES } from '../../../domain/alerts.js';
+import { DAY_MS, HOUR_MS, toInstant } from '../../../domain/dates.js';
+import { REPORT_GUARDS } from '../../../domain/reports.js';
+import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';
-import { deleteMute, insertMute, listMutes } from '../models/mutes.js';
-import { findOwnReport, insertReport, listReports, lockCaseOf, updateCase } from '../models/reports.js';
-import { findTarget, flagTarget } from '../models/reportTargets.js';
+import { countMutes, deleteMute, insertMute, listMutes } from '../models/mutes.js';
+import { countCountedReports, findOwnReport, insertReport, lockCaseOf, updateCase } from '../models/reports.js';
+import { findUser, lockUser } from '../models/users.js';
+import { findTarget, settleTarget } from '../services/moderation/targets.js';
 
 const TARGET_NAMES = { place: 'place', event: 'event', truck_stop: 'food truck stop', trip: 'community trip' };
 
@@ -23,7 +26,17 @@ const presentReport = ({ targetType, targetId }, { id, reason, note, createdAt }
   createdAt,
 });
 
-export async function create({ db, user, body, at }) {
+/** Anyone can make accounts on a public server, so there a few of them must not be enough to empty a city. */
+async function wouldCount({ server, db, now }, reporter) {
+  if (!server.settings.isPublic) return true;
+  if (now - Date.parse(reporter.createdAt) < REPORT_GUARDS.accountAgeHours * HOUR_MS) return false;
+  return (await countCountedReports(db, reporter.id, toInstant(now - DAY_MS))) < REPORT_GUARDS.countedPerDay;
+}
+
+export async function create(context) {
+  const { db, user, body, at } = context;
+  // Locked so that reports sent together cannot all be the day's fifth.
+  const reporter = await lockUser(db, user.id);
   const { id = randomUUID(), reason, note, ...key } = body;
   const target = await requireTarget(db, key);
   const reported = await lockCaseOf(db, { ...key, tripId: target.tripId }, at);
@@ -31,21 +44,23 @@ export async function create({ db, user, body, at }) {
   if (earlier) return presentReport(key, earlier);
 
   const byAuthor = target.authorId === user.id;
-  const row = { id, caseId: reported.id, reporterId: user.id, reason, note, byAuthor, createdAt: at };
+  const uncounted = !(await wouldCount(context, reporter));
+  const row = { id, caseId: reported.id, reporterId: user.id, reason, note, byAuthor, uncounted, createdAt: at };
   if (!(await insertReport(db, row))) throw idTaken();
   if (reported.state === 'restored') await updateCase(db, reported.id, { state: 'open', updatedAt: at });
 
-  const reportCount = countReports(await listReports(db, reported.id));
-  await flagTarget(db, reported, reportCount >= REPORTS_TO_HIDE ? { reportCount, hidden: true } : { reportCount });
+  await settleTarget(db, key);
   return presentReport(key, row);
 }
 
-export async function showOwn({ db, user, query }) {
+export async function showOwn(context) {
+  const { db, user, query } = context;
   const { authorId } = await requireTarget(db, query);
   const report = await findOwnReport(db, query, user.id);
   return {
     report: report ? presentReport(query, report) : null,
     isOwn: authorId === user.id,
+    wouldCount: authorId !== user.id && (await wouldCount(context, await findUser(db, user.id))),
     canHideContributor: Boolean(authorId) && authorId !== user.id,
   };
 }
@@ -54,6 +69,8 @@ export async function hideContributor({ db, user, body, at }) {
   const { authorId, title, hidden } = await requireTarget(db, body);
   if (!authorId) throw invalidField('targetId', 'This has no contributor to hide.');
   if (authorId === user.id) throw invalidField('targetId', 'You added this yourself.');
+  if ((await countMutes(db, user.id)) >= ALERT_RULES.hiddenContributors)
+    throw limitReached(`You can hide at most ${ALERT_RULES.hiddenContributors.toLocaleString('en')} contributors.`);
   return insertMute(db, {
     id: randomUUID(),
     userId: user.id,

@@ -35,7 +35,7 @@ export function serveRoute(server, route) {
     req.routePattern = route.path;
     const now = server.now();
     res.setHeader('Server-Time', now);
-    const user = auth === 'none' ? undefined : await authenticate(server.db, req);
+    const user = auth === 'none' ? undefined : await authenticate(server.db, req, now);
     await limitRequests(server, user?.id ?? req.ip);
     if (!user && (auth === 'user' || auth === 'moderator')) throw signInRequired();
     if (auth === 'moderator' && !user.isModerator) throw forbidden('Only moderators can do this.');

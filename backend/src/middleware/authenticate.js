@@ -1,11 +1,11 @@
 import { ApiError } from '../http/errors.js';
-import { findUserByToken } from '../models/sessions.js';
+import { resumeSession } from '../services/accounts/sessions.js';
 
 export const bearerToken = (req) => /^Bearer (\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
 
-export function authenticate(db, req) {
+export function authenticate(db, req, now) {
   const token = bearerToken(req);
-  return token && findUserByToken(db, token);
+  return token && resumeSession({ db, req, now }, token);
 }
 
 export const signInRequired = () => new ApiError(401, 'no_session', 'Please sign in again.');

@@ -25,15 +25,16 @@ export async function withAttemptLimits(context, limits, work) {
   const { server, now } = context;
   if (!server.settings.rateLimits) return work();
 
-  const counted = limits
-    .filter((limit) => limit.applies?.(context) ?? true)
-    .map((limit) => ({ ...limit, key: `${limit.name}:${hash('sha256', limit.by(context))}` }));
-  for (const { key, max, windowMs } of counted) {
+  const refundable = [];
+  for (const { name, max, windowMs, by, applies, failuresOnly } of limits) {
+    if (applies && !(await applies(context))) continue;
+    const key = `${name}:${hash('sha256', by(context))}`;
     const { count, resetAtMs } = await countAttempt(server.db, key, now, windowMs);
     if (count > max) throw tooFast(resetAtMs - now);
+    if (failuresOnly) refundable.push(key);
   }
   const data = await work();
-  for (const { key } of counted.filter((limit) => limit.failuresOnly)) await refundAttempt(server.db, key);
+  for (const key of refundable) await refundAttempt(server.db, key);
   return data;
 }
 

@@ -16,6 +16,38 @@ export const updateCase = (db, id, changes) =>
 export const findCaseOfTrip = (db, tripId) =>
   db.selectFrom('moderationCases').selectAll().where('tripId', '=', tripId).executeTakeFirst();
 
+/** Reads a target's case, if it has one, and locks it. */
+export const lockCaseIfAny = (db, { targetType, targetId }) =>
+  db
+    .updateTable('moderationCases')
+    .set({ targetType })
+    .where('targetType', '=', targetType)
+    .where('targetId', '=', targetId)
+    .returningAll()
+    .executeTakeFirst();
+
+export const findCase = (db, id) =>
+  db.selectFrom('moderationCases').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const listCasesReportedBy = (db, userId) =>
+  db
+    .selectFrom('moderationCases')
+    .selectAll()
+    .where('id', 'in', db.selectFrom('reports').select('caseId').where('reporterId', '=', userId))
+    .orderBy('id')
+    .execute();
+
+const withSuspensions = (db) => db.selectFrom('reports').leftJoin('suspensions', 'suspensions.userId', 'reporterId');
+
+const hasStandingReport = (db) => (eb) =>
+  eb.exists(
+    withSuspensions(db)
+      .select('reports.id')
+      .whereRef('caseId', '=', 'moderationCases.id')
+      .where('dismissed', '=', false)
+      .where('suspensions.id', 'is', null),
+  );
+
 /** Open cases come longest waiting first, and decided ones latest first. `after` is `[updatedAt, id]`. */
 export function listCases(db, { state, after, limit }) {
   const [direction, beyond] = state === 'open' ? ['asc', '>'] : ['desc', '<'];
@@ -23,6 +55,7 @@ export function listCases(db, { state, after, limit }) {
     .selectFrom('moderationCases')
     .selectAll()
     .where('state', '=', state)
+    .$if(state === 'open', (query) => query.where(hasStandingReport(db)))
     .$if(Boolean(after), (query) => query.where((eb) => eb(eb.refTuple('updatedAt', 'id'), beyond, eb.tuple(...after))))
     .orderBy('updatedAt', direction)
     .orderBy('id', direction)
@@ -49,8 +82,28 @@ export const findOwnReport = (db, { targetType, targetId }, reporterId) =>
     .where('reporterId', '=', reporterId)
     .executeTakeFirst();
 
+/** Each has a `suspensionId` while its sender is suspended. */
 export const listReports = (db, caseId) =>
-  db.selectFrom('reports').selectAll().where('caseId', '=', caseId).orderBy('createdAt').execute();
+  withSuspensions(db)
+    .selectAll('reports')
+    .select('suspensions.id as suspensionId')
+    .where('caseId', '=', caseId)
+    .orderBy('reports.createdAt')
+    .orderBy('reports.id')
+    .execute();
+
+/** How many of an account's reports since an instant counted when they were sent. */
+export async function countCountedReports(db, reporterId, after) {
+  const { count } = await db
+    .selectFrom('reports')
+    .select(db.fn.countAll().as('count'))
+    .where('reporterId', '=', reporterId)
+    .where('createdAt', '>', after)
+    .where('uncounted', '=', false)
+    .where('byAuthor', '=', false)
+    .executeTakeFirstOrThrow();
+  return count;
+}
 
 export const dismissReports = (db, caseId) =>
   db.updateTable('reports').set({ dismissed: true }).where('caseId', '=', caseId).execute();

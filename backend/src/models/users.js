@@ -17,7 +17,19 @@ export const updateUser = (db, id, changes) =>
 export const hasModerator = async (db) =>
   Boolean(await db.selectFrom('users').select('id').where('isModerator', '=', true).limit(1).executeTakeFirst());
 
-export const hasUsers = async (db) => Boolean(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());
+/** The author of the demo content is not a person. */
+export const hasPeople = async (db) =>
+  Boolean(
+    await db
+      .selectFrom('users')
+      .select('id')
+      .where('email', 'not like', '%@sample.invalid')
+      .limit(1)
+      .executeTakeFirst(),
+  );
+
+/** Reads a user and holds their row until the transaction ends. */
+export const lockUser = (db, id) => updateUser(db, id, (eb) => ({ createdAt: eb.ref('createdAt') }));
 
 /** Locks the user's row, and gives undefined if the account or the password that `user` was read with is gone. */
 export const lockIfPasswordUnchanged = (db, { id, passwordHash }) =>

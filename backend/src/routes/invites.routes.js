@@ -6,7 +6,7 @@ import { byAddress } from '../middleware/rateLimits.js';
 const wrongCodes = (name, max, by) => ({ name, max, by, windowMs: 15 * MINUTE_MS, failuresOnly: true });
 
 // The second limit keeps one guesser from starting afresh with each new account.
-const codeGuesses = [
+export const codeGuesses = [
   wrongCodes('invite', 15, ({ user, req }) => user?.id ?? req.ip),
   wrongCodes('invite-address', 60, byAddress),
 ];

@@ -85,6 +85,12 @@ export async function startApi(
     return row;
   }
 
+  /** Moves the clock a long way, as if everyone had gone on using the app meanwhile. */
+  async function passTime(ms) {
+    clock.advance(ms);
+    await db.updateTable('sessions').set({ lastUsedMs: clock.now() }).execute();
+  }
+
   return {
     server,
     db,
@@ -95,6 +101,7 @@ export async function startApi(
     anonymous: apiClient(url),
     user,
     addMember,
+    passTime,
     startServer,
   };
 }

@@ -1,0 +1,27 @@
+export const isSuspended = async (db, userId) =>
+  Boolean(userId && (await db.selectFrom('suspensions').select('id').where('userId', '=', userId).executeTakeFirst()));
+
+/** Suspending an account again keeps the first record, and gives it. */
+export const insertSuspension = (db, suspension) =>
+  db
+    .insertInto('suspensions')
+    .values(suspension)
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ userId: suspension.userId }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const deleteSuspensionOf = (db, userId) => db.deleteFrom('suspensions').where('userId', '=', userId).execute();
+
+/** The operator's own suspensions are not the moderators' to see or lift. */
+const byModerators = (db) =>
+  db
+    .selectFrom('suspensions')
+    .leftJoin('users', 'users.id', 'moderatorId')
+    .selectAll('suspensions')
+    .select('users.displayName as moderatorName')
+    .where('cause', '!=', 'operator');
+
+export const findSuspension = (db, id) => byModerators(db).where('suspensions.id', '=', id).executeTakeFirst();
+
+export const listSuspensions = (db, limit) =>
+  byModerators(db).orderBy('suspensions.createdAt', 'desc').orderBy('suspensions.id').limit(limit).execute();

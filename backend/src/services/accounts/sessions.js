@@ -1,0 +1,55 @@
+import { DAY_MS } from '../../../../domain/dates.js';
+import { LIMITS } from '../../../../domain/limits.js';
+import { isStorageOutage } from '../../db/outages.js';
+import { ApiError } from '../../http/errors.js';
+import { forgetAddressesUnusedSince, rememberAddress } from '../../models/knownAddresses.js';
+import { refreshPushToken } from '../../models/push.js';
+import {
+  createSession,
+  deleteSessionsUnusedSince,
+  findUserByToken,
+  markSessionUsed,
+  markUndatedSessionsUsed,
+  trimSessionsOf,
+} from '../../models/sessions.js';
+import { isSuspended } from '../../models/suspensions.js';
+import { presentUser } from '../userView.js';
+
+const IDLE_MS = LIMITS.sessionIdleDays * DAY_MS;
+
+/** Gives `{ token, user }`. Call it in a transaction that holds the user's row, which a suspension also takes. */
+export async function startSession({ db, req, now, at }, user) {
+  if (await isSuspended(db, user.id))
+    throw new ApiError(403, 'suspended', 'This account has been suspended. Ask the person who runs this server.');
+  if (await trimSessionsOf(db, user.id, LIMITS.sessions - 1)) await refreshPushToken(db, user.id);
+  await rememberAddress(db, user.id, req.ip, now);
+  return { token: await createSession(db, user.id, at), user: presentUser(user, now) };
+}
+
+const recordUse = ({ db, req, now }, token, userId) =>
+  db
+    .transaction()
+    .execute(async (trx) => {
+      await markSessionUsed(trx, token, now);
+      await rememberAddress(trx, userId, req.ip, now);
+    })
+    // Reads go on while the disk is full.
+    .catch((error) => isStorageOutage(error) || Promise.reject(error));
+
+/** The token's user, unless it has gone unused too long. Use is written once a day, so other reads cost no write. */
+export async function resumeSession(context, token) {
+  const user = await findUserByToken(context.db, token);
+  if (!user) return undefined;
+  const idleMs = context.now - (user.lastUsedMs ?? context.now);
+  if (idleMs >= IDLE_MS) return undefined;
+  // The last use is in the future after a clock that was ahead has been put right.
+  if (user.lastUsedMs === null || Math.abs(idleMs) >= DAY_MS) await recordUse(context, token, user.id);
+  return user;
+}
+
+export const endIdleSessions = (db, nowMs) =>
+  db.transaction().execute(async (trx) => {
+    await markUndatedSessionsUsed(trx, nowMs);
+    for (const userId of await deleteSessionsUnusedSince(trx, nowMs - IDLE_MS)) await refreshPushToken(trx, userId);
+    await forgetAddressesUnusedSince(trx, nowMs - IDLE_MS);
+  });

@@ -1,0 +1,88 @@
+// The four kinds of thing that can be reported, each read and flagged in the same way.
+import { stopsOfSnapshot } from '../../../../domain/publishing.js';
+import { moderationFlags } from '../../../../domain/reports.js';
+import { reviseTripsAtEvent } from '../../models/events.js';
+import { enqueueJob } from '../../models/jobs.js';
+import { findPublished } from '../../models/publications.js';
+import { listReports, lockCaseIfAny } from '../../models/reports.js';
+import { findReportable, flagEvent } from '../../models/reportTargets.js';
+import { isSuspended } from '../../models/suspensions.js';
+import { reviseTrips, updateTrip } from '../../models/trips.js';
+import { findSubject, scheduleAlerts } from '../alerts/fanOut.js';
+import { flagPlace, flagTruckStop } from '../places/submissions.js';
+
+const findIn = (table, title, texts) => async (db, id) => {
+  const row = await findReportable(db, table, id);
+  if (!row || row.source === 'user') return undefined;
+  return {
+    authorId: row.createdBy,
+    hidden: row.hidden,
+    title: row[title],
+    // What this record itself claims, which may not be the claim that its venue shows.
+    gfLevel: row.ownLevel ?? row.gfLevel,
+    texts: texts.map((column) => row[column]),
+  };
+};
+
+// Hiding holds back or drops a subject's alerts, so they are resumed. Nobody who already has the alert gets a second.
+const KINDS = {
+  place: {
+    find: findIn('places', 'name', ['address', 'gfNote', 'phone', 'website']),
+    flag: (db, { targetId }, flags) => flagPlace(db, targetId, flags),
+    // An imported place may be from the starter data or a first import, which alert nobody.
+    async resumeAlerts(db, placeId) {
+      if ((await findSubject(db, 'new_spot', placeId))?.source === 'community')
+        await enqueueJob(db, 'place-added', { placeId });
+    },
+  },
+  event: {
+    find: findIn('events', 'title', ['venueName', 'address', 'description', 'link']),
+    async flag(db, { targetId }, flags) {
+      await flagEvent(db, targetId, flags);
+      await reviseTripsAtEvent(db, targetId);
+    },
+    resumeAlerts: async (db, eventId) => scheduleAlerts(db, await findSubject(db, 'event', eventId)),
+  },
+  truck_stop: {
+    find: findIn('truckStops', 'truckName', ['address', 'gfNote']),
+    flag: (db, { targetId }, flags) => flagTruckStop(db, targetId, flags),
+    resumeAlerts: (db, truckStopId) => enqueueJob(db, 'truck-stop-added', { truckStopId }),
+  },
+  trip: {
+    /** Read from the public snapshot, so a moderator sees nothing that the public could not. */
+    async find(db, id) {
+      const published = await findPublished(db, id);
+      if (!published) return undefined;
+      const { ownerId, tripId, hidden, snapshot } = published;
+      const stopTitles = stopsOfSnapshot(snapshot).flatMap((stop) => stop.title ?? []);
+      const texts = [snapshot.destinationCity, snapshot.summary, snapshot.note, stopTitles.slice(0, 12).join(' · ')];
+      return { authorId: ownerId, tripId, hidden, title: snapshot.title, texts };
+    },
+    async flag(db, { tripId }, { hidden }) {
+      await updateTrip(db, tripId, { hidden });
+      await reviseTrips(db, [tripId]);
+    },
+  },
+};
+
+/** `{ authorId, hidden, title, texts, gfLevel?, tripId? }`, or undefined when it is gone or was never public. */
+export const findTarget = (db, { targetType, targetId }) => KINDS[targetType].find(db, targetId);
+
+/**
+ * Works out a target's flags afresh from its case, its reports and its author, and stores them. Call it after any of
+ * those changes. Nothing else sets the flags, so lifting a suspension puts back exactly what was there.
+ */
+export async function settleTarget(db, key, { resumeAlerts = false } = {}) {
+  const moderationCase = await lockCaseIfAny(db, key);
+  const target = await findTarget(db, key);
+  const flags = moderationFlags({
+    caseState: moderationCase?.state,
+    reports: moderationCase ? await listReports(db, moderationCase.id) : [],
+    authorSuspended: await isSuspended(db, target?.authorId),
+  });
+  const kind = KINDS[key.targetType];
+  // An unpublished trip keeps its flag, so that publishing it again does not get round a decision.
+  const tripId = target?.tripId ?? moderationCase?.tripId;
+  if (target || tripId) await kind.flag(db, { ...key, tripId }, flags);
+  if (resumeAlerts && target?.hidden && !flags.hidden) await kind.resumeAlerts?.(db, key.targetId);
+}
