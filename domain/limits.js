@@ -13,6 +13,8 @@ export const LIMITS = {
   passwordBytes: 72,
   sessions: 50,
   sessionIdleDays: 90,
+  // What one account may write to the database, in megabytes.
+  writtenMb: { minute: 10, day: 100, year: 1000 },
   pageSize: 100,
   photoBytes: 15 * 1024 * 1024,
   calendarBytes: 5 * 1024 * 1024,

@@ -2,6 +2,9 @@ import { can } from './permissions.js';
 
 export const PHOTO_LIMITS = {
   perTrip: 1000,
+  perAccount: 10_000,
+  reelsPerTrip: 5,
+  reelsPerAccount: 50,
   perReel: 15,
   perPoster: 4,
   megapixels: 64,

@@ -48,3 +48,16 @@ test('after the clock jumps ahead and back, recurring jobs and retries go on, an
   }
   assert.deepEqual(runs, { hourly: 3, failing: 2, later: 0 });
 });
+
+test('a location does not outlive its 2 hours because the clock jumped', async (t) => {
+  const api = await startApi(t);
+  const [during, after] = [await api.user(), await api.user()];
+  api.clock.advance(30 * DAY_MS);
+  await api.jobs.drain();
+  await during.put('/me/location', { lat: 41.9, lng: 12.5 });
+  api.clock.advance(-30 * DAY_MS);
+  await after.put('/me/location', { lat: 41.9, lng: 12.5 });
+  api.clock.advance(2 * HOUR_MS + 1);
+  await api.jobs.drain();
+  assert.deepEqual(await api.db.selectFrom('userLocations').selectAll().execute(), []);
+});

@@ -132,11 +132,12 @@ test('a suspended account’s reports leave the queue, and a moderator cannot su
 
 test('what reports hid reads as hidden for review, and as removed once a moderator keeps it hidden', async (t) => {
   const api = await startApi(t);
-  const [author, visitor, moderator] = [await api.user(), await api.user(), await addModerator(api)];
+  const [author, visitor, moderator] = [await api.user('A', { plus: true }), await api.user(), await addModerator(api)];
   for (const [targetType, path, { id }] of [
     ['place', '/places', await addPlace(author)],
     ['event', '/events', await author.post('/events', FAIR)],
     ['truck_stop', '/truck-stops', await addTruckStop(author)],
+    ['trip', '/community/trips', (await publishTrip(author)).shared],
   ]) {
     const state = async () => (await visitor.raw.get(`${path}/${id}`).expect(404)).body.data.state;
     await reportByStrangers(api, { targetType, targetId: id }, 3);

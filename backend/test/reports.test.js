@@ -93,7 +93,12 @@ test('an imported place has no contributor to hide, and stays in view when anoth
   const [imported] = (await user.get('/places', { near: pointText(PANTHEON) })).items;
   const target = { targetType: 'place', targetId: imported.id };
 
-  assert.deepEqual(await user.get('/reports/mine', target), { report: null, isOwn: false, canHideContributor: false });
+  assert.deepEqual(await user.get('/reports/mine', target), {
+    report: null,
+    isOwn: false,
+    wouldCount: true,
+    canHideContributor: false,
+  });
   assert.equal((await user.raw.post('/hidden-contributors', target)).status, 400);
   await user.post('/hidden-contributors', { targetType: 'place', targetId: (await addPlace(author)).id });
   assert.deepEqual(await namesNear(user, { limit: 1 }), [imported.name]);

@@ -116,6 +116,6 @@ export function publicServerWarnings({ publicUrl, tls, trustProxy, billing, rate
     !isHttps && 'PUBLIC_URL is plain HTTP: passwords travel unencrypted, and release builds of the app refuse it.',
     isHttps && !tls && !trustProxy && 'Set TRUST_PROXY, or everyone behind the proxy shares one address’s limits.',
     billing === 'local' && 'BILLING=local lets anyone switch on Plus at no charge.',
-    !rateLimits && 'RATE_LIMITS=off lets passwords and invite codes be guessed without limit.',
+    !rateLimits && 'RATE_LIMITS=off lets passwords and invite codes be guessed, and the disk be filled, without limit.',
   ].filter(Boolean);
 }

@@ -14,11 +14,11 @@ import { countCopy } from '../models/publications.js';
 import { insertStops } from '../models/stops.js';
 import {
   findVisiblePublication,
-  notPublished,
   presentCards,
   presentPublication,
   presentSnapshot,
   publicLink,
+  whyNotVisible,
 } from '../services/communityView.js';
 import { cityMeantBy } from '../services/gazetteer.js';
 import { readAppPage, withLinkPreview } from '../services/linkPreview.js';
@@ -34,7 +34,7 @@ const CURSOR_KEYS = {
 
 async function requirePublication({ db, params, user }) {
   const publication = await findVisiblePublication(db, params.id, user);
-  if (!publication) throw notPublished();
+  if (!publication) throw await whyNotVisible(db, params.id);
   return publication;
 }
 

@@ -2,12 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { PHOTO_LIMITS, canDeletePhoto, isSharedTrip } from '../../../domain/photos.js';
 import { planInForce } from '../../../domain/plans.js';
 import { newPhotoInput } from '../../../domain/schemas/media.js';
-import { ApiError, forbidden, idTaken, invalidField, limitReached, needsPlus, notFound } from '../http/errors.js';
+import {
+  ApiError,
+  forbidden,
+  idTaken,
+  invalidField,
+  limitReached,
+  needsPlus,
+  notFound,
+  parseInput,
+} from '../http/errors.js';
 import { sendMediaFile } from '../http/sendMediaFile.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
 import { withUpload } from '../middleware/uploads.js';
 import { listMembers } from '../models/members.js';
-import { countPhotos, deletePhoto, findPhoto, insertPhoto } from '../models/photos.js';
+import { countPhotos, countPhotosOfUser, deletePhoto, findPhoto, insertPhoto } from '../models/photos.js';
 import { updateTrip } from '../models/trips.js';
 import { cleanImage } from '../services/images.js';
 import { enqueueRemoval, withMediaKey } from '../services/media.js';
@@ -16,20 +25,35 @@ import { presentPhoto } from '../services/mediaView.js';
 
 const SMALL_SIDE = 720;
 
+function requirePlus({ user, now }) {
+  if (planInForce(user, now) !== 'plus') throw needsPlus('Photo backup is part of Plus.');
+}
+
 /** Gives the stored photo if this upload repeats an earlier one, and otherwise refuses unless it may be stored. */
 async function admit(context, { id, stopId }, { lock }) {
   await authorizeTrip(context, { action: 'edit', via: 'stops', id: () => stopId }, { lock });
-  const { db, trip, user, now } = context;
+  const { db, trip, user } = context;
   const existing = await findPhoto(db, id);
   if (existing?.ownerId === user.id && existing.tripId === trip.id) return existing;
   if (existing) throw idTaken();
-  if (planInForce(user, now) !== 'plus') throw needsPlus('Photo backup is part of Plus.');
+  requirePlus(context);
   if (!isSharedTrip(await listMembers(db, trip.id)))
     throw new ApiError(409, 'not_shared', 'Photos are backed up once a second person has joined the trip.');
   if ((await countPhotos(db, trip.id)) >= PHOTO_LIMITS.perTrip)
     throw limitReached(`A trip can have at most ${PHOTO_LIMITS.perTrip.toLocaleString('en')} backed-up photos.`);
+  if ((await countPhotosOfUser(db, user.id)) >= PHOTO_LIMITS.perAccount)
+    throw limitReached(`You can have at most ${PHOTO_LIMITS.perAccount.toLocaleString('en')} backed-up photos.`);
   return undefined;
 }
+
+const wantsPhoto = (context) => async (fieldsSoFar) => {
+  // A form may give its file first, and then only the plan can be checked beforehand.
+  if (!fieldsSoFar.stopId) {
+    requirePlus(context);
+    return true;
+  }
+  return !(await admit(context, { id: randomUUID(), ...parseInput(newPhotoInput, fieldsSoFar) }, { lock: false }));
+};
 
 async function store(context, { id, stopId, takenAt }, upload) {
   const { server, db, trip, user } = context;
@@ -51,13 +75,17 @@ async function store(context, { id, stopId, takenAt }, upload) {
 }
 
 export const create = (context) =>
-  withUpload(context, { schema: newPhotoInput, maxFiles: 1 }, async (given, [upload]) => {
-    const fields = { id: randomUUID(), takenAt: context.at, ...given };
-    const existing = await admit(context, fields, { lock: false });
-    if (existing) return presentPhoto(existing);
-    if (!upload) throw invalidField('photo', 'Attach the photo as a file in a multipart form.');
-    return presentPhoto(await store(context, fields, upload));
-  });
+  withUpload(
+    context,
+    { schema: newPhotoInput, maxFiles: 1, wantsFile: wantsPhoto(context) },
+    async (given, [upload]) => {
+      const fields = { id: randomUUID(), takenAt: context.at, ...given };
+      const existing = await admit(context, fields, { lock: false });
+      if (existing) return presentPhoto(existing);
+      if (!upload) throw invalidField('photo', 'Attach the photo as a file in a multipart form.');
+      return presentPhoto(await store(context, fields, upload));
+    },
+  );
 
 async function requirePhoto({ db, params }) {
   const photo = await findPhoto(db, params.id);

@@ -4,20 +4,18 @@ import path from 'node:path';
 import { PHOTO_LIMITS } from '../../../domain/photos.js';
 import { reelStoryboard } from '../../../domain/reels.js';
 import { newReelInput } from '../../../domain/schemas/media.js';
-import { ApiError, idTaken, invalidField, notFound } from '../http/errors.js';
+import { ApiError, idTaken, invalidField, notFound, parseInput } from '../http/errors.js';
 import { sendMediaFile } from '../http/sendMediaFile.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
 import { withUpload } from '../middleware/uploads.js';
 import { enqueueJob } from '../models/jobs.js';
-import { deleteReel, findReel, insertReel, listReels } from '../models/reels.js';
+import { deleteReel, findReel, insertReel, listReels, listReelsOfUser } from '../models/reels.js';
 import { cleanImage } from '../services/images.js';
 import { enqueueRemoval, withMediaKey } from '../services/media.js';
 import { photoFile, reelSourceFolder, reelVideoFile, writeDurably } from '../services/mediaFiles.js';
 import { presentReel } from '../services/mediaView.js';
 import { FRAME } from '../services/reelSlides.js';
 import { loadTripView } from '../services/tripView.js';
-
-const KEPT_REELS = 5;
 
 const photoMissing = () => invalidField('photoIds', 'One of those photos is no longer on this trip. Pick again.');
 
@@ -51,11 +49,25 @@ async function admit(context, { id, tripId }, { lock }) {
   return existing;
 }
 
+const wantsPhoto = (context) => async (fieldsSoFar, name) => {
+  for (const field of ['tripId', 'photoIds'])
+    if (!fieldsSoFar[field]) throw invalidField(field, `${field} is required, and must come before the files.`);
+  const { id = randomUUID(), tripId, photoIds } = parseInput(newReelInput, fieldsSoFar);
+  return !(await admit(context, { id, tripId }, { lock: false })) && photoIds.includes(name.toLowerCase());
+};
+
+/** The reels that a new one pushes out: the caller's oldest on this trip, and their oldest of all. */
+async function reelsToDrop({ db, trip, user }) {
+  const all = await listReelsOfUser(db, user.id);
+  const fromTrip = all.filter((reel) => reel.tripId === trip.id).slice(PHOTO_LIMITS.reelsPerTrip - 1);
+  return [...fromTrip, ...all.filter((reel) => !fromTrip.includes(reel)).slice(PHOTO_LIMITS.reelsPerAccount - 1)];
+}
+
 async function queueReel(context, reel) {
   const { db } = context;
   const existing = await admit(context, reel, { lock: true });
   if (existing) return existing;
-  for (const old of (await ownReels(context)).slice(KEPT_REELS - 1)) {
+  for (const old of await reelsToDrop(context)) {
     await deleteReel(db, old.id);
     await enqueueRemoval(db, old.tripId, old.mediaKey);
   }
@@ -66,22 +78,26 @@ async function queueReel(context, reel) {
 }
 
 export const create = (context) =>
-  withUpload(context, { schema: newReelInput, maxFiles: PHOTO_LIMITS.perReel }, async (fields, uploads) => {
-    const { server, db, user, at } = context;
-    const { id = randomUUID(), tripId } = fields;
-    const existing = await admit(context, { id, tripId }, { lock: false });
-    if (existing) return presentReel(existing);
+  withUpload(
+    context,
+    { schema: newReelInput, maxFiles: PHOTO_LIMITS.perReel, wantsFile: wantsPhoto(context) },
+    async (fields, uploads) => {
+      const { server, db, user, at } = context;
+      const { id = randomUUID(), tripId } = fields;
+      const existing = await admit(context, { id, tripId }, { lock: false });
+      if (existing) return presentReel(existing);
 
-    const trip = await loadTripView(db, tripId, context.trip.role);
-    const photos = choosePhotos(server, trip, fields, uploads);
-    const storyboard = JSON.stringify(reelStoryboard(trip, photos));
-    return withMediaKey(server, tripId, async (mediaKey) => {
-      const reel = { id, ownerId: user.id, tripId, mediaKey, storyboard, createdAt: at };
-      for (const photo of photos)
-        await writeDurably(path.join(reelSourceFolder(server, reel), `${photo.id}.jpg`), await photo.read());
-      return presentReel(await db.transaction().execute((trx) => queueReel({ ...context, db: trx }, reel)));
-    });
-  });
+      const trip = await loadTripView(db, tripId, context.trip.role);
+      const photos = choosePhotos(server, trip, fields, uploads);
+      const storyboard = JSON.stringify(reelStoryboard(trip, photos));
+      return withMediaKey(server, tripId, async (mediaKey) => {
+        const reel = { id, ownerId: user.id, tripId, mediaKey, storyboard, createdAt: at };
+        for (const photo of photos)
+          await writeDurably(path.join(reelSourceFolder(server, reel), `${photo.id}.jpg`), await photo.read());
+        return presentReel(await db.transaction().execute((trx) => queueReel({ ...context, db: trx }, reel)));
+      });
+    },
+  );
 
 async function requireReel({ db, params }) {
   const reel = await findReel(db, params.id);

@@ -7,6 +7,7 @@ import { Kysely, Migrator, PostgresDialect } from './kysely.js';
 import { isStorageOutage } from './outages.js';
 import { dropSilentConnections, postgresPool } from './postgres.js';
 import { sqliteDialect } from './sqlite.js';
+import { postgresMetering } from './writeMeter.js';
 
 export const sqliteFile = (settings) => path.join(settings.dataDir, 'planner.sqlite');
 
@@ -43,7 +44,9 @@ export async function openDatabase(settings, log, { longQueries, servedOnly } = 
   const pool = settings.databaseUrl && (await postgresPool(settings.databaseUrl, log));
   let db;
   try {
-    db = new Kysely({ dialect: pool ? new PostgresDialect({ pool }) : sqliteDialect(sqliteFile(settings)) });
+    db = new Kysely({
+      dialect: pool ? new PostgresDialect({ pool, ...postgresMetering }) : sqliteDialect(sqliteFile(settings)),
+    });
     if (servedOnly && !(await wasServed(db))) throw neverServed(settings);
     await migrate(db);
   } catch (error) {

@@ -4,6 +4,7 @@ import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from './kysely
 import { backgroundCheckpoints } from './sqliteCheckpoints.js';
 import { openSqliteHandle } from './sqliteHandle.js';
 import { groupCommitter } from './sqliteWriter.js';
+import { meterQuery } from './writeMeter.js';
 
 class Adapter extends SqliteAdapter {
   // Makes the migrator use a transaction, so that a crash cannot leave half a migration.
@@ -42,7 +43,9 @@ function createDriver(file) {
 
   const connect = () => ({
     inTransaction: false,
+    meter: undefined,
     async executeQuery(query) {
+      meterQuery(this, query);
       if (this.inTransaction) return writer.execute(query);
       // A commit empties every other connection's page cache, so reads use the writer's own whenever it is free.
       const handle = writeHandle.database.inTransaction ? readHandle : writeHandle;

@@ -1,8 +1,11 @@
 import { toInstant } from '../../../domain/dates.js';
+import { meterWrites } from '../db/writeMeter.js';
 import { authenticate, signInRequired } from '../middleware/authenticate.js';
+import { fairShareOf } from '../middleware/fairShare.js';
 import { runOnce } from '../middleware/idempotency.js';
 import { readJsonBody, refuseNul } from '../middleware/jsonBody.js';
 import { limitRequests, withAttemptLimits } from '../middleware/rateLimits.js';
+import { requireStorageBudget } from '../middleware/storageBudget.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
 import { withdrawFromPublication } from '../services/publicationPrivacy.js';
 import { forbidden, parseInput } from './errors.js';
@@ -22,6 +25,9 @@ const withoutBlanks = (query) =>
 export function serveRoute(server, route) {
   const transactional = route.transaction ?? route.method !== 'get';
   const auth = route.auth ?? 'user';
+  const removes = route.removes ?? route.method === 'delete';
+  // Files, uploads, passwords and routing mostly wait, and have limits of their own.
+  const takesTurns = server.settings.rateLimits && !route.raw && (route.transaction !== false || Boolean(route.trip));
 
   async function run(context) {
     if (route.trip) await authorizeTrip(context, route.trip, { lock: transactional });
@@ -31,12 +37,32 @@ export function serveRoute(server, route) {
     return data;
   }
 
+  function perform(context, write) {
+    const work = () => (transactional ? runOnce(context, write) : write(context));
+    return route.limits ? withAttemptLimits(context, route.limits, work) : work();
+  }
+
+  function reply({ req, res }, data) {
+    if (!route.raw) sendData(req, res, route.status ?? 200, data);
+  }
+
+  /** The same call, counted against its caller's share of the server's time and storage. */
+  async function answerWithin(share, context) {
+    const meter = transactional && context.user && (await requireStorageBudget(context, { removes }));
+    const data = await perform(context, async (inner) => {
+      if (meter) await meterWrites(inner.db, meter);
+      return share.charge(() => run(inner));
+    });
+    await share.charge(() => reply(context, data));
+  }
+
   return async (req, res) => {
     req.routePattern = route.path;
     const now = server.now();
     res.setHeader('Server-Time', now);
     const user = auth === 'none' ? undefined : await authenticate(server.db, req, now);
-    await limitRequests(server, user?.id ?? req.ip);
+    const caller = user?.id ?? req.ip;
+    await limitRequests(server, caller);
     if (!user && (auth === 'user' || auth === 'moderator')) throw signInRequired();
     if (auth === 'moderator' && !user.isModerator) throw forbidden('Only moderators can do this.');
     refuseNul(req.url);
@@ -54,8 +80,8 @@ export function serveRoute(server, route) {
       query: route.query && parseInput(route.query, withoutBlanks(req.query)),
       body: route.body && parseInput(route.body, await readJsonBody(req, res)),
     };
-    const work = () => (transactional ? runOnce(context, run) : run(context));
-    const data = await (route.limits ? withAttemptLimits(context, route.limits, work) : work());
-    if (!route.raw) sendData(req, res, route.status ?? 200, data);
+    if (!takesTurns) return reply(context, await perform(context, run));
+    const share = fairShareOf(server, caller);
+    return share.takeTurn(() => answerWithin(share, context));
   };
 }

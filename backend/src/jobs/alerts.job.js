@@ -1,6 +1,6 @@
 import { ALERT_RULES, windowOpensAtMs } from '../../../domain/alerts.js';
 import { DAY_MS, MINUTE_MS, toInstant } from '../../../domain/dates.js';
-import { deleteLocationsBefore } from '../models/alertSettings.js';
+import { deleteLocationsOutside } from '../models/alertSettings.js';
 import { deleteOutboxBefore } from '../models/push.js';
 import { fanOut, findSubject, scheduleAlerts } from '../services/alerts/fanOut.js';
 import { releaseWaiting } from '../services/alerts/release.js';
@@ -31,7 +31,8 @@ export default [
     kind: 'tidy-alerts',
     everyMs: MINUTE_MS,
     async run({ db, now }) {
-      await deleteLocationsBefore(db, toInstant(now() - ALERT_RULES.locationKeptMs));
+      const { locationKeptMs } = ALERT_RULES;
+      await deleteLocationsOutside(db, toInstant(now() - locationKeptMs), toInstant(now() + locationKeptMs));
       while ((await deleteOutboxBefore(db, toInstant(now() - OUTBOX_KEPT_MS), DELETED_AT_ONCE)) > 0);
     },
   },

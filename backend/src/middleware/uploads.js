@@ -7,10 +7,13 @@ import { HOUR_MS } from '../../../domain/dates.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { isStorageOutage } from '../db/outages.js';
 import { ApiError, parseInput } from '../http/errors.js';
+import { perServer } from '../runtime.js';
 import { removeFolder } from '../services/mediaFiles.js';
 import { readJsonBody } from './jsonBody.js';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
+// An account's share holds a whole reel and a few photos.
+const FILES_AT_ONCE = { account: 20, server: 200 };
 const FOLDER_PREFIX = 'planner-upload-';
 
 const tooLarge = () => new ApiError(413, 'too_large', `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
@@ -31,26 +34,56 @@ function idFromKey({ req, user }) {
   return { id: digest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5') };
 }
 
+const filesUnderWay = perServer(() => new Set());
+
+/** Counts one more temporary file, or refuses it. Gives the function that stops counting it. */
+function claimRoom({ server, user }) {
+  const files = filesUnderWay(server);
+  const ownCount = [...files].filter(({ userId }) => userId === user.id).length;
+  if (server.settings.rateLimits && (ownCount >= FILES_AT_ONCE.account || files.size >= FILES_AT_ONCE.server))
+    throw new ApiError(429, 'too_fast', 'Too many photos are being sent at once. Try again shortly.');
+  const file = { userId: user.id };
+  files.add(file);
+  return () => files.delete(file);
+}
+
 /**
  * Reads a multipart form, or a JSON body with no files, and gives `use(fields, files)`.
- * The files are temporary: they are gone when this returns.
+ * Nothing of a file is written until `wantsFile(fields, name)` has seen the unchecked fields that came before it.
+ * That throws to refuse the upload, or gives false to skip the file. The files are gone when this returns.
  */
-export async function withUpload(context, { schema, maxFiles }, use) {
+export async function withUpload(context, { schema, maxFiles, wantsFile }, use) {
   const { req, res } = context;
-  const fieldsOf = (body) => parseInput(schema, { ...idFromKey(context), ...body });
-  if (!req.is('multipart/form-data')) return use(fieldsOf(await readJsonBody(req, res)), []);
+  const withId = (body) => ({ ...idFromKey(context), ...body });
+  if (!req.is('multipart/form-data')) return use(parseInput(schema, withId(await readJsonBody(req, res))), []);
   if (req.headers['content-length'] > maxFiles * LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
 
   const { default: multer } = await import('multer');
   const dest = await mkdtemp(path.join(os.tmpdir(), FOLDER_PREFIX));
   const limits = { fileSize: LIMITS.photoBytes, files: maxFiles, fields: 24, fieldSize: 4096, fieldNameSize: 64 };
+  const checks = [];
+  const releases = [];
+
+  async function admitFile(name) {
+    const wanted = await wantsFile(withId(req.body), name);
+    if (wanted) releases.push(claimRoom(context));
+    return wanted;
+  }
+  function fileFilter(_req, file, answer) {
+    checks.push(admitFile(file.fieldname));
+    checks.at(-1).then((wanted) => answer(null, wanted), answer);
+  }
+
   try {
-    await promisify(multer({ dest, limits }).any())(req, res).catch((error) =>
-      Promise.reject(toRefusal(error, maxFiles)),
-    );
-    return await use(fieldsOf(req.body), req.files ?? []);
+    await promisify(multer({ dest, limits, fileFilter }).any())(req, res).catch(async (error) => {
+      // A check's own error is the one to report.
+      await Promise.all(checks);
+      throw toRefusal(error, maxFiles);
+    });
+    return await use(parseInput(schema, withId(req.body)), req.files ?? []);
   } finally {
-    await removeFolder(dest);
+    await Promise.allSettled(checks);
+    await removeFolder(dest).finally(() => releases.forEach((release) => release()));
   }
 }
 

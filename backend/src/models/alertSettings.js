@@ -16,5 +16,9 @@ export const findQuietHours = (db, userId) =>
 export const saveLocation = saveForUser('userLocations');
 export const deleteLocation = deleteForUser('userLocations');
 
-export const deleteLocationsBefore = (db, instant) =>
-  db.deleteFrom('userLocations').where('seenAt', '<', instant).execute();
+/** One that is later than `latest` was stored while the clock was ahead. */
+export const deleteLocationsOutside = (db, earliest, latest) =>
+  db
+    .deleteFrom('userLocations')
+    .where((eb) => eb.or([eb('seenAt', '<', earliest), eb('seenAt', '>', latest)]))
+    .execute();

@@ -8,9 +8,12 @@ const selectPhotos = prepared((db, $) =>
 
 export const listPhotos = (db, tripId) => selectPhotos(db, { tripId });
 
-export const countPhotos = async (db, tripId) =>
-  (await db.selectFrom('photos').select(db.fn.countAll().as('count')).where('tripId', '=', tripId).executeTakeFirst())
-    .count;
+const countBy = (column) => async (db, id) =>
+  (await db.selectFrom('photos').select(db.fn.countAll().as('count')).where(column, '=', id).executeTakeFirst()).count;
+
+export const countPhotos = countBy('tripId');
+
+export const countPhotosOfUser = countBy('ownerId');
 
 /** Undefined when the id is taken. */
 export const insertPhoto = (db, photo) =>

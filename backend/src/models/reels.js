@@ -4,6 +4,16 @@ export const findReel = (db, id) => db.selectFrom('reels').selectAll().where('id
 export const listReels = (db, tripId) =>
   db.selectFrom('reels').selectAll().where('tripId', '=', tripId).orderBy('createdAt', 'desc').orderBy('id').execute();
 
+/** Newest first. */
+export const listReelsOfUser = (db, userId) =>
+  db
+    .selectFrom('reels')
+    .select(['id', 'tripId', 'mediaKey'])
+    .where('ownerId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .execute();
+
 /** Undefined when the id is taken. */
 export const insertReel = (db, reel) =>
   db

@@ -42,5 +42,5 @@ export default [
     transaction: false,
     handler: auth.logIn,
   },
-  { method: 'post', path: '/auth/logout', summary: 'End this session.', handler: auth.logOut },
+  { method: 'post', path: '/auth/logout', summary: 'End this session.', removes: true, handler: auth.logOut },
 ];

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../../domain/dates.js';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/dates.js';
 import { newReelInput } from '../../../domain/schemas/media.js';
 import * as reels from '../controllers/reels.controller.js';
 import { byUser } from '../middleware/rateLimits.js';
@@ -10,9 +10,12 @@ export default [
     method: 'post',
     path: '/reels',
     summary:
-      'Start a reel from `tripId` and `photoIds`, as JSON or a multipart form. Send each photo that is not backed up as a file named by its id, with its stop in `stopIds`.',
+      'Start a reel from `tripId` and `photoIds`, as JSON or a multipart form. Send each photo that is not backed up as a file named by its id, with its stop in `stopIds`. The fields come before the files.',
     form: newReelInput,
-    limits: [{ name: 'reels', max: 30, windowMs: HOUR_MS, by: byUser }],
+    limits: [
+      { name: 'reels', max: 30, windowMs: HOUR_MS, by: byUser },
+      { name: 'reels-burst', max: 3, windowMs: MINUTE_MS, by: byUser },
+    ],
     transaction: false,
     status: 201,
     handler: reels.create,

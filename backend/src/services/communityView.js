@@ -1,8 +1,10 @@
 import { cardOf, presentCard } from '../../../domain/communityCard.js';
 import { itineraryOf, stopsOfSnapshot } from '../../../domain/publishing.js';
-import { ApiError } from '../http/errors.js';
+import { ApiError, unavailable } from '../http/errors.js';
 import { publicOrigin } from '../http/publicOrigin.js';
 import { findPublicPlaces, findPublished, listCards } from '../models/publications.js';
+import { findCaseOfTrip } from '../models/reports.js';
+import { isSuspended } from '../models/suspensions.js';
 import { presentPlace } from './placeView.js';
 
 /** The one check for public reads. Moderators can open a hidden trip, to review it. */
@@ -12,6 +14,14 @@ export async function findVisiblePublication(db, id, viewer) {
 }
 
 export const notPublished = () => new ApiError(404, 'not_found', 'This trip is not published, or no longer is.');
+
+/** The refusal for a publication that is not visible. One that reports or a moderator took down says so. */
+export async function whyNotVisible(db, id) {
+  const publication = await findPublished(db, id);
+  if (!publication?.hidden) return notPublished();
+  const reviewed = (await findCaseOfTrip(db, publication.tripId))?.state === 'hidden';
+  return unavailable('trip', { removed: reviewed || (await isSuspended(db, publication.ownerId)) });
+}
 
 export const publicLink = (context, id) => `${publicOrigin(context)}/community/${id}`;
 

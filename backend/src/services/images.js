@@ -16,6 +16,23 @@ const tooManyPixels = () =>
     `A photo can have at most ${PHOTO_LIMITS.megapixels} megapixels, and ${PHOTO_LIMITS.longestSide.toLocaleString('en')} pixels a side.`,
   );
 
+const MAX_DECODED_BYTES = 160e6;
+// About how many rows libvips holds while it scales down an image that can be read from top to bottom.
+const ROWS_HELD = 2000;
+
+const tooCostly = () =>
+  new ApiError(
+    400,
+    'image_too_large',
+    'That photo needs too much memory to read. Save it smaller, or as a plain JPEG.',
+  );
+
+/** An interlaced PNG has to be held whole, and so does a progressive JPEG, at two bytes for each sample. */
+function decodedBytes({ format, width, height, channels, depth, isProgressive, chromaSubsampling }) {
+  if (format === 'jpeg' && isProgressive) return width * height * (chromaSubsampling === '4:2:0' ? 1.5 : channels) * 2;
+  return width * channels * (depth === 'ushort' ? 2 : 1) * (isProgressive ? height : Math.min(height, ROWS_HELD));
+}
+
 let sharpLoading;
 
 /** sharp takes memory that a server with no uploads should not pay for. */
@@ -49,9 +66,11 @@ const refuseUnreadable = (error) => Promise.reject(isStorageOutage(error) ? erro
 export async function cleanImage(file, longestSide) {
   if (!JPEG_PNG_OR_WEBP.test(await leadingBytes(file))) throw notAnImage();
   const sharp = await loadSharp();
-  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
+  const header = await sharp(file, { limitInputPixels: false }).metadata().catch(refuseUnreadable);
+  const { width, height } = header;
   if (width * height > PHOTO_LIMITS.megapixels * 1e6 || Math.max(width, height) > PHOTO_LIMITS.longestSide)
     throw tooManyPixels();
+  if (decodedBytes(header) > MAX_DECODED_BYTES) throw tooCostly();
 
   return inTurn(() =>
     sharp(file, { autoOrient: true, failOn: 'error' })

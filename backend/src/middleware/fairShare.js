@@ -1,0 +1,67 @@
+// One thread answers everyone, and a call on a very large trip holds it for a tenth of a second or more. Counting
+// requests cannot see that, so each caller's calls take turns, and the time that the slow ones take is limited.
+import { LRUCache } from 'lru-cache';
+import { MINUTE_MS } from '../../../domain/dates.js';
+import { tooFast } from '../http/errors.js';
+import { perServer } from '../runtime.js';
+
+// A call that waits on something else, such as the routing engine, lets the caller's next one start after this.
+const LONGEST_TURN_MS = 250;
+// After a call that takes longer than this, the caller rests for as long again, and others' calls get through.
+const QUICK_MS = 10;
+// Only what a call takes beyond this is counted against the minute's allowance.
+const SLOW_MS = 50;
+const SLOW_MS_A_MINUTE = 2000;
+
+/** A clock that runs only while the thread is working. */
+const busyMs = () => performance.now() - performance.nodeTiming.idleTime;
+
+export class FairShare {
+  #lastTurn;
+  #restMs = 0;
+  #slowMs = 0;
+  #minuteEndsAt = 0;
+
+  /** Runs `work` once the caller's earlier calls are done, or refuses it when their allowance is spent. */
+  async takeTurn(work) {
+    const earlier = this.#lastTurn;
+    let endTurn;
+    this.#lastTurn = new Promise((resolve) => (endTurn = resolve));
+    await earlier;
+    const cutOff = setTimeout(endTurn, LONGEST_TURN_MS);
+    try {
+      this.#requireAllowance();
+      return await work();
+    } finally {
+      clearTimeout(cutOff);
+      if (this.#restMs > QUICK_MS) setTimeout(endTurn, this.#restMs);
+      else endTurn();
+      this.#restMs = 0;
+    }
+  }
+
+  /** Charges the caller for `work`. It is kept apart from the turn, so that waiting for others' writes is free. */
+  async charge(work) {
+    const startedAt = busyMs();
+    try {
+      return await work();
+    } finally {
+      const ms = busyMs() - startedAt;
+      this.#restMs += ms;
+      this.#slowMs += Math.max(0, ms - SLOW_MS);
+    }
+  }
+
+  #requireAllowance() {
+    const now = performance.now();
+    if (now >= this.#minuteEndsAt) {
+      this.#minuteEndsAt = now + MINUTE_MS;
+      this.#slowMs = 0;
+    }
+    if (this.#slowMs >= SLOW_MS_A_MINUTE) throw tooFast(this.#minuteEndsAt - now);
+  }
+}
+
+const shares = perServer(() => new LRUCache({ max: 20_000, memoMethod: () => new FairShare() }));
+
+export const fairShareOf = (server, caller) => shares(server).memo(caller);
