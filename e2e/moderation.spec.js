@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { createTrip, PASSWORD } from '../backend/test/support/api.js';
 import { publishTrip } from '../backend/test/support/community.js';
 import { report } from '../backend/test/support/moderation.js';
 import { addPlace } from '../backend/test/support/places.js';
+import { spawnServer } from '../backend/test/support/process.js';
 import { button, expect, field, inDays, test, text } from './support/fixtures.js';
 
 async function openQueue({ account, phone, server }) {
@@ -86,4 +88,51 @@ test('hiding a contributor clears their places from Explore, until they are show
   await expect(text(page, 'Nobody is hidden')).toBeVisible();
   await button(page, 'Back').click();
   await expect(text(page, 'Spam Two')).toBeVisible();
+});
+
+test('a moderator suspends an author, and lifts the suspension', async ({ account, phone, server }) => {
+  const [author, reporter] = [await account(), await account()];
+  const place = await addPlace(author, { name: 'Miracle Cure Café', lat: -20.5, lng: -175.2 });
+  await addPlace(author, { name: 'Miracle Cure Bar', lat: -20.51, lng: -175.2 });
+  const listedCount = async () => (await reporter.get('/places', { near: '-20.5,-175.2' })).items.length;
+  await report(reporter, { targetType: 'place', targetId: place.id }, { reason: 'abuse', note: 'It sells pills' });
+
+  const page = await openQueue({ account, phone, server });
+  const card = page.getByRole('article', { name: 'Miracle Cure Café' });
+  await button(card, 'Suspend the author').click();
+  await button(page, 'Suspend account').click();
+  await expect(card).toContainText('Its author is suspended.');
+  expect(await listedCount()).toBe(0);
+
+  await button(page, 'Suspended accounts').click();
+  await button(page, 'Lift: Author of “Miracle Cure Café”').click();
+  await expect(text(page, 'Nobody is suspended')).toBeVisible();
+  expect(await listedCount()).toBe(2);
+});
+
+test('a server that is by invitation asks for a code, and the new account joins that trip', async ({
+  account,
+  browser,
+  server,
+}) => {
+  const owner = await account();
+  const trip = await createTrip(owner, { title: 'Family week', startDate: inDays(9), endDate: inDays(10) });
+  const { inviteCode } = await owner.post(`/trips/${trip.id}/invites`, { role: 'editor' });
+  const closed = await spawnServer({ ...server.env, PORT: '0', REGISTRATION: 'invite' });
+  const page = await browser.newPage();
+  try {
+    await page.goto(`${closed.url}/register`);
+    await field(page, 'Your name').fill('Guest');
+    await field(page, 'Email').fill(`${inviteCode}@example.com`);
+    await field(page, 'Password').fill(PASSWORD);
+    await button(page, 'Create account').click();
+    await expect(text(page, 'This server is by invitation.')).toBeVisible();
+    await field(page, 'Invite code').fill(inviteCode.toLowerCase());
+    await button(page, 'Create account').click();
+    await button(page, 'I will confirm with each venue').click();
+    await expect(text(page, 'Family week')).toBeVisible();
+  } finally {
+    await page.close();
+    await closed.stop();
+  }
 });

@@ -14,12 +14,13 @@ function refreshEverything(result) {
 export const useOwnReport = (target) =>
   useQuery({ queryKey: ['ownReport', target], queryFn: () => api.get('/reports/mine', target) });
 
-export const sendReport = (report) => api.post('/reports', report).then(refreshEverything);
+export const sendReport = (report) => api.post('/reports', report, { repeatable: true }).then(refreshEverything);
 
 export const useHiddenContributors = () =>
   useQuery({ queryKey: ['hiddenContributors'], queryFn: () => listAll('/hidden-contributors') });
 
-export const hideContributor = (target) => api.post('/hidden-contributors', target).then(refreshEverything);
+export const hideContributor = (target) =>
+  api.post('/hidden-contributors', target, { repeatable: true }).then(refreshEverything);
 
 export const showContributor = (id) => api.delete(`/hidden-contributors/${id}`).then(refreshEverything);
 
@@ -35,3 +36,12 @@ export const useCases = (state) =>
 
 export const decideCase = (id, decision) =>
   api.post(`/moderation/cases/${id}/decisions`, decision).then(refreshEverything);
+
+/** `{ caseId }` suspends the case's author, and `{ caseId, reportId }` the sender of that report. */
+export const suspendAccount = (who) =>
+  api.post('/moderation/suspensions', who, { repeatable: true }).then(refreshEverything);
+
+export const useSuspensions = () =>
+  useQuery({ queryKey: ['suspensions'], queryFn: () => listAll('/moderation/suspensions'), staleTime: 0 });
+
+export const liftSuspension = (id) => api.delete(`/moderation/suspensions/${id}`).then(refreshEverything);

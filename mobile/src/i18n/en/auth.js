@@ -5,6 +5,8 @@ export default {
   email: 'Email',
   password: 'Password',
   passwordHint: 'At least {{count}} characters.',
+  inviteCode: 'Invite code',
+  inviteCodeHint: 'Type the code, or paste the link that you were sent.',
   signIn: 'Sign in',
   register: 'Create account',
   toRegister: 'New here? Create an account',

@@ -144,10 +144,10 @@ export default function CommunityTripScreen({ navigation, route }) {
     : { title: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') };
   return (
     <Page title={say('kicker')}>
-      {gone ? (
+      {gone && !query.error.data?.state ? (
         <Placeholder icon={EyeOff} title={say('goneTitle')} message={say('gone')} action={onward} />
       ) : (
-        <Loaded query={query} />
+        <Loaded query={{ error: query.error, refetch: query.refetch }} />
       )}
     </Page>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Gavel from 'lucide-react-native/icons/gavel';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import UserPen from 'lucide-react-native/icons/user-pen';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
@@ -9,6 +8,8 @@ import { decideCase } from '../../api/moderation';
 import { Badge, Button, Card, Meta, Row, Stack, Text, TextField, toast } from '../../components';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';
+import { CaseReports } from './CaseReports';
+import { SuspendButton } from './SuspendButton';
 
 const SCREENS = {
   place: (placeId) => ['Place', { placeId }],
@@ -23,7 +24,7 @@ function decisionText({ action, moderatorName, createdAt, note }) {
   return note ? `${line}: ${note}` : line;
 }
 
-function Decision({ item: { id, state, targetType, content } }) {
+function Decision({ item: { id, state, targetType, content, authorSuspended } }) {
   const [note, setNote] = useState('');
   const [busyWith, setBusyWith] = useState(null);
   const [error, setError] = useState(null);
@@ -32,7 +33,7 @@ function Decision({ item: { id, state, targetType, content } }) {
     setBusyWith(action);
     try {
       await decideCase(id, { action, note });
-      toast(t(`moderation.case.done.${action}`));
+      toast(t(`moderation.case.done.${action === 'restore' && authorSuspended ? 'stillSuspended' : action}`));
     } catch (refusal) {
       setError(refusal.message);
       setBusyWith(null);
@@ -71,7 +72,7 @@ function Decision({ item: { id, state, targetType, content } }) {
 
 export function CaseCard({ item }) {
   const navigation = useNavigation();
-  const { targetType, targetId, state, content, reportCount, reasons, reportedByAuthor, notes, decisions } = item;
+  const { id, targetType, targetId, state, content, reportCount, reasons, reports, decisions } = item;
   const title = content?.title ?? t('moderation.case.gone');
   return (
     <Card role="article" aria-label={title}>
@@ -98,25 +99,25 @@ export function CaseCard({ item }) {
       )}
       {state !== 'restored' && (
         <Row wrap gap="xs">
-          <Badge title={t('moderation.case.reports', { count: reportCount })} />
+          <Badge title={t('moderation.case.reports', { count: reports.length })} />
+          {reportCount < reports.length && (
+            <Badge kind="softBrown" title={t('moderation.case.counted', { count: reportCount })} />
+          )}
           {content?.hidden && <Badge kind="warning" title={t('moderation.case.isHidden')} />}
           {reasons.map(({ reason, count }) => (
             <Badge key={reason} kind="softBrown" title={`${t(`moderation.reasons.${reason}`)} × ${count}`} />
           ))}
         </Row>
       )}
-      {reportedByAuthor && <Meta icon={UserPen}>{t('moderation.case.byAuthor')}</Meta>}
-      {notes.map((note, index) => (
-        <Meta key={index} icon={MessageSquare} tone="text">
-          {note}
-        </Meta>
-      ))}
+      <CaseReports caseId={id} reports={reports} />
       {decisions.map((decision, index) => (
         <Meta key={index} icon={Gavel}>
           {decisionText(decision)}
         </Meta>
       ))}
+      {item.authorSuspended && <Meta icon={UserX}>{t('moderation.case.authorSuspended')}</Meta>}
       <Decision item={item} />
+      {item.canSuspendAuthor && <SuspendButton caseId={id} icon={UserX} title={t('moderation.suspend.author')} />}
     </Card>
   );
 }

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { CASE_STATES } from '../../../../domain/reports.js';
 import { useCases } from '../../api/moderation';
@@ -9,6 +11,7 @@ import { useUser } from '../../store/session';
 import { CaseCard } from './CaseCard';
 
 function Queue() {
+  const navigation = useNavigation();
   const [state, setState] = useState('open');
   const query = useCases(state);
   const options = CASE_STATES.map((value) => ({ value, title: t(`moderation.queue.states.${value}`) }));
@@ -40,6 +43,12 @@ function Queue() {
           </>
         )}
       </Loaded>
+      <Button
+        kind="plain"
+        icon={UserX}
+        title={t('moderation.suspended.title')}
+        onPress={() => navigation.navigate('Suspensions')}
+      />
     </>
   );
 }

@@ -17,6 +17,11 @@ const reasonOptions = () =>
     detail: t(`moderation.reasonHints.${value}`),
   }));
 
+function ruleText({ isOwn, wouldCount }) {
+  if (isOwn) return t('moderation.report.own');
+  return wouldCount ? t('moderation.report.rule', { count: REPORTS_TO_HIDE }) : t('moderation.report.uncounted');
+}
+
 function HideContributor({ target, onHidden }) {
   async function hide() {
     const sure = await confirm({
@@ -71,7 +76,7 @@ export default function ReportScreen({ route, navigation }) {
       }
     >
       <Loaded query={query}>
-        {({ report, isOwn, canHideContributor }) => (
+        {({ report, isOwn, wouldCount, canHideContributor }) => (
           <>
             {report ? (
               <Notice
@@ -90,7 +95,7 @@ export default function ReportScreen({ route, navigation }) {
                 <TextField
                   multiline
                   label={t('moderation.report.note')}
-                  hint={isOwn ? t('moderation.report.own') : t('moderation.report.rule', { count: REPORTS_TO_HIDE })}
+                  hint={ruleText({ isOwn, wouldCount })}
                   {...form.field('note')}
                 />
               </>

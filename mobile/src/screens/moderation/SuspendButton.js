@@ -1,0 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
+import { liftSuspension, suspendAccount } from '../../api/moderation';
+import { Button } from '../../components/Button';
+import { confirm } from '../../components/Dialog';
+import { toast, toastError } from '../../components/Toast';
+import { t } from '../../i18n';
+
+/** Suspends a case's author, or with `reportId` the sender of that report. */
+export function SuspendButton({ caseId, reportId, ...button }) {
+  const suspension = useMutation({
+    mutationFn: () => suspendAccount({ caseId, reportId }),
+    onSuccess: ({ id }) =>
+      toast(t('moderation.suspend.done'), {
+        title: t('common.undo'),
+        onPress: () => liftSuspension(id).catch(toastError),
+      }),
+    onError: (error) => toastError(error),
+  });
+
+  async function ask() {
+    const sure = await confirm({
+      title: t(reportId ? 'moderation.suspend.reporterQuestion' : 'moderation.suspend.authorQuestion'),
+      message: t('moderation.suspend.detail'),
+      confirmLabel: t('moderation.suspend.confirm'),
+      destructive: true,
+    });
+    if (sure) suspension.mutate();
+  }
+  return <Button small kind="quiet" busy={suspension.isPending} onPress={ask} {...button} />;
+}
