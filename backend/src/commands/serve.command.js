@@ -4,6 +4,16 @@ import { GAZETTEER_FILE, typedPath } from '../config/paths.js';
 import { publicServerWarnings } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
 import { hasModerator } from '../models/users.js';
+import { currentRegions } from '../regions/catalog.js';
+
+function checkMapSource({ mapSource }) {
+  if (!mapSource)
+    console.log(
+      'Streets are here only for regions that you add. To fetch them for every trip, set MAP_SOURCE: the README has the line.',
+    );
+  else if (!mapSource.includes('://') && !existsSync(mapSource))
+    throw new OperatorError(`MAP_SOURCE names ${mapSource}, which does not exist.`);
+}
 
 export default {
   name: 'serve',
@@ -17,6 +27,9 @@ export default {
     for (const warning of publicServerWarnings(server.settings)) server.log.warn(warning);
     if (server.settings.isPublic && !(await hasModerator(server.db)))
       server.log.warn('There is no moderator, so nobody reviews reports. Make one with the command `moderator EMAIL`.');
+    checkMapSource(server.settings);
+    // Reading the regions logs any that are damaged.
+    await currentRegions(server);
     return serve(server, options);
   },
 };
