@@ -207,7 +207,14 @@ const TOURS = [
       ['Register-disclaimer', '/register', register],
     ],
   },
-  { name: 'moderating', visitor: 'moderator', views: [['Moderation', '/moderation']] },
+  {
+    name: 'moderating',
+    visitor: 'moderator',
+    views: [
+      ['Moderation', '/moderation'],
+      ['Suspensions', '/moderation/suspensions'],
+    ],
+  },
 ];
 
 /** Runs in the page. Gives the text that sticks out of the window, or is cut short where it names the screen. */

@@ -149,7 +149,7 @@ test('a stop at the leaver’s private pin stays masked', async (t) => {
   assert.doesNotMatch(republished.text, /Left behind/);
 });
 
-test('a repeated request still changes nothing, and its stored reply has lost the name', async (t) => {
+test('a repeated request still changes nothing, and its reply has lost the name', async (t) => {
   const { leaver, friend, theirs } = await setUp(t);
   const path = `/trips/${theirs.trip.id}`;
   const rename = () => withKey(friend.raw.patch(path, { title: 'First' }), 'rename');
@@ -158,7 +158,7 @@ test('a repeated request still changes nothing, and its stored reply has lost th
   await deleteAccount(leaver);
 
   const { title, members } = await rename();
-  assert.deepEqual([title, members.map((member) => member.displayName)], ['First', ['Friend']]);
+  assert.deepEqual([title, members.map((member) => member.displayName)], ['Second', ['Friend']]);
   assert.equal((await friend.get(path)).title, 'Second');
 });
 
