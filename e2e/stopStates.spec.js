@@ -23,7 +23,7 @@ async function expectEverywhere(page, trip, { title, says, claim, chip, status, 
   await expect(text(page, '1 stop needs a look')).toHaveCount(says ? 1 : 0);
 
   await page.goto(`/trips/${trip.id}/poster`);
-  await expect(text(page, `${isOff ? '0 stops' : '1 stop'}`).first()).toBeVisible();
+  await expect(text(page, isOff ? 'No stops yet' : '1 stop').first()).toBeVisible();
 
   await page.goto(`/trips/${trip.id}`);
   async function expectIn(part) {
@@ -70,14 +70,13 @@ test('a truck’s stop reads the same everywhere: listed, mistimed, under review
     ...LUNCHTIME,
   });
   const trip = await createTrip(owner);
-  const stop = await addStop(owner, trip, 0, {
-    type: 'food_truck',
-    title,
-    time: '12:00',
-    truckStopId: truck.id,
-    ...PANTHEON,
-  });
   const page = await onTheMorning(phone, owner);
+  await page.goto(`/truck-stops/${truck.id}`);
+  await button(page, 'Add to trip').click();
+  await button(page, /^Day 1/).click();
+  const stopsNow = async () => (await owner.get(`/trips/${trip.id}`)).stops;
+  await expect.poll(stopsNow).toMatchObject([{ truckStopId: truck.id, meal: 'lunch' }]);
+  const [stop] = await stopsNow();
   const listed = { title, claim: /Listed as dedicated GF kitchen.*Community-added/ };
   await expectEverywhere(page, trip, { ...listed, chip: 'Dedicated GF' });
 
