@@ -1,12 +1,12 @@
 // Occurrences come from a file (ics.js) or from the phone's calendar, in one form.
 import { calendarEventIdOf, findImportedStops, uidOfStop } from './calendar/importedStops.js';
 import { addDays, DAY_MS, toInstant } from './dates.js';
+import { SAME_VENUE_M } from './events.js';
 import { distanceM } from './geo.js';
 import { LIMITS } from './limits.js';
 import { clip } from './text.js';
 import { dateOfWall, isKnownZone, isUtcName, msToWall, timeOfWall, wallAt, wallToMs } from './wallClock.js';
 
-const SAME_VENUE_M = 150;
 const LODGING_WORDS = /\b(hotel|hostel|motel|airbnb|b&b|stay at)\b/i;
 
 /** Whether an occurrence touches the dates `from` to `to`. Its end is exclusive. */

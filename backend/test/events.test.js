@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
-import { stopFieldsFromEvent } from '../../domain/events.js';
+import { EVENT_LIMITS, stopFieldsFromEvent } from '../../domain/events.js';
 import { updateFromSource } from '../../domain/trips/stopSource.js';
 import { stopState } from '../../domain/trips/stopState.js';
-import { updateEvent } from '../src/models/events.js';
+import { inChunks } from '../src/db/columns.js';
+import { findEvent, updateEvent } from '../src/models/events.js';
 import { alertsOf, followerOf, northOf, postEvent, ROME_CENTRE } from './support/alerts.js';
 import { addStop, createTrip, ROME, startApi } from './support/api.js';
 
@@ -223,4 +224,15 @@ test('following an island, or travelling to it, brings the events anywhere on it
     );
   assert.deepEqual(titlesOf(await follower.get('/events', { cityId })), ['In Palermo']);
   assert.equal((await follower.get('/wishlist')).items[0].eventCount, 1);
+});
+
+test('an account that has posted its 2,000 events is told the limit', async (t) => {
+  const api = await startApi(t);
+  const author = await api.user();
+  const row = await findEvent(api.db, (await postEvent(api, author)).id);
+  const copies = Array.from({ length: EVENT_LIMITS.perAccount - 2 }, () => ({ ...row, id: randomUUID() }));
+  for (const chunk of inChunks(copies)) await api.db.insertInto('events').values(chunk).execute();
+  await postEvent(api, author);
+  const { body } = await author.raw.post('/events', { title: 'Fair', ...ROME_CENTRE, ...JUNE_2 });
+  assert.deepEqual([body.code, body.message], ['limit_reached', 'An account can post at most 2,000 events.']);
 });

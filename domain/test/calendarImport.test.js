@@ -6,6 +6,7 @@ import { datesOf } from '../dates.js';
 import { readCalendar } from '../ics.js';
 import { writeItinerary } from '../ics/itinerary.js';
 import { keepStop } from '../trips/stopSource.js';
+import { replacementOf } from '../trips/swap.js';
 
 const tripOn = (startDate, endDate, timeZone) => {
   const days = datesOf({ startDate, endDate }).map((date) => ({ id: date, date }));
@@ -181,6 +182,13 @@ test('an event that moved is offered as an update of its time, and of its venue 
     [],
   );
   assert.equal(editFor(at('11T1300', 'LOCATION:Kämp')).address, 'Kämp');
+});
+
+test('an event whose stop was swapped for another venue is not offered again', () => {
+  const lunch = at('11T1300', 'LOCATION:Myto');
+  const trip = withImported(JUNE, inFile(JUNE, lunch), { lat: 41.9, lng: 12.5, type: 'restaurant' });
+  const swapped = { ...trip, stops: [replacementOf(trip.stops[0], { id: 'other', title: 'Mama Eat' })] };
+  assert.deepEqual(updatesFor(swapped, lunch), []);
 });
 
 test('each repeat keeps its own stop when it, or its whole series, moves', () => {

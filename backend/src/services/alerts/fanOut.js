@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { goesAtOnce, isWorthAlerting, windowOpensAtMs } from '../../../../domain/alerts.js';
+import { ALERT_RULES, goesAtOnce, isWorthAlerting, windowOpensAtMs } from '../../../../domain/alerts.js';
 import { DAY_MS, toInstant } from '../../../../domain/dates.js';
 import { isPostgres } from '../../db/columns.js';
 import { filterListeners, findSubjects, insertAlerts, lockUsers, readStandings } from '../../models/alerts.js';
@@ -26,8 +26,8 @@ async function alertPage(db, subject, page, { now, settings }) {
   const standingOf = await readStandings(db, userIds, { since, refId: subject.id });
 
   const untold = [...matches.values()].filter(({ userId }) => listeners.has(userId) && !standingOf(userId).told);
-  const alertedToday = userIds.filter((userId) => standingOf(userId).sent > 0);
-  const shares = await readShares(db, settings, alertedToday, since);
+  const mayBeOverShare = userIds.filter((userId) => standingOf(userId).sent >= ALERT_RULES.perAuthorPerDay);
+  const shares = await readShares(db, settings, mayBeOverShare, since);
   const [going, waiting, overShare] = [[], [], []];
   for (const match of untold) {
     if (shares.isUsedUp(match.userId, subject)) overShare.push(match);
