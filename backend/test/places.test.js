@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { distanceM, pointText } from '../../domain/geo.js';
 import { insertPlaces } from '../src/models/places.js';
-import { listingOf } from '../src/regions/extract/tags.js';
+import { listingOfTags } from '../src/services/places/osmTags.js';
 import { placeFromOsm } from '../src/services/osmPlaces.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 import { PANTHEON, addPlace, namesNear } from './support/places.js';
@@ -163,7 +163,7 @@ test('saved places page newest first, ignore repeats, and belong to one account'
 
 test('only a check of the gluten tag dates the gluten claim', () => {
   const datesOf = (tags) => {
-    const listing = listingOf({ name: 'Forno', 'diet:gluten_free': 'yes', ...tags }, { category: 'bakery' });
+    const listing = listingOfTags({ name: 'Forno', shop: 'bakery', 'diet:gluten_free': 'yes', ...tags });
     const { checkedOn, gfCheckedOn } = placeFromOsm(listing, '2030-01-01');
     return [checkedOn, gfCheckedOn];
   };

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import Database from 'lucide-react-native/icons/database';
 import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { hasGlutenListing } from '../../../../domain/places.js';
 import { claimOf } from '../../../../domain/places/claims.js';
-import { Card, ListRow, Meta, Notice, SafetyNotice, Stack, Text } from '../../components';
+import { Card, Icon, ListRow, Meta, Notice, SafetyNotice, Stack, Text } from '../../components';
 import { GlutenLevel, sourceLabel } from '../../components/GlutenLevel';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';
@@ -41,6 +42,7 @@ function SourceRow({ claim, placeId }) {
       icon={isSubmission ? UserRound : Database}
       title={t(`explore.submit.levels.${claim.gfLevel}`)}
       detail={t('common.gluten.claim', { source: sourceLabel(claim), date: fullDate(claim.date) })}
+      end={opens && <Icon glyph={ChevronRight} size={18} tone="muted" />}
       onPress={opens ? () => navigation.push('Place', { placeId: claim.placeId }) : undefined}
     >
       {noteText(claim)}

@@ -159,7 +159,7 @@ export function SubmissionForm({ title, initial, fixedKind, correctsId }) {
       <VenuePicker
         label={t('explore.submit.where')}
         value={values.venue}
-        near={values.venue ?? (area && searchPoint(area))}
+        near={(!positionError && values.venue) || (area && searchPoint(area))}
         type={isTruck ? 'food_truck' : values.type}
         error={positionError && (values.venue ? positionError : t('explore.submit.pickVenue'))}
         onChange={pickVenue}
