@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { test } from 'node:test';
+import Database from 'better-sqlite3';
 import fc from 'fast-check';
 import { pointText } from '../../domain/geo.js';
 import { GF_LEVELS } from '../../domain/places.js';
@@ -69,10 +73,10 @@ test('whatever is listed, hidden and restored, every call gives a venue its most
       ['/saved-places', { limit: 100 }, ids.length],
       ...ids.map((id) => [`/places/${id}`, {}, 1]),
     ];
-    for (const [path, query, count] of calls) {
-      const found = placesIn(await user.get(path, query), ids);
-      assert.equal(found.length, count, `${path} ${JSON.stringify(query)}`);
-      for (const { id, gfLevel } of found) assert.equal(gfLevel, hiddenIds.includes(id) ? 'unknown' : cautious, path);
+    for (const [call, query, count] of calls) {
+      const found = placesIn(await user.get(call, query), ids);
+      assert.equal(found.length, count, `${call} ${JSON.stringify(query)}`);
+      for (const { id, gfLevel } of found) assert.equal(gfLevel, hiddenIds.includes(id) ? 'unknown' : cautious, call);
     }
   });
   await fc.assert(property, { seed: 14, numRuns: 20, endOnFailure: true });
@@ -167,21 +171,38 @@ test('a hidden place or truck has no claim for anyone, says that it is hidden, a
     ['truck_stop', 'truck-stops', 'truckStopId', addTruckStop],
   ]) {
     const { id } = await add(author, claim);
-    const path = `/${list}/${id}`;
+    const address = `/${list}/${id}`;
     await addStop(planner, trip, 0, { [field]: id });
     const inTrip = async () => placesIn(await planner.get(`/trips/${trip.id}`), [id])[0];
     assert.equal((await inTrip()).gfNote, 'Own fryer');
 
     await reportByStrangers(api, { targetType, targetId: id }, 3);
-    for (const reply of [await author.get(path), await inTrip()]) {
+    for (const reply of [await author.get(address), await inTrip()]) {
       assert.doesNotMatch(JSON.stringify(reply), /dedicated|Own fryer/);
       assert.deepEqual([reply.hidden, reply.removed], [true, false]);
     }
-    await assertRefused(stranger.raw.get(path), { status: 404, data: { state: 'hidden' } });
-    await assertRefused(author.raw.patch(path, { gfNote: '' }), { status: 404, data: { state: 'hidden' } });
+    await assertRefused(stranger.raw.get(address), { status: 404, data: { state: 'hidden' } });
+    await assertRefused(author.raw.patch(address, { gfNote: '' }), { status: 404, data: { state: 'hidden' } });
 
     await decideFirstCase(moderator, 'hide');
-    await assertRefused(stranger.raw.get(path), { status: 404, data: { state: 'removed' } });
+    await assertRefused(stranger.raw.get(address), { status: 404, data: { state: 'removed' } });
     assert.equal((await inTrip()).removed, true);
   }
+});
+
+test('listings that the first release stored twice become one venue', async (t) => {
+  const dataFrom = await mkdtemp(path.join(tmpdir(), 'released-'));
+  t.after(() => rm(dataFrom, { recursive: true }));
+  await cp(new URL('fixtures/0.1.0/data', import.meta.url), dataFrom, { recursive: true });
+  const released = new Database(path.join(dataFrom, 'planner.sqlite'));
+  const insert =
+    released.prepare(`insert into places (id, name, type, lat, lng, band, gfLevel, source, sourceDate, createdAt)
+    values (?, 'Forno', 'restaurant', 10, 20, 5000, ?, 'osm', '2030-01-01', '2030-01-01T00:00:00.000Z')`);
+  insert.run('a', 'dedicated');
+  insert.run('b', 'options');
+  released.close();
+
+  const user = await (await startApi(t, { dataFrom, env: { DATABASE_URL: '' } })).user();
+  const { items } = await user.get('/places', { near: '10,20' });
+  assert.deepEqual([levelsOf(items), levelsOf(items[0].gfSources)], [['options'], ['options', 'dedicated']]);
 });

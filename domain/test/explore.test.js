@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { markOutliers, narrowResults, nextDays, NO_FILTERS, touchesDates } from '../explore.js';
+import { markOutliers, mergeResults, narrowResults, nextDays, NO_FILTERS, touchesDates } from '../explore.js';
 import { GF_LEVELS } from '../places.js';
 
 const NOW = Date.parse('2030-05-01T12:00:00Z');
@@ -48,4 +48,22 @@ test('a far result is an outlier among many, and never among a few', () => {
     markOutliers(distances.map((distanceM) => ({ distanceM }))).filter((result) => result.outlier);
   assert.deepEqual(outliers(1, 2, 2, 3, 3, 3, 4, 4, 6, 25), [{ distanceM: 25, outlier: true }]);
   assert.deepEqual(outliers(1, 2, 25), []);
+});
+
+test('what was seen under another filter is kept, unless this search should have found it again', () => {
+  const place = (id, lat, gfLevel) => ({ id, lat, lng: 0, gfLevel });
+  const results = (places, rest) => ({ area, places, events: [], truckStops: [], hasMore: false, ...rest });
+  const event = { id: 'fair', ...timed('2030-05-02T10:00', '2030-05-02T12:00') };
+  const merged = (earlier, fresh, filters) => {
+    const { places, events } = mergeResults(earlier, fresh, { ...NO_FILTERS, ...filters });
+    return [...places, ...events].map(({ id, gfLevel }) => `${id} ${gfLevel ?? ''}`.trim());
+  };
+  const earlier = results([place('a', 0.1, 'options'), place('b', 0.2, 'dedicated'), place('c', 0.9, 'dedicated')], {
+    events: [event],
+  });
+
+  const dedicated = results([place('c', 0.9, 'dedicated')]);
+  assert.deepEqual(merged(earlier, dedicated, { level: 'dedicated' }), ['c dedicated', 'a options', 'fair']);
+  const firstPage = results([place('b', 0.2, 'options')], { hasMore: true });
+  assert.deepEqual(merged(earlier, firstPage), ['b options', 'c dedicated']);
 });

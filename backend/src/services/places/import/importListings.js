@@ -17,7 +17,7 @@ const MOST_TEXT_MB = 300;
 const WRONG_FILES = [
   [/^$/, 'The file is empty.'],
   [/^\s*</, 'The file is a web page or XML. An Overpass query must begin with [out:json].'],
-  [/^(.\x8b|BZh|PK\x03|\xd0\xcf)/, 'The file is an archive or a workbook. Unpack it, or save it as CSV.'],
+  [/^(.\x8b|BZh|PK[^ -~]|\xd0\xcf)/, 'The file is an archive or a workbook. Unpack it, or save it as CSV.'],
 ];
 
 async function isExtract(file) {

@@ -69,7 +69,7 @@ export function recordOf(headings, cells) {
   for (const [i, heading] of headings.entries()) {
     const text = cells[i]
       ?.normalize()
-      .replace(/[\s\0]+/g, ' ')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim();
     if (text) record[heading] ??= clip(text, LONGEST_TEXT);
   }

@@ -78,9 +78,9 @@ function whyUnusable({ osmId, tags, point }) {
 
 /** Sorts objects into `listings`, the ids of those that make no claim, and those with a claim that cannot be used. */
 export function sortObjects(objects) {
-  const sorted = { listings: [], unlisted: [], skipped: [], leftOut: 0 };
+  const [usable, sorted] = [[], { unlisted: [], skipped: [], leftOut: 0 }];
   for (const object of objects) {
-    const { osmId, tags, point } = object;
+    const { osmId, tags } = object;
     const listing = listingOfTags(tags);
     if (!listing && osmId) sorted.unlisted.push(osmId);
     if (!tags[GLUTEN_TAG]) continue;
@@ -88,7 +88,11 @@ export function sortObjects(objects) {
     const reason = whyUnusable(object);
     if (tags[GLUTEN_TAG] === 'no' || isClosed(tags)) sorted.leftOut += 1;
     else if (reason) sorted.skipped.push({ label: [osmId, tags.name].filter(Boolean).join(' '), reason });
-    else sorted.listings.push({ ...listing, ...point, osmId, address: addressOf(tags, point) });
+    else usable.push({ ...object, listing });
   }
-  return sorted;
+  // Writing an address looks up its country, which is quick when neighbours follow each other.
+  const listings = usable
+    .sort((a, b) => a.point.lat - b.point.lat)
+    .map(({ listing, osmId, tags, point }) => ({ ...listing, ...point, osmId, address: addressOf(tags, point) }));
+  return { ...sorted, listings };
 }
