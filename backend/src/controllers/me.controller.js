@@ -13,7 +13,7 @@ export async function update(context) {
   const { disclaimerAcceptedAt, ...body } = context.body;
   if (Object.keys(body).length > 0) await updateUser(db, user.id, body);
   if (body.displayName) await reviseTripsOfUser(db, user.id);
-  if (typeof body.homeLat === 'number') await withdrawFromPublicationsOf(db, user.id);
+  if (body.homeLat !== undefined) await withdrawFromPublicationsOf(db, user.id);
   return disclaimerAcceptedAt ? acceptDisclaimer(context) : show(context);
 }
 
