@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import http from 'node:http';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { DAY_MS } from '../../domain/dates.js';
 import { pointText } from '../../domain/geo.js';
+import { suspend as suspendAccount } from '../src/services/moderation/suspension.js';
 import { PASSWORD, startApi } from './support/api.js';
 import { publishTrip } from './support/community.js';
 import { addModerator, decideFirstCase, report, reportByStrangers } from './support/moderation.js';
@@ -145,4 +148,19 @@ test('what reports hid reads as hidden for review, and as removed once a moderat
     await decideFirstCase(moderator, 'hide');
     assert.equal(await state(), 'removed');
   }
+});
+
+test('a submission that is still arriving when its account is suspended is refused', async (t) => {
+  const api = await startApi(t);
+  const [spammer, visitor] = [await api.user(), await api.user()];
+  const headers = { Authorization: `Bearer ${spammer.token}`, Expect: '100-continue' };
+  const request = http.request(`${api.url}/api/events`, { method: 'POST', headers });
+  await once(request, 'continue');
+  await visitor.get('/me');
+
+  const record = { userId: spammer.id, cause: 'operator', createdAt: api.clock.instant() };
+  await api.db.transaction().execute((trx) => suspendAccount(trx, record));
+  const [reply] = await once(request.end(JSON.stringify(FAIR)), 'response');
+  assert.equal(reply.resume().statusCode, 401);
+  assert.deepEqual((await visitor.get('/events')).items, []);
 });

@@ -7,6 +7,7 @@ import { readJsonBody, refuseNul } from '../middleware/jsonBody.js';
 import { limitRequests, withAttemptLimits } from '../middleware/rateLimits.js';
 import { requireStorageBudget } from '../middleware/storageBudget.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
+import { isSuspended } from '../models/suspensions.js';
 import { withdrawFromPublication } from '../services/publicationPrivacy.js';
 import { forbidden, parseInput } from './errors.js';
 import { sendData } from './respond.js';
@@ -31,6 +32,8 @@ export function serveRoute(server, route) {
 
   async function run(context) {
     if (route.trip) await authorizeTrip(context, route.trip, { lock: transactional });
+    // A submission that was still arriving when its account was suspended would otherwise stay public.
+    else if (transactional && (await isSuspended(context.db, context.user?.id))) throw signInRequired();
     const data = await route.handler(context);
     if (transactional && context.trip?.status === 'published')
       await withdrawFromPublication(context.db, context.trip.id);
