@@ -1,12 +1,15 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { hasLocation, pointText } from '../../../domain/geo.js';
+import { pointOf } from '../../../domain/geo/coordinates.js';
 import { MAX_SEARCH_LENGTH } from '../../../domain/schemas/geography.js';
 import { clip } from '../../../domain/text.js';
 import { api } from './client';
 
 /** What matches `text`, nearest first. Earlier results stay while the next ones load. Empty text asks nothing. */
 export function useSearch(text, near) {
-  const params = { q: clip(text, MAX_SEARCH_LENGTH), near: hasLocation(near) ? pointText(near) : undefined, limit: 10 };
+  // A form may hold an impossible position, which a search is the way to put right.
+  const isUsable = hasLocation(near) && pointOf(near.lat, near.lng);
+  const params = { q: clip(text, MAX_SEARCH_LENGTH), near: isUsable ? pointText(near) : undefined, limit: 10 };
   return useQuery({
     queryKey: ['search', params],
     queryFn: ({ signal }) => api.get('/search', params, { signal }),
