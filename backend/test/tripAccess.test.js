@@ -26,7 +26,8 @@ const ROWS = {
   'patch /stops/:id': [EDIT, { body: () => ({ note: 'Booked' }) }],
   'delete /stops/:id': [EDIT],
   'post /stops/:id/restore': [EDIT],
-  'post /stops/:id/swap': [ADD, { body: () => ({ type: 'restaurant', title: 'Forno' }) }],
+  // The owner passes the check too, and finds that the editor has swapped it first.
+  'post /stops/:id/swap': [[409, 201, 403], { body: () => ({ type: 'restaurant', title: 'Forno' }) }],
   // Editors pass the check, and are told that this stop came from no swap.
   'post /stops/:id/unswap': [[404, 404, 403]],
   'post /trips/:id/dates/undo': [[409, 403, 403]],

@@ -110,8 +110,8 @@ export const stuckEdits = ({ ops, retries }) =>
     return retry?.key === key && retry.failures >= STUCK_AFTER_FAILURES && retry.status > 401;
   });
 
-/** The texts that collided in any cached trip and that this user has not answered yet. */
+/** The texts that collided in any cached trip and that this user has not answered yet. An older copy has no list. */
 export const unreadCollisions = ({ snapshots, ops }, userId) =>
   Object.values(snapshots)
-    .flatMap(({ trip }) => trip.collisions)
+    .flatMap(({ trip }) => trip.collisions ?? [])
     .filter((collision) => collision.userId === userId && !ops.some((op) => op.targetId === collision.id));

@@ -52,7 +52,7 @@ const withStopChanged = (trip, stop, changes) => ({ ...trip, stops: replaceIn(tr
 
 const withoutCollision = (trip, op) => ({
   ...trip,
-  collisions: trip.collisions.filter(({ id }) => id !== op.targetId),
+  collisions: trip.collisions?.filter(({ id }) => id !== op.targetId),
 });
 
 function draftTrip({ changes: { dayIds, ...fields }, destination, displayName, userId, madeAt }) {

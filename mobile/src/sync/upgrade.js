@@ -6,10 +6,7 @@ import { withOperations } from './operations.js';
 
 export const QUEUE_FORMAT = 2;
 
-export const upgradeSnapshot = (snapshot) => ({
-  ...snapshot,
-  trip: { collisions: [], ...upgradeCachedTrip(snapshot.trip) },
-});
+export const upgradeSnapshot = (snapshot) => ({ ...snapshot, trip: upgradeCachedTrip(snapshot.trip) });
 
 /** The cached record is what the author saw only if it is still the version that the edit names. */
 function withSeen(op, trip) {

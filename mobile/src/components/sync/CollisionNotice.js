@@ -109,11 +109,15 @@ export function CollisionNotice({ collision }) {
       <Versions {...versions} numberOfLines={LINES_SHOWN} />
       <Row wrap gap="xs">
         {buttons('card')}
+      </Row>
+      <Row>
+        <Text variant="meta" style={{ flex: 1 }}>
+          {say('inHistory')}
+        </Text>
         {[current, lostText].some(mayBeCut) && (
           <NoticeButton kind="quiet" title={say('readAll')} onPress={async () => setOpen(true)} />
         )}
       </Row>
-      <Text variant="meta">{say('inHistory')}</Text>
       {isOpen && (
         <Sheet title={words.title} onClose={() => setOpen(false)}>
           <Versions {...versions} />

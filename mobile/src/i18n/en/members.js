@@ -173,7 +173,7 @@ export default {
     earlier: 'Earlier',
     now: 'Now',
     shown: '{{whose}} · shown now',
-    inHistory: 'Whichever you choose, History keeps the text.',
+    inHistory: 'History keeps the text either way.',
     readAll: 'Read in full',
     done: 'Got it',
     useEarlier: 'Use earlier',
