@@ -21,6 +21,8 @@ const ROWS = {
   'delete /trips/:id': [MANAGE],
   'get /trips/:id/history': [READ],
   'get /trips/:id/dining': [READ],
+  'get /trips/:id/coverage': [READ],
+  'post /trips/:id/coverage/retry': [READ],
   'patch /days/:id': [EDIT, { body: () => ({ note: 'Early start' }) }],
   'post /trips/:id/stops': [ADD, { body: ({ days }) => ({ dayId: days.id, type: 'other', title: 'Walk' }) }],
   'patch /stops/:id': [EDIT, { body: () => ({ note: 'Booked' }) }],
