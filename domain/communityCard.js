@@ -1,4 +1,5 @@
 // What the feed shows and searches. All of it is worked out from the snapshot, so it cannot say more than that does.
+import { formatDate } from './dates.js';
 import { hasLocation } from './geo.js';
 import { hasGlutenListing, isFoodType } from './places.js';
 import { stopsOfSnapshot } from './publishing.js';
@@ -59,11 +60,13 @@ export const wordsOf = (text) => [
   ),
 ];
 
+const monthName = (month) => formatDate(`2000-${String(month).padStart(2, '0')}-01`, 'MMMM');
+
 /** The words that find a trip, most telling first. `area` names its region and country. */
 export function searchWordsOf(snapshot, area = '') {
   const stops = stopsOfSnapshot(snapshot);
   const texts = [
-    ...[snapshot.title, snapshot.destinationCity, area, ...snapshot.tags, snapshot.summary],
+    ...[snapshot.title, snapshot.destinationCity, area, monthName(snapshot.month), ...snapshot.tags, snapshot.summary],
     ...stops.flatMap((stop) => [stop.title, stop.activity]),
     ...[snapshot, ...snapshot.days, ...stops].map((holder) => holder.note),
   ];

@@ -1,25 +1,38 @@
 import { distanceM, hasLocation } from './geo.js';
 import { foldText } from './text.js';
+import { readsLikeAddress, readsLikeBooking, readsLikeLodging } from './trips/writtenStop.js';
 
 const HOME_MASK_RADIUS_M = 300;
 
-// Written against folded text. A false match only masks a stop that its owner can show again.
-const STREET_ADDRESSES = [
-  /\b\d+[a-z]? (\S+ ){1,4}(street|st|road|rd|avenue|ave|lane|ln|drive|dr|boulevard|blvd|court|ct|way|place|pl|terrace|close|crescent)\b/,
-  /^(\d+[a-z]? )(rue|avenue|boulevard|chemin|allee|impasse|quai|place) /,
-  /^(via|viale|vicolo|corso|piazza|rue|calle|carrer|avenida|rua|ulica|ul) \D+ \d/,
-  /(strasse|str|gasse|weg|platz|allee|straat|laan|gracht|gatan|vagen|gade|vej|veien|gata|katu|tie|kuja|utca|street|road) \d/,
-];
-const COORDINATES = /-?\d{1,2}\.\d{3,}\s*,\s*-?\d{1,3}\.\d{3,}/;
+/** Whether the stop is at a place that everyone can look up, rather than at somebody's own pin. */
+export const isAtPublicPlace = (stop, places) => Boolean(stop.placeId) && places?.[stop.placeId]?.source !== 'user';
+
+const isAtPostedVenue = (stop) => Boolean(stop.eventId || stop.truckStopId);
+
+/** Whether a member chose the stop's name or position, rather than taking them from a listed place, event or truck. */
+export const isWrittenByUser = (stop, places) =>
+  isAtPublicPlace(stop, places) ? stop.title !== places?.[stop.placeId]?.name : !isAtPostedVenue(stop);
 
 function isTitledByAddress({ title, address }) {
   const folded = foldText(title);
-  if (folded && ` ${foldText(address ?? '')} `.includes(` ${folded} `)) return true;
-  return COORDINATES.test(title) || STREET_ADDRESSES.some((pattern) => pattern.test(folded));
+  return (Boolean(folded) && ` ${foldText(address ?? '')} `.includes(` ${folded} `)) || readsLikeAddress(title);
 }
 
-/** Whether the stop is at a place that everyone can look up, rather than at somebody's own pin. */
-export const isAtPublicPlace = (stop, places) => Boolean(stop.placeId) && places?.[stop.placeId]?.source !== 'user';
+/** Whether the stop's own words read like `lodging`, a `booking` or an `address`, whatever its type. Else null. */
+function privateReading(stop, places) {
+  const { title, activity, address, link } = stop;
+  // A listed place's name and position are nobody's secret, but what a member added to them may be.
+  if (isAtPublicPlace(stop, places))
+    return readsLikeBooking(`${title.replace(places?.[stop.placeId]?.name ?? '', '')}\n${activity ?? ''}`)
+      ? 'booking'
+      : null;
+  const said = [title, activity].filter(Boolean);
+  // A public event may well be held at a hotel.
+  const where = isAtPostedVenue(stop) ? [] : [address, link].filter(Boolean);
+  if ([...said, ...where].some(readsLikeLodging)) return 'lodging';
+  if (said.some(readsLikeBooking)) return 'booking';
+  return isTitledByAddress(stop) || readsLikeAddress(activity ?? '') ? 'address' : null;
+}
 
 const isNearHome = (stop, home) =>
   hasLocation(home) && hasLocation(stop) && distanceM(home, stop) <= HOME_MASK_RADIUS_M;
@@ -27,22 +40,21 @@ const isNearHome = (stop, home) =>
 /** Why a stop is masked unless its owner says otherwise, or null. `places` is the trip's places by id. */
 export function maskReason(stop, { home, places } = {}) {
   if (stop.type === 'lodging' || stop.type === 'parking') return stop.type;
-  if (stop.calendarEventId) return 'calendar';
   if (isNearHome(stop, home)) return 'home';
+  const reading = privateReading(stop, places);
+  if (reading) return reading;
+  if (stop.calendarEventId) return 'calendar';
   if (isAtPublicPlace(stop, places)) return null;
   if (stop.placeId) return 'pin';
-  if (stop.type === 'other' && (hasLocation(stop) || stop.address)) return 'pin';
-  return isTitledByAddress(stop) ? 'address' : null;
+  if (stop.type !== 'other') return null;
+  return hasLocation(stop) ? 'pin' : 'written';
 }
 
 /** `masks` holds the owner's own choices by stop id, which beat the default either way. */
 export const isMasked = (stop, { masks, ...surroundings }) => masks[stop.id] ?? maskReason(stop, surroundings) !== null;
 
 /** Masked only because nobody has said that it is harmless, as a dropped pin or a calendar entry is. */
-export const isMaskedInCase = (stop, { masks, home, places }) =>
-  !(stop.id in masks) &&
-  !isNearHome(stop, home) &&
-  !isTitledByAddress(stop) &&
-  ['calendar', 'pin'].includes(maskReason(stop, { places }));
+export const isMaskedInCase = (stop, { masks, ...surroundings }) =>
+  !(stop.id in masks) && ['calendar', 'pin', 'written'].includes(maskReason(stop, surroundings));
 
 export const homeOf = (user) => ({ lat: user.homeLat, lng: user.homeLng });

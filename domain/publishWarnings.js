@@ -1,6 +1,7 @@
-import { datesOf, formatDate } from './dates.js';
+import { datesOf } from './dates.js';
 import { distanceM, hasLocation } from './geo.js';
 import { foldText } from './text.js';
+import { readsLikeLodging } from './trips/writtenStop.js';
 
 const EMAIL = /[^\s@]{1,64}@[^\s@]{1,255}\.\p{L}{2,}/u;
 const DIGIT_RUN = /\+?\(?\d[\d\s().-]{5,24}\d/g;
@@ -21,20 +22,63 @@ const findPhone = (text) =>
 // Scripts written without spaces have no word edges to look for.
 const UNSPACED = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Thai}]/u;
 
+// Words in a name or an invite's label that name nobody, as in "The Smiths" or "Anna and family".
+const NOT_NAMES = new Set(
+  [
+    'the and our for with from family friend friends kids guest guests mrs miss',
+    'der die das den und von van familie les des famille gli del della dei famiglia los las familia',
+  ].flatMap((words) => words.split(' ')),
+);
+
 function namePatterns(name) {
   const whole = foldText(name);
-  const parts = [whole, ...whole.split(' ').filter((part) => part.length >= SHORTEST_NAME_PART)].filter(Boolean);
+  const words = whole.split(' ').filter((word) => word.length >= SHORTEST_NAME_PART && !NOT_NAMES.has(word));
+  // One of "The Smiths" is a Smith.
+  const singulars = whole.startsWith('the ') ? words.map((word) => word.replace(/s$/, '')) : [];
+  const parts = [whole, ...words, ...singulars].filter((part) => part && !NOT_NAMES.has(part));
   // Folding drops apostrophes, so "Anna's" reads "annas".
   return parts.flatMap((part) => (UNSPACED.test(part) ? [part] : [` ${part} `, ` ${part}s `]));
+}
+
+// In English, German, French, Italian and Spanish, folded.
+const MONTH_NAMES = [
+  'january jan januar janvier gennaio enero',
+  'february feb februar fevrier febbraio febrero',
+  'march mar marz mars marzo',
+  'april apr avril aprile abril',
+  'may mai maggio mayo',
+  'june jun juni juin giugno junio',
+  'july jul juli juillet luglio julio',
+  'august aug aout agosto',
+  'september sep sept septembre settembre septiembre',
+  'october oct oktober octobre ottobre octubre',
+  'november nov novembre noviembre',
+  'december dec dezember decembre dicembre diciembre',
+].map((names) => names.split(' '));
+
+// "1/5" or "1.5.", read before folding, which would make them the same as the 1.5 of "1.5 km".
+const DAY_AND_MONTH = /(?:^|[^\d/.])(\d\d?)(?:\/(\d\d?)(?!\d)|\.(\d\d?)\.(?!\d))/g;
+
+/** Gives `text => date`, for the first of the dates that is written in figures with no year, in either order. */
+function shortDateFinder(dates) {
+  const byFigures = new Map(
+    dates.flatMap((date) => {
+      const [, month, day] = date.split('-').map(Number);
+      return [`${day}/${month}`, `${month}/${day}`].map((figures) => [figures, date]);
+    }),
+  );
+  return (text) =>
+    [...text.matchAll(DAY_AND_MONTH)]
+      .map(([, first, slashed, dotted]) => byFigures.get(`${Number(first)}/${Number(slashed ?? dotted)}`))
+      .find(Boolean);
 }
 
 /** The ways that a date is commonly written, folded. */
 function datePatterns(date) {
   const [year, month, day] = date.split('-');
-  const name = formatDate(date, 'MMMM').toLowerCase();
-  const days = [day, ...['', 'st', 'nd', 'rd', 'th'].map((ending) => Number(day) + ending)];
-  const worded = [name, name.slice(0, 3)].flatMap((word) =>
-    days.flatMap((d) => [`${d} ${word}`, `${d} of ${word}`, `${word} ${d}`]),
+  const days = [day, ...['', 'st', 'nd', 'rd', 'th', 'er'].map((ending) => Number(day) + ending)];
+  const worded = MONTH_NAMES[month - 1].flatMap((word) =>
+    days.flatMap((d) => [`${d} ${word}`, `${d} of ${word}`, `${d} de ${word}`, `${word} ${d}`]),
   );
   const numeric = [
     [day, month],
@@ -74,7 +118,7 @@ function maskedLodgings({ snapshot, sources }, trip) {
   const maskedIds = new Set(
     sources.flatMap(({ stopIds }, d) => stopIds.filter((_id, s) => snapshot.days[d].stops[s].masked)),
   );
-  return trip.stops.filter((stop) => stop.type === 'lodging' && maskedIds.has(stop.id));
+  return trip.stops.filter((stop) => maskedIds.has(stop.id) && (stop.type === 'lodging' || readsLikeLodging(stop.title)));
 }
 
 /** The part of a lodging's name that tells it from others, unless that is only the destination's name. */
@@ -102,6 +146,7 @@ export function publishWarnings({ snapshot, sources }, trip) {
   const names = [...new Set(trip.members.flatMap((member) => [member.displayName, member.label]).filter(Boolean))];
   const people = names.map((name) => ({ name, patterns: namePatterns(name) }));
   const findDate = phraseFinder(datesOf(trip).map((name) => ({ name, patterns: datePatterns(name) })));
+  const findShortDate = shortDateFinder(datesOf(trip));
   const lodgings = maskedLodgings({ snapshot, sources }, trip);
   const findLodging = phraseFinder(
     lodgings.map((stop) => ({ name: stop.title, patterns: lodgingPatterns(stop, trip) })),
@@ -112,7 +157,8 @@ export function publishWarnings({ snapshot, sources }, trip) {
     const words = folded.trim().split(' ');
     const findings = {
       name: people.find(({ patterns }) => patterns.some((pattern) => folded.includes(pattern)))?.name,
-      date: findDate(words),
+      // A house number can be written 7/9.
+      date: findDate(words) ?? (where.field !== 'address' && findShortDate(text)),
       // Hotels are often named after their street.
       lodgingName: where.field !== 'address' && findLodging(words),
       email: text.includes('@') && EMAIL.exec(text)?.[0],

@@ -27,6 +27,13 @@ export async function saveListing(db, listing) {
 
 export const deleteListing = (db, id) => db.deleteFrom('listings').where('id', '=', id).execute();
 
+/** One page of the trips that are published now, in id order. */
+export async function listPublishedTripIds(db, { after, limit }) {
+  const published = db.selectFrom('publications').select('tripId').where('snapshot', 'is not', null);
+  const rows = await published.where('tripId', '>', after).orderBy('tripId').limit(limit).execute();
+  return rows.map(({ tripId }) => tripId);
+}
+
 /** Every index of listings, and that of their words, answers these without reading a row. */
 const filtersOf = ({ tag, minDays, maxDays }) =>
   [

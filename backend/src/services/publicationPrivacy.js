@@ -1,6 +1,6 @@
 import { withdrawFromSnapshot } from '../../../domain/publishing.js';
 import { findPublicationOfTrip } from '../models/publications.js';
-import { revisePublishedTripsOf } from '../models/trips.js';
+import { revisePublishedTripsOf, reviseTrips } from '../models/trips.js';
 import { loadForPublishing, storeSnapshot } from './publishing.js';
 
 /**
@@ -14,6 +14,15 @@ export async function withdrawFromPublication(db, tripId) {
   const kept = withdrawFromSnapshot(publication, trip, masking);
   if (JSON.stringify(kept.snapshot) !== JSON.stringify(publication.snapshot))
     await storeSnapshot(db, trip, kept, Date.parse(trip.updatedAt));
+}
+
+/** Withdraws what today's rules mask, and writes the card and search words again even if that is nothing. */
+export async function recheckPublication(db, tripId) {
+  await reviseTrips(db, [tripId]);
+  const publication = await findPublicationOfTrip(db, tripId);
+  if (!publication?.snapshot) return;
+  const { trip, masking } = await loadForPublishing(db, tripId);
+  await storeSnapshot(db, trip, withdrawFromSnapshot(publication, trip, masking), Date.parse(trip.updatedAt));
 }
 
 /** Stops near the owner's home are masked, so a new home can mask stops in any of their published trips. */

@@ -85,6 +85,12 @@ export default {
     confirm: 'Copy trip',
     done: 'Copied. This trip is yours to edit.',
   },
+  differs: {
+    title: 'The published trip is different',
+    message: 'The public sees your changes only once you update it.',
+    needsPlus: 'The public sees an older version. Updating it needs Plus, but you can still mask stops or unpublish.',
+    review: 'Review changes',
+  },
   publish: {
     title: 'Publish',
     preview: 'Preview',
@@ -98,6 +104,7 @@ export default {
     upgrade: 'Upgrade to publish',
     upToDate: 'The published trip is up to date.',
     changed: 'You have unpublished changes.',
+    changedAndLapsed: 'The public sees an older version. Updating it needs Plus.',
     blockers: {
       needs_plus: 'Publishing and updating need Plus.',
       no_stops: 'Add at least one stop before you publish.',
@@ -118,6 +125,14 @@ export default {
     unpublishTitle: 'Unpublish this trip?',
     unpublishMessage: 'It leaves the community and its link stops working. Copies that people have made stay theirs.',
     unpublished: 'The trip is private again.',
+    written: {
+      title: 'Stops that your group wrote',
+      intro: 'Check these first. Mask any that shows where you sleep, a booking or somebody’s home.',
+      public: 'Shown to everyone',
+      showLabel: 'Make public: {{name}}',
+      maskLabel: 'Keep private: {{name}}',
+      more: 'List more ({{count}} left)',
+    },
     heldBack: {
       title: 'Held back',
       always: 'The member list, exact dates, photos and invite codes are never published.',
@@ -162,6 +177,8 @@ export default {
       home: 'Masked: close to your home',
       pin: 'Masked: a pin of your own',
       address: 'Masked: looks like an address',
+      booking: 'Masked: looks like a booking',
+      written: 'Masked: your own stop of type Other',
     },
     privateNote: 'Private note, not published',
     shareNote: 'Share',

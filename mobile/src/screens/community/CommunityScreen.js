@@ -32,6 +32,8 @@ import { space } from '../../theme';
 import { CommunityCard } from './CommunityCard';
 import { ActiveFilters, FilterPanel, NO_FILTERS } from './FeedFilters';
 
+const LONGEST_SEARCH = 200;
+
 /** `order` is `{ sort, near? }`. Nearest starts from the phone's position, or else from home. */
 function useFeedOrder() {
   const home = homeOf(useUser());
@@ -63,7 +65,7 @@ export default function CommunityScreen({ navigation, route }) {
   const [filters, setFilters] = useState({ ...NO_FILTERS, cityId: route.params?.cityId });
   const [filtering, setFiltering] = useState(false);
   const [order, sortBy] = useFeedOrder();
-  const q = useDebounced(text.trim());
+  const q = useDebounced(`${filters.destination ?? ''} ${text}`.trim().slice(0, LONGEST_SEARCH));
   const { cityId, tag, length } = filters;
   const feed = useCommunityFeed({ q, cityId, tag, ...TRIP_LENGTHS[length], ...order });
   const loadMore = useLoadMore(feed);
@@ -122,7 +124,7 @@ export default function CommunityScreen({ navigation, route }) {
             label={t('community.feed.search')}
             value={text}
             onChange={setText}
-            maxLength={200}
+            maxLength={LONGEST_SEARCH}
             autoCorrect={false}
             returnKeyType="search"
           />

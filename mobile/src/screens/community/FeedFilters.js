@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { TRIP_LENGTHS, TRIP_TAGS } from '../../../../domain/publishing.js';
 import { useCity } from '../../api/alerts';
 import { Button, Card, CityField, Labelled, Pill, PillChoice, Row } from '../../components';
 import { t } from '../../i18n';
 
-export const NO_FILTERS = { cityId: undefined, length: undefined, tag: undefined };
+/** `destination` is a place's name that was typed and not picked from the suggestions. */
+export const NO_FILTERS = { cityId: undefined, destination: undefined, length: undefined, tag: undefined };
 
 function useCityName(cityId) {
   const { data } = useCity(cityId);
@@ -31,20 +31,16 @@ const tagTitle = (tag) => t(`community.tags.${tag}`);
 
 export function FilterPanel({ filters, onChange, onClose }) {
   const cityName = useCityName(filters.cityId);
-  const [typed, setTyped] = useState('');
-  function type(text) {
-    setTyped(text);
-    onChange({ cityId: undefined });
-  }
   return (
     <Card>
       <CityField
         label={t('community.feed.destination')}
         placeholder={t('community.feed.anywhere')}
-        value={cityName ?? typed}
+        value={cityName ?? filters.destination ?? ''}
         picked={Boolean(filters.cityId)}
-        onChange={type}
-        onPick={(city) => onChange({ cityId: city.id })}
+        maxLength={80}
+        onChange={(destination) => onChange({ destination, cityId: undefined })}
+        onPick={(city) => onChange({ cityId: city.id, destination: undefined })}
       />
       <Choice
         label={t('community.feed.length')}
@@ -66,8 +62,8 @@ export function FilterPanel({ filters, onChange, onClose }) {
 }
 
 /** The filters that are on, each as a pill that removes it. */
-export function ActiveFilters({ filters: { cityId, length, tag }, onChange }) {
-  const names = { cityId: useCityName(cityId), length: length && lengthTitle(length), tag: tag && tagTitle(tag) };
+export function ActiveFilters({ filters: { cityId, destination, length, tag }, onChange }) {
+  const names = { cityId: useCityName(cityId), destination: destination?.trim(), length: length && lengthTitle(length), tag: tag && tagTitle(tag) };
   const active = Object.entries(names).filter(([, name]) => name);
   if (active.length === 0) return null;
   return (

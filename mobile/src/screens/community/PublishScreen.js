@@ -22,14 +22,21 @@ import { PublishFields } from './PublishFields';
 import { HeldBack, isWantedDespite, PublishedStatus, Warnings } from './PublishNotices';
 import { usePreview } from './usePreview';
 import { usePublishing } from './usePublishing';
+import { WrittenStops } from './WrittenStops';
 
 const say = (key, values) => t(`community.publish.${key}`, values);
 
 const openPaywall = (navigation) => navigation.navigate('Paywall', { reason: 'publish' });
 
+function statusOf({ blocker, published, changed }) {
+  if (blocker === 'needs_plus' && changed) return 'changedAndLapsed';
+  if (blocker) return `blockers.${blocker}`;
+  return published && (changed ? 'changed' : 'upToDate');
+}
+
 function Submit({ blocker, published, changed, form, waiting }) {
   const navigation = useNavigation();
-  const status = blocker ? `blockers.${blocker}` : published && (changed ? 'changed' : 'upToDate');
+  const status = statusOf({ blocker, published, changed });
   return (
     <>
       <Notice tone="danger" message={form.problem} />
@@ -112,6 +119,7 @@ function Preview({ trip, standing, publishing }) {
         />
       )}
       <HiddenNotice trip={trip} />
+      <WrittenStops trip={trip} masking={masking} onMask={publishing.setMasks} />
 
       <Stack gap="none">
         <Text variant="heading">{say('preview')}</Text>

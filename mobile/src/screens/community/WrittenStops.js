@@ -1,0 +1,76 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useMemo, useState } from 'react';
+import { isMasked, isWrittenByUser, maskReason } from '../../../../domain/masking.js';
+import { stopsByDay } from '../../../../domain/ordering.js';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+
+const ROWS_AT_A_TIME = 12;
+
+const say = (key, values) => t(`community.publish.${key}`, values);
+
+/** Each with its day's number and whether it is masked. */
+const writtenStops = ({ days, stops, places }, { masks, home }) =>
+  [...stopsByDay(days, stops).values()].flatMap((dayStops, d) =>
+    dayStops
+      .filter((stop) => isWrittenByUser(stop, places))
+      .map((stop) => ({
+        stop,
+        dayNumber: d + 1,
+        masked: isMasked(stop, { masks, home, places }),
+        reason: maskReason(stop, { home, places }),
+      })),
+  );
+
+function WrittenStop({ stop, dayNumber, masked, reason, onMask }) {
+  const status = masked ? say(`reasons.${reason ?? 'choice'}`) : say('written.public');
+  return (
+    <Row>
+      <Stack grow gap="none">
+        <Text>{[stop.title, stop.activity].filter(Boolean).join(' · ')}</Text>
+        <Text variant="meta" tone={masked ? 'muted' : 'brown'}>
+          {`${t('community.day', { number: dayNumber })} · ${status}`}
+        </Text>
+      </Stack>
+      <Button
+        small
+        kind="soft"
+        icon={masked ? Eye : EyeOff}
+        title={say(masked ? 'show' : 'mask')}
+        label={say(masked ? 'written.showLabel' : 'written.maskLabel', { name: stop.title })}
+        onPress={() => onMask({ [stop.id]: !masked })}
+      />
+    </Row>
+  );
+}
+
+/** No rule can tell all that is private in what people type, so the owner reads these stops before the rest. */
+export function WrittenStops({ trip, masking, onMask }) {
+  const [count, setCount] = useState(ROWS_AT_A_TIME);
+  const rows = useMemo(() => writtenStops(trip, masking), [trip, masking]);
+  if (rows.length === 0) return null;
+  return (
+    <Card testID="written-stops">
+      <Stack gap="none">
+        <Text variant="heading">{say('written.title')}</Text>
+        <Text variant="meta">{say('written.intro')}</Text>
+      </Stack>
+      {rows.slice(0, count).map((row) => (
+        <WrittenStop key={row.stop.id} {...row} onMask={onMask} />
+      ))}
+      {rows.length > count && (
+        <Button
+          small
+          kind="plain"
+          repeatable
+          title={say('written.more', { count: rows.length - count })}
+          onPress={() => setCount(count + ROWS_AT_A_TIME)}
+        />
+      )}
+    </Card>
+  );
+}
