@@ -87,7 +87,10 @@ export function withdrawFromSnapshot({ snapshot, sources }, trip, { masks, home 
 
   function keptStops(published, stop) {
     if (!stop) return [];
-    if (published.masked || isMasked(stop, { masks, home, places: trip.places })) return [maskedStop(published)];
+    // The words that were published can be private even though the stop has since been given others.
+    const versions = [stop, { ...stop, ...published }];
+    if (published.masked || versions.some((version) => isMasked(version, { masks, home, places: trip.places })))
+      return [maskedStop(published)];
     return [{ ...published, note: keptNote(published, stop) }];
   }
 

@@ -23,8 +23,8 @@ const LODGING = anyOf(
   'hostal, albergue, alojamiento, hospedaje, apartamento, habitacion, posada, parador, casa rural, (el|nuestro) piso',
   'noche en, \\d+ noches?',
 );
-// Town halls and monuments.
-const NOT_LODGING = /\bl?hotel (de ville|dieu|des invalides|de la marine)\b/g;
+// Town halls and monuments, and "Check out the Pantheon".
+const NOT_LODGING = /\b(l?hotel (de ville|dieu|des invalides|de la marine)|check out(?= (the|this|a|some) ))\b/g;
 
 const BOOKING = anyOf(
   'bookings?, reservations?, confirmation, pnr, boarding, e ?ticket, voucher, (door|key|lockbox) code',

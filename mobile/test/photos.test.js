@@ -6,8 +6,8 @@ import * as Library from 'expo-media-library/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { api } from '../src/api/client';
-import { photoUri } from '../src/api/media';
-import { backUpDuePhotos, retryBackup } from '../src/background/photoBackup';
+import { photoUri, startReel } from '../src/api/media';
+import { backUpDuePhotos, catchUpOwnPhotos, retryBackup } from '../src/background/photoBackup';
 import { AttachPhotos } from '../src/screens/media/AttachPhotos';
 import { savePhoto } from '../src/screens/media/savePhoto';
 import { deletePhoto } from '../src/screens/media/tripPhotos';
@@ -46,6 +46,8 @@ const ASSET = { uri: 'file:///mock/cache/IMG_1.heic', width: 3000, height: 4000 
 const GRANTED = { status: 'granted', granted: true };
 const DENIED = { status: 'denied', granted: false };
 const ACTIVE = { state: 'active' };
+const TRIP = { role: 'owner', members: [ACTIVE, ACTIVE], stops: [{ id: 'stop' }], pendingIds: new Set() };
+const LOST = { offline: true, status: 0 };
 const resize = jest.fn();
 
 const photo = () => useOwnPhotos.getState().photos[0];
@@ -70,7 +72,8 @@ beforeEach(async () => {
     release() {},
     renderAsync: async () => ({ saveAsync, release() {} }),
   });
-  readTrip.mockReturnValue({ role: 'owner', members: [ACTIVE, ACTIVE], pendingIds: new Set() });
+  api.delete.mockResolvedValue();
+  readTrip.mockReturnValue(TRIP);
   useConnection.setState({ offline: false });
   await storage.multiRemove(await storage.getAllKeys());
   await removeFiles(() => true);
@@ -161,6 +164,53 @@ describe('backing up', () => {
     await backUpDuePhotos('plus');
     expect(api.delete).toHaveBeenCalledWith(`/photos/${id}`);
     expect(await mediaStore.list()).toEqual([]);
+  });
+
+  test('a photo of a deleted stop is not sent until the stop is back', async () => {
+    readTrip.mockReturnValue({ ...TRIP, stops: [] });
+    await backUpDuePhotos('plus');
+    expect(api.send).not.toHaveBeenCalled();
+    readTrip.mockReturnValue(TRIP);
+    await backUpDuePhotos('plus');
+    expect(photo().backupState).toBe('backed_up');
+  });
+
+  test('a photo that the user deleted on another phone is deleted here', async () => {
+    await backUpDuePhotos('plus');
+    readTrip.mockReturnValue({ ...TRIP, photos: [], deletedPhotoIds: [] });
+    await catchUpOwnPhotos();
+    expect(await mediaStore.list()).toHaveLength(1);
+    readTrip.mockReturnValue({ ...TRIP, photos: [], deletedPhotoIds: [photo().id] });
+    await catchUpOwnPhotos();
+    expect([photo(), await mediaStore.list()]).toEqual([undefined, []]);
+  });
+
+  test('after a lost reply, a photo that the trip lists counts as backed up', async () => {
+    api.send.mockRejectedValue(LOST);
+    await backUpDuePhotos('plus');
+    readTrip.mockReturnValue({ ...TRIP, photos: [{ id: photo().id }] });
+    await catchUpOwnPhotos();
+    expect(photo().backupState).toBe('backed_up');
+  });
+
+  test('after a lost reply, deleting the photo deletes it on the server, whether or not it is there', async () => {
+    const { id } = photo();
+    api.send.mockRejectedValue(LOST);
+    await backUpDuePhotos('plus');
+    api.delete.mockRejectedValue({ status: 404 });
+    await deletePhoto(photo());
+    expect(api.delete).toHaveBeenCalledWith(`/photos/${id}`);
+    expect(photo()).toBeUndefined();
+  });
+
+  test('a reel that got no reply is sent again under the same id', async () => {
+    api.send.mockRejectedValue(LOST);
+    api.get.mockRejectedValue(LOST);
+    const start = () => startReel('trip', [photo()]).catch((error) => error);
+    const { reelId, message } = await start();
+    await start();
+    expect(message).toMatch(/may have started/);
+    expect(api.send.mock.calls.map(([, , form]) => form.getAll('id'))).toEqual([[reelId], [reelId]]);
   });
 
   test('an upload cut short by closing the app no longer shows as running', async () => {

@@ -5,6 +5,8 @@ import path from 'node:path';
 const WEB = 'dist/web';
 const OUTPUT = `${WEB}/offline-files.js`;
 const NOT_THE_APP = new Set(['offline-worker.js', 'offline-files.js', 'metadata.json']);
+// Large, and of no use to most people.
+const LOADED_ON_FIRST_USE = /^heic-/;
 
 /** Lists the web build for mobile/public/offline-worker.js. A changed list is also what makes browsers update the worker. */
 export default {
@@ -15,6 +17,7 @@ export default {
   run() {
     const files = readdirSync(WEB, { recursive: true })
       .filter((file) => !NOT_THE_APP.has(file) && statSync(path.join(WEB, file)).isFile())
+      .filter((file) => !LOADED_ON_FIRST_USE.test(path.basename(file)))
       .sort();
     const hash = createHash('sha1');
     for (const file of files) hash.update(file).update(readFileSync(path.join(WEB, file)));

@@ -15,6 +15,8 @@ export const pageHeaders = (settings) =>
     contentSecurityPolicy: {
       directives: {
         'script-src': ["'self'", ...mapScript()],
+        // The HEIC decoder starts its worker from a blob.
+        'worker-src': ["'self'", 'blob:'],
         'img-src': ["'self'", 'data:', 'blob:'],
         'media-src': ["'self'", 'blob:'],
         'connect-src': ["'self'", 'data:', 'blob:'],

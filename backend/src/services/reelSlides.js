@@ -10,9 +10,25 @@ const PHOTO_AREA = { top: 170, width: FRAME.width - 2 * MARGIN, height: 1216 };
 const CAPTION = { gap: 48, height: 280 };
 const ACCENT = '#AED581';
 
-const fontfile = createRequire(import.meta.url).resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf');
+// A server may have no fonts of its own. Each letter is drawn from a font that has it.
+const FONT_FILES = [
+  'dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf', // Latin, Greek, Cyrillic, Arabic, Hebrew, Armenian, Georgian and Lao
+  '@expo-google-fonts/noto-sans-thai/700Bold/NotoSansThai_700Bold.ttf',
+  '@expo-google-fonts/hind/700Bold/Hind_700Bold.ttf', // Devanagari
+  '@expo-google-fonts/kosugi-maru/400Regular/KosugiMaru_400Regular.ttf', // Japanese
+  '@expo-google-fonts/zcool-xiaowei/400Regular/ZCOOLXiaoWei_400Regular.ttf', // Simplified Chinese
+  '@expo-google-fonts/gowun-dodum/400Regular/GowunDodum_400Regular.ttf', // Korean
+];
 
-// The font has no emoji, and would draw a box for each.
+let fontsLoaded;
+
+/** sharp takes one font file with each text, and keeps it for as long as the process runs. */
+async function loadFonts(sharp) {
+  const { resolve } = createRequire(import.meta.url);
+  for (const file of FONT_FILES) await sharp({ text: { text: 'A', fontfile: resolve(file) } }).raw().toBuffer();
+}
+
+// The fonts have no emoji, and would draw a box for each.
 const EMOJI = /\p{Emoji_Presentation}\u200D?|\p{Extended_Pictographic}\uFE0F\u200D?|\uFE0F/gu;
 
 const toMarkup = (text) =>
@@ -23,10 +39,11 @@ const toMarkup = (text) =>
 
 /** Draws `{ text, size, color }` lines, in smaller type until they fit the height. */
 async function drawText(sharp, lines, maxHeight) {
+  await (fontsLoaded ??= loadFonts(sharp));
   const text = lines
     .map((line) => `<span font="Bold ${line.size}" foreground="${line.color}">${toMarkup(line.text)}</span>`)
     .join('\n');
-  const layout = { text, fontfile, font: 'DejaVu Sans Bold', width: PHOTO_AREA.width, align: 'centre', rgba: true };
+  const layout = { text, font: 'DejaVu Sans Bold', width: PHOTO_AREA.width, align: 'centre', rgba: true };
   for (let dpi = 72; ; dpi = Math.floor(dpi * 0.85)) {
     const drawn = await sharp({ text: { ...layout, dpi, spacing: 14, wrap: 'word-char' } })
       .resize(FRAME.width, FRAME.height, { fit: 'inside', withoutEnlargement: true })

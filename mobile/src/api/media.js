@@ -1,7 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { t } from '../i18n';
 import { mediaStore } from '../services/mediaStore';
+import { newId } from '../services/newId';
 import { findOwnPhoto, ownFileName, removeFiles } from '../store/photos';
 import { api } from './client';
+import { isReplyLost } from './lostReplies';
+import { queryClient } from './queryClient';
+import { useKeptQuery } from './useKeptQuery';
 
 const TRANSFER_MS = 180_000;
 const COPY = 'copy.';
@@ -13,6 +18,10 @@ export async function postPhotos(url, fields, files) {
   for (const [name, photo] of files) form.append(name, await mediaStore.formPart(ownFileName(photo)));
   return api.send('post', url, form, { timeout: TRANSFER_MS, headers: { 'Content-Type': 'multipart/form-data' } });
 }
+
+/** Succeeds too when there is no such backup. */
+export const deleteBackup = (photoId) =>
+  api.delete(`/photos/${photoId}`).catch((error) => (error.status === 404 ? undefined : Promise.reject(error)));
 
 /** A server's file, downloaded once so that it also shows offline. */
 async function copyOf(tripId, file, url) {
@@ -44,23 +53,46 @@ export const useReelVideo = ({ id, tripId }) =>
 
 export const isBeingMade = (reel) => reel?.state === 'queued' || reel?.state === 'rendering';
 
-export const useLatestReel = (tripId) =>
-  useQuery({
-    queryKey: ['reel', tripId],
-    queryFn: async () => (await api.get(`/trips/${tripId}/reels`)).items[0] ?? null,
-    refetchInterval: (query) => isBeingMade(query.state.data) && 700,
+const reelsKey = (tripId) => ['reels', tripId];
+
+/** Every member's reels, newest first. The list is kept, so that a video that was downloaded plays offline. */
+export const useReels = (tripId) =>
+  useKeptQuery({
+    keepAs: `reels:${tripId}`,
+    queryKey: reelsKey(tripId),
+    queryFn: async () => (await api.get(`/trips/${tripId}/reels`, { by: 'anyone' })).items,
+    refetchInterval: (query) => Boolean(query.state.data?.some(isBeingMade)) && 700,
   });
 
-export function startReel(tripId, photos) {
+// The ids of reels that may or may not have started, by their photos. The server starts one reel for one id.
+const unconfirmedReels = new Map();
+
+/** After a lost reply the reel is looked up, and a reel of the same photos is sent under the same id. */
+async function sendReel(fields, files) {
+  const id = unconfirmedReels.get(fields.photoIds) ?? newId();
+  unconfirmedReels.delete(fields.photoIds);
+  try {
+    return await postPhotos('/reels', { id, ...fields }, files);
+  } catch (error) {
+    if (!isReplyLost(error)) throw error;
+    const reel = await api.get(`/reels/${id}`).catch(() => null);
+    if (reel) return reel;
+    unconfirmedReels.set(fields.photoIds, id);
+    throw Object.assign(new Error(t('media.reel.unconfirmed')), { reelId: id });
+  }
+}
+
+/** An error with a `reelId` means that it is not known whether that reel has started. */
+export async function startReel(tripId, photos) {
   const lent = photos.filter((photo) => photo.backupState !== 'backed_up');
   const fields = {
     tripId,
     photoIds: JSON.stringify(photos.map((photo) => photo.id)),
     stopIds: JSON.stringify(Object.fromEntries(lent.map((photo) => [photo.id, photo.stopId]))),
   };
-  return postPhotos(
-    '/reels',
-    fields,
-    lent.map((photo) => [photo.id, photo]),
-  );
+  const files = lent.map((photo) => [photo.id, photo]);
+  const started = await sendReel(fields, files);
+  queryClient.setQueryData(reelsKey(tripId), (reels = []) => [started, ...reels.filter(({ id }) => id !== started.id)]);
+  // The list is kept on the phone only when it is fetched.
+  queryClient.invalidateQueries({ queryKey: reelsKey(tripId) });
 }

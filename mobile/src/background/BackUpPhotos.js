@@ -3,7 +3,7 @@ import { removeCopiesExcept } from '../api/media';
 import { closeOwnPhotos, openOwnPhotos, useOwnPhotos } from '../store/photos';
 import { useIsPlus, useSession } from '../store/session';
 import { readTrip, tripActions, useCachedTripCards } from '../sync';
-import { backUpDuePhotos } from './photoBackup';
+import { backUpDuePhotos, catchUpOwnPhotos } from './photoBackup';
 
 const CHECK_EVERY_MS = 1000;
 
@@ -37,15 +37,16 @@ export function BackUpPhotos() {
   }, [cards, hasPhotos, isPlus]);
 
   useEffect(() => {
-    if (!isPlus) return undefined;
+    if (!hasPhotos) return undefined;
     let running = null;
     const check = () =>
-      (running ??= backUpDuePhotos('plus')
+      (running ??= catchUpOwnPhotos()
+        .then(() => isPlus && backUpDuePhotos('plus'))
         .catch(console.warn)
         .finally(() => (running = null)));
     const timer = setInterval(check, CHECK_EVERY_MS);
     return () => clearInterval(timer);
-  }, [isPlus]);
+  }, [hasPhotos, isPlus]);
 
   return null;
 }

@@ -8,9 +8,12 @@ async function read(name) {
   return bytes && new Blob([bytes], { type: name.endsWith('.mp4') ? 'video/mp4' : 'image/jpeg' });
 }
 
+const decode = async (file) =>
+  /^image\/hei[cf]/.test(file.type) ? (await import('./heic.web')).decodeHeic(file) : createImageBitmap(file);
+
 export const mediaStore = {
   async importPhoto(name, { file }, longestSide) {
-    const bitmap = await createImageBitmap(file);
+    const bitmap = await decode(file);
     const scale = Math.min(1, longestSide / Math.max(bitmap.width, bitmap.height));
     const canvas = new OffscreenCanvas(Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale));
     const context = Object.assign(canvas.getContext('2d'), { fillStyle: 'white', imageSmoothingQuality: 'high' });

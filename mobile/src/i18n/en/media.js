@@ -14,9 +14,9 @@ export default {
     addToTripFirst: 'Add this place to a trip and mark it as visited to attach your photos.',
     denied: 'Attaching photos is off, because the app may not read your photo library. You can allow it in Settings.',
     unreadable_one:
-      'That file could not be attached. Choose a JPEG, PNG or WebP photo, and check that there is free space.',
+      'That file could not be attached. Choose a JPEG, PNG, WebP or HEIC photo, and check that there is free space.',
     unreadable_other:
-      '{{count}} files could not be attached. Choose JPEG, PNG or WebP photos, and check that there is free space.',
+      '{{count}} files could not be attached. Choose JPEG, PNG, WebP or HEIC photos, and check that there is free space.',
     emptyTitle: 'No photos yet',
     emptyMessage: 'Mark a stop as visited, and you can attach photos to it here.',
     emptyForViewer: 'Photos that other members back up appear here.',
@@ -80,7 +80,7 @@ export default {
   reel: {
     title: 'Reel',
     choose: 'Choose up to {{count}} photos',
-    order: 'They play in the order shown, each with its stop’s title.',
+    order: 'They play in the order shown, each with its stop’s title. Everyone on the trip can watch the reel.',
     full: 'That is the most that fit. Tap a chosen photo to leave it out.',
     make_one: 'Make a reel of {{count}} photo',
     make_other: 'Make a reel of {{count}} photos',
@@ -93,9 +93,9 @@ export default {
     viewerMessage: 'Ask the trip’s owner to make you an editor.',
     consentTitle: 'Send these photos to make the reel?',
     consent_one:
-      'The video is made on the server. {{count}} photo is only on this device: it will be sent for this reel and deleted afterwards. The video is kept for the trip’s members.',
+      'The video is made on the server. {{count}} photo is only on this device: it will be sent for this reel and deleted afterwards. The video stays on the server, and everyone on the trip can watch it.',
     consent_other:
-      'The video is made on the server. {{count}} photos are only on this device: they will be sent for this reel and deleted afterwards. The video is kept for the trip’s members.',
+      'The video is made on the server. {{count}} photos are only on this device: they will be sent for this reel and deleted afterwards. The video stays on the server, and everyone on the trip can watch it.',
     consentConfirm: 'Send and make the reel',
     sending: 'Sending your photos',
     queued: 'Waiting for its turn',
@@ -103,6 +103,12 @@ export default {
     stay: 'Keep the app open until they are sent.',
     canLeave: 'You can leave this screen. The reel will be here when you come back.',
     failed: 'The reel could not be made',
+    noReply: 'No reply from the server',
+    unconfirmed: 'Your reel may have started. Try again when you have a connection: it will not be made twice.',
+    byOthers: 'Reels by your companions',
+    by: 'Reel by {{name}}',
+    photoCount_one: '{{count}} photo',
+    photoCount_other: '{{count}} photos',
     tryAgain: 'Try again',
     player: 'Your reel',
     share: 'Share reel',

@@ -6,16 +6,16 @@ import { t } from '../../i18n';
 import { shareFile } from '../../services/shareFile';
 import { radius } from '../../theme';
 
-function Video({ uri }) {
+function Video({ uri, label }) {
   const player = useVideoPlayer(uri);
-  return <VideoView player={player} aria-label={t('media.reel.player')} style={styles.video} />;
+  return <VideoView player={player} aria-label={label} style={styles.video} />;
 }
 
-export const ReelPlayer = ({ reel, title }) => (
+export const ReelPlayer = ({ reel, title, label = t('media.reel.player') }) => (
   <Loaded query={useReelVideo(reel)}>
     {(uri) => (
       <>
-        <Video uri={uri} />
+        <Video uri={uri} label={label} />
         <Button
           title={t('media.reel.share')}
           onPress={() => shareFile({ name: `${title}.mp4`, mimeType: 'video/mp4', uri }).catch(toastError)}

@@ -1,14 +1,16 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { can } from '../../../../domain/permissions.js';
 import { PHOTO_LIMITS } from '../../../../domain/photos.js';
-import { isBeingMade, startReel, useLatestReel } from '../../api/media';
+import { isBeingMade, startReel, useReels } from '../../api/media';
 import { Button, Card, confirm, Notice, Page, Placeholder, Text } from '../../components';
 import { t } from '../../i18n';
+import { useUser } from '../../store/session';
 import { flushQueue } from '../../sync';
 import { radius, themedStyles } from '../../theme';
+import { MembersReels } from './MembersReels';
 import { PhotoGrid } from './PhotoGrid';
 import { ReelPlayer } from './ReelPlayer';
 import { TripPage } from './TripPage';
@@ -37,8 +39,10 @@ function Progress({ state, progress = 0 }) {
 }
 
 function Reel({ trip, navigation }) {
-  const queryClient = useQueryClient();
-  const { data: reel, error: pollError } = useLatestReel(trip.id);
+  const userId = useUser()?.id;
+  const { data: reels = [], error: pollError } = useReels(trip.id);
+  const reel = reels.find(({ ownerId }) => ownerId === userId);
+  const others = <MembersReels trip={trip} reels={reels.filter(({ ownerId }) => ownerId !== userId)} />;
   const [setAsideId, setAside] = useState(null);
   const photos = photosAt(
     trip.stops.filter((stop) => stop.visited),
@@ -50,7 +54,6 @@ function Reel({ trip, navigation }) {
   const privateTitles = new Set(chosen.filter((photo) => !isShown(photo)).map(({ stop }) => `“${stop.title}”`));
   const send = useMutation({
     mutationFn: () => flushQueue(trip.id).then(() => startReel(trip.id, chosen)),
-    onSuccess: (started) => queryClient.setQueryData(['reel', trip.id], started),
   });
 
   async function make() {
@@ -76,12 +79,14 @@ function Reel({ trip, navigation }) {
       <Page {...page}>
         <ReelPlayer reel={reel} title={trip.title} />
         <Button kind="soft" title={t('media.reel.another')} onPress={() => setAside(reel.id)} />
+        {others}
       </Page>
     );
   const lack = can(trip.role, 'edit') ? photos.length === 0 && 'empty' : 'viewer';
   if (lack)
     return (
       <Page {...page}>
+        {others}
         <Placeholder
           icon={Clapperboard}
           title={t(`media.reel.${lack}Title`)}
@@ -96,11 +101,15 @@ function Reel({ trip, navigation }) {
       </Page>
     );
 
-  const failure = send.error?.message ?? reel?.error;
+  // A reel whose start could not be confirmed may have turned up since.
+  const unconfirmedId = send.error?.reelId;
+  const sendError = unconfirmedId && unconfirmedId === reel?.id ? null : send.error;
+  const failure = sendError?.message ?? reel?.error;
   const title = failure ? t('media.reel.tryAgain') : t('media.reel.make', { count: chosen.length });
   return (
     <Page {...page} footer={<Button icon={Clapperboard} title={title} disabled={chosen.length === 0} onPress={make} />}>
-      <Notice tone="danger" title={t('media.reel.failed')} message={failure} />
+      <Notice tone="danger" title={t(sendError?.reelId ? 'media.reel.noReply' : 'media.reel.failed')} message={failure} />
+      {others}
       <Card>
         <Text variant="heading">{t('media.reel.choose', { count: PHOTO_LIMITS.perReel })}</Text>
         <Text variant="meta">{t('media.reel.order')}</Text>

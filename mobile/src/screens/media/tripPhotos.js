@@ -1,5 +1,5 @@
 import { api } from '../../api/client';
-import { removeCopiesOf } from '../../api/media';
+import { deleteBackup, removeCopiesOf } from '../../api/media';
 import { changeOwnPhoto, findOwnPhoto, removeOwnPhoto, useOwnPhotos } from '../../store/photos';
 import { tripActions } from '../../sync';
 
@@ -8,6 +8,7 @@ export function useTripPhotos(trip) {
   const stored = trip.photos ?? [];
   const own = useOwnPhotos((state) => state.photos)
     .filter((photo) => photo.tripId === trip.id && !stored.some(({ id }) => id === photo.id))
+    .filter((photo) => !trip.deletedPhotoIds?.includes(photo.id))
     // The trip's owner can delete a backup. This device's copy stays, and is not sent again.
     .map((photo) => (photo.backupState === 'backed_up' ? { ...photo, backupState: 'local' } : photo));
   return [...stored, ...own].sort((a, b) => a.takenAt.localeCompare(b.takenAt));
@@ -31,8 +32,8 @@ export async function setCover(photo, isCover) {
 }
 
 export async function deletePhoto(photo) {
-  const isStored = photo.backupState === 'backed_up';
-  if (isStored) await api.delete(`/photos/${photo.id}`);
+  const isStored = photo.backupState === 'backed_up' || Boolean(findOwnPhoto(photo.id)?.mayBeStored);
+  if (isStored) await deleteBackup(photo.id);
   if (findOwnPhoto(photo.id)) await removeOwnPhoto(photo);
   if (isStored) await Promise.all([removeCopiesOf(photo), tripActions.refreshTrip(photo.tripId)]);
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { newStopInput } from '../../../../domain/schemas/stops.js';
 import { namesVenue } from '../../../../domain/stops.js';
+import { guessStopType } from '../../../../domain/trips/writtenStop.js';
 import {
   Button,
   Labelled,
@@ -40,12 +41,14 @@ const FIELDS = [
   'link',
 ];
 
+// A new stop's meal is guessed for as long as it is left undefined.
+const guessesFor = ({ type, title }) => ({ meal: undefined, type: type === 'other' ? guessStopType(title) : type });
+
 /** Every field of a stop. `onSave(input, { changed, place })` stores it and leaves. */
 export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   const form = useForm({
     schema: newStopInput,
-    // A new stop's meal is guessed for as long as it is left undefined.
-    initial: { ...Object.fromEntries(FIELDS.map((name) => [name, stop[name]])), ...(!stop.id && { meal: undefined }) },
+    initial: { ...Object.fromEntries(FIELDS.map((name) => [name, stop[name]])), ...(!stop.id && guessesFor(stop)) },
     onSubmit: (input) => onSave(input, { changed: form.changed, place: venue?.place, seen: newer.seen }),
   });
   const newer = useNewerText(
@@ -55,7 +58,7 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   );
   useDiscardGuard(form.dirty && !form.busy);
 
-  const { venue, rename, choose: chooseVenue, writeAddress } = useStopVenue(trip, stop, form);
+  const { venue, rename, pickType, choose: chooseVenue, writeAddress } = useStopVenue(trip, stop, form);
 
   const footer = (
     <>
@@ -80,7 +83,7 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   );
   const kind = (
     <Labelled label={t('trips.stop.type')}>
-      <PillChoice wrap label={t('trips.stop.type')} options={stopTypeOptions()} {...form.field('type')} />
+      <PillChoice wrap label={t('trips.stop.type')} options={stopTypeOptions()} {...form.field('type')} onChange={pickType} />
     </Labelled>
   );
   const { title: name, placeId, lat } = form.values;

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { distanceM, hasLocation } from '../../../../domain/geo.js';
 import { splitLink } from '../../../../domain/geo/pastedText.js';
 import { typedVenue } from '../../../../domain/geo/typedVenue.js';
+import { guessStopType } from '../../../../domain/trips/writtenStop.js';
 import { useSearch } from '../../api/search';
 import { t } from '../../i18n';
 import { stopFieldsOf, storableLink } from './venues';
@@ -33,9 +34,18 @@ export function useStopVenue(trip, stop, form) {
   const wroteName = useRef(undefined);
   const venueLink = useRef(stop.link && hasLocation(typedVenue(stop.link)) ? stop.link : null);
 
+  // A new stop's type follows its name, until the user picks one or a venue brings its own.
+  const isTypeSettled = useRef(Boolean(stop.id) || stop.type !== 'other');
+  const named = (title) => ({ title, ...(!isTypeSettled.current && { type: guessStopType(title) }) });
+
   function rename(title) {
     wroteName.current = Boolean(title);
-    form.set({ title });
+    form.set(named(title));
+  }
+
+  function pickType(type) {
+    isTypeSettled.current = true;
+    form.set({ type });
   }
 
   function linkFields(link) {
@@ -49,8 +59,9 @@ export function useStopVenue(trip, stop, form) {
     if (!next) return form.set({ ...NOWHERE, ...linkFields(null) });
     const { title, type, link = null, ...where } = stopFieldsOf(next);
     const keepsName = wroteName.current ?? !hadVenueName;
+    if (type !== 'other') isTypeSettled.current = true;
     // A bare address or position says nothing of what is there, so the chosen type stands.
-    return form.set({ ...where, ...linkFields(link), ...(!keepsName && { title }), ...(type !== 'other' && { type }) });
+    return form.set({ ...where, ...linkFields(link), ...(!keepsName && named(title)), ...(type !== 'other' && { type }) });
   }
 
   function writeAddress(text) {
@@ -59,5 +70,5 @@ export function useStopVenue(trip, stop, form) {
     form.set({ address, ...(link && linkFields(storableLink(link))) });
   }
 
-  return { venue, rename, choose, writeAddress };
+  return { venue, rename, pickType, choose, writeAddress };
 }

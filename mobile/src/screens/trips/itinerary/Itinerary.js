@@ -6,6 +6,7 @@ import { t } from '../../../i18n';
 import { space } from '../../../theme';
 import { useShownTrip } from '../shownTrip';
 import { HiddenNotice } from '../slots/HiddenNotice';
+import { PublishedNotice } from '../slots/PublishedNotice';
 import { OfflineReadiness } from '../slots/OfflineReadiness';
 import { TodayCard } from '../slots/TodayCard';
 import { Cell, Dragging } from './Cell';
@@ -84,6 +85,7 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
           ListHeaderComponent={
             <>
               <HiddenNotice trip={trip} />
+              <PublishedNotice trip={trip} />
               <TodayCard trip={trip} hours={hours} onShowStop={onOpenStop} />
               <Notice tone="action" title={t('trips.note.ofTrip')} message={trip.note} />
             </>

@@ -1,0 +1,33 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import { Fragment, useState } from 'react';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+import { ReelPlayer } from './ReelPlayer';
+
+/** The newest finished reel of each of the trip's other members. `reels` is newest first. */
+export function MembersReels({ trip, reels }) {
+  const [openId, setOpenId] = useState(null);
+  const rows = trip.members.flatMap(({ userId, displayName }) => {
+    const reel = reels.find(({ ownerId, state }) => ownerId === userId && state === 'ready');
+    return reel ? [{ reel, name: displayName }] : [];
+  });
+  if (rows.length === 0) return null;
+  return (
+    <Card>
+      <Text variant="heading">{t('media.reel.byOthers')}</Text>
+      {rows.map(({ reel, name }) => (
+        <Fragment key={reel.id}>
+          <ListRow
+            icon={Clapperboard}
+            title={t('media.reel.by', { name })}
+            detail={t('media.reel.photoCount', { count: reel.photoIds.length })}
+            onPress={() => setOpenId(reel.id === openId ? null : reel.id)}
+          />
+          {reel.id === openId && <ReelPlayer reel={reel} title={trip.title} label={t('media.reel.by', { name })} />}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
