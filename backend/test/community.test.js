@@ -42,6 +42,8 @@ test('the feed searches and filters', async (t) => {
     [{ q: 'Roma' }, ['Gelato', 'Pizza']],
     [{ q: '12 days with pizza' }, ['Surf']],
     [{ q: 'sauna', tag: '', cursor: '', minDays: '' }, ['Sauna']],
+    [{ q: 'helsinki june' }, ['Sauna']],
+    [{ q: 'helsinki july' }, []],
     [{ q: '%' }, []],
     [{ cityId: ROME.cityId }, ['Gelato', 'Pizza']],
     [{ tag: 'family' }, ['Surf', 'Pizza']],
@@ -50,6 +52,15 @@ test('the feed searches and filters', async (t) => {
     [{ q: 'pizza', sort: 'nearest', near: '60,25' }, ['Pizza', 'Surf']],
   ])
     assert.deepEqual(await feedTitles(reader, query), titles, JSON.stringify(query));
+});
+
+test('trips are found by the short names of their city and country', async (t) => {
+  const { owner, reader } = await setUp(t);
+  await publishTrip(owner, { title: 'Bagels', cityId: '5128581', destinationCity: 'New York City' });
+  await publishTrip(owner, { title: 'Scones', cityId: '2643743', destinationCity: 'London' });
+  await publishTrip(owner, { title: 'Ukulele lessons' });
+  for (const [q, title] of Object.entries({ nyc: 'Bagels', 'USA june': 'Bagels', UK: 'Scones', 'U.K.': 'Scones' }))
+    assert.deepEqual(await feedTitles(reader, { q }), [title], q);
 });
 
 test('each sort gives every trip once, whatever the page size', async (t) => {

@@ -7,13 +7,15 @@ import { addDays } from '../../domain/dates.js';
 import { legsOf } from '../../domain/geo.js';
 import { STOP_TYPES } from '../../domain/places.js';
 import { copiedStopFields } from '../../domain/publishing.js';
+import { TYPED_BY_HAND } from '../../domain/test/support/typedByHand.js';
 import { addStop, createTrip, PASSWORD, ROME, startApi } from './support/api.js';
 import { addPlace } from './support/community.js';
 
 const stopPlan = fc.record({
   day: fc.nat(2),
   type: fc.constantFrom(...STOP_TYPES),
-  origin: fc.constantFrom('search', 'place', 'ownPin', 'calendar', 'address', 'nearHome'),
+  origin: fc.constantFrom('search', 'place', 'ownPin', 'calendar', 'address', 'nearHome', 'typed', 'typed'),
+  typed: fc.constantFrom(...Object.values(TYPED_BY_HAND).flat()),
   choice: fc.constantFrom(undefined, undefined, true, false),
   notePrivate: fc.boolean(),
   later: fc.constantFrom('keep', 'keep', 'mask', 'delete', 'hideNote'),
@@ -29,7 +31,7 @@ const tripPlan = fc.record({
 const shouldBeMasked = ({ choice, type, origin }) =>
   choice ??
   (['lodging', 'parking'].includes(type) ||
-    ['calendar', 'address', 'nearHome', 'ownPin'].includes(origin) ||
+    ['calendar', 'address', 'nearHome', 'ownPin', 'typed'].includes(origin) ||
     (type === 'other' && origin !== 'place'));
 
 let planted = 0;
@@ -43,15 +45,17 @@ async function plantStop(api, { owner, trip, home, secrets }, plan) {
   const { day, type, origin, notePrivate } = plan;
   const position = origin === 'nearHome' ? around(home.lat, home.lng) : around(41.9 + (planted % 7) / 100, 12.5);
   const fields = { type, title: word(), activity: word(), address: word(), note: word(), notePrivate, ...position };
-  const hidden = { eventId: randomUUID(), ...(origin === 'calendar' && { calendarEventId: word() }) };
+  const hidden = { eventId: randomUUID(), link: `https://example.com/${word()}`, ...(origin === 'calendar' && { calendarEventId: word() }) };
   if (origin === 'address') fields.title = fields.address;
+  // The planted word stays the detail to look for, since the typed part can be in two stops.
+  const title = origin === 'typed' ? `${plan.typed} ${fields.title}` : fields.title;
   if (origin === 'place') fields.placeId = (await addPlace(api, { ...position, createdBy: owner.id })).id;
   if (origin === 'ownPin') {
     const pin = await addPlace(api, { name: word(), source: 'user', createdBy: owner.id });
     hidden.placeId = pin.id;
     secrets.add(pin.name);
   }
-  const stop = await addStop(owner, trip, day, { ...fields, ...hidden, visited: true });
+  const stop = await addStop(owner, trip, day, { ...fields, ...hidden, title, visited: true });
   for (const secret of [stop.id, ...Object.values(hidden)]) secrets.add(secret);
 
   const details = ['title', 'activity', 'address', 'note', 'lat', 'lng', 'placeId'].flatMap((key) => fields[key] ?? []);
@@ -165,6 +169,16 @@ test('nothing private is in any public response, page, search result or copy, at
     await assertNoLeak(api, world, id, `after ${plan.ending}`);
   });
   await fc.assert(property, { seed: 20300501, numRuns: 12, endOnFailure: true });
+});
+
+test('nothing of lodging, a booking or an address that was typed by hand is public, in five languages', async (t) => {
+  const api = await startApi(t);
+  const types = ['other', 'activity', 'restaurant'];
+  const stops = Object.values(TYPED_BY_HAND)
+    .flat()
+    .map((typed, i) => ({ day: i % 3, type: types[i % 3], origin: 'typed', typed, notePrivate: false }));
+  const world = await plantTrip(api, { notesPrivate: [true, true, true, true], stops });
+  await assertNoLeak(api, world, (await publish(world)).id, 'after publishing');
 });
 
 test('order and content are the same in the preview, the public view and the copy', async (t) => {

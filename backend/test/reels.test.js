@@ -118,6 +118,30 @@ test('titles are drawn as typed, never read as markup or format codes', async (t
   assert.equal(pictures.size, titles.length);
 });
 
+test('titles in other scripts are drawn as letters on a server that has no fonts', async (t) => {
+  const { env } = await startApi(t);
+  const [photo, slide, config] = ['photo.jpg', 'slide.jpg', 'fonts.conf'].map((name) => path.join(env.DATA_DIR, name));
+  await writeFile(photo, await jpeg());
+  await writeFile(config, `<fontconfig><cachedir>${env.DATA_DIR}</cachedir></fontconfig>`);
+  // A missing letter is a box, and all boxes have one size. The last two letters are in no font.
+  const script = `
+    import sharp from 'sharp';
+    import { drawSlide } from '${new URL('../src/services/reelSlides.js', import.meta.url)}';
+    await drawSlide(process.argv[1], { kicker: 'Day 1', title: 'A' }, process.argv[2]);
+    for (const text of 'กदの駅这서\\u0378\\u0379') {
+      const { info } = await sharp({ text: { text, font: 'DejaVu Sans Bold 56' } }).raw().toBuffer({ resolveWithObject: true });
+      console.log(info.width + 'x' + info.height);
+    }`;
+  const options = { env: { ...process.env, FONTCONFIG_FILE: config }, encoding: 'utf8' };
+  const output = execFileSync(process.execPath, ['--input-type=module', '-e', script, photo, slide], options);
+  const [box, otherBox, ...letters] = output.trim().split('\n').reverse();
+  assert.equal(box, otherBox);
+  assert.deepEqual(
+    letters.map((size) => size === box),
+    Array(6).fill(false),
+  );
+});
+
 for (const signal of ['SIGTERM', 'SIGKILL']) {
   test(`a server stopped by ${signal} in mid-render finishes the reel after it restarts`, NEEDS_FFMPEG, async (t) => {
     let running;

@@ -18,7 +18,7 @@ const tripWith = (stops, fields) => ({
   endDate: '2030-06-01',
   note: '',
   days: [{ id: 'd', note: '' }],
-  members: [{ displayName: 'Zoë Li' }, { displayName: null, label: 'Grandma' }, { displayName: '美咲' }],
+  members: [{ displayName: 'Zoë Li' }, { displayName: null, label: 'Grandma' }, { displayName: '美咲' }, { label: 'The Smiths' }],
   stops: stops.map((stop, i) =>
     newStop({ id: `s${i}`, dayId: 'd', orderIndex: i, type: 'restaurant', title: 'Lunch', ...stop }, {}),
   ),
@@ -109,6 +109,12 @@ test('warnings find names, emails, phone numbers and events', () => {
     ['Booked for June 1st', ['date']],
     ['We came on 1.6.2030', ['date']],
     ['Closed from June 12', []],
+    ['1/6 to 3/6', ['date']],
+    ['Gebucht für den 1.6.', ['date']],
+    ['Arriviamo il 1 giugno', ['date']],
+    ['A walk of 1.6 km, open 24/7, 11/6', []],
+    ['the best pizza', []],
+    ['Tom Smith’s pick', ['name']],
   ])
     assert.deepEqual(kindsIn({ note }), kinds, note);
   assert.deepEqual(kindsIn({ type: 'event' }), ['event']);
