@@ -118,7 +118,9 @@ function maskedLodgings({ snapshot, sources }, trip) {
   const maskedIds = new Set(
     sources.flatMap(({ stopIds }, d) => stopIds.filter((_id, s) => snapshot.days[d].stops[s].masked)),
   );
-  return trip.stops.filter((stop) => maskedIds.has(stop.id) && (stop.type === 'lodging' || readsLikeLodging(stop.title)));
+  return trip.stops.filter(
+    (stop) => maskedIds.has(stop.id) && (stop.type === 'lodging' || readsLikeLodging(stop.title)),
+  );
 }
 
 /** The part of a lodging's name that tells it from others, unless that is only the destination's name. */

@@ -268,3 +268,53 @@ test('deleting an account names its shared trips and needs the password', async 
   expect((await friend.get('/trips')).items).toEqual([]);
   expect((await friend.raw.get(`/community/trips/${shared.id}`)).status).toBe(404);
 });
+
+test('a typed hotel is guessed and masked, and the trip says that its public version differs', async ({
+  account,
+  phone,
+}) => {
+  const { owner, trip, shared } = await publishedTrip(account, 'Typed by hand');
+  await addStop(owner, trip, 1, { type: 'other', title: 'Flight BA548 seat 14C ref XK9P2L' });
+  const page = await phone(owner, `/trips/${trip.id}`);
+  await button(page, 'Add stop').first().click();
+  await button(page, /Write your own/).click();
+  const type = (name) => page.getByRole('radio', { name, exact: true });
+  await field(page, 'Name').fill('Hotel Artemide');
+  await expect(type('Lodging')).toBeChecked();
+  await type('Activity').click();
+  await field(page, 'Name').fill('Hotel Artemide spa');
+  await expect(type('Activity')).toBeChecked();
+  await button(page, 'Add stop').last().click();
+
+  await expect(text(page, 'The published trip is different')).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('differs.png') });
+  await button(page, 'Review changes').click();
+  await expect(page.getByTestId('written-stops')).toContainText(
+    /Artemide spa[^]*where you sleep[^]*BA548[^]*a booking/,
+  );
+  await page.screenshot({ path: test.info().outputPath('written.png') });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await button(page, 'Update published trip').click();
+  await expect(text(page, 'The published trip is up to date.')).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('written-dark.png') });
+  expect((await owner.raw.get(`/community/trips/${shared.id}`)).text).not.toMatch(/Artemide|BA548/);
+  await button(page, 'Back').click();
+  await expect(text(page, 'The published trip is different')).toHaveCount(0);
+});
+
+test('a destination that is typed and not picked still filters the feed', async ({ account, phone }) => {
+  const word = uniqueWord();
+  const { owner } = await publishedTrip(account, `North ${word}`);
+  const rome = await createTrip(owner, { title: `South ${word}` });
+  await addStop(owner, rome, 0);
+  await owner.post(`/trips/${rome.id}/publish`);
+  const page = await phone(await account(), '/community');
+  await field(page, 'Search trips').fill(word);
+  await expect(button(page, new RegExp(word))).toHaveCount(2);
+  await button(page, 'Filters').click();
+  await field(page, 'Destination').fill('Helsinki');
+  await button(page, 'Show trips').click();
+  await expect(button(page, new RegExp(word))).toHaveText([/North/]);
+  await button(page, 'Remove filter: Helsinki').click();
+  await expect(button(page, new RegExp(word))).toHaveCount(2);
+});

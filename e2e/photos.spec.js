@@ -132,3 +132,46 @@ test('a reel whose render failed says so, and is made on the next try', async ({
   await button(page, 'Try again').click();
   await expect(button(page, 'Share reel')).toBeVisible({ timeout: 60_000 });
 });
+
+test('a reel whose reply is lost is made once, plays offline, and is there for a companion', async ({
+  account,
+  phone,
+}) => {
+  test.skip(Boolean(NEEDS_FFMPEG.skip), 'ffmpeg is not installed');
+  const { maria, tom, trip, stop } = await backedUpTrip(account);
+  await uploadPhoto(maria, stop);
+  const page = await phone(maria, `/trips/${trip.id}/reel`);
+  await page.context().route('**/api/reels', async (route) => {
+    const { tripId, photoIds, id } = Object.fromEntries(
+      [
+        ...route
+          .request()
+          .postData()
+          .matchAll(/name="(\w+)"\r\n\r\n(.*)\r\n/g),
+      ].map(([, name, value]) => [name, value]),
+    );
+    await maria.post('/reels', { tripId, photoIds, id });
+    await route.abort();
+  });
+  await button(page, 'Make a reel of 1 photo').click();
+  await expect(button(page, 'Share reel')).toBeVisible({ timeout: 60_000 });
+  expect((await maria.get(`/trips/${trip.id}/reels`)).items).toHaveLength(1);
+
+  await goOffline(page);
+  await page.reload();
+  await expect(page.locator('video')).toHaveAttribute('src', /^blob:/);
+
+  const toms = await phone(tom, `/trips/${trip.id}/reel`);
+  await button(toms, /^Reel by Maria/).click();
+  await expect(toms.locator('video')).toHaveAttribute('src', /^blob:/);
+  await picture(toms, 'companion');
+});
+
+test('a photo that is deleted on a second phone leaves the first', async ({ account, phone }) => {
+  const { maria, trip } = await backedUpTrip(account);
+  const page = await phone(maria, `/trips/${trip.id}/photos`);
+  await attachPhoto(page);
+  await expect(button(page, /Backed up/)).toBeVisible();
+  await maria.delete(`/photos/${(await maria.get(`/trips/${trip.id}`)).photos[0].id}`);
+  await expect(button(page, /^Photo 1/)).toHaveCount(0, { timeout: 15_000 });
+});

@@ -172,3 +172,22 @@ test('forgetting a user’s media clears their cover and leaves other members’
   const { coverPhotoId, photos } = await owner.get(`/trips/${trip.id}`);
   assert.deepEqual([coverPhotoId, photos, (await mediaFiles(api)).length], [null, [kept], 2]);
 });
+
+test('a photo of a deleted stop is refused until the stop is back', async (t) => {
+  const { owner, stop } = await sharedTrip(await startApi(t));
+  await owner.delete(`/stops/${stop.id}`);
+  const reply = await sendPhoto(owner, { stopId: stop.id }, await jpeg()).expect(409);
+  assert.equal(reply.body.code, 'stop_deleted');
+  await owner.post(`/stops/${stop.id}/restore`);
+  await uploadPhoto(owner, stop);
+});
+
+test('a trip lists the photos that their authors deleted, and a late upload does not bring one back', async (t) => {
+  const { owner, editor, trip, stop } = await sharedTrip(await startApi(t));
+  await editor.post('/billing/purchase');
+  const [own, editors] = [await uploadPhoto(owner, stop), await uploadPhoto(editor, stop)];
+  for (const { id } of [own, editors]) await owner.delete(`/photos/${id}`);
+  assert.deepEqual((await owner.get(`/trips/${trip.id}`)).deletedPhotoIds, [own.id]);
+  const reply = await sendPhoto(owner, { id: own.id, stopId: stop.id }, await jpeg()).expect(409);
+  assert.equal(reply.body.code, 'photo_deleted');
+});

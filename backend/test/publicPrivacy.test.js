@@ -45,7 +45,11 @@ async function plantStop(api, { owner, trip, home, secrets }, plan) {
   const { day, type, origin, notePrivate } = plan;
   const position = origin === 'nearHome' ? around(home.lat, home.lng) : around(41.9 + (planted % 7) / 100, 12.5);
   const fields = { type, title: word(), activity: word(), address: word(), note: word(), notePrivate, ...position };
-  const hidden = { eventId: randomUUID(), link: `https://example.com/${word()}`, ...(origin === 'calendar' && { calendarEventId: word() }) };
+  const hidden = {
+    eventId: randomUUID(),
+    link: `https://example.com/${word()}`,
+    ...(origin === 'calendar' && { calendarEventId: word() }),
+  };
   if (origin === 'address') fields.title = fields.address;
   // The planted word stays the detail to look for, since the typed part can be in two stops.
   const title = origin === 'typed' ? `${plan.typed} ${fields.title}` : fields.title;

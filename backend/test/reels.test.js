@@ -47,6 +47,9 @@ test(
     assert.deepEqual(await mediaFiles(api), ['full.jpg', 'reel.mp4', 'small.jpg']);
     assert.equal((await free.get(`/trips/${trip.id}`)).photos.length, 1);
 
+    const listed = async (query) => (await owner.get(`/trips/${trip.id}/reels`, query)).items.map(({ id }) => id);
+    assert.deepEqual([await listed(), await listed({ by: 'anyone' })], [[], [reel.id]]);
+
     const outsider = await api.user();
     await outsider.raw.get(`/reels/${reel.id}`).expect(404);
     await outsider.raw.get(`/reels/${reel.id}/video`).expect(404);

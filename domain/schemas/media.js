@@ -26,6 +26,10 @@ export const photoFileQuery = z.object({
 
 export const coverInput = z.object({ photoId: namedId('photoId').nullable() });
 
+export const reelsQuery = z.object({
+  by: z.enum(['me', 'anyone'], { error: 'by must be me or anyone.' }).default('me'),
+});
+
 const countError = { error: `Pick from 1 to ${PHOTO_LIMITS.perReel} photos.` };
 
 export const newReelInput = z.object({

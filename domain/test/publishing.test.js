@@ -18,7 +18,12 @@ const tripWith = (stops, fields) => ({
   endDate: '2030-06-01',
   note: '',
   days: [{ id: 'd', note: '' }],
-  members: [{ displayName: 'Zoë Li' }, { displayName: null, label: 'Grandma' }, { displayName: '美咲' }, { label: 'The Smiths' }],
+  members: [
+    { displayName: 'Zoë Li' },
+    { displayName: null, label: 'Grandma' },
+    { displayName: '美咲' },
+    { label: 'The Smiths' },
+  ],
   stops: stops.map((stop, i) =>
     newStop({ id: `s${i}`, dayId: 'd', orderIndex: i, type: 'restaurant', title: 'Lunch', ...stop }, {}),
   ),

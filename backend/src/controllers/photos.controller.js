@@ -15,8 +15,10 @@ import {
 import { sendMediaFile } from '../http/sendMediaFile.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
 import { withUpload } from '../middleware/uploads.js';
+import { rememberDeletedPhoto, wasPhotoDeleted } from '../models/deletedPhotos.js';
 import { listMembers } from '../models/members.js';
 import { countPhotos, countPhotosOfUser, deletePhoto, findPhoto, insertPhoto } from '../models/photos.js';
+import { findStop } from '../models/stops.js';
 import { updateTrip } from '../models/trips.js';
 import { cleanImage } from '../services/images.js';
 import { enqueueRemoval, withMediaKey } from '../services/media.js';
@@ -36,6 +38,9 @@ async function admit(context, { id, stopId }, { lock }) {
   const existing = await findPhoto(db, id);
   if (existing?.ownerId === user.id && existing.tripId === trip.id) return existing;
   if (existing) throw idTaken();
+  if (await wasPhotoDeleted(db, id)) throw new ApiError(409, 'photo_deleted', 'That photo has been deleted.');
+  if ((await findStop(db, { id: stopId })).deletedAt)
+    throw new ApiError(409, 'stop_deleted', 'That photo’s stop has been deleted.');
   requirePlus(context);
   if (!isSharedTrip(await listMembers(db, trip.id)))
     throw new ApiError(409, 'not_shared', 'Photos are backed up once a second person has joined the trip.');
@@ -106,6 +111,8 @@ export async function remove(context) {
   if (!canDeletePhoto(photo, { userId: user.id, role: trip.role }))
     throw forbidden('Only the person who added a photo, or the trip’s owner, can delete it.');
   await deletePhoto(db, photo);
+  // When the trip's owner deletes somebody else's backup, that person keeps their own copy.
+  if (photo.ownerId === user.id) await rememberDeletedPhoto(db, photo, context.at);
   await enqueueRemoval(db, photo.tripId, photo.remoteKey);
 }
 

@@ -107,7 +107,11 @@ async function requireReel({ db, params }) {
 
 export const show = async (context) => presentReel(await requireReel(context));
 
-export const listOwn = async (context) => ({ items: (await ownReels(context)).map(presentReel), next: null });
+export async function list(context) {
+  const { db, trip, query } = context;
+  const reels = await (query.by === 'anyone' ? listReels(db, trip.id) : ownReels(context));
+  return { items: reels.map(presentReel), next: null };
+}
 
 export async function sendVideo(context) {
   const reel = await requireReel(context);

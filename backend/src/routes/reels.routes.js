@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../../domain/dates.js';
-import { newReelInput } from '../../../domain/schemas/media.js';
+import { newReelInput, reelsQuery } from '../../../domain/schemas/media.js';
 import * as reels from '../controllers/reels.controller.js';
 import { byUser } from '../middleware/rateLimits.js';
 
@@ -38,8 +38,9 @@ export default [
   {
     method: 'get',
     path: '/trips/:id/reels',
-    summary: 'Your reels of this trip, newest first.',
+    summary: 'Your reels of this trip, newest first, or with `by=anyone` every member’s.',
     trip: { action: 'read' },
-    handler: reels.listOwn,
+    query: reelsQuery,
+    handler: reels.list,
   },
 ];

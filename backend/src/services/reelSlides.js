@@ -25,7 +25,10 @@ let fontsLoaded;
 /** sharp takes one font file with each text, and keeps it for as long as the process runs. */
 async function loadFonts(sharp) {
   const { resolve } = createRequire(import.meta.url);
-  for (const file of FONT_FILES) await sharp({ text: { text: 'A', fontfile: resolve(file) } }).raw().toBuffer();
+  for (const file of FONT_FILES)
+    await sharp({ text: { text: 'A', fontfile: resolve(file) } })
+      .raw()
+      .toBuffer();
 }
 
 // The fonts have no emoji, and would draw a box for each.

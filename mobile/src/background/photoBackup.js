@@ -6,6 +6,8 @@ import { useConnection } from '../store/connection';
 import { changeOwnPhoto, findOwnPhoto, removeOwnPhoto, useOwnPhotos } from '../store/photos';
 import { readTrip, tripActions } from '../sync';
 
+const DELETED_STOP_WAIT_MS = 60_000;
+
 function isDue({ tripId, stopId, backupState, retryAtMs = 0 }, plan) {
   const trip = readTrip(tripId);
   if (!trip || !['local', 'uploading'].includes(backupState) || retryAtMs > Date.now()) return false;
@@ -17,6 +19,8 @@ function isDue({ tripId, stopId, backupState, retryAtMs = 0 }, plan) {
 function afterFailure(photo, error) {
   // Time offline, or signed out, uses no tries.
   if (error.offline || error.status === 401) return { backupState: 'local' };
+  // The phone has yet to hear of the deletion, which can also be undone.
+  if (error.code === 'stop_deleted') return { backupState: 'local', retryAtMs: Date.now() + DELETED_STOP_WAIT_MS };
   const failures = (photo.failures ?? 0) + 1;
   const delayMs = retryDelayMs(failures);
   return delayMs ? { failures, retryAtMs: Date.now() + delayMs } : { backupState: 'failed', error: error.message };
@@ -38,7 +42,11 @@ async function upload(photo) {
     await changeOwnPhoto(id, { backupState: 'backed_up', isCover: false, mayBeStored: false });
   } catch (error) {
     if (error.code === 'photo_deleted') await removeOwnPhoto(photo);
-    else await changeOwnPhoto(id, { mayBeStored: hasArrived || photo.mayBeStored || isReplyLost(error), ...afterFailure(photo, error) });
+    else
+      await changeOwnPhoto(id, {
+        mayBeStored: hasArrived || photo.mayBeStored || isReplyLost(error),
+        ...afterFailure(photo, error),
+      });
   }
 }
 

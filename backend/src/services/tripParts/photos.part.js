@@ -2,4 +2,7 @@ import { listDeletedPhotoIds } from '../../models/deletedPhotos.js';
 import { listPhotos } from '../../models/photos.js';
 import { presentPhoto } from '../mediaView.js';
 
-export default async (db, trip) => ({ photos: (await listPhotos(db, trip.id)).map(presentPhoto), deletedPhotoIds: await listDeletedPhotoIds(db, trip.id) });
+export default async (db, trip) => ({
+  photos: (await listPhotos(db, trip.id)).map(presentPhoto),
+  deletedPhotoIds: await listDeletedPhotoIds(db, trip.id),
+});

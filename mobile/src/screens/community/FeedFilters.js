@@ -63,7 +63,12 @@ export function FilterPanel({ filters, onChange, onClose }) {
 
 /** The filters that are on, each as a pill that removes it. */
 export function ActiveFilters({ filters: { cityId, destination, length, tag }, onChange }) {
-  const names = { cityId: useCityName(cityId), destination: destination?.trim(), length: length && lengthTitle(length), tag: tag && tagTitle(tag) };
+  const names = {
+    cityId: useCityName(cityId),
+    destination: destination?.trim(),
+    length: length && lengthTitle(length),
+    tag: tag && tagTitle(tag),
+  };
   const active = Object.entries(names).filter(([, name]) => name);
   if (active.length === 0) return null;
   return (

@@ -108,7 +108,11 @@ function Reel({ trip, navigation }) {
   const title = failure ? t('media.reel.tryAgain') : t('media.reel.make', { count: chosen.length });
   return (
     <Page {...page} footer={<Button icon={Clapperboard} title={title} disabled={chosen.length === 0} onPress={make} />}>
-      <Notice tone="danger" title={t(sendError?.reelId ? 'media.reel.noReply' : 'media.reel.failed')} message={failure} />
+      <Notice
+        tone="danger"
+        title={t(sendError?.reelId ? 'media.reel.noReply' : 'media.reel.failed')}
+        message={failure}
+      />
       {others}
       <Card>
         <Text variant="heading">{t('media.reel.choose', { count: PHOTO_LIMITS.perReel })}</Text>

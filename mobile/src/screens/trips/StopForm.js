@@ -83,7 +83,13 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   );
   const kind = (
     <Labelled label={t('trips.stop.type')}>
-      <PillChoice wrap label={t('trips.stop.type')} options={stopTypeOptions()} {...form.field('type')} onChange={pickType} />
+      <PillChoice
+        wrap
+        label={t('trips.stop.type')}
+        options={stopTypeOptions()}
+        {...form.field('type')}
+        onChange={pickType}
+      />
     </Labelled>
   );
   const { title: name, placeId, lat } = form.values;

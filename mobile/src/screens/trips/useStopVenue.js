@@ -61,7 +61,12 @@ export function useStopVenue(trip, stop, form) {
     const keepsName = wroteName.current ?? !hadVenueName;
     if (type !== 'other') isTypeSettled.current = true;
     // A bare address or position says nothing of what is there, so the chosen type stands.
-    return form.set({ ...where, ...linkFields(link), ...(!keepsName && named(title)), ...(type !== 'other' && { type }) });
+    return form.set({
+      ...where,
+      ...linkFields(link),
+      ...(!keepsName && named(title)),
+      ...(type !== 'other' && { type }),
+    });
   }
 
   function writeAddress(text) {

@@ -14,7 +14,12 @@ export function PublishedNotice({ trip }) {
   if (!trip.hasUnpublishedChanges) return null;
   return (
     <Notice icon={Globe} title={say('title')} message={say(isPlus ? 'message' : 'needsPlus')}>
-      <Button small kind="card" title={say('review')} onPress={() => navigation.navigate('Publish', { tripId: trip.id })} />
+      <Button
+        small
+        kind="card"
+        title={say('review')}
+        onPress={() => navigation.navigate('Publish', { tripId: trip.id })}
+      />
     </Notice>
   );
 }
