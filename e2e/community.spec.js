@@ -276,7 +276,9 @@ test('a typed hotel is guessed and masked, and the trip says that its public ver
   const { owner, trip, shared } = await publishedTrip(account, 'Typed by hand');
   await addStop(owner, trip, 1, { type: 'other', title: 'Flight BA548 seat 14C ref XK9P2L' });
   const page = await phone(owner, `/trips/${trip.id}`);
-  await button(page, 'Add stop').first().click();
+  await button(page, /^Add (a )?stop/)
+    .first()
+    .click();
   await button(page, /Write your own/).click();
   const type = (name) => page.getByRole('radio', { name, exact: true });
   await field(page, 'Name').fill('Hotel Artemide');

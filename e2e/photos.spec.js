@@ -157,8 +157,9 @@ test('a reel whose reply is lost is made once, plays offline, and is there for a
   await expect(button(page, 'Share reel')).toBeVisible({ timeout: 60_000 });
   expect((await maria.get(`/trips/${trip.id}/reels`)).items).toHaveLength(1);
 
+  await page.goto(`/trips/${trip.id}`);
   await goOffline(page);
-  await page.reload();
+  await page.goto(`/trips/${trip.id}/reel`);
   await expect(page.locator('video')).toHaveAttribute('src', /^blob:/);
 
   const toms = await phone(tom, `/trips/${trip.id}/reel`);
