@@ -70,6 +70,7 @@ export async function buildRegion({ file, folder, cutTo, date, dateIfNone, known
   return {
     about: {
       box,
+      isBoxEstimated: !statedBox,
       dataDate,
       hasSearch: true,
       hasRoads,

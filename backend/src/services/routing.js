@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { distanceM, pointText } from '../../../domain/geo.js';
 import { shorterOrder } from '../../../domain/shortening.js';
 import { ApiError } from '../http/errors.js';
-import { boxHolds } from '../regions/boxes.js';
+import { boxHolds, widened } from '../regions/boxes.js';
 import { currentRegions, REGION_FILES } from '../regions/catalog.js';
 import { engineFolder } from '../regions/roads/engine.js';
 import { joinedGraphs } from '../regions/roads/joinedGraphs.js';
@@ -15,6 +15,7 @@ const BYTES_PER_ROUTE = 400;
 // Both ends may be moved up to 1 km to reach a road. A drive that covers little of the gap says nothing about it.
 const MIN_SHARE_OF_GAP = 0.5;
 const WALKABLE_M = 300;
+const ESTIMATE_SLACK_DEGREES = 0.01;
 const SIGNED_IN = { isSignedIn: true };
 
 const routeCache = perServer(
@@ -28,12 +29,15 @@ const routeCache = perServer(
 // A DATA_DIR can come from a platform that had one.
 const hasEngine = perServer(() => Boolean(engineFolder()));
 
+/** An estimated box has a margin in proportion to its size, so the boxes of two halves reach less far than the whole's. */
+const joinedBoxOf = ({ box, isBoxEstimated }) => (isBoxEstimated ? widened(box, ESTIMATE_SLACK_DEGREES) : box);
+
 /** The graphs whose regions hold all the points. Joined ones go first, since the best way may leave a region. */
 async function graphsHolding(server, points) {
   const regions = (hasEngine(server) ? await currentRegions(server) : []).filter(({ hasRoads }) => hasRoads);
-  const ownGraphs = regions.map((region) => ({ folder: region.folder, members: [region] }));
-  return [...joinedGraphs(server, regions), ...ownGraphs]
-    .filter(({ members }) => points.every((point) => members.some(({ box }) => boxHolds(box, point))))
+  const joined = joinedGraphs(server, regions).map(({ folder, members }) => ({ folder, boxes: members.map(joinedBoxOf) }));
+  return [...joined, ...regions.map(({ folder, box }) => ({ folder, boxes: [box] }))]
+    .filter(({ boxes }) => points.every((point) => boxes.some((box) => boxHolds(box, point))))
     .map(({ folder }) => path.join(folder, REGION_FILES.roads));
 }
 
