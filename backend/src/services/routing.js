@@ -35,7 +35,10 @@ const joinedBoxOf = ({ box, isBoxEstimated }) => (isBoxEstimated ? widened(box, 
 /** The graphs whose regions hold all the points. Joined ones go first, since the best way may leave a region. */
 async function graphsHolding(server, points) {
   const regions = (hasEngine(server) ? await currentRegions(server) : []).filter(({ hasRoads }) => hasRoads);
-  const joined = joinedGraphs(server, regions).map(({ folder, members }) => ({ folder, boxes: members.map(joinedBoxOf) }));
+  const joined = joinedGraphs(server, regions).map(({ folder, members }) => ({
+    folder,
+    boxes: members.map(joinedBoxOf),
+  }));
   return [...joined, ...regions.map(({ folder, box }) => ({ folder, boxes: [box] }))]
     .filter(({ boxes }) => points.every((point) => boxes.some((box) => boxHolds(box, point))))
     .map(({ folder }) => path.join(folder, REGION_FILES.roads));

@@ -13,6 +13,19 @@ function readDeltas(pbf) {
   return values;
 }
 
+// A block has thousands of nodes, and new lists for each block's would keep the garbage collector busy.
+const nodeColumns = { ids: [], lats: [], lons: [] };
+
+/** Reads deltas into a column that is used again for the next block, and gives how many there were. */
+function readColumn(pbf, name) {
+  const end = pbf.readVarint() + pbf.pos;
+  if (nodeColumns[name].length < end - pbf.pos) nodeColumns[name] = new Float64Array(2 * (end - pbf.pos));
+  const column = nodeColumns[name];
+  let count = 0;
+  for (let value = 0; pbf.pos < end; count++) column[count] = value += pbf.readSVarint();
+  return count;
+}
+
 /** Calls `read(field)` for each field of the message that comes next. A field that it leaves unread is skipped. */
 const eachField = (pbf, read) => pbf.readMessage(read);
 
@@ -85,14 +98,15 @@ export function walkBlock(bytes, visitors) {
   const noTags = [];
 
   function walkDenseNodes(visit) {
-    let [ids, lats, lons, tags] = [[], [], [], []];
+    let [count, tags] = [0, noTags];
     eachField(pbf, (field) => {
-      if (field === 1) ids = readDeltas(pbf);
-      else if (field === 8) lats = readDeltas(pbf);
-      else if (field === 9) lons = readDeltas(pbf);
+      if (field === 1) count = readColumn(pbf, 'ids');
+      else if (field === 8) readColumn(pbf, 'lats');
+      else if (field === 9) readColumn(pbf, 'lons');
       else if (field === 10) tags = pbf.readPackedVarint();
     });
-    for (let i = 0, at = 0; i < ids.length; i++, at++) {
+    const { ids, lats, lons } = nodeColumns;
+    for (let i = 0, at = 0; i < count; i++, at++) {
       cursor.id = ids[i];
       cursor.lat = degrees(latOffset, lats[i]);
       cursor.lon = degrees(lonOffset, lons[i]);

@@ -38,7 +38,7 @@ function unpack(blob) {
     1: (result, pbf) => (result.raw = Buffer.from(pbf.readBytes())),
     3: (result, pbf) => (result.zipped = pbf.readBytes()),
   });
-  if (raw || zipped) return raw ?? inflateSync(zipped, { maxOutputLength: MAX_BLOCK_BYTES });
+  if (raw || zipped) return raw ?? inflateSync(zipped, { maxOutputLength: MAX_BLOCK_BYTES, chunkSize: 256 * 1024 });
   throw new OperatorError('The extract is not compressed with zlib. Rewrite it with `osmium cat`.');
 }
 

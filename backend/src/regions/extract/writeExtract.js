@@ -3,6 +3,7 @@ import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
 
 const ELEMENTS_PER_BLOCK = 8000;
+const QUICK_COMPRESSION = 2;
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 
 const deltas = (values) => values.map((value, i) => value - (i === 0 ? 0 : values[i - 1]));
@@ -19,7 +20,11 @@ function writeNodes(pbf, nodes, idOf) {
   pbf.writePackedSVarint(1, deltas(nodes.map(({ id }) => id)));
   pbf.writePackedSVarint(8, deltas(nodes.map(({ lat }) => inUnits(lat))));
   pbf.writePackedSVarint(9, deltas(nodes.map(({ lon }) => inUnits(lon))));
-  const tagIds = nodes.flatMap(({ tags }) => (tags ? [...Object.entries(tags).flat().map(idOf), 0] : 0));
+  const tagIds = [];
+  for (const { tags } of nodes) {
+    for (const key in tags) tagIds.push(idOf(key), idOf(tags[key]));
+    tagIds.push(0);
+  }
   pbf.writePackedVarint(10, tagIds);
 }
 
@@ -59,7 +64,7 @@ const encodeHeader = ({ box, timestampMs }) =>
 function frame(type, bytes) {
   const blob = encode((pbf) => {
     pbf.writeVarintField(2, bytes.length);
-    pbf.writeBytesField(3, deflateSync(bytes));
+    pbf.writeBytesField(3, deflateSync(bytes, { level: QUICK_COMPRESSION }));
   });
   const header = encode((pbf) => {
     pbf.writeStringField(1, type);
