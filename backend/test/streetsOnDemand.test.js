@@ -11,6 +11,7 @@ import { findPlace } from '../src/models/places.js';
 import { addRegion } from '../src/regions/addRegion.js';
 import { boxHolds, squareAround } from '../src/regions/boxes.js';
 import { currentRegions, regionsFolder } from '../src/regions/catalog.js';
+import { writeExtract } from '../src/regions/extract/writeExtract.js';
 import { chooseExtracts } from '../src/regions/onDemand/chooseExtracts.js';
 import { trimToCap } from '../src/regions/onDemand/diskSpace.js';
 import { outlineOfBox } from '../src/regions/outline.js';
@@ -241,4 +242,15 @@ test('the smallest outline that holds the point is chosen, whatever else the cat
     [choice(42.05, 12.05), choice(43, 13), choice(50.05, 20.05), choice(-18, 179), choice(-18, -179), choice(-18, 0)],
     ['city', 'country', 'both-halves', 'islands', 'islands', undefined],
   );
+});
+
+test('a file with no box in its header covers where its names are, not where a railway leads', (t) => {
+  const folder = tempFolder(t);
+  const node = (id, lat, lon, tags) => ({ type: 'node', id, lat, lon, tags });
+  writeExtract(path.join(folder, 'town.osm.pbf'), {}, [
+    ...Array.from({ length: 300 }, (_, i) => node(1 + i, 47.79 + i / 15_000, 13.03 + i / 15_000, { name: 'Shop' })),
+    ...Array.from({ length: 300 }, (_, i) => node(1000 + i, 47.8, 13.05 + i / 300)),
+  ]);
+  const count = (point) => chooseExtracts({ folder, point, box: squareAround(point, 12_000) }).extracts.length;
+  assert.deepEqual([count({ lat: 47.8, lng: 13.04 }), count({ lat: 47.8, lng: 13.2 })], [1, 0]);
 });

@@ -1,6 +1,7 @@
 // Fetches streets for trips, when MAP_SOURCE is set.
+import { DAY_MS, toInstant } from '../../../domain/dates.js';
 import { enqueueJob } from '../models/jobs.js';
-import { deleteArea, findArea, PENDING, startArea, updateArea } from '../models/mapAreas.js';
+import { deleteArea, deleteUnavailableAreas, findArea, PENDING, startArea, updateArea } from '../models/mapAreas.js';
 import { findMembership } from '../models/trips.js';
 import { currentRegions } from '../regions/catalog.js';
 import { regionHolds } from '../regions/onDemand/areas.js';
@@ -73,6 +74,7 @@ async function work(server, area, payload, signal) {
     const hasStreets = await importArea(server, area, { report, signal }).finally(saved);
     const outcome = hasStreets ? { state: 'ready', progress: 1 } : { state: 'unavailable', reason: 'not_in_source' };
     await updateArea(db, area.id, { progress: 0, step: null, ...outcome });
+    await deleteUnavailableAreas(db, toInstant(server.now() - DAY_MS));
     return true;
   } catch (error) {
     // A server that is stopping leaves the job for its next start.

@@ -38,12 +38,17 @@ export const updateArea = (db, id, changes) => db.updateTable('mapAreas').set(ch
 
 export const deleteArea = (db, id) => db.deleteFrom('mapAreas').where('id', '=', id).execute();
 
+export const deleteUnavailableAreas = (db, askedBefore) =>
+  db.deleteFrom('mapAreas').where('state', '=', 'unavailable').where('askedAt', '<', askedBefore).execute();
+
+/** Areas that the source turned out to lack cost next to nothing, and are not counted. */
 export async function countAreasAskedBy(db, userId, since) {
   const { count } = await db
     .selectFrom('mapAreas')
     .select(({ fn }) => fn.countAll().as('count'))
     .where('askedBy', '=', userId)
     .where('askedAt', '>', since)
+    .where('state', '!=', 'unavailable')
     .executeTakeFirstOrThrow();
   return Number(count);
 }

@@ -10,8 +10,9 @@ import { outlineArea, outlineHolds, outlineOfBox, partHolds } from '../outline.j
 
 // An extract up to this many times the area's size is quick to fetch, so the smallest of those saves little.
 const CITY_SIZED = 2;
-const SAMPLES_PER_SIDE = 15;
+const SAMPLES_PER_SIDE = 40;
 const SAMPLED_BLOCKS = 100;
+const ENOUGH_NAMED_NODES = 200;
 
 const ring = z.array(z.array(z.number()));
 const catalogueEntry = z.object({
@@ -44,17 +45,22 @@ function catalogueExtracts(file, base) {
     .filter(({ url }) => protocols.includes(new URL(url).protocol));
 }
 
-/** For a file whose header has no box. */
+/**
+ * For a file whose header has no box. It goes by names and house numbers where there are enough, since a railway or a
+ * border that is kept whole brings thousands of bare nodes from far outside.
+ */
 function boxOfNodes(file) {
-  const points = [];
+  const [all, named] = [[], []];
   const extent = emptyBox();
-  function node({ lat, lon }) {
-    points.push({ lat, lng: lon });
-    stretchBox(extent, lat, lon);
+  function node(cursor) {
+    const point = { lat: cursor.lat, lng: cursor.lon };
+    all.push(point);
+    if (cursor.tag('name') ?? cursor.tag('addr:housenumber')) named.push(point);
+    stretchBox(extent, point.lat, point.lng);
   }
   readBlocks(file, sampleBlocks(file, SAMPLED_BLOCKS), (bytes) => walkBlock(bytes, { node }));
-  if (points.length === 0) throw new OperatorError('The extract is empty.');
-  return overlapOf(boxOfMost(points), extent);
+  if (all.length === 0) throw new OperatorError('The extract is empty.');
+  return overlapOf(boxOfMost(named.length >= ENOUGH_NAMED_NODES ? named : all), extent);
 }
 
 function folderExtracts(folder, skipped) {

@@ -76,7 +76,8 @@ function requestImport(server, { region, area }, { tripId, userId }) {
   const at = toInstant(server.now());
   return server.db.transaction().execute(async (db) => {
     const askedToday = await countAreasAskedBy(db, userId, toInstant(server.now() - DAY_MS));
-    const isCounted = area.askedBy === userId && server.now() - Date.parse(area.askedAt) < DAY_MS;
+    const isCounted =
+      area.state !== 'unavailable' && area.askedBy === userId && server.now() - Date.parse(area.askedAt) < DAY_MS;
     if (server.settings.rateLimits && !isCounted && askedToday >= MAP_AREAS_PER_DAY) return false;
     const { id, lat, lng } = area;
     if (await queueArea(db, { id, lat, lng, isRefresh: Boolean(region), askedBy: userId, askedAt: at, usedAt: at }))

@@ -79,7 +79,6 @@ function Missing({ tripId, areas }) {
         state === 'failed' && (
           <Button
             small
-            kind="soft"
             title={t('routes.streets.retry')}
             busy={retry.isPending}
             onPress={() => retry.mutate(undefined, { onError: toastError })}
@@ -103,7 +102,7 @@ export const StreetsProgress = memo(function StreetsProgress({ tripId }) {
 });
 
 const styles = StyleSheet.create({
-  strip: { marginTop: space.xs, paddingVertical: 10, paddingHorizontal: 12, borderRadius: radius.field },
+  strip: { marginVertical: space.xs, paddingVertical: 10, paddingHorizontal: 12, borderRadius: radius.field },
   track: { height: 6, borderRadius: 3, overflow: 'hidden' },
   bar: { height: 6, borderRadius: 3 },
 });
