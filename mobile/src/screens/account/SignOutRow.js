@@ -4,10 +4,11 @@ import { t } from '../../i18n';
 import { signOut } from '../../store/account';
 import { useOffline } from '../../store/connection';
 import { useSync } from '../../sync';
+import { isEdit } from '../../sync/operations';
 import { usePhoneOnlyPhotoCount } from '../media/phoneOnlyPhotos';
 
 export function SignOutRow() {
-  const unsent = useSync((state) => state.ops.length);
+  const unsent = useSync((state) => state.ops.filter(isEdit).length);
   const photos = usePhoneOnlyPhotoCount();
   const offline = useOffline();
 
