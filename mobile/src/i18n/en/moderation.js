@@ -67,9 +67,7 @@ export default {
     reports_one: '{{count}} report',
     reports_other: '{{count}} reports',
     isHidden: 'Hidden now',
-    counted_one: '{{count}} counts',
-    counted_other: '{{count}} count',
-    counted_zero: 'None counts',
+    counted: '{{counted}} counted',
     byAuthor: 'From its author, so not counted',
     uncounted: 'From a new or very busy account, so not counted',
     allReports: 'Show all {{count}} reports',
@@ -90,8 +88,8 @@ export default {
   },
   suspend: {
     author: 'Suspend the author',
-    reporter: 'Suspend',
-    reporterLabel: 'Suspend the sender of report {{number}}',
+    reporter: 'Suspend sender',
+    reporterLabel: 'Suspend sender of report {{number}}',
     authorQuestion: 'Suspend whoever added this?',
     reporterQuestion: 'Suspend whoever sent this report?',
     detail:

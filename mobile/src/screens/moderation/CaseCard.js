@@ -101,7 +101,7 @@ export function CaseCard({ item }) {
         <Row wrap gap="xs">
           <Badge title={t('moderation.case.reports', { count: reports.length })} />
           {reportCount < reports.length && (
-            <Badge kind="softBrown" title={t('moderation.case.counted', { count: reportCount })} />
+            <Badge kind="softBrown" title={t('moderation.case.counted', { counted: reportCount })} />
           )}
           {content?.hidden && <Badge kind="warning" title={t('moderation.case.isHidden')} />}
           {reasons.map(({ reason, count }) => (

@@ -5,11 +5,13 @@ import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';
+import { space, themedStyles } from '../../theme';
 import { SuspendButton } from './SuspendButton';
 
 const SHOWN_AT_FIRST = 5;
 
 function Report({ caseId, report, number }) {
+  const styles = useStyles();
   const { id, reason, note, counted, byAuthor, canSuspend, createdAt } = report;
   const details = [
     t(`moderation.reasons.${reason}`),
@@ -17,7 +19,7 @@ function Report({ caseId, report, number }) {
     !counted && t(byAuthor ? 'moderation.case.byAuthor' : 'moderation.case.uncounted'),
   ];
   return (
-    <Row>
+    <Row style={styles.report}>
       <Stack grow gap="none">
         {note ? <Text>{note}</Text> : null}
         <Text variant="meta">{details.filter(Boolean).join(' · ')}</Text>
@@ -54,3 +56,7 @@ export function CaseReports({ caseId, reports }) {
     </>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  report: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.line },
+}));
