@@ -11,7 +11,11 @@ const LONGEST_TURN_MS = 250;
 const QUICK_MS = 10;
 // Only what a call takes beyond this is counted against the minute's allowance.
 const SLOW_MS = 50;
-const SLOW_MS_A_MINUTE = 2000;
+const SLOW_MS_A_MINUTE = 2100;
+// Others notice a call as long as this, so three of them use up the allowance. One alone, such as a first load, never does.
+const VERY_SLOW_MS = 150;
+
+const costOf = (ms) => (ms > VERY_SLOW_MS ? SLOW_MS_A_MINUTE / 3 : Math.max(0, ms - SLOW_MS));
 
 /** A clock that runs only while the thread is working. */
 const busyMs = () => performance.now() - performance.nodeTiming.idleTime;
@@ -48,7 +52,7 @@ export class FairShare {
     } finally {
       const ms = busyMs() - startedAt;
       this.#restMs += ms;
-      this.#slowMs += Math.max(0, ms - SLOW_MS);
+      this.#slowMs += costOf(ms);
     }
   }
 
