@@ -30,7 +30,7 @@ export class FairShare {
   async takeTurn(work) {
     const earlier = this.#lastTurn;
     let endTurn;
-    this.#lastTurn = new Promise((resolve) => (endTurn = resolve));
+    this.#lastTurn = new Promise((resolve) => (endTurn = resolve)).then(() => this.#rest());
     await earlier;
     const cutOff = setTimeout(endTurn, LONGEST_TURN_MS);
     try {
@@ -38,10 +38,14 @@ export class FairShare {
       return await work();
     } finally {
       clearTimeout(cutOff);
-      if (this.#restMs > QUICK_MS) setTimeout(endTurn, this.#restMs);
-      else endTurn();
-      this.#restMs = 0;
+      endTurn();
     }
+  }
+
+  #rest() {
+    const ms = this.#restMs;
+    this.#restMs = 0;
+    return ms > QUICK_MS && new Promise((resolve) => setTimeout(resolve, ms));
   }
 
   /** Charges the caller for `work`. It is kept apart from the turn, so that waiting for others' writes is free. */
