@@ -253,3 +253,22 @@ test('only the owner sees the labels of invites', async (t) => {
     assert.doesNotMatch(JSON.stringify(await tom.get(path)), /Fussy aunt/);
   }
 });
+
+test('edits that release 0.1.0 queued are merged and reported like new ones', async (t) => {
+  const { api, maria, trip, stop, phone, stored } = await sharedTrip(t);
+  await maria.patch(`/stops/${stop.id}`, { note: WARNING });
+  await maria.patch(`/days/${trip.days[0].id}`, { selfCatered: ['breakfast'] });
+  api.clock.advance(MINUTE_MS);
+  await phone.actions.editStop(trip.id, stop.id, { visited: true });
+  await phone.actions.editStop(trip.id, stop.id, { note: 'Try the chips' });
+  await phone.actions.editDay(trip.id, trip.days[0].id, { selfCatered: ['dinner'] });
+  for (const [key, json] of phone.disk)
+    if (key.includes(':op:'))
+      phone.disk.set(key, JSON.stringify({ ...JSON.parse(json), format: undefined, seen: undefined }));
+
+  await phone.restart();
+  await phone.sync();
+  assert.equal((await stored())[0].visited, true);
+  assert.deepEqual(await collidedTexts(maria, trip), [['Try the chips', WARNING]]);
+  assert.deepEqual(phone.engine.viewOf(trip.id).days[0].selfCatered, ['breakfast', 'dinner']);
+});
