@@ -79,6 +79,9 @@ export function buildSnapshot(trip, { summary, tags, masks, home }) {
   };
 }
 
+// The published fields that can decide whether a stop is masked.
+const MASKED_BY = ['type', 'title', 'activity', 'address', 'lat', 'lng', 'placeId'];
+
 /** Takes out of a snapshot what the trip has since deleted, masked or made private. It never adds anything. */
 export function withdrawFromSnapshot({ snapshot, sources }, trip, { masks, home }) {
   const days = new Map(trip.days.map((day) => [day.id, day]));
@@ -88,7 +91,8 @@ export function withdrawFromSnapshot({ snapshot, sources }, trip, { masks, home 
   function keptStops(published, stop) {
     if (!stop) return [];
     // The words that were published can be private even though the stop has since been given others.
-    const versions = [stop, { ...stop, ...published }];
+    const isEdited = MASKED_BY.some((field) => stop[field] !== published[field]);
+    const versions = isEdited ? [stop, { ...stop, ...published }] : [stop];
     if (published.masked || versions.some((version) => isMasked(version, { masks, home, places: trip.places })))
       return [maskedStop(published)];
     return [{ ...published, note: keptNote(published, stop) }];

@@ -9,7 +9,9 @@ export default async function publication(db, trip) {
   if (!published?.snapshot) return { hasUnpublishedChanges: false };
   const masking = { masks: await listMasks(db, trip.id), home: homeOf(await findUser(db, trip.ownerId)) };
   const draft = buildSnapshot(trip, { summary: published.summary, tags: published.tags, ...masking });
+  const differsFrom = ({ snapshot }) => fingerprintOf(snapshot) !== fingerprintOf(draft.snapshot);
   // A write's own reply is made just before that write withdraws anything from the published trip.
-  const shown = withdrawFromSnapshot(published, trip, masking);
-  return { hasUnpublishedChanges: fingerprintOf(draft.snapshot) !== fingerprintOf(shown.snapshot) };
+  return {
+    hasUnpublishedChanges: differsFrom(published) && differsFrom(withdrawFromSnapshot(published, trip, masking)),
+  };
 }
