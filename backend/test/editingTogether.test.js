@@ -121,6 +121,31 @@ test('a stale edit never makes public a note that its author has not read', asyn
   assert.deepEqual(phone.state().notices[0].edits[0].changes, { notePrivate: false });
 });
 
+test('nor does a later edit, whose other changes still land', async (t) => {
+  const { api, maria, trip, stop, phone } = await sharedTrip(t);
+  const [day] = trip.days;
+  for (const path of [`/stops/${stop.id}`, `/days/${day.id}`, `/trips/${trip.id}`])
+    await maria.patch(path, { note: 'Key under the mat' });
+  api.clock.advance(MINUTE_MS);
+  await phone.actions.editStop(trip.id, stop.id, { notePrivate: false, time: '13:00' });
+  await phone.actions.editDay(trip.id, day.id, { notePrivate: false });
+  await phone.actions.editTripNote(trip.id, { notePrivate: false });
+  await phone.sync();
+
+  const { stops, days, notePrivate } = await maria.get(`/trips/${trip.id}`);
+  assert.deepEqual([stops[0].notePrivate, days[0].notePrivate, notePrivate], [true, true, true]);
+  assert.equal(stops[0].time, '13:00');
+  const { notices } = phone.state();
+  assert.deepEqual(
+    notices.map(({ edits }) => edits[0].changes),
+    Array(3).fill({ notePrivate: false }),
+  );
+
+  await phone.actions.insistOn(notices[0]);
+  await phone.sync();
+  assert.equal((await maria.get(`/trips/${trip.id}`)).stops[0].notePrivate, false);
+});
+
 test('text and a deletion that cross are reported to both, whichever arrives first', async (t) => {
   const { maria, tom, trip, stop, phone } = await sharedTrip(t);
   const other = await addStop(maria, trip, 1, { title: 'Market' });

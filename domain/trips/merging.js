@@ -38,6 +38,13 @@ export const textsOf = (record) => pick(record, TEXT_FIELDS);
 export const unseenFields = (stored, seen) =>
   Object.keys(seen).filter((field) => field in stored && !sameValue(stored[field], seen[field]));
 
+/** Whether these changes would make public a private text that their author has not read, however late they were made. */
+export const sharesUnreadNote = (stored, changes, seen = {}) =>
+  changes.notePrivate === false &&
+  !('note' in changes) &&
+  stored.notePrivate &&
+  unseenFields(stored, seen).includes('note');
+
 /** Splits a stale edit into the changes that can still land and those that lose to someone's later change. */
 export function splitStaleEdit(stored, changes, unseen) {
   const differs = (field) => field in changes && !sameValue(stored[field], changes[field]);

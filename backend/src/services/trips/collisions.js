@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '../../../../domain/dates.js';
 import { nextVersion } from '../../../../domain/lastWriteWins.js';
-import { collidingFields, splitStaleEdit, unseenFields } from '../../../../domain/trips/merging.js';
+import { collidingFields, sharesUnreadNote, splitStaleEdit, unseenFields } from '../../../../domain/trips/merging.js';
 import { listChangesOf, recordChange } from '../../models/changes.js';
 import { deleteCollisionsOver, insertCollisions } from '../../models/collisions.js';
 
@@ -81,14 +81,17 @@ const blanked = (values) => Object.fromEntries(Object.keys(values).map((field) =
  */
 export async function decideEdit(context, record, changes, basis) {
   const version = nextVersion(record.updatedAt, basis, context.now);
-  if (!version && !basis.merge) return null;
+  const staysPrivate = sharesUnreadNote(record, changes, basis.seen);
+  if ((!version || staysPrivate) && !basis.merge) return null;
   const unseen = await findUnseen(context, record, basis);
   const report = async (sides) =>
     (await reportCollisions(context, record, { ...sides, seen: basis.seen })) && { collided: true };
 
   if (version) {
     const outcome = await report({ kept: only(changes, unseen), lost: record, callerWon: true });
-    return { changes, version, outcome: { ...outcome } };
+    if (!staysPrivate) return { changes, version, outcome: { ...outcome } };
+    const { notePrivate: _notePrivate, ...rest } = changes;
+    return { changes: rest, version, outcome: { unsaved: ['notePrivate'], ...outcome } };
   }
   const { landing, losing } = splitStaleEdit(record, changes, unseen);
   return {
