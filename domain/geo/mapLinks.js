@@ -1,12 +1,16 @@
-// Reads a position and a name out of the text of a map link. A link is never fetched, so a short one gives nothing.
+// Reads a position and a name out of the text of a map link. A link is never fetched, so most short ones give nothing.
 import { parseCoordinates, pointOf } from './coordinates.js';
+import { shortLinkPoint } from './shortLinks.js';
 
 const NUMBER = String.raw`-?\d+(?:\.\d+)?`;
 const GOOGLE_MARKER = new RegExp(`!3d(?<lat>${NUMBER})!4d(?<lng>${NUMBER})`, 'g');
-const GOOGLE_WAYPOINT = new RegExp(`!1d(?<lng>${NUMBER})!2d(?<lat>${NUMBER})`, 'g');
+// Each of a route's stops opens with "!1m", and not all have a position. One that another follows is not the end.
+const GOOGLE_ROUTE_END = new RegExp(`!1d(?<lng>${NUMBER})!2d(?<lat>${NUMBER})(?!.*!1m)`, 'g');
 const CAMERA = new RegExp(`(?:/@|#map=[\\d.]+/)(?<lat>${NUMBER})[,/](?<lng>${NUMBER})`, 'g');
 const GOOGLE_PATH = /\/maps\/(place|dir|search)\/(.*)/;
-const LABELLED = /^(.*?)\s*\((.*)\)$/;
+const LABELLED = /^(?<position>.*?)\s*\((?<label>.*)\)$/;
+const LABEL_FIRST = /^(?<label>.*)@(?<position>.*)$/;
+const PLUS_CODE_PAGE = /\/\/plus\.codes\/(.+)/;
 
 // Parameters of Google's, Apple's and Waze's links. Each may hold a position or words.
 const DESTINATION_KEYS = ['destination', 'daddr', 'to'];
@@ -20,9 +24,10 @@ function lastPoint(text, pattern) {
 
 const decoded = (text) => new URLSearchParams(`text=${text.replaceAll('&', '%26')}`).get('text');
 
-/** "41.89,12.49", "41.89,12.49(Colosseum)" or "Colosseum". */
-function readValue(value) {
-  const [, position = value, label] = LABELLED.exec(value) ?? [];
+/** "41.89,12.49", "41.89,12.49(Colosseum)", "Colosseum@41.89,12.49" or "Colosseum". Of "A to:B", it reads B. */
+function readValue(stops) {
+  const value = stops.split(' to:').at(-1);
+  const { position = value, label } = (LABELLED.exec(value) ?? LABEL_FIRST.exec(value))?.groups ?? {};
   const point = parseCoordinates(position.replace(/^(ll\.|loc:)/, ''));
   if (point) return { point, name: label };
   return /^place(_id:|\.)/.test(value) ? {} : { name: value.trim() };
@@ -33,7 +38,7 @@ function readGooglePath(path) {
   if (!kind) return [];
   const parts = rest.split('/').filter((part) => part && !/^(@|data=|am=)/.test(part));
   const named = readValue(decoded(parts.at(kind === 'dir' ? -1 : 0) ?? ''));
-  if (kind === 'dir') return [named, { point: lastPoint(decoded(rest), GOOGLE_WAYPOINT) }];
+  if (kind === 'dir') return [named, { point: lastPoint(decoded(rest), GOOGLE_ROUTE_END) }];
   return [{ point: lastPoint(decoded(rest), GOOGLE_MARKER) }, named];
 }
 
@@ -43,7 +48,10 @@ function readGooglePath(path) {
  */
 export function readMapLink(link) {
   const [, path, query = ''] = /^([^?#]*)(?:\?([^#]*))?/.exec(link);
-  const params = new URLSearchParams(query);
+  // A link that is copied from an email's source has "&amp;" between its parameters.
+  const params = new URLSearchParams(query.replaceAll('&amp;', '&'));
+  // In Europe, Google's cookie page stands in front of the map and carries its link.
+  if (params.has('continue')) return readMapLink(params.get('continue'));
   const valuesOf = (keys) => keys.filter((key) => params.get(key)).map((key) => readValue(params.get(key)));
   const [, geoPosition = ''] = /^geo:([^,;]+,[^,;]+)/i.exec(path) ?? [];
   // Android writes "geo:0,0?q=…" for a link whose position is all in its query.
@@ -55,7 +63,8 @@ export function readMapLink(link) {
     ...(destinations.length > 0 ? destinations : [...readGooglePath(path), ...valuesOf(PLACE_KEYS)]),
     { point: parseCoordinates(`${params.get('mlat')},${params.get('mlon')}`) },
     { point: parseCoordinates(params.get('route')?.split(';').at(-1) ?? '') },
-    { point: geoPoint },
+    { point: geoPoint ?? shortLinkPoint(path) },
+    { name: PLUS_CODE_PAGE.exec(path)?.[1].replace(/%2B/i, '+') },
   ];
   const marker = readings.find(({ point }) => point)?.point;
   const name = readings.find((reading) => reading.name)?.name;

@@ -1,5 +1,7 @@
 // What people paste is often a sentence, or a name and an address, with a link somewhere in it.
-const LINK = /(?:https?:\/\/|\b(?:geo|maps|waze|comgooglemaps):(?=\S)|\b(?:[a-z\d-]+\.)+[a-z]{2,}\/)[^\s<>]+/i;
+import { readMapLink } from './mapLinks.js';
+
+const LINK = /(?:https?:\/\/|\b(?:geo|maps|waze|comgooglemaps):(?=\S)|\b(?:[a-z\d-]+\.)+[a-z]{2,}\/)[^\s<>。」]+/gi;
 const HAS_SCHEME = /^[a-z]+:/i;
 
 export const trimPunctuation = (text) => text.replace(/^[\s,;:·|–—<>()-]+|[\s,;:·|–—<(-]+$/g, '');
@@ -7,14 +9,14 @@ export const trimPunctuation = (text) => text.replace(/^[\s,;:·|–—<>()-]+|[
 /** A closing bracket belongs to the link only if the link opened it. */
 const withoutSentenceEnd = (link) => link.replace(link.includes('(') ? /[.,;!?"”]+$/ : /[.,;!?"”)]+$/, '');
 
-/** The first `link` in a text, if it has one, and the `words` around it. */
+const withScheme = (link) => (HAS_SCHEME.test(link) ? link : `https://${link}`);
+
+/** A text's `link`, if it has one, and the `words` around it. Of several, it is the first that holds a position. */
 export function splitLink(text) {
-  const found = LINK.exec(text);
-  if (!found) return { words: text.trim() };
-  const link = withoutSentenceEnd(found[0]);
-  const around = [text.slice(0, found.index), text.slice(found.index + found[0].length)];
-  const words = around.map(trimPunctuation).filter(Boolean).join(' ');
-  return { link: HAS_SCHEME.test(link) ? link : `https://${link}`, words };
+  const links = (text.match(LINK) ?? []).map(withoutSentenceEnd).map(withScheme);
+  if (links.length === 0) return { words: text.trim() };
+  const words = text.split(LINK).map(trimPunctuation).filter(Boolean).join(' ');
+  return { link: links.find((link) => readMapLink(link).point) ?? links[0], words };
 }
 
 /** "Mama Eat, Via di San Cosimato 7" as a `name` and an `address`. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { distanceM } from '../geo.js';
 import { parseCoordinates } from '../geo/coordinates.js';
 import { readMapLink } from '../geo/mapLinks.js';
 import { splitLink } from '../geo/pastedText.js';
@@ -50,6 +51,8 @@ test('a link gives its marker or destination, and the camera only when it has ne
     'https://maps.google.com/?q=41.8902,12.4922(Colosseum)',
     'https://maps.apple.com/place?coordinate=41.8902,12.4922&name=Colosseum',
     'https://maps.apple.com/?ll=41.8902%2C12.4922&q=Colosseum',
+    'https://maps.google.com/maps?q=Colosseum@41.8902,12.4922',
+    `https://consent.google.com/m?continue=${GOOGLE}/place/Colosseum/@41.9,12.4,15z/data%3D!3d41.8902!4d12.4922&gl=IT`,
     'geo:0,0?q=41.8902,12.4922(Colosseum)',
     'geo:41.8902,12.4922?q=Colosseum',
   ];
@@ -62,6 +65,8 @@ test('a link gives its marker or destination, and the camera only when it has ne
     `${GOOGLE}/place/41%C2%B053'24.7%22N+12%C2%B029'31.9%22E/@41.9,12.4,17z/data=!8m2!3d41.8902!4d12.4922`,
     'https://maps.apple.com/?saddr=41.8986,12.4769&daddr=41.8902,12.4922&ll=41.95,12.4',
     'https://www.openstreetmap.org/?mlat=41.8902&mlon=12.4922#map=12/41.95/12.40',
+    'https://maps.google.com/maps?saddr=41.8986,12.4769&daddr=41.9,12.48+to:41.8902,12.4922',
+    'https://www.openstreetmap.org/?mlat=41.8902&amp;mlon=12.4922#map=12/41.95/12.40',
     'https://www.openstreetmap.org/way/1#map=18/41.8902/12.4922',
     'https://www.openstreetmap.org/directions?route=41.8986%2C12.4769%3B41.8902%2C12.4922#map=12/41.95/12.40',
     'https://waze.com/ul?ll=41.8902,12.4922&navigate=yes',
@@ -82,6 +87,20 @@ test('a link that holds only words gives those, and a short link nothing', () =>
   assert.deepEqual(Object.values(readMapLink('https://maps.app.goo.gl/AbC123')).filter(Boolean), []);
 });
 
+test('a route whose end has no position does not give its start under the end’s name', () => {
+  const { point, name } = readMapLink(
+    `${GOOGLE}/dir/Pantheon/Colosseum/@41.9,12.4,15z/data=!4m9!4m8!1m5!1m1!1s0x1:0x2!2m2!1d12.4769!2d41.8986!1m0!3e2`,
+  );
+  assert.deepEqual([point, name], [undefined, 'Colosseum']);
+});
+
+test('the short links of Waze and OpenStreetMap hold their position, and a plus code’s page its code', () => {
+  // The codes are the worked examples of the two formats.
+  assert.ok(distanceM(readMapLink('https://waze.com/ul/hu4pruydqq').point, { lat: 57.64911, lng: 10.40744 }) < 5);
+  assert.ok(distanceM(readMapLink('https://osm.org/go/0EEQjE--?m=').point, { lat: 51.511, lng: 0.055 }) < 100);
+  assert.equal(readMapLink('https://plus.codes/8FHJVFRR+3V').name, '8FHJVFRR+3V');
+});
+
 test('a link is found inside a sentence, without the punctuation around it', () => {
   assert.deepEqual(splitLink('Here (https://a.example/x?q=1), see you'), {
     link: 'https://a.example/x?q=1',
@@ -89,6 +108,11 @@ test('a link is found inside a sentence, without the punctuation around it', () 
   });
   assert.deepEqual(splitLink('Mo’s: maps.app.goo.gl/AbC.'), { link: 'https://maps.app.goo.gl/AbC', words: 'Mo’s' });
   assert.equal(splitLink('at geo:0,0?q=1,2(Mo)').link, 'geo:0,0?q=1,2(Mo)');
+  assert.equal(splitLink('ここ geo:35.1,135.7。見て').link, 'geo:35.1,135.7');
+  assert.deepEqual(splitLink('Book https://a.example/rooms then go to geo:1.5,2.5'), {
+    link: 'geo:1.5,2.5',
+    words: 'Book then go to',
+  });
   assert.deepEqual(splitLink('Via S. Cosimato 7/9'), { words: 'Via S. Cosimato 7/9' });
 });
 
