@@ -1,5 +1,5 @@
 import { addStop, button, createTrip, expect, inDays, test, text, titlesByDay } from './support/fixtures.js';
-import { expectItinerary } from './support/itinerary.js';
+import { expectItinerary, stopRow } from './support/itinerary.js';
 import { goOffline } from './support/sharing.js';
 
 const TALL = { viewport: { width: 390, height: 1300 } };
@@ -128,7 +128,10 @@ test('“Shorten this day” keeps a timed stop in place, shows the saving and c
 
   await button(page, 'Use this order').click();
   await expect.poll(() => titlesByDay(owner, trip)).toEqual([proposed]);
-  await button(page, 'Undo').click();
+  // Looking at a stop before deciding must not cost the Undo.
+  await stopRow(page, proposed[0]).getByRole('button').first().click();
+  await button(page.getByRole('dialog'), 'Undo').click();
+  await button(page, 'Close').click();
   await expect.poll(() => titlesByDay(owner, trip)).toEqual([before]);
   await expectItinerary(page, before);
 });
