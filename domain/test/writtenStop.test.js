@@ -13,6 +13,19 @@ test('lodging, bookings and addresses in five languages are masked, whatever the
         assert.equal(maskReason(written({ title, type })), reason, `${title} as ${type}`);
 });
 
+test('a stop at somebody’s home is masked, although its name suggests a type that is shown', () => {
+  for (const title of [
+    'Dinner at Grandma’s',
+    "Lunch at Anna and Ben's house",
+    'Visit Aunt Mary',
+    'Abendessen bei Oma',
+    'Déjeuner chez mes parents',
+    'Cena a casa di Marco',
+    'Almuerzo en casa de Lucía',
+  ])
+    assert.equal(maskReason(written({ title, type: guessStopType(title) })), 'address', title);
+});
+
 test('sights and meals that only look like them are shown', () => {
   for (const title of [
     'Hôtel de Ville',
@@ -27,6 +40,9 @@ test('sights and meals that only look like them are shown', () => {
     'Terminal 21',
     'Night at the Museum',
     'MAXXI',
+    'Dinner with friends',
+    'Anne Frank House',
+    'Dîner chez Janou',
   ])
     assert.equal(maskReason(written({ title })), null, title);
 });

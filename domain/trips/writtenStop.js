@@ -53,6 +53,14 @@ const STREET_ADDRESSES = [
   /\b(via|viale|vicolo|corso|piazza|piazzale|largo|rue|calle|carrer|avenida|avda|paseo|plaza|rua|ulica|ul) (\D\S* ){1,6}\d/,
   /(strasse|str|gasse|weg|platz|allee|damm|ufer|straat|laan|gracht|gatan|vagen|gade|vej|veien|gata|katu|tie|kuja|utca|street|road) \d/,
 ];
+// A meal or a visit at somebody's home is guessed to be a restaurant or an activity, and its pin is their address.
+const RELATIVE = '(grand(ma|pa|mother|father|parent)|granny|nana|mum|mom|dad|parent|aunt|auntie|uncle|cousin|friend)';
+const SOMEBODYS_HOME = anyOf(
+  `at home, at ([a-z]+ ){0,2}[a-z]+s (house|place|flat|home), at (my |our |a )?${RELATIVE}s, visit (my |our )?${RELATIVE}s?`,
+  'zu ?hause, bei (oma|opa|mama|papa|tante|onkel|freunden|(den|meinen) (gross)?eltern)',
+  'a la maison(?! d), chez (nous|mamie|pap[aiy]|maman|tata|tante|tonton|(mes|les|des) (grands )?(parents|amis))',
+  'a casa (di|dei|dell[ao]|nostra), dalla (nonna|zia|mamma), dal nonno, dallo zio, dai nonni, en casa de',
+);
 const COORDINATES = /-?\d{1,2}\.\d{3,}\s*,\s*-?\d{1,3}\.\d{3,}/;
 // "Piazza Navona at 10:30" holds a number that is no house number.
 const CLOCK_TIME = /\b\d\d?([:.h]\d\d\b| ?[ap]m\b)/gi;
@@ -64,7 +72,7 @@ export const readsLikeBooking = (text) =>
 
 export function readsLikeAddress(text) {
   const folded = foldText(text.replace(CLOCK_TIME, ''));
-  return COORDINATES.test(text) || STREET_ADDRESSES.some((pattern) => pattern.test(folded));
+  return COORDINATES.test(text) || [SOMEBODYS_HOME, ...STREET_ADDRESSES].some((pattern) => pattern.test(folded));
 }
 
 const TYPE_WORDS = {

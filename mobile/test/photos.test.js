@@ -158,6 +158,14 @@ describe('backing up', () => {
     expect(photo().failures).toBeUndefined();
   });
 
+  test('a server that asks the phone to slow down uses no tries, and is left alone for a while', async () => {
+    api.send.mockRejectedValue({ status: 429, code: 'too_fast' });
+    for (let i = 0; i < 2; i += 1) await backUpDuePhotos('plus');
+    expect(api.send).toHaveBeenCalledTimes(1);
+    expect(photo().backupState).toBe('local');
+    expect(photo().failures).toBeUndefined();
+  });
+
   test('a photo deleted during its upload is deleted on the server too', async () => {
     const { id } = photo();
     api.send.mockImplementation(() => deletePhoto(photo()));

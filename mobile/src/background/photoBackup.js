@@ -6,7 +6,7 @@ import { useConnection } from '../store/connection';
 import { changeOwnPhoto, findOwnPhoto, removeOwnPhoto, useOwnPhotos } from '../store/photos';
 import { readTrip, tripActions } from '../sync';
 
-const DELETED_STOP_WAIT_MS = 60_000;
+const PUT_OFF_MS = 60_000;
 
 function isDue({ tripId, stopId, backupState, retryAtMs = 0 }, plan) {
   const trip = readTrip(tripId);
@@ -19,8 +19,9 @@ function isDue({ tripId, stopId, backupState, retryAtMs = 0 }, plan) {
 function afterFailure(photo, error) {
   // Time offline, or signed out, uses no tries.
   if (error.offline || error.status === 401) return { backupState: 'local' };
-  // The phone has yet to hear of the deletion, which can also be undone.
-  if (error.code === 'stop_deleted') return { backupState: 'local', retryAtMs: Date.now() + DELETED_STOP_WAIT_MS };
+  // Nor does being asked to slow down, or a deletion that the phone has yet to hear of and that can be undone.
+  if (error.status === 429 || error.code === 'stop_deleted')
+    return { backupState: 'local', retryAtMs: Date.now() + PUT_OFF_MS };
   const failures = (photo.failures ?? 0) + 1;
   const delayMs = retryDelayMs(failures);
   return delayMs ? { failures, retryAtMs: Date.now() + delayMs } : { backupState: 'failed', error: error.message };
