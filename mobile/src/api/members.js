@@ -43,14 +43,16 @@ async function changeOnServer(tripId, call) {
 export const createInvite = (tripId, invite, config) =>
   changeOnServer(tripId, () => api.post(`/trips/${tripId}/invites`, invite, config));
 
-export const resendInvite = ({ id, tripId }) => changeOnServer(tripId, () => api.post(`/members/${id}/resend`));
+export const resendInvite = ({ id, tripId }) =>
+  changeOnServer(tripId, () => api.post(`/members/${id}/resend`, undefined, { repeatable: true }));
 
 export const changeRole = ({ id, tripId }, role) => changeOnServer(tripId, () => api.patch(`/members/${id}`, { role }));
 
 export const removeMember = ({ id, tripId }) => changeOnServer(tripId, () => api.delete(`/members/${id}`));
 
 /** For a stop that this phone no longer has a copy of, which the queue could not show until it was sent. */
-export const bringBackStop = (tripId, stopId) => changeOnServer(tripId, () => api.post(`/stops/${stopId}/restore`));
+export const bringBackStop = (tripId, stopId) =>
+  changeOnServer(tripId, () => api.post(`/stops/${stopId}/restore`, undefined, { repeatable: true }));
 
 export async function leaveTrip({ id, tripId }) {
   await flushQueue(tripId);

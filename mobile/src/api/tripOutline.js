@@ -6,5 +6,5 @@ export const saveOutline = (tripId, changes) => api.patch(`/trips/${tripId}`, ch
 
 export async function undoDateChange(tripId) {
   await flushQueue(tripId);
-  await tripActions.takeTrip(await api.post(`/trips/${tripId}/dates/undo`));
+  await tripActions.takeTrip(await api.post(`/trips/${tripId}/dates/undo`, undefined, { repeatable: true }));
 }

@@ -49,7 +49,7 @@ export function usePublishing(tripId, revision) {
   async function publish(request) {
     if (!(await flushQueue(tripId))) throw new Error(t('community.publish.unsent'));
     try {
-      await api.post(path, request);
+      await api.post(path, request, { repeatable: true });
     } catch (error) {
       // What the preview was drawn from is out of date, and the home area is part of that.
       if (error.code === 'preview_changed') await Promise.all([refreshUser(), catchUp()]);
