@@ -109,7 +109,7 @@ test('the world map is read from the bundled file, and a failed read is answered
 test('a street tile is fetched once, kept as a file, and read from there', async () => {
   const tile = { z: 15, x: 18654, y: 9484 };
   const bytes = Uint8Array.from({ length: 20_000 }, (_, i) => i);
-  fetchCoverage.mockResolvedValue({ version: 'v1', boxes: [] });
+  fetchCoverage.mockResolvedValue({ version: 'v1', boxes: [], stamps: [], worldStamp: 1 });
   fetchTile.mockResolvedValue(bytes);
   renderInApp(<MapView />);
 
