@@ -6,6 +6,7 @@ import { serveRoute } from './http/serveRoute.js';
 import { errorHandler } from './middleware/errorHandler.js';
 import { logRequests } from './middleware/requestLog.js';
 import { apiHeaders, pageHeaders } from './middleware/securityHeaders.js';
+import { signedOutTakeTurns } from './middleware/takeTurns.js';
 import { webApp } from './middleware/webApp.js';
 
 export const loadRoutes = () => collectDefaults(new URL('routes/', import.meta.url), '.routes.js');
@@ -22,6 +23,7 @@ export async function createApp(server) {
 
   const app = express();
   app.disable('x-powered-by').disable('etag').set('trust proxy', settings.trustProxy);
+  app.post('/api/routes', signedOutTakeTurns());
   app.use(logRequests(log));
   if (settings.corsOrigins) app.use(cors({ origin: settings.corsOrigins, exposedHeaders: ['ETag', 'Server-Time'] }));
 

@@ -98,6 +98,13 @@ test('signed-in users’ routes go before a crowd of signed-out ones, most of wh
   assert.equal(outcomes.filter(({ reason }) => reason?.status === 429).length, 580);
 });
 
+test('every request of a signed-out burst is answered', async (t) => {
+  const api = await startApi(t);
+  const pairs = [{ from: KAMP, to: KIASMA }];
+  const replies = await Promise.all(Array.from({ length: 30 }, () => api.anonymous.post('/routes', { pairs })));
+  assert.ok(replies.every(({ items }) => items[0].reason === 'no_coverage'));
+});
+
 test('a broken road graph gives the straight line, and the server goes on', async (t) => {
   const api = await startApi(t, { log: pino({ level: 'silent' }) });
   await addVillage(api);
