@@ -9,6 +9,7 @@ import { seedStarterRegion } from '../src/seed/starterRegion.js';
 import { importCalendar } from '../src/services/events/importCalendar.js';
 import { alertsOf, followerOf } from './support/alerts.js';
 import { startApi } from './support/api.js';
+import { addModerator, decideFirstCase, report as reportTarget } from './support/moderation.js';
 import { CLI } from './support/process.js';
 
 const IN_ROME = 'GEO:41.8986;12.4769';
@@ -147,5 +148,11 @@ test('a private event is left out and named, and one that becomes private is rem
   await load(api, series('PRIVATE'), moved);
   assert.deepEqual((await user.get('/events')).items, []);
   assert.equal((await user.raw.get(`/events/${id}`)).status, 404);
+
+  await reportTarget(user, { targetType: 'event', targetId: id });
+  assert.deepEqual((await user.get('/events')).items, []);
+  await decideFirstCase(await addModerator(api), 'restore');
+  assert.deepEqual((await user.get('/events')).items, []);
+
   assert.equal((await load(api, series('PUBLIC'), moved)).added, 2);
 });

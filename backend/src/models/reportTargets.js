@@ -1,7 +1,14 @@
 export const findReportable = (db, table, id) =>
   db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
-export const flagEvent = (db, id, flags) => db.updateTable('events').set(flags).where('id', '=', id).execute();
+/** An imported event loses its key when its calendar makes it private, and no report or moderator brings that back. */
+export const flagEvent = (db, id, flags) =>
+  db
+    .updateTable('events')
+    .set(flags)
+    .where('id', '=', id)
+    .where((eb) => eb.or([eb('source', '!=', 'calendar'), eb('importKey', 'is not', null)]))
+    .execute();
 
 /** `{ targetType, targetId }` for everything public that an account added. */
 export async function listTargetsBy(db, userId) {
