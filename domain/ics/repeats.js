@@ -64,7 +64,11 @@ function isMisread({ freq, interval, parts }) {
   if (BYWEEKNO || (BYSETPOS && !(isInOneMonth && BYDAY))) return true;
   if (freq === 'MONTHLY') return interval > 1 && BYMONTH.length > 0;
   const countsFromMonthEnd = BYMONTHDAY.some((day) => day < 0) && !isInOneMonth;
-  return freq === 'YEARLY' && (countsFromMonthEnd || BYHOUR.length > 1 || BYDAY?.some((day) => /\d\d/.test(day)));
+  const isInEveryMonth = BYMONTHDAY.length > 0 && BYMONTH.length === 0;
+  return (
+    freq === 'YEARLY' &&
+    (countsFromMonthEnd || isInEveryMonth || BYHOUR.length > 1 || BYDAY?.some((day) => /\d\d/.test(day)))
+  );
 }
 
 /** ical.js turns a yearly February 29th into March 1st, where the standard leaves that year out. */

@@ -111,7 +111,12 @@ test('a rule by week number is named as unreadable', () => {
 });
 
 test('other rules that would be misread are named too, and February 29th comes only in leap years', () => {
-  for (const rule of ['YEARLY;BYDAY=20MO', 'YEARLY;BYDAY=MO;BYSETPOS=1', 'WEEKLY;BYDAY=MO,TU;BYSETPOS=1'])
+  for (const rule of [
+    'YEARLY;BYDAY=20MO',
+    'YEARLY;BYDAY=MO;BYSETPOS=1',
+    'YEARLY;BYMONTHDAY=14',
+    'WEEKLY;BYDAY=MO,TU;BYSETPOS=1',
+  ])
     assert.equal(
       readCalendar(calendar(event('DTSTART:20290514T090000', `RRULE:FREQ=${rule}`)), YEAR).unreadable.length,
       1,
