@@ -1,8 +1,9 @@
 import { countMeals } from './meals.js';
 import { stopState } from './trips/stopState.js';
 
-/** Listed hours are not part of a trip, so this counts what has happened to its places, events and trucks. */
-const countWarnings = (trip) => trip.stops.filter((stop) => !stop.visited && stopState(trip, stop).warning).length;
+/** The server's cards are made without hours, which are not part of a trip. A phone that has them counts again. */
+export const countWarnings = (trip, hoursByPlace) =>
+  trip.stops.filter((stop) => !stop.visited && stopState(trip, stop, hoursByPlace).warning).length;
 
 /** What a trip's card shows. The phone works it out too, for trips with unsent edits. */
 export const summarizeTrip = (trip) => ({

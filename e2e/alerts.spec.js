@@ -1,5 +1,6 @@
 import { button, createTrip, expect, field, inDays, ROME, test, text } from './support/fixtures.js';
 import { expectItinerary, stopRow } from './support/itinerary.js';
+import { dropLinkDuring } from './support/lostReplies.js';
 
 const TALL = { viewport: { width: 390, height: 1300 } };
 
@@ -191,6 +192,27 @@ test('an event posted from a position starts its search and its pin there', asyn
   await button(page, 'Post event').click();
   await expect(page).toHaveURL(/\/events\//);
   expect((await author.get(new URL(page.url()).pathname)).lat).toBeCloseTo(-41.29, 2);
+});
+
+test('an event posted with a lost reply, then changed and sent again, is one event', async ({ phone, account }) => {
+  const author = await account();
+  const page = await phone(author, '/event-editor?lat=-43.53&lng=172.63', TALL);
+  await button(page, 'Drop a pin').click();
+  await button(page, 'Pin the map’s centre').click();
+  await field(page, 'Title').fill('River picnic');
+  await field(page, 'Start date').fill(inDays(9));
+  await field(page, 'Start time').fill('10:00');
+  await field(page, 'End time').fill('12:00');
+  const post = () => button(page, 'Post event').click();
+  const reconnect = await dropLinkDuring(page, 'POST', /\/events$/, post);
+  await expect(text(page, /cannot tell yet whether this was saved/)).toBeVisible();
+  await reconnect();
+
+  await field(page, 'End time').fill('13:00');
+  await post();
+  await expect(page).toHaveURL(/\/events\//);
+  const { items } = await author.get('/events', { near: '-43.53,172.63' });
+  expect(items.map(({ localEnd }) => localEnd)).toEqual([`${inDays(9)}T13:00`]);
 });
 
 test('an alert says that its event was renamed and has left the city', async ({ phone, account }) => {

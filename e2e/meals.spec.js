@@ -182,6 +182,20 @@ test('a swapped hotel breakfast leaves the check-out where it was', async ({ acc
   await expect.poll(stopsNow).toMatchObject([{ ...hotel, meal: 'breakfast' }]);
 });
 
+test('a trip’s card counts a stop at a closed time, as its row does, until it is retimed', async ({
+  account,
+  phone,
+}) => {
+  const owner = await account();
+  const stop = await planLunch(owner, await createTrip(owner), '05:00');
+  const page = await phone(owner);
+  await expect(text(page, '1 stop needs a look')).toBeVisible();
+  await owner.patch(`/stops/${stop.id}`, { time: '13:00' });
+  await page.reload();
+  await expect(text(page, '1 of 9 meals planned')).toBeVisible();
+  await expect(text(page, '1 stop needs a look')).toHaveCount(0);
+});
+
 test('in a past trip, the chip and the sheet agree that a place was closed', async ({ account, phone }) => {
   const owner = await account();
   const trip = await createTrip(owner, { startDate: '2024-06-01', endDate: '2024-06-03' });

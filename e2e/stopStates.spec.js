@@ -1,6 +1,7 @@
 // One stop goes through each state, and every place that shows it must say the same.
 import { readFile } from 'node:fs/promises';
 import { stopFieldsFromEvent } from '../domain/events.js';
+import { stopFieldsFromPlace } from '../domain/stops.js';
 import { addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
 import { stopRow } from './support/itinerary.js';
 
@@ -132,6 +133,27 @@ test('an event’s stop reads the same everywhere: moved, updated, cancelled', a
     status: 'CANCELLED',
     isOff: true,
   });
+});
+
+test('a place’s stop reads the same everywhere: moved, updated', async ({ account, phone }) => {
+  const [owner, author] = [await account(), await account()];
+  const title = 'Forno Serale';
+  const listing = { name: title, type: 'restaurant', gfLevel: 'dedicated' };
+  const place = await author.post('/places', { ...listing, address: 'Via Roma 1', lat: 42.42, lng: 12.1 });
+  const trip = await createTrip(owner);
+  await addStop(owner, trip, 0, { ...stopFieldsFromPlace(place), time: '12:30' });
+  const page = await onTheMorning(phone, owner);
+  const listed = { title, claim: 'Listed as dedicated GF kitchen', status: 'TENTATIVE' };
+
+  await author.patch(`/places/${place.id}`, { address: 'Via Appia 9', lat: 42.43, lng: 12.1 });
+  await expectEverywhere(page, trip, { ...listed, says: /Listing changed: now at Via Appia 9/, chip: 'Dedicated GF' });
+
+  await text(page, `Next: ${title}`).click();
+  await button(page, 'Update this stop').click();
+  await expect
+    .poll(async () => (await owner.get(`/trips/${trip.id}`)).stops)
+    .toMatchObject([{ placeId: place.id, lat: 42.43, address: 'Via Appia 9' }]);
+  await expect(text(page, 'Listing changed')).toHaveCount(0);
 });
 
 test('a tapped pin scrolls to its own row after the list has changed', async ({ account, phone }) => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { stopFieldsFromEvent } from '../../domain/events.js';
 import { stopFieldsFromPlace } from '../../domain/stops.js';
-import { keepStop, seenFields, updateFromSource } from '../../domain/trips/stopSource.js';
+import { keepStop, seenFields, updateFromPlace, updateFromSource } from '../../domain/trips/stopSource.js';
 import { stopState } from '../../domain/trips/stopState.js';
 import { up as addMeals } from '../src/migrations/91-stop-meals.js';
 import { northOf } from './support/alerts.js';
@@ -123,6 +123,41 @@ test('a retyped venue marks the stop through other edits, and the update keeps t
   const { title, time, address } = await update();
   assert.deepEqual([title, time, address], ['Our pizza day', '14:00', 'Palazzo, Via Appia 9']);
   assert.equal((await read()).state.warning, null);
+});
+
+test('a stop whose place is corrected to another spot says so, and can follow it with its claim', async (t) => {
+  const api = await startApi(t);
+  const [owner, author] = [await api.user(), await api.user()];
+  const place = await addPlace(author, { gfLevel: 'dedicated', address: 'Via Roma 1' });
+  const trip = await createTrip(owner);
+  await addStop(owner, trip, 0, stopFieldsFromPlace(place));
+
+  await author.patch(`/places/${place.id}`, { lat: PANTHEON.lat + 0.001, lng: PANTHEON.lng });
+  assert.equal((await firstStop(owner, trip)).state.warning, null);
+
+  await author.patch(`/places/${place.id}`, { lat: PANTHEON.lat + 0.02, lng: PANTHEON.lng, address: 'Via Appia 9' });
+  const { stop, state } = await firstStop(owner, trip);
+  assert.deepEqual([state.warning, state.where.address], ['moved', 'Via Appia 9']);
+  assert.equal((await owner.get('/trips')).items[0].warningCount, 1);
+
+  await owner.patch(`/stops/${stop.id}`, updateFromPlace(state.where));
+  const after = await firstStop(owner, trip);
+  assert.deepEqual(
+    [after.stop.address, after.state.warning, after.state.claim.gfLevel],
+    ['Via Appia 9', null, 'dedicated'],
+  );
+});
+
+test('a published trip says that a withdrawn place is removed, not under review', async (t) => {
+  const api = await startApi(t);
+  const [owner, author] = [await api.user('Owner', { plus: true }), await api.user()];
+  const place = await addPlace(author, { gfLevel: 'dedicated' });
+  const trip = await createTrip(owner);
+  await addStop(owner, trip, 0, stopFieldsFromPlace(place));
+  const { id } = await owner.post(`/trips/${trip.id}/publish`);
+  await author.delete(`/places/${place.id}`);
+  const published = await author.get(`/community/trips/${id}`);
+  assert.equal(stopState({ places: published.places }, published.stops[0]).warning, 'removed');
 });
 
 test('a stop follows its event to another name and day, or stays as it is', async (t) => {

@@ -1,10 +1,7 @@
 // A stop's source is the event or food truck that it was made from. The stop keeps, in `sourceSeen`, what its source
 // said at the time, so a later change is told apart from the traveller's own title or time and outlives other edits.
-import { eventDates, stopFieldsFromEvent } from '../events.js';
+import { eventDates, SAME_VENUE_M, stopFieldsFromEvent } from '../events.js';
 import { distanceM, hasLocation } from '../geo.js';
-
-// A pin that is nudged onto the right door has not moved.
-const SAME_VENUE_M = 150;
 
 /** A truck's stay in the shape of an event, so that one set of rules serves both. */
 const truckAsEvent = (truck) => ({ ...truck, title: truck.truckName });
@@ -50,6 +47,12 @@ export function sourceChanges(stop, source) {
     retimed: seen.start !== now.start || seen.end !== now.end,
   };
 }
+
+/** A listing can be corrected after a stop was made from it, and its claim is not about whatever is at the old pin. */
+export const hasPlaceMoved = (stop, place) => hasLocation(stop) && distanceM(stop, place) > SAME_VENUE_M;
+
+/** The edit that takes a stop to where its place is now. It names the link, which a moved pin would otherwise drop. */
+export const updateFromPlace = ({ id, address, lat, lng }) => ({ placeId: id, address, lat, lng });
 
 export function isOnDate(source, date) {
   const { startDate, endDate } = eventDates(source);

@@ -3,7 +3,7 @@ import { stopFieldsFromEvent } from '../events.js';
 import { hoursState } from '../openingHours.js';
 import { hasGlutenListing, isFoodType } from '../places.js';
 import { namesVenue } from '../stops.js';
-import { isOnAt, isOnDate, sourceChanges, sourceOf } from './stopSource.js';
+import { hasPlaceMoved, isOnAt, isOnDate, sourceChanges, sourceOf } from './stopSource.js';
 
 const NO_LISTING = { gfLevel: 'unknown' };
 const UNCHANGED = { renamed: false, moved: false, retimed: false };
@@ -15,6 +15,11 @@ function sourceStatusOf(stop, date, source, changes) {
   if (source.cancelledAt) return 'cancelled';
   if (changes.renamed || changes.moved || changes.retimed) return 'changed';
   return isOnDate(source, date) ? null : 'otherDay';
+}
+
+function placeStatusOf(stop, place) {
+  if (place.hidden) return place.removed ? 'removed' : 'hidden';
+  return hasPlaceMoved(stop, place) ? 'moved' : null;
 }
 
 function hoursStateOf(stop, date, { truck, hours }) {
@@ -35,7 +40,7 @@ function workOutState(trip, stop, hoursByPlace) {
   const source = sourceOf(stop, trip);
   const changes = source && !source.hidden ? sourceChanges(stop, source) : UNCHANGED;
   const sourceStatus = source ? sourceStatusOf(stop, date, source, changes) : null;
-  const placeStatus = place?.hidden ? (place.removed ? 'removed' : 'hidden') : null;
+  const placeStatus = place ? placeStatusOf(stop, place) : null;
 
   const hours = place?.hidden ? undefined : hoursByPlace?.[stop.placeId];
   const openState = hoursStateOf(stop, date, { truck, hours });
@@ -46,7 +51,7 @@ function workOutState(trip, stop, hoursByPlace) {
   return {
     date,
     time: stop.time,
-    where: changes.moved ? stopFieldsFromEvent(source) : null,
+    where: changes.moved ? stopFieldsFromEvent(source) : placeStatus === 'moved' ? place : null,
     claim: isListed || venue?.hidden ? venue : isFoodStop(stop) ? NO_LISTING : null,
     // A stop can be renamed to anything, and the claim must not seem to be about that.
     claimIsFor: isListed && !namesVenue(stop.title, venueName) ? venueName : null,
@@ -73,7 +78,7 @@ const known = new WeakMap();
  * - `hours`: the place's listed hours, and `hoursState`: open, closed, unclear or unknown at the stop's time.
  * - `source`, `sourceKind` (event or truck) and `sourceStatus`: hidden, removed, cancelled, changed, otherDay or null.
  *   `renamed`, `moved` and `retimed` say what changed, and `where` has the new `address`, `lat` and `lng` after a move.
- * - `warning`: the one thing that most needs saying: a `sourceStatus`, hidden or removed for a place, closed, or null.
+ * - `warning`: the one thing that most needs saying: a `sourceStatus`, hidden, removed or moved for a place, closed, or null.
  * - `isOff`: there is nothing to go to, since it was cancelled or removed.
  * - `mealState`: what it does for its meal: a gluten level, closed, unlisted or off.
  */

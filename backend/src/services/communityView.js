@@ -27,7 +27,7 @@ export const publicLink = (context, id) => `${publicOrigin(context)}/community/$
 
 // A place under review shows nothing of its own, least of all its gluten claim.
 const publicPlace = (place) =>
-  place.hidden ? { id: place.id, hidden: true, gfLevel: 'unknown' } : presentPlace(place);
+  place.hidden ? { id: place.id, hidden: true, removed: place.removed, gfLevel: 'unknown' } : presentPlace(place);
 
 /** A snapshot with its places as they are today. The preview and the public view both come from here. */
 export async function presentSnapshot(db, snapshot) {

@@ -1,4 +1,6 @@
-import { formatDate, formatDateRange } from '../../../domain/dates.js';
+import { deviceDate, formatDate, formatDateRange } from '../../../domain/dates.js';
+import { eventDates } from '../../../domain/events.js';
+import { timeOfWall } from '../../../domain/wallClock.js';
 import { t } from '.';
 import { remembered } from './remembered';
 
@@ -9,6 +11,18 @@ export const shortDay = (date) => dateText(date, 'ddd, D MMM');
 export const fullDate = (date) => dateText(date, 'D MMM YYYY');
 
 export const dateRangeText = (range) => formatDateRange(range, dateText);
+
+const dayText = (date) => (date.slice(0, 4) === deviceDate(new Date()).slice(0, 4) ? shortDay(date) : fullDate(date));
+
+/** When something is on, by its venue's clock. */
+export function timesText({ localStart, localEnd, allDay }) {
+  const { startDate, endDate } = eventDates({ localStart, localEnd });
+  const [first, last] = [dayText(startDate), dayText(endDate)];
+  if (allDay) return startDate === endDate ? first : `${first} – ${last}`;
+  const [from, to] = [timeOfWall(localStart), timeOfWall(localEnd)];
+  if (localStart === localEnd) return `${first}, ${from}`;
+  return startDate === endDate ? `${first}, ${from}–${to}` : `${first}, ${from} – ${last}, ${to}`;
+}
 
 export const kilometresText = (metres) =>
   t('common.kilometres', { value: (metres / 1000).toFixed(metres < 100_000 ? 1 : 0) });

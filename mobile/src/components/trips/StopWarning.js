@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { Meta } from '../Meta';
 import { warningText } from './stopWords';
 
@@ -10,6 +11,7 @@ const ICONS = {
   removed: CalendarX,
   hidden: Flag,
   changed: CalendarClock,
+  moved: MapPin,
   otherDay: CalendarClock,
   closed: ClockAlert,
 };

@@ -1,21 +1,11 @@
-import { stopFieldsFromEvent } from '../../../../domain/events.js';
-import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
 import { t } from '../../i18n';
-import { shortDay } from '../../i18n/format';
+import { timesText } from '../../i18n/format';
 
-function whenText({ localStart, localEnd, allDay }) {
-  const [first, last] = [localStart, localEnd].map((wall) => shortDay(dateOfWall(wall)));
-  if (allDay) return t('meals.change.from', { day: first });
-  const [from, to] = [localStart, localEnd].map(timeOfWall);
-  return first === last ? `${first}, ${from}–${to}` : `${first}, ${from} – ${last}, ${to}`;
-}
-
-function changesText({ source, renamed, moved, retimed }) {
-  const { title, address } = stopFieldsFromEvent(source);
+function changesText({ source, renamed, retimed, where }) {
   return [
-    renamed && t('meals.change.called', { title }),
-    retimed && whenText(source),
-    moved && (address ? t('meals.change.at', { address }) : t('meals.change.atAnotherPin')),
+    renamed && t('meals.change.called', { title: source.title }),
+    retimed && timesText(source),
+    where && (where.address ? t('meals.change.at', { address: where.address }) : t('meals.change.atAnotherPin')),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -29,7 +19,7 @@ export function warningText(state) {
     return time ? t('meals.hours.closedAt', { time }) : t('meals.hours.closedAllDay');
   const subject = sourceStatus || warning === 'closed' ? sourceKind : 'place';
   return t(`meals.warnings.${subject}.${warning}`, {
-    changes: warning === 'changed' && changesText(state),
-    when: sourceKind === 'truck' && !state.source.hidden && whenText(state.source),
+    changes: (warning === 'changed' || warning === 'moved') && changesText(state),
+    when: sourceKind === 'truck' && !state.source.hidden && timesText(state.source),
   });
 }

@@ -6,8 +6,8 @@ import { formatDate } from '../../../../domain/dates.js';
 import { dateOfWall } from '../../../../domain/wallClock.js';
 import { Badge, Card, Meta, Row, Stack, Text } from '../../components';
 import { t } from '../../i18n';
+import { timesText } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../theme';
-import { timesText } from './alertText';
 
 const STATUS_LOOKS = {
   cancelled: 'danger',

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { addDays, daysBetween } from '../../../../domain/dates.js';
 import { hasLocation } from '../../../../domain/geo.js';
 import { newEventInput } from '../../../../domain/schemas/events.js';
@@ -22,9 +22,9 @@ import { VenuePicker } from '../../components/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import { timesText } from '../../i18n/format';
 import { leaveScreen } from '../../navigation/actions';
 import { typedLink } from '../explore/submission';
-import { timesText } from './alertText';
 
 export default function EventEditorScreen({ route, navigation }) {
   const { eventId, cityId, lat, lng } = route.params ?? {};
@@ -109,14 +109,17 @@ async function isWantedDespiteDuplicates(input) {
 function EventForm({ event, city, near, navigation }) {
   const client = useQueryClient();
   // If a post whose reply was lost did land, what the user has changed since becomes an edit of it.
+  const mayBePosted = useRef(false);
   const post = (input) =>
     api.post('/events', input).catch((error) => {
+      if (error.code === 'outcome_unknown') mayBePosted.current = true;
       if (error.code !== 'already_saved') throw error;
       return api.patch(`/events/${error.earlier.id}`, input);
     });
 
   async function save(input) {
-    if (!event && !(await isWantedDespiteDuplicates(input))) return;
+    // The search for duplicates would find that post itself.
+    if (!event && !mayBePosted.current && !(await isWantedDespiteDuplicates(input))) return;
     const saved = await (event ? api.patch(`/events/${event.id}`, input) : post(input));
     refreshEventLists(client);
     if (event) leaveScreen(navigation);

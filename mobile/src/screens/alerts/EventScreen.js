@@ -22,11 +22,11 @@ import {
   toastError,
 } from '../../components';
 import { t } from '../../i18n';
-import { fullDate } from '../../i18n/format';
+import { fullDate, timesText } from '../../i18n/format';
 import { VenueCard } from '../explore/VenueCard';
 import { ReportButton } from '../moderation/ReportButton';
 import { AddEventToTrip } from './AddEventToTrip';
-import { timesText, zoneText } from './alertText';
+import { zoneText } from './alertText';
 import { FollowCityButton } from './FollowCityButton';
 import { useEventOrCopy } from './useEventOrCopy';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { Meta, PlaceRow } from '../../components';
-import { timesText } from '../alerts/alertText';
+import { timesText } from '../../i18n/format';
 import { SavePlaceButton } from './SavePlaceButton';
 
 /** A truck stop in the shape of a place, for the parts that show a name and a claim. */

@@ -1,5 +1,5 @@
 import { can } from '../../../../domain/permissions.js';
-import { isOnDate, keepStop, updateFromSource } from '../../../../domain/trips/stopSource.js';
+import { isOnDate, keepStop, updateFromPlace, updateFromSource } from '../../../../domain/trips/stopSource.js';
 import { Button, Notice, Row, Text, toast, toastError } from '../../components';
 import { needsWarningLine, warningLook } from '../../components/trips/StopWarning';
 import { warningText } from '../../components/trips/stopWords';
@@ -17,27 +17,34 @@ async function updateStop(trip, stop, changes) {
   });
 }
 
-/** In a stop's sheet: what has happened to its event or truck, and what to do about it. `onDone` closes the sheet. */
-export function StopChangeNotice({ trip, stop, state, onDone }) {
-  const { source, sourceStatus } = state;
-  if (!source || !needsWarningLine(state)) return null;
-  const isChanged = sourceStatus === 'changed';
-  const isInTrip = !source.hidden && trip.days.some(({ date }) => isOnDate(source, date));
-  const canUpdate = isChanged || (isInTrip && (sourceStatus === 'otherDay' || state.warning === 'closed'));
+/** The edits that answer a warning: `update` follows the change, and `keep` leaves the stop where it is. */
+function answersTo(trip, stop, { source, sourceStatus, warning, where }) {
+  if (warning === 'moved') return { update: updateFromPlace(where), keep: { placeId: null }, keepTitle: 'unlink' };
+  if (source.hidden) return {};
+  const isInTrip = trip.days.some(({ date }) => isOnDate(source, date));
+  const update = updateFromSource(stop, source, trip.days);
+  if (sourceStatus === 'changed') return { update, keep: keepStop(source), keepTitle: 'keep', isOutside: !isInTrip };
+  return isInTrip && (sourceStatus === 'otherDay' || warning === 'closed') ? { update } : {};
+}
 
-  function update() {
+/** In a stop's sheet: what has happened to its event, truck or place, and what to do about it. `onDone` closes the sheet. */
+export function StopChangeNotice({ trip, stop, state, onDone }) {
+  if (!(state.source || state.warning === 'moved') || !needsWarningLine(state)) return null;
+  const { update, keep, keepTitle, isOutside } = answersTo(trip, stop, state);
+
+  function onUpdate() {
     onDone();
-    updateStop(trip, stop, updateFromSource(stop, source, trip.days)).catch(toastError);
+    updateStop(trip, stop, update).catch(toastError);
   }
-  const keep = () => tripActions.editStop(trip.id, stop.id, keepStop(source)).catch(toastError);
+  const onKeep = () => tripActions.editStop(trip.id, stop.id, keep).catch(toastError);
 
   return (
     <Notice {...warningLook(state)} message={warningText(state)}>
-      {isChanged && !isInTrip && <Text variant="meta">{t('meals.change.outsideTrip')}</Text>}
-      {canUpdate && can(trip.role, 'edit') && (
+      {isOutside && <Text variant="meta">{t('meals.change.outsideTrip')}</Text>}
+      {update && can(trip.role, 'edit') && (
         <Row wrap style={{ marginTop: space.xs }}>
-          <Button small title={t('meals.change.update')} onPress={update} />
-          {isChanged && <Button small kind="card" title={t('meals.change.keep')} onPress={keep} />}
+          <Button small title={t('meals.change.update')} onPress={onUpdate} />
+          {keep && <Button small kind="card" title={t(`meals.change.${keepTitle}`)} onPress={onKeep} />}
         </Row>
       )}
     </Notice>

@@ -38,7 +38,7 @@ export const TripCard = memo(function TripCard({ trip, today, navigation }) {
           </Text>
           <Meta icon={CalendarDays}>{dateRangeText(trip)}</Meta>
           <Meta icon={MapPin}>{`${trip.destinationCity} · ${t('trips.stopCount', { count: trip.stopCount })}`}</Meta>
-          <MealSummary trip={trip} />
+          <MealSummary trip={trip} isOver={tripPhase(trip, today) === 'past'} />
         </Stack>
         <AvatarStack names={trip.members.map((member) => member.displayName)} />
       </Row>
