@@ -27,7 +27,7 @@ function placesIn(reply, ids) {
   return Object.values(reply).flatMap((value) => placesIn(value, ids));
 }
 
-test('whatever is listed, hidden and restored, every call gives a venue its most cautious visible claim', async (t) => {
+test('whatever is listed, hidden and restored, every call gives a venue its most cautious standing claim', async (t) => {
   const api = await startApi(t);
   const user = await api.user('Reader', { plus: true });
   const listing = fc.record({
@@ -35,6 +35,7 @@ test('whatever is listed, hidden and restored, every call gives a venue its most
     metres: fc.nat(90),
     gfLevel: fc.constantFrom(...GF_LEVELS),
     source: fc.constantFrom('osm', 'association', 'community'),
+    isFinal: fc.boolean(),
     hidings: fc.constantFrom([], [], [true], [true, false]),
   });
   let run = 0;
@@ -52,12 +53,16 @@ test('whatever is listed, hidden and restored, every call gives a venue its most
       ids.push(id);
     }
     const shared = await user.post(`/trips/${trip.id}/publish`);
-    for (const [i, { hidings }] of listings.entries())
-      for (const hidden of hidings) await api.db.transaction().execute((trx) => flagPlace(trx, ids[i], { hidden }));
+    for (const [i, { hidings, isFinal }] of listings.entries())
+      for (const hidden of hidings)
+        await api.db.transaction().execute((trx) => flagPlace(trx, ids[i], { hidden, removed: hidden && isFinal }));
 
     const hiddenIds = ids.filter((_, i) => listings[i].hidings.at(-1));
     const claimed = levelsOf(listings.filter(({ hidings }) => !hidings.at(-1)));
-    const cautious = ['options', 'gf_menu', 'dedicated'].find((level) => claimed.includes(level)) ?? 'unknown';
+    const standing = levelsOf(listings.filter(({ hidings, isFinal }) => !(hidings.at(-1) && isFinal)));
+    const cautious = claimed.some((level) => level !== 'unknown')
+      ? ['options', 'gf_menu', 'dedicated'].find((level) => standing.includes(level))
+      : 'unknown';
     const [exists, isListed] = [Number(claimed.length > 0), Number(cautious !== 'unknown')];
     const around = { near: pointText(centre) };
     const calls = [
@@ -115,6 +120,21 @@ test('a submission at a listed venue lowers its claim and shows as a source, but
 
   await stranger.patch(`/places/${submitted.id}`, north(500));
   assert.deepEqual(levelsOf((await reader.get('/places', { near })).items), ['dedicated', 'options']);
+});
+
+test('reports on a cautious listing do not raise its venue’s level until a moderator removes it', async (t) => {
+  const api = await startApi(t);
+  const [author, reader] = [await api.user(), await api.user()];
+  await addListing(api, { name: 'Forno' });
+  const { id } = await addPlace(author, { gfLevel: 'options', gfNote: 'Shared fryer' });
+  const found = async () => (await reader.get('/places', { near })).items;
+
+  await reportByStrangers(api, { targetType: 'place', targetId: id }, 3);
+  assert.deepEqual(levelsOf(await found()), ['options']);
+  assert.doesNotMatch(JSON.stringify(await found()), /Shared fryer/);
+
+  await decideFirstCase(await addModerator(api), 'hide');
+  assert.deepEqual(levelsOf(await found()), ['dedicated']);
 });
 
 test('a submission with a general name merges no two venues', async (t) => {

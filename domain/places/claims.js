@@ -51,15 +51,23 @@ export function claimOf(place) {
   };
 }
 
+/** Reports alone must not raise a level, so a more cautious listing holds it down, without its note, until it is removed. */
+function heldDownBy(underReview, deciding) {
+  const isLower = ({ ownLevel }) => GF_LEVELS.indexOf(ownLevel) > GF_LEVELS.indexOf(deciding.ownLevel);
+  const [lowest] = deciding ? underReview.filter(makesClaim).filter(isLower).sort(mostCautiousFirst) : [];
+  return lowest ? [{ ...lowest, gfNote: '' }] : [];
+}
+
 /** "Unknown" is no claim at all, so it neither lowers a level nor confirms one. */
-function settleVenue(lead, others) {
+function settleVenue(lead, others, underReview) {
   const claims = [lead, ...others].filter(makesClaim).sort(mostCautiousFirst);
+  const held = heldDownBy(underReview, claims[0]);
   const witnesses = claims.length > 0 ? claims : [lead];
   const shownSubmissions = claims.filter(isSubmitted).slice(0, SUBMISSIONS_SHOWN);
-  const shown = claims.filter((listing) => !isSubmitted(listing) || shownSubmissions.includes(listing));
+  const shown = [...held, ...claims.filter((listing) => !isSubmitted(listing) || shownSubmissions.includes(listing))];
   return {
-    gfLevel: claims[0]?.ownLevel ?? 'unknown',
-    gfSources: others.length > 0 ? shown.map((listing) => sourceOf(listing, listing.ownLevel)) : null,
+    gfLevel: shown[0]?.ownLevel ?? 'unknown',
+    gfSources: others.length + held.length > 0 ? shown.map((listing) => sourceOf(listing, listing.ownLevel)) : null,
     unconfirmed: witnesses.every(isSubmitted) && new Set(witnesses.map(({ createdBy }) => createdBy)).size < 2,
   };
 }
@@ -95,10 +103,11 @@ export function settleClaims(listings) {
   const settled = new Map(listings.filter(({ hidden }) => hidden).map(({ id }) => [id, NO_CLAIM]));
   const visible = listings.filter(({ hidden }) => !hidden).sort(compareLeads);
   const twinsOf = twinFinder(visible);
+  const twinsUnderReviewOf = twinFinder(listings.filter(({ hidden, removed }) => hidden && !removed));
   for (const lead of visible) {
     if (settled.has(lead.id)) continue;
     const twins = [...twinsOf(lead)];
-    const claim = settleVenue(lead, twins);
+    const claim = settleVenue(lead, twins, [...twinsUnderReviewOf(lead)]);
     settled.set(lead.id, { ...claim, duplicateOf: null });
     for (const { id } of twins) if (!settled.has(id)) settled.set(id, { ...claim, duplicateOf: lead.id });
   }
