@@ -31,6 +31,34 @@ test('after an editor’s invite whose reply was lost, the same form makes a vie
   await expect(text(page, 'Your earlier try made an invite for an editor')).toBeVisible();
 });
 
+test('an invite whose reply was lost, and that has been used since, is not given to the next guest', async ({
+  account,
+  phone,
+}) => {
+  const owner = await account();
+  const trip = await createTrip(owner);
+  const members = async () => (await owner.get(`/trips/${trip.id}`)).members;
+  const page = await phone(owner, `/trips/${trip.id}/members`);
+  await loseTrackOf(page, 'POST', /invites$/, 'Create invite');
+  await (await account()).post(`/invites/${(await members())[1].inviteCode}/accept`);
+  await button(page, 'Create invite').click();
+
+  await expect(button(page, 'Share link')).toBeVisible();
+  expect((await members()).map(({ state }) => state).sort()).toEqual(['active', 'active', 'pending']);
+});
+
+test('a publish whose reply was lost does not stand in for a later one', async ({ account, phone }) => {
+  const owner = await account('Olivia', { plus: true });
+  const trip = await createTrip(owner);
+  await addStop(owner, trip, 0);
+  const page = await phone(owner, `/trips/${trip.id}/publish`);
+  await loseTrackOf(page, 'POST', /publish$/, 'Publish trip');
+  await expect(button(page, 'Unpublish')).toBeVisible();
+  await addStop(owner, trip, 1);
+  await button(page, 'Update published trip').click();
+  await expect.poll(async () => (await owner.get(`/trips/${trip.id}`)).hasUnpublishedChanges).toBe(false);
+});
+
 test('a copy whose reply was lost takes the date that is chosen next', async ({ account, phone }) => {
   const { shared } = await publishTrip(await account('Olivia', { plus: true }));
   const reader = await account();
@@ -46,6 +74,19 @@ test('a copy whose reply was lost takes the date that is chosen next', async ({ 
   expect(items).toMatchObject([{ startDate: '2031-03-02', endDate: '2031-03-04' }]);
   const { days, stops } = await reader.get(`/trips/${items[0].id}`);
   expect(stops[0].dayId).toBe(days[0].id);
+});
+
+test('a copy whose reply was lost, and that has been deleted since, can be made again', async ({ account, phone }) => {
+  const { shared } = await publishTrip(await account('Olivia', { plus: true }));
+  const reader = await account();
+  const page = await phone(reader, `/community/${shared.id}`);
+  await button(page, 'Copy to my trips').click();
+  await loseTrackOf(page, 'POST', /copy$/, 'Copy trip');
+  await reader.delete(`/trips/${(await reader.get('/trips')).items[0].id}`);
+  await button(page, 'Copy trip').click();
+
+  await expect(text(page, /^Copied\./)).toBeVisible();
+  expect((await reader.get('/trips')).items).toHaveLength(1);
 });
 
 test('a deletion or a new password that shows only after a restart is explained on Sign-in', async ({

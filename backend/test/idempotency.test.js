@@ -89,3 +89,16 @@ test('no stored reply grows with the trip, and a repeat still gets the whole rec
   assert.equal(stored.length, 4);
   for (const { json } of stored) assert.ok(json.length < 100, json);
 });
+
+test('a repeat of a merged edit still says what was not saved', async (t) => {
+  const api = await startApi(t);
+  const owner = await api.user();
+  const trip = await createTrip(owner);
+  const edit = { note: 'Early', seen: { note: '' }, updatedAt: api.clock.instant(1000), merge: true };
+  api.clock.advance(2000);
+  await owner.patch(`/trips/${trip.id}`, { note: 'Late' });
+  for (let i = 0; i < 2; i += 1) {
+    const { note, unsaved, collided } = (await send(owner, 'merged', 'patch', `/trips/${trip.id}`, edit)).data;
+    assert.deepEqual([note, unsaved, collided], ['Late', ['note'], true]);
+  }
+});

@@ -37,8 +37,13 @@ const ITINERARIES = {
 export function toStoredReply(context, data) {
   const reloadAs = data?.days && Object.keys(ITINERARIES).find((kind) => ITINERARIES[kind].idOf(data, context));
   if (!reloadAs) return { json: toJson(data), reloadAs: null };
-  return { json: JSON.stringify(ITINERARIES[reloadAs].idOf(data, context)), reloadAs };
+  // How an edit fared cannot be read from the record later.
+  const { unsaved, collided } = data;
+  return { json: JSON.stringify({ recordId: ITINERARIES[reloadAs].idOf(data, context), unsaved, collided }), reloadAs };
 }
 
-export const replyFrom = (context, { json, reloadAs }) =>
-  reloadAs ? ITINERARIES[reloadAs].reload(context, JSON.parse(json)) : new Serialized(json);
+export async function replyFrom(context, { json, reloadAs }) {
+  if (!reloadAs) return new Serialized(json);
+  const { recordId, ...outcome } = JSON.parse(json);
+  return { ...(await ITINERARIES[reloadAs].reload(context, recordId)), ...outcome };
+}

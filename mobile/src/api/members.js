@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsPlus, useUser } from '../store/session';
-import { flushQueue, tripActions } from '../sync';
+import { flushQueue, readTrip, tripActions } from '../sync';
 import { api } from './client';
 
 const keepPrevious = (previous) => previous;
@@ -40,8 +40,14 @@ async function changeOnServer(tripId, call) {
   return record;
 }
 
+/** An invite whose reply was lost still shows in the list, from where it may have been used or revoked. */
+async function isSpent({ id, tripId }) {
+  await tripActions.refreshTrip(tripId);
+  return !readTrip(tripId)?.members.some((member) => member.id === id && member.state === 'pending');
+}
+
 export const createInvite = (tripId, invite, config) =>
-  changeOnServer(tripId, () => api.post(`/trips/${tripId}/invites`, invite, config));
+  changeOnServer(tripId, () => api.post(`/trips/${tripId}/invites`, invite, { ...config, isSpent }));
 
 export const resendInvite = ({ id, tripId }) =>
   changeOnServer(tripId, () => api.post(`/members/${id}/resend`, undefined, { repeatable: true }));

@@ -2,7 +2,7 @@ import { api } from '../api/client';
 import { setUser } from '../store/session';
 
 async function planAfter(path) {
-  const user = await api.post(path);
+  const user = await api.post(path, undefined, { repeatable: true });
   await setUser(user);
   return user.plan;
 }
