@@ -65,3 +65,14 @@ test('the upgrade masks typed hotels and bookings that are already public, unles
   for (const q of ['artemide', 'ba548']) assert.deepEqual(await feedTitles(api.anonymous, { q }), []);
   assert.deepEqual(await feedTitles(api.anonymous, { q: 'colosseum' }), ['Old trip']);
 });
+
+test('clearing the home area makes the trip differ from a public version that masks a stop near it', async (t) => {
+  const { owner } = await setUp(t);
+  await owner.patch('/me', { homeLat: 41.9, homeLng: 12.5 });
+  const trip = await createTrip(owner);
+  await addStop(owner, trip, 0, { lat: 41.9, lng: 12.5 });
+  await owner.post(`/trips/${trip.id}/publish`);
+  assert.equal((await owner.get(`/trips/${trip.id}`)).hasUnpublishedChanges, false);
+  await owner.patch('/me', { homeLat: null, homeLng: null });
+  assert.equal((await owner.get(`/trips/${trip.id}`)).hasUnpublishedChanges, true);
+});

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { withdrawFromSnapshot } from '../../../domain/publishing.js';
 import { findPublicationOfTrip } from '../models/publications.js';
 import { revisePublishedTripsOf, reviseTrips } from '../models/trips.js';
@@ -12,7 +13,7 @@ export async function withdrawFromPublication(db, tripId) {
   if (!publication?.snapshot) return;
   const { trip, masking } = await loadForPublishing(db, tripId);
   const kept = withdrawFromSnapshot(publication, trip, masking);
-  if (JSON.stringify(kept.snapshot) !== JSON.stringify(publication.snapshot))
+  if (!isDeepStrictEqual(kept.snapshot, publication.snapshot))
     await storeSnapshot(db, trip, kept, Date.parse(trip.updatedAt));
 }
 

@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { homeOf } from '../../../../domain/masking.js';
-import { buildSnapshot, fingerprintOf, withdrawFromSnapshot } from '../../../../domain/publishing.js';
+import { buildSnapshot, withdrawFromSnapshot } from '../../../../domain/publishing.js';
 import { findPublicationOfTrip, listMasks } from '../../models/publications.js';
 import { findUser } from '../../models/users.js';
 
@@ -9,7 +10,7 @@ export default async function publication(db, trip) {
   if (!published?.snapshot) return { hasUnpublishedChanges: false };
   const masking = { masks: await listMasks(db, trip.id), home: homeOf(await findUser(db, trip.ownerId)) };
   const draft = buildSnapshot(trip, { summary: published.summary, tags: published.tags, ...masking });
-  const differsFrom = ({ snapshot }) => fingerprintOf(snapshot) !== fingerprintOf(draft.snapshot);
+  const differsFrom = ({ snapshot }) => !isDeepStrictEqual(snapshot, draft.snapshot);
   // A write's own reply is made just before that write withdraws anything from the published trip.
   return {
     hasUnpublishedChanges: differsFrom(published) && differsFrom(withdrawFromSnapshot(published, trip, masking)),
