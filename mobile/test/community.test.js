@@ -55,7 +55,11 @@ test('publishing sends the fingerprint of the preview, and a refusal keeps what 
 
   await screen.findByText('The trip has just changed.');
   const fingerprint = fingerprintOf(buildSnapshot(TRIP, { ...CHOICES, summary: 'Good pizza' }).snapshot);
-  expect(post).toHaveBeenCalledWith('/trips/trip/publish', { summary: 'Good pizza', tags: [], fingerprint });
+  expect(post).toHaveBeenCalledWith(
+    '/trips/trip/publish',
+    { summary: 'Good pizza', tags: [], fingerprint },
+    { repeatable: true },
+  );
   expect(screen.getByLabelText('Summary').props.value).toBe('Good pizza ');
 });
 
