@@ -36,6 +36,8 @@ test('with nothing set up, Kyoto is planned with its sights, its airport and a h
     await button(page, `Add ${name}`).click();
     await expect(button(page, `Remove ${name} from this day`)).toBeVisible();
   }
+  await button(page, 'Clear the search').click();
+  await expect(field(page, SEARCH)).toHaveValue('');
 
   const expected = {
     'Fushimi Inari Taisha': { lat: 34.9672, lng: 135.7728, withinM: 250 },

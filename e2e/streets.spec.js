@@ -47,8 +47,13 @@ test('a trip to Salzburg gets its streets, search, listings and drive times whil
   await expect(text(page, 'The server could not download the map.')).toBeVisible(IMPORT);
   expect(mirror.fetches.map(Boolean)).toEqual([false, true, false]);
 
+  // Add stop is where a new trip is looked at while its streets are fetched.
+  await button(page, 'Add stop to day 1').click();
+  await expect(text(page, /We have no data near/)).toBeVisible();
   await button(page, 'Retry').click();
   await expect(page.getByRole('progressbar', { name: 'Getting streets for Salzburg' })).toBeVisible();
+  await expect(button(page, `Add ${VENUE.name}`)).toBeVisible(IMPORT);
+  await button(page, 'Done').click();
   await expect(text(page, /\d+ min drive/)).toBeVisible(IMPORT);
   await expect(text(page, /streets (yet )?for Salzburg/)).toBeHidden();
   await expect(map.getByText('No street map for this area')).toBeHidden();

@@ -21,6 +21,7 @@ export function useSearch(text, near) {
 /** `data.hasData` says whether the server knows anything of the venues around a point. */
 export const useListingCoverage = (near) =>
   useQuery({
-    queryKey: ['listingCoverage', pointText(near)],
+    // Under 'search', so that it is asked again when an area's streets arrive.
+    queryKey: ['search', 'coverage', pointText(near)],
     queryFn: () => api.get('/listing-coverage', { near: pointText(near) }),
   });

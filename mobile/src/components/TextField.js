@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { t } from '../i18n';
@@ -27,10 +28,14 @@ export const Labelled = ({ label, error, hint, style, children }) => (
 // A keyboard would otherwise correct and learn a password while it is shown.
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 
-/** `onChange` gets the text. With `hideLabel`, the label is read out and shown as the placeholder. */
+/**
+ * `onChange` gets the text. With `hideLabel`, the label is read out and shown as the placeholder.
+ * A `clearable` search has a button that empties it, since a pasted link is slow to delete by hand.
+ */
 export function TextField({
   label,
   hideLabel,
+  clearable,
   icon,
   error,
   hint,
@@ -43,6 +48,7 @@ export function TextField({
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const [isRevealed, setRevealed] = useState(false);
+  const canClear = clearable && Boolean(rest.value);
   return (
     <Labelled label={hideLabel ? null : label} error={error} hint={hint} style={style}>
       <View>
@@ -60,7 +66,7 @@ export function TextField({
             styles.box,
             multiline && styles.tall,
             icon && styles.afterIcon,
-            secureTextEntry && styles.beforeEye,
+            (secureTextEntry || canClear) && styles.beforeButton,
             error && styles.invalid,
           ]}
           {...rest}
@@ -70,8 +76,13 @@ export function TextField({
             <Icon glyph={icon} size={18} tone="muted" />
           </View>
         )}
+        {canClear && (
+          <View style={styles.button}>
+            <RoundButton kind="quiet" icon={X} label={t('search.clear')} onPress={() => onChange('')} />
+          </View>
+        )}
         {secureTextEntry && (
-          <View style={styles.eye}>
+          <View style={styles.button}>
             <RoundButton
               kind="quiet"
               icon={isRevealed ? EyeOff : Eye}
@@ -99,8 +110,8 @@ export const useFieldStyles = themedStyles(({ colors }) => ({
   },
   tall: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
   afterIcon: { paddingLeft: 42 },
-  beforeEye: { paddingRight: TARGET },
-  eye: { position: 'absolute', right: 2, top: 0, bottom: 0, justifyContent: 'center' },
+  beforeButton: { paddingRight: TARGET },
+  button: { position: 'absolute', right: 2, top: 0, bottom: 0, justifyContent: 'center' },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
   icon: {
     position: 'absolute',

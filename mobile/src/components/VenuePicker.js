@@ -77,6 +77,7 @@ export function VenuePicker({
       {isOpen && (
         <TextField
           hideLabel
+          clearable
           icon={Search}
           label={t('common.venue.search')}
           hint={onText && text.trim() ? keptHint : t('search.pasteHint')}

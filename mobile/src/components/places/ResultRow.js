@@ -33,12 +33,15 @@ const ICONS = {
   zoo: PawPrint,
 };
 
+// A line must not break between a number and its unit.
+export const keepingUnits = (text) => text.replace(/(\d) /g, '$1\u00a0');
+
 /** A sight, station or airport, with the name that its signs show. `note` ends the line of details. */
 export function SightRow({ sight, note, ...row }) {
   const details = [
     sight.code ?? sight.localName,
     t(`search.categories.${sight.category}`),
-    Number.isFinite(sight.distanceM) && distanceText(sight.distanceM),
+    Number.isFinite(sight.distanceM) && keepingUnits(distanceText(sight.distanceM)),
     note,
   ];
   return (

@@ -1,4 +1,5 @@
 export default {
+  clear: 'Clear the search',
   pasteHint: 'You can paste a map link, a plus code or coordinates.',
   eat: 'Eat',
   see: 'See',

@@ -32,6 +32,7 @@ import { readTrip } from '../../sync';
 import { AddChoiceButton } from './AddChoiceButton';
 import { SavedChoices, Suggestions } from './PlaceChoices';
 import { SightChoices } from './SightChoices';
+import { StreetsProgress } from './slots/StreetsProgress';
 import { anchorOf, lodgingsOf, stopFieldsOf } from './venues';
 import { WithTrip } from './WithTrip';
 
@@ -126,6 +127,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
     >
       <TextField
         hideLabel
+        clearable
         icon={Search}
         label={t('common.venue.search')}
         hint={!searching && t('search.pasteHint')}
@@ -161,6 +163,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
           style={{ flexGrow: 1 }}
         />
       </Row>
+      <StreetsProgress tripId={tripId} />
       {!searching && <Segments options={sources} value={source} onChange={setSource} />}
       {!searching && source === 'eat' && lodgings.length > 0 && (
         <Card>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { distanceM } from '../../../../domain/geo.js';
 import { useSights } from '../../api/sights';
 import { Button, Card, Loaded, Meta, Placeholder, Text } from '../../components';
-import { SightRow } from '../../components/places/ResultRow';
+import { keepingUnits, SightRow } from '../../components/places/ResultRow';
 import { t } from '../../i18n';
 import { durationText } from '../../i18n/format';
 
@@ -14,7 +14,7 @@ const visitText = (minutes) =>
   minutes % 30 === 0 && minutes >= 60 ? t('search.sights.hours', { hours: minutes / 60 }) : durationText(minutes * 60);
 
 const Sight = ({ sight, end }) => (
-  <SightRow sight={sight} note={t('search.sights.visit', { time: visitText(sight.visitMin) })} end={end}>
+  <SightRow sight={sight} note={t('search.sights.visit', { time: keepingUnits(visitText(sight.visitMin)) })} end={end}>
     <Meta icon={Utensils} tone={sight.listedNearby > 0 ? 'action' : 'muted'}>
       {sight.listedNearby > 0
         ? t('search.sights.listed', { count: sight.listedNearby })
