@@ -17,6 +17,8 @@ const NOTHING = { items: [], next: null };
 /** The point that the server is told. The user's own position is rounded to about 1 km. */
 export const searchPoint = ({ kind, lat, lng }) => (kind === 'here' ? coarsePosition({ lat, lng }) : { lat, lng });
 
+const useLastSearch = () => useKeptQuery({ keepAs: KEEP_AS, queryKey: ['explore', 'last'], enabled: false }).data;
+
 async function search(area, filters, signal) {
   const around = { near: pointText(searchPoint(area)), radiusKm: area.radiusKm, limit: LIMITS.pageSize };
   const list = (path, params) => api.get(path, { ...around, ...params }, { signal });
@@ -44,7 +46,9 @@ async function searchAndKeep(area, filters, { signal, readKept }) {
   const fresh = await search(area, filters, signal);
   const earlier = widest(await readKept());
   const isSameArea = earlier && searchedCircle(earlier.area) === searchedCircle(area);
-  return { ...fresh, unfiltered: isSameArea ? mergeResults(earlier, fresh, filters) : undefined };
+  // Dates go stale, so only the other filters come back when the app is opened again.
+  const keptFilters = { ...filters, from: null, to: null };
+  return { ...fresh, keptFilters, unfiltered: isSameArea ? mergeResults(earlier, fresh, filters) : undefined };
 }
 
 /** What is in an area. While a search loads, or if it fails, `data` is the last result, with the `area` that it is for. */
@@ -64,8 +68,9 @@ export function useExploreResults(area, filters) {
 export const refreshResults = (only) =>
   queryClient.refetchQueries({ queryKey: ['explore', 'results'], type: 'active', ...only }, { cancelRefetch: false });
 
-export const useLastResults = () =>
-  widest(useKeptQuery({ keepAs: KEEP_AS, queryKey: ['explore', 'last'], enabled: false }).data);
+export const useLastResults = () => widest(useLastSearch());
+
+export const useLastFilters = () => useLastSearch()?.keptFilters;
 
 /** The copy of one of Explore's `places`, `events` or `truckStops` that is kept on this phone. */
 export const useSeenInExplore = (list, id) => useLastResults()?.[list].find((item) => item.id === id);

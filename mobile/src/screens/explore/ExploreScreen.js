@@ -8,7 +8,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { narrowResults, NO_FILTERS } from '../../../../domain/explore.js';
 import { serverNow } from '../../api/client';
-import { refreshResults, useExploreResults, useLastResults } from '../../api/explore';
+import { refreshResults, useExploreResults, useLastFilters, useLastResults } from '../../api/explore';
 import { Button, Notice, Page, RoundButton, Stack, useBottomClearance } from '../../components';
 import { t } from '../../i18n';
 import { useOffline } from '../../store/connection';
@@ -49,7 +49,9 @@ function ViewSwitch({ showsMap, onPress }) {
 
 export default function ExploreScreen({ navigation }) {
   const clearance = useBottomClearance({ tab: true });
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [chosenFilters, setFilters] = useState(null);
+  const lastFilters = useLastFilters();
+  const filters = chosenFilters ?? lastFilters ?? NO_FILTERS;
   const [wantsMap, setWantsMap] = useState(false);
   const { area: chosenArea, setArea, isLocating, locate } = useSearchArea();
   const lastArea = useLastResults()?.area;
