@@ -142,7 +142,7 @@ const ROWS = {
     const stored = () => countOf(user, '/trips');
     return { page, press: 'Copy trip', write: ['POST', /copy$/], shows: /^Copied\./, stored, once: 1 };
   },
-  async SubmitPlaceScreen({ phone, user }) {
+  async SubmissionForm({ phone, user }) {
     const near = `${-40 - Math.random()},-120`;
     const page = await phone(user, `/submit?lat=${near.split(',')[0]}&lng=-120`);
     await fill(page, { Name: 'Crumbs' });
