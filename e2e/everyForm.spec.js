@@ -6,7 +6,7 @@ import path from 'node:path';
 import { publishTrip } from '../backend/test/support/community.js';
 import { report } from '../backend/test/support/moderation.js';
 import { addPlace } from '../backend/test/support/places.js';
-import { stopFieldsFromPlace } from '../domain/stops.js';
+import { stopFieldsFromPlace } from '../domain/trips/stops.js';
 import { addStop, button, createTrip, expect, field, inDays, PASSWORD, test, text } from './support/fixtures.js';
 import { stopRow } from './support/itinerary.js';
 import { cutReply, doubleTap } from './support/lostReplies.js';

@@ -6,7 +6,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { addVisitedStop, uploadPhoto } from '../backend/test/support/media.js';
 import { report } from '../backend/test/support/moderation.js';
 import { addPlace } from '../backend/test/support/places.js';
-import { stopFieldsFromPlace } from '../domain/stops.js';
+import { stopFieldsFromPlace } from '../domain/trips/stops.js';
 import { addStop, button, createTrip, expect, field, inDays, PASSWORD, ROME, test } from './support/fixtures.js';
 import { expectItinerary, mapPins, stopRow } from './support/itinerary.js';
 import { attachPhoto } from './support/photos.js';

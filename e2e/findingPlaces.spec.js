@@ -1,4 +1,4 @@
-import { distanceM } from '../domain/geo.js';
+import { distanceM } from '../domain/geo/points.js';
 import { addStop, button, createTrip, expect, field, inDays, test, text } from './support/fixtures.js';
 
 const SEARCH = 'Search places and addresses';

@@ -1,5 +1,5 @@
-import { hoursState } from '../domain/openingHours.js';
-import { stopFieldsFromPlace } from '../domain/stops.js';
+import { hoursState } from '../domain/places/openingHours.js';
+import { stopFieldsFromPlace } from '../domain/trips/stops.js';
 import { appKeptOffline, addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
 
 const PANTHEON = { lat: 41.8986, lng: 12.4769 };

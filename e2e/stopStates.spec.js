@@ -1,7 +1,7 @@
 // One stop goes through each state, and every place that shows it must say the same.
 import { readFile } from 'node:fs/promises';
-import { stopFieldsFromEvent } from '../domain/events.js';
-import { stopFieldsFromPlace } from '../domain/stops.js';
+import { stopFieldsFromEvent } from '../domain/events/events.js';
+import { stopFieldsFromPlace } from '../domain/trips/stops.js';
 import { addStop, button, createTrip, expect, test, text } from './support/fixtures.js';
 import { stopRow } from './support/itinerary.js';
 

@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import './src/background/tasks';
+import './src/services/backgroundTask';
 import { App } from './App';
 
 registerRootComponent(App);

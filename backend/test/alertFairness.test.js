@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ALERT_RULES } from '../../domain/alerts.js';
+import { ALERT_RULES } from '../../domain/events/alerts.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
-import { stopFieldsFromEvent } from '../../domain/events.js';
+import { stopFieldsFromEvent } from '../../domain/events/events.js';
 import { createSession } from '../src/models/sessions.js';
 import { releaseWaiting } from '../src/services/alerts/release.js';
 import { importCalendar } from '../src/services/events/importCalendar.js';

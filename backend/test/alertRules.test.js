@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
 import { insertPlaces } from '../src/models/places.js';
 import { enqueueJob } from '../src/models/jobs.js';
-import { searchCities } from '../src/services/gazetteer.js';
+import { searchCities } from '../src/services/search/gazetteer.js';
 import {
   alertsOf,
   alertTitles,

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY_MS } from '../../domain/dates.js';
 import { LIMITS } from '../../domain/limits.js';
 import { seedSamples } from '../src/seed/samples.js';
-import { presentUser } from '../src/services/userView.js';
+import { presentUser } from '../src/views/users.view.js';
 import { createTrip, PASSWORD, startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
 

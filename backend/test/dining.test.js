@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { pointText } from '../../domain/geo.js';
-import { mealSlot } from '../../domain/meals.js';
-import { groceriesNear, planB } from '../../domain/mealSuggestions.js';
-import { hoursState, spansOn } from '../../domain/openingHours.js';
-import { stopFieldsFromPlace } from '../../domain/stops.js';
+import { pointText } from '../../domain/geo/points.js';
+import { mealSlot } from '../../domain/meals/meals.js';
+import { groceriesNear, planB } from '../../domain/meals/suggestions.js';
+import { hoursState, spansOn } from '../../domain/places/openingHours.js';
+import { stopFieldsFromPlace } from '../../domain/trips/stops.js';
 import { insertPlaces } from '../src/models/places.js';
-import { withHours } from '../src/services/openingHours.js';
+import { withHours } from '../src/services/places/openingHours.js';
 import { addStop, createTrip, ROME, startApi } from './support/api.js';
 
 const CITIES = [
@@ -125,7 +125,7 @@ test('where public holidays are not known, the ordinary week is still read', asy
 });
 
 test('hours are the same whatever the server’s own zone, on the nights when its clocks change', () => {
-  const worker = new URL('../src/services/openingHoursWorker.js', import.meta.url);
+  const worker = new URL('../src/services/places/openingHoursWorker.js', import.meta.url);
   const task = JSON.stringify({ texts: ['Mo-Su 00:30-02:30'], from: '2030-03-01', dayCount: 60, countryCode: 'IT' });
   const script = `import read from '${worker}'; console.log(JSON.stringify(read(${task})[0]))`;
   for (const TZ of ['America/Los_Angeles', 'Europe/Berlin', 'America/Havana']) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
-import { EVENT_LIMITS, stopFieldsFromEvent } from '../../domain/events.js';
+import { EVENT_LIMITS, stopFieldsFromEvent } from '../../domain/events/events.js';
 import { updateFromSource } from '../../domain/trips/stopSource.js';
 import { stopState } from '../../domain/trips/stopState.js';
 import { inChunks } from '../src/db/columns.js';

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { distanceM } from '../../domain/geo.js';
+import { distanceM } from '../../domain/geo/points.js';
 import { inChunks } from '../src/db/columns.js';
-import { searchListings, toListingRow } from '../src/models/listings.js';
-import { recountSpot, spotOf } from '../src/models/listingSpots.js';
-import { toWordRows } from '../src/models/listingWords.js';
+import { searchListings, toListingRow } from '../src/models/publicationFeed.js';
+import { recountSpot, spotOf } from '../src/models/publicationSpots.js';
+import { toWordRows } from '../src/models/publicationWords.js';
 import { startApi } from './support/api.js';
 
 const SEED = 100;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { insertPlaces } from '../src/models/places.js';
-import { placeFromOsm } from '../src/services/osmPlaces.js';
+import { placeFromOsm } from '../src/services/places/osmPlaces.js';
 import { alertTitles, followerOf, livingAt, postEvent, postTruck, ROME_CENTRE } from './support/alerts.js';
 import { addStop, createTrip, ROME, startApi } from './support/api.js';
 import { feedTitles, publishTrip } from './support/community.js';

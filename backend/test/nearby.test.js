@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { distanceM } from '../../domain/geo.js';
+import { distanceM } from '../../domain/geo/points.js';
 import { findGroceriesAndBakeries } from '../src/models/dining.js';
 import { bandOf, stripsAround } from '../src/models/nearby.js';
 import { insertPlaces } from '../src/models/places.js';

@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { DAY_MS, HOUR_MS } from '../../domain/dates.js';
 import { LIMITS } from '../../domain/limits.js';
-import { forgetMediaOfUser, withMediaKey } from '../src/services/media.js';
-import { mediaPath, writeDurably } from '../src/services/mediaFiles.js';
+import { forgetMediaOfUser, withMediaKey } from '../src/services/media/storage.js';
+import { mediaPath, writeDurably } from '../src/services/media/files.js';
 import { createTrip, startApi } from './support/api.js';
 import { addVisitedStop, drawPhoto, jpeg, mediaFiles, sendPhoto, sharedTrip, uploadPhoto } from './support/media.js';
 

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { distanceM, pointText } from '../../domain/geo.js';
+import { distanceM, pointText } from '../../domain/geo/points.js';
 import { insertPlaces } from '../src/models/places.js';
 import { listingOfTags } from '../src/services/places/osmTags.js';
-import { placeFromOsm } from '../src/services/osmPlaces.js';
+import { placeFromOsm } from '../src/services/places/osmPlaces.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 import { PANTHEON, addPlace, namesNear } from './support/places.js';
 

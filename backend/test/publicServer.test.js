@@ -5,7 +5,7 @@ import http from 'node:http';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { DAY_MS } from '../../domain/dates.js';
-import { pointText } from '../../domain/geo.js';
+import { pointText } from '../../domain/geo/points.js';
 import { suspend as suspendAccount } from '../src/services/moderation/suspension.js';
 import { PASSWORD, startApi } from './support/api.js';
 import { publishTrip } from './support/community.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as migration from '../src/migrations/97-safer-publishing.js';
 import { findPublicationOfTrip } from '../src/models/publications.js';
-import { storeSnapshot } from '../src/services/publishing.js';
+import { storeSnapshot } from '../src/services/community/publishing.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 import { feedTitles, publishTrip } from './support/community.js';
 

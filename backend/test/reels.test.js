@@ -5,8 +5,8 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as wait } from 'node:timers/promises';
-import { forgetMediaOfUser } from '../src/services/media.js';
-import { drawSlide } from '../src/services/reelSlides.js';
+import { forgetMediaOfUser } from '../src/services/media/storage.js';
+import { drawSlide } from '../src/services/media/reelSlides.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
 import { NEEDS_FFMPEG, addVisitedStop, jpeg, mediaFiles, sendReel, sharedTrip, uploadPhoto } from './support/media.js';
@@ -129,7 +129,7 @@ test('titles in other scripts are drawn as letters on a server that has no fonts
   // A missing letter is a box, and all boxes have one size. The last two letters are in no font.
   const script = `
     import sharp from 'sharp';
-    import { drawSlide } from '${new URL('../src/services/reelSlides.js', import.meta.url)}';
+    import { drawSlide } from '${new URL('../src/services/media/reelSlides.js', import.meta.url)}';
     await drawSlide(process.argv[1], { kicker: 'Day 1', title: 'A' }, process.argv[2]);
     for (const text of 'กदの駅这서\\u0378\\u0379') {
       const { info } = await sharp({ text: { text, font: 'DejaVu Sans Bold 56' } }).raw().toBuffer({ resolveWithObject: true });

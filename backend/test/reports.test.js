@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR_MS } from '../../domain/dates.js';
-import { pointText } from '../../domain/geo.js';
+import { pointText } from '../../domain/geo/points.js';
 import { startApi } from './support/api.js';
 import { publishTrip } from './support/community.js';
 import { addModerator, decideFirstCase, report, reportByStrangers } from './support/moderation.js';

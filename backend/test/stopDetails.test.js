@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { stopFieldsFromEvent } from '../../domain/events.js';
-import { stopFieldsFromPlace } from '../../domain/stops.js';
+import { stopFieldsFromEvent } from '../../domain/events/events.js';
+import { stopFieldsFromPlace } from '../../domain/trips/stops.js';
 import { keepStop, seenFields, updateFromPlace, updateFromSource } from '../../domain/trips/stopSource.js';
 import { stopState } from '../../domain/trips/stopState.js';
 import { up as addMeals } from '../src/migrations/91-stop-meals.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { venueOf } from '../../domain/stops.js';
+import { venueOf } from '../../domain/trips/stops.js';
 import { addStop, createTrip, startApi, titlesByDay } from './support/api.js';
 
 async function emptyTrip(t) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { STOP_TYPES } from '../../domain/places.js';
+import { STOP_TYPES } from '../../domain/places/places.js';
 import { loadRoutes } from '../src/app.js';
 import { addStop, createTrip, startApi, titlesByDay } from './support/api.js';
 import { addVisitedStop, jpeg, sendPhoto, sendReel, uploadPhoto } from './support/media.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR_MS } from '../../domain/dates.js';
-import { pointText } from '../../domain/geo.js';
+import { pointText } from '../../domain/geo/points.js';
 import { northOf } from './support/alerts.js';
 import { startApi } from './support/api.js';
 import { PANTHEON, addTruckStop } from './support/places.js';

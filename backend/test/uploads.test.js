@@ -10,7 +10,7 @@ import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { DAY_MS } from '../../domain/dates.js';
-import { PHOTO_LIMITS } from '../../domain/photos.js';
+import { PHOTO_LIMITS } from '../../domain/media/photos.js';
 import { inChunks } from '../src/db/columns.js';
 import { insertReel } from '../src/models/reels.js';
 import { createTrip, startApi } from './support/api.js';

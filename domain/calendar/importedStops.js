@@ -2,7 +2,7 @@
 // `uid@start|repeatOf|location`. Stops imported by version 0.1.0 have only `uid@start`.
 import { HOUR_MS } from '../dates.js';
 import { clip, foldText } from '../text.js';
-import { wallToMs } from '../wallClock.js';
+import { wallToMs } from '../localTime.js';
 
 const MAX_UID = 500;
 const MAX_LOCATION = 40;

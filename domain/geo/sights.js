@@ -1,5 +1,5 @@
-import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../explore.js';
-import { distanceM, hasLocation } from '../geo.js';
+import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../places/explore.js';
+import { distanceM, hasLocation } from './points.js';
 
 /** A sight says how many listed places are within this walk of it. */
 export const LISTED_WITHIN_M = 1000;

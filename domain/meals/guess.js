@@ -1,7 +1,7 @@
 // A stop's meal is guessed once, when the stop is made. From then on only its `meal` field counts.
-import { MEALS } from '../days.js';
-import { naturalPosition, stopsOfDay } from '../ordering.js';
-import { isFoodType } from '../places.js';
+import { MEALS } from '../trips/days.js';
+import { naturalPosition, stopsOfDay } from '../trips/ordering.js';
+import { isFoodType } from '../places/places.js';
 import { foldText } from '../text.js';
 
 /** What a stop's `meal` can be, besides null. A snack fills none of the day's three meals. */

@@ -1,5 +1,5 @@
 // Release 0.1.0 stored no meal on a stop and worked it out on each showing. These give what it stored a `meal`.
-import { stopsByDay, stopsOfDay } from '../ordering.js';
+import { stopsByDay, stopsOfDay } from '../trips/ordering.js';
 import { guessMeals } from './guess.js';
 
 const ADDED_FIELDS = { link: null, truckStopId: null, sourceSeen: null };

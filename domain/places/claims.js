@@ -1,7 +1,7 @@
 // One venue can have several listings: mapped twice, on an association's list, and submitted by travellers.
 // These rules make one gluten claim of them.
-import { GF_LEVELS } from '../places.js';
-import { isSameVenueKey, SAME_NAME_WITHIN_M, venueKeyOf } from '../venues.js';
+import { GF_LEVELS } from './places.js';
+import { isSameVenueKey, SAME_NAME_WITHIN_M, venueKeyOf } from './venues.js';
 
 /** A venue takes its name and contacts from the first of these that lists it. */
 const SOURCE_ORDER = ['osm', 'association', 'community'];

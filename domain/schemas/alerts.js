@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { refusal } from '../messages.js';
-import { isKnownZone } from '../wallClock.js';
+import { isKnownZone } from '../localTime.js';
 import { cityId, clockTime, id, latitude, longitude, requiredText } from './common.js';
 
 export const newWishlistCity = z.object({ id: id.optional(), cityId });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { refusal } from '../messages.js';
-import { FEED_SORTS, PUBLISH_LIMITS, TRIP_TAGS } from '../publishing.js';
+import { FEED_SORTS, PUBLISH_LIMITS, TRIP_TAGS } from '../community/publishing.js';
 import { currentPassword } from './auth.js';
 import { calendarDate, cityId, flag, id, optionalText, paging, point, searchText } from './common.js';
 

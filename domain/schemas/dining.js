@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MEALS } from '../days.js';
+import { MEALS } from '../trips/days.js';
 import { calendarDate, clockTime, point } from './common.js';
 
 export const mealSuggestionQuery = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MEALS } from '../days.js';
+import { MEALS } from '../trips/days.js';
 import { editStamp, flag } from './common.js';
 import { newStopInput, stopChanges } from './stops.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { EVENT_LIMITS } from '../events.js';
+import { EVENT_LIMITS } from '../events/events.js';
 import { LIMITS } from '../limits.js';
 import { refusal } from '../messages.js';
 import {

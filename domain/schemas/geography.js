@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { MAX_LEGS_PER_BATCH } from '../routes.js';
-import { MAX_STOPS_TO_SHORTEN } from '../shortening.js';
+import { MAX_LEGS_PER_BATCH } from '../geo/routes.js';
+import { MAX_STOPS_TO_SHORTEN } from '../trips/shortening.js';
 import { flag, latitude, longitude, optionalText, paging, point } from './common.js';
 import { searchArea } from './places.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PHOTO_LIMITS } from '../photos.js';
+import { PHOTO_LIMITS } from '../media/photos.js';
 import { id, instant } from './common.js';
 
 const namedId = (field) => z.guid({ error: `${field} must be a UUID.` }).toLowerCase();

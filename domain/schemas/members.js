@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { INVITE_LABEL_LENGTH, INVITE_ROLES } from '../invites.js';
+import { INVITE_LABEL_LENGTH, INVITE_ROLES } from '../trips/invites.js';
 import { id, optionalText } from './common.js';
 
 const role = z.enum(INVITE_ROLES, { error: 'The role must be editor or viewer.' });

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../explore.js';
+import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../places/explore.js';
 import { LIMITS } from '../limits.js';
 import { refusal } from '../messages.js';
-import { GF_LEVELS } from '../places.js';
+import { GF_LEVELS } from '../places/places.js';
 import { id, latitude, longitude, optionalText, paging, point, requiredText, webLink } from './common.js';
 import { stopType } from './stops.js';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CASE_STATES, REPORT_NOTE_LENGTH, REPORT_REASONS, REPORT_TARGETS } from '../reports.js';
+import { CASE_STATES, REPORT_NOTE_LENGTH, REPORT_REASONS, REPORT_TARGETS } from '../community/reports.js';
 import { id, optionalText, paging } from './common.js';
 
 const oneOf = (label, values) => z.enum(values, { error: `${label} must be one of: ${values.join(', ')}.` });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { STOP_MEALS } from '../meals/guess.js';
-import { STOP_TYPES } from '../places.js';
+import { STOP_TYPES } from '../places/places.js';
 import {
   clockTime,
   editStamp,

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { coarsePosition, isQuietAt, slotsForWaiting } from '../alerts.js';
-import { firstSharedDate, stopFieldsFromEvent, tripDatesFor } from '../events.js';
-import { distanceM } from '../geo.js';
+import { coarsePosition, isQuietAt, slotsForWaiting } from '../events/alerts.js';
+import { firstSharedDate, stopFieldsFromEvent, tripDatesFor } from '../events/events.js';
+import { distanceM } from '../geo/points.js';
 
 const check = (...property) => fc.assert(fc.property(...property), { seed: 5 });
 const time = fc.nat(1439).map((minutes) => new Date(minutes * 60_000).toISOString().slice(11, 16));

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { clocksDiffer, occurrenceOfPhoneEvent, offersFor, stopFromOffer } from '../calendarImport.js';
+import { clocksDiffer, occurrenceOfPhoneEvent, offersFor, stopFromOffer } from '../calendar/importOffers.js';
 import { datesOf } from '../dates.js';
-import { readCalendar } from '../ics.js';
-import { writeItinerary } from '../ics/itinerary.js';
+import { readCalendar } from '../calendar/readCalendar.js';
+import { writeItinerary } from '../calendar/writeCalendar.js';
 import { keepStop } from '../trips/stopSource.js';
 import { replacementOf } from '../trips/swap.js';
 

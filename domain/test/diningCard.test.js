@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CARD_LANGUAGES, cardLanguageOf, diningCard } from '../diningCard.js';
+import { CARD_LANGUAGES, cardLanguageOf, diningCard } from '../meals/diningCard.js';
 
 test('every card has each paragraph, with English below it, and never says "safe"', () => {
   assert.equal(CARD_LANGUAGES.length, 11);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { markOutliers, mergeResults, narrowResults, nextDays, NO_FILTERS, touchesDates } from '../explore.js';
-import { GF_LEVELS } from '../places.js';
+import { markOutliers, mergeResults, narrowResults, nextDays, NO_FILTERS, touchesDates } from '../places/explore.js';
+import { GF_LEVELS } from '../places/places.js';
 
 const NOW = Date.parse('2030-05-01T12:00:00Z');
 const area = { lat: 0, lng: 0 };

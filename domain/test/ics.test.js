@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../dates.js';
-import { CalendarError, calendarText, readCalendar } from '../ics.js';
-import { momentOfWall, msToWall, wallAt } from '../wallClock.js';
+import { CalendarError, calendarText, readCalendar } from '../calendar/readCalendar.js';
+import { momentOfWall, msToWall, wallAt } from '../localTime.js';
 
 const JUNE = { from: '2030-06-10', to: '2030-06-12', timeZone: 'Europe/Rome' };
 const event = (...lines) => ['BEGIN:VEVENT', 'UID:a', 'SUMMARY:Dinner', ...lines, 'END:VEVENT'].join('\r\n');

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { MEALS } from '../days.js';
-import { checkMeals, isListedMeal } from '../meals.js';
+import { MEALS } from '../trips/days.js';
+import { checkMeals, isListedMeal } from '../meals/meals.js';
 import { upgradeCachedTrip, upgradeQueuedOperation } from '../meals/upgrade.js';
 
 const PLACES = {

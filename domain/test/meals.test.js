@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { MEALS } from '../days.js';
-import { guideCovers, guideNeeds } from '../diningGuide.js';
-import { checkMeals, countMeals, mealSlot } from '../meals.js';
+import { MEALS } from '../trips/days.js';
+import { guideCovers, guideNeeds } from '../meals/diningGuide.js';
+import { checkMeals, countMeals, mealSlot } from '../meals/meals.js';
 import { guessMeals, mealOfNewStop } from '../meals/guess.js';
-import { groceriesNear, planB, suggestMeals } from '../mealSuggestions.js';
-import { packHours, spansAsPosted } from '../openingHours.js';
-import { outOfOrderIds } from '../ordering.js';
-import { nextStop } from '../today.js';
+import { groceriesNear, planB, suggestMeals } from '../meals/suggestions.js';
+import { packHours, spansAsPosted } from '../places/openingHours.js';
+import { outOfOrderIds } from '../trips/ordering.js';
+import { nextStop } from '../trips/today.js';
 import { leftAfterSwap } from '../trips/swap.js';
 
 const DATE = '2030-06-01';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { distanceM } from '../geo.js';
+import { distanceM } from '../geo/points.js';
 import { parseCoordinates } from '../geo/coordinates.js';
 import { readMapLink } from '../geo/mapLinks.js';
 import { splitLink } from '../geo/pastedText.js';

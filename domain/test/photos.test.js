@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { backupObstacle, retryDelayMs } from '../photos.js';
-import { reelStoryboard } from '../reels.js';
+import { backupObstacle, retryDelayMs } from '../media/photos.js';
+import { reelStoryboard } from '../media/reels.js';
 
 test('photos are backed up only for a Plus user who can edit a trip with a second active member', () => {
   const members = (...states) => states.map((state) => ({ state }));

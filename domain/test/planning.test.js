@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, datesOf, toInstant } from '../dates.js';
-import { planDateChange } from '../days.js';
-import { boxesAround, distanceM } from '../geo.js';
-import { nextVersion } from '../lastWriteWins.js';
-import { outOfOrderIds, stopsOfDay, withoutStop, withStopPlaced } from '../ordering.js';
+import { planDateChange } from '../trips/days.js';
+import { boxesAround, distanceM } from '../geo/points.js';
+import { nextVersion } from '../trips/lastWriteWins.js';
+import { outOfOrderIds, stopsOfDay, withoutStop, withStopPlaced } from '../trips/ordering.js';
 
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 2027, numRuns: 300 });
 const DAY_IDS = ['a', 'b', 'c'];

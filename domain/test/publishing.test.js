@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { cardOf, routeSketch, searchWordsOf } from '../communityCard.js';
-import { maskReason } from '../masking.js';
-import { STOP_TYPES } from '../places.js';
-import { buildSnapshot, fingerprintOf, withdrawFromSnapshot } from '../publishing.js';
-import { publishWarnings } from '../publishWarnings.js';
-import { newStop } from '../stops.js';
+import { cardOf, routeSketch, searchWordsOf } from '../community/card.js';
+import { maskReason } from '../community/masking.js';
+import { STOP_TYPES } from '../places/places.js';
+import { buildSnapshot, fingerprintOf, withdrawFromSnapshot } from '../community/publishing.js';
+import { publishWarnings } from '../community/publishWarnings.js';
+import { newStop } from '../trips/stops.js';
 
 const SEEDED = { seed: 6, numRuns: 200 };
 const CHOICES = { summary: '', tags: [], masks: {} };

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { toInstant } from '../dates.js';
-import { CODE_ALPHABET, CODE_LENGTH, formatInviteCode, invitePath, readInviteCode } from '../invites.js';
-import { nextVersion } from '../lastWriteWins.js';
-import { countSeats, seatProblem } from '../plans.js';
+import { CODE_ALPHABET, CODE_LENGTH, formatInviteCode, invitePath, readInviteCode } from '../trips/invites.js';
+import { nextVersion } from '../trips/lastWriteWins.js';
+import { countSeats, seatProblem } from '../accounts/plans.js';
 
 const SEEDED = { seed: 4, numRuns: 300 };
 const codes = fc.string({ unit: fc.constantFrom(...CODE_ALPHABET), minLength: CODE_LENGTH, maxLength: CODE_LENGTH });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { stopsOfDay, withStopPlaced } from '../ordering.js';
-import { canShorten, movesBetween, reorderedDay, shorteningPlan, shorterOrder } from '../shortening.js';
+import { stopsOfDay, withStopPlaced } from '../trips/ordering.js';
+import { canShorten, movesBetween, reorderedDay, shorteningPlan, shorterOrder } from '../trips/shortening.js';
 
 const SEEDED = { seed: 11, numRuns: 100 };
 const costOf = (durations, order) => order.slice(1).reduce((sum, to, i) => sum + durations[order[i]][to], 0);

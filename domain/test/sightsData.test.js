@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readSights } from '../../scripts/sightLists.js';
-import { distanceM } from '../geo.js';
+import { distanceM } from '../geo/points.js';
 
 const CATEGORIES =
   'landmark museum religious castle historic park nature beach viewpoint market square street district entertainment zoo station';

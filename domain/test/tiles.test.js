@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { tilesToKeep } from '../offlineTiles.js';
-import { ancestorAt, tileAt, tileKey } from '../tiles.js';
+import { tilesToKeep } from '../geo/offlineTiles.js';
+import { ancestorAt, tileAt, tileKey } from '../geo/tiles.js';
 
 const SEEDED = { seed: 7, numRuns: 200 };
 const EVERYWHERE = [{ south: -90, north: 90, west: -180, east: 180 }];

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { GF_LEVELS } from '../places.js';
+import { GF_LEVELS } from '../places/places.js';
 import { settleClaims } from '../places/claims.js';
-import { isSameVenue } from '../venues.js';
+import { isSameVenue } from '../places/venues.js';
 
 const at = (northM, name, fields) => ({
   name,

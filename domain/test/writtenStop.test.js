@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isMaskedInCase, maskReason } from '../masking.js';
+import { isMaskedInCase, maskReason } from '../community/masking.js';
 import { guessStopType } from '../trips/writtenStop.js';
 import { TYPED_BY_HAND } from './support/typedByHand.js';
 

@@ -1,6 +1,6 @@
 // How an edit is combined with what others did while it was on its way. An edit carries `seen`, the values that
 // its author had in front of them, so any other stored value is news to that author.
-import { MEALS } from '../days.js';
+import { MEALS } from './days.js';
 import { holdsText, TEXT_FIELDS } from '../typedText.js';
 
 const VENUE_FIELDS = ['placeId', 'truckStopId', 'lat', 'lng', 'address'];

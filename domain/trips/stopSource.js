@@ -1,7 +1,7 @@
 // A stop's source is the event or food truck that it was made from. The stop keeps, in `sourceSeen`, what its source
 // said at the time, so a later change is told apart from the traveller's own title or time and outlives other edits.
-import { eventDates, SAME_VENUE_M, stopFieldsFromEvent } from '../events.js';
-import { distanceM, hasLocation } from '../geo.js';
+import { eventDates, SAME_VENUE_M, stopFieldsFromEvent } from '../events/events.js';
+import { distanceM, hasLocation } from '../geo/points.js';
 
 /** A truck's stay in the shape of an event, so that one set of rules serves both. */
 const truckAsEvent = (truck) => ({ ...truck, title: truck.truckName });

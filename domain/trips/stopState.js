@@ -1,8 +1,8 @@
 // The one answer to "what is true of this stop?". Rows, sheets, pins, chips, cards, posters and exports only draw it.
-import { stopFieldsFromEvent } from '../events.js';
-import { hoursState } from '../openingHours.js';
-import { hasGlutenListing, isFoodType } from '../places.js';
-import { namesVenue } from '../stops.js';
+import { stopFieldsFromEvent } from '../events/events.js';
+import { hoursState } from '../places/openingHours.js';
+import { hasGlutenListing, isFoodType } from '../places/places.js';
+import { namesVenue } from './stops.js';
 import { hasPlaceMoved, isOnAt, isOnDate, sourceChanges, sourceOf } from './stopSource.js';
 
 const NO_LISTING = { gfLevel: 'unknown' };

@@ -1,5 +1,5 @@
 import { withoutMealName } from '../meals/guess.js';
-import { isFoodType } from '../places.js';
+import { isFoodType } from '../places/places.js';
 
 /**
  * The changes to a stop whose meal moves to another venue, or null when the stop goes. A hotel or a park is there

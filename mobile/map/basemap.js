@@ -1,4 +1,4 @@
-import { STREET_MAX_ZOOM, tileKey, tilesInBox } from '../../domain/tiles.js';
+import { STREET_MAX_ZOOM, tileKey, tilesInBox } from '../../domain/geo/tiles.js';
 import { addGround, ZOOM_OFFSET } from './ground.js';
 import { canGetTile, STREET_ZOOM, tileSource } from './tileSource.js';
 

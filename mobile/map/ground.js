@@ -1,5 +1,5 @@
 import { leafletLayer, TileCache, View } from 'protomaps-leaflet';
-import { STREET_MAX_ZOOM } from '../../domain/tiles.js';
+import { STREET_MAX_ZOOM } from '../../domain/geo/tiles.js';
 import { labelRules } from './labelRules.js';
 import { paintRules } from './paintRules.js';
 

@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { WORLD_MAX_ZOOM } from '../../domain/tiles.js';
+import { WORLD_MAX_ZOOM } from '../../domain/geo/tiles.js';
 import { addGround } from './ground.js';
 import { tileSource } from './tileSource.js';
 

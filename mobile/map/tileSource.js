@@ -1,6 +1,6 @@
 import { PMTiles } from 'pmtiles';
 import { PmtilesSource } from 'protomaps-leaflet';
-import { ancestorAt, WORLD_MAX_ZOOM } from '../../domain/tiles.js';
+import { ancestorAt, WORLD_MAX_ZOOM } from '../../domain/geo/tiles.js';
 import { ask, bytesOf } from './host.js';
 
 /** From this zoom on, a map without streets looks as if something were missing. */

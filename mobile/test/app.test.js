@@ -3,7 +3,7 @@ import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testin
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import { deviceDate } from '../../domain/dates.js';
-import { summarizeTrip } from '../../domain/tripSummary.js';
+import { summarizeTrip } from '../../domain/trips/summary.js';
 import { App } from '../App';
 import { navigationRef } from '../src/navigation/actions';
 import { ROUTES } from '../src/navigation/routes';

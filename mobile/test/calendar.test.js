@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar/legacy';
 import { Linking } from 'react-native';
 import { api, RequestError } from '../src/api/client';
-import CalendarImportScreen from '../src/screens/calendar/CalendarImportScreen';
+import CalendarImportScreen from '../src/screens/trips/calendar/CalendarImportScreen';
 import { tripActions, useTrip } from '../src/sync';
 import { renderInApp } from './support/render';
 

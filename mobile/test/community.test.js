@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { buildSnapshot, fingerprintOf } from '../../domain/publishing.js';
-import { newStop } from '../../domain/stops.js';
+import { buildSnapshot, fingerprintOf } from '../../domain/community/publishing.js';
+import { newStop } from '../../domain/trips/stops.js';
 import { api, RequestError } from '../src/api/client';
 import PublishScreen from '../src/screens/community/PublishScreen';
 import { useSession } from '../src/store/session';

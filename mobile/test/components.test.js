@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { DeviceEventEmitter, Platform, ScrollView, StyleSheet } from 'react-native';
 import { DateField, PillChoice, SwitchRow, TextField, toast } from '../src/components';
-import { ToastHost } from '../src/components/Toast';
+import { ToastHost } from '../src/components/ui/Toast';
 import { renderInApp } from './support/render';
 
 jest.mock('@react-native-community/datetimepicker', () => ({ DateTimePickerAndroid: { open: jest.fn() } }));

@@ -8,7 +8,7 @@ import { useSession } from '../src/store/session';
 import { renderInApp } from './support/render';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock('../src/components/Sheet', () => ({ Sheet: ({ children }) => children }));
+jest.mock('../src/components/ui/Sheet', () => ({ Sheet: ({ children }) => children }));
 
 const URL = 'https://trips.example.org/join/ABCD2345';
 const showInvite = (inviteExpiresAt) =>

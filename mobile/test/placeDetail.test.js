@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { ClaimCard } from '../src/screens/explore/ClaimCard';
-import { VenueCard } from '../src/screens/explore/VenueCard';
+import { VenueCard } from '../src/components/places/VenueCard';
 import { renderInApp } from './support/render';
 
 jest.mock('../src/map/MapView', () => ({ MapView: () => null }));

@@ -1,12 +1,12 @@
 import { act } from '@testing-library/react-native';
 import { api } from '../src/api/client';
-import { ReceiveAlerts } from '../src/background/ReceiveAlerts';
+import { ReceiveAlerts } from '../src/components/events/ReceiveAlerts';
 import { navigationRef } from '../src/navigation/actions';
 import { createLocalPushChannel } from './support/localPushChannel';
 import { renderInApp } from './support/render';
 
 jest.mock('expo-notifications', () => ({ setNotificationHandler() {}, dismissAllNotificationsAsync() {} }));
-jest.mock('../src/background/tasks', () => jest.requireActual('../src/background/tasks.web.js'));
+jest.mock('../src/services/backgroundTask', () => jest.requireActual('../src/services/backgroundTask.web.js'));
 
 test('an opened notification lands on its subject once the screens are ready, and is marked read', async () => {
   const post = jest.spyOn(api, 'post').mockResolvedValue({});

@@ -2,7 +2,7 @@ import axios from 'axios';
 import { api } from '../src/api/client';
 import { startSession } from '../src/store/account';
 import { expireSession, useSession } from '../src/store/session';
-import { openShelf } from '../src/sync/shelf';
+import { openShelf } from '../src/sync/storage';
 
 jest.mock('expo-secure-store');
 jest.mock('axios', () => {

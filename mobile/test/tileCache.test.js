@@ -1,8 +1,8 @@
 import { gathered } from '../map/longitudes';
 import { PIN_ROOM, spread } from '../map/spread';
-import { keepTripMaps } from '../src/map/keepTripMaps';
+import { keepTripMaps } from '../src/offline/keepTripMaps';
 import { createTileCache } from '../src/map/tileCache';
-import { tileAt } from '../../domain/tiles.js';
+import { tileAt } from '../../domain/geo/tiles.js';
 
 const HELSINKI = { lat: 60.168, lng: 24.947 };
 const ROME = { lat: 41.9, lng: 12.5 };

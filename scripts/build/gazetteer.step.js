@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { boxesAround, distanceM } from '../../domain/geo.js';
+import { boxesAround, distanceM } from '../../domain/geo/points.js';
 import { foldText } from '../../domain/text.js';
 import { readTowns } from '../geonames.js';
 import { readAreas } from '../sightLists.js';

@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 import { compact, wordsOf } from '../../backend/src/services/search/words.js';
-import { distanceM } from '../../domain/geo.js';
+import { distanceM } from '../../domain/geo/points.js';
 import { readAirports, readSights } from '../sightLists.js';
 
 const OUTPUT = 'dist/sights.sqlite';

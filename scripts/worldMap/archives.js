@@ -1,6 +1,14 @@
-import { writeArchive } from '../../backend/src/tiles/archiveWriter.js';
-import { EARTH, encodeTile, EXTENT, POINT, POLYGON, shownAt, slicer } from '../../backend/src/tiles/vectorTile.js';
-import { childrenOf, WORLD_MAX_ZOOM } from '../../domain/tiles.js';
+import { writeArchive } from '../../backend/src/regions/tiles/archiveWriter.js';
+import {
+  EARTH,
+  encodeTile,
+  EXTENT,
+  POINT,
+  POLYGON,
+  shownAt,
+  slicer,
+} from '../../backend/src/regions/tiles/vectorTile.js';
+import { childrenOf, WORLD_MAX_ZOOM } from '../../domain/geo/tiles.js';
 import { worldFeatures } from './sources.js';
 
 // The server's copy is stored on a finer grid (5 m), so that it can be cut down to street zoom.

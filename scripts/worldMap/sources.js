@@ -1,7 +1,7 @@
 // The world's features, tagged as in the Protomaps basemap schema.
 import { readFileSync } from 'node:fs';
 import { feature, mesh } from 'topojson-client';
-import { geoFeature } from '../../backend/src/tiles/vectorTile.js';
+import { geoFeature } from '../../backend/src/regions/tiles/vectorTile.js';
 import { readTowns } from '../geonames.js';
 
 // Natural Earth can be a kilometre out, which at street zoom would put a lakeside cafe in the lake.

@@ -3,9 +3,9 @@ import { toInstant } from '../../../domain/dates.js';
 import { describeDatabase } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
 import { findUserByEmail, updateUser } from '../models/users.js';
-import { endPlus, grantPlus } from '../services/billing.js';
+import { endPlus, grantPlus } from '../services/accounts/billing.js';
 import { liftSuspension, suspend } from '../services/moderation/suspension.js';
-import { hashPassword, replacePassword } from '../services/passwords.js';
+import { hashPassword, replacePassword } from '../services/accounts/passwords.js';
 
 async function requireAccount({ db, settings }, email) {
   const user = await findUserByEmail(db, email.trim().toLowerCase());

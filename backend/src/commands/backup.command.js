@@ -1,7 +1,7 @@
 import { typedPath } from '../config/paths.js';
 import { describeStorage } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
-import { POSTGRES_DUMP, backUp } from '../services/backup.js';
+import { POSTGRES_DUMP, backUp } from '../services/backup/backup.js';
 
 const counted = ([noun, count]) => `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 

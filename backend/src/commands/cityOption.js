@@ -1,5 +1,5 @@
 import { OperatorError } from '../http/errors.js';
-import { searchCities } from '../services/gazetteer.js';
+import { searchCities } from '../services/search/gazetteer.js';
 
 /** The town that `--city` names. It is printed, so that the operator sees a wrong namesake. */
 export function cityCalled(name) {

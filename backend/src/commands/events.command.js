@@ -34,7 +34,7 @@ export default {
   options: { city: { type: 'string' }, source: { type: 'string' } },
   async run(server, [file], { city, source }) {
     // Every command's file is read at start, and only this one needs ical.js.
-    const { CalendarError, calendarText } = await import('../../../domain/ics.js');
+    const { CalendarError, calendarText } = await import('../../../domain/calendar/readCalendar.js');
     const { importCalendar } = await import('../services/events/importCalendar.js');
 
     const text = calendarText(await readCalendarFile(typedPath(file)));

@@ -2,12 +2,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { toInstant } from '../../../domain/dates.js';
-import { LISTED_LEVELS } from '../../../domain/places.js';
+import { LISTED_LEVELS } from '../../../domain/places/places.js';
 import { codePointCount } from '../../../domain/text.js';
 import { typedPath } from '../config/paths.js';
 import { OperatorError } from '../http/errors.js';
-import { download } from '../regions/download.js';
-import { isUrl } from '../regions/source.js';
+import { download } from '../regions/import/download.js';
+import { isUrl } from '../regions/import/source.js';
 import { cityCalled } from './cityOption.js';
 
 const LONGEST_SOURCE = 80;

@@ -2,12 +2,12 @@ import { toInstant } from '../../../domain/dates.js';
 import { calendarDate } from '../../../domain/schemas/common.js';
 import { typedPath } from '../config/paths.js';
 import { OperatorError } from '../http/errors.js';
-import { areaFromOptions } from '../regions/areaOptions.js';
+import { areaFromOptions } from '../regions/import/areaOptions.js';
 import { overlapOf } from '../regions/boxes.js';
 import { currentRegions, damagedRegions, regionsFolder } from '../regions/catalog.js';
-import { describeNeighbours, describeRegion, progressBar } from '../regions/report.js';
+import { describeNeighbours, describeRegion, progressBar } from '../regions/import/report.js';
 import { pruneJoinedGraphs } from '../regions/roads/joinRoads.js';
-import { isUrl, nameOfSource, slugOf } from '../regions/source.js';
+import { isUrl, nameOfSource, slugOf } from '../regions/import/source.js';
 import { folderBytes, removeRegion } from '../regions/storage.js';
 
 const text = { type: 'string' };
@@ -27,7 +27,7 @@ async function add(server, [given], { date, ...options }) {
     );
   if (city) console.log(`Cutting around ${[city.name, city.region, city.country].filter(Boolean).join(', ')}.`);
 
-  const { addRegion } = await import('../regions/addRegion.js');
+  const { addRegion } = await import('../regions/import/addRegion.js');
   const startedAt = performance.now();
   const region = await addRegion(server, { source, name, cutTo, date, report: progressBar(process.stdout) });
   const seconds = Math.ceil((performance.now() - startedAt) / 1000);

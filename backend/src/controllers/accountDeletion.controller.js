@@ -2,9 +2,9 @@ import { invalidField } from '../http/errors.js';
 import { signInRequired } from '../middleware/authenticate.js';
 import { listOwnTrips } from '../models/accountDeletion.js';
 import { findUser } from '../models/users.js';
-import { deleteAccount } from '../services/accountDeletion.js';
-import { isPasswordOf } from '../services/passwords.js';
-import { presentUser } from '../services/userView.js';
+import { deleteAccount } from '../services/accounts/deletion.js';
+import { isPasswordOf } from '../services/accounts/passwords.js';
+import { presentUser } from '../views/users.view.js';
 
 export async function preview({ db, user }) {
   const trips = await listOwnTrips(db, user.id);

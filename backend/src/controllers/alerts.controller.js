@@ -1,9 +1,9 @@
-import { coarsePosition } from '../../../domain/alerts.js';
+import { coarsePosition } from '../../../domain/events/alerts.js';
 import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { countAlerts, listAlerts, markAlertsRead } from '../models/alerts.js';
 import * as settings from '../models/alertSettings.js';
-import { presentAlerts } from '../services/alerts/alertView.js';
+import { presentAlerts } from '../views/alerts.view.js';
 
 export async function list({ db, user, query, now }) {
   const before = readCursor(query.cursor, instantAndId);

@@ -5,7 +5,7 @@ import { refreshPushToken } from '../models/push.js';
 import { deleteSession } from '../models/sessions.js';
 import { findUserByEmail, hasPeople, insertUser, lockIfPasswordUnchanged } from '../models/users.js';
 import { startSession } from '../services/accounts/sessions.js';
-import { hashPassword, isPasswordOf } from '../services/passwords.js';
+import { hashPassword, isPasswordOf } from '../services/accounts/passwords.js';
 import * as invites from './invites.controller.js';
 
 const wrongCredentials = () => new ApiError(401, 'wrong_credentials', 'That email and password do not match.');

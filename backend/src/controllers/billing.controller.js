@@ -1,8 +1,8 @@
-import { planInForce } from '../../../domain/plans.js';
+import { planInForce } from '../../../domain/accounts/plans.js';
 import { ApiError } from '../http/errors.js';
 import { findUser } from '../models/users.js';
-import { grantPlus } from '../services/billing.js';
-import { presentUser } from '../services/userView.js';
+import { grantPlus } from '../services/accounts/billing.js';
+import { presentUser } from '../views/users.view.js';
 
 export const offer = ({ server, user, now }) => ({ mode: server.settings.billing, plan: planInForce(user, now) });
 

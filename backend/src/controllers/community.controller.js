@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { wordsOf } from '../../../domain/communityCard.js';
-import { readTripSearch } from '../../../domain/communitySearch.js';
+import { wordsOf } from '../../../domain/community/card.js';
+import { readTripSearch } from '../../../domain/community/search.js';
 import { addDays } from '../../../domain/dates.js';
-import { copiedStopFields } from '../../../domain/publishing.js';
+import { copiedStopFields } from '../../../domain/community/publishing.js';
 import { dateRange } from '../../../domain/schemas/trips.js';
-import { newStop } from '../../../domain/stops.js';
+import { newStop } from '../../../domain/trips/stops.js';
 import { parseInput } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { updateDay } from '../models/days.js';
-import { searchListings } from '../models/listings.js';
+import { searchListings } from '../models/publicationFeed.js';
 import { countCopy } from '../models/publications.js';
 import { insertStops } from '../models/stops.js';
 import {
@@ -19,11 +19,11 @@ import {
   presentSnapshot,
   publicLink,
   whyNotVisible,
-} from '../services/communityView.js';
-import { cityMeantBy } from '../services/gazetteer.js';
-import { readAppPage, withLinkPreview } from '../services/linkPreview.js';
-import { createTrip } from '../services/tripCreation.js';
-import { loadTripView } from '../services/tripView.js';
+} from '../views/community.view.js';
+import { cityMeantBy } from '../services/search/gazetteer.js';
+import { readAppPage, withLinkPreview } from '../services/community/linkPreview.js';
+import { createTrip } from '../services/trips/creation.js';
+import { loadTripView } from '../views/trips.view.js';
 
 const cursorKey = (rank) => z.tuple([rank, z.int(), z.guid()]);
 const CURSOR_KEYS = {

@@ -1,12 +1,12 @@
-import { withMovedNote, withoutMovedNote } from '../../../domain/days.js';
-import { nextVersion } from '../../../domain/lastWriteWins.js';
+import { withMovedNote, withoutMovedNote } from '../../../domain/trips/days.js';
+import { nextVersion } from '../../../domain/trips/lastWriteWins.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { codePointCount } from '../../../domain/text.js';
 import { dayEdits, withMealsSwitched } from '../../../domain/trips/merging.js';
 import { limitReached, staleWrite } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
 import { findDay, findLandingDay, updateDay } from '../models/days.js';
-import { changeDetails } from '../services/changeDetails.js';
+import { changeDetails } from '../services/trips/changeDetails.js';
 import { decideEdit } from '../services/trips/collisions.js';
 
 /**

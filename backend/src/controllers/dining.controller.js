@@ -1,11 +1,11 @@
 import { setImmediate as otherRequests } from 'node:timers/promises';
 import { tripLength } from '../../../domain/dates.js';
-import { guideNeeds } from '../../../domain/diningGuide.js';
-import { DEDICATED_DETOUR_M, DINING_REACH_M, suggestMeals } from '../../../domain/mealSuggestions.js';
+import { guideNeeds } from '../../../domain/meals/diningGuide.js';
+import { DEDICATED_DETOUR_M, DINING_REACH_M, suggestMeals } from '../../../domain/meals/suggestions.js';
 import { findDedicatedEateries, findEateries, findGroceriesAndBakeries } from '../models/dining.js';
-import { withHours } from '../services/openingHours.js';
-import { presentPlace } from '../services/placeView.js';
-import { loadTripView } from '../services/tripView.js';
+import { withHours } from '../services/places/openingHours.js';
+import { presentPlace } from '../views/places.view.js';
+import { loadTripView } from '../views/trips.view.js';
 
 const CANDIDATES_PER_POINT = 14;
 // A phone keeps a guide under one storage key, so a long trip gets fewer places for each stop.

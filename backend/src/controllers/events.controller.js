@@ -1,16 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { EVENT_LIMITS, eventDates, isLikelyDuplicate, SAME_AREA_M, timingProblem } from '../../../domain/events.js';
-import { distanceM } from '../../../domain/geo.js';
-import { isOpenTo } from '../../../domain/reports.js';
+import {
+  EVENT_LIMITS,
+  eventDates,
+  isLikelyDuplicate,
+  SAME_AREA_M,
+  timingProblem,
+} from '../../../domain/events/events.js';
+import { distanceM } from '../../../domain/geo/points.js';
+import { isOpenTo } from '../../../domain/community/reports.js';
 import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { ApiError, forbidden, idTaken, invalidField, limitReached, notFound, unavailable } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { countEventsBy, findEvent, listUpcomingEvents, lockEvent } from '../models/events.js';
-import { presentEvent } from '../services/events/eventView.js';
+import { presentEvent } from '../views/events.view.js';
 import { areaOfCity } from '../services/events/locality.js';
 import { addEvent, changeEvent, placeAndTime } from '../services/events/writing.js';
-import { findCity } from '../services/gazetteer.js';
-import { requireUsablePlace } from '../services/placeAccess.js';
+import { findCity } from '../services/search/gazetteer.js';
+import { requireUsablePlace } from '../services/places/access.js';
 
 const MAX_COMPARED = 200;
 const MAX_DUPLICATES = 3;

@@ -1,14 +1,14 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { DAY_MS, toInstant } from '../../../domain/dates.js';
-import { CODE_ALPHABET, CODE_LENGTH, INVITE_DAYS, readInviteCode } from '../../../domain/invites.js';
-import { isExpiredInvite } from '../../../domain/plans.js';
+import { CODE_ALPHABET, CODE_LENGTH, INVITE_DAYS, readInviteCode } from '../../../domain/trips/invites.js';
+import { isExpiredInvite } from '../../../domain/accounts/plans.js';
 import { ApiError, idTaken } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
 import { findInvite, findMember, insertInvite, updateMember } from '../models/members.js';
 import { findMembership, reviseTrip } from '../models/trips.js';
-import { presentMemberWithLink } from '../services/memberView.js';
-import { loadSeats, requireFreeSeat } from '../services/seats.js';
-import { loadTripView } from '../services/tripView.js';
+import { presentMemberWithLink } from '../views/members.view.js';
+import { loadSeats, requireFreeSeat } from '../services/trips/seats.js';
+import { loadTripView } from '../views/trips.view.js';
 
 const randomCode = () =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');

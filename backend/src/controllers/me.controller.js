@@ -2,9 +2,9 @@ import { invalidField } from '../http/errors.js';
 import { reviseTripsOfUser } from '../models/trips.js';
 import { findUser, updateUser } from '../models/users.js';
 import { startSession } from '../services/accounts/sessions.js';
-import { hashPassword, isPasswordOf, replacePassword } from '../services/passwords.js';
-import { withdrawFromPublicationsOf } from '../services/publicationPrivacy.js';
-import { presentUser } from '../services/userView.js';
+import { hashPassword, isPasswordOf, replacePassword } from '../services/accounts/passwords.js';
+import { withdrawFromPublicationsOf } from '../services/community/privacy.js';
+import { presentUser } from '../views/users.view.js';
 
 export const show = async ({ db, user, now }) => presentUser(await findUser(db, user.id), now);
 

@@ -3,8 +3,8 @@ import { requireTripAction } from '../middleware/tripAccess.js';
 import { recordChange } from '../models/changes.js';
 import { deleteCollisionsFor } from '../models/collisions.js';
 import { findMember, updateMember } from '../models/members.js';
-import { presentMemberWithLink } from '../services/memberView.js';
-import { loadSeats } from '../services/seats.js';
+import { presentMemberWithLink } from '../views/members.view.js';
+import { loadSeats } from '../services/trips/seats.js';
 
 const ownerStays = (message) => new ApiError(400, 'owner_stays', message);
 

@@ -1,4 +1,4 @@
-import { countReports, isCounted, isStanding, tallyReasons } from '../../../domain/reports.js';
+import { countReports, isCounted, isStanding, tallyReasons } from '../../../domain/community/reports.js';
 import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { forbidden, notFound } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';

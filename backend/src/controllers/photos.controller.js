@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { PHOTO_LIMITS, canDeletePhoto, isSharedTrip } from '../../../domain/photos.js';
-import { planInForce } from '../../../domain/plans.js';
+import { PHOTO_LIMITS, canDeletePhoto, isSharedTrip } from '../../../domain/media/photos.js';
+import { planInForce } from '../../../domain/accounts/plans.js';
 import { newPhotoInput } from '../../../domain/schemas/media.js';
 import {
   ApiError,
@@ -20,10 +20,10 @@ import { listMembers } from '../models/members.js';
 import { countPhotos, countPhotosOfUser, deletePhoto, findPhoto, insertPhoto } from '../models/photos.js';
 import { findStop } from '../models/stops.js';
 import { updateTrip } from '../models/trips.js';
-import { cleanImage } from '../services/images.js';
-import { enqueueRemoval, withMediaKey } from '../services/media.js';
-import { photoFile, writeDurably } from '../services/mediaFiles.js';
-import { presentPhoto } from '../services/mediaView.js';
+import { cleanImage } from '../services/media/images.js';
+import { enqueueRemoval, withMediaKey } from '../services/media/storage.js';
+import { photoFile, writeDurably } from '../services/media/files.js';
+import { presentPhoto } from '../views/media.view.js';
 
 const SMALL_SIDE = 720;
 

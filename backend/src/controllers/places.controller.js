@@ -3,10 +3,10 @@ import { idTaken, unavailable } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';
 import { findPlace } from '../models/places.js';
 import { listNewestPlaces, searchPlaces } from '../models/placeSearch.js';
-import { openOwnPlace, openPlace } from '../services/placeAccess.js';
+import { openOwnPlace, openPlace } from '../services/places/access.js';
 import { addSubmission, correctPlace, withdrawPlace } from '../services/places/submissions.js';
-import { suggestPlaces } from '../services/placeSuggestions.js';
-import { presentPlaceTo } from '../services/placeView.js';
+import { suggestPlaces } from '../services/places/suggestions.js';
+import { presentPlaceTo } from '../views/places.view.js';
 
 const presentTo = (user) => (place) => presentPlaceTo(user, place);
 

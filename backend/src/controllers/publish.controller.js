@@ -1,14 +1,14 @@
-import { maskReason } from '../../../domain/masking.js';
-import { planInForce } from '../../../domain/plans.js';
-import { buildSnapshot, fingerprintOf, publishBlocker } from '../../../domain/publishing.js';
-import { heldBack, publishWarnings } from '../../../domain/publishWarnings.js';
+import { maskReason } from '../../../domain/community/masking.js';
+import { planInForce } from '../../../domain/accounts/plans.js';
+import { buildSnapshot, fingerprintOf, publishBlocker } from '../../../domain/community/publishing.js';
+import { heldBack, publishWarnings } from '../../../domain/community/publishWarnings.js';
 import { ApiError, invalidField, needsPlus } from '../http/errors.js';
 import { listMembers } from '../models/members.js';
 import { dropMasks, findPublicationOfTrip, saveMasks, savePublication } from '../models/publications.js';
 import { updateTrip } from '../models/trips.js';
-import { presentPublication, presentSnapshot, publicLink } from '../services/communityView.js';
-import { withdrawFromPublication } from '../services/publicationPrivacy.js';
-import { clearSnapshot, loadForPublishing, storeSnapshot } from '../services/publishing.js';
+import { presentPublication, presentSnapshot, publicLink } from '../views/community.view.js';
+import { withdrawFromPublication } from '../services/community/privacy.js';
+import { clearSnapshot, loadForPublishing, storeSnapshot } from '../services/community/publishing.js';
 
 const REFUSALS = {
   needs_plus: () => needsPlus('Publishing a trip to the community needs Plus.'),

@@ -1,12 +1,12 @@
-import { isQuietAt } from '../../../domain/alerts.js';
-import { timeOfWall, wallAt } from '../../../domain/wallClock.js';
+import { isQuietAt } from '../../../domain/events/alerts.js';
+import { timeOfWall, wallAt } from '../../../domain/localTime.js';
 import { bearerToken } from '../middleware/authenticate.js';
 import { findAlerts } from '../models/alerts.js';
 import { findQuietHours } from '../models/alertSettings.js';
 import { deleteFromOutbox, deviceIdOf, listOutbox, saveDevice } from '../models/push.js';
 import { sessionIdOf } from '../models/sessions.js';
 import { updateUser } from '../models/users.js';
-import { presentAlerts } from '../services/alerts/alertView.js';
+import { presentAlerts } from '../views/alerts.view.js';
 
 const signInOf = ({ req, user }) => ({ userId: user.id, sessionId: sessionIdOf(bearerToken(req)) });
 

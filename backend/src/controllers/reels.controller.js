@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { PHOTO_LIMITS } from '../../../domain/photos.js';
-import { reelStoryboard } from '../../../domain/reels.js';
+import { PHOTO_LIMITS } from '../../../domain/media/photos.js';
+import { reelStoryboard } from '../../../domain/media/reels.js';
 import { newReelInput } from '../../../domain/schemas/media.js';
 import { ApiError, idTaken, invalidField, notFound, parseInput } from '../http/errors.js';
 import { sendMediaFile } from '../http/sendMediaFile.js';
@@ -10,12 +10,12 @@ import { authorizeTrip } from '../middleware/tripAccess.js';
 import { withUpload } from '../middleware/uploads.js';
 import { enqueueJob } from '../models/jobs.js';
 import { deleteReel, findReel, insertReel, listReels, listReelsOfUser } from '../models/reels.js';
-import { cleanImage } from '../services/images.js';
-import { enqueueRemoval, withMediaKey } from '../services/media.js';
-import { photoFile, reelSourceFolder, reelVideoFile, writeDurably } from '../services/mediaFiles.js';
-import { presentReel } from '../services/mediaView.js';
-import { FRAME } from '../services/reelSlides.js';
-import { loadTripView } from '../services/tripView.js';
+import { cleanImage } from '../services/media/images.js';
+import { enqueueRemoval, withMediaKey } from '../services/media/storage.js';
+import { photoFile, reelSourceFolder, reelVideoFile, writeDurably } from '../services/media/files.js';
+import { presentReel } from '../views/media.view.js';
+import { FRAME } from '../services/media/reelSlides.js';
+import { loadTripView } from '../views/trips.view.js';
 
 const photoMissing = () => invalidField('photoIds', 'One of those photos is no longer on this trip. Pick again.');
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { ALERT_RULES } from '../../../domain/alerts.js';
+import { ALERT_RULES } from '../../../domain/events/alerts.js';
 import { DAY_MS, HOUR_MS, toInstant } from '../../../domain/dates.js';
-import { REPORT_GUARDS } from '../../../domain/reports.js';
+import { REPORT_GUARDS } from '../../../domain/community/reports.js';
 import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
 import { pageByOffset } from '../http/offsetPaging.js';
 import { countMutes, deleteMute, insertMute, listMutes } from '../models/mutes.js';

@@ -1,7 +1,7 @@
 import { Serialized, toJson } from '../http/respond.js';
 import { requireUsableKey } from '../middleware/idempotency.js';
 import { ABANDONED, abandonKey, findReply } from '../models/replies.js';
-import { replyFrom } from '../services/storedReplies.js';
+import { replyFrom } from '../middleware/storedReplies.js';
 
 /** A write that has not arrived may still be on its way, so its key is taken: "not saved" then stays true. */
 export async function settle(context) {

@@ -2,9 +2,9 @@ import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { idTaken } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { deleteSavedPlace, findSavedPlace, listSavedPlaces } from '../models/savedPlaces.js';
-import { openPlace } from '../services/placeAccess.js';
+import { openPlace } from '../services/places/access.js';
 import { savePlace } from '../services/places/saving.js';
-import { presentPlaceTo } from '../services/placeView.js';
+import { presentPlaceTo } from '../views/places.view.js';
 
 export async function list({ db, user, query }) {
   const rows = await listSavedPlaces(db, user.id, {

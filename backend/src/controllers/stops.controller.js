@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { nextVersion } from '../../../domain/lastWriteWins.js';
-import { checksOtherVenue } from '../../../domain/stops.js';
+import { nextVersion } from '../../../domain/trips/lastWriteWins.js';
+import { checksOtherVenue } from '../../../domain/trips/stops.js';
 import { isSwappedOut, leftAfterSwap, replacementOf, takenBySwap, untouchedSince } from '../../../domain/trips/swap.js';
 import { ApiError, idTaken, notFound, staleWrite } from '../http/errors.js';
 import { findCalendarStop, findStop } from '../models/stops.js';

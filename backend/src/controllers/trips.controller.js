@@ -8,12 +8,12 @@ import { requireTripAction } from '../middleware/tripAccess.js';
 import { recordChange } from '../models/changes.js';
 import { enqueueJob } from '../models/jobs.js';
 import { deleteTrip, findTrip, listMemberships, updateTrip } from '../models/trips.js';
-import { changeDetails } from '../services/changeDetails.js';
-import { createTrip, destinationFields } from '../services/tripCreation.js';
-import { changeTripDates, undoDateChange } from '../services/tripDates.js';
+import { changeDetails } from '../services/trips/changeDetails.js';
+import { createTrip, destinationFields } from '../services/trips/creation.js';
+import { changeTripDates, undoDateChange } from '../services/trips/dates.js';
 import { decideEdit } from '../services/trips/collisions.js';
 import { askForStreets } from '../services/trips/coverage.js';
-import { loadTripView, renderTrip, renderTripSummary, tripTag } from '../services/tripView.js';
+import { loadTripView, renderTrip, renderTripSummary, tripTag } from '../views/trips.view.js';
 
 const listKey = z.object({ id: z.string(), startDate: z.string(), endDate: z.string() });
 

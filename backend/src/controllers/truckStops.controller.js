@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { distanceM } from '../../../domain/geo.js';
-import { isOpenTo } from '../../../domain/reports.js';
-import { truckEndProblem } from '../../../domain/truckStops.js';
+import { distanceM } from '../../../domain/geo/points.js';
+import { isOpenTo } from '../../../domain/community/reports.js';
+import { truckEndProblem } from '../../../domain/places/truckStops.js';
 import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { forbidden, idTaken, invalidField, notFound, unavailable } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
@@ -9,7 +9,7 @@ import { enqueueJob } from '../models/jobs.js';
 import { findTruckStop, insertTruckStop, listUpcomingTruckStops } from '../models/truckStops.js';
 import { placeAndTime } from '../services/events/writing.js';
 import { changeTruckStop, WITHDRAWN } from '../services/places/submissions.js';
-import { presentTruckStop } from '../services/places/truckStopView.js';
+import { presentTruckStop } from '../views/truckStops.view.js';
 
 export async function list({ db, user, query, at }) {
   const { near, radiusKm, gfLevel, from, to, limit, cursor } = query;

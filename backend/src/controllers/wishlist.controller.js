@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { ALERT_RULES } from '../../../domain/alerts.js';
+import { ALERT_RULES } from '../../../domain/events/alerts.js';
 import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
 import { lockUsers } from '../models/alerts.js';
 import { countUpcomingEvents, listUpcomingEvents } from '../models/events.js';
 import { deleteWishlistCity, insertWishlistCity, listWishlist } from '../models/wishlist.js';
-import { presentEvent } from '../services/events/eventView.js';
+import { presentEvent } from '../views/events.view.js';
 import { areaOfCity } from '../services/events/locality.js';
-import { findCity } from '../services/gazetteer.js';
+import { findCity } from '../services/search/gazetteer.js';
 
 async function withEvents(context, followed) {
   const { db, user, at } = context;

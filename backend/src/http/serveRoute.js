@@ -8,7 +8,7 @@ import { limitRequests, withAttemptLimits } from '../middleware/rateLimits.js';
 import { requireStorageBudget } from '../middleware/storageBudget.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
 import { isSuspended } from '../models/suspensions.js';
-import { withdrawFromPublication } from '../services/publicationPrivacy.js';
+import { withdrawFromPublication } from '../services/community/privacy.js';
 import { forbidden, parseInput } from './errors.js';
 import { sendData } from './respond.js';
 

@@ -1,4 +1,4 @@
-import { ALERT_RULES, windowOpensAtMs } from '../../../domain/alerts.js';
+import { ALERT_RULES, windowOpensAtMs } from '../../../domain/events/alerts.js';
 import { DAY_MS, MINUTE_MS, toInstant } from '../../../domain/dates.js';
 import { deleteLocationsOutside } from '../models/alertSettings.js';
 import { deleteOutboxBefore } from '../models/push.js';

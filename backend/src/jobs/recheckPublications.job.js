@@ -1,6 +1,6 @@
 import { enqueueJob } from '../models/jobs.js';
-import { listPublishedTripIds } from '../models/listings.js';
-import { recheckPublication } from '../services/publicationPrivacy.js';
+import { listPublishedTripIds } from '../models/publicationFeed.js';
+import { recheckPublication } from '../services/community/privacy.js';
 
 const TRIPS_PER_RUN = 200;
 

@@ -1,4 +1,4 @@
-import { removeTripMedia, removeUnusedMedia } from '../services/media.js';
+import { removeTripMedia, removeUnusedMedia } from '../services/media/storage.js';
 
 export default [
   { kind: 'remove-trip-media', run: removeTripMedia },

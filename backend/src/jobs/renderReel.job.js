@@ -4,9 +4,9 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { inChunks } from '../db/columns.js';
 import { isStorageOutage } from '../db/outages.js';
 import { advanceReel, findReel } from '../models/reels.js';
-import { flushToDisk, reelSourceFolder, reelVideoFile, removeFolder } from '../services/mediaFiles.js';
-import { VIDEO_NAME, encodeSlides, slideName } from '../services/reelEncoder.js';
-import { drawOpening, drawSlide } from '../services/reelSlides.js';
+import { flushToDisk, reelSourceFolder, reelVideoFile, removeFolder } from '../services/media/files.js';
+import { VIDEO_NAME, encodeSlides, slideName } from '../services/media/reelEncoder.js';
+import { drawOpening, drawSlide } from '../services/media/reelSlides.js';
 
 const DRAWING_SHARE = 0.3;
 const DRAWN_AT_ONCE = 2;

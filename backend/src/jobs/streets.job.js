@@ -4,7 +4,7 @@ import { enqueueJob } from '../models/jobs.js';
 import { deleteArea, deleteUnavailableAreas, findArea, PENDING, startArea, updateArea } from '../models/mapAreas.js';
 import { findMembership } from '../models/trips.js';
 import { currentRegions } from '../regions/catalog.js';
-import { regionHolds } from '../regions/onDemand/areas.js';
+import { regionHolds } from '../regions/import/onDemand/areas.js';
 import { coverTrip } from '../services/trips/coverage.js';
 
 const WAIT_FOR_TURN_MS = 2000;
@@ -68,7 +68,7 @@ async function work(server, area, payload, signal) {
     return true;
   }
   // Loaded here, so that a server that imports nothing does not hold the importer in memory.
-  const { importArea } = await import('../regions/onDemand/importArea.js');
+  const { importArea } = await import('../regions/import/onDemand/importArea.js');
   const { report, saved } = progressKeeper(server, area.id);
   try {
     const hasStreets = await importArea(server, area, { report, signal }).finally(saved);

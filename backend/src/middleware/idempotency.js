@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { ApiError, invalidField } from '../http/errors.js';
 import { Serialized } from '../http/respond.js';
 import { ABANDONED, findReply, saveReply } from '../models/replies.js';
-import { replyFrom, toStoredReply } from '../services/storedReplies.js';
+import { replyFrom, toStoredReply } from './storedReplies.js';
 
 const MAX_KEY_LENGTH = 200;
 

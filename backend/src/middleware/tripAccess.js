@@ -1,4 +1,4 @@
-import { can } from '../../../domain/permissions.js';
+import { can } from '../../../domain/trips/permissions.js';
 import { ApiError, forbidden } from '../http/errors.js';
 import { findMembership, findTripIdOf, reviseTrip } from '../models/trips.js';
 

@@ -8,7 +8,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { isStorageOutage } from '../db/outages.js';
 import { ApiError, parseInput } from '../http/errors.js';
 import { perServer } from '../runtime.js';
-import { removeFolder } from '../services/mediaFiles.js';
+import { removeFolder } from '../services/media/files.js';
 import { readJsonBody } from './jsonBody.js';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;

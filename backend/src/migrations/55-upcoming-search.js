@@ -1,4 +1,4 @@
-import { wallAt } from '../../../domain/wallClock.js';
+import { wallAt } from '../../../domain/localTime.js';
 import { addIndex, columnTypes, defaulting } from '../db/columns.js';
 
 export async function up(db) {

@@ -1,5 +1,5 @@
 import { settleClaims } from '../../../domain/places/claims.js';
-import { firstWordOf } from '../../../domain/venues.js';
+import { firstWordOf } from '../../../domain/places/venues.js';
 import { addIndex, columnTypes, defaulting } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 

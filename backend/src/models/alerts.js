@@ -1,4 +1,4 @@
-import { ALERT_TOGGLES } from '../../../domain/alerts.js';
+import { ALERT_TOGGLES } from '../../../domain/events/alerts.js';
 import { DAY_MS, toInstant } from '../../../domain/dates.js';
 import { isOneOf, isPostgres, textsIn } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
@@ -59,7 +59,7 @@ const selectStandings = prepared((db, $) => {
     from ${textsIn(db, $.userIds)} as given`;
 });
 
-/** Gives `userId => standing` (see domain/alerts.js). `told` is 1 when the user already has an alert about `refId`. */
+/** Gives `userId => standing` (see domain/events/alerts.js). `told` is 1 when the user already has an alert about `refId`. */
 export async function readStandings(db, userIds, { since, refId = '' }) {
   const rows = await selectStandings(db, { userIds: JSON.stringify(userIds), since, until: untilOf(since), refId });
   const byUser = new Map(rows.map((row) => [row.userId, row]));

@@ -1,5 +1,5 @@
 // The people whom a subject may concern, a page at a time. With `userIds`, only those people are read.
-import { boxesAround } from '../../../domain/geo.js';
+import { boxesAround } from '../../../domain/geo/points.js';
 import { sql } from '../db/kysely.js';
 
 const PAGE_SIZE = 250;

@@ -1,4 +1,4 @@
-import { PHOTO_LIMITS } from '../../../domain/photos.js';
+import { PHOTO_LIMITS } from '../../../domain/media/photos.js';
 import { prepared } from '../db/prepared.js';
 
 const selectIds = prepared((db, $) => db.selectFrom('deletedPhotos').select('id').where('tripId', '=', $.tripId));

@@ -1,4 +1,4 @@
-import { isFoodType, LISTED_LEVELS, STOP_TYPES } from '../../../domain/places.js';
+import { isFoodType, LISTED_LEVELS, STOP_TYPES } from '../../../domain/places/places.js';
 import { prepared } from '../db/prepared.js';
 import { nearestFirst, searchConfirmedFirst, searchPlaces } from './placeSearch.js';
 

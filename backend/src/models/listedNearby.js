@@ -1,5 +1,5 @@
-import { distanceM } from '../../../domain/geo.js';
-import { LISTED_LEVELS } from '../../../domain/places.js';
+import { distanceM } from '../../../domain/geo/points.js';
+import { LISTED_LEVELS } from '../../../domain/places/places.js';
 import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';

@@ -1,6 +1,6 @@
 // Nearby queries without a spatial extension: rows carry their band of latitude, and an index on
 // (band, lng) turns a box into a few short range scans on either database.
-import { boxesAround } from '../../../domain/geo.js';
+import { boxesAround } from '../../../domain/geo/points.js';
 import { isPostgres } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 

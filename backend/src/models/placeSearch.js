@@ -1,5 +1,5 @@
-import { distanceM } from '../../../domain/geo.js';
-import { GF_LEVELS, STOP_TYPES } from '../../../domain/places.js';
+import { distanceM } from '../../../domain/geo/points.js';
+import { GF_LEVELS, STOP_TYPES } from '../../../domain/places/places.js';
 import { isOneOf } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared, preparedByShape } from '../db/prepared.js';

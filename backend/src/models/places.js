@@ -1,5 +1,5 @@
 // Every write of a place goes through this file, which keeps its venue's claim and the text index in step.
-import { firstWordOf } from '../../../domain/venues.js';
+import { firstWordOf } from '../../../domain/places/venues.js';
 import { inChunks } from '../db/columns.js';
 import { prepared } from '../db/prepared.js';
 import { bandOf } from './nearby.js';

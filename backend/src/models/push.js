@@ -1,4 +1,4 @@
-import { ALERT_RULES } from '../../../domain/alerts.js';
+import { ALERT_RULES } from '../../../domain/events/alerts.js';
 import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
 

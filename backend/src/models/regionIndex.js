@@ -2,7 +2,7 @@
 // point are found by reading outward from that point's id, however many matches there are.
 import Database from 'better-sqlite3';
 import { zxyToTileId } from 'pmtiles';
-import { boxesAround, distanceM } from '../../../domain/geo.js';
+import { boxesAround, distanceM } from '../../../domain/geo/points.js';
 import { rowReader } from '../db/sqliteRows.js';
 
 export const WORD_TABLES = ['names', 'addresses', 'namesAtAddresses'];

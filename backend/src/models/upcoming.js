@@ -1,8 +1,8 @@
 // Events and truck stops are searched alike: public, not yet over, in an area and on some dates, soonest first.
 import { DAY_MS, toInstant } from '../../../domain/dates.js';
-import { EVENT_LIMITS } from '../../../domain/events.js';
-import { boxesAround } from '../../../domain/geo.js';
-import { LONGEST_STAY_DAYS } from '../../../domain/truckStops.js';
+import { EVENT_LIMITS } from '../../../domain/events/events.js';
+import { boxesAround } from '../../../domain/geo/points.js';
+import { LONGEST_STAY_DAYS } from '../../../domain/places/truckStops.js';
 import { sql } from '../db/kysely.js';
 import { notMutedBy } from './mutes.js';
 import { inBoxAround } from './nearby.js';

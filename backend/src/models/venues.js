@@ -1,7 +1,7 @@
 // Keeps each venue's one claim stored on all of its listings, so that a filter or a ranking reads it like any column.
-import { boxesAround } from '../../../domain/geo.js';
+import { boxesAround } from '../../../domain/geo/points.js';
 import { settleClaims, twinFinder } from '../../../domain/places/claims.js';
-import { firstWordOf, SAME_NAME_WITHIN_M } from '../../../domain/venues.js';
+import { firstWordOf, SAME_NAME_WITHIN_M } from '../../../domain/places/venues.js';
 import { inChunks, isPostgres } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared, slotsFor } from '../db/prepared.js';

@@ -1,4 +1,4 @@
-import { boxesAround, distanceM } from '../../../domain/geo.js';
+import { boxesAround, distanceM } from '../../../domain/geo/points.js';
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 

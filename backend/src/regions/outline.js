@@ -1,6 +1,6 @@
 // An outline is the coordinates of a GeoJSON MultiPolygon: parts, each an outer ring and its holes, of `[lng, lat]`.
 // Catalogues split an outline at longitude 180, so each part is tested by itself.
-import { contains } from '../tiles/rings.js';
+import { contains } from './tiles/rings.js';
 
 export const partHolds = ([outer, ...holes], { lat, lng }) =>
   contains(outer, [lng, lat]) && !holes.some((hole) => contains(hole, [lng, lat]));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cityId, paging, searchText } from '../../../domain/schemas/common.js';
 import { notFound, parseInput } from '../http/errors.js';
-import { findCity, suggestCities } from '../services/gazetteer.js';
+import { findCity, suggestCities } from '../services/search/gazetteer.js';
 
 export default [
   {

@@ -2,7 +2,7 @@ import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js';
 import { routeQuery, routesInput, shorterOrderInput } from '../../../domain/schemas/geography.js';
 import { tooFast } from '../http/errors.js';
 import { perServer } from '../runtime.js';
-import { proposeOrder, routeBetween, routeEach } from '../services/routing.js';
+import { proposeOrder, routeBetween, routeEach } from '../regions/roads/routing.js';
 
 const LEGS_PER_MINUTE = 4000;
 

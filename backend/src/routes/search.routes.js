@@ -8,7 +8,7 @@ import {
   sightsQuery,
 } from '../../../domain/schemas/geography.js';
 import { countListedNear } from '../models/listedNearby.js';
-import { describePoint, geocodeText, ownTownNamed, searchText } from '../services/geocode.js';
+import { describePoint, geocodeText, ownTownNamed, searchText } from '../services/search/geocode.js';
 import { hasVenueData } from '../services/search/coverage.js';
 import { sightsAround } from '../services/search/sights.js';
 

@@ -1,9 +1,9 @@
 import { statSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { z } from 'zod';
-import { STREET_MAX_ZOOM } from '../../../domain/tiles.js';
+import { STREET_MAX_ZOOM } from '../../../domain/geo/tiles.js';
 import { ApiError, parseInput } from '../http/errors.js';
-import { WORLD_FILE } from '../tiles/worldFiles.js';
+import { WORLD_FILE } from '../regions/tiles/worldFiles.js';
 
 const NO_SUCH_TILE = `A tile is zoom/x/y, with a zoom from 0 to ${STREET_MAX_ZOOM} and x and y inside the world.`;
 const index = z
@@ -14,7 +14,7 @@ const tileAddress = z
   .object({ z: index, x: index, y: index })
   .refine((tile) => tile.z <= STREET_MAX_ZOOM && Math.max(tile.x, tile.y) < 2 ** tile.z, NO_SUCH_TILE);
 
-const tileService = () => import('../services/tiles.js');
+const tileService = () => import('../regions/tiles/serveTiles.js');
 
 // None of these needs a sign-in, as published trips show a map to anyone.
 export default [

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, toInstant } from '../../../domain/dates.js';
 import { newEventInput } from '../../../domain/schemas/events.js';
 import { newTruckStopInput } from '../../../domain/schemas/truckStops.js';
-import { stopFieldsFromPlace } from '../../../domain/stops.js';
+import { stopFieldsFromPlace } from '../../../domain/trips/stops.js';
 import * as events from '../controllers/events.controller.js';
 import { publish } from '../controllers/publish.controller.js';
 import * as stops from '../controllers/stops.controller.js';
@@ -11,9 +11,9 @@ import { searchPlaces } from '../models/placeSearch.js';
 import { markSeeded } from '../models/seeds.js';
 import { findMembership } from '../models/trips.js';
 import { insertUser } from '../models/users.js';
-import { citiesNamed } from '../services/gazetteer.js';
-import { hashPassword } from '../services/passwords.js';
-import { createTrip } from '../services/tripCreation.js';
+import { citiesNamed } from '../services/search/gazetteer.js';
+import { hashPassword } from '../services/accounts/passwords.js';
+import { createTrip } from '../services/trips/creation.js';
 
 const MEALS = [
   { time: '13:00', activity: 'Lunch' },

@@ -4,7 +4,7 @@ import { toInstant } from '../../../domain/dates.js';
 import { STARTER_DIR } from '../config/paths.js';
 import { insertPlaces } from '../models/places.js';
 import { isSeeded, markSeeded } from '../models/seeds.js';
-import { placeFromOsm } from '../services/osmPlaces.js';
+import { placeFromOsm } from '../services/places/osmPlaces.js';
 
 export async function seedStarterPlaces({ db, now }) {
   if (await isSeeded(db, 'starterPlaces')) return;

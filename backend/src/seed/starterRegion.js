@@ -13,7 +13,7 @@ export async function seedStarterRegion(server) {
   if (existsSync(marker)) return;
   try {
     if (!(await currentRegions(server)).some(({ name }) => name === NAME)) {
-      const { addRegion } = await import('../regions/addRegion.js');
+      const { addRegion } = await import('../regions/import/addRegion.js');
       await addRegion(server, { name: NAME, source: path.join(STARTER_DIR, `${NAME}.osm.pbf`) });
     }
     await writeFile(marker, '');

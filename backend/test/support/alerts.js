@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '../../../domain/dates.js';
 import { inChunks } from '../../src/db/columns.js';
 import { deviceIdOf } from '../../src/models/push.js';
-import { findCity } from '../../src/services/gazetteer.js';
+import { findCity } from '../../src/services/search/gazetteer.js';
 import { ROME } from './api.js';
 
 const METRES_PER_DEGREE = (6371008.8 * Math.PI) / 180;

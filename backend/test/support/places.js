@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { pointText } from '../../../domain/geo.js';
+import { pointText } from '../../../domain/geo/points.js';
 
 export const PANTHEON = { lat: 41.8986, lng: 12.4769 };
 

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { writeExtract } from '../../src/regions/extract/writeExtract.js';
+import { writeExtract } from '../../src/regions/import/extract/writeExtract.js';
 import { CLI } from './process.js';
 
 export const KAMP = { lat: 60.1681, lng: 24.9473 };

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useLoadMore } from '../hooks/useLoadMore';
 import { api } from './client';
-import { useKeptQuery } from './useKeptQuery';
+import { useKeptQuery } from '../offline/useKeptQuery';
 
 const ALERTS = ['alerts'];
 export const WISHLIST = ['wishlist'];

@@ -1,5 +1,5 @@
-import { hasLocation } from '../../../domain/geo.js';
-import { wallAt } from '../../../domain/wallClock.js';
+import { hasLocation } from '../../../domain/geo/points.js';
+import { wallAt } from '../../../domain/localTime.js';
 import { api } from './client';
 
 const TEXTS_PER_CALL = 50;

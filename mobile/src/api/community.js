@@ -1,10 +1,10 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { pointText } from '../../../domain/geo.js';
+import { pointText } from '../../../domain/geo/points.js';
 import { useUser } from '../store/session';
 import { addDays } from '../../../domain/dates.js';
 import { api } from './client';
 import { queryClient } from './queryClient';
-import { useKeptQuery } from './useKeptQuery';
+import { useKeptQuery } from '../offline/useKeptQuery';
 
 const FEED = '/community/trips';
 const STRIP_LENGTH = 6;

@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { coarsePosition } from '../../../domain/alerts.js';
-import { levelsFrom, mergeResults, wantsEvents, wantsTrucks } from '../../../domain/explore.js';
-import { pointText } from '../../../domain/geo.js';
+import { coarsePosition } from '../../../domain/events/alerts.js';
+import { levelsFrom, mergeResults, wantsEvents, wantsTrucks } from '../../../domain/places/explore.js';
+import { pointText } from '../../../domain/geo/points.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { readTrip, useCachedTripCards } from '../sync';
 import { api } from './client';
 import { queryClient } from './queryClient';
 import { SAVED_PLACES, useSavedPlaces } from './savedPlaces';
-import { useKeptQuery } from './useKeptQuery';
+import { useKeptQuery } from '../offline/useKeptQuery';
 
 const KEEP_AS = 'explore-results';
 const PATHS = { places: '/places', truckStops: '/truck-stops' };

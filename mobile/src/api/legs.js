@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
-import { legsOf, pointText } from '../../../domain/geo.js';
-import { stopsByDay } from '../../../domain/ordering.js';
-import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../../domain/routes.js';
+import { legsOf, pointText } from '../../../domain/geo/points.js';
+import { stopsByDay } from '../../../domain/trips/ordering.js';
+import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../../domain/geo/routes.js';
 import { storage } from '../services/storage';
 import { useMapVersion } from '../store/mapVersion';
 import { accountKey, useSession } from '../store/session';

@@ -2,11 +2,11 @@ import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { HOUR_MS } from '../../../domain/dates.js';
-import { guideCovers } from '../../../domain/diningGuide.js';
-import { pointText } from '../../../domain/geo.js';
+import { guideCovers } from '../../../domain/meals/diningGuide.js';
+import { pointText } from '../../../domain/geo/points.js';
 import { useSync } from '../sync';
 import { api } from './client';
-import { useKeptQuery } from './useKeptQuery';
+import { useKeptQuery } from '../offline/useKeptQuery';
 
 const GUIDE_FRESH_MS = 6 * HOUR_MS;
 const GUIDE_RETRY_MS = 20_000;

@@ -6,7 +6,7 @@ import { findOwnPhoto, ownFileName, removeFiles } from '../store/photos';
 import { api } from './client';
 import { isReplyLost } from './lostReplies';
 import { queryClient } from './queryClient';
-import { useKeptQuery } from './useKeptQuery';
+import { useKeptQuery } from '../offline/useKeptQuery';
 
 const TRANSFER_MS = 180_000;
 const COPY = 'copy.';

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useUser } from '../store/session';
 import { listAll } from './listAll';
 import { api } from './client';
-import { useKeptQuery } from './useKeptQuery';
+import { useKeptQuery } from '../offline/useKeptQuery';
 
 export const SAVED_PLACES = ['savedPlaces'];
 

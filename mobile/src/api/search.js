@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { hasLocation, pointText } from '../../../domain/geo.js';
+import { hasLocation, pointText } from '../../../domain/geo/points.js';
 import { pointOf } from '../../../domain/geo/coordinates.js';
 import { MAX_SEARCH_LENGTH } from '../../../domain/schemas/geography.js';
 import { clip } from '../../../domain/text.js';

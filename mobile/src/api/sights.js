@@ -1,8 +1,8 @@
-import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../../../domain/explore.js';
-import { hasLocation, pointText } from '../../../domain/geo.js';
+import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../../../domain/places/explore.js';
+import { hasLocation, pointText } from '../../../domain/geo/points.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { api } from './client';
-import { useKeptQuery } from './useKeptQuery';
+import { useKeptQuery } from '../offline/useKeptQuery';
 
 const STALE_MS = 10 * 60_000;
 // Points within a few kilometres of each other share one request and one offline copy.

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { confirm } from '../components/Dialog';
+import { confirm } from '../components/ui/Dialog';
 import { t } from '../i18n';
 
 /** Asks before leaving a screen with unsaved text. Pass `form.dirty && !form.busy`, so that saving can leave. */

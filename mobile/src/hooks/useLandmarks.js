@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { distanceM, hasLocation, pointText } from '../../../domain/geo.js';
+import { distanceM, hasLocation, pointText } from '../../../domain/geo/points.js';
 import { useSights } from '../api/sights';
 
 const FOLLOW_FROM_M = 12_000;

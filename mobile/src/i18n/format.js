@@ -1,6 +1,6 @@
 import { deviceDate, formatDate, formatDateRange } from '../../../domain/dates.js';
-import { eventDates } from '../../../domain/events.js';
-import { timeOfWall } from '../../../domain/wallClock.js';
+import { eventDates } from '../../../domain/events/events.js';
+import { timeOfWall } from '../../../domain/localTime.js';
 import { t } from '.';
 import { remembered } from './remembered';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { hasLocation } from '../../../domain/geo.js';
-import { Text } from '../components/Text';
+import { hasLocation } from '../../../domain/geo/points.js';
+import { Text } from '../components/ui/Text';
 import { t, textLanguage } from '../i18n';
 import { useTileChanges } from '../store/mapVersion';
 import { useTheme } from '../theme';

@@ -1,5 +1,5 @@
-import { ancestorAt, tileVersion, WORLD_MAX_ZOOM } from '../../../domain/tiles.js';
-import { openTileShelf } from './tileShelf';
+import { ancestorAt, tileVersion, WORLD_MAX_ZOOM } from '../../../domain/geo/tiles.js';
+import { openTileShelf } from './tileStorage';
 
 const MAX_BYTES = 150_000_000;
 const COVERAGE_FRESH_MS = 30_000;

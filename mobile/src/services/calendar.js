@@ -7,7 +7,7 @@ import {
   requestCalendarPermissionsAsync,
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import { datesToRead, occurrenceOfPhoneEvent } from '../../../domain/calendarImport.js';
+import { datesToRead, occurrenceOfPhoneEvent } from '../../../domain/calendar/importOffers.js';
 import { addDays } from '../../../domain/dates.js';
 
 export const CALENDAR_SOURCE = 'phone';

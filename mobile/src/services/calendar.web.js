@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { datesToRead } from '../../../domain/calendarImport.js';
+import { datesToRead } from '../../../domain/calendar/importOffers.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { t } from '../i18n';
 

@@ -1,3 +1,3 @@
 // Import and export both load this on demand, which keeps ical.js in one chunk and out of the first load.
-export { calendarText, readCalendar } from '../../../domain/ics.js';
-export { writeItinerary } from '../../../domain/ics/itinerary.js';
+export { calendarText, readCalendar } from '../../../domain/calendar/readCalendar.js';
+export { writeItinerary } from '../../../domain/calendar/writeCalendar.js';

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { hasLocation, pointText } from '../../../domain/geo.js';
+import { hasLocation, pointText } from '../../../domain/geo/points.js';
 
 const PIN_LINKS = {
   ios: ({ lat, lng }, name) => `maps:?ll=${lat},${lng}&q=${name}`,

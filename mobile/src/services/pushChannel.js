@@ -1,6 +1,6 @@
 // There is no push vendor. The server keeps an outbox for each device, and this channel drains it.
 import { sendAs } from '../api/client';
-import { alertDetail, alertReason } from '../screens/alerts/alertText';
+import { alertDetail, alertReason } from '../i18n/alertText';
 import { accountKey } from '../store/session';
 import { deviceToken, mayNotify, onNotificationOpened, showNotification } from './notifier';
 import { storage } from './storage';

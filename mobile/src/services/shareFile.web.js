@@ -1,4 +1,4 @@
-import { safeFileName } from '../../../domain/fileNames.js';
+import { safeFileName } from '../../../domain/media/fileNames.js';
 
 // The browser reads the file some time after the click.
 const RELEASE_AFTER_MS = 60_000;

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { PHOTO_LIMITS } from '../../../domain/photos.js';
+import { PHOTO_LIMITS } from '../../../domain/media/photos.js';
 import { mediaStore } from '../services/mediaStore';
 import { newId } from '../services/newId';
 import { storage } from '../services/storage';

@@ -1,5 +1,5 @@
 import { mealInTrip } from '../../../domain/meals/guess.js';
-import { stopLimitProblem } from '../../../domain/stops.js';
+import { stopLimitProblem } from '../../../domain/trips/stops.js';
 import { seenFor, textsOf } from '../../../domain/trips/merging.js';
 import { seenFields } from '../../../domain/trips/stopSource.js';
 import { leftAfterSwap, takenBySwap } from '../../../domain/trips/swap.js';

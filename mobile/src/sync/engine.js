@@ -1,12 +1,12 @@
 // Nothing here touches React Native, so the simulation runs this very code in Node.
 import { createStore } from 'zustand/vanilla';
 import { toInstant } from '../../../domain/dates.js';
-import { can } from '../../../domain/permissions.js';
+import { can } from '../../../domain/trips/permissions.js';
 import { editActions, editKindFor } from './actions.js';
 import { openClock } from './clock.js';
 import { withOperations } from './operations.js';
 import { createQueue, isPassing } from './queue.js';
-import { openShelf } from './shelf.js';
+import { openShelf } from './storage.js';
 import { createTripCache } from './tripCache.js';
 import { QUEUE_FORMAT, upgradeQueue } from './upgrade.js';
 

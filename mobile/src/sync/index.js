@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
 import { addDays, compareTripsOn, deviceDate } from '../../../domain/dates.js';
-import { summarizeTrip } from '../../../domain/tripSummary.js';
+import { summarizeTrip } from '../../../domain/trips/summary.js';
 import { sendAs, serverNow } from '../api/client';
 import { t } from '../i18n';
 import { newId } from '../services/newId';
@@ -11,7 +11,7 @@ import { tabLock, watchOtherTabs } from '../services/otherTabs';
 import { storage } from '../services/storage';
 import { useConnection } from '../store/connection';
 import { EMPTY_STATE, openEngine } from './engine';
-import { shelfPrefix } from './shelf';
+import { shelfPrefix } from './storage';
 
 const POLL_MS = 5000;
 const CHECK_QUEUE_MS = 1000;

@@ -1,9 +1,9 @@
 // Each kind of queued edit: the request that sends it, how it shows before the server has it,
 // and how the server's reply is taken in. Applying one twice does no more than applying it once.
 import { datesOf } from '../../../domain/dates.js';
-import { newDay } from '../../../domain/days.js';
-import { withoutStop, withStopPlaced } from '../../../domain/ordering.js';
-import { isMove, moveTarget, newStop, stopEdits } from '../../../domain/stops.js';
+import { newDay } from '../../../domain/trips/days.js';
+import { withoutStop, withStopPlaced } from '../../../domain/trips/ordering.js';
+import { isMove, moveTarget, newStop, stopEdits } from '../../../domain/trips/stops.js';
 import { dayEdits } from '../../../domain/trips/merging.js';
 import { leftAfterSwap, replacementOf, untouchedSince } from '../../../domain/trips/swap.js';
 

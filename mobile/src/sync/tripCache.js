@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { summarizeTrip } from '../../../domain/tripSummary.js';
+import { summarizeTrip } from '../../../domain/trips/summary.js';
 import { withOthersChanges } from './updates.js';
 
 /** Keeps the objects of whatever did not change, so that their rows do not draw again. */

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { OperatorError } from '../../http/errors.js';
 import { centreOf, distanceToBoxM, overlapOf } from '../boxes.js';
 import { currentRegions, REGION_FILES } from '../catalog.js';
-import { withSteps } from '../runStep.js';
+import { withSteps } from '../import/runStep.js';
 import { inWorkFolder, moveIntoPlace, retire } from '../storage.js';
 import { joinedFolder, joinedGraphs, memberIdOf, MEMBERS_FILE } from './joinedGraphs.js';
 

@@ -1,5 +1,5 @@
-import { elementsOf, TYPE_ORDER } from '../extract/readExtract.js';
-import { writeExtract } from '../extract/writeExtract.js';
+import { elementsOf, TYPE_ORDER } from '../import/extract/readExtract.js';
+import { writeExtract } from '../import/extract/writeExtract.js';
 
 const compare = (a, b) => TYPE_ORDER[a.type] - TYPE_ORDER[b.type] || a.id - b.id;
 

@@ -13,7 +13,7 @@ import {
   trimSessionsOf,
 } from '../../models/sessions.js';
 import { isSuspended } from '../../models/suspensions.js';
-import { presentUser } from '../userView.js';
+import { presentUser } from '../../views/users.view.js';
 
 const IDLE_MS = LIMITS.sessionIdleDays * DAY_MS;
 

@@ -1,10 +1,10 @@
 // Who a subject concerns, and why. New alerts and waiting ones are both checked here.
-import { ALERT_RULES, isTripSoon } from '../../../../domain/alerts.js';
-import { distanceM } from '../../../../domain/geo.js';
-import { dateOfWall, wallAt } from '../../../../domain/wallClock.js';
+import { ALERT_RULES, isTripSoon } from '../../../../domain/events/alerts.js';
+import { distanceM } from '../../../../domain/geo/points.js';
+import { dateOfWall, wallAt } from '../../../../domain/localTime.js';
 import * as audiences from '../../models/audiences.js';
 import { reachOf, zoneAt } from '../events/locality.js';
-import { citiesAround, findCity, listAreas } from '../gazetteer.js';
+import { citiesAround, findCity, listAreas } from '../search/gazetteer.js';
 
 const WIDEST_HOME_M = 50_000;
 const { cityRadiusM, nearbyRadiusM, locationKeptMs } = ALERT_RULES;

@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { ALERT_RULES, goesAtOnce, isWorthAlerting, windowOpensAtMs } from '../../../../domain/alerts.js';
+import { ALERT_RULES, goesAtOnce, isWorthAlerting, windowOpensAtMs } from '../../../../domain/events/alerts.js';
 import { DAY_MS, toInstant } from '../../../../domain/dates.js';
 import { isPostgres } from '../../db/columns.js';
 import { filterListeners, findSubjects, insertAlerts, lockUsers, readStandings } from '../../models/alerts.js';

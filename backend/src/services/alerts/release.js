@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { compareTurns, isWorthAlerting, slotsForWaiting } from '../../../../domain/alerts.js';
+import { compareTurns, isWorthAlerting, slotsForWaiting } from '../../../../domain/events/alerts.js';
 import { DAY_MS, toInstant } from '../../../../domain/dates.js';
 import { inChunks } from '../../db/columns.js';
 import * as alerts from '../../models/alerts.js';

@@ -1,4 +1,4 @@
-import { ALERT_RULES, shareHolderOf } from '../../../../domain/alerts.js';
+import { ALERT_RULES, shareHolderOf } from '../../../../domain/events/alerts.js';
 import { inChunks } from '../../db/columns.js';
 import { findSubjects, listSentSince } from '../../models/alerts.js';
 

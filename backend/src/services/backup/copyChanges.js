@@ -2,7 +2,7 @@ import { constants } from 'node:fs';
 import { copyFile, lstat, mkdir, readdir, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { OperatorError } from '../../http/errors.js';
-import { flushToDisk } from '../mediaFiles.js';
+import { flushToDisk } from '../media/files.js';
 
 async function copyFolder(from, to, copying) {
   const real = await realpath(from);

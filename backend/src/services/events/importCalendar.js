@@ -1,13 +1,13 @@
 import { hash, randomUUID } from 'node:crypto';
 import { convert } from 'html-to-text';
 import { addDays, toInstant } from '../../../../domain/dates.js';
-import { EVENT_LIMITS, timingProblem } from '../../../../domain/events.js';
-import { readCalendar } from '../../../../domain/ics.js';
+import { EVENT_LIMITS, timingProblem } from '../../../../domain/events/events.js';
+import { readCalendar } from '../../../../domain/calendar/readCalendar.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip } from '../../../../domain/text.js';
 import { listImportedEvents, lockEvent } from '../../models/events.js';
-import { geocodeText } from '../geocode.js';
+import { geocodeText } from '../search/geocode.js';
 import { addEvent, changeEvent, placeAndTime } from './writing.js';
 
 const DAYS_AHEAD = 365;

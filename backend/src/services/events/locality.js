@@ -1,9 +1,9 @@
 import { createRequire } from 'node:module';
 import { LRUCache } from 'lru-cache';
-import { ALERT_RULES } from '../../../../domain/alerts.js';
-import { pointText } from '../../../../domain/geo.js';
-import { wallAt } from '../../../../domain/wallClock.js';
-import { citiesAround } from '../gazetteer.js';
+import { ALERT_RULES } from '../../../../domain/events/alerts.js';
+import { pointText } from '../../../../domain/geo/points.js';
+import { wallAt } from '../../../../domain/localTime.js';
+import { citiesAround } from '../search/gazetteer.js';
 
 const require = createRequire(import.meta.url);
 

@@ -1,8 +1,8 @@
 // Submitted and imported events are stored the same way, so both alert and mark trips alike.
 import { toInstant } from '../../../../domain/dates.js';
-import { changeStamps } from '../../../../domain/events.js';
+import { changeStamps } from '../../../../domain/events/events.js';
 import { namesZone } from '../../../../domain/schemas/events.js';
-import { momentOfWall, wallAt } from '../../../../domain/wallClock.js';
+import { momentOfWall, wallAt } from '../../../../domain/localTime.js';
 import { deleteAlertsByAuthor } from '../../models/alerts.js';
 import { insertEvent, removeEventsBy, reviseTripsAtEvent, updateEvent } from '../../models/events.js';
 import { scheduleAlerts } from '../alerts/fanOut.js';

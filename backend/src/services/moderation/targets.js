@@ -1,6 +1,6 @@
 // The four kinds of thing that can be reported, each read and flagged in the same way.
-import { stopsOfSnapshot } from '../../../../domain/publishing.js';
-import { moderationFlags } from '../../../../domain/reports.js';
+import { stopsOfSnapshot } from '../../../../domain/community/publishing.js';
+import { moderationFlags } from '../../../../domain/community/reports.js';
 import { reviseTripsAtEvent } from '../../models/events.js';
 import { enqueueJob } from '../../models/jobs.js';
 import { findPublished } from '../../models/publications.js';

@@ -6,7 +6,7 @@ import { enqueueJob } from '../../models/jobs.js';
 import { findNewestOsmDate, hasNewerListingNear, listOsmClaims } from '../../models/osmListings.js';
 import { insertPlaces, updatePlaces } from '../../models/places.js';
 import { findPlacesById } from '../../models/placeSearch.js';
-import { placeFromOsm, placeIdOf } from '../osmPlaces.js';
+import { placeFromOsm, placeIdOf } from './osmPlaces.js';
 
 // Small enough that a running server's writes never wait long.
 const PER_TRANSACTION = 250;

@@ -1,5 +1,5 @@
 // What OpenStreetMap's tags say about a venue's gluten claim.
-import { gfLevelOfTag } from '../osmPlaces.js';
+import { gfLevelOfTag } from './osmPlaces.js';
 
 const oneOf = (text) => new Set(text.split(' '));
 

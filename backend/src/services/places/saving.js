@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PLACE_LIMITS } from '../../../../domain/places.js';
+import { PLACE_LIMITS } from '../../../../domain/places/places.js';
 import { limitReached } from '../../http/errors.js';
 import { lockUsers } from '../../models/alerts.js';
 import { countSavedPlaces, insertSavedPlace } from '../../models/savedPlaces.js';

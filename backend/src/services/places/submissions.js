@@ -1,5 +1,5 @@
 // What happens to the places and truck stops that users add: correction, withdrawal and moderation.
-import { PLACE_LIMITS } from '../../../../domain/places.js';
+import { PLACE_LIMITS } from '../../../../domain/places/places.js';
 import { limitReached } from '../../http/errors.js';
 import { enqueueJob } from '../../models/jobs.js';
 import { deletePinIfUnused, findPlace, insertPlaces, listPlaceIdsBy, updatePlaces } from '../../models/places.js';

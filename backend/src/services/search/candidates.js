@@ -1,8 +1,8 @@
 // Fetches what might answer a query from each source, in one shape for ranking.js.
 import { findPlacesByWords } from '../../models/placeWords.js';
-import { citiesNamed, searchCities } from '../gazetteer.js';
-import { presentPlace } from '../placeView.js';
-import { indexesNear, presentEntry } from './regionEntries.js';
+import { citiesNamed, searchCities } from './gazetteer.js';
+import { presentPlace } from '../../views/places.view.js';
+import { indexesNear, presentEntry } from '../../regions/search/regionEntries.js';
 import { readSight, sightIndex } from './sights.js';
 import { hasDigit } from './words.js';
 

@@ -1,4 +1,4 @@
-import { DEFAULT_SEARCH_RADIUS_KM } from '../../../../domain/explore.js';
+import { DEFAULT_SEARCH_RADIUS_KM } from '../../../../domain/places/explore.js';
 import { searchPlaces } from '../../models/placeSearch.js';
 import { distanceToBoxM } from '../../regions/boxes.js';
 import { currentRegions } from '../../regions/catalog.js';

@@ -1,6 +1,6 @@
 // Where a result lies from the trip decides how sure a match must be, and what it comes after.
-import { distanceM } from '../../../../domain/geo.js';
-import { areaAt, areasHolding } from '../gazetteer.js';
+import { distanceM } from '../../../../domain/geo/points.js';
+import { areaAt, areasHolding } from './gazetteer.js';
 
 // About a day trip, or the way to the airport.
 const NEAR_M = 100_000;

@@ -1,8 +1,8 @@
 import { parseCoordinates } from '../../../../domain/geo/coordinates.js';
 import { readMapLink } from '../../../../domain/geo/mapLinks.js';
 import { splitAddress, splitLink, trimPunctuation } from '../../../../domain/geo/pastedText.js';
-import { distanceM } from '../../../../domain/geo.js';
-import { citiesNamed, cityMeantBy, searchCities } from '../gazetteer.js';
+import { distanceM } from '../../../../domain/geo/points.js';
+import { citiesNamed, cityMeantBy, searchCities } from './gazetteer.js';
 import { findPlusCode } from './plusCodes.js';
 
 const SAME_TRIP_M = 100_000;

@@ -1,4 +1,4 @@
-import { citiesNamed } from '../gazetteer.js';
+import { citiesNamed } from './gazetteer.js';
 import { compact, hasDigit, isUnspaced, synonymsOf, typosOf, wordsOf } from './words.js';
 
 const MAX_TERMS = 14;

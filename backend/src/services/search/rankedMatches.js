@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { distanceM } from '../../../../domain/geo.js';
+import { distanceM } from '../../../../domain/geo/points.js';
 import { foldText } from '../../../../domain/text.js';
 import { cityCandidates, entryCandidates, placeCandidates } from './candidates.js';
 import { nearnessTo } from './nearness.js';

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { distanceM } from '../../../../domain/geo.js';
-import { areaAt } from '../gazetteer.js';
+import { distanceM } from '../../../../domain/geo/points.js';
+import { areaAt } from './gazetteer.js';
 import { compact, hasDigit, isUnspaced, wordsOf } from './words.js';
 
 const FIT = { same: 1, synonym: 0.97, unfinishedNumber: 0.45, inContext: 0.75 };

@@ -1,4 +1,4 @@
-import { tallyReasons } from '../../../../domain/reports.js';
+import { tallyReasons } from '../../../../domain/community/reports.js';
 import { findCaseOfTrip, listDecisions, listReports } from '../../models/reports.js';
 
 /** Tells the owner of a hidden trip why. Reporters' own words could give them away, so only their reasons are told. */

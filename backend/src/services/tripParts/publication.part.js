@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { homeOf } from '../../../../domain/masking.js';
-import { buildSnapshot, withdrawFromSnapshot } from '../../../../domain/publishing.js';
+import { homeOf } from '../../../../domain/community/masking.js';
+import { buildSnapshot, withdrawFromSnapshot } from '../../../../domain/community/publishing.js';
 import { findPublicationOfTrip, listMasks } from '../../models/publications.js';
 import { findUser } from '../../models/users.js';
 

@@ -1,5 +1,5 @@
 import { findTruckStops } from '../../models/truckStops.js';
-import { presentTruckStop } from '../places/truckStopView.js';
+import { presentTruckStop } from '../../views/truckStops.view.js';
 
 const inTrip = (truckStop) =>
   truckStop.hidden

@@ -1,7 +1,7 @@
 // Which of a trip's places have streets, and asking for those that have none.
 import { DAY_MS, HOUR_MS, toInstant } from '../../../../domain/dates.js';
-import { distanceM, hasLocation } from '../../../../domain/geo.js';
-import { MAP_AREAS_PER_DAY } from '../../../../domain/tiles.js';
+import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
+import { MAP_AREAS_PER_DAY } from '../../../../domain/geo/tiles.js';
 import { enqueueJob } from '../../models/jobs.js';
 import {
   countAreasAskedBy,
@@ -14,8 +14,8 @@ import {
 import { findTrip } from '../../models/trips.js';
 import { boxHolds } from '../../regions/boxes.js';
 import { currentRegions } from '../../regions/catalog.js';
-import { areaAround, boxOfArea, isOld, regionHolds, roughly } from '../../regions/onDemand/areas.js';
-import { townAt } from '../gazetteer.js';
+import { areaAround, boxOfArea, isOld, regionHolds, roughly } from '../../regions/import/onDemand/areas.js';
+import { townAt } from '../search/gazetteer.js';
 
 // Wider than an area's box, in degrees of latitude.
 const AREA_REACH_DEGREES = 0.2;

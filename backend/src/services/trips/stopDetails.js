@@ -1,9 +1,9 @@
 // What the server works out for a stop, whichever way it was made.
 import tzLookup from '@photostructure/tz-lookup';
 import { LRUCache } from 'lru-cache';
-import { hasLocation } from '../../../../domain/geo.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
 import { mealOfNewStop } from '../../../../domain/meals/guess.js';
-import { isFoodType } from '../../../../domain/places.js';
+import { isFoodType } from '../../../../domain/places/places.js';
 import { seenFields } from '../../../../domain/trips/stopSource.js';
 import { invalidField } from '../../http/errors.js';
 import { findLandingDay } from '../../models/days.js';

@@ -1,13 +1,13 @@
 // The four things that can happen to a stop. A swap is two of them in one transaction.
 import { toInstant } from '../../../../domain/dates.js';
-import { hasLocation } from '../../../../domain/geo.js';
-import { isMove, moveTarget, newStop, stopEdits } from '../../../../domain/stops.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
+import { isMove, moveTarget, newStop, stopEdits } from '../../../../domain/trips/stops.js';
 import { ApiError } from '../../http/errors.js';
 import { recordChange } from '../../models/changes.js';
 import { findCalendarStop, insertStops, updateStop } from '../../models/stops.js';
-import { changeDetails } from '../changeDetails.js';
-import { requireUsablePlace } from '../placeAccess.js';
-import { closeGapOf, makeRoomFor } from '../stopPlacement.js';
+import { changeDetails } from './changeDetails.js';
+import { requireUsablePlace } from '../places/access.js';
+import { closeGapOf, makeRoomFor } from './stopPlacement.js';
 import { reportUnseenRemoval } from './collisions.js';
 import { askForStreets } from './coverage.js';
 import { newStopDetails, sourceDetails } from './stopDetails.js';

@@ -1,5 +1,5 @@
-import { MEALS } from '../../../../domain/days.js';
-import { can } from '../../../../domain/permissions.js';
+import { MEALS } from '../../../../domain/trips/days.js';
+import { can } from '../../../../domain/trips/permissions.js';
 import { TEXT_FIELDS } from '../../../../domain/typedText.js';
 import { unreadCollisions } from '../../../../mobile/src/sync/notices.js';
 

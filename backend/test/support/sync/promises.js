@@ -1,7 +1,7 @@
 // What must hold once every phone in the simulation has reconnected.
 import assert from 'node:assert/strict';
-import { MEALS } from '../../../../domain/days.js';
-import { isFoodType } from '../../../../domain/places.js';
+import { MEALS } from '../../../../domain/trips/days.js';
+import { isFoodType } from '../../../../domain/places/places.js';
 import { listChanges } from '../../../src/models/changes.js';
 
 const holds = (value, text) => JSON.stringify(value).includes(text);

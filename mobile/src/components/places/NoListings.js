@@ -6,10 +6,10 @@ import { useListingCoverage } from '../../api/search';
 import { t } from '../../i18n';
 import { searchMapsApp } from '../../services/mapsApp';
 import { space } from '../../theme';
-import { Button } from '../Button';
-import { Stack } from '../Layout';
-import { Loading, Placeholder } from '../Placeholder';
-import { toastError } from '../Toast';
+import { Button } from '../ui/Button';
+import { Stack } from '../ui/Layout';
+import { Loading, Placeholder } from '../ui/Placeholder';
+import { toastError } from '../ui/Toast';
 
 export const SearchMapsButton = ({ near, ...button }) => (
   <Button

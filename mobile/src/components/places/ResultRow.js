@@ -13,8 +13,8 @@ import Trees from 'lucide-react-native/icons/trees';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import { t } from '../../i18n';
 import { distanceText } from '../../i18n/format';
-import { ListRow } from '../ListRow';
-import { PlaceRow } from '../PlaceRow';
+import { ListRow } from '../ui/ListRow';
+import { PlaceRow } from './PlaceRow';
 
 const ICONS = {
   airport: Plane,

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { bothTexts, TEXT_FIELDS } from '../../../../domain/typedText.js';
 import { t } from '../../i18n';
-import { Button } from '../Button';
-import { Row } from '../Layout';
-import { Notice } from '../Notice';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { TextVersion } from './TextVersion';
 
 /**

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { t } from '../../i18n';
-import { Button } from '../Button';
-import { toast, toastError } from '../Toast';
+import { Button } from '../ui/Button';
+import { toast, toastError } from '../ui/Toast';
 
 /** A small button whose failure is shown. */
 export const NoticeButton = ({ onPress, ...button }) => (

@@ -3,10 +3,10 @@ import { t } from '../../i18n';
 import { flushQueue, tripActions, useSync } from '../../sync';
 import { editOf, typedTextOf } from '../../sync/notices';
 import { isEdit } from '../../sync/operations';
-import { confirm } from '../Dialog';
-import { Row } from '../Layout';
-import { Notice } from '../Notice';
-import { toast } from '../Toast';
+import { confirm } from '../ui/Dialog';
+import { Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { toast } from '../ui/Toast';
 import { CopyButton, NoticeButton } from './NoticeButton';
 import { editName } from './words';
 

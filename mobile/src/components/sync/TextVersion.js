@@ -1,6 +1,6 @@
 import { radius, themedStyles } from '../../theme';
-import { Stack } from '../Layout';
-import { Text } from '../Text';
+import { Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
 
 /** One person's text, under a line that says whose it is. */
 export function TextVersion({ whose, text, numberOfLines }) {

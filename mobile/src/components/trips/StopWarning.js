@@ -3,7 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { Meta } from '../Meta';
+import { Meta } from '../ui/Meta';
 import { warningText } from './stopWords';
 
 const ICONS = {

@@ -4,7 +4,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
-import { SEAT_LIMITS } from '../../../../domain/plans.js';
+import { SEAT_LIMITS } from '../../../../domain/accounts/plans.js';
 import { useFreshUser } from '../../api/account';
 import { Button, Card, IconTile, ListRow, Notice, Page, Stack, Text, toast } from '../../components';
 import { t } from '../../i18n';

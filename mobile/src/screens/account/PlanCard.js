@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { deviceDate } from '../../../../domain/dates.js';
-import { SEAT_LIMITS } from '../../../../domain/plans.js';
+import { SEAT_LIMITS } from '../../../../domain/accounts/plans.js';
 import { Button, Card, ListRow, Row } from '../../components';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';

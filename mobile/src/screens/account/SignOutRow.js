@@ -5,7 +5,7 @@ import { signOut } from '../../store/account';
 import { useOffline } from '../../store/connection';
 import { useSync } from '../../sync';
 import { isEdit } from '../../sync/operations';
-import { usePhoneOnlyPhotoCount } from '../media/phoneOnlyPhotos';
+import { usePhoneOnlyPhotoCount } from '../../components/photos/phoneOnlyPhotos';
 
 export function SignOutRow() {
   const unsent = useSync((state) => state.ops.filter(isEdit).length);

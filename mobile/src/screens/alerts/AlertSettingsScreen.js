@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 import { setUser, useUser } from '../../store/session';
 import { FollowedCities } from './FollowedCities';
 import { HomeArea } from './HomeArea';
-import { PermissionNotice } from './PermissionNotice';
+import { PermissionNotice } from '../../components/events/PermissionNotice';
 import { QuietHours } from './QuietHours';
 
 const TOGGLES = { alertEvents: 'event', alertFoodTrucks: 'food_truck', alertNewSpots: 'restaurant' };

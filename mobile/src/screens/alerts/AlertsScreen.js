@@ -28,10 +28,10 @@ import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
-import { alertChanges, alertDetail, alertReason, subjectScreen } from './alertText';
-import { StatusBadge } from './EventCard';
+import { alertChanges, alertDetail, alertReason, subjectScreen } from '../../i18n/alertText';
+import { StatusBadge } from '../../components/events/EventCard';
 import { FollowedCities } from './FollowedCities';
-import { PermissionNotice } from './PermissionNotice';
+import { PermissionNotice } from '../../components/events/PermissionNotice';
 
 const CITIES_SHOWN = 3;
 const MARKERS = { event: 'event', food_truck: 'food_truck', new_spot: 'restaurant' };

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Card, CityField, ListRow, Page, Text } from '../../components';
 import { t } from '../../i18n';
 import { useCachedTripCards } from '../../sync';
-import { useFollowing } from './useFollowing';
+import { useFollowing } from '../../components/events/useFollowing';
 
 const SUGGESTED = 5;
 

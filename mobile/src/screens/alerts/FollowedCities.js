@@ -3,11 +3,11 @@ import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { dateOfWall } from '../../../../domain/wallClock.js';
+import { dateOfWall } from '../../../../domain/localTime.js';
 import { Button, Card, ListRow, Loaded, RoundButton, Text } from '../../components';
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';
-import { useFollowing } from './useFollowing';
+import { useFollowing } from '../../components/events/useFollowing';
 
 const comingText = ({ eventCount, nextEvent }) =>
   nextEvent

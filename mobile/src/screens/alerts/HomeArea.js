@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasLocation } from '../../../../domain/geo.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
 import { Button, Card, CityField, RoundButton, Row, Text, toast } from '../../components';
 import { t } from '../../i18n';
 import { MapView } from '../../map/MapView';

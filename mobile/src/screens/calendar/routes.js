@@ -1,3 +1,7 @@
 export default [
-  { name: 'CalendarImport', path: 'trips/:tripId/calendar', load: () => import('./CalendarImportScreen') },
+  {
+    name: 'CalendarImport',
+    path: 'trips/:tripId/calendar',
+    load: () => import('../trips/calendar/CalendarImportScreen'),
+  },
 ];

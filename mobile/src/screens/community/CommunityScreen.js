@@ -4,9 +4,9 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { hasLocation } from '../../../../domain/geo.js';
-import { homeOf } from '../../../../domain/masking.js';
-import { FEED_SORTS, TRIP_LENGTHS } from '../../../../domain/publishing.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
+import { homeOf } from '../../../../domain/community/masking.js';
+import { FEED_SORTS, TRIP_LENGTHS } from '../../../../domain/community/publishing.js';
 import { useCommunityFeed } from '../../api/community';
 import {
   LoadFailure,
@@ -29,7 +29,7 @@ import { t } from '../../i18n';
 import { currentPosition } from '../../services/location';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
-import { CommunityCard } from './CommunityCard';
+import { CommunityCard } from '../../components/community/CommunityCard';
 import { ActiveFilters, FilterPanel, NO_FILTERS } from './FeedFilters';
 
 const LONGEST_SEARCH = 200;

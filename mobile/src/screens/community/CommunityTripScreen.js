@@ -8,7 +8,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasLocation } from '../../../../domain/geo.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
 import { useCommunityTrip } from '../../api/community';
 import { useLegs } from '../../api/legs';
 import {
@@ -24,13 +24,13 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { DayPills } from '../../components/DayPills';
-import { TripMap } from '../../components/TripMap';
+import { DayPills } from '../../components/trips/DayPills';
+import { TripMap } from '../../components/trips/TripMap';
 import { t } from '../../i18n';
 import { useUser } from '../../store/session';
 import { radius, space } from '../../theme';
-import { ReportButton } from '../moderation/ReportButton';
-import { CommunityCard } from './CommunityCard';
+import { ReportButton } from '../../components/community/ReportButton';
+import { CommunityCard } from '../../components/community/CommunityCard';
 import { CopySheet } from './CopySheet';
 import { PublicItinerary, PublicStop } from './PublicItinerary';
 import { addToTrip, PublicStopSheet } from './PublicStopSheet';

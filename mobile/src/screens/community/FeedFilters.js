@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { TRIP_LENGTHS, TRIP_TAGS } from '../../../../domain/publishing.js';
+import { TRIP_LENGTHS, TRIP_TAGS } from '../../../../domain/community/publishing.js';
 import { useCity } from '../../api/alerts';
 import { Button, Card, CityField, Labelled, Pill, PillChoice, Row } from '../../components';
 import { t } from '../../i18n';

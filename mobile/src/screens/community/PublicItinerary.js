@@ -2,11 +2,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { stopsByDay } from '../../../../domain/ordering.js';
+import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { Card, Meta, Row, Stack, StopMarker, Text } from '../../components';
-import { LegRow } from '../../components/LegRow';
-import { NoteLine, StopSummary } from '../../components/StopSummary';
+import { LegRow } from '../../components/trips/LegRow';
+import { NoteLine, StopSummary } from '../../components/trips/StopSummary';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 

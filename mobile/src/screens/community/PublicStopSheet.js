@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Info from 'lucide-react-native/icons/info';
-import { copiedStopFields } from '../../../../domain/publishing.js';
+import { copiedStopFields } from '../../../../domain/community/publishing.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { Button, Row, Sheet, Stack, Text } from '../../components';
-import { stopKicker, StopListing } from '../../components/StopSummary';
+import { stopKicker, StopListing } from '../../components/trips/StopSummary';
 import { t } from '../../i18n';
-import { SavePlaceButton } from '../explore/SavePlaceButton';
+import { SavePlaceButton } from '../../components/places/SavePlaceButton';
 
 export const addToTrip = (navigation, stops, places, note) =>
   navigation.navigate('AddToTrip', {

@@ -1,4 +1,4 @@
-import { PUBLISH_LIMITS, TRIP_TAGS } from '../../../../domain/publishing.js';
+import { PUBLISH_LIMITS, TRIP_TAGS } from '../../../../domain/community/publishing.js';
 import { codePointCount } from '../../../../domain/text.js';
 import { Card, Labelled, Pill, Row, TextField } from '../../components';
 import { t } from '../../i18n';

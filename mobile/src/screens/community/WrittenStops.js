@@ -1,12 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useMemo, useState } from 'react';
-import { isMasked, isWrittenByUser, maskReason } from '../../../../domain/masking.js';
-import { stopsByDay } from '../../../../domain/ordering.js';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Row, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { isMasked, isWrittenByUser, maskReason } from '../../../../domain/community/masking.js';
+import { stopsByDay } from '../../../../domain/trips/ordering.js';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Row, Stack } from '../../components/ui/Layout';
+import { Text } from '../../components/ui/Text';
 import { t } from '../../i18n';
 
 const ROWS_AT_A_TIME = 12;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { cardOf, presentCard } from '../../../../domain/communityCard.js';
-import { buildSnapshot, fingerprintOf, itineraryOf } from '../../../../domain/publishing.js';
-import { heldBack, publishWarnings } from '../../../../domain/publishWarnings.js';
+import { cardOf, presentCard } from '../../../../domain/community/card.js';
+import { buildSnapshot, fingerprintOf, itineraryOf } from '../../../../domain/community/publishing.js';
+import { heldBack, publishWarnings } from '../../../../domain/community/publishWarnings.js';
 
 /** What the public would see of the trip on this phone, made by the function that the server publishes with. */
 export const usePreview = (trip, choices) =>

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { withdrawSubmission } from '../../api/explore';
 import { Button, Card, Notice, Row, Text, toast } from '../../components';
-import { confirm } from '../../components/Dialog';
+import { confirm } from '../../components/ui/Dialog';
 import { t } from '../../i18n';
 
 /** Lets whoever added a place or a truck stop correct or withdraw it. `list` is `places` or `truckStops`. */

@@ -5,10 +5,10 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import Database from 'lucide-react-native/icons/database';
 import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { hasGlutenListing } from '../../../../domain/places.js';
+import { hasGlutenListing } from '../../../../domain/places/places.js';
 import { claimOf } from '../../../../domain/places/claims.js';
 import { Card, Icon, ListRow, Meta, Notice, SafetyNotice, Stack, Text } from '../../components';
-import { GlutenLevel, sourceLabel } from '../../components/GlutenLevel';
+import { GlutenLevel, sourceLabel } from '../../components/places/GlutenLevel';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { narrowResults, NO_FILTERS } from '../../../../domain/explore.js';
+import { narrowResults, NO_FILTERS } from '../../../../domain/places/explore.js';
 import { serverNow } from '../../api/client';
 import { refreshResults, useExploreResults, useLastFilters, useLastResults } from '../../api/explore';
 import { Button, Notice, Page, RoundButton, Stack, useBottomClearance } from '../../components';

@@ -3,7 +3,7 @@ import WheatOff from 'lucide-react-native/icons/wheat-off';
 
 import { StyleSheet, View } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
-import { nextDays, NO_FILTERS } from '../../../../domain/explore.js';
+import { nextDays, NO_FILTERS } from '../../../../domain/places/explore.js';
 import { DateField, PillChoice, Row, stopTypeOptions } from '../../components';
 import { t } from '../../i18n';
 import { space } from '../../theme';

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { can } from '../../../../domain/permissions.js';
+import { can } from '../../../../domain/trips/permissions.js';
 import { Button, ListRow, Sheet, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { shortDay } from '../../i18n/format';

@@ -6,14 +6,14 @@ import { StyleSheet } from 'react-native';
 import { usePlace } from '../../api/explore';
 import { Button, Card, ListRow, Loaded, Notice, Page, Row, Text } from '../../components';
 import { t } from '../../i18n';
-import { PlacePhotos } from '../media/PlacePhotos';
-import { ReportButton } from '../moderation/ReportButton';
+import { PlacePhotos } from '../../components/photos/PlacePhotos';
+import { ReportButton } from '../../components/community/ReportButton';
 import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
 import { MarkVisited, visitText } from './MarkVisited';
-import { SavePlaceButton } from './SavePlaceButton';
+import { SavePlaceButton } from '../../components/places/SavePlaceButton';
 import { useTripsAt, visitsAt } from './useVisits';
-import { VenueCard } from './VenueCard';
+import { VenueCard } from '../../components/places/VenueCard';
 
 const kindOf = ({ category, type }) =>
   t(`explore.place.categories.${category}`, { defaultValue: t(`common.stopTypes.${type}`) });

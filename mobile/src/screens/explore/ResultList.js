@@ -21,13 +21,13 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { AdBanner } from '../../components/AdBanner';
+import { AdBanner } from '../../components/ui/AdBanner';
 import { NoListings } from '../../components/places/NoListings';
 import { t } from '../../i18n';
 import { space } from '../../theme';
-import { EventCard } from '../alerts/EventCard';
-import { FollowCityButton } from '../alerts/FollowCityButton';
-import { CommunityStrip } from '../community/CommunityStrip';
+import { EventCard } from '../../components/events/EventCard';
+import { FollowCityButton } from '../../components/events/FollowCityButton';
+import { CommunityStrip } from '../../components/community/CommunityStrip';
 import { eventStart } from './submission';
 import { OpenablePlaceRow, TruckRow } from './ResultRows';
 

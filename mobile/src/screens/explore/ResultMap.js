@@ -1,12 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { markOutliers } from '../../../../domain/explore.js';
+import { markOutliers } from '../../../../domain/places/explore.js';
 import { Button, Card, Notice } from '../../components';
 import { t } from '../../i18n';
 import { MapView } from '../../map/MapView';
 import { radius, space, themedStyles } from '../../theme';
-import { EventCard } from '../alerts/EventCard';
+import { EventCard } from '../../components/events/EventCard';
 import { OpenablePlaceRow, TruckRow } from './ResultRows';
 
 // The card for a tapped pin stays clear of the map's credit.

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { newPlaceInput } from '../../../../domain/schemas/places.js';
 import { newTruckStopInput } from '../../../../domain/schemas/truckStops.js';
-import { isSameVenue, SAME_NAME_WITHIN_M } from '../../../../domain/venues.js';
+import { isSameVenue, SAME_NAME_WITHIN_M } from '../../../../domain/places/venues.js';
 import {
   addSubmission,
   correctSubmission,
@@ -14,7 +14,7 @@ import {
   withdrawSubmission,
 } from '../../api/explore';
 import { Button, Notice, Page, Segments, Text, TextField } from '../../components';
-import { VenuePicker } from '../../components/VenuePicker';
+import { VenuePicker } from '../../components/places/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { GF_LEVELS } from '../../../../domain/places.js';
+import { GF_LEVELS } from '../../../../domain/places/places.js';
 import {
   DateField,
   Labelled,
@@ -11,7 +11,7 @@ import {
   TimeField,
 } from '../../components';
 import { t } from '../../i18n';
-import { ChoiceList } from './ChoiceList';
+import { ChoiceList } from '../../components/ui/ChoiceList';
 
 export function TypeField({ form }) {
   const label = t('explore.submit.type');

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { hasLocation } from '../../../../domain/geo.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
 import { useSubmission } from '../../api/explore';
 import { Loaded, Page } from '../../components';
 import { t } from '../../i18n';

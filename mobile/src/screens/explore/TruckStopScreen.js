@@ -1,19 +1,19 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { truckPhase } from '../../../../domain/truckStops.js';
-import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
+import { truckPhase } from '../../../../domain/places/truckStops.js';
+import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
 import { serverNow } from '../../api/client';
 import { useTruckStop } from '../../api/explore';
 import { Badge, Button, Card, ListRow, Loaded, Notice, Page } from '../../components';
 import { t } from '../../i18n';
 import { timesText } from '../../i18n/format';
-import { zoneText } from '../alerts/alertText';
-import { ReportButton } from '../moderation/ReportButton';
+import { zoneText } from '../../i18n/alertText';
+import { ReportButton } from '../../components/community/ReportButton';
 import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
 import { truckAsPlace } from './ResultRows';
-import { VenueCard } from './VenueCard';
+import { VenueCard } from '../../components/places/VenueCard';
 
 const PHASE_LOOKS = { upcoming: 'brown', serving: 'green', ended: 'neutral' };
 

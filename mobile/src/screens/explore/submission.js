@@ -1,6 +1,6 @@
 // Between the Submit form's fields and what the API takes. `kind` is community, user (a private pin) or truck.
 import { addDays, deviceDate } from '../../../../domain/dates.js';
-import { dateOfWall, timeOfWall } from '../../../../domain/wallClock.js';
+import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
 import { searchPoint } from '../../api/explore';
 import { t } from '../../i18n';
 

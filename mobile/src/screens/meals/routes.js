@@ -1,1 +1,3 @@
-export default [{ name: 'DiningCard', path: 'trips/:tripId/dining-card', load: () => import('./DiningCardScreen') }];
+export default [
+  { name: 'DiningCard', path: 'trips/:tripId/dining-card', load: () => import('../trips/DiningCardScreen') },
+];

@@ -2,8 +2,8 @@ import Images from 'lucide-react-native/icons/images';
 import { Button, confirm, Page, Placeholder, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { removeOwnPhoto } from '../../store/photos';
-import { useKeptPhotos } from './phoneOnlyPhotos';
-import { PhotoGrid } from './PhotoGrid';
+import { useKeptPhotos } from '../../components/photos/phoneOnlyPhotos';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { savePhoto } from './savePhoto';
 
 async function saveAll(photos) {

@@ -1,8 +1,8 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { Fragment, useState } from 'react';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { Text } from '../../components/ui/Text';
 import { t } from '../../i18n';
 import { ReelPlayer } from './ReelPlayer';
 

@@ -1,17 +1,17 @@
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet } from 'react-native';
-import { can } from '../../../../domain/permissions.js';
-import { canDeletePhoto } from '../../../../domain/photos.js';
-import { retryBackup } from '../../background/photoBackup';
+import { can } from '../../../../domain/trips/permissions.js';
+import { canDeletePhoto } from '../../../../domain/media/photos.js';
+import { retryBackup } from '../../sync/photoBackup';
 import { Button, confirm, Meta, Page, Placeholder, Row, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { useUser } from '../../store/session';
-import { BACKUP_ICONS } from './PhotoGrid';
-import { PhotoImage } from './PhotoImage';
+import { BACKUP_ICONS } from '../../components/photos/PhotoGrid';
+import { PhotoImage } from '../../components/photos/PhotoImage';
 import { savePhoto } from './savePhoto';
 import { TripPage } from './TripPage';
-import { deletePhoto, setCover, useCoverId, useTripPhotos } from './tripPhotos';
+import { deletePhoto, setCover, useCoverId, useTripPhotos } from '../../components/photos/tripPhotos';
 
 function Viewer({ trip, photoId, navigation }) {
   const userId = useUser()?.id;

@@ -1,14 +1,14 @@
 import Images from 'lucide-react-native/icons/images';
-import { can } from '../../../../domain/permissions.js';
-import { backupObstacle } from '../../../../domain/photos.js';
-import { retryBackup } from '../../background/photoBackup';
+import { can } from '../../../../domain/trips/permissions.js';
+import { backupObstacle } from '../../../../domain/media/photos.js';
+import { retryBackup } from '../../sync/photoBackup';
 import { Button, Card, Notice, Page, Placeholder, Text, toastError } from '../../components';
 import { t } from '../../i18n';
 import { useIsPlus } from '../../store/session';
-import { PhotoGrid } from './PhotoGrid';
-import { StopPhotos } from './StopPhotos';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { StopPhotos } from '../../components/photos/StopPhotos';
 import { TripPage } from './TripPage';
-import { useTripPhotos } from './tripPhotos';
+import { useTripPhotos } from '../../components/photos/tripPhotos';
 
 function TripPhotos({ trip, stopId, navigation }) {
   const photos = useTripPhotos(trip);

@@ -1,7 +1,7 @@
-import { homeOf, isMasked, isMaskedInCase } from '../../../../domain/masking.js';
-import { stopsByDay } from '../../../../domain/ordering.js';
+import { homeOf, isMasked, isMaskedInCase } from '../../../../domain/community/masking.js';
+import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { api } from '../../api/client';
-import { useKeptQuery } from '../../api/useKeptQuery';
+import { useKeptQuery } from '../../offline/useKeptQuery';
 import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 

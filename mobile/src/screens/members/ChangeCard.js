@@ -1,14 +1,14 @@
 import dayjs from 'dayjs';
 import Split from 'lucide-react-native/icons/split';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { can } from '../../../../domain/permissions.js';
+import { can } from '../../../../domain/trips/permissions.js';
 import { bringBackStop } from '../../api/members';
 import { Avatar, Button, Card, IconTile, Row, Stack, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';
 import { useUser } from '../../store/session';
 import { tripActions } from '../../sync';
 import { space, themedStyles } from '../../theme';
-import { describeChange, restoringEdit } from './describeChange';
+import { describeChange, restoringEdit } from '../../components/sync/describeChange';
 
 function OverwrittenText({ change, field, text, label, trip }) {
   const styles = useStyles();

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
-import { invitePath } from '../../../../domain/invites.js';
+import { invitePath } from '../../../../domain/trips/invites.js';
 import { acceptInvite, useInvitePreview } from '../../api/members';
 import {
   Avatar,

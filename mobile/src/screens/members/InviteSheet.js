@@ -6,7 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { formatInviteCode, INVITE_DAYS, invitePath } from '../../../../domain/invites.js';
+import { formatInviteCode, INVITE_DAYS, invitePath } from '../../../../domain/trips/invites.js';
 import { serverUrl } from '../../api/client';
 import { removeMember, resendInvite } from '../../api/members';
 import { Button, Notice, Row, Sheet, Stack, Text, toast } from '../../components';

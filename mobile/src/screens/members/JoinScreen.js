@@ -1,6 +1,6 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
-import { readInviteCode } from '../../../../domain/invites.js';
+import { readInviteCode } from '../../../../domain/trips/invites.js';
 import { Button, Card, IconTile, Page, Text, TextField } from '../../components';
 import { t } from '../../i18n';
 import { space } from '../../theme';

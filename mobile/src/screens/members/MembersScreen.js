@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { can } from '../../../../domain/permissions.js';
+import { can } from '../../../../domain/trips/permissions.js';
 import { leaveTrip, useSeats } from '../../api/members';
 import { Button, Card, confirm, Loaded, Notice, Page, RoundButton, Text, toast, toastError } from '../../components';
 import { t } from '../../i18n';

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { INVITE_ROLES } from '../../../../domain/invites.js';
+import { INVITE_ROLES } from '../../../../domain/trips/invites.js';
 import { Labelled, PillChoice } from '../../components';
 import { t } from '../../i18n';
 

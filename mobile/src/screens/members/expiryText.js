@@ -1,5 +1,5 @@
 import { deviceDate, formatDate } from '../../../../domain/dates.js';
-import { isExpiredInvite } from '../../../../domain/plans.js';
+import { isExpiredInvite } from '../../../../domain/accounts/plans.js';
 import { serverNow } from '../../api/client';
 import { t } from '../../i18n';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { deviceDate } from '../../../../domain/dates.js';
-import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/ui/Button';
+import { Row, Stack } from '../../components/ui/Layout';
+import { Text } from '../../components/ui/Text';
 import { t } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { space, themedStyles } from '../../theme';

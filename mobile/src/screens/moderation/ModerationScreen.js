@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
-import { CASE_STATES } from '../../../../domain/reports.js';
+import { CASE_STATES } from '../../../../domain/community/reports.js';
 import { useCases } from '../../api/moderation';
 import { Button, Loaded, Notice, Page, Placeholder, Segments } from '../../components';
 import { t } from '../../i18n';

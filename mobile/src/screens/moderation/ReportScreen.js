@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { REPORT_REASONS, REPORTS_TO_HIDE } from '../../../../domain/reports.js';
+import { REPORT_REASONS, REPORTS_TO_HIDE } from '../../../../domain/community/reports.js';
 import { reportInput } from '../../../../domain/schemas/reports.js';
 import { hideContributor, sendReport, showContributor, useOwnReport } from '../../api/moderation';
 import { Button, Card, confirm, ListRow, Loaded, Notice, Page, TextField, toast, toastError } from '../../components';
@@ -8,7 +8,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
-import { ChoiceList } from '../explore/ChoiceList';
+import { ChoiceList } from '../../components/ui/ChoiceList';
 
 const reasonOptions = () =>
   REPORT_REASONS.map((value) => ({

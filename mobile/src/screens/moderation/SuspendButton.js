@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { liftSuspension, suspendAccount } from '../../api/moderation';
-import { Button } from '../../components/Button';
-import { confirm } from '../../components/Dialog';
-import { toast, toastError } from '../../components/Toast';
+import { Button } from '../../components/ui/Button';
+import { confirm } from '../../components/ui/Dialog';
+import { toast, toastError } from '../../components/ui/Toast';
 import { t } from '../../i18n';
 
 /** Suspends a case's author, or with `reportId` the sender of that report. */

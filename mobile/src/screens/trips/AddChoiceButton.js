@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
-import { hasLocation } from '../../../../domain/geo.js';
-import { stopsOfDay } from '../../../../domain/ordering.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
+import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { RoundButton, toastError } from '../../components';
 import { t } from '../../i18n';
 import { readTrip, tripActions, useSync } from '../../sync';

@@ -6,10 +6,10 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, useState } from 'react';
-import { hasLocation } from '../../../../domain/geo.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
 import { typedVenue } from '../../../../domain/geo/typedVenue.js';
-import { stopsOfDay } from '../../../../domain/ordering.js';
-import { stopFieldsFromPlace } from '../../../../domain/stops.js';
+import { stopsOfDay } from '../../../../domain/trips/ordering.js';
+import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import {
   Button,
   Card,
@@ -23,16 +23,16 @@ import {
   TextField,
   toast,
 } from '../../components';
-import { DayPills } from '../../components/DayPills';
+import { DayPills } from '../../components/trips/DayPills';
 import { ResultRow } from '../../components/places/ResultRow';
-import { SearchResults } from '../../components/SearchResults';
+import { SearchResults } from '../../components/places/SearchResults';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { readTrip } from '../../sync';
 import { AddChoiceButton } from './AddChoiceButton';
 import { SavedChoices, Suggestions } from './PlaceChoices';
 import { SightChoices } from './SightChoices';
-import { StreetsProgress } from './slots/StreetsProgress';
+import { StreetsProgress } from './StreetsProgress';
 import { anchorOf, lodgingsOf, stopFieldsOf } from './venues';
 import { WithTrip } from './WithTrip';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { distanceM, pointText } from '../../../../domain/geo.js';
+import { distanceM, pointText } from '../../../../domain/geo/points.js';
 import { api } from '../../api/client';
 import { useDiningGuide } from '../../api/meals';
 import { useSavedPlaces } from '../../api/savedPlaces';

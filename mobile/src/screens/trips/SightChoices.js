@@ -1,7 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
-import { distanceM } from '../../../../domain/geo.js';
+import { distanceM } from '../../../../domain/geo/points.js';
 import { useSights } from '../../api/sights';
 import { Button, Card, Loaded, Meta, Placeholder, Text } from '../../components';
 import { keepingUnits, SightRow } from '../../components/places/ResultRow';

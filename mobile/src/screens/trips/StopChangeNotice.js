@@ -1,4 +1,4 @@
-import { can } from '../../../../domain/permissions.js';
+import { can } from '../../../../domain/trips/permissions.js';
 import { isOnDate, keepStop, updateFromPlace, updateFromSource } from '../../../../domain/trips/stopSource.js';
 import { Button, Notice, Row, Text, toast, toastError } from '../../components';
 import { needsWarningLine, warningLook } from '../../components/trips/StopWarning';

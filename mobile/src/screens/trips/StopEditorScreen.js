@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { naturalPosition, stopsOfDay, withoutStop } from '../../../../domain/ordering.js';
-import { newStop } from '../../../../domain/stops.js';
+import { naturalPosition, stopsOfDay, withoutStop } from '../../../../domain/trips/ordering.js';
+import { newStop } from '../../../../domain/trips/stops.js';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { tripActions } from '../../sync';

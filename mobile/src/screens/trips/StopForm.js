@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { newStopInput } from '../../../../domain/schemas/stops.js';
-import { namesVenue } from '../../../../domain/stops.js';
+import { namesVenue } from '../../../../domain/trips/stops.js';
 import { guessStopType } from '../../../../domain/trips/writtenStop.js';
 import {
   Button,
@@ -13,10 +13,10 @@ import {
   TextField,
   TimeField,
 } from '../../components';
-import { DayPills } from '../../components/DayPills';
+import { DayPills } from '../../components/trips/DayPills';
 import { MealField } from '../../components/meals/MealField';
 import { NewerText, useNewerText } from '../../components/sync/NewerText';
-import { VenuePicker } from '../../components/VenuePicker';
+import { VenuePicker } from '../../components/places/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';

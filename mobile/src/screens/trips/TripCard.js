@@ -7,9 +7,9 @@ import { AvatarStack, Badge, Card, Meta, Row, Stack, Text } from '../../componen
 import { t } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { radius, space } from '../../theme';
-import { TripCover } from '../media/TripCover';
+import { TripCover } from '../../components/photos/TripCover';
 import { CoverArt } from './CoverArt';
-import { MealSummary } from './slots/MealSummary';
+import { MealSummary } from '../../components/meals/MealSummary';
 
 function countdown(trip, today) {
   const phase = tripPhase(trip, today);

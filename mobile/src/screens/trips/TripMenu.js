@@ -10,16 +10,16 @@ import ListRestart from 'lucide-react-native/icons/list-restart';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { can } from '../../../../domain/permissions.js';
+import { can } from '../../../../domain/trips/permissions.js';
 import { api } from '../../api/client';
 import { confirm, ListRow, Sheet, Stack, toastError } from '../../components';
 import { t } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { flushQueue, tripActions } from '../../sync';
-import { FollowCityButton } from '../alerts/FollowCityButton';
+import { FollowCityButton } from '../../components/events/FollowCityButton';
 import { useShownTrip } from './shownTrip';
-import { exportCalendar } from './slots/exportCalendar';
-import { OfflineReadiness } from './slots/OfflineReadiness';
+import { exportCalendar } from './exportCalendar';
+import { OfflineReadiness } from './itinerary/OfflineReadiness';
 
 const SCREENS = [
   { screen: 'TripEditor', icon: Pencil, needs: 'manage' },

@@ -5,13 +5,13 @@ import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { deviceDate, tripPhase } from '../../../../domain/dates.js';
 import { Button, Loaded, Page, Placeholder, RoundButton, Stack, Text, useBottomClearance } from '../../components';
-import { AdBanner } from '../../components/AdBanner';
+import { AdBanner } from '../../components/ui/AdBanner';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { t } from '../../i18n';
 import { useTripCards } from '../../sync';
 import { space } from '../../theme';
-import { KeptPhotosNotice } from '../media/KeptPhotosNotice';
-import { SyncNotices } from './slots/SyncNotices';
+import { KeptPhotosNotice } from '../../components/photos/KeptPhotosNotice';
+import { SyncNotices } from '../../components/sync/SyncNotices';
 import { TripCard } from './TripCard';
 
 export function TripsScreen({ navigation }) {

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
-import { can } from '../../../../domain/permissions.js';
+import { can } from '../../../../domain/trips/permissions.js';
 import { Loaded, Page, Placeholder } from '../../components';
 import { t } from '../../i18n';
 import { useTrip } from '../../sync';

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { distanceM, hasLocation } from '../../../../domain/geo.js';
+import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
 import { splitLink } from '../../../../domain/geo/pastedText.js';
 import { typedVenue } from '../../../../domain/geo/typedVenue.js';
 import { guessStopType } from '../../../../domain/trips/writtenStop.js';

@@ -1,7 +1,7 @@
-import { hasLocation } from '../../../../domain/geo.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
 import { reachKmFrom } from '../../../../domain/geo/sights.js';
 import { LIMITS } from '../../../../domain/limits.js';
-import { stopsOfDay } from '../../../../domain/ordering.js';
+import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip } from '../../../../domain/text.js';
 

@@ -1,12 +1,12 @@
 // Saves an association's list. Its rows have no ids, so a second run knows them by name and address.
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '../../../../../domain/dates.js';
-import { distanceM } from '../../../../../domain/geo.js';
+import { distanceM } from '../../../../../domain/geo/points.js';
 import { foldText } from '../../../../../domain/text.js';
-import { SAME_NAME_WITHIN_M, venueKeyOf } from '../../../../../domain/venues.js';
+import { SAME_NAME_WITHIN_M, venueKeyOf } from '../../../../../domain/places/venues.js';
 import { listAssociationPlaces } from '../../../models/osmListings.js';
-import { searchCities } from '../../gazetteer.js';
-import { geocodeText } from '../../geocode.js';
+import { searchCities } from '../../search/gazetteer.js';
+import { geocodeText } from '../../search/geocode.js';
 import { savePlaces, withdrawClaims } from '../listings.js';
 import { readRecord } from './listRows.js';
 

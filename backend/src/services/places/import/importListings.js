@@ -5,7 +5,7 @@ import { decodeText } from '../../../../../domain/decodeText.js';
 import { OperatorError } from '../../../http/errors.js';
 import { listOsmClaims } from '../../../models/osmListings.js';
 import { listSeeds, markSeeded } from '../../../models/seeds.js';
-import { readListings } from '../../../regions/extract/scanExtract.js';
+import { readListings } from '../../../regions/import/extract/scanExtract.js';
 import { saveListings } from '../listings.js';
 import { saveAssociationList } from './associationList.js';
 import { readCsv, recordOfProperties } from './listRows.js';

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { LIMITS } from '../../../../../domain/limits.js';
 import { clip, foldText } from '../../../../../domain/text.js';
 import { OperatorError } from '../../../http/errors.js';
-import { toWebLink } from '../../osmPlaces.js';
+import { toWebLink } from '../osmPlaces.js';
 import { isOnEarth } from './osmFiles.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];

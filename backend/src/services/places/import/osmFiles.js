@@ -1,7 +1,7 @@
 // Reads OpenStreetMap objects from Overpass JSON and from GeoJSON, as `{ osmId, tags, point }`.
-import { hasLocation } from '../../../../../domain/geo.js';
-import { addressOf } from '../../../regions/extract/addresses.js';
-import { gfLevelOfTag } from '../../osmPlaces.js';
+import { hasLocation } from '../../../../../domain/geo/points.js';
+import { addressOf } from '../../../regions/import/extract/addresses.js';
+import { gfLevelOfTag } from '../osmPlaces.js';
 import { isClosed, listingOfTags } from '../osmTags.js';
 
 export const GLUTEN_TAG = 'diet:gluten_free';

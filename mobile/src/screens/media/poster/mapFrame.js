@@ -1,4 +1,4 @@
-import { STREET_MAX_ZOOM } from '../../../../../domain/tiles.js';
+import { STREET_MAX_ZOOM } from '../../../../../domain/geo/tiles.js';
 
 const TILE_SIZE = 256;
 const PADDING = 28;

@@ -1,4 +1,4 @@
-import { pointText } from '../../../../../domain/geo.js';
+import { pointText } from '../../../../../domain/geo/points.js';
 
 const MOST_NUMBERED = 12;
 export const PIN_RADIUS = 10;

@@ -4,13 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 import { formatDate } from '../../../../../domain/dates.js';
 import { Button, RoundButton, Row, Stack, Text } from '../../../components';
-import { NoteLine } from '../../../components/StopSummary';
+import { NoteLine } from '../../../components/trips/StopSummary';
 import { t } from '../../../i18n';
 import { durationText, kilometresText } from '../../../i18n/format';
 import { space } from '../../../theme';
 import { useShownLegs } from '../shownTrip';
-import { MealCheck } from '../slots/MealCheck';
-import { ShortenDay } from '../slots/ShortenDay';
+import { MealCheck } from './MealCheck';
+import { ShortenDay } from './ShortenDay';
 
 function drivingTotal(dayLegs) {
   const routed = dayLegs.filter((leg) => leg.available);

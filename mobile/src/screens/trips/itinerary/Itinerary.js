@@ -5,10 +5,10 @@ import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../compon
 import { t } from '../../../i18n';
 import { space } from '../../../theme';
 import { useShownTrip } from '../shownTrip';
-import { HiddenNotice } from '../slots/HiddenNotice';
-import { PublishedNotice } from '../slots/PublishedNotice';
-import { OfflineReadiness } from '../slots/OfflineReadiness';
-import { TodayCard } from '../slots/TodayCard';
+import { HiddenNotice } from '../../../components/trips/HiddenNotice';
+import { PublishedNotice } from '../PublishedNotice';
+import { OfflineReadiness } from './OfflineReadiness';
+import { TodayCard } from './TodayCard';
 import { Cell, Dragging } from './Cell';
 import { DayFoot, DayHead } from './DayRows';
 import { DragOverlay } from './DragOverlay';

@@ -5,8 +5,8 @@ import { createContext, memo, useContext, useDeferredValue, useMemo } from 'reac
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
-import { LegRow } from '../../../components/LegRow';
-import { StopSummary } from '../../../components/StopSummary';
+import { LegRow } from '../../../components/trips/LegRow';
+import { StopSummary } from '../../../components/trips/StopSummary';
 import { t } from '../../../i18n';
 import { readTrip, tripActions } from '../../../sync';
 import { space, TARGET, themedStyles } from '../../../theme';

@@ -1,8 +1,8 @@
 import { shallow } from 'zustand/shallow';
-import { checkMeals } from '../../../../../domain/meals.js';
-import { outOfOrderIds, stopsByDay } from '../../../../../domain/ordering.js';
-import { can } from '../../../../../domain/permissions.js';
-import { canShorten } from '../../../../../domain/shortening.js';
+import { checkMeals } from '../../../../../domain/meals/meals.js';
+import { outOfOrderIds, stopsByDay } from '../../../../../domain/trips/ordering.js';
+import { can } from '../../../../../domain/trips/permissions.js';
+import { canShorten } from '../../../../../domain/trips/shortening.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
 
 /**

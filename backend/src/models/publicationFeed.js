@@ -1,0 +1,106 @@
+// The feed's index: one listing for each published trip that has a stop.
+import { sql } from '../db/kysely.js';
+import { closenessTo, onSphere, recountSpot, runsOutward, spotOf } from './publicationSpots.js';
+import { passing, saveWords, shortlistFor } from './publicationWords.js';
+import { notMutedBy } from './mutes.js';
+
+const spaced = (words) => ` ${words.join(' ')} `;
+
+export const toListingRow = ({ position, tags, words, ...fields }) => ({
+  ...fields,
+  ...spotOf(position),
+  tags: spaced(tags),
+  words: spaced(words),
+});
+
+/** An update keeps the listing's `publishedMs`, so that updating does not push a trip back to the top. */
+export async function saveListing(db, listing) {
+  const { id, publishedMs, ...changing } = toListingRow(listing);
+  await db
+    .insertInto('listings')
+    .values({ id, publishedMs, ...changing })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(changing))
+    .execute();
+  await recountSpot(db, changing);
+  await saveWords(db, { id, ...changing }, listing.words);
+}
+
+export const deleteListing = (db, id) => db.deleteFrom('listings').where('id', '=', id).execute();
+
+/** One page of the trips that are published now, in id order. */
+export async function listPublishedTripIds(db, { after, limit }) {
+  const published = db.selectFrom('publications').select('tripId').where('snapshot', 'is not', null);
+  const rows = await published.where('tripId', '>', after).orderBy('tripId').limit(limit).execute();
+  return rows.map(({ tripId }) => tripId);
+}
+
+/** Every index of listings, and that of their words, answers these without reading a row. */
+const filtersOf = ({ tag, minDays, maxDays }) =>
+  [
+    minDays && ['dayCount', '>=', minDays],
+    maxDays && ['dayCount', '<=', maxDays],
+    tag && ['tags', 'like', `% ${tag} %`],
+  ].filter(Boolean);
+
+function matching(db, search, shortlist) {
+  const { words, cityId, viewerId } = search;
+  let query = db
+    .selectFrom('listings')
+    .select(['id', 'publishedMs'])
+    .where(passing(filtersOf(search)));
+  if (shortlist) query = query.where(shortlist.condition);
+  if (cityId) query = query.where('cityId', '=', cityId);
+  // Folded words hold only letters and digits, so they need no escaping.
+  for (const word of words) if (!shortlist?.words.includes(word)) query = query.where('words', 'like', `% ${word}%`);
+  query = query.where(
+    'tripId',
+    'not in',
+    db
+      .selectFrom('trips')
+      .select('id')
+      .where(sql`hidden`),
+  );
+  return viewerId ? query.where(notMutedBy(viewerId, 'listings.ownerId')) : query;
+}
+
+/** Sorts by `rank`, if given, and then newest first. `after` is the last row seen, as `[rank, publishedMs, id]`. */
+function ranked(query, rank, { after, limit }) {
+  const key = [...(rank ? [rank] : []), sql.ref('publishedMs'), sql.ref('id')];
+  let page = query.select((rank ?? sql.lit(0)).as('rank'));
+  if (after) page = page.where(sql`(${sql.join(key)}) < (${sql.join(after.slice(-key.length))})`);
+  for (const part of key) page = page.orderBy(part, 'desc');
+  return page.limit(limit).execute();
+}
+
+/** One position's trips come out of the index newest first, so a crowded city costs no more than a small one. */
+async function readRun(query, spots, closeness, { after, limit }) {
+  const zs = spots.map((spot) => spot.z);
+  if (spots.length > 1) {
+    const inRun = query.where('z', 'in', zs).where((eb) => eb.between(closeness, spots.at(-1).rank, spots[0].rank));
+    return ranked(inRun, closeness, { after, limit });
+  }
+  const [{ x, y, z, rank }] = spots;
+  const atSpot = query.where((eb) => eb.and({ z, x, y }));
+  const rows = await ranked(atSpot, null, { after: after?.[0] === rank ? after : null, limit });
+  return rows.map((row) => ({ ...row, rank }));
+}
+
+async function nearestFirst(db, query, { near, after, limit }) {
+  const centre = onSphere(near);
+  const rows = [];
+  for await (const spots of runsOutward(db, centre, after?.[0] ?? 0)) {
+    rows.push(...(await readRun(query, spots, closenessTo(centre), { after, limit: limit - rows.length })));
+    if (rows.length === limit) break;
+  }
+  return rows;
+}
+
+/** Up to `limit` rows of `{ id, rank, publishedMs }`. Each of `words` must start a word of the trip. */
+export async function searchListings(db, search) {
+  const shortlist = await shortlistFor(db, search.words, filtersOf(search));
+  const query = matching(db, search, shortlist);
+  if (search.sort === 'copied') return ranked(query, sql.ref('copyCount'), search);
+  // One city's trips all lie at its centre.
+  if (search.sort === 'newest' || search.cityId) return ranked(query, null, search);
+  return shortlist ? ranked(query, closenessTo(onSphere(search.near)), search) : nearestFirst(db, query, search);
+}

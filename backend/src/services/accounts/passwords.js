@@ -1,0 +1,35 @@
+import { availableParallelism } from 'node:os';
+import { deleteSessionsOf } from '../../models/sessions.js';
+import { updateUser } from '../../models/users.js';
+import { perServer } from '../../runtime.js';
+
+const IDLE_MS = 10_000;
+
+// bcryptjs is plain JavaScript, and would stall every other request while it runs.
+const hashers = perServer(async (server) => {
+  const { Piscina } = await import('piscina');
+  const pool = new Piscina({
+    filename: new URL('passwordWorker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: Math.min(2, availableParallelism()),
+    idleTimeout: IDLE_MS,
+  });
+  server.onClose(() => pool.destroy());
+  return pool;
+});
+
+export const hashPassword = async (server, password) => (await hashers(server)).run(password, { name: 'hash' });
+
+/** Takes as long with no user as with one, so timing does not tell which emails have accounts. */
+export async function isPasswordOf(server, user, password) {
+  if (user) return (await hashers(server)).run({ password, passwordHash: user.passwordHash }, { name: 'matches' });
+  await hashPassword(server, password);
+  return false;
+}
+
+/** Signs the account out everywhere, and gives its row. Call it in a transaction. */
+export async function replacePassword(db, userId, passwordHash) {
+  const user = await updateUser(db, userId, { passwordHash, pushToken: null });
+  await deleteSessionsOf(db, userId);
+  return user;
+}

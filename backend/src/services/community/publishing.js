@@ -1,0 +1,52 @@
+import { cardOf, searchWordsOf } from '../../../../domain/community/card.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
+import { homeOf } from '../../../../domain/community/masking.js';
+import { stopsOfSnapshot } from '../../../../domain/community/publishing.js';
+import { listDays } from '../../models/days.js';
+import { deleteListing, saveListing } from '../../models/publicationFeed.js';
+import { listPlacesOfTrip } from '../../models/places.js';
+import { listMasks, savePublication } from '../../models/publications.js';
+import { listStops } from '../../models/stops.js';
+import { findTrip } from '../../models/trips.js';
+import { findUser } from '../../models/users.js';
+import { findCity } from '../search/gazetteer.js';
+
+/** The private trip as it is now, with its `owner` and what decides which stops are masked. */
+export async function loadForPublishing(db, tripId) {
+  const row = await findTrip(db, tripId);
+  const owner = await findUser(db, row.ownerId);
+  const places = await listPlacesOfTrip(db, tripId);
+  const trip = {
+    ...row,
+    days: await listDays(db, tripId),
+    stops: await listStops(db, tripId),
+    places: Object.fromEntries(places.map((place) => [place.id, place])),
+  };
+  return { trip, owner, masking: { masks: await listMasks(db, tripId), home: homeOf(owner) } };
+}
+
+export function listingOf({ id, tripId, ownerId, copyCount, snapshot }, publishedMs) {
+  const city = snapshot.cityId && findCity(snapshot.cityId);
+  return {
+    ...{ id, tripId, ownerId, copyCount, publishedMs },
+    cityId: snapshot.cityId,
+    dayCount: snapshot.days.length,
+    tags: snapshot.tags,
+    position: city ?? stopsOfSnapshot(snapshot).find(hasLocation),
+    words: searchWordsOf(snapshot, city ? [city.name, city.region, city.country].join(' ') : ''),
+  };
+}
+
+/** Makes this the trip's public face, in its page, its card and search. A trip left with no stops leaves the feed. */
+export async function storeSnapshot(db, trip, { snapshot, sources }, nowMs) {
+  const card = cardOf(snapshot);
+  const publication = await savePublication(db, trip, { snapshot, sources, card });
+  if (card.stopCount > 0) await saveListing(db, listingOf(publication, nowMs));
+  else await deleteListing(db, publication.id);
+  return publication;
+}
+
+export async function clearSnapshot(db, trip) {
+  const { id } = await savePublication(db, trip, { snapshot: null, sources: null, card: null });
+  await deleteListing(db, id);
+}

@@ -1,0 +1,56 @@
+import { changesSince, eventStatus } from '../../../domain/events/events.js';
+import { findSubjects } from '../models/alerts.js';
+import { citiesOf } from '../services/alerts/audience.js';
+
+/** What has changed since the alert was sent. `city` means that the event has left the city that the alert was for. */
+function changesOf(event, { sentAt, reasonName }) {
+  const changes = changesSince(event, sentAt);
+  const leftCity = changes.includes('venue') && !citiesOf(event).some((city) => city.name === reasonName);
+  return {
+    changes: leftCity ? [...changes, 'city'] : changes,
+    formerTitle: changes.includes('title') ? event.formerTitle : null,
+  };
+}
+
+const DETAILS = {
+  event(event, alert) {
+    const { title, venueName, cityName, localStart, localEnd, allDay } = event;
+    return { title, where: venueName || cityName, cityName, localStart, localEnd, allDay, ...changesOf(event, alert) };
+  },
+  food_truck: ({ truckName, address, localStart, localEnd }) => ({
+    title: truckName,
+    where: address,
+    localStart,
+    localEnd,
+  }),
+  new_spot: ({ name, address }) => ({ title: name, where: address }),
+};
+
+function statusOf(alert, subject, nowMs) {
+  const status = subject ? eventStatus(subject, nowMs) : 'removed';
+  if (status !== 'scheduled') return status;
+  return subject.revision > alert.sentRevision ? 'changed' : 'current';
+}
+
+/** Alerts with their subjects as they are now. A user has one alert for each subject, so the two share an id. */
+export async function presentAlerts(db, alerts, nowMs) {
+  const subjects = await findSubjects(db, alerts);
+  return alerts.map((alert) => {
+    const { userId, kind, refId, sentAt, reason, reasonName, readRevision } = alert;
+    const subject = subjects.get(refId);
+    const status = statusOf(alert, subject, nowMs);
+    const read = readRevision >= (subject?.revision ?? 0);
+    return {
+      id: refId,
+      userId,
+      kind,
+      refId,
+      sentAt,
+      read,
+      reason,
+      reasonName,
+      status,
+      ...(subject && !subject.hidden && DETAILS[kind](subject, alert)),
+    };
+  });
+}

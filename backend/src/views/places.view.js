@@ -1,0 +1,37 @@
+import { claimOf } from '../../../domain/places/claims.js';
+import { authorFor } from '../services/places/authorship.js';
+
+/** A place as anyone may see it, with its venue's one claim. A new column stays private until it is listed here. */
+export const presentPlace = (place) => ({
+  id: place.id,
+  venueId: place.duplicateOf ?? place.id,
+  name: place.name,
+  type: place.type,
+  category: place.category,
+  lat: place.lat,
+  lng: place.lng,
+  address: place.address,
+  phone: place.phone,
+  website: place.website,
+  openingHours: place.openingHours,
+  source: place.source,
+  sourceName: place.sourceName,
+  sourceDate: place.sourceDate,
+  osmId: place.osmId,
+  checkedOn: place.checkedOn,
+  gfCheckedOn: place.hidden ? null : place.gfCheckedOn,
+  ...claimOf({ ...place, gfSources: place.sourcesJson && JSON.parse(place.sourcesJson) }),
+  unconfirmed: place.unconfirmed,
+  hidden: place.hidden,
+  removed: place.removed,
+  reportCount: place.reportCount,
+  createdAt: place.createdAt,
+  ...(place.distanceM !== undefined && { distanceM: place.distanceM }),
+});
+
+/** Its author also learns that it is theirs, and what they `submitted`, which the venue's claim may differ from. */
+export function presentPlaceTo(user, place) {
+  const createdBy = authorFor(user, place);
+  const submitted = { gfLevel: place.ownLevel, gfNote: place.gfNote };
+  return { ...presentPlace(place), createdBy, ...(createdBy && !place.hidden && { submitted }) };
+}

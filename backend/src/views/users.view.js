@@ -1,0 +1,20 @@
+import { planInForce } from '../../../domain/accounts/plans.js';
+
+/** A user as they see themselves. A column is private until it is listed here. */
+export const presentUser = (user, nowMs) => ({
+  id: user.id,
+  email: user.email,
+  displayName: user.displayName,
+  plan: planInForce(user, nowMs),
+  plusExpiresAt: user.plusExpiresAt,
+  isModerator: user.isModerator,
+  disclaimerAcceptedAt: user.disclaimerAcceptedAt,
+  homeLat: user.homeLat,
+  homeLng: user.homeLng,
+  homeRadiusKm: user.homeRadiusKm,
+  alertEvents: user.alertEvents,
+  alertFoodTrucks: user.alertFoodTrucks,
+  alertNewSpots: user.alertNewSpots,
+  pushToken: user.pushToken,
+  createdAt: user.createdAt,
+});

@@ -1,0 +1,78 @@
+// A time in a calendar file, as `{ wall, allDay, isUtc, zone, toMoment }`. `toMoment(wall)` is missing when no zone
+// applies, and `zone` when the zone has no IANA name.
+import ICAL from 'ical.js';
+import { findIana } from 'windows-iana';
+import { HOUR_MS } from '../dates.js';
+import { dateOfWall, isKnownZone, isUtcName, momentOfWall, msToWall, wallToMs } from '../localTime.js';
+
+/** A file or an event that cannot be read. The message is fit to show to a user. */
+export class CalendarError extends Error {}
+
+// Also reads a date that is not marked VALUE=DATE, which ical.js hands over as "2030-06-01T::".
+const DATE_AND_TIME = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d)[:\d]*(Z)?|T::)?$/;
+
+export const toIcalTime = (wall) => ICAL.Time.fromDateTimeString(`${wall}:00`);
+
+const changesYearly = (definition) =>
+  definition
+    .getAllSubcomponents()
+    .flatMap((part) => part.getAllProperties('rrule'))
+    .map((property) => property.getFirstValue())
+    .every(({ freq, parts }) => freq === 'YEARLY' && parts.BYMONTH?.length === 1 && !parts.BYMINUTE && !parts.BYSECOND);
+
+const UTC = { isUtc: true, toMoment: wallToMs };
+
+// In CLDR's table, territory 001 is a Windows zone's main city.
+const ianaNameOf = (tzid) => (isKnownZone(tzid) ? tzid : findIana(tzid, '001').find(isKnownZone));
+
+/** IANA and Windows names are trusted over the file's own definition, which is often years old. */
+function findClock(tzid, calendar) {
+  const zone = ianaNameOf(tzid);
+  if (zone) return isUtcName(zone) ? UTC : { zone, toMoment: (wall) => momentOfWall(wall, zone) };
+  const defined = calendar.getTimeZoneByID(tzid);
+  if (!defined || !changesYearly(defined.component)) return {};
+  return { toMoment: (wall) => wallToMs(wall) - defined.utcOffset(toIcalTime(wall)) * 1000 };
+}
+
+const clocksByCalendar = new WeakMap();
+
+function clockOf(tzid, calendar) {
+  if (!tzid) return {};
+  const clocks = clocksByCalendar.get(calendar) ?? clocksByCalendar.set(calendar, new Map()).get(calendar);
+  return clocks.get(tzid) ?? clocks.set(tzid, findClock(tzid, calendar)).get(tzid);
+}
+
+export function parseTime(text, clock) {
+  const [, date, time, utc] = DATE_AND_TIME.exec(text) ?? [];
+  const wall = `${date}T${time ?? '00:00'}`;
+  if (Number.isNaN(wallToMs(wall)) || msToWall(wallToMs(wall)) !== wall)
+    throw new CalendarError('It has a date or time that does not exist.');
+  if (!time) return { wall, allDay: true };
+  return { wall, allDay: false, ...(utc ? UTC : clock) };
+}
+
+/** Every value of a date property. A period counts as its start. */
+export const timesOf = (event, name) =>
+  event.getAllProperties(name).flatMap((property) => {
+    const clock = clockOf(property.getParameter('tzid'), event.parent);
+    return property.jCal.slice(3).map((value) => parseTime([value].flat()[0], clock));
+  });
+
+export const momentOf = (time) => time.toMoment?.(time.wall);
+
+/** The whole day that a mark names. Exchange writes a day as its local midnight, in UTC. */
+export const dayNamedBy = ({ wall, isUtc }) =>
+  dateOfWall(isUtc && !wall.endsWith('59') ? msToWall(wallToMs(wall) + 12 * HOUR_MS) : wall);
+
+/** Gives `start => boolean`: whether one of these EXDATEs or RECURRENCE-IDs means it. Writers often leave out a mark's zone or time. */
+export function namedByAny(marks) {
+  const datesOf = (some) => new Set(some.map((mark) => dateOfWall(mark.wall)));
+  const moments = new Set(marks.filter((mark) => mark.toMoment).map(momentOf));
+  const [dates, datesWithoutZone] = [datesOf(marks), datesOf(marks.filter((mark) => !mark.toMoment))];
+  const wholeDays = new Set(marks.map(dayNamedBy));
+  return (start) => {
+    const date = dateOfWall(start.wall);
+    if (!start.toMoment) return (start.allDay ? wholeDays : dates).has(date);
+    return datesWithoutZone.has(date) || (moments.size > 0 && moments.has(momentOf(start)));
+  };
+}

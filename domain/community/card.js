@@ -1,0 +1,74 @@
+// What the feed shows and searches. All of it is worked out from the snapshot, so it cannot say more than that does.
+import { formatDate } from '../dates.js';
+import { hasLocation } from '../geo/points.js';
+import { hasGlutenListing, isFoodType } from '../places/places.js';
+import { stopsOfSnapshot } from './publishing.js';
+import { clip, foldText } from '../text.js';
+
+const SKETCH_POINTS = 16;
+const SMALLEST_SKETCH_DEGREES = 0.0001;
+const WORD_LENGTH = 24;
+const WORDS_PER_TRIP = 400;
+
+/** The route's shape as `[x, y, type]` in a square from 0 to 100, with north up. It holds no coordinates. */
+export function routeSketch(stops) {
+  const located = stops.filter(hasLocation);
+  const count = Math.min(located.length, SKETCH_POINTS);
+  if (count === 0) return [];
+  const stride = (located.length - 1) / Math.max(1, count - 1);
+  const picked = Array.from({ length: count }, (_, i) => located[Math.round(i * stride)]);
+
+  const [origin] = picked;
+  const squeeze = Math.cos((origin.lat * Math.PI) / 180);
+  const xs = picked.map(({ lng }) => (((lng - origin.lng + 540) % 360) - 180) * squeeze);
+  const ys = picked.map(({ lat }) => origin.lat - lat);
+  const extent = (values) => Math.max(...values) - Math.min(...values);
+  const size = Math.max(extent(xs), extent(ys), SMALLEST_SKETCH_DEGREES);
+  const centred = (values, i) => Math.round(50 + ((values[i] - Math.min(...values) - extent(values) / 2) / size) * 100);
+  return picked.map((stop, i) => [centred(xs, i), centred(ys, i), stop.type]);
+}
+
+/** The stored part of a card. `presentCard` adds what can change without publishing again. */
+export function cardOf(snapshot) {
+  const { title, destinationCity, cityId, countryCode, month, summary, tags, days } = snapshot;
+  const stops = stopsOfSnapshot(snapshot);
+  const food = stops.filter((stop) => isFoodType(stop.type));
+  return {
+    ...{ title, destinationCity, cityId, countryCode, month, summary, tags },
+    dayCount: days.length,
+    stopCount: stops.length,
+    foodStopCount: food.length,
+    sketch: routeSketch(stops),
+    foodPlaceIds: food.map((stop) => stop.placeId).filter(Boolean),
+  };
+}
+
+const isDedicated = (place) => hasGlutenListing(place) && place.gfLevel === 'dedicated';
+
+/** `places` is today's places by id. */
+export const presentCard = ({ foodPlaceIds, ...card }, places) => ({
+  ...card,
+  dedicatedCount: foodPlaceIds.filter((id) => isDedicated(places[id])).length,
+});
+
+export const wordsOf = (text) => [
+  ...new Set(
+    foldText(text)
+      .split(' ')
+      .filter(Boolean)
+      .map((word) => (word.length > WORD_LENGTH ? clip(word, WORD_LENGTH) : word)),
+  ),
+];
+
+const monthName = (month) => formatDate(`2000-${String(month).padStart(2, '0')}-01`, 'MMMM');
+
+/** The words that find a trip, most telling first. `area` names its region and country. */
+export function searchWordsOf(snapshot, area = '') {
+  const stops = stopsOfSnapshot(snapshot);
+  const texts = [
+    ...[snapshot.title, snapshot.destinationCity, area, monthName(snapshot.month), ...snapshot.tags, snapshot.summary],
+    ...stops.flatMap((stop) => [stop.title, stop.activity]),
+    ...[snapshot, ...snapshot.days, ...stops].map((holder) => holder.note),
+  ];
+  return wordsOf(texts.filter(Boolean).join(' ')).slice(0, WORDS_PER_TRIP);
+}

@@ -1,0 +1,60 @@
+import { distanceM, hasLocation } from '../geo/points.js';
+import { foldText } from '../text.js';
+import { readsLikeAddress, readsLikeBooking, readsLikeLodging } from '../trips/writtenStop.js';
+
+const HOME_MASK_RADIUS_M = 300;
+
+/** Whether the stop is at a place that everyone can look up, rather than at somebody's own pin. */
+export const isAtPublicPlace = (stop, places) => Boolean(stop.placeId) && places?.[stop.placeId]?.source !== 'user';
+
+const isAtPostedVenue = (stop) => Boolean(stop.eventId || stop.truckStopId);
+
+/** Whether a member chose the stop's name or position, rather than taking them from a listed place, event or truck. */
+export const isWrittenByUser = (stop, places) =>
+  isAtPublicPlace(stop, places) ? stop.title !== places?.[stop.placeId]?.name : !isAtPostedVenue(stop);
+
+function isTitledByAddress({ title, address }) {
+  const folded = foldText(title);
+  return (Boolean(folded) && ` ${foldText(address ?? '')} `.includes(` ${folded} `)) || readsLikeAddress(title);
+}
+
+/** Whether the stop's own words read like `lodging`, a `booking` or an `address`, whatever its type. Else null. */
+function privateReading(stop, places) {
+  const { title, activity, address, link } = stop;
+  // A listed place's name and position are nobody's secret, but what a member added to them may be.
+  if (isAtPublicPlace(stop, places))
+    return readsLikeBooking(`${title.replace(places?.[stop.placeId]?.name ?? '', '')}\n${activity ?? ''}`)
+      ? 'booking'
+      : null;
+  const said = [title, activity].filter(Boolean);
+  // A public event may well be held at a hotel.
+  const where = isAtPostedVenue(stop) ? [] : [address, link].filter(Boolean);
+  if ([...said, ...where].some(readsLikeLodging)) return 'lodging';
+  if (said.some(readsLikeBooking)) return 'booking';
+  return isTitledByAddress(stop) || readsLikeAddress(activity ?? '') ? 'address' : null;
+}
+
+const isNearHome = (stop, home) =>
+  hasLocation(home) && hasLocation(stop) && distanceM(home, stop) <= HOME_MASK_RADIUS_M;
+
+/** Why a stop is masked unless its owner says otherwise, or null. `places` is the trip's places by id. */
+export function maskReason(stop, { home, places } = {}) {
+  if (stop.type === 'lodging' || stop.type === 'parking') return stop.type;
+  if (isNearHome(stop, home)) return 'home';
+  const reading = privateReading(stop, places);
+  if (reading) return reading;
+  if (stop.calendarEventId) return 'calendar';
+  if (isAtPublicPlace(stop, places)) return null;
+  if (stop.placeId) return 'pin';
+  if (stop.type !== 'other') return null;
+  return hasLocation(stop) ? 'pin' : 'written';
+}
+
+/** `masks` holds the owner's own choices by stop id, which beat the default either way. */
+export const isMasked = (stop, { masks, ...surroundings }) => masks[stop.id] ?? maskReason(stop, surroundings) !== null;
+
+/** Masked only because nobody has said that it is harmless, as a dropped pin or a calendar entry is. */
+export const isMaskedInCase = (stop, { masks, ...surroundings }) =>
+  !(stop.id in masks) && ['calendar', 'pin', 'written'].includes(maskReason(stop, surroundings));
+
+export const homeOf = (user) => ({ lat: user.homeLat, lng: user.homeLng });

@@ -1,0 +1,34 @@
+// A trip's dining guide is what a phone keeps so that hours, Plan B and suggestions work with no signal.
+import { hasLocation } from '../geo/points.js';
+import { isFoodStop } from '../trips/stopState.js';
+
+/** Names a spot about 100 m across. Stops in the same spot share one search. */
+export const spotOf = ({ lat, lng }) => `${lat.toFixed(3)},${lng.toFixed(3)}`;
+
+const spotsOf = (located) => [...new Set(located.filter(hasLocation).map(spotOf))];
+
+/** What a guide must cover for the trip as it stands. Meals are searched around the most useful spots first. */
+export function guideNeeds(trip) {
+  const lodgings = trip.stops.filter(({ type }) => type === 'lodging');
+  return {
+    startDate: trip.startDate,
+    endDate: trip.endDate,
+    mealSpots: spotsOf([trip, ...trip.stops.filter(isFoodStop), ...lodgings]),
+    grocerySpots: spotsOf(lodgings),
+    placeIds: [...new Set(trip.stops.map(({ placeId }) => placeId).filter(Boolean))],
+  };
+}
+
+/** Whether a guide still serves: most edits, such as notes, times and order, need no new one. */
+export function guideCovers({ covers }, trip) {
+  const needs = guideNeeds(trip);
+  const hasAll = (key) => {
+    const covered = new Set(covers[key]);
+    return needs[key].every((item) => covered.has(item));
+  };
+  return (
+    covers.startDate === needs.startDate &&
+    covers.endDate === needs.endDate &&
+    ['mealSpots', 'grocerySpots', 'placeIds'].every(hasAll)
+  );
+}

@@ -1,0 +1,92 @@
+import { MEALS } from '../trips/days.js';
+import { distanceM, hasLocation } from '../geo/points.js';
+import { isCafeOrBakery, isNamedForSnacks } from './guess.js';
+import { hoursState } from '../places/openingHours.js';
+import { hasGlutenListing, isFoodType } from '../places/places.js';
+import { isSameVenue } from '../places/venues.js';
+
+/** Nothing further away is offered. */
+export const DINING_REACH_M = 15_000;
+
+/** A dedicated kitchen comes first only while it adds no more than this to the least detour. */
+export const DEDICATED_DETOUR_M = 5000;
+
+const SUGGESTIONS = 8;
+const ALTERNATIVES = 3;
+
+const isGroceryOrBakery = (place) => place.type === 'grocery' || place.category === 'bakery';
+
+const isUnfitFor = (meal, place) =>
+  (meal === 'dinner' && isCafeOrBakery(place)) || (MEALS.includes(meal) && isNamedForSnacks(place.name));
+
+const isLightFor = (meal, place) => (meal === 'lunch' || meal === 'dinner') && isCafeOrBakery(place);
+
+/** A stop may be at a venue without pointing at it, or at its twin when it is mapped twice. */
+const isAt = (stop, place) =>
+  stop.placeId === place.id || (hasLocation(stop) && isSameVenue({ ...stop, name: stop.title }, place));
+
+const sortedBy = (options, keysOf) =>
+  options
+    .map((option) => ({ option, keys: keysOf(option) }))
+    .sort((a, b) => a.keys.reduce((order, key, i) => order || key - b.keys[i], 0))
+    .map(({ option }) => option);
+
+const optionsAmong = (places, { date, time }) =>
+  places.filter(hasGlutenListing).map((place) => ({ place, hoursState: hoursState(place.hours, date, time) }));
+
+/**
+ * Places for a slot from `mealSlot`, as `{ place, hoursState, distanceM, detourM }`: dedicated kitchens first, then
+ * those listed as open, then by least detour. Unconfirmed submissions and those listed as closed come last,
+ * and `planned` stops are left out.
+ */
+export function suggestMeals(places, slot, planned = []) {
+  const { from, to, meal } = slot;
+  const options = optionsAmong(places, slot)
+    .filter(({ place }) => isFoodType(place.type) && !planned.some((stop) => isAt(stop, place)))
+    .map((option) => {
+      const [there, onward] = [distanceM(from, option.place), distanceM(option.place, to)];
+      return {
+        ...option,
+        distanceM: Math.min(there, onward),
+        detourM: Math.max(0, there + onward - distanceM(from, to)),
+      };
+    })
+    .filter(({ detourM }) => detourM <= 2 * DINING_REACH_M);
+
+  const leastM = Math.min(...options.map(({ detourM }) => detourM));
+  const keysOf = ({ place, hoursState: state, detourM }) => [
+    state === 'closed',
+    Boolean(place.unconfirmed),
+    isUnfitFor(meal, place),
+    !(place.gfLevel === 'dedicated' && detourM - leastM <= DEDICATED_DETOUR_M),
+    isLightFor(meal, place),
+    state !== 'open',
+    detourM,
+  ];
+  return sortedBy(options, keysOf).slice(0, SUGGESTIONS);
+}
+
+function nearestTo(stop, places, { meal, ...when }) {
+  const keysOf = ({ place, hoursState: state, distanceM: awayM }) => [
+    state === 'closed',
+    Boolean(place.unconfirmed),
+    isUnfitFor(meal, place),
+    state !== 'open',
+    isLightFor(meal, place),
+    awayM,
+  ];
+  const options = optionsAmong(places, when)
+    .map((option) => ({ ...option, distanceM: distanceM(stop, option.place) }))
+    .filter((option) => option.distanceM <= DINING_REACH_M);
+  return sortedBy(options, keysOf).slice(0, ALTERNATIVES);
+}
+
+/** The nearest other places to eat: those listed as open first, and after breakfast restaurants before cafés. */
+export const planB = (stop, places, date) =>
+  nearestTo(
+    stop,
+    places.filter((place) => isFoodType(place.type) && !isAt(stop, place)),
+    { date, time: stop.time, meal: stop.meal },
+  );
+
+export const groceriesNear = (lodging, places, date) => nearestTo(lodging, places.filter(isGroceryOrBakery), { date });

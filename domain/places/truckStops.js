@@ -1,0 +1,16 @@
+import { DAY_MS } from '../dates.js';
+
+export const LONGEST_STAY_DAYS = 7;
+
+/** What is wrong with a truck stop's end, or null. */
+export function truckEndProblem({ startsAt, endsAt }, nowMs) {
+  const [start, end] = [Date.parse(startsAt), Date.parse(endsAt)];
+  if (end <= start) return 'The end must be after the start.';
+  if (end - start > LONGEST_STAY_DAYS * DAY_MS) return `A truck stop can last at most ${LONGEST_STAY_DAYS} days.`;
+  return end <= nowMs ? 'That stop has already ended.' : null;
+}
+
+export function truckPhase({ startsAt, endsAt }, nowMs) {
+  if (Date.parse(endsAt) <= nowMs) return 'ended';
+  return Date.parse(startsAt) <= nowMs ? 'serving' : 'upcoming';
+}

@@ -1,0 +1,20 @@
+import { MINUTE_MS } from '../dates.js';
+import { wallToMs } from '../localTime.js';
+
+// A table booked for 13:00 is the next stop from 12:00, and still is at 13:20.
+const DUE_MS = 60 * MINUTE_MS;
+const LATE_MS = 30 * MINUTE_MS;
+
+/**
+ * A stop of `date` that is nearly due, or else the first that is not visited and that the clock has not left behind.
+ * `wallAtStop(stop)` is what clocks show where that stop is.
+ */
+export function nextStop(dayStops, date, wallAtStop) {
+  const msUntil = (stop) => wallToMs(`${date}T${stop.time}`) - wallToMs(wallAtStop(stop));
+  const hasPassed = (stop) => stop.time && msUntil(stop) < -LATE_MS;
+  // An untimed stop is left behind once a later one has passed, and the lodging that a day sets out from always is.
+  const setsOutAt = dayStops.length > 1 && dayStops[0].type === 'lodging' ? 0 : -1;
+  const lastPassed = Math.max(dayStops.findLastIndex(hasPassed), setsOutAt);
+  const ahead = dayStops.filter((stop, i) => !stop.visited && (stop.time ? !hasPassed(stop) : i > lastPassed));
+  return ahead.find((stop) => stop.time && msUntil(stop) <= DUE_MS) ?? ahead[0];
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { View } from 'react-native';
+import { formatDate } from '../../../../domain/dates.js';
+import { dateOfWall } from '../../../../domain/localTime.js';
+import { Badge, Card, Meta, Row, Stack, Text } from '..';
+import { t } from '../../i18n';
+import { timesText } from '../../i18n/format';
+import { radius, space, themedStyles } from '../../theme';
+
+const STATUS_LOOKS = {
+  cancelled: 'danger',
+  changed: 'warning',
+  hidden: 'warning',
+  removed: 'neutral',
+  ended: 'neutral',
+};
+
+export const StatusBadge = ({ status }) =>
+  STATUS_LOOKS[status] ? <Badge kind={STATUS_LOOKS[status]} title={t(`alerts.status.${status}`)} /> : null;
+
+export function EventCard({ event }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const date = dateOfWall(event.localStart);
+  const where = [event.venueName || event.address, event.cityName].filter(Boolean).join(', ');
+  return (
+    <Card onPress={() => navigation.navigate('Event', { eventId: event.id })}>
+      <Row gap="md" style={styles.row}>
+        <View aria-hidden style={styles.date}>
+          <Text variant="kicker">{formatDate(date, 'MMM')}</Text>
+          <Text variant="strong" tone="brown" style={styles.day}>
+            {formatDate(date, 'D')}
+          </Text>
+        </View>
+        <Stack grow gap="xs">
+          <Text variant="strong">{event.title}</Text>
+          <Meta icon={Clock}>{timesText(event)}</Meta>
+          {where ? <Meta icon={MapPin}>{where}</Meta> : null}
+          <StatusBadge status={event.status} />
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { alignItems: 'flex-start' },
+  date: {
+    minWidth: 56,
+    alignItems: 'center',
+    padding: space.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.brownTint,
+  },
+  day: { fontSize: 22, lineHeight: 26, fontWeight: '900' },
+}));

@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { Linking } from 'react-native';
+import { Button, Notice, toastError } from '..';
+import { t } from '../../i18n';
+import { askToNotify, mayNotify } from '../../services/notifier';
+
+export const MAY_NOTIFY = ['may-notify'];
+
+export function PermissionNotice() {
+  const { data: allowed, refetch } = useQuery({ queryKey: MAY_NOTIFY, queryFn: mayNotify, staleTime: 0 });
+
+  async function allow() {
+    // Once refused, the system asks no more. A browser has no settings page to open.
+    if (!(await askToNotify())) await Linking.openSettings?.();
+    await refetch();
+  }
+
+  return (
+    <Notice icon={BellOff} message={allowed === false && t('alerts.settings.notificationsOff')}>
+      <Button small kind="card" title={t('alerts.settings.allow')} onPress={() => allow().catch(toastError)} />
+    </Notice>
+  );
+}

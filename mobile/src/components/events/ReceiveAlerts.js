@@ -1,0 +1,74 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
+import { useEffect, useMemo } from 'react';
+import { coarsePosition } from '../../../../domain/events/alerts.js';
+import { MINUTE_MS } from '../../../../domain/dates.js';
+import { markAlertsRead, refreshAlerts } from '../../api/alerts';
+import { api } from '../../api/client';
+import { navigateWhenReady } from '../../navigation/actions';
+import { subjectScreen } from '../../i18n/alertText';
+import { currentPosition } from '../../services/location';
+import { clearNotifications } from '../../services/notifier';
+import { createPushChannel } from '../../services/pushChannel';
+import { useSession } from '../../store/session';
+import { startBackgroundAlerts, stopBackgroundAlerts } from '../../services/backgroundTask';
+
+const DRAIN_EVERY_MS = 8000;
+const LOCATE_EVERY_MS = 15 * MINUTE_MS;
+
+/** Only with permission that was already given, and only while the app is in front. */
+async function shareRoughPosition() {
+  const position = await currentPosition();
+  if (position) await api.put('/me/location', coarsePosition(position));
+  return null;
+}
+
+/** Quiet hours are the traveller's night wherever they are, so their zone follows the phone's. */
+async function moveQuietHours() {
+  const [hours, [{ timeZone }]] = [await api.get('/me/quiet-hours'), getCalendars()];
+  if (hours && timeZone && hours.timeZone !== timeZone) await api.put('/me/quiet-hours', { ...hours, timeZone });
+  return null;
+}
+
+export function ReceiveAlerts({ createChannel = createPushChannel }) {
+  const client = useQueryClient();
+  const { token, user } = useSession();
+  const userId = user?.id;
+  const channel = useMemo(() => createChannel({ token, userId }), [createChannel, token, userId]);
+
+  useQuery({
+    queryKey: ['outbox', userId],
+    queryFn: () => channel.drain().then(() => null),
+    refetchInterval: DRAIN_EVERY_MS,
+    staleTime: 0,
+  });
+  useQuery({
+    queryKey: ['position', userId],
+    queryFn: shareRoughPosition,
+    enabled: Boolean(user?.alertFoodTrucks),
+    refetchInterval: LOCATE_EVERY_MS,
+    staleTime: LOCATE_EVERY_MS,
+  });
+
+  useQuery({ queryKey: ['quiet-hours-zone', userId], queryFn: moveQuietHours, staleTime: LOCATE_EVERY_MS });
+
+  useEffect(() => {
+    const stops = [
+      channel.onReceive(() => refreshAlerts(client)),
+      channel.onOpen((alert) => {
+        navigateWhenReady(...subjectScreen(alert));
+        markAlertsRead(client, [alert.id]).catch(console.warn);
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [channel, client]);
+
+  useEffect(() => {
+    startBackgroundAlerts().catch(console.warn);
+    return () => {
+      if (!useSession.getState().token) Promise.all([stopBackgroundAlerts(), clearNotifications()]).catch(console.warn);
+    };
+  }, []);
+
+  return null;
+}

@@ -1,0 +1,52 @@
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import { isListedMeal, mealSlot } from '../../../../domain/meals/meals.js';
+import { can } from '../../../../domain/trips/permissions.js';
+import { stopState } from '../../../../domain/trips/stopState.js';
+import { ListRow, SafetyNotice, Sheet, StopMarker, SwitchRow, toastError } from '..';
+import { StopListing } from '../trips/StopSummary';
+import { StopWarning } from '../trips/StopWarning';
+import { t } from '../../i18n';
+import { shortDay } from '../../i18n/format';
+import { tripActions } from '../../sync';
+import { MealSuggestions } from './MealSuggestions';
+import { PlanB } from './NearStop';
+
+/** One meal of one day. `check` is its entry from `checkMeals`. */
+export function MealSheet({ trip, day, stops, check: { meal, state, stop }, hours, onClose }) {
+  const slot = mealSlot(trip, day, meal);
+  const shown = stop && stopState(trip, stop, hours);
+  const time = state === 'gap' ? slot.time : stop?.time;
+
+  function setSelfCatered(isOn) {
+    const selfCatered = [...day.selfCatered.filter((other) => other !== meal), ...(isOn ? [meal] : [])];
+    tripActions.editDay(trip.id, day.id, { selfCatered }).catch(toastError);
+  }
+
+  return (
+    <Sheet
+      kicker={[shortDay(day.date), time].filter(Boolean).join(' · ')}
+      title={t(`meals.names.${meal}`)}
+      onClose={onClose}
+    >
+      {stop && (
+        <ListRow start={<StopMarker type={stop.type} />} title={stop.title}>
+          <StopListing state={shown} />
+          <StopWarning state={shown} />
+        </ListRow>
+      )}
+      {!isListedMeal(state) && (
+        <SwitchRow
+          icon={CookingPot}
+          title={t('meals.selfCatered')}
+          detail={t('meals.selfCateredDetail')}
+          value={state === 'selfCatered'}
+          onChange={setSelfCatered}
+          disabled={!can(trip.role, 'edit')}
+        />
+      )}
+      {state === 'gap' && <MealSuggestions trip={trip} day={day} stops={stops} slot={slot} onDone={onClose} />}
+      {stop && <PlanB trip={trip} stop={stop} date={day.date} onDone={onClose} />}
+      {(stop || state === 'gap') && <SafetyNotice />}
+    </Sheet>
+  );
+}

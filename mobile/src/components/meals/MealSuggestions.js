@@ -1,0 +1,71 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { distanceM } from '../../../../domain/geo/points.js';
+import { suggestMeals } from '../../../../domain/meals/suggestions.js';
+import { can } from '../../../../domain/trips/permissions.js';
+import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
+import { useDiningGuide, useMealCandidates } from '../../api/meals';
+import { LoadFailure, Loading, Meta, Notice, Text, toast, toastError } from '..';
+import { t } from '../../i18n';
+import { distanceText } from '../../i18n/format';
+import { tripActions } from '../../sync';
+import { NoPlaceKnown, PlaceOption } from './PlaceOption';
+
+const NO_DETOUR_M = 50;
+
+async function addMeal(trip, day, { meal, time, position }, place) {
+  const fields = { ...stopFieldsFromPlace(place), dayId: day.id, time, meal, orderIndex: position };
+  const stopId = await tripActions.addStop(trip.id, fields, { place });
+  toast(t('meals.added', { name: place.name, time }), {
+    title: t('common.undo'),
+    onPress: () => tripActions.deleteStop(trip.id, stopId).catch(toastError),
+  });
+}
+
+function distanceOf(option, isTravelling) {
+  if (!isTravelling) return t('meals.away', { distance: distanceText(option.distanceM) });
+  return option.detourM < NO_DETOUR_M
+    ? t('meals.noDetour')
+    : t('meals.detour', { distance: distanceText(option.detourM) });
+}
+
+/** Places for an empty meal: the server's, or with no connection those kept with the trip. */
+export function MealSuggestions({ trip, day, stops, slot, onDone }) {
+  const candidates = useMealCandidates(slot, trip.countryCode ?? undefined);
+  const { data: guide } = useDiningGuide(trip.id);
+  if (!slot.from) return <Notice message={t('meals.noLocation')} />;
+  if (!candidates.data && !candidates.error) return <Loading />;
+
+  const options = suggestMeals(candidates.data ?? guide?.nearby ?? [], slot, stops);
+  if (options.length === 0) {
+    if (candidates.data) return <NoPlaceKnown near={slot.from} onLeave={onDone} />;
+    return <LoadFailure error={candidates.error} onRetry={candidates.refetch} />;
+  }
+
+  const isTravelling = distanceM(slot.from, slot.to) > 0;
+  const addAction = (place) => ({
+    title: t('meals.add'),
+    label: t('meals.addPlace', { name: place.name }),
+    onPress() {
+      onDone();
+      addMeal(trip, day, slot, place).catch(toastError);
+    },
+  });
+  return (
+    <>
+      <Text variant="kicker">{t(isTravelling ? 'meals.suggestions' : 'meals.suggestionsNear')}</Text>
+      {!candidates.data && <Meta icon={WifiOff}>{t('meals.fromKept')}</Meta>}
+      {options.map((option) => (
+        <PlaceOption
+          key={option.place.id}
+          trip={trip}
+          place={option.place}
+          distance={distanceOf(option, isTravelling)}
+          date={slot.date}
+          time={slot.time}
+          action={can(trip.role, 'edit') ? addAction(option.place) : undefined}
+          onLeave={onDone}
+        />
+      ))}
+    </>
+  );
+}

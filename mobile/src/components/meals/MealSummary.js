@@ -1,0 +1,33 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useMemo } from 'react';
+import { countWarnings } from '../../../../domain/trips/summary.js';
+import { useTripHours } from '../../api/meals';
+import { Meta } from '..';
+import { t } from '../../i18n';
+import { readTrip, useSync } from '../../sync';
+
+function WarningCount({ card }) {
+  const hours = useTripHours(card.id);
+  const revisionOnPhone = useSync((state) => state.snapshots[card.id]?.trip.revision);
+  // An edit makes a new card once it is drawn, so the count follows edits without holding them up.
+  const count = useMemo(() => {
+    const trip = revisionOnPhone >= card.revision && readTrip(card.id);
+    return trip ? countWarnings(trip, hours) : card.warningCount;
+  }, [card, hours, revisionOnPhone]);
+  return (
+    count > 0 && (
+      <Meta icon={TriangleAlert} tone="warning">
+        {t('meals.warningCount', { count })}
+      </Meta>
+    )
+  );
+}
+
+/** `trip` is a card, from `summarizeTrip`. Nothing needs a look in a trip that `isOver`. */
+export const MealSummary = ({ trip, isOver }) => (
+  <>
+    <Meta icon={Utensils}>{t('meals.summary', trip.meals)}</Meta>
+    {!isOver && <WarningCount card={trip} />}
+  </>
+);

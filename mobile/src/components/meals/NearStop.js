@@ -1,0 +1,72 @@
+import { spotOf } from '../../../../domain/meals/diningGuide.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
+import { DINING_REACH_M, groceriesNear, planB } from '../../../../domain/meals/suggestions.js';
+import { can } from '../../../../domain/trips/permissions.js';
+import { useDiningGuide } from '../../api/meals';
+import { Loading, Notice, Stack, Text, toastError } from '..';
+import { SearchMapsButton } from '../places/NoListings';
+import { t } from '../../i18n';
+import { distanceText } from '../../i18n/format';
+import { space } from '../../theme';
+import { PlaceOption } from './PlaceOption';
+import { swapMeal } from './swapMeal';
+
+const NoneNear = ({ stop }) => (
+  <Notice message={t('meals.noneKnown', { distance: t('common.kilometres', { value: DINING_REACH_M / 1000 }) })}>
+    <SearchMapsButton near={stop} small kind="card" style={{ alignSelf: 'flex-start' }} />
+  </Notice>
+);
+
+function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDone }) {
+  const { data: guide, isFetching } = useDiningGuide(trip.id);
+  if (!hasLocation(stop)) return <Text variant="meta">{t('meals.stopHasNoLocation')}</Text>;
+
+  const options = guide ? find(stop, guide.nearby, date) : [];
+  if (options.length === 0) {
+    // "We know of none" is only true of a spot that the server has searched.
+    if (guide?.covers[searchedSpots].includes(spotOf(stop))) return <NoneNear stop={stop} />;
+    return isFetching ? <Loading /> : <Notice message={t('meals.noneKept')} />;
+  }
+  return options.map(({ place, distanceM }) => (
+    <PlaceOption
+      key={place.id}
+      {...{ trip, place, date, time }}
+      distance={t('meals.away', { distance: distanceText(distanceM) })}
+      action={actionFor?.(place)}
+      onLeave={onDone}
+    />
+  ));
+}
+
+const Section = ({ title, ...options }) => (
+  <Stack gap="sm" style={{ marginTop: space.sm }}>
+    <Text variant="kicker">{title}</Text>
+    <Options {...options} />
+  </Stack>
+);
+
+export function PlanB(props) {
+  const { trip, stop, onDone } = props;
+  const swapAction = (place) => ({
+    title: t('meals.swap'),
+    label: t('meals.swapFor', { name: place.name }),
+    onPress() {
+      onDone();
+      swapMeal(trip, stop, place).catch(toastError);
+    },
+  });
+  return (
+    <Section
+      {...props}
+      title={t('meals.planB')}
+      time={stop.time}
+      find={planB}
+      searchedSpots="mealSpots"
+      actionFor={can(trip.role, 'edit') ? swapAction : undefined}
+    />
+  );
+}
+
+export const Groceries = (props) => (
+  <Section {...props} title={t('meals.groceries')} find={groceriesNear} searchedSpots="grocerySpots" />
+);

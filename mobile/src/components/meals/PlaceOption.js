@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button, GlutenLevel, ListRow, Stack } from '..';
+import { NoListings } from '../places/NoListings';
+import { t } from '../../i18n';
+import { themedStyles } from '../../theme';
+import { HoursLine } from './HoursLine';
+
+/** So that filling a week from the top of each list does not mean the same table every night unawares. */
+function plannedDayText(trip, place) {
+  const planned = trip.stops.find((stop) => stop.placeId === place.id);
+  return planned && t('meals.alsoOnDay', { number: trip.days.findIndex(({ id }) => id === planned.dayId) + 1 });
+}
+
+/** A place on offer in a sheet. `action` is a Button's props, and `onLeave` closes the sheet. */
+export function PlaceOption({ trip, place, distance, date, time, action, onLeave }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const kind = t([`meals.categories.${place.category}`, `common.stopTypes.${place.type}`]);
+
+  function open() {
+    onLeave();
+    navigation.navigate('Place', { placeId: place.id, tripId: trip.id });
+  }
+
+  return (
+    <Stack gap="xs" style={styles.option}>
+      <ListRow
+        title={place.name}
+        detail={[kind, distance, plannedDayText(trip, place)].filter(Boolean).join(' · ')}
+        onPress={open}
+        end={action && <Button small kind="soft" {...action} />}
+      />
+      <GlutenLevel place={place} />
+      <HoursLine hours={place.hours} date={date} time={time} />
+    </Stack>
+  );
+}
+
+/** For a meal with no suggestion. It says whether the area has no listings or was never loaded. */
+export function NoPlaceKnown({ near, onLeave }) {
+  const navigation = useNavigation();
+  function submit() {
+    onLeave();
+    navigation.navigate('SubmitPlace', { lat: near.lat, lng: near.lng });
+  }
+  return <NoListings near={near} action={{ title: t('meals.submit'), onPress: submit }} />;
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  option: { borderTopWidth: 1, borderTopColor: colors.line, paddingVertical: 4 },
+}));

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import Languages from 'lucide-react-native/icons/languages';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import { deviceDate } from '../../../../domain/dates.js';
+import { can } from '../../../../domain/trips/permissions.js';
+import { venueOf } from '../../../../domain/trips/stops.js';
+import { Button, ListRow, Meta, Row, Stack, SwitchRow, Text, toast, toastError } from '..';
+import { t } from '../../i18n';
+import { fullDate } from '../../i18n/format';
+import { dial } from '../../services/dialer';
+import { tripActions } from '../../sync';
+import { space } from '../../theme';
+
+const QUESTIONS = ['preparation', 'fryer', 'pasta'];
+
+function checkText(trip, { checkedBy, checkedAt }) {
+  if (!checkedAt) return t('meals.venue.staysInTrip');
+  const member = checkedBy && trip.members.find(({ userId }) => userId === checkedBy);
+  const name = member?.displayName ?? t('common.formerMember');
+  return t('meals.venue.checkedBy', { name, date: fullDate(deviceDate(checkedAt)) });
+}
+
+export function VenueCheck({ trip, stop, onDone }) {
+  const navigation = useNavigation();
+  const phone = trip.places[stop.placeId]?.phone;
+  const check = { title: t('meals.venue.checked'), detail: checkText(trip, stop) };
+
+  const setChecked = (venueChecked) =>
+    tripActions.editStop(trip.id, stop.id, { venueChecked, checkedVenue: venueOf(stop) }).catch(toastError);
+
+  const call = () =>
+    dial(phone).catch(() => {
+      onDone();
+      toast(t('meals.venue.cannotCall', { phone }));
+    });
+
+  function showCard() {
+    onDone();
+    navigation.navigate('DiningCard', { tripId: trip.id });
+  }
+
+  return (
+    <Stack gap="sm" style={{ marginTop: space.sm }}>
+      <Text variant="kicker">{t('meals.venue.title')}</Text>
+      {QUESTIONS.map((question) => (
+        <Meta key={question} icon={MessageCircle} tone="text">
+          {t(`meals.venue.questions.${question}`)}
+        </Meta>
+      ))}
+      <Row wrap>
+        {phone ? (
+          <Button
+            small
+            kind="soft"
+            icon={Phone}
+            title={t('meals.venue.call')}
+            label={t('meals.venue.callPlace', { name: stop.title })}
+            onPress={call}
+          />
+        ) : null}
+        <Button small kind="soft" icon={Languages} title={t('meals.card.title')} onPress={showCard} />
+        {phone ? null : <Text variant="meta">{t('meals.venue.noPhone')}</Text>}
+      </Row>
+      {can(trip.role, 'edit') ? (
+        <SwitchRow {...check} value={Boolean(stop.checkedAt)} onChange={setChecked} />
+      ) : (
+        stop.checkedAt && <ListRow {...check} />
+      )}
+    </Stack>
+  );
+}

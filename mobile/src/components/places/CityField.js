@@ -1,0 +1,58 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Search from 'lucide-react-native/icons/search';
+import { api } from '../../api/client';
+import { useDebounced } from '../../hooks/useDebounced';
+import { t } from '../../i18n';
+import { cityArea } from '../../i18n/format';
+import { space } from '../../theme';
+import { Card } from '../ui/Card';
+import { Stack } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { TextField } from '../ui/TextField';
+
+/** Text with suggestions from the world's towns. They show until `picked` is true. Other props are TextField's. */
+export function CityField({ value, picked, onPick, allowsFreeText, hint, ...field }) {
+  const q = useDebounced(value.trim());
+  const searching = !picked && value.trim().length > 1 && q.length > 1;
+  const { data, error } = useQuery({
+    queryKey: ['cities', q],
+    queryFn: ({ signal }) => api.get('/cities', { q, limit: 5 }, { signal }),
+    enabled: searching,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
+  const cities = (searching && data?.items) || [];
+  const failure = error && (error.offline ? t('common.city.offline') : error.message);
+  const status =
+    searching &&
+    (failure || (data?.items.length === 0 && t(allowsFreeText ? 'common.city.keepTyped' : 'common.city.none')));
+
+  return (
+    <Stack gap="sm">
+      <TextField
+        icon={picked ? MapPin : Search}
+        value={value}
+        hint={status || hint}
+        autoCorrect={false}
+        autoComplete="off"
+        onSubmitEditing={() => cities[0] && onPick(cities[0])}
+        {...field}
+      />
+      {cities.length > 0 && (
+        <Card style={{ gap: 0, paddingVertical: space.sm }}>
+          {cities.map((city) => (
+            <ListRow
+              key={city.id}
+              icon={MapPin}
+              title={city.name}
+              detail={cityArea(city)}
+              label={`${city.name}, ${cityArea(city)}`}
+              onPress={() => onPick(city)}
+            />
+          ))}
+        </Card>
+      )}
+    </Stack>
+  );
+}

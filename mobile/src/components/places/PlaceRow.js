@@ -1,0 +1,25 @@
+import { t } from '../../i18n';
+import { distanceText } from '../../i18n/format';
+import { GlutenLevel } from './GlutenLevel';
+import { ListRow } from '../ui/ListRow';
+import { StopMarker } from '../trips/StopMarker';
+
+/** A place, or with `listing={null}` a search result that has no gluten claim. Other props are ListRow's. */
+export function PlaceRow({ place, listing = place, children, ...row }) {
+  const type = place.type ?? 'other';
+  const details = [
+    Number.isFinite(place.distanceM) && distanceText(place.distanceM),
+    place.address || t(`common.stopTypes.${type}`),
+  ];
+  return (
+    <ListRow
+      start={<StopMarker type={type} />}
+      title={place.name}
+      detail={details.filter(Boolean).join(' · ')}
+      {...row}
+    >
+      {listing && <GlutenLevel place={listing} />}
+      {children}
+    </ListRow>
+  );
+}

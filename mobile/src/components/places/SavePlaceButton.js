@@ -1,0 +1,30 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import { useSaving } from '../../api/savedPlaces';
+import { RoundButton, toast, toastError } from '..';
+import { t } from '../../i18n';
+import { useUser } from '../../store/session';
+
+/** `kind` is the button's look while the place is not saved. */
+export function SavePlaceButton({ place, kind = 'quiet' }) {
+  const { isSaved, setSaved } = useSaving(place, { onError: toastError });
+  if (!useUser()) return null;
+
+  function toggle() {
+    setSaved(!isSaved);
+    if (isSaved)
+      toast(t('explore.saved.removed', { name: place.name }), {
+        title: t('common.undo'),
+        onPress: () => setSaved(true),
+      });
+  }
+
+  return (
+    <RoundButton
+      icon={isSaved ? BookmarkCheck : Bookmark}
+      kind={isSaved ? 'primary' : kind}
+      label={t(isSaved ? 'explore.saved.remove' : 'explore.saved.save', { name: place.name })}
+      onPress={toggle}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { Button, Notice, Row } from '..';
+import { t } from '../../i18n';
+import { releaseInvite, useHeldInvite } from '../../store/heldInvite';
+
+/** Leads back to an invite that was opened before signing in. */
+export function HeldInviteNotice() {
+  const navigation = useNavigation();
+  const { invite } = useHeldInvite();
+  if (!invite) return null;
+  return (
+    <Notice
+      tone="action"
+      icon={Ticket}
+      message={t('members.join.held', { name: invite.invitedBy, title: invite.title })}
+    >
+      <Row wrap gap="xs">
+        <Button
+          small
+          title={t('members.join.resume')}
+          onPress={() => navigation.navigate('Join', { code: invite.code })}
+        />
+        <Button small kind="quiet" title={t('members.sync.dismiss')} onPress={releaseInvite} />
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,36 @@
+import Car from 'lucide-react-native/icons/car';
+import MoveDown from 'lucide-react-native/icons/move-down';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
+import { distanceText, durationText, kilometresText } from '../../i18n/format';
+import { Meta } from '../ui/Meta';
+
+/** Only a routed time is shown as a time. */
+function legText(leg) {
+  if (leg.available) {
+    // Two doors on a car-free street join the road at the same point.
+    const distance = distanceText(Math.max(leg.distanceM, leg.straightLineM));
+    return t('trips.leg.routed', { time: durationText(leg.durationS), distance });
+  }
+  return t(leg.pending ? 'trips.leg.straight' : 'trips.leg.unavailable', {
+    distance: kilometresText(leg.straightLineM),
+  });
+}
+
+// Every edit makes a trip's legs anew, though few of them change.
+const looksSame = (a, b) =>
+  ['available', 'pending', 'durationS', 'distanceM', 'straightLineM'].every((field) => a[field] === b[field]);
+
+export const LegRow = memo(
+  function LegRow({ leg }) {
+    return (
+      <Meta icon={leg.available ? Car : MoveDown} style={styles.leg}>
+        {legText(leg)}
+      </Meta>
+    );
+  },
+  (before, after) => looksSame(before.leg, after.leg),
+);
+
+const styles = StyleSheet.create({ leg: { paddingLeft: 29, paddingBottom: 8 } });

@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Truck from 'lucide-react-native/icons/truck';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { View } from 'react-native';
+import { STOP_TYPES } from '../../../../domain/places/places.js';
+import { t } from '../../i18n';
+import { ON_STOP_COLOR, radius, STOP_COLORS, STOP_ICON_NAMES, themedStyles } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const GLYPHS = {
+  'bed-double': BedDouble,
+  landmark: Landmark,
+  'map-pin': MapPin,
+  'shopping-basket': ShoppingBasket,
+  'square-parking': SquareParking,
+  ticket: Ticket,
+  truck: Truck,
+  utensils: Utensils,
+};
+
+export const stopIcon = (type) => GLYPHS[STOP_ICON_NAMES[type]];
+
+/** The eight types as PillChoice options. */
+export const stopTypeOptions = () =>
+  STOP_TYPES.map((type) => ({ value: type, title: t(`common.stopTypes.${type}`), icon: stopIcon(type) }));
+
+/** A type's colour and icon, with the stop's number as on its pin. */
+export const StopMarker = memo(function StopMarker({ type, number }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tile, { backgroundColor: STOP_COLORS[type] }]}>
+      <Icon glyph={stopIcon(type)} color={ON_STOP_COLOR} />
+      {number ? (
+        <View style={styles.number}>
+          <Text variant="label" tone="page" allowFontScaling={false} style={styles.digits}>
+            {number}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  tile: { width: 40, height: 40, borderRadius: radius.tile, alignItems: 'center', justifyContent: 'center' },
+  number: {
+    position: 'absolute',
+    top: -7,
+    left: -7,
+    minWidth: 22,
+    paddingHorizontal: 3,
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.text,
+  },
+  digits: { fontSize: 11 },
+}));

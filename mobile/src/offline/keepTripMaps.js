@@ -1,0 +1,55 @@
+import { hasStreetMap, tilesToKeep } from '../../../domain/geo/offlineTiles.js';
+import { tileVersion } from '../../../domain/geo/tiles.js';
+
+const AT_ONCE = 6;
+// Keeps a long trip's download well inside the server's rate limit.
+const PAUSE_MS = 200;
+
+const pause = () => new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+
+function streetsOf(points, boxes) {
+  const covered = points.filter((point) => hasStreetMap(point, boxes)).length;
+  if (covered === 0) return 'noStreets';
+  return covered === points.length ? 'allStreets' : 'someStreets';
+}
+
+/**
+ * Saves the map around each trip's `points`, in the order given. `report(tripId, { state, percent })` hears
+ * `saving`, `waiting` (for a connection), `full`, or once ready `allStreets`, `someStreets` or `noStreets`.
+ */
+export async function keepTripMaps({ trips, cache, keepWorldMap, report, signal }) {
+  const [coverage, shelf] = await Promise.all([cache.coverage(), cache.shelf()]);
+  if (!coverage) return trips.forEach(({ id }) => report(id, { state: 'waiting' }));
+
+  const plans = trips.map((trip) => ({ ...trip, tiles: tilesToKeep(trip.points, coverage.boxes) }));
+  shelf.reserve(plans.flatMap(({ tiles }) => tiles));
+  const isOutdated = (tile) => shelf.versionOf(tile) !== tileVersion(coverage, tile);
+  const hasWorld = await keepWorldMap().then(
+    () => true,
+    () => false,
+  );
+
+  /** Gives what stopped it, if anything did. */
+  async function download({ id, tiles }) {
+    const missing = tiles.filter(isOutdated);
+    for (let i = 0; i < missing.length && !signal.aborted; i += AT_ONCE) {
+      report(id, { state: 'saving', percent: Math.floor(100 * (1 - (missing.length - i) / tiles.length)) });
+      const save = async (tile) => shelf.put(tile, tileVersion(coverage, tile), await cache.fetchTile(tile));
+      const [saved] = await Promise.all([
+        Promise.all(missing.slice(i, i + AT_ONCE).map(save)).catch(() => null),
+        pause(),
+      ]);
+      if (!saved) return 'waiting';
+      if (saved.includes(false)) return 'full';
+    }
+    return undefined;
+  }
+
+  for (const plan of plans) {
+    const obstacle = coverage.isLive ? await download(plan) : undefined;
+    if (signal.aborted) return;
+    // A tile from before the server's last import still shows the way.
+    const isReady = hasWorld && plan.tiles.every((tile) => shelf.versionOf(tile));
+    report(plan.id, { state: isReady ? streetsOf(plan.points, coverage.boxes) : (obstacle ?? 'waiting') });
+  }
+}

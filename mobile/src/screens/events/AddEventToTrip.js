@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { firstSharedDate, stopFieldsFromEvent, tripDatesFor } from '../../../../domain/events/events.js';
+import { can } from '../../../../domain/trips/permissions.js';
+import { dateOfWall, wallAt } from '../../../../domain/localTime.js';
+import { Button, ListRow, Sheet, toast, toastError } from '../../components';
+import { t } from '../../i18n';
+import { dateRangeText, shortDay } from '../../i18n/format';
+import { openTrip } from '../../navigation/actions';
+import { readTrip, tripActions, useTripCards } from '../../sync';
+
+const todayAt = ({ timeZone }) => dateOfWall(wallAt(Date.now(), timeZone));
+
+const dateIn = (trip, event) => firstSharedDate(event, trip, todayAt(event));
+
+const holds = (tripId, event) => readTrip(tripId)?.stops.some((stop) => stop.eventId === event.id);
+
+async function addToItsDay(tripId, event) {
+  if (!readTrip(tripId)) await tripActions.refreshTrip(tripId);
+  const trip = readTrip(tripId);
+  const date = dateIn(trip, event);
+  const dayIndex = trip.days.findIndex((day) => day.date === date);
+  await tripActions.addStop(tripId, { ...stopFieldsFromEvent(event, date), dayId: trip.days[dayIndex].id }, { event });
+  toast(t('trips.addStop.added', { title: event.title, number: dayIndex + 1 }), {
+    title: t('trips.addTo.open'),
+    onPress: () => openTrip(tripId),
+  });
+}
+
+/** Offers the trips whose dates meet the event's, or a new trip on those dates. */
+export function AddEventToTrip({ event }) {
+  const navigation = useNavigation();
+  const [choosing, setChoosing] = useState(false);
+  const trips = (useTripCards().data ?? []).filter((trip) => can(trip.role, 'edit') && dateIn(trip, event));
+  const add = useMutation({ mutationFn: (tripId) => addToItsDay(tripId, event), onError: toastError });
+  const dates = tripDatesFor(event, todayAt(event));
+
+  function startTrip() {
+    setChoosing(false);
+    navigation.navigate('TripEditor', {
+      ...dates,
+      ...(event.cityId && { cityId: event.cityId }),
+      firstStop: { ...stopFieldsFromEvent(event, dates.startDate), date: dates.startDate, event },
+    });
+  }
+
+  function choose(tripId) {
+    setChoosing(false);
+    if (holds(tripId, event)) openTrip(tripId);
+    else add.mutate(tripId);
+  }
+
+  return (
+    <>
+      <Button
+        icon={Plus}
+        title={t('trips.addTo.title')}
+        busy={add.isPending}
+        onPress={trips.length > 0 ? () => setChoosing(true) : startTrip}
+      />
+      {choosing && (
+        <Sheet kicker={event.title} title={t('trips.addTo.title')} onClose={() => setChoosing(false)}>
+          {trips.map((trip) => (
+            <ListRow
+              key={trip.id}
+              icon={holds(trip.id, event) ? Check : Luggage}
+              title={trip.title}
+              detail={
+                holds(trip.id, event)
+                  ? t('alerts.event.inTrip')
+                  : `${trip.destinationCity} · ${shortDay(dateIn(trip, event))}`
+              }
+              onPress={() => choose(trip.id)}
+            />
+          ))}
+          <ListRow icon={Plus} title={t('trips.addTo.newTrip')} detail={dateRangeText(dates)} onPress={startTrip} />
+        </Sheet>
+      )}
+    </>
+  );
+}

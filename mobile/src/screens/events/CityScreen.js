@@ -1,0 +1,93 @@
+import { useQuery } from '@tanstack/react-query';
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import { pointText } from '../../../../domain/geo/points.js';
+import { useCity } from '../../api/alerts';
+import { api } from '../../api/client';
+import { Button, Card, Loaded, Page, PlaceRow, SafetyNotice, Text } from '../../components';
+import { t } from '../../i18n';
+import { cityArea } from '../../i18n/format';
+import { CommunityStrip } from '../../components/community/CommunityStrip';
+import { EventCard } from '../../components/events/EventCard';
+import { FollowCityButton } from '../../components/events/FollowCityButton';
+
+const PLACES_SHOWN = 10;
+
+const AddButton = (button) => <Button small kind="soft" icon={Plus} {...button} />;
+
+export default function CityScreen({ route, navigation }) {
+  const { cityId } = route.params;
+  const query = useCity(cityId);
+  const city = query.data;
+  const events = useQuery({
+    queryKey: ['events', 'city', cityId],
+    queryFn: () => api.get('/events', { cityId, limit: 100 }),
+    staleTime: 0,
+  });
+  const places = useQuery({
+    queryKey: ['explore', 'city', cityId],
+    queryFn: () => api.get('/places/suggestions', { near: pointText(city), limit: PLACES_SHOWN }),
+    enabled: Boolean(city),
+  });
+  if (!city)
+    return (
+      <Page>
+        <Loaded query={query} />
+      </Page>
+    );
+
+  const none = (key) => <Text tone="muted">{t(key, { city: city.name })}</Text>;
+  const postEvent = (
+    <AddButton title={t('alerts.editor.new')} onPress={() => navigation.navigate('EventEditor', { cityId })} />
+  );
+  const renderPlace = (place) => (
+    <PlaceRow key={place.id} place={place} onPress={() => navigation.navigate('Place', { placeId: place.id })} />
+  );
+  return (
+    <Page
+      kicker={cityArea(city)}
+      title={city.name}
+      footer={
+        <Button
+          icon={Luggage}
+          title={t('alerts.city.plan')}
+          onPress={() => navigation.navigate('TripEditor', { cityId })}
+        />
+      }
+    >
+      <FollowCityButton cityId={cityId} />
+      <Text variant="heading">{t('alerts.city.events')}</Text>
+      <Loaded query={events}>
+        {({ items }) =>
+          items.length > 0 ? (
+            <>
+              {items.map((event) => (
+                <EventCard key={event.id} event={event} />
+              ))}
+              {postEvent}
+            </>
+          ) : (
+            <Card>
+              {none('alerts.city.noEventsIn')}
+              {postEvent}
+            </Card>
+          )
+        }
+      </Loaded>
+      <CommunityStrip cityId={cityId} />
+      <Text variant="heading">{t('alerts.city.places')}</Text>
+      <Loaded query={places}>
+        {({ items }) => (
+          <Card>
+            {items.length > 0 ? items.map(renderPlace) : none('alerts.city.noPlacesIn')}
+            <AddButton
+              title={t('explore.submit.title')}
+              onPress={() => navigation.navigate('SubmitPlace', { lat: city.lat, lng: city.lng })}
+            />
+          </Card>
+        )}
+      </Loaded>
+      <SafetyNotice />
+    </Page>
+  );
+}

@@ -1,0 +1,129 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import Clock from 'lucide-react-native/icons/clock';
+import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Linking } from 'react-native';
+import { deviceDate } from '../../../../domain/dates.js';
+import { refreshEventLists } from '../../api/alerts';
+import { api } from '../../api/client';
+import {
+  Button,
+  Card,
+  confirm,
+  ListRow,
+  Loaded,
+  Notice,
+  Page,
+  RoundButton,
+  SafetyNotice,
+  Text,
+  toastError,
+} from '../../components';
+import { t } from '../../i18n';
+import { fullDate, timesText } from '../../i18n/format';
+import { VenueCard } from '../../components/places/VenueCard';
+import { ReportButton } from '../../components/community/ReportButton';
+import { AddEventToTrip } from './AddEventToTrip';
+import { zoneText } from '../../i18n/alertText';
+import { FollowCityButton } from '../../components/events/FollowCityButton';
+import { useEventOrCopy } from './useEventOrCopy';
+
+// The page's heading is cut at two lines.
+const FITS_HEADING = 32;
+
+const sourceText = (event) =>
+  event.source === 'community'
+    ? t('common.gluten.source.community')
+    : t('alerts.event.imported', { name: event.sourceName || t('alerts.event.anAssociation') });
+
+export default function EventScreen({ route, navigation }) {
+  const { eventId } = route.params;
+  const client = useQueryClient();
+  const query = useEventOrCopy(eventId);
+  const cancel = useMutation({
+    mutationFn: () => api.post(`/events/${eventId}/cancel`),
+    onSuccess: () => refreshEventLists(client),
+    onError: toastError,
+  });
+  const event = query.data;
+  if (!event)
+    return (
+      <Page title={t('alerts.kinds.event')}>
+        <Loaded query={query} />
+      </Page>
+    );
+
+  async function askToCancel() {
+    const question = {
+      title: t('alerts.event.cancelTitle'),
+      message: t('alerts.event.cancelMessage'),
+      confirmLabel: t('alerts.event.cancel'),
+      cancelLabel: t('alerts.event.keep'),
+    };
+    if (await confirm({ ...question, destructive: true })) cancel.mutate();
+  }
+
+  const isOn = event.status === 'scheduled';
+  const edit = (
+    <RoundButton
+      icon={Pencil}
+      label={t('alerts.editor.edit')}
+      onPress={() => navigation.navigate('EventEditor', { eventId })}
+    />
+  );
+  return (
+    <Page
+      kicker={[t('alerts.kinds.event'), event.cityName].filter(Boolean).join(' · ')}
+      title={event.title}
+      actions={isOn && event.mine && edit}
+      footer={isOn && <AddEventToTrip event={event} />}
+    >
+      {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
+      {!isOn && (
+        <Notice
+          tone={event.status === 'cancelled' ? 'danger' : 'warning'}
+          message={t(`alerts.event.${event.status}`)}
+        />
+      )}
+      {isOn && event.changedAt ? (
+        <Notice tone="warning" message={t('alerts.event.changed', { date: fullDate(deviceDate(event.changedAt)) })} />
+      ) : null}
+      <Card>
+        {event.title.length > FITS_HEADING && <Text variant="strong">{event.title}</Text>}
+        <ListRow icon={Clock} title={timesText(event)} detail={zoneText(event)} />
+        <ListRow
+          icon={Users}
+          title={sourceText(event)}
+          detail={t('alerts.event.posted', { date: fullDate(deviceDate(event.createdAt)) })}
+        />
+        {event.link ? (
+          <ListRow
+            icon={Link}
+            title={t('alerts.event.link')}
+            detail={event.link}
+            onPress={() => Linking.openURL(event.link).catch(toastError)}
+          />
+        ) : null}
+        {event.description ? <Text selectable>{event.description}</Text> : null}
+      </Card>
+      <VenueCard
+        place={{
+          id: event.id,
+          type: 'event',
+          lat: event.lat,
+          lng: event.lng,
+          name: event.venueName || event.title,
+          address: [...new Set([event.venueName, event.address])].filter(Boolean).join(', '),
+        }}
+      />
+      <SafetyNotice />
+      {event.cityId && <FollowCityButton cityId={event.cityId} />}
+      {isOn && event.mine && (
+        <Button kind="danger" title={t('alerts.event.cancel')} busy={cancel.isPending} onPress={askToCancel} />
+      )}
+      {!event.mine && <ReportButton targetType="event" targetId={eventId} />}
+    </Page>
+  );
+}

@@ -1,0 +1,61 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { Linking } from 'react-native';
+import { Button, Loaded, Notice, Page, Placeholder, Stack, toastError } from '../../../components';
+import { t } from '../../../i18n';
+import { dateRangeText } from '../../../i18n/format';
+import { CALENDAR_SOURCE } from '../../../services/calendar';
+import { WithTrip } from '../WithTrip';
+import { OfferList } from './OfferList';
+import { useCalendarEvents } from './useCalendarEvents';
+
+const AccessDenied = () => (
+  <Placeholder
+    icon={CalendarOff}
+    tone="brown"
+    title={t('calendar.denied.title')}
+    message={t('calendar.denied.message')}
+    action={{ title: t('common.openSettings'), onPress: () => Linking.openSettings().catch(toastError) }}
+  />
+);
+
+const Introduction = ({ trip, onAsk }) => (
+  <Placeholder
+    icon={CalendarPlus}
+    title={t('calendar.introduction')}
+    message={t(`calendar.${CALENDAR_SOURCE}.message`, { dates: dateRangeText(trip) })}
+    action={{ title: t(`calendar.${CALENDAR_SOURCE}.action`), onPress: onAsk }}
+  />
+);
+
+function Importer({ trip }) {
+  const { query, ask } = useCalendarEvents(trip);
+  const failure = <Notice tone="danger" message={ask.error?.message} />;
+
+  if (query.data?.access === 'granted') {
+    return (
+      <OfferList trip={trip} occurrences={query.data.occurrences} unreadable={query.data.unreadable}>
+        {CALENDAR_SOURCE === 'file' && (
+          <Stack gap="sm">
+            {failure}
+            <Button small kind="plain" title={t('calendar.file.another')} onPress={() => ask.mutate()} />
+          </Stack>
+        )}
+      </OfferList>
+    );
+  }
+  return (
+    <Page title={t('calendar.title')} kicker={trip.title}>
+      <Loaded query={query}>
+        {({ access }) =>
+          access === 'denied' ? <AccessDenied /> : <Introduction trip={trip} onAsk={() => ask.mutate()} />
+        }
+      </Loaded>
+      {failure}
+    </Page>
+  );
+}
+
+export default function CalendarImportScreen({ route }) {
+  return <WithTrip tripId={route.params.tripId}>{(trip) => <Importer trip={trip} />}</WithTrip>;
+}

@@ -1,0 +1,64 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { View } from 'react-native';
+import { isConverted } from '../../../../../domain/calendar/importOffers.js';
+import { dateOfWall } from '../../../../../domain/localTime.js';
+import { Card, Icon, Meta, Stack, Text } from '../../../components';
+import { t } from '../../../i18n';
+import { shortDay } from '../../../i18n/format';
+import { themedStyles } from '../../../theme';
+import { titleOf, writtenTime } from './importOffers';
+
+function whenText(offer) {
+  const { date, time, occurrence, needsClock } = offer;
+  if (needsClock) return `${shortDay(occurrence.startsAt.slice(0, 10))} · ${occurrence.startsAt.slice(11, 16)} UTC`;
+  // The stop's own clock is not known until its location has been looked up, so this shows the calendar's.
+  if (isConverted(offer)) return `${shortDay(dateOfWall(occurrence.start))} · ${writtenTime(occurrence)}`;
+  return `${shortDay(date)} · ${time ?? t(occurrence.allDay ? 'calendar.allDay' : 'calendar.noTime')}`;
+}
+
+function plannedText(trip, { title, dayId, time }) {
+  const when = [shortDay(trip.days.find(({ id }) => id === dayId).date), time].filter(Boolean).join(' · ');
+  return t('calendar.planned', { title, when });
+}
+
+export function OfferRow({ trip, offer, selected, onToggle }) {
+  const styles = useStyles();
+  return (
+    <Card role="checkbox" aria-checked={selected} onPress={onToggle} style={styles.row}>
+      <View style={[styles.box, selected && styles.ticked]}>
+        {selected && <Icon glyph={Check} size={16} tone="onAction" />}
+      </View>
+      <Stack grow gap="xs">
+        <Text variant="strong">{titleOf(offer)}</Text>
+        <Meta icon={Clock}>{whenText(offer)}</Meta>
+        {offer.location ? (
+          <Meta icon={MapPin} lines={2}>
+            {offer.location}
+          </Meta>
+        ) : null}
+        {offer.update && (
+          <Meta icon={RefreshCw} tone="warning">
+            {plannedText(trip, offer.update.stop)}
+          </Meta>
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: colors.fieldLine,
+  },
+  ticked: { backgroundColor: colors.action, borderColor: colors.action },
+}));

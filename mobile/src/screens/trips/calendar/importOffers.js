@@ -1,0 +1,54 @@
+import { isConverted, setsVenue, stopFromOffer } from '../../../../../domain/calendar/importOffers.js';
+import { hasLocation } from '../../../../../domain/geo/points.js';
+import { timeOfWall, wallAt } from '../../../../../domain/localTime.js';
+import { geocodeOffers } from '../../../api/calendar';
+import { t } from '../../../i18n';
+import { tripActions } from '../../../sync';
+
+export const titleOf = ({ title }) => title || t('calendar.untitled');
+
+export const cityOfZone = (zone) => zone.split('/').at(-1).replaceAll('_', ' ');
+
+/** The time that the calendar shows, such as "16:20 New York time". */
+export const writtenTime = ({ start, zone }) =>
+  t(zone ? 'calendar.timeInZone' : 'calendar.timeInCalendar', {
+    time: timeOfWall(start),
+    city: zone && cityOfZone(zone),
+  });
+
+async function addStop(trip, { occurrence }, { fields, place }) {
+  // A flight with no pin is shown on the trip's clock, so its note keeps the time that is on the ticket.
+  const note = occurrence.zone && isConverted({ occurrence, time: fields.time }) && writtenTime(occurrence);
+  await tripActions.addStop(trip.id, { ...fields, ...(note && { note }) }, { place });
+}
+
+async function updateStop(trip, { occurrence, update }, { fields, place }) {
+  const { stop } = update;
+  const { zone } = occurrence;
+  const before =
+    zone && update.start.endsWith('Z') && writtenTime({ zone, start: wallAt(Date.parse(update.start), zone) });
+  const note = before && stop.note.includes(before) && stop.note.replace(before, writtenTime(occurrence));
+  await tripActions.editStop(trip.id, stop.id, { ...fields, ...(note && { note }) }, { place });
+}
+
+function outcomeText({ added, updated, unpinned }) {
+  const counts = [
+    added > 0 && t('calendar.imported', { count: added }),
+    updated > 0 && t('calendar.updated', { count: updated }),
+    unpinned > 0 && t('calendar.unpinned', { count: unpinned }),
+  ];
+  return counts.filter(Boolean).join(', ');
+}
+
+/** Adds or updates a stop for each offer, and gives a sentence that says how it went. Only `lookUp` needs a connection. */
+export async function importOffers(trip, offers, { lookUp }) {
+  const matches = lookUp ? await geocodeOffers(offers.filter(setsVenue), trip) : new Map();
+  const outcome = { added: 0, updated: 0, unpinned: 0 };
+  for (const offer of offers) {
+    const edit = stopFromOffer(trip, { ...offer, title: titleOf(offer) }, matches.get(offer));
+    await (offer.update ? updateStop : addStop)(trip, offer, edit);
+    outcome[offer.update ? 'updated' : 'added'] += 1;
+    if (setsVenue(offer) && !hasLocation(edit.fields)) outcome.unpinned += 1;
+  }
+  return outcomeText(outcome);
+}

@@ -1,0 +1,26 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+import { createPushChannel } from './pushChannel';
+import { readToken } from './secureToken';
+import { storage } from './storage';
+import { USER_KEY } from '../store/session';
+
+const FETCH_ALERTS = 'fetch-alerts';
+// The shortest that the systems allow. They may wait much longer.
+const EVERY_MINUTES = 15;
+
+// The system runs this with no screen mounted, so the session is read from the phone's storage.
+TaskManager.defineTask(FETCH_ALERTS, async () => {
+  try {
+    const [token, user] = await Promise.all([readToken(), storage.getItem(USER_KEY)]);
+    if (token && user) await createPushChannel({ token, userId: JSON.parse(user).id }).drain();
+    return BackgroundTask.BackgroundTaskResult.Success;
+  } catch {
+    return BackgroundTask.BackgroundTaskResult.Failed;
+  }
+});
+
+export const startBackgroundAlerts = () =>
+  BackgroundTask.registerTaskAsync(FETCH_ALERTS, { minimumInterval: EVERY_MINUTES });
+
+export const stopBackgroundAlerts = () => BackgroundTask.unregisterTaskAsync(FETCH_ALERTS);
