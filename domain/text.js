@@ -20,3 +20,10 @@ export const withoutDietWords = (text) =>
 export const codePointCount = (text) => [...text].length;
 
 export const clip = (text, maxCodePoints) => [...text].slice(0, maxCodePoints).join('');
+
+/** People type "example.com". Any scheme that they did type is left for the schema to judge. */
+export function typedLink(text) {
+  const link = text.trim();
+  if (!link) return null;
+  return /^[a-z][a-z\d+-]*:/i.test(link) ? link : `https://${link}`;
+}

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '../../../domain/dates.js';
-import { t } from '../i18n';
+import { i18n } from '../i18n';
 import { storage } from '../services/storage';
 import { signOut, startSession } from '../store/account';
 import { useConnection } from '../store/connection';
@@ -50,7 +50,7 @@ export const useFreshUser = () =>
     refetchInterval: 5 * MINUTE_MS,
   });
 
-const lostReply = (code) => new RequestError(0, { code, message: t(`sending.${code}`) });
+const lostReply = (code) => new RequestError(0, { code, message: i18n.t(`sending.${code}`) });
 
 /**
  * Makes a call that ends the session if it works. Gives its reply, or null when the reply was lost and the session

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { t } from '../i18n';
+import { i18n } from '../i18n';
 import { newId } from '../services/newId';
 import { serverUrl } from '../services/serverAddress';
 import { setOffline, useConnection } from '../store/connection';
@@ -11,7 +11,7 @@ export { serverUrl };
 /** `status` is 0 when no reply came. `message` is fit to show, and `fields` has one for each bad field. */
 export class RequestError extends Error {
   constructor(status, { code, message, data } = {}) {
-    super(message ?? t(status === 0 ? 'common.needsConnection' : 'common.unexpected'));
+    super(message ?? i18n.t(status === 0 ? 'common.needsConnection' : 'common.unexpected'));
     Object.assign(this, { status, code, data, fields: data?.fields, offline: status === 0 });
   }
 }
@@ -25,7 +25,7 @@ export const serverNow = () => Date.now() + clockOffsetMs;
 
 /** Sends an axios request with this token. Gives `{ status, data, etag }`, or throws a RequestError. */
 export async function sendAs(token, { headers, ...config }) {
-  if (serverUrl === null) throw new RequestError(0, { message: t('auth.noServer') });
+  if (serverUrl === null) throw new RequestError(0, { message: i18n.t('auth.noServer') });
   const reply = await http
     .request({ ...config, headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) } })
     .catch((error) => {
@@ -60,7 +60,7 @@ const writeOnce = createWriter({
   settle: (key) => call({ method: 'post', url: `/requests/${key}/settle`, timeout: SETTLE_TIMEOUT_MS }),
   newKey: newId,
   isOffline: () => useConnection.getState().offline,
-  refusal: (code, status) => new RequestError(status, { code, message: t(`sending.${code}`) }),
+  refusal: (code, status) => new RequestError(status, { code, message: i18n.t(`sending.${code}`) }),
 });
 
 export const refreshUser = async () => setUser(await call({ method: 'get', url: '/me' }));

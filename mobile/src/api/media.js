@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { t } from '../i18n';
+import { i18n } from '../i18n';
 import { mediaStore } from '../services/mediaStore';
 import { newId } from '../services/newId';
 import { findOwnPhoto, ownFileName, removeFiles } from '../store/photos';
@@ -78,7 +78,7 @@ async function sendReel(fields, files) {
     const reel = await api.get(`/reels/${id}`).catch(() => null);
     if (reel) return reel;
     unconfirmedReels.set(fields.photoIds, id);
-    throw Object.assign(new Error(t('media.reel.unconfirmed')), { reelId: id });
+    throw Object.assign(new Error(i18n.t('media.reel.unconfirmed')), { reelId: id });
   }
 }
 

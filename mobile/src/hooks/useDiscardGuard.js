@@ -1,9 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { confirm } from '../components/ui/Dialog';
-import { t } from '../i18n';
+import { useTranslation } from '../i18n';
 
 /** Asks before leaving a screen with unsaved text. Pass `form.dirty && !form.busy`, so that saving can leave. */
 export function useDiscardGuard(unsaved) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
     const discard = await confirm({

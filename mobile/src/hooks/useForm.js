@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { fieldErrors } from '../../../domain/schemas/fieldErrors.js';
-import { t } from '../i18n';
+import { useTranslation } from '../i18n';
 
 const keepFields = (fields, keeps) => Object.fromEntries(Object.entries(fields).filter(([name]) => keeps(name)));
 
@@ -9,6 +9,7 @@ const keepFields = (fields, keeps) => Object.fromEntries(Object.entries(fields).
  * A refusal is shown beside its field, or as `problem`, and nothing typed is lost. `summary` covers both, for a footer.
  */
 export function useForm({ schema, initial, toInput = (values) => values, onSubmit }) {
+  const { t } = useTranslation();
   const [start] = useState(initial);
   const [values, setValues] = useState(start);
   const [refused, setRefused] = useState({ fields: {}, bySchema: false });

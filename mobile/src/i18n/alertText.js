@@ -1,15 +1,15 @@
-import { t } from '.';
+import { i18n } from '.';
 import { timesText } from './format';
 
-export const zoneText = ({ timeZone }) => t('alerts.event.localTime', { zone: timeZone.replaceAll('_', ' ') });
+export const zoneText = ({ timeZone }) => i18n.t('alerts.event.localTime', { zone: timeZone.replaceAll('_', ' ') });
 
 export const alertDetail = (alert) =>
-  [alert.localStart ? timesText(alert) : t(`alerts.kinds.${alert.kind}`), alert.where].filter(Boolean).join(' · ');
+  [alert.localStart ? timesText(alert) : i18n.t(`alerts.kinds.${alert.kind}`), alert.where].filter(Boolean).join(' · ');
 
 /** Why the alert came or, for an event that has since left that city, where it went. */
 export function alertReason({ reason, reasonName, changes, cityName }) {
-  if (!changes?.includes('city')) return t(`alerts.reasons.${reason}`, { city: reasonName });
-  return t(cityName ? 'alerts.changes.city' : 'alerts.changes.away', { from: reasonName, to: cityName });
+  if (!changes?.includes('city')) return i18n.t(`alerts.reasons.${reason}`, { city: reasonName });
+  return i18n.t(cityName ? 'alerts.changes.city' : 'alerts.changes.away', { from: reasonName, to: cityName });
 }
 
 /** A few words for each of the time and the venue that has changed, while the event is still on. */
@@ -17,7 +17,7 @@ export const alertChanges = ({ status, changes = [] }) =>
   ['time', 'venue']
     .filter((change) => status === 'changed' && changes.includes(change))
     .filter((change) => change !== 'venue' || !changes.includes('city'))
-    .map((change) => t(`alerts.changes.${change}`));
+    .map((change) => i18n.t(`alerts.changes.${change}`));
 
 export const subjectScreen = ({ kind, refId }) =>
   ({

@@ -1,16 +1,13 @@
 import { deviceDate, formatDate, formatDateRange } from '../../../domain/dates.js';
 import { eventDates } from '../../../domain/events/events.js';
 import { timeOfWall } from '../../../domain/localTime.js';
-import { t } from '.';
-import { remembered } from './remembered';
+import { i18n } from '.';
 
-const dateText = remembered(formatDate);
+export const shortDay = (date) => formatDate(date, 'ddd, D MMM');
 
-export const shortDay = (date) => dateText(date, 'ddd, D MMM');
+export const fullDate = (date) => formatDate(date, 'D MMM YYYY');
 
-export const fullDate = (date) => dateText(date, 'D MMM YYYY');
-
-export const dateRangeText = (range) => formatDateRange(range, dateText);
+export const dateRangeText = (range) => formatDateRange(range);
 
 const dayText = (date) => (date.slice(0, 4) === deviceDate(new Date()).slice(0, 4) ? shortDay(date) : fullDate(date));
 
@@ -25,16 +22,16 @@ export function timesText({ localStart, localEnd, allDay }) {
 }
 
 export const kilometresText = (metres) =>
-  t('common.kilometres', { value: (metres / 1000).toFixed(metres < 100_000 ? 1 : 0) });
+  i18n.t('common.kilometres', { value: (metres / 1000).toFixed(metres < 100_000 ? 1 : 0) });
 
 export const distanceText = (metres) =>
-  metres < 995 ? t('common.metres', { value: Math.round(metres / 10) * 10 }) : kilometresText(metres);
+  metres < 995 ? i18n.t('common.metres', { value: Math.round(metres / 10) * 10 }) : kilometresText(metres);
 
 export function durationText(seconds) {
   const minutes = Math.max(1, Math.round(seconds / 60));
   return minutes < 60
-    ? t('common.minutes', { value: minutes })
-    : t('common.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+    ? i18n.t('common.minutes', { value: minutes })
+    : i18n.t('common.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 
 export const cityArea = (city) => [city.region, city.country].filter(Boolean).join(', ');

@@ -1,4 +1,5 @@
-import i18next from 'i18next';
+import i18n from 'i18next';
+import { initReactI18next } from 'react-i18next';
 import { getLocales } from 'expo-localization';
 import { MESSAGES, translateMessagesWith } from '../../../domain/messages.js';
 import common from './en/common';
@@ -17,7 +18,6 @@ import meals from './en/meals';
 import calendar from './en/calendar';
 import search from './en/search';
 import sending from './en/sending';
-import { remembered } from './remembered';
 
 const en = {
   common,
@@ -39,7 +39,7 @@ const en = {
   rules: MESSAGES,
 };
 
-i18next.init({
+i18n.use(initReactI18next).init({
   resources: { en: { translation: en } },
   lng: getLocales()[0]?.languageCode ?? 'en',
   fallbackLng: 'en',
@@ -47,11 +47,8 @@ i18next.init({
   interpolation: { escapeValue: false },
 });
 
-/** The language of the text, which may not be the phone's. */
-export const textLanguage = () => i18next.resolvedLanguage;
+translateMessagesWith((key, values) => i18n.t(`rules.${key}`, values));
 
-const textIn = remembered((lng, key, values) => i18next.t(key, { ...values, lng }));
-
-export const t = (key, values) => textIn(i18next.language, key, values);
-
-translateMessagesWith((key, values) => t(`rules.${key}`, values));
+// Components and hooks take `t` from `useTranslation`, so that they follow the language. Other code calls `i18n.t`.
+export { useTranslation } from 'react-i18next';
+export { i18n };

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { hasLocation } from '../../../domain/geo/points.js';
 import { Text } from '../components/ui/Text';
-import { t, textLanguage } from '../i18n';
+import { useTranslation } from '../i18n';
 import { useTileChanges } from '../store/mapVersion';
 import { useTheme } from '../theme';
 import { answerPage } from './answerPage';
@@ -28,6 +28,7 @@ export function MapView({
   accessibilityLabel,
   style,
 }) {
+  const { t, i18n } = useTranslation();
   const { colors, dark } = useTheme();
   const tileChanges = useTileChanges();
   const frame = useRef(null);
@@ -62,7 +63,7 @@ export function MapView({
       cluster,
       dark,
       tileChanges,
-      language: textLanguage(),
+      language: i18n.resolvedLanguage,
       text: {
         map: name,
         metres: t('common.metres', { value: '#' }),

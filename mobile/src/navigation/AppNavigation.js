@@ -7,7 +7,7 @@ import { serverUrl } from '../api/client';
 import { SignedInWork } from './SignedInWork';
 import { Loading } from '../components';
 import { CrashGuard } from '../components/ui/CrashGuard';
-import { t } from '../i18n';
+import { useTranslation } from '../i18n';
 import { Disclaimer } from '../screens/auth/Disclaimer';
 import { useUser } from '../store/session';
 import { useTheme } from '../theme';
@@ -57,6 +57,7 @@ const linkingFor = (routes) => ({
 });
 
 export function AppNavigation() {
+  const { t } = useTranslation();
   const { colors, dark } = useTheme();
   const user = useUser();
   const routes = user ? SIGNED_IN : SIGNED_OUT;

@@ -1,16 +1,14 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Compass from 'lucide-react-native/icons/compass';
-import Luggage from 'lucide-react-native/icons/luggage';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
 import { useUnreadAlertCount } from '../api/alerts';
 import { Icon, Text, Touchable } from '../components';
-import { t } from '../i18n';
+import { useTranslation } from '../i18n';
 import { radius, space, themedStyles } from '../theme';
+import { Bell, Compass, Luggage, UserRound } from '../theme/icons';
 
 export const TAB_ICONS = { Trips: Luggage, Explore: Compass, Alerts: Bell, Profile: UserRound };
 
 export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const unread = useUnreadAlertCount();
   return (

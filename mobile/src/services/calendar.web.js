@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { datesToRead } from '../../../domain/calendar/importOffers.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { t } from '../i18n';
+import { i18n } from '../i18n';
 
 export const CALENDAR_SOURCE = 'file';
 
@@ -11,7 +11,7 @@ export async function readCalendarEvents(trip) {
   const file = assets?.[0]?.file;
   if (!file) return null;
   if (file.size > LIMITS.calendarBytes)
-    throw new Error(t('calendar.file.tooLarge', { megabytes: LIMITS.calendarBytes / 1024 / 1024 }));
+    throw new Error(i18n.t('calendar.file.tooLarge', { megabytes: LIMITS.calendarBytes / 1024 / 1024 }));
 
   const { calendarText, readCalendar } = await import('./icsFormat.web');
   const text = calendarText(new Uint8Array(await file.arrayBuffer()));

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { t } from '../i18n';
+import { i18n } from '../i18n';
 import { newId } from './newId';
 
 const CHANNEL_ID = 'alerts';
@@ -17,7 +17,7 @@ Notifications.setNotificationHandler({
 // Android 13 shows its permission prompt only once a channel exists. On iOS this does nothing.
 const ensureChannel = () =>
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('alerts.title'),
+    name: i18n.t('alerts.title'),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { addDays, compareTripsOn, deviceDate } from '../../../domain/dates.js';
 import { summarizeTrip } from '../../../domain/trips/summary.js';
 import { sendAs, serverNow } from '../api/client';
-import { t } from '../i18n';
+import { i18n } from '../i18n';
 import { newId } from '../services/newId';
 import { tabLock, watchOtherTabs } from '../services/otherTabs';
 import { storage } from '../services/storage';
@@ -79,7 +79,7 @@ export const tripActions = new Proxy(
         try {
           return await engine.actions[name](...args);
         } catch (error) {
-          throw REFUSALS[error.code] ? new Error(t(REFUSALS[error.code])) : error;
+          throw REFUSALS[error.code] ? new Error(i18n.t(REFUSALS[error.code])) : error;
         }
       },
   },

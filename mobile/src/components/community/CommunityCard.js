@@ -1,17 +1,16 @@
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../domain/dates.js';
 import { Badge, Card, Meta, Row, Stack, Text } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { radius, space } from '../../theme';
+import { CopyPlus, MapPin, WheatOff } from '../../theme/icons';
 import { RouteSketch } from './RouteSketch';
 
 const monthName = (month) => formatDate(Date.UTC(2000, month - 1), 'MMMM');
 
 /** A published trip at a glance. With `onPress` it is a list's entry, and long text is cut short. */
 export function CommunityCard({ trip, onPress, compact, style }) {
+  const { t } = useTranslation();
   const { dedicatedCount, foodStopCount, copyCount } = trip;
   const lines = onPress ? 2 : undefined;
   return (

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCommunityStrip } from '../../api/community';
 import { Button, Card, Loading, Notice, Row, Stack, Text } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
 import { CommunityCard } from './CommunityCard';
 
 function Cards({ query: { data, error, refetch }, cityId }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   if (!data && !error) return <Loading />;
   if (!data)
@@ -43,6 +44,7 @@ function Cards({ query: { data, error, refetch }, cityId }) {
 
 /** A row of published trips, for a parent with the page's side padding. */
 export function CommunityStrip({ cityId, near }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useCommunityStrip({ cityId, near });
   return (

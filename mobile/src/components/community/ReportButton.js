@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Flag from 'lucide-react-native/icons/flag';
 import { Button } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
+import { Flag } from '../../theme/icons';
 
 /** For a trip, `targetId` is the community trip's id. Reporting needs an account. */
 export function ReportButton({ targetType, targetId }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useUser()) return null;
   return (

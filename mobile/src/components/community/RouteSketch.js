@@ -1,9 +1,9 @@
-import Route from 'lucide-react-native/icons/route';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Pattern, Polyline, Rect } from 'react-native-svg';
 import { Icon } from '..';
 import { STOP_COLORS, useTheme } from '../../theme';
+import { Route } from '../../theme/icons';
 
 /** A route's shape on dotted paper, filling its parent. `points` are `[x, y, stop type]` from 0 to 100. */
 export function RouteSketch({ points }) {

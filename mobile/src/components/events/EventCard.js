@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
 import { formatDate } from '../../../../domain/dates.js';
 import { dateOfWall } from '../../../../domain/localTime.js';
 import { Badge, Card, Meta, Row, Stack, Text } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { timesText } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../theme';
+import { Clock, MapPin } from '../../theme/icons';
 
 const STATUS_LOOKS = {
   cancelled: 'danger',
@@ -17,8 +16,10 @@ const STATUS_LOOKS = {
   ended: 'neutral',
 };
 
-export const StatusBadge = ({ status }) =>
-  STATUS_LOOKS[status] ? <Badge kind={STATUS_LOOKS[status]} title={t(`alerts.status.${status}`)} /> : null;
+export const StatusBadge = ({ status }) => {
+  const { t } = useTranslation();
+  return STATUS_LOOKS[status] ? <Badge kind={STATUS_LOOKS[status]} title={t(`alerts.status.${status}`)} /> : null;
+};
 
 export function EventCard({ event }) {
   const styles = useStyles();

@@ -1,11 +1,11 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useCity } from '../../api/alerts';
 import { Button } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { Bell, BellRing } from '../../theme/icons';
 import { useFollowing } from './useFollowing';
 
 export function FollowCityButton({ cityId, style }) {
+  const { t } = useTranslation();
   const { follows, toggle } = useFollowing();
   const city = useCity(cityId).data?.name ?? t('alerts.city.thisCity');
   const following = follows(cityId);

@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import { Linking } from 'react-native';
 import { Button, Notice, toastError } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { askToNotify, mayNotify } from '../../services/notifier';
+import { BellOff } from '../../theme/icons';
 
 export const MAY_NOTIFY = ['may-notify'];
 
 export function PermissionNotice() {
+  const { t } = useTranslation();
   const { data: allowed, refetch } = useQuery({ queryKey: MAY_NOTIFY, queryFn: mayNotify, staleTime: 0 });
 
   async function allow() {

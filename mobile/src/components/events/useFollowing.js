@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useWishlist, WISHLIST } from '../../api/alerts';
 import { api } from '../../api/client';
 import { toast, toastError } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { askToNotify } from '../../services/notifier';
 import { MAY_NOTIFY } from './PermissionNotice';
 
@@ -10,6 +10,7 @@ const follow = (cityId) => api.post('/wishlist', { cityId }, { repeatable: true 
 
 /** The wishlist, with `toggle.mutate(cityId)` to follow or unfollow. */
 export function useFollowing() {
+  const { t } = useTranslation();
   const client = useQueryClient();
   const wishlist = useWishlist();
   const entryOf = (cityId) => wishlist.data?.find((entry) => entry.cityId === cityId);

@@ -1,21 +1,20 @@
-import Clock from 'lucide-react-native/icons/clock';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { hoursState, spansAsPosted } from '../../../../domain/places/openingHours.js';
 import { Meta } from '..';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
+import { Clock, ClockAlert } from '../../theme/icons';
 
 const spanText = ([opens, closes, unsure]) => {
-  if (unsure) return t('meals.hours.from', { time: opens });
-  return opens === '00:00' && closes === '24:00' ? t('meals.hours.allDay') : `${opens}–${closes}`;
+  if (unsure) return i18n.t('meals.hours.from', { time: opens });
+  return opens === '00:00' && closes === '24:00' ? i18n.t('meals.hours.allDay') : `${opens}–${closes}`;
 };
 
 function hoursText(hours, date, time) {
   const state = hoursState(hours, date, time);
-  if (state === 'unknown' || state === 'unclear') return t(`meals.hours.${state}`);
+  if (state === 'unknown' || state === 'unclear') return i18n.t(`meals.hours.${state}`);
   const spans = spansAsPosted(hours, date, time).map(spanText).join(', ');
-  if (state === 'open') return t('meals.hours.open', { spans });
-  if (!spans) return t('meals.hours.closedAllDay');
-  return t(time ? 'meals.hours.closedWithSpans' : 'meals.hours.closedAllDay', { time, spans });
+  if (state === 'open') return i18n.t('meals.hours.open', { spans });
+  if (!spans) return i18n.t('meals.hours.closedAllDay');
+  return i18n.t(time ? 'meals.hours.closedWithSpans' : 'meals.hours.closedAllDay', { time, spans });
 }
 
 /** What the listed hours say of a date and time. */

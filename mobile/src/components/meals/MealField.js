@@ -1,5 +1,5 @@
 import { isOddTimeFor, mealInTrip, STOP_MEALS } from '../../../../domain/meals/guess.js';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Labelled, PillChoice, Text } from '../index';
 
 const NONE = 'none';
@@ -9,6 +9,7 @@ const NONE = 'none';
  * saving will store, and follows the time and name as they are typed.
  */
 export function MealField({ trip, stop, place, value, onChange }) {
+  const { t } = useTranslation();
   const meal = mealInTrip(trip, { ...stop, meal: value }, place);
   const options = [...STOP_MEALS, NONE].map((each) => ({ value: each, title: t(`meals.names.${each}`) }));
   return (

@@ -1,18 +1,19 @@
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import { isListedMeal, mealSlot } from '../../../../domain/meals/meals.js';
 import { can } from '../../../../domain/trips/permissions.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { ListRow, SafetyNotice, Sheet, StopMarker, SwitchRow, toastError } from '..';
 import { StopListing } from '../trips/StopSummary';
 import { StopWarning } from '../trips/StopWarning';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { tripActions } from '../../sync';
+import { CookingPot } from '../../theme/icons';
 import { MealSuggestions } from './MealSuggestions';
 import { PlanB } from './NearStop';
 
 /** One meal of one day. `check` is its entry from `checkMeals`. */
 export function MealSheet({ trip, day, stops, check: { meal, state, stop }, hours, onClose }) {
+  const { t } = useTranslation();
   const slot = mealSlot(trip, day, meal);
   const shown = stop && stopState(trip, stop, hours);
   const time = state === 'gap' ? slot.time : stop?.time;

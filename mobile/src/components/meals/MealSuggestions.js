@@ -1,13 +1,13 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { distanceM } from '../../../../domain/geo/points.js';
 import { suggestMeals } from '../../../../domain/meals/suggestions.js';
 import { can } from '../../../../domain/trips/permissions.js';
 import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { useDiningGuide, useMealCandidates } from '../../api/meals';
 import { LoadFailure, Loading, Meta, Notice, Text, toast, toastError } from '..';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { distanceText } from '../../i18n/format';
 import { tripActions } from '../../sync';
+import { WifiOff } from '../../theme/icons';
 import { NoPlaceKnown, PlaceOption } from './PlaceOption';
 
 const NO_DETOUR_M = 50;
@@ -15,21 +15,22 @@ const NO_DETOUR_M = 50;
 async function addMeal(trip, day, { meal, time, position }, place) {
   const fields = { ...stopFieldsFromPlace(place), dayId: day.id, time, meal, orderIndex: position };
   const stopId = await tripActions.addStop(trip.id, fields, { place });
-  toast(t('meals.added', { name: place.name, time }), {
-    title: t('common.undo'),
+  toast(i18n.t('meals.added', { name: place.name, time }), {
+    title: i18n.t('common.undo'),
     onPress: () => tripActions.deleteStop(trip.id, stopId).catch(toastError),
   });
 }
 
 function distanceOf(option, isTravelling) {
-  if (!isTravelling) return t('meals.away', { distance: distanceText(option.distanceM) });
+  if (!isTravelling) return i18n.t('meals.away', { distance: distanceText(option.distanceM) });
   return option.detourM < NO_DETOUR_M
-    ? t('meals.noDetour')
-    : t('meals.detour', { distance: distanceText(option.detourM) });
+    ? i18n.t('meals.noDetour')
+    : i18n.t('meals.detour', { distance: distanceText(option.detourM) });
 }
 
 /** Places for an empty meal: the server's, or with no connection those kept with the trip. */
 export function MealSuggestions({ trip, day, stops, slot, onDone }) {
+  const { t } = useTranslation();
   const candidates = useMealCandidates(slot, trip.countryCode ?? undefined);
   const { data: guide } = useDiningGuide(trip.id);
   if (!slot.from) return <Notice message={t('meals.noLocation')} />;

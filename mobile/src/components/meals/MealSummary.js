@@ -1,13 +1,13 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { useMemo } from 'react';
 import { countWarnings } from '../../../../domain/trips/summary.js';
 import { useTripHours } from '../../api/meals';
 import { Meta } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { readTrip, useSync } from '../../sync';
+import { TriangleAlert, Utensils } from '../../theme/icons';
 
 function WarningCount({ card }) {
+  const { t } = useTranslation();
   const hours = useTripHours(card.id);
   const revisionOnPhone = useSync((state) => state.snapshots[card.id]?.trip.revision);
   // An edit makes a new card once it is drawn, so the count follows edits without holding them up.
@@ -25,9 +25,12 @@ function WarningCount({ card }) {
 }
 
 /** `trip` is a card, from `summarizeTrip`. Nothing needs a look in a trip that `isOver`. */
-export const MealSummary = ({ trip, isOver }) => (
-  <>
-    <Meta icon={Utensils}>{t('meals.summary', trip.meals)}</Meta>
-    {!isOver && <WarningCount card={trip} />}
-  </>
-);
+export const MealSummary = ({ trip, isOver }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Meta icon={Utensils}>{t('meals.summary', trip.meals)}</Meta>
+      {!isOver && <WarningCount card={trip} />}
+    </>
+  );
+};

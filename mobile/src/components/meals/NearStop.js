@@ -5,19 +5,23 @@ import { can } from '../../../../domain/trips/permissions.js';
 import { useDiningGuide } from '../../api/meals';
 import { Loading, Notice, Stack, Text, toastError } from '..';
 import { SearchMapsButton } from '../places/NoListings';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { distanceText } from '../../i18n/format';
 import { space } from '../../theme';
 import { PlaceOption } from './PlaceOption';
 import { swapMeal } from './swapMeal';
 
-const NoneNear = ({ stop }) => (
-  <Notice message={t('meals.noneKnown', { distance: t('common.kilometres', { value: DINING_REACH_M / 1000 }) })}>
-    <SearchMapsButton near={stop} small kind="card" style={{ alignSelf: 'flex-start' }} />
-  </Notice>
-);
+const NoneNear = ({ stop }) => {
+  const { t } = useTranslation();
+  return (
+    <Notice message={t('meals.noneKnown', { distance: t('common.kilometres', { value: DINING_REACH_M / 1000 }) })}>
+      <SearchMapsButton near={stop} small kind="card" style={{ alignSelf: 'flex-start' }} />
+    </Notice>
+  );
+};
 
 function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDone }) {
+  const { t } = useTranslation();
   const { data: guide, isFetching } = useDiningGuide(trip.id);
   if (!hasLocation(stop)) return <Text variant="meta">{t('meals.stopHasNoLocation')}</Text>;
 
@@ -46,6 +50,7 @@ const Section = ({ title, ...options }) => (
 );
 
 export function PlanB(props) {
+  const { t } = useTranslation();
   const { trip, stop, onDone } = props;
   const swapAction = (place) => ({
     title: t('meals.swap'),
@@ -67,6 +72,7 @@ export function PlanB(props) {
   );
 }
 
-export const Groceries = (props) => (
-  <Section {...props} title={t('meals.groceries')} find={groceriesNear} searchedSpots="grocerySpots" />
-);
+export const Groceries = (props) => {
+  const { t } = useTranslation();
+  return <Section {...props} title={t('meals.groceries')} find={groceriesNear} searchedSpots="grocerySpots" />;
+};

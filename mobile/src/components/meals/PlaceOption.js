@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, GlutenLevel, ListRow, Stack } from '..';
 import { NoListings } from '../places/NoListings';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { themedStyles } from '../../theme';
 import { HoursLine } from './HoursLine';
 
 /** So that filling a week from the top of each list does not mean the same table every night unawares. */
 function plannedDayText(trip, place) {
   const planned = trip.stops.find((stop) => stop.placeId === place.id);
-  return planned && t('meals.alsoOnDay', { number: trip.days.findIndex(({ id }) => id === planned.dayId) + 1 });
+  return planned && i18n.t('meals.alsoOnDay', { number: trip.days.findIndex(({ id }) => id === planned.dayId) + 1 });
 }
 
 /** A place on offer in a sheet. `action` is a Button's props, and `onLeave` closes the sheet. */
 export function PlaceOption({ trip, place, distance, date, time, action, onLeave }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const kind = t([`meals.categories.${place.category}`, `common.stopTypes.${place.type}`]);
@@ -38,6 +39,7 @@ export function PlaceOption({ trip, place, distance, date, time, action, onLeave
 
 /** For a meal with no suggestion. It says whether the area has no listings or was never loaded. */
 export function NoPlaceKnown({ near, onLeave }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   function submit() {
     onLeave();

@@ -1,27 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import Languages from 'lucide-react-native/icons/languages';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Phone from 'lucide-react-native/icons/phone';
 import { deviceDate } from '../../../../domain/dates.js';
 import { can } from '../../../../domain/trips/permissions.js';
 import { venueOf } from '../../../../domain/trips/stops.js';
 import { Button, ListRow, Meta, Row, Stack, SwitchRow, Text, toast, toastError } from '..';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { dial } from '../../services/dialer';
 import { tripActions } from '../../sync';
 import { space } from '../../theme';
+import { Languages, MessageCircle, Phone } from '../../theme/icons';
 
 const QUESTIONS = ['preparation', 'fryer', 'pasta'];
 
 function checkText(trip, { checkedBy, checkedAt }) {
-  if (!checkedAt) return t('meals.venue.staysInTrip');
+  if (!checkedAt) return i18n.t('meals.venue.staysInTrip');
   const member = checkedBy && trip.members.find(({ userId }) => userId === checkedBy);
-  const name = member?.displayName ?? t('common.formerMember');
-  return t('meals.venue.checkedBy', { name, date: fullDate(deviceDate(checkedAt)) });
+  const name = member?.displayName ?? i18n.t('common.formerMember');
+  return i18n.t('meals.venue.checkedBy', { name, date: fullDate(deviceDate(checkedAt)) });
 }
 
 export function VenueCheck({ trip, stop, onDone }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const phone = trip.places[stop.placeId]?.phone;
   const check = { title: t('meals.venue.checked'), detail: checkText(trip, stop) };

@@ -4,23 +4,24 @@ import {
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { Linking } from 'react-native';
 import { Button, Notice, Stack } from '..';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { addOwnPhoto } from '../../store/photos';
+import { ImagePlus } from '../../theme/icons';
 
 async function pickAndAttach(tripId, stopId) {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return;
   const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection: true }).catch(
-    () => Promise.reject(new Error(t('media.photos.unreadable', { count: 1 }))),
+    () => Promise.reject(new Error(i18n.t('media.photos.unreadable', { count: 1 }))),
   );
   let count = 0;
   for (const asset of assets ?? []) await addOwnPhoto({ tripId, stopId, asset }).catch(() => (count += 1));
-  if (count > 0) throw new Error(t('media.photos.unreadable', { count }));
+  if (count > 0) throw new Error(i18n.t('media.photos.unreadable', { count }));
 }
 
 export function AttachPhotos({ tripId, stop }) {
+  const { t } = useTranslation();
   // Read again when the app returns from Settings.
   const permission = useQuery({
     queryKey: ['photo-permission'],

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, Notice } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useKeptPhotos } from './phoneOnlyPhotos';
 
 export function KeptPhotosNotice() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useKeptPhotos().length;
   return (

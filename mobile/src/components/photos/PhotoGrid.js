@@ -1,17 +1,15 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Touchable } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { radius, space, themedStyles } from '../../theme';
+import { CircleAlert, CloudCheck, CloudUpload, Smartphone } from '../../theme/icons';
 import { PhotoImage } from './PhotoImage';
 
 export const BACKUP_ICONS = { local: Smartphone, uploading: CloudUpload, backed_up: CloudCheck, failed: CircleAlert };
 
 /** With `chosenIds` the photos are checkboxes, numbered in that order. Otherwise each shows its backup state. */
 export function PhotoGrid({ photos, chosenIds, onPress }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.grid}>

@@ -1,9 +1,10 @@
 import { Card, Stack, Text } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { StopPhotos } from './StopPhotos';
 
 /** The photos of this place from the user's own trips. They are never public. */
 export function PlacePhotos({ visits }) {
+  const { t } = useTranslation();
   return (
     <Card>
       <Text variant="heading">{t('media.photos.title')}</Text>

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { can } from '../../../../domain/trips/permissions.js';
 import { Stack, Text } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { AttachPhotos } from './AttachPhotos';
 import { PhotoGrid } from './PhotoGrid';
 import { photosAt, useTripPhotos } from './tripPhotos';
 
 /** `onDone` closes whatever holds this, before another screen opens. */
 export function StopPhotos({ trip, stop, onDone }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const photos = photosAt([stop], useTripPhotos(trip));
   const editable = can(trip.role, 'edit');

@@ -1,18 +1,18 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Search from 'lucide-react-native/icons/search';
 import { api } from '../../api/client';
 import { useDebounced } from '../../hooks/useDebounced';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { cityArea } from '../../i18n/format';
 import { space } from '../../theme';
 import { Card } from '../ui/Card';
 import { Stack } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { TextField } from '../ui/TextField';
+import { MapPin, Search } from '../../theme/icons';
 
 /** Text with suggestions from the world's towns. They show until `picked` is true. Other props are TextField's. */
 export function CityField({ value, picked, onPick, allowsFreeText, hint, ...field }) {
+  const { t } = useTranslation();
   const q = useDebounced(value.trim());
   const searching = !picked && value.trim().length > 1 && q.length > 1;
   const { data, error } = useQuery({

@@ -1,14 +1,11 @@
 import { memo } from 'react';
-import CircleOff from 'lucide-react-native/icons/circle-off';
-import Flag from 'lucide-react-native/icons/flag';
-import Leaf from 'lucide-react-native/icons/leaf';
-import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { formatDate } from '../../../../domain/dates.js';
 import { claimOf } from '../../../../domain/places/claims.js';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { CircleOff, Flag, Leaf, WheatOff } from '../../theme/icons';
 
 const LOOKS = {
   dedicated: { kind: 'green', icon: WheatOff },
@@ -16,10 +13,11 @@ const LOOKS = {
   options: { kind: 'soft', icon: Leaf },
 };
 
-export const sourceLabel = ({ source, sourceName }) => sourceName ?? t(`common.gluten.source.${source}`);
+export const sourceLabel = ({ source, sourceName }) => sourceName ?? i18n.t(`common.gluten.source.${source}`);
 
 /** A place's gluten claim. It never appears without its source and date. */
 export const GlutenLevel = memo(function GlutenLevel({ place }) {
+  const { t } = useTranslation();
   if (place.removed) return <Badge kind="neutral" icon={CircleOff} title={t('explore.takenDown.removed')} />;
   if (place.hidden) return <Badge kind="warning" icon={Flag} title={t('common.gluten.underReview')} />;
   if (!LOOKS[place.gfLevel]) return <Badge kind="neutral" title={t('common.gluten.unknown')} />;

@@ -1,30 +1,32 @@
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { StyleSheet } from 'react-native';
 import { useListingCoverage } from '../../api/search';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { searchMapsApp } from '../../services/mapsApp';
 import { space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Layout';
 import { Loading, Placeholder } from '../ui/Placeholder';
 import { toastError } from '../ui/Toast';
+import { MapPinOff, Navigation, Utensils } from '../../theme/icons';
 
-export const SearchMapsButton = ({ near, ...button }) => (
-  <Button
-    icon={Navigation}
-    title={t('search.noListings.searchMaps')}
-    onPress={() => searchMapsApp(t('search.noListings.mapsQuery'), near).catch(toastError)}
-    {...button}
-  />
-);
+export const SearchMapsButton = ({ near, ...button }) => {
+  const { t } = useTranslation();
+  return (
+    <Button
+      icon={Navigation}
+      title={t('search.noListings.searchMaps')}
+      onPress={() => searchMapsApp(t('search.noListings.mapsQuery'), near).catch(toastError)}
+      {...button}
+    />
+  );
+};
 
 /**
  * Stands where a list of gluten-free places is empty. An area that was never loaded must not look like one with
  * nowhere to eat, so it says which this is. `name` is what to call `near`, and `action` is a second Button's props.
  */
-export function NoListings({ near, name = t('search.noListings.here'), action }) {
+export function NoListings({ near, name = i18n.t('search.noListings.here'), action }) {
+  const { t } = useTranslation();
   const { data, error } = useListingCoverage(near);
   if (!data && !error) return <Loading />;
   const state = data?.hasData ? 'nothingListed' : 'noData';

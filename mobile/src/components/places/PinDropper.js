@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { distanceM, hasLocation, pointText } from '../../../../domain/geo/points.js';
 import { api } from '../../api/client';
 import { useLandmarks } from '../../hooks/useLandmarks';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { MapView } from '../../map/MapView';
 import { radius } from '../../theme';
 import { Button } from '../ui/Button';
@@ -24,6 +24,7 @@ const nearestPins = (landmarks, point) =>
  * `landmarks` are stops to go by, which matter most where the map has no streets.
  */
 export function PinDropper({ pin, near, landmarks = [], type = 'other', onPick }) {
+  const { t } = useTranslation();
   const view = useRef(null);
   const latest = useRef(null);
   const [start] = useState(() => [pin, near].find(hasLocation));

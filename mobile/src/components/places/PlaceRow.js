@@ -1,4 +1,4 @@
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { distanceText } from '../../i18n/format';
 import { GlutenLevel } from './GlutenLevel';
 import { ListRow } from '../ui/ListRow';
@@ -6,6 +6,7 @@ import { StopMarker } from '../trips/StopMarker';
 
 /** A place, or with `listing={null}` a search result that has no gluten claim. Other props are ListRow's. */
 export function PlaceRow({ place, listing = place, children, ...row }) {
+  const { t } = useTranslation();
   const type = place.type ?? 'other';
   const details = [
     Number.isFinite(place.distanceM) && distanceText(place.distanceM),

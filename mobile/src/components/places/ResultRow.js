@@ -1,19 +1,21 @@
-import Building2 from 'lucide-react-native/icons/building-2';
-import Castle from 'lucide-react-native/icons/castle';
-import FerrisWheel from 'lucide-react-native/icons/ferris-wheel';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Mountain from 'lucide-react-native/icons/mountain';
-import Palette from 'lucide-react-native/icons/palette';
-import PawPrint from 'lucide-react-native/icons/paw-print';
-import Plane from 'lucide-react-native/icons/plane';
-import Store from 'lucide-react-native/icons/store';
-import TrainFront from 'lucide-react-native/icons/train-front';
-import Trees from 'lucide-react-native/icons/trees';
-import Umbrella from 'lucide-react-native/icons/umbrella';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { distanceText } from '../../i18n/format';
 import { ListRow } from '../ui/ListRow';
+import {
+  Building2,
+  Castle,
+  FerrisWheel,
+  Footprints,
+  Landmark,
+  Mountain,
+  Palette,
+  PawPrint,
+  Plane,
+  Store,
+  TrainFront,
+  Trees,
+  Umbrella,
+} from '../../theme/icons';
 import { PlaceRow } from './PlaceRow';
 
 const ICONS = {
@@ -38,6 +40,7 @@ export const keepingUnits = (text) => text.replace(/(\d) /g, '$1\u00a0');
 
 /** A sight, station or airport, with the name that its signs show. `note` ends the line of details. */
 export function SightRow({ sight, note, ...row }) {
+  const { t } = useTranslation();
   const details = [
     sight.code ?? sight.localName,
     t(`search.categories.${sight.category}`),

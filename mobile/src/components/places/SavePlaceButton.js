@@ -1,12 +1,12 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { useSaving } from '../../api/savedPlaces';
 import { RoundButton, toast, toastError } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
+import { Bookmark, BookmarkCheck } from '../../theme/icons';
 
 /** `kind` is the button's look while the place is not saved. */
 export function SavePlaceButton({ place, kind = 'quiet' }) {
+  const { t } = useTranslation();
   const { isSaved, setSaved } = useSaving(place, { onError: toastError });
   if (!useUser()) return null;
 

@@ -2,7 +2,7 @@ import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
 import { typedVenue } from '../../../../domain/geo/typedVenue.js';
 import { useSearch } from '../../api/search';
 import { useDebounced } from '../../hooks/useDebounced';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Loaded } from '../ui/Placeholder';
@@ -12,6 +12,7 @@ const NEARBY_M = 100_000;
 
 /** A namesake on another continent must not pass for the place round the corner. */
 function Found({ items, near, isExact, renderResult }) {
+  const { t } = useTranslation();
   const results = hasLocation(near) ? items.map((item) => ({ ...item, distanceM: distanceM(near, item) })) : items;
   const isMeantFar = isExact || results[0].kind === 'city' || results[0].code;
   const areAllFar = !isMeantFar && results.every((result) => result.distanceM > NEARBY_M);
@@ -28,6 +29,7 @@ function Found({ items, near, isExact, renderResult }) {
  * that gave no position, or a position that was pasted with no connection.
  */
 export function SearchResults({ text, near, renderResult, renderAsWritten }) {
+  const { t } = useTranslation();
   const q = useDebounced(text.trim());
   const results = useSearch(q, near);
   const written = typedVenue(q);

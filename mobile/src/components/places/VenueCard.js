@@ -1,21 +1,19 @@
-import Clock from 'lucide-react-native/icons/clock';
-import Globe from 'lucide-react-native/icons/globe';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Phone from 'lucide-react-native/icons/phone';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Card, ListRow, toast } from '..';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { MapView } from '../../map/MapView';
 import { dial } from '../../services/dialer';
 import { openInMapsApp } from '../../services/mapsApp';
 import { radius } from '../../theme';
+import { Clock, Globe, Navigation, Phone } from '../../theme/icons';
 
-const orSayWhyNot = (opening) => opening.catch(() => toast(t('explore.place.cannotOpen')));
+const orSayWhyNot = (opening) => opening.catch(() => toast(i18n.t('explore.place.cannotOpen')));
 
 const siteName = (link) => link.replace(/^https?:\/\/(www\.)?/i, '').split(/[/?#]/)[0];
 
 /** Where a place is and how to reach it. Fields that it lacks are left out. */
 export function VenueCard({ place }) {
+  const { t } = useTranslation();
   const { id, name, type, lat, lng, address, phone, website, openingHours } = place;
   return (
     <Card>

@@ -1,7 +1,5 @@
-import MapPinned from 'lucide-react-native/icons/map-pinned';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -9,6 +7,7 @@ import { PinDropper } from './PinDropper';
 import { ResultRow } from './ResultRow';
 import { SearchResults } from './SearchResults';
 import { Labelled, TextField } from '../ui/TextField';
+import { MapPinned, Search } from '../../theme/icons';
 
 /**
  * A form field for where something is. `value` is `{ name, address, lat, lng, place? }` or null, and stays until
@@ -26,6 +25,7 @@ export function VenuePicker({
   onChange,
   onText,
 }) {
+  const { t } = useTranslation();
   const [typed, setTyped] = useState(null);
   const [changing, setChanging] = useState(false);
   const [pinning, setPinning] = useState(startPinning);

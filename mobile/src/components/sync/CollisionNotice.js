@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { can } from '../../../../domain/trips/permissions.js';
 import { bothTexts, holdsText } from '../../../../domain/typedText.js';
 import { bringBackStop } from '../../api/members';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { tripActions, useCachedTrip } from '../../sync';
 import { findRecord } from '../../sync/actions';
@@ -14,7 +14,7 @@ import { CopyButton, NoticeButton } from './NoticeButton';
 import { TextVersion } from './TextVersion';
 import { memberName } from './words';
 
-const say = (key, values) => t(`members.collision.${key}`, values);
+const say = (key, values) => i18n.t(`members.collision.${key}`, values);
 
 const LINES_SHOWN = 3;
 const mayBeCut = (text) => text.length > 70 || text.split('\n').length > LINES_SHOWN;
@@ -69,6 +69,7 @@ function Versions({ collision, trip, current, numberOfLines }) {
 
 /** Two texts that were written without sight of each other. Each author gets this until they have answered it. */
 export function CollisionNotice({ collision }) {
+  const { t } = useTranslation();
   const { tripId, id, targetId, field, keptText, lostText } = collision;
   const trip = useCachedTrip(tripId);
   const [isOpen, setOpen] = useState(false);

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Ticket from 'lucide-react-native/icons/ticket';
 import { Button, Notice, Row } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { releaseInvite, useHeldInvite } from '../../store/heldInvite';
+import { Ticket } from '../../theme/icons';
 
 /** Leads back to an invite that was opened before signing in. */
 export function HeldInviteNotice() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { invite } = useHeldInvite();
   if (!invite) return null;

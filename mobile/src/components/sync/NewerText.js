@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { bothTexts, TEXT_FIELDS } from '../../../../domain/typedText.js';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -36,6 +36,7 @@ export function useNewerText(form, opened, current) {
 
 /** Goes in a form's footer, above the Save button that waits for it. */
 export function NewerText({ newer: { field, theirs, mine, choose } }) {
+  const { t } = useTranslation();
   if (!field) return null;
   const both = bothTexts(field, theirs, mine);
   const choice = (key, kind, text) => (

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Button } from '../ui/Button';
 import { toast, toastError } from '../ui/Toast';
 
@@ -9,6 +9,7 @@ export const NoticeButton = ({ onPress, ...button }) => (
 );
 
 export function CopyButton({ text, ...button }) {
+  const { t } = useTranslation();
   async function copy() {
     if (await setStringAsync(text)) toast(t('members.sync.copied'));
   }

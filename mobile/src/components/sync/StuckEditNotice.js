@@ -1,5 +1,4 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { flushQueue, tripActions, useSync } from '../../sync';
 import { editOf, typedTextOf } from '../../sync/notices';
 import { isEdit } from '../../sync/operations';
@@ -7,11 +6,13 @@ import { confirm } from '../ui/Dialog';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { toast } from '../ui/Toast';
+import { CloudAlert } from '../../theme/icons';
 import { CopyButton, NoticeButton } from './NoticeButton';
 import { editName } from './words';
 
 /** An edit that the server keeps failing on, which holds up the later edits of its trip. */
 export function StuckEditNotice({ op }) {
+  const { t } = useTranslation();
   const count = useSync(
     ({ ops }) => ops.filter((other) => other.tripId === op.tripId && other.key !== op.key && isEdit(other)).length,
   );

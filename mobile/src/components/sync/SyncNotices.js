@@ -4,7 +4,7 @@ import { Text } from '..';
 import { CollisionNotice } from './CollisionNotice';
 import { StuckEditNotice } from './StuckEditNotice';
 import { RoleNotice } from './TripAccess';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { readTrip, useSync } from '../../sync';
 import { stuckEdits, unreadCollisions } from '../../sync/notices';
@@ -23,6 +23,7 @@ function FirstNotice({ stuck, collision, notice }) {
 
 /** The state of the queue, for one trip or for all. Notices come one at a time, so that they never crowd out the plan. */
 export function SyncNotices({ tripId }) {
+  const { t } = useTranslation();
   const userId = useUser()?.id;
   const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
   const isHere = (item) => !tripId || item.tripId === tripId;

@@ -1,37 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Users from 'lucide-react-native/icons/users';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Icon, Row, Text } from '..';
 import { memberName } from './words';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { tripActions, useCachedTrip, useSync } from '../../sync';
 import { isEdit } from '../../sync/operations';
 import { radius, useTheme } from '../../theme';
+import { CloudAlert, CloudCheck, CloudOff, CloudUpload, Users } from '../../theme/icons';
 
 const UPDATE_SHOWN_MS = 10_000;
 
 function statusOf({ offline, stall, waiting, update, trip }) {
   if (offline) {
-    const text = waiting > 0 ? t('members.sync.offlineWaiting', { count: waiting }) : t('members.sync.offline');
+    const text =
+      waiting > 0 ? i18n.t('members.sync.offlineWaiting', { count: waiting }) : i18n.t('members.sync.offline');
     return { icon: CloudOff, tone: 'brown', text };
   }
-  if (stall) return { icon: CloudAlert, tone: 'warning', text: t('members.sync.stalled', { count: waiting }) };
+  if (stall) return { icon: CloudAlert, tone: 'warning', text: i18n.t('members.sync.stalled', { count: waiting }) };
   if (update) {
     const names = update.userIds.map((userId) => memberName(trip, userId)).join(', ');
-    return { icon: Users, tone: 'action', text: t('members.sync.updatedBy', { names }) };
+    return { icon: Users, tone: 'action', text: i18n.t('members.sync.updatedBy', { names }) };
   }
   // A shared trip always has its line, so that news arriving in it moves nothing.
   if (!(trip?.members.length > 1)) return null;
   return waiting > 0
-    ? { icon: CloudUpload, text: t('members.sync.sending', { count: waiting }) }
-    : { icon: CloudCheck, text: t('members.sync.saved') };
+    ? { icon: CloudUpload, text: i18n.t('members.sync.sending', { count: waiting }) }
+    : { icon: CloudCheck, text: i18n.t('members.sync.saved') };
 }
 
 /** One quiet line: offline, how many edits wait, or who has just changed the trip, unless a conflict's notice says so. */

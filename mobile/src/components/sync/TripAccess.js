@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Eye from 'lucide-react-native/icons/eye';
-import Luggage from 'lucide-react-native/icons/luggage';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { can } from '../../../../domain/trips/permissions.js';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { readTrip, tripActions, useSync, useTripPoll } from '../../sync';
 import { typedTextOf } from '../../sync/notices';
 import { Row } from '../ui/Layout';
@@ -13,6 +10,7 @@ import { Notice } from '../ui/Notice';
 import { Page, PageNotice } from '../ui/Page';
 import { Placeholder } from '../ui/Placeholder';
 import { Text } from '../ui/Text';
+import { Eye, Luggage, Pencil } from '../../theme/icons';
 import { CopyButton, NoticeButton } from './NoticeButton';
 import { TextVersion } from './TextVersion';
 import { editName, lossTitle, roleWords } from './words';
@@ -21,6 +19,7 @@ const useNotice = (kind, tripId) =>
   useSync(({ notices }) => notices.find((notice) => notice.kind === kind && notice.tripId === tripId));
 
 export function RoleNotice({ notice }) {
+  const { t } = useTranslation();
   return (
     <Notice icon={can(notice.role, 'edit') ? Pencil : Eye} {...roleWords(notice.role, notice.tripTitle)}>
       <Row>
@@ -32,6 +31,7 @@ export function RoleNotice({ notice }) {
 
 /** On a form that can no longer be saved. It names the edits that the screen had already shown as made. */
 function FormClosedNotice({ tripId, title, isGone }) {
+  const { t } = useTranslation();
   const unsaved = useSync(
     useShallow(({ notices }) =>
       notices
@@ -54,6 +54,7 @@ function FormClosedNotice({ tripId, title, isGone }) {
 }
 
 function TripGone({ loss }) {
+  const { t } = useTranslation();
   const title = loss?.tripTitle;
   const navigation = useNavigation();
   const typed = loss && typedTextOf(loss);

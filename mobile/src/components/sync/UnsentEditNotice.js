@@ -4,24 +4,27 @@ import { confirm, Notice, Row, Text } from '..';
 import { CopyButton, NoticeButton } from './NoticeButton';
 import { TextVersion } from './TextVersion';
 import { editName, lossTitle, memberName } from './words';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { tripActions, useCachedTrip } from '../../sync';
 import { typedTextOf } from '../../sync/notices';
 import { fieldNames } from './describeChange';
 
 function wordsFor(notice, trip, hasText) {
   if (notice.kind === 'lost')
-    return { title: lossTitle(notice.tripTitle), message: t(`members.sync.lost.${hasText ? 'withText' : 'message'}`) };
+    return {
+      title: lossTitle(notice.tripTitle),
+      message: i18n.t(`members.sync.lost.${hasText ? 'withText' : 'message'}`),
+    };
   const [edit] = notice.edits;
   const what = editName(edit);
   if (notice.kind === 'refused')
     return {
-      title: t('members.sync.refused', { what }),
-      message: notice.message ?? t('members.sync.stopDeleted', edit),
+      title: i18n.t('members.sync.refused', { what }),
+      message: notice.message ?? i18n.t('members.sync.stopDeleted', edit),
     };
   return {
-    title: t('members.sync.updatedBy', { names: memberName(trip, notice.byUserId) }),
-    message: t('members.sync.conflict', { what }),
+    title: i18n.t('members.sync.updatedBy', { names: memberName(trip, notice.byUserId) }),
+    message: i18n.t('members.sync.conflict', { what }),
   };
 }
 
@@ -30,11 +33,12 @@ function otherChangesOf({ edits: [{ changes }] }) {
   const isShown = (field) =>
     (TEXT_FIELDS.includes(field) && changes[field]) || (field === 'notePrivate' && 'note' in changes);
   const fields = fieldNames(Object.keys(changes).filter((field) => !isShown(field))).join(', ');
-  return fields ? t('members.sync.changed', { fields }) : null;
+  return fields ? i18n.t('members.sync.changed', { fields }) : null;
 }
 
 /** An edit that did not land: why, what its author typed, and a way to put it back or keep a copy. */
 export function UnsentEditNotice({ notice }) {
+  const { t } = useTranslation();
   const trip = useCachedTrip(notice.tripId);
   const typed = typedTextOf(notice);
   const canInsist = notice.kind === 'conflict' && Boolean(trip) && can(trip.role, 'edit');

@@ -1,4 +1,4 @@
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { editKindFor, findRecord } from '../../sync/actions';
 
@@ -26,7 +26,7 @@ const FIELD_NAMES = {
 
 export function fieldNames(fields) {
   const names = new Set(fields.map((field) => FIELD_NAMES[field]).filter(Boolean));
-  return [...names].map((name) => t(`members.history.fields.${name}`));
+  return [...names].map((name) => i18n.t(`members.history.fields.${name}`));
 }
 
 function contextOf(kind, details, day) {
@@ -36,13 +36,13 @@ function contextOf(kind, details, day) {
 
 /** One history entry as a sentence, and the names of the fields that it touched. */
 export function describeChange({ kind, userId, displayName, memberName, details }, trip, ownId) {
-  const former = t('common.formerMember');
+  const former = i18n.t('common.formerMember');
   const day = trip.days.findIndex(({ id }) => id === details.dayId) + 1;
-  const sentence = t(`members.history.kinds.${kind}`, {
+  const sentence = i18n.t(`members.history.kinds.${kind}`, {
     context: contextOf(kind, details, day),
-    name: userId === ownId ? t('members.history.you') : (displayName ?? former),
+    name: userId === ownId ? i18n.t('members.history.you') : (displayName ?? former),
     member: memberName ?? former,
-    role: details.role && t(`members.history.roles.${details.role}`),
+    role: details.role && i18n.t(`members.history.roles.${details.role}`),
     title: details.title,
     date: details.date && shortDay(details.date),
     day,

@@ -1,15 +1,16 @@
 import { memo } from 'react';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { PillChoice } from '../ui/Pill';
 
 export const dayTitle = (day, index) =>
   day.date
-    ? t('trips.dayWithDate', { number: index + 1, date: shortDay(day.date) })
-    : t('trips.day', { number: index + 1 });
+    ? i18n.t('trips.dayWithDate', { number: index + 1, date: shortDay(day.date) })
+    : i18n.t('trips.day', { number: index + 1 });
 
 /** Chooses a day's id. With `withAll`, null means every day. Other props are PillChoice's. */
 export const DayPills = memo(function DayPills({ days, withAll, ...choice }) {
+  const { t } = useTranslation();
   const options = days.map((day, i) => ({
     value: day.id,
     title: withAll ? t('trips.day', { number: i + 1 }) : dayTitle(day, i),

@@ -1,9 +1,10 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { Notice } from '..';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { EyeOff } from '../../theme/icons';
 
 /** Tells the owner why their trip left Community. Only they get `trip.moderation`. */
 export function HiddenNotice({ trip }) {
+  const { t } = useTranslation();
   if (!trip.moderation) return null;
   const { reviewed, reasons, note } = trip.moderation;
   const named = reasons.map((reason) => t(`moderation.reasons.${reason}`)).join(', ');

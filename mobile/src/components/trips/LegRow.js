@@ -1,19 +1,18 @@
-import Car from 'lucide-react-native/icons/car';
-import MoveDown from 'lucide-react-native/icons/move-down';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { distanceText, durationText, kilometresText } from '../../i18n/format';
 import { Meta } from '../ui/Meta';
+import { Car, MoveDown } from '../../theme/icons';
 
 /** Only a routed time is shown as a time. */
 function legText(leg) {
   if (leg.available) {
     // Two doors on a car-free street join the road at the same point.
     const distance = distanceText(Math.max(leg.distanceM, leg.straightLineM));
-    return t('trips.leg.routed', { time: durationText(leg.durationS), distance });
+    return i18n.t('trips.leg.routed', { time: durationText(leg.durationS), distance });
   }
-  return t(leg.pending ? 'trips.leg.straight' : 'trips.leg.unavailable', {
+  return i18n.t(leg.pending ? 'trips.leg.straight' : 'trips.leg.unavailable', {
     distance: kilometresText(leg.straightLineM),
   });
 }

@@ -1,18 +1,11 @@
 import { memo } from 'react';
-import BedDouble from 'lucide-react-native/icons/bed-double';
-import Landmark from 'lucide-react-native/icons/landmark';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import SquareParking from 'lucide-react-native/icons/square-parking';
-import Ticket from 'lucide-react-native/icons/ticket';
-import Truck from 'lucide-react-native/icons/truck';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { View } from 'react-native';
 import { STOP_TYPES } from '../../../../domain/places/places.js';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { ON_STOP_COLOR, radius, STOP_COLORS, STOP_ICON_NAMES, themedStyles } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { BedDouble, Landmark, MapPin, ShoppingBasket, SquareParking, Ticket, Truck, Utensils } from '../../theme/icons';
 
 const GLYPHS = {
   'bed-double': BedDouble,
@@ -29,7 +22,7 @@ export const stopIcon = (type) => GLYPHS[STOP_ICON_NAMES[type]];
 
 /** The eight types as PillChoice options. */
 export const stopTypeOptions = () =>
-  STOP_TYPES.map((type) => ({ value: type, title: t(`common.stopTypes.${type}`), icon: stopIcon(type) }));
+  STOP_TYPES.map((type) => ({ value: type, title: i18n.t(`common.stopTypes.${type}`), icon: stopIcon(type) }));
 
 /** A type's colour and icon, with the stop's number as on its pin. */
 export const StopMarker = memo(function StopMarker({ type, number }) {

@@ -1,9 +1,5 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import Flag from 'lucide-react-native/icons/flag';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { Meta } from '../ui/Meta';
+import { CalendarClock, CalendarX, ClockAlert, Flag, MapPin } from '../../theme/icons';
 import { warningText } from './stopWords';
 
 const ICONS = {

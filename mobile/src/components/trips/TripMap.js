@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { MapView } from '../../map/MapView';
 import { warningText } from './stopWords';
 
@@ -17,6 +17,7 @@ function markOf(state) {
  * `stopState`, if its pin should show warnings. Other props are MapView's.
  */
 export function TripMap({ days, stops, legs, dayId, destination, stateOf, ...map }) {
+  const { t } = useTranslation();
   const { pins, lines } = useMemo(() => {
     const grouped = stopsByDay(days, stops);
     // Each day numbers its stops from 1, so among several days a pin says which is its own.

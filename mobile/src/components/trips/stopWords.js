@@ -1,11 +1,12 @@
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { timesText } from '../../i18n/format';
 
 function changesText({ source, renamed, retimed, where }) {
   return [
-    renamed && t('meals.change.called', { title: source.title }),
+    renamed && i18n.t('meals.change.called', { title: source.title }),
     retimed && timesText(source),
-    where && (where.address ? t('meals.change.at', { address: where.address }) : t('meals.change.atAnotherPin')),
+    where &&
+      (where.address ? i18n.t('meals.change.at', { address: where.address }) : i18n.t('meals.change.atAnotherPin')),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -16,9 +17,9 @@ export function warningText(state) {
   const { warning, sourceKind, sourceStatus, time } = state;
   if (!warning) return null;
   if (warning === 'closed' && sourceKind !== 'truck')
-    return time ? t('meals.hours.closedAt', { time }) : t('meals.hours.closedAllDay');
+    return time ? i18n.t('meals.hours.closedAt', { time }) : i18n.t('meals.hours.closedAllDay');
   const subject = sourceStatus || warning === 'closed' ? sourceKind : 'place';
-  return t(`meals.warnings.${subject}.${warning}`, {
+  return i18n.t(`meals.warnings.${subject}.${warning}`, {
     changes: (warning === 'changed' || warning === 'moved') && changesText(state),
     when: sourceKind === 'truck' && !state.source.hidden && timesText(state.source),
   });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useIsPlus } from '../../store/session';
 import { radius, space, TARGET, themedStyles } from '../../theme';
+import { ChevronRight } from '../../theme/icons';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 
 /** The one house banner, for free users. No ad network is involved, so nothing about the user leaves the app. */
 export function AdBanner({ style }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   if (useIsPlus()) return null;

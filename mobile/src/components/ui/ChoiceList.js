@@ -1,7 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Card, Icon, Labelled, Stack, Text, Touchable } from '..';
 import { radius, space, TARGET, themedStyles } from '../../theme';
+import { Circle, CircleCheck } from '../../theme/icons';
 
 /** One of a few options that each need a sentence: `{ value, title, detail }`. */
 export function ChoiceList({ label, options, value, onChange, error }) {

@@ -1,7 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component } from 'react';
 import { View } from 'react-native';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
+import { CircleAlert } from '../../theme/icons';
 import { Button } from './Button';
 import { Placeholder } from './Placeholder';
 
@@ -16,18 +16,18 @@ export class CrashGuard extends Component {
 
   render() {
     if (!this.state.crashed) return this.props.children;
-    const action = { title: t('common.retry'), onPress: () => this.setState({ crashed: false }) };
+    const action = { title: i18n.t('common.retry'), onPress: () => this.setState({ crashed: false }) };
     const { onLeave } = this.props;
     return (
       <View style={{ flex: 1, justifyContent: 'center' }}>
         <Placeholder
           icon={CircleAlert}
           tone="danger"
-          title={t('common.crash.title')}
-          message={t('common.crash.message')}
+          title={i18n.t('common.crash.title')}
+          message={i18n.t('common.crash.message')}
           action={action}
         />
-        {onLeave && <Button kind="quiet" title={t('common.back')} onPress={onLeave} />}
+        {onLeave && <Button kind="quiet" title={i18n.t('common.back')} onPress={onLeave} />}
       </View>
     );
   }

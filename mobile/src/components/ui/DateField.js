@@ -1,12 +1,13 @@
-import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { TARGET } from '../../theme';
+import { X } from '../../theme/icons';
 import { RoundButton } from './Button';
 import { MomentInput } from './MomentInput';
 import { Labelled } from './TextField';
 
 function MomentField({ hint, clearable, style, ...input }) {
+  const { t } = useTranslation();
   const canClear = clearable && Boolean(input.value);
   return (
     <Labelled label={input.label} error={input.error} hint={hint} style={style}>

@@ -1,6 +1,6 @@
 import { Alert, Modal, Platform, ScrollView } from 'react-native';
 import { create } from 'zustand';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { space, themedStyles } from '../../theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -10,7 +10,7 @@ import { Text } from './Text';
 const useQuestion = create(() => ({ question: null }));
 
 // iOS may refuse a modal while a sheet's is still leaving. Its own alert has a window to itself.
-const askWithAlert = ({ title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive }, resolve) =>
+const askWithAlert = ({ title, message, confirmLabel, cancelLabel = i18n.t('common.cancel'), destructive }, resolve) =>
   Alert.alert(title, message, [
     { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
     { text: confirmLabel, style: destructive ? 'destructive' : 'default', onPress: () => resolve(true) },
@@ -25,6 +25,7 @@ export const confirm = (question) =>
   });
 
 export function DialogHost() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { question } = useQuestion();
   if (!question) return null;

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { useTheme } from '../../theme';
 import { Button } from './Button';
@@ -27,6 +27,7 @@ const MODES = {
 };
 
 export function MomentInput({ mode, label, value, onChange, error, style }) {
+  const { t } = useTranslation();
   const styles = useFieldStyles();
   const { name: themeName } = useTheme();
   const [draft, setDraft] = useState(null);

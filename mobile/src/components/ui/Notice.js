@@ -1,10 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { radius, useTheme } from '../../theme';
+import { CircleAlert, Info, ShieldAlert } from '../../theme/icons';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -42,6 +40,7 @@ export function Notice({
 }
 
 export const SafetyNotice = memo(function SafetyNotice() {
+  const { t } = useTranslation();
   return <Notice icon={ShieldAlert} message={t('common.gluten.notice')} />;
 });
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, memo, useContext } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { COLUMN_WIDTH, NARROW_BELOW, space, TAB_BAR_CLEARANCE, themedStyles } from '../../theme';
+import { ChevronLeft } from '../../theme/icons';
 import { RoundButton } from './Button';
 import { FormScroller } from './FormScroller';
 import { Row, Stack } from './Layout';
@@ -21,6 +21,7 @@ export const PageNotice = createContext(null);
 const HEADING_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
 
 const Heading = memo(function Heading({ title, kicker, actions, tab, wide }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const isNarrow = useWindowDimensions().width < NARROW_BELOW;

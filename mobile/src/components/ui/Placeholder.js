@@ -1,10 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleOff from 'lucide-react-native/icons/circle-off';
-import Flag from 'lucide-react-native/icons/flag';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space, useTheme } from '../../theme';
+import { CircleAlert, CircleOff, Flag, WifiOff } from '../../theme/icons';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Stack } from './Layout';
@@ -25,6 +22,7 @@ export const Placeholder = ({ icon, tone, title, message, action }) => (
 );
 
 export function Loading() {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <ActivityIndicator size="large" color={colors.action} aria-label={t('common.loading')} style={styles.centred} />
@@ -35,6 +33,7 @@ const TAKEN_DOWN_ICONS = { hidden: Flag, removed: CircleOff };
 
 /** What was hidden or removed says so, and has no Retry, which could not bring it back. */
 export function LoadFailure({ error, onRetry }) {
+  const { t } = useTranslation();
   const state = error.status === 404 && error.data?.state;
   if (TAKEN_DOWN_ICONS[state])
     return (

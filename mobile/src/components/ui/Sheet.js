@@ -1,11 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '../../theme';
+import { X } from '../../theme/icons';
 import { RoundButton } from './Button';
 import { Row, Stack } from './Layout';
 import { TapShield } from './TapShield';
@@ -57,6 +57,7 @@ const Backing = ({ style }) => <View style={style} />;
  * since iOS shows one modal at a time. Typing belongs on a screen, where a stray tap loses nothing.
  */
 export function Sheet({ title, kicker, onClose, children }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();

@@ -1,10 +1,8 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { MAX_TEXT_SCALE, radius, space, TARGET, themedStyles, useTheme } from '../../theme';
+import { Eye, EyeOff, X } from '../../theme/icons';
 import { RoundButton } from './Button';
 import { useRevealWhen } from './FormScroller';
 import { Icon } from './Icon';
@@ -45,6 +43,7 @@ export function TextField({
   style,
   ...rest
 }) {
+  const { t } = useTranslation();
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const [isRevealed, setRevealed] = useState(false);

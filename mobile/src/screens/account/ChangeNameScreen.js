@@ -3,11 +3,12 @@ import { api } from '../../api/client';
 import { Button, Notice, Page, TextField } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { setUser, useUser } from '../../store/session';
 
 export default function ChangeNameScreen({ navigation }) {
+  const { t } = useTranslation();
   const form = useForm({
     schema: profileChanges,
     initial: { displayName: useUser()?.displayName },

@@ -3,10 +3,11 @@ import { passwordChange } from '../../../../domain/schemas/auth.js';
 import { changePassword } from '../../api/account';
 import { Button, Notice, Page, TextField, toast } from '../../components';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 
 export default function ChangePasswordScreen({ navigation }) {
+  const { t } = useTranslation();
   const form = useForm({
     schema: passwordChange,
     initial: { currentPassword: '', newPassword: '' },

@@ -1,7 +1,7 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Linking } from 'react-native';
 import { Card, ListRow, Page, SafetyNotice, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { ExternalLink } from '../../theme/icons';
 
 const SOURCES = {
   openStreetMap: 'https://www.openstreetmap.org/copyright',
@@ -14,6 +14,7 @@ const SOURCES = {
 };
 
 export default function CreditsScreen() {
+  const { t } = useTranslation();
   return (
     <Page title={t('account.links.Credits')}>
       <Card>

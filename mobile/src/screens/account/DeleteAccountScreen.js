@@ -1,43 +1,48 @@
-import Images from 'lucide-react-native/icons/images';
-import Luggage from 'lucide-react-native/icons/luggage';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import UserRound from 'lucide-react-native/icons/user-round';
-import Users from 'lucide-react-native/icons/users';
 import { accountDeletion } from '../../../../domain/schemas/community.js';
 import { deleteAccount, useDeletionLosses } from '../../api/account';
 import { Button, Card, IconTile, ListRow, Loaded, Notice, Page, Text, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { Images, Luggage, Trash2, UserRound, Users } from '../../theme/icons';
 
 const Loss = ({ icon, ...row }) => <ListRow start={<IconTile icon={icon} tone="brown" />} {...row} />;
 
-const Losses = ({ tripCount, publishedCount, sharedTrips }) => (
-  <>
-    <Card>
-      <Text variant="heading">{t('community.deletion.goes')}</Text>
-      {tripCount > 0 && (
-        <Loss
-          icon={Luggage}
-          title={t('community.deletion.trips', { count: tripCount })}
-          detail={publishedCount > 0 && t('community.deletion.published', { count: publishedCount })}
-        />
-      )}
-      <Loss icon={Images} title={t('community.deletion.photos')} detail={t('community.deletion.photosDetail')} />
-      <Loss icon={UserRound} title={t('community.deletion.rest')} detail={t('community.deletion.restDetail')} />
-    </Card>
-    {sharedTrips.length > 0 && (
+const Losses = ({ tripCount, publishedCount, sharedTrips }) => {
+  const { t } = useTranslation();
+  return (
+    <>
       <Card>
-        <Text variant="heading">{t('community.deletion.shared')}</Text>
-        {sharedTrips.map(({ id, title, otherMembers }) => (
-          <Loss key={id} icon={Users} title={title} detail={t('community.deletion.members', { count: otherMembers })} />
-        ))}
+        <Text variant="heading">{t('community.deletion.goes')}</Text>
+        {tripCount > 0 && (
+          <Loss
+            icon={Luggage}
+            title={t('community.deletion.trips', { count: tripCount })}
+            detail={publishedCount > 0 && t('community.deletion.published', { count: publishedCount })}
+          />
+        )}
+        <Loss icon={Images} title={t('community.deletion.photos')} detail={t('community.deletion.photosDetail')} />
+        <Loss icon={UserRound} title={t('community.deletion.rest')} detail={t('community.deletion.restDetail')} />
       </Card>
-    )}
-    <Text variant="meta">{t('community.deletion.stays')}</Text>
-  </>
-);
+      {sharedTrips.length > 0 && (
+        <Card>
+          <Text variant="heading">{t('community.deletion.shared')}</Text>
+          {sharedTrips.map(({ id, title, otherMembers }) => (
+            <Loss
+              key={id}
+              icon={Users}
+              title={title}
+              detail={t('community.deletion.members', { count: otherMembers })}
+            />
+          ))}
+        </Card>
+      )}
+      <Text variant="meta">{t('community.deletion.stays')}</Text>
+    </>
+  );
+};
 
 export default function DeleteAccountScreen() {
+  const { t } = useTranslation();
   const losses = useDeletionLosses();
   const form = useForm({ schema: accountDeletion, initial: { password: '' }, onSubmit: deleteAccount });
   return (

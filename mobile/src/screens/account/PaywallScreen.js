@@ -1,22 +1,19 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Globe from 'lucide-react-native/icons/globe';
-import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Users from 'lucide-react-native/icons/users';
 import { SEAT_LIMITS } from '../../../../domain/accounts/plans.js';
 import { useFreshUser } from '../../api/account';
 import { Button, Card, IconTile, ListRow, Notice, Page, Stack, Text, toast } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { Billing } from '../../services/billing';
 import { useIsPlus } from '../../store/session';
+import { CloudUpload, Globe, MegaphoneOff, Sparkles, Users } from '../../theme/icons';
 import { RestoreButton } from './RestoreButton';
 
 const BENEFITS = { seats: Users, publish: Globe, backup: CloudUpload, noAds: MegaphoneOff };
 const REASONS = ['seats', 'publish', 'backup'];
 
 function Purchase({ onDone }) {
+  const { t } = useTranslation();
   const offer = useQuery({ queryKey: ['billing'], queryFn: Billing.getPlan });
   const purchase = useMutation({
     mutationFn: Billing.purchase,
@@ -45,6 +42,7 @@ function Purchase({ onDone }) {
 }
 
 export default function PaywallScreen({ navigation, route }) {
+  const { t } = useTranslation();
   useFreshUser();
   const isPlus = useIsPlus();
   const asked = REASONS.find((reason) => reason === route.params?.reason) ?? 'general';

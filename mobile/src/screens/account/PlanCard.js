@@ -1,13 +1,14 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { deviceDate } from '../../../../domain/dates.js';
 import { SEAT_LIMITS } from '../../../../domain/accounts/plans.js';
 import { Button, Card, ListRow, Row } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { useIsPlus } from '../../store/session';
+import { Sparkles } from '../../theme/icons';
 import { RestoreButton } from './RestoreButton';
 
 export function PlanCard({ user, onUpgrade }) {
+  const { t } = useTranslation();
   const isPlus = useIsPlus();
   const date = user.plusExpiresAt && fullDate(deviceDate(user.plusExpiresAt));
   const freeDetail = date ? 'account.plan.ended' : 'account.plan.freeDetail';

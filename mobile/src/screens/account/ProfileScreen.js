@@ -1,21 +1,15 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Shield from 'lucide-react-native/icons/shield';
-import Trash from 'lucide-react-native/icons/trash';
 import { Avatar, Card, ListRow, Page, PillChoice, RoundButton, Text } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { useThemeChoice } from '../../theme';
+import { Bell, BookOpen, Bookmark, EyeOff, KeyRound, Pencil, Shield, Trash } from '../../theme/icons';
 import { PlanCard } from './PlanCard';
 import { SignOutRow } from './SignOutRow';
 
 const THEME_CHOICES = ['system', 'light', 'dark'];
 
 export default function ProfileScreen({ navigation }) {
+  const { t } = useTranslation();
   const user = useUser();
   const { choice } = useThemeChoice();
   if (!user) return null;

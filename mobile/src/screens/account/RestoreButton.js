@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { Button, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Billing } from '../../services/billing';
 
 export function RestoreButton(look) {
+  const { t } = useTranslation();
   const restore = useMutation({
     mutationFn: Billing.restore,
     onSuccess: (plan) => toast(t(`account.plan.restored.${plan}`)),

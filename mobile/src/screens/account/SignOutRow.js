@@ -1,13 +1,14 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import { confirm, ListRow, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { signOut } from '../../store/account';
 import { useOffline } from '../../store/connection';
 import { useSync } from '../../sync';
 import { isEdit } from '../../sync/operations';
 import { usePhoneOnlyPhotoCount } from '../../components/photos/phoneOnlyPhotos';
+import { LogOut } from '../../theme/icons';
 
 export function SignOutRow() {
+  const { t } = useTranslation();
   const unsent = useSync((state) => state.ops.filter(isEdit).length);
   const photos = usePhoneOnlyPhotoCount();
   const offline = useOffline();

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../api/client';
 import { Card, Page, stopIcon, SwitchRow, Text, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { setUser, useUser } from '../../store/session';
 import { FollowedCities } from './FollowedCities';
 import { HomeArea } from './HomeArea';
@@ -11,6 +11,7 @@ import { QuietHours } from './QuietHours';
 const TOGGLES = { alertEvents: 'event', alertFoodTrucks: 'food_truck', alertNewSpots: 'restaurant' };
 
 export default function AlertSettingsScreen() {
+  const { t } = useTranslation();
   const stored = useUser();
   const save = useMutation({
     mutationFn: (changes) => api.patch('/me', changes),

@@ -1,9 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import Bell from 'lucide-react-native/icons/bell';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Settings from 'lucide-react-native/icons/settings-2';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useEffect } from 'react';
 import { FlatList } from 'react-native';
 import { addDays, deviceDate } from '../../../../domain/dates.js';
@@ -24,7 +20,7 @@ import {
   toastError,
   useBottomClearance,
 } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
@@ -32,13 +28,14 @@ import { alertChanges, alertDetail, alertReason, subjectScreen } from '../../i18
 import { StatusBadge } from '../../components/events/EventCard';
 import { FollowedCities } from './FollowedCities';
 import { PermissionNotice } from '../../components/events/PermissionNotice';
+import { Bell, CheckCheck, Settings2 as Settings, WifiOff } from '../../theme/icons';
 
 const CITIES_SHOWN = 3;
 const MARKERS = { event: 'event', food_truck: 'food_truck', new_spot: 'restaurant' };
 
 function dayHeading(sentAt) {
   const [date, today] = [deviceDate(sentAt), deviceDate(new Date())];
-  return { [today]: t('alerts.today'), [addDays(today, -1)]: t('alerts.yesterday') }[date] ?? shortDay(date);
+  return { [today]: i18n.t('alerts.today'), [addDays(today, -1)]: i18n.t('alerts.yesterday') }[date] ?? shortDay(date);
 }
 
 function AlertStatus({ alert }) {
@@ -48,24 +45,30 @@ function AlertStatus({ alert }) {
   return changes.map((change) => <Badge key={change} kind="warning" title={change} />);
 }
 
-const AlertCard = ({ alert, onPress }) => (
-  <Card onPress={onPress} testID="alert">
-    <ListRow
-      start={<StopMarker type={MARKERS[alert.kind]} />}
-      title={alert.title ?? t(`alerts.kinds.${alert.kind}`)}
-      detail={alert.title && alertDetail(alert)}
-    >
-      {alert.formerTitle ? <Text variant="meta">{t('alerts.changes.title', { title: alert.formerTitle })}</Text> : null}
-      <Row wrap style={{ marginTop: 2, rowGap: space.xs }}>
-        {!alert.read && <Badge title={t('alerts.unread')} />}
-        <Badge kind={alert.changes?.includes('city') ? 'warning' : 'soft'} title={alertReason(alert)} />
-        <AlertStatus alert={alert} />
-      </Row>
-    </ListRow>
-  </Card>
-);
+const AlertCard = ({ alert, onPress }) => {
+  const { t } = useTranslation();
+  return (
+    <Card onPress={onPress} testID="alert">
+      <ListRow
+        start={<StopMarker type={MARKERS[alert.kind]} />}
+        title={alert.title ?? t(`alerts.kinds.${alert.kind}`)}
+        detail={alert.title && alertDetail(alert)}
+      >
+        {alert.formerTitle ? (
+          <Text variant="meta">{t('alerts.changes.title', { title: alert.formerTitle })}</Text>
+        ) : null}
+        <Row wrap style={{ marginTop: 2, rowGap: space.xs }}>
+          {!alert.read && <Badge title={t('alerts.unread')} />}
+          <Badge kind={alert.changes?.includes('city') ? 'warning' : 'soft'} title={alertReason(alert)} />
+          <AlertStatus alert={alert} />
+        </Row>
+      </ListRow>
+    </Card>
+  );
+};
 
 function NoAlerts({ onSetHome }) {
+  const { t } = useTranslation();
   const needsHome = useUser()?.homeLat === null;
   return (
     <Placeholder
@@ -78,6 +81,7 @@ function NoAlerts({ onSetHome }) {
 }
 
 export default function AlertsScreen({ navigation }) {
+  const { t } = useTranslation();
   const client = useQueryClient();
   const history = useAlertHistory();
   const { unread, waiting } = useAlertCounts();

@@ -1,13 +1,14 @@
-import Luggage from 'lucide-react-native/icons/luggage';
 import { useState } from 'react';
 import { Card, CityField, ListRow, Page, Text } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useCachedTripCards } from '../../sync';
 import { useFollowing } from '../../components/events/useFollowing';
+import { Luggage } from '../../theme/icons';
 
 const SUGGESTED = 5;
 
 export default function FollowCityScreen({ navigation }) {
+  const { t } = useTranslation();
   const [text, setText] = useState('');
   const { follows, toggle } = useFollowing();
 

@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import Building from 'lucide-react-native/icons/building';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { dateOfWall } from '../../../../domain/localTime.js';
 import { Button, Card, ListRow, Loaded, RoundButton, Text } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { useFollowing } from '../../components/events/useFollowing';
+import { Building, Plus, X } from '../../theme/icons';
 
 const comingText = ({ eventCount, nextEvent }) =>
   nextEvent
-    ? t('alerts.city.next', {
+    ? i18n.t('alerts.city.next', {
         count: eventCount,
         title: nextEvent.title,
         date: shortDay(dateOfWall(nextEvent.localStart)),
       })
-    : t('alerts.city.noEvents');
+    : i18n.t('alerts.city.noEvents');
 
 // A city with no event sorts after every start.
 const nextStart = ({ nextEvent }) => nextEvent?.startsAt ?? 'none';
@@ -24,6 +22,7 @@ const soonestFirst = (entries) => [...entries].sort((a, b) => nextStart(a).local
 
 /** Soonest event first. With `first`, only that many show until the user asks for the rest. */
 export function FollowedCities({ first = Infinity }) {
+  const { t } = useTranslation();
   const [most, setMost] = useState(first);
   const navigation = useNavigation();
   const { wishlist, toggle } = useFollowing();

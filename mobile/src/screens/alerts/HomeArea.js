@@ -1,18 +1,17 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { Button, Card, CityField, RoundButton, Row, Text, toast } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { MapView } from '../../map/MapView';
 import { currentPosition } from '../../services/location';
 import { radius } from '../../theme';
+import { LocateFixed, Minus, Plus } from '../../theme/icons';
 
 const RADII_KM = [1, 2, 3, 5, 10, 15, 20, 30, 40, 50];
 
 export function HomeArea({ user, onChange }) {
+  const { t } = useTranslation();
   const [text, setText] = useState('');
   const home = { lat: user.homeLat, lng: user.homeLng };
   const radiusKm = user.homeRadiusKm;

@@ -1,14 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
-import Moon from 'lucide-react-native/icons/moon';
 import { api } from '../../api/client';
 import { Card, Loaded, Notice, Row, SwitchRow, TimeField } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { Moon } from '../../theme/icons';
 
 const QUIET_HOURS = ['quiet-hours'];
 const NIGHT = { start: '22:00', end: '08:00' };
 
 export function QuietHours() {
+  const { t } = useTranslation();
   const client = useQueryClient();
   const query = useQuery({ queryKey: QUIET_HOURS, queryFn: () => api.get('/me/quiet-hours') });
   const save = useMutation({

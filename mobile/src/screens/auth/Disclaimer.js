@@ -1,17 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Users from 'lucide-react-native/icons/users';
 import { api } from '../../api/client';
 import { Button, Card, ListRow, Notice } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { signOut } from '../../store/account';
 import { setUser } from '../../store/session';
+import { CalendarClock, MessageCircle, Users } from '../../theme/icons';
 import { Welcome } from './Welcome';
 
 const POINTS = { listings: Users, source: CalendarClock, confirm: MessageCircle };
 
 export function Disclaimer() {
+  const { t } = useTranslation();
   const accept = useMutation({ mutationFn: () => api.post('/me/disclaimer'), onSuccess: setUser });
   return (
     <Welcome title={t('auth.disclaimer.title')}>

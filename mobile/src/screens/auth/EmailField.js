@@ -1,13 +1,16 @@
 import { TextField } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 
-export const EmailField = (field) => (
-  <TextField
-    label={t('auth.email')}
-    inputMode="email"
-    autoComplete="email"
-    autoCapitalize="none"
-    autoCorrect={false}
-    {...field}
-  />
-);
+export const EmailField = (field) => {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('auth.email')}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...field}
+    />
+  );
+};

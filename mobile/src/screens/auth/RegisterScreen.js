@@ -4,13 +4,14 @@ import { registration } from '../../../../domain/schemas/auth.js';
 import { register } from '../../api/account';
 import { Button, Notice, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useHeldInvite } from '../../store/heldInvite';
 import { EmailField } from './EmailField';
 import { useGreeting } from './useGreeting';
 import { Welcome } from './Welcome';
 
 export default function RegisterScreen({ navigation }) {
+  const { t } = useTranslation();
   const greeting = useGreeting();
   const { invite } = useHeldInvite();
   // Most servers need no invite, so the field appears only once this one has asked for it.

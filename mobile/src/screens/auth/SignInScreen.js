@@ -2,13 +2,14 @@ import { credentials } from '../../../../domain/schemas/auth.js';
 import { signIn } from '../../api/account';
 import { Button, Notice, Text, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useSession } from '../../store/session';
 import { EmailField } from './EmailField';
 import { useGreeting } from './useGreeting';
 import { Welcome } from './Welcome';
 
 export default function SignInScreen({ navigation }) {
+  const { t } = useTranslation();
   const greeting = useGreeting();
   const endedBecause = useSession((session) => session.endedBecause);
   const form = useForm({

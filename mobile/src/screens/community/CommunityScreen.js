@@ -1,7 +1,3 @@
-import Route from 'lucide-react-native/icons/route';
-import Search from 'lucide-react-native/icons/search';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
@@ -25,17 +21,19 @@ import {
 } from '../../components';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useLoadMore } from '../../hooks/useLoadMore';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { currentPosition } from '../../services/location';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
 import { CommunityCard } from '../../components/community/CommunityCard';
+import { Route, Search, SlidersHorizontal, WifiOff } from '../../theme/icons';
 import { ActiveFilters, FilterPanel, NO_FILTERS } from './FeedFilters';
 
 const LONGEST_SEARCH = 200;
 
 /** `order` is `{ sort, near? }`. Nearest starts from the phone's position, or else from home. */
 function useFeedOrder() {
+  const { t } = useTranslation();
   const home = homeOf(useUser());
   const [order, setOrder] = useState({ sort: 'newest' });
   async function sortBy(sort) {
@@ -47,6 +45,7 @@ function useFeedOrder() {
 }
 
 function NothingListed({ narrowed, onClear, onLeave }) {
+  const { t } = useTranslation();
   const [title, message, action] = narrowed ? ['noMatchTitle', 'noMatch', 'clear'] : ['noneTitle', 'none', 'toTrips'];
   return (
     <Placeholder
@@ -59,6 +58,7 @@ function NothingListed({ narrowed, onClear, onLeave }) {
 }
 
 export default function CommunityScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const list = useRef(null);
   const paddingBottom = useBottomClearance();
   const [text, setText] = useState('');

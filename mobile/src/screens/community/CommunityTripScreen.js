@@ -1,11 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import List from 'lucide-react-native/icons/list';
-import MapIcon from 'lucide-react-native/icons/map';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
@@ -26,17 +19,18 @@ import {
 } from '../../components';
 import { DayPills } from '../../components/trips/DayPills';
 import { TripMap } from '../../components/trips/TripMap';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { radius, space } from '../../theme';
 import { ReportButton } from '../../components/community/ReportButton';
 import { CommunityCard } from '../../components/community/CommunityCard';
+import { CalendarPlus, CopyPlus, EyeOff, List, Map as MapIcon, MapPinOff, Share2 } from '../../theme/icons';
 import { CopySheet } from './CopySheet';
 import { PublicItinerary, PublicStop } from './PublicItinerary';
 import { addToTrip, PublicStopSheet } from './PublicStopSheet';
 import { shareTrip } from './shareTrip';
 
-const say = (key, values) => t(`community.view.${key}`, values);
+const say = (key, values) => i18n.t(`community.view.${key}`, values);
 
 const ROOM_FOR_CARD = { top: 0, bottom: 160 };
 
@@ -133,6 +127,7 @@ function PublishedTrip({ trip }) {
 }
 
 export default function CommunityTripScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const query = useCommunityTrip(route.params.id);
   const signedIn = Boolean(useUser());
   // A trip that was unpublished while it was open goes from the screen too.

@@ -1,17 +1,18 @@
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { addDays, deviceDate } from '../../../../domain/dates.js';
 import { copyRequest } from '../../../../domain/schemas/community.js';
 import { copyCommunityTrip, refreshCommunity } from '../../api/community';
 import { Button, DateField, Notice, Sheet, Text, toast } from '../../components';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { openTrip } from '../../navigation/actions';
 import { tripActions } from '../../sync';
+import { CopyPlus } from '../../theme/icons';
 
 const DAYS_AHEAD = 7;
 
 export function CopySheet({ trip, onClose }) {
+  const { t } = useTranslation();
   const form = useForm({
     schema: copyRequest,
     initial: { startDate: addDays(deviceDate(new Date()), DAYS_AHEAD) },

@@ -1,18 +1,20 @@
-import X from 'lucide-react-native/icons/x';
 import { TRIP_LENGTHS, TRIP_TAGS } from '../../../../domain/community/publishing.js';
 import { useCity } from '../../api/alerts';
 import { Button, Card, CityField, Labelled, Pill, PillChoice, Row } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
+import { X } from '../../theme/icons';
 
 /** `destination` is a place's name that was typed and not picked from the suggestions. */
 export const NO_FILTERS = { cityId: undefined, destination: undefined, length: undefined, tag: undefined };
 
 function useCityName(cityId) {
+  const { t } = useTranslation();
   const { data } = useCity(cityId);
   return cityId ? (data?.name ?? t('community.feed.thisCity')) : undefined;
 }
 
 function Choice({ label, values, titleOf, ...choice }) {
+  const { t } = useTranslation();
   const options = values.map((value) => ({ value, title: titleOf(value) }));
   return (
     <Labelled label={label}>
@@ -26,10 +28,11 @@ function Choice({ label, values, titleOf, ...choice }) {
   );
 }
 
-const lengthTitle = (length) => t(`community.feed.lengths.${length}`);
-const tagTitle = (tag) => t(`community.tags.${tag}`);
+const lengthTitle = (length) => i18n.t(`community.feed.lengths.${length}`);
+const tagTitle = (tag) => i18n.t(`community.tags.${tag}`);
 
 export function FilterPanel({ filters, onChange, onClose }) {
+  const { t } = useTranslation();
   const cityName = useCityName(filters.cityId);
   return (
     <Card>
@@ -63,6 +66,7 @@ export function FilterPanel({ filters, onChange, onClose }) {
 
 /** The filters that are on, each as a pill that removes it. */
 export function ActiveFilters({ filters: { cityId, destination, length, tag }, onChange }) {
+  const { t } = useTranslation();
   const names = {
     cityId: useCityName(cityId),
     destination: destination?.trim(),

@@ -1,13 +1,10 @@
 // The owner's controls in the preview. Whatever is private here sits in a dashed box, apart from what the public sees.
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import { Button, Row, Stack, Text, toastError } from '../../components';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { radius, space, themedStyles } from '../../theme';
+import { Eye, EyeOff, Lock, LockOpen } from '../../theme/icons';
 
-const say = (key, values) => t(`community.publish.${key}`, values);
+const say = (key, values) => i18n.t(`community.publish.${key}`, values);
 
 const Tool = ({ action, name, ...button }) => (
   <Button small kind="plain" title={say(action)} label={say(`${action}Label`, { name })} {...button} />

@@ -1,5 +1,3 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
@@ -7,12 +5,14 @@ import { stopState } from '../../../../domain/trips/stopState.js';
 import { Card, Meta, Row, Stack, StopMarker, Text } from '../../components';
 import { LegRow } from '../../components/trips/LegRow';
 import { NoteLine, StopSummary } from '../../components/trips/StopSummary';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { space } from '../../theme';
+import { EyeOff, MapPin } from '../../theme/icons';
 
-export const dayName = (day) => t('community.day', { number: day.number });
+export const dayName = (day) => i18n.t('community.day', { number: day.number });
 
 export function PublicStop({ stop, places, noteLines }) {
+  const { t } = useTranslation();
   const number = stop.orderIndex + 1;
   const place = places[stop.placeId];
   // A title can say anything, so the venue that the gluten claim is about is named too.
@@ -35,19 +35,22 @@ export function PublicStop({ stop, places, noteLines }) {
   );
 }
 
-const DayHeading = ({ day, stops, action, tools }) => (
-  <Stack gap="sm" style={styles.day}>
-    <Row>
-      <Stack grow>
-        <Text variant="heading">{dayName(day)}</Text>
-      </Stack>
-      {action}
-    </Row>
-    {day.note ? <Text>{day.note}</Text> : null}
-    {tools}
-    {stops.length === 0 && <Text variant="meta">{t('community.view.emptyDay')}</Text>}
-  </Stack>
-);
+const DayHeading = ({ day, stops, action, tools }) => {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="sm" style={styles.day}>
+      <Row>
+        <Stack grow>
+          <Text variant="heading">{dayName(day)}</Text>
+        </Stack>
+        {action}
+      </Row>
+      {day.note ? <Text>{day.note}</Text> : null}
+      {tools}
+      {stops.length === 0 && <Text variant="meta">{t('community.view.emptyDay')}</Text>}
+    </Stack>
+  );
+};
 
 /**
  * A published trip's days and stops. The preview draws them with this too, adding the owner's controls through

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Info from 'lucide-react-native/icons/info';
 import { copiedStopFields } from '../../../../domain/community/publishing.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { Button, Row, Sheet, Stack, Text } from '../../components';
 import { stopKicker, StopListing } from '../../components/trips/StopSummary';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { SavePlaceButton } from '../../components/places/SavePlaceButton';
+import { CalendarPlus, Info } from '../../theme/icons';
 
 export const addToTrip = (navigation, stops, places, note) =>
   navigation.navigate('AddToTrip', {
@@ -16,6 +15,7 @@ export const addToTrip = (navigation, stops, places, note) =>
 
 /** What a reader can do with one stop of a published trip. */
 export function PublicStopSheet({ stop, places, onClose }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const place = places[stop.placeId];
   const isListed = Boolean(place) && !place.hidden;

@@ -1,9 +1,10 @@
 import { PUBLISH_LIMITS, TRIP_TAGS } from '../../../../domain/community/publishing.js';
 import { codePointCount } from '../../../../domain/text.js';
 import { Card, Labelled, Pill, Row, TextField } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 
 export function PublishFields({ form }) {
+  const { t } = useTranslation();
   const { summary, tags } = form.values;
   const toggle = (tag) => form.set({ tags: TRIP_TAGS.filter((other) => tags.includes(other) !== (other === tag)) });
   return (

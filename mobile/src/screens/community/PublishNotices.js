@@ -1,17 +1,13 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Globe from 'lucide-react-native/icons/globe';
-import Lock from 'lucide-react-native/icons/lock';
-import Share2 from 'lucide-react-native/icons/share-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Button, Card, confirm, IconTile, ListRow, Notice, Row, Text, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
+import { EyeOff, Globe, Lock, Share2, TriangleAlert } from '../../theme/icons';
 import { shareTrip } from './shareTrip';
 
 const WARNINGS_SHOWN = 8;
 const WARNINGS_ASKED = 3;
 const GROW = { flexGrow: 1 };
 
-const say = (key, values) => t(`community.publish.${key}`, values);
+const say = (key, values) => i18n.t(`community.publish.${key}`, values);
 
 const Bullets = ({ lines }) =>
   lines.map((line) => (
@@ -69,6 +65,7 @@ export async function isWantedDespite(warnings) {
 }
 
 export function PublishedStatus({ trip, published, copyCount, onView, onUnpublish }) {
+  const { t } = useTranslation();
   const hidden = trip.status === 'hidden';
 
   async function unpublish() {

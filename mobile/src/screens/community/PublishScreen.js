@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Globe from 'lucide-react-native/icons/globe';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { homeOf, maskReason } from '../../../../domain/community/masking.js';
 import { buildSnapshot, fingerprintOf, publishBlocker } from '../../../../domain/community/publishing.js';
@@ -10,12 +8,13 @@ import { useLegs } from '../../api/legs';
 import { Button, Loaded, Notice, Page, SafetyNotice, Stack, Text, toast } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 import { tripActions, useTrip } from '../../sync';
 import { HiddenNotice } from '../../components/trips/HiddenNotice';
 import { CommunityCard } from '../../components/community/CommunityCard';
+import { Globe, Sparkles } from '../../theme/icons';
 import { NoteTools, StopTools } from './OwnerTools';
 import { dayName, PublicItinerary } from './PublicItinerary';
 import { PublishFields } from './PublishFields';
@@ -24,7 +23,7 @@ import { usePreview } from './usePreview';
 import { usePublishing } from './usePublishing';
 import { WrittenStops } from './WrittenStops';
 
-const say = (key, values) => t(`community.publish.${key}`, values);
+const say = (key, values) => i18n.t(`community.publish.${key}`, values);
 
 const openPaywall = (navigation) => navigation.navigate('Paywall', { reason: 'publish' });
 

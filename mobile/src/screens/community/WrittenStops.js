@@ -1,5 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useMemo, useState } from 'react';
 import { isMasked, isWrittenByUser, maskReason } from '../../../../domain/community/masking.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
@@ -7,11 +5,12 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Row, Stack } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
+import { Eye, EyeOff } from '../../theme/icons';
 
 const ROWS_AT_A_TIME = 12;
 
-const say = (key, values) => t(`community.publish.${key}`, values);
+const say = (key, values) => i18n.t(`community.publish.${key}`, values);
 
 /** Each with its day's number and whether it is masked. */
 const writtenStops = ({ days, stops, places }, { masks, home }) =>
@@ -27,6 +26,7 @@ const writtenStops = ({ days, stops, places }, { masks, home }) =>
   );
 
 function WrittenStop({ stop, dayNumber, masked, reason, onMask }) {
+  const { t } = useTranslation();
   const status = masked ? say(`reasons.${reason ?? 'choice'}`) : say('written.public');
   return (
     <Row>

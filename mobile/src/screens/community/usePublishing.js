@@ -4,12 +4,13 @@ import { api, refreshUser } from '../../api/client';
 import { refreshCommunity } from '../../api/community';
 import { queryClient } from '../../api/queryClient';
 import { toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useIsPlus } from '../../store/session';
 import { flushQueue, tripActions } from '../../sync';
 
 /** The server's side of publishing one trip: `standing` (a query) and the calls that change it. */
 export function usePublishing(tripId, revision) {
+  const { t } = useTranslation();
   const path = `/trips/${tripId}/publish`;
   const queryKey = ['publishing', tripId];
   const standing = useQuery({

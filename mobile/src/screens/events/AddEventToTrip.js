@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import Check from 'lucide-react-native/icons/check';
-import Luggage from 'lucide-react-native/icons/luggage';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { firstSharedDate, stopFieldsFromEvent, tripDatesFor } from '../../../../domain/events/events.js';
 import { can } from '../../../../domain/trips/permissions.js';
 import { dateOfWall, wallAt } from '../../../../domain/localTime.js';
 import { Button, ListRow, Sheet, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText, shortDay } from '../../i18n/format';
 import { openTrip } from '../../navigation/actions';
 import { readTrip, tripActions, useTripCards } from '../../sync';
+import { Check, Luggage, Plus } from '../../theme/icons';
 
 const todayAt = ({ timeZone }) => dateOfWall(wallAt(Date.now(), timeZone));
 
@@ -25,14 +23,15 @@ async function addToItsDay(tripId, event) {
   const date = dateIn(trip, event);
   const dayIndex = trip.days.findIndex((day) => day.date === date);
   await tripActions.addStop(tripId, { ...stopFieldsFromEvent(event, date), dayId: trip.days[dayIndex].id }, { event });
-  toast(t('trips.addStop.added', { title: event.title, number: dayIndex + 1 }), {
-    title: t('trips.addTo.open'),
+  toast(i18n.t('trips.addStop.added', { title: event.title, number: dayIndex + 1 }), {
+    title: i18n.t('trips.addTo.open'),
     onPress: () => openTrip(tripId),
   });
 }
 
 /** Offers the trips whose dates meet the event's, or a new trip on those dates. */
 export function AddEventToTrip({ event }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
   const trips = (useTripCards().data ?? []).filter((trip) => can(trip.role, 'edit') && dateIn(trip, event));

@@ -1,21 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
-import Luggage from 'lucide-react-native/icons/luggage';
-import Plus from 'lucide-react-native/icons/plus';
 import { pointText } from '../../../../domain/geo/points.js';
 import { useCity } from '../../api/alerts';
 import { api } from '../../api/client';
 import { Button, Card, Loaded, Page, PlaceRow, SafetyNotice, Text } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { cityArea } from '../../i18n/format';
 import { CommunityStrip } from '../../components/community/CommunityStrip';
 import { EventCard } from '../../components/events/EventCard';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
+import { Luggage, Plus } from '../../theme/icons';
 
 const PLACES_SHOWN = 10;
 
 const AddButton = (button) => <Button small kind="soft" icon={Plus} {...button} />;
 
 export default function CityScreen({ route, navigation }) {
+  const { t } = useTranslation();
   const { cityId } = route.params;
   const query = useCity(cityId);
   const city = query.data;

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { addDays, daysBetween } from '../../../../domain/dates.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
+import { typedLink } from '../../../../domain/text.js';
 import { newEventInput } from '../../../../domain/schemas/events.js';
 import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
 import { refreshEventLists, useCity, useEvent } from '../../api/alerts';
@@ -21,10 +22,9 @@ import {
 import { VenuePicker } from '../../components/places/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { timesText } from '../../i18n/format';
 import { leaveScreen } from '../../navigation/actions';
-import { typedLink } from '../explore/submission';
 
 export default function EventEditorScreen({ route, navigation }) {
   const { eventId, cityId, lat, lng } = route.params ?? {};
@@ -47,7 +47,7 @@ const valuesOf = (event = {}) => ({
   title: event.title ?? '',
   lat: event.id
     ? {
-        name: event.venueName || event.address || t('common.venue.droppedPin'),
+        name: event.venueName || event.address || i18n.t('common.venue.droppedPin'),
         address: event.address,
         lat: event.lat,
         lng: event.lng,
@@ -74,11 +74,12 @@ const toInput = ({ lat: venue, startsAt, endsAt, link, ...text }) => ({
 
 /** The words that a picked venue brings. A bare pin brings none. */
 const wordsOf = (venue) => ({
-  venueName: venue && venue.name !== t('common.venue.droppedPin') ? venue.name : '',
+  venueName: venue && venue.name !== i18n.t('common.venue.droppedPin') ? venue.name : '',
   address: venue?.address ?? '',
 });
 
 function MomentFields({ name, value, error, onChange }) {
+  const { t } = useTranslation();
   return (
     <Labelled error={error}>
       <Row wrap style={{ alignItems: 'flex-start' }}>
@@ -102,11 +103,16 @@ function MomentFields({ name, value, error, onChange }) {
 async function isWantedDespiteDuplicates(input) {
   const [twin] = (await api.send('post', '/events/duplicates', input)).items;
   if (!twin) return true;
-  const message = t('alerts.editor.duplicateMessage', { title: twin.title, when: timesText(twin) });
-  return confirm({ title: t('alerts.editor.duplicateTitle'), message, confirmLabel: t('alerts.editor.postAnyway') });
+  const message = i18n.t('alerts.editor.duplicateMessage', { title: twin.title, when: timesText(twin) });
+  return confirm({
+    title: i18n.t('alerts.editor.duplicateTitle'),
+    message,
+    confirmLabel: i18n.t('alerts.editor.postAnyway'),
+  });
 }
 
 function EventForm({ event, city, near, navigation }) {
+  const { t } = useTranslation();
   const client = useQueryClient();
   // If a post whose reply was lost did land, what the user has changed since becomes an edit of it.
   const mayBePosted = useRef(false);

@@ -1,9 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import Clock from 'lucide-react-native/icons/clock';
-import Link from 'lucide-react-native/icons/link';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Users from 'lucide-react-native/icons/users';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Linking } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { refreshEventLists } from '../../api/alerts';
@@ -21,13 +16,14 @@ import {
   Text,
   toastError,
 } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { fullDate, timesText } from '../../i18n/format';
 import { VenueCard } from '../../components/places/VenueCard';
 import { ReportButton } from '../../components/community/ReportButton';
 import { AddEventToTrip } from './AddEventToTrip';
 import { zoneText } from '../../i18n/alertText';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
+import { Clock, Link, Pencil, Users, WifiOff } from '../../theme/icons';
 import { useEventOrCopy } from './useEventOrCopy';
 
 // The page's heading is cut at two lines.
@@ -35,10 +31,11 @@ const FITS_HEADING = 32;
 
 const sourceText = (event) =>
   event.source === 'community'
-    ? t('common.gluten.source.community')
-    : t('alerts.event.imported', { name: event.sourceName || t('alerts.event.anAssociation') });
+    ? i18n.t('common.gluten.source.community')
+    : i18n.t('alerts.event.imported', { name: event.sourceName || i18n.t('alerts.event.anAssociation') });
 
 export default function EventScreen({ route, navigation }) {
+  const { t } = useTranslation();
   const { eventId } = route.params;
   const client = useQueryClient();
   const query = useEventOrCopy(eventId);

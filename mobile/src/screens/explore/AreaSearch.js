@@ -1,17 +1,18 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { ActivityIndicator, Keyboard, Linking, StyleSheet, View } from 'react-native';
 import { CityField, RoundButton, Row, Stack, toast } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { TARGET, useTheme } from '../../theme';
+import { LocateFixed } from '../../theme/icons';
 import { cityArea } from './useSearchArea';
 
 // A browser has no settings page to open.
 const settingsAction = () =>
-  Linking.openSettings && { title: t('common.openSettings'), onPress: () => Linking.openSettings() };
+  Linking.openSettings && { title: i18n.t('common.openSettings'), onPress: () => Linking.openSettings() };
 
 /** `children` are further buttons. They make way for the suggestions while a city is typed. */
 export function AreaSearch({ onArea, onLocate, isBusy, children }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [text, setText] = useState('');
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { withdrawSubmission } from '../../api/explore';
 import { Button, Card, Notice, Row, Text, toast } from '../../components';
 import { confirm } from '../../components/ui/Dialog';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { Pencil, Trash } from '../../theme/icons';
 
 /** Lets whoever added a place or a truck stop correct or withdraw it. `list` is `places` or `truckStops`. */
 export function AuthorActions({ list, place: { id, name, source, createdBy, hidden, removed } }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const withdrawal = useMutation({
     mutationFn: () => withdrawSubmission(list, id),

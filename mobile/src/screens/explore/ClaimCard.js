@@ -1,39 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleOff from 'lucide-react-native/icons/circle-off';
-import Database from 'lucide-react-native/icons/database';
-import Flag from 'lucide-react-native/icons/flag';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { hasGlutenListing } from '../../../../domain/places/places.js';
 import { claimOf } from '../../../../domain/places/claims.js';
 import { Card, Icon, ListRow, Meta, Notice, SafetyNotice, Stack, Text } from '../../components';
 import { GlutenLevel, sourceLabel } from '../../components/places/GlutenLevel';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
+import { CalendarCheck, ChevronRight, CircleOff, Database, Flag, UserRound } from '../../theme/icons';
 
 function checkText({ gfCheckedOn, checkedOn }) {
-  if (gfCheckedOn) return t('explore.claim.checked', { date: fullDate(gfCheckedOn) });
-  return checkedOn ? t('explore.claim.placeChecked', { date: fullDate(checkedOn) }) : t('explore.claim.neverChecked');
+  if (gfCheckedOn) return i18n.t('explore.claim.checked', { date: fullDate(gfCheckedOn) });
+  return checkedOn
+    ? i18n.t('explore.claim.placeChecked', { date: fullDate(checkedOn) })
+    : i18n.t('explore.claim.neverChecked');
 }
 
 const noteText = ({ gfNote }) =>
-  gfNote ? <Text tone="muted">{t('explore.claim.note', { note: gfNote })}</Text> : null;
+  gfNote ? <Text tone="muted">{i18n.t('explore.claim.note', { note: gfNote })}</Text> : null;
 
-const OnlySource = ({ place }) => (
-  <>
-    {!place.hidden && noteText(place)}
-    <Stack gap="xs">
-      <Meta icon={Database}>
-        {t(`explore.claim.source.${place.source}`, { name: place.sourceName, date: fullDate(place.sourceDate) })}
-      </Meta>
-      {place.source === 'osm' && hasGlutenListing(place) && <Meta icon={CalendarCheck}>{checkText(place)}</Meta>}
-    </Stack>
-  </>
-);
+const OnlySource = ({ place }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      {!place.hidden && noteText(place)}
+      <Stack gap="xs">
+        <Meta icon={Database}>
+          {t(`explore.claim.source.${place.source}`, { name: place.sourceName, date: fullDate(place.sourceDate) })}
+        </Meta>
+        {place.source === 'osm' && hasGlutenListing(place) && <Meta icon={CalendarCheck}>{checkText(place)}</Meta>}
+      </Stack>
+    </>
+  );
+};
 
 /** Another traveller's submission opens by itself, which is where it can be reported, or corrected by its author. */
 function SourceRow({ claim, placeId }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const isSubmission = claim.source === 'community';
   const opens = isSubmission && claim.placeId !== placeId;
@@ -51,6 +52,7 @@ function SourceRow({ claim, placeId }) {
 }
 
 function Explanation({ place }) {
+  const { t } = useTranslation();
   if (place.removed) return <Notice icon={CircleOff} message={t('explore.claim.removed')} />;
   if (place.hidden) return <Notice tone="warning" icon={Flag} message={t('explore.claim.underReview')} />;
   return (

@@ -1,27 +1,24 @@
 import { useFocusEffect } from '@react-navigation/native';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import List from 'lucide-react-native/icons/list';
-import MapIcon from 'lucide-react-native/icons/map';
-import Plus from 'lucide-react-native/icons/plus';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { narrowResults, NO_FILTERS } from '../../../../domain/places/explore.js';
 import { serverNow } from '../../api/client';
 import { refreshResults, useExploreResults, useLastFilters, useLastResults } from '../../api/explore';
 import { Button, Notice, Page, RoundButton, Stack, useBottomClearance } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { NARROW_BELOW, space } from '../../theme';
+import { Bookmark, List, Map as MapIcon, Plus, WifiOff } from '../../theme/icons';
 import { AreaSearch } from './AreaSearch';
 import { Filters } from './Filters';
 import { ResultList } from './ResultList';
 import { ResultMap } from './ResultMap';
 import { mapArea, useLikelyArea, useSearchArea } from './useSearchArea';
 
-const areaName = (area) => t(`explore.area.${area.kind}`, { name: area.name });
+const areaName = (area) => i18n.t(`explore.area.${area.kind}`, { name: area.name });
 
 function StaleNotice({ query: { data, error, refetch } }) {
+  const { t } = useTranslation();
   const offline = useOffline();
   if (!data || !(offline || error)) return null;
   const message = t('explore.lastResults', { area: areaName(data.area) });
@@ -41,6 +38,7 @@ function StaleNotice({ query: { data, error, refetch } }) {
 
 /** On a small phone it drops its word, to leave room for the city's name. */
 function ViewSwitch({ showsMap, onPress }) {
+  const { t } = useTranslation();
   const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   const label = t(showsMap ? 'explore.showList' : 'explore.showMap');
   const button = { kind: 'soft', icon: showsMap ? List : MapIcon, label, onPress };
@@ -48,6 +46,7 @@ function ViewSwitch({ showsMap, onPress }) {
 }
 
 export default function ExploreScreen({ navigation }) {
+  const { t } = useTranslation();
   const clearance = useBottomClearance({ tab: true });
   const [chosenFilters, setFilters] = useState(null);
   const lastFilters = useLastFilters();

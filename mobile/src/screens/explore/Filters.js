@@ -1,29 +1,31 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import WheatOff from 'lucide-react-native/icons/wheat-off';
-
 import { StyleSheet, View } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { nextDays, NO_FILTERS } from '../../../../domain/places/explore.js';
 import { DateField, PillChoice, Row, stopTypeOptions } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { space } from '../../theme';
+import { CalendarDays, WheatOff } from '../../theme/icons';
 
 const FIRST_TYPES = ['restaurant', 'event', 'food_truck', 'grocery'];
 const DAY_SPANS = { today: 1, week: 7, month: 30 };
 
 function typeOptions() {
   const rank = ({ value }) => (FIRST_TYPES.includes(value) ? FIRST_TYPES.indexOf(value) : FIRST_TYPES.length);
-  return [{ value: null, title: t('explore.filters.all') }, ...stopTypeOptions().sort((a, b) => rank(a) - rank(b))];
+  return [
+    { value: null, title: i18n.t('explore.filters.all') },
+    ...stopTypeOptions().sort((a, b) => rank(a) - rank(b)),
+  ];
 }
 
 const levelOptions = () => [
-  { value: null, title: t('explore.filters.anyLevel') },
-  { value: 'dedicated', title: t('explore.filters.dedicated'), icon: WheatOff },
-  { value: 'gf_menu', title: t('explore.filters.gf_menu') },
-  { value: 'options', title: t('explore.filters.options') },
+  { value: null, title: i18n.t('explore.filters.anyLevel') },
+  { value: 'dedicated', title: i18n.t('explore.filters.dedicated'), icon: WheatOff },
+  { value: 'gf_menu', title: i18n.t('explore.filters.gf_menu') },
+  { value: 'options', title: i18n.t('explore.filters.options') },
 ];
 
 function DateRange({ span = 'any', from, to, onChange }) {
+  const { t } = useTranslation();
   const options = ['any', ...Object.keys(DAY_SPANS), 'chosen'].map((value) => ({
     value,
     title: t(`explore.filters.when.${value}`),
@@ -66,6 +68,7 @@ function DateRange({ span = 'any', from, to, onChange }) {
 
 /** A type, then dates for events or a gluten level for everything else. */
 export function Filters({ filters, onChange }) {
+  const { t } = useTranslation();
   const change = (changes) => onChange({ ...filters, ...changes });
   const chooseType = (type) =>
     type !== filters.type && onChange({ ...NO_FILTERS, type, level: type === 'event' ? null : filters.level });

@@ -1,18 +1,17 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { can } from '../../../../domain/trips/permissions.js';
 import { Button, ListRow, Sheet, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { tripActions } from '../../sync';
+import { Circle, CircleCheck } from '../../theme/icons';
 
 export const visitText = ({ stop, day, dayNumber }) =>
   [
-    t('explore.visits.day', { number: dayNumber }),
+    i18n.t('explore.visits.day', { number: dayNumber }),
     shortDay(day.date),
     stop.time,
-    stop.visited && t('explore.visits.visited'),
+    stop.visited && i18n.t('explore.visits.visited'),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -21,15 +20,16 @@ const setVisited = ({ trip, stop }, visited) => tripActions.editStop(trip.id, st
 
 function toggle(visit) {
   const visited = !visit.stop.visited;
-  const undo = { title: t('common.undo'), onPress: () => setVisited(visit, !visited).catch(toastError) };
+  const undo = { title: i18n.t('common.undo'), onPress: () => setVisited(visit, !visited).catch(toastError) };
   setVisited(visit, visited).then(
-    () => toast(t(visited ? 'explore.visits.marked' : 'explore.visits.unmarked'), undo),
+    () => toast(i18n.t(visited ? 'explore.visits.marked' : 'explore.visits.unmarked'), undo),
     toastError,
   );
 }
 
 /** A visit belongs to a stop, so with several stops at the place it asks which, and with none it offers to add one. */
 export function MarkVisited({ visits, onAddToTrip, style }) {
+  const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const editable = visits.filter(({ trip }) => can(trip.role, 'edit'));
   if (visits.length > 0 && editable.length === 0) return null;

@@ -1,11 +1,7 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Plus from 'lucide-react-native/icons/plus';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 import { usePlace } from '../../api/explore';
 import { Button, Card, ListRow, Loaded, Notice, Page, Row, Text } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { PlacePhotos } from '../../components/photos/PlacePhotos';
 import { ReportButton } from '../../components/community/ReportButton';
 import { AuthorActions } from './AuthorActions';
@@ -14,9 +10,10 @@ import { MarkVisited, visitText } from './MarkVisited';
 import { SavePlaceButton } from '../../components/places/SavePlaceButton';
 import { useTripsAt, visitsAt } from './useVisits';
 import { VenueCard } from '../../components/places/VenueCard';
+import { CalendarDays, CircleCheck, Plus, WifiOff } from '../../theme/icons';
 
 const kindOf = ({ category, type }) =>
-  t(`explore.place.categories.${category}`, { defaultValue: t(`common.stopTypes.${type}`) });
+  i18n.t(`explore.place.categories.${category}`, { defaultValue: i18n.t(`common.stopTypes.${type}`) });
 
 function stopAt(place) {
   const { id, name, type, lat, lng, address } = place;
@@ -24,6 +21,7 @@ function stopAt(place) {
 }
 
 export default function PlaceScreen({ route, navigation }) {
+  const { t } = useTranslation();
   const { placeId, tripId } = route.params;
   const trips = useTripsAt(placeId, tripId);
   const visits = visitsAt(placeId, trips);

@@ -1,10 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import Compass from 'lucide-react-native/icons/compass';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import SearchX from 'lucide-react-native/icons/search-x';
-import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { refreshResults, searchPoint } from '../../api/explore';
@@ -23,11 +18,12 @@ import {
 } from '../../components';
 import { AdBanner } from '../../components/ui/AdBanner';
 import { NoListings } from '../../components/places/NoListings';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
 import { EventCard } from '../../components/events/EventCard';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
 import { CommunityStrip } from '../../components/community/CommunityStrip';
+import { Compass, EyeOff, MapPinPlus, SearchX, Ticket } from '../../theme/icons';
 import { eventStart } from './submission';
 import { OpenablePlaceRow, TruckRow } from './ResultRows';
 
@@ -35,6 +31,7 @@ const MORE_AT_A_TIME = 25;
 
 /** The first few items, so that the sections below stay in reach, and a button for more. */
 function Section({ name, items, first, Frame = Card, footnote, children: renderItem }) {
+  const { t } = useTranslation();
   const [count, setCount] = useState(first);
   if (items.length === 0) return null;
   return (
@@ -63,6 +60,7 @@ function Section({ name, items, first, Frame = Card, footnote, children: renderI
 const placeRow = (place) => <OpenablePlaceRow key={place.id} place={place} />;
 
 function Results({ query, found, isWaiting, onClearFilters, onSubmit }) {
+  const { t } = useTranslation();
   if (!found) {
     if (query.error) return <LoadFailure error={query.error} onRetry={query.refetch} />;
     if (isWaiting) return <Loading />;
@@ -116,6 +114,7 @@ function Results({ query, found, isWaiting, onClearFilters, onSubmit }) {
 
 /** `header` scrolls away with the results, and brings its own side padding. */
 export function ResultList({ bottom, header, ...results }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const hidesSomeone = useHiddenContributors().data?.length > 0;
   const area = results.query.data?.area;

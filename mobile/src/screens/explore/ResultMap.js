@@ -1,12 +1,12 @@
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { markOutliers } from '../../../../domain/places/explore.js';
 import { Button, Card, Notice } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { MapView } from '../../map/MapView';
 import { radius, space, themedStyles } from '../../theme';
 import { EventCard } from '../../components/events/EventCard';
+import { Search } from '../../theme/icons';
 import { OpenablePlaceRow, TruckRow } from './ResultRows';
 
 // The card for a tapped pin stays clear of the map's credit.
@@ -29,6 +29,7 @@ function PinCard({ found, id }) {
 
 /** `bottom` is the room that the tab bar takes at its foot. */
 export function ResultMap({ area, found, isCurrent, bottom, onSearch }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [selectedId, setSelectedId] = useState(null);
   const [movedTo, setMovedTo] = useState(null);

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
 import { Meta, PlaceRow } from '../../components';
 import { timesText } from '../../i18n/format';
 import { SavePlaceButton } from '../../components/places/SavePlaceButton';
+import { Clock } from '../../theme/icons';
 
 /** A truck stop in the shape of a place, for the parts that show a name and a claim. */
 export const truckAsPlace = (truckStop) => ({

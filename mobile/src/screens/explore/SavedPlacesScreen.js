@@ -1,10 +1,9 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSavedPlaces } from '../../api/savedPlaces';
 import { Card, Loaded, Notice, Page, Placeholder, useBottomClearance } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
+import { Bookmark, WifiOff } from '../../theme/icons';
 import { OpenablePlaceRow } from './ResultRows';
 
 const renderPlace = ({ item }) => (
@@ -14,6 +13,7 @@ const renderPlace = ({ item }) => (
 );
 
 export default function SavedPlacesScreen({ navigation }) {
+  const { t } = useTranslation();
   const query = useSavedPlaces();
   const paddingBottom = useBottomClearance();
   const explore = { title: t('explore.saved.find'), onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }) };

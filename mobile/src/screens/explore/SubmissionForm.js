@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Ticket from 'lucide-react-native/icons/ticket';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { newPlaceInput } from '../../../../domain/schemas/places.js';
@@ -17,13 +16,15 @@ import { Button, Notice, Page, Segments, Text, TextField } from '../../component
 import { VenuePicker } from '../../components/places/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { Ticket } from '../../theme/icons';
 import { changesOf, eventStart, nameFields, toSubmission } from './submission';
 import { ClaimFields, ContactFields, TruckTimeFields, TypeField } from './SubmitFields';
 
 const KINDS = ['community', 'truck', 'user'];
 
 function DuplicateWarning({ values, onOpen }) {
+  const { t } = useTranslation();
   const twin = usePlacesAt(values.venue, SAME_NAME_WITHIN_M).find((place) => isSameVenue(place, values));
   if (!twin) return null;
   return (
@@ -45,6 +46,7 @@ function DuplicateWarning({ values, onOpen }) {
 
 /** A try whose reply was lost turned out to be saved, and the form has been changed since. */
 function EarlierNotice({ record: { name, truckName, source }, onReplace }) {
+  const { t } = useTranslation();
   return (
     <Notice tone="warning" message={t(`explore.submit.earlier.${source}`, { name: name ?? truckName })}>
       <Button
@@ -63,6 +65,7 @@ function EarlierNotice({ record: { name, truckName, source }, onReplace }) {
  * switch, and with `correctsId` it changes that record in place of adding one.
  */
 export function SubmissionForm({ title, initial, fixedKind, correctsId }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [kind, setKind] = useState(fixedKind ?? 'community');
   const [earlier, setEarlier] = useState(null);

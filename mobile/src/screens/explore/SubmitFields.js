@@ -10,10 +10,11 @@ import {
   TextField,
   TimeField,
 } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { ChoiceList } from '../../components/ui/ChoiceList';
 
 export function TypeField({ form }) {
+  const { t } = useTranslation();
   const label = t('explore.submit.type');
   const options = stopTypeOptions().filter(({ value }) => value !== 'event');
   return (
@@ -24,6 +25,7 @@ export function TypeField({ form }) {
 }
 
 export function TruckTimeFields({ form }) {
+  const { t } = useTranslation();
   // A fault in the times is reported on the end, and a change to any of them may have mended it.
   const withEnd = (name) => ({
     ...form.field(name),
@@ -42,6 +44,7 @@ export function TruckTimeFields({ form }) {
 }
 
 export function ClaimFields({ form }) {
+  const { t } = useTranslation();
   const options = GF_LEVELS.map((value) => ({
     value,
     title: t(`explore.submit.levels.${value}`),
@@ -60,17 +63,20 @@ export function ClaimFields({ form }) {
   );
 }
 
-export const ContactFields = ({ form }) => (
-  <>
-    <TextField label={t('explore.submit.phone')} inputMode="tel" autoComplete="off" {...form.field('phone')} />
-    <TextField
-      label={t('explore.submit.website')}
-      inputMode="url"
-      autoCapitalize="none"
-      autoCorrect={false}
-      {...form.field('website')}
-    />
-  </>
-);
+export const ContactFields = ({ form }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField label={t('explore.submit.phone')} inputMode="tel" autoComplete="off" {...form.field('phone')} />
+      <TextField
+        label={t('explore.submit.website')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('website')}
+      />
+    </>
+  );
+};
 
 const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, time: { flexGrow: 1, flexBasis: 130 } });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { useSubmission } from '../../api/explore';
 import { Loaded, Page } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { blankForm, formAtVenue, formOfPlace, formOfTruckStop } from './submission';
 import { SubmissionForm } from './SubmissionForm';
 
@@ -26,6 +26,7 @@ const STARTS = {
 };
 
 function FormFromRecord({ list, title, formOf, id }) {
+  const { t } = useTranslation();
   const query = useSubmission(list, id);
   // Taken once, so that a later fetch cannot change what the form's edits are measured against.
   const [form, setForm] = useState(null);
@@ -39,6 +40,7 @@ function FormFromRecord({ list, title, formOf, id }) {
 }
 
 export default function SubmitPlaceScreen({ route: { params = {} } }) {
+  const { t } = useTranslation();
   const named = Object.keys(STARTS).find((name) => params[name]);
   if (named) return <FormFromRecord {...STARTS[named]} id={params[named]} />;
   return <SubmissionForm title={t('explore.submit.title')} initial={blankForm(hasLocation(params) ? params : null)} />;

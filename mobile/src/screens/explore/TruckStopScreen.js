@@ -1,12 +1,9 @@
-import Clock from 'lucide-react-native/icons/clock';
-import Plus from 'lucide-react-native/icons/plus';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { truckPhase } from '../../../../domain/places/truckStops.js';
 import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
 import { serverNow } from '../../api/client';
 import { useTruckStop } from '../../api/explore';
 import { Badge, Button, Card, ListRow, Loaded, Notice, Page } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { timesText } from '../../i18n/format';
 import { zoneText } from '../../i18n/alertText';
 import { ReportButton } from '../../components/community/ReportButton';
@@ -14,10 +11,12 @@ import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
 import { truckAsPlace } from './ResultRows';
 import { VenueCard } from '../../components/places/VenueCard';
+import { Clock, Plus, WifiOff } from '../../theme/icons';
 
 const PHASE_LOOKS = { upcoming: 'brown', serving: 'green', ended: 'neutral' };
 
 export default function TruckStopScreen({ route, navigation }) {
+  const { t } = useTranslation();
   const query = useTruckStop(route.params.truckStopId);
   const truckStop = query.data;
   if (!truckStop)

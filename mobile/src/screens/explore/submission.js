@@ -1,8 +1,9 @@
+import { typedLink } from '../../../../domain/text.js';
 // Between the Submit form's fields and what the API takes. `kind` is community, user (a private pin) or truck.
 import { addDays, deviceDate } from '../../../../domain/dates.js';
 import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
 import { searchPoint } from '../../api/explore';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 
 /** The event editor's parameters, so that its search and its pin start in the area that Explore shows. */
 export const eventStart = (area) => (area ? { cityId: area.cityId, ...searchPoint(area) } : {});
@@ -11,7 +12,7 @@ export const eventStart = (area) => (area ? { cityId: area.cityId, ...searchPoin
 export const nameFields = (name) => ({ name, truckName: name });
 
 export const blankForm = (pin) => ({
-  venue: pin && { lat: pin.lat, lng: pin.lng, name: t('common.venue.droppedPin') },
+  venue: pin && { lat: pin.lat, lng: pin.lng, name: i18n.t('common.venue.droppedPin') },
   lat: pin?.lat,
   lng: pin?.lng,
   address: '',
@@ -55,13 +56,6 @@ export function formOfTruckStop({ truckName, gfLevel, gfNote, localStart, localE
 export function changesOf(kind, initial, values) {
   const [before, after] = [toSubmission(kind, initial), toSubmission(kind, values)];
   return Object.fromEntries(Object.entries(after).filter(([field, value]) => value !== before[field]));
-}
-
-/** People type "example.com". Any scheme that they did type is left for the schema to judge. */
-export function typedLink(text) {
-  const link = text.trim();
-  if (!link) return null;
-  return /^[a-z][a-z\d+-]*:/i.test(link) ? link : `https://${link}`;
 }
 
 const wall = (date, time) => (date && time ? `${date}T${time}` : undefined);

@@ -1,9 +1,9 @@
-import Images from 'lucide-react-native/icons/images';
 import { Button, confirm, Page, Placeholder, Text, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { removeOwnPhoto } from '../../store/photos';
 import { useKeptPhotos } from '../../components/photos/phoneOnlyPhotos';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { Images } from '../../theme/icons';
 import { savePhoto } from './savePhoto';
 
 async function saveAll(photos) {
@@ -11,12 +11,13 @@ async function saveAll(photos) {
 }
 
 async function deleteAll(photos) {
-  const question = { title: t('media.kept.deleteTitle'), message: t('media.kept.deleteMessage') };
-  if (await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true }))
+  const question = { title: i18n.t('media.kept.deleteTitle'), message: i18n.t('media.kept.deleteMessage') };
+  if (await confirm({ ...question, confirmLabel: i18n.t('common.delete'), destructive: true }))
     for (const photo of photos) await removeOwnPhoto(photo);
 }
 
 export default function KeptPhotosScreen() {
+  const { t } = useTranslation();
   const photos = useKeptPhotos().map((photo) => ({ ...photo, backupState: 'local' }));
   return (
     <Page title={t('media.kept.title')}>

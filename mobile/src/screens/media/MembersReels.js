@@ -1,13 +1,14 @@
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { Fragment, useState } from 'react';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { Clapperboard } from '../../theme/icons';
 import { ReelPlayer } from './ReelPlayer';
 
 /** The newest finished reel of each of the trip's other members. `reels` is newest first. */
 export function MembersReels({ trip, reels }) {
+  const { t } = useTranslation();
   const [openId, setOpenId] = useState(null);
   const rows = trip.members.flatMap(({ userId, displayName }) => {
     const reel = reels.find(({ ownerId, state }) => ownerId === userId && state === 'ready');

@@ -1,10 +1,9 @@
-import Images from 'lucide-react-native/icons/images';
 import { StyleSheet } from 'react-native';
 import { can } from '../../../../domain/trips/permissions.js';
 import { canDeletePhoto } from '../../../../domain/media/photos.js';
 import { retryBackup } from '../../sync/photoBackup';
 import { Button, confirm, Meta, Page, Placeholder, Row, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { useUser } from '../../store/session';
 import { BACKUP_ICONS } from '../../components/photos/PhotoGrid';
@@ -12,8 +11,10 @@ import { PhotoImage } from '../../components/photos/PhotoImage';
 import { savePhoto } from './savePhoto';
 import { TripPage } from './TripPage';
 import { deletePhoto, setCover, useCoverId, useTripPhotos } from '../../components/photos/tripPhotos';
+import { Images } from '../../theme/icons';
 
 function Viewer({ trip, photoId, navigation }) {
+  const { t } = useTranslation();
   const userId = useUser()?.id;
   const photo = useTripPhotos(trip).find(({ id }) => id === photoId);
   const isCover = useCoverId(trip) === photoId;
@@ -65,6 +66,7 @@ function Viewer({ trip, photoId, navigation }) {
 }
 
 export default function PhotoScreen({ route: { params }, navigation }) {
+  const { t } = useTranslation();
   return (
     <TripPage tripId={params.tripId} title={t('media.photos.title')}>
       {(trip) => <Viewer trip={trip} photoId={params.photoId} navigation={navigation} />}

@@ -1,16 +1,17 @@
-import Images from 'lucide-react-native/icons/images';
 import { can } from '../../../../domain/trips/permissions.js';
 import { backupObstacle } from '../../../../domain/media/photos.js';
 import { retryBackup } from '../../sync/photoBackup';
 import { Button, Card, Notice, Page, Placeholder, Text, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useIsPlus } from '../../store/session';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { StopPhotos } from '../../components/photos/StopPhotos';
 import { TripPage } from './TripPage';
 import { useTripPhotos } from '../../components/photos/tripPhotos';
+import { Images } from '../../theme/icons';
 
 function TripPhotos({ trip, stopId, navigation }) {
+  const { t } = useTranslation();
   const photos = useTripPhotos(trip);
   const editable = can(trip.role, 'edit');
   const obstacle = backupObstacle({ plan: useIsPlus() ? 'plus' : 'free', role: trip.role, members: trip.members });
@@ -75,6 +76,7 @@ function TripPhotos({ trip, stopId, navigation }) {
 }
 
 export default function PhotosScreen({ route: { params }, navigation }) {
+  const { t } = useTranslation();
   return (
     <TripPage tripId={params.tripId} title={t('media.photos.title')}>
       {(trip) => <TripPhotos trip={trip} stopId={params.stopId} navigation={navigation} />}

@@ -8,7 +8,7 @@ import { stopState } from '../../../../domain/trips/stopState.js';
 import { photoQuery } from '../../api/media';
 import { Button, Card, Notice, Page, SwitchRow, Text, toast, toastError } from '../../components';
 import { useLandmarks } from '../../hooks/useLandmarks';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
 import { shareFile } from '../../services/shareFile';
 import { space } from '../../theme';
@@ -29,6 +29,7 @@ const MAX_WIDTH = 420;
 const REGION_ZOOM = 7;
 
 function PosterMaker({ trip }) {
+  const { t } = useTranslation();
   const poster = useRef(null);
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * space.md);
   const [withDoubtful, setWithDoubtful] = useState(false);
@@ -116,6 +117,7 @@ function PosterMaker({ trip }) {
 }
 
 export default function PosterScreen({ route }) {
+  const { t } = useTranslation();
   return (
     <TripPage tripId={route.params.tripId} title={t('media.poster.title')}>
       {(trip) => <PosterMaker trip={trip} />}

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { can } from '../../../../domain/trips/permissions.js';
 import { PHOTO_LIMITS } from '../../../../domain/media/photos.js';
 import { isBeingMade, startReel, useReels } from '../../api/media';
 import { Button, Card, confirm, Notice, Page, Placeholder, Text } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { flushQueue } from '../../sync';
 import { radius, themedStyles } from '../../theme';
@@ -15,10 +14,12 @@ import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { ReelPlayer } from './ReelPlayer';
 import { TripPage } from './TripPage';
 import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
+import { Clapperboard } from '../../theme/icons';
 import { usePhotoChoice } from './usePhotoChoice';
 import { useShownStops } from './useShownStops';
 
 function Progress({ state, progress = 0 }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const percent = Math.round(progress * 100);
   return (
@@ -39,6 +40,7 @@ function Progress({ state, progress = 0 }) {
 }
 
 function Reel({ trip, navigation }) {
+  const { t } = useTranslation();
   const userId = useUser()?.id;
   const { data: reels = [], error: pollError } = useReels(trip.id);
   const reel = reels.find(({ ownerId }) => ownerId === userId);
@@ -129,6 +131,7 @@ function Reel({ trip, navigation }) {
 }
 
 export default function ReelScreen({ route, navigation }) {
+  const { t } = useTranslation();
   return (
     <TripPage tripId={route.params.tripId} title={t('media.reel.title')}>
       {(trip) => <Reel trip={trip} navigation={navigation} />}

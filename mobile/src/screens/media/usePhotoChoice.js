@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { toast } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 
 /** Up to `max` of the photos, in their own order. It starts with the first of `suggested`. */
 export function usePhotoChoice(photos, max, suggested = photos) {
+  const { t } = useTranslation();
   const [pickedIds, setPickedIds] = useState(null);
   const chosen = pickedIds ? photos.filter(({ id }) => pickedIds.includes(id)) : suggested.slice(0, max);
   const chosenIds = chosen.map(({ id }) => id);

@@ -1,16 +1,16 @@
 import dayjs from 'dayjs';
-import Split from 'lucide-react-native/icons/split';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { can } from '../../../../domain/trips/permissions.js';
 import { bringBackStop } from '../../api/members';
 import { Avatar, Button, Card, IconTile, Row, Stack, Text, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { tripActions } from '../../sync';
 import { space, themedStyles } from '../../theme';
 import { describeChange, restoringEdit } from '../../components/sync/describeChange';
+import { Split, Undo2 as Undo } from '../../theme/icons';
 
 function OverwrittenText({ change, field, text, label, trip }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const edit = can(trip.role, 'edit') && restoringEdit(change, field, text, trip);
   const restore = () =>
@@ -34,6 +34,7 @@ function OverwrittenText({ change, field, text, label, trip }) {
 }
 
 function BringBack({ change: { targetId, details }, trip }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   if (!can(trip.role, 'edit') || trip.stops.some(({ id }) => id === targetId)) return null;
   const bringBack = () =>
@@ -57,7 +58,7 @@ function textsOf({ kind, details: { before = {}, kept = {} } }) {
   const listed = (texts, labelOf) =>
     Object.entries(texts)
       .filter(([, text]) => text)
-      .map(([field, text]) => ({ field, text, label: t(`members.history.${labelOf(field)}`) }));
+      .map(([field, text]) => ({ field, text, label: i18n.t(`members.history.${labelOf(field)}`) }));
   if (kind !== 'collision') return listed(before, (field) => `before.${field}`);
   return [...listed(kept, () => 'collided.kept'), ...listed(before, () => 'collided.lost')];
 }

@@ -1,15 +1,16 @@
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useEffect } from 'react';
 import { FlatList } from 'react-native';
 import { useHistory } from '../../api/members';
 import { Loaded, LoadFailure, Loading, Page, Placeholder, useBottomClearance } from '../../components';
 import { useLoadMore } from '../../hooks/useLoadMore';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useTrip } from '../../sync';
 import { space } from '../../theme';
+import { RotateCcwClock as History } from '../../theme/icons';
 import { ChangeCard } from './ChangeCard';
 
 function Changes({ trip }) {
+  const { t } = useTranslation();
   const history = useHistory(trip);
   const paddingBottom = useBottomClearance();
   const { refetch, fetchNextPage, isFetchingNextPage, isFetchNextPageError } = history;
@@ -50,6 +51,7 @@ function Changes({ trip }) {
 }
 
 export default function HistoryScreen({ route: { params } }) {
+  const { t } = useTranslation();
   const query = useTrip(params.tripId);
   return (
     <Page scroll={false} kicker={query.data?.title} title={t('members.history.title')}>

@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { invitePath } from '../../../../domain/trips/invites.js';
@@ -21,16 +18,18 @@ import {
   Text,
   toastError,
 } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { openTrip } from '../../navigation/actions';
 import { linkToInstalledApp } from '../../services/installedApp';
 import { holdInvite, releaseInvite } from '../../store/heldInvite';
 import { useUser } from '../../store/session';
 import { space, themedStyles } from '../../theme';
+import { CalendarDays, MapPin, TicketX } from '../../theme/icons';
 import { ROLE_ICONS } from './RoleChoice';
 
 function InviteCard({ invite }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -55,6 +54,7 @@ function InviteCard({ invite }) {
 }
 
 function Accept({ code }) {
+  const { t } = useTranslation();
   const accept = useMutation({ mutationFn: () => acceptInvite(code), onSuccess: (trip) => openTrip(trip.id) });
   return (
     <>
@@ -65,6 +65,7 @@ function Accept({ code }) {
 }
 
 function SignInFirst({ code, invite: { title, invitedBy } }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const goTo = (screen) => () => {
     holdInvite({ code, title, invitedBy });
@@ -80,6 +81,7 @@ function SignInFirst({ code, invite: { title, invitedBy } }) {
 
 /** What a code leads to: the trip itself for a member, the invite for anyone else, or why it leads nowhere. */
 export function Invitation({ code, onRetype }) {
+  const { t } = useTranslation();
   const user = useUser();
   const preview = useInvitePreview(code);
   const ready = Boolean(user?.disclaimerAcceptedAt);

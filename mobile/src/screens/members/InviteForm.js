@@ -1,14 +1,15 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { newInvite } from '../../../../domain/schemas/members.js';
 import { createInvite } from '../../api/members';
 import { Button, Card, Notice, Text, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
+import { UserPlus } from '../../theme/icons';
 import { RoleChoice } from './RoleChoice';
 
 export function InviteForm({ tripId, onInvited, onNeedsPlus }) {
+  const { t } = useTranslation();
   const [earlier, setEarlier] = useState(null);
   const form = useForm({
     schema: newInvite,

@@ -1,18 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
-import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { formatInviteCode, INVITE_DAYS, invitePath } from '../../../../domain/trips/invites.js';
 import { serverUrl } from '../../api/client';
 import { removeMember, resendInvite } from '../../api/members';
 import { Button, Notice, Row, Sheet, Stack, Text, toast } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { shareLink } from '../../services/shareLink';
 import { PALETTES, radius, space } from '../../theme';
+import { Check, Copy, RefreshCw, Share2 as Share } from '../../theme/icons';
 import { expiryText, hasExpired } from './expiryText';
 import { RoleChanger } from './RoleChanger';
 
@@ -20,6 +17,7 @@ import { RoleChanger } from './RoleChanger';
 const { card: PAPER, text: INK } = PALETTES.light;
 
 function WaysToSend({ invite, url, tripTitle }) {
+  const { t } = useTranslation();
   const code = formatInviteCode(invite.inviteCode);
   const share = useMutation({
     mutationFn: () => shareLink({ title: t('members.invite.message', { title: tripTitle }), url }),
@@ -57,6 +55,7 @@ function WaysToSend({ invite, url, tripTitle }) {
 }
 
 export function InviteSheet({ invite, url, tripTitle, onNeedsPlus, onClose }) {
+  const { t } = useTranslation();
   const expired = hasExpired(invite);
   const resend = useMutation({
     mutationFn: () => resendInvite(invite),

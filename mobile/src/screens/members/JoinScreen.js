@@ -1,12 +1,13 @@
-import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { readInviteCode } from '../../../../domain/trips/invites.js';
 import { Button, Card, IconTile, Page, Text, TextField } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
+import { Ticket } from '../../theme/icons';
 import { Invitation } from './Invitation';
 
 function CodeEntry({ initial = '', onCode }) {
+  const { t } = useTranslation();
   const [text, setText] = useState(initial);
   const [tried, setTried] = useState(Boolean(initial));
   const code = readInviteCode(text);
@@ -37,6 +38,7 @@ function CodeEntry({ initial = '', onCode }) {
 }
 
 export default function JoinScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const given = route.params?.code;
   const code = given && readInviteCode(given);
   const [lastTried, setLastTried] = useState(null);

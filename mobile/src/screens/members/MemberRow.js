@@ -1,23 +1,22 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Mail from 'lucide-react-native/icons/mail';
 import { Avatar, Badge, Icon, IconTile, Row, Stack, Text, Touchable } from '../../components';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
+import { ChevronRight, Mail } from '../../theme/icons';
 import { expiryText, hasExpired } from './expiryText';
 
 const ROLE_BADGES = { owner: 'brown', editor: 'soft', viewer: 'neutral' };
 
 function describe(member, isSelf) {
-  const role = t(`common.roles.${member.role}`);
+  const role = i18n.t(`common.roles.${member.role}`);
   if (member.state === 'active') {
-    const name = isSelf ? t('members.you', { name: member.displayName }) : member.displayName;
+    const name = isSelf ? i18n.t('members.you', { name: member.displayName }) : member.displayName;
     return { name, badge: { title: role, kind: ROLE_BADGES[member.role] } };
   }
   return {
-    name: member.label || t('members.invite.unlabelled'),
+    name: member.label || i18n.t('members.invite.unlabelled'),
     detail: `${role} · ${expiryText(member)}`,
     badge: hasExpired(member)
-      ? { title: t('members.invite.expired'), kind: 'danger' }
-      : { title: t('members.invite.pending'), kind: 'softBrown' },
+      ? { title: i18n.t('members.invite.expired'), kind: 'danger' }
+      : { title: i18n.t('members.invite.pending'), kind: 'softBrown' },
   };
 }
 

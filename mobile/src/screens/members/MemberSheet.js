@@ -1,10 +1,11 @@
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import { removeMember } from '../../api/members';
 import { Button, confirm, Sheet, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { UserMinus } from '../../theme/icons';
 import { RoleChanger } from './RoleChanger';
 
 export function MemberSheet({ member, onClose }) {
+  const { t } = useTranslation();
   const name = member.displayName;
 
   async function remove() {

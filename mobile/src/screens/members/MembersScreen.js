@@ -1,13 +1,12 @@
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { can } from '../../../../domain/trips/permissions.js';
 import { leaveTrip, useSeats } from '../../api/members';
 import { Button, Card, confirm, Loaded, Notice, Page, RoundButton, Text, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 import { useTrip } from '../../sync';
+import { RotateCcwClock as History, LogOut } from '../../theme/icons';
 import { InviteForm } from './InviteForm';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
@@ -17,6 +16,7 @@ import { SeatCounter } from './SeatCounter';
 const ownerFirst = (a, b) => (b.role === 'owner') - (a.role === 'owner');
 
 function Members({ trip, navigation }) {
+  const { t } = useTranslation();
   const user = useUser();
   const offline = useOffline();
   const { data: listing } = useSeats(trip);
@@ -94,6 +94,7 @@ function Members({ trip, navigation }) {
 }
 
 export default function MembersScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
   const query = useTrip(params.tripId);
   return (
     <Page

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { Row, Stack, Text } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space, themedStyles } from '../../theme';
 
 export function SeatCounter({ seats: { used, limit }, activeCount, manages }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const lookOf = (seat) => (seat < activeCount ? styles.taken : seat < used && styles.held);
   return (

@@ -1,11 +1,11 @@
 import { deviceDate, formatDate } from '../../../../domain/dates.js';
 import { isExpiredInvite } from '../../../../domain/accounts/plans.js';
 import { serverNow } from '../../api/client';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 
 export const hasExpired = (invite) => isExpiredInvite(invite, serverNow());
 
 export const expiryText = (invite) =>
-  t(hasExpired(invite) ? 'members.invite.expiredOn' : 'members.invite.expiresOn', {
+  i18n.t(hasExpired(invite) ? 'members.invite.expiredOn' : 'members.invite.expiresOn', {
     date: formatDate(deviceDate(invite.inviteExpiresAt), 'D MMM'),
   });

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Gavel from 'lucide-react-native/icons/gavel';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { decideCase } from '../../api/moderation';
 import { Badge, Button, Card, Meta, Row, Stack, Text, TextField, toast } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
+import { Gavel, UserX } from '../../theme/icons';
 import { CaseReports } from './CaseReports';
 import { SuspendButton } from './SuspendButton';
 
@@ -19,12 +18,13 @@ const SCREENS = {
 };
 
 function decisionText({ action, moderatorName, createdAt, note }) {
-  const name = moderatorName ?? t('moderation.case.formerModerator');
-  const line = t(`moderation.case.decided.${action}`, { name, date: fullDate(deviceDate(createdAt)) });
+  const name = moderatorName ?? i18n.t('moderation.case.formerModerator');
+  const line = i18n.t(`moderation.case.decided.${action}`, { name, date: fullDate(deviceDate(createdAt)) });
   return note ? `${line}: ${note}` : line;
 }
 
 function Decision({ item: { id, state, targetType, content, authorSuspended } }) {
+  const { t } = useTranslation();
   const [note, setNote] = useState('');
   const [busyWith, setBusyWith] = useState(null);
   const [error, setError] = useState(null);
@@ -71,6 +71,7 @@ function Decision({ item: { id, state, targetType, content, authorSuspended } })
 }
 
 export function CaseCard({ item }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, targetType, targetId, state, content, reportCount, reasons, reports, decisions } = item;
   const title = content?.title ?? t('moderation.case.gone');

@@ -3,7 +3,7 @@ import { deviceDate } from '../../../../domain/dates.js';
 import { Button } from '../../components/ui/Button';
 import { Row, Stack } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { space, themedStyles } from '../../theme';
 import { SuspendButton } from './SuspendButton';
@@ -11,6 +11,7 @@ import { SuspendButton } from './SuspendButton';
 const SHOWN_AT_FIRST = 5;
 
 function Report({ caseId, report, number }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { id, reason, note, counted, byAuthor, canSuspend, createdAt } = report;
   const details = [
@@ -38,6 +39,7 @@ function Report({ caseId, report, number }) {
 
 /** A case's standing reports, oldest first. */
 export function CaseReports({ caseId, reports }) {
+  const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? reports : reports.slice(0, SHOWN_AT_FIRST);
   return (

@@ -1,11 +1,12 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { deviceDate } from '../../../../domain/dates.js';
 import { showContributor, useHiddenContributors } from '../../api/moderation';
 import { Button, Card, ListRow, Loaded, Page, Placeholder, Text, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
+import { EyeOff } from '../../theme/icons';
 
 function Contributor({ mute }) {
+  const { t } = useTranslation();
   const title = mute.title ? t('moderation.muted.of', { title: mute.title }) : t('moderation.muted.unnamed');
   return (
     <ListRow
@@ -25,6 +26,7 @@ function Contributor({ mute }) {
 }
 
 export default function HiddenContributorsScreen() {
+  const { t } = useTranslation();
   const query = useHiddenContributors();
   return (
     <Page title={t('moderation.muted.title')}>

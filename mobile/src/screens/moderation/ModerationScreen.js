@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { CASE_STATES } from '../../../../domain/community/reports.js';
 import { useCases } from '../../api/moderation';
 import { Button, Loaded, Notice, Page, Placeholder, Segments } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
+import { Lock, ShieldCheck, UserX } from '../../theme/icons';
 import { CaseCard } from './CaseCard';
 
 function Queue() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [state, setState] = useState('open');
   const query = useCases(state);
@@ -54,6 +53,7 @@ function Queue() {
 }
 
 export default function ModerationScreen() {
+  const { t } = useTranslation();
   const user = useUser();
   return (
     <Page kicker={t('moderation.queue.kicker')} title={t('moderation.queue.title')}>

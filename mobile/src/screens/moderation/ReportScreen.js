@@ -1,28 +1,30 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { REPORT_REASONS, REPORTS_TO_HIDE } from '../../../../domain/community/reports.js';
 import { reportInput } from '../../../../domain/schemas/reports.js';
 import { hideContributor, sendReport, showContributor, useOwnReport } from '../../api/moderation';
 import { Button, Card, confirm, ListRow, Loaded, Notice, Page, TextField, toast, toastError } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { ChoiceList } from '../../components/ui/ChoiceList';
+import { CircleCheck, EyeOff } from '../../theme/icons';
 
 const reasonOptions = () =>
   REPORT_REASONS.map((value) => ({
     value,
-    title: t(`moderation.reasons.${value}`),
-    detail: t(`moderation.reasonHints.${value}`),
+    title: i18n.t(`moderation.reasons.${value}`),
+    detail: i18n.t(`moderation.reasonHints.${value}`),
   }));
 
 function ruleText({ isOwn, wouldCount }) {
-  if (isOwn) return t('moderation.report.own');
-  return wouldCount ? t('moderation.report.rule', { count: REPORTS_TO_HIDE }) : t('moderation.report.uncounted');
+  if (isOwn) return i18n.t('moderation.report.own');
+  return wouldCount
+    ? i18n.t('moderation.report.rule', { count: REPORTS_TO_HIDE })
+    : i18n.t('moderation.report.uncounted');
 }
 
 function HideContributor({ target, onHidden }) {
+  const { t } = useTranslation();
   async function hide() {
     const sure = await confirm({
       title: t('moderation.mute.question'),
@@ -47,6 +49,7 @@ function HideContributor({ target, onHidden }) {
 }
 
 export default function ReportScreen({ route, navigation }) {
+  const { t } = useTranslation();
   const { targetType, targetId } = route.params;
   const target = { targetType, targetId };
   const query = useOwnReport(target);

@@ -3,10 +3,11 @@ import { liftSuspension, suspendAccount } from '../../api/moderation';
 import { Button } from '../../components/ui/Button';
 import { confirm } from '../../components/ui/Dialog';
 import { toast, toastError } from '../../components/ui/Toast';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 
 /** Suspends a case's author, or with `reportId` the sender of that report. */
 export function SuspendButton({ caseId, reportId, ...button }) {
+  const { t } = useTranslation();
   const suspension = useMutation({
     mutationFn: () => suspendAccount({ caseId, reportId }),
     onSuccess: ({ id }) =>

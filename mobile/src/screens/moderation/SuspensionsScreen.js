@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import { deviceDate } from '../../../../domain/dates.js';
 import { liftSuspension, useSuspensions } from '../../api/moderation';
 import { Button } from '../../components/ui/Button';
@@ -9,10 +8,12 @@ import { Page } from '../../components/ui/Page';
 import { Loaded, Placeholder } from '../../components/ui/Placeholder';
 import { Text } from '../../components/ui/Text';
 import { toast, toastError } from '../../components/ui/Toast';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
+import { UserCheck } from '../../theme/icons';
 
 function Suspension({ suspension: { id, cause, title, moderatorName, createdAt } }) {
+  const { t } = useTranslation();
   const lifting = useMutation({
     mutationFn: () => liftSuspension(id),
     onSuccess: () => toast(t('moderation.suspended.lifted')),
@@ -39,6 +40,7 @@ function Suspension({ suspension: { id, cause, title, moderatorName, createdAt }
 }
 
 export default function SuspensionsScreen() {
+  const { t } = useTranslation();
   const query = useSuspensions();
   return (
     <Page kicker={t('moderation.queue.kicker')} title={t('moderation.suspended.title')}>

@@ -1,11 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { RoundButton, toastError } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { readTrip, tripActions, useSync } from '../../sync';
+import { Check, Plus } from '../../theme/icons';
 import { deleteWithUndo } from './deleteWithUndo';
 
 const DOUBLE_TAP_MS = 700;
@@ -20,6 +19,7 @@ function idOfStopLike(trip, fields) {
 
 /** Adds a stop with one tap, and is a tick for as long as the day has it. A second tap takes back the first. */
 export function AddChoiceButton({ tripId, fields, place, onAdded }) {
+  const { t } = useTranslation();
   const stopId = useSync(() => idOfStopLike(readTrip(tripId), fields));
   const [ownId, setOwnId] = useState(null);
   const busy = useRef(false);

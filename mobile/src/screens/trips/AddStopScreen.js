@@ -1,10 +1,3 @@
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Link from 'lucide-react-native/icons/link';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
-import Search from 'lucide-react-native/icons/search';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, useState } from 'react';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { typedVenue } from '../../../../domain/geo/typedVenue.js';
@@ -26,9 +19,10 @@ import {
 import { DayPills } from '../../components/trips/DayPills';
 import { ResultRow } from '../../components/places/ResultRow';
 import { SearchResults } from '../../components/places/SearchResults';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { readTrip } from '../../sync';
+import { Bookmark, Landmark, Link, MapPinned, PencilLine, Search, Utensils } from '../../theme/icons';
 import { AddChoiceButton } from './AddChoiceButton';
 import { SavedChoices, Suggestions } from './PlaceChoices';
 import { SightChoices } from './SightChoices';
@@ -54,6 +48,7 @@ export default function AddStopScreen({ route: { params }, navigation }) {
 
 /** It is not given the stops, so adding one draws only that choice's button again. */
 const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigation }) {
+  const { t } = useTranslation();
   // The anchor is fixed for each day, so that the list does not shift under a finger as stops are added.
   function focusOn(dayId) {
     const trip = readTrip(tripId);

@@ -1,19 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Luggage from 'lucide-react-native/icons/luggage';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { mergeNotes } from '../../../../domain/trips/days.js';
 import { can } from '../../../../domain/trips/permissions.js';
 import { Button, Card, ListRow, Loaded, Notice, Page, Placeholder, Text, toast } from '../../components';
 import { dayTitle } from '../../components/trips/DayPills';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { leaveScreen, openTrip } from '../../navigation/actions';
 import { tripActions, useTrip, useTripCards } from '../../sync';
+import { CalendarDays, Luggage, Plus } from '../../theme/icons';
 
 /** Adds `stops` (fields, each with an optional `place`, `event` or `truckStop`) and a `note` to a day. `date` marks the day that suits. */
 export default function AddToTripScreen({ route, navigation }) {
+  const { t } = useTranslation();
   const { stops = [], note, date } = route.params ?? {};
   const cards = useTripCards();
   const editable = cards.data?.filter((card) => can(card.role, 'edit'));
@@ -69,6 +68,7 @@ export default function AddToTripScreen({ route, navigation }) {
 }
 
 function DayChoice({ tripId, date, disabled, onChoose }) {
+  const { t } = useTranslation();
   return (
     <Loaded query={useTrip(tripId)}>
       {(trip) => (

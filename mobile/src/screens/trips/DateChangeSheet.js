@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Button, Labelled, PillChoice, Sheet, Text } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText, shortDay } from '../../i18n/format';
 
-const say = (key, values) => t(`trips.dates.${key}`, values);
+const say = (key, values) => i18n.t(`trips.dates.${key}`, values);
 
 function counted(stops, notes) {
   const parts = [stops > 0 && say('stops', { count: stops }), notes > 0 && say('notes', { count: notes })];
@@ -12,6 +12,7 @@ function counted(stops, notes) {
 
 /** Asks before new dates move anything. `effects` are the server's counts. `onAnswer` gets the choices, or null. */
 export function DateChangeSheet({ range, effects, onAnswer }) {
+  const { t } = useTranslation();
   const [moveTo, setMoveTo] = useState('last');
   const offersChoice = effects.offersFirstDay && range.startDate !== range.endDate;
   const displaced = counted(effects.displacedStopCount, effects.displacedNoteCount);

@@ -1,14 +1,15 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CARD_LANGUAGES, cardLanguageOf, diningCard } from '../../../../domain/meals/diningCard.js';
 import { Card, Loaded, Meta, Notice, Page, PillChoice, Stack, Text } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useTrip } from '../../sync';
 import { space } from '../../theme';
+import { Languages } from '../../theme/icons';
 
 function Cards({ trip }) {
+  const { t } = useTranslation();
   const local = cardLanguageOf(trip);
   const [language, setLanguage] = useState(local ?? 'en');
   const { headline, paragraphs, rightToLeft, english } = diningCard(language);
@@ -56,6 +57,7 @@ function Cards({ trip }) {
 }
 
 export default function DiningCardScreen({ route }) {
+  const { t } = useTranslation();
   // The phone may go to the kitchen with the waiter.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (

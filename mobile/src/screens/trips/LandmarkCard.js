@@ -1,11 +1,12 @@
 import { Card, Text, toast } from '../../components';
 import { SightRow } from '../../components/places/ResultRow';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { AddChoiceButton } from './AddChoiceButton';
 import { stopFieldsOf } from './venues';
 
 /** A sight that was tapped on the map. With a `day`, one more tap adds it there. */
 export function LandmarkCard({ sight, tripId, day, style }) {
+  const { t } = useTranslation();
   const fields = { ...stopFieldsOf(sight), dayId: day?.id };
   const onAdded = () => toast(t('trips.addStop.added', { title: fields.title, number: day.number }));
   return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,9 +11,10 @@ import { Button, Card } from '../../components';
 import { StopSummary } from '../../components/trips/StopSummary';
 import { TripMap } from '../../components/trips/TripMap';
 import { useLandmarks } from '../../hooks/useLandmarks';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
+import { Plus } from '../../theme/icons';
 import { LandmarkCard } from './LandmarkCard';
 import { useShownLegs, useShownTrip } from './shownTrip';
 
@@ -33,6 +33,7 @@ function useSelectOwnNewStop(stops, onSelect) {
 }
 
 export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
+  const { t } = useTranslation();
   const trip = useShownTrip();
   const legs = useShownLegs();
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { Button, Notice, Page } from '../../components';
 import { NewerText, useNewerText } from '../../components/sync/NewerText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { tripActions } from '../../sync';
 import { findRecord } from '../../sync/actions';
@@ -20,6 +20,7 @@ export default function NoteEditorScreen({ route: { params }, navigation }) {
 }
 
 function NoteForm({ trip, dayId, navigation }) {
+  const { t } = useTranslation();
   const [dayIndex] = useState(trip.days.findIndex((day) => day.id === dayId));
   const current = findRecord(trip, dayIndex >= 0 ? dayId : trip.id);
   // The version that the user started from, whatever polls bring meanwhile.

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import { distanceM, pointText } from '../../../../domain/geo/points.js';
 import { api } from '../../api/client';
 import { useDiningGuide } from '../../api/meals';
 import { useSavedPlaces } from '../../api/savedPlaces';
 import { Card, Loaded, Placeholder, Text } from '../../components';
 import { NoListings, SearchMapsButton } from '../../components/places/NoListings';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
+import { Bookmark } from '../../theme/icons';
 
 const KEPT_SHOWN = 20;
 const FEW_LISTINGS = 10;
@@ -21,6 +21,7 @@ const dedicatedFirst = (places) =>
   [...places].sort((a, b) => (b.gfLevel === 'dedicated') - (a.gfLevel === 'dedicated'));
 
 export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useQuery({
     queryKey: ['suggestions', near.lat, near.lng, near.reachKm],
@@ -59,6 +60,7 @@ export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
 }
 
 export function SavedChoices({ near, renderPlace }) {
+  const { t } = useTranslation();
   const query = useSavedPlaces();
   return (
     <Loaded query={query}>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Globe from 'lucide-react-native/icons/globe';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { useIsPlus } from '../../store/session';
+import { Globe } from '../../theme/icons';
 
-const say = (key) => t(`community.differs.${key}`);
+const say = (key) => i18n.t(`community.differs.${key}`);
 
 /** Tells the owner that the public sees an older version of the trip. Only they get `hasUnpublishedChanges`. */
 export function PublishedNotice({ trip }) {

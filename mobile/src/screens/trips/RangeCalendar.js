@@ -1,11 +1,10 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { addDays, deviceDate, formatDate, tripLength } from '../../../../domain/dates.js';
 import { Card, RoundButton, Row, Text, Touchable } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { radius, space, TARGET, themedStyles } from '../../theme';
+import { ChevronLeft, ChevronRight } from '../../theme/icons';
 
 const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
 
@@ -18,13 +17,14 @@ function weeksOf(month) {
 }
 
 function promptFor(range, awaitsEnd) {
-  if (awaitsEnd) return t('trips.editor.tapLastDay');
+  if (awaitsEnd) return i18n.t('trips.editor.tapLastDay');
   const count = range.startDate && range.endDate ? tripLength(range) : 0;
-  return count > 0 ? t('trips.card.days', { count }) : t('trips.editor.tapFirstDay');
+  return count > 0 ? i18n.t('trips.card.days', { count }) : i18n.t('trips.editor.tapFirstDay');
 }
 
 /** The first tap picks the first day, and the second the last, which may be the same day. */
 export function RangeCalendar({ startDate, endDate, onChange }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [today] = useState(() => deviceDate(new Date()));
   const [browsed, setBrowsed] = useState(null);

@@ -1,7 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Check from 'lucide-react-native/icons/check';
-import Route from 'lucide-react-native/icons/route';
 import { StyleSheet } from 'react-native';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { MIN_SAVING_S, movesBetween, reorderedDay, shorteningPlan } from '../../../../domain/trips/shortening.js';
@@ -20,10 +16,11 @@ import {
   toast,
   toastError,
 } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { durationText, shortDay } from '../../i18n/format';
 import { readTrip, tripActions } from '../../sync';
 import { space } from '../../theme';
+import { ArrowDown, ArrowUp, Check, Route } from '../../theme/icons';
 
 const idsOf = (stops) => stops.map(({ id }) => id);
 const toWholeMinutes = (seconds) => Math.max(1, Math.round(seconds / 60)) * 60;
@@ -36,6 +33,7 @@ async function arrangeDay(tripId, dayId, wantedStops) {
 }
 
 function ProposedStop({ stop, position, before }) {
+  const { t } = useTranslation();
   return (
     <Row gap="md" testID="proposed-stop" style={styles.stop}>
       <StopMarker type={stop.type} number={position + 1} />
@@ -60,6 +58,7 @@ function ProposedStop({ stop, position, before }) {
 }
 
 function Proposal({ tripId, day, stops, proposal: { order, beforeS, afterS }, onClose }) {
+  const { t } = useTranslation();
   const proposed = reorderedDay(stops, order);
   // Rounded first, so that the three figures add up.
   const saving = durationText(toWholeMinutes(beforeS) - toWholeMinutes(afterS));
@@ -96,6 +95,7 @@ function Proposal({ tripId, day, stops, proposal: { order, beforeS, afterS }, on
 }
 
 export function ShortenSheet({ tripId, day, stops, onClose }) {
+  const { t } = useTranslation();
   const query = useShorterOrder(shorteningPlan(stops));
 
   function show(proposal) {

@@ -1,30 +1,39 @@
-import Landmark from 'lucide-react-native/icons/landmark';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
 import { distanceM } from '../../../../domain/geo/points.js';
 import { useSights } from '../../api/sights';
 import { Button, Card, Loaded, Meta, Placeholder, Text } from '../../components';
 import { keepingUnits, SightRow } from '../../components/places/ResultRow';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { durationText } from '../../i18n/format';
+import { Landmark, Utensils } from '../../theme/icons';
 
 const FIRST_SHOWN = 15;
 
 const visitText = (minutes) =>
-  minutes % 30 === 0 && minutes >= 60 ? t('search.sights.hours', { hours: minutes / 60 }) : durationText(minutes * 60);
+  minutes % 30 === 0 && minutes >= 60
+    ? i18n.t('search.sights.hours', { hours: minutes / 60 })
+    : durationText(minutes * 60);
 
-const Sight = ({ sight, end }) => (
-  <SightRow sight={sight} note={t('search.sights.visit', { time: keepingUnits(visitText(sight.visitMin)) })} end={end}>
-    <Meta icon={Utensils} tone={sight.listedNearby > 0 ? 'action' : 'muted'}>
-      {sight.listedNearby > 0
-        ? t('search.sights.listed', { count: sight.listedNearby })
-        : t('search.sights.noneListed')}
-    </Meta>
-  </SightRow>
-);
+const Sight = ({ sight, end }) => {
+  const { t } = useTranslation();
+  return (
+    <SightRow
+      sight={sight}
+      note={t('search.sights.visit', { time: keepingUnits(visitText(sight.visitMin)) })}
+      end={end}
+    >
+      <Meta icon={Utensils} tone={sight.listedNearby > 0 ? 'action' : 'muted'}>
+        {sight.listedNearby > 0
+          ? t('search.sights.listed', { count: sight.listedNearby })
+          : t('search.sights.noneListed')}
+      </Meta>
+    </SightRow>
+  );
+};
 
 /** The best-known sights around `near`. `renderAdd(sight)` draws the button that adds one. */
 export function SightChoices({ near, renderAdd }) {
+  const { t } = useTranslation();
   const query = useSights(near, near.reachKm);
   const [showsAll, setShowsAll] = useState(false);
   return (

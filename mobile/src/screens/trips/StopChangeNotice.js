@@ -3,7 +3,7 @@ import { isOnDate, keepStop, updateFromPlace, updateFromSource } from '../../../
 import { Button, Notice, Row, Text, toast, toastError } from '../../components';
 import { needsWarningLine, warningLook } from '../../components/trips/StopWarning';
 import { warningText } from '../../components/trips/stopWords';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { tripActions } from '../../sync';
 import { space } from '../../theme';
 
@@ -11,8 +11,8 @@ async function updateStop(trip, stop, changes) {
   const before = Object.fromEntries(Object.keys(changes).map((field) => [field, stop[field] ?? null]));
   if (changes.dayId) before.orderIndex = stop.orderIndex;
   await tripActions.editStop(trip.id, stop.id, changes);
-  toast(t('meals.change.updated'), {
-    title: t('common.undo'),
+  toast(i18n.t('meals.change.updated'), {
+    title: i18n.t('common.undo'),
     onPress: () => tripActions.editStop(trip.id, stop.id, before).catch(toastError),
   });
 }
@@ -29,6 +29,7 @@ function answersTo(trip, stop, { source, sourceStatus, warning, where }) {
 
 /** In a stop's sheet: what has happened to its event, truck or place, and what to do about it. `onDone` closes the sheet. */
 export function StopChangeNotice({ trip, stop, state, onDone }) {
+  const { t } = useTranslation();
   if (!(state.source || state.warning === 'moved') || !needsWarningLine(state)) return null;
   const { update, keep, keepTitle, isOutside } = answersTo(trip, stop, state);
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { naturalPosition, stopsOfDay, withoutStop } from '../../../../domain/trips/ordering.js';
 import { newStop } from '../../../../domain/trips/stops.js';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { tripActions } from '../../sync';
 import { keepingNotePrivate } from './NoteFields';
@@ -29,6 +29,7 @@ function Editor({
   justAdded,
   navigation,
 }) {
+  const { t } = useTranslation();
   // The version that the user started from, whatever polls bring meanwhile.
   const [opened] = useState(trip.stops.find((stop) => stop.id === stopId));
 

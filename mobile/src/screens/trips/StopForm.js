@@ -19,7 +19,7 @@ import { NewerText, useNewerText } from '../../components/sync/NewerText';
 import { VenuePicker } from '../../components/places/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
 import { NoteFields } from './NoteFields';
 import { useStopVenue } from './useStopVenue';
@@ -46,6 +46,7 @@ const guessesFor = ({ type, title }) => ({ meal: undefined, type: type === 'othe
 
 /** Every field of a stop. `onSave(input, { changed, place })` stores it and leaves. */
 export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
+  const { t } = useTranslation();
   const form = useForm({
     schema: newStopInput,
     initial: { ...Object.fromEntries(FIELDS.map((name) => [name, stop[name]])), ...(!stop.id && guessesFor(stop)) },

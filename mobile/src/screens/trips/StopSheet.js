@@ -1,17 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import Link from 'lucide-react-native/icons/link';
-import MapIcon from 'lucide-react-native/icons/map';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Ticket from 'lucide-react-native/icons/ticket';
-import Trash from 'lucide-react-native/icons/trash';
-import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
@@ -23,7 +10,7 @@ import { ListRow, Meta, Sheet, toastError } from '../../components';
 import { dayTitle } from '../../components/trips/DayPills';
 import { useSetSheetHidden } from '../../components/ui/Sheet';
 import { NoteLine, stopKicker, StopListing } from '../../components/trips/StopSummary';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { openInMapsApp } from '../../services/mapsApp';
 import { tripActions, useSync } from '../../sync';
 import { HoursLine } from '../../components/meals/HoursLine';
@@ -31,6 +18,21 @@ import { StopPhotos } from '../../components/photos/StopPhotos';
 import { ActionGrid } from './ActionGrid';
 import { deleteWithUndo } from './deleteWithUndo';
 import { StopDining } from '../../components/meals/StopDining';
+import {
+  ArrowDown,
+  ArrowUp,
+  CalendarDays,
+  CircleCheck,
+  Info,
+  Link,
+  Map as MapIcon,
+  MapPin,
+  Navigation,
+  Pencil,
+  Ticket,
+  Trash,
+  Truck,
+} from '../../theme/icons';
 import { StopChangeNotice } from './StopChangeNotice';
 
 /** A truck's or event's own times stand in for hours, and a visit makes them moot. */
@@ -43,6 +45,7 @@ const showsHours = (stop, place, state) =>
 const siteOf = (link) => link.replace(/^https?:\/\/(www\.)?([^/?#]*).*/i, '$2');
 
 export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const setHidden = useSetSheetHidden();
   const [choosingDay, setChoosingDay] = useState(false);

@@ -1,4 +1,3 @@
-import MapIcon from 'lucide-react-native/icons/map';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAP_AREAS_PER_DAY } from '../../../../domain/geo/tiles.js';
@@ -8,13 +7,14 @@ import { Icon } from '../../components/ui/Icon';
 import { Row, Stack } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { toastError } from '../../components/ui/Toast';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { useCachedTrip } from '../../sync';
 import { radius, space, useTheme } from '../../theme';
+import { Map as MapIcon } from '../../theme/icons';
 
 const nameOf = (areas) =>
-  areas.length > 1 ? t('routes.streets.andMore', { name: areas[0].name, count: areas.length - 1 }) : areas[0].name;
+  areas.length > 1 ? i18n.t('routes.streets.andMore', { name: areas[0].name, count: areas.length - 1 }) : areas[0].name;
 
 function Strip({ tone, title, detail, aside, children }) {
   const { colors } = useTheme();
@@ -38,6 +38,7 @@ function Strip({ tone, title, detail, aside, children }) {
 }
 
 function Arriving({ areas }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { state, step, progress } = areas[0];
   const percent = Math.round(progress * 100);
@@ -68,6 +69,7 @@ function Arriving({ areas }) {
 }
 
 function Missing({ tripId, areas }) {
+  const { t } = useTranslation();
   const retry = useRetryCoverage(tripId);
   const { state, reason } = areas[0];
   return (

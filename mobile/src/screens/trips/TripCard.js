@@ -1,25 +1,25 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysBetween, tripLength, tripPhase } from '../../../../domain/dates.js';
 import { AvatarStack, Badge, Card, Meta, Row, Stack, Text } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { radius, space } from '../../theme';
 import { TripCover } from '../../components/photos/TripCover';
 import { CoverArt } from './CoverArt';
 import { MealSummary } from '../../components/meals/MealSummary';
+import { CalendarDays, MapPin } from '../../theme/icons';
 
 function countdown(trip, today) {
   const phase = tripPhase(trip, today);
-  if (phase === 'past') return t('trips.card.days', { count: tripLength(trip) });
+  if (phase === 'past') return i18n.t('trips.card.days', { count: tripLength(trip) });
   if (phase === 'current')
-    return t('trips.card.underWay', { day: daysBetween(trip.startDate, today) + 1, days: tripLength(trip) });
-  return t('trips.card.startsIn', { count: daysBetween(today, trip.startDate) });
+    return i18n.t('trips.card.underWay', { day: daysBetween(trip.startDate, today) + 1, days: tripLength(trip) });
+  return i18n.t('trips.card.startsIn', { count: daysBetween(today, trip.startDate) });
 }
 
 export const TripCard = memo(function TripCard({ trip, today, navigation }) {
+  const { t } = useTranslation();
   return (
     <Card onPress={() => navigation.navigate('Trip', { tripId: trip.id })} style={styles.card}>
       <View style={styles.cover}>

@@ -10,7 +10,7 @@ import { Button, CityField, DateField, Loaded, Notice, Page, Row, TextField } fr
 import { NewerText, useNewerText } from '../../components/sync/NewerText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { cityArea } from '../../i18n/format';
 import { leaveScreen, openTrip } from '../../navigation/actions';
 import { tripActions } from '../../sync';
@@ -36,10 +36,11 @@ export default function TripEditorScreen({ route }) {
 
 function suggestedTitle({ destinationCity, ...range }) {
   const [city, count] = [clip(destinationCity.trim(), LIMITS.tripTitle - 12), tripLength(range)];
-  return city && count > 0 && count <= LIMITS.tripDays ? t('trips.editor.suggestedTitle', { city, count }) : city;
+  return city && count > 0 && count <= LIMITS.tripDays ? i18n.t('trips.editor.suggestedTitle', { city, count }) : city;
 }
 
 function TripForm({ trip, startCity, startDate = null, endDate = startDate, note: firstNote = '', firstStop }) {
+  const { t } = useTranslation();
   const [city, setCity] = useState(startCity);
   // The version that the user started from, whatever polls bring meanwhile.
   const [opened] = useState(trip);

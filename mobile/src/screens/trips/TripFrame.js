@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import List from 'lucide-react-native/icons/list';
-import MapIcon from 'lucide-react-native/icons/map';
-import Users from 'lucide-react-native/icons/users';
 import { memo, useCallback, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Page, RoundButton, Segments, Stack, toast } from '../../components';
 import { DayPills } from '../../components/trips/DayPills';
 import { Lingering } from '../../components/ui/Sheet';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { radius, space, themedStyles, WIDE_FROM } from '../../theme';
 import { Itinerary } from './itinerary/Itinerary';
@@ -17,10 +13,12 @@ import { useShownTrip } from './shownTrip';
 import { StreetsProgress } from './StreetsProgress';
 import { SyncNotices } from '../../components/sync/SyncNotices';
 import { useChosenDay } from '../../hooks/useToday';
+import { Ellipsis, List, Map as MapIcon, Users } from '../../theme/icons';
 import { StopSheet } from './StopSheet';
 import { TripMenu } from './TripMenu';
 
 function OpenStop({ stopId, onShowOnMap, onClose }) {
+  const { t } = useTranslation();
   const trip = useShownTrip();
   const stop = trip.stops.find(({ id }) => id === stopId);
   const isGone = !stop;
@@ -39,6 +37,7 @@ function OpenStop({ stopId, onShowOnMap, onClose }) {
 
 /** Everything around the itinerary and the map. It is not given the stops, so their edits do not draw it again. */
 export const TripFrame = memo(function TripFrame({ tripId, title, days, startDate, endDate, timeZone }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const wide = useWindowDimensions().width >= WIDE_FROM;

@@ -1,22 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
-import Frame from 'lucide-react-native/icons/frame';
-import Globe from 'lucide-react-native/icons/globe';
-import Images from 'lucide-react-native/icons/images';
-import Languages from 'lucide-react-native/icons/languages';
-import ListRestart from 'lucide-react-native/icons/list-restart';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { can } from '../../../../domain/trips/permissions.js';
 import { api } from '../../api/client';
 import { confirm, ListRow, Sheet, Stack, toastError } from '../../components';
-import { t } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { flushQueue, tripActions } from '../../sync';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
+import {
+  CalendarArrowDown,
+  CalendarPlus,
+  Clapperboard,
+  Frame,
+  Globe,
+  Images,
+  Languages,
+  ListRestart,
+  NotebookPen,
+  Pencil,
+  Trash,
+} from '../../theme/icons';
 import { useShownTrip } from './shownTrip';
 import { exportCalendar } from './exportCalendar';
 import { OfflineReadiness } from './itinerary/OfflineReadiness';
@@ -36,10 +38,10 @@ const SCREENS = [
 async function deleteTrip(trip, navigation) {
   const others = trip.members.filter((member) => member.state === 'active').length - 1;
   const question = {
-    title: t('trips.menu.deleteTitle', { title: trip.title }),
-    message: t('trips.menu.deleteMessage', { count: others }),
+    title: i18n.t('trips.menu.deleteTitle', { title: trip.title }),
+    message: i18n.t('trips.menu.deleteMessage', { count: others }),
   };
-  if (!(await confirm({ ...question, confirmLabel: t('trips.menu.delete'), destructive: true }))) return;
+  if (!(await confirm({ ...question, confirmLabel: i18n.t('trips.menu.delete'), destructive: true }))) return;
   await flushQueue(trip.id);
   await api.delete(`/trips/${trip.id}`);
   leaveScreen(navigation);
@@ -47,6 +49,7 @@ async function deleteTrip(trip, navigation) {
 }
 
 export function TripMenu({ onClose }) {
+  const { t } = useTranslation();
   const trip = useShownTrip();
   const navigation = useNavigation();
   const choose = (action) => () => {

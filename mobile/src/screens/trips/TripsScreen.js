@@ -1,17 +1,15 @@
-import Luggage from 'lucide-react-native/icons/luggage';
-import Plus from 'lucide-react-native/icons/plus';
-import Ticket from 'lucide-react-native/icons/ticket';
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { deviceDate, tripPhase } from '../../../../domain/dates.js';
 import { Button, Loaded, Page, Placeholder, RoundButton, Stack, Text, useBottomClearance } from '../../components';
 import { AdBanner } from '../../components/ui/AdBanner';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useTripCards } from '../../sync';
 import { space } from '../../theme';
 import { KeptPhotosNotice } from '../../components/photos/KeptPhotosNotice';
 import { SyncNotices } from '../../components/sync/SyncNotices';
+import { Luggage, Plus, Ticket } from '../../theme/icons';
 import { TripCard } from './TripCard';
 
 export function TripsScreen({ navigation }) {
@@ -28,6 +26,7 @@ export function TripsScreen({ navigation }) {
 }
 
 const TripList = memo(function TripList({ cards, today, error, refetch, navigation }) {
+  const { t } = useTranslation();
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomClearance({ tab: true });
   const firstPast = cards?.find((trip) => tripPhase(trip, today) === 'past');

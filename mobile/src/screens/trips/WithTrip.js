@@ -1,15 +1,16 @@
-import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { can } from '../../../../domain/trips/permissions.js';
 import { Loaded, Page, Placeholder } from '../../components';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useTrip } from '../../sync';
+import { Eye } from '../../theme/icons';
 
 /**
  * Gives a form its trip, if the user may edit it. If the trip or that right is lost meanwhile,
  * the form keeps the last copy, and with it what was typed.
  */
 export function WithTrip({ tripId, children }) {
+  const { t } = useTranslation();
   const query = useTrip(tripId);
   const editable = query.data && can(query.data.role, 'edit') ? query.data : null;
   const [last, setLast] = useState(editable);

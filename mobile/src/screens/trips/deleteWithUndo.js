@@ -1,5 +1,5 @@
 import { toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { readTrip, tripActions } from '../../sync';
 
 export async function deleteWithUndo(tripId, stopId) {
@@ -7,5 +7,5 @@ export async function deleteWithUndo(tripId, stopId) {
   const stop = stops.find(({ id }) => id === stopId);
   await tripActions.deleteStop(tripId, stopId);
   const undo = () => tripActions.restoreStop(tripId, stop, { place: places[stop.placeId] }).catch(toastError);
-  toast(t('trips.stop.deleted', { title: stop.title }), { title: t('common.undo'), onPress: undo });
+  toast(i18n.t('trips.stop.deleted', { title: stop.title }), { title: i18n.t('common.undo'), onPress: undo });
 }

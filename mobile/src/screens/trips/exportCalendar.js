@@ -1,7 +1,7 @@
 import { hoursOnPhone } from '../../api/meals';
 import { toast, toastError } from '../../components';
 import { warningText } from '../../components/trips/stopWords';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { shareFile } from '../../services/shareFile';
 
 async function shareItinerary(trip) {
@@ -12,6 +12,6 @@ async function shareItinerary(trip) {
 
 /** Shares the itinerary as an .ics file, and shows why if it cannot. */
 export async function exportCalendar(trip) {
-  if (trip.stops.length === 0) toast(t('calendar.nothingToExport'));
+  if (trip.stops.length === 0) toast(i18n.t('calendar.nothingToExport'));
   else await shareItinerary(trip).catch(toastError);
 }

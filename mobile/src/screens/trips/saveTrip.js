@@ -2,7 +2,7 @@ import { datesOf, tripLength } from '../../../../domain/dates.js';
 import { api } from '../../api/client';
 import { saveOutline, undoDateChange } from '../../api/tripOutline';
 import { confirm, toast, toastError } from '../../components';
-import { t } from '../../i18n';
+import { i18n } from '../../i18n';
 import { cityArea, dateRangeText } from '../../i18n/format';
 import { useSession } from '../../store/session';
 import { flushQueue, readTrip, tripActions } from '../../sync';
@@ -18,7 +18,7 @@ export async function askWhichCity(text) {
   if (!found) return undefined;
   const [city] = found.items;
   if (!city) return null;
-  const say = (key) => t(`trips.editor.whichCity.${key}`, { name: city.name, area: cityArea(city) });
+  const say = (key) => i18n.t(`trips.editor.whichCity.${key}`, { name: city.name, area: cityArea(city) });
   const question = {
     title: say('title'),
     message: say('message'),
@@ -58,8 +58,11 @@ export async function changeOutline(tripId, changes, askAboutDates) {
     if (!choices) return false;
     const trip = await saveOutline(tripId, { ...changes, ...choices, confirm: true });
     await tripActions.takeTrip(trip);
-    const undo = () => undoDateChange(tripId).then(() => toast(t('trips.dates.undone')), toastError);
-    toast(t('trips.dates.changed', { dates: dateRangeText(trip) }), { title: t('common.undo'), onPress: undo });
+    const undo = () => undoDateChange(tripId).then(() => toast(i18n.t('trips.dates.undone')), toastError);
+    toast(i18n.t('trips.dates.changed', { dates: dateRangeText(trip) }), {
+      title: i18n.t('common.undo'),
+      onPress: undo,
+    });
     return true;
   }
 }

@@ -4,7 +4,7 @@ import { splitLink } from '../../../../domain/geo/pastedText.js';
 import { typedVenue } from '../../../../domain/geo/typedVenue.js';
 import { guessStopType } from '../../../../domain/trips/writtenStop.js';
 import { useSearch } from '../../api/search';
-import { t } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { stopFieldsOf, storableLink } from './venues';
 
 const SAME_SPOT_M = 100;
@@ -12,6 +12,7 @@ const NOWHERE = { placeId: null, lat: null, lng: null, address: '' };
 
 /** Whether a saved stop bears its venue's name. Unless that is a listed place, a search says what is at its pin. */
 function useHasVenueName(trip, stop) {
+  const { t } = useTranslation();
   const place = trip.places[stop.placeId];
   const { data } = useSearch(!place && hasLocation(stop) ? stop.title : '', stop);
   const names = [

@@ -1,6 +1,6 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
 import { clip, codePointCount } from '../../../../../domain/text.js';
-import { t } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { dateRangeText } from '../../../i18n/format';
 import { PALETTES, radius, space, TYPE } from '../../../theme';
 
@@ -14,49 +14,55 @@ const Words = (props) => <Text allowFontScaling={false} {...props} />;
 // Cut here, since the capture on the web draws no ellipsis of its own.
 const shortened = (title) => (codePointCount(title) > KEY_LENGTH ? `${clip(title, KEY_LENGTH - 1).trimEnd()}…` : title);
 
-const Key = ({ numbered, rest }) => (
-  <View style={styles.key}>
-    {numbered.map(({ id, title }, i) => (
-      <View key={id} style={styles.entry}>
-        <Words style={[styles.keyText, styles.number]}>{i + 1}</Words>
-        <Words style={[styles.keyText, styles.name]}>{shortened(title)}</Words>
-      </View>
-    ))}
-    {rest.length > 0 && (
-      <Words style={[styles.keyText, styles.more]}>{t('media.poster.more', { count: rest.length })}</Words>
-    )}
-  </View>
-);
-
-export const Poster = ({ trip, stopCount, width, map, pins, photoUris }) => (
-  <View role="img" aria-label={t('media.poster.preview', { title: trip.title })} style={[styles.poster, { width }]}>
-    <View>
-      <Words style={[TYPE.kicker, styles.tinted]}>{trip.destinationCity}</Words>
-      <Words style={[TYPE.title, styles.white]}>{trip.title}</Words>
-      <Words
-        style={[TYPE.strong, styles.tinted]}
-      >{`${dateRangeText(trip)} · ${t('trips.stopCount', { count: stopCount })}`}</Words>
+const Key = ({ numbered, rest }) => {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.key}>
+      {numbered.map(({ id, title }, i) => (
+        <View key={id} style={styles.entry}>
+          <Words style={[styles.keyText, styles.number]}>{i + 1}</Words>
+          <Words style={[styles.keyText, styles.name]}>{shortened(title)}</Words>
+        </View>
+      ))}
+      {rest.length > 0 && (
+        <Words style={[styles.keyText, styles.more]}>{t('media.poster.more', { count: rest.length })}</Words>
+      )}
     </View>
-    {map && (
-      <View style={styles.rounded}>
-        {map}
-        {pins.numbered.length > 0 && <Key {...pins} />}
+  );
+};
+
+export const Poster = ({ trip, stopCount, width, map, pins, photoUris }) => {
+  const { t } = useTranslation();
+  return (
+    <View role="img" aria-label={t('media.poster.preview', { title: trip.title })} style={[styles.poster, { width }]}>
+      <View>
+        <Words style={[TYPE.kicker, styles.tinted]}>{trip.destinationCity}</Words>
+        <Words style={[TYPE.title, styles.white]}>{trip.title}</Words>
+        <Words
+          style={[TYPE.strong, styles.tinted]}
+        >{`${dateRangeText(trip)} · ${t('trips.stopCount', { count: stopCount })}`}</Words>
       </View>
-    )}
-    {photoUris.length > 0 && (
-      <View style={styles.photos}>
-        {photoUris.map((uri) => (
-          <View key={uri} style={[styles.rounded, styles.photo, { aspectRatio: 2 / Math.min(2, photoUris.length) }]}>
-            <Image source={{ uri }} style={styles.fine} />
-          </View>
-        ))}
-      </View>
-    )}
-    <Words style={[styles.small, styles.tinted]}>
-      {[t('common.appName'), map && t('media.poster.credit')].filter(Boolean).join(' · ')}
-    </Words>
-  </View>
-);
+      {map && (
+        <View style={styles.rounded}>
+          {map}
+          {pins.numbered.length > 0 && <Key {...pins} />}
+        </View>
+      )}
+      {photoUris.length > 0 && (
+        <View style={styles.photos}>
+          {photoUris.map((uri) => (
+            <View key={uri} style={[styles.rounded, styles.photo, { aspectRatio: 2 / Math.min(2, photoUris.length) }]}>
+              <Image source={{ uri }} style={styles.fine} />
+            </View>
+          ))}
+        </View>
+      )}
+      <Words style={[styles.small, styles.tinted]}>
+        {[t('common.appName'), map && t('media.poster.credit')].filter(Boolean).join(' · ')}
+      </Words>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   poster: { padding: POSTER_MARGIN, paddingTop: space.lg, gap: 12, backgroundColor: INKS.action },

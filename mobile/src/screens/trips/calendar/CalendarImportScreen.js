@@ -1,34 +1,40 @@
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { Linking } from 'react-native';
 import { Button, Loaded, Notice, Page, Placeholder, Stack, toastError } from '../../../components';
-import { t } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { dateRangeText } from '../../../i18n/format';
 import { CALENDAR_SOURCE } from '../../../services/calendar';
 import { WithTrip } from '../WithTrip';
+import { CalendarOff, CalendarPlus } from '../../../theme/icons';
 import { OfferList } from './OfferList';
 import { useCalendarEvents } from './useCalendarEvents';
 
-const AccessDenied = () => (
-  <Placeholder
-    icon={CalendarOff}
-    tone="brown"
-    title={t('calendar.denied.title')}
-    message={t('calendar.denied.message')}
-    action={{ title: t('common.openSettings'), onPress: () => Linking.openSettings().catch(toastError) }}
-  />
-);
+const AccessDenied = () => {
+  const { t } = useTranslation();
+  return (
+    <Placeholder
+      icon={CalendarOff}
+      tone="brown"
+      title={t('calendar.denied.title')}
+      message={t('calendar.denied.message')}
+      action={{ title: t('common.openSettings'), onPress: () => Linking.openSettings().catch(toastError) }}
+    />
+  );
+};
 
-const Introduction = ({ trip, onAsk }) => (
-  <Placeholder
-    icon={CalendarPlus}
-    title={t('calendar.introduction')}
-    message={t(`calendar.${CALENDAR_SOURCE}.message`, { dates: dateRangeText(trip) })}
-    action={{ title: t(`calendar.${CALENDAR_SOURCE}.action`), onPress: onAsk }}
-  />
-);
+const Introduction = ({ trip, onAsk }) => {
+  const { t } = useTranslation();
+  return (
+    <Placeholder
+      icon={CalendarPlus}
+      title={t('calendar.introduction')}
+      message={t(`calendar.${CALENDAR_SOURCE}.message`, { dates: dateRangeText(trip) })}
+      action={{ title: t(`calendar.${CALENDAR_SOURCE}.action`), onPress: onAsk }}
+    />
+  );
+};
 
 function Importer({ trip }) {
+  const { t } = useTranslation();
   const { query, ask } = useCalendarEvents(trip);
   const failure = <Notice tone="danger" message={ask.error?.message} />;
 

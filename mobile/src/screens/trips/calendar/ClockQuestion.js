@@ -2,11 +2,12 @@ import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { Button, Card, Text } from '../../../components';
 import { CityField } from '../../../components/places/CityField';
-import { t } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { cityOfZone } from './importOffers';
 
 /** Asks which clock to read UTC times on, for a trip whose destination was typed and so has none. */
 export function ClockQuestion({ trip, onChoose }) {
+  const { t } = useTranslation();
   const [city, setCity] = useState({ name: '', picked: false });
   const [{ timeZone: ownZone }] = getCalendars();
 

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { clocksDiffer, offersFor } from '../../../../../domain/calendar/importOffers.js';
 import { RequestError } from '../../../api/client';
 import { Button, Notice, Page, Placeholder, Row, Segments, Stack, Text, toast } from '../../../components';
-import { t } from '../../../i18n';
+import { i18n, useTranslation } from '../../../i18n';
 import { dateRangeText } from '../../../i18n/format';
 import { leaveScreen } from '../../../navigation/actions';
 import { space } from '../../../theme';
+import { CalendarCheck } from '../../../theme/icons';
 import { ClockQuestion } from './ClockQuestion';
 import { importOffers, titleOf } from './importOffers';
 import { OfferRow } from './OfferRow';
@@ -19,11 +19,14 @@ const keyOf = (offer) => offer.calendarEventId;
 function actionText(chosen) {
   const updates = chosen.filter((offer) => offer.update).length;
   const adds = chosen.length - updates;
-  if (updates === 0) return t('calendar.import', { count: adds });
-  return adds === 0 ? t('calendar.update', { count: updates }) : t('calendar.importAndUpdate', { adds, updates });
+  if (updates === 0) return i18n.t('calendar.import', { count: adds });
+  return adds === 0
+    ? i18n.t('calendar.update', { count: updates })
+    : i18n.t('calendar.importAndUpdate', { adds, updates });
 }
 
 function ImportFailure({ error, onSkipLookUp }) {
+  const { t } = useTranslation();
   if (!(error instanceof RequestError)) return <Notice tone="danger" message={error?.message} />;
   return (
     <Notice tone="danger" message={t('calendar.lookupFailed')}>
@@ -34,6 +37,7 @@ function ImportFailure({ error, onSkipLookUp }) {
 
 /** The events to choose from. `children` go below them. */
 export function OfferList({ trip, occurrences, unreadable, children }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [asWritten, setAsWritten] = useState(false);
   const [chosenZone, setChosenZone] = useState(null);

@@ -1,14 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 import { isConverted } from '../../../../../domain/calendar/importOffers.js';
 import { dateOfWall } from '../../../../../domain/localTime.js';
 import { Card, Icon, Meta, Stack, Text } from '../../../components';
-import { t } from '../../../i18n';
+import { i18n } from '../../../i18n';
 import { shortDay } from '../../../i18n/format';
 import { themedStyles } from '../../../theme';
+import { Check, Clock, MapPin, RefreshCw } from '../../../theme/icons';
 import { titleOf, writtenTime } from './importOffers';
 
 function whenText(offer) {
@@ -16,12 +13,12 @@ function whenText(offer) {
   if (needsClock) return `${shortDay(occurrence.startsAt.slice(0, 10))} · ${occurrence.startsAt.slice(11, 16)} UTC`;
   // The stop's own clock is not known until its location has been looked up, so this shows the calendar's.
   if (isConverted(offer)) return `${shortDay(dateOfWall(occurrence.start))} · ${writtenTime(occurrence)}`;
-  return `${shortDay(date)} · ${time ?? t(occurrence.allDay ? 'calendar.allDay' : 'calendar.noTime')}`;
+  return `${shortDay(date)} · ${time ?? i18n.t(occurrence.allDay ? 'calendar.allDay' : 'calendar.noTime')}`;
 }
 
 function plannedText(trip, { title, dayId, time }) {
   const when = [shortDay(trip.days.find(({ id }) => id === dayId).date), time].filter(Boolean).join(' · ');
-  return t('calendar.planned', { title, when });
+  return i18n.t('calendar.planned', { title, when });
 }
 
 export function OfferRow({ trip, offer, selected, onToggle }) {

@@ -2,16 +2,16 @@ import { isConverted, setsVenue, stopFromOffer } from '../../../../../domain/cal
 import { hasLocation } from '../../../../../domain/geo/points.js';
 import { timeOfWall, wallAt } from '../../../../../domain/localTime.js';
 import { geocodeOffers } from '../../../api/calendar';
-import { t } from '../../../i18n';
+import { i18n } from '../../../i18n';
 import { tripActions } from '../../../sync';
 
-export const titleOf = ({ title }) => title || t('calendar.untitled');
+export const titleOf = ({ title }) => title || i18n.t('calendar.untitled');
 
 export const cityOfZone = (zone) => zone.split('/').at(-1).replaceAll('_', ' ');
 
 /** The time that the calendar shows, such as "16:20 New York time". */
 export const writtenTime = ({ start, zone }) =>
-  t(zone ? 'calendar.timeInZone' : 'calendar.timeInCalendar', {
+  i18n.t(zone ? 'calendar.timeInZone' : 'calendar.timeInCalendar', {
     time: timeOfWall(start),
     city: zone && cityOfZone(zone),
   });
@@ -33,9 +33,9 @@ async function updateStop(trip, { occurrence, update }, { fields, place }) {
 
 function outcomeText({ added, updated, unpinned }) {
   const counts = [
-    added > 0 && t('calendar.imported', { count: added }),
-    updated > 0 && t('calendar.updated', { count: updated }),
-    unpinned > 0 && t('calendar.unpinned', { count: unpinned }),
+    added > 0 && i18n.t('calendar.imported', { count: added }),
+    updated > 0 && i18n.t('calendar.updated', { count: updated }),
+    unpinned > 0 && i18n.t('calendar.unpinned', { count: unpinned }),
   ];
   return counts.filter(Boolean).join(', ');
 }

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 import { formatDate } from '../../../../../domain/dates.js';
 import { Button, RoundButton, Row, Stack, Text } from '../../../components';
 import { NoteLine } from '../../../components/trips/StopSummary';
-import { t } from '../../../i18n';
+import { i18n, useTranslation } from '../../../i18n';
 import { durationText, kilometresText } from '../../../i18n/format';
 import { space } from '../../../theme';
 import { useShownLegs } from '../shownTrip';
+import { NotebookPen, Plus } from '../../../theme/icons';
 import { MealCheck } from './MealCheck';
 import { ShortenDay } from './ShortenDay';
 
@@ -16,13 +15,14 @@ function drivingTotal(dayLegs) {
   const routed = dayLegs.filter((leg) => leg.available);
   if (routed.length === 0) return null;
   const sum = (field) => routed.reduce((total, leg) => total + leg[field], 0);
-  return t(routed.length === dayLegs.length ? 'trips.leg.total' : 'trips.leg.partialTotal', {
+  return i18n.t(routed.length === dayLegs.length ? 'trips.leg.total' : 'trips.leg.partialTotal', {
     time: durationText(sum('durationS')),
     distance: kilometresText(sum('distanceM')),
   });
 }
 
 function DaySummary({ dayId, stopCount }) {
+  const { t } = useTranslation();
   const legs = [...useShownLegs().values()];
   const dayLegs = legs.filter(({ to }) => to.dayId === dayId);
   const summary = [t('trips.stopCount', { count: stopCount }), drivingTotal(dayLegs)].filter(Boolean).join(' · ');
@@ -32,6 +32,7 @@ function DaySummary({ dayId, stopCount }) {
 }
 
 export function DayHead({ row: { tripId, day, number, stopCount, mealStates, editable } }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Stack gap="sm" testID="day" style={styles.head}>
@@ -59,6 +60,7 @@ export function DayHead({ row: { tripId, day, number, stopCount, mealStates, edi
 }
 
 export function DayFoot({ row: { tripId, day, number, shortenable, editable } }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row wrap style={styles.foot}>

@@ -2,7 +2,7 @@ import { memo, useEffect, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDiningGuide, useTripHours } from '../../../api/meals';
 import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
-import { t } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { space } from '../../../theme';
 import { useShownTrip } from '../shownTrip';
 import { HiddenNotice } from '../../../components/trips/HiddenNotice';
@@ -36,6 +36,7 @@ const LoadHours = memo(function LoadHours({ tripId }) {
 });
 
 export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, onOpenStop }) {
+  const { t } = useTranslation();
   const trip = useShownTrip();
   const drag = useStopDrag();
   const { attachFrame, attachList } = drag;

@@ -1,21 +1,15 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Leaf from 'lucide-react-native/icons/leaf';
-import Plus from 'lucide-react-native/icons/plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { memo, useState } from 'react';
 import { MEALS } from '../../../../../domain/trips/days.js';
 import { checkMeals } from '../../../../../domain/meals/meals.js';
 import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
 import { useTripHours } from '../../../api/meals';
 import { Icon, Row, Text, Touchable } from '../../../components';
-import { t } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { shortDay } from '../../../i18n/format';
 import { radius, space, TARGET, themedStyles } from '../../../theme';
 import { MealSheet } from '../../../components/meals/MealSheet';
 import { useShownTrip } from '../shownTrip';
+import { CalendarX, ClockAlert, CookingPot, Leaf, Plus, TriangleAlert, WheatOff } from '../../../theme/icons';
 
 const LOOKS = {
   dedicated: { icon: WheatOff, tone: 'onAction' },
@@ -29,6 +23,7 @@ const LOOKS = {
 };
 
 const MealChip = memo(function MealChip({ meal, state, date, editable, onOpen }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { icon, tone } = LOOKS[state];
   const words = { meal: t(`meals.names.${meal}`), state: t(`meals.states.${state}`), day: shortDay(date) };

@@ -1,11 +1,9 @@
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { deviceDate } from '../../../../../domain/dates.js';
 import { keepsMapOn } from '../../../../../domain/geo/offlineTiles.js';
 import { Meta } from '../../../components/ui/Meta';
-import { t } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { useOfflineMaps } from '../../../store/offlineMaps';
+import { CloudCheck, CloudDownload, CloudOff } from '../../../theme/icons';
 
 const UNREADY = {
   saving: { icon: CloudDownload },
@@ -15,6 +13,7 @@ const UNREADY = {
 const READY = { icon: CloudCheck, tone: 'action' };
 
 export function OfflineReadiness({ trip }) {
+  const { t } = useTranslation();
   const status = useOfflineMaps((maps) => maps[trip.id]);
   if (!keepsMapOn(deviceDate(new Date()), trip)) return null;
 

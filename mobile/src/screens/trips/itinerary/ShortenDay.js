@@ -1,11 +1,11 @@
-import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
 import { Button } from '../../../components';
-import { t } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { shortDay } from '../../../i18n/format';
 import { ShortenSheet } from '../ShortenSheet';
 import { useShownTrip } from '../shownTrip';
+import { Route } from '../../../theme/icons';
 
 function OpenShortening({ day, onClose }) {
   const trip = useShownTrip();
@@ -13,6 +13,7 @@ function OpenShortening({ day, onClose }) {
 }
 
 export function ShortenDay({ day }) {
+  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
     <>

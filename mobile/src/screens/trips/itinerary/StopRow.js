@@ -1,16 +1,14 @@
-import Clock from 'lucide-react-native/icons/clock';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { createContext, memo, useContext, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
 import { LegRow } from '../../../components/trips/LegRow';
 import { StopSummary } from '../../../components/trips/StopSummary';
-import { t } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { readTrip, tripActions } from '../../../sync';
 import { space, TARGET, themedStyles } from '../../../theme';
 import { useShownLegs } from '../shownTrip';
+import { Clock, CloudUpload, GripVertical } from '../../../theme/icons';
 import { looksSame, moveInto } from './rows';
 
 async function dropStop(drag, tripId, stopId, y) {
@@ -55,6 +53,7 @@ const UNSHOWN = { orderIndex: null, updatedAt: null, updatedBy: null };
 
 const Body = memo(
   function Body({ stop, state, outOfOrder, editable, onOpen }) {
+    const { t } = useTranslation();
     const styles = useStyles();
     return (
       <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !editable && styles.withoutHandle]}>
@@ -73,6 +72,7 @@ const Body = memo(
 
 /** Comes a frame after the edit that it marks, so as not to hold that up. */
 function PendingMark() {
+  const { t } = useTranslation();
   const styles = useStyles();
   if (!useDeferredValue(true, false)) return null;
   return (

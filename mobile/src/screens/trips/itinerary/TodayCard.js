@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Languages from 'lucide-react-native/icons/languages';
 import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
 import { nextStop } from '../../../../../domain/trips/today.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
@@ -7,12 +6,14 @@ import { dateOfWall, timeOfWall, wallAt } from '../../../../../domain/localTime.
 import { Button, Card, ListRow, StopMarker, Text } from '../../../components';
 import { StopListing } from '../../../components/trips/StopSummary';
 import { StopWarning } from '../../../components/trips/StopWarning';
-import { t } from '../../../i18n';
+import { useTranslation } from '../../../i18n';
 import { space } from '../../../theme';
 import { useMinute, useWallClock } from '../../../hooks/useLocalTime';
+import { Languages } from '../../../theme/icons';
 
 /** Shows only while the trip is under way. */
 export function TodayCard({ trip, hours, onShowStop }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const minute = useMinute();
   const wall = useWallClock(trip.timeZone);
