@@ -40,10 +40,10 @@ export const compareTripsOn = (today) => (a, b) => {
   return compareText(a.startDate, b.startDate) * (aPast ? -1 : 1) || compareText(a.id, b.id);
 };
 
-export function formatDateRange({ startDate, endDate }, format = formatDate) {
-  const end = format(endDate, 'D MMM YYYY');
+export function formatDateRange({ startDate, endDate }) {
+  const end = formatDate(endDate, 'D MMM YYYY');
   if (startDate === endDate) return end;
   const sharesUpTo = (length) => startDate.slice(0, length) === endDate.slice(0, length);
-  if (sharesUpTo(7)) return `${format(startDate, 'D')}–${end}`;
-  return `${format(startDate, sharesUpTo(4) ? 'D MMM' : 'D MMM YYYY')} – ${end}`;
+  if (sharesUpTo(7)) return `${formatDate(startDate, 'D')}–${end}`;
+  return `${formatDate(startDate, sharesUpTo(4) ? 'D MMM' : 'D MMM YYYY')} – ${end}`;
 }

@@ -9,7 +9,7 @@ config.watchFolders = [...new Set([...config.watchFolders, path.resolve(__dirnam
 
 config.resolver.resolveRequest = (context, name, platform) =>
   platform === 'web' && name === 'react-native-svg' && context.originModulePath.includes('lucide-react-native')
-    ? { type: 'sourceFile', filePath: path.resolve(__dirname, 'src/components/iconShapes.web.js') }
+    ? { type: 'sourceFile', filePath: path.resolve(__dirname, 'src/components/ui/iconShapes.web.js') }
     : context.resolveRequest(context, name, platform);
 
 module.exports = config;

@@ -40,7 +40,7 @@ export function TripMap({ days, stops, legs, dayId, destination, stateOf, ...map
         dashed: !leg.available,
       })),
     };
-  }, [days, stops, legs, dayId, stateOf]);
+  }, [days, stops, legs, dayId, stateOf, t]);
 
   const center = hasLocation(destination) ? { lat: destination.lat, lng: destination.lng, zoom: 12 } : undefined;
   // Another member's new stop should not move the map under the reader, so only the day and the first pin refit it.

@@ -26,7 +26,7 @@ function OpenStop({ stopId, onShowOnMap, onClose }) {
     if (!isGone) return;
     onClose();
     toast(t('trips.stop.gone'));
-  }, [isGone, onClose]);
+  }, [isGone, onClose, t]);
   if (isGone) return null;
   return (
     <Lingering onGone={onClose}>
