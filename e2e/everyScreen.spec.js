@@ -1,7 +1,7 @@
 // Set SCREENSHOTS to a folder to keep a picture of each view in each look.
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { addVisitedStop, uploadPhoto } from '../backend/test/support/media.js';
 import { report } from '../backend/test/support/moderation.js';
@@ -17,7 +17,7 @@ const SIZES = [
   { width: 1280, height: 800 },
 ];
 const SCHEMES = ['light', 'dark'];
-const SCREENS_FOLDER = 'mobile/src/screens';
+const ROUTES_FILE = 'mobile/src/navigation/routes.js';
 
 /** An owner with something on every screen, and the ids that the addresses below name. */
 async function furnish(account) {
@@ -279,10 +279,7 @@ async function problemsInEveryLook(page, name) {
 }
 
 test('every route is on a tour', () => {
-  const routes = readdirSync(SCREENS_FOLDER, { recursive: true })
-    .filter((file) => file.endsWith('routes.js'))
-    .flatMap((file) => [...readFileSync(`${SCREENS_FOLDER}/${file}`, 'utf8').matchAll(/\bname: '(\w+)'/g)])
-    .map(([, name]) => name);
+  const routes = [...readFileSync(ROUTES_FILE, 'utf8').matchAll(/\bname: '(\w+)'/g)].map(([, name]) => name);
   const toured = TOURS.flatMap(({ views }) => views.map(([name]) => name.split('-')[0]));
   expect(new Set(toured)).toEqual(new Set(routes));
 });

@@ -1,16 +1,108 @@
 import { TripAccess } from '../components/sync/TripAccess';
-import auth from '../screens/auth/routes';
-import trips from '../screens/trips/routes';
-import members from '../screens/members/routes';
-import account from '../screens/account/routes';
-import alerts from '../screens/alerts/routes';
-import explore from '../screens/explore/routes';
-import moderation from '../screens/moderation/routes';
-import community from '../screens/community/routes';
-import media from '../screens/media/routes';
-import meals from '../screens/meals/routes';
-import calendar from '../screens/calendar/routes';
+import { TripsScreen } from '../screens/trips/TripsScreen';
 import { onDemand } from './onDemand';
+
+/** Lets a param that is an object survive in a web address. */
+const asJson = (name) => ({ parse: { [name]: JSON.parse }, stringify: { [name]: JSON.stringify } });
+const POINT = { lat: Number, lng: Number };
+
+/** Every screen of the app. `access` is `public` (anyone) or `signedOut`; the default is signed in. */
+const TABLE = [
+  { name: 'SignIn', path: 'sign-in', access: 'signedOut', load: () => import('../screens/auth/SignInScreen') },
+  { name: 'Register', path: 'register', access: 'signedOut', load: () => import('../screens/auth/RegisterScreen') },
+
+  { name: 'Trips', path: '', tab: true, component: TripsScreen },
+  { name: 'Trip', path: 'trips/:tripId', load: () => import('../screens/trips/TripScreen') },
+  {
+    name: 'TripEditor',
+    path: 'trip-editor',
+    tripForm: true,
+    ...asJson('firstStop'),
+    load: () => import('../screens/trips/TripEditorScreen'),
+  },
+  { name: 'AddStop', path: 'trips/:tripId/add', tripForm: true, load: () => import('../screens/trips/AddStopScreen') },
+  {
+    name: 'StopEditor',
+    path: 'trips/:tripId/stop',
+    tripForm: true,
+    load: () => import('../screens/trips/StopEditorScreen'),
+  },
+  {
+    name: 'NoteEditor',
+    path: 'trips/:tripId/note',
+    tripForm: true,
+    load: () => import('../screens/trips/NoteEditorScreen'),
+  },
+  {
+    name: 'AddToTrip',
+    path: 'add-to-trip',
+    ...asJson('stops'),
+    load: () => import('../screens/trips/AddToTripScreen'),
+  },
+  { name: 'DiningCard', path: 'trips/:tripId/dining-card', load: () => import('../screens/trips/DiningCardScreen') },
+  {
+    name: 'CalendarImport',
+    path: 'trips/:tripId/calendar',
+    load: () => import('../screens/trips/calendar/CalendarImportScreen'),
+  },
+
+  { name: 'Members', path: 'trips/:tripId/members', load: () => import('../screens/members/MembersScreen') },
+  { name: 'History', path: 'trips/:tripId/history', load: () => import('../screens/members/HistoryScreen') },
+  { name: 'Join', path: 'join/:code?', access: 'public', load: () => import('../screens/members/JoinScreen') },
+
+  { name: 'Profile', path: 'profile', tab: true, load: () => import('../screens/account/ProfileScreen') },
+  { name: 'Paywall', path: 'plus', load: () => import('../screens/account/PaywallScreen') },
+  { name: 'ChangeName', path: 'profile/name', load: () => import('../screens/account/ChangeNameScreen') },
+  { name: 'ChangePassword', path: 'profile/password', load: () => import('../screens/account/ChangePasswordScreen') },
+  { name: 'Credits', path: 'profile/credits', load: () => import('../screens/account/CreditsScreen') },
+  { name: 'DeleteAccount', path: 'delete-account', load: () => import('../screens/account/DeleteAccountScreen') },
+
+  { name: 'Alerts', path: 'alerts', tab: true, load: () => import('../screens/alerts/AlertsScreen') },
+  { name: 'AlertSettings', path: 'alert-settings', load: () => import('../screens/alerts/AlertSettingsScreen') },
+  { name: 'FollowCity', path: 'follow', load: () => import('../screens/alerts/FollowCityScreen') },
+  { name: 'City', path: 'cities/:cityId', load: () => import('../screens/events/CityScreen') },
+  { name: 'Event', path: 'events/:eventId', load: () => import('../screens/events/EventScreen') },
+  {
+    name: 'EventEditor',
+    path: 'event-editor',
+    parse: POINT,
+    load: () => import('../screens/events/EventEditorScreen'),
+  },
+
+  { name: 'Explore', path: 'explore', tab: true, load: () => import('../screens/explore/ExploreScreen') },
+  { name: 'Place', path: 'places/:placeId', load: () => import('../screens/explore/PlaceScreen') },
+  { name: 'TruckStop', path: 'truck-stops/:truckStopId', load: () => import('../screens/explore/TruckStopScreen') },
+  { name: 'SavedPlaces', path: 'saved', load: () => import('../screens/explore/SavedPlacesScreen') },
+  { name: 'SubmitPlace', path: 'submit', parse: POINT, load: () => import('../screens/explore/SubmitPlaceScreen') },
+
+  { name: 'Report', path: 'report/:targetType/:targetId', load: () => import('../screens/moderation/ReportScreen') },
+  {
+    name: 'HiddenContributors',
+    path: 'hidden-contributors',
+    load: () => import('../screens/moderation/HiddenContributorsScreen'),
+  },
+  { name: 'Moderation', path: 'moderation', load: () => import('../screens/moderation/ModerationScreen') },
+  {
+    name: 'Suspensions',
+    path: 'moderation/suspensions',
+    load: () => import('../screens/moderation/SuspensionsScreen'),
+  },
+
+  { name: 'Community', path: 'community', load: () => import('../screens/community/CommunityScreen') },
+  {
+    name: 'CommunityTrip',
+    path: 'community/:id',
+    access: 'public',
+    load: () => import('../screens/community/CommunityTripScreen'),
+  },
+  { name: 'Publish', path: 'trips/:tripId/publish', load: () => import('../screens/community/PublishScreen') },
+
+  { name: 'Photos', path: 'trips/:tripId/photos', load: () => import('../screens/media/PhotosScreen') },
+  { name: 'Photo', path: 'trips/:tripId/photos/:photoId', load: () => import('../screens/media/PhotoScreen') },
+  { name: 'KeptPhotos', path: 'kept-photos', load: () => import('../screens/media/KeptPhotosScreen') },
+  { name: 'Poster', path: 'trips/:tripId/poster', load: () => import('../screens/media/PosterScreen') },
+  { name: 'Reel', path: 'trips/:tripId/reel', load: () => import('../screens/media/ReelScreen') },
+];
 
 /** Every screen under a trip's address, and every form that edits a trip, follows the user's access to that trip. */
 function componentOf({ path, tripForm, load, component: Screen = onDemand(load) }) {
@@ -25,10 +117,4 @@ function componentOf({ path, tripForm, load, component: Screen = onDemand(load) 
   };
 }
 
-/**
- * Each area lists `{ name, path, load, tab?, access?, tripForm? }`. `access` is `public` (anyone) or `signedOut`;
- * the default is signed in.
- */
-export const ROUTES = [auth, trips, members, account, alerts, explore, moderation, community, media, meals, calendar]
-  .flat()
-  .map((route) => ({ ...route, component: componentOf(route) }));
+export const ROUTES = TABLE.map((route) => ({ ...route, component: componentOf(route) }));

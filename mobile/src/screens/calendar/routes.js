@@ -1,7 +1,0 @@
-export default [
-  {
-    name: 'CalendarImport',
-    path: 'trips/:tripId/calendar',
-    load: () => import('../trips/calendar/CalendarImportScreen'),
-  },
-];
