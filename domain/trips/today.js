@@ -1,5 +1,25 @@
-import { MINUTE_MS } from '../dates.js';
+// Where a trip and its stops are in time: past, current or still to come.
+import { addDays, MINUTE_MS } from '../dates.js';
 import { wallToMs } from '../localTime.js';
+
+export const hasEnded = (trip, today) => trip.endDate < today;
+
+/** The phone keeps a trip ready for offline use one day past its end, since it may be in another time zone. */
+export const isNeededOffline = (trip, today) => !hasEnded(trip, addDays(today, -1));
+
+export function tripPhase(trip, today) {
+  if (hasEnded(trip, today)) return 'past';
+  return trip.startDate <= today ? 'current' : 'upcoming';
+}
+
+const compareText = (a, b) => (a < b ? -1 : Number(a > b));
+
+/** Trips that have not ended come first, soonest first; then past ones, latest first. */
+export const compareTripsOn = (today) => (a, b) => {
+  const [aPast, bPast] = [hasEnded(a, today), hasEnded(b, today)];
+  if (aPast !== bPast) return aPast ? 1 : -1;
+  return compareText(a.startDate, b.startDate) * (aPast ? -1 : 1) || compareText(a.id, b.id);
+};
 
 // A table booked for 13:00 is the next stop from 12:00, and still is at 13:20.
 const DUE_MS = 60 * MINUTE_MS;
