@@ -5,7 +5,7 @@ import { storage } from '../services/storage';
 import { signOut, startSession } from '../store/account';
 import { useConnection } from '../store/connection';
 import { forgetPhotosOf } from '../store/photos';
-import { accountKey, expireSession, useSession } from '../store/session';
+import { accountKey, expireSession, setUser, useSession } from '../store/session';
 import { api, refreshUser, RequestError } from './client';
 import { isReplyLost } from './lostReplies';
 
@@ -54,7 +54,7 @@ const lostReply = (code) => new RequestError(0, { code, message: i18n.t(`sending
 
 /**
  * Makes a call that ends the session if it works. Gives its reply, or null when the reply was lost and the session
- * has ended. If even that cannot be found out, Sign-in explains it whenever the end does show.
+ * has ended. If the server cannot be asked, the sign-in screen gives the reason once the session is found to have ended.
  */
 async function endSessionWith(reason, call) {
   const key = askedKey(useSession.getState().user.id);
@@ -97,6 +97,10 @@ export async function register(input) {
     });
   }
 }
+
+export const acceptDisclaimer = async () => setUser(await api.post('/me/disclaimer'));
+
+export const changeProfile = async (changes) => setUser(await api.patch('/me', changes));
 
 export async function changePassword(passwords) {
   const { id, email } = useSession.getState().user;

@@ -1,6 +1,6 @@
 import { hasLocation } from '../../../domain/geo/points.js';
 import { wallAt } from '../../../domain/localTime.js';
-import { api } from './client';
+import { api, RequestError } from './client';
 
 const TEXTS_PER_CALL = 50;
 
@@ -33,6 +33,9 @@ async function geocode(texts, near) {
   }
   return matches;
 }
+
+/** Whether an import failed while asking the server for locations, so that it can be tried without them. */
+export const isLookupFailure = (error) => error instanceof RequestError;
 
 /** The server's match for each offer whose location it finds. Only location texts and positions are sent. */
 export async function geocodeOffers(offers, trip) {

@@ -1,16 +1,14 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsPlus, useUser } from '../store/session';
 import { flushQueue, readTrip, tripActions } from '../sync';
 import { api } from './client';
-
-const keepPrevious = (previous) => previous;
 
 /** `{ items, seats }`, which adds links and the owner's seat limit to what the cached trip knows. */
 export const useSeats = (trip) =>
   useQuery({
     queryKey: ['members', trip.id, trip.revision, useIsPlus()],
     queryFn: () => api.get(`/trips/${trip.id}/members`),
-    placeholderData: keepPrevious,
+    placeholderData: keepPreviousData,
   });
 
 export const useInvitePreview = (code) =>

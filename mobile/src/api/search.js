@@ -25,3 +25,15 @@ export const useListingCoverage = (near) =>
     queryKey: ['search', 'coverage', pointText(near)],
     queryFn: () => api.get('/listing-coverage', { near: pointText(near) }),
   });
+
+const CITY_WAIT_MS = 3000;
+
+/** `{ items }` with the town that `text` most likely means, if any. It gives up soon, because a form waits for it. */
+export const findCity = (text) => api.get('/cities', { q: text, limit: 1 }, { timeout: CITY_WAIT_MS });
+
+/** Gluten-free places to suggest within `near.reachKm` of a point. */
+export const usePlacesToAdd = (near) =>
+  useQuery({
+    queryKey: ['suggestions', near.lat, near.lng, near.reachKm],
+    queryFn: () => api.get('/places/suggestions', { near: pointText(near), radiusKm: near.reachKm }),
+  });

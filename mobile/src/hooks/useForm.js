@@ -47,13 +47,13 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
   }
 
   /** Changing one field can put another right, as a first day does for a last day that was before it. */
-  function standingErrors() {
+  function remainingErrors() {
     if (!refused.bySchema) return refused.fields;
     const { error } = schema.safeParse(toInput(values));
     return keepFields(error ? fieldErrors(error) : {}, (name) => name in refused.fields);
   }
 
-  const errors = standingErrors();
+  const errors = remainingErrors();
   const changed = Object.keys(values).filter((name) => values[name] !== start[name]);
   const field = (name) => ({ value: values[name], onChange: (value) => set({ [name]: value }), error: errors[name] });
   const summary = problem ?? (Object.keys(errors).length > 0 && t('common.checkFields'));

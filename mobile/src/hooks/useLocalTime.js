@@ -1,7 +1,7 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '../../../domain/dates.js';
-import { wallAt } from '../../../domain/localTime.js';
+import { dateOfWall, wallAt } from '../../../domain/localTime.js';
 
 const TICK_MS = 20_000;
 
@@ -22,4 +22,18 @@ export const useMinute = () => useSyncExternalStore(watchClock, thisMinute);
 export function useWallClock(timeZone) {
   const minute = useMinute();
   return useMemo(() => wallAt(minute, timeZone), [minute, timeZone]);
+}
+
+/** The day that a trip's screen shows, or null for all, and its setter. It starts on today, and moves on at midnight. */
+export function useChosenDay({ days, timeZone }) {
+  const today = dateOfWall(useWallClock(timeZone));
+  const idOn = (date) => days.find((day) => day.date === date)?.id ?? null;
+  const [chosenId, setChosenId] = useState(() => idOn(today));
+  const [lastToday, setLastToday] = useState(today);
+  if (today !== lastToday) {
+    setLastToday(today);
+    // Someone who is looking at another day keeps it.
+    if (chosenId === idOn(lastToday)) setChosenId(idOn(today));
+  }
+  return [chosenId, setChosenId];
 }

@@ -3,7 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useMemo } from 'react';
 import { View } from 'react-native';
-import { serverUrl } from '../api/client';
+import { serverUrl } from '../services/serverAddress';
 import { SignedInWork } from './SignedInWork';
 import { Loading } from '../components';
 import { CrashGuard } from '../components/ui/CrashGuard';

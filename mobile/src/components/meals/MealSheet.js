@@ -9,7 +9,7 @@ import { shortDay } from '../../i18n/format';
 import { tripActions } from '../../sync';
 import { CookingPot } from '../../theme/icons';
 import { MealSuggestions } from './MealSuggestions';
-import { PlanB } from './NearStop';
+import { PlanB } from './StopDining';
 
 /** One meal of one day. `check` is its entry from `checkMeals`. */
 export function MealSheet({ trip, day, stops, check: { meal, state, stop }, hours, onClose }) {

@@ -28,7 +28,7 @@ function distanceOf(option, isTravelling) {
     : i18n.t('meals.detour', { distance: distanceText(option.detourM) });
 }
 
-/** Places for an empty meal: the server's, or with no connection those kept with the trip. */
+/** Places for an empty meal: the server's, or with no connection those cached with the trip. */
 export function MealSuggestions({ trip, day, stops, slot, onDone }) {
   const { t } = useTranslation();
   const candidates = useMealCandidates(slot, trip.countryCode ?? undefined);

@@ -10,7 +10,7 @@ function WarningCount({ card }) {
   const { t } = useTranslation();
   const hours = useTripHours(card.id);
   const revisionOnPhone = useSync((state) => state.snapshots[card.id]?.trip.revision);
-  // An edit makes a new card once it is drawn, so the count follows edits without holding them up.
+  // Counted again when the card changes, which is shortly after an edit, so that counting never slows the edit.
   const count = useMemo(() => {
     const trip = revisionOnPhone >= card.revision && readTrip(card.id);
     return trip ? countWarnings(trip, hours) : card.warningCount;

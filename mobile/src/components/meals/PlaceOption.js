@@ -5,7 +5,7 @@ import { i18n, useTranslation } from '../../i18n';
 import { themedStyles } from '../../theme';
 import { HoursLine } from './HoursLine';
 
-/** So that filling a week from the top of each list does not mean the same table every night unawares. */
+/** Says when a place is already in the trip, so that the user does not pick the same one each night by accident. */
 function plannedDayText(trip, place) {
   const planned = trip.stops.find((stop) => stop.placeId === place.id);
   return planned && i18n.t('meals.alsoOnDay', { number: trip.days.findIndex(({ id }) => id === planned.dayId) + 1 });

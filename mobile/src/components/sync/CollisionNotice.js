@@ -10,8 +10,7 @@ import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { CopyButton, NoticeButton } from './NoticeButton';
-import { TextVersion } from './TextVersion';
+import { CopyButton, NoticeButton, TextVersion } from './NoticeParts';
 import { memberName } from './words';
 
 const say = (key, values) => i18n.t(`members.collision.${key}`, values);

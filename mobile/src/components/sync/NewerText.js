@@ -5,7 +5,7 @@ import { useTranslation } from '../../i18n';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
-import { TextVersion } from './TextVersion';
+import { TextVersion } from './NoticeParts';
 
 /**
  * Watches a form's texts against the record that polls keep up to date. `opened` is the record when the form opened,

@@ -7,7 +7,7 @@ import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { toast } from '../ui/Toast';
 import { CloudAlert } from '../../theme/icons';
-import { CopyButton, NoticeButton } from './NoticeButton';
+import { CopyButton, NoticeButton } from './NoticeParts';
 import { editName } from './words';
 
 /** An edit that the server keeps failing on, which holds up the later edits of its trip. */

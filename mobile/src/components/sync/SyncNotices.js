@@ -1,19 +1,45 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Text } from '..';
-import { CollisionNotice } from './CollisionNotice';
-import { StuckEditNotice } from './StuckEditNotice';
-import { RoleNotice } from './TripAccess';
+import { useNavigation } from '@react-navigation/native';
+import { Button, Notice, Row, Text } from '..';
 import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { readTrip, useSync } from '../../sync';
 import { stuckEdits, unreadCollisions } from '../../sync/notices';
 import { space } from '../../theme';
-import { HeldInviteNotice } from './HeldInviteNotice';
+import { releaseInvite, useHeldInvite } from '../../store/heldInvite';
+import { Ticket } from '../../theme/icons';
+import { CollisionNotice } from './CollisionNotice';
+import { StuckEditNotice } from './StuckEditNotice';
+import { RoleNotice } from './TripAccess';
 import { SyncStatus } from './SyncStatus';
 import { UnsentEditNotice } from './UnsentEditNotice';
 
 const MOST_OF_WINDOW = 0.55;
+
+/** Leads back to an invite that was opened before signing in. */
+function HeldInviteNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { invite } = useHeldInvite();
+  if (!invite) return null;
+  return (
+    <Notice
+      tone="action"
+      icon={Ticket}
+      message={t('members.join.held', { name: invite.invitedBy, title: invite.title })}
+    >
+      <Row wrap gap="xs">
+        <Button
+          small
+          title={t('members.join.resume')}
+          onPress={() => navigation.navigate('Join', { code: invite.code })}
+        />
+        <Button small kind="quiet" title={t('members.sync.dismiss')} onPress={releaseInvite} />
+      </Row>
+    </Notice>
+  );
+}
 
 function FirstNotice({ stuck, collision, notice }) {
   if (stuck) return <StuckEditNotice op={stuck} />;

@@ -24,7 +24,7 @@ function statusOf({ offline, stall, waiting, update, trip }) {
     const names = update.userIds.map((userId) => memberName(trip, userId)).join(', ');
     return { icon: Users, tone: 'action', text: i18n.t('members.sync.updatedBy', { names }) };
   }
-  // A shared trip always has its line, so that news arriving in it moves nothing.
+  // A shared trip always reserves room for this line, so that the list does not jump when a message appears.
   if (!(trip?.members.length > 1)) return null;
   return waiting > 0
     ? { icon: CloudUpload, text: i18n.t('members.sync.sending', { count: waiting }) }

@@ -11,8 +11,7 @@ import { Page, PageNotice } from '../ui/Page';
 import { Placeholder } from '../ui/Placeholder';
 import { Text } from '../ui/Text';
 import { Eye, Luggage, Pencil } from '../../theme/icons';
-import { CopyButton, NoticeButton } from './NoticeButton';
-import { TextVersion } from './TextVersion';
+import { CopyButton, NoticeButton, TextVersion } from './NoticeParts';
 import { editName, lossTitle, roleWords } from './words';
 
 const useNotice = (kind, tripId) =>

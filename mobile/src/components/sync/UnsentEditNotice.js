@@ -1,12 +1,11 @@
 import { can } from '../../../../domain/trips/permissions.js';
 import { TEXT_FIELDS } from '../../../../domain/typedText.js';
 import { confirm, Notice, Row, Text } from '..';
-import { CopyButton, NoticeButton } from './NoticeButton';
-import { TextVersion } from './TextVersion';
-import { editName, lossTitle, memberName } from './words';
 import { i18n, useTranslation } from '../../i18n';
 import { tripActions, useCachedTrip } from '../../sync';
 import { typedTextOf } from '../../sync/notices';
+import { CopyButton, NoticeButton, TextVersion } from './NoticeParts';
+import { editName, lossTitle, memberName } from './words';
 import { fieldNames } from './describeChange';
 
 function wordsFor(notice, trip, hasText) {

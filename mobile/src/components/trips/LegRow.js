@@ -5,7 +5,7 @@ import { distanceText, durationText, kilometresText } from '../../i18n/format';
 import { Meta } from '../ui/Meta';
 import { Car, MoveDown } from '../../theme/icons';
 
-/** Only a routed time is shown as a time. */
+/** A leg with no route shows the straight-line distance, never a guessed time. */
 function legText(leg) {
   if (leg.available) {
     // Two doors on a car-free street join the road at the same point.
@@ -17,7 +17,7 @@ function legText(leg) {
   });
 }
 
-// Every edit makes a trip's legs anew, though few of them change.
+// Every edit creates new leg objects for the whole trip, so legs are compared by content.
 const looksSame = (a, b) =>
   ['available', 'pending', 'durationS', 'distanceM', 'straightLineM'].every((field) => a[field] === b[field]);
 

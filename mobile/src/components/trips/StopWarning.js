@@ -1,6 +1,7 @@
 import { Meta } from '../ui/Meta';
 import { CalendarClock, CalendarX, ClockAlert, Flag, MapPin } from '../../theme/icons';
-import { warningText } from './stopWords';
+import { i18n } from '../../i18n';
+import { timesText } from '../../i18n/format';
 
 const ICONS = {
   cancelled: CalendarX,
@@ -11,6 +12,30 @@ const ICONS = {
   otherDay: CalendarClock,
   closed: ClockAlert,
 };
+
+function changesText({ source, renamed, retimed, where }) {
+  return [
+    renamed && i18n.t('meals.change.called', { title: source.title }),
+    retimed && timesText(source),
+    where &&
+      (where.address ? i18n.t('meals.change.at', { address: where.address }) : i18n.t('meals.change.atAnotherPin')),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** The sentence for the `warning` of a state from `stopState`, or null. Screens and exports all use these words. */
+export function warningText(state) {
+  const { warning, sourceKind, sourceStatus, time } = state;
+  if (!warning) return null;
+  if (warning === 'closed' && sourceKind !== 'truck')
+    return time ? i18n.t('meals.hours.closedAt', { time }) : i18n.t('meals.hours.closedAllDay');
+  const subject = sourceStatus || warning === 'closed' ? sourceKind : 'place';
+  return i18n.t(`meals.warnings.${subject}.${warning}`, {
+    changes: (warning === 'changed' || warning === 'moved') && changesText(state),
+    when: sourceKind === 'truck' && !state.source.hidden && timesText(state.source),
+  });
+}
 
 export const warningLook = (state) => ({ icon: ICONS[state.warning], tone: state.isOff ? 'danger' : 'warning' });
 

@@ -3,7 +3,7 @@ import { hasLocation } from '../../../../domain/geo/points.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { useTranslation } from '../../i18n';
 import { MapView } from '../../map/MapView';
-import { warningText } from './stopWords';
+import { warningText } from './StopWarning';
 
 const pointOf = ({ lat, lng }) => [lat, lng];
 

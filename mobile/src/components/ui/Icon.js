@@ -1,7 +1,8 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { useTheme } from '../../theme';
 
-/** `glyph` is one lucide icon, imported by its own path. `tone` names a theme colour. */
+/** `glyph` is an icon from theme/icons.js. `tone` names a theme colour. */
 export const Icon = memo(function Icon({ glyph: Glyph, size = 20, tone = 'text', color, ...rest }) {
   const { colors } = useTheme();
   return (
@@ -15,3 +16,22 @@ export const Icon = memo(function Icon({ glyph: Glyph, size = 20, tone = 'text',
     />
   );
 });
+
+/** `tone` is action, brown, warning or danger. */
+export function IconTile({ icon, size = 40, tone = 'action' }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 3,
+        backgroundColor: colors[`${tone}Tint`],
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon glyph={icon} size={size / 2} tone={tone} />
+    </View>
+  );
+}

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { space, useTheme } from '../../theme';
-import { IconTile } from './IconTile';
+import { IconTile } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -12,7 +12,7 @@ import { useFieldStyles } from './TextField';
 import { Touchable } from './Touchable';
 
 // The picker works in the phone's own zone, so values are read and written there and never pass through UTC.
-// A time sits on a day with no clock change.
+// The picker needs a whole date for a time, so a day with no daylight-saving change is used.
 const MODES = {
   date: {
     pattern: 'YYYY-MM-DD',

@@ -3,7 +3,7 @@ import { useTranslation } from '../../i18n';
 import { space, useTheme } from '../../theme';
 import { CircleAlert, CircleOff, Flag, WifiOff } from '../../theme/icons';
 import { Button } from './Button';
-import { IconTile } from './IconTile';
+import { IconTile } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
 

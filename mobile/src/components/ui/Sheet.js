@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,41 +13,6 @@ import { ToastHost } from './Toast';
 
 const OPENING = { duration: 180 };
 const ORIENTATIONS = ['portrait', 'landscape'];
-
-const TAKE_APART_AFTER_MS = 150;
-
-const Hidden = createContext(false);
-const SetHidden = createContext(null);
-
-export const useSetSheetHidden = () => useContext(SetHidden);
-
-/**
- * Lets the sheet inside it hide at once, and calls `onGone` a moment later. Taking a sheet apart takes longer
- * than drawing the change that closed it, so that change goes first.
- */
-export function Lingering({ onGone, children }) {
-  const [hidden, setHidden] = useState(false);
-  const [lastShown, setLastShown] = useState(children);
-  if (!hidden && lastShown !== children) setLastShown(children);
-  useEffect(() => {
-    const timer = hidden && setTimeout(onGone, TAKE_APART_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [hidden, onGone]);
-  return (
-    <SetHidden value={setHidden}>
-      <Hidden value={hidden}>{lastShown}</Hidden>
-    </SetHidden>
-  );
-}
-
-function Scrim({ children }) {
-  const styles = useStyles();
-  return (
-    <GestureHandlerRootView style={[styles.scrim, useContext(Hidden) && styles.hidden]}>
-      {children}
-    </GestureHandlerRootView>
-  );
-}
 
 const Backing = ({ style }) => <View style={style} />;
 
@@ -71,7 +35,7 @@ export function Sheet({ title, kicker, onClose, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Scrim>
+      <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={styles.column}>
           <BottomSheet
@@ -102,7 +66,7 @@ export function Sheet({ title, kicker, onClose, children }) {
         </View>
         <ToastHost inSheet />
         <TapShield />
-      </Scrim>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -113,7 +77,6 @@ function Grip() {
 
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  hidden: { display: 'none' },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
   sheet: { backgroundColor: colors.card, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   grip: {

@@ -1,11 +1,11 @@
 import { profileChanges } from '../../../../domain/schemas/auth.js';
-import { api } from '../../api/client';
+import { changeProfile } from '../../api/account';
 import { Button, Notice, Page, TextField } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
-import { setUser, useUser } from '../../store/session';
+import { useUser } from '../../store/session';
 
 export default function ChangeNameScreen({ navigation }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export default function ChangeNameScreen({ navigation }) {
     schema: profileChanges,
     initial: { displayName: useUser()?.displayName },
     async onSubmit(changes) {
-      await setUser(await api.patch('/me', changes));
+      await changeProfile(changes);
       leaveScreen(navigation);
     },
   });

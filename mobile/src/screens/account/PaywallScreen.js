@@ -7,7 +7,7 @@ import { leaveScreen } from '../../navigation/actions';
 import { Billing } from '../../services/billing';
 import { useIsPlus } from '../../store/session';
 import { CloudUpload, Globe, MegaphoneOff, Sparkles, Users } from '../../theme/icons';
-import { RestoreButton } from './RestoreButton';
+import { RestoreButton } from './PlanCard';
 
 const BENEFITS = { seats: Users, publish: Globe, backup: CloudUpload, noAds: MegaphoneOff };
 const REASONS = ['seats', 'publish', 'backup'];

@@ -1,11 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
 import { deviceDate } from '../../../../domain/dates.js';
 import { SEAT_LIMITS } from '../../../../domain/accounts/plans.js';
-import { Button, Card, ListRow, Row } from '../../components';
+import { Button, Card, ListRow, Row, toast, toastError } from '../../components';
 import { useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { useIsPlus } from '../../store/session';
 import { Sparkles } from '../../theme/icons';
-import { RestoreButton } from './RestoreButton';
+import { Billing } from '../../services/billing';
+
+export function RestoreButton(look) {
+  const { t } = useTranslation();
+  const restore = useMutation({
+    mutationFn: Billing.restore,
+    onSuccess: (plan) => toast(t(`account.plan.restored.${plan}`)),
+    onError: toastError,
+  });
+  return (
+    <Button title={t('account.plan.restore')} busy={restore.isPending} onPress={() => restore.mutate()} {...look} />
+  );
+}
 
 export function PlanCard({ user, onUpgrade }) {
   const { t } = useTranslation();

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../api/client';
+import { acceptDisclaimer } from '../../api/account';
 import { Button, Card, ListRow, Notice } from '../../components';
 import { useTranslation } from '../../i18n';
 import { signOut } from '../../store/account';
-import { setUser } from '../../store/session';
 import { CalendarClock, MessageCircle, Users } from '../../theme/icons';
 import { Welcome } from './Welcome';
 
@@ -11,7 +10,7 @@ const POINTS = { listings: Users, source: CalendarClock, confirm: MessageCircle 
 
 export function Disclaimer() {
   const { t } = useTranslation();
-  const accept = useMutation({ mutationFn: () => api.post('/me/disclaimer'), onSuccess: setUser });
+  const accept = useMutation({ mutationFn: acceptDisclaimer });
   return (
     <Welcome title={t('auth.disclaimer.title')}>
       <Card>

@@ -6,9 +6,7 @@ import { Button, Notice, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { useTranslation } from '../../i18n';
 import { useHeldInvite } from '../../store/heldInvite';
-import { EmailField } from './EmailField';
-import { useGreeting } from './useGreeting';
-import { Welcome } from './Welcome';
+import { EmailField, useGreeting, Welcome } from './Welcome';
 
 export default function RegisterScreen({ navigation }) {
   const { t } = useTranslation();

@@ -4,9 +4,7 @@ import { Button, Notice, Text, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { useTranslation } from '../../i18n';
 import { useSession } from '../../store/session';
-import { EmailField } from './EmailField';
-import { useGreeting } from './useGreeting';
-import { Welcome } from './Welcome';
+import { EmailField, useGreeting, Welcome } from './Welcome';
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,9 +1,11 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { Stack, Text } from '../../components';
+import { Stack, Text, TextField } from '../../components';
 import { ON_STOP_COLOR, space } from '../../theme';
 import { LOGO } from '../../theme/logo';
+import { useTranslation } from '../../i18n';
+import { useHeldInvite } from '../../store/heldInvite';
 
 /** The frame of the screens that come before the tabs. */
 export function Welcome({ title, message, children }) {
@@ -35,6 +37,27 @@ export function Welcome({ title, message, children }) {
     </KeyboardAvoidingView>
   );
 }
+
+/** The line under the title: the invite that led here, or else what the app is for. */
+export function useGreeting() {
+  const { t } = useTranslation();
+  const { invite } = useHeldInvite();
+  return invite ? t('members.join.held', { name: invite.invitedBy, title: invite.title }) : t('auth.pitch');
+}
+
+export const EmailField = (field) => {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('auth.email')}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...field}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { formatInviteCode, INVITE_DAYS, invitePath } from '../../../../domain/trips/invites.js';
-import { serverUrl } from '../../api/client';
+import { serverUrl } from '../../services/serverAddress';
 import { removeMember, resendInvite } from '../../api/members';
 import { Button, Notice, Row, Sheet, Stack, Text, toast } from '../../components';
 import { useTranslation } from '../../i18n';
@@ -11,7 +11,7 @@ import { shareLink } from '../../services/shareLink';
 import { PALETTES, radius, space } from '../../theme';
 import { Check, Copy, RefreshCw, Share2 as Share } from '../../theme/icons';
 import { expiryText, hasExpired } from './expiryText';
-import { RoleChanger } from './RoleChanger';
+import { RoleChanger } from './RoleChoice';
 
 // Scanners need dark on light, whatever the theme.
 const { card: PAPER, text: INK } = PALETTES.light;

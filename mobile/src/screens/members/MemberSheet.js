@@ -2,7 +2,7 @@ import { removeMember } from '../../api/members';
 import { Button, confirm, Sheet, toast, toastError } from '../../components';
 import { useTranslation } from '../../i18n';
 import { UserMinus } from '../../theme/icons';
-import { RoleChanger } from './RoleChanger';
+import { RoleChanger } from './RoleChoice';
 
 export function MemberSheet({ member, onClose }) {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ function Members({ trip, navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const offline = useOffline();
-  const { data: listing } = useSeats(trip);
+  const { data: seating } = useSeats(trip);
   const [chosen, setChosen] = useState(null);
   const manages = can(trip.role, 'manage');
   const active = trip.members.filter((member) => member.state === 'active').sort(ownerFirst);
@@ -59,7 +59,7 @@ function Members({ trip, navigation }) {
     <>
       {offline && <Notice message={t('members.offline')} />}
       <Card>
-        {listing && <SeatCounter seats={listing.seats} activeCount={active.length} manages={manages} />}
+        {seating && <SeatCounter seats={seating.seats} activeCount={active.length} manages={manages} />}
         {active.map(row)}
         {pending.length > 0 && <Text variant="kicker">{t('members.invites')}</Text>}
         {pending.map(row)}
@@ -83,7 +83,7 @@ function Members({ trip, navigation }) {
       {current?.state === 'pending' && (
         <InviteSheet
           invite={current}
-          url={chosen.url ?? listing?.items.find(({ id }) => id === current.id)?.url}
+          url={chosen.url ?? seating?.items.find(({ id }) => id === current.id)?.url}
           tripTitle={trip.title}
           onNeedsPlus={upgrade}
           onClose={close}

@@ -1,7 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import { INVITE_ROLES } from '../../../../domain/trips/invites.js';
 import { Labelled, PillChoice } from '../../components';
 import { useTranslation } from '../../i18n';
 import { Eye, Pencil } from '../../theme/icons';
+import { changeRole } from '../../api/members';
 
 export const ROLE_ICONS = { editor: Pencil, viewer: Eye };
 
@@ -23,3 +25,15 @@ export const RoleChoice = ({ value, onChange, error }) => {
     </Labelled>
   );
 };
+
+/** Changes the role of a member or an invite as soon as one is picked. */
+export function RoleChanger({ member }) {
+  const change = useMutation({ mutationFn: (role) => changeRole(member, role), scope: { id: member.id } });
+  return (
+    <RoleChoice
+      value={change.isPending ? change.variables : member.role}
+      error={change.error?.message}
+      onChange={change.mutate}
+    />
+  );
+}

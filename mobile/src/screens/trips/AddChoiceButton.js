@@ -5,7 +5,7 @@ import { RoundButton, toastError } from '../../components';
 import { useTranslation } from '../../i18n';
 import { readTrip, tripActions, useSync } from '../../sync';
 import { Check, Plus } from '../../theme/icons';
-import { deleteWithUndo } from './deleteWithUndo';
+import { deleteWithUndo } from './tripChanges';
 
 const DOUBLE_TAP_MS = 700;
 
@@ -13,8 +13,8 @@ const DOUBLE_TAP_MS = 700;
 function idOfStopLike(trip, fields) {
   const dayStops = stopsOfDay(trip?.stops ?? [], fields.dayId);
   const candidates = fields.type === 'lodging' ? dayStops.slice(-1) : dayStops;
-  const telling = hasLocation(fields) ? ['title', 'lat', 'lng'] : ['title', 'lat', 'address', 'link'];
-  return candidates.find((stop) => telling.every((name) => stop[name] === (fields[name] ?? null)))?.id;
+  const identifying = hasLocation(fields) ? ['title', 'lat', 'lng'] : ['title', 'lat', 'address', 'link'];
+  return candidates.find((stop) => identifying.every((name) => stop[name] === (fields[name] ?? null)))?.id;
 }
 
 /** Adds a stop with one tap, and is a tick for as long as the day has it. A second tap takes back the first. */

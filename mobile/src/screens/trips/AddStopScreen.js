@@ -46,7 +46,7 @@ export default function AddStopScreen({ route: { params }, navigation }) {
   );
 }
 
-/** It is not given the stops, so adding one draws only that choice's button again. */
+/** It is not given the stops, so adding one renders only that stop's button again. */
 const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigation }) {
   const { t } = useTranslation();
   // The anchor is fixed for each day, so that the list does not shift under a finger as stops are added.
@@ -76,14 +76,14 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
 
   function renderAsWritten(written) {
     const venue = { ...written, name: written.name || t('search.asWritten.linkName') };
-    const kept = t(written.address ? 'search.asWritten.keepsAddress' : 'search.asWritten.keepsLink');
+    const detail = t(written.address ? 'search.asWritten.keepsAddress' : 'search.asWritten.keepsLink');
     return (
       <Card>
         <Text variant="kicker">{t('search.asWritten.title')}</Text>
         <ListRow
           icon={written.link ? Link : PencilLine}
           title={venue.name}
-          detail={!hasLocation(venue) && kept}
+          detail={!hasLocation(venue) && detail}
           end={renderAdd(venue)}
         />
       </Card>

@@ -7,7 +7,7 @@ import { reachKmFrom } from '../../../../domain/geo/sights.js';
 import { can } from '../../../../domain/trips/permissions.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { useTripHours } from '../../api/meals';
-import { Button, Card } from '../../components';
+import { Button, Card, Text, toast } from '../../components';
 import { StopSummary } from '../../components/trips/StopSummary';
 import { TripMap } from '../../components/trips/TripMap';
 import { useLandmarks } from '../../hooks/useLandmarks';
@@ -15,8 +15,10 @@ import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
 import { Plus } from '../../theme/icons';
-import { LandmarkCard } from './LandmarkCard';
+import { SightRow } from '../../components/places/ResultRow';
 import { useShownLegs, useShownTrip } from './shownTrip';
+import { AddChoiceButton } from './AddChoiceButton';
+import { stopFieldsOf } from './venues';
 
 const BUTTON_ROOM = 48;
 
@@ -93,6 +95,27 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
         </View>
       )}
     </>
+  );
+}
+
+/** A sight that was tapped on the map. With a `day`, one more tap adds it there. */
+function LandmarkCard({ sight, tripId, day, style }) {
+  const { t } = useTranslation();
+  const fields = { ...stopFieldsOf(sight), dayId: day?.id };
+  const onAdded = () => toast(t('trips.addStop.added', { title: fields.title, number: day.number }));
+  return (
+    <Card testID="landmark-card" style={style}>
+      {day && <Text variant="kicker">{t('map.addToDay', { number: day.number })}</Text>}
+      <SightRow
+        sight={{ ...sight, distanceM: undefined }}
+        note={
+          sight.listedNearby > 0
+            ? t('search.sights.listed', { count: sight.listedNearby })
+            : t('search.sights.noneListed')
+        }
+        end={day && <AddChoiceButton tripId={tripId} fields={fields} onAdded={onAdded} />}
+      />
+    </Card>
   );
 }
 

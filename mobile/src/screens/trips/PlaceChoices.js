@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { distanceM, pointText } from '../../../../domain/geo/points.js';
-import { api } from '../../api/client';
+import { distanceM } from '../../../../domain/geo/points.js';
+import { usePlacesToAdd } from '../../api/search';
 import { useDiningGuide } from '../../api/meals';
 import { useSavedPlaces } from '../../api/savedPlaces';
 import { Card, Loaded, Placeholder, Text } from '../../components';
@@ -9,7 +8,7 @@ import { NoListings, SearchMapsButton } from '../../components/places/NoListings
 import { useTranslation } from '../../i18n';
 import { Bookmark } from '../../theme/icons';
 
-const KEPT_SHOWN = 20;
+const MOST_SHOWN_OFFLINE = 20;
 const FEW_LISTINGS = 10;
 
 const withDistance = (place, near) => ({ ...place, distanceM: near && distanceM(near, place) });
@@ -23,10 +22,7 @@ const dedicatedFirst = (places) =>
 export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useQuery({
-    queryKey: ['suggestions', near.lat, near.lng, near.reachKm],
-    queryFn: () => api.get('/places/suggestions', { near: pointText(near), radiusKm: near.reachKm }),
-  });
+  const query = usePlacesToAdd(near);
   const { data: guide } = useDiningGuide(tripId);
 
   const isNew = (place) => !plannedIds.includes(place.id);
@@ -38,7 +34,7 @@ export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
     return (
       <Card>
         <Text variant="kicker">{t('trips.addStop.kept')}</Text>
-        {dedicatedFirst(nearestFirst(guide.nearby.filter(isNew), near).slice(0, KEPT_SHOWN)).map(renderPlace)}
+        {dedicatedFirst(nearestFirst(guide.nearby.filter(isNew), near).slice(0, MOST_SHOWN_OFFLINE)).map(renderPlace)}
       </Card>
     );
   }

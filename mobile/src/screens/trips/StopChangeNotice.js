@@ -1,8 +1,7 @@
 import { can } from '../../../../domain/trips/permissions.js';
 import { isOnDate, keepStop, updateFromPlace, updateFromSource } from '../../../../domain/trips/stopSource.js';
 import { Button, Notice, Row, Text, toast, toastError } from '../../components';
-import { needsWarningLine, warningLook } from '../../components/trips/StopWarning';
-import { warningText } from '../../components/trips/stopWords';
+import { needsWarningLine, warningLook, warningText } from '../../components/trips/StopWarning';
 import { i18n, useTranslation } from '../../i18n';
 import { tripActions } from '../../sync';
 import { space } from '../../theme';

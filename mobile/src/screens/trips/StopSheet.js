@@ -8,15 +8,12 @@ import { isFoodStop, stopState } from '../../../../domain/trips/stopState.js';
 import { useTripHours } from '../../api/meals';
 import { ListRow, Meta, Sheet, toastError } from '../../components';
 import { dayTitle } from '../../components/trips/DayPills';
-import { useSetSheetHidden } from '../../components/ui/Sheet';
 import { NoteLine, stopKicker, StopListing } from '../../components/trips/StopSummary';
 import { useTranslation } from '../../i18n';
 import { openInMapsApp } from '../../services/mapsApp';
 import { tripActions, useSync } from '../../sync';
 import { HoursLine } from '../../components/meals/HoursLine';
 import { StopPhotos } from '../../components/photos/StopPhotos';
-import { ActionGrid } from './ActionGrid';
-import { deleteWithUndo } from './deleteWithUndo';
 import { StopDining } from '../../components/meals/StopDining';
 import {
   ArrowDown,
@@ -33,9 +30,11 @@ import {
   Trash,
   Truck,
 } from '../../theme/icons';
+import { ActionGrid } from './ActionGrid';
+import { deleteWithUndo } from './tripChanges';
 import { StopChangeNotice } from './StopChangeNotice';
 
-/** A truck's or event's own times stand in for hours, and a visit makes them moot. */
+/** A truck or event shows its own times instead of opening hours, and a visited stop needs neither. */
 const showsHours = (stop, place, state) =>
   !stop.visited &&
   !state.source &&
@@ -47,7 +46,6 @@ const siteOf = (link) => link.replace(/^https?:\/\/(www\.)?([^/?#]*).*/i, '$2');
 export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const setHidden = useSetSheetHidden();
   const [choosingDay, setChoosingDay] = useState(false);
   const editable = can(trip.role, 'edit');
   const place = trip.places[stop.placeId];
@@ -62,8 +60,8 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   };
   const open = (screen, params) => thenClose(() => navigation.navigate(screen, params));
   const move = (target) => () => {
-    // The sheet goes in the same drawing as the move, and stays if that is refused.
-    const stopWatching = useSync.subscribe(() => setHidden(true));
+    // The sheet closes as soon as the move is in the queue, and stays open if it could not be queued.
+    const stopWatching = useSync.subscribe(onClose);
     edit(target).finally(stopWatching);
   };
   const moveBy = (steps) => move({ dayId: stop.dayId, orderIndex: stop.orderIndex + steps });

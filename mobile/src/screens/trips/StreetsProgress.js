@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAP_AREAS_PER_DAY } from '../../../../domain/geo/tiles.js';
-import { isPending, useCoverage, useRetryCoverage } from '../../api/coverage';
+import { isPending, useCoverage, useRetryCoverage } from '../../api/trips';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Row, Stack } from '../../components/ui/Layout';

@@ -18,7 +18,7 @@ import { findRecord } from '../../sync/actions';
 import { DateChangeSheet } from './DateChangeSheet';
 import { keepingNotePrivate } from './NoteFields';
 import { RangeCalendar } from './RangeCalendar';
-import { askWhichCity, changeOutline, createTrip } from './saveTrip';
+import { askWhichCity, changeOutline, createTrip } from './tripChanges';
 import { WithTrip } from './WithTrip';
 
 export default function TripEditorScreen({ route }) {

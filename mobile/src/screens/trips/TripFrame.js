@@ -3,17 +3,16 @@ import { memo, useCallback, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Page, RoundButton, Segments, Stack, toast } from '../../components';
 import { DayPills } from '../../components/trips/DayPills';
-import { Lingering } from '../../components/ui/Sheet';
 import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { radius, space, themedStyles, WIDE_FROM } from '../../theme';
+import { SyncNotices } from '../../components/sync/SyncNotices';
+import { useChosenDay } from '../../hooks/useLocalTime';
+import { Ellipsis, List, Map as MapIcon, Users } from '../../theme/icons';
 import { Itinerary } from './itinerary/Itinerary';
 import { MapSegment } from './MapSegment';
 import { useShownTrip } from './shownTrip';
 import { StreetsProgress } from './StreetsProgress';
-import { SyncNotices } from '../../components/sync/SyncNotices';
-import { useChosenDay } from '../../hooks/useToday';
-import { Ellipsis, List, Map as MapIcon, Users } from '../../theme/icons';
 import { StopSheet } from './StopSheet';
 import { TripMenu } from './TripMenu';
 
@@ -28,14 +27,10 @@ function OpenStop({ stopId, onShowOnMap, onClose }) {
     toast(t('trips.stop.gone'));
   }, [isGone, onClose, t]);
   if (isGone) return null;
-  return (
-    <Lingering onGone={onClose}>
-      <StopSheet trip={trip} stop={stop} onShowOnMap={() => onShowOnMap(stop)} onClose={onClose} />
-    </Lingering>
-  );
+  return <StopSheet trip={trip} stop={stop} onShowOnMap={() => onShowOnMap(stop)} onClose={onClose} />;
 }
 
-/** Everything around the itinerary and the map. It is not given the stops, so their edits do not draw it again. */
+/** Everything around the itinerary and the map. It is not given the stops, so editing a stop does not render it again. */
 export const TripFrame = memo(function TripFrame({ tripId, title, days, startDate, endDate, timeZone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -46,14 +41,12 @@ export const TripFrame = memo(function TripFrame({ tripId, title, days, startDat
   const [selectedId, setSelectedId] = useState(null);
   const [tappedPinId, setTappedPinId] = useState(null);
   const [sheet, setSheet] = useState(null);
-  const [timesOpened, setTimesOpened] = useState(0);
 
   const dayId = days.some((day) => day.id === chosenDayId) ? chosenDayId : null;
   const closeSheet = useCallback(() => setSheet(null), []);
   const openStop = useCallback((stopId) => {
     setSelectedId(stopId);
     setSheet('stop');
-    setTimesOpened((count) => count + 1);
   }, []);
 
   function selectPin(stopId) {
@@ -107,9 +100,7 @@ export const TripFrame = memo(function TripFrame({ tripId, title, days, startDat
         </Stack>
         {wide && <View style={styles.mapPane}>{map}</View>}
       </View>
-      {sheet === 'stop' && (
-        <OpenStop key={timesOpened} stopId={selectedId} onShowOnMap={showOnMap} onClose={closeSheet} />
-      )}
+      {sheet === 'stop' && <OpenStop stopId={selectedId} onShowOnMap={showOnMap} onClose={closeSheet} />}
       {sheet === 'menu' && <TripMenu onClose={closeSheet} />}
     </Page>
   );

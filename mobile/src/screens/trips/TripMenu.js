@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { can } from '../../../../domain/trips/permissions.js';
-import { api } from '../../api/client';
-import { confirm, ListRow, Sheet, Stack, toastError } from '../../components';
+import { deleteTrip } from '../../api/trips';
+import { confirm, ListRow, Sheet, Stack, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
-import { flushQueue, tripActions } from '../../sync';
+import { tripActions } from '../../sync';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
 import {
   CalendarArrowDown,
@@ -19,8 +19,10 @@ import {
   Pencil,
   Trash,
 } from '../../theme/icons';
+import { hoursOnPhone } from '../../api/meals';
+import { warningText } from '../../components/trips/StopWarning';
+import { shareFile } from '../../services/shareFile';
 import { useShownTrip } from './shownTrip';
-import { exportCalendar } from './exportCalendar';
 import { OfflineReadiness } from './itinerary/OfflineReadiness';
 
 const SCREENS = [
@@ -35,15 +37,26 @@ const SCREENS = [
   { screen: 'History', icon: ListRestart, needs: 'read' },
 ];
 
-async function deleteTrip(trip, navigation) {
+async function shareItinerary(trip) {
+  const { writeItinerary } = await import('../../services/icsFormat');
+  const text = writeItinerary(trip, Date.now(), { hoursByPlace: hoursOnPhone(trip.id), warningText });
+  await shareFile({ name: `${trip.title}.ics`, mimeType: 'text/calendar', text });
+}
+
+/** Shares the itinerary as an .ics file, and shows why if it cannot. */
+async function exportCalendar(trip) {
+  if (trip.stops.length === 0) toast(i18n.t('calendar.nothingToExport'));
+  else await shareItinerary(trip).catch(toastError);
+}
+
+async function askToDelete(trip, navigation) {
   const others = trip.members.filter((member) => member.state === 'active').length - 1;
   const question = {
     title: i18n.t('trips.menu.deleteTitle', { title: trip.title }),
     message: i18n.t('trips.menu.deleteMessage', { count: others }),
   };
   if (!(await confirm({ ...question, confirmLabel: i18n.t('trips.menu.delete'), destructive: true }))) return;
-  await flushQueue(trip.id);
-  await api.delete(`/trips/${trip.id}`);
+  await deleteTrip(trip.id);
   leaveScreen(navigation);
   await tripActions.forgetTrip(trip.id);
 }
@@ -79,7 +92,7 @@ export function TripMenu({ onClose }) {
             destructive
             icon={Trash}
             title={t('trips.menu.delete')}
-            onPress={choose(() => deleteTrip(trip, navigation))}
+            onPress={choose(() => askToDelete(trip, navigation))}
           />
         )}
       </Stack>

@@ -6,7 +6,7 @@ import { useTrip } from '../../sync';
 import { Legs, ShownTrip } from './shownTrip';
 import { TripFrame } from './TripFrame';
 
-// Changes to a longer trip are drawn in slices, so that they never hold up scrolling.
+// A trip with more stops than this is rendered at low priority, so that a change does not interrupt scrolling.
 const MOST_STOPS_AT_ONCE = 150;
 
 export default function TripScreen({ route }) {

@@ -1,4 +1,4 @@
-// Through these, an edit or an arriving route draws only the parts of the screen that show it.
+// The open trip and its legs are in contexts, so that a change renders only the components that read them.
 import { createContext, useContext } from 'react';
 
 export const ShownTrip = createContext(null);

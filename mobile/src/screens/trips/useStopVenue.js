@@ -61,7 +61,7 @@ export function useStopVenue(trip, stop, form) {
     const { title, type, link = null, ...where } = stopFieldsOf(next);
     const keepsName = wroteName.current ?? !hadVenueName;
     if (type !== 'other') isTypeSettled.current = true;
-    // A bare address or position says nothing of what is there, so the chosen type stands.
+    // An address or position alone does not say what kind of place it is, so the chosen type is not changed.
     return form.set({
       ...where,
       ...linkFields(link),

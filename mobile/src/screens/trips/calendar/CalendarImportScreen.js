@@ -1,12 +1,12 @@
 import { Linking } from 'react-native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { Button, Loaded, Notice, Page, Placeholder, Stack, toastError } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { dateRangeText } from '../../../i18n/format';
-import { CALENDAR_SOURCE } from '../../../services/calendar';
+import { CALENDAR_SOURCE, readCalendarEvents } from '../../../services/calendar';
 import { WithTrip } from '../WithTrip';
 import { CalendarOff, CalendarPlus } from '../../../theme/icons';
 import { OfferList } from './OfferList';
-import { useCalendarEvents } from './useCalendarEvents';
 
 const AccessDenied = () => {
   const { t } = useTranslation();
@@ -60,6 +60,27 @@ function Importer({ trip }) {
       {failure}
     </Page>
   );
+}
+
+/**
+ * `query` has the events, or why not. On a phone it runs again when the app comes back from Settings.
+ * `ask` prompts for permission, or in a browser for a file.
+ */
+function useCalendarEvents(trip) {
+  const queryClient = useQueryClient();
+  const queryKey = ['calendarEvents', trip.id, trip.startDate, trip.endDate];
+  const query = useQuery({
+    queryKey,
+    queryFn: () => readCalendarEvents(trip, { ask: false }),
+    staleTime: 0,
+    gcTime: 0,
+    ...(CALENDAR_SOURCE === 'file' && { enabled: false, initialData: { access: 'undetermined' } }),
+  });
+  const ask = useMutation({
+    mutationFn: () => readCalendarEvents(trip, { ask: true }),
+    onSuccess: (events) => events && queryClient.setQueryData(queryKey, events),
+  });
+  return { query, ask };
 }
 
 export default function CalendarImportScreen({ route }) {

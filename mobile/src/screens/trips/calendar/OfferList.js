@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { clocksDiffer, offersFor } from '../../../../../domain/calendar/importOffers.js';
-import { RequestError } from '../../../api/client';
+import { isLookupFailure } from '../../../api/calendar';
 import { Button, Notice, Page, Placeholder, Row, Segments, Stack, Text, toast } from '../../../components';
 import { i18n, useTranslation } from '../../../i18n';
 import { dateRangeText } from '../../../i18n/format';
@@ -27,7 +27,7 @@ function actionText(chosen) {
 
 function ImportFailure({ error, onSkipLookUp }) {
   const { t } = useTranslation();
-  if (!(error instanceof RequestError)) return <Notice tone="danger" message={error?.message} />;
+  if (!isLookupFailure(error)) return <Notice tone="danger" message={error?.message} />;
   return (
     <Notice tone="danger" message={t('calendar.lookupFailed')}>
       <Button small kind="card" title={t('calendar.withoutPins')} onPress={onSkipLookUp} />

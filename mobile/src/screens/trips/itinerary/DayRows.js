@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 import { formatDate } from '../../../../../domain/dates.js';
+import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
 import { Button, RoundButton, Row, Stack, Text } from '../../../components';
 import { NoteLine } from '../../../components/trips/StopSummary';
 import { i18n, useTranslation } from '../../../i18n';
-import { durationText, kilometresText } from '../../../i18n/format';
+import { durationText, kilometresText, shortDay } from '../../../i18n/format';
 import { space } from '../../../theme';
-import { useShownLegs } from '../shownTrip';
-import { NotebookPen, Plus } from '../../../theme/icons';
+import { useShownLegs, useShownTrip } from '../shownTrip';
+import { NotebookPen, Plus, Route } from '../../../theme/icons';
+import { ShortenSheet } from '../ShortenSheet';
 import { MealCheck } from './MealCheck';
-import { ShortenDay } from './ShortenDay';
 
 function drivingTotal(dayLegs) {
   const routed = dayLegs.filter((leg) => leg.available);
@@ -26,7 +28,7 @@ function DaySummary({ dayId, stopCount }) {
   const legs = [...useShownLegs().values()];
   const dayLegs = legs.filter(({ to }) => to.dayId === dayId);
   const summary = [t('trips.stopCount', { count: stopCount }), drivingTotal(dayLegs)].filter(Boolean).join(' · ');
-  // Among routed drives, one with no route would look like a fault.
+  // When other drives have times, one without would look like a bug, so the summary says why.
   const leavesMap = dayLegs.some(({ reason }) => reason === 'no_coverage') && legs.some(({ available }) => available);
   return leavesMap ? `${summary}\n${t('trips.leg.beyondMap')}` : summary;
 }
@@ -56,6 +58,30 @@ export function DayHead({ row: { tripId, day, number, stopCount, mealStates, edi
       <NoteLine note={day.note} notePrivate={day.notePrivate} />
       <MealCheck day={day} states={mealStates} editable={editable} />
     </Stack>
+  );
+}
+
+/** Reads the trip only while the sheet is open, so that edits do not render the button again. */
+function OpenShortening({ day, onClose }) {
+  const trip = useShownTrip();
+  return <ShortenSheet tripId={trip.id} day={day} stops={stopsOfDay(trip.stops, day.id)} onClose={onClose} />;
+}
+
+function ShortenDay({ day }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        kind="secondary"
+        icon={Route}
+        title={t('routes.shorten')}
+        label={t('routes.shortenDay', { day: shortDay(day.date) })}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <OpenShortening day={day} onClose={() => setOpen(false)} />}
+    </>
   );
 }
 

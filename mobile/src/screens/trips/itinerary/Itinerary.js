@@ -16,7 +16,7 @@ import { itineraryRows } from './rows';
 import { StopRow } from './StopRow';
 import { useStopDrag } from './useStopDrag';
 
-// Another member's new stop above the view must not push the reader's place down. At the very top, a growing header shows.
+// Keeps the scroll position when another member adds a stop above it, except at the top, where new notices must show.
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 8 };
 const REVEAL_RETRY_MS = 150;
 

@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
@@ -9,7 +9,7 @@ import { readTrip, tripActions } from '../../../sync';
 import { space, TARGET, themedStyles } from '../../../theme';
 import { useShownLegs } from '../shownTrip';
 import { Clock, CloudUpload, GripVertical } from '../../../theme/icons';
-import { looksSame, moveInto } from './rows';
+import { moveInto } from './rows';
 
 async function dropStop(drag, tripId, stopId, y) {
   const gap = await drag.drop(y);
@@ -46,54 +46,29 @@ function LegInto({ stopId }) {
   return leg ? <LegRow leg={leg} /> : null;
 }
 
-// A move renumbers every stop that it passes. Through this, only their digits are drawn again.
-const Position = createContext(0);
-const StopNumber = () => useContext(Position) + 1;
-const UNSHOWN = { orderIndex: null, updatedAt: null, updatedBy: null };
-
-const Body = memo(
-  function Body({ stop, state, outOfOrder, editable, onOpen }) {
-    const { t } = useTranslation();
-    const styles = useStyles();
-    return (
-      <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !editable && styles.withoutHandle]}>
-        <StopSummary stop={stop} state={state} number={<StopNumber />} noteLines={3}>
-          {outOfOrder && (
-            <Meta icon={Clock} tone="warning">
-              {t('trips.stop.outOfOrder')}
-            </Meta>
-          )}
-        </StopSummary>
-      </Touchable>
-    );
-  },
-  (a, b) => looksSame({ ...a, stop: { ...a.stop, ...UNSHOWN } }, { ...b, stop: { ...b.stop, ...UNSHOWN } }),
-);
-
-/** Comes a frame after the edit that it marks, so as not to hold that up. */
-function PendingMark() {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  if (!useDeferredValue(true, false)) return null;
-  return (
-    <View role="img" aria-label={t('trips.stop.pending')} style={styles.pending}>
-      <Icon glyph={CloudUpload} size={15} tone="brown" />
-    </View>
-  );
-}
-
 export function StopRow({ row, drag, onOpen }) {
   const { stop, state, outOfOrder, pending, updated, highlighted, editable } = row;
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <>
       <LegInto stopId={stop.id} />
       <Card testID="stop" style={[styles.card, updated && styles.updated, highlighted && styles.highlighted]}>
-        <Position value={stop.orderIndex}>
-          <Body {...{ stop, state, outOfOrder, editable, onOpen }} />
-        </Position>
+        <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !editable && styles.withoutHandle]}>
+          <StopSummary stop={stop} state={state} number={stop.orderIndex + 1} noteLines={3}>
+            {outOfOrder && (
+              <Meta icon={Clock} tone="warning">
+                {t('trips.stop.outOfOrder')}
+              </Meta>
+            )}
+          </StopSummary>
+        </Touchable>
         {editable && <DragHandle drag={drag} tripId={stop.tripId} stopId={stop.id} />}
-        {pending && <PendingMark />}
+        {pending && (
+          <View role="img" aria-label={t('trips.stop.pending')} style={styles.pending}>
+            <Icon glyph={CloudUpload} size={15} tone="brown" />
+          </View>
+        )}
       </Card>
     </>
   );

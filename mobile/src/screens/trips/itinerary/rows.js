@@ -38,7 +38,7 @@ export function itineraryRows(trip, { dayId, selectedId, hours }) {
   });
 }
 
-// A move renumbers its day twice, which leaves equal copies of the stops that it passed over.
+/** Whether two rows show the same. Fields are compared by content, because an edit copies stops that it does not change. */
 export const looksSame = (a, b) => Object.keys(a).every((field) => shallow(a[field], b[field]));
 
 /** The gap nearest to a finger at `y`, among measured rows. `lineY` is where to draw it. */

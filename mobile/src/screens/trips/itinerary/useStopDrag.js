@@ -8,7 +8,7 @@ const TICK_MS = 32;
 const EDGE = 72;
 const MAX_SCROLL_STEP = 24;
 
-// A view that unmounts never answers, so the wait is bounded.
+// A view that unmounts never calls back with its measurements, so the wait has a time limit.
 const measure = (view) =>
   new Promise((resolve) => {
     view.measureInWindow((_x, top, _width, height) => resolve({ top, height }));
@@ -35,7 +35,7 @@ function createDrag({ fingerY, lineY }) {
     return measured.length > 0 ? gapAt(measured, y) : null;
   }
 
-  /** A finger at rest needs no new measurements, so it drops at once on the line that it sees. */
+  /** If the finger has not moved, the last measurement is reused, so the stop lands on the line that is shown. */
   async function findGap(y) {
     const view = { y, scrollY, contentHeight, rows: parts.list?.props.data };
     if (!shallow(last?.view, view)) last = { view, gap: measureGap(y) };

@@ -1,20 +1,18 @@
 import { datesOf, tripLength } from '../../../../domain/dates.js';
-import { api } from '../../api/client';
-import { saveOutline, undoDateChange } from '../../api/tripOutline';
+import { findCity } from '../../api/search';
+import { saveOutline, undoDateChange } from '../../api/trips';
 import { confirm, toast, toastError } from '../../components';
 import { i18n } from '../../i18n';
 import { cityArea, dateRangeText } from '../../i18n/format';
 import { useSession } from '../../store/session';
 import { flushQueue, readTrip, tripActions } from '../../sync';
 
-const CITY_WAIT_MS = 3000;
-
 /**
  * The town for a destination that was typed and not picked: the likeliest, if the user agrees, or null to keep the
  * text. With no connection it is undefined, which leaves it to the server to take a name that can mean only one town.
  */
 export async function askWhichCity(text) {
-  const found = await api.get('/cities', { q: text, limit: 1 }, { timeout: CITY_WAIT_MS }).catch(() => null);
+  const found = await findCity(text).catch(() => null);
   if (!found) return undefined;
   const [city] = found.items;
   if (!city) return null;
@@ -65,4 +63,12 @@ export async function changeOutline(tripId, changes, askAboutDates) {
     });
     return true;
   }
+}
+
+export async function deleteWithUndo(tripId, stopId) {
+  const { stops, places } = readTrip(tripId);
+  const stop = stops.find(({ id }) => id === stopId);
+  await tripActions.deleteStop(tripId, stopId);
+  const undo = () => tripActions.restoreStop(tripId, stop, { place: places[stop.placeId] }).catch(toastError);
+  toast(i18n.t('trips.stop.deleted', { title: stop.title }), { title: i18n.t('common.undo'), onPress: undo });
 }

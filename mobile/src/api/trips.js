@@ -1,8 +1,22 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { flushQueue, tripActions } from '../sync';
 import { deviceTiles } from '../map/deviceTiles';
 import { useMapVersion } from '../store/mapVersion';
 import { api } from './client';
 import { queryClient } from './queryClient';
+
+/** Saves a trip's title, destination and dates. Unlike edits of stops, these need a connection. */
+export const saveOutline = (tripId, changes) => api.patch(`/trips/${tripId}`, changes);
+
+export async function undoDateChange(tripId) {
+  await flushQueue(tripId);
+  await tripActions.takeTrip(await api.post(`/trips/${tripId}/dates/undo`, undefined, { repeatable: true }));
+}
+
+export async function deleteTrip(tripId) {
+  await flushQueue(tripId);
+  await api.delete(`/trips/${tripId}`);
+}
 
 const ASK_EVERY_MS = { pending: 1500, settled: 60_000 };
 // The queries whose answers come from the server's streets or from the listings that arrive with them.
@@ -15,7 +29,7 @@ async function noteVersion(version) {
   const known = useMapVersion.getState().version;
   if (version === known) return;
   useMapVersion.setState({ version });
-  // At the app's start only the legs that were kept on the phone can be out of date.
+  // At the app's start only the legs cached on the phone can be out of date.
   if (!known) queryClient.invalidateQueries({ queryKey: ['routes'] }, { cancelRefetch: false });
   else for (const key of FROM_STREETS) queryClient.invalidateQueries({ queryKey: [key] });
   if (await deviceTiles.hasChanged()) useMapVersion.setState(({ tileChanges }) => ({ tileChanges: tileChanges + 1 }));

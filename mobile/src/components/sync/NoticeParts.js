@@ -1,6 +1,23 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from '../../i18n';
+import { Button } from '../ui/Button';
+import { toast, toastError } from '../ui/Toast';
 import { radius, themedStyles } from '../../theme';
 import { Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
+
+/** A small button whose failure is shown. */
+export const NoticeButton = ({ onPress, ...button }) => (
+  <Button small kind="card" onPress={() => onPress().catch(toastError)} {...button} />
+);
+
+export function CopyButton({ text, ...button }) {
+  const { t } = useTranslation();
+  async function copy() {
+    if (await setStringAsync(text)) toast(t('members.sync.copied'));
+  }
+  return <NoticeButton title={t('members.sync.copy')} onPress={copy} {...button} />;
+}
 
 /** One person's text, under a line that says whose it is. */
 export function TextVersion({ whose, text, numberOfLines }) {
