@@ -1,14 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { daysBetween, tripLength, tripPhase } from '../../../../domain/dates.js';
+import { daysBetween, tripLength } from '../../../../domain/dates.js';
+import { hasEnded, tripPhase } from '../../../../domain/trips/today.js';
 import { AvatarStack, Badge, Card, Meta, Row, Stack, Text } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { radius, space } from '../../theme';
 import { TripCover } from '../../components/photos/TripCover';
-import { CoverArt } from './CoverArt';
 import { MealSummary } from '../../components/meals/MealSummary';
 import { CalendarDays, MapPin } from '../../theme/icons';
+import { CoverArt } from './CoverArt';
 
 function countdown(trip, today) {
   const phase = tripPhase(trip, today);
@@ -38,7 +39,7 @@ export const TripCard = memo(function TripCard({ trip, today, navigation }) {
           </Text>
           <Meta icon={CalendarDays}>{dateRangeText(trip)}</Meta>
           <Meta icon={MapPin}>{`${trip.destinationCity} · ${t('trips.stopCount', { count: trip.stopCount })}`}</Meta>
-          <MealSummary trip={trip} isOver={tripPhase(trip, today) === 'past'} />
+          <MealSummary trip={trip} isOver={hasEnded(trip, today)} />
         </Stack>
         <AvatarStack names={trip.members.map((member) => member.displayName)} />
       </Row>

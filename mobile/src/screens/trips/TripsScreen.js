@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { deviceDate, tripPhase } from '../../../../domain/dates.js';
+import { deviceDate } from '../../../../domain/dates.js';
+import { hasEnded } from '../../../../domain/trips/today.js';
 import { Button, Loaded, Page, Placeholder, RoundButton, Stack, Text, useBottomClearance } from '../../components';
 import { AdBanner } from '../../components/ui/AdBanner';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
@@ -29,7 +30,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
   const { t } = useTranslation();
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomClearance({ tab: true });
-  const firstPast = cards?.find((trip) => tripPhase(trip, today) === 'past');
+  const firstPast = cards?.find((trip) => hasEnded(trip, today));
   const create = () => navigation.navigate('TripEditor');
   // It goes before the past trips, so that years of them do not bury it.
   const join = (

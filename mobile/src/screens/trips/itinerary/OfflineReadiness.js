@@ -1,5 +1,5 @@
 import { deviceDate } from '../../../../../domain/dates.js';
-import { keepsMapOn } from '../../../../../domain/geo/offlineTiles.js';
+import { isNeededOffline } from '../../../../../domain/trips/today.js';
 import { Meta } from '../../../components/ui/Meta';
 import { useTranslation } from '../../../i18n';
 import { useOfflineMaps } from '../../../store/offlineMaps';
@@ -15,7 +15,7 @@ const READY = { icon: CloudCheck, tone: 'action' };
 export function OfflineReadiness({ trip }) {
   const { t } = useTranslation();
   const status = useOfflineMaps((maps) => maps[trip.id]);
-  if (!keepsMapOn(deviceDate(new Date()), trip)) return null;
+  if (!isNeededOffline(trip, deviceDate(new Date()))) return null;
 
   const { state, percent } = status ?? { state: 'saving' };
   return (
