@@ -63,3 +63,10 @@ export const message = (key, { label, ...values } = {}) =>
 
 /** For a zod check. The words are looked up when it fails, so they follow the app's language. */
 export const refusal = (key, values) => ({ error: () => message(key, values) });
+
+/** The first message for each field, keyed by its path. */
+export function fieldErrors(error) {
+  const fields = {};
+  for (const issue of error.issues) fields[issue.path.join('.')] ??= issue.message;
+  return fields;
+}

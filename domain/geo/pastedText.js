@@ -1,5 +1,6 @@
 // What people paste is often a sentence, or a name and an address, with a link somewhere in it.
 import { readMapLink } from './mapLinks.js';
+import { parseCoordinates } from './coordinates.js';
 
 const LINK = /(?:https?:\/\/|\b(?:geo|maps|waze|comgooglemaps):(?=\S)|\b(?:[a-z\d-]+\.)+[a-z]{2,}\/)[^\s<>。」]+/gi;
 const HAS_SCHEME = /^[a-z]+:/i;
@@ -23,4 +24,17 @@ export function splitLink(text) {
 export function splitAddress(text) {
   const [name, ...address] = text.split(/[,\n·]/).map((part) => part.trim());
   return { name, address: address.filter(Boolean).join(', ') };
+}
+
+/**
+ * What typed or pasted text says of a venue without a search: its `name`, `address`, `link`, `lat` and `lng`.
+ * The address is all of the words, since a name and the start of an address cannot be told apart.
+ */
+export function typedVenue(text) {
+  const { link = null, words } = splitLink(text);
+  const linked = link ? readMapLink(link) : { point: parseCoordinates(words), name: words };
+  if (linked.point) return { name: linked.name ?? '', address: linked.address ?? '', link, ...linked.point };
+  const written = (words || [linked.name, linked.address].filter(Boolean).join(', ')).replace(/\s*\n\s*/g, ', ');
+  const address = /[,\d]/.test(written) ? written : '';
+  return { name: splitAddress(written).name, address, link, lat: null, lng: null };
 }

@@ -1,4 +1,5 @@
-import { can } from '../trips/permissions.js';
+import { can } from '../trips/members.js';
+import { formatDateRange } from '../dates.js';
 
 export const PHOTO_LIMITS = {
   perTrip: 1000,
@@ -29,3 +30,13 @@ export const retryDelayMs = (failures) => RETRY_DELAYS_MS[failures - 1] ?? null;
 
 /** Deleting a photo cannot be undone, so an editor cannot delete another member's. */
 export const canDeletePhoto = (photo, { userId, role }) => photo.ownerId === userId || can(role, 'manage');
+
+/** The words of a reel: an opening card, then a slide for each `{ id, stop }`. Notes never appear. */
+export const reelStoryboard = (trip, photos) => ({
+  opening: { kicker: trip.destinationCity, title: trip.title, footer: formatDateRange(trip) },
+  slides: photos.map(({ id, stop }) => ({
+    photoId: id,
+    kicker: `Day ${trip.days.findIndex((day) => day.id === stop.dayId) + 1}`,
+    title: stop.title,
+  })),
+});

@@ -1,6 +1,6 @@
 import { addDays } from '../dates.js';
 import { eventDates } from '../events/events.js';
-import { distanceM } from '../geo/points.js';
+import { distanceM, hasLocation } from '../geo/points.js';
 import { GF_LEVELS } from './places.js';
 
 export const MAX_SEARCH_RADIUS_KM = 200;
@@ -80,4 +80,16 @@ export function narrowResults({ area, places, events, truckStops }, filters, now
           .map(measured)
       : [],
   };
+}
+
+/** A sight says how many listed places are within this walk of it. */
+export const LISTED_WITHIN_M = 1000;
+
+/** How far from `point` to look for a trip's sights and food: across the whole of an island or region. */
+export function reachKmFrom(point, trip) {
+  if (!trip.destinationRadiusKm || !hasLocation(trip)) return DEFAULT_SEARCH_RADIUS_KM;
+  const offCentreKm = distanceM(point, trip) / 1000;
+  if (offCentreKm > trip.destinationRadiusKm) return DEFAULT_SEARCH_RADIUS_KM;
+  const acrossKm = Math.ceil(offCentreKm + trip.destinationRadiusKm);
+  return Math.min(MAX_SEARCH_RADIUS_KM, Math.max(DEFAULT_SEARCH_RADIUS_KM, acrossKm));
 }

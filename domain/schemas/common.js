@@ -107,3 +107,6 @@ export const editStamp = {
   updatedAt: instant('updatedAt').optional(),
   baseUpdatedAt: instant('baseUpdatedAt').nullish(),
 };
+
+/** The cursor of a list that is sorted by an instant, and then by id. */
+export const instantAndId = z.tuple([z.string(), z.string()]);

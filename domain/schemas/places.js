@@ -3,7 +3,19 @@ import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../places/explor
 import { LIMITS } from '../limits.js';
 import { refusal } from '../messages.js';
 import { GF_LEVELS } from '../places/places.js';
-import { id, latitude, longitude, optionalText, paging, point, requiredText, webLink } from './common.js';
+import { MEALS } from '../trips/days.js';
+import {
+  calendarDate,
+  clockTime,
+  id,
+  latitude,
+  longitude,
+  optionalText,
+  paging,
+  point,
+  requiredText,
+  webLink,
+} from './common.js';
 import { stopType } from './stops.js';
 
 const GF_NOTE_LENGTH = 500;
@@ -70,3 +82,15 @@ export const changesTo = (submission) =>
 export const placeChanges = changesTo(newPlaceInput);
 
 export const savedPlaceInput = z.object({ id: id.optional(), placeId: id });
+
+export const mealSuggestionQuery = z.object({
+  from: point,
+  to: point.optional(),
+  date: calendarDate('The date'),
+  time: clockTime,
+  meal: z.enum(MEALS, { error: `The meal must be one of: ${MEALS.join(', ')}.` }).optional(),
+  countryCode: z
+    .string()
+    .regex(/^[A-Z]{2}$/, { error: 'Give the country as two capital letters, such as IT.' })
+    .optional(),
+});

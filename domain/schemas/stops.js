@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { STOP_MEALS } from '../meals/guess.js';
 import { STOP_TYPES } from '../places/places.js';
+import { MEALS } from '../trips/days.js';
 import {
   clockTime,
   editStamp,
@@ -65,3 +66,21 @@ export const stopChanges = z
   .object({ ...required, ...optional, venueChecked: flag, checkedVenue, ...editStamp })
   .partial()
   .refine(...wholePoint);
+
+export const selfCatered = z.array(z.enum(MEALS)).max(MEALS.length);
+
+/** Only compared with what is stored, and never stored itself. */
+const seen = z.looseObject(
+  { note: z.string().optional(), selfCatered: selfCatered.optional() },
+  { error: 'Give seen as an object of the values that the edit started from.' },
+);
+
+/** Spread into an edit of a stop, day or trip note. docs/sharing.md explains each field. */
+export const editBasis = { ...editStamp, seen: seen.optional(), merge: flag.optional() };
+
+export const removalBasis = z.object({ seen: seen.optional() });
+
+export const stopEdit = stopChanges.safeExtend(editBasis);
+
+/** The new stop goes where the old one is, so it names no day. */
+export const swapInput = newStopInput.safeExtend({ dayId: newStopInput.shape.dayId.optional(), seen: seen.optional() });

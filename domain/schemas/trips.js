@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { tripLength } from '../dates.js';
 import { LIMITS } from '../limits.js';
 import { message } from '../messages.js';
-import { calendarDate, cityId, flag, id, note, requiredText } from './common.js';
-import { editBasis, selfCatered } from './edits.js';
+import { INVITE_LABEL_LENGTH, INVITE_ROLES } from '../trips/members.js';
+import { calendarDate, cityId, flag, id, note, optionalText, requiredText } from './common.js';
+import { editBasis, selfCatered } from './stops.js';
 
 const dates = { startDate: calendarDate('firstDay'), endDate: calendarDate('lastDay') };
 
@@ -40,3 +41,13 @@ const moveTo = z.enum(['first', 'last'], { error: 'moveTo must be first or last.
 export const tripChanges = z.object({ ...tripFields, confirm: flag, moveTo, ...editBasis }).partial();
 
 export const dayChanges = z.object({ note, notePrivate: flag, selfCatered, ...editBasis }).partial();
+
+const role = z.enum(INVITE_ROLES, { error: 'The role must be editor or viewer.' });
+
+export const newInvite = z.object({
+  id: id.optional(),
+  role: role.default('editor'),
+  label: optionalText('label', INVITE_LABEL_LENGTH).default(''),
+});
+
+export const memberChanges = z.object({ role });

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { backupObstacle, retryDelayMs } from '../media/photos.js';
-import { reelStoryboard } from '../media/reels.js';
+import { backupObstacle, reelStoryboard, retryDelayMs } from '../media/photos.js';
 
 test('photos are backed up only for a Plus user who can edit a trip with a second active member', () => {
   const members = (...states) => states.map((state) => ({ state }));

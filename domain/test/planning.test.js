@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { addDays, datesOf, toInstant } from '../dates.js';
 import { planDateChange } from '../trips/days.js';
 import { boxesAround, distanceM } from '../geo/points.js';
-import { nextVersion } from '../trips/lastWriteWins.js';
+import { nextVersion } from '../trips/merging.js';
 import { outOfOrderIds, stopsOfDay, withoutStop, withStopPlaced } from '../trips/ordering.js';
 
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 2027, numRuns: 300 });

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { toInstant } from '../dates.js';
-import { CODE_ALPHABET, CODE_LENGTH, formatInviteCode, invitePath, readInviteCode } from '../trips/invites.js';
-import { nextVersion } from '../trips/lastWriteWins.js';
+import { CODE_ALPHABET, CODE_LENGTH, formatInviteCode, invitePath, readInviteCode } from '../trips/members.js';
+import { nextVersion } from '../trips/merging.js';
 import { countSeats, seatProblem } from '../accounts/plans.js';
 
 const SEEDED = { seed: 4, numRuns: 300 };

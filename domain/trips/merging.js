@@ -1,7 +1,31 @@
 // How an edit is combined with what others did while it was on its way. An edit carries `seen`, the values that
 // its author had in front of them, so any other stored value is news to that author.
+import { LIMITS } from '../limits.js';
+import { codePointCount } from '../text.js';
+import { toInstant } from '../dates.js';
 import { MEALS } from './days.js';
-import { holdsText, TEXT_FIELDS } from '../typedText.js';
+
+const RULES = {
+  title: { between: ' / ', max: LIMITS.stopTitle },
+  activity: { between: ' / ', max: LIMITS.activity },
+  note: { between: '\n\n', max: LIMITS.note },
+};
+
+/** The fields of a stop, day or trip that hold someone's own words, which a conflict must never lose. */
+export const TEXT_FIELDS = Object.keys(RULES);
+
+/** True when `part` is the whole text or one of the texts that were joined to make it. */
+export function holdsText(field, whole, part) {
+  const { between } = RULES[field];
+  return !part || (between + whole + between).includes(between + part + between);
+}
+
+/** One text that holds both, or null when it would be too long for the field. */
+export function bothTexts(field, first, second) {
+  if (holdsText(field, first, second)) return first;
+  const joined = holdsText(field, second, first) ? second : first + RULES[field].between + second;
+  return codePointCount(joined) <= RULES[field].max ? joined : null;
+}
 
 const VENUE_FIELDS = ['placeId', 'truckStopId', 'lat', 'lng', 'address'];
 
@@ -74,3 +98,24 @@ export const dayEdits = (day, changes, seen) =>
   changes.selfCatered && seen?.selfCatered
     ? { ...changes, selfCatered: withMealsSwitched(day.selfCatered, seen.selfCatered, changes.selfCatered) }
     : changes;
+
+/**
+ * Decides an edit against the stored version.
+ * Returns the version to store, which always rises, or null when the edit is stale.
+ * An edit with no base may send back the version that it saw as its `updatedAt`.
+ */
+export function nextVersion(storedAt, { updatedAt, baseUpdatedAt = updatedAt }, nowMs) {
+  const stored = Date.parse(storedAt);
+  const madeAt = updatedAt ? Math.min(Date.parse(updatedAt), nowMs) : nowMs;
+  const sawCurrent = Boolean(baseUpdatedAt) && Date.parse(baseUpdatedAt) === stored;
+  // Rising versions can run a few milliseconds ahead of the clock; an edit made right now still beats them.
+  if (!sawCurrent && madeAt <= stored && madeAt < nowMs) return null;
+  return toInstant(Math.max(madeAt, stored + 1));
+}
+
+/** For a trip's history: the `fields` that an edit alters, and the text that they held `before`, to restore. */
+export function changeDetails(stored, changes) {
+  const fields = Object.keys(changes).filter((field) => changes[field] !== stored[field]);
+  const overwritten = TEXT_FIELDS.filter((field) => fields.includes(field) && stored[field]);
+  return { fields, before: Object.fromEntries(overwritten.map((field) => [field, stored[field]])) };
+}

@@ -1,6 +1,11 @@
 import { isFoodType, LISTED_LEVELS, STOP_TYPES } from '../../../domain/places/places.js';
+import { distanceM } from '../../../domain/geo/points.js';
+import { compareSuggestions } from '../../../domain/places/venues.js';
 import { prepared } from '../db/prepared.js';
-import { nearestFirst, searchConfirmedFirst, searchPlaces } from './placeSearch.js';
+import { sql } from '../db/kysely.js';
+import { IS_PUBLIC, nearestFirst, searchConfirmedFirst, searchPlaces } from './placeSearch.js';
+import { notMutedBy } from './mutes.js';
+import { stripsAround, stripTable } from './nearby.js';
 
 const FOOD_TYPES = STOP_TYPES.filter(isFoodType);
 
@@ -27,3 +32,31 @@ const selectMealsOfDay = prepared((db, $) =>
 );
 
 export const listMealsOfDay = (db, dayId) => selectMealsOfDay(db, { dayId });
+
+const findListed = prepared((db, $) =>
+  db
+    .selectFrom(stripTable(db, $.strips).as('strip'))
+    .crossJoin('places')
+    .select(['places.id', 'lat', 'lng'])
+    .distinct()
+    .where(sql`places.band = strip.band and lng between west and east and lat between south and north`)
+    .where(sql`"gfLevel" in (${sql.join(LISTED_LEVELS.map((level) => sql.lit(level)))})`)
+    .where(IS_PUBLIC)
+    .where(notMutedBy($.userId, 'places.createdBy')),
+);
+
+/** For each point, how many venues with a gluten-free listing lie within `radiusM` of it. */
+export async function countListedNear(db, points, { radiusM, userId }) {
+  const strips = JSON.stringify(points.flatMap((point) => stripsAround(point, radiusM)));
+  const venues = await findListed(db, { strips, userId });
+  return points.map((point) => venues.filter((venue) => distanceM(point, venue) <= radiusM).length);
+}
+
+/** Listed places in an area. Dedicated ones are worth a longer walk, but take at most half of the list from what is close by. */
+export async function suggestPlaces(db, area, limit) {
+  const half = Math.ceil(limit / 2);
+  const dedicated = await searchPlaces(db, { ...area, gfLevels: ['dedicated'], confirmedOnly: true, limit: half });
+  const closeBy = await searchConfirmedFirst(db, { ...area, gfLevels: LISTED_LEVELS, limit });
+  const distinct = new Map([...dedicated, ...closeBy].map((place) => [place.id, place]));
+  return [...distinct.values()].slice(0, limit).sort(compareSuggestions);
+}

@@ -1,3 +1,4 @@
+import { PHOTO_LIMITS } from '../../../domain/media/photos.js';
 import { prepared } from '../db/prepared.js';
 
 export const findPhoto = (db, id) => db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
@@ -47,3 +48,22 @@ export async function deletePhotosOfUser(db, userId) {
 
 export const listOwnedTripIds = async (db, userId) =>
   (await db.selectFrom('trips').select('id').where('ownerId', '=', userId).execute()).map((trip) => trip.id);
+
+const selectIds = prepared((db, $) => db.selectFrom('deletedPhotos').select('id').where('tripId', '=', $.tripId));
+
+export const listDeletedPhotoIds = async (db, tripId) => (await selectIds(db, { tripId })).map(({ id }) => id);
+
+export const wasPhotoDeleted = async (db, id) =>
+  Boolean(await db.selectFrom('deletedPhotos').select('id').where('id', '=', id).executeTakeFirst());
+
+/** A trip remembers as many deleted photos as it can hold photos, and forgets the oldest. */
+export async function rememberDeletedPhoto(db, { id, tripId }, deletedAt) {
+  await db.insertInto('deletedPhotos').values({ id, tripId, deletedAt }).execute();
+  const newest = db
+    .selectFrom('deletedPhotos')
+    .select('id')
+    .where('tripId', '=', tripId)
+    .orderBy('deletedAt', 'desc')
+    .limit(PHOTO_LIMITS.perTrip);
+  await db.deleteFrom('deletedPhotos').where('tripId', '=', tripId).where('id', 'not in', newest).execute();
+}

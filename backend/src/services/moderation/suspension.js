@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { refreshPushToken } from '../../models/push.js';
-import { listCasesReportedBy } from '../../models/reports.js';
-import { listTargetsBy } from '../../models/reportTargets.js';
+import { listCasesReportedBy, listTargetsBy } from '../../models/reports.js';
 import { deleteSessionsOf } from '../../models/sessions.js';
 import { deleteSuspensionOf, insertSuspension } from '../../models/suspensions.js';
 import { lockUser } from '../../models/users.js';

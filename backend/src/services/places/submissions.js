@@ -1,11 +1,20 @@
 // What happens to the places and truck stops that users add: correction, withdrawal and moderation.
+import { randomUUID } from 'node:crypto';
 import { PLACE_LIMITS } from '../../../../domain/places/places.js';
 import { limitReached } from '../../http/errors.js';
 import { enqueueJob } from '../../models/jobs.js';
 import { deletePinIfUnused, findPlace, insertPlaces, listPlaceIdsBy, updatePlaces } from '../../models/places.js';
-import { deleteSavedPlace } from '../../models/savedPlaces.js';
+import { countSavedPlaces, deleteSavedPlace, insertSavedPlace } from '../../models/savedPlaces.js';
 import { reviseTripsAtTruckStop, updateTruckStop } from '../../models/truckStops.js';
-import { savePlace } from './saving.js';
+import { lockUsers } from '../../models/alerts.js';
+
+/** Call it in a transaction, which a refusal rolls back. */
+export async function savePlace(db, { id = randomUUID(), ...saved }) {
+  await lockUsers(db, [saved.userId]);
+  const [{ numInsertedOrUpdatedRows }] = await insertSavedPlace(db, { id, ...saved });
+  if (numInsertedOrUpdatedRows > 0 && (await countSavedPlaces(db, saved.userId)) > PLACE_LIMITS.saved)
+    throw limitReached(`You can save at most ${PLACE_LIMITS.saved} places. Remove one first.`);
+}
 
 /** `hidden` takes it out of every list, `removed` says that no review is pending, and `withdrawn` makes that final. */
 export const WITHDRAWN = { hidden: true, removed: true, withdrawn: true };

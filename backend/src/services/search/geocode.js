@@ -1,13 +1,16 @@
 import { DEFAULT_SEARCH_RADIUS_KM } from '../../../../domain/places/explore.js';
 import { distanceM } from '../../../../domain/geo/points.js';
 import { foldText, withoutDietWords } from '../../../../domain/text.js';
+import { suggestPlaces } from '../../models/dining.js';
+import { indexesNear, presentEntry } from '../../regions/search/regionEntries.js';
+import { searchPlaces } from '../../models/placeSearch.js';
+import { distanceToBoxM } from '../../regions/boxes.js';
+import { currentRegions } from '../../regions/catalog.js';
 import { zoneAt } from '../events/locality.js';
 import { areaAt, citiesNamed, townAt } from './gazetteer.js';
-import { suggestPlaces } from '../places/suggestions.js';
 import { placeResult } from './candidates.js';
 import { readPasted } from './pasted.js';
 import { rankedMatches } from './rankedMatches.js';
-import { indexesNear, presentEntry } from '../../regions/search/regionEntries.js';
 import { hasDigit } from './words.js';
 
 const ADDRESS_WITHIN_M = 120;
@@ -104,4 +107,14 @@ export async function geocodeText(server, text, near) {
   if (!item) return null;
   const { name, address, lat, lng, type, place } = item;
   return { name, address, lat, lng, type, timeZone: zoneAt(item), ...(place && { place }) };
+}
+
+const NEAREST_READ = 20;
+
+/** True inside a region that has venues, or near imported listings. A few travellers' submissions are not a survey. */
+export async function hasVenueData(server, near, userId) {
+  const regions = await currentRegions(server);
+  if (regions.some(({ box, counts }) => counts?.poi > 0 && distanceToBoxM(box, near) === 0)) return true;
+  const area = { near, radiusM: DEFAULT_SEARCH_RADIUS_KM * 1000, userId, limit: NEAREST_READ };
+  return (await searchPlaces(server.db, area)).some(({ source }) => source !== 'community');
 }

@@ -2,10 +2,23 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { distanceM } from '../../../../domain/geo/points.js';
 import { foldText } from '../../../../domain/text.js';
 import { cityCandidates, entryCandidates, placeCandidates } from './candidates.js';
-import { nearnessTo } from './nearness.js';
 import { parseQuery } from './query.js';
 import { distanceCost, matchOf } from './ranking.js';
 import { hasDigit } from './words.js';
+import { areaAt, areasHolding } from './gazetteer.js';
+
+// About a day trip, or the way to the airport.
+const NEAR_M = 100_000;
+
+/** `isNear(point)` and `isAbroad(point)`, seen from `near`. On an island or in a region, all of it is near. */
+function nearnessTo(near) {
+  if (!near) return { isNear: () => false, isAbroad: () => false };
+  const areas = areasHolding(near);
+  const isNear = (point) =>
+    distanceM(point, near) <= NEAR_M || areas.some((area) => distanceM(point, area) <= area.radiusKm * 1000);
+  const isAtHome = (point) => [...areaAt(point).countryCodes].some((code) => areaAt(near).countryCodes.has(code));
+  return { isNear, isAbroad: (point) => !isNear(point) && !isAtHome(point) };
+}
 
 // With a complete match of this score, the wider search would find nothing better.
 const SCORE_TO_SKIP = { typos: 0.8, thinning: 0.55 };

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '../../../../domain/dates.js';
-import { nextVersion } from '../../../../domain/trips/lastWriteWins.js';
-import { collidingFields, sharesUnreadNote, splitStaleEdit, unseenFields } from '../../../../domain/trips/merging.js';
+import {
+  collidingFields,
+  nextVersion,
+  sharesUnreadNote,
+  splitStaleEdit,
+  unseenFields,
+} from '../../../../domain/trips/merging.js';
 import { listChangesOf, recordChange } from '../../models/changes.js';
 import { deleteCollisionsOver, insertCollisions } from '../../models/collisions.js';
 

@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { newDay, planDateChange, withMovedNote, withoutMovedNote } from '../../../../domain/trips/days.js';
-import { nextVersion } from '../../../../domain/trips/lastWriteWins.js';
+import { changeDetails, nextVersion } from '../../../../domain/trips/merging.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { codePointCount } from '../../../../domain/text.js';
 import { ApiError, limitReached } from '../../http/errors.js';
 import { recordChange } from '../../models/changes.js';
-import { saveDateChange, takeDateChange } from '../../models/dateChanges.js';
-import { findDay, insertDays, listDays, updateDay } from '../../models/days.js';
+import { findDay, insertDays, listDays, saveDateChange, takeDateChange, updateDay } from '../../models/days.js';
 import { listStops, savePositions } from '../../models/stops.js';
-import { changeDetails } from './changeDetails.js';
 
 const counted = (count, noun) => (count === 0 ? null : `${count} ${noun}${count === 1 ? '' : 's'}`);
 

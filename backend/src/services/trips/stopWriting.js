@@ -2,10 +2,10 @@
 import { toInstant } from '../../../../domain/dates.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { isMove, moveTarget, newStop, stopEdits } from '../../../../domain/trips/stops.js';
+import { changeDetails } from '../../../../domain/trips/merging.js';
 import { ApiError } from '../../http/errors.js';
 import { recordChange } from '../../models/changes.js';
 import { findCalendarStop, insertStops, updateStop } from '../../models/stops.js';
-import { changeDetails } from './changeDetails.js';
 import { requireUsablePlace } from '../places/access.js';
 import { closeGapOf, makeRoomFor } from './stopPlacement.js';
 import { reportUnseenRemoval } from './collisions.js';

@@ -5,8 +5,20 @@ import { emptyBox, stretchBox } from '../../boxes.js';
 import { walkBlock } from './blockCursor.js';
 import { hasId } from './idSet.js';
 import { newestEditIn, notSorted, readBlocks } from './readExtract.js';
-import { isMainRoad, isRoad, isTurnRule } from './roadTags.js';
 import { dataFrames } from './writeExtract.js';
+
+// The elements that the routing engine needs. Each test takes a cursor of blockCursor.js.
+const MAIN_ROAD = /^(motorway|trunk|primary|secondary)(_link)?$/;
+const CROSSINGS = ['ferry', 'shuttle_train'];
+
+const isCrossing = (way) => CROSSINGS.includes(way.tag('route'));
+
+const isRoad = (way) => way.tag('highway') !== undefined || isCrossing(way);
+
+/** A road that a drive from one town to another is likely to take. */
+const isMainRoad = (way) => MAIN_ROAD.test(way.tag('highway') ?? '') || isCrossing(way);
+
+const isTurnRule = (relation) => relation.tag('type')?.startsWith('restriction') ?? false;
 
 const GLUTEN_KEY = 'diet:gluten_free';
 

@@ -1,9 +1,35 @@
-import { assemblePolygons, closeRing } from '../rings.js';
 import { elementsOf } from '../../import/extract/readExtract.js';
+import { assemblePolygons, closeRing } from '../rings.js';
 import { joinStretches, NodeIndex, UNITS_PER_DEGREE } from './nodeIndex.js';
-import { PartPool } from './partPool.js';
 import { areaTags, COASTLINE, labelTags, lineTags } from './schema.js';
 import { boxOf, toPoints, zoomToShow } from './shapes.js';
+
+const PAGE_LENGTH = 2 ** 20;
+
+/** Lists of whole numbers, packed outside the JavaScript heap. Each is known by the number that `add` gave for it. */
+class PartPool {
+  pages = [];
+  used = PAGE_LENGTH;
+
+  add(values) {
+    if (this.used + values.length + 1 > PAGE_LENGTH) {
+      this.pages.push(new Int32Array(Math.max(PAGE_LENGTH, values.length + 1)));
+      this.used = 0;
+    }
+    const handle = (this.pages.length - 1) * PAGE_LENGTH + this.used;
+    const page = this.pages.at(-1);
+    page[this.used] = values.length;
+    page.set(values, this.used + 1);
+    this.used += values.length + 1;
+    return handle;
+  }
+
+  get(handle) {
+    const page = this.pages[Math.floor(handle / PAGE_LENGTH)];
+    const start = (handle % PAGE_LENGTH) + 1;
+    return page.subarray(start, start + page[start - 1]);
+  }
+}
 
 // Nodes just outside the box are kept, so that roads and lakes run up to its edge.
 const MARGIN_DEGREES = 0.01;
