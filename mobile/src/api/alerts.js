@@ -1,10 +1,13 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
+import { coarsePosition } from '../../../domain/events/alerts.js';
 import { useLoadMore } from '../hooks/useLoadMore';
-import { api } from './client';
 import { useKeptQuery } from '../offline/useKeptQuery';
+import { api } from './client';
 
-const ALERTS = ['alerts'];
+export const ALERTS = ['alerts'];
 export const WISHLIST = ['wishlist'];
+const QUIET_HOURS = ['quiet-hours'];
 
 // New alerts also arrive through the push channel; this catches changes and quiet hours.
 const COUNT_EVERY_MS = 30_000;
@@ -60,21 +63,39 @@ export async function markAlertsRead(client, ids) {
 export const useWishlist = () =>
   useKeptQuery({ keepAs: 'wishlist', queryKey: WISHLIST, queryFn: async () => (await api.get('/wishlist')).items });
 
-export const useCity = (cityId) =>
-  useQuery({
-    queryKey: ['city', cityId],
-    queryFn: () => api.get(`/cities/${cityId}`),
-    enabled: Boolean(cityId),
-    staleTime: Infinity,
-  });
+export const followCity = (cityId) => api.post('/wishlist', { cityId }, { repeatable: true });
 
-export const useEvent = (eventId) =>
-  useQuery({
-    queryKey: ['events', eventId],
-    queryFn: () => api.get(`/events/${eventId}`),
-    enabled: Boolean(eventId),
-    staleTime: 0,
-  });
+export const unfollowCity = (entryId) => api.delete(`/wishlist/${entryId}`);
 
-export const refreshEventLists = (client) =>
-  Promise.all([['events'], ['explore'], WISHLIST, ALERTS].map((queryKey) => client.invalidateQueries({ queryKey })));
+export const saveAlertSettings = (changes) => api.patch('/me', changes);
+
+/** Tells the server roughly where the user is, for food truck alerts. */
+export const sharePosition = (position) => api.put('/me/location', coarsePosition(position));
+
+export const forgetPosition = () => api.delete('/me/location');
+
+const readQuietHours = () => api.get('/me/quiet-hours');
+
+const writeQuietHours = (hours, timeZone) => api.put('/me/quiet-hours', { ...hours, timeZone });
+
+/** `save.mutate(null)` turns quiet hours off. */
+export function useQuietHours() {
+  const client = useQueryClient();
+  const query = useQuery({ queryKey: QUIET_HOURS, queryFn: readQuietHours });
+  const save = useMutation({
+    mutationFn: (hours) =>
+      hours ? writeQuietHours(hours, getCalendars()[0].timeZone ?? 'UTC') : api.delete('/me/quiet-hours'),
+    onSuccess: (hours) => client.setQueryData(QUIET_HOURS, hours),
+    scope: { id: 'quiet-hours' },
+  });
+  return { query, save };
+}
+
+/** Quiet hours are the traveller's night wherever they are, so their zone follows the phone's. */
+export async function moveQuietHours() {
+  const [hours, [{ timeZone }]] = [await readQuietHours(), getCalendars()];
+  if (hours && timeZone && hours.timeZone !== timeZone) await writeQuietHours(hours, timeZone);
+  return null;
+}
+
+export { useCity } from './places';

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../i18n';
+import { useKeptQuery } from '../offline/useKeptQuery';
 import { mediaStore } from '../services/mediaStore';
 import { newId } from '../services/newId';
 import { findOwnPhoto, ownFileName, removeFiles } from '../store/photos';
 import { api } from './client';
 import { isReplyLost } from './lostReplies';
 import { queryClient } from './queryClient';
-import { useKeptQuery } from '../offline/useKeptQuery';
 
 const TRANSFER_MS = 180_000;
 const COPY = 'copy.';
@@ -22,6 +22,8 @@ export async function postPhotos(url, fields, files) {
 /** Succeeds too when there is no such backup. */
 export const deleteBackup = (photoId) =>
   api.delete(`/photos/${photoId}`).catch((error) => (error.status === 404 ? undefined : Promise.reject(error)));
+
+export const saveCover = (tripId, photoId) => api.put(`/trips/${tripId}/cover`, { photoId });
 
 /** A server's file, downloaded once so that it also shows offline. */
 async function copyOf(tripId, file, url) {
@@ -84,13 +86,13 @@ async function sendReel(fields, files) {
 
 /** An error with a `reelId` means that it is not known whether that reel has started. */
 export async function startReel(tripId, photos) {
-  const lent = photos.filter((photo) => photo.backupState !== 'backed_up');
+  const phoneOnly = photos.filter((photo) => photo.backupState !== 'backed_up');
   const fields = {
     tripId,
     photoIds: JSON.stringify(photos.map((photo) => photo.id)),
-    stopIds: JSON.stringify(Object.fromEntries(lent.map((photo) => [photo.id, photo.stopId]))),
+    stopIds: JSON.stringify(Object.fromEntries(phoneOnly.map((photo) => [photo.id, photo.stopId]))),
   };
-  const files = lent.map((photo) => [photo.id, photo]);
+  const files = phoneOnly.map((photo) => [photo.id, photo]);
   const started = await sendReel(fields, files);
   queryClient.setQueryData(reelsKey(tripId), (reels = []) => [started, ...reels.filter(({ id }) => id !== started.id)]);
   // The list is kept on the phone only when it is fetched.

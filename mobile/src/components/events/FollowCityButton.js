@@ -1,8 +1,39 @@
-import { useCity } from '../../api/alerts';
-import { Button } from '..';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { followCity, unfollowCity, useWishlist, WISHLIST } from '../../api/alerts';
+import { useCity } from '../../api/places';
 import { useTranslation } from '../../i18n';
+import { askToNotify } from '../../services/notifier';
 import { Bell, BellRing } from '../../theme/icons';
-import { useFollowing } from './useFollowing';
+import { Button, toast, toastError } from '..';
+import { MAY_NOTIFY } from './PermissionNotice';
+
+/** The wishlist, with `toggle.mutate(cityId)` to follow or unfollow. */
+export function useFollowing() {
+  const { t } = useTranslation();
+  const client = useQueryClient();
+  const wishlist = useWishlist();
+  const entryOf = (cityId) => wishlist.data?.find((entry) => entry.cityId === cityId);
+  const refresh = () => client.invalidateQueries({ queryKey: WISHLIST });
+
+  async function unfollow({ id, cityId, cityName }) {
+    await unfollowCity(id);
+    const undo = { title: t('common.undo'), onPress: () => followCity(cityId).then(refresh, toastError) };
+    toast(t('alerts.city.unfollowed', { city: cityName }), undo);
+  }
+
+  const toggle = useMutation({
+    async mutationFn(cityId) {
+      if (entryOf(cityId)) return unfollow(entryOf(cityId));
+      // Ask to notify at the first city, when the user can see why. Following does not wait for the answer.
+      if (!wishlist.data?.length)
+        askToNotify().then((allowed) => client.setQueryData(MAY_NOTIFY, allowed), console.warn);
+      return followCity(cityId);
+    },
+    onSuccess: refresh,
+    onError: toastError,
+  });
+  return { wishlist, follows: (cityId) => Boolean(entryOf(cityId)), toggle };
+}
 
 export function FollowCityButton({ cityId, style }) {
   const { t } = useTranslation();

@@ -1,17 +1,14 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { getCalendars } from 'expo-localization';
 import { useEffect, useMemo } from 'react';
-import { coarsePosition } from '../../../../domain/events/alerts.js';
 import { MINUTE_MS } from '../../../../domain/dates.js';
-import { markAlertsRead, refreshAlerts } from '../../api/alerts';
-import { api } from '../../api/client';
-import { navigateWhenReady } from '../../navigation/actions';
+import { markAlertsRead, moveQuietHours, refreshAlerts, sharePosition } from '../../api/alerts';
 import { subjectScreen } from '../../i18n/alertText';
+import { navigateWhenReady } from '../../navigation/actions';
+import { startBackgroundAlerts, stopBackgroundAlerts } from '../../services/backgroundTask';
 import { currentPosition } from '../../services/location';
 import { clearNotifications } from '../../services/notifier';
 import { createPushChannel } from '../../services/pushChannel';
 import { useSession } from '../../store/session';
-import { startBackgroundAlerts, stopBackgroundAlerts } from '../../services/backgroundTask';
 
 const DRAIN_EVERY_MS = 8000;
 const LOCATE_EVERY_MS = 15 * MINUTE_MS;
@@ -19,14 +16,7 @@ const LOCATE_EVERY_MS = 15 * MINUTE_MS;
 /** Only with permission that was already given, and only while the app is in front. */
 async function shareRoughPosition() {
   const position = await currentPosition();
-  if (position) await api.put('/me/location', coarsePosition(position));
-  return null;
-}
-
-/** Quiet hours are the traveller's night wherever they are, so their zone follows the phone's. */
-async function moveQuietHours() {
-  const [hours, [{ timeZone }]] = [await api.get('/me/quiet-hours'), getCalendars()];
-  if (hours && timeZone && hours.timeZone !== timeZone) await api.put('/me/quiet-hours', { ...hours, timeZone });
+  if (position) await sharePosition(position);
   return null;
 }
 

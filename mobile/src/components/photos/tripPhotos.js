@@ -1,5 +1,4 @@
-import { api } from '../../api/client';
-import { deleteBackup, removeCopiesOf } from '../../api/media';
+import { deleteBackup, removeCopiesOf, saveCover } from '../../api/media';
 import { changeOwnPhoto, findOwnPhoto, removeOwnPhoto, useOwnPhotos } from '../../store/photos';
 import { tripActions } from '../../sync';
 
@@ -25,7 +24,7 @@ export const useCoverId = (trip) =>
 
 export async function setCover(photo, isCover) {
   const isStored = photo.backupState === 'backed_up';
-  if (isStored) await api.put(`/trips/${photo.tripId}/cover`, { photoId: isCover ? photo.id : null });
+  if (isStored) await saveCover(photo.tripId, isCover ? photo.id : null);
   for (const own of useOwnPhotos.getState().photos)
     if (own.tripId === photo.tripId && own.isCover) await changeOwnPhoto(own.id, { isCover: false });
   await (isStored ? tripActions.refreshTrip(photo.tripId) : changeOwnPhoto(photo.id, { isCover }));

@@ -1,27 +1,20 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { api } from '../../api/client';
+import { useCitySearch } from '../../api/places';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useTranslation } from '../../i18n';
 import { cityArea } from '../../i18n/format';
 import { space } from '../../theme';
+import { MapPin, Search } from '../../theme/icons';
 import { Card } from '../ui/Card';
 import { Stack } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { TextField } from '../ui/TextField';
-import { MapPin, Search } from '../../theme/icons';
 
 /** Text with suggestions from the world's towns. They show until `picked` is true. Other props are TextField's. */
 export function CityField({ value, picked, onPick, allowsFreeText, hint, ...field }) {
   const { t } = useTranslation();
   const q = useDebounced(value.trim());
   const searching = !picked && value.trim().length > 1 && q.length > 1;
-  const { data, error } = useQuery({
-    queryKey: ['cities', q],
-    queryFn: ({ signal }) => api.get('/cities', { q, limit: 5 }, { signal }),
-    enabled: searching,
-    placeholderData: keepPreviousData,
-    staleTime: Infinity,
-  });
+  const { data, error } = useCitySearch(q, searching);
   const cities = (searching && data?.items) || [];
   const failure = error && (error.offline ? t('common.city.offline') : error.message);
   const status =

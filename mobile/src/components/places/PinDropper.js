@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { distanceM, hasLocation, pointText } from '../../../../domain/geo/points.js';
-import { api } from '../../api/client';
+import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
+import { findAddressAt } from '../../api/places';
 import { useLandmarks } from '../../hooks/useLandmarks';
 import { useTranslation } from '../../i18n';
 import { MapView } from '../../map/MapView';
@@ -47,7 +47,7 @@ export function PinDropper({ pin, near, landmarks = [], type = 'other', onPick }
     latest.current = point;
     onPick({ ...point, name: t('common.venue.droppedPin'), address: '' });
     // With no connection the pin simply keeps its plain name.
-    const found = await api.get('/reverse', { at: pointText(point) }).catch(() => null);
+    const found = await findAddressAt(point).catch(() => null);
     if (found && latest.current === point) onPick({ ...point, name: found.name, address: found.address });
   }
 

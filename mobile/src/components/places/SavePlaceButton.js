@@ -1,8 +1,8 @@
-import { useSaving } from '../../api/savedPlaces';
-import { RoundButton, toast, toastError } from '..';
+import { useSaving } from '../../api/places';
 import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { Bookmark, BookmarkCheck } from '../../theme/icons';
+import { RoundButton, toast, toastError } from '..';
 
 /** `kind` is the button's look while the place is not saved. */
 export function SavePlaceButton({ place, kind = 'quiet' }) {

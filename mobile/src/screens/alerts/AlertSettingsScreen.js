@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { api } from '../../api/client';
+import { forgetPosition, saveAlertSettings } from '../../api/alerts';
 import { Card, Page, stopIcon, SwitchRow, Text, toastError } from '../../components';
+import { PermissionNotice } from '../../components/events/PermissionNotice';
 import { useTranslation } from '../../i18n';
 import { setUser, useUser } from '../../store/session';
 import { FollowedCities } from './FollowedCities';
 import { HomeArea } from './HomeArea';
-import { PermissionNotice } from '../../components/events/PermissionNotice';
 import { QuietHours } from './QuietHours';
 
 const TOGGLES = { alertEvents: 'event', alertFoodTrucks: 'food_truck', alertNewSpots: 'restaurant' };
@@ -14,7 +14,7 @@ export default function AlertSettingsScreen() {
   const { t } = useTranslation();
   const stored = useUser();
   const save = useMutation({
-    mutationFn: (changes) => api.patch('/me', changes),
+    mutationFn: saveAlertSettings,
     onSuccess: setUser,
     onError: toastError,
     scope: { id: 'me' },
@@ -23,7 +23,7 @@ export default function AlertSettingsScreen() {
 
   function toggle(name, on) {
     save.mutate({ [name]: on });
-    if (name === 'alertFoodTrucks' && !on) api.delete('/me/location').catch(toastError);
+    if (name === 'alertFoodTrucks' && !on) forgetPosition().catch(toastError);
   }
 
   return (

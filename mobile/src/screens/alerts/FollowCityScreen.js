@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Card, CityField, ListRow, Page, Text } from '../../components';
+import { useFollowing } from '../../components/events/FollowCityButton';
 import { useTranslation } from '../../i18n';
 import { useCachedTripCards } from '../../sync';
-import { useFollowing } from '../../components/events/useFollowing';
 import { Luggage } from '../../theme/icons';
 
 const SUGGESTED = 5;

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { dateOfWall } from '../../../../domain/localTime.js';
 import { Button, Card, ListRow, Loaded, RoundButton, Text } from '../../components';
+import { useFollowing } from '../../components/events/FollowCityButton';
 import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
-import { useFollowing } from '../../components/events/useFollowing';
 import { Building, Plus, X } from '../../theme/icons';
 
 const comingText = ({ eventCount, nextEvent }) =>

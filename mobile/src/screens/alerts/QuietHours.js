@@ -1,25 +1,13 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { getCalendars } from 'expo-localization';
-import { api } from '../../api/client';
+import { useQuietHours } from '../../api/alerts';
 import { Card, Loaded, Notice, Row, SwitchRow, TimeField } from '../../components';
 import { useTranslation } from '../../i18n';
 import { Moon } from '../../theme/icons';
 
-const QUIET_HOURS = ['quiet-hours'];
 const NIGHT = { start: '22:00', end: '08:00' };
 
 export function QuietHours() {
   const { t } = useTranslation();
-  const client = useQueryClient();
-  const query = useQuery({ queryKey: QUIET_HOURS, queryFn: () => api.get('/me/quiet-hours') });
-  const save = useMutation({
-    mutationFn: (hours) =>
-      hours
-        ? api.put('/me/quiet-hours', { ...hours, timeZone: getCalendars()[0].timeZone ?? 'UTC' })
-        : api.delete('/me/quiet-hours'),
-    onSuccess: (hours) => client.setQueryData(QUIET_HOURS, hours),
-    scope: { id: 'quiet-hours' },
-  });
+  const { query, save } = useQuietHours();
 
   function renderHours(stored) {
     const hours = save.isPending ? save.variables : stored;

@@ -1,5 +1,5 @@
 import { TRIP_LENGTHS, TRIP_TAGS } from '../../../../domain/community/publishing.js';
-import { useCity } from '../../api/alerts';
+import { useCity } from '../../api/places';
 import { Button, Card, CityField, Labelled, Pill, PillChoice, Row } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { X } from '../../theme/icons';

@@ -5,29 +5,29 @@ import { buildSnapshot, fingerprintOf, publishBlocker } from '../../../../domain
 import { publishWarnings } from '../../../../domain/community/publishWarnings.js';
 import { publishChoices } from '../../../../domain/schemas/community.js';
 import { useLegs } from '../../api/legs';
-import { Button, Loaded, Notice, Page, SafetyNotice, Stack, Text, toast } from '../../components';
+import { usePublishing } from '../../api/publishing';
+import { Button, Loaded, Notice, Page, SafetyNotice, Stack, Text, toast, toastError } from '../../components';
+import { CommunityCard } from '../../components/community/CommunityCard';
+import { HiddenNotice } from '../../components/trips/HiddenNotice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { i18n } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 import { tripActions, useTrip } from '../../sync';
-import { HiddenNotice } from '../../components/trips/HiddenNotice';
-import { CommunityCard } from '../../components/community/CommunityCard';
 import { Globe, Sparkles } from '../../theme/icons';
 import { NoteTools, StopTools } from './OwnerTools';
 import { dayName, PublicItinerary } from './PublicItinerary';
 import { PublishFields } from './PublishFields';
 import { HeldBack, isWantedDespite, PublishedStatus, Warnings } from './PublishNotices';
 import { usePreview } from './usePreview';
-import { usePublishing } from './usePublishing';
 import { WrittenStops } from './WrittenStops';
 
 const say = (key, values) => i18n.t(`community.publish.${key}`, values);
 
 const openPaywall = (navigation) => navigation.navigate('Paywall', { reason: 'publish' });
 
-function statusOf({ blocker, published, changed }) {
+function hintOf({ blocker, published, changed }) {
   if (blocker === 'needs_plus' && changed) return 'changedAndLapsed';
   if (blocker) return `blockers.${blocker}`;
   return published && (changed ? 'changed' : 'upToDate');
@@ -35,13 +35,13 @@ function statusOf({ blocker, published, changed }) {
 
 function Submit({ blocker, published, changed, form, waiting }) {
   const navigation = useNavigation();
-  const status = statusOf({ blocker, published, changed });
+  const hint = hintOf({ blocker, published, changed });
   return (
     <>
       <Notice tone="danger" message={form.problem} />
-      {status && (
+      {hint && (
         <Text center variant="label" tone={changed || blocker ? 'brown' : 'muted'} aria-live="polite">
-          {say(status)}
+          {say(hint)}
         </Text>
       )}
       {blocker === 'needs_plus' ? (
@@ -59,11 +59,11 @@ function Submit({ blocker, published, changed, form, waiting }) {
   );
 }
 
-function Preview({ trip, standing, publishing }) {
+function Preview({ trip, status, publishing }) {
   const navigation = useNavigation();
   const user = useUser();
   const offline = useOffline();
-  const { choices: saved, published, copyCount } = standing;
+  const { choices: saved, published, copyCount } = status;
   const masking = useMemo(() => ({ masks: saved.masks, home: homeOf(user) }), [saved.masks, user]);
 
   const form = useForm({
@@ -85,7 +85,7 @@ function Preview({ trip, standing, publishing }) {
   const { view, sourceOf, fingerprint, warnings, held } = usePreview(trip, choices);
   const legs = useLegs(view.days, view.stops);
 
-  const plan = standing.blocker === 'needs_plus' ? 'free' : 'plus';
+  const plan = status.blocker === 'needs_plus' ? 'free' : 'plus';
   const blocker = offline ? 'offline' : publishBlocker({ plan, stopCount: trip.stops.length });
   const changed = Boolean(published) && published.fingerprint !== fingerprint;
 
@@ -149,22 +149,22 @@ function Preview({ trip, standing, publishing }) {
 export default function PublishScreen({ navigation, route }) {
   const { tripId } = route.params;
   const trip = useTrip(tripId);
-  const publishing = usePublishing(tripId, trip.data?.revision);
-  const standing = publishing.standing.data;
+  const publishing = usePublishing(tripId, trip.data?.revision, { onMaskError: toastError });
+  const status = publishing.status.data;
 
   // The preview stays behind the paywall, ready for after the purchase. A lapsed owner is let in to unpublish.
-  const mustUpgrade = standing?.blocker === 'needs_plus' && !standing.published;
+  const mustUpgrade = status?.blocker === 'needs_plus' && !status.published;
   const arrived = useRef(false);
   useEffect(() => {
-    if (!standing || arrived.current) return;
+    if (!status || arrived.current) return;
     arrived.current = true;
     if (mustUpgrade) openPaywall(navigation);
-  }, [standing, mustUpgrade, navigation]);
+  }, [status, mustUpgrade, navigation]);
 
-  if (trip.data && standing) return <Preview trip={trip.data} standing={standing} publishing={publishing} />;
+  if (trip.data && status) return <Preview trip={trip.data} status={status} publishing={publishing} />;
   return (
     <Page title={say('title')}>
-      <Loaded query={standing ? trip : publishing.standing} />
+      <Loaded query={status ? trip : publishing.status} />
     </Page>
   );
 }

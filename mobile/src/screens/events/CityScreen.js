@@ -1,16 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
-import { pointText } from '../../../../domain/geo/points.js';
-import { useCity } from '../../api/alerts';
-import { api } from '../../api/client';
+import { useCityEvents } from '../../api/events';
+import { useCity, useCityPlaces } from '../../api/places';
 import { Button, Card, Loaded, Page, PlaceRow, SafetyNotice, Text } from '../../components';
-import { useTranslation } from '../../i18n';
-import { cityArea } from '../../i18n/format';
 import { CommunityStrip } from '../../components/community/CommunityStrip';
 import { EventCard } from '../../components/events/EventCard';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
+import { useTranslation } from '../../i18n';
+import { cityArea } from '../../i18n/format';
 import { Luggage, Plus } from '../../theme/icons';
-
-const PLACES_SHOWN = 10;
 
 const AddButton = (button) => <Button small kind="soft" icon={Plus} {...button} />;
 
@@ -19,16 +15,8 @@ export default function CityScreen({ route, navigation }) {
   const { cityId } = route.params;
   const query = useCity(cityId);
   const city = query.data;
-  const events = useQuery({
-    queryKey: ['events', 'city', cityId],
-    queryFn: () => api.get('/events', { cityId, limit: 100 }),
-    staleTime: 0,
-  });
-  const places = useQuery({
-    queryKey: ['explore', 'city', cityId],
-    queryFn: () => api.get('/places/suggestions', { near: pointText(city), limit: PLACES_SHOWN }),
-    enabled: Boolean(city),
-  });
+  const events = useCityEvents(cityId);
+  const places = useCityPlaces(city);
   if (!city)
     return (
       <Page>

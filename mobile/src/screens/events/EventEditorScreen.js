@@ -1,12 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { addDays, daysBetween } from '../../../../domain/dates.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
-import { typedLink } from '../../../../domain/text.js';
-import { newEventInput } from '../../../../domain/schemas/events.js';
 import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
-import { refreshEventLists, useCity, useEvent } from '../../api/alerts';
-import { api } from '../../api/client';
+import { newEventInput } from '../../../../domain/schemas/events.js';
+import { typedLink } from '../../../../domain/text.js';
+import { useEvent, useSaveEvent } from '../../api/events';
+import { useCity } from '../../api/places';
 import {
   Button,
   confirm,
@@ -40,12 +39,14 @@ export default function EventEditorScreen({ route, navigation }) {
   return <EventForm event={query.data} city={city} near={near} navigation={navigation} />;
 }
 
-// The form's `startsAt`, `endsAt` and `lat` are named as the API names them, so its refusals land beside them.
-const momentOf = (wall) => ({ date: wall ? dateOfWall(wall) : null, time: wall ? timeOfWall(wall) : null });
+const momentOf = (local) => ({ date: local ? dateOfWall(local) : null, time: local ? timeOfWall(local) : null });
 
+// The form holds the venue's `lat` and `lng` too, because the API reports a bad position under those names.
 const valuesOf = (event = {}) => ({
   title: event.title ?? '',
-  lat: event.id
+  lat: event.lat,
+  lng: event.lng,
+  venue: event.id
     ? {
         name: event.venueName || event.address || i18n.t('common.venue.droppedPin'),
         address: event.address,
@@ -62,18 +63,16 @@ const valuesOf = (event = {}) => ({
   link: event.link ?? '',
 });
 
-const toInput = ({ lat: venue, startsAt, endsAt, link, ...text }) => ({
-  ...text,
+const toInput = ({ venue, startsAt, endsAt, link, ...unchanged }) => ({
+  ...unchanged,
   link: typedLink(link),
-  lat: venue?.lat,
-  lng: venue?.lng,
   placeId: venue?.place?.id ?? null,
   startsAt: `${startsAt.date}T${startsAt.time}`,
   endsAt: `${endsAt.date ?? startsAt.date}T${endsAt.time}`,
 });
 
-/** The words that a picked venue brings. A bare pin brings none. */
-const wordsOf = (venue) => ({
+/** The text fields that a picked venue fills in. A dropped pin has no name to give. */
+const fieldsOfVenue = (venue) => ({
   venueName: venue && venue.name !== i18n.t('common.venue.droppedPin') ? venue.name : '',
   address: venue?.address ?? '',
 });
@@ -100,50 +99,38 @@ function MomentFields({ name, value, error, onChange }) {
   );
 }
 
-async function isWantedDespiteDuplicates(input) {
-  const [twin] = (await api.send('post', '/events/duplicates', input)).items;
-  if (!twin) return true;
-  const message = i18n.t('alerts.editor.duplicateMessage', { title: twin.title, when: timesText(twin) });
-  return confirm({
-    title: i18n.t('alerts.editor.duplicateTitle'),
-    message,
-    confirmLabel: i18n.t('alerts.editor.postAnyway'),
-  });
-}
-
 function EventForm({ event, city, near, navigation }) {
   const { t } = useTranslation();
-  const client = useQueryClient();
-  // If a post whose reply was lost did land, what the user has changed since becomes an edit of it.
-  const mayBePosted = useRef(false);
-  const post = (input) =>
-    api.post('/events', input).catch((error) => {
-      if (error.code === 'outcome_unknown') mayBePosted.current = true;
-      if (error.code !== 'already_saved') throw error;
-      return api.patch(`/events/${error.earlier.id}`, input);
+  const { findDuplicate, save } = useSaveEvent(event?.id);
+
+  const askToPostAnyway = (duplicate) =>
+    confirm({
+      title: t('alerts.editor.duplicateTitle'),
+      message: t('alerts.editor.duplicateMessage', { title: duplicate.title, when: timesText(duplicate) }),
+      confirmLabel: t('alerts.editor.postAnyway'),
     });
 
-  async function save(input) {
-    // The search for duplicates would find that post itself.
-    if (!event && !mayBePosted.current && !(await isWantedDespiteDuplicates(input))) return;
-    const saved = await (event ? api.patch(`/events/${event.id}`, input) : post(input));
-    refreshEventLists(client);
+  async function onSubmit(input) {
+    const duplicate = await findDuplicate(input);
+    if (duplicate && !(await askToPostAnyway(duplicate))) return;
+    const saved = await save(input);
     if (event) leaveScreen(navigation);
     else navigation.replace('Event', { eventId: saved.id });
   }
 
-  const form = useForm({ schema: newEventInput, initial: valuesOf(event), toInput, onSubmit: save });
+  const form = useForm({ schema: newEventInput, initial: valuesOf(event), toInput, onSubmit });
   useDiscardGuard(form.dirty && !form.busy);
   const { startsAt, endsAt } = form.values;
 
-  // What the user typed stays, and what came with the last venue makes way for the next one's.
+  // Text that the user typed stays. Text that the last venue filled in is replaced by the new venue's.
   function pickVenue(venue) {
-    const [before, words] = [wordsOf(form.values.lat), wordsOf(venue)];
+    const [before, after] = [fieldsOfVenue(form.values.venue), fieldsOfVenue(venue)];
     const isTyped = (name) => form.values[name] && form.values[name] !== before[name];
-    form.set({ lat: venue, ...Object.fromEntries(Object.entries(words).filter(([name]) => !isTyped(name))) });
+    const filled = Object.fromEntries(Object.entries(after).filter(([name]) => !isTyped(name)));
+    form.set({ venue, lat: venue?.lat, lng: venue?.lng, ...filled });
   }
 
-  // The event keeps its length in days. A date that is being typed is empty for a moment, so the length is kept apart.
+  // The event keeps its length in days. A date that is being typed is empty for a moment, so the length has its own state.
   const [extraDays, setExtraDays] = useState(
     event ? daysBetween(dateOfWall(event.localStart), dateOfWall(event.localEnd)) : 0,
   );
@@ -158,7 +145,7 @@ function EventForm({ event, city, near, navigation }) {
     form.set({ endsAt: end });
   }
 
-  const leavesPin = event && form.values.address !== event.address && form.values.lat?.lat === event.lat;
+  const leavesPin = event && form.values.address !== event.address && form.values.lat === event.lat;
 
   const footer = (
     <>
@@ -173,8 +160,8 @@ function EventForm({ event, city, near, navigation }) {
         label={t('alerts.editor.venue')}
         type="event"
         near={near}
-        {...form.field('lat')}
-        error={form.errors.lat && t('alerts.editor.venueNeeded')}
+        value={form.values.venue}
+        error={(form.errors.lat ?? form.errors.lng) && t('alerts.editor.venueNeeded')}
         onChange={pickVenue}
       />
       <TextField label={t('alerts.editor.venueName')} {...form.field('venueName')} />

@@ -1,8 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
-import { refreshEventLists } from '../../api/alerts';
-import { api } from '../../api/client';
+import { useCancelEvent, useEventOrCopy } from '../../api/events';
 import {
   Button,
   Card,
@@ -16,15 +14,14 @@ import {
   Text,
   toastError,
 } from '../../components';
-import { i18n, useTranslation } from '../../i18n';
-import { fullDate, timesText } from '../../i18n/format';
-import { VenueCard } from '../../components/places/VenueCard';
 import { ReportButton } from '../../components/community/ReportButton';
-import { AddEventToTrip } from './AddEventToTrip';
-import { zoneText } from '../../i18n/alertText';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
+import { VenueCard } from '../../components/places/VenueCard';
+import { i18n, useTranslation } from '../../i18n';
+import { zoneText } from '../../i18n/alertText';
+import { fullDate, timesText } from '../../i18n/format';
 import { Clock, Link, Pencil, Users, WifiOff } from '../../theme/icons';
-import { useEventOrCopy } from './useEventOrCopy';
+import { AddEventToTrip } from './AddEventToTrip';
 
 // The page's heading is cut at two lines.
 const FITS_HEADING = 32;
@@ -37,13 +34,8 @@ const sourceText = (event) =>
 export default function EventScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { eventId } = route.params;
-  const client = useQueryClient();
   const query = useEventOrCopy(eventId);
-  const cancel = useMutation({
-    mutationFn: () => api.post(`/events/${eventId}/cancel`),
-    onSuccess: () => refreshEventLists(client),
-    onError: toastError,
-  });
+  const cancel = useCancelEvent(eventId, { onError: toastError });
   const event = query.data;
   if (!event)
     return (

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
-import { useSavedPlaces } from '../../api/savedPlaces';
+import { useSavedPlaces } from '../../api/places';
 import { Card, Loaded, Notice, Page, Placeholder, useBottomClearance } from '../../components';
 import { useTranslation } from '../../i18n';
 import { space } from '../../theme';

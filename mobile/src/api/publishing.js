@@ -1,19 +1,19 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api, refreshUser } from '../../api/client';
-import { refreshCommunity } from '../../api/community';
-import { queryClient } from '../../api/queryClient';
-import { toastError } from '../../components';
-import { useTranslation } from '../../i18n';
-import { useIsPlus } from '../../store/session';
-import { flushQueue, tripActions } from '../../sync';
+import { useTranslation } from '../i18n';
+import { useKeptQuery } from '../offline/useKeptQuery';
+import { useIsPlus } from '../store/session';
+import { flushQueue, tripActions } from '../sync';
+import { api, refreshUser } from './client';
+import { refreshCommunity } from './community';
+import { queryClient } from './queryClient';
 
-/** The server's side of publishing one trip: `standing` (a query) and the calls that change it. */
-export function usePublishing(tripId, revision) {
+/** The server's side of publishing one trip: `status` (a query) and the calls that change it. */
+export function usePublishing(tripId, revision, { onMaskError }) {
   const { t } = useTranslation();
   const path = `/trips/${tripId}/publish`;
   const queryKey = ['publishing', tripId];
-  const standing = useQuery({
+  const status = useQuery({
     queryKey,
     async queryFn() {
       // The trip may have been made offline a moment ago.
@@ -23,9 +23,9 @@ export function usePublishing(tripId, revision) {
     gcTime: 0,
   });
 
-  // A write to the trip can withdraw something from the published one, and a purchase lifts the blocker.
+  // A write to the trip can withdraw something from the published one, and buying Plus allows publishing.
   const isPlus = useIsPlus();
-  const { refetch } = standing;
+  const { refetch } = status;
   useEffect(() => {
     refetch();
   }, [refetch, revision, isPlus]);
@@ -38,7 +38,7 @@ export function usePublishing(tripId, revision) {
       queryClient.setQueryData(queryKey, fresh);
       refreshCommunity();
     },
-    onError: toastError,
+    onError: onMaskError,
   });
 
   async function catchUp() {
@@ -52,7 +52,7 @@ export function usePublishing(tripId, revision) {
     try {
       await api.post(path, request, { repeatable: true });
     } catch (error) {
-      // What the preview was drawn from is out of date, and the home area is part of that.
+      // The preview was drawn from an old copy of the trip or of the user's home area, so read both again.
       if (error.code === 'preview_changed') await Promise.all([refreshUser(), catchUp()]);
       throw error;
     }
@@ -64,5 +64,15 @@ export function usePublishing(tripId, revision) {
     await catchUp();
   }
 
-  return { standing, publish, unpublish, setMasks: masking.mutate, isMasking: masking.isPending };
+  return { status, publish, unpublish, setMasks: masking.mutate, isMasking: masking.isPending };
 }
+
+/** Which stops the owner chose to mask or show, by stop id. Only the owner can read this. */
+export const useMasks = (trip) =>
+  useKeptQuery({
+    keepAs: `masks:${trip.id}`,
+    queryKey: ['masks', trip.id],
+    queryFn: async () => (await api.get(`/trips/${trip.id}/publish`)).choices.masks,
+    enabled: trip.role === 'owner',
+    staleTime: 0,
+  });
