@@ -1,13 +1,11 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { collectDefaults } from './src/config/discover.js';
+import { commands } from './src/commands/index.js';
 import { loadEnvFile } from './src/config/envFile.js';
 import { describeStorage, readSettings } from './src/config/settings.js';
 import { isStorageOutage } from './src/db/outages.js';
 import { OperatorError } from './src/http/errors.js';
 import { openServer } from './src/runtime.js';
-
-const commands = await collectDefaults(new URL('src/commands/', import.meta.url), '.command.js');
 
 const usageOf = ({ name, args = [], usage }) => [name, ...args, usage].filter(Boolean).join(' ');
 const help = () =>

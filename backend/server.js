@@ -34,7 +34,7 @@ function createListener({ tls }, app) {
 /** Starts answering requests, and returns the address. Closing the server lets requests in flight finish. */
 export async function listen(server) {
   const { port, host, tls } = server.settings;
-  const listener = createListener(server.settings, await createApp(server));
+  const listener = createListener(server.settings, createApp(server));
   try {
     await once(listener.listen({ port, host, backlog: 4096 }), 'listening');
   } catch (error) {

@@ -1,27 +1,30 @@
 import cors from 'cors';
 import express from 'express';
-import { collectDefaults } from './config/discover.js';
 import { notFound } from './http/errors.js';
 import { serveRoute } from './http/serveRoute.js';
 import { errorHandler } from './middleware/errorHandler.js';
-import { logRequests } from './middleware/requestLog.js';
+import { signedOutTakeTurns } from './middleware/rateLimits.js';
 import { apiHeaders, pageHeaders } from './middleware/securityHeaders.js';
-import { signedOutTakeTurns } from './middleware/takeTurns.js';
 import { webApp } from './middleware/webApp.js';
+import { routes } from './routes/index.js';
 
-export const loadRoutes = () => collectDefaults(new URL('routes/', import.meta.url), '.routes.js');
+const SLOW_MS = 250;
 
-const resourceOf = (route) => route.path.split('/')[1];
+/** Logs the route's pattern, never the URL, which can hold an invite code or a search. Quick successes log at debug. */
+const logRequests = (log) => (req, res, next) => {
+  const startedAt = performance.now();
+  res.on('finish', () => {
+    const ms = Math.round(performance.now() - startedAt);
+    const level = res.statusCode >= 400 || ms >= SLOW_MS ? 'info' : 'debug';
+    log[level]({ method: req.method, route: req.routePattern, status: res.statusCode, ms }, 'request');
+  });
+  next();
+};
 
-// Express tries routes one by one, and these take most of the traffic.
-const BUSIEST = ['trips', 'stops'];
-const busiestFirst = (a, b) => BUSIEST.includes(resourceOf(b)) - BUSIEST.includes(resourceOf(a));
-
-export async function createApp(server) {
+export function createApp(server) {
   const { settings, log } = server;
-  const routes = (await loadRoutes()).sort(busiestFirst);
-
   const app = express();
+  app.locals.routes = routes;
   app.disable('x-powered-by').disable('etag').set('trust proxy', settings.trustProxy);
   app.post('/api/routes', signedOutTakeTurns());
   app.use(logRequests(log));

@@ -3,7 +3,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { z } from 'zod';
-import { loadRoutes } from '../src/app.js';
+import { routes as allRoutes } from '../src/routes/index.js';
 import { sql } from '../src/db/kysely.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 
@@ -76,7 +76,7 @@ const queryText = (query) =>
 test('malformed input to any route gives no 500, and a refusal changes nothing', async (t) => {
   const api = await startApi(t);
   const faults = [];
-  for (const route of (await loadRoutes()).filter(({ page }) => !page)) {
+  for (const route of allRoutes.filter(({ page }) => !page)) {
     const { caller, ids } = await furnishedCaller(api);
     const shaped = (schema) =>
       schema

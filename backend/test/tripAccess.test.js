@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { STOP_TYPES } from '../../domain/places/places.js';
-import { loadRoutes } from '../src/app.js';
+import { routes as allRoutes } from '../src/routes/index.js';
 import { addStop, createTrip, startApi, titlesByDay } from './support/api.js';
 import { addVisitedStop, jpeg, sendPhoto, sendReel, uploadPhoto } from './support/media.js';
 
@@ -59,7 +59,7 @@ const ROWS = {
 const isTripRoute = (route) => route.trip || /^\/(trips\/|days|stops|members|photos|reels)/.test(route.path);
 
 test('every trip route has a row, and every row a route', async () => {
-  const routes = (await loadRoutes()).filter(isTripRoute).map(({ method, path }) => `${method} ${path}`);
+  const routes = allRoutes.filter(isTripRoute).map(({ method, path }) => `${method} ${path}`);
   const rows = new Set(Object.keys(ROWS).map((name) => name.split(' ', 2).join(' ')));
   assert.deepEqual([...rows].sort(), routes.sort());
 });

@@ -46,7 +46,6 @@ async function run() {
 
 export default {
   title: 'the map page',
-  order: 3,
   inputs: ['mobile/map', TOKENS, 'domain/geo/tiles.js', 'domain/geo/labels.js'],
   packages: ['leaflet', 'protomaps-leaflet', 'pmtiles', 'supercluster', 'lucide-react-native'],
   outputs: [PAGE, SCRIPT_HASH],

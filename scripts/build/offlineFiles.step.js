@@ -11,7 +11,6 @@ const LOADED_ON_FIRST_USE = /^heic-/;
 /** Lists the web build for mobile/public/offline-worker.js. A changed list is also what makes browsers update the worker. */
 export default {
   title: 'the web app’s offline list',
-  order: 10,
   outputs: [OUTPUT],
   bundlesEarlierSteps: true,
   run() {

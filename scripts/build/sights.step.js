@@ -77,7 +77,6 @@ async function run() {
 
 export default {
   title: 'the list of sights and airports',
-  order: 1,
   inputs: [
     'data/sights',
     'domain/text.js',

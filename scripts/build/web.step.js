@@ -5,7 +5,6 @@ const OUTPUT = 'dist/web';
 
 export default {
   title: 'the web app',
-  order: 9,
   inputs: ['mobile', 'domain', 'package-lock.json'],
   outputs: [OUTPUT],
   bundlesEarlierSteps: true,

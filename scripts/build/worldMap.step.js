@@ -20,7 +20,6 @@ async function run() {
 
 export default {
   title: 'the world map',
-  order: 2,
   inputs: [
     'scripts/worldMap',
     'scripts/geonames.js',

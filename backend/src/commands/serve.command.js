@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { serve } from '../../server.js';
 import { GAZETTEER_FILE, typedPath } from '../config/paths.js';
 import { publicServerWarnings } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
@@ -30,6 +29,8 @@ export default {
     checkMapSource(server.settings);
     // Reading the regions logs any that are damaged.
     await currentRegions(server);
+    // Loaded here, so that the other commands start without Express and the routes.
+    const { serve } = await import('../../server.js');
     return serve(server, options);
   },
 };

@@ -23,7 +23,7 @@ async function eateriesAround({ db, user }, near, limit) {
   return [...nearest, ...(await findDedicatedEateries(db, { ...search, radiusM, limit: Math.floor(limit / 3) }))];
 }
 
-const listingOf = ({ distanceM: _distanceM, ...place }) => presentPlace(place);
+const withoutDistance = ({ distanceM: _distanceM, ...place }) => presentPlace(place);
 
 const midpointOf = (a, b) => ({ lat: (a.lat + b.lat) / 2, lng: (a.lng + b.lng) / 2 });
 
@@ -32,7 +32,7 @@ export async function suggest(context) {
   const found = new Map();
   for (const near of from.lat === to.lat && from.lng === to.lng ? [from] : [from, to, midpointOf(from, to)]) {
     for (const place of await eateriesAround(context, near, CANDIDATES_PER_POINT))
-      found.set(place.id, listingOf(place));
+      found.set(place.id, withoutDistance(place));
   }
 
   const range = { from: date, dayCount: 1 + MORNING_AFTER, countryCode };
@@ -51,7 +51,7 @@ export async function guide(context) {
   async function collect(spots, find) {
     for (const spot of spots) {
       const [lat, lng] = spot.split(',').map(Number);
-      for (const place of await find({ lat, lng })) nearby.set(place.id, listingOf(place));
+      for (const place of await find({ lat, lng })) nearby.set(place.id, withoutDistance(place));
       // SQLite answers without ever yielding, so a long trip would hold up everyone else.
       await otherRequests();
     }

@@ -1,13 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { isExpiredInvite } from '../../../domain/accounts/plans.js';
 import { DAY_MS, toInstant } from '../../../domain/dates.js';
 import { CODE_ALPHABET, CODE_LENGTH, INVITE_DAYS, readInviteCode } from '../../../domain/trips/invites.js';
-import { isExpiredInvite } from '../../../domain/accounts/plans.js';
 import { ApiError, idTaken } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
 import { findInvite, findMember, insertInvite, updateMember } from '../models/members.js';
 import { findMembership, reviseTrip } from '../models/trips.js';
-import { presentMemberWithLink } from '../views/members.view.js';
 import { loadSeats, requireFreeSeat } from '../services/trips/seats.js';
+import { presentInvitePreview, presentMemberWithLink } from '../views/members.view.js';
 import { loadTripView } from '../views/trips.view.js';
 
 const randomCode = () =>
@@ -77,17 +77,7 @@ function requireOpen(invite, nowMs) {
 export async function preview(context) {
   const { invite, membership } = await lookUp(context);
   if (!membership) requireOpen(invite, context.now);
-  const { title, destinationCity, startDate, endDate } = invite;
-  return {
-    title,
-    destinationCity,
-    startDate,
-    endDate,
-    invitedBy: invite.ownerName,
-    role: membership?.role ?? invite.role,
-    expiresAt: invite.inviteExpiresAt,
-    tripId: membership?.id ?? null,
-  };
+  return presentInvitePreview(invite, membership);
 }
 
 /** After the owner's Plus has lapsed, an invite past the free seats waits until one is free. */

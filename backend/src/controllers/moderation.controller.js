@@ -1,8 +1,7 @@
-import { countReports, isCounted, isStanding, tallyReasons } from '../../../domain/community/reports.js';
+import { countReports } from '../../../domain/community/reports.js';
 import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { forbidden, notFound } from '../http/errors.js';
-import { pageByOffset } from '../http/offsetPaging.js';
-import { readCursor, toPage } from '../http/paging.js';
+import { pageByOffset, readCursor, toPage } from '../http/paging.js';
 import {
   dismissReports,
   findCase,
@@ -12,41 +11,11 @@ import {
   listReports,
   updateCase,
 } from '../models/reports.js';
-import { findSuspension, isSuspended, listSuspensions } from '../models/suspensions.js';
+import { findSuspension, listSuspensions } from '../models/suspensions.js';
 import { findUser } from '../models/users.js';
 import { liftSuspension, suspend } from '../services/moderation/suspension.js';
 import { findTarget, settleTarget } from '../services/moderation/targets.js';
-
-const presentReport = (report) => ({
-  id: report.id,
-  reason: report.reason,
-  note: report.note,
-  counted: isCounted(report),
-  byAuthor: report.byAuthor,
-  canSuspend: Boolean(report.reporterId),
-  createdAt: report.createdAt,
-});
-
-/** Names neither the author nor the reporters. `content` is null for a trip that has since been unpublished. */
-async function presentCase(db, { id, targetType, targetId, state, updatedAt }) {
-  const target = await findTarget(db, { targetType, targetId });
-  const reports = (await listReports(db, id)).filter(isStanding);
-  const authorSuspended = await isSuspended(db, target?.authorId);
-  return {
-    ...{ id, targetType, targetId, state, updatedAt },
-    content: target
-      ? { title: target.title, hidden: target.hidden, gfLevel: target.gfLevel, texts: target.texts.filter(Boolean) }
-      : null,
-    authorSuspended,
-    canSuspendAuthor: Boolean(target?.authorId) && !authorSuspended,
-    reportCount: countReports(reports),
-    reasons: tallyReasons(reports),
-    reportedByAuthor: reports.some((report) => report.byAuthor),
-    notes: reports.map((report) => report.note).filter(Boolean),
-    reports: reports.map(presentReport),
-    decisions: await listDecisions(db, id),
-  };
-}
+import { presentCase, presentSuspension } from '../views/moderation.view.js';
 
 export async function list({ db, query: { state, cursor, limit } }) {
   const rows = await listCases(db, { state, after: readCursor(cursor, instantAndId), limit: limit + 1 });
@@ -67,14 +36,6 @@ export async function decide({ db, user, params, body, at }) {
   await settleTarget(db, decided, { resumeAlerts: true });
   return presentCase(db, decided);
 }
-
-const presentSuspension = ({ id, cause, title, moderatorName, createdAt }) => ({
-  id,
-  cause,
-  title,
-  moderatorName,
-  createdAt,
-});
 
 export async function suspendAccount({ db, user, body: { caseId, reportId }, at }) {
   const moderationCase = await findCase(db, caseId);

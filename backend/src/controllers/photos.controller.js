@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { PHOTO_LIMITS, canDeletePhoto, isSharedTrip } from '../../../domain/media/photos.js';
 import { planInForce } from '../../../domain/accounts/plans.js';
+import { canDeletePhoto, isSharedTrip, PHOTO_LIMITS } from '../../../domain/media/photos.js';
 import { newPhotoInput } from '../../../domain/schemas/media.js';
 import {
   ApiError,
@@ -12,7 +12,7 @@ import {
   notFound,
   parseInput,
 } from '../http/errors.js';
-import { sendMediaFile } from '../http/sendMediaFile.js';
+import { sendMediaFile } from '../http/respond.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
 import { withUpload } from '../middleware/uploads.js';
 import { rememberDeletedPhoto, wasPhotoDeleted } from '../models/deletedPhotos.js';
@@ -20,9 +20,9 @@ import { listMembers } from '../models/members.js';
 import { countPhotos, countPhotosOfUser, deletePhoto, findPhoto, insertPhoto } from '../models/photos.js';
 import { findStop } from '../models/stops.js';
 import { updateTrip } from '../models/trips.js';
+import { photoFile, writeDurably } from '../services/media/files.js';
 import { cleanImage } from '../services/media/images.js';
 import { enqueueRemoval, withMediaKey } from '../services/media/storage.js';
-import { photoFile, writeDurably } from '../services/media/files.js';
 import { presentPhoto } from '../views/media.view.js';
 
 const SMALL_SIDE = 720;

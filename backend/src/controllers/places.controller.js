@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { instantAndId } from '../../../domain/schemas/cursors.js';
 import { idTaken, unavailable } from '../http/errors.js';
-import { pageByOffset } from '../http/offsetPaging.js';
+import { pageByOffset, readCursor, toPage } from '../http/paging.js';
 import { findPlace } from '../models/places.js';
 import { listNewestPlaces, searchPlaces } from '../models/placeSearch.js';
+import { deleteSavedPlace, findSavedPlace, listSavedPlaces } from '../models/savedPlaces.js';
 import { openOwnPlace, openPlace } from '../services/places/access.js';
+import { savePlace } from '../services/places/saving.js';
 import { addSubmission, correctPlace, withdrawPlace } from '../services/places/submissions.js';
 import { suggestPlaces } from '../services/places/suggestions.js';
-import { presentPlaceTo } from '../views/places.view.js';
+import { presentPlaceTo, presentSavedPlace } from '../views/places.view.js';
 
 const presentTo = (user) => (place) => presentPlaceTo(user, place);
 
@@ -52,4 +55,28 @@ export async function update(context) {
 
 export async function withdraw(context) {
   await withdrawPlace(context.db, await openOwnPlace(context, context.params.id));
+}
+
+export async function listSaved({ db, user, query }) {
+  const rows = await listSavedPlaces(db, user.id, {
+    after: readCursor(query.cursor, instantAndId),
+    limit: query.limit + 1,
+  });
+  const saved = rows.map(({ savedId, savedAt, ...place }) =>
+    presentSavedPlace(user, { id: savedId, createdAt: savedAt }, place),
+  );
+  return toPage(saved, query.limit, (item) => [item.createdAt, item.id]);
+}
+
+export async function save(context) {
+  const { db, user, body, at } = context;
+  const place = await openPlace(context, body.placeId);
+  await savePlace(db, { id: body.id, userId: user.id, placeId: place.id, createdAt: at });
+  const saved = await findSavedPlace(db, user.id, place.id);
+  if (!saved) throw idTaken();
+  return presentSavedPlace(user, saved, place);
+}
+
+export async function unsave({ db, user, params }) {
+  await deleteSavedPlace(db, user.id, params.placeId);
 }

@@ -1,34 +1,19 @@
 import { maskReason } from '../../../domain/community/masking.js';
-import { planInForce } from '../../../domain/accounts/plans.js';
-import { buildSnapshot, fingerprintOf, publishBlocker } from '../../../domain/community/publishing.js';
-import { heldBack, publishWarnings } from '../../../domain/community/publishWarnings.js';
+import { fingerprintOf } from '../../../domain/community/publishing.js';
 import { ApiError, invalidField, needsPlus } from '../http/errors.js';
-import { listMembers } from '../models/members.js';
-import { dropMasks, findPublicationOfTrip, saveMasks, savePublication } from '../models/publications.js';
+import { dropMasks, saveMasks, savePublication } from '../models/publications.js';
 import { updateTrip } from '../models/trips.js';
-import { presentPublication, presentSnapshot, publicLink } from '../views/community.view.js';
 import { withdrawFromPublication } from '../services/community/privacy.js';
 import { clearSnapshot, loadForPublishing, storeSnapshot } from '../services/community/publishing.js';
+import { presentPublication } from '../views/community.view.js';
+import { loadDraft, presentPreview } from '../views/publish.view.js';
 
 const REFUSALS = {
   needs_plus: () => needsPlus('Publishing a trip to the community needs Plus.'),
   no_stops: () => new ApiError(400, 'no_stops', 'Add at least one stop before you publish.'),
 };
 
-async function loadDraft({ db, trip: { id }, now }) {
-  const { trip, owner, masking } = await loadForPublishing(db, id);
-  const publication = await findPublicationOfTrip(db, id);
-  const choices = { summary: publication?.summary ?? '', tags: publication?.tags ?? [], masks: masking.masks };
-  return {
-    trip,
-    publication,
-    choices,
-    draft: buildSnapshot(trip, { ...choices, home: masking.home }),
-    blocker: publishBlocker({ plan: planInForce(owner, now), stopCount: trip.stops.length }),
-  };
-}
-
-/** Showing a stop that shows anyway is no choice to keep: the stop may become a hotel later. */
+/** Forgets "show this stop" where no rule masks it, so that the stop is still masked if it later becomes a hotel. */
 async function forgetNeedlessChoices(db, tripId) {
   const {
     trip,
@@ -50,33 +35,13 @@ async function storeChoices({ db, trip }, { masks, ...fields }) {
   await savePublication(db, trip, fields);
 }
 
-export async function preview(context) {
-  const { db } = context;
-  const { trip, publication, choices, draft, blocker } = await loadDraft(context);
-  const fingerprint = fingerprintOf(draft.snapshot);
-  const published = publication?.snapshot && {
-    id: publication.id,
-    url: publicLink(context, publication.id),
-    fingerprint: fingerprintOf(publication.snapshot),
-  };
-  return {
-    ...(await presentSnapshot(db, draft.snapshot)),
-    fingerprint,
-    choices,
-    blocker,
-    warnings: publishWarnings(draft, { ...trip, members: await listMembers(db, trip.id) }),
-    heldBack: heldBack(draft.snapshot, trip),
-    published: published ?? null,
-    hasUnpublishedChanges: Boolean(published) && published.fingerprint !== fingerprint,
-    copyCount: publication?.copyCount ?? 0,
-  };
-}
+export const preview = presentPreview;
 
 /** Needs no plan, so that an owner whose Plus has lapsed can still mask a stop. */
 export async function choose(context) {
   await storeChoices(context, context.body);
   await withdrawFromPublication(context.db, context.trip.id);
-  return preview(context);
+  return presentPreview(context);
 }
 
 export async function publish(context) {

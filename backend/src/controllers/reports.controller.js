@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { ALERT_RULES } from '../../../domain/events/alerts.js';
-import { DAY_MS, HOUR_MS, toInstant } from '../../../domain/dates.js';
 import { REPORT_GUARDS } from '../../../domain/community/reports.js';
+import { DAY_MS, HOUR_MS, toInstant } from '../../../domain/dates.js';
+import { ALERT_RULES } from '../../../domain/events/alerts.js';
 import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
-import { pageByOffset } from '../http/offsetPaging.js';
+import { pageByOffset } from '../http/paging.js';
 import { countMutes, deleteMute, insertMute, listMutes } from '../models/mutes.js';
 import { countCountedReports, findOwnReport, insertReport, lockCaseOf, updateCase } from '../models/reports.js';
 import { findUser, lockUser } from '../models/users.js';
 import { findTarget, settleTarget } from '../services/moderation/targets.js';
+import { presentOwnReport } from '../views/moderation.view.js';
 
 const TARGET_NAMES = { place: 'place', event: 'event', truck_stop: 'food truck stop', trip: 'community trip' };
 
@@ -16,15 +17,6 @@ async function requireTarget(db, key) {
   if (!target) throw notFound(TARGET_NAMES[key.targetType]);
   return target;
 }
-
-const presentReport = ({ targetType, targetId }, { id, reason, note, createdAt }) => ({
-  id,
-  targetType,
-  targetId,
-  reason,
-  note,
-  createdAt,
-});
 
 /** Anyone can make accounts on a public server, so there a few of them must not be enough to empty a city. */
 async function wouldCount({ server, db, now }, reporter) {
@@ -41,7 +33,7 @@ export async function create(context) {
   const target = await requireTarget(db, key);
   const reported = await lockCaseOf(db, { ...key, tripId: target.tripId }, at);
   const earlier = await findOwnReport(db, key, user.id);
-  if (earlier) return presentReport(key, earlier);
+  if (earlier) return presentOwnReport(key, earlier);
 
   const byAuthor = target.authorId === user.id;
   const uncounted = !(await wouldCount(context, reporter));
@@ -50,7 +42,7 @@ export async function create(context) {
   if (reported.state === 'restored') await updateCase(db, reported.id, { state: 'open', updatedAt: at });
 
   await settleTarget(db, key);
-  return presentReport(key, row);
+  return presentOwnReport(key, row);
 }
 
 export async function showOwn(context) {
@@ -58,7 +50,7 @@ export async function showOwn(context) {
   const { authorId } = await requireTarget(db, query);
   const report = await findOwnReport(db, query, user.id);
   return {
-    report: report ? presentReport(query, report) : null,
+    report: report ? presentOwnReport(query, report) : null,
     isOwn: authorId === user.id,
     wouldCount: authorId !== user.id && (await wouldCount(context, await findUser(db, user.id))),
     canHideContributor: Boolean(authorId) && authorId !== user.id,

@@ -6,10 +6,11 @@ import { ApiError, idTaken, notFound, staleWrite } from '../http/errors.js';
 import { findCalendarStop, findStop } from '../models/stops.js';
 import { deleteSwap, findSwap, insertSwap, listSwapsOf } from '../models/swaps.js';
 import { decideEdit, reportEditOfDeleted } from '../services/trips/collisions.js';
-import { withTimeZone } from '../services/trips/stopDetails.js';
 import { addStop, changeStop, removeStop, restoreStop } from '../services/trips/stopWriting.js';
+import { presentStop } from '../views/trips.view.js';
 
-const present = ({ trip }, stop) => withTimeZone(stop, trip.timeZone);
+/** A stop, with how the caller's edit of it fared. */
+const present = ({ trip }, { unsaved, collided, ...stop }) => ({ ...presentStop(stop, trip), unsaved, collided });
 
 const stopDeleted = (stop) => new ApiError(404, 'stop_deleted', `“${stop.title}” has been deleted.`);
 

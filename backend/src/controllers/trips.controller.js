@@ -1,19 +1,26 @@
 import { z } from 'zod';
 import { compareTripsOn, HOUR_MS, toInstant } from '../../../domain/dates.js';
+import { LIMITS } from '../../../domain/limits.js';
 import { dateRange } from '../../../domain/schemas/trips.js';
-import { parseInput, staleWrite } from '../http/errors.js';
+import { codePointCount } from '../../../domain/text.js';
+import { withMovedNote, withoutMovedNote } from '../../../domain/trips/days.js';
+import { nextVersion } from '../../../domain/trips/lastWriteWins.js';
+import { dayEdits, withMealsSwitched } from '../../../domain/trips/merging.js';
+import { limitReached, parseInput, staleWrite } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { clientHas, Serialized } from '../http/respond.js';
 import { requireTripAction } from '../middleware/tripAccess.js';
-import { recordChange } from '../models/changes.js';
+import { changeKey, listChanges, recordChange } from '../models/changes.js';
+import { deleteCollision } from '../models/collisions.js';
+import { findDay, findLandingDay, updateDay } from '../models/days.js';
 import { enqueueJob } from '../models/jobs.js';
 import { deleteTrip, findTrip, listMemberships, updateTrip } from '../models/trips.js';
 import { changeDetails } from '../services/trips/changeDetails.js';
-import { createTrip, destinationFields } from '../services/trips/creation.js';
-import { changeTripDates, undoDateChange } from '../services/trips/dates.js';
 import { decideEdit } from '../services/trips/collisions.js';
 import { askForStreets } from '../services/trips/coverage.js';
-import { loadTripView, renderTrip, renderTripSummary, tripTag } from '../views/trips.view.js';
+import { createTrip, destinationFields } from '../services/trips/creation.js';
+import { changeTripDates, undoDateChange } from '../services/trips/dates.js';
+import { loadTripView, presentDay, renderTrip, renderTripSummary, tripTag } from '../views/trips.view.js';
 
 const listKey = z.object({ id: z.string(), startDate: z.string(), endDate: z.string() });
 
@@ -99,4 +106,72 @@ export async function undoDates(context) {
 export async function remove({ db, trip }) {
   await deleteTrip(db, trip.id);
   await enqueueJob(db, 'remove-trip-media', { tripId: trip.id });
+}
+
+/**
+ * A note written for a day that has since been removed joins that of the day where its stops went. It takes the
+ * place of the removed day's earlier text only if it repeats it or its author had read it.
+ */
+function joinedNote(day, removed, { note = '', notePrivate }, hasRead) {
+  const supersedes = note && (note.includes(removed.note) || hasRead);
+  const rest = supersedes ? { ...day, note: withoutMovedNote(day.note, removed) } : day;
+  const joined = withMovedNote(rest, { ...removed, note, notePrivate: notePrivate ?? true });
+  if (note && codePointCount(joined.note) > LIMITS.note) {
+    throw limitReached(
+      `That day was removed, and its note does not fit in the day that took its stops: a note holds at most ${LIMITS.note.toLocaleString('en')} characters.`,
+    );
+  }
+  // The removed day's old note is already part of this one, so making it private covers the whole.
+  return notePrivate ? { ...joined, notePrivate } : joined;
+}
+
+/** The removed day goes on recording its own note and meals, for the next edit of it and for Undo. */
+async function redirectedEdit({ db, user, params, now }, day, given, seen) {
+  const { selfCatered, ...noteFields } = given;
+  const removed = await findDay(db, day.tripId, params.id);
+  const hasRead = seen?.note === undefined ? removed.updatedBy === user.id : seen.note === removed.note;
+  if (given.note) await updateDay(db, removed.id, { note: given.note, updatedBy: user.id });
+  if (given.notePrivate) await updateDay(db, removed.id, { notePrivate: true });
+  if (selfCatered) await updateDay(db, removed.id, dayEdits(removed, { selfCatered }, seen));
+  const mealsBefore = seen?.selfCatered ?? removed.selfCatered;
+  const changes = {
+    ...(Object.keys(noteFields).length > 0 && joinedNote(day, removed, noteFields, hasRead)),
+    ...(selfCatered && { selfCatered: withMealsSwitched(day.selfCatered, mealsBefore, selfCatered) }),
+  };
+  return { changes, version: nextVersion(day.updatedAt, {}, now), joined: [] };
+}
+
+export async function editDay(context) {
+  const { db, trip, user, params, body } = context;
+  const { updatedAt, baseUpdatedAt, seen, merge, ...given } = body;
+  const day = await findLandingDay(db, trip.id, params.id);
+
+  const decided =
+    day.id === params.id
+      ? await decideEdit(context, day, dayEdits(day, given, seen), { updatedAt, baseUpdatedAt, seen, merge })
+      : await redirectedEdit(context, day, given, seen);
+  if (!decided) throw staleWrite(presentDay(day));
+  const { changes, version, outcome, joined } = decided;
+  if (Object.keys(changes).length === 0) return { ...presentDay(day), ...outcome };
+
+  const edits = { ...changes, updatedBy: user.id, updatedAt: version };
+  await updateDay(db, day.id, edits);
+  await recordChange(context, 'day_changed', day.id, {
+    date: day.date,
+    version,
+    joined,
+    ...changeDetails(day, changes),
+  });
+  return { ...presentDay({ ...day, ...edits }), ...outcome };
+}
+
+const historyKey = z.tuple([z.int32(), z.string(), z.string()]);
+
+export async function history({ db, trip, query: { cursor, limit } }) {
+  const changes = await listChanges(db, trip.id, { after: readCursor(cursor, historyKey), limit: limit + 1 });
+  return toPage(changes, limit, changeKey);
+}
+
+export async function dismissCollision({ db, trip, user, params }) {
+  await deleteCollision(db, { id: params.collisionId, tripId: trip.id, userId: user.id });
 }

@@ -9,7 +9,7 @@ import { enqueueJob } from '../models/jobs.js';
 import { findTruckStop, insertTruckStop, listUpcomingTruckStops } from '../models/truckStops.js';
 import { placeAndTime } from '../services/events/writing.js';
 import { changeTruckStop, WITHDRAWN } from '../services/places/submissions.js';
-import { presentTruckStop } from '../views/truckStops.view.js';
+import { presentTruckStop } from '../views/places.view.js';
 
 export async function list({ db, user, query, at }) {
   const { near, radiusKm, gfLevel, from, to, limit, cursor } = query;

@@ -4,9 +4,9 @@ import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js
 import { lockUsers } from '../models/alerts.js';
 import { countUpcomingEvents, listUpcomingEvents } from '../models/events.js';
 import { deleteWishlistCity, insertWishlistCity, listWishlist } from '../models/wishlist.js';
-import { presentEvent } from '../views/events.view.js';
 import { areaOfCity } from '../services/events/locality.js';
 import { findCity } from '../services/search/gazetteer.js';
+import { presentFollowedCity } from '../views/alerts.view.js';
 
 async function withEvents(context, followed) {
   const { db, user, at } = context;
@@ -14,8 +14,7 @@ async function withEvents(context, followed) {
   const city = findCity(followed.cityId) ?? { ...followed, id: followed.cityId, radiusKm: 0 };
   const search = { userId: user.id, at, area: areaOfCity(city) };
   const [next] = await listUpcomingEvents(db, { ...search, limit: 1 });
-  if (!next) return { ...followed, eventCount: 0, nextEvent: null };
-  return { ...followed, eventCount: await countUpcomingEvents(db, search), nextEvent: presentEvent(next, context) };
+  return presentFollowedCity(context, followed, next ? await countUpcomingEvents(db, search) : 0, next);
 }
 
 export async function list(context) {

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { importFolder } from '../config/discover.js';
 import { describeStorage } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
+import { migrations } from '../migrations/index.js';
 import { Kysely, Migrator, PostgresDialect } from './kysely.js';
 import { isStorageOutage } from './outages.js';
 import { dropSilentConnections, postgresPool } from './postgres.js';
@@ -12,8 +12,7 @@ import { postgresMetering } from './writeMeter.js';
 export const sqliteFile = (settings) => path.join(settings.dataDir, 'planner.sqlite');
 
 async function migrate(db) {
-  const files = await importFolder(new URL('../migrations/', import.meta.url), '.js');
-  const provider = { getMigrations: async () => Object.fromEntries(files.map(({ name, module }) => [name, module])) };
+  const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db, provider, allowUnorderedMigrations: true }).migrateToLatest();
   if (error) throw error;
 }

@@ -1,4 +1,5 @@
 import compression from 'compression';
+import { notFound } from './errors.js';
 
 const COMPRESS_FROM_BYTES = 4096;
 const compress = compression({ level: 1 });
@@ -30,4 +31,25 @@ export function sendData(req, res, status, data) {
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
   if (body.length < COMPRESS_FROM_BYTES) res.end(body);
   else compress(req, res, () => res.end(body));
+}
+
+/** Sends a stored file, with the byte ranges that video players ask for. */
+export const sendMediaFile = (res, file, what) =>
+  new Promise((resolve, reject) => {
+    // DATA_DIR may lie under a folder whose name starts with a dot.
+    res.sendFile(file, { dotfiles: 'allow', cacheControl: false }, (error) => {
+      if (!error || res.headersSent || error.code === 'ECONNABORTED') resolve();
+      else reject(error.status === 404 ? notFound(what) : error);
+    });
+  });
+
+/** Where people reach this server, for links. Without PUBLIC_URL it is the address that this request came to. */
+export const publicOrigin = ({ server: { settings }, req }) =>
+  settings.publicUrl ?? (req ? `${req.protocol}://${req.host}` : `http://localhost:${settings.port}`);
+
+/** The named fields of a record. Views list what they send, so that a new column is private until it is listed. */
+export function pick(record, fields) {
+  const picked = {};
+  for (const field of fields) picked[field] = record[field];
+  return picked;
 }

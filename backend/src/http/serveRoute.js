@@ -6,9 +6,8 @@ import { runOnce } from '../middleware/idempotency.js';
 import { readJsonBody, refuseNul } from '../middleware/jsonBody.js';
 import { limitRequests, withAttemptLimits } from '../middleware/rateLimits.js';
 import { requireStorageBudget } from '../middleware/storageBudget.js';
-import { authorizeTrip } from '../middleware/tripAccess.js';
+import { authorizeTrip, withdrawPrivateContent } from '../middleware/tripAccess.js';
 import { isSuspended } from '../models/suspensions.js';
-import { withdrawFromPublication } from '../services/community/privacy.js';
 import { forbidden, parseInput } from './errors.js';
 import { sendData } from './respond.js';
 
@@ -30,13 +29,13 @@ export function serveRoute(server, route) {
   // Files, uploads, passwords and routing mostly wait, and have limits of their own.
   const takesTurns = server.settings.rateLimits && !route.raw && (route.transaction !== false || Boolean(route.trip));
 
+  /** The access check, then the controller, then the privacy step. */
   async function run(context) {
     if (route.trip) await authorizeTrip(context, route.trip, { lock: transactional });
     // A submission that was still arriving when its account was suspended would otherwise stay public.
     else if (transactional && (await isSuspended(context.db, context.user?.id))) throw signInRequired();
     const data = await route.handler(context);
-    if (transactional && context.trip?.status === 'published')
-      await withdrawFromPublication(context.db, context.trip.id);
+    if (transactional) await withdrawPrivateContent(context);
     return data;
   }
 

@@ -1,6 +1,6 @@
-import { collectDefaults } from '../config/discover.js';
 import { isStorageOutage } from '../db/outages.js';
 import { claimJob, deleteJob, enqueueJob, listJobsPutOffPast, listKindsDue, rescheduleJob } from '../models/jobs.js';
+import { jobs } from './index.js';
 
 const POLL_MS = 250;
 const LEASE_MS = 9000;
@@ -11,16 +11,11 @@ const CLOCK_CHECK_MS = 10_000;
 const backoffMs = (attempts) => 1000 * 2 ** attempts;
 const LONGEST_BACKOFF_MS = backoffMs(MAX_ATTEMPTS);
 
-/**
- * Runs the `*.job.js` files here. Each default-exports `{ kind, run(server, payload, { signal }) }`, with `everyMs`
- * if it recurs and `giveUp(server, payload, error)` if it must record a final failure. A job can run
- * twice after a crash, so it must be harmless to repeat. Each kind has its own lane, so a slow one holds up no other.
- */
-export async function createJobRunner(server, definitions) {
+/** Runs jobs as they come due. Each kind runs one job at a time, apart from the others, so a slow one holds up no other. */
+export async function createJobRunner(server, definitions = jobs) {
   const { db, log, now } = server;
-  definitions ??= await collectDefaults(new URL('.', import.meta.url), '.job.js');
   const stopping = new AbortController();
-  const lanes = new Map();
+  const running = new Map();
   let poller;
   let polling;
   // These two are on the monotonic clock.
@@ -58,7 +53,7 @@ export async function createJobRunner(server, definitions) {
       : deleteJob(db, job);
   }
 
-  async function emptyLane(definition) {
+  async function runUntilNoneDue(definition) {
     let count = 0;
     while (!stopping.signal.aborted) {
       const job = await claimJob(db, definition.kind, now(), LEASE_MS);
@@ -69,17 +64,17 @@ export async function createJobRunner(server, definitions) {
     return count;
   }
 
-  function runLane(definition) {
+  function runKind(definition) {
     const { kind } = definition;
-    if (!lanes.has(kind))
-      lanes.set(
+    if (!running.has(kind))
+      running.set(
         kind,
-        emptyLane(definition).finally(() => lanes.delete(kind)),
+        runUntilNoneDue(definition).finally(() => running.delete(kind)),
       );
-    return lanes.get(kind);
+    return running.get(kind);
   }
 
-  /** When the queue itself is out of reach every lane fails alike, so it is logged once and all of them rest. */
+  /** When the queue itself is out of reach every kind fails alike, so it is logged once and all of them rest. */
   function rest(error) {
     if (performance.now() < restsUntilMs) return;
     restsUntilMs = performance.now() + REST_IN_OUTAGE_MS;
@@ -91,21 +86,21 @@ export async function createJobRunner(server, definitions) {
     clockCheckAtMs = performance.now() + CLOCK_CHECK_MS;
     const everyMsOf = new Map(definitions.map(({ kind, everyMs = 0 }) => [kind, everyMs]));
     for (const job of await listJobsPutOffPast(db, [...everyMsOf.keys()], now() + LONGEST_BACKOFF_MS))
-      if (job.runAtMs > now() + LONGEST_BACKOFF_MS + everyMsOf.get(job.kind) && !lanes.has(job.kind))
+      if (job.runAtMs > now() + LONGEST_BACKOFF_MS + everyMsOf.get(job.kind) && !running.has(job.kind))
         await rescheduleJob(db, job, { runAtMs: now() });
   }
 
-  async function startDueLanes() {
+  async function startDueKinds() {
     if (performance.now() >= clockCheckAtMs) await recoverFromClockJump();
-    const idle = definitions.filter(({ kind }) => !lanes.has(kind));
+    const idle = definitions.filter(({ kind }) => !running.has(kind));
     const kinds = idle.map(({ kind }) => kind);
     const due = await listKindsDue(db, kinds, now());
-    for (const definition of idle) if (due.includes(definition.kind)) runLane(definition).catch(rest);
+    for (const definition of idle) if (due.includes(definition.kind)) runKind(definition).catch(rest);
   }
 
   function poll() {
     if (performance.now() < restsUntilMs) return;
-    polling ??= startDueLanes()
+    polling ??= startDueKinds()
       .catch(rest)
       .finally(() => (polling = undefined));
   }
@@ -115,7 +110,7 @@ export async function createJobRunner(server, definitions) {
   server.onClose(async () => {
     clearInterval(poller);
     stopping.abort();
-    await Promise.allSettled([polling, ...lanes.values()]);
+    await Promise.allSettled([polling, ...running.values()]);
   });
 
   return {
@@ -125,7 +120,7 @@ export async function createJobRunner(server, definitions) {
     /** Runs everything that is due, and whatever that makes due. */
     async drain() {
       await recoverFromClockJump();
-      while ((await Promise.all(definitions.map(runLane))).some((count) => count > 0));
+      while ((await Promise.all(definitions.map(runKind))).some((count) => count > 0));
     },
   };
 }

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js';
+import { HOUR_MS } from '../../../domain/dates.js';
 import { tooFast } from '../http/errors.js';
 import { countAttempt, refundAttempt } from '../models/attempts.js';
 import { perServer } from '../runtime.js';
@@ -41,3 +42,32 @@ export async function withAttemptLimits(context, limits, work) {
 export const byAddress = ({ req }) => req.ip;
 
 export const byUser = ({ user }) => user.id;
+
+/** Submissions are public at once and send alerts, so one account cannot add them without end. A private pin is neither. */
+export const submissionLimit = {
+  name: 'submit',
+  max: 60,
+  windowMs: HOUR_MS,
+  by: byUser,
+  applies: ({ body }) => body.source !== 'user',
+};
+
+/** Moving a submission alerts the people around its new position. */
+export const correctionLimit = { name: 'correct', max: 120, windowMs: HOUR_MS, by: byUser };
+
+/**
+ * Lets signed-out requests in one at each turn of the event loop. Node otherwise works through a whole burst in one
+ * turn, and even refusing 600 requests takes long enough to hold up everyone else's.
+ */
+export function signedOutTakeTurns() {
+  const waiting = [];
+  function admitNext() {
+    const next = waiting.shift();
+    if (waiting.length > 0) setImmediate(admitNext);
+    next();
+  }
+  return (req, _res, next) => {
+    if (req.headers.authorization) next();
+    else if (waiting.push(next) === 1) setImmediate(admitNext);
+  };
+}

@@ -1,10 +1,10 @@
-import { preview } from '../controllers/publish.controller.js';
 import { Serialized, toJson } from '../http/respond.js';
-import { authorizeTrip } from './tripAccess.js';
 import { findVisiblePublication, notPublished, presentPublication } from '../views/community.view.js';
+import { presentPreview } from '../views/publish.view.js';
 import { loadTripView } from '../views/trips.view.js';
+import { authorizeTrip } from './tripAccess.js';
 
-async function atTrip(context, id, action) {
+async function withTripAccess(context, id, action) {
   const authorized = { ...context };
   await authorizeTrip(authorized, { action, id: () => id }, { lock: false });
   return authorized;
@@ -17,11 +17,11 @@ async function atTrip(context, id, action) {
 const ITINERARIES = {
   trip: {
     idOf: (data) => data.role && data.id,
-    reload: async (context, id) => loadTripView(context.db, id, (await atTrip(context, id, 'read')).trip.role),
+    reload: async (context, id) => loadTripView(context.db, id, (await withTripAccess(context, id, 'read')).trip.role),
   },
   preview: {
     idOf: (data, context) => data.choices && context.params.id,
-    reload: async (context, id) => preview(await atTrip(context, id, 'manage')),
+    reload: async (context, id) => presentPreview(await withTripAccess(context, id, 'manage')),
   },
   publication: {
     idOf: (data) => data.id,

@@ -1,6 +1,7 @@
 import { can } from '../../../domain/trips/permissions.js';
 import { ApiError, forbidden } from '../http/errors.js';
 import { findMembership, findTripIdOf, reviseTrip } from '../models/trips.js';
+import { withdrawFromPublication } from '../services/community/privacy.js';
 
 const REFUSALS = {
   edit: 'You can view this trip but not change it. Ask its owner to make you an editor.',
@@ -37,4 +38,12 @@ export async function authorizeTrip(context, rule, { lock }) {
   if (!trip) throw tripNotFound();
   requireTripAction(trip, rule.action);
   context.trip = trip;
+}
+
+/**
+ * The privacy step. It follows the handler of every write to a trip, in the same transaction, so that whatever the
+ * write deleted, masked or made private leaves the published copy at once. No route has to ask for it.
+ */
+export async function withdrawPrivateContent({ db, trip }) {
+  if (trip?.status === 'published') await withdrawFromPublication(db, trip.id);
 }

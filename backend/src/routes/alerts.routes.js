@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { alertIds, position, quietHours } from '../../../domain/schemas/alerts.js';
+import { alertIds, position, pushDevice, quietHours } from '../../../domain/schemas/alerts.js';
 import { paging } from '../../../domain/schemas/common.js';
 import * as alerts from '../controllers/alerts.controller.js';
 
@@ -41,4 +41,24 @@ export default [
     handler: alerts.setLocation,
   },
   { method: 'delete', path: '/me/location', summary: 'Forget where you are.', handler: alerts.clearLocation },
+  {
+    method: 'put',
+    path: '/push/device',
+    summary: 'Start an outbox for this device. It lasts until sign-out.',
+    body: pushDevice,
+    handler: alerts.registerDevice,
+  },
+  {
+    method: 'get',
+    path: '/push/outbox',
+    summary: 'Whether this device is `registered`, and the alerts it has yet to show. Empty during quiet hours.',
+    handler: alerts.outbox,
+  },
+  {
+    method: 'post',
+    path: '/push/outbox/shown',
+    summary: 'Take alerts that this device has shown out of its outbox.',
+    body: alertIds,
+    handler: alerts.acknowledge,
+  },
 ];

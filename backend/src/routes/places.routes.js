@@ -1,6 +1,14 @@
-import { newPlaceInput, placeChanges, placeSearch, suggestionSearch } from '../../../domain/schemas/places.js';
+import { z } from 'zod';
+import { paging } from '../../../domain/schemas/common.js';
+import {
+  newPlaceInput,
+  placeChanges,
+  placeSearch,
+  savedPlaceInput,
+  suggestionSearch,
+} from '../../../domain/schemas/places.js';
 import * as places from '../controllers/places.controller.js';
-import { correctionLimit, submissionLimit } from '../middleware/submissionLimit.js';
+import { correctionLimit, submissionLimit } from '../middleware/rateLimits.js';
 
 export default [
   {
@@ -42,4 +50,20 @@ export default [
     summary: 'Withdraw a place or private pin that you added. Stops there stay, without its claim.',
     handler: places.withdraw,
   },
+  {
+    method: 'get',
+    path: '/saved-places',
+    summary: 'Your saved places, last saved first.',
+    query: z.object(paging),
+    handler: places.listSaved,
+  },
+  {
+    method: 'post',
+    path: '/saved-places',
+    summary: 'Save a place. Saving it again changes nothing.',
+    body: savedPlaceInput,
+    status: 201,
+    handler: places.save,
+  },
+  { method: 'delete', path: '/saved-places/:placeId', summary: 'Stop saving a place.', handler: places.unsave },
 ];

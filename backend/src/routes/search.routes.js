@@ -1,5 +1,5 @@
-import { setImmediate as breathe } from 'node:timers/promises';
-import { LISTED_WITHIN_M } from '../../../domain/geo/sights.js';
+import { z } from 'zod';
+import { paging, searchText } from '../../../domain/schemas/common.js';
 import {
   coverageQuery,
   geocodeInput,
@@ -7,10 +7,7 @@ import {
   searchQuery,
   sightsQuery,
 } from '../../../domain/schemas/geography.js';
-import { countListedNear } from '../models/listedNearby.js';
-import { describePoint, geocodeText, ownTownNamed, searchText } from '../services/search/geocode.js';
-import { hasVenueData } from '../services/search/coverage.js';
-import { sightsAround } from '../services/search/sights.js';
+import * as search from '../controllers/search.controller.js';
 
 export default [
   {
@@ -18,10 +15,7 @@ export default [
     path: '/search',
     summary: 'Places, sights, streets, addresses and cities that match `q` as typed so far, best and nearest first.',
     query: searchQuery,
-    handler: async ({ server, user, query: { q, near, limit } }) => ({
-      items: await searchText(server, q, { near, limit, userId: user.id }),
-      next: null,
-    }),
+    handler: search.find,
   },
   {
     method: 'get',
@@ -29,11 +23,7 @@ export default [
     summary:
       'Sights and main stations around a point, best known first. `listedNearby` counts listed places within 1 km.',
     query: sightsQuery,
-    async handler({ db, user, query: { near, radiusKm, limit } }) {
-      const sights = sightsAround(near, radiusKm * 1000).slice(0, limit);
-      const counts = await countListedNear(db, sights, { radiusM: LISTED_WITHIN_M, userId: user.id });
-      return { items: sights.map((sight, i) => ({ ...sight, listedNearby: counts[i] })), next: null };
-    },
+    handler: search.listSights,
   },
   {
     method: 'get',
@@ -41,14 +31,14 @@ export default [
     summary:
       'Whether venues around a point were ever loaded. Without `hasData`, an empty list of places means nothing.',
     query: coverageQuery,
-    handler: async ({ server, user, query }) => ({ hasData: await hasVenueData(server, query.near, user.id) }),
+    handler: search.showCoverage,
   },
   {
     method: 'get',
     path: '/reverse',
     summary: 'The nearest address to a point, or null.',
     query: reverseQuery,
-    handler: ({ server, query }) => describePoint(server, query.at),
+    handler: search.reverseGeocode,
   },
   {
     method: 'post',
@@ -56,13 +46,19 @@ export default [
     summary: 'The position of each text, in order. A doubtful match is null, and so is any town but the one at `near`.',
     transaction: false,
     body: geocodeInput,
-    async handler({ server, body }) {
-      const items = [];
-      for (const text of body.texts) {
-        items.push(ownTownNamed(text, body.near) ?? (await geocodeText(server, text, body.near)));
-        await breathe();
-      }
-      return { items };
-    },
+    handler: search.geocode,
+  },
+  {
+    method: 'get',
+    path: '/cities',
+    summary: 'Towns, islands and regions whose name starts with `q`, best first. A country gives its largest towns.',
+    query: z.object({ q: searchText, limit: paging.limit.unwrap().default(8) }),
+    handler: search.listCities,
+  },
+  {
+    method: 'get',
+    path: '/cities/:id',
+    summary: 'One town, island or region.',
+    handler: search.showCity,
   },
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { paging } from '../../../domain/schemas/common.js';
-import { newTrip, tripChanges } from '../../../domain/schemas/trips.js';
+import { dayChanges, newTrip, tripChanges } from '../../../domain/schemas/trips.js';
 import * as trips from '../controllers/trips.controller.js';
 
 export default [
@@ -49,5 +49,28 @@ export default [
     summary: 'Delete the trip for everyone.',
     trip: { action: 'manage' },
     handler: trips.remove,
+  },
+  {
+    method: 'patch',
+    path: '/days/:id',
+    summary: 'Change a day’s note or self-catered meals. A stale write gets 409 with the newer day.',
+    trip: { action: 'edit', via: 'tripDays' },
+    body: dayChanges,
+    handler: trips.editDay,
+  },
+  {
+    method: 'get',
+    path: '/trips/:id/history',
+    summary: 'Who changed what, newest first. `details.before` holds the text that a change overwrote.',
+    trip: { action: 'read' },
+    query: z.object(paging),
+    handler: trips.history,
+  },
+  {
+    method: 'delete',
+    path: '/trips/:id/collisions/:collisionId',
+    summary: 'Say that you have looked at one of your `collisions`. Both texts stay in the history.',
+    trip: { action: 'read' },
+    handler: trips.dismissCollision,
   },
 ];

@@ -1,6 +1,6 @@
 import { newTruckStopInput, truckStopChanges, truckStopSearch } from '../../../domain/schemas/truckStops.js';
 import * as truckStops from '../controllers/truckStops.controller.js';
-import { correctionLimit, submissionLimit } from '../middleware/submissionLimit.js';
+import { correctionLimit, submissionLimit } from '../middleware/rateLimits.js';
 
 export default [
   {

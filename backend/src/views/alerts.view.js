@@ -1,6 +1,8 @@
 import { changesSince, eventStatus } from '../../../domain/events/events.js';
+import { pick } from '../http/respond.js';
 import { findSubjects } from '../models/alerts.js';
 import { citiesOf } from '../services/alerts/audience.js';
+import { presentEvent } from './events.view.js';
 
 /** What has changed since the alert was sent. `city` means that the event has left the city that the alert was for. */
 function changesOf(event, { sentAt, reasonName }) {
@@ -54,3 +56,9 @@ export async function presentAlerts(db, alerts, nowMs) {
     };
   });
 }
+
+export const presentFollowedCity = (context, followed, eventCount, nextEvent) => ({
+  ...pick(followed, ['id', 'userId', 'cityId', 'cityName', 'region', 'countryCode', 'lat', 'lng', 'createdAt']),
+  eventCount,
+  nextEvent: nextEvent ? presentEvent(nextEvent, context) : null,
+});

@@ -1,7 +1,7 @@
 import { cardOf, presentCard } from '../../../domain/community/card.js';
 import { itineraryOf, stopsOfSnapshot } from '../../../domain/community/publishing.js';
 import { ApiError, unavailable } from '../http/errors.js';
-import { publicOrigin } from '../http/publicOrigin.js';
+import { publicOrigin } from '../http/respond.js';
 import { findPublicPlaces, findPublished, listCards } from '../models/publications.js';
 import { findCaseOfTrip } from '../models/reports.js';
 import { isSuspended } from '../models/suspensions.js';

@@ -1,15 +1,19 @@
 import { eventStatus } from '../../../domain/events/events.js';
-import { authorFor } from '../services/places/authorship.js';
+import { pick } from '../http/respond.js';
+import { authorFor } from './places.view.js';
 
-const SHOWN = [
-  ...['id', 'title', 'description', 'link', 'source', 'sourceName', 'reportCount', 'hidden', 'removed'],
-  ...['createdAt', 'updatedAt', 'changedAt', 'cancelledAt', 'revision'],
-  ...['placeId', 'venueName', 'address', 'lat', 'lng', 'cityId', 'cityName'],
+const FIELDS_IN_TRIP = [
+  ...['id', 'title', 'description', 'link', 'source', 'sourceName', 'createdAt', 'changedAt', 'cancelledAt'],
+  ...['venueName', 'address', 'lat', 'lng', 'cityId', 'cityName'],
   ...['startsAt', 'endsAt', 'localStart', 'localEnd', 'allDay', 'timeZone'],
 ];
+const FIELDS = [...FIELDS_IN_TRIP, 'placeId', 'reportCount', 'hidden', 'removed', 'updatedAt', 'revision'];
 
 export function presentEvent(event, { user, now }) {
   const createdBy = authorFor(user, event);
-  const fields = Object.fromEntries(SHOWN.map((field) => [field, event[field]]));
-  return { ...fields, createdBy, mine: createdBy !== null, status: eventStatus(event, now) };
+  return { ...pick(event, FIELDS), createdBy, mine: createdBy !== null, status: eventStatus(event, now) };
 }
+
+/** An event as every member of a trip sees it. */
+export const presentEventInTrip = (event) =>
+  event.hidden ? { id: event.id, hidden: true, removed: Boolean(event.removed) } : pick(event, FIELDS_IN_TRIP);

@@ -1,8 +1,13 @@
-/** The server holds only photos that are backed up; the other states exist on the phone. */
-export const presentPhoto = (photo) => ({ ...photo, backupState: 'backed_up' });
+import { pick } from '../http/respond.js';
 
-export const presentReel = ({ mediaKey, storyboard, ...reel }) => ({
-  ...reel,
-  photoIds: JSON.parse(storyboard).slides.map((slide) => slide.photoId),
-  videoKey: reel.state === 'ready' ? mediaKey : null,
+const PHOTO_FIELDS = ['id', 'ownerId', 'tripId', 'stopId', 'remoteKey', 'width', 'height', 'takenAt'];
+const REEL_FIELDS = ['id', 'ownerId', 'tripId', 'state', 'progress', 'error', 'createdAt'];
+
+/** The server holds only photos that are backed up; the other states exist on the phone. */
+export const presentPhoto = (photo) => ({ ...pick(photo, PHOTO_FIELDS), backupState: 'backed_up' });
+
+export const presentReel = (reel) => ({
+  ...pick(reel, REEL_FIELDS),
+  photoIds: JSON.parse(reel.storyboard).slides.map((slide) => slide.photoId),
+  videoKey: reel.state === 'ready' ? reel.mediaKey : null,
 });

@@ -1,5 +1,8 @@
 import { claimOf } from '../../../domain/places/claims.js';
-import { authorFor } from '../services/places/authorship.js';
+import { pick } from '../http/respond.js';
+
+/** The `createdBy` that a user is told: their own id for what they added, and never anyone else's. */
+export const authorFor = (user, { createdBy }) => (createdBy === user.id ? createdBy : null);
 
 /** A place as anyone may see it, with its venue's one claim. A new column stays private until it is listed here. */
 export const presentPlace = (place) => ({
@@ -35,3 +38,32 @@ export function presentPlaceTo(user, place) {
   const submitted = { gfLevel: place.ownLevel, gfNote: place.gfNote };
   return { ...presentPlace(place), createdBy, ...(createdBy && !place.hidden && { submitted }) };
 }
+
+export const presentSavedPlace = (user, { id, createdAt }, place) => ({
+  id,
+  userId: user.id,
+  placeId: place.id,
+  createdAt,
+  place: presentPlaceTo(user, place),
+});
+
+const TRUCK_STOP_FIELDS = [
+  ...['id', 'truckName', 'lat', 'lng', 'address', 'createdAt', 'changedAt', 'reportCount', 'hidden', 'removed'],
+  ...['startsAt', 'endsAt', 'localStart', 'localEnd', 'timeZone'],
+];
+
+export function presentTruckStop(truckStop, user) {
+  const origin = { source: 'community', sourceDate: (truckStop.changedAt ?? truckStop.createdAt).slice(0, 10) };
+  return {
+    ...pick(truckStop, TRUCK_STOP_FIELDS),
+    ...origin,
+    ...claimOf({ ...truckStop, ...origin }),
+    createdBy: user ? authorFor(user, truckStop) : null,
+  };
+}
+
+/** A food truck stop as every member of a trip sees it. */
+export const presentTruckStopInTrip = (truckStop) =>
+  truckStop.hidden
+    ? { id: truckStop.id, hidden: true, removed: truckStop.removed, gfLevel: 'unknown' }
+    : presentTruckStop(truckStop);

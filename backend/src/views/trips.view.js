@@ -1,43 +1,82 @@
 import { LRUCache } from 'lru-cache';
 import { stopsByDay } from '../../../domain/trips/ordering.js';
 import { summarizeTrip } from '../../../domain/trips/summary.js';
-import { collectDefaults } from '../config/discover.js';
-import { Serialized } from '../http/respond.js';
+import { notFound } from '../http/errors.js';
+import { pick, Serialized } from '../http/respond.js';
+import { findLastChange } from '../models/changes.js';
+import { listCollisions } from '../models/collisions.js';
 import { listDays } from '../models/days.js';
+import { listDeletedPhotoIds } from '../models/deletedPhotos.js';
+import { findEvents } from '../models/events.js';
 import { listMembers } from '../models/members.js';
+import { listPhotos } from '../models/photos.js';
 import { listPlacesOfTrip } from '../models/places.js';
 import { listStops } from '../models/stops.js';
 import { findTrip } from '../models/trips.js';
-import { notFound } from '../http/errors.js';
+import { findTruckStops } from '../models/truckStops.js';
 import { perServer } from '../runtime.js';
-import { presentMember } from './members.view.js';
-import { presentPlace } from './places.view.js';
+import { findCity } from '../services/search/gazetteer.js';
 import { withTimeZone } from '../services/trips/stopDetails.js';
+import { presentEventInTrip } from './events.view.js';
+import { presentPhoto } from './media.view.js';
+import { presentMember } from './members.view.js';
+import { whyTripIsHidden } from './moderation.view.js';
+import { presentPlace, presentTruckStopInTrip } from './places.view.js';
+import { hasUnpublishedChanges } from './publish.view.js';
 
 const CACHED_CHARACTERS = 6_000_000;
 
-// Each part is `async (db, trip) => fields`, and adds its feature's share of a trip.
-const parts = await collectDefaults(new URL('tripParts/', import.meta.url), '.part.js');
+const TRIP_FIELDS = [
+  ...['id', 'ownerId', 'title', 'startDate', 'endDate', 'coverPhotoId', 'revision', 'updatedAt'],
+  ...['destinationCity', 'cityId', 'countryCode', 'timeZone', 'lat', 'lng'],
+  ...['note', 'notePrivate', 'noteUpdatedAt', 'noteUpdatedBy'],
+];
+const DAY_FIELDS = ['id', 'tripId', 'date', 'note', 'notePrivate', 'selfCatered', 'updatedBy', 'updatedAt'];
+const STOP_FIELDS = [
+  ...['id', 'tripId', 'dayId', 'orderIndex', 'type', 'meal', 'title', 'time', 'activity', 'link'],
+  ...['lat', 'lng', 'address', 'placeId', 'eventId', 'truckStopId', 'calendarEventId', 'sourceSeen'],
+  ...['note', 'notePrivate', 'visited', 'checkedBy', 'checkedAt', 'updatedBy', 'updatedAt', 'deletedAt'],
+];
+
+export const presentDay = (day) => pick(day, DAY_FIELDS);
+
+export const presentStop = (stop, trip) => withTimeZone(pick(stop, STOP_FIELDS), trip.timeZone);
+
+const byId = (rows, present) => Object.fromEntries(rows.map((row) => [row.id, present(row)]));
+
+const linkedIds = (stops, field) => [...new Set(stops.flatMap((stop) => stop[field] ?? []))];
 
 /** The whole trip as a member with this role sees it. */
 export async function loadTripView(db, tripId, role) {
   const row = await findTrip(db, tripId);
   if (!row) throw notFound('trip');
-  const { hidden, ...fields } = row;
   const days = await listDays(db, tripId);
+  const stops = [...stopsByDay(days, await listStops(db, tripId)).values()].flat();
   const trip = {
-    ...fields,
-    status: hidden ? 'hidden' : fields.status,
+    ...pick(row, TRIP_FIELDS),
+    status: row.hidden ? 'hidden' : row.status,
     role,
-    days,
-    stops: [...stopsByDay(days, await listStops(db, tripId)).values()]
-      .flat()
-      .map((stop) => withTimeZone(stop, row.timeZone)),
+    // How far an island or region reaches from the trip's position. It is 0 for a town.
+    destinationRadiusKm: (row.cityId && findCity(row.cityId)?.radiusKm) || 0,
+    days: days.map(presentDay),
+    stops: stops.map((stop) => presentStop(stop, row)),
     members: (await listMembers(db, tripId)).map((member) => presentMember(member, role)),
-    places: Object.fromEntries((await listPlacesOfTrip(db, tripId)).map((place) => [place.id, presentPlace(place)])),
+    // What the stops were made from, so that a change or cancellation shows on the stop and each opens offline.
+    places: byId(await listPlacesOfTrip(db, tripId), presentPlace),
+    events: byId(await findEvents(db, linkedIds(stops, 'eventId')), presentEventInTrip),
+    truckStops: byId(await findTruckStops(db, linkedIds(stops, 'truckStopId')), presentTruckStopInTrip),
+    photos: (await listPhotos(db, tripId)).map(presentPhoto),
+    deletedPhotoIds: await listDeletedPhotoIds(db, tripId),
+    // Texts that collided, each for the `userId` who has yet to look. Every member can read them in the history too.
+    collisions: await listCollisions(db, { tripId }),
+    // Lets a phone name who made a change that leaves no row to carry a name, such as removing a stop.
+    lastChange: (await findLastChange(db, { tripId })) ?? null,
   };
-  for (const part of parts) Object.assign(trip, await part(db, trip));
-  return trip;
+  return {
+    ...trip,
+    moderation: await whyTripIsHidden(db, trip),
+    hasUnpublishedChanges: await hasUnpublishedChanges(db, trip),
+  };
 }
 
 // `updatedAt` tells apart a deleted trip and a new one that reuses its id.
@@ -51,8 +90,8 @@ const renderedTrips = perServer(
 async function rendered(server, membership, form, shape) {
   const key = `${form}${membership.role}${membership.id}`;
   const etag = tripTag(membership);
-  const kept = renderedTrips(server).get(key);
-  if (kept?.etag === etag) return kept;
+  const cached = renderedTrips(server).get(key);
+  if (cached?.etag === etag) return cached;
   const fresh = new Serialized(
     JSON.stringify(shape(await loadTripView(server.db, membership.id, membership.role))),
     etag,

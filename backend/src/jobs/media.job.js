@@ -5,8 +5,9 @@ import { inChunks } from '../db/columns.js';
 import { isStorageOutage } from '../db/outages.js';
 import { advanceReel, findReel } from '../models/reels.js';
 import { flushToDisk, reelSourceFolder, reelVideoFile, removeFolder } from '../services/media/files.js';
-import { VIDEO_NAME, encodeSlides, slideName } from '../services/media/reelEncoder.js';
+import { encodeSlides, slideName, VIDEO_NAME } from '../services/media/reelEncoder.js';
 import { drawOpening, drawSlide } from '../services/media/reelSlides.js';
+import { removeTripMedia, removeUnusedMedia } from '../services/media/storage.js';
 
 const DRAWING_SHARE = 0.3;
 const DRAWN_AT_ONCE = 2;
@@ -69,11 +70,15 @@ async function finish(server, reelId, outcome) {
   if (reel) await removeFolder(reelSourceFolder(server, reel));
 }
 
-export default {
-  kind: 'render-reel',
-  async run(server, { reelId }, { signal }) {
-    const reel = await advanceReel(server.db, reelId, { state: 'rendering', progress: 0 });
-    await finish(server, reelId, reel && (await outcomeOf(server, reel, signal)));
+export default [
+  {
+    kind: 'render-reel',
+    async run(server, { reelId }, { signal }) {
+      const reel = await advanceReel(server.db, reelId, { state: 'rendering', progress: 0 });
+      await finish(server, reelId, reel && (await outcomeOf(server, reel, signal)));
+    },
+    giveUp: (server, { reelId }, error) => finish(server, reelId, { state: 'failed', error: reasonFor(error) }),
   },
-  giveUp: (server, { reelId }, error) => finish(server, reelId, { state: 'failed', error: reasonFor(error) }),
-};
+  { kind: 'remove-trip-media', run: removeTripMedia },
+  { kind: 'remove-media', run: removeUnusedMedia },
+];

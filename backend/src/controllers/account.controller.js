@@ -1,0 +1,68 @@
+import { planInForce } from '../../../domain/accounts/plans.js';
+import { ApiError, invalidField } from '../http/errors.js';
+import { signInRequired } from '../middleware/authenticate.js';
+import { listOwnTrips } from '../models/accountDeletion.js';
+import { reviseTripsOfUser } from '../models/trips.js';
+import { findUser, updateUser } from '../models/users.js';
+import { grantPlus } from '../services/accounts/billing.js';
+import { deleteAccount } from '../services/accounts/deletion.js';
+import { hashPassword, isPasswordOf, replacePassword } from '../services/accounts/passwords.js';
+import { startSession } from '../services/accounts/sessions.js';
+import { withdrawFromPublicationsOf } from '../services/community/privacy.js';
+import { presentUser } from '../views/users.view.js';
+
+export const show = async ({ db, user, now }) => presentUser(await findUser(db, user.id), now);
+
+export async function update(context) {
+  const { db, user } = context;
+  const { disclaimerAcceptedAt, ...body } = context.body;
+  if (Object.keys(body).length > 0) await updateUser(db, user.id, body);
+  if (body.displayName) await reviseTripsOfUser(db, user.id);
+  if (body.homeLat !== undefined) await withdrawFromPublicationsOf(db, user.id);
+  return disclaimerAcceptedAt ? acceptDisclaimer(context) : show(context);
+}
+
+export async function acceptDisclaimer(context) {
+  const { db, user, at } = context;
+  if (!(await findUser(db, user.id)).disclaimerAcceptedAt) await updateUser(db, user.id, { disclaimerAcceptedAt: at });
+  return show(context);
+}
+
+export async function changePassword(context) {
+  const { server, db, user, body } = context;
+  if (!(await isPasswordOf(server, await findUser(db, user.id), body.currentPassword))) {
+    throw invalidField('currentPassword', 'That is not your current password.');
+  }
+  const passwordHash = await hashPassword(server, body.newPassword);
+  return db
+    .transaction()
+    .execute(async (trx) => startSession({ ...context, db: trx }, await replacePassword(trx, user.id, passwordHash)));
+}
+
+export async function previewDeletion({ db, user }) {
+  const trips = await listOwnTrips(db, user.id);
+  return {
+    tripCount: trips.length,
+    publishedCount: trips.filter((trip) => trip.status === 'published').length,
+    sharedTrips: trips.filter((trip) => trip.otherMembers > 0),
+  };
+}
+
+export async function remove({ server, db, user, body, now }) {
+  const account = await findUser(db, user.id);
+  if (!account) throw signInRequired();
+  if (!(await isPasswordOf(server, account, body.password)))
+    throw invalidField('password', 'That is not your password.');
+  await db.transaction().execute((trx) => deleteAccount(trx, user.id));
+  return presentUser(account, now);
+}
+
+export const showBilling = ({ server, user, now }) => ({ mode: server.settings.billing, plan: planInForce(user, now) });
+
+export async function purchasePlus(context) {
+  const { server, db, user, now } = context;
+  if (server.settings.billing !== 'local')
+    throw new ApiError(403, 'billing_off', 'Plus is not on sale on this server. Ask the person who runs it.');
+  if (planInForce(user, now) === 'free') await grantPlus(db, user.id, now);
+  return show(context);
+}

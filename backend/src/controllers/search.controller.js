@@ -1,0 +1,43 @@
+import { setImmediate as otherRequests } from 'node:timers/promises';
+import { LISTED_WITHIN_M } from '../../../domain/geo/sights.js';
+import { cityId } from '../../../domain/schemas/common.js';
+import { notFound, parseInput } from '../http/errors.js';
+import { countListedNear } from '../models/listedNearby.js';
+import { hasVenueData } from '../services/search/coverage.js';
+import { findCity, suggestCities } from '../services/search/gazetteer.js';
+import { describePoint, geocodeText, ownTownNamed, searchText } from '../services/search/geocode.js';
+import { sightsAround } from '../services/search/sights.js';
+
+export const find = async ({ server, user, query: { q, near, limit } }) => ({
+  items: await searchText(server, q, { near, limit, userId: user.id }),
+  next: null,
+});
+
+export async function listSights({ db, user, query: { near, radiusKm, limit } }) {
+  const sights = sightsAround(near, radiusKm * 1000).slice(0, limit);
+  const counts = await countListedNear(db, sights, { radiusM: LISTED_WITHIN_M, userId: user.id });
+  return { items: sights.map((sight, i) => ({ ...sight, listedNearby: counts[i] })), next: null };
+}
+
+export const showCoverage = async ({ server, user, query }) => ({
+  hasData: await hasVenueData(server, query.near, user.id),
+});
+
+export const reverseGeocode = ({ server, query }) => describePoint(server, query.at);
+
+export async function geocode({ server, body }) {
+  const items = [];
+  for (const text of body.texts) {
+    items.push(ownTownNamed(text, body.near) ?? (await geocodeText(server, text, body.near)));
+    await otherRequests();
+  }
+  return { items };
+}
+
+export const listCities = ({ query }) => ({ items: suggestCities(query.q, query.limit), next: null });
+
+export function showCity({ params }) {
+  const city = findCity(parseInput(cityId, params.id));
+  if (!city) throw notFound('city');
+  return city;
+}

@@ -1,0 +1,46 @@
+import account from './account.routes.js';
+import alerts from './alerts.routes.js';
+import auth from './auth.routes.js';
+import community from './community.routes.js';
+import dining from './dining.routes.js';
+import events from './events.routes.js';
+import invites from './invites.routes.js';
+import maps from './maps.routes.js';
+import members from './members.routes.js';
+import moderation from './moderation.routes.js';
+import photos from './photos.routes.js';
+import places from './places.routes.js';
+import publish from './publish.routes.js';
+import reels from './reels.routes.js';
+import reports from './reports.routes.js';
+import search from './search.routes.js';
+import stops from './stops.routes.js';
+import system from './system.routes.js';
+import trips from './trips.routes.js';
+import truckStops from './truckStops.routes.js';
+import wishlist from './wishlist.routes.js';
+
+/** Every route. Express tries them in this order. */
+export const routes = [
+  trips,
+  stops,
+  account,
+  alerts,
+  auth,
+  community,
+  dining,
+  events,
+  invites,
+  maps,
+  members,
+  moderation,
+  photos,
+  places,
+  publish,
+  reels,
+  reports,
+  search,
+  system,
+  truckStops,
+  wishlist,
+].flat();

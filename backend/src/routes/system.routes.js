@@ -1,0 +1,41 @@
+import * as system from '../controllers/system.controller.js';
+
+// Phones open invite links in the app only if the site names the app's signer, which only the operator knows.
+const appLinkFile = (name) => ({
+  method: 'get',
+  path: `/.well-known/${name}`,
+  page: true,
+  raw: true,
+  auth: 'none',
+  summary: `The operator's DATA_DIR/well-known/${name}, which lets invite links open the installed app.`,
+  handler: system.sendWellKnownFile(name),
+});
+
+export default [
+  {
+    method: 'get',
+    path: '/health',
+    summary: '200 once the server is ready and its database answers.',
+    auth: 'none',
+    handler: system.health,
+  },
+  {
+    method: 'get',
+    path: '/openapi.json',
+    summary: 'This API’s reference, generated from its schemas.',
+    auth: 'none',
+    raw: true,
+    handler: system.sendOpenApi,
+  },
+  appLinkFile('assetlinks.json'),
+  appLinkFile('apple-app-site-association'),
+  {
+    method: 'post',
+    path: '/requests/:key/settle',
+    summary:
+      'What became of the write with this Idempotency-Key. Gives `saved` and its `reply`. One that was not saved never will be.',
+    // Someone at their storage limit must still be able to learn what became of a deletion.
+    removes: true,
+    handler: system.settle,
+  },
+];
