@@ -3,7 +3,7 @@ import { suggestMeals } from '../../../../domain/meals/suggestions.js';
 import { can } from '../../../../domain/trips/permissions.js';
 import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { useDiningGuide, useMealCandidates } from '../../api/meals';
-import { LoadFailure, Loading, Meta, Notice, Text, toast, toastError } from '..';
+import { LoadFailure, Loading, Meta, Notice, Text, toastError, toastWithUndo } from '..';
 import { i18n, useTranslation } from '../../i18n';
 import { distanceText } from '../../i18n/format';
 import { tripActions } from '../../sync';
@@ -15,10 +15,7 @@ const NO_DETOUR_M = 50;
 async function addMeal(trip, day, { meal, time, position }, place) {
   const fields = { ...stopFieldsFromPlace(place), dayId: day.id, time, meal, orderIndex: position };
   const stopId = await tripActions.addStop(trip.id, fields, { place });
-  toast(i18n.t('meals.added', { name: place.name, time }), {
-    title: i18n.t('common.undo'),
-    onPress: () => tripActions.deleteStop(trip.id, stopId).catch(toastError),
-  });
+  toastWithUndo(i18n.t('meals.added', { name: place.name, time }), () => tripActions.deleteStop(trip.id, stopId));
 }
 
 function distanceOf(option, isTravelling) {

@@ -8,7 +8,7 @@ import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { clip } from '../../../../domain/text.js';
 import { leftAfterSwap } from '../../../../domain/trips/swap.js';
 import { useDiningGuide } from '../../api/meals';
-import { Loading, Notice, Stack, Text, toast, toastError } from '..';
+import { Loading, Notice, Stack, Text, toastError, toastWithUndo } from '..';
 import { SearchMapsButton } from '../places/NoListings';
 import { i18n, useTranslation } from '../../i18n';
 import { distanceText } from '../../i18n/format';
@@ -32,10 +32,7 @@ async function swapMeal(trip, stop, place) {
     ...(!leftAfterSwap(stop) && inherited(stop)),
   };
   const undo = await tripActions.swapStop(trip.id, stop.id, fields, { place });
-  toast(i18n.t('meals.swapped', { name: place.name }), {
-    title: i18n.t('common.undo'),
-    onPress: () => undo().catch(toastError),
-  });
+  toastWithUndo(i18n.t('meals.swapped', { name: place.name }), undo);
 }
 
 const NoneNear = ({ stop }) => {

@@ -6,10 +6,7 @@ import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { tripActions, useCachedTrip } from '../../sync';
 import { findRecord } from '../../sync/actions';
-import { Row } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Notice, Row, Sheet, Text } from '..';
 import { CopyButton, NoticeButton, TextVersion } from './NoticeParts';
 import { memberName } from './words';
 

@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { bothTexts, TEXT_FIELDS } from '../../../../domain/typedText.js';
 import { useTranslation } from '../../i18n';
-import { Button } from '../ui/Button';
-import { Row } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
+import { Button, Notice, Row } from '..';
 import { TextVersion } from './NoticeParts';
 
 /**

@@ -1,10 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from '../../i18n';
-import { Button } from '../ui/Button';
-import { toast, toastError } from '../ui/Toast';
+import { Button, Stack, Text, toast, toastError } from '..';
 import { radius, themedStyles } from '../../theme';
-import { Stack } from '../ui/Layout';
-import { Text } from '../ui/Text';
 
 /** A small button whose failure is shown. */
 export const NoticeButton = ({ onPress, ...button }) => (

@@ -9,6 +9,7 @@ import { ChevronLeft } from '../../theme/icons';
 import { RoundButton } from './Button';
 import { FormScroller } from './FormScroller';
 import { Row, Stack } from './Layout';
+import { Loaded } from './Placeholder';
 import { Text } from './Text';
 
 /** The padding that keeps a list's last row clear of the home bar and, on a tab, the floating bar. */
@@ -92,6 +93,13 @@ export function Page({ title, kicker, actions, tab, scroll = true, wide, footer,
     </KeyboardAvoidingView>
   );
 }
+
+/** Stands in for a screen until its query has data, with the loading or failure state. */
+export const LoadingPage = ({ title, query }) => (
+  <Page title={title}>
+    <Loaded query={query} />
+  </Page>
+);
 
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { i18n } from '../../i18n';
 import { radius, space, TAB_BAR_CLEARANCE, TARGET, themedStyles } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +15,10 @@ export const toast = (message, action) => useToast.setState({ current: { message
 
 /** For `.catch`, so that a failed action is never silent. */
 export const toastError = (error) => toast(error.message);
+
+/** Says what was done, with an Undo button. `undo` is async, and its failure is shown. */
+export const toastWithUndo = (message, undo) =>
+  toast(message, { title: i18n.t('common.undo'), onPress: () => undo().catch(toastError) });
 
 function useKeyboardHeight() {
   const [height, setHeight] = useState(0);
@@ -43,7 +48,7 @@ export function ToastHost({ inSheet = false }) {
 
   useEffect(() => {
     if (!inSheet) return undefined;
-    // An earlier message is of no more use, but its Undo may be.
+    // Opening a sheet clears an earlier message, unless it has an action such as Undo.
     useToast.setState(({ current: earlier, sheetCount }) => ({
       current: earlier?.action ? earlier : null,
       sheetCount: sheetCount + 1,

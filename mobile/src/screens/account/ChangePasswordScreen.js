@@ -25,7 +25,6 @@ export default function ChangePasswordScreen({ navigation }) {
       <TextField
         label={t('account.password.current')}
         secureTextEntry
-        autoCapitalize="none"
         autoComplete="current-password"
         {...form.field('currentPassword')}
       />
@@ -33,7 +32,6 @@ export default function ChangePasswordScreen({ navigation }) {
         label={t('account.password.new')}
         hint={t('auth.passwordHint', { count: LIMITS.passwordMin })}
         secureTextEntry
-        autoCapitalize="none"
         autoComplete="new-password"
         onSubmitEditing={form.submit}
         {...form.field('newPassword')}

@@ -55,7 +55,6 @@ export default function DeleteAccountScreen() {
               label={t('community.deletion.password')}
               hint={t('community.deletion.warning')}
               secureTextEntry
-              autoCapitalize="none"
               autoComplete="current-password"
               {...form.field('password')}
             />

@@ -31,7 +31,6 @@ export default function RegisterScreen({ navigation }) {
         label={t('auth.password')}
         hint={t('auth.passwordHint', { count: LIMITS.passwordMin })}
         secureTextEntry
-        autoCapitalize="none"
         autoComplete="new-password"
         onSubmitEditing={form.submit}
         {...form.field('password')}

@@ -22,7 +22,6 @@ export default function SignInScreen({ navigation }) {
       <TextField
         label={t('auth.password')}
         secureTextEntry
-        autoCapitalize="none"
         autoComplete="current-password"
         onSubmitEditing={form.submit}
         {...form.field('password')}

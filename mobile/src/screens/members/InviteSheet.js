@@ -10,7 +10,7 @@ import { useTranslation } from '../../i18n';
 import { shareLink } from '../../services/shareLink';
 import { PALETTES, radius, space } from '../../theme';
 import { Check, Copy, RefreshCw, Share2 as Share } from '../../theme/icons';
-import { expiryText, hasExpired } from './expiryText';
+import { expiryText, hasExpired } from './MemberRow';
 import { RoleChanger } from './RoleChoice';
 
 // Scanners need dark on light, whatever the theme.

@@ -1,9 +1,18 @@
+import { deviceDate, formatDate } from '../../../../domain/dates.js';
+import { isExpiredInvite } from '../../../../domain/accounts/plans.js';
 import { Avatar, Badge, Icon, IconTile, Row, Stack, Text, Touchable } from '../../components';
 import { i18n } from '../../i18n';
 import { ChevronRight, Mail } from '../../theme/icons';
-import { expiryText, hasExpired } from './expiryText';
+import { serverNow } from '../../api/client';
 
 const ROLE_BADGES = { owner: 'brown', editor: 'soft', viewer: 'neutral' };
+
+export const hasExpired = (invite) => isExpiredInvite(invite, serverNow());
+
+export const expiryText = (invite) =>
+  i18n.t(hasExpired(invite) ? 'members.invite.expiredOn' : 'members.invite.expiresOn', {
+    date: formatDate(deviceDate(invite.inviteExpiresAt), 'D MMM'),
+  });
 
 function describe(member, isSelf) {
   const role = i18n.t(`common.roles.${member.role}`);

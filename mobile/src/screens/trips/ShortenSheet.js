@@ -13,8 +13,8 @@ import {
   Stack,
   StopMarker,
   Text,
-  toast,
   toastError,
+  toastWithUndo,
 } from '../../components';
 import { useTranslation } from '../../i18n';
 import { durationText, shortDay } from '../../i18n/format';
@@ -66,8 +66,7 @@ function Proposal({ tripId, day, stops, proposal: { order, beforeS, afterS }, on
   async function apply() {
     onClose();
     await arrangeDay(tripId, day.id, proposed);
-    const undo = () => arrangeDay(tripId, day.id, stops).catch(toastError);
-    toast(t('routes.applied', { time: saving }), { title: t('common.undo'), onPress: undo });
+    toastWithUndo(t('routes.applied', { time: saving }), () => arrangeDay(tripId, day.id, stops));
   }
 
   return (

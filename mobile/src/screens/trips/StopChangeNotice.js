@@ -1,6 +1,6 @@
 import { can } from '../../../../domain/trips/permissions.js';
 import { isOnDate, keepStop, updateFromPlace, updateFromSource } from '../../../../domain/trips/stopSource.js';
-import { Button, Notice, Row, Text, toast, toastError } from '../../components';
+import { Button, Notice, Row, Text, toastError, toastWithUndo } from '../../components';
 import { needsWarningLine, warningLook, warningText } from '../../components/trips/StopWarning';
 import { i18n, useTranslation } from '../../i18n';
 import { tripActions } from '../../sync';
@@ -10,10 +10,7 @@ async function updateStop(trip, stop, changes) {
   const before = Object.fromEntries(Object.keys(changes).map((field) => [field, stop[field] ?? null]));
   if (changes.dayId) before.orderIndex = stop.orderIndex;
   await tripActions.editStop(trip.id, stop.id, changes);
-  toast(i18n.t('meals.change.updated'), {
-    title: i18n.t('common.undo'),
-    onPress: () => tripActions.editStop(trip.id, stop.id, before).catch(toastError),
-  });
+  toastWithUndo(i18n.t('meals.change.updated'), () => tripActions.editStop(trip.id, stop.id, before));
 }
 
 /** The edits that answer a warning: `update` follows the change, and `keep` leaves the stop where it is. */

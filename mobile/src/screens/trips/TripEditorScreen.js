@@ -6,7 +6,7 @@ import { LIMITS } from '../../../../domain/limits.js';
 import { newTrip } from '../../../../domain/schemas/trips.js';
 import { clip } from '../../../../domain/text.js';
 import { useCity } from '../../api/alerts';
-import { Button, CityField, DateField, Loaded, Notice, Page, Row, TextField } from '../../components';
+import { Button, CityField, DateField, LoadingPage, Notice, Page, Row, TextField } from '../../components';
 import { NewerText, useNewerText } from '../../components/sync/NewerText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
@@ -25,12 +25,7 @@ export default function TripEditorScreen({ route }) {
   const { tripId, cityId, ...given } = route.params ?? {};
   const city = useCity(cityId);
   if (tripId) return <WithTrip tripId={tripId}>{(trip) => <TripForm trip={trip} />}</WithTrip>;
-  if (cityId && !city.data)
-    return (
-      <Page>
-        <Loaded query={city} />
-      </Page>
-    );
+  if (cityId && !city.data) return <LoadingPage query={city} />;
   return <TripForm startCity={city.data} {...given} />;
 }
 

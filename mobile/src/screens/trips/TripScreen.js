@@ -1,6 +1,6 @@
 import { memo, useDeferredValue } from 'react';
 import { useLegs } from '../../api/legs';
-import { Loaded, Page } from '../../components';
+import { LoadingPage } from '../../components';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { useTrip } from '../../sync';
 import { Legs, ShownTrip } from './shownTrip';
@@ -16,11 +16,7 @@ export default function TripScreen({ route }) {
   const deferred = useDeferredValue(latest);
   const trip = deferred?.id === tripId && latest?.stops.length > MOST_STOPS_AT_ONCE ? deferred : latest;
   if (trip) return <OpenTrip key={tripId} trip={trip} />;
-  return (
-    <Page>
-      <Loaded query={{ ...query, data: undefined }} />
-    </Page>
-  );
+  return <LoadingPage query={{ ...query, data: undefined }} />;
 }
 
 const OpenTrip = memo(function OpenTrip({ trip }) {

@@ -1,7 +1,7 @@
 import { datesOf, tripLength } from '../../../../domain/dates.js';
 import { findCity } from '../../api/search';
 import { saveOutline, undoDateChange } from '../../api/trips';
-import { confirm, toast, toastError } from '../../components';
+import { confirm, toast, toastWithUndo } from '../../components';
 import { i18n } from '../../i18n';
 import { cityArea, dateRangeText } from '../../i18n/format';
 import { useSession } from '../../store/session';
@@ -56,11 +56,8 @@ export async function changeOutline(tripId, changes, askAboutDates) {
     if (!choices) return false;
     const trip = await saveOutline(tripId, { ...changes, ...choices, confirm: true });
     await tripActions.takeTrip(trip);
-    const undo = () => undoDateChange(tripId).then(() => toast(i18n.t('trips.dates.undone')), toastError);
-    toast(i18n.t('trips.dates.changed', { dates: dateRangeText(trip) }), {
-      title: i18n.t('common.undo'),
-      onPress: undo,
-    });
+    const undo = () => undoDateChange(tripId).then(() => toast(i18n.t('trips.dates.undone')));
+    toastWithUndo(i18n.t('trips.dates.changed', { dates: dateRangeText(trip) }), undo);
     return true;
   }
 }
@@ -69,6 +66,6 @@ export async function deleteWithUndo(tripId, stopId) {
   const { stops, places } = readTrip(tripId);
   const stop = stops.find(({ id }) => id === stopId);
   await tripActions.deleteStop(tripId, stopId);
-  const undo = () => tripActions.restoreStop(tripId, stop, { place: places[stop.placeId] }).catch(toastError);
-  toast(i18n.t('trips.stop.deleted', { title: stop.title }), { title: i18n.t('common.undo'), onPress: undo });
+  const undo = () => tripActions.restoreStop(tripId, stop, { place: places[stop.placeId] });
+  toastWithUndo(i18n.t('trips.stop.deleted', { title: stop.title }), undo);
 }

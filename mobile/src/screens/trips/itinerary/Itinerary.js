@@ -1,12 +1,14 @@
 import { memo, useEffect, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
 import { useDiningGuide, useTripHours } from '../../../api/meals';
-import { Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
-import { useTranslation } from '../../../i18n';
+import { Button, Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
+import { i18n, useTranslation } from '../../../i18n';
 import { space } from '../../../theme';
 import { useShownTrip } from '../shownTrip';
 import { HiddenNotice } from '../../../components/trips/HiddenNotice';
-import { PublishedNotice } from '../PublishedNotice';
+import { useIsPlus } from '../../../store/session';
+import { Globe } from '../../../theme/icons';
 import { OfflineReadiness } from './OfflineReadiness';
 import { TodayCard } from './TodayCard';
 import { Cell, Dragging } from './Cell';
@@ -19,6 +21,25 @@ import { useStopDrag } from './useStopDrag';
 // Keeps the scroll position when another member adds a stop above it, except at the top, where new notices must show.
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 8 };
 const REVEAL_RETRY_MS = 150;
+
+const say = (key) => i18n.t(`community.differs.${key}`);
+
+/** Tells the owner that the public sees an older version of the trip. Only they get `hasUnpublishedChanges`. */
+function PublishedNotice({ trip }) {
+  const navigation = useNavigation();
+  const isPlus = useIsPlus();
+  if (!trip.hasUnpublishedChanges) return null;
+  return (
+    <Notice icon={Globe} title={say('title')} message={say(isPlus ? 'message' : 'needsPlus')}>
+      <Button
+        small
+        kind="card"
+        title={say('review')}
+        onPress={() => navigation.navigate('Publish', { tripId: trip.id })}
+      />
+    </Notice>
+  );
+}
 
 const Footer = memo(function Footer(trip) {
   return (

@@ -1,6 +1,6 @@
 import { deviceDate } from '../../../../../domain/dates.js';
 import { isNeededOffline } from '../../../../../domain/trips/today.js';
-import { Meta } from '../../../components/ui/Meta';
+import { Meta } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { useOfflineMaps } from '../../../store/offlineMaps';
 import { CloudCheck, CloudDownload, CloudOff } from '../../../theme/icons';
