@@ -1,7 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { isExpiredInvite } from '../../../domain/accounts/plans.js';
 import { useIsPlus, useUser } from '../store/session';
 import { flushQueue, readTrip, tripActions } from '../sync';
-import { api } from './client';
+import { api, serverNow } from './client';
 
 /** `{ items, seats }`, which adds links and the owner's seat limit to what the cached trip knows. */
 export const useSeats = (trip) =>
@@ -10,6 +11,9 @@ export const useSeats = (trip) =>
     queryFn: () => api.get(`/trips/${trip.id}/members`),
     placeholderData: keepPreviousData,
   });
+
+/** Decided by the server's clock, since the phone's may be wrong. */
+export const hasExpired = (invite) => isExpiredInvite(invite, serverNow());
 
 export const useInvitePreview = (code) =>
   useQuery({

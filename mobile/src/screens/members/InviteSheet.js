@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { formatInviteCode, INVITE_DAYS, invitePath } from '../../../../domain/trips/invites.js';
 import { serverUrl } from '../../services/serverAddress';
-import { removeMember, resendInvite } from '../../api/members';
+import { hasExpired, removeMember, resendInvite } from '../../api/members';
 import { Button, Notice, Row, Sheet, Stack, Text, toast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { shareLink } from '../../services/shareLink';
 import { PALETTES, radius, space } from '../../theme';
 import { Check, Copy, RefreshCw, Share2 as Share } from '../../theme/icons';
-import { expiryText, hasExpired } from './MemberRow';
+import { expiryText } from './MemberRow';
 import { RoleChanger } from './RoleChoice';
 
 // Scanners need dark on light, whatever the theme.

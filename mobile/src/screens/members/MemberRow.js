@@ -1,13 +1,10 @@
 import { deviceDate, formatDate } from '../../../../domain/dates.js';
-import { isExpiredInvite } from '../../../../domain/accounts/plans.js';
 import { Avatar, Badge, Icon, IconTile, Row, Stack, Text, Touchable } from '../../components';
 import { i18n } from '../../i18n';
 import { ChevronRight, Mail } from '../../theme/icons';
-import { serverNow } from '../../api/client';
+import { hasExpired } from '../../api/members';
 
 const ROLE_BADGES = { owner: 'brown', editor: 'soft', viewer: 'neutral' };
-
-export const hasExpired = (invite) => isExpiredInvite(invite, serverNow());
 
 export const expiryText = (invite) =>
   i18n.t(hasExpired(invite) ? 'members.invite.expiredOn' : 'members.invite.expiresOn', {
