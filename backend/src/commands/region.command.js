@@ -3,12 +3,18 @@ import { calendarDate } from '../../../domain/schemas/common.js';
 import { typedPath } from '../config/paths.js';
 import { OperatorError } from '../http/errors.js';
 import { areaFromOptions } from '../regions/import/areaOptions.js';
-import { overlapOf } from '../regions/boxes.js';
-import { currentRegions, damagedRegions, regionsFolder } from '../regions/catalog.js';
 import { describeNeighbours, describeRegion, progressBar } from '../regions/import/report.js';
-import { pruneJoinedGraphs } from '../regions/roads/joinRoads.js';
 import { isUrl, nameOfSource, slugOf } from '../regions/import/source.js';
-import { folderBytes, removeRegion } from '../regions/storage.js';
+import {
+  addRegion,
+  currentRegions,
+  damagedRegions,
+  folderBytes,
+  overlapOf,
+  regionsFolder,
+  removeRegion,
+} from '../regions/index.js';
+import { pruneJoinedGraphs } from '../regions/roads/joinRoads.js';
 
 const text = { type: 'string' };
 
@@ -27,7 +33,6 @@ async function add(server, [given], { date, ...options }) {
     );
   if (city) console.log(`Cutting around ${[city.name, city.region, city.country].filter(Boolean).join(', ')}.`);
 
-  const { addRegion } = await import('../regions/import/addRegion.js');
   const startedAt = performance.now();
   const region = await addRegion(server, { source, name, cutTo, date, report: progressBar(process.stdout) });
   const seconds = Math.ceil((performance.now() - startedAt) / 1000);

@@ -3,7 +3,7 @@ import { GAZETTEER_FILE, typedPath } from '../config/paths.js';
 import { publicServerWarnings } from '../config/settings.js';
 import { OperatorError } from '../http/errors.js';
 import { hasModerator } from '../models/users.js';
-import { currentRegions } from '../regions/catalog.js';
+import { currentRegions } from '../regions/index.js';
 
 function checkMapSource({ mapSource }) {
   if (!mapSource)

@@ -54,7 +54,7 @@ async function lookUp({ db, user, params }) {
   return { invite, membership: user && (await findMembership(db, { tripId: invite.tripId, userId: user.id })) };
 }
 
-// These name no one: whoever holds a dead code learns nothing about the trip.
+// These messages leave out the trip and its owner, so that a used, revoked or expired code reveals nothing.
 function requireOpen(invite, nowMs) {
   if (invite.userId) {
     throw new ApiError(

@@ -2,15 +2,20 @@ import { hash } from 'node:crypto';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js';
 import { z } from 'zod';
 import { STREET_MAX_ZOOM } from '../../../domain/geo/tiles.js';
-import { ApiError, parseInput, tooFast } from '../http/errors.js';
-import { currentRegions } from '../regions/catalog.js';
-import { joinedGraphs } from '../regions/roads/joinedGraphs.js';
-import { proposeOrder, routeBetween, routeEach } from '../regions/roads/routing.js';
-import { WORLD_FILE } from '../regions/tiles/worldFiles.js';
-import { perServer } from '../runtime.js';
+import { ApiError, parseInput } from '../http/errors.js';
+import { limitRouteLegs } from '../middleware/rateLimits.js';
+import {
+  currentRegions,
+  joinedGraphs,
+  packedTile,
+  proposeOrder,
+  routeBetween,
+  routeEach,
+  tileCoverage,
+  WORLD_FILE,
+} from '../regions/index.js';
 import { coverTrip } from '../services/trips/coverage.js';
 
 const NO_SUCH_TILE = `A tile is zoom/x/y, with a zoom from 0 to ${STREET_MAX_ZOOM} and x and y inside the world.`;
@@ -22,9 +27,7 @@ const tileAddress = z
   .object({ z: index, x: index, y: index })
   .refine((tile) => tile.z <= STREET_MAX_ZOOM && Math.max(tile.x, tile.y) < 2 ** tile.z, NO_SUCH_TILE);
 
-const tileService = () => import('../regions/tiles/serveTiles.js');
-
-export const showTileCoverage = async ({ server }) => (await tileService()).tileCoverage(server);
+export const showTileCoverage = ({ server }) => tileCoverage(server);
 
 export function sendWorld({ req, res }) {
   const ranges = req.range(statSync(WORLD_FILE).size);
@@ -34,23 +37,13 @@ export function sendWorld({ req, res }) {
 
 export async function sendTile({ server, params, req, res }) {
   const tile = parseInput(tileAddress, params);
-  const packed = await (await tileService()).packedTile(server, tile);
+  const packed = await packedTile(server, tile);
   res.type('application/vnd.mapbox-vector-tile').vary('Accept-Encoding');
   if (req.acceptsEncodings('gzip')) res.set('Content-Encoding', 'gzip').end(packed);
   else res.end(gunzipSync(packed));
 }
 
-const LEGS_PER_MINUTE = 4000;
-
-const legLimiter = perServer(() => new RateLimiterMemory({ points: LEGS_PER_MINUTE, duration: 60 }));
-
-/** A batch is one request but the work of many. */
-async function countLegs({ server, user, req }, count) {
-  if (!server.settings.rateLimits) return;
-  await legLimiter(server)
-    .consume(user?.id ?? req.ip, count)
-    .catch((state) => Promise.reject(tooFast(state.msBeforeNext)));
-}
+const countLegs = ({ server, user, req }, count) => limitRouteLegs(server, user?.id ?? req.ip, count);
 
 export const showRoute = ({ server, query }) => routeBetween(server, query.from, query.to);
 

@@ -18,7 +18,7 @@ async function requireTarget(db, key) {
   return target;
 }
 
-/** Anyone can make accounts on a public server, so there a few of them must not be enough to empty a city. */
+/** Anyone can make accounts on a public server, so reports from new or very busy accounts do not count towards hiding. */
 async function wouldCount({ server, db, now }, reporter) {
   if (!server.settings.isPublic) return true;
   if (now - Date.parse(reporter.createdAt) < REPORT_GUARDS.accountAgeHours * HOUR_MS) return false;
@@ -27,7 +27,7 @@ async function wouldCount({ server, db, now }, reporter) {
 
 export async function create(context) {
   const { db, user, body, at } = context;
-  // Locked so that reports sent together cannot all be the day's fifth.
+  // Locked, so that reports sent at the same moment cannot all slip under the daily limit.
   const reporter = await lockUser(db, user.id);
   const { id = randomUUID(), reason, note, ...key } = body;
   const target = await requireTarget(db, key);

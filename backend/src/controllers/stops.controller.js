@@ -56,7 +56,10 @@ const presentSwap = (context, { collided, ...original }, { collided: alsoCollide
   collided: Boolean(collided || alsoCollided),
 });
 
-/** Another venue is another stop, so that no check, visit or photo passes to it. The first swap of a meal stands. */
+/**
+ * The new venue gets a new stop, so that the old one's check, visit and photos do not carry over.
+ * If two people swap the same meal, the first wins.
+ */
 export async function swap(context) {
   const { db, params, body } = context;
   const { id = randomUUID(), seen, ...fields } = body;

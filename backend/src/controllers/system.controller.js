@@ -29,7 +29,7 @@ export const sendWellKnownFile =
     res.type('json').send(content);
   };
 
-/** A write that has not arrived may still be on its way, so its key is taken: "not saved" then stays true. */
+/** A write that has not arrived may still be on its way, so its key is marked as abandoned and it can never be saved. */
 export async function settle(context) {
   const { db, user, params, at } = context;
   requireUsableKey(params.key);

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { compareTripsOn, HOUR_MS, toInstant } from '../../../domain/dates.js';
+import { HOUR_MS, toInstant } from '../../../domain/dates.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { dateRange } from '../../../domain/schemas/trips.js';
 import { codePointCount } from '../../../domain/text.js';
 import { withMovedNote, withoutMovedNote } from '../../../domain/trips/days.js';
 import { nextVersion } from '../../../domain/trips/lastWriteWins.js';
 import { dayEdits, withMealsSwitched } from '../../../domain/trips/merging.js';
+import { compareTripsOn } from '../../../domain/trips/today.js';
 import { limitReached, parseInput, staleWrite } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { clientHas, Serialized } from '../http/respond.js';
@@ -73,7 +74,7 @@ async function changeOutline(context, stored, { cityId, ...fields }, choices) {
   if (range.startDate !== stored.startDate || range.endDate !== stored.endDate)
     await changeTripDates(context, stored, range, choices);
 
-  // A destination that is retyped no longer lies where the old city does.
+  // A destination that is typed anew loses the old city's id and position.
   const retyped = 'destinationCity' in fields && fields.destinationCity !== stored.destinationCity;
   const moved = retyped || (cityId !== undefined && cityId !== stored.cityId);
   const changes = { ...fields, ...(moved && destinationFields({ ...fields, cityId })) };

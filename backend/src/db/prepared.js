@@ -23,7 +23,7 @@ const names = new Map();
 export const statementName = (text) => names.get(text);
 
 function named(compiled) {
-  if (!names.has(compiled.sql) && names.size < MOST_NAMES) names.set(compiled.sql, `kept${names.size}`);
+  if (!names.has(compiled.sql) && names.size < MOST_NAMES) names.set(compiled.sql, `prepared${names.size}`);
   return compiled;
 }
 

@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { rowReader } from './sqliteRows.js';
 
-const KEPT_STATEMENT_TEXT = 200_000;
+const CACHED_STATEMENT_TEXT = 200_000;
 
 const toParameter = (value) => (typeof value === 'boolean' ? Number(value) : value);
 
@@ -19,7 +19,7 @@ export function openSqliteHandle(file) {
 
   const statements = new LRUCache({
     max: 500,
-    maxSize: KEPT_STATEMENT_TEXT,
+    maxSize: CACHED_STATEMENT_TEXT,
     sizeCalculation: (_entry, sql) => sql.length,
     memoMethod(sql) {
       const statement = database.prepare(sql);

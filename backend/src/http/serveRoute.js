@@ -18,8 +18,17 @@ const ID_PARAMS = ['id', 'placeId'];
 const withoutBlanks = (query) =>
   Object.fromEntries(Object.entries(query).filter(([name, value]) => value !== '' || name === 'q'));
 
+/** Declares a route, as in `get('/trips', trips.list, { summary, query })`. docs/architecture.md lists the options. */
+const declare = (method) => (path, handler, options) => ({ method, path, handler, ...options });
+
+export const get = declare('get');
+export const post = declare('post');
+export const put = declare('put');
+export const patch = declare('patch');
+export const del = declare('delete');
+
 /**
- * Turns a route declaration into an Express handler. docs/architecture.md lists a declaration's keys.
+ * Turns a route declaration into an Express handler.
  * A write runs in one transaction, which is the only `db` that its handler sees.
  */
 export function serveRoute(server, route) {

@@ -63,7 +63,7 @@ async function outcomeOf(server, reel, signal) {
   }
 }
 
-/** The photos were lent for this render only, so they go whether or not it worked. */
+/** The photos were copied for this render only, so they are deleted whether or not it worked. */
 async function finish(server, reelId, outcome) {
   if (outcome) await advanceReel(server.db, reelId, outcome);
   const reel = await findReel(server.db, reelId);

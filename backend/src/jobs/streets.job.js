@@ -3,8 +3,7 @@ import { DAY_MS, toInstant } from '../../../domain/dates.js';
 import { enqueueJob } from '../models/jobs.js';
 import { deleteArea, deleteUnavailableAreas, findArea, PENDING, startArea, updateArea } from '../models/mapAreas.js';
 import { findMembership } from '../models/trips.js';
-import { currentRegions } from '../regions/catalog.js';
-import { regionHolds } from '../regions/import/onDemand/areas.js';
+import { currentRegions, importArea, regionHolds } from '../regions/index.js';
 import { coverTrip } from '../services/trips/coverage.js';
 
 const WAIT_FOR_TURN_MS = 2000;
@@ -32,7 +31,7 @@ const STEPS = {
 };
 
 /** `report(step, share)` saves an area's progress each time it has grown by a percent. `saved()` waits for that. */
-function progressKeeper({ db, log }, areaId) {
+function progressSaver({ db, log }, areaId) {
   let percent = -1;
   let saving = Promise.resolve();
   function report(step, share) {
@@ -59,17 +58,15 @@ function settleFailure(server, area, payload, error) {
   });
 }
 
-/** Gives whether the area is now done with. */
-async function work(server, area, payload, signal) {
+/** Returns true when the area needs no further try. */
+async function importIfNeeded(server, area, payload, signal) {
   const { db, settings } = server;
   const holdsIt = (region) => region.hasSearch && region.name !== area.id && regionHolds(region, area);
   if (!settings.mapSource || (!area.isRefresh && (await currentRegions(server)).some(holdsIt))) {
     await deleteArea(db, area.id);
     return true;
   }
-  // Loaded here, so that a server that imports nothing does not hold the importer in memory.
-  const { importArea } = await import('../regions/import/onDemand/importArea.js');
-  const { report, saved } = progressKeeper(server, area.id);
+  const { report, saved } = progressSaver(server, area.id);
   try {
     const hasStreets = await importArea(server, area, { report, signal }).finally(saved);
     const outcome = hasStreets ? { state: 'ready', progress: 1 } : { state: 'unavailable', reason: 'not_in_source' };
@@ -100,7 +97,7 @@ export default [
       const area = await startArea(db, areaId);
       if (area) {
         // The region may have turned out smaller than the area, and left some of the trip's stops outside.
-        if (await work(server, area, payload, signal)) await enqueueJob(db, 'cover-trip', { tripId, userId });
+        if (await importIfNeeded(server, area, payload, signal)) await enqueueJob(db, 'cover-trip', { tripId, userId });
       } else if (PENDING.includes((await findArea(db, areaId))?.state))
         await enqueueJob(db, 'import-area', payload, { runAtMs: server.now() + WAIT_FOR_TURN_MS });
     },

@@ -5,17 +5,20 @@ import { tooFast } from '../http/errors.js';
 import { countAttempt, refundAttempt } from '../models/attempts.js';
 import { perServer } from '../runtime.js';
 
-const REQUESTS_PER_MINUTE = 3000;
-
-const requestLimiter = perServer(() => new RateLimiterMemory({ points: REQUESTS_PER_MINUTE, duration: 60 }));
-
-/** The general limit, for each account or else each address. It lives in memory so that a read never costs a write. */
-export function limitRequests(server, caller) {
-  if (!server.settings.rateLimits) return undefined;
-  return requestLimiter(server)
-    .consume(caller)
-    .catch((state) => Promise.reject(tooFast(state.msBeforeNext)));
+/** A limit for each account, or else each address. It lives in memory so that a read never costs a write. */
+function perMinuteLimit(points) {
+  const limiter = perServer(() => new RateLimiterMemory({ points, duration: 60 }));
+  return (server, caller, count = 1) =>
+    server.settings.rateLimits &&
+    limiter(server)
+      .consume(caller, count)
+      .catch((state) => Promise.reject(tooFast(state.msBeforeNext)));
 }
+
+export const limitRequests = perMinuteLimit(3000);
+
+/** A batch of driving routes is one request but the work of many, so its legs are counted too. */
+export const limitRouteLegs = perMinuteLimit(4000);
 
 /**
  * Limits kept in the database, so that they hold across servers and restarts.

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../../domain/dates.js';
 import { credentials, registration } from '../../../domain/schemas/auth.js';
 import * as auth from '../controllers/auth.controller.js';
+import { post } from '../http/serveRoute.js';
 import { byAddress } from '../middleware/rateLimits.js';
 import { isKnownAddress } from '../models/knownAddresses.js';
 import { codeGuesses } from './invites.routes.js';
@@ -12,9 +13,7 @@ const guessesCode = ({ server, body }) => server.settings.registration === 'invi
 const isNewAddress = async ({ db, req, body }) => !(await isKnownAddress(db, body.email, req.ip));
 
 export default [
-  {
-    method: 'post',
-    path: '/auth/register',
+  post('/auth/register', auth.register, {
     summary:
       'Create an account. Gives `token` and `user`. A server that is by invitation needs `inviteCode`, and joins that trip.',
     auth: 'none',
@@ -25,11 +24,8 @@ export default [
     ],
     transaction: false,
     status: 201,
-    handler: auth.register,
-  },
-  {
-    method: 'post',
-    path: '/auth/login',
+  }),
+  post('/auth/login', auth.logIn, {
     summary: 'Sign in. Gives `token` and `user`.',
     auth: 'none',
     body: credentials,
@@ -40,7 +36,6 @@ export default [
       { ...failedLogins('login-account', 100, ({ body }) => body.email), applies: isNewAddress },
     ],
     transaction: false,
-    handler: auth.logIn,
-  },
-  { method: 'post', path: '/auth/logout', summary: 'End this session.', removes: true, handler: auth.logOut },
+  }),
+  post('/auth/logout', auth.logOut, { summary: 'End this session.', removes: true }),
 ];

@@ -1,37 +1,26 @@
 import { copyRequest, feedQuery } from '../../../domain/schemas/community.js';
 import * as community from '../controllers/community.controller.js';
+import { get, post } from '../http/serveRoute.js';
 
 export default [
-  {
-    method: 'get',
-    path: '/community/trips',
+  get('/community/trips', community.list, {
     summary: 'Cards of published trips. Each word of `q` must start a word of the trip’s public text.',
     auth: 'optional',
     query: feedQuery,
-    handler: community.list,
-  },
-  {
-    method: 'get',
-    path: '/community/trips/:id',
+  }),
+  get('/community/trips/:id', community.show, {
     summary: 'A published trip, with its `days`, `stops` and today’s `places`.',
     auth: 'optional',
-    handler: community.show,
-  },
-  {
-    method: 'post',
-    path: '/community/trips/:id/copy',
+  }),
+  post('/community/trips/:id/copy', community.copy, {
     summary: 'Copy a published trip into a new private one. Gives the new trip.',
     body: copyRequest,
     status: 201,
-    handler: community.copy,
-  },
-  {
-    method: 'get',
-    path: '/community/:id',
+  }),
+  get('/community/:id', community.page, {
     page: true,
     summary: 'A published trip’s public page, with a title and description for link previews.',
     auth: 'none',
     raw: true,
-    handler: community.page,
-  },
+  }),
 ];

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../../domain/dates.js';
 import { newInvite } from '../../../domain/schemas/members.js';
 import * as invites from '../controllers/invites.controller.js';
+import { get, post } from '../http/serveRoute.js';
 import { byAddress } from '../middleware/rateLimits.js';
 
 const wrongCodes = (name, max, by) => ({ name, max, by, windowMs: 15 * MINUTE_MS, failuresOnly: true });
@@ -12,36 +13,24 @@ export const codeGuesses = [
 ];
 
 export default [
-  {
-    method: 'post',
-    path: '/trips/:id/invites',
+  post('/trips/:id/invites', invites.create, {
     summary:
       'Invite one person. Gives the pending member with `inviteCode` and `url`; 402 when Plus would make room, 409 when the trip is full.',
     trip: { action: 'manage' },
     body: newInvite,
     status: 201,
-    handler: invites.create,
-  },
-  {
-    method: 'post',
-    path: '/members/:id/resend',
+  }),
+  post('/members/:id/resend', invites.resend, {
     summary: 'Make a pending or expired invite good for another 14 days.',
     trip: { action: 'manage', via: 'tripMembers' },
-    handler: invites.resend,
-  },
-  {
-    method: 'get',
-    path: '/invites/:code',
+  }),
+  get('/invites/:code', invites.preview, {
     summary: 'Who is inviting, to which trip and in what role. `tripId` is given only to someone already on the trip.',
     auth: 'optional',
     limits: codeGuesses,
-    handler: invites.preview,
-  },
-  {
-    method: 'post',
-    path: '/invites/:code/accept',
+  }),
+  post('/invites/:code/accept', invites.accept, {
     summary: 'Join the trip. Gives the trip. A member who calls this does not use the code up.',
     limits: codeGuesses,
-    handler: invites.accept,
-  },
+  }),
 ];

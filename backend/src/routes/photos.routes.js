@@ -1,48 +1,34 @@
 import { coverInput, newPhotoInput, photoFileQuery } from '../../../domain/schemas/media.js';
 import * as photos from '../controllers/photos.controller.js';
+import { del, get, post, put } from '../http/serveRoute.js';
 
 const memberOfItsTrip = { action: 'read', via: 'photos' };
 
 export default [
-  {
-    method: 'post',
-    path: '/photos',
+  post('/photos', photos.create, {
     summary:
       'Back up a photo: a multipart form with `stopId`, optional `id` and `takenAt`, and the file as `photo`. Needs Plus and a shared trip.',
     form: newPhotoInput,
     transaction: false,
     status: 201,
-    handler: photos.create,
-  },
-  {
-    method: 'get',
-    path: '/photos/:id',
+  }),
+  get('/photos/:id', photos.show, {
     summary: 'A backed-up photo’s record.',
     trip: memberOfItsTrip,
-    handler: photos.show,
-  },
-  {
-    method: 'get',
-    path: '/photos/:id/file',
+  }),
+  get('/photos/:id/file', photos.sendFile, {
     summary: 'A backed-up photo as a JPEG.',
     trip: memberOfItsTrip,
     query: photoFileQuery,
     raw: true,
-    handler: photos.sendFile,
-  },
-  {
-    method: 'delete',
-    path: '/photos/:id',
+  }),
+  del('/photos/:id', photos.remove, {
     summary: 'Delete a photo. For the person who added it and the trip’s owner.',
     trip: memberOfItsTrip,
-    handler: photos.remove,
-  },
-  {
-    method: 'put',
-    path: '/trips/:id/cover',
+  }),
+  put('/trips/:id/cover', photos.setCover, {
     summary: 'Make a backed-up photo the trip’s cover, or clear the cover with null.',
     trip: { action: 'edit' },
     body: coverInput,
-    handler: photos.setCover,
-  },
+  }),
 ];

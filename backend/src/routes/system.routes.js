@@ -1,41 +1,31 @@
 import * as system from '../controllers/system.controller.js';
+import { get, post } from '../http/serveRoute.js';
 
 // Phones open invite links in the app only if the site names the app's signer, which only the operator knows.
-const appLinkFile = (name) => ({
-  method: 'get',
-  path: `/.well-known/${name}`,
-  page: true,
-  raw: true,
-  auth: 'none',
-  summary: `The operator's DATA_DIR/well-known/${name}, which lets invite links open the installed app.`,
-  handler: system.sendWellKnownFile(name),
-});
+const appLinkFile = (name) =>
+  get(`/.well-known/${name}`, system.sendWellKnownFile(name), {
+    page: true,
+    raw: true,
+    auth: 'none',
+    summary: `The operator's DATA_DIR/well-known/${name}, which lets invite links open the installed app.`,
+  });
 
 export default [
-  {
-    method: 'get',
-    path: '/health',
+  get('/health', system.health, {
     summary: '200 once the server is ready and its database answers.',
     auth: 'none',
-    handler: system.health,
-  },
-  {
-    method: 'get',
-    path: '/openapi.json',
+  }),
+  get('/openapi.json', system.sendOpenApi, {
     summary: 'This API’s reference, generated from its schemas.',
     auth: 'none',
     raw: true,
-    handler: system.sendOpenApi,
-  },
+  }),
   appLinkFile('assetlinks.json'),
   appLinkFile('apple-app-site-association'),
-  {
-    method: 'post',
-    path: '/requests/:key/settle',
+  post('/requests/:key/settle', system.settle, {
     summary:
       'What became of the write with this Idempotency-Key. Gives `saved` and its `reply`. One that was not saved never will be.',
     // Someone at their storage limit must still be able to learn what became of a deletion.
     removes: true,
-    handler: system.settle,
-  },
+  }),
 ];

@@ -1,20 +1,15 @@
 import { newWishlistCity } from '../../../domain/schemas/alerts.js';
 import * as wishlist from '../controllers/wishlist.controller.js';
+import { del, get, post } from '../http/serveRoute.js';
 
 export default [
-  {
-    method: 'get',
-    path: '/wishlist',
+  get('/wishlist', wishlist.list, {
     summary: 'The cities that you follow, each with `eventCount` and `nextEvent`.',
-    handler: wishlist.list,
-  },
-  {
-    method: 'post',
-    path: '/wishlist',
+  }),
+  post('/wishlist', wishlist.follow, {
     summary: 'Follow a city. Following it again changes nothing.',
     body: newWishlistCity,
     status: 201,
-    handler: wishlist.follow,
-  },
-  { method: 'delete', path: '/wishlist/:id', summary: 'Stop following a city.', handler: wishlist.unfollow },
+  }),
+  del('/wishlist/:id', wishlist.unfollow, { summary: 'Stop following a city.' }),
 ];
