@@ -1,5 +1,6 @@
 import { inChunks } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
+import { valuesOf } from './queries.js';
 
 /** The user's own trips, each with how many other people are on it. */
 export const listOwnTrips = (db, userId) =>
@@ -35,12 +36,10 @@ export function tripsShowing(db, userId) {
     .union(db.selectFrom('stops').select('tripId').where('placeId', 'in', pins));
 }
 
-const idsFrom = async (query) => (await query.select('id').execute()).map((row) => row.id);
-
 /** What the user owns that shows in other people's trips. */
 export const listBelongings = async (db, userId) => ({
-  pinIds: await idsFrom(privatePinsOf(db.selectFrom('places'), userId)),
-  photoIds: await idsFrom(db.selectFrom('photos').where('ownerId', '=', userId)),
+  pinIds: await valuesOf('id', privatePinsOf(db.selectFrom('places'), userId)),
+  photoIds: await valuesOf('id', db.selectFrom('photos').where('ownerId', '=', userId)),
 });
 
 /** Other people's stored replies that hold any of these ids. */

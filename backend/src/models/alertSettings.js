@@ -1,9 +1,7 @@
+import { upsert } from './queries.js';
+
 const saveForUser = (table) => (db, userId, fields) =>
-  db
-    .insertInto(table)
-    .values({ userId, ...fields })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(fields))
-    .execute();
+  upsert(db, table, { userId, ...fields }, ['userId'], fields).execute();
 
 const deleteForUser = (table) => (db, userId) => db.deleteFrom(table).where('userId', '=', userId).execute();
 

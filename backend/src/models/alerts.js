@@ -4,6 +4,7 @@ import { isOneOf, isPostgres, textsIn } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';
+import { valuesOf } from './queries.js';
 
 const SUBJECT_TABLES = { event: 'events', food_truck: 'truckStops', new_spot: 'places' };
 
@@ -102,13 +103,10 @@ export function insertAlerts(db, userIds, subject, { reason, reasonName, sentAt,
 
 /** Users with a waiting alert whose way may be clear, now that alerts sent up to `since` no longer count. */
 export async function listUsersToRelease(db, since, limit) {
-  const rows = await db
+  const due = db
     .selectFrom('alerts')
-    .select('userId')
-    .where((eb) => eb('waitsBehind', '<=', since).or('waitsBehind', '>=', untilOf(since)))
-    .limit(limit)
-    .execute();
-  return [...new Set(rows.map((row) => row.userId))];
+    .where((eb) => eb('waitsBehind', '<=', since).or('waitsBehind', '>=', untilOf(since)));
+  return [...new Set(await valuesOf('userId', due.limit(limit)))];
 }
 
 export const listWaiting = (db, userIds) =>

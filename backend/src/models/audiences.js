@@ -1,6 +1,7 @@
 // The people whom a subject may concern, a page at a time. With `userIds`, only those people are read.
 import { boxesAround } from '../../../domain/geo/points.js';
 import { sql } from '../db/kysely.js';
+import { valuesOf } from './queries.js';
 
 const PAGE_SIZE = 250;
 
@@ -32,10 +33,8 @@ async function* pagesAround(query, { lat, lng, keys, centre, radiusM, ...who }) 
 const withActiveMembers = (query) =>
   query.innerJoin('tripMembers', 'tripMembers.tripId', 'trips.id').where('tripMembers.state', '=', 'active');
 
-async function cityIdsAmong(query, cityIds) {
-  const rows = await query.select('cityId').distinct().where('cityId', 'in', cityIds).execute();
-  return new Set(rows.map((row) => row.cityId));
-}
+const cityIdsAmong = async (query, cityIds) =>
+  new Set(await valuesOf('cityId', query.distinct().where('cityId', 'in', cityIds)));
 
 export const followedAmong = (db, cityIds) => cityIdsAmong(db.selectFrom('wishlistCities'), cityIds);
 

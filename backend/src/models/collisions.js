@@ -1,4 +1,5 @@
 import { prepared } from '../db/prepared.js';
+import { keepLatest } from './queries.js';
 
 // Past this many unread notices in a trip the oldest go. Their texts are still in the history.
 const KEPT_PER_TRIP = 200;
@@ -14,13 +15,7 @@ export const listCollisions = prepared((db, $) =>
 
 export async function insertCollisions(db, tripId, rows) {
   await db.insertInto('collisions').values(rows).execute();
-  const newest = db
-    .selectFrom('collisions')
-    .select('id')
-    .where('tripId', '=', tripId)
-    .orderBy('revision', 'desc')
-    .limit(KEPT_PER_TRIP);
-  await db.deleteFrom('collisions').where('tripId', '=', tripId).where('id', 'not in', newest).execute();
+  await keepLatest(db, 'collisions', { tripId }, { by: 'revision', count: KEPT_PER_TRIP });
 }
 
 /** Removes the notices that these users have about one lost text. */

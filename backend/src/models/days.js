@@ -1,4 +1,5 @@
 import { prepared } from '../db/prepared.js';
+import { upsert } from './queries.js';
 
 const toRow = (day) => (day.selfCatered ? { ...day, selfCatered: JSON.stringify(day.selfCatered) } : day);
 
@@ -54,11 +55,7 @@ export const updateDay = (db, id, changes) =>
 /** Only a trip's latest change of dates can be undone, so each takes the place of the one before. */
 export function saveDateChange(db, tripId, earlier) {
   const json = JSON.stringify(earlier);
-  return db
-    .insertInto('dateChanges')
-    .values({ tripId, earlier: json })
-    .onConflict((conflict) => conflict.column('tripId').doUpdateSet({ earlier: json }))
-    .execute();
+  return upsert(db, 'dateChanges', { tripId, earlier: json }, ['tripId'], { earlier: json }).execute();
 }
 
 /** Gives what was saved, and forgets it. */

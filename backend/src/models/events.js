@@ -1,15 +1,10 @@
 import { bandOf } from './nearby.js';
 import { reviseTrips } from './trips.js';
 import { soonestFirst, upcoming } from './upcoming.js';
+import { countRows, findById, insertUnlessTaken } from './queries.js';
 
 /** Undefined when the id or import key is taken. */
-export const insertEvent = (db, event) =>
-  db
-    .insertInto('events')
-    .values({ ...event, band: bandOf(event.lat) })
-    .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirst();
+export const insertEvent = (db, event) => insertUnlessTaken(db, 'events', { ...event, band: bandOf(event.lat) });
 
 export const updateEvent = (db, id, changes) =>
   db
@@ -19,7 +14,7 @@ export const updateEvent = (db, id, changes) =>
     .returningAll()
     .executeTakeFirstOrThrow();
 
-export const findEvent = (db, id) => db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst();
+export const findEvent = (db, id) => findById(db, 'events', id);
 
 /** Reads an event and holds its row until the transaction ends. */
 export const lockEvent = (db, id) =>
@@ -49,8 +44,7 @@ export const reviseTripsAtEvent = (db, eventId) =>
 
 const eventsBy = (db, userId) => db.selectFrom('events').where('createdBy', '=', userId);
 
-export const countEventsBy = async (db, userId) =>
-  (await eventsBy(db, userId).select(db.fn.countAll().as('count')).executeTakeFirstOrThrow()).count;
+export const countEventsBy = (db, userId) => countRows(eventsBy(db, userId));
 
 export async function removeEventsBy(db, userId) {
   await db.updateTable('events').set({ hidden: true, removed: true }).where('createdBy', '=', userId).execute();
@@ -64,5 +58,4 @@ const upcomingEvents = (db, search) => upcoming(db, 'events', search).where('can
 
 export const listUpcomingEvents = (db, search) => soonestFirst(upcomingEvents(db, search), search);
 
-export const countUpcomingEvents = async (db, search) =>
-  (await upcomingEvents(db, search).select(db.fn.countAll().as('count')).executeTakeFirstOrThrow()).count;
+export const countUpcomingEvents = (db, search) => countRows(upcomingEvents(db, search));

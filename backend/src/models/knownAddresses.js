@@ -1,5 +1,6 @@
 // The network addresses that an account has been used from, so that strangers' wrong guesses cannot lock it out there.
 import { hash } from 'node:crypto';
+import { keepLatest, upsert } from './queries.js';
 
 const KEPT_FOR_EACH_USER = 20;
 
@@ -7,18 +8,8 @@ const digestOf = (userId, address) => hash('sha256', `${userId} ${address}`);
 
 export async function rememberAddress(db, userId, address, lastUsedMs) {
   const digest = digestOf(userId, address);
-  await db
-    .insertInto('knownAddresses')
-    .values({ userId, digest, lastUsedMs })
-    .onConflict((conflict) => conflict.columns(['userId', 'digest']).doUpdateSet({ lastUsedMs }))
-    .execute();
-  const latest = db
-    .selectFrom('knownAddresses')
-    .select('digest')
-    .where('userId', '=', userId)
-    .orderBy('lastUsedMs', 'desc')
-    .limit(KEPT_FOR_EACH_USER);
-  await db.deleteFrom('knownAddresses').where('userId', '=', userId).where('digest', 'not in', latest).execute();
+  await upsert(db, 'knownAddresses', { userId, digest, lastUsedMs }, ['userId', 'digest'], { lastUsedMs }).execute();
+  await keepLatest(db, 'knownAddresses', { userId }, { by: 'lastUsedMs', count: KEPT_FOR_EACH_USER, key: 'digest' });
 }
 
 export async function isKnownAddress(db, email, address) {

@@ -1,9 +1,10 @@
 // The areas whose streets trips have asked for, and what imports need to know of trips.
 import { prepared } from '../db/prepared.js';
+import { countRows, findById } from './queries.js';
 
 export const PENDING = ['queued', 'working'];
 
-export const findArea = (db, id) => db.selectFrom('mapAreas').selectAll().where('id', '=', id).executeTakeFirst();
+export const findArea = (db, id) => findById(db, 'mapAreas', id);
 
 export const listAreasBetween = prepared((db, $) =>
   db.selectFrom('mapAreas').selectAll().where('lat', '>=', $.south).where('lat', '<=', $.north).orderBy('askedAt'),
@@ -42,16 +43,14 @@ export const deleteUnavailableAreas = (db, askedBefore) =>
   db.deleteFrom('mapAreas').where('state', '=', 'unavailable').where('askedAt', '<', askedBefore).execute();
 
 /** Areas that the source turned out to lack cost next to nothing, and are not counted. */
-export async function countAreasAskedBy(db, userId, since) {
-  const { count } = await db
-    .selectFrom('mapAreas')
-    .select(({ fn }) => fn.countAll().as('count'))
-    .where('askedBy', '=', userId)
-    .where('askedAt', '>', since)
-    .where('state', '!=', 'unavailable')
-    .executeTakeFirstOrThrow();
-  return Number(count);
-}
+export const countAreasAskedBy = (db, userId, since) =>
+  countRows(
+    db
+      .selectFrom('mapAreas')
+      .where('askedBy', '=', userId)
+      .where('askedAt', '>', since)
+      .where('state', '!=', 'unavailable'),
+  );
 
 const locatedStops = (db) => db.selectFrom('stops').where('deletedAt', 'is', null).where('stops.lat', 'is not', null);
 

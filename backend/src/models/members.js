@@ -1,4 +1,5 @@
 import { prepared } from '../db/prepared.js';
+import { insertUnlessTaken } from './queries.js';
 
 export const insertMember = (db, member) =>
   db.insertInto('tripMembers').values(member).returningAll().executeTakeFirstOrThrow();
@@ -27,13 +28,7 @@ export const updateMember = (db, id, changes) =>
   db.updateTable('tripMembers').set(changes).where('id', '=', id).execute();
 
 /** Undefined when the id or the code is taken. */
-export const insertInvite = (db, invite) =>
-  db
-    .insertInto('tripMembers')
-    .values(invite)
-    .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirst();
+export const insertInvite = (db, invite) => insertUnlessTaken(db, 'tripMembers', invite);
 
 /** The seat that a code was made for, in any state, with what its preview shows of the trip. */
 export const findInvite = (db, code) =>

@@ -1,3 +1,5 @@
+import { countRows, upsert } from './queries.js';
+
 /** A `where` condition that leaves out rows whose author, in `column` (a name or an expression), this user chose not to see. */
 export const notMutedBy = (userId, column) => (eb) =>
   eb.not(
@@ -14,10 +16,7 @@ const SHOWN_COLUMNS = ['id', 'targetType', 'title', 'createdAt'];
 
 /** Muting a contributor again keeps the first record. */
 export const insertMute = (db, mute) =>
-  db
-    .insertInto('mutedContributors')
-    .values(mute)
-    .onConflict((conflict) => conflict.columns(['userId', 'contributorId']).doUpdateSet({ userId: mute.userId }))
+  upsert(db, 'mutedContributors', mute, ['userId', 'contributorId'], { userId: mute.userId })
     .returning(SHOWN_COLUMNS)
     .executeTakeFirstOrThrow();
 
@@ -34,7 +33,4 @@ export const listMutes = (db, userId, limit) =>
 export const deleteMute = (db, userId, id) =>
   db.deleteFrom('mutedContributors').where('userId', '=', userId).where('id', '=', id).execute();
 
-export async function countMutes(db, userId) {
-  const mutes = db.selectFrom('mutedContributors').where('userId', '=', userId);
-  return (await mutes.select(db.fn.countAll().as('count')).executeTakeFirstOrThrow()).count;
-}
+export const countMutes = (db, userId) => countRows(db.selectFrom('mutedContributors').where('userId', '=', userId));

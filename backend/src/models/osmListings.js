@@ -1,4 +1,5 @@
 import { bandOf, inBoxAround } from './nearby.js';
+import { hasRows } from './queries.js';
 
 /** The date of the newest OpenStreetMap data that has been imported, or undefined. */
 export const findNewestOsmDate = async (db) =>
@@ -10,16 +11,13 @@ export const findNewestOsmDate = async (db) =>
       .executeTakeFirst()
   ).date ?? undefined;
 
-export const hasNewerListingNear = async (db, place, radiusM) =>
-  Boolean(
-    await db
+export const hasNewerListingNear = (db, place, radiusM) =>
+  hasRows(
+    db
       .selectFrom('places')
-      .select('id')
       .where('source', '=', 'osm')
       .where(inBoxAround(place, radiusM))
-      .where('sourceDate', '>', place.sourceDate)
-      .limit(1)
-      .executeTakeFirst(),
+      .where('sourceDate', '>', place.sourceDate),
   );
 
 /** Places imported from OpenStreetMap with a gluten claim of their own, in `box` if it is given. */

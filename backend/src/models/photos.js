@@ -1,7 +1,8 @@
 import { PHOTO_LIMITS } from '../../../domain/media/photos.js';
 import { prepared } from '../db/prepared.js';
+import { countRows, findById, hasRows, insertUnlessTaken, keepLatest, valuesOf } from './queries.js';
 
-export const findPhoto = (db, id) => db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
+export const findPhoto = (db, id) => findById(db, 'photos', id);
 
 const selectPhotos = prepared((db, $) =>
   db.selectFrom('photos').selectAll().where('tripId', '=', $.tripId).orderBy('takenAt').orderBy('id'),
@@ -9,21 +10,12 @@ const selectPhotos = prepared((db, $) =>
 
 export const listPhotos = (db, tripId) => selectPhotos(db, { tripId });
 
-const countBy = (column) => async (db, id) =>
-  (await db.selectFrom('photos').select(db.fn.countAll().as('count')).where(column, '=', id).executeTakeFirst()).count;
+export const countPhotos = (db, tripId) => countRows(db.selectFrom('photos').where('tripId', '=', tripId));
 
-export const countPhotos = countBy('tripId');
-
-export const countPhotosOfUser = countBy('ownerId');
+export const countPhotosOfUser = (db, userId) => countRows(db.selectFrom('photos').where('ownerId', '=', userId));
 
 /** Undefined when the id is taken. */
-export const insertPhoto = (db, photo) =>
-  db
-    .insertInto('photos')
-    .values(photo)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+export const insertPhoto = (db, photo) => insertUnlessTaken(db, 'photos', photo, 'id');
 
 export async function deletePhoto(db, { id, tripId }) {
   await db
@@ -46,24 +38,16 @@ export async function deletePhotosOfUser(db, userId) {
   return db.deleteFrom('photos').where('ownerId', '=', userId).returningAll().execute();
 }
 
-export const listOwnedTripIds = async (db, userId) =>
-  (await db.selectFrom('trips').select('id').where('ownerId', '=', userId).execute()).map((trip) => trip.id);
+export const listOwnedTripIds = (db, userId) => valuesOf('id', db.selectFrom('trips').where('ownerId', '=', userId));
 
 const selectIds = prepared((db, $) => db.selectFrom('deletedPhotos').select('id').where('tripId', '=', $.tripId));
 
 export const listDeletedPhotoIds = async (db, tripId) => (await selectIds(db, { tripId })).map(({ id }) => id);
 
-export const wasPhotoDeleted = async (db, id) =>
-  Boolean(await db.selectFrom('deletedPhotos').select('id').where('id', '=', id).executeTakeFirst());
+export const wasPhotoDeleted = (db, id) => hasRows(db.selectFrom('deletedPhotos').where('id', '=', id));
 
 /** A trip remembers as many deleted photos as it can hold photos, and forgets the oldest. */
 export async function rememberDeletedPhoto(db, { id, tripId }, deletedAt) {
   await db.insertInto('deletedPhotos').values({ id, tripId, deletedAt }).execute();
-  const newest = db
-    .selectFrom('deletedPhotos')
-    .select('id')
-    .where('tripId', '=', tripId)
-    .orderBy('deletedAt', 'desc')
-    .limit(PHOTO_LIMITS.perTrip);
-  await db.deleteFrom('deletedPhotos').where('tripId', '=', tripId).where('id', 'not in', newest).execute();
+  await keepLatest(db, 'deletedPhotos', { tripId }, { by: 'deletedAt', count: PHOTO_LIMITS.perTrip });
 }

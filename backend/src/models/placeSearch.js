@@ -4,7 +4,8 @@ import { isOneOf } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared, preparedByShape } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';
-import { stripTable, stripsAround } from './nearby.js';
+import { stripsAround, stripTable } from './nearby.js';
+import { hasRows } from './queries.js';
 
 const FIRST_REACH_M = 300;
 const FINEST_STEP_M = 50;
@@ -115,16 +116,13 @@ export function listNewestPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVELS,
     .execute();
 }
 
-export const isPlaceInTripOf = async (db, userId, placeId) =>
-  Boolean(
-    await db
+export const isPlaceInTripOf = (db, userId, placeId) =>
+  hasRows(
+    db
       .selectFrom('tripMembers')
       .innerJoin('stops', 'stops.tripId', 'tripMembers.tripId')
-      .select('stops.id')
       .where('tripMembers.userId', '=', userId)
       .where('tripMembers.state', '=', 'active')
       .where('stops.placeId', '=', placeId)
-      .where('stops.deletedAt', 'is', null)
-      .limit(1)
-      .executeTakeFirst(),
+      .where('stops.deletedAt', 'is', null),
   );

@@ -7,6 +7,7 @@ import { findPlacesById } from './placeSearch.js';
 import { indexPlaces, reindexPlace } from './placeWords.js';
 import { reviseTripsAtPlaces } from './trips.js';
 import { lockVenues, settleVenues } from './venues.js';
+import { findById, valuesOf } from './queries.js';
 
 const INDEXED = ['name', 'category', 'lat', 'lng'];
 
@@ -69,18 +70,13 @@ export const deletePinIfUnused = (db, id) =>
     )
     .execute();
 
-export const listPlaceIdsBy = async (db, userId, source) =>
-  (
-    await db
-      .selectFrom('places')
-      .select('id')
-      .where('createdBy', '=', userId)
-      .where('source', '=', source)
-      .where('withdrawn', '=', false)
-      .execute()
-  ).map(({ id }) => id);
+export const listPlaceIdsBy = (db, userId, source) =>
+  valuesOf(
+    'id',
+    db.selectFrom('places').where('createdBy', '=', userId).where('source', '=', source).where('withdrawn', '=', false),
+  );
 
-export const findPlace = (db, id) => db.selectFrom('places').selectAll().where('id', '=', id).executeTakeFirst();
+export const findPlace = (db, id) => findById(db, 'places', id);
 
 const selectPlacesOfTrip = prepared((db, $) =>
   db

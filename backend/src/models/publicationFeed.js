@@ -3,6 +3,7 @@ import { sql } from '../db/kysely.js';
 import { closenessTo, onSphere, recountSpot, runsOutward, spotOf } from './publicationSpots.js';
 import { passing, saveWords, shortlistFor } from './publicationWords.js';
 import { notMutedBy } from './mutes.js';
+import { upsert, valuesOf } from './queries.js';
 
 const spaced = (words) => ` ${words.join(' ')} `;
 
@@ -16,11 +17,7 @@ export const toListingRow = ({ position, tags, words, ...fields }) => ({
 /** An update keeps the listing's `publishedMs`, so that updating does not push a trip back to the top. */
 export async function saveListing(db, listing) {
   const { id, publishedMs, ...changing } = toListingRow(listing);
-  await db
-    .insertInto('listings')
-    .values({ id, publishedMs, ...changing })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(changing))
-    .execute();
+  await upsert(db, 'listings', { id, publishedMs, ...changing }, ['id'], changing).execute();
   await recountSpot(db, changing);
   await saveWords(db, { id, ...changing }, listing.words);
 }
@@ -30,8 +27,7 @@ export const deleteListing = (db, id) => db.deleteFrom('listings').where('id', '
 /** One page of the trips that are published now, in id order. */
 export async function listPublishedTripIds(db, { after, limit }) {
   const published = db.selectFrom('publications').select('tripId').where('snapshot', 'is not', null);
-  const rows = await published.where('tripId', '>', after).orderBy('tripId').limit(limit).execute();
-  return rows.map(({ tripId }) => tripId);
+  return valuesOf('tripId', published.where('tripId', '>', after).orderBy('tripId').limit(limit));
 }
 
 /** Every index of listings, and that of their words, answers these without reading a row. */

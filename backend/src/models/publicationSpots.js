@@ -2,6 +2,7 @@
 // distance over the ground does, with no special case for the poles or longitude 180.
 import { hasLocation } from '../../../domain/geo/points.js';
 import { sql } from '../db/kysely.js';
+import { upsert } from './queries.js';
 
 // A trip with no position lies off the sphere, and so sorts last.
 const NOWHERE = { x: 0, y: 0, z: 4 };
@@ -30,11 +31,7 @@ export function recountSpot(db, { x, y, z }) {
     .selectFrom('listings')
     .select(db.fn.countAll().as('count'))
     .where((eb) => eb.and({ z, x, y }));
-  return db
-    .insertInto('listingSpots')
-    .values({ z, x, y, count })
-    .onConflict((conflict) => conflict.columns(['z', 'x', 'y']).doUpdateSet({ count: sql`excluded.count` }))
-    .execute();
+  return upsert(db, 'listingSpots', { z, x, y, count }, ['z', 'x', 'y'], { count: sql`excluded.count` }).execute();
 }
 
 /** The circle grows, so that far spots are read only when near ones run out. */

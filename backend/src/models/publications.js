@@ -3,6 +3,7 @@ import { inChunks, isOneOf } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared, preparedByShape } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';
+import { insertUnlessTaken, upsert, valuesOf } from './queries.js';
 
 const JSON_COLUMNS = ['tags', 'card', 'snapshot', 'sources'];
 
@@ -24,10 +25,13 @@ export const findPublicationOfTrip = async (db, tripId) =>
 /** Creates or changes the trip's publication. The caller holds the trip's lock. */
 export const savePublication = async (db, trip, fields) =>
   fromRow(
-    await db
-      .insertInto('publications')
-      .values({ id: randomUUID(), tripId: trip.id, ownerId: trip.ownerId, ...toRow(fields) })
-      .onConflict((conflict) => conflict.column('tripId').doUpdateSet({ ownerId: trip.ownerId, ...toRow(fields) }))
+    await upsert(
+      db,
+      'publications',
+      { id: randomUUID(), tripId: trip.id, ownerId: trip.ownerId, ...toRow(fields) },
+      ['tripId'],
+      { ownerId: trip.ownerId, ...toRow(fields) },
+    )
       .returningAll()
       .executeTakeFirstOrThrow(),
   );
@@ -60,13 +64,7 @@ export async function listCards(db, ids) {
 
 /** Each account counts once, however many copies it makes. */
 export async function countCopy(db, publicationId, userId) {
-  const first = await db
-    .insertInto('publicationCopiers')
-    .values({ publicationId, userId })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('userId')
-    .executeTakeFirst();
-  if (!first) return;
+  if (!(await insertUnlessTaken(db, 'publicationCopiers', { publicationId, userId }))) return;
   for (const table of ['publications', 'listings'])
     await db
       .updateTable(table)
@@ -83,16 +81,11 @@ export async function listMasks(db, tripId) {
 
 /** False, with nothing saved, when an id is not one of the trip's stops. Deleted stops count, since Undo revives them. */
 export async function saveMasks(db, tripId, masks) {
-  const stops = await db.selectFrom('stops').select('id').where('tripId', '=', tripId).execute();
-  const known = new Set(stops.map((stop) => stop.id));
+  const known = new Set(await valuesOf('id', db.selectFrom('stops').where('tripId', '=', tripId)));
   const rows = Object.entries(masks).map(([stopId, masked]) => ({ stopId, tripId, masked }));
   if (!rows.every((row) => known.has(row.stopId))) return false;
   for (const chunk of inChunks(rows))
-    await db
-      .insertInto('stopMasks')
-      .values(chunk)
-      .onConflict((conflict) => conflict.column('stopId').doUpdateSet({ masked: sql`excluded.masked` }))
-      .execute();
+    await upsert(db, 'stopMasks', chunk, ['stopId'], { masked: sql`excluded.masked` }).execute();
   return true;
 }
 

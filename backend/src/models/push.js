@@ -1,6 +1,7 @@
 import { ALERT_RULES } from '../../../domain/events/alerts.js';
 import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
+import { upsert } from './queries.js';
 
 /** The user's id leads, so that a fan-out, which goes in user order, writes to neighbouring pages of the outbox. */
 export const deviceIdOf = ({ userId, sessionId }) => `${userId} ${sessionId.slice(0, 16)}`;
@@ -26,11 +27,7 @@ export async function saveDevice(db, { userId, sessionId, token }) {
     .where((eb) => eb.or([eb('token', '=', token), eb('id', 'not in', newestOthers)]))
     .where('id', '!=', id)
     .execute();
-  await db
-    .insertInto('pushDevices')
-    .values({ id, userId, sessionId, token })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ token }))
-    .execute();
+  await upsert(db, 'pushDevices', { id, userId, sessionId, token }, ['id'], { token }).execute();
 }
 
 const selectOutbox = prepared((db, $) =>

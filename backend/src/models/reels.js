@@ -1,4 +1,6 @@
-export const findReel = (db, id) => db.selectFrom('reels').selectAll().where('id', '=', id).executeTakeFirst();
+import { findById, insertUnlessTaken } from './queries.js';
+
+export const findReel = (db, id) => findById(db, 'reels', id);
 
 /** Newest first. */
 export const listReels = (db, tripId) =>
@@ -15,13 +17,7 @@ export const listReelsOfUser = (db, userId) =>
     .execute();
 
 /** Undefined when the id is taken. */
-export const insertReel = (db, reel) =>
-  db
-    .insertInto('reels')
-    .values(reel)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+export const insertReel = (db, reel) => insertUnlessTaken(db, 'reels', reel, 'id');
 
 /** Changes a reel that is still being made, and gives undefined for one that is finished or gone. */
 export const advanceReel = (db, id, changes) =>

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { countRows, findById, insertUnlessTaken, upsert, valuesOf } from './queries.js';
 
 /** The target's case, opened if it has none, and locked until the transaction ends. */
 export const lockCaseOf = (db, { targetType, targetId, tripId }, at) =>
-  db
-    .insertInto('moderationCases')
-    .values({ id: randomUUID(), targetType, targetId, tripId, state: 'open', updatedAt: at })
-    .onConflict((conflict) => conflict.columns(['targetType', 'targetId']).doUpdateSet({ targetType }))
+  upsert(
+    db,
+    'moderationCases',
+    { id: randomUUID(), targetType, targetId, tripId, state: 'open', updatedAt: at },
+    ['targetType', 'targetId'],
+    { targetType },
+  )
     .returningAll()
     .executeTakeFirstOrThrow();
 
@@ -26,8 +30,7 @@ export const lockCaseIfAny = (db, { targetType, targetId }) =>
     .returningAll()
     .executeTakeFirst();
 
-export const findCase = (db, id) =>
-  db.selectFrom('moderationCases').selectAll().where('id', '=', id).executeTakeFirst();
+export const findCase = (db, id) => findById(db, 'moderationCases', id);
 
 export const listCasesReportedBy = (db, userId) =>
   db
@@ -64,13 +67,7 @@ export function listCases(db, { state, after, limit }) {
 }
 
 /** Undefined when the id is taken. */
-export const insertReport = (db, report) =>
-  db
-    .insertInto('reports')
-    .values(report)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+export const insertReport = (db, report) => insertUnlessTaken(db, 'reports', report, 'id');
 
 export const findOwnReport = (db, { targetType, targetId }, reporterId) =>
   db
@@ -93,17 +90,15 @@ export const listReports = (db, caseId) =>
     .execute();
 
 /** How many of an account's reports since an instant counted when they were sent. */
-export async function countCountedReports(db, reporterId, after) {
-  const { count } = await db
-    .selectFrom('reports')
-    .select(db.fn.countAll().as('count'))
-    .where('reporterId', '=', reporterId)
-    .where('createdAt', '>', after)
-    .where('uncounted', '=', false)
-    .where('byAuthor', '=', false)
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countCountedReports = (db, reporterId, after) =>
+  countRows(
+    db
+      .selectFrom('reports')
+      .where('reporterId', '=', reporterId)
+      .where('createdAt', '>', after)
+      .where('uncounted', '=', false)
+      .where('byAuthor', '=', false),
+  );
 
 export const dismissReports = (db, caseId) =>
   db.updateTable('reports').set({ dismissed: true }).where('caseId', '=', caseId).execute();
@@ -120,8 +115,7 @@ export const listDecisions = (db, caseId) =>
     .orderBy('number', 'desc')
     .execute();
 
-export const findReportable = (db, table, id) =>
-  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+export const findReportable = findById;
 
 /** An imported event loses its key when its calendar makes it private, and no report or moderator brings that back. */
 export const flagEvent = (db, id, flags) =>
@@ -143,6 +137,6 @@ export async function listTargetsBy(db, userId) {
   };
   const targets = [];
   for (const [targetType, query] of Object.entries(queries))
-    for (const { id } of await query.select('id').orderBy('id').execute()) targets.push({ targetType, targetId: id });
+    for (const targetId of await valuesOf('id', query.orderBy('id'))) targets.push({ targetType, targetId });
   return targets;
 }

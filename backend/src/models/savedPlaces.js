@@ -1,3 +1,5 @@
+import { countRows } from './queries.js';
+
 /** Saving a place twice keeps the first record. */
 export const insertSavedPlace = (db, saved) =>
   db
@@ -33,11 +35,4 @@ export const listSavedPlaces = (db, userId, { after, limit }) =>
     .limit(limit)
     .execute();
 
-export async function countSavedPlaces(db, userId) {
-  const { count } = await db
-    .selectFrom('savedPlaces')
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return Number(count);
-}
+export const countSavedPlaces = (db, userId) => countRows(db.selectFrom('savedPlaces').where('userId', '=', userId));

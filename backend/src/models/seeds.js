@@ -1,15 +1,8 @@
-export const isSeeded = async (db, name) =>
-  Boolean(await db.selectFrom('seeds').select('name').where('name', '=', name).executeTakeFirst());
+import { hasRows, insertUnlessTaken, valuesOf } from './queries.js';
 
-export const listSeeds = async (db) => (await db.selectFrom('seeds').select('name').execute()).map(({ name }) => name);
+export const isSeeded = (db, name) => hasRows(db.selectFrom('seeds').where('name', '=', name));
+
+export const listSeeds = (db) => valuesOf('name', db.selectFrom('seeds'));
 
 /** False when another server got there first. */
-export const markSeeded = async (db, name) =>
-  Boolean(
-    await db
-      .insertInto('seeds')
-      .values({ name })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('name')
-      .executeTakeFirst(),
-  );
+export const markSeeded = async (db, name) => Boolean(await insertUnlessTaken(db, 'seeds', { name }));

@@ -1,5 +1,6 @@
 import { inChunks } from '../db/columns.js';
 import { prepared, preparedByShape, preparedOne, slotsFor } from '../db/prepared.js';
+import { countRows, findById } from './queries.js';
 
 const liveStops = (db) => db.selectFrom('stops').where('deletedAt', 'is', null);
 
@@ -13,9 +14,7 @@ export const listStops = (db, tripId) => selectStops(db, { tripId });
 export const listPositions = (db, dayIds) =>
   liveStops(db).select(['id', 'dayId', 'orderIndex', 'time']).where('dayId', 'in', dayIds).execute();
 
-export const countStops = async (db, tripId) =>
-  (await liveStops(db).select(db.fn.countAll().as('count')).where('tripId', '=', tripId).executeTakeFirstOrThrow())
-    .count;
+export const countStops = (db, tripId) => countRows(liveStops(db).where('tripId', '=', tripId));
 
 export const findCalendarStop = (db, tripId, calendarEventId) =>
   liveStops(db)
@@ -50,7 +49,7 @@ export const insertSwap = (db, { id, stopId, taken }) =>
     .execute();
 
 export async function findSwap(db, id) {
-  const swap = await db.selectFrom('swaps').selectAll().where('id', '=', id).executeTakeFirst();
+  const swap = await findById(db, 'swaps', id);
   return swap && { ...swap, taken: JSON.parse(swap.taken) };
 }
 

@@ -1,12 +1,11 @@
+import { hasRows, upsert } from './queries.js';
+
 export const isSuspended = async (db, userId) =>
-  Boolean(userId && (await db.selectFrom('suspensions').select('id').where('userId', '=', userId).executeTakeFirst()));
+  Boolean(userId) && hasRows(db.selectFrom('suspensions').where('userId', '=', userId));
 
 /** Suspending an account again keeps the first record, and gives it. */
 export const insertSuspension = (db, suspension) =>
-  db
-    .insertInto('suspensions')
-    .values(suspension)
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ userId: suspension.userId }))
+  upsert(db, 'suspensions', suspension, ['userId'], { userId: suspension.userId })
     .returningAll()
     .executeTakeFirstOrThrow();
 

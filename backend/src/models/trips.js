@@ -1,16 +1,11 @@
 import { sql } from '../db/kysely.js';
 import { prepared, preparedByShape, preparedOne } from '../db/prepared.js';
+import { insertUnlessTaken } from './queries.js';
 
 const nextRevision = sql`revision + 1`;
 
 /** Undefined when the id is taken. */
-export const insertTrip = (db, trip) =>
-  db
-    .insertInto('trips')
-    .values(trip)
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirst();
+export const insertTrip = (db, trip) => insertUnlessTaken(db, 'trips', trip, 'id');
 
 const selectTrip = preparedOne((db, $) => db.selectFrom('trips').selectAll().where('id', '=', $.id));
 

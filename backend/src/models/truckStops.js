@@ -1,18 +1,13 @@
 import { bandOf } from './nearby.js';
 import { reviseTrips } from './trips.js';
 import { soonestFirst, upcoming } from './upcoming.js';
+import { findById, insertUnlessTaken } from './queries.js';
 
 /** Undefined when the id is taken. */
 export const insertTruckStop = (db, truckStop) =>
-  db
-    .insertInto('truckStops')
-    .values({ ...truckStop, band: bandOf(truckStop.lat) })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+  insertUnlessTaken(db, 'truckStops', { ...truckStop, band: bandOf(truckStop.lat) }, 'id');
 
-export const findTruckStop = (db, id) =>
-  db.selectFrom('truckStops').selectAll().where('id', '=', id).executeTakeFirst();
+export const findTruckStop = (db, id) => findById(db, 'truckStops', id);
 
 export const findTruckStops = async (db, ids) =>
   ids.length === 0 ? [] : db.selectFrom('truckStops').selectAll().where('id', 'in', ids).execute();

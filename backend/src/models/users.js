@@ -1,12 +1,8 @@
-export const insertUser = (db, user) =>
-  db
-    .insertInto('users')
-    .values(user)
-    .onConflict((conflict) => conflict.column('email').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+import { findById, hasRows, insertUnlessTaken } from './queries.js';
 
-export const findUser = (db, id) => db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+export const insertUser = (db, user) => insertUnlessTaken(db, 'users', user, 'email');
+
+export const findUser = (db, id) => findById(db, 'users', id);
 
 export const findUserByEmail = (db, email) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
@@ -14,19 +10,10 @@ export const findUserByEmail = (db, email) =>
 export const updateUser = (db, id, changes) =>
   db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 
-export const hasModerator = async (db) =>
-  Boolean(await db.selectFrom('users').select('id').where('isModerator', '=', true).limit(1).executeTakeFirst());
+export const hasModerator = (db) => hasRows(db.selectFrom('users').where('isModerator', '=', true));
 
 /** The author of the demo content is not a person. */
-export const hasPeople = async (db) =>
-  Boolean(
-    await db
-      .selectFrom('users')
-      .select('id')
-      .where('email', 'not like', '%@sample.invalid')
-      .limit(1)
-      .executeTakeFirst(),
-  );
+export const hasPeople = (db) => hasRows(db.selectFrom('users').where('email', 'not like', '%@sample.invalid'));
 
 /** Reads a user and holds their row until the transaction ends. */
 export const lockUser = (db, id) => updateUser(db, id, (eb) => ({ createdAt: eb.ref('createdAt') }));

@@ -1,3 +1,5 @@
+import { insertUnlessTaken } from './queries.js';
+
 export const listWishlist = (db, userId) =>
   db
     .selectFrom('wishlistCities')
@@ -8,13 +10,7 @@ export const listWishlist = (db, userId) =>
     .execute();
 
 /** Undefined when the id is taken. */
-export const insertWishlistCity = (db, city) =>
-  db
-    .insertInto('wishlistCities')
-    .values(city)
-    .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirst();
+export const insertWishlistCity = (db, city) => insertUnlessTaken(db, 'wishlistCities', city);
 
 export const deleteWishlistCity = (db, userId, id) =>
   db.deleteFrom('wishlistCities').where('userId', '=', userId).where('id', '=', id).returning('id').executeTakeFirst();
