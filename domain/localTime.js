@@ -1,4 +1,4 @@
-// A "wall" is what a clock shows, as YYYY-MM-DDTHH:mm. Zones go through Intl's parts, since dayjs's
+// A local time is what a clock shows, as YYYY-MM-DDTHH:mm. Zones go through Intl's parts, since dayjs's
 // timezone plugin parses locale text and gets it wrong on Hermes.
 import { DAY_MS, MINUTE_MS } from './dates.js';
 
@@ -23,12 +23,12 @@ export function isKnownZone(timeZone) {
 /** UTC says when something happens, and nothing about which clock its people read. */
 export const isUtcName = (timeZone) => /^(Etc\/)?UTC$/i.test(timeZone);
 
-/** A wall as a number to count with, and back. */
-export const wallToMs = (wall) => Date.parse(`${wall}:00Z`);
+/** A local time as a number to count with, and back. */
+export const wallToMs = (localTime) => Date.parse(`${localTime}:00Z`);
 export const msToWall = (ms) => new Date(ms).toISOString().slice(0, 16);
 
-export const dateOfWall = (wall) => wall.slice(0, 10);
-export const timeOfWall = (wall) => wall.slice(11);
+export const dateOfWall = (localTime) => localTime.slice(0, 10);
+export const timeOfWall = (localTime) => localTime.slice(11);
 
 /** What clocks in the zone show at a moment. With no zone, this device's clock. */
 export function wallAt(ms, timeZone) {
@@ -38,10 +38,10 @@ export function wallAt(ms, timeZone) {
   return msToWall(Date.UTC(year, month - 1, day, hour % 24, minute));
 }
 
-/** When clocks in the zone show `wall`: the first time if they show it twice, and an hour on if they skip it. */
-export function momentOfWall(wall, timeZone) {
-  const shown = wallToMs(wall);
+/** When clocks in the zone show `localTime`: the first time if they show it twice, and an hour on if they skip it. */
+export function momentOfWall(localTime, timeZone) {
+  const shown = wallToMs(localTime);
   const byOffsetAt = (ms) => shown - (wallToMs(wallAt(ms, timeZone)) - ms);
   const [earlier, later] = [byOffsetAt(shown - DAY_MS), byOffsetAt(shown + DAY_MS)];
-  return [earlier, later].find((ms) => wallAt(ms, timeZone) === wall) ?? earlier;
+  return [earlier, later].find((ms) => wallAt(ms, timeZone) === localTime) ?? earlier;
 }

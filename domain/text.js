@@ -11,6 +11,8 @@ export const foldText = (text) =>
     .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
     .trim();
 
+export const wordsOf = (text) => foldText(text).split(' ').filter(Boolean);
+
 /** Folded text without the words that are true of everything here, and so tell nothing apart. */
 export const withoutDietWords = (text) =>
   foldText(text)
@@ -37,3 +39,6 @@ export function safeFileName(name) {
   const stem = name.slice(0, dot).replace(/[^\p{L}\p{M}\p{N}]+/gu, '-');
   return `${clip(stem, MAX_STEM).replace(/^-|-$/g, '') || 'trip'}${name.slice(dot)}`;
 }
+
+/** By code unit, so that the order is the same on every device. */
+export const compareText = (a, b) => (a < b ? -1 : Number(a > b));

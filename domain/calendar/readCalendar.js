@@ -91,7 +91,7 @@ function detailsOf(event) {
 
 function statedLengthMs(event, start, end) {
   const lengthMs = end
-    ? wallToMs(end.wall) - wallToMs(start.wall)
+    ? wallToMs(end.localTime) - wallToMs(start.localTime)
     : (event.getFirstPropertyValue('duration')?.toSeconds() ?? 0) * 1000;
   return Math.max(lengthMs, start.allDay ? DAY_MS : 0);
 }
@@ -102,7 +102,7 @@ const trueLengthMs = (event, start, end) =>
 
 function timingOf(time, lengthMs, timeZone) {
   const moment = momentOf(time);
-  const start = time.isUtc ? wallAt(moment, timeZone) : time.wall;
+  const start = time.isUtc ? wallAt(moment, timeZone) : time.localTime;
   const [startsAt, endsAt] = [0, lengthMs].map((afterMs) => (time.toMoment ? toInstant(moment + afterMs) : null));
   const { allDay, isUtc = false, zone = null } = time;
   return { allDay, isUtc, zone, start, end: msToWall(wallToMs(start) + lengthMs), startsAt, endsAt };
@@ -123,7 +123,7 @@ function occurrencesOf(event, { from, to, timeZone, movedByUid, privateUids }, s
   const [replaces] = timesOf(event, 'recurrence-id');
   const rules = replaces ? [] : event.getAllProperties('rrule').map((property) => property.getFirstValue());
   const starts = [first, ...timesOf(event, 'rdate'), ...rules.flatMap((rule) => walkRule(rule, first, span, spend))];
-  const isNear = (time) => wallToMs(time.wall) >= span.fromMs && wallToMs(time.wall) <= span.toMs;
+  const isNear = (time) => wallToMs(time.localTime) >= span.fromMs && wallToMs(time.localTime) <= span.toMs;
   const near = starts.filter(isNear);
   if (near.length === 0) return [];
 
@@ -144,7 +144,7 @@ function occurrencesOf(event, { from, to, timeZone, movedByUid, privateUids }, s
       const original = replaces ? timingOf(replaces, 0, timeZone) : timing;
       return {
         uid,
-        recurrenceId: repeats ? (replaces ?? time).wall : null,
+        recurrenceId: repeats ? (replaces ?? time).localTime : null,
         repeatOf: repeats ? (original.startsAt ?? original.start) : null,
         isPrivate: isPrivate(event) || privateUids.has(uid),
         ...details,

@@ -10,34 +10,40 @@ const PERIOD_MONTHS = { MONTHLY: 1, YEARLY: 12 };
 // To find weekdays, ical.js looks at every day of the month or year. These are steps of workLimit.js.
 const stepsForMonths = ({ parts }, months) => (parts.BYDAY ? 30 * months : 1);
 
-const monthsOf = (wall) => Number(wall.slice(0, 4)) * 12 + Number(wall.slice(5, 7)) - 1;
+const monthsOf = (localTime) => Number(localTime.slice(0, 4)) * 12 + Number(localTime.slice(5, 7)) - 1;
 
 /** The same day and time in a later month, or null when that month has no such day. */
-function monthsLater(wall, months) {
-  const date = new Date(wallToMs(wall));
+function monthsLater(localTime, months) {
+  const date = new Date(wallToMs(localTime));
   date.setUTCMonth(date.getUTCMonth() + months);
   const later = msToWall(date.getTime());
-  return later.slice(8) === wall.slice(8) ? later : null;
+  return later.slice(8) === localTime.slice(8) ? later : null;
 }
 
 /** With no COUNT to keep, whole periods before the range can be skipped. */
-function firstWorthWalking({ wall }, { freq, interval, count }, fromMs) {
-  if (count) return wall;
+function firstWorthWalking({ localTime }, { freq, interval, count }, fromMs) {
+  if (count) return localTime;
   if (PERIOD_MS[freq]) {
     const stepMs = PERIOD_MS[freq] * interval;
-    return msToWall(wallToMs(wall) + Math.max(0, Math.floor((fromMs - wallToMs(wall)) / stepMs) - 1) * stepMs);
+    return msToWall(
+      wallToMs(localTime) + Math.max(0, Math.floor((fromMs - wallToMs(localTime)) / stepMs) - 1) * stepMs,
+    );
   }
   const step = PERIOD_MONTHS[freq] * interval;
-  for (let skipped = Math.floor((monthsOf(msToWall(fromMs)) - monthsOf(wall)) / step) - 1; skipped > 0; skipped -= 1) {
-    const later = monthsLater(wall, skipped * step);
+  for (
+    let skipped = Math.floor((monthsOf(msToWall(fromMs)) - monthsOf(localTime)) / step) - 1;
+    skipped > 0;
+    skipped -= 1
+  ) {
+    const later = monthsLater(localTime, skipped * step);
     if (later) return later;
   }
-  return wall;
+  return localTime;
 }
 
 function isPast(until, time) {
-  if (until.allDay || time.allDay) return dateOfWall(time.wall) > dayNamedBy(until);
-  return until.toMoment && time.toMoment ? momentOf(time) > momentOf(until) : time.wall > until.wall;
+  if (until.allDay || time.allDay) return dateOfWall(time.localTime) > dayNamedBy(until);
+  return until.toMoment && time.toMoment ? momentOf(time) > momentOf(until) : time.localTime > until.localTime;
 }
 
 // ical.js searches for ever, inside one call, for a day such as February 30th. Its constructor already searches, so
@@ -77,12 +83,12 @@ const spillsOver = ({ freq, parts }, start, next) =>
   !parts.BYDAY &&
   !parts.BYMONTHDAY &&
   !parts.BYYEARDAY &&
-  next.day !== Number(start.wall.slice(8, 10));
+  next.day !== Number(start.localTime.slice(8, 10));
 
 /** The starts that a rule gives from `fromMs` to `toMs`. */
 export function walkRule(given, start, { fromMs, toMs }, spend) {
   const until = given.until && parseTime(given.until.toString());
-  if (wallToMs(start.wall) > toMs || (until && wallToMs(until.wall) + 2 * DAY_MS < fromMs)) return [];
+  if (wallToMs(start.localTime) > toMs || (until && wallToMs(until.localTime) + 2 * DAY_MS < fromMs)) return [];
   if (!(PERIOD_MS[given.freq] || PERIOD_MONTHS[given.freq]) || given.interval > MAX_INTERVAL) throw tooMuchWork();
   if (isMisread(given)) throw new CalendarError('It repeats by a rule that we cannot read, such as by week number.');
 
@@ -91,9 +97,9 @@ export function walkRule(given, start, { fromMs, toMs }, spend) {
   const iterator = new BoundedIterator({ rule, dtstart: toIcalTime(firstWorthWalking(start, rule, fromMs)) });
   const starts = [];
   for (let next = iterator.next(); next; next = iterator.next()) {
-    const wallMs = next.toUnixTime() * 1000;
-    if (wallMs < fromMs || spillsOver(given, start, next)) continue;
-    const time = { ...start, wall: msToWall(wallMs) };
+    const localMs = next.toUnixTime() * 1000;
+    if (localMs < fromMs || spillsOver(given, start, next)) continue;
+    const time = { ...start, localTime: msToWall(localMs) };
     if (until && isPast(until, time)) break;
     starts.push(time);
   }

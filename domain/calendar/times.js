@@ -1,4 +1,4 @@
-// A time in a calendar file, as `{ wall, allDay, isUtc, zone, toMoment }`. `toMoment(wall)` is missing when no zone
+// A time in a calendar file, as `{ localTime, allDay, isUtc, zone, toMoment }`. `toMoment(localTime)` is missing when no zone
 // applies, and `zone` when the zone has no IANA name.
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
@@ -11,7 +11,7 @@ export class CalendarError extends Error {}
 // Also reads a date that is not marked VALUE=DATE, which ical.js hands over as "2030-06-01T::".
 const DATE_AND_TIME = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d)[:\d]*(Z)?|T::)?$/;
 
-export const toIcalTime = (wall) => ICAL.Time.fromDateTimeString(`${wall}:00`);
+export const toIcalTime = (localTime) => ICAL.Time.fromDateTimeString(`${localTime}:00`);
 
 const changesYearly = (definition) =>
   definition
@@ -28,10 +28,10 @@ const ianaNameOf = (tzid) => (isKnownZone(tzid) ? tzid : findIana(tzid, '001').f
 /** IANA and Windows names are trusted over the file's own definition, which is often years old. */
 function findClock(tzid, calendar) {
   const zone = ianaNameOf(tzid);
-  if (zone) return isUtcName(zone) ? UTC : { zone, toMoment: (wall) => momentOfWall(wall, zone) };
+  if (zone) return isUtcName(zone) ? UTC : { zone, toMoment: (localTime) => momentOfWall(localTime, zone) };
   const defined = calendar.getTimeZoneByID(tzid);
   if (!defined || !changesYearly(defined.component)) return {};
-  return { toMoment: (wall) => wallToMs(wall) - defined.utcOffset(toIcalTime(wall)) * 1000 };
+  return { toMoment: (localTime) => wallToMs(localTime) - defined.utcOffset(toIcalTime(localTime)) * 1000 };
 }
 
 const clocksByCalendar = new WeakMap();
@@ -44,11 +44,11 @@ function clockOf(tzid, calendar) {
 
 export function parseTime(text, clock) {
   const [, date, time, utc] = DATE_AND_TIME.exec(text) ?? [];
-  const wall = `${date}T${time ?? '00:00'}`;
-  if (Number.isNaN(wallToMs(wall)) || msToWall(wallToMs(wall)) !== wall)
+  const localTime = `${date}T${time ?? '00:00'}`;
+  if (Number.isNaN(wallToMs(localTime)) || msToWall(wallToMs(localTime)) !== localTime)
     throw new CalendarError('It has a date or time that does not exist.');
-  if (!time) return { wall, allDay: true };
-  return { wall, allDay: false, ...(utc ? UTC : clock) };
+  if (!time) return { localTime, allDay: true };
+  return { localTime, allDay: false, ...(utc ? UTC : clock) };
 }
 
 /** Every value of a date property. A period counts as its start. */
@@ -58,20 +58,20 @@ export const timesOf = (event, name) =>
     return property.jCal.slice(3).map((value) => parseTime([value].flat()[0], clock));
   });
 
-export const momentOf = (time) => time.toMoment?.(time.wall);
+export const momentOf = (time) => time.toMoment?.(time.localTime);
 
 /** The whole day that a mark names. Exchange writes a day as its local midnight, in UTC. */
-export const dayNamedBy = ({ wall, isUtc }) =>
-  dateOfWall(isUtc && !wall.endsWith('59') ? msToWall(wallToMs(wall) + 12 * HOUR_MS) : wall);
+export const dayNamedBy = ({ localTime, isUtc }) =>
+  dateOfWall(isUtc && !localTime.endsWith('59') ? msToWall(wallToMs(localTime) + 12 * HOUR_MS) : localTime);
 
 /** Gives `start => boolean`: whether one of these EXDATEs or RECURRENCE-IDs means it. Writers often leave out a mark's zone or time. */
 export function namedByAny(marks) {
-  const datesOf = (some) => new Set(some.map((mark) => dateOfWall(mark.wall)));
+  const datesOf = (some) => new Set(some.map((mark) => dateOfWall(mark.localTime)));
   const moments = new Set(marks.filter((mark) => mark.toMoment).map(momentOf));
   const [dates, datesWithoutZone] = [datesOf(marks), datesOf(marks.filter((mark) => !mark.toMoment))];
   const wholeDays = new Set(marks.map(dayNamedBy));
   return (start) => {
-    const date = dateOfWall(start.wall);
+    const date = dateOfWall(start.localTime);
     if (!start.toMoment) return (start.allDay ? wholeDays : dates).has(date);
     return datesWithoutZone.has(date) || (moments.size > 0 && moments.has(momentOf(start)));
   };

@@ -23,8 +23,8 @@ function zoneOf(trip, stop) {
 
 /** When a stop with a time starts. With no zone known, it is floating and `ms` only counts its clock. */
 function startOf(trip, stop, date) {
-  const [wall, zone] = [`${date}T${stop.time}`, zoneOf(trip, stop)];
-  return { isFloating: !zone, ms: zone ? momentOfWall(wall, zone) : wallToMs(wall) };
+  const [localTime, zone] = [`${date}T${stop.time}`, zoneOf(trip, stop)];
+  return { isFloating: !zone, ms: zone ? momentOfWall(localTime, zone) : wallToMs(localTime) };
 }
 
 const wholeDay = (date) => [

@@ -3,11 +3,10 @@ import { formatDate } from '../dates.js';
 import { hasLocation } from '../geo/points.js';
 import { hasGlutenListing, isFoodType } from '../places/places.js';
 import { stopsOfSnapshot } from './publishing.js';
-import { clip, foldText } from '../text.js';
+import { feedWordsOf } from './search.js';
 
 const SKETCH_POINTS = 16;
 const SMALLEST_SKETCH_DEGREES = 0.0001;
-const WORD_LENGTH = 24;
 const WORDS_PER_TRIP = 400;
 
 /** The route's shape as `[x, y, type]` in a square from 0 to 100, with north up. It holds no coordinates. */
@@ -51,15 +50,6 @@ export const presentCard = ({ foodPlaceIds, ...card }, places) => ({
   dedicatedCount: foodPlaceIds.filter((id) => isDedicated(places[id])).length,
 });
 
-export const wordsOf = (text) => [
-  ...new Set(
-    foldText(text)
-      .split(' ')
-      .filter(Boolean)
-      .map((word) => (word.length > WORD_LENGTH ? clip(word, WORD_LENGTH) : word)),
-  ),
-];
-
 const monthName = (month) => formatDate(`2000-${String(month).padStart(2, '0')}-01`, 'MMMM');
 
 /** The words that find a trip, most telling first. `area` names its region and country. */
@@ -70,5 +60,6 @@ export function searchWordsOf(snapshot, area = '') {
     ...stops.flatMap((stop) => [stop.title, stop.activity]),
     ...[snapshot, ...snapshot.days, ...stops].map((holder) => holder.note),
   ];
-  return wordsOf(texts.filter(Boolean).join(' ')).slice(0, WORDS_PER_TRIP);
+  return feedWordsOf(texts.filter(Boolean).join(' ')).slice(0, WORDS_PER_TRIP);
 }
+export { feedWordsOf as wordsOf };

@@ -1,7 +1,7 @@
-import { wordsOf } from './card.js';
-import { withoutDietWords } from '../text.js';
+import { clip, withoutDietWords, wordsOf } from '../text.js';
 
 const MAX_WORDS = 8;
+const WORD_LENGTH = 24;
 const LENGTH = /\b([1-9]\d?) ?days?\b/;
 const FILLER = new Set(['a', 'an', 'and', 'for', 'in', 'of', 'the', 'to', 'with', 'trip', 'trips', 'itinerary']);
 // Trips are indexed by the full English names of their city and country.
@@ -21,6 +21,11 @@ const SHORT_NAMES = new Map([
   ['cdmx', 'mexico city'],
 ]);
 
+/** A text's words as the feed indexes them: each once, and none too long. */
+export const feedWordsOf = (text) => [
+  ...new Set(wordsOf(text).map((word) => (word.length > WORD_LENGTH ? clip(word, WORD_LENGTH) : word))),
+];
+
 const withFullNames = (folded) =>
   folded
     .replace(/\bu (k|s a|s)\b/g, (dotted) => dotted.replace(/ /g, ''))
@@ -31,7 +36,7 @@ const withFullNames = (folded) =>
 export function readTripSearch(text) {
   const folded = withFullNames(withoutDietWords(text));
   const dayCount = Number(LENGTH.exec(folded)?.[1]);
-  const words = wordsOf(folded.replace(LENGTH, ''));
+  const words = feedWordsOf(folded.replace(LENGTH, ''));
   // A lone filler word may be half typed: "to" is on its way to "Tokyo".
   const telling = words.filter((word) => !FILLER.has(word));
   return {

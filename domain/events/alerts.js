@@ -1,5 +1,6 @@
 // Who hears about what, and how often. Every limit is inclusive.
 import { addDays, DAY_MS, HOUR_MS } from '../dates.js';
+import { hasEnded } from '../trips/today.js';
 
 export const ALERT_RULES = {
   cityRadiusM: 25_000,
@@ -36,12 +37,12 @@ export const isWorthAlerting = (subject, nowMs) =>
   nowMs >= windowOpensAtMs(subject) &&
   nowMs <= windowClosesAtMs(subject);
 
-export const isTripSoon = ({ startDate, endDate }, today) =>
-  endDate >= today && startDate <= addDays(today, ALERT_RULES.tripLeadDays);
+export const isTripSoon = (trip, today) =>
+  !hasEnded(trip, today) && trip.startDate <= addDays(today, ALERT_RULES.tripLeadDays);
 
 const isUrgent = ({ startsAt }, nowMs) => Boolean(startsAt) && Date.parse(startsAt) - nowMs <= ALERT_RULES.truckLeadMs;
 
-// A user's standing is `{ sent, unhurried, waiting }`: the alerts sent in the last 24 hours, how many of those were
+// A user's `counts` are `{ sent, unhurried, waiting }`: the alerts sent in the last 24 hours, how many of those were
 // new spots or had waited, and how many now wait for a free slot.
 
 /** How many more new spots and waiting alerts may be sent. They leave the day's last slot for a truck that is due. */
@@ -49,9 +50,9 @@ export const slotsForWaiting = ({ sent, unhurried }) =>
   Math.max(0, Math.min(ALERT_RULES.perDay - sent, ALERT_RULES.unhurriedPerDay - unhurried));
 
 /** A new alert joins those that already wait, unless it is due within hours. */
-export function goesAtOnce(standing, subject, nowMs) {
-  const slots = subject.kind === 'new_spot' ? slotsForWaiting(standing) : ALERT_RULES.perDay - standing.sent;
-  return slots > 0 && (standing.waiting === 0 || isUrgent(subject, nowMs));
+export function goesAtOnce(counts, subject, nowMs) {
+  const slots = subject.kind === 'new_spot' ? slotsForWaiting(counts) : ALERT_RULES.perDay - counts.sent;
+  return slots > 0 && (counts.waiting === 0 || isUrgent(subject, nowMs));
 }
 
 /**

@@ -9,8 +9,7 @@ export function labelsWithRoom(labels, taken, { width, height }) {
   const placed = [];
   for (const label of labels) {
     const isInside =
-      Math.min(label.x, width - label.x) >= label.width / 2 &&
-      Math.min(label.y, height - label.y) >= label.height / 2;
+      Math.min(label.x, width - label.x) >= label.width / 2 && Math.min(label.y, height - label.y) >= label.height / 2;
     if (isInside && ![...taken, ...placed].some((other) => overlap(label, other))) placed.push(label);
   }
   return placed;

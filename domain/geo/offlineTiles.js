@@ -1,5 +1,5 @@
 import { addDays } from '../dates.js';
-import { boxesAround, hasLocation } from './points.js';
+import { boxesAround, boxHolds, hasLocation } from './points.js';
 import { STREET_MAX_ZOOM, tileKey, tilesInBox, WORLD_MAX_ZOOM } from './tiles.js';
 
 // About a ten-minute walk at the closest zoom, and twice as far at each wider one.
@@ -8,10 +8,7 @@ const FARTHEST_M = 30_000;
 // Where there are no streets, closer tiles would show nothing that this zoom lacks.
 const COAST_MAX_ZOOM = 11;
 
-const isInside = ({ lat, lng }, { south, north, west, east }) =>
-  lat >= south && lat <= north && lng >= west && lng <= east;
-
-export const hasStreetMap = (point, streetBoxes) => streetBoxes.some((box) => isInside(point, box));
+export const hasStreetMap = (point, streetBoxes) => streetBoxes.some((box) => boxHolds(box, point));
 
 /** The tiles to keep for using the map around `points` with no connection, the widest first. */
 export function tilesToKeep(points, streetBoxes) {

@@ -1,6 +1,8 @@
 const EARTH_RADIUS_M = 6371008.8;
-const radians = (degrees) => (degrees * Math.PI) / 180;
+export const radians = (degrees) => (degrees * Math.PI) / 180;
 const degrees = (angle) => (angle * 180) / Math.PI;
+
+export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 /** Zero is a coordinate; null is not. */
 export const hasLocation = (point) => Number.isFinite(point?.lat) && Number.isFinite(point?.lng);
@@ -11,6 +13,9 @@ export function distanceM(a, b) {
     Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lng - a.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
+
+export const boxHolds = ({ south, north, west, east }, { lat, lng }) =>
+  lat >= south && lat <= north && lng >= west && lng <= east;
 
 /** The boxes that cover a circle: two when it crosses longitude 180. */
 export function boxesAround({ lat, lng }, radiusM) {

@@ -1,5 +1,6 @@
 // One venue can have several listings: mapped twice, on an association's list, and submitted by travellers.
 // These rules make one gluten claim of them.
+import { compareText } from '../text.js';
 import { GF_LEVELS } from './places.js';
 import { isSameVenueKey, SAME_NAME_WITHIN_M, venueKeyOf } from './venues.js';
 
@@ -11,7 +12,6 @@ const SAME_VENUE_DEGREES = SAME_NAME_WITHIN_M / 110_000;
 
 const makesClaim = ({ ownLevel }) => ownLevel !== 'unknown';
 const isSubmitted = ({ source }) => source === 'community';
-const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 const detailCount = ({ address, phone, website, openingHours }) =>
   [address, phone, website, openingHours].filter(Boolean).length;
 

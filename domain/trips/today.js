@@ -1,6 +1,7 @@
 // Where a trip and its stops are in time: past, current or still to come.
 import { addDays, MINUTE_MS } from '../dates.js';
 import { wallToMs } from '../localTime.js';
+import { compareText } from '../text.js';
 
 export const hasEnded = (trip, today) => trip.endDate < today;
 
@@ -11,8 +12,6 @@ export function tripPhase(trip, today) {
   if (hasEnded(trip, today)) return 'past';
   return trip.startDate <= today ? 'current' : 'upcoming';
 }
-
-const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
 /** Trips that have not ended come first, soonest first; then past ones, latest first. */
 export const compareTripsOn = (today) => (a, b) => {
@@ -27,10 +26,10 @@ const LATE_MS = 30 * MINUTE_MS;
 
 /**
  * A stop of `date` that is nearly due, or else the first that is not visited and that the clock has not left behind.
- * `wallAtStop(stop)` is what clocks show where that stop is.
+ * `localTimeAtStop(stop)` is what clocks show where that stop is.
  */
-export function nextStop(dayStops, date, wallAtStop) {
-  const msUntil = (stop) => wallToMs(`${date}T${stop.time}`) - wallToMs(wallAtStop(stop));
+export function nextStop(dayStops, date, localTimeAtStop) {
+  const msUntil = (stop) => wallToMs(`${date}T${stop.time}`) - wallToMs(localTimeAtStop(stop));
   const hasPassed = (stop) => stop.time && msUntil(stop) < -LATE_MS;
   // An untimed stop is left behind once a later one has passed, and the lodging that a day sets out from always is.
   const setsOutAt = dayStops.length > 1 && dayStops[0].type === 'lodging' ? 0 : -1;

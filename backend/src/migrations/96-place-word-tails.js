@@ -1,5 +1,5 @@
 import { inChunks } from '../db/columns.js';
-import { tailsOf } from '../services/search/words.js';
+import { tailsOf } from '../../../domain/places/words.js';
 
 /** Lets the places that are already stored be found by a word from the middle of a Japanese, Chinese or Thai name. */
 export async function up(db) {

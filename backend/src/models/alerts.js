@@ -50,7 +50,7 @@ const untilOf = (since) => toInstant(Date.parse(since) + 2 * DAY_MS);
 const sentBetween = ({ since, until }) => sql`"sentAt" > ${since} and "sentAt" < ${until}`;
 
 // Each count is one short range of an index, so years of old alerts cost a fan-out nothing.
-const selectStandings = prepared((db, $) => {
+const selectAlertCounts = prepared((db, $) => {
   const count = (condition) => sql`(select count(*) from alerts where "userId" = given.value and ${condition})`;
   return sql`select given.value as "userId",
     ${count(sentBetween($))} as sent,
@@ -60,9 +60,9 @@ const selectStandings = prepared((db, $) => {
     from ${textsIn(db, $.userIds)} as given`;
 });
 
-/** Gives `userId => standing` (see domain/events/alerts.js). `told` is 1 when the user already has an alert about `refId`. */
+/** Gives `userId => counts` (see domain/events/alerts.js). `told` is 1 when the user already has an alert about `refId`. */
 export async function readStandings(db, userIds, { since, refId = '' }) {
-  const rows = await selectStandings(db, { userIds: JSON.stringify(userIds), since, until: untilOf(since), refId });
+  const rows = await selectAlertCounts(db, { userIds: JSON.stringify(userIds), since, until: untilOf(since), refId });
   const byUser = new Map(rows.map((row) => [row.userId, row]));
   return (userId) => byUser.get(userId);
 }

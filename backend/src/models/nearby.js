@@ -1,6 +1,6 @@
 // Nearby queries without a spatial extension: rows carry their band of latitude, and an index on
 // (band, lng) turns a box into a few short range scans on either database.
-import { boxesAround } from '../../../domain/geo/points.js';
+import { boxesAround, clamp } from '../../../domain/geo/points.js';
 import { isPostgres } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 
@@ -18,7 +18,6 @@ export const inBoxAround = (centre, radiusM) => (eb) =>
   );
 
 const RADIANS = Math.PI / 180;
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 const haversine = (degrees) => Math.sin((degrees * RADIANS) / 2) ** 2;
 const cos = (degrees) => Math.cos(degrees * RADIANS);
 

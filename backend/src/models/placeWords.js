@@ -2,7 +2,7 @@
 import { inChunks, isAmong, isOneOf, pastPrefix } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { preparedByShape } from '../db/prepared.js';
-import { tailsOf, wordsOf } from '../services/search/words.js';
+import { tailsOf, placeWordsOf } from '../../../domain/places/words.js';
 import { notMutedBy } from './mutes.js';
 import { IS_PUBLIC } from './placeSearch.js';
 
@@ -15,12 +15,14 @@ export async function indexPlaces(db, places) {
   const rows = places
     .filter(({ source }) => source !== 'user')
     .flatMap(({ id, name, category, lat, lng }) =>
-      [...new Set(wordsOf(`${name} ${category ?? ''}`).flatMap((word) => [word, ...tailsOf(word)]))].map((word) => ({
-        word,
-        placeId: id,
-        lat,
-        lng,
-      })),
+      [...new Set(placeWordsOf(`${name} ${category ?? ''}`).flatMap((word) => [word, ...tailsOf(word)]))].map(
+        (word) => ({
+          word,
+          placeId: id,
+          lat,
+          lng,
+        }),
+      ),
     );
   for (const chunk of inChunks(rows)) await db.insertInto('placeWords').values(chunk).execute();
 }

@@ -1,4 +1,4 @@
-// The feed's index: one listing for each published trip that has a stop.
+// The feed's index: one entry, in the `listings` table, for each publication that has a stop.
 import { sql } from '../db/kysely.js';
 import { closenessTo, onSphere, recountSpot, runsOutward, spotOf } from './publicationSpots.js';
 import { passing, saveWords, shortlistFor } from './publicationWords.js';
@@ -14,15 +14,15 @@ export const toListingRow = ({ position, tags, words, ...fields }) => ({
   words: spaced(words),
 });
 
-/** An update keeps the listing's `publishedMs`, so that updating does not push a trip back to the top. */
-export async function saveListing(db, listing) {
-  const { id, publishedMs, ...changing } = toListingRow(listing);
+/** An update keeps the entry's `publishedMs`, so that updating does not push a trip back to the top. */
+export async function saveFeedEntry(db, entry) {
+  const { id, publishedMs, ...changing } = toListingRow(entry);
   await upsert(db, 'listings', { id, publishedMs, ...changing }, ['id'], changing).execute();
   await recountSpot(db, changing);
-  await saveWords(db, { id, ...changing }, listing.words);
+  await saveWords(db, { id, ...changing }, entry.words);
 }
 
-export const deleteListing = (db, id) => db.deleteFrom('listings').where('id', '=', id).execute();
+export const deleteFeedEntry = (db, id) => db.deleteFrom('listings').where('id', '=', id).execute();
 
 /** One page of the trips that are published now, in id order. */
 export async function listPublishedTripIds(db, { after, limit }) {
@@ -30,7 +30,7 @@ export async function listPublishedTripIds(db, { after, limit }) {
   return valuesOf('tripId', published.where('tripId', '>', after).orderBy('tripId').limit(limit));
 }
 
-/** Every index of listings, and that of their words, answers these without reading a row. */
+/** Every index of the table, and that of their words, answers these without reading a row. */
 const filtersOf = ({ tag, minDays, maxDays }) =>
   [
     minDays && ['dayCount', '>=', minDays],

@@ -9,9 +9,9 @@ const MOST_COUNTED = 10_000;
 export const toWordRows = ({ id, dayCount, tags }, words) =>
   words.map((word) => ({ listingId: id, word, dayCount, tags }));
 
-export async function saveWords(db, listingRow, words) {
-  await db.deleteFrom('listingWords').where('listingId', '=', listingRow.id).execute();
-  if (words.length > 0) await db.insertInto('listingWords').values(toWordRows(listingRow, words)).execute();
+export async function saveWords(db, feedRow, words) {
+  await db.deleteFrom('listingWords').where('listingId', '=', feedRow.id).execute();
+  if (words.length > 0) await db.insertInto('listingWords').values(toWordRows(feedRow, words)).execute();
 }
 
 /** `filters` are `[column, operator, value]`. */
@@ -37,7 +37,7 @@ async function rarestFirst(db, words, filters, most) {
   return counted.filter(({ count }) => count < Infinity).sort((a, b) => a.count - b.count);
 }
 
-/** A `condition` that holds for the few listings with the rarest of the `words`. Undefined when there would be many. */
+/** A `condition` that holds for the few publications with the rarest of the `words`. Undefined when there would be many. */
 export async function shortlistFor(db, words, filters) {
   const idsWith = (word) => wordsStarting(db, word).select('listingId').where(passing(filters));
   const canNarrow = filters.length > 0 || words.length > 1;

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { compact, tailsOf, wordsOf } from '../services/search/words.js';
+import { compact, tailsOf, placeWordsOf } from '../../../domain/places/words.js';
 import { curvePosition, INDEXED_PREFIX_LENGTHS, rowOf, WORD_TABLES } from './regionIndex.js';
 
 const wordTable = (table) => `create virtual table ${table} using fts5(
@@ -42,7 +42,7 @@ export function writeSearchIndex(path, entries, onProgress = () => {}) {
   order.forEach((at, done) => {
     const { kind, name, otherNames = '', street = '', town = '', category, type = 'other', osmId } = entries[at];
     const [lat, lng] = [rounded(entries[at].lat), rounded(entries[at].lng)];
-    const words = wordsOf(name);
+    const words = placeWordsOf(name);
     id = Math.max(id + 1, positions[at]);
     const [wholeName, details] = [compact(words), JSON.stringify(entries[at].details)];
     addEntry.run(
@@ -61,10 +61,10 @@ export function writeSearchIndex(path, entries, onProgress = () => {}) {
       rowOf(lat),
       details,
     );
-    if (kind !== 'address') words.push(...wordsOf(`${otherNames} ${category ?? ''}`));
+    if (kind !== 'address') words.push(...placeWordsOf(`${otherNames} ${category ?? ''}`));
     words.push(...new Set(words.flatMap(tailsOf)), ...(entries[at].keywords ?? []));
     addWords(kind === 'address' ? 'addresses' : 'names', id, words);
-    if (street) addWords('namesAtAddresses', id, [...words, ...wordsOf(street)]);
+    if (street) addWords('namesAtAddresses', id, [...words, ...placeWordsOf(street)]);
     if (done % 10_000 === 0) onProgress(done / entries.length);
   });
 

@@ -42,7 +42,7 @@ export const listCasesReportedBy = (db, userId) =>
 
 const withSuspensions = (db) => db.selectFrom('reports').leftJoin('suspensions', 'suspensions.userId', 'reporterId');
 
-const hasStandingReport = (db) => (eb) =>
+const hasActiveReport = (db) => (eb) =>
   eb.exists(
     withSuspensions(db)
       .select('reports.id')
@@ -58,7 +58,7 @@ export function listCases(db, { state, after, limit }) {
     .selectFrom('moderationCases')
     .selectAll()
     .where('state', '=', state)
-    .$if(state === 'open', (query) => query.where(hasStandingReport(db)))
+    .$if(state === 'open', (query) => query.where(hasActiveReport(db)))
     .$if(Boolean(after), (query) => query.where((eb) => eb(eb.refTuple('updatedAt', 'id'), beyond, eb.tuple(...after))))
     .orderBy('updatedAt', direction)
     .orderBy('id', direction)

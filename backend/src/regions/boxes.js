@@ -1,9 +1,4 @@
-import { boxesAround, distanceM } from '../../../domain/geo/points.js';
-
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
-
-export const boxHolds = ({ south, north, west, east }, { lat, lng }) =>
-  lat >= south && lat <= north && lng >= west && lng <= east;
+import { boxesAround, boxHolds, clamp, distanceM } from '../../../domain/geo/points.js';
 
 export const centreOf = ({ south, north, west, east }) => ({ lat: (south + north) / 2, lng: (west + east) / 2 });
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { STARTER_DIR } from '../config/paths.js';
-import { currentRegions, regionsFolder } from '../regions/catalog.js';
+import { addRegion, currentRegions, regionsFolder } from '../regions/index.js';
 
 const NAME = 'helsinki-centre';
 
@@ -12,10 +12,8 @@ export async function seedStarterRegion(server) {
   const marker = path.join(regionsFolder(server), '.starter-imported');
   if (existsSync(marker)) return;
   try {
-    if (!(await currentRegions(server)).some(({ name }) => name === NAME)) {
-      const { addRegion } = await import('../regions/import/addRegion.js');
+    if (!(await currentRegions(server)).some(({ name }) => name === NAME))
       await addRegion(server, { name: NAME, source: path.join(STARTER_DIR, `${NAME}.osm.pbf`) });
-    }
     await writeFile(marker, '');
   } catch (error) {
     server.log.error({ problem: error.message }, 'the starter region was not imported; the next start tries again');

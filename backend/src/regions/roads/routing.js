@@ -1,14 +1,14 @@
 import path from 'node:path';
 import { LRUCache } from 'lru-cache';
-import { distanceM, pointText } from '../../../../domain/geo/points.js';
+import { boxHolds, distanceM, pointText } from '../../../../domain/geo/points.js';
 import { shorterOrder } from '../../../../domain/trips/shortening.js';
 import { ApiError } from '../../http/errors.js';
-import { boxHolds, widened } from '../boxes.js';
+import { perServer } from '../../runtime.js';
+import { widened } from '../boxes.js';
 import { currentRegions, REGION_FILES } from '../catalog.js';
 import { engineFolder } from './engine.js';
 import { joinedGraphs } from './joinedGraphs.js';
 import { routerOf } from './router.js';
-import { perServer } from '../../runtime.js';
 
 const CACHE_BYTES = 8e6;
 const BYTES_PER_ROUTE = 400;

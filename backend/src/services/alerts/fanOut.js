@@ -9,12 +9,13 @@ import { audienceOf, bestMatches, groupByReason } from './audience.js';
 import { readShares } from './shares.js';
 
 const PAGES_AT_ONCE = 4;
+const JOB_KINDS = { event: 'alert-event', food_truck: 'alert-food_truck' };
 
 export const findSubject = async (db, kind, refId) => (await findSubjects(db, [{ kind, refId }])).get(refId);
 
-/** Queues the fan-out for the moment that the subject enters its window. Each kind has its own lane. */
+/** Queues the fan-out for the moment that the subject enters its window. Each kind has its own queue. */
 export const scheduleAlerts = (db, subject) =>
-  enqueueJob(db, `alert-${subject.kind}`, { refId: subject.id }, { runAtMs: windowOpensAtMs(subject) });
+  enqueueJob(db, JOB_KINDS[subject.kind], { refId: subject.id }, { runAtMs: windowOpensAtMs(subject) });
 
 async function alertPage(db, subject, page, { now, settings }) {
   const matches = bestMatches(page);
@@ -23,15 +24,15 @@ async function alertPage(db, subject, page, { now, settings }) {
   const nowMs = now();
   const [at, since] = [toInstant(nowMs), toInstant(nowMs - DAY_MS)];
   const listeners = await filterListeners(db, userIds, subject);
-  const standingOf = await readStandings(db, userIds, { since, refId: subject.id });
+  const countsOf = await readStandings(db, userIds, { since, refId: subject.id });
 
-  const untold = [...matches.values()].filter(({ userId }) => listeners.has(userId) && !standingOf(userId).told);
-  const mayBeOverShare = userIds.filter((userId) => standingOf(userId).sent >= ALERT_RULES.perAuthorPerDay);
+  const untold = [...matches.values()].filter(({ userId }) => listeners.has(userId) && !countsOf(userId).told);
+  const mayBeOverShare = userIds.filter((userId) => countsOf(userId).sent >= ALERT_RULES.perAuthorPerDay);
   const shares = await readShares(db, settings, mayBeOverShare, since);
   const [going, waiting, overShare] = [[], [], []];
   for (const match of untold) {
     if (shares.isUsedUp(match.userId, subject)) overShare.push(match);
-    else (goesAtOnce(standingOf(match.userId), subject, nowMs) ? going : waiting).push(match);
+    else (goesAtOnce(countsOf(match.userId), subject, nowMs) ? going : waiting).push(match);
   }
 
   for (const { userIds: group, ...why } of groupByReason(going)) {

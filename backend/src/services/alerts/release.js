@@ -33,8 +33,8 @@ async function releaseFor(db, userIds, { now, settings }) {
   await alerts.lockUsers(db, userIds);
   const nowMs = now();
   const [sentAt, since] = [toInstant(nowMs), toInstant(nowMs - DAY_MS)];
-  const standingOf = await alerts.readStandings(db, userIds, { since });
-  const slots = new Map(userIds.map((userId) => [userId, slotsForWaiting(standingOf(userId))]));
+  const countsOf = await alerts.readStandings(db, userIds, { since });
+  const slots = new Map(userIds.map((userId) => [userId, slotsForWaiting(countsOf(userId))]));
   const shares = await readShares(db, settings, userIds, since);
   const queue = await queueOf(db, userIds);
 

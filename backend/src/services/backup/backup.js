@@ -2,10 +2,10 @@ import { mkdir, readdir, realpath, rename, rmdir, stat } from 'node:fs/promises'
 import path from 'node:path';
 import { sqliteFile } from '../../db/open.js';
 import { OperatorError } from '../../http/errors.js';
-import { listVersions } from '../../regions/catalog.js';
-import { copyChanges } from './copyChanges.js';
-import { snapshotPostgres, snapshotSqlite } from './snapshots.js';
+import { listVersions } from '../../regions/index.js';
 import { flushToDisk, photoFile, reelVideoFile } from '../media/files.js';
+import { copyChanges } from './copyChanges.js';
+import { snapshotPostgres, snapshotSqlite } from '../../models/snapshots.js';
 
 export const POSTGRES_DUMP = 'database.dump';
 

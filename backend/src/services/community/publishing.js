@@ -3,7 +3,7 @@ import { hasLocation } from '../../../../domain/geo/points.js';
 import { homeOf } from '../../../../domain/community/masking.js';
 import { stopsOfSnapshot } from '../../../../domain/community/publishing.js';
 import { listDays } from '../../models/days.js';
-import { deleteListing, saveListing } from '../../models/publicationFeed.js';
+import { deleteFeedEntry, saveFeedEntry } from '../../models/publicationFeed.js';
 import { listPlacesOfTrip } from '../../models/places.js';
 import { listMasks, savePublication } from '../../models/publications.js';
 import { listStops } from '../../models/stops.js';
@@ -25,7 +25,7 @@ export async function loadForPublishing(db, tripId) {
   return { trip, owner, masking: { masks: await listMasks(db, tripId), home: homeOf(owner) } };
 }
 
-export function listingOf({ id, tripId, ownerId, copyCount, snapshot }, publishedMs) {
+export function feedEntryOf({ id, tripId, ownerId, copyCount, snapshot }, publishedMs) {
   const city = snapshot.cityId && findCity(snapshot.cityId);
   return {
     ...{ id, tripId, ownerId, copyCount, publishedMs },
@@ -41,12 +41,12 @@ export function listingOf({ id, tripId, ownerId, copyCount, snapshot }, publishe
 export async function storeSnapshot(db, trip, { snapshot, sources }, nowMs) {
   const card = cardOf(snapshot);
   const publication = await savePublication(db, trip, { snapshot, sources, card });
-  if (card.stopCount > 0) await saveListing(db, listingOf(publication, nowMs));
-  else await deleteListing(db, publication.id);
+  if (card.stopCount > 0) await saveFeedEntry(db, feedEntryOf(publication, nowMs));
+  else await deleteFeedEntry(db, publication.id);
   return publication;
 }
 
 export async function clearSnapshot(db, trip) {
   const { id } = await savePublication(db, trip, { snapshot: null, sources: null, card: null });
-  await deleteListing(db, id);
+  await deleteFeedEntry(db, id);
 }

@@ -1,7 +1,7 @@
 // What OpenStreetMap's tags say about a venue's gluten claim.
 import { gfLevelOfTag } from './osmPlaces.js';
 
-const oneOf = (text) => new Set(text.split(' '));
+export const oneOf = (text) => new Set(text.split(' '));
 
 export const EATING = oneOf('restaurant cafe fast_food food_court ice_cream pub bar biergarten bakery pastry');
 export const GROCERIES = oneOf('supermarket convenience greengrocer health_food deli butcher farm grocery marketplace');

@@ -1,10 +1,10 @@
 // Fetches what might answer a query from each source, in one shape for ranking.js.
 import { findPlacesByWords } from '../../models/placeWords.js';
-import { citiesNamed, searchCities } from './gazetteer.js';
 import { presentPlace } from '../../views/places.view.js';
-import { indexesNear, presentEntry } from '../../regions/search/regionEntries.js';
+import { indexesNear, presentEntry } from '../../regions/index.js';
+import { citiesNamed, searchCities } from './gazetteer.js';
 import { readSight, sightIndex } from './sights.js';
-import { hasDigit } from './words.js';
+import { hasDigit } from '../../../../domain/places/words.js';
 
 const PLACE_TERMS = 3;
 const CITIES = 4;

@@ -1,64 +1,26 @@
-// The world's towns, from GeoNames, and the islands, regions and parks of data/destinations, which have a `radiusKm`.
-// They never change at run time, so they are a read-only file that scripts/build/gazetteer.step.js makes,
-// whichever database holds the users' data.
-import Database from 'better-sqlite3';
+// Finds towns, islands, regions and parks by name or position.
 import { LRUCache } from 'lru-cache';
 import { boxesAround, distanceM } from '../../../../domain/geo/points.js';
-import { foldText } from '../../../../domain/text.js';
-import { GAZETTEER_FILE } from '../../config/paths.js';
-import { rowReader } from '../../db/sqliteRows.js';
-import { typosOf } from './words.js';
+import { foldText, wordsOf } from '../../../../domain/text.js';
+import { cityQuery } from '../../models/cities.js';
+import { typosOf } from '../../../../domain/places/words.js';
 
-const CITY =
-  'cast(cities.id as text) as id, name, region, country, countryCode, lat, lng, timeZone, population, radiusKm';
-const CANDIDATES = 200;
 // Shorter prefixes match tens of thousands of names, so they search only the larger towns.
 const FULL_SEARCH_FROM = 4;
 const CONTENDER_SHARE = 0.5;
 
-let queries;
+export const findCity = (id) => cityQuery('byId')(id)[0];
 
-function openQueries() {
-  const file = new Database(GAZETTEER_FILE, { readonly: true, fileMustExist: true });
-  const reader = (sql) => rowReader(file.prepare(sql));
-  const byPrefix = (table) =>
-    reader(`
-      select ${CITY}, area, score from (
-        select cityId, max(weight * case when folded = :prefix then 8 else 1 end) as score from ${table}
-        where folded >= :prefix and folded < :prefix || char(1114111) group by cityId order by score desc limit ${CANDIDATES}
-      ) join cities on cities.id = cityId order by score desc`);
-  return {
-    byId: reader(`select ${CITY} from cities where id = ?`),
-    areaById: reader('select area from cities where id = ?'),
-    byPrefix: byPrefix('names'),
-    byShortPrefix: byPrefix('majorNames'),
-    byName: reader(`select ${CITY} from names join cities on cities.id = cityId where folded = ? order by weight desc`),
-    byCountry: reader(
-      `select ${CITY} from countryNames join cities on cities.id = cityId where folded = ? order by population desc`,
-    ),
-    byAnyMajorName: reader(`
-      select ${CITY} from majorNames join cities on cities.id = cityId
-      where folded in (select value from json_each(?)) order by weight desc`),
-    inBox: reader(`select ${CITY} from cities
-      where lat between :south and :north and lng between :west and :east and radiusKm = 0`),
-    areas: reader(`select ${CITY} from cities where radiusKm > 0`)([]),
-  };
-}
+const areaOf = (id) => cityQuery('areaById')(id)[0].area;
 
-const query = (name) => (queries ??= openQueries())[name];
-
-export const findCity = (id) => query('byId')(id)[0];
-
-const areaOf = (id) => query('areaById')(id)[0].area;
-
-export const citiesNamed = (name) => query('byName')(foldText(name));
+export const citiesNamed = (name) => cityQuery('byName')(foldText(name));
 
 const SURE_NAME = { population: 100_000, lead: 15 };
 
 /** The one town that "Rome" or "Portland, Maine" can mean. A bare "Portland", or a village's bare name, gives none. */
 export function cityMeantBy(text) {
   const [name, ...area] = text.split(',');
-  const areaWords = foldText(area.join(' ')).split(' ').filter(Boolean);
+  const areaWords = wordsOf(area.join(' '));
   const isInArea = ({ id }) => areaWords.every((word) => `${areaOf(id)} `.includes(` ${word} `));
   const [best, ...others] = citiesNamed(name).filter(isInArea);
   if (best?.radiusKm > 0) return best;
@@ -71,12 +33,12 @@ export function cityMeantBy(text) {
 /** Towns within the radius, nearest first, each with `distanceM`. */
 export const citiesAround = (point, radiusM) =>
   boxesAround(point, radiusM)
-    .flatMap((box) => query('inBox')(box))
+    .flatMap((box) => cityQuery('inBox')(box))
     .map((city) => ({ ...city, distanceM: distanceM(point, city) }))
     .filter((city) => city.distanceM <= radiusM)
     .sort((a, b) => a.distanceM - b.distanceM);
 
-export const listAreas = () => query('areas');
+export const listAreas = () => cityQuery('areas');
 
 // California is a destination, but San Diego is not near San Francisco.
 const LARGEST_LOCAL_AREA_KM = 200;
@@ -143,9 +105,9 @@ const candidatesByPrefix = new LRUCache({
   sizeCalculation: (cities) => cities.length + 1,
   memoMethod: (prefix) =>
     prefix.length >= FULL_SEARCH_FROM
-      ? ownNamesFirst(prefix, query('byPrefix')({ prefix }))
+      ? ownNamesFirst(prefix, cityQuery('byPrefix')({ prefix }))
       : [
-          ...ownNamesFirst(prefix, query('byShortPrefix')({ prefix })),
+          ...ownNamesFirst(prefix, cityQuery('byShortPrefix')({ prefix })),
           ...citiesNamed(prefix).map((city) => ({ ...city, area: '' })),
         ],
 });
@@ -155,7 +117,7 @@ const matchesOf = (prefix, areaWords) =>
 
 /** Best first. Trailing words may name the region or country, as in "portland maine". */
 export function searchCities(text, limit) {
-  const words = foldText(text).split(' ').filter(Boolean).slice(0, 8);
+  const words = wordsOf(text).slice(0, 8);
   const found = new Map();
   for (let nameLength = words.length; nameLength > 0 && found.size < limit; nameLength -= 1) {
     for (const city of matchesOf(words.slice(0, nameLength).join(' '), words.slice(nameLength)))
@@ -167,7 +129,7 @@ export function searchCities(text, limit) {
 /** For someone to choose from, so it also guesses: a country's largest towns, and larger towns one typo away. */
 export function suggestCities(text, limit) {
   const name = foldText(text);
-  const found = [...query('byCountry')(name), ...searchCities(text, limit)];
-  const cities = found.length > 0 ? found : query('byAnyMajorName')(JSON.stringify(typosOf(name)));
+  const found = [...cityQuery('byCountry')(name), ...searchCities(text, limit)];
+  const cities = found.length > 0 ? found : cityQuery('byAnyMajorName')(JSON.stringify(typosOf(name)));
   return [...new Map(cities.map((city) => [city.id, city])).values()].slice(0, limit);
 }

@@ -1,17 +1,15 @@
 import { DEFAULT_SEARCH_RADIUS_KM } from '../../../../domain/places/explore.js';
 import { distanceM } from '../../../../domain/geo/points.js';
-import { foldText, withoutDietWords } from '../../../../domain/text.js';
+import { foldText, withoutDietWords, wordsOf } from '../../../../domain/text.js';
 import { suggestPlaces } from '../../models/dining.js';
-import { indexesNear, presentEntry } from '../../regions/search/regionEntries.js';
+import { currentRegions, distanceToBoxM, indexesNear, presentEntry } from '../../regions/index.js';
 import { searchPlaces } from '../../models/placeSearch.js';
-import { distanceToBoxM } from '../../regions/boxes.js';
-import { currentRegions } from '../../regions/catalog.js';
 import { zoneAt } from '../events/locality.js';
 import { areaAt, citiesNamed, townAt } from './gazetteer.js';
 import { placeResult } from './candidates.js';
 import { readPasted } from './pasted.js';
 import { rankedMatches } from './rankedMatches.js';
-import { hasDigit } from './words.js';
+import { hasDigit } from '../../../../domain/places/words.js';
 
 const ADDRESS_WITHIN_M = 120;
 const LANDMARK_WITHIN_M = 300;
@@ -85,7 +83,7 @@ async function sureMatch(server, text, near) {
 export function ownTownNamed(text, near) {
   if (!near) return undefined;
   const [name, ...area] = text.split(/[,\n]/);
-  const areaWords = foldText(area.join(' ')).split(' ').filter(Boolean);
+  const areaWords = wordsOf(area.join(' '));
   if (!areaWords.every((word) => areaAt(near).words.has(word))) return undefined;
   const town = citiesNamed(name).find((city) => distanceM(city, near) <= AT_CENTRE_M || city.id === townAt(near)?.id);
   if (!town) return undefined;

@@ -1,5 +1,5 @@
 import { citiesNamed } from './gazetteer.js';
-import { compact, hasDigit, isUnspaced, synonymsOf, typosOf, wordsOf } from './words.js';
+import { compact, hasDigit, isUnspaced, synonymsOf, typosOf, placeWordsOf } from '../../../../domain/places/words.js';
 
 const MAX_TERMS = 14;
 const MAX_TOWN_WORDS = 3;
@@ -36,7 +36,7 @@ function townsNamedAt(words, at) {
 
 /** Splits text into terms. While `typing`, the last word may be unfinished, and a Japanese one may be part of a name. */
 export function parseQuery(text, { typing }) {
-  const words = wordsOf(text).slice(0, MAX_TERMS);
+  const words = placeWordsOf(text).slice(0, MAX_TERMS);
   const whole = compact(words);
   // A listing gives "7" where a pasted address has "7/9".
   const secondDoors = text.match(/(?<=\d\/)\d+/g) ?? [];

@@ -4,7 +4,7 @@ import { foldText } from '../../../../domain/text.js';
 import { cityCandidates, entryCandidates, placeCandidates } from './candidates.js';
 import { parseQuery } from './query.js';
 import { distanceCost, matchOf } from './ranking.js';
-import { hasDigit } from './words.js';
+import { hasDigit } from '../../../../domain/places/words.js';
 import { areaAt, areasHolding } from './gazetteer.js';
 
 // About a day trip, or the way to the airport.

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { distanceM } from '../../../../domain/geo/points.js';
 import { areaAt } from './gazetteer.js';
-import { compact, hasDigit, isUnspaced, wordsOf } from './words.js';
+import { compact, hasDigit, isUnspaced, placeWordsOf } from '../../../../domain/places/words.js';
 
 const FIT = { same: 1, synonym: 0.97, unfinishedNumber: 0.45, inContext: 0.75 };
 const WHOLE_NAME_FIT = 1.04;
@@ -18,7 +18,7 @@ const typoFit = (word) => Math.min(0.9, 0.45 + 0.05 * word.length);
 const splitTexts = new LRUCache({
   max: 5000,
   memoMethod(text) {
-    const words = wordsOf(text);
+    const words = placeWordsOf(text);
     return { words, whole: compact(words) };
   },
 });

@@ -1,6 +1,6 @@
 // Which of a trip's places have streets, and asking for those that have none.
 import { DAY_MS, HOUR_MS, toInstant } from '../../../../domain/dates.js';
-import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
+import { boxHolds, distanceM, hasLocation } from '../../../../domain/geo/points.js';
 import { MAP_AREAS_PER_DAY } from '../../../../domain/geo/tiles.js';
 import { enqueueJob } from '../../models/jobs.js';
 import {
@@ -12,9 +12,7 @@ import {
   updateArea,
 } from '../../models/mapAreas.js';
 import { findTrip } from '../../models/trips.js';
-import { boxHolds } from '../../regions/boxes.js';
-import { currentRegions } from '../../regions/catalog.js';
-import { areaAround, boxOfArea, isOld, regionHolds, roughly } from '../../regions/import/onDemand/areas.js';
+import { areaAround, boxOfArea, currentRegions, isOld, regionHolds, roughly } from '../../regions/index.js';
 import { townAt } from '../search/gazetteer.js';
 
 // Wider than an area's box, in degrees of latitude.

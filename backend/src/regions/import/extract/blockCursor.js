@@ -3,7 +3,7 @@
 // The field numbers are those of https://wiki.openstreetmap.org/wiki/PBF_Format.
 import { PbfReader } from 'pbf';
 
-const MEMBER_TYPES = ['node', 'way', 'relation'];
+export const ELEMENT_TYPES = ['node', 'way', 'relation'];
 const DENSE_NODES = 2;
 const TYPE_OF_FIELD = { 1: 'node', [DENSE_NODES]: 'node', 3: 'way', 4: 'relation' };
 
@@ -72,7 +72,7 @@ class Cursor {
     this.keys.forEach((key, i) => ((tags ??= {})[this.string(key)] = this.string(this.values[i])));
     if (type === 'node') return { type, id, lat, lon, tags };
     if (type === 'way') return { type, id, refs, tags };
-    const member = (ref, i) => ({ type: MEMBER_TYPES[this.memberTypes[i]], ref, role: this.string(this.roles[i]) });
+    const member = (ref, i) => ({ type: ELEMENT_TYPES[this.memberTypes[i]], ref, role: this.string(this.roles[i]) });
     return { type, id, members: refs.map(member), tags };
   }
 }

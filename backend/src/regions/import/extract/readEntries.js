@@ -1,6 +1,6 @@
-import { distanceM } from '../../../../../domain/geo/points.js';
+import { boxHolds, distanceM } from '../../../../../domain/geo/points.js';
 import { isClosed } from '../../../services/places/osmTags.js';
-import { emptyBox, stretchBox, boxHolds } from '../../boxes.js';
+import { emptyBox, stretchBox } from '../../boxes.js';
 import { joinStretches, NodeIndex, UNITS_PER_DEGREE } from '../../tiles/streets/nodeIndex.js';
 import { joined, streetLines } from './addresses.js';
 import { elementsOf } from './readExtract.js';

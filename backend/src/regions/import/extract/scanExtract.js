@@ -12,6 +12,7 @@ import { idSetOf } from './idSet.js';
 import { dayOf, inspectExtract, listBlocks, notSorted } from './readExtract.js';
 import { outlineOf, sortVenues } from './venues.js';
 import { headerFrame } from './writeExtract.js';
+import { ELEMENT_TYPES } from './blockCursor.js';
 
 // Roads just outside the box are kept, since a drive between two points inside it may use them.
 const MARGIN_DEGREES = 0.02;
@@ -21,14 +22,13 @@ const BYTES_PER_THREAD = 10e6;
 const MOST_THREADS = Math.min(6, Math.max(1, availableParallelism() - 1));
 // The ids of a continent's main roads would not fit in memory.
 const MAX_BYTES_FOR_MAIN_ROADS = 6e9;
-const TYPES = ['node', 'way', 'relation'];
 const PASS_STARTS_AT = { survey: 0, ways: 0.4, rest: 0.7, end: 1 };
 
 const problem = (code, message) => Object.assign(new OperatorError(message), { code });
 
 const knownSets = (osmIds) =>
   Object.fromEntries(
-    TYPES.map((type) => {
+    ELEMENT_TYPES.map((type) => {
       const ids = osmIds.filter((id) => id.startsWith(type)).map((id) => Number(id.slice(type.length + 1)));
       return [type, idSetOf([ids])];
     }),
@@ -50,7 +50,7 @@ async function scan({ pbfFile, box, wanted = {}, knownIds = [], withInfo, maxCut
       tasks.map(async (some) => {
         const result = await pool.run({ pass, file: pbfFile, blocks: some, input });
         if (result.problem) throw problem(result.code, result.problem);
-        for (const type of TYPES) cutBytes += result.frames[type].cut.length;
+        for (const type of ELEMENT_TYPES) cutBytes += result.frames[type].cut.length;
         if (cutBytes > maxCutBytes)
           throw new OperatorError('That part of the extract is still too large. Choose a smaller --radius or --box.');
         onProgress(from + ((to - from) * ++done) / tasks.length);
@@ -64,7 +64,7 @@ async function scan({ pbfFile, box, wanted = {}, knownIds = [], withInfo, maxCut
     const known = knownSets(knownIds);
     const survey = await runPass('survey', 'ways', blocks, { box, known, withInfo });
     const types = survey.flatMap((result) => result.types);
-    const order = types.flat().map((type) => TYPES.indexOf(type));
+    const order = types.flat().map((type) => ELEMENT_TYPES.indexOf(type));
     if (order.some((rank, i) => rank < order[i - 1])) throw notSorted();
     const holding = (...some) => blocks.filter((_, i) => some.some((type) => types[i].includes(type)));
 
@@ -91,7 +91,7 @@ async function scan({ pbfFile, box, wanted = {}, knownIds = [], withInfo, maxCut
       extent: boxAroundAll(all('extent')),
       newestEditMs: Math.max(0, ...all('newestEditMs')),
       hasWays: (name) => ways.some(({ ids }) => ids[name].length > 0),
-      framesOf: (name) => TYPES.flatMap((type) => results.map(({ frames }) => frames[type][name])),
+      framesOf: (name) => ELEMENT_TYPES.flatMap((type) => results.map(({ frames }) => frames[type][name])),
     };
   } finally {
     await pool.destroy();

@@ -1,7 +1,5 @@
 // What OpenStreetMap's tags mean for search.
-import { EATING, GROCERIES } from '../../../services/places/osmTags.js';
-
-const oneOf = (text) => new Set(text.split(' '));
+import { EATING, GROCERIES, oneOf } from '../../../services/places/osmTags.js';
 
 const LODGING = oneOf('hotel hostel motel guest_house apartment chalet camp_site caravan_site alpine_hut resort');
 const PARKING = oneOf('parking parking_entrance');

@@ -1,10 +1,10 @@
 import { closeSync, openSync, writeFileSync } from 'node:fs';
 import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
+import { ELEMENT_TYPES } from './blockCursor.js';
 
 const ELEMENTS_PER_BLOCK = 8000;
 const QUICK_COMPRESSION = 2;
-const MEMBER_TYPES = ['node', 'way', 'relation'];
 
 const deltas = (values) => values.map((value, i) => value - (i === 0 ? 0 : values[i - 1]));
 const inUnits = (degrees) => Math.round(degrees * 1e7);
@@ -33,7 +33,10 @@ function writeWayOrRelation(pbf, { id, tags = {}, refs, members }, idOf) {
   pbf.writePackedVarint(2, Object.keys(tags).map(idOf));
   pbf.writePackedVarint(3, Object.values(tags).map(idOf));
   if (refs) return pbf.writePackedSVarint(8, deltas(refs));
-  const [roles, types] = [members.map(({ role }) => idOf(role)), members.map(({ type }) => MEMBER_TYPES.indexOf(type))];
+  const [roles, types] = [
+    members.map(({ role }) => idOf(role)),
+    members.map(({ type }) => ELEMENT_TYPES.indexOf(type)),
+  ];
   pbf.writePackedVarint(8, roles);
   pbf.writePackedSVarint(9, deltas(members.map(({ ref }) => ref)));
   return pbf.writePackedVarint(10, types);

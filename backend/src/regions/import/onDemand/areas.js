@@ -1,8 +1,9 @@
 // An area is the square round a point that a trip asked for. Its id is the name of the region that it becomes.
 import { hash } from 'node:crypto';
 import { DAY_MS } from '../../../../../domain/dates.js';
+import { boxHolds } from '../../../../../domain/geo/points.js';
 import { townAt } from '../../../services/search/gazetteer.js';
-import { boxHolds, squareAround } from '../../boxes.js';
+import { squareAround } from '../../boxes.js';
 import { outlineHolds } from '../../outline.js';
 import { slugOf } from '../source.js';
 

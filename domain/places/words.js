@@ -1,5 +1,5 @@
 // How text is split for search, and which other words a typed word may stand for.
-import { foldText } from '../../../../domain/text.js';
+import { wordsOf } from '../text.js';
 
 const SAME_MEANING = [
   'st street', 'st saint', 'st sankt', 'ave avenue', 'av avenue', 'av avenida', 'rd road', 'blvd boulevard',
@@ -14,12 +14,8 @@ const MAX_TYPO_LENGTH = 40;
 
 export const hasDigit = (text) => /\d/.test(text);
 
-/** "12a" and "12 A" are the same house. */
-export const wordsOf = (text) =>
-  foldText(text)
-    .replace(/(\d)([a-z])\b/g, '$1 $2')
-    .split(' ')
-    .filter(Boolean);
+/** The words of a name or an address. A house number is split from its letter, since "12a" and "12 A" are the same. */
+export const placeWordsOf = (text) => wordsOf(text).flatMap((word) => word.split(/(?<=\d)(?=[a-z]\b)/));
 
 const UNSPACED = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}]/u;
 const MAX_TAILS = 30;

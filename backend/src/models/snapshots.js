@@ -2,8 +2,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import Database from 'better-sqlite3';
-import { sqliteFile } from '../../db/open.js';
-import { OperatorError } from '../../http/errors.js';
+import { sqliteFile } from '../db/open.js';
+import { OperatorError } from '../http/errors.js';
 
 const CONTENTS = {
   counts: `select (select count(*) from users) as accounts, (select count(*) from trips) as trips`,
