@@ -13,7 +13,7 @@ export const foldText = (text) =>
 
 export const wordsOf = (text) => foldText(text).split(' ').filter(Boolean);
 
-/** Folded text without the words that are true of everything here, and so tell nothing apart. */
+/** Folded text without words such as "gluten free", which match everything in this app and so narrow no search. */
 export const withoutDietWords = (text) =>
   foldText(text)
     .replace(/\b(gluten ?free|gf|co?eliac)\b ?/g, '')
@@ -30,7 +30,7 @@ export function typedLink(text) {
   return /^[a-z][a-z\d+-]*:/i.test(link) ? link : `https://${link}`;
 }
 
-// Four bytes each still fits the usual limit of 255 bytes.
+// Even at four bytes a character, the name fits the usual limit of 255 bytes.
 const MAX_STEM = 56;
 
 /** A `name.ext` made from a user's text, as every file system and file URI takes it. */

@@ -1,4 +1,4 @@
-// Occurrences come from a file (ics.js) or from the phone's calendar, in one form.
+// Occurrences come from a file (readCalendar.js) or from the phone's calendar, in one form.
 import { calendarEventIdOf, findImportedStops, uidOfStop } from './importedStops.js';
 import { addDays, DAY_MS, toInstant } from '../dates.js';
 import { SAME_VENUE_M } from '../events/events.js';
@@ -13,7 +13,7 @@ const LODGING_WORDS = /\b(hotel|hostel|motel|airbnb|b&b|stay at)\b/i;
 export const overlapsDates = ({ start, end }, from, to) =>
   start < addDays(to, 1) && (start >= from || end > `${from}T00:00`);
 
-/** The dates to read for a trip: on another clock, an event can be a day out. */
+/** The dates to read for a trip: in another time zone, an event can fall a day earlier or later. */
 export const datesToRead = (trip) => ({ from: addDays(trip.startDate, -1), to: addDays(trip.endDate, 1) });
 
 /** An occurrence from one of expo-calendar's events. `phoneZone` defaults to this device's clock. */
@@ -62,7 +62,7 @@ function dateAndTime(trip, occurrence, timeZone) {
   return { date, time: allDay || date !== dateOfWall(start) ? null : timeOfWall(start) };
 }
 
-/** Whether the stop's time is not the one that the calendar shows. A UTC time is on nobody's clock. */
+/** Whether the stop's time is not the one that the calendar shows. A UTC time is never shown as written. */
 export const isConverted = ({ occurrence, time }) =>
   Boolean(time) && !occurrence.isUtc && time !== timeOfWall(occurrence.start);
 

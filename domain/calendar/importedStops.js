@@ -6,7 +6,7 @@ import { wallToMs } from '../localTime.js';
 
 const MAX_UID = 500;
 const MAX_LOCATION = 40;
-// A whole series can move a little, and then so does each repeat's own place in it.
+// When a whole series moves a little, the `repeatOf` of each repeat moves with it.
 const SAME_REPEAT_MS = 12 * HOUR_MS;
 
 const ID = /^(.*)@(\d{4}-[\d\-T:.]+Z?)(?:\|([^|]*)\|([^|]*))?$/s;

@@ -96,7 +96,7 @@ function statedLengthMs(event, start, end) {
   return Math.max(lengthMs, start.allDay ? DAY_MS : 0);
 }
 
-// A flight ends on another clock than it starts on. Zones are slow to work out, so this waits until it is needed.
+// A flight can end in another time zone than it starts in. Zones are slow to work out, so this waits until it is needed.
 const trueLengthMs = (event, start, end) =>
   end?.toMoment && start.toMoment ? Math.max(0, momentOf(end) - momentOf(start)) : statedLengthMs(event, start, end);
 

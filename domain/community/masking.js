@@ -21,7 +21,7 @@ function isTitledByAddress({ title, address }) {
 /** Whether the stop's own words read like `lodging`, a `booking` or an `address`, whatever its type. Else null. */
 function privateReading(stop, places) {
   const { title, activity, address, link } = stop;
-  // A listed place's name and position are nobody's secret, but what a member added to them may be.
+  // A listed place's name and position are public, but text that a member added to them may be private.
   if (isAtPublicPlace(stop, places))
     return readsLikeBooking(`${title.replace(places?.[stop.placeId]?.name ?? '', '')}\n${activity ?? ''}`)
       ? 'booking'

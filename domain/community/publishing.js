@@ -27,7 +27,7 @@ export const TRIP_LENGTHS = {
 
 export const FEED_SORTS = ['newest', 'copied', 'nearest'];
 
-/** What stands between this owner and publishing, or null. */
+/** The reason that this owner cannot publish, or null. */
 export function publishBlocker({ plan, stopCount }) {
   if (plan !== 'plus') return 'needs_plus';
   return stopCount === 0 ? 'no_stops' : null;

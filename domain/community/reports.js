@@ -11,7 +11,7 @@ export const REPORT_GUARDS = { accountAgeHours: 24, countedPerDay: 5 };
 
 export const REPORT_NOTE_LENGTH = 300;
 
-/** A report stands until a moderator restores its target, except while its sender is suspended. */
+/** A report is active until a moderator restores its target, except while its sender is suspended. */
 export const isStanding = (report) => !report.dismissed && !report.suspensionId;
 
 /** The author's own report, and one that a guard caught, are shown to moderators but never count. */
@@ -26,7 +26,7 @@ export function moderationFlags({ caseState, reports, authorSuspended }) {
   return { reportCount, removed, hidden: removed || reportCount >= REPORTS_TO_HIDE };
 }
 
-/** `{ reason, count }` for the reports that stand, most given first. */
+/** `{ reason, count }` for the active reports, commonest reason first. */
 export const tallyReasons = (reports) =>
   REPORT_REASONS.map((reason) => ({
     reason,

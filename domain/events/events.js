@@ -7,7 +7,7 @@ import { dateOfWall, timeOfWall } from '../localTime.js';
 
 export const EVENT_LIMITS = { title: 120, venueName: 120, description: 2000, days: 60, perAccount: 2000 };
 
-// A pin that is nudged onto the right door has not moved.
+// A small correction of the pin does not count as a change of venue.
 export const SAME_VENUE_M = 150;
 export const SAME_AREA_M = 5000;
 const COMMON_WORDS = new Set(['', 'the', 'a', 'of', 'in', 'at', 'and']);

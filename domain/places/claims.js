@@ -15,7 +15,7 @@ const isSubmitted = ({ source }) => source === 'community';
 const detailCount = ({ address, phone, website, openingHours }) =>
   [address, phone, website, openingHours].filter(Boolean).length;
 
-/** Of two submissions the earlier leads, so that nobody can take over a place by submitting it again. */
+/** Of two submissions the earlier represents the venue, so that nobody can take over a place by submitting it again. */
 const compareLeads = (a, b) =>
   SOURCE_ORDER.indexOf(a.source) - SOURCE_ORDER.indexOf(b.source) ||
   (isSubmitted(a)
@@ -40,7 +40,7 @@ export function claimSourcesOf(place) {
   return place.gfSources ?? [sourceOf(place, place.gfLevel)];
 }
 
-/** The fields of a reply that say what is claimed. What is hidden claims nothing. */
+/** The fields of a reply that say what is claimed. A hidden place has no claim. */
 export function claimOf(place) {
   const gfSources = claimSourcesOf(place);
   return {

@@ -23,7 +23,7 @@ const MAX_TAILS = 30;
 /** Whether a word is in a script that puts no spaces between words, so that it may be several. */
 export const isUnspaced = (word) => UNSPACED.test(word);
 
-/** Such a word from each later letter on. With these indexed, a search by prefix finds any part of it. */
+/** The endings of such a word, one from each letter after the first. With these indexed, a search by prefix finds any part of it. */
 export function tailsOf(word) {
   if (!isUnspaced(word)) return [];
   const letters = word.match(/\P{M}\p{M}*/gu) ?? [];
@@ -43,7 +43,7 @@ export function synonymsOf(word) {
   return [...new Set([word, ...paired, word.replace(/str$/, 'strasse'), word.replace(/([aou])e/g, '$1')])];
 }
 
-/** Everything one slip away: a letter missed, added, changed, or swapped with the next. Digits are never guessed. */
+/** Every word that is one typing mistake away: a letter missed, added, changed, or swapped with the next. Digits are never guessed. */
 export function typosOf(word) {
   if (word.length < MIN_TYPO_LENGTH || word.length > MAX_TYPO_LENGTH) return [];
   const alphabet = ALPHABETS.find((letters) => [...word].some((letter) => letters.includes(letter)));

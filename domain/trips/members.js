@@ -1,3 +1,4 @@
+// Who may do what on a trip, and the invites that add people to it.
 const ROLES_BY_ACTION = {
   read: ['owner', 'editor', 'viewer'],
   edit: ['owner', 'editor'],
@@ -18,7 +19,7 @@ export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const WHOLE_CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 const CODE_IN_LINK = /\/join\/([a-z0-9-]+)/i;
 const HALF = `[${CODE_ALPHABET}]{${CODE_LENGTH / 2}}`;
-// In capitals only, as the app writes it. Many an ordinary word would pass in small letters.
+// In capitals only, as the app writes it. In small letters, many ordinary words would look like a code.
 const CODE_IN_TEXT = new RegExp(`\\b${HALF}[\u2010-\u2015-]?${HALF}\\b`, 'g');
 const SEPARATORS = /[^\p{L}\p{N}]/gu;
 

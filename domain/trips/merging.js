@@ -1,5 +1,5 @@
 // How an edit is combined with what others did while it was on its way. An edit carries `seen`, the values that
-// its author had in front of them, so any other stored value is news to that author.
+// its author had in front of them, so a stored value that differs is one that the author has not seen.
 import { LIMITS } from '../limits.js';
 import { codePointCount } from '../text.js';
 import { toInstant } from '../dates.js';

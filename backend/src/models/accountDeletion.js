@@ -44,7 +44,7 @@ export const listBelongings = async (db, userId) => ({
 
 /** Other people's stored replies that hold any of these ids. */
 export async function listRepliesMentioning(db, ids, exceptUserId) {
-  // Only someone who was ever on a trip with them can have been sent anything of theirs.
+  // Only people who have shared a trip with the user can have received a reply that holds the user's data.
   const companions = db
     .selectFrom('tripMembers as theirs')
     .innerJoin('tripMembers as others', 'others.tripId', 'theirs.tripId')

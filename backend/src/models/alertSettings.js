@@ -14,7 +14,7 @@ export const findQuietHours = (db, userId) =>
 export const saveLocation = saveForUser('userLocations');
 export const deleteLocation = deleteForUser('userLocations');
 
-/** One that is later than `latest` was stored while the clock was ahead. */
+/** A location later than `latest` was stored while the server's clock was ahead, so it is deleted too. */
 export const deleteLocationsOutside = (db, earliest, latest) =>
   db
     .deleteFrom('userLocations')

@@ -101,7 +101,7 @@ export function insertAlerts(db, userIds, subject, { reason, reasonName, sentAt,
     .execute();
 }
 
-/** Users with a waiting alert whose way may be clear, now that alerts sent up to `since` no longer count. */
+/** Users whose waiting alerts may have a free slot, now that alerts sent up to `since` no longer count. */
 export async function listUsersToRelease(db, since, limit) {
   const due = db
     .selectFrom('alerts')

@@ -24,7 +24,7 @@ async function* pagesOf(query, keys, start, { userColumn, userIds }) {
 /** Pages of the rows in the box around a circle. The caller checks the exact distance. */
 async function* pagesAround(query, { lat, lng, keys, centre, radiusM, ...who }) {
   for (const { south, north, west, east } of boxesAround(centre, radiusM)) {
-    // The southern edge is the walk's start: given a second lower bound, SQLite rereads from it for each page.
+    // The walk starts at the southern edge, with no condition for it: given a second lower bound, SQLite rereads from it for each page.
     const inBox = query.where(lat, '<=', north).where((eb) => eb.between(lng, west, east));
     yield* pagesOf(inBox, { lat, ...keys }, [south, ...Object.keys(keys).map(() => '')], who);
   }

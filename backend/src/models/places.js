@@ -18,7 +18,7 @@ const lookupColumns = (place) => ({
   firstWord: isPublic(place) ? firstWordOf(place.name) : null,
 });
 
-/** A writer's `gfLevel` is what that one listing says. It is also the venue's, until the venue is settled. */
+/** A caller's `gfLevel` is that one listing's claim. `settleVenues` then replaces `gfLevel` with the venue's claim. */
 const levelColumns = ({ gfLevel }) => gfLevel && { ownLevel: gfLevel };
 
 /** Skips places whose id is taken. */

@@ -16,7 +16,7 @@ export function onSphere(point) {
   return { x: Math.cos(lat) * Math.cos(lng), y: Math.cos(lat) * Math.sin(lng), z: Math.sin(lat) };
 }
 
-/** Spots outlive their trips, so one is never finer than a town. */
+/** A spot stays after its trips are deleted, so for privacy it is never more precise than a town. */
 export const spotOf = (point) =>
   hasLocation(point)
     ? onSphere({ lat: Math.round(point.lat * 20) / 20, lng: Math.round(point.lng * 20) / 20 })

@@ -12,7 +12,7 @@ export const saveReply = prepared((db, $) =>
   db.insertInto('replies').values(slotsFor($, ['userId', 'key', 'request', 'digest', 'json', 'reloadAs', 'createdAt'])),
 );
 
-/** Stands in the `request` column of a key that its sender gave up on. */
+/** The value of the `request` column for a key that its sender gave up on. */
 export const ABANDONED = 'abandoned';
 
 /** Takes the key unless a write has it. On PostgreSQL this waits for a write that is storing its reply right now. */

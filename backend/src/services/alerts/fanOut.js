@@ -47,7 +47,7 @@ async function alertPage(db, subject, page, { now, settings }) {
 
 const reasonOf = ([first]) => `${first?.reason} ${first?.reasonName}`;
 
-/** Lists of pages that can be written side by side. A person is told the first reason that finds them, so reasons take turns. */
+/** Pages that can be written at once. An alert gives the first reason that matched, so each list has one reason. */
 async function* sideBySide(pages, most) {
   let together = [];
   for await (const page of pages) {

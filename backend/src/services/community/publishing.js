@@ -37,7 +37,7 @@ export function feedEntryOf({ id, tripId, ownerId, copyCount, snapshot }, publis
   };
 }
 
-/** Makes this the trip's public face, in its page, its card and search. A trip left with no stops leaves the feed. */
+/** Stores the snapshot as the trip's public page, card and search entry. A trip left with no stops leaves the feed. */
 export async function storeSnapshot(db, trip, { snapshot, sources }, nowMs) {
   const card = cardOf(snapshot);
   const publication = await savePublication(db, trip, { snapshot, sources, card });

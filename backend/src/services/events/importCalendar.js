@@ -45,7 +45,7 @@ function venueIn(location) {
 
 const holdsAll = (stored, fields) => Object.entries(fields).every(([name, value]) => stored[name] === value);
 
-/** `{ fields }` to store, the `{ reason }` that it cannot be, and `isOff` when nobody can be sent there. */
+/** `{ fields }` to store, the `{ reason }` that it cannot be, and `isOff` when users must not be sent to it. */
 async function readOccurrence(occurrence, stored, { locate, sourceName, nowMs }) {
   const { title, location, geo, description, url, allDay, start, end, startsAt, endsAt } = occurrence;
   if (!title) return { reason: 'It has no title.' };

@@ -7,10 +7,10 @@ import { lockUser } from '../../models/users.js';
 import { withdrawEventsAndAlertsOf } from '../events/writing.js';
 import { settleTarget } from './targets.js';
 
-/** Settles all that the account added or reported, and gives how many there are of each. */
+/** Works out again the flags of all that the account added or reported, and gives how many there are of each. */
 async function settleTargetsOf(db, userId) {
   const [added, reported] = [await listTargetsBy(db, userId), await listCasesReportedBy(db, userId)];
-  // No alerts for the account's own: people had them before the suspension, and must not get them twice.
+  // The account's own submissions send no alerts: people had them before the suspension, and must not get them twice.
   for (const key of added) await settleTarget(db, key);
   for (const key of reported) await settleTarget(db, key, { resumeAlerts: true });
   return { submissions: added.length, reports: reported.length };

@@ -7,7 +7,7 @@ import { findSavedPlace } from '../../models/savedPlaces.js';
 async function mayOpen(db, place, user) {
   const isPublic = place.source !== 'user';
   if (isPublic ? isOpenTo(user, place) : place.createdBy === user.id) return true;
-  // Those who planned around a place need to learn that it is under review.
+  // Users who saved a place or planned a stop there need to learn that it is under review.
   if (isPublic && (await findSavedPlace(db, user.id, place.id))) return true;
   return isPlaceInTripOf(db, user.id, place.id);
 }

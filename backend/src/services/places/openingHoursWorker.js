@@ -22,7 +22,7 @@ globalThis.Date = UtcDate;
 
 const { default: OpeningHours } = await import('opening_hours');
 
-// These need the place's own sky or school, and the library would guess.
+// These depend on local sunrise or school holidays, which the library would only guess.
 const NOT_BY_THE_CLOCK = /\b(sunrise|sunset|dawn|dusk|SH)\b/;
 
 const NAMES_HOURS = /\d|^(closed|off)$/;

@@ -42,7 +42,7 @@ export async function addSubmission(db, fields) {
 
 export async function correctPlace(db, stored, changes, at) {
   const own = { gfLevel: stored.ownLevel, gfNote: stored.gfNote };
-  // Mending a phone number must not make an old claim look fresh.
+  // Correcting a phone number must not make an old claim look fresh.
   const restatesClaim = Object.keys(own).some((field) => field in changes && changes[field] !== own[field]);
   await updatePlaces(db, [{ ...changes, ...(restatesClaim && { sourceDate: at.slice(0, 10) }), id: stored.id }]);
   const place = await findPlace(db, stored.id);

@@ -12,7 +12,7 @@ import { readRecord } from './listRows.js';
 
 const SAME_TOWN_M = 30_000;
 
-/** A claim on the wrong door is worse than none, so only a house number, or a name with no address to contradict it, places a row. */
+/** A claim at the wrong address is worse than none, so a row needs a matching house number, or a name and no other address. */
 async function locate(server, { fields, street, near }) {
   const find = async (text) => {
     const found = await geocodeText(server, text, near);
@@ -82,7 +82,7 @@ export async function saveAssociationList(server, records, { sourceName, date, a
   const origin = { source: 'association', sourceName, sourceDate: date, createdAt: toInstant(server.now()) };
   for (const row of rows) {
     const point = row.point ?? row.stored ?? (row.isListed && row.near && (await locate(server, row)));
-    // Otherwise a venue that has moved would also stay listed at its old door.
+    // Otherwise a venue that has moved would also stay listed at its old address.
     const known = row.stored ?? (point && stored.take(row, (place) => distanceM(point, place) <= SAME_TOWN_M));
     if (!row.isListed) delisted.push(known?.id);
     else if (point)
