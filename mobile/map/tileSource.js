@@ -46,8 +46,8 @@ function cropTo(wanted, layers, scale, size) {
   const isInside = ({ bbox }) =>
     bbox.maxX >= left && bbox.minX <= left + size && bbox.maxY >= top && bbox.minY <= top + size;
   for (const [name, features] of layers) {
-    const kept = features.filter((feature) => isInside(feature) && wanted.z <= (feature.props.max_zoom ?? Infinity));
-    for (const { geom, bbox } of kept) {
+    const visible = features.filter((feature) => isInside(feature) && wanted.z <= (feature.props.max_zoom ?? Infinity));
+    for (const { geom, bbox } of visible) {
       for (const point of geom.flat()) Object.assign(point, { x: point.x - left, y: point.y - top });
       Object.assign(bbox, {
         minX: bbox.minX - left,
@@ -56,7 +56,7 @@ function cropTo(wanted, layers, scale, size) {
         maxY: bbox.maxY - top,
       });
     }
-    layers.set(name, kept);
+    layers.set(name, visible);
   }
 }
 

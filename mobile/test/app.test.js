@@ -28,7 +28,7 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: async () => {},
 }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('../src/services/worldMap', () => ({ keepWorldMap: async () => {} }));
+jest.mock('../src/services/worldMap', () => ({ saveWorldMap: async () => {} }));
 
 // A screen's code is compiled when it first opens.
 configure({ asyncUtilTimeout: 30_000 });

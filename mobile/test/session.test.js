@@ -2,7 +2,7 @@ import axios from 'axios';
 import { api } from '../src/api/client';
 import { startSession } from '../src/store/account';
 import { expireSession, useSession } from '../src/store/session';
-import { openShelf } from '../src/sync/storage';
+import { openAccountStorage } from '../src/sync/storage';
 
 jest.mock('expo-secure-store');
 jest.mock('axios', () => {
@@ -41,6 +41,6 @@ test('on a full Android phone, a copy too large to read makes way for an edit', 
     setItem: async (key, json) => (items.size > 1 ? Promise.reject(new Error('Full')) : items.set(key, json)),
     removeItem: async (key) => items.delete(key),
   };
-  await openShelf(storage, 'ana').saveOp({ key: 'edit' });
+  await openAccountStorage(storage, 'ana').saveOp({ key: 'edit' });
   expect([...items.keys()]).toEqual(['account:ana:cache:trip:small', 'account:ana:op:edit']);
 });

@@ -1,6 +1,6 @@
 import { gathered } from '../map/longitudes';
 import { PIN_ROOM, spread } from '../map/spread';
-import { keepTripMaps } from '../src/offline/keepTripMaps';
+import { saveTripMaps } from '../src/offline/saveTripMaps';
 import { createTileCache } from '../src/map/tileCache';
 import { tileAt } from '../../domain/geo/tiles.js';
 
@@ -41,7 +41,7 @@ async function keep(cache, ...points) {
   let last;
   const report = (_id, { state }) => (last = state);
   const { signal } = new AbortController();
-  await keepTripMaps({ trips: [{ id: 'trip', points }], cache, keepWorldMap: async () => {}, report, signal });
+  await saveTripMaps({ trips: [{ id: 'trip', points }], cache, saveWorldMap: async () => {}, report, signal });
   return last;
 }
 

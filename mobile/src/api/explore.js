@@ -4,20 +4,25 @@ import { coarsePosition } from '../../../domain/events/alerts.js';
 import { levelsFrom, mergeResults, wantsEvents, wantsTrucks } from '../../../domain/places/explore.js';
 import { pointText } from '../../../domain/geo/points.js';
 import { LIMITS } from '../../../domain/limits.js';
+import { readCachedResult, useKeptQuery } from '../offline/useKeptQuery';
+import { useUser } from '../store/session';
 import { readTrip, useCachedTripCards } from '../sync';
 import { api } from './client';
 import { queryClient } from './queryClient';
 import { SAVED_PLACES, useSavedPlaces } from './savedPlaces';
-import { useKeptQuery } from '../offline/useKeptQuery';
 
-const KEEP_AS = 'explore-results';
+const RESULTS_NAME = 'explore-results';
 const PATHS = { places: '/places', truckStops: '/truck-stops' };
 const NOTHING = { items: [], next: null };
 
 /** The point that the server is told. The user's own position is rounded to about 1 km. */
 export const searchPoint = ({ kind, lat, lng }) => (kind === 'here' ? coarsePosition({ lat, lng }) : { lat, lng });
 
-const useLastSearch = () => useKeptQuery({ keepAs: KEEP_AS, queryKey: ['explore', 'last'], enabled: false }).data;
+function useLastSearch() {
+  const userId = useUser()?.id;
+  const queryFn = async () => (await readCachedResult(userId, RESULTS_NAME)) ?? null;
+  return useQuery({ queryKey: ['last-search'], queryFn, staleTime: 0, gcTime: 0 }).data ?? undefined;
+}
 
 async function search(area, filters, signal) {
   const around = { near: pointText(searchPoint(area)), radiusKm: area.radiusKm, limit: LIMITS.pageSize };
@@ -42,9 +47,9 @@ const widest = (results) => results?.unfiltered ?? results;
 const searchedCircle = (area) => `${pointText(searchPoint(area))} ${area.radiusKm}`;
 
 /** Results carry, as `unfiltered`, all that was seen of their area under any filter. That is what shows offline. */
-async function searchAndKeep(area, filters, { signal, readKept }) {
+async function searchAndMerge(userId, area, filters, signal) {
   const fresh = await search(area, filters, signal);
-  const earlier = widest(await readKept());
+  const earlier = widest(await readCachedResult(userId, RESULTS_NAME));
   const isSameArea = earlier && searchedCircle(earlier.area) === searchedCircle(area);
   // Dates go stale, so only the other filters come back when the app is opened again.
   const keptFilters = { ...filters, from: null, to: null };
@@ -53,16 +58,18 @@ async function searchAndKeep(area, filters, { signal, readKept }) {
 
 /** What is in an area. While a search loads, or if it fails, `data` is the last result, with the `area` that it is for. */
 export function useExploreResults(area, filters) {
+  const userId = useUser()?.id;
+  const lastSearch = useLastSearch();
   const query = useKeptQuery({
-    keepAs: KEEP_AS,
+    keepAs: RESULTS_NAME,
     queryKey: ['explore', 'results', area, filters],
-    queryFn: (context) => searchAndKeep(area, filters, context),
+    queryFn: ({ signal }) => searchAndMerge(userId, area, filters, signal),
     enabled: Boolean(area),
   });
   const [latest, setLatest] = useState();
-  const fresh = query.isKept ? undefined : query.data;
+  const fresh = query.isCached ? undefined : query.data;
   if (fresh && fresh !== latest) setLatest(fresh);
-  return { ...query, data: fresh ?? widest(latest ?? query.data), isCurrent: Boolean(fresh) };
+  return { ...query, data: fresh ?? widest(latest ?? lastSearch), isCurrent: Boolean(fresh) };
 }
 
 export const refreshResults = (only) =>
@@ -72,7 +79,7 @@ export const useLastResults = () => widest(useLastSearch());
 
 export const useLastFilters = () => useLastSearch()?.keptFilters;
 
-/** The copy of one of Explore's `places`, `events` or `truckStops` that is kept on this phone. */
+/** The copy of one of Explore's `places`, `events` or `truckStops` that is saved on this phone. */
 export const useSeenInExplore = (list, id) => useLastResults()?.[list].find((item) => item.id === id);
 
 const pathOf = (list, id) => `${PATHS[list]}/${encodeURIComponent(id)}`;

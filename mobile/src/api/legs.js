@@ -3,10 +3,11 @@ import { useDeferredValue, useMemo } from 'react';
 import { legsOf, pointText } from '../../../domain/geo/points.js';
 import { stopsByDay } from '../../../domain/trips/ordering.js';
 import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../../domain/geo/routes.js';
-import { storage } from '../services/storage';
-import { useMapVersion } from '../store/mapVersion';
-import { accountKey, useSession } from '../store/session';
+import { persisterFor, readCachedResult } from '../offline/useKeptQuery';
+import { useMapVersion } from '../store/maps';
+import { useUser } from '../store/session';
 import { api } from './client';
+import { queryClient } from './queryClient';
 
 // Roads change slowly, but a missing route may appear as soon as the server has more streets.
 const ASK_AGAIN_MS = { routed: 24 * 60 * 60_000, unrouted: 10 * 60_000 };
@@ -25,14 +26,6 @@ function isFresh(route) {
   const { version = route.mapVersion } = useMapVersion.getState();
   return ageMs < ASK_AGAIN_MS.unrouted && route.mapVersion === version;
 }
-
-// Routes can be asked for again, so a damaged or full store costs only the offline copy.
-const readRoutes = (storageKey) =>
-  storage
-    .getItem(storageKey)
-    .then(JSON.parse)
-    .catch(() => null);
-const writeRoutes = (storageKey, routes) => storage.setItem(storageKey, JSON.stringify(routes)).catch(console.warn);
 
 /** `routes` with new answers, and with only the newest of those that `wanted` does not name. */
 function withAnswers(routes, answers, wanted) {
@@ -57,38 +50,36 @@ async function askForRoutes(legs) {
 
 const legsIn = (days, stops) => [...stopsByDay(days, stops).values()].flatMap(legsOf);
 const byKey = (legs) => new Map(legs.map((leg) => [keyOf(leg), leg]));
-const shelfOf = (userId, tripId) => (userId && tripId ? accountKey(userId, `cache:legs:${tripId}`) : null);
+const routesName = (tripId) => `legs:${tripId}`;
 
-const knownRoutes = (storageKey) => ({
-  queryKey: ['known-routes', storageKey],
-  queryFn: async () => (storageKey && (await readRoutes(storageKey))) ?? NO_ROUTES,
+/** Every route that is known for a trip. It starts from the saved ones, and `fillRoutes` adds to it. */
+const knownRoutes = (userId, tripId) => ({
+  queryKey: ['known-routes', userId, tripId],
+  queryFn: async () => (tripId && (await readCachedResult(userId, routesName(tripId)))) ?? NO_ROUTES,
   staleTime: Infinity,
 });
 
-/** Asks for the `wanted` legs whose known route `isEnough` turns down, and keeps the answers. */
-async function fillRoutes(client, { userId, storageKey, wanted, isEnough }) {
-  const query = knownRoutes(storageKey);
+/** Asks for the `wanted` legs whose known route `isEnough` turns down, and saves the answers. */
+async function fillRoutes(client, { userId, tripId, wanted, isEnough }) {
+  const query = knownRoutes(userId, tripId);
   const known = await client.ensureQueryData(query);
   const missing = [...wanted.values()].filter((leg) => !isEnough(known[keyOf(leg)]));
   while (missing.length > 0) {
     const answers = await askForRoutes(missing.splice(0, MAX_LEGS_PER_BATCH));
     const routes = client.setQueryData(query.queryKey, (before) => before && withAnswers(before, answers, wanted));
-    if (routes && storageKey && userId === useSession.getState().user?.id) await writeRoutes(storageKey, routes);
+    if (routes && tripId) await persisterFor(userId, routesName(tripId)).persistQueryByKey(query.queryKey, client);
   }
 }
 
-/** Puts a trip's drives on the phone, unless it is open and so asks for its own. */
-export async function keepRoutes(client, userId, trip) {
-  const storageKey = shelfOf(userId, trip.id);
-  if (
-    client
-      .getQueryCache()
-      .find({ queryKey: knownRoutes(storageKey).queryKey })
-      ?.isActive()
-  )
-    return;
+const tripsWithRoutes = new WeakSet();
+
+/** Saves a trip's drives on the phone, unless it is open and so asks for its own. */
+export async function saveRoutes(userId, trip) {
+  const query = queryClient.getQueryCache().find({ queryKey: knownRoutes(userId, trip.id).queryKey });
+  if (tripsWithRoutes.has(trip) || query?.isActive()) return;
   const isEnough = (route) => route?.available || isFresh(route);
-  await fillRoutes(client, { userId, storageKey, wanted: byKey(legsIn(trip.days, trip.stops)), isEnough });
+  await fillRoutes(queryClient, { userId, tripId: trip.id, wanted: byKey(legsIn(trip.days, trip.stops)), isEnough });
+  tripsWithRoutes.add(trip);
 }
 
 const decoded = new WeakMap();
@@ -102,22 +93,21 @@ function presentLeg(leg, route, isAsking) {
 
 /**
  * Each leg, by the id of the stop that it leads to. It has its straight line at once, and its route when that arrives.
- * Routes are asked for by position, so a stop that is still in the queue gets one. With `tripId` they are kept offline.
+ * Routes are asked for by position, so a stop that is still in the queue gets one. With `tripId` they are saved offline.
  */
 export function useLegs(days, stops, { tripId } = {}) {
   const client = useQueryClient();
-  const userId = useSession((session) => session.user?.id);
-  const storageKey = shelfOf(userId, tripId);
+  const userId = useUser()?.id;
   const legs = useMemo(() => legsIn(days, stops), [days, stops]);
   const wanted = useMemo(() => byKey(legs), [legs]);
   const signature = useMemo(() => [...wanted.keys()].sort().join(), [wanted]);
   // An edit is drawn before its routes are asked for.
   const askedFor = useDeferredValue(signature);
-  const { data: known } = useQuery(knownRoutes(storageKey));
+  const { data: known } = useQuery(knownRoutes(userId, tripId));
 
   const { isFetched } = useQuery({
-    queryKey: ['routes', storageKey, askedFor],
-    queryFn: () => fillRoutes(client, { userId, storageKey, wanted, isEnough: isFresh }).then(() => null),
+    queryKey: ['routes', tripId, askedFor],
+    queryFn: () => fillRoutes(client, { userId, tripId, wanted, isEnough: isFresh }).then(() => null),
     enabled: Boolean(known) && wanted.size > 0,
     refetchInterval: CHECK_EVERY_MS,
     staleTime: 0,

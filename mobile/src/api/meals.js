@@ -4,16 +4,19 @@ import { create } from 'zustand';
 import { HOUR_MS } from '../../../domain/dates.js';
 import { guideCovers } from '../../../domain/meals/diningGuide.js';
 import { pointText } from '../../../domain/geo/points.js';
+import { cachedAs, isCachedResult, readCachedResult, useKeptQuery } from '../offline/useKeptQuery';
+import { storage } from '../services/storage';
+import { accountKey } from '../store/session';
 import { useSync } from '../sync';
 import { api } from './client';
-import { useKeptQuery } from '../offline/useKeptQuery';
+import { queryClient } from './queryClient';
 
 const GUIDE_FRESH_MS = 6 * HOUR_MS;
 const GUIDE_RETRY_MS = 20_000;
-// On a weak signal, the places kept with the trip are better than a long wait.
+// On a weak signal, the places saved with the trip are better than a long wait.
 const SUGGESTION_WAIT_MS = 4000;
 
-export const guideName = (tripId) => `dining:${tripId}`;
+const guideName = (tripId) => `dining:${tripId}`;
 
 /** The hours of each place in a guide, by its id. */
 const hoursInGuide = (guide) => ({
@@ -34,26 +37,52 @@ export const useTripHours = (tripId) => useHoursByTrip((byTrip) => byTrip[tripId
 
 export const hoursOnPhone = (tripId) => useHoursByTrip.getState()[tripId];
 
-/** A trip's dining guide, kept on the phone. It is fetched again when the server's copy of the trip outgrows it. */
-export function useDiningGuide(tripId, { mayFetch = true } = {}) {
+const guideQuery = (tripId) => ({
+  queryKey: ['dining', tripId],
+  queryFn: () => api.get(`/trips/${tripId}/dining`),
+  staleTime: GUIDE_FRESH_MS,
+  // A guide that was dropped from memory would be downloaded again at the next check.
+  gcTime: Infinity,
+});
+
+/** A trip's dining guide, saved on the phone. It is fetched again when the server's copy of the trip outgrows it. */
+export function useDiningGuide(tripId) {
   const trip = useSync((state) => state.snapshots[tripId]?.trip);
   const query = useKeptQuery({
+    ...guideQuery(tripId),
     keepAs: guideName(tripId),
-    queryKey: ['dining', tripId],
-    queryFn: () => api.get(`/trips/${tripId}/dining`),
-    enabled: mayFetch && Boolean(trip),
-    staleTime: GUIDE_FRESH_MS,
+    enabled: Boolean(trip),
     refetchInterval: ({ state }) => state.status === 'error' && GUIDE_RETRY_MS,
   });
 
-  const { data: guide, isKept, refetch } = query;
+  const { data: guide, isCached, refetch } = query;
   useEffect(() => {
-    if (trip && guide && !isKept && !guideCovers(guide, trip)) refetch();
-  }, [trip, guide, isKept, refetch]);
+    if (trip && guide && !isCached && !guideCovers(guide, trip)) refetch();
+  }, [trip, guide, isCached, refetch]);
   useEffect(() => {
     if (guide) shareHours(tripId, guide);
   }, [tripId, guide]);
   return query;
+}
+
+/** Brings the saved guide of a trip up to date, whether or not the trip is open. */
+export async function saveDiningGuide(userId, trip) {
+  const query = { ...guideQuery(trip.id), ...cachedAs(userId, guideName(trip.id)) };
+  const known = await queryClient.ensureQueryData(query);
+  const isOutdated = isCachedResult(known) || !guideCovers(known, trip);
+  shareHours(trip.id, await queryClient.fetchQuery(isOutdated ? { ...query, staleTime: 0 } : query));
+}
+
+export async function loadCachedHours(userId, tripId) {
+  const guide = !hoursOnPhone(tripId) && (await readCachedResult(userId, guideName(tripId)));
+  if (guide && !hoursOnPhone(tripId)) shareHours(tripId, guide);
+}
+
+/** A guide tells where a trip's stops are, so none stays on the phone without its trip. */
+export async function dropOtherGuides(userId, tripIds) {
+  const prefix = accountKey(userId, `cache:${guideName('')}`);
+  const isOther = (key) => key.startsWith(prefix) && !tripIds.includes(key.slice(prefix.length));
+  await storage.multiRemove((await storage.getAllKeys()).filter(isOther));
 }
 
 /** The server's candidates for a slot from `mealSlot`. */

@@ -11,7 +11,7 @@ const CELL_REACH_KM = 4;
 
 const cellOf = (degrees) => Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
 
-/** `data` is the sights and main stations around `near`, best known first. It is kept for offline use. */
+/** `data` is the sights and main stations around `near`, best known first. It is saved for offline use. */
 export function useSights(near, radiusKm = DEFAULT_SEARCH_RADIUS_KM) {
   const enabled = hasLocation(near);
   const params = enabled && {
@@ -20,7 +20,7 @@ export function useSights(near, radiusKm = DEFAULT_SEARCH_RADIUS_KM) {
     limit: LIMITS.pageSize,
   };
   return useKeptQuery({
-    keepAs: enabled ? `sights:${params.near}:${params.radiusKm}` : 'sights',
+    keepAs: `sights:${params.near}:${params.radiusKm}`,
     queryKey: ['sights', params],
     queryFn: async () => (await api.get('/sights', params)).items,
     enabled,

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { loadMapPage } from './loadMapPage';
+import { loadMapPage } from '../services/worldMap.web';
 
 const RETRY_MS = 5_000;
 const FILL = { position: 'absolute', width: '100%', height: '100%', border: 0, colorScheme: 'normal' };

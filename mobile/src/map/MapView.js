@@ -3,12 +3,33 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { hasLocation } from '../../../domain/geo/points.js';
 import { Text } from '../components/ui/Text';
 import { useTranslation } from '../i18n';
-import { useTileChanges } from '../store/mapVersion';
+import { useTileChanges } from '../store/maps';
 import { useTheme } from '../theme';
-import { answerPage } from './answerPage';
+import { readWorldMap } from '../services/worldMap';
+import { deviceTiles } from './tileCache';
 import { MapFrame } from './MapFrame';
 
 const PAGE_TEXTS = ['zoomIn', 'zoomOut', 'fit', 'cluster', 'credit', 'noStreets', 'streetsUnreachable'];
+
+const CHUNK = 8192;
+
+// A WebView carries only text.
+function toBase64(bytes) {
+  let binary = '';
+  for (let i = 0; i < bytes.length; i += CHUNK) binary += String.fromCharCode.apply(null, bytes.subarray(i, i + CHUNK));
+  return btoa(binary);
+}
+
+const ANSWERS = {
+  world: async ({ offset, length }) => toBase64(await readWorldMap(offset, length)),
+  async tile({ tile }) {
+    const found = await deviceTiles.best(tile);
+    return found ? { tile: found.tile, data: toBase64(found.bytes) } : null;
+  },
+};
+
+/** The answer to one of the page's requests for map data. With null, the page draws what it can and asks again later. */
+const answerPage = (request) => ANSWERS[request.type](request).catch(() => null);
 
 /** The map. docs/maps.md lists its props. */
 export function MapView({

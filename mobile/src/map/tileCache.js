@@ -1,5 +1,7 @@
 import { ancestorAt, tileVersion, WORLD_MAX_ZOOM } from '../../../domain/geo/tiles.js';
-import { openTileShelf } from './tileStorage';
+import { fetchCoverage, fetchTile } from '../api/tiles';
+import { mapStore } from '../services/mapStore';
+import { openTileStorage } from './tileStorage';
 
 const MAX_BYTES = 150_000_000;
 const COVERAGE_FRESH_MS = 30_000;
@@ -16,7 +18,7 @@ const NO_STORE = {
 export function createTileCache({ store, fetchCoverage, fetchTile, maxBytes = MAX_BYTES }) {
   let opening;
   let check = { until: 0 };
-  const shelf = () => (opening ??= openTileShelf(store, maxBytes).catch(() => openTileShelf(NO_STORE, maxBytes)));
+  const savedTiles = () => (opening ??= openTileStorage(store, maxBytes).catch(() => openTileStorage(NO_STORE, maxBytes)));
 
   function goQuiet() {
     check = { until: Date.now() + QUIET_MS, coverage: Promise.resolve(undefined) };
@@ -40,7 +42,7 @@ export function createTileCache({ store, fetchCoverage, fetchTile, maxBytes = MA
   return {
     /** `{ tile, bytes }` of the wanted tile, or of the closest wider one on the device, or undefined. */
     async best(wanted) {
-      const [tiles, coverage] = await Promise.all([shelf(), liveCoverage()]);
+      const [tiles, coverage] = await Promise.all([savedTiles(), liveCoverage()]);
       if (coverage) {
         const version = tileVersion(coverage, wanted);
         const saved = tiles.versionOf(wanted) === version && (await tiles.read(wanted));
@@ -73,7 +75,9 @@ export function createTileCache({ store, fetchCoverage, fetchTile, maxBytes = MA
       return Boolean(before) && before.version !== now?.version;
     },
 
-    shelf,
+    savedTiles,
     fetchTile,
   };
 }
+
+export const deviceTiles = createTileCache({ store: mapStore, fetchCoverage, fetchTile });

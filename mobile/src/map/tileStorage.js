@@ -8,7 +8,7 @@ const LEAST_BYTES = 4096;
 const roomFor = (size) => Math.max(size, LEAST_BYTES);
 
 /** Tiles in a store, under a size cap. The oldest go first, and reserved ones never. */
-export async function openTileShelf(store, maxBytes) {
+export async function openTileStorage(store, maxBytes) {
   const entries = new Map();
   let reserved = new Set();
   let usedBytes = 0;

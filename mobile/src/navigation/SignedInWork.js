@@ -1,8 +1,6 @@
 import { useFreshUser } from '../api/account';
 import { BackUpPhotos } from '../components/photos/BackUpPhotos';
-import { KeepDrivesOffline } from '../offline/KeepDrivesOffline';
-import { KeepMapsOffline } from '../offline/KeepMapsOffline';
-import { KeepMealsOffline } from '../offline/KeepMealsOffline';
+import { SaveTripsOffline } from '../offline/SaveTripsOffline';
 import { ReceiveAlerts } from '../components/events/ReceiveAlerts';
 
 /** What goes on for as long as someone is signed in, whichever screen is open. */
@@ -11,9 +9,7 @@ export function SignedInWork() {
   return (
     <>
       <ReceiveAlerts />
-      <KeepMapsOffline />
-      <KeepMealsOffline />
-      <KeepDrivesOffline />
+      <SaveTripsOffline />
       <BackUpPhotos />
     </>
   );

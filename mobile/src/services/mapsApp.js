@@ -25,3 +25,6 @@ export const openInMapsApp = (venue, name) =>
   hasLocation(venue)
     ? Linking.openURL(PIN_LINKS[Platform.OS](venue, escapeName(name)))
     : searchMapsApp(venue.address || name);
+
+// "+44 (0)20 …" writes the national prefix that an international call must leave out.
+export const dial = (phone) => Linking.openURL(`tel:${phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '')}`);

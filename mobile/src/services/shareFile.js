@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, Share } from 'react-native';
 import { safeFileName } from '../../../domain/media/fileNames.js';
 
 /** Opens the share sheet for `text`, or for the file at `uri`, under this file name. On the web it downloads. */
@@ -13,4 +14,11 @@ export async function shareFile({ name, mimeType, text, uri }) {
     file.write(text);
   }
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Opens the share sheet. Resolves to whether the link was copied instead, which only a browser does. */
+export async function shareLink({ title, url }) {
+  // Android's sheet has no field for a link.
+  await Share.share(Platform.select({ ios: { url }, default: { title, message: url } }));
+  return false;
 }

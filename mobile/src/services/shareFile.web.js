@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { safeFileName } from '../../../domain/media/fileNames.js';
 
 // The browser reads the file some time after the click.
@@ -8,4 +9,11 @@ export async function shareFile({ name, mimeType, text, uri }) {
   const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: safeFileName(name) }).click();
   setTimeout(() => URL.revokeObjectURL(href), RELEASE_AFTER_MS);
+}
+
+export async function shareLink({ title, url }) {
+  if (!navigator.share) return setStringAsync(url);
+  // Closing the sheet rejects, and is not a failure.
+  await navigator.share({ title, url }).catch((error) => error.name === 'AbortError' || Promise.reject(error));
+  return false;
 }

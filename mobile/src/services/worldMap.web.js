@@ -1,28 +1,30 @@
 import { WORLD_VERSION } from '../../generated/worldVersion.js';
 import { fetchWorldMap } from '../api/tiles';
-import { loadMapPage } from '../map/loadMapPage';
 import { mapStore } from './mapStore';
 
 const PREFIX = 'world.';
 const NAME = PREFIX + WORLD_VERSION;
-let kept;
-let keeping;
+let saved;
+let saving;
+
+/** On the web the page is a chunk of its own, which keeps Leaflet out of the first load. */
+export const loadMapPage = async () => (await import('../../generated/mapPage.js')).MAP_PAGE;
 
 // With storage turned off, the map still works from the server.
-const readKept = () => (kept ??= mapStore.read(NAME).catch(() => undefined));
+const readSaved = () => (saved ??= mapStore.read(NAME).catch(() => undefined));
 
 async function download() {
   await loadMapPage();
-  if (await readKept()) return;
+  if (await readSaved()) return;
   const bytes = await fetchWorldMap();
   await mapStore.write(NAME, bytes);
-  kept = Promise.resolve(bytes);
+  saved = Promise.resolve(bytes);
   for (const name of await mapStore.list()) if (name.startsWith(PREFIX) && name !== NAME) await mapStore.remove(name);
 }
 
 /** A browser has no bundle to ship the world map in, so it downloads it once, along with the page that draws it. */
-export const keepWorldMap = () => (keeping ??= download().finally(() => (keeping = undefined)));
+export const saveWorldMap = () => (saving ??= download().finally(() => (saving = undefined)));
 
 export async function readWorldMap(offset, length) {
-  return (await readKept())?.subarray(offset, offset + length) ?? fetchWorldMap({ offset, length });
+  return (await readSaved())?.subarray(offset, offset + length) ?? fetchWorldMap({ offset, length });
 }

@@ -1,6 +1,1 @@
-import { create } from 'zustand';
-
-/** The `version` of the server's streets, as a trip's coverage last gave it, and how often its tiles have changed since the app started. */
-export const useMapVersion = create(() => ({ version: undefined, tileChanges: 0 }));
-
-export const useTileChanges = () => useMapVersion((state) => state.tileChanges);
+export { useMapVersion, useTileChanges } from './maps';

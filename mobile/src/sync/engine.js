@@ -6,7 +6,7 @@ import { editActions, editKindFor } from './actions.js';
 import { openClock } from './clock.js';
 import { withOperations } from './operations.js';
 import { createQueue, isPassing } from './queue.js';
-import { openShelf } from './storage.js';
+import { openAccountStorage } from './storage.js';
 import { createTripCache } from './tripCache.js';
 import { QUEUE_FORMAT, upgradeQueue } from './upgrade.js';
 
@@ -23,13 +23,13 @@ const refusal = (code) => Object.assign(new Error(code), { code });
  * and gives `{ status, data, etag, serverTime }`.
  */
 export async function openEngine({ userId, storage, request, deviceNow, newId, exclusively }) {
-  const shelf = openShelf(storage, userId);
+  const accountStorage = openAccountStorage(storage, userId);
   const [clock, copies, waiting] = await Promise.all([
-    openClock(shelf, deviceNow),
-    shelf.loadCopies(),
-    shelf.loadQueue(),
+    openClock(accountStorage, deviceNow),
+    accountStorage.loadCopies(),
+    accountStorage.loadQueue(),
   ]);
-  const ops = await upgradeQueue(shelf, waiting.ops, copies.snapshots);
+  const ops = await upgradeQueue(accountStorage, waiting.ops, copies.snapshots);
   const store = createStore(() => ({ ...EMPTY_STATE, ...copies, ...waiting, ops }));
   let open = true;
 
@@ -48,7 +48,7 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
     return reply;
   }
 
-  const parts = { store, shelf, send, userId, isOpen: () => open };
+  const parts = { store, accountStorage, send, userId, isOpen: () => open };
   const cache = createTripCache({
     ...parts,
     onGone: (tripId) => queue.abandonTrip(tripId),

@@ -11,7 +11,7 @@ import { tabLock, watchOtherTabs } from '../services/otherTabs';
 import { storage } from '../services/storage';
 import { useConnection } from '../store/connection';
 import { EMPTY_STATE, openEngine } from './engine';
-import { shelfPrefix } from './storage';
+import { storagePrefix } from './storage';
 
 const POLL_MS = 5000;
 const CHECK_QUEUE_MS = 1000;
@@ -57,7 +57,7 @@ export async function openSync({ token, userId }) {
       if (state.ops.length > before.ops.length) setTimeout(flushDue);
     }),
     useConnection.subscribe(({ offline }) => offline || flush()),
-    watchOtherTabs(shelfPrefix(userId), () => opened.reload().catch(console.warn)),
+    watchOtherTabs(storagePrefix(userId), () => opened.reload().catch(console.warn)),
   ];
   flush();
 }
@@ -69,21 +69,38 @@ const REFUSALS = {
   trip_gone: 'members.access.cannotSave.gone',
 };
 
-/** The engine's actions for whoever is signed in. docs/app.md lists them. */
-export const tripActions = new Proxy(
-  {},
-  {
-    get:
-      (_target, name) =>
-      async (...args) => {
-        try {
-          return await engine.actions[name](...args);
-        } catch (error) {
-          throw REFUSALS[error.code] ? new Error(i18n.t(REFUSALS[error.code])) : error;
-        }
-      },
-  },
-);
+const action =
+  (name) =>
+  async (...args) => {
+    try {
+      return await engine.actions[name](...args);
+    } catch (error) {
+      throw REFUSALS[error.code] ? new Error(i18n.t(REFUSALS[error.code])) : error;
+    }
+  };
+
+/** What the signed-in user can do to a trip. The edits are written in actions.js, and the rest in engine.js. */
+export const tripActions = {
+  createTrip: action('createTrip'),
+  editTripNote: action('editTripNote'),
+  editDay: action('editDay'),
+  addStop: action('addStop'),
+  editStop: action('editStop'),
+  deleteStop: action('deleteStop'),
+  restoreStop: action('restoreStop'),
+  swapStop: action('swapStop'),
+  rewrite: action('rewrite'),
+  insistOn: action('insistOn'),
+  discardEdit: action('discardEdit'),
+  dismissNotice: action('dismissNotice'),
+  settleCollision: action('settleCollision'),
+  dismissCollision: action('dismissCollision'),
+  markUpdatesSeen: action('markUpdatesSeen'),
+  refreshTrip: action('refreshTrip'),
+  refreshCards: action('refreshCards'),
+  takeTrip: action('takeTrip'),
+  forgetTrip: action('forgetTrip'),
+};
 
 /** Sends a trip's waiting edits, for an action that needs the server to be up to date. Resolves to whether all were sent. */
 export const flushQueue = (tripId) => engine.flush(tripId);

@@ -19,7 +19,7 @@ const canBeMerged = (op, error) =>
  * leaves it only once the server has it, a notice holds it or the user discards it.
  * `exclusively(work, tripId)` keeps two browser tabs from sending a trip's edits at once.
  */
-export function createQueue({ store, shelf, cache, send, isOpen, exclusively, deviceNow }) {
+export function createQueue({ store, accountStorage, cache, send, isOpen, exclusively, deviceNow }) {
   const { getState, setState } = store;
   let turn = Promise.resolve();
   const sending = new Map();
@@ -37,31 +37,31 @@ export function createQueue({ store, shelf, cache, send, isOpen, exclusively, de
     const { ops, notices } = getState();
     const sequence = Math.max(ops.at(-1)?.sequence ?? 0, ...notices.map((notice) => notice.queuedUpTo ?? 0)) + 1;
     const op = { ...draft(), sequence };
-    await shelf.saveOp(op);
+    await accountStorage.saveOp(op);
     setState({ ops: [...ops, op] });
   });
 
   const reload = inTurn(async () => {
-    const saved = await shelf.loadQueue();
+    const saved = await accountStorage.loadQueue();
     setState(({ ops, notices }) => replaceEqualDeep({ ops, notices }, saved));
   });
 
   async function dropOps(gone) {
-    for (const op of gone) await shelf.dropOp(op);
-    const isKept = ({ key }) => !gone.some((op) => op.key === key);
+    for (const op of gone) await accountStorage.dropOp(op);
+    const remains = ({ key }) => !gone.some((op) => op.key === key);
     setState(({ ops, retries }) => ({
-      ops: ops.filter(isKept),
-      retries: Object.fromEntries(Object.entries(retries).filter(([, retry]) => isKept(retry))),
+      ops: ops.filter(remains),
+      retries: Object.fromEntries(Object.entries(retries).filter(([, retry]) => remains(retry))),
     }));
   }
 
   async function post(notice) {
-    await shelf.saveNotice(notice);
+    await accountStorage.saveNotice(notice);
     setState(({ notices }) => ({ notices: [...notices.filter(({ id }) => id !== notice.id), notice] }));
   }
 
   async function dropNotice(noticeId) {
-    await shelf.dropNotice(noticeId);
+    await accountStorage.dropNotice(noticeId);
     setState(({ notices }) => ({ notices: notices.filter(({ id }) => id !== noticeId) }));
   }
 
@@ -93,7 +93,7 @@ export function createQueue({ store, shelf, cache, send, isOpen, exclusively, de
     const rebased = getState()
       .ops.filter((later) => later.key !== op.key && versions.has(later.targetId))
       .map((later) => ({ ...later, baseUpdatedAt: versions.get(later.targetId) }));
-    for (const later of rebased) await shelf.saveOp(later);
+    for (const later of rebased) await accountStorage.saveOp(later);
     setState(({ ops }) => ({ ops: ops.map((other) => rebased.find(({ key }) => key === other.key) ?? other) }));
   }
 

@@ -13,19 +13,19 @@ function parseOrNull(json) {
 
 const inQueueOrder = (a, b) => a.sequence - b.sequence || a.key.localeCompare(b.key);
 
-export const shelfPrefix = (userId) => `account:${userId}:`;
+export const storagePrefix = (userId) => `account:${userId}:`;
 
 /**
  * An account's trips, queue and notices in AsyncStorage. Each has its own key, since Android
- * limits a value to about 2 MB, a write should cost only what changed, and browser tabs share the shelf.
+ * limits a value to about 2 MB, a write should cost only what changed, and browser tabs share the storage.
  */
-export function openShelf(storage, userId) {
-  const prefix = shelfPrefix(userId);
+export function openAccountStorage(storage, userId) {
+  const prefix = storagePrefix(userId);
   const put = (name, value) => storage.setItem(prefix + name, JSON.stringify(value));
   const drop = (name) => storage.removeItem(prefix + name);
   const keysOf = async (kind) => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix + kind));
 
-  // A copy of what the server has can be fetched again, so failing to keep or read one stops nothing.
+  // A copy of what the server has can be fetched again, so failing to save or read one stops nothing.
   const putCopy = (name, value) => put(name, value).catch(() => drop(name).catch(() => null));
   const readCopies = async (kind) =>
     (await Promise.all((await keysOf(kind)).map((key) => storage.getItem(key).then(parseOrNull, () => null)))).filter(

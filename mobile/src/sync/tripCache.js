@@ -14,7 +14,7 @@ function shareUnchanged(before, trip) {
  * The server's copy of each trip, and of the list of their cards. `onGone(tripId)` runs before a trip that the
  * server denies is purged, and `onNewRole(trip)` when the user's role in one has changed.
  */
-export function createTripCache({ store, shelf, send, isOpen, userId, onGone, onNewRole }) {
+export function createTripCache({ store, accountStorage, send, isOpen, userId, onGone, onNewRole }) {
   const { getState, setState } = store;
   // Replies can cross. One that was asked for before a trip's last change here may be older than that change.
   let tick = 0;
@@ -30,7 +30,7 @@ export function createTripCache({ store, shelf, send, isOpen, userId, onGone, on
     const snapshot = { trip: shareUnchanged(snapshots[trip.id]?.trip, trip), etag };
     const newCards = cards && [...cards.filter((card) => card.id !== trip.id), summarizeTrip(trip)];
     setState({ snapshots: { ...snapshots, [trip.id]: snapshot }, cards: newCards });
-    await Promise.all([shelf.saveSnapshot(snapshot), newCards && shelf.saveCards(newCards)]);
+    await Promise.all([accountStorage.saveSnapshot(snapshot), newCards && accountStorage.saveCards(newCards)]);
   }
 
   async function forget(tripId) {
@@ -39,7 +39,7 @@ export function createTripCache({ store, shelf, send, isOpen, userId, onGone, on
     const { [tripId]: _gone, ...snapshots } = getState().snapshots;
     const cards = getState().cards?.filter((card) => card.id !== tripId) ?? null;
     setState({ snapshots, cards });
-    await Promise.all([shelf.dropTrip(tripId), cards && shelf.saveCards(cards)]);
+    await Promise.all([accountStorage.dropTrip(tripId), cards && accountStorage.saveCards(cards)]);
   }
 
   function noteOthersChanges(trip) {
@@ -87,7 +87,7 @@ export function createTripCache({ store, shelf, send, isOpen, userId, onGone, on
     return cards;
   }
 
-  /** Refreshes the list, then each changed trip that is already kept or ends on or after `keepFrom`. */
+  /** Refreshes the list, then each changed trip that is already cached or ends on or after `keepFrom`. */
   async function refreshCards(keepFrom) {
     const askedAt = ++tick;
     const fetched = await fetchCards();
@@ -99,7 +99,7 @@ export function createTripCache({ store, shelf, send, isOpen, userId, onGone, on
       ...newerHere.map(({ trip }) => summarizeTrip(trip)),
     ];
     setState({ cards: replaceEqualDeep(getState().cards, cards) });
-    await shelf.saveCards(cards);
+    await accountStorage.saveCards(cards);
 
     const isOutdated = ({ id, revision, endDate }) =>
       snapshots[id] ? !snapshots[id].etag || snapshots[id].trip.revision !== revision : endDate >= keepFrom;
@@ -109,10 +109,10 @@ export function createTripCache({ store, shelf, send, isOpen, userId, onGone, on
       if (isOpen()) await refreshTrip(tripId).catch(() => null);
   }
 
-  /** Takes in what another tab has saved. A trip that the shelf had no room for stays in memory. */
+  /** Takes in what another tab has saved. A trip that storage had no room for stays in memory. */
   async function reload() {
     const askedAt = ++tick;
-    const saved = await shelf.loadCopies();
+    const saved = await accountStorage.loadCopies();
     const snapshots = { ...getState().snapshots };
     for (const [id, { trip, etag }] of Object.entries(saved.snapshots)) {
       const isNews = !changedSince(id, askedAt) && !(etag && etag === snapshots[id]?.etag);

@@ -15,7 +15,7 @@ function withSeen(op, trip) {
 }
 
 /** Gives the queue with each older operation upgraded, and saved so. */
-export async function upgradeQueue(shelf, ops, snapshots) {
+export async function upgradeQueue(accountStorage, ops, snapshots) {
   if (ops.every((op) => op.format)) return ops;
   const trips = new Map(Object.entries(snapshots).map(([id, { trip }]) => [id, trip]));
   const upgraded = [];
@@ -24,7 +24,7 @@ export async function upgradeQueue(shelf, ops, snapshots) {
     const op = stored.format
       ? stored
       : { ...withSeen(upgradeQueuedOperation(stored, withOperations(before, [stored])), before), format: QUEUE_FORMAT };
-    if (op !== stored) await shelf.saveOp(op);
+    if (op !== stored) await accountStorage.saveOp(op);
     trips.set(op.tripId, withOperations(before, [op]));
     upgraded.push(op);
   }

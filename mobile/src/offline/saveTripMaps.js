@@ -17,14 +17,14 @@ function streetsOf(points, boxes) {
  * Saves the map around each trip's `points`, in the order given. `report(tripId, { state, percent })` hears
  * `saving`, `waiting` (for a connection), `full`, or once ready `allStreets`, `someStreets` or `noStreets`.
  */
-export async function keepTripMaps({ trips, cache, keepWorldMap, report, signal }) {
-  const [coverage, shelf] = await Promise.all([cache.coverage(), cache.shelf()]);
+export async function saveTripMaps({ trips, cache, saveWorldMap, report, signal }) {
+  const [coverage, savedTiles] = await Promise.all([cache.coverage(), cache.savedTiles()]);
   if (!coverage) return trips.forEach(({ id }) => report(id, { state: 'waiting' }));
 
   const plans = trips.map((trip) => ({ ...trip, tiles: tilesToKeep(trip.points, coverage.boxes) }));
-  shelf.reserve(plans.flatMap(({ tiles }) => tiles));
-  const isOutdated = (tile) => shelf.versionOf(tile) !== tileVersion(coverage, tile);
-  const hasWorld = await keepWorldMap().then(
+  savedTiles.reserve(plans.flatMap(({ tiles }) => tiles));
+  const isOutdated = (tile) => savedTiles.versionOf(tile) !== tileVersion(coverage, tile);
+  const hasWorld = await saveWorldMap().then(
     () => true,
     () => false,
   );
@@ -34,7 +34,7 @@ export async function keepTripMaps({ trips, cache, keepWorldMap, report, signal 
     const missing = tiles.filter(isOutdated);
     for (let i = 0; i < missing.length && !signal.aborted; i += AT_ONCE) {
       report(id, { state: 'saving', percent: Math.floor(100 * (1 - (missing.length - i) / tiles.length)) });
-      const save = async (tile) => shelf.put(tile, tileVersion(coverage, tile), await cache.fetchTile(tile));
+      const save = async (tile) => savedTiles.put(tile, tileVersion(coverage, tile), await cache.fetchTile(tile));
       const [saved] = await Promise.all([
         Promise.all(missing.slice(i, i + AT_ONCE).map(save)).catch(() => null),
         pause(),
@@ -49,7 +49,7 @@ export async function keepTripMaps({ trips, cache, keepWorldMap, report, signal 
     const obstacle = coverage.isLive ? await download(plan) : undefined;
     if (signal.aborted) return;
     // A tile from before the server's last import still shows the way.
-    const isReady = hasWorld && plan.tiles.every((tile) => shelf.versionOf(tile));
+    const isReady = hasWorld && plan.tiles.every((tile) => savedTiles.versionOf(tile));
     report(plan.id, { state: isReady ? streetsOf(plan.points, coverage.boxes) : (obstacle ?? 'waiting') });
   }
 }
