@@ -2,7 +2,7 @@ import axios from 'axios';
 import { i18n } from '../i18n';
 import { newId } from '../services/newId';
 import { serverUrl } from '../services/serverAddress';
-import { setOffline, useConnection } from '../store/connection';
+import { serverClock, setOffline, useConnection } from '../store/connection';
 import { expireSession, setUser, useSession } from '../store/session';
 import { createWriter } from './lostReplies';
 
@@ -18,12 +18,9 @@ export class RequestError extends Error {
 
 const http = axios.create({ baseURL: `${serverUrl}/api`, timeout: 15_000, validateStatus: null });
 
-let clockOffsetMs = 0;
+export { serverNow } from '../store/connection';
 
-/** The time by the server's clock, as far as it is known. */
-export const serverNow = () => Date.now() + clockOffsetMs;
-
-/** Sends an axios request with this token. Gives `{ status, data, etag }`, or throws a RequestError. */
+/** Sends an axios request with this token. Gives `{ status, data, etag, serverTime }`, or throws a RequestError. */
 export async function sendAs(token, { headers, ...config }) {
   if (serverUrl === null) throw new RequestError(0, { message: i18n.t('auth.noServer') });
   const reply = await http
@@ -38,10 +35,11 @@ export async function sendAs(token, { headers, ...config }) {
   setOffline(!ours && !(reply?.status >= 500));
   if (!ours) throw new RequestError(reply?.status >= 500 ? reply.status : 0);
 
-  if (serverTime) clockOffsetMs = serverTime - Date.now();
+  serverClock.learn(serverTime);
   if (reply.status === 401 && token) expireSession(token);
   if (reply.status >= 400) throw new RequestError(reply.status, reply.data);
-  return { status: reply.status, data: config.responseType ? reply.data : reply.data?.data, etag: reply.headers.etag };
+  const data = config.responseType ? reply.data : reply.data?.data;
+  return { status: reply.status, data, etag: reply.headers.etag, serverTime };
 }
 
 async function call(config) {

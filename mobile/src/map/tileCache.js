@@ -18,7 +18,8 @@ const NO_STORE = {
 export function createTileCache({ store, fetchCoverage, fetchTile, maxBytes = MAX_BYTES }) {
   let opening;
   let check = { until: 0 };
-  const savedTiles = () => (opening ??= openTileStorage(store, maxBytes).catch(() => openTileStorage(NO_STORE, maxBytes)));
+  const savedTiles = () =>
+    (opening ??= openTileStorage(store, maxBytes).catch(() => openTileStorage(NO_STORE, maxBytes)));
 
   function goQuiet() {
     check = { until: Date.now() + QUIET_MS, coverage: Promise.resolve(undefined) };

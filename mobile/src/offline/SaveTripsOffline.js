@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { deviceDate } from '../../../domain/dates.js';
-import { keepsMapOn } from '../../../domain/geo/offlineTiles.js';
 import { hasLocation } from '../../../domain/geo/points.js';
+import { isNeededOffline } from '../../../domain/trips/today.js';
 import { saveRoutes } from '../api/legs';
 import { dropOtherGuides, loadCachedHours, saveDiningGuide } from '../api/meals';
 import { useDebounced } from '../hooks/useDebounced';
@@ -67,7 +67,7 @@ function useSchedule(save, input) {
 
 const currentAndUpcoming = (trips) =>
   trips
-    .filter((trip) => trip && keepsMapOn(deviceDate(new Date()), trip))
+    .filter((trip) => trip && isNeededOffline(trip, deviceDate(new Date())))
     .sort((a, b) => a.startDate.localeCompare(b.startDate));
 
 /** Trips take turns, so that many of them never hold up the screen's own requests. */

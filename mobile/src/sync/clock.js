@@ -1,14 +1,15 @@
-const WORTH_SAVING_MS = 2000;
-
-/** The server's time as far as this device knows it. The offset is kept, so it holds after a cold start with no signal. */
-export async function openClock(accountStorage, deviceNow) {
-  let saved = await accountStorage.loadClockOffset();
-  let offsetMs = saved;
+/** The server's time as far as this device knows it, whatever the device's own clock says. */
+export function createClock(deviceNow) {
+  let offsetMs;
   return {
-    now: () => deviceNow() + offsetMs,
-    async learn(serverTime) {
-      offsetMs = serverTime - deviceNow();
-      if (Math.abs(offsetMs - saved) >= WORTH_SAVING_MS) await accountStorage.saveClockOffset((saved = offsetMs));
+    now: () => deviceNow() + (offsetMs ?? 0),
+    offsetMs: () => offsetMs ?? 0,
+    learn(serverTime) {
+      if (serverTime) offsetMs = serverTime - deviceNow();
+    },
+    /** Takes the offset that was saved last time, which serves after a start with no signal. */
+    restore(savedMs) {
+      offsetMs ??= savedMs;
     },
   };
 }

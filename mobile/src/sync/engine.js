@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { toInstant } from '../../../domain/dates.js';
 import { can } from '../../../domain/trips/permissions.js';
 import { editActions, editKindFor } from './actions.js';
-import { openClock } from './clock.js';
+import { createClock } from './clock.js';
 import { withOperations } from './operations.js';
 import { createQueue, isPassing } from './queue.js';
 import { openAccountStorage } from './storage.js';
@@ -16,19 +16,27 @@ import { QUEUE_FORMAT, upgradeQueue } from './upgrade.js';
  */
 export const EMPTY_STATE = { cards: null, snapshots: {}, ops: [], notices: [], stall: null, retries: {}, updates: {} };
 
+const CLOCK_DRIFT_TO_SAVE_MS = 2000;
+
 const refusal = (code) => Object.assign(new Error(code), { code });
 
 /**
  * One account's trips on one device. `request` makes an axios-style call as that account and no other,
- * and gives `{ status, data, etag, serverTime }`.
+ * and gives `{ status, data, etag, serverTime }`. The app passes in the `clock` that its screens read.
  */
-export async function openEngine({ userId, storage, request, deviceNow, newId, exclusively }) {
+export async function openEngine({
+  userId,
+  storage,
+  request,
+  deviceNow,
+  newId,
+  exclusively,
+  clock = createClock(deviceNow),
+}) {
   const accountStorage = openAccountStorage(storage, userId);
-  const [clock, copies, waiting] = await Promise.all([
-    openClock(accountStorage, deviceNow),
-    accountStorage.loadCopies(),
-    accountStorage.loadQueue(),
-  ]);
+  const [copies, waiting] = await Promise.all([accountStorage.loadCopies(), accountStorage.loadQueue()]);
+  let savedOffsetMs = await accountStorage.loadClockOffset();
+  clock.restore(savedOffsetMs);
   const ops = await upgradeQueue(accountStorage, waiting.ops, copies.snapshots);
   const store = createStore(() => ({ ...EMPTY_STATE, ...copies, ...waiting, ops }));
   let open = true;
@@ -44,7 +52,11 @@ export async function openEngine({ userId, storage, request, deviceNow, newId, e
       throw error;
     });
     setStall(null);
-    if (open) await clock.learn(reply.serverTime);
+    clock.learn(reply.serverTime);
+    if (open && Math.abs(clock.offsetMs() - savedOffsetMs) >= CLOCK_DRIFT_TO_SAVE_MS) {
+      savedOffsetMs = clock.offsetMs();
+      await accountStorage.saveClockOffset(savedOffsetMs);
+    }
     return reply;
   }
 

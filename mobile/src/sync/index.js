@@ -2,14 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { create } from 'zustand';
-import { addDays, compareTripsOn, deviceDate } from '../../../domain/dates.js';
+import { deviceDate } from '../../../domain/dates.js';
 import { summarizeTrip } from '../../../domain/trips/summary.js';
-import { sendAs, serverNow } from '../api/client';
+import { compareTripsOn } from '../../../domain/trips/today.js';
+import { sendAs } from '../api/client';
 import { i18n } from '../i18n';
 import { newId } from '../services/newId';
 import { tabLock, watchOtherTabs } from '../services/otherTabs';
 import { storage } from '../services/storage';
-import { useConnection } from '../store/connection';
+import { serverClock, useConnection } from '../store/connection';
 import { EMPTY_STATE, openEngine } from './engine';
 import { storagePrefix } from './storage';
 
@@ -37,7 +38,8 @@ export async function openSync({ token, userId }) {
   const opened = await openEngine({
     userId,
     storage,
-    request: async (call) => ({ ...(await sendAs(token, call)), serverTime: serverNow() }),
+    request: (call) => sendAs(token, call),
+    clock: serverClock,
     deviceNow: Date.now,
     newId,
     exclusively: lockFor(userId),
@@ -162,7 +164,7 @@ export function useCachedTripCards() {
 export function useTripCards() {
   const { error, refetch, isRefetching } = useQuery({
     queryKey: ['trips'],
-    queryFn: () => tripActions.refreshCards(addDays(deviceDate(new Date()), -1)).then(() => null),
+    queryFn: () => tripActions.refreshCards(deviceDate(new Date())).then(() => null),
     enabled: useIsFocused(),
     refetchInterval: 6 * POLL_MS,
     staleTime: 0,

@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { summarizeTrip } from '../../../domain/trips/summary.js';
+import { isNeededOffline } from '../../../domain/trips/today.js';
 import { withOthersChanges } from './updates.js';
 
 /** Keeps the objects of whatever did not change, so that their rows do not draw again. */
@@ -87,8 +88,8 @@ export function createTripCache({ store, accountStorage, send, isOpen, userId, o
     return cards;
   }
 
-  /** Refreshes the list, then each changed trip that is already cached or ends on or after `keepFrom`. */
-  async function refreshCards(keepFrom) {
+  /** Refreshes the list, then each changed trip that is already cached or is needed offline `today`. */
+  async function refreshCards(today) {
     const askedAt = ++tick;
     const fetched = await fetchCards();
     if (!isOpen()) return;
@@ -101,8 +102,10 @@ export function createTripCache({ store, accountStorage, send, isOpen, userId, o
     setState({ cards: replaceEqualDeep(getState().cards, cards) });
     await accountStorage.saveCards(cards);
 
-    const isOutdated = ({ id, revision, endDate }) =>
-      snapshots[id] ? !snapshots[id].etag || snapshots[id].trip.revision !== revision : endDate >= keepFrom;
+    function isOutdated(card) {
+      const snapshot = snapshots[card.id];
+      return snapshot ? !snapshot.etag || snapshot.trip.revision !== card.revision : isNeededOffline(card, today);
+    }
     const unlisted = Object.keys(snapshots).filter((id) => !cards.some((card) => card.id === id));
     // One that fails is tried again with the next refresh; one that is gone is forgotten by its 404.
     for (const tripId of [...unlisted, ...cards.filter(isOutdated).map((card) => card.id)])
