@@ -16,16 +16,16 @@ export function TodayCard({ trip, hours, onShowStop }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const minute = useMinute();
-  const wall = useWallClock(trip.timeZone);
-  const day = trip.days.find(({ date }) => date === dateOfWall(wall));
+  const localTime = useWallClock(trip.timeZone);
+  const day = trip.days.find(({ date }) => date === dateOfWall(localTime));
   if (!day) return null;
 
   const stops = stopsOfDay(trip.stops, day.id);
   const stop = nextStop(stops, day.date, ({ timeZone }) =>
-    timeZone && timeZone !== trip.timeZone ? wallAt(minute, timeZone) : wall,
+    timeZone && timeZone !== trip.timeZone ? wallAt(minute, timeZone) : localTime,
   );
   const state = stop && stopState(trip, stop, hours);
-  const clock = { time: timeOfWall(wall), city: trip.destinationCity };
+  const clock = { time: timeOfWall(localTime), city: trip.destinationCity };
   return (
     <Card testID="today" style={{ marginBottom: space.sm }}>
       <Text variant="kicker">{t(trip.timeZone ? 'meals.today.kicker' : 'meals.today.kickerWithoutZone', clock)}</Text>
