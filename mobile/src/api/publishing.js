@@ -48,7 +48,7 @@ export function usePublishing(tripId, revision, { onMaskError }) {
   }
 
   async function publish(request) {
-    if (!(await flushQueue(tripId))) throw new Error(t('community.publish.unsent'));
+    if (!(await flushQueue(tripId))) throw new Error(t('publishing.unsent'));
     try {
       await api.post(path, request, { repeatable: true });
     } catch (error) {

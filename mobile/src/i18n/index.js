@@ -10,9 +10,11 @@ import routes from './en/routes';
 import members from './en/members';
 import account from './en/account';
 import alerts from './en/alerts';
+import events from './en/events';
 import explore from './en/explore';
 import moderation from './en/moderation';
 import community from './en/community';
+import publishing from './en/publishing';
 import media from './en/media';
 import meals from './en/meals';
 import calendar from './en/calendar';
@@ -28,9 +30,11 @@ const en = {
   members,
   account,
   alerts,
+  events,
   explore,
   moderation,
   community,
+  publishing,
   media,
   meals,
   calendar,

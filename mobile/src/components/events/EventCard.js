@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatDate } from '../../../../domain/dates.js';
 import { dateOfWall } from '../../../../domain/localTime.js';
-import { Badge, Card, Meta, Row, Stack, Text } from '..';
 import { useTranslation } from '../../i18n';
 import { timesText } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../theme';
 import { Clock, MapPin } from '../../theme/icons';
+import { Badge, Card, Meta, Row, Stack, Text } from '..';
 
 const STATUS_LOOKS = {
   cancelled: 'danger',
@@ -16,10 +16,10 @@ const STATUS_LOOKS = {
   ended: 'neutral',
 };
 
-export const StatusBadge = ({ status }) => {
+export function StatusBadge({ status }) {
   const { t } = useTranslation();
   return STATUS_LOOKS[status] ? <Badge kind={STATUS_LOOKS[status]} title={t(`alerts.status.${status}`)} /> : null;
-};
+}
 
 export function EventCard({ event }) {
   const styles = useStyles();

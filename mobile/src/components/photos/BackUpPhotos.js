@@ -29,7 +29,8 @@ export function BackUpPhotos() {
 
   useEffect(() => {
     if (!cards || !hasPhotos || !isPlus) return;
-    // Past trips are not kept fresh, so a first acceptance would go unnoticed there. A failure is tried with the next list.
+    // Backups start once someone accepts an invite. Past trips are not polled, so refresh those with waiting photos.
+    // A refresh that fails is tried again when the list of trips next changes.
     const waiting = useOwnPhotos.getState().photos.filter((photo) => photo.backupState === 'local');
     for (const { id, revision } of cards)
       if (waiting.some((photo) => photo.tripId === id) && !(readTrip(id)?.revision >= revision))

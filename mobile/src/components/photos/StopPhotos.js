@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { can } from '../../../../domain/trips/permissions.js';
-import { Stack, Text } from '..';
 import { useTranslation } from '../../i18n';
+import { Card, Stack, Text } from '..';
 import { AttachPhotos } from './AttachPhotos';
 import { PhotoGrid } from './PhotoGrid';
 import { photosAt, useTripPhotos } from './tripPhotos';
@@ -24,5 +24,22 @@ export function StopPhotos({ trip, stop, onDone }) {
       {editable && stop.visited && <AttachPhotos tripId={trip.id} stop={stop} />}
       {editable && !stop.visited && <Text variant="meta">{t('media.photos.visitFirst')}</Text>}
     </Stack>
+  );
+}
+
+/** The photos of this place from the user's own trips. They are never public. */
+export function PlacePhotos({ visits }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Text variant="heading">{t('media.photos.title')}</Text>
+      {visits.length === 0 && <Text variant="meta">{t('media.photos.addToTripFirst')}</Text>}
+      {visits.map(({ trip, stop }) => (
+        <Stack key={stop.id} gap="xs">
+          <Text variant="kicker">{trip.title}</Text>
+          <StopPhotos trip={trip} stop={stop} />
+        </Stack>
+      ))}
+    </Card>
   );
 }

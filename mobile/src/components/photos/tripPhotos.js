@@ -1,4 +1,5 @@
-import { deleteBackup, removeCopiesOf, saveCover } from '../../api/media';
+import { deleteBackup, photoUri, removeCopiesOf, saveCover } from '../../api/media';
+import { saveImage } from '../../services/saveImage';
 import { changeOwnPhoto, findOwnPhoto, removeOwnPhoto, useOwnPhotos } from '../../store/photos';
 import { tripActions } from '../../sync';
 
@@ -36,3 +37,6 @@ export async function deletePhoto(photo) {
   if (findOwnPhoto(photo.id)) await removeOwnPhoto(photo);
   if (isStored) await Promise.all([removeCopiesOf(photo), tripActions.refreshTrip(photo.tripId)]);
 }
+
+export const savePhoto = async (photo) =>
+  saveImage({ uri: await photoUri(photo, 'full'), name: `photo-${photo.id.slice(0, 8)}.jpg`, mimeType: 'image/jpeg' });

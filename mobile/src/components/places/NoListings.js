@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useListingCoverage } from '../../api/search';
-import { i18n, useTranslation } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { searchMapsApp } from '../../services/mapsApp';
 import { space } from '../../theme';
+import { MapPinOff, Navigation, Utensils } from '../../theme/icons';
 import { Button } from '../ui/Button';
 import { Stack } from '../ui/Layout';
 import { Loading, Placeholder } from '../ui/Placeholder';
 import { toastError } from '../ui/Toast';
-import { MapPinOff, Navigation, Utensils } from '../../theme/icons';
 
-export const SearchMapsButton = ({ near, ...button }) => {
+export function SearchMapsButton({ near, ...button }) {
   const { t } = useTranslation();
   return (
     <Button
@@ -19,13 +19,13 @@ export const SearchMapsButton = ({ near, ...button }) => {
       {...button}
     />
   );
-};
+}
 
 /**
- * Stands where a list of gluten-free places is empty. An area that was never loaded must not look like one with
+ * Shown when a list of gluten-free places is empty. An area that was never loaded must not look like one with
  * nowhere to eat, so it says which this is. `name` is what to call `near`, and `action` is a second Button's props.
  */
-export function NoListings({ near, name = i18n.t('search.noListings.here'), action }) {
+export function NoListings({ near, name, action }) {
   const { t } = useTranslation();
   const { data, error } = useListingCoverage(near);
   if (!data && !error) return <Loading />;
@@ -34,7 +34,7 @@ export function NoListings({ near, name = i18n.t('search.noListings.here'), acti
     <Stack gap="sm" style={styles.centred}>
       <Placeholder
         icon={data?.hasData ? Utensils : MapPinOff}
-        title={t(`search.noListings.${state}.title`, { name })}
+        title={t(`search.noListings.${state}.title`, { name: name ?? t('search.noListings.here') })}
         message={t(`search.noListings.${state}.message`)}
       />
       <SearchMapsButton near={near} style={styles.raised} />

@@ -1,11 +1,11 @@
 import { useTranslation } from '../../i18n';
 import { distanceText } from '../../i18n/format';
-import { GlutenLevel } from './GlutenLevel';
-import { ListRow } from '../ui/ListRow';
 import { StopMarker } from '../trips/StopMarker';
+import { ListRow } from '../ui/ListRow';
+import { GlutenLevel } from './GlutenLevel';
 
-/** A place, or with `listing={null}` a search result that has no gluten claim. Other props are ListRow's. */
-export function PlaceRow({ place, listing = place, children, ...row }) {
+/** A place, or with `claim={null}` a search result that has no gluten claim. Other props are ListRow's. */
+export function PlaceRow({ place, claim = place, children, ...row }) {
   const { t } = useTranslation();
   const type = place.type ?? 'other';
   const details = [
@@ -19,7 +19,7 @@ export function PlaceRow({ place, listing = place, children, ...row }) {
       detail={details.filter(Boolean).join(' · ')}
       {...row}
     >
-      {listing && <GlutenLevel place={listing} />}
+      {claim && <GlutenLevel place={claim} />}
       {children}
     </ListRow>
   );

@@ -1,6 +1,5 @@
 import { useTranslation } from '../../i18n';
 import { distanceText } from '../../i18n/format';
-import { ListRow } from '../ui/ListRow';
 import {
   Building2,
   Castle,
@@ -16,6 +15,7 @@ import {
   Trees,
   Umbrella,
 } from '../../theme/icons';
+import { ListRow } from '../ui/ListRow';
 import { PlaceRow } from './PlaceRow';
 
 const ICONS = {
@@ -62,5 +62,5 @@ export const ResultRow = ({ result, ...row }) =>
   result.code || result.visitMin !== undefined ? (
     <SightRow sight={result} note={result.address} {...row} />
   ) : (
-    <PlaceRow place={result} listing={result.place ?? null} {...row} />
+    <PlaceRow place={result} claim={result.place ?? null} {...row} />
   );

@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 
 const NEARBY_M = 100_000;
 
-/** A namesake on another continent must not pass for the place round the corner. */
+/** Far results are marked, so that one with the same name on another continent is not taken for a place nearby. */
 function Found({ items, near, isExact, renderResult }) {
   const { t } = useTranslation();
   const results = hasLocation(near) ? items.map((item) => ({ ...item, distanceM: distanceM(near, item) })) : items;

@@ -20,15 +20,15 @@ import {
   toastError,
   useBottomClearance,
 } from '../../components';
+import { StatusBadge } from '../../components/events/EventCard';
+import { PermissionNotice } from '../../components/events/PermissionNotice';
 import { i18n, useTranslation } from '../../i18n';
+import { alertChanges, alertDetail, alertReason, subjectScreen } from '../../i18n/alertText';
 import { shortDay } from '../../i18n/format';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
-import { alertChanges, alertDetail, alertReason, subjectScreen } from '../../i18n/alertText';
-import { StatusBadge } from '../../components/events/EventCard';
-import { FollowedCities } from './FollowedCities';
-import { PermissionNotice } from '../../components/events/PermissionNotice';
 import { Bell, CheckCheck, Settings2 as Settings, WifiOff } from '../../theme/icons';
+import { FollowedCities } from './FollowedCities';
 
 const CITIES_SHOWN = 3;
 const MARKERS = { event: 'event', food_truck: 'food_truck', new_spot: 'restaurant' };
@@ -45,7 +45,7 @@ function AlertStatus({ alert }) {
   return changes.map((change) => <Badge key={change} kind="warning" title={change} />);
 }
 
-const AlertCard = ({ alert, onPress }) => {
+function AlertCard({ alert, onPress }) {
   const { t } = useTranslation();
   return (
     <Card onPress={onPress} testID="alert">
@@ -65,7 +65,7 @@ const AlertCard = ({ alert, onPress }) => {
       </ListRow>
     </Card>
   );
-};
+}
 
 function NoAlerts({ onSetHome }) {
   const { t } = useTranslation();

@@ -17,28 +17,29 @@ import {
   Stack,
   Text,
 } from '../../components';
+import { CommunityCard } from '../../components/community/CommunityCard';
+import { ReportButton } from '../../components/community/ReportButton';
 import { DayPills } from '../../components/trips/DayPills';
 import { TripMap } from '../../components/trips/TripMap';
-import { i18n, useTranslation } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { radius, space } from '../../theme';
-import { ReportButton } from '../../components/community/ReportButton';
-import { CommunityCard } from '../../components/community/CommunityCard';
 import { CalendarPlus, CopyPlus, EyeOff, List, Map as MapIcon, MapPinOff, Share2 } from '../../theme/icons';
 import { CopySheet } from './CopySheet';
-import { PublicItinerary, PublicStop } from './PublicItinerary';
+import { PublicItinerary, PublicStop, shareTrip } from './PublicItinerary';
 import { addToTrip, PublicStopSheet } from './PublicStopSheet';
-import { shareTrip } from './shareTrip';
-
-const say = (key, values) => i18n.t(`community.view.${key}`, values);
 
 const ROOM_FOR_CARD = { top: 0, bottom: 160 };
 
 function PublicMap({ trip: { days, stops, places }, legs, dayId, onOpenStop }) {
+  const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState(null);
   const shown = stops.filter((stop) => hasLocation(stop) && (!dayId || stop.dayId === dayId));
   const selected = shown.find((stop) => stop.id === selectedId);
-  if (shown.length === 0) return <Placeholder icon={MapPinOff} title={say('noPins')} message={say('nothingToMap')} />;
+  if (shown.length === 0)
+    return (
+      <Placeholder icon={MapPinOff} title={t('community.view.noPins')} message={t('community.view.nothingToMap')} />
+    );
   return (
     <View style={styles.map}>
       <TripMap
@@ -59,6 +60,7 @@ function PublicMap({ trip: { days, stops, places }, legs, dayId, onOpenStop }) {
 }
 
 function PublishedTrip({ trip }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const signedIn = Boolean(useUser());
   const [segment, setSegment] = useState('itinerary');
@@ -75,15 +77,15 @@ function PublishedTrip({ trip }) {
         small
         kind="soft"
         icon={CalendarPlus}
-        title={say('addDay')}
-        label={say('addDayLabel', { number: day.number })}
+        title={t('community.view.addDay')}
+        label={t('community.view.addDayLabel', { number: day.number })}
         onPress={() => addToTrip(navigation, stops, trip.places, day.note)}
       />
     );
 
   const header = (
     <>
-      {trip.isOwn && <Notice tone="action" message={say('own')} />}
+      {trip.isOwn && <Notice tone="action" message={t('community.view.own')} />}
       {!dayId && <CommunityCard trip={trip} />}
       <SafetyNotice />
       {trip.note && !dayId ? <Text>{trip.note}</Text> : null}
@@ -91,15 +93,15 @@ function PublishedTrip({ trip }) {
   );
   const report = signedIn && !trip.isOwn ? <ReportButton targetType="trip" targetId={trip.id} /> : null;
   const copy = signedIn
-    ? { title: say('copy'), onPress: () => setCopying(true) }
-    : { title: say('signIn'), onPress: () => navigation.navigate('SignIn') };
+    ? { title: t('community.view.copy'), onPress: () => setCopying(true) }
+    : { title: t('community.view.signIn'), onPress: () => navigation.navigate('SignIn') };
 
   return (
     <Page
-      kicker={say('kicker')}
+      kicker={t('community.view.kicker')}
       title={trip.destinationCity}
       scroll={false}
-      actions={<RoundButton icon={Share2} label={say('share')} onPress={() => shareTrip(trip)} />}
+      actions={<RoundButton icon={Share2} label={t('community.view.share')} onPress={() => shareTrip(trip)} />}
       footer={<Button icon={CopyPlus} {...copy} />}
     >
       <Segments
@@ -107,8 +109,8 @@ function PublishedTrip({ trip }) {
         onChange={setSegment}
         style={styles.segments}
         options={[
-          { value: 'itinerary', title: say('itinerary'), icon: List },
-          { value: 'map', title: say('map'), icon: MapIcon },
+          { value: 'itinerary', title: t('community.view.itinerary'), icon: List },
+          { value: 'map', title: t('community.view.map'), icon: MapIcon },
         ]}
       />
       <DayPills withAll days={trip.days} value={dayId} onChange={setDayId} contentStyle={styles.days} />
@@ -135,12 +137,17 @@ export default function CommunityTripScreen({ navigation, route }) {
   if (query.data && !gone) return <PublishedTrip trip={query.data} />;
 
   const onward = signedIn
-    ? { title: say('browse'), onPress: () => navigation.popTo('Community') }
+    ? { title: t('community.view.browse'), onPress: () => navigation.popTo('Community') }
     : { title: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') };
   return (
-    <Page title={say('kicker')}>
+    <Page title={t('community.view.kicker')}>
       {gone && !query.error.data?.state ? (
-        <Placeholder icon={EyeOff} title={say('goneTitle')} message={say('gone')} action={onward} />
+        <Placeholder
+          icon={EyeOff}
+          title={t('community.view.goneTitle')}
+          message={t('community.view.gone')}
+          action={onward}
+        />
       ) : (
         <Loaded query={{ error: query.error, refetch: query.refetch }} />
       )}

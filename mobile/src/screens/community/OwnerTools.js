@@ -1,14 +1,21 @@
 // The owner's controls in the preview. Whatever is private here sits in a dashed box, apart from what the public sees.
 import { Button, Row, Stack, Text, toastError } from '../../components';
-import { i18n } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { radius, space, themedStyles } from '../../theme';
 import { Eye, EyeOff, Lock, LockOpen } from '../../theme/icons';
 
-const say = (key, values) => i18n.t(`community.publish.${key}`, values);
-
-const Tool = ({ action, name, ...button }) => (
-  <Button small kind="plain" title={say(action)} label={say(`${action}Label`, { name })} {...button} />
-);
+function Tool({ action, name, ...button }) {
+  const { t } = useTranslation();
+  return (
+    <Button
+      small
+      kind="plain"
+      title={t(`publishing.${action}`)}
+      label={t(`publishing.${action}Label`, { name })}
+      {...button}
+    />
+  );
+}
 
 function Withheld({ caption, text, children }) {
   const styles = useStyles();
@@ -29,13 +36,14 @@ function Withheld({ caption, text, children }) {
 
 /** Shares or hides the note of a trip, day or stop. `children` are more buttons for the same row. */
 export function NoteTools({ holder: { note, notePrivate }, name, onEdit, children }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const toggle = () => onEdit({ notePrivate: !notePrivate }).catch(toastError);
   const isShared = Boolean(note) && !notePrivate;
   return (
     <>
       {note && notePrivate ? (
-        <Withheld caption={say('privateNote')} text={note}>
+        <Withheld caption={t('publishing.privateNote')} text={note}>
           <Tool action="shareNote" name={name} icon={LockOpen} onPress={toggle} style={styles.tight} />
         </Withheld>
       ) : null}
@@ -51,11 +59,12 @@ export function NoteTools({ holder: { note, notePrivate }, name, onEdit, childre
 
 /** `stop` is the private one. `reason` says why it is masked by default, if it is. */
 export function StopTools({ stop, masked, reason, onMask, onEdit }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const toggle = { name: stop.title, onPress: () => onMask(!masked), style: styles.tight };
   if (masked)
     return (
-      <Withheld caption={say(`reasons.${reason ?? 'choice'}`)} text={stop.title}>
+      <Withheld caption={t(`publishing.reasons.${reason ?? 'choice'}`)} text={stop.title}>
         <Tool action="show" icon={Eye} {...toggle} />
       </Withheld>
     );

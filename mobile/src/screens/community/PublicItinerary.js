@@ -2,12 +2,16 @@ import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
-import { Card, Meta, Row, Stack, StopMarker, Text } from '../../components';
+import { Card, Meta, Row, Stack, StopMarker, Text, toast, toastError } from '../../components';
 import { LegRow } from '../../components/trips/LegRow';
 import { NoteLine, StopSummary } from '../../components/trips/StopSummary';
 import { i18n, useTranslation } from '../../i18n';
+import { shareLink } from '../../services/shareLink';
 import { space } from '../../theme';
 import { EyeOff, MapPin } from '../../theme/icons';
+
+export const shareTrip = (link) =>
+  shareLink(link).then((copied) => copied && toast(i18n.t('community.view.linkCopied')), toastError);
 
 export const dayName = (day) => i18n.t('community.day', { number: day.number });
 
@@ -35,7 +39,7 @@ export function PublicStop({ stop, places, noteLines }) {
   );
 }
 
-const DayHeading = ({ day, stops, action, tools }) => {
+function DayHeading({ day, stops, action, tools }) {
   const { t } = useTranslation();
   return (
     <Stack gap="sm" style={styles.day}>
@@ -50,7 +54,7 @@ const DayHeading = ({ day, stops, action, tools }) => {
       {stops.length === 0 && <Text variant="meta">{t('community.view.emptyDay')}</Text>}
     </Stack>
   );
-};
+}
 
 /**
  * A published trip's days and stops. The preview draws them with this too, adding the owner's controls through
@@ -70,7 +74,7 @@ export function PublicItinerary({ trip, legs, dayId, header, dayAction, dayTools
 
   function renderRow({ item: { stop, followsMask, ...heading } }) {
     if (!stop) return <DayHeading {...heading} action={dayAction?.(heading)} tools={dayTools?.(heading.day)} />;
-    // A leg skips a masked stop, but drawn under one it would read as the way from there.
+    // Legs skip masked stops. One drawn under a masked stop would look like the route from that stop.
     const leg = !followsMask && legs.get(stop.id);
     return (
       <>

@@ -11,16 +11,13 @@ export function PublishFields({ form }) {
     <Card>
       <TextField
         multiline
-        label={t('community.publish.summary')}
-        hint={t('community.publish.summaryHint', { left: PUBLISH_LIMITS.summary - codePointCount(summary) })}
+        label={t('publishing.summary')}
+        hint={t('publishing.summaryHint', { left: PUBLISH_LIMITS.summary - codePointCount(summary) })}
         maxLength={PUBLISH_LIMITS.summary}
         {...form.field('summary')}
       />
-      <Labelled
-        label={t('community.publish.tags')}
-        hint={t('community.publish.tagsHint', { count: PUBLISH_LIMITS.tags })}
-      >
-        <Row wrap role="group" aria-label={t('community.publish.tags')} style={{ rowGap: 0 }}>
+      <Labelled label={t('publishing.tags')} hint={t('publishing.tagsHint', { count: PUBLISH_LIMITS.tags })}>
+        <Row wrap role="group" aria-label={t('publishing.tags')} style={{ rowGap: 0 }}>
           {TRIP_TAGS.map((tag) => (
             <Pill
               key={tag}

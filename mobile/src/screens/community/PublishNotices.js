@@ -1,13 +1,11 @@
 import { Button, Card, confirm, IconTile, ListRow, Notice, Row, Text, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { EyeOff, Globe, Lock, Share2, TriangleAlert } from '../../theme/icons';
-import { shareTrip } from './shareTrip';
+import { shareTrip } from './PublicItinerary';
 
 const WARNINGS_SHOWN = 8;
 const WARNINGS_ASKED = 3;
 const GROW = { flexGrow: 1 };
-
-const say = (key, values) => i18n.t(`community.publish.${key}`, values);
 
 const Bullets = ({ lines }) =>
   lines.map((line) => (
@@ -22,45 +20,62 @@ const Bullets = ({ lines }) =>
   ));
 
 export function HeldBack({ maskedStops, notes }) {
+  const { t } = useTranslation();
   const lines = [
-    maskedStops > 0 && say('heldBack.stops', { count: maskedStops }),
-    notes > 0 && say('heldBack.notes', { count: notes }),
+    maskedStops > 0 && t('publishing.heldBack.stops', { count: maskedStops }),
+    notes > 0 && t('publishing.heldBack.notes', { count: notes }),
   ];
   return (
-    <Notice tone="action" icon={Lock} title={say('heldBack.title')} message={say('heldBack.always')}>
+    <Notice tone="action" icon={Lock} title={t('publishing.heldBack.title')} message={t('publishing.heldBack.always')}>
       <Bullets lines={lines.filter(Boolean)} />
     </Notice>
   );
 }
 
 function placeOf({ field, dayNumber, stopTitle }) {
-  if (stopTitle) return say(field === 'note' ? 'warnings.stopNote' : 'warnings.stop', { stopTitle, dayNumber });
-  return dayNumber ? say('warnings.day', { dayNumber }) : say(`warnings.trip.${field}`);
+  if (stopTitle)
+    return i18n.t(field === 'note' ? 'publishing.warnings.stopNote' : 'publishing.warnings.stop', {
+      stopTitle,
+      dayNumber,
+    });
+  return dayNumber ? i18n.t('publishing.warnings.day', { dayNumber }) : i18n.t(`publishing.warnings.trip.${field}`);
 }
 
 function linesOf(warnings, most) {
   const lines = [
-    ...new Set(warnings.map((one) => say(`warnings.${one.kind}`, { found: one.found, where: placeOf(one) }))),
+    ...new Set(
+      warnings.map((one) => i18n.t(`publishing.warnings.${one.kind}`, { found: one.found, where: placeOf(one) })),
+    ),
   ];
-  return lines.length > most ? [...lines.slice(0, most), say('warnings.more', { count: lines.length - most })] : lines;
+  return lines.length > most
+    ? [...lines.slice(0, most), i18n.t('publishing.warnings.more', { count: lines.length - most })]
+    : lines;
 }
 
-export const Warnings = ({ warnings }) =>
-  warnings.length > 0 && (
-    <Notice tone="warning" icon={TriangleAlert} title={say('warnings.title')} message={say('warnings.intro')}>
+export function Warnings({ warnings }) {
+  const { t } = useTranslation();
+  if (warnings.length === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={TriangleAlert}
+      title={t('publishing.warnings.title')}
+      message={t('publishing.warnings.intro')}
+    >
       <Bullets lines={linesOf(warnings, WARNINGS_SHOWN)} />
     </Notice>
   );
+}
 
-/** The button is in reach before the warnings have been scrolled to, so personal details are asked about. */
+/** The user can tap Publish without scrolling to the warnings, so personal details also raise a question. */
 export async function isWantedDespite(warnings) {
   const personal = warnings.filter(({ kind }) => kind !== 'event');
   if (personal.length === 0) return true;
   return confirm({
-    title: say('warnings.question'),
+    title: i18n.t('publishing.warnings.question'),
     message: linesOf(personal, WARNINGS_ASKED).join('\n\n'),
-    confirmLabel: say('warnings.publishAnyway'),
-    cancelLabel: say('warnings.goBack'),
+    confirmLabel: i18n.t('publishing.warnings.publishAnyway'),
+    cancelLabel: i18n.t('publishing.warnings.goBack'),
   });
 }
 
@@ -69,18 +84,22 @@ export function PublishedStatus({ trip, published, copyCount, onView, onUnpublis
   const hidden = trip.status === 'hidden';
 
   async function unpublish() {
-    const question = { title: say('unpublishTitle'), message: say('unpublishMessage'), confirmLabel: say('unpublish') };
+    const question = {
+      title: t('publishing.unpublishTitle'),
+      message: t('publishing.unpublishMessage'),
+      confirmLabel: t('publishing.unpublish'),
+    };
     if (!(await confirm({ ...question, destructive: true }))) return;
     await onUnpublish();
-    toast(say('unpublished'));
+    toast(t('publishing.unpublished'));
   }
 
   return (
     <Card>
       <ListRow
         start={<IconTile icon={hidden ? EyeOff : Globe} tone={hidden ? 'warning' : 'action'} />}
-        title={say(hidden ? 'underReview' : 'live')}
-        detail={say('copied', { count: copyCount })}
+        title={t(hidden ? 'publishing.underReview' : 'publishing.live')}
+        detail={t('publishing.copied', { count: copyCount })}
       />
       <Row wrap>
         {!hidden && (
@@ -93,14 +112,21 @@ export function PublishedStatus({ trip, published, copyCount, onView, onUnpublis
               title={t('community.view.share')}
               onPress={() => shareTrip({ title: trip.title, url: published.url })}
             />
-            <Button small kind="soft" title={say('view')} label={say('viewLabel')} style={GROW} onPress={onView} />
+            <Button
+              small
+              kind="soft"
+              title={t('publishing.view')}
+              label={t('publishing.viewLabel')}
+              style={GROW}
+              onPress={onView}
+            />
           </>
         )}
         <Button
           small
           kind="danger"
           style={GROW}
-          title={say('unpublish')}
+          title={t('publishing.unpublish')}
           onPress={() => unpublish().catch(toastError)}
         />
       </Row>

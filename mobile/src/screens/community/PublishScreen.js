@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { cardOf, presentCard } from '../../../../domain/community/card.js';
 import { homeOf, maskReason } from '../../../../domain/community/masking.js';
-import { buildSnapshot, fingerprintOf, publishBlocker } from '../../../../domain/community/publishing.js';
-import { publishWarnings } from '../../../../domain/community/publishWarnings.js';
+import { buildSnapshot, fingerprintOf, itineraryOf, publishBlocker } from '../../../../domain/community/publishing.js';
+import { heldBack, publishWarnings } from '../../../../domain/community/publishWarnings.js';
 import { publishChoices } from '../../../../domain/schemas/community.js';
 import { useLegs } from '../../api/legs';
 import { usePublishing } from '../../api/publishing';
@@ -11,7 +12,7 @@ import { CommunityCard } from '../../components/community/CommunityCard';
 import { HiddenNotice } from '../../components/trips/HiddenNotice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { i18n } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 import { tripActions, useTrip } from '../../sync';
@@ -20,12 +21,29 @@ import { NoteTools, StopTools } from './OwnerTools';
 import { dayName, PublicItinerary } from './PublicItinerary';
 import { PublishFields } from './PublishFields';
 import { HeldBack, isWantedDespite, PublishedStatus, Warnings } from './PublishNotices';
-import { usePreview } from './usePreview';
 import { WrittenStops } from './WrittenStops';
 
-const say = (key, values) => i18n.t(`community.publish.${key}`, values);
-
 const openPaywall = (navigation) => navigation.navigate('Paywall', { reason: 'publish' });
+
+/** What the public would see of the trip on this phone, made by the function that the server publishes with. */
+const usePreview = (trip, choices) =>
+  useMemo(() => {
+    const draft = buildSnapshot(trip, choices);
+    const { snapshot, sources } = draft;
+    const view = { ...presentCard(cardOf(snapshot), trip.places), ...itineraryOf(snapshot), places: trip.places };
+
+    const byId = new Map([...trip.days, ...trip.stops].map((record) => [record.id, record]));
+    const sourceIds = [...sources.map(({ dayId }) => dayId), ...sources.flatMap(({ stopIds }) => stopIds)];
+    const privateRecords = new Map([...view.days, ...view.stops].map(({ id }, i) => [id, byId.get(sourceIds[i])]));
+    return {
+      view,
+      /** The private day or stop behind a public one. */
+      sourceOf: ({ id }) => privateRecords.get(id),
+      fingerprint: fingerprintOf(snapshot),
+      warnings: publishWarnings(draft, trip),
+      held: heldBack(snapshot, trip),
+    };
+  }, [trip, choices]);
 
 function hintOf({ blocker, published, changed }) {
   if (blocker === 'needs_plus' && changed) return 'changedAndLapsed';
@@ -34,6 +52,7 @@ function hintOf({ blocker, published, changed }) {
 }
 
 function Submit({ blocker, published, changed, form, waiting }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const hint = hintOf({ blocker, published, changed });
   return (
@@ -41,15 +60,15 @@ function Submit({ blocker, published, changed, form, waiting }) {
       <Notice tone="danger" message={form.problem} />
       {hint && (
         <Text center variant="label" tone={changed || blocker ? 'brown' : 'muted'} aria-live="polite">
-          {say(hint)}
+          {t(`publishing.${hint}`)}
         </Text>
       )}
       {blocker === 'needs_plus' ? (
-        <Button icon={Sparkles} title={say('upgrade')} onPress={() => openPaywall(navigation)} />
+        <Button icon={Sparkles} title={t('publishing.upgrade')} onPress={() => openPaywall(navigation)} />
       ) : (
         <Button
           icon={Globe}
-          title={say(published ? 'update' : 'submit')}
+          title={t(published ? 'publishing.update' : 'publishing.submit')}
           disabled={Boolean(blocker) || waiting || (Boolean(published) && !changed)}
           busy={form.busy}
           onPress={form.submit}
@@ -60,6 +79,7 @@ function Submit({ blocker, published, changed, form, waiting }) {
 }
 
 function Preview({ trip, status, publishing }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
   const offline = useOffline();
@@ -73,13 +93,15 @@ function Preview({ trip, status, publishing }) {
       const draft = buildSnapshot(trip, { ...fields, ...masking });
       if (!(await isWantedDespite(publishWarnings(draft, trip)))) return;
       await publishing.publish({ ...fields, fingerprint: fingerprintOf(draft.snapshot) });
-      toast(say(trip.status === 'hidden' ? 'stillHidden' : published ? 'updated' : 'done'));
+      toast(
+        t(trip.status === 'hidden' ? 'publishing.stillHidden' : published ? 'publishing.updated' : 'publishing.done'),
+      );
     },
   });
   const { summary, tags } = form.values;
   useDiscardGuard(!form.busy && (summary.trim() !== saved.summary || String(tags) !== String(saved.tags)));
 
-  // Typing comes first; a long trip's preview follows a moment later.
+  // A long trip's preview is slow to draw, so it is deferred to keep typing smooth.
   const typed = useDeferredValue(form.values);
   const choices = useMemo(() => ({ ...typed, ...masking }), [typed, masking]);
   const { view, sourceOf, fingerprint, warnings, held } = usePreview(trip, choices);
@@ -121,8 +143,8 @@ function Preview({ trip, status, publishing }) {
       <WrittenStops trip={trip} masking={masking} onMask={publishing.setMasks} />
 
       <Stack gap="none">
-        <Text variant="heading">{say('preview')}</Text>
-        <Text variant="meta">{say('intro')}</Text>
+        <Text variant="heading">{t('publishing.preview')}</Text>
+        <Text variant="meta">{t('publishing.intro')}</Text>
       </Stack>
       <CommunityCard trip={{ ...view, copyCount }} />
       <HeldBack {...held} />
@@ -130,13 +152,17 @@ function Preview({ trip, status, publishing }) {
       <Warnings warnings={warnings} />
       <SafetyNotice />
       {view.note ? <Text>{view.note}</Text> : null}
-      <NoteTools holder={trip} name={say('theTrip')} onEdit={(changes) => tripActions.editTripNote(trip.id, changes)} />
+      <NoteTools
+        holder={trip}
+        name={t('publishing.theTrip')}
+        onEdit={(changes) => tripActions.editTripNote(trip.id, changes)}
+      />
     </>
   );
 
   return (
     <Page
-      title={say('title')}
+      title={t('publishing.title')}
       kicker={trip.title}
       scroll={false}
       footer={<Submit {...{ blocker, published, changed, form }} waiting={publishing.isMasking} />}
@@ -147,12 +173,14 @@ function Preview({ trip, status, publishing }) {
 }
 
 export default function PublishScreen({ navigation, route }) {
+  const { t } = useTranslation();
   const { tripId } = route.params;
   const trip = useTrip(tripId);
   const publishing = usePublishing(tripId, trip.data?.revision, { onMaskError: toastError });
   const status = publishing.status.data;
 
-  // The preview stays behind the paywall, ready for after the purchase. A lapsed owner is let in to unpublish.
+  // The paywall opens over the preview, which is then ready after a purchase. An owner whose plan has ended skips
+  // the paywall if the trip is published, so that they can unpublish it.
   const mustUpgrade = status?.blocker === 'needs_plus' && !status.published;
   const arrived = useRef(false);
   useEffect(() => {
@@ -163,7 +191,7 @@ export default function PublishScreen({ navigation, route }) {
 
   if (trip.data && status) return <Preview trip={trip.data} status={status} publishing={publishing} />;
   return (
-    <Page title={say('title')}>
+    <Page title={t('publishing.title')}>
       <Loaded query={status ? trip : publishing.status} />
     </Page>
   );

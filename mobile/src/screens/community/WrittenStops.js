@@ -5,12 +5,10 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Row, Stack } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
-import { i18n, useTranslation } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { Eye, EyeOff } from '../../theme/icons';
 
 const ROWS_AT_A_TIME = 12;
-
-const say = (key, values) => i18n.t(`community.publish.${key}`, values);
 
 /** Each with its day's number and whether it is masked. */
 const writtenStops = ({ days, stops, places }, { masks, home }) =>
@@ -27,7 +25,7 @@ const writtenStops = ({ days, stops, places }, { masks, home }) =>
 
 function WrittenStop({ stop, dayNumber, masked, reason, onMask }) {
   const { t } = useTranslation();
-  const status = masked ? say(`reasons.${reason ?? 'choice'}`) : say('written.public');
+  const status = masked ? t(`publishing.reasons.${reason ?? 'choice'}`) : t('publishing.written.public');
   return (
     <Row>
       <Stack grow gap="none">
@@ -40,8 +38,8 @@ function WrittenStop({ stop, dayNumber, masked, reason, onMask }) {
         small
         kind="soft"
         icon={masked ? Eye : EyeOff}
-        title={say(masked ? 'show' : 'mask')}
-        label={say(masked ? 'written.showLabel' : 'written.maskLabel', { name: stop.title })}
+        title={t(masked ? 'publishing.show' : 'publishing.mask')}
+        label={t(masked ? 'publishing.written.showLabel' : 'publishing.written.maskLabel', { name: stop.title })}
         onPress={() => onMask({ [stop.id]: !masked })}
       />
     </Row>
@@ -50,14 +48,15 @@ function WrittenStop({ stop, dayNumber, masked, reason, onMask }) {
 
 /** No rule can tell all that is private in what people type, so the owner reads these stops before the rest. */
 export function WrittenStops({ trip, masking, onMask }) {
+  const { t } = useTranslation();
   const [count, setCount] = useState(ROWS_AT_A_TIME);
   const rows = useMemo(() => writtenStops(trip, masking), [trip, masking]);
   if (rows.length === 0) return null;
   return (
     <Card testID="written-stops">
       <Stack gap="none">
-        <Text variant="heading">{say('written.title')}</Text>
-        <Text variant="meta">{say('written.intro')}</Text>
+        <Text variant="heading">{t('publishing.written.title')}</Text>
+        <Text variant="meta">{t('publishing.written.intro')}</Text>
       </Stack>
       {rows.slice(0, count).map((row) => (
         <WrittenStop key={row.stop.id} {...row} onMask={onMask} />
@@ -67,7 +66,7 @@ export function WrittenStops({ trip, masking, onMask }) {
           small
           kind="plain"
           repeatable
-          title={say('written.more', { count: rows.length - count })}
+          title={t('publishing.written.more', { count: rows.length - count })}
           onPress={() => setCount(count + ROWS_AT_A_TIME)}
         />
       )}

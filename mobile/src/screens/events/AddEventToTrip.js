@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { firstSharedDate, stopFieldsFromEvent, tripDatesFor } from '../../../../domain/events/events.js';
-import { can } from '../../../../domain/trips/permissions.js';
 import { dateOfWall, wallAt } from '../../../../domain/localTime.js';
+import { can } from '../../../../domain/trips/permissions.js';
 import { Button, ListRow, Sheet, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText, shortDay } from '../../i18n/format';
@@ -70,7 +70,7 @@ export function AddEventToTrip({ event }) {
               title={trip.title}
               detail={
                 holds(trip.id, event)
-                  ? t('alerts.event.inTrip')
+                  ? t('events.inTrip')
                   : `${trip.destinationCity} · ${shortDay(dateIn(trip, event))}`
               }
               onPress={() => choose(trip.id)}

@@ -26,7 +26,7 @@ export default function CityScreen({ route, navigation }) {
 
   const none = (key) => <Text tone="muted">{t(key, { city: city.name })}</Text>;
   const postEvent = (
-    <AddButton title={t('alerts.editor.new')} onPress={() => navigation.navigate('EventEditor', { cityId })} />
+    <AddButton title={t('events.editor.new')} onPress={() => navigation.navigate('EventEditor', { cityId })} />
   );
   const renderPlace = (place) => (
     <PlaceRow key={place.id} place={place} onPress={() => navigation.navigate('Place', { placeId: place.id })} />

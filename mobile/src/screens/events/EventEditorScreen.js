@@ -83,13 +83,13 @@ function MomentFields({ name, value, error, onChange }) {
     <Labelled error={error}>
       <Row wrap style={{ alignItems: 'flex-start' }}>
         <DateField
-          label={t(`alerts.editor.${name}Date`)}
+          label={t(`events.editor.${name}Date`)}
           value={value.date}
           onChange={(date) => onChange({ ...value, date })}
           style={{ flexGrow: 6, flexBasis: 160 }}
         />
         <TimeField
-          label={t(`alerts.editor.${name}Time`)}
+          label={t(`events.editor.${name}Time`)}
           value={value.time}
           onChange={(time) => onChange({ ...value, time })}
           style={{ flexGrow: 5, flexBasis: 140 }}
@@ -105,9 +105,9 @@ function EventForm({ event, city, near, navigation }) {
 
   const askToPostAnyway = (duplicate) =>
     confirm({
-      title: t('alerts.editor.duplicateTitle'),
-      message: t('alerts.editor.duplicateMessage', { title: duplicate.title, when: timesText(duplicate) }),
-      confirmLabel: t('alerts.editor.postAnyway'),
+      title: t('events.editor.duplicateTitle'),
+      message: t('events.editor.duplicateMessage', { title: duplicate.title, when: timesText(duplicate) }),
+      confirmLabel: t('events.editor.postAnyway'),
     });
 
   async function onSubmit(input) {
@@ -150,23 +150,23 @@ function EventForm({ event, city, near, navigation }) {
   const footer = (
     <>
       <Notice tone="danger" message={form.summary} />
-      <Button title={t(event ? 'common.save' : 'alerts.editor.post')} busy={form.busy} onPress={form.submit} />
+      <Button title={t(event ? 'common.save' : 'events.editor.post')} busy={form.busy} onPress={form.submit} />
     </>
   );
   return (
-    <Page kicker={city?.name} title={t(event ? 'alerts.editor.edit' : 'alerts.editor.new')} footer={footer}>
-      <TextField label={t('alerts.editor.title')} {...form.field('title')} />
+    <Page kicker={city?.name} title={t(event ? 'events.editor.edit' : 'events.editor.new')} footer={footer}>
+      <TextField label={t('events.editor.title')} {...form.field('title')} />
       <VenuePicker
-        label={t('alerts.editor.venue')}
+        label={t('events.editor.venue')}
         type="event"
         near={near}
         value={form.values.venue}
-        error={(form.errors.lat ?? form.errors.lng) && t('alerts.editor.venueNeeded')}
+        error={(form.errors.lat ?? form.errors.lng) && t('events.editor.venueNeeded')}
         onChange={pickVenue}
       />
-      <TextField label={t('alerts.editor.venueName')} {...form.field('venueName')} />
-      <TextField label={t('alerts.editor.address')} {...form.field('address')} />
-      <Notice tone="warning" message={leavesPin && t('alerts.editor.pinUnmoved')} />
+      <TextField label={t('events.editor.venueName')} {...form.field('venueName')} />
+      <TextField label={t('events.editor.address')} {...form.field('address')} />
+      <Notice tone="warning" message={leavesPin && t('events.editor.pinUnmoved')} />
       <MomentFields name="start" {...form.field('startsAt')} onChange={moveStart} />
       <MomentFields
         name="end"
@@ -174,10 +174,10 @@ function EventForm({ event, city, near, navigation }) {
         value={{ ...endsAt, date: endsAt.date ?? startsAt.date }}
         onChange={moveEnd}
       />
-      <Notice message={t(event ? 'alerts.editor.changeHint' : 'alerts.editor.hint')} />
-      <TextField multiline label={t('alerts.editor.description')} {...form.field('description')} />
+      <Notice message={t(event ? 'events.editor.changeHint' : 'events.editor.hint')} />
+      <TextField multiline label={t('events.editor.description')} {...form.field('description')} />
       <TextField
-        label={t('alerts.editor.link')}
+        label={t('events.editor.link')}
         placeholder="https://"
         inputMode="url"
         autoCapitalize="none"

@@ -29,7 +29,7 @@ const FITS_HEADING = 32;
 const sourceText = (event) =>
   event.source === 'community'
     ? i18n.t('common.gluten.source.community')
-    : i18n.t('alerts.event.imported', { name: event.sourceName || i18n.t('alerts.event.anAssociation') });
+    : i18n.t('events.imported', { name: event.sourceName || i18n.t('events.anAssociation') });
 
 export default function EventScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -46,10 +46,10 @@ export default function EventScreen({ route, navigation }) {
 
   async function askToCancel() {
     const question = {
-      title: t('alerts.event.cancelTitle'),
-      message: t('alerts.event.cancelMessage'),
-      confirmLabel: t('alerts.event.cancel'),
-      cancelLabel: t('alerts.event.keep'),
+      title: t('events.cancelTitle'),
+      message: t('events.cancelMessage'),
+      confirmLabel: t('events.cancel'),
+      cancelLabel: t('events.keep'),
     };
     if (await confirm({ ...question, destructive: true })) cancel.mutate();
   }
@@ -58,7 +58,7 @@ export default function EventScreen({ route, navigation }) {
   const edit = (
     <RoundButton
       icon={Pencil}
-      label={t('alerts.editor.edit')}
+      label={t('events.editor.edit')}
       onPress={() => navigation.navigate('EventEditor', { eventId })}
     />
   );
@@ -71,13 +71,10 @@ export default function EventScreen({ route, navigation }) {
     >
       {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
       {!isOn && (
-        <Notice
-          tone={event.status === 'cancelled' ? 'danger' : 'warning'}
-          message={t(`alerts.event.${event.status}`)}
-        />
+        <Notice tone={event.status === 'cancelled' ? 'danger' : 'warning'} message={t(`events.${event.status}`)} />
       )}
       {isOn && event.changedAt ? (
-        <Notice tone="warning" message={t('alerts.event.changed', { date: fullDate(deviceDate(event.changedAt)) })} />
+        <Notice tone="warning" message={t('events.changed', { date: fullDate(deviceDate(event.changedAt)) })} />
       ) : null}
       <Card>
         {event.title.length > FITS_HEADING && <Text variant="strong">{event.title}</Text>}
@@ -85,12 +82,12 @@ export default function EventScreen({ route, navigation }) {
         <ListRow
           icon={Users}
           title={sourceText(event)}
-          detail={t('alerts.event.posted', { date: fullDate(deviceDate(event.createdAt)) })}
+          detail={t('events.posted', { date: fullDate(deviceDate(event.createdAt)) })}
         />
         {event.link ? (
           <ListRow
             icon={Link}
-            title={t('alerts.event.link')}
+            title={t('events.link')}
             detail={event.link}
             onPress={() => Linking.openURL(event.link).catch(toastError)}
           />
@@ -110,7 +107,7 @@ export default function EventScreen({ route, navigation }) {
       <SafetyNotice />
       {event.cityId && <FollowCityButton cityId={event.cityId} />}
       {isOn && event.mine && (
-        <Button kind="danger" title={t('alerts.event.cancel')} busy={cancel.isPending} onPress={askToCancel} />
+        <Button kind="danger" title={t('events.cancel')} busy={cancel.isPending} onPress={askToCancel} />
       )}
       {!event.mine && <ReportButton targetType="event" targetId={eventId} />}
     </Page>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasGlutenListing } from '../../../../domain/places/places.js';
 import { claimOf } from '../../../../domain/places/claims.js';
+import { hasGlutenListing } from '../../../../domain/places/places.js';
 import { Card, Icon, ListRow, Meta, Notice, SafetyNotice, Stack, Text } from '../../components';
 import { GlutenLevel, sourceLabel } from '../../components/places/GlutenLevel';
 import { i18n, useTranslation } from '../../i18n';
@@ -17,7 +17,7 @@ function checkText({ gfCheckedOn, checkedOn }) {
 const noteText = ({ gfNote }) =>
   gfNote ? <Text tone="muted">{i18n.t('explore.claim.note', { note: gfNote })}</Text> : null;
 
-const OnlySource = ({ place }) => {
+function OnlySource({ place }) {
   const { t } = useTranslation();
   return (
     <>
@@ -30,9 +30,9 @@ const OnlySource = ({ place }) => {
       </Stack>
     </>
   );
-};
+}
 
-/** Another traveller's submission opens by itself, which is where it can be reported, or corrected by its author. */
+/** Another traveller's submission links to its own page, where it can be reported, or corrected by its author. */
 function SourceRow({ claim, placeId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

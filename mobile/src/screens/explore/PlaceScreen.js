@@ -1,16 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { usePlace } from '../../api/explore';
 import { Button, Card, ListRow, Loaded, Notice, Page, Row, Text } from '../../components';
-import { i18n, useTranslation } from '../../i18n';
-import { PlacePhotos } from '../../components/photos/PlacePhotos';
 import { ReportButton } from '../../components/community/ReportButton';
+import { PlacePhotos } from '../../components/photos/StopPhotos';
+import { SavePlaceButton } from '../../components/places/SavePlaceButton';
+import { VenueCard } from '../../components/places/VenueCard';
+import { i18n, useTranslation } from '../../i18n';
+import { CalendarDays, CircleCheck, Plus, WifiOff } from '../../theme/icons';
 import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
-import { MarkVisited, visitText } from './MarkVisited';
-import { SavePlaceButton } from '../../components/places/SavePlaceButton';
-import { useTripsAt, visitsAt } from './useVisits';
-import { VenueCard } from '../../components/places/VenueCard';
-import { CalendarDays, CircleCheck, Plus, WifiOff } from '../../theme/icons';
+import { MarkVisited, useTripsAt, visitsAt, visitText } from './MarkVisited';
 
 const kindOf = ({ category, type }) =>
   i18n.t(`explore.place.categories.${category}`, { defaultValue: i18n.t(`common.stopTypes.${type}`) });

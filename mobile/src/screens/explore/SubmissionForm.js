@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { isSameVenue, SAME_NAME_WITHIN_M } from '../../../../domain/places/venues.js';
 import { newPlaceInput } from '../../../../domain/schemas/places.js';
 import { newTruckStopInput } from '../../../../domain/schemas/truckStops.js';
-import { isSameVenue, SAME_NAME_WITHIN_M } from '../../../../domain/places/venues.js';
 import {
   addSubmission,
   correctSubmission,
@@ -25,19 +25,19 @@ const KINDS = ['community', 'truck', 'user'];
 
 function DuplicateWarning({ values, onOpen }) {
   const { t } = useTranslation();
-  const twin = usePlacesAt(values.venue, SAME_NAME_WITHIN_M).find((place) => isSameVenue(place, values));
-  if (!twin) return null;
+  const duplicate = usePlacesAt(values.venue, SAME_NAME_WITHIN_M).find((place) => isSameVenue(place, values));
+  if (!duplicate) return null;
   return (
     <Notice
       tone="warning"
-      title={t('explore.submit.duplicate', { name: twin.name })}
+      title={t('explore.submit.duplicate', { name: duplicate.name })}
       message={t('explore.submit.sameVenue')}
     >
       <Button
         small
         kind="card"
         title={t('explore.submit.openDuplicate')}
-        onPress={() => onOpen(twin)}
+        onPress={() => onOpen(duplicate)}
         style={styles.inNotice}
       />
     </Notice>

@@ -10,8 +10,8 @@ import {
   TextField,
   TimeField,
 } from '../../components';
-import { useTranslation } from '../../i18n';
 import { ChoiceList } from '../../components/ui/ChoiceList';
+import { useTranslation } from '../../i18n';
 
 export function TypeField({ form }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function TypeField({ form }) {
 
 export function TruckTimeFields({ form }) {
   const { t } = useTranslation();
-  // A fault in the times is reported on the end, and a change to any of them may have mended it.
+  // An error in the times shows on the end time. Setting `endsAt` with each change clears that error.
   const withEnd = (name) => ({
     ...form.field(name),
     onChange: (value) => form.set({ endsAt: form.values.endsAt, [name]: value }),
@@ -63,7 +63,7 @@ export function ClaimFields({ form }) {
   );
 }
 
-export const ContactFields = ({ form }) => {
+export function ContactFields({ form }) {
   const { t } = useTranslation();
   return (
     <>
@@ -77,6 +77,6 @@ export const ContactFields = ({ form }) => {
       />
     </>
   );
-};
+}
 
 const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, time: { flexGrow: 1, flexBasis: 130 } });

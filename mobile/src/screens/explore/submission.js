@@ -1,7 +1,7 @@
-import { typedLink } from '../../../../domain/text.js';
-// Between the Submit form's fields and what the API takes. `kind` is community, user (a private pin) or truck.
+// Converts between the Submit form's fields and the API's. `kind` is community, user (a private pin) or truck.
 import { addDays, deviceDate } from '../../../../domain/dates.js';
 import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
+import { typedLink } from '../../../../domain/text.js';
 import { searchPoint } from '../../api/explore';
 import { i18n } from '../../i18n';
 
@@ -28,7 +28,7 @@ export const blankForm = (pin) => ({
   overnight: false,
 });
 
-/** A second traveller's word on a place starts from its name and position, and from no claim. */
+/** A form for adding one's own claim about a known place. It starts with the place's name and position only. */
 export function formAtVenue({ name, type, lat, lng, address }) {
   return { ...blankForm({ lat, lng }), ...nameFields(name), type, address, venue: { name, lat, lng, address } };
 }
@@ -58,7 +58,7 @@ export function changesOf(kind, initial, values) {
   return Object.fromEntries(Object.entries(after).filter(([field, value]) => value !== before[field]));
 }
 
-const wall = (date, time) => (date && time ? `${date}T${time}` : undefined);
+const localTime = (date, time) => (date && time ? `${date}T${time}` : undefined);
 
 export function toSubmission(kind, values) {
   const { lat, lng, address, gfLevel, gfNote } = values;
@@ -66,7 +66,7 @@ export function toSubmission(kind, values) {
   if (kind === 'truck') {
     const { truckName, date, startsAt, endsAt, overnight } = values;
     const endDate = date && overnight ? addDays(date, 1) : date;
-    return { ...shared, truckName, startsAt: wall(date, startsAt), endsAt: wall(endDate, endsAt) };
+    return { ...shared, truckName, startsAt: localTime(date, startsAt), endsAt: localTime(endDate, endsAt) };
   }
   const { name, type, phone, website } = values;
   return { ...shared, name, type, source: kind, phone: phone.trim() || null, website: typedLink(website) };

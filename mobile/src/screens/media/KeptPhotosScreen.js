@@ -1,10 +1,10 @@
 import { Button, confirm, Page, Placeholder, Text, toast, toastError } from '../../components';
-import { i18n, useTranslation } from '../../i18n';
-import { removeOwnPhoto } from '../../store/photos';
 import { useKeptPhotos } from '../../components/photos/phoneOnlyPhotos';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { savePhoto } from '../../components/photos/tripPhotos';
+import { i18n, useTranslation } from '../../i18n';
+import { removeOwnPhoto } from '../../store/photos';
 import { Images } from '../../theme/icons';
-import { savePhoto } from './savePhoto';
 
 async function saveAll(photos) {
   for (const photo of photos) toast(await savePhoto(photo));

@@ -1,17 +1,16 @@
 import { StyleSheet } from 'react-native';
-import { can } from '../../../../domain/trips/permissions.js';
 import { canDeletePhoto } from '../../../../domain/media/photos.js';
-import { retryBackup } from '../../sync/photoBackup';
+import { can } from '../../../../domain/trips/permissions.js';
 import { Button, confirm, Meta, Page, Placeholder, Row, toast, toastError } from '../../components';
+import { BACKUP_ICONS } from '../../components/photos/PhotoGrid';
+import { PhotoImage } from '../../components/photos/PhotoImage';
+import { deletePhoto, savePhoto, setCover, useCoverId, useTripPhotos } from '../../components/photos/tripPhotos';
 import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { useUser } from '../../store/session';
-import { BACKUP_ICONS } from '../../components/photos/PhotoGrid';
-import { PhotoImage } from '../../components/photos/PhotoImage';
-import { savePhoto } from './savePhoto';
-import { TripPage } from './TripPage';
-import { deletePhoto, setCover, useCoverId, useTripPhotos } from '../../components/photos/tripPhotos';
+import { retryBackup } from '../../sync/photoBackup';
 import { Images } from '../../theme/icons';
+import { TripPage } from './TripPage';
 
 function Viewer({ trip, photoId, navigation }) {
   const { t } = useTranslation();

@@ -7,12 +7,14 @@ import { PHOTO_LIMITS } from '../../../../domain/media/photos.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { photoQuery } from '../../api/media';
 import { Button, Card, Notice, Page, SwitchRow, Text, toast, toastError } from '../../components';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
 import { useLandmarks } from '../../hooks/useLandmarks';
 import { useTranslation } from '../../i18n';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
 import { shareFile } from '../../services/shareFile';
 import { space } from '../../theme';
-import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { usePhotoChoice, useShownStops } from './choosing';
 import { ForExport } from './poster/ForExport';
 import { fitFrame } from './poster/mapFrame';
 import { loadMapShapes } from './poster/mapShapes';
@@ -20,9 +22,6 @@ import { posterPins } from './poster/pins';
 import { Poster, POSTER_MARGIN } from './poster/Poster';
 import { PosterMap } from './poster/PosterMap';
 import { TripPage } from './TripPage';
-import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
-import { usePhotoChoice } from './usePhotoChoice';
-import { useShownStops } from './useShownStops';
 
 const MAX_WIDTH = 420;
 // With no stop to show, the map is of the country around the destination.

@@ -1,22 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { can } from '../../../../domain/trips/permissions.js';
 import { PHOTO_LIMITS } from '../../../../domain/media/photos.js';
+import { can } from '../../../../domain/trips/permissions.js';
 import { isBeingMade, startReel, useReels } from '../../api/media';
 import { Button, Card, confirm, Notice, Page, Placeholder, Text } from '../../components';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
 import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { flushQueue } from '../../sync';
 import { radius, themedStyles } from '../../theme';
-import { MembersReels } from './MembersReels';
-import { PhotoGrid } from '../../components/photos/PhotoGrid';
-import { ReelPlayer } from './ReelPlayer';
-import { TripPage } from './TripPage';
-import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
 import { Clapperboard } from '../../theme/icons';
-import { usePhotoChoice } from './usePhotoChoice';
-import { useShownStops } from './useShownStops';
+import { usePhotoChoice, useShownStops } from './choosing';
+import { MembersReels, ReelPlayer } from './ReelPlayer';
+import { TripPage } from './TripPage';
 
 function Progress({ state, progress = 0 }) {
   const { t } = useTranslation();

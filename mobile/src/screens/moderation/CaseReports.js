@@ -37,7 +37,7 @@ function Report({ caseId, report, number }) {
   );
 }
 
-/** A case's standing reports, oldest first. */
+/** A case's current reports, oldest first. */
 export function CaseReports({ caseId, reports }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
