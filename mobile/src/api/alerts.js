@@ -97,5 +97,3 @@ export async function moveQuietHours() {
   if (hours && timeZone && hours.timeZone !== timeZone) await writeQuietHours(hours, timeZone);
   return null;
 }
-
-export { useCity } from './places';

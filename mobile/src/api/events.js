@@ -1,9 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { eventStatus } from '../../../domain/events/events.js';
+import { serverNow } from '../store/connection';
 import { readTrip, useCachedTripCards } from '../sync';
 import { ALERTS, WISHLIST } from './alerts';
-import { api, serverNow } from './client';
+import { api } from './client';
 import { useSeenInExplore } from './explore';
 
 export const useEvent = (eventId) =>

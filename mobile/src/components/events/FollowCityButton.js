@@ -4,7 +4,7 @@ import { useCity } from '../../api/places';
 import { useTranslation } from '../../i18n';
 import { askToNotify } from '../../services/notifier';
 import { Bell, BellRing } from '../../theme/icons';
-import { Button, toast, toastError } from '..';
+import { Button, toastError, toastWithUndo } from '..';
 import { MAY_NOTIFY } from './PermissionNotice';
 
 /** The wishlist, with `toggle.mutate(cityId)` to follow or unfollow. */
@@ -17,8 +17,7 @@ export function useFollowing() {
 
   async function unfollow({ id, cityId, cityName }) {
     await unfollowCity(id);
-    const undo = { title: t('common.undo'), onPress: () => followCity(cityId).then(refresh, toastError) };
-    toast(t('alerts.city.unfollowed', { city: cityName }), undo);
+    toastWithUndo(t('alerts.city.unfollowed', { city: cityName }), () => followCity(cityId).then(refresh));
   }
 
   const toggle = useMutation({

@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 
 const NEARBY_M = 100_000;
 
-/** Far results are marked, so that one with the same name on another continent is not taken for a place nearby. */
+/** Shows distances, so that a place of the same name on another continent is not taken for one nearby. */
 function Found({ items, near, isExact, renderResult }) {
   const { t } = useTranslation();
   const results = hasLocation(near) ? items.map((item) => ({ ...item, distanceM: distanceM(near, item) })) : items;

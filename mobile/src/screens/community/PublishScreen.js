@@ -7,7 +7,7 @@ import { heldBack, publishWarnings } from '../../../../domain/community/publishW
 import { publishChoices } from '../../../../domain/schemas/community.js';
 import { useLegs } from '../../api/legs';
 import { usePublishing } from '../../api/publishing';
-import { Button, Loaded, Notice, Page, SafetyNotice, Stack, Text, toast, toastError } from '../../components';
+import { Button, LoadingPage, Notice, Page, SafetyNotice, Stack, Text, toast, toastError } from '../../components';
 import { CommunityCard } from '../../components/community/CommunityCard';
 import { HiddenNotice } from '../../components/trips/HiddenNotice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -190,9 +190,5 @@ export default function PublishScreen({ navigation, route }) {
   }, [status, mustUpgrade, navigation]);
 
   if (trip.data && status) return <Preview trip={trip.data} status={status} publishing={publishing} />;
-  return (
-    <Page title={t('publishing.title')}>
-      <Loaded query={status ? trip : publishing.status} />
-    </Page>
-  );
+  return <LoadingPage title={t('publishing.title')} query={status ? trip : publishing.status} />;
 }

@@ -1,10 +1,7 @@
 import { useMemo, useState } from 'react';
 import { isMasked, isWrittenByUser, maskReason } from '../../../../domain/community/masking.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { Row, Stack } from '../../components/ui/Layout';
-import { Text } from '../../components/ui/Text';
+import { Button, Card, Row, Stack, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { Eye, EyeOff } from '../../theme/icons';
 

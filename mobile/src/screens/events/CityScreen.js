@@ -1,6 +1,6 @@
 import { useCityEvents } from '../../api/events';
 import { useCity, useCityPlaces } from '../../api/places';
-import { Button, Card, Loaded, Page, PlaceRow, SafetyNotice, Text } from '../../components';
+import { Button, Card, Loaded, LoadingPage, Page, PlaceRow, SafetyNotice, Text } from '../../components';
 import { CommunityStrip } from '../../components/community/CommunityStrip';
 import { EventCard } from '../../components/events/EventCard';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
@@ -17,12 +17,7 @@ export default function CityScreen({ route, navigation }) {
   const city = query.data;
   const events = useCityEvents(cityId);
   const places = useCityPlaces(city);
-  if (!city)
-    return (
-      <Page>
-        <Loaded query={query} />
-      </Page>
-    );
+  if (!city) return <LoadingPage query={query} />;
 
   const none = (key) => <Text tone="muted">{t(key, { city: city.name })}</Text>;
   const postEvent = (

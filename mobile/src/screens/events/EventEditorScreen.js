@@ -11,7 +11,7 @@ import {
   confirm,
   DateField,
   Labelled,
-  Loaded,
+  LoadingPage,
   Notice,
   Page,
   Row,
@@ -29,12 +29,7 @@ export default function EventEditorScreen({ route, navigation }) {
   const { eventId, cityId, lat, lng } = route.params ?? {};
   const query = useEvent(eventId);
   const city = useCity(cityId).data;
-  if (eventId && !query.data)
-    return (
-      <Page>
-        <Loaded query={query} />
-      </Page>
-    );
+  if (eventId && !query.data) return <LoadingPage query={query} />;
   const near = [query.data, { lat, lng }, city].find(hasLocation);
   return <EventForm event={query.data} city={city} near={near} navigation={navigation} />;
 }

@@ -6,7 +6,7 @@ import {
   Card,
   confirm,
   ListRow,
-  Loaded,
+  LoadingPage,
   Notice,
   Page,
   RoundButton,
@@ -37,12 +37,7 @@ export default function EventScreen({ route, navigation }) {
   const query = useEventOrCopy(eventId);
   const cancel = useCancelEvent(eventId, { onError: toastError });
   const event = query.data;
-  if (!event)
-    return (
-      <Page title={t('alerts.kinds.event')}>
-        <Loaded query={query} />
-      </Page>
-    );
+  if (!event) return <LoadingPage title={t('alerts.kinds.event')} query={query} />;
 
   async function askToCancel() {
     const question = {

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { withdrawSubmission } from '../../api/explore';
-import { Button, Card, Notice, Row, Text, toast } from '../../components';
-import { confirm } from '../../components/ui/Dialog';
+import { Button, Card, confirm, Notice, Row, Text, toast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { Pencil, Trash } from '../../theme/icons';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { can } from '../../../../domain/trips/permissions.js';
-import { Button, ListRow, Sheet, toast, toastError } from '../../components';
+import { Button, ListRow, Sheet, toast, toastError, toastWithUndo } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { readTrip, tripActions, useSync, useTrip, useTripCards } from '../../sync';
@@ -44,11 +44,8 @@ const setVisited = ({ trip, stop }, visited) => tripActions.editStop(trip.id, st
 
 function toggle(visit) {
   const visited = !visit.stop.visited;
-  const undo = { title: i18n.t('common.undo'), onPress: () => setVisited(visit, !visited).catch(toastError) };
-  setVisited(visit, visited).then(
-    () => toast(i18n.t(visited ? 'explore.visits.marked' : 'explore.visits.unmarked'), undo),
-    toastError,
-  );
+  const message = i18n.t(visited ? 'explore.visits.marked' : 'explore.visits.unmarked');
+  setVisited(visit, visited).then(() => toastWithUndo(message, () => setVisited(visit, !visited)), toastError);
 }
 
 /** A visit belongs to a stop, so with several stops at the place it asks which, and with none it offers to add one. */

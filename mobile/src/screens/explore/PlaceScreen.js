@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { usePlace } from '../../api/explore';
-import { Button, Card, ListRow, Loaded, Notice, Page, Row, Text } from '../../components';
+import { Button, Card, ListRow, LoadingPage, Notice, Page, Row, Text } from '../../components';
 import { ReportButton } from '../../components/community/ReportButton';
 import { PlacePhotos } from '../../components/photos/StopPhotos';
 import { SavePlaceButton } from '../../components/places/SavePlaceButton';
@@ -27,12 +27,7 @@ export default function PlaceScreen({ route, navigation }) {
   const query = usePlace(placeId, trips);
   const place = query.data;
 
-  if (!place)
-    return (
-      <Page title={t('explore.place.title')}>
-        <Loaded query={query} />
-      </Page>
-    );
+  if (!place) return <LoadingPage title={t('explore.place.title')} query={query} />;
 
   const addToTrip = () => navigation.navigate('AddToTrip', { stops: [stopAt(place)] });
   return (

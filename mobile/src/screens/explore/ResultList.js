@@ -16,16 +16,16 @@ import {
   Stack,
   Text,
 } from '../../components';
-import { AdBanner } from '../../components/ui/AdBanner';
-import { NoListings } from '../../components/places/NoListings';
-import { useTranslation } from '../../i18n';
-import { space } from '../../theme';
+import { CommunityStrip } from '../../components/community/CommunityStrip';
 import { EventCard } from '../../components/events/EventCard';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
-import { CommunityStrip } from '../../components/community/CommunityStrip';
+import { NoListings } from '../../components/places/NoListings';
+import { AdBanner } from '../../components/ui/AdBanner';
+import { useTranslation } from '../../i18n';
+import { space } from '../../theme';
 import { Compass, EyeOff, MapPinPlus, SearchX, Ticket } from '../../theme/icons';
-import { eventStart } from './submission';
 import { OpenablePlaceRow, TruckRow } from './ResultRows';
+import { eventStart } from './submission';
 
 const MORE_AT_A_TIME = 25;
 
@@ -148,7 +148,7 @@ export function ResultList({ bottom, header, ...results }) {
         />
         <ListRow
           icon={Ticket}
-          title={t('alerts.editor.new')}
+          title={t('events.editor.new')}
           detail={t('explore.submit.inviteEvent')}
           onPress={() => navigation.navigate('EventEditor', eventStart(area))}
         />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { useSubmission } from '../../api/explore';
-import { Loaded, Page } from '../../components';
+import { LoadingPage } from '../../components';
 import { useTranslation } from '../../i18n';
 import { blankForm, formAtVenue, formOfPlace, formOfTruckStop } from './submission';
 import { SubmissionForm } from './SubmissionForm';
@@ -32,11 +32,7 @@ function FormFromRecord({ list, title, formOf, id }) {
   const [form, setForm] = useState(null);
   if (query.data && !form) setForm(formOf(query.data));
   if (form) return <SubmissionForm title={t(title)} {...form} />;
-  return (
-    <Page title={t(title)}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Page>
-  );
+  return <LoadingPage title={t(title)} query={query} />;
 }
 
 export default function SubmitPlaceScreen({ route: { params = {} } }) {

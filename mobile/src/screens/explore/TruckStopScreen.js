@@ -1,17 +1,17 @@
-import { truckPhase } from '../../../../domain/places/truckStops.js';
 import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
-import { serverNow } from '../../api/client';
+import { truckPhase } from '../../../../domain/places/truckStops.js';
 import { useTruckStop } from '../../api/explore';
-import { Badge, Button, Card, ListRow, Loaded, Notice, Page } from '../../components';
-import { useTranslation } from '../../i18n';
-import { timesText } from '../../i18n/format';
-import { zoneText } from '../../i18n/alertText';
+import { Badge, Button, Card, ListRow, LoadingPage, Notice, Page } from '../../components';
 import { ReportButton } from '../../components/community/ReportButton';
+import { VenueCard } from '../../components/places/VenueCard';
+import { useTranslation } from '../../i18n';
+import { zoneText } from '../../i18n/alertText';
+import { timesText } from '../../i18n/format';
+import { serverNow } from '../../store/connection';
+import { Clock, Plus, WifiOff } from '../../theme/icons';
 import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
 import { truckAsPlace } from './ResultRows';
-import { VenueCard } from '../../components/places/VenueCard';
-import { Clock, Plus, WifiOff } from '../../theme/icons';
 
 const PHASE_LOOKS = { upcoming: 'brown', serving: 'green', ended: 'neutral' };
 
@@ -19,12 +19,7 @@ export default function TruckStopScreen({ route, navigation }) {
   const { t } = useTranslation();
   const query = useTruckStop(route.params.truckStopId);
   const truckStop = query.data;
-  if (!truckStop)
-    return (
-      <Page title={t('common.stopTypes.food_truck')}>
-        <Loaded query={query} />
-      </Page>
-    );
+  if (!truckStop) return <LoadingPage title={t('common.stopTypes.food_truck')} query={query} />;
 
   const { id, truckName, lat, lng, address, localStart } = truckStop;
   const place = truckAsPlace(truckStop);

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { deviceDate } from '../../../../domain/dates.js';
-import { Button } from '../../components/ui/Button';
-import { Row, Stack } from '../../components/ui/Layout';
-import { Text } from '../../components/ui/Text';
+import { Button, Row, Stack, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { space, themedStyles } from '../../theme';

@@ -1,12 +1,24 @@
 import { REPORT_REASONS, REPORTS_TO_HIDE } from '../../../../domain/community/reports.js';
 import { reportInput } from '../../../../domain/schemas/reports.js';
 import { hideContributor, sendReport, showContributor, useOwnReport } from '../../api/moderation';
-import { Button, Card, confirm, ListRow, Loaded, Notice, Page, TextField, toast, toastError } from '../../components';
+import {
+  Button,
+  Card,
+  confirm,
+  ListRow,
+  Loaded,
+  Notice,
+  Page,
+  TextField,
+  toast,
+  toastError,
+  toastWithUndo,
+} from '../../components';
+import { ChoiceList } from '../../components/ui/ChoiceList';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { i18n, useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
-import { ChoiceList } from '../../components/ui/ChoiceList';
 import { CircleCheck, EyeOff } from '../../theme/icons';
 
 const reasonOptions = () =>
@@ -33,7 +45,7 @@ function HideContributor({ target, onHidden }) {
     });
     if (!sure) return;
     const { id } = await hideContributor(target);
-    toast(t('moderation.mute.done'), { title: t('common.undo'), onPress: () => showContributor(id).catch(toastError) });
+    toastWithUndo(t('moderation.mute.done'), () => showContributor(id));
     onHidden();
   }
   return (

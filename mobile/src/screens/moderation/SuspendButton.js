@@ -1,8 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { liftSuspension, suspendAccount } from '../../api/moderation';
-import { Button } from '../../components/ui/Button';
-import { confirm } from '../../components/ui/Dialog';
-import { toast, toastError } from '../../components/ui/Toast';
+import { Button, confirm, toast, toastError } from '../../components';
 import { useTranslation } from '../../i18n';
 
 /** Suspends a case's author, or with `reportId` the sender of that report. */

@@ -1,13 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { deviceDate } from '../../../../domain/dates.js';
 import { liftSuspension, useSuspensions } from '../../api/moderation';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
-import { Page } from '../../components/ui/Page';
-import { Loaded, Placeholder } from '../../components/ui/Placeholder';
-import { Text } from '../../components/ui/Text';
-import { toast, toastError } from '../../components/ui/Toast';
+import { Button, Card, ListRow, Loaded, Page, Placeholder, Text, toast, toastError } from '../../components';
 import { useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
 import { UserCheck } from '../../theme/icons';

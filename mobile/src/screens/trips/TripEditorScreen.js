@@ -5,7 +5,7 @@ import { tripLength } from '../../../../domain/dates.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { newTrip } from '../../../../domain/schemas/trips.js';
 import { clip } from '../../../../domain/text.js';
-import { useCity } from '../../api/alerts';
+import { useCity } from '../../api/places';
 import { Button, CityField, DateField, LoadingPage, Notice, Page, Row, TextField } from '../../components';
 import { NewerText, useNewerText } from '../../components/sync/NewerText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
