@@ -1,8 +1,6 @@
 import { i18n } from '.';
 import { timesText } from './format';
 
-export const zoneText = ({ timeZone }) => i18n.t('events.localTime', { zone: timeZone.replaceAll('_', ' ') });
-
 export const alertDetail = (alert) =>
   [alert.localStart ? timesText(alert) : i18n.t(`alerts.kinds.${alert.kind}`), alert.where].filter(Boolean).join(' · ');
 

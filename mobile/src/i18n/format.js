@@ -35,3 +35,5 @@ export function durationText(seconds) {
 }
 
 export const cityArea = (city) => [city.region, city.country].filter(Boolean).join(', ');
+
+export const zoneText = ({ timeZone }) => i18n.t('events.localTime', { zone: timeZone.replaceAll('_', ' ') });

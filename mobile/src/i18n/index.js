@@ -2,7 +2,7 @@ import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getLocales } from 'expo-localization';
 import { MESSAGES, translateMessagesWith } from '../../../domain/messages.js';
-import common from './en/common';
+import common, { sending } from './en/common';
 import auth from './en/auth';
 import trips from './en/trips';
 import map from './en/map';
@@ -19,7 +19,6 @@ import media from './en/media';
 import meals from './en/meals';
 import calendar from './en/calendar';
 import search from './en/search';
-import sending from './en/sending';
 
 const en = {
   common,

@@ -2,7 +2,7 @@ import { useSaving } from '../../api/places';
 import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { Bookmark, BookmarkCheck } from '../../theme/icons';
-import { RoundButton, toast, toastError } from '..';
+import { RoundButton, toastError, toastWithUndo } from '..';
 
 /** `kind` is the button's look while the place is not saved. */
 export function SavePlaceButton({ place, kind = 'quiet' }) {
@@ -12,11 +12,7 @@ export function SavePlaceButton({ place, kind = 'quiet' }) {
 
   function toggle() {
     setSaved(!isSaved);
-    if (isSaved)
-      toast(t('explore.saved.removed', { name: place.name }), {
-        title: t('common.undo'),
-        onPress: () => setSaved(true),
-      });
+    if (isSaved) toastWithUndo(t('explore.saved.removed', { name: place.name }), async () => setSaved(true));
   }
 
   return (

@@ -5,7 +5,7 @@ export default {
   yesterday: 'Yesterday',
   unread: 'New',
   markAllRead: 'Mark all as read',
-  kept: 'These are the last alerts that this phone loaded.',
+  cached: 'These are the last alerts that this phone loaded.',
   waiting_one: '1 more alert is waiting its turn. We send at most 5 a day.',
   waiting_other: '{{count}} more alerts are waiting their turn. We send at most 5 a day.',
   emptyTitle: 'No alerts yet',

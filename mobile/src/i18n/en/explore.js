@@ -10,7 +10,7 @@ export default {
   useLocation: 'Use my location',
   noLocation: 'Your location is not available. Search for a city instead.',
   lastResults: 'These are your last results ({{area}}).',
-  keptCopy: 'This is the copy kept on your phone. It may be out of date.',
+  cachedCopy: 'This is the copy kept on your phone. It may be out of date.',
   follow: 'Hear about gluten-free events in {{name}}.',
   showMap: 'Map',
   showList: 'List',
@@ -38,7 +38,7 @@ export default {
     title: 'Nothing matches',
     message: 'Nothing listed in this area fits these filters.',
   },
-  notKept: {
+  notCached: {
     title: 'None on this phone',
     message: 'None of the results kept on your phone fits these filters. There may be some when you are back online.',
   },

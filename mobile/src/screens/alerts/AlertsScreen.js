@@ -136,7 +136,7 @@ export default function AlertsScreen({ navigation }) {
         contentContainerStyle={{ paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom, gap: space.sm }}
         ListHeaderComponent={
           <Stack gap="sm">
-            <Notice icon={WifiOff} message={history.data && history.error && t('alerts.kept')} />
+            <Notice icon={WifiOff} message={history.data && history.error && t('alerts.cached')} />
             <FollowedCities first={CITIES_SHOWN} />
             {followsCity && <PermissionNotice />}
             <Notice message={waiting > 0 && t('alerts.waiting', { count: waiting })} />

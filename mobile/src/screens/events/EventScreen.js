@@ -18,8 +18,7 @@ import { ReportButton } from '../../components/community/ReportButton';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
 import { VenueCard } from '../../components/places/VenueCard';
 import { i18n, useTranslation } from '../../i18n';
-import { zoneText } from '../../i18n/alertText';
-import { fullDate, timesText } from '../../i18n/format';
+import { fullDate, timesText, zoneText } from '../../i18n/format';
 import { Clock, Link, Pencil, Users, WifiOff } from '../../theme/icons';
 import { AddEventToTrip } from './AddEventToTrip';
 
@@ -64,7 +63,7 @@ export default function EventScreen({ route, navigation }) {
       actions={isOn && event.mine && edit}
       footer={isOn && <AddEventToTrip event={event} />}
     >
-      {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
+      {query.error && <Notice icon={WifiOff} message={t('explore.cachedCopy')} />}
       {!isOn && (
         <Notice tone={event.status === 'cancelled' ? 'danger' : 'warning'} message={t(`events.${event.status}`)} />
       )}

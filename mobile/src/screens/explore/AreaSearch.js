@@ -4,7 +4,7 @@ import { CityField, RoundButton, Row, Stack, toast } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { TARGET, useTheme } from '../../theme';
 import { LocateFixed } from '../../theme/icons';
-import { cityArea } from './useSearchArea';
+import { areaOfCity } from './useSearchArea';
 
 // A browser has no settings page to open.
 const settingsAction = () =>
@@ -19,7 +19,7 @@ export function AreaSearch({ onArea, onLocate, isBusy, children }) {
   function pick(city) {
     Keyboard.dismiss();
     setText('');
-    onArea(cityArea(city));
+    onArea(areaOfCity(city));
   }
 
   async function locate() {

@@ -2,27 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { nextDays, NO_FILTERS } from '../../../../domain/places/explore.js';
 import { DateField, PillChoice, Row, stopTypeOptions } from '../../components';
-import { i18n, useTranslation } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
 import { CalendarDays, WheatOff } from '../../theme/icons';
 
 const FIRST_TYPES = ['restaurant', 'event', 'food_truck', 'grocery'];
 const DAY_SPANS = { today: 1, week: 7, month: 30 };
 
-function typeOptions() {
-  const rank = ({ value }) => (FIRST_TYPES.includes(value) ? FIRST_TYPES.indexOf(value) : FIRST_TYPES.length);
-  return [
-    { value: null, title: i18n.t('explore.filters.all') },
-    ...stopTypeOptions().sort((a, b) => rank(a) - rank(b)),
-  ];
-}
-
-const levelOptions = () => [
-  { value: null, title: i18n.t('explore.filters.anyLevel') },
-  { value: 'dedicated', title: i18n.t('explore.filters.dedicated'), icon: WheatOff },
-  { value: 'gf_menu', title: i18n.t('explore.filters.gf_menu') },
-  { value: 'options', title: i18n.t('explore.filters.options') },
-];
+const rank = ({ value }) => (FIRST_TYPES.includes(value) ? FIRST_TYPES.indexOf(value) : FIRST_TYPES.length);
 
 function DateRange({ span = 'any', from, to, onChange }) {
   const { t } = useTranslation();
@@ -69,6 +56,13 @@ function DateRange({ span = 'any', from, to, onChange }) {
 /** A type, then dates for events or a gluten level for everything else. */
 export function Filters({ filters, onChange }) {
   const { t } = useTranslation();
+  const types = stopTypeOptions().sort((a, b) => rank(a) - rank(b));
+  const levelOptions = [
+    { value: null, title: t('explore.filters.anyLevel') },
+    { value: 'dedicated', title: t('explore.filters.dedicated'), icon: WheatOff },
+    { value: 'gf_menu', title: t('explore.filters.gf_menu') },
+    { value: 'options', title: t('explore.filters.options') },
+  ];
   const change = (changes) => onChange({ ...filters, ...changes });
   const chooseType = (type) =>
     type !== filters.type && onChange({ ...NO_FILTERS, type, level: type === 'event' ? null : filters.level });
@@ -76,7 +70,7 @@ export function Filters({ filters, onChange }) {
     <View style={styles.filters}>
       <PillChoice
         label={t('explore.filters.type')}
-        options={typeOptions()}
+        options={[{ value: null, title: t('explore.filters.all') }, ...types]}
         value={filters.type}
         onChange={chooseType}
         contentStyle={styles.padded}
@@ -86,7 +80,7 @@ export function Filters({ filters, onChange }) {
       ) : (
         <PillChoice
           label={t('explore.filters.level')}
-          options={levelOptions()}
+          options={levelOptions}
           value={filters.level}
           onChange={(level) => change({ level })}
           contentStyle={styles.padded}

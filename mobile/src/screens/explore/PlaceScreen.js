@@ -42,7 +42,7 @@ export default function PlaceScreen({ route, navigation }) {
         </Row>
       }
     >
-      {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
+      {query.error && <Notice icon={WifiOff} message={t('explore.cachedCopy')} />}
       <ClaimCard place={place}>
         {place.unconfirmed && !place.createdBy && (
           <Button

@@ -78,7 +78,7 @@ function Results({ query, found, isWaiting, onClearFilters, onSubmit }) {
           action={{ title: t('explore.addFirst'), onPress: onSubmit }}
         />
       );
-    const reason = query.isCurrent ? 'filtered' : 'notKept';
+    const reason = query.isCurrent ? 'filtered' : 'notCached';
     return (
       <Placeholder
         icon={SearchX}

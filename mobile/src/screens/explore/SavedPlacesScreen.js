@@ -25,7 +25,7 @@ export default function SavedPlacesScreen({ navigation }) {
             data={places}
             renderItem={renderPlace}
             contentContainerStyle={[styles.list, { paddingBottom }]}
-            ListHeaderComponent={query.error ? <Notice icon={WifiOff} message={t('explore.keptCopy')} /> : null}
+            ListHeaderComponent={query.error ? <Notice icon={WifiOff} message={t('explore.cachedCopy')} /> : null}
             ListEmptyComponent={
               <Placeholder
                 icon={Bookmark}

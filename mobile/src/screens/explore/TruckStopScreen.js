@@ -5,8 +5,7 @@ import { Badge, Button, Card, ListRow, LoadingPage, Notice, Page } from '../../c
 import { ReportButton } from '../../components/community/ReportButton';
 import { VenueCard } from '../../components/places/VenueCard';
 import { useTranslation } from '../../i18n';
-import { zoneText } from '../../i18n/alertText';
-import { timesText } from '../../i18n/format';
+import { timesText, zoneText } from '../../i18n/format';
 import { serverNow } from '../../store/connection';
 import { Clock, Plus, WifiOff } from '../../theme/icons';
 import { AuthorActions } from './AuthorActions';
@@ -45,7 +44,7 @@ export default function TruckStopScreen({ route, navigation }) {
         !truckStop.hidden && <Button icon={Plus} title={t('explore.addToTrip')} onPress={addToTrip} />
       }
     >
-      {query.error && <Notice icon={WifiOff} message={t('explore.keptCopy')} />}
+      {query.error && <Notice icon={WifiOff} message={t('explore.cachedCopy')} />}
       <Card>
         {!truckStop.hidden && <Badge kind={PHASE_LOOKS[phase]} title={t(`explore.truck.${phase}`)} />}
         <ListRow icon={Clock} title={timesText(truckStop)} detail={zoneText(truckStop)} />

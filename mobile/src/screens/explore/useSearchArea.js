@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
-import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../../../../domain/places/explore.js';
 import { distanceM, hasLocation, pointText } from '../../../../domain/geo/points.js';
+import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../../../../domain/places/explore.js';
 import { currentPosition } from '../../services/location';
 import { useUser } from '../../store/session';
 import { useCachedTrip, useTripCards } from '../../sync';
@@ -19,7 +19,7 @@ const areaAround = (kind, { lat, lng }, fields) => ({
 });
 
 /** An island or a region has a `radiusKm` of its own. */
-export function cityArea(city) {
+export function areaOfCity(city) {
   const radiusKm = Math.min(MAX_SEARCH_RADIUS_KM, Math.max(DEFAULT_SEARCH_RADIUS_KM, city.radiusKm ?? 0));
   return areaAround('city', city, { name: city.name, cityId: city.id, radiusKm });
 }
@@ -35,7 +35,7 @@ export function useLikelyArea() {
   const trip = useCachedTrip(next?.id);
   const home = { lat: user?.homeLat, lng: user?.homeLng };
   if (hasLocation(trip))
-    return cityArea({ ...trip, id: trip.cityId, name: trip.destinationCity, radiusKm: trip.destinationRadiusKm });
+    return areaOfCity({ ...trip, id: trip.cityId, name: trip.destinationCity, radiusKm: trip.destinationRadiusKm });
   return hasLocation(home) ? areaAround('home', home) : null;
 }
 

@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
 import { canDeletePhoto } from '../../../../domain/media/photos.js';
 import { can } from '../../../../domain/trips/permissions.js';
-import { Button, confirm, Meta, Page, Placeholder, Row, toast, toastError } from '../../components';
+import { Button, confirm, LoadingPage, Meta, Page, Placeholder, Row, toast, toastError } from '../../components';
 import { BACKUP_ICONS } from '../../components/photos/PhotoGrid';
 import { PhotoImage } from '../../components/photos/PhotoImage';
 import { deletePhoto, savePhoto, setCover, useCoverId, useTripPhotos } from '../../components/photos/tripPhotos';
 import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { useUser } from '../../store/session';
+import { useTrip } from '../../sync';
 import { retryBackup } from '../../sync/photoBackup';
 import { Images } from '../../theme/icons';
-import { TripPage } from './TripPage';
 
 function Viewer({ trip, photoId, navigation }) {
   const { t } = useTranslation();
@@ -66,11 +66,9 @@ function Viewer({ trip, photoId, navigation }) {
 
 export default function PhotoScreen({ route: { params }, navigation }) {
   const { t } = useTranslation();
-  return (
-    <TripPage tripId={params.tripId} title={t('media.photos.title')}>
-      {(trip) => <Viewer trip={trip} photoId={params.photoId} navigation={navigation} />}
-    </TripPage>
-  );
+  const trip = useTrip(params.tripId);
+  if (!trip.data) return <LoadingPage title={t('media.photos.title')} query={trip} />;
+  return <Viewer trip={trip.data} photoId={params.photoId} navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({ photo: { flex: 1 }, action: { flexGrow: 1 } });

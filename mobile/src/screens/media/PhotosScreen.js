@@ -1,13 +1,13 @@
-import { can } from '../../../../domain/trips/permissions.js';
 import { backupObstacle } from '../../../../domain/media/photos.js';
-import { retryBackup } from '../../sync/photoBackup';
-import { Button, Card, Notice, Page, Placeholder, Text, toastError } from '../../components';
-import { useTranslation } from '../../i18n';
-import { useIsPlus } from '../../store/session';
+import { can } from '../../../../domain/trips/permissions.js';
+import { Button, Card, LoadingPage, Notice, Page, Placeholder, Text, toastError } from '../../components';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { StopPhotos } from '../../components/photos/StopPhotos';
-import { TripPage } from './TripPage';
 import { useTripPhotos } from '../../components/photos/tripPhotos';
+import { useTranslation } from '../../i18n';
+import { useIsPlus } from '../../store/session';
+import { useTrip } from '../../sync';
+import { retryBackup } from '../../sync/photoBackup';
 import { Images } from '../../theme/icons';
 
 function TripPhotos({ trip, stopId, navigation }) {
@@ -77,9 +77,7 @@ function TripPhotos({ trip, stopId, navigation }) {
 
 export default function PhotosScreen({ route: { params }, navigation }) {
   const { t } = useTranslation();
-  return (
-    <TripPage tripId={params.tripId} title={t('media.photos.title')}>
-      {(trip) => <TripPhotos trip={trip} stopId={params.stopId} navigation={navigation} />}
-    </TripPage>
-  );
+  const trip = useTrip(params.tripId);
+  if (!trip.data) return <LoadingPage title={t('media.photos.title')} query={trip} />;
+  return <TripPhotos trip={trip.data} stopId={params.stopId} navigation={navigation} />;
 }

@@ -6,13 +6,14 @@ import { hasLocation } from '../../../../domain/geo/points.js';
 import { PHOTO_LIMITS } from '../../../../domain/media/photos.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { photoQuery } from '../../api/media';
-import { Button, Card, Notice, Page, SwitchRow, Text, toast, toastError } from '../../components';
+import { Button, Card, LoadingPage, Notice, Page, SwitchRow, Text, toast, toastError } from '../../components';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
 import { useLandmarks } from '../../hooks/useLandmarks';
 import { useTranslation } from '../../i18n';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
 import { shareFile } from '../../services/shareFile';
+import { useTrip } from '../../sync';
 import { space } from '../../theme';
 import { usePhotoChoice, useShownStops } from './choosing';
 import { ForExport } from './poster/ForExport';
@@ -21,7 +22,6 @@ import { loadMapShapes } from './poster/mapShapes';
 import { posterPins } from './poster/pins';
 import { Poster, POSTER_MARGIN } from './poster/Poster';
 import { PosterMap } from './poster/PosterMap';
-import { TripPage } from './TripPage';
 
 const MAX_WIDTH = 420;
 // With no stop to show, the map is of the country around the destination.
@@ -117,9 +117,7 @@ function PosterMaker({ trip }) {
 
 export default function PosterScreen({ route }) {
   const { t } = useTranslation();
-  return (
-    <TripPage tripId={route.params.tripId} title={t('media.poster.title')}>
-      {(trip) => <PosterMaker trip={trip} />}
-    </TripPage>
-  );
+  const trip = useTrip(route.params.tripId);
+  if (!trip.data) return <LoadingPage title={t('media.poster.title')} query={trip} />;
+  return <PosterMaker trip={trip.data} />;
 }

@@ -4,17 +4,16 @@ import { View } from 'react-native';
 import { PHOTO_LIMITS } from '../../../../domain/media/photos.js';
 import { can } from '../../../../domain/trips/permissions.js';
 import { isBeingMade, startReel, useReels } from '../../api/media';
-import { Button, Card, confirm, Notice, Page, Placeholder, Text } from '../../components';
+import { Button, Card, confirm, LoadingPage, Notice, Page, Placeholder, Text } from '../../components';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
 import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
-import { flushQueue } from '../../sync';
+import { flushQueue, useTrip } from '../../sync';
 import { radius, themedStyles } from '../../theme';
 import { Clapperboard } from '../../theme/icons';
 import { usePhotoChoice, useShownStops } from './choosing';
 import { MembersReels, ReelPlayer } from './ReelPlayer';
-import { TripPage } from './TripPage';
 
 function Progress({ state, progress = 0 }) {
   const { t } = useTranslation();
@@ -130,11 +129,9 @@ function Reel({ trip, navigation }) {
 
 export default function ReelScreen({ route, navigation }) {
   const { t } = useTranslation();
-  return (
-    <TripPage tripId={route.params.tripId} title={t('media.reel.title')}>
-      {(trip) => <Reel trip={trip} navigation={navigation} />}
-    </TripPage>
-  );
+  const trip = useTrip(route.params.tripId);
+  if (!trip.data) return <LoadingPage title={t('media.reel.title')} query={trip} />;
+  return <Reel trip={trip.data} navigation={navigation} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { liftSuspension, suspendAccount } from '../../api/moderation';
-import { Button, confirm, toast, toastError } from '../../components';
+import { Button, confirm, toastError, toastWithUndo } from '../../components';
 import { useTranslation } from '../../i18n';
 
 /** Suspends a case's author, or with `reportId` the sender of that report. */
@@ -8,12 +8,8 @@ export function SuspendButton({ caseId, reportId, ...button }) {
   const { t } = useTranslation();
   const suspension = useMutation({
     mutationFn: () => suspendAccount({ caseId, reportId }),
-    onSuccess: ({ id }) =>
-      toast(t('moderation.suspend.done'), {
-        title: t('common.undo'),
-        onPress: () => liftSuspension(id).catch(toastError),
-      }),
-    onError: (error) => toastError(error),
+    onSuccess: ({ id }) => toastWithUndo(t('moderation.suspend.done'), () => liftSuspension(id)),
+    onError: toastError,
   });
 
   async function ask() {

@@ -11,7 +11,7 @@ function Suspension({ suspension: { id, cause, title, moderatorName, createdAt }
   const lifting = useMutation({
     mutationFn: () => liftSuspension(id),
     onSuccess: () => toast(t('moderation.suspended.lifted')),
-    onError: (error) => toastError(error),
+    onError: toastError,
   });
   const who = t(`moderation.suspended.${cause}`, { title: title || t('moderation.case.gone') });
   const name = moderatorName ?? t('moderation.case.formerModerator');
