@@ -2,7 +2,8 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { isExpiredInvite } from '../../../domain/accounts/plans.js';
 import { useIsPlus, useUser } from '../store/session';
 import { flushQueue, readTrip, tripActions } from '../sync';
-import { api, serverNow } from './client';
+import { serverNow } from '../store/connection';
+import { api } from './client';
 
 /** `{ items, seats }`, which adds links and the owner's seat limit to what the cached trip knows. */
 export const useSeats = (trip) =>
