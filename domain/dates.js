@@ -26,20 +26,6 @@ export const datesOf = (range) => Array.from({ length: tripLength(range) }, (_, 
 /** The date on this device's own calendar at the given moment. */
 export const deviceDate = (moment) => dayjs(moment).format(DATE_FORMAT);
 
-export function tripPhase({ startDate, endDate }, today) {
-  if (endDate < today) return 'past';
-  return startDate <= today ? 'current' : 'upcoming';
-}
-
-const compareText = (a, b) => (a < b ? -1 : Number(a > b));
-
-/** Trips that have not ended come first, soonest first; then past ones, latest first. */
-export const compareTripsOn = (today) => (a, b) => {
-  const [aPast, bPast] = [a.endDate < today, b.endDate < today];
-  if (aPast !== bPast) return aPast ? 1 : -1;
-  return compareText(a.startDate, b.startDate) * (aPast ? -1 : 1) || compareText(a.id, b.id);
-};
-
 export function formatDateRange({ startDate, endDate }) {
   const end = formatDate(endDate, 'D MMM YYYY');
   if (startDate === endDate) return end;

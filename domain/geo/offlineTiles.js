@@ -1,4 +1,3 @@
-import { addDays } from '../dates.js';
 import { boxesAround, boxHolds, hasLocation } from './points.js';
 import { STREET_MAX_ZOOM, tileKey, tilesInBox, WORLD_MAX_ZOOM } from './tiles.js';
 
@@ -22,6 +21,3 @@ export function tilesToKeep(points, streetBoxes) {
   }
   return [...tiles.values()];
 }
-
-/** A trip's map is kept until the day after it ends, wherever the phone's clock is set. */
-export const keepsMapOn = (today, trip) => trip.endDate >= addDays(today, -1);

@@ -60,7 +60,7 @@ function namedMeal(stop, place) {
   return mealIn(stop.activity, ANYWHERE) ?? (isOwnTitle ? mealIn(stop.title, AS_SUBJECT) : undefined);
 }
 
-export const mealAtTime = (time) => MEALS.find((meal) => MEAL_HOURS[meal].from <= time && time <= MEAL_HOURS[meal].to);
+const mealAtTime = (time) => MEALS.find((meal) => MEAL_HOURS[meal].from <= time && time <= MEAL_HOURS[meal].to);
 
 /** Ice cream shops are listed as cafés. */
 export const isCafeOrBakery = (place) => place?.category === 'cafe' || place?.category === 'bakery';

@@ -35,7 +35,7 @@ const sourceOf = ({ id, source, sourceName, gfNote, gfCheckedOn, sourceDate }, g
 });
 
 /** Who claims what about a place, most cautious first. One that has no other listing is its own only source. */
-export function claimSourcesOf(place) {
+function claimSourcesOf(place) {
   if (place.hidden || place.gfLevel === 'unknown') return [];
   return place.gfSources ?? [sourceOf(place, place.gfLevel)];
 }

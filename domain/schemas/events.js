@@ -14,6 +14,7 @@ import {
   requiredText,
   webLink,
 } from './common.js';
+import { changesTo, searchArea, venueClaim } from './places.js';
 
 /** An instant, or with no zone what the venue's clocks show. The server converts. */
 export const venueTime = (label) =>
@@ -66,3 +67,14 @@ export const eventSearch = z
     ...paging,
   })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'to must not be before from.' });
+
+export const newTruckStopInput = z.object({
+  truckName: requiredText('name', LIMITS.stopTitle),
+  ...venueClaim,
+  startsAt: venueTime('start'),
+  endsAt: venueTime('end'),
+});
+
+export const truckStopChanges = changesTo(newTruckStopInput);
+
+export const truckStopSearch = z.object({ ...searchArea, from: rangeEnd('from'), to: rangeEnd('to'), ...paging });

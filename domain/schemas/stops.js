@@ -62,7 +62,7 @@ const checkedVenue = z.object(
   { error: 'Give checkedVenue as the stop’s { placeId, lat, lng, title }.' },
 );
 
-export const stopChanges = z
+const stopChanges = z
   .object({ ...required, ...optional, venueChecked: flag, checkedVenue, ...editStamp })
   .partial()
   .refine(...wholePoint);

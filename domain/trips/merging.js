@@ -29,7 +29,7 @@ export function bothTexts(field, first, second) {
 
 const VENUE_FIELDS = ['placeId', 'truckStopId', 'lat', 'lng', 'address'];
 
-export const sameValue = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+const sameValue = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
 /** The stored fields that must be as the author saw them for their change of `field` to still make sense. */
 function fieldsBehind(field, changes) {
@@ -44,7 +44,7 @@ function fieldsBehind(field, changes) {
   return field === 'selfCatered' ? [] : [field];
 }
 
-const pick = (record, fields) =>
+export const pick = (record, fields) =>
   Object.fromEntries(fields.filter((field) => field in record).map((field) => [field, record[field]]));
 
 /** The `seen` to send with these changes of a record. */

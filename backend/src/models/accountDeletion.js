@@ -71,17 +71,16 @@ export const rewriteReply = (db, reply, json) => oneReply(db.updateTable('replie
 export const deleteReply = (db, reply) => oneReply(db.deleteFrom('replies'), reply).execute();
 
 /** The trips that anyone else has ever been on, out of the user's own. */
-export const listEverSharedTripIds = async (db, userId) =>
-  (
-    await db
+export const listEverSharedTripIds = (db, userId) =>
+  valuesOf(
+    'tripId',
+    db
       .selectFrom('trips')
       .innerJoin('tripMembers', 'tripMembers.tripId', 'trips.id')
-      .select('trips.id')
       .distinct()
       .where('ownerId', '=', userId)
-      .where('userId', '!=', userId)
-      .execute()
-  ).map((trip) => trip.id);
+      .where('userId', '!=', userId),
+  );
 
 /** A stop is masked for being at a private pin, and has to stay so when the pin goes. */
 export const maskStopsAtPinsOf = (db, userId) =>

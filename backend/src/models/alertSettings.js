@@ -1,4 +1,4 @@
-import { upsert } from './queries.js';
+import { insertUnlessTaken, upsert } from './queries.js';
 
 const saveForUser = (table) => (db, userId, fields) =>
   upsert(db, table, { userId, ...fields }, ['userId'], fields).execute();
@@ -20,3 +20,18 @@ export const deleteLocationsOutside = (db, earliest, latest) =>
     .deleteFrom('userLocations')
     .where((eb) => eb.or([eb('seenAt', '<', earliest), eb('seenAt', '>', latest)]))
     .execute();
+
+export const listWishlist = (db, userId) =>
+  db
+    .selectFrom('wishlistCities')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('cityName')
+    .orderBy('cityId')
+    .execute();
+
+/** Undefined when the id is taken. */
+export const insertWishlistCity = (db, city) => insertUnlessTaken(db, 'wishlistCities', city);
+
+export const deleteWishlistCity = (db, userId, id) =>
+  db.deleteFrom('wishlistCities').where('userId', '=', userId).where('id', '=', id).returning('id').executeTakeFirst();

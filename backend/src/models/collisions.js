@@ -1,5 +1,5 @@
 import { prepared } from '../db/prepared.js';
-import { keepLatest } from './queries.js';
+import { deleteMatching, keepLatest } from './queries.js';
 
 // Past this many unread notices in a trip the oldest go. Their texts are still in the history.
 const KEPT_PER_TRIP = 200;
@@ -26,14 +26,6 @@ export const deleteCollisionsOver = (db, { tripId, targetId, field, lostBy, lost
     .where('userId', 'in', userIds)
     .execute();
 
-export const deleteCollision = (db, { id, tripId, userId }) =>
-  db
-    .deleteFrom('collisions')
-    .where((eb) => eb.and({ id, tripId, userId }))
-    .execute();
+export const deleteCollision = (db, { id, tripId, userId }) => deleteMatching(db, 'collisions', { id, tripId, userId });
 
-export const deleteCollisionsFor = (db, { tripId, userId }) =>
-  db
-    .deleteFrom('collisions')
-    .where((eb) => eb.and({ tripId, userId }))
-    .execute();
+export const deleteCollisionsFor = (db, { tripId, userId }) => deleteMatching(db, 'collisions', { tripId, userId });

@@ -1,5 +1,5 @@
 import { prepared } from '../db/prepared.js';
-import { upsert } from './queries.js';
+import { updateById, upsert } from './queries.js';
 
 const toRow = (day) => (day.selfCatered ? { ...day, selfCatered: JSON.stringify(day.selfCatered) } : day);
 
@@ -49,8 +49,7 @@ export async function findLandingDay(db, tripId, dayId) {
   return movedTo ? findLandingDay(db, tripId, movedTo) : (await listDays(db, tripId)).at(-1);
 }
 
-export const updateDay = (db, id, changes) =>
-  db.updateTable('tripDays').set(toRow(changes)).where('id', '=', id).execute();
+export const updateDay = (db, id, changes) => updateById(db, 'tripDays', id, toRow(changes)).execute();
 
 /** Only a trip's latest change of dates can be undone, so each takes the place of the one before. */
 export function saveDateChange(db, tripId, earlier) {

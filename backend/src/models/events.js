@@ -1,16 +1,13 @@
 import { bandOf } from './nearby.js';
 import { reviseTrips } from './trips.js';
 import { soonestFirst, upcoming } from './upcoming.js';
-import { countRows, findById, insertUnlessTaken } from './queries.js';
+import { countRows, findById, insertUnlessTaken, updateById } from './queries.js';
 
 /** Undefined when the id or import key is taken. */
 export const insertEvent = (db, event) => insertUnlessTaken(db, 'events', { ...event, band: bandOf(event.lat) });
 
 export const updateEvent = (db, id, changes) =>
-  db
-    .updateTable('events')
-    .set(changes.lat === undefined ? changes : { ...changes, band: bandOf(changes.lat) })
-    .where('id', '=', id)
+  updateById(db, 'events', id, changes.lat === undefined ? changes : { ...changes, band: bandOf(changes.lat) })
     .returningAll()
     .executeTakeFirstOrThrow();
 
@@ -18,10 +15,7 @@ export const findEvent = (db, id) => findById(db, 'events', id);
 
 /** Reads an event and holds its row until the transaction ends. */
 export const lockEvent = (db, id) =>
-  db
-    .updateTable('events')
-    .set((eb) => ({ revision: eb.ref('revision') }))
-    .where('id', '=', id)
+  updateById(db, 'events', id, (eb) => ({ revision: eb.ref('revision') }))
     .returningAll()
     .executeTakeFirst();
 

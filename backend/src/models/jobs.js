@@ -2,14 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { textsIn } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared, preparedOne } from '../db/prepared.js';
+import { insertUnlessTaken, updateById } from './queries.js';
 
 /** Call this in the transaction that causes the work. A job with an `id` that is already waiting is not added again. */
 export const enqueueJob = (db, kind, payload = {}, { id = randomUUID(), runAtMs = 0 } = {}) =>
-  db
-    .insertInto('jobs')
-    .values({ id, kind, payload: JSON.stringify(payload), runAtMs })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .execute();
+  insertUnlessTaken(db, 'jobs', { id, kind, payload: JSON.stringify(payload), runAtMs }, 'id');
 
 const findDue = preparedOne((db, $) =>
   db
@@ -34,10 +31,11 @@ export const listKindsDue = async (db, kinds, nowMs) =>
 export async function claimJob(db, kind, nowMs, leaseMs) {
   const due = await findDue(db, { kind, nowMs });
   if (!due) return undefined;
-  const job = await db
-    .updateTable('jobs')
-    .set({ claim: randomUUID(), runAtMs: nowMs + leaseMs, attempts: sql`attempts + 1` })
-    .where('id', '=', due.id)
+  const job = await updateById(db, 'jobs', due.id, {
+    claim: randomUUID(),
+    runAtMs: nowMs + leaseMs,
+    attempts: sql`attempts + 1`,
+  })
     .where('runAtMs', '<=', nowMs)
     .returningAll()
     .executeTakeFirst();
@@ -55,7 +53,7 @@ export const listJobsPutOffPast = (db, kinds, ms) =>
     .execute();
 
 export const rescheduleJob = (db, job, changes) =>
-  db.updateTable('jobs').set(changes).where('id', '=', job.id).where('claim', '=', job.claim).execute();
+  updateById(db, 'jobs', job.id, changes).where('claim', '=', job.claim).execute();
 
 export const deleteJob = (db, job) =>
   db.deleteFrom('jobs').where('id', '=', job.id).where('claim', '=', job.claim).execute();

@@ -1,6 +1,6 @@
 // The areas whose streets trips have asked for, and what imports need to know of trips.
 import { prepared } from '../db/prepared.js';
-import { countRows, findById } from './queries.js';
+import { countRows, findById, hasRows, updateById } from './queries.js';
 
 export const PENDING = ['queued', 'working'];
 
@@ -24,10 +24,7 @@ export async function queueArea(db, { id, lat, lng, ...request }) {
 
 /** Marks a pending area as being imported and gives it, unless another one is. */
 export const startArea = (db, id) =>
-  db
-    .updateTable('mapAreas')
-    .set({ state: 'working' })
-    .where('id', '=', id)
+  updateById(db, 'mapAreas', id, { state: 'working' })
     .where('state', 'in', PENDING)
     .where(({ not, exists }) =>
       not(exists(db.selectFrom('mapAreas as other').select('id').where('state', '=', 'working').where('id', '!=', id))),
@@ -35,7 +32,7 @@ export const startArea = (db, id) =>
     .returningAll()
     .executeTakeFirst();
 
-export const updateArea = (db, id, changes) => db.updateTable('mapAreas').set(changes).where('id', '=', id).execute();
+export const updateArea = (db, id, changes) => updateById(db, 'mapAreas', id, changes).execute();
 
 export const deleteArea = (db, id) => db.deleteFrom('mapAreas').where('id', '=', id).execute();
 
@@ -64,16 +61,10 @@ export const listStopPoints = prepared((db, $) =>
 );
 
 /** Whether a trip that ends on or after `date` has its destination or a stop in a box. */
-export async function hasTripIn(db, { south, north, west, east }, date) {
+export function hasTripIn(db, { south, north, west, east }, date) {
   const isInBox = (table) => (eb) =>
     eb.and([eb.between(`${table}.lat`, south, north), eb.between(`${table}.lng`, west, east)]);
   const stopsInBox = locatedStops(db).select('stops.id').whereRef('tripId', '=', 'trips.id').where(isInBox('stops'));
-  const trip = await db
-    .selectFrom('trips')
-    .select('id')
-    .where('endDate', '>=', date)
-    .where((eb) => eb.or([isInBox('trips')(eb), eb.exists(stopsInBox)]))
-    .limit(1)
-    .executeTakeFirst();
-  return Boolean(trip);
+  const trips = db.selectFrom('trips').where('endDate', '>=', date);
+  return hasRows(trips.where((eb) => eb.or([isInBox('trips')(eb), eb.exists(stopsInBox)])));
 }

@@ -1,5 +1,5 @@
 import { prepared } from '../db/prepared.js';
-import { insertUnlessTaken } from './queries.js';
+import { insertUnlessTaken, updateById } from './queries.js';
 
 export const insertMember = (db, member) =>
   db.insertInto('tripMembers').values(member).returningAll().executeTakeFirstOrThrow();
@@ -24,8 +24,7 @@ export const listMembers = (db, tripId) => selectMembers(db, { tripId });
 
 export const findMember = (db, id) => withNames(db).where('tripMembers.id', '=', id).executeTakeFirst();
 
-export const updateMember = (db, id, changes) =>
-  db.updateTable('tripMembers').set(changes).where('id', '=', id).execute();
+export const updateMember = (db, id, changes) => updateById(db, 'tripMembers', id, changes).execute();
 
 /** Undefined when the id or the code is taken. */
 export const insertInvite = (db, invite) => insertUnlessTaken(db, 'tripMembers', invite);

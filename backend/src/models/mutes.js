@@ -1,4 +1,4 @@
-import { countRows, upsert } from './queries.js';
+import { countRows, deleteMatching, upsert } from './queries.js';
 
 /** A `where` condition that leaves out rows whose author, in `column` (a name or an expression), this user chose not to see. */
 export const notMutedBy = (userId, column) => (eb) =>
@@ -30,7 +30,6 @@ export const listMutes = (db, userId, limit) =>
     .limit(limit)
     .execute();
 
-export const deleteMute = (db, userId, id) =>
-  db.deleteFrom('mutedContributors').where('userId', '=', userId).where('id', '=', id).execute();
+export const deleteMute = (db, userId, id) => deleteMatching(db, 'mutedContributors', { userId, id });
 
 export const countMutes = (db, userId) => countRows(db.selectFrom('mutedContributors').where('userId', '=', userId));

@@ -43,10 +43,12 @@ export function stripsAround(centre, radiusM) {
   return strips.sort(([a], [b]) => Math.abs(a - bandOf(centre.lat)) - Math.abs(b - bandOf(centre.lat)));
 }
 
-/** A table of `band, south, north, west, east` from strips given as JSON text, so that one statement serves any circle. */
-export const stripTable = (db, json) =>
+/** A table of `key, south, north, west, east` from rows given as JSON text, so that one statement serves any boxes. */
+export const boxTable = (db, json, key, keyType) =>
   isPostgres(db)
-    ? sql`(select (s->>0)::int as band, (s->>1)::float8 as south, (s->>2)::float8 as north,
+    ? sql`(select (s->>0)::${sql.raw(keyType)} as ${sql.ref(key)}, (s->>1)::float8 as south, (s->>2)::float8 as north,
         (s->>3)::float8 as west, (s->>4)::float8 as east from jsonb_array_elements(${json}::jsonb) s)`
-    : sql`(select value->>0 as band, value->>1 as south, value->>2 as north, value->>3 as west, value->>4 as east
+    : sql`(select value->>0 as ${sql.ref(key)}, value->>1 as south, value->>2 as north, value->>3 as west, value->>4 as east
         from json_each(${json}) limit -1 offset 0)`;
+
+export const stripTable = (db, json) => boxTable(db, json, 'band', 'int');

@@ -2,14 +2,10 @@ import { bandOf, inBoxAround } from './nearby.js';
 import { hasRows } from './queries.js';
 
 /** The date of the newest OpenStreetMap data that has been imported, or undefined. */
-export const findNewestOsmDate = async (db) =>
-  (
-    await db
-      .selectFrom('places')
-      .select((eb) => eb.fn.max('sourceDate').as('date'))
-      .where('source', '=', 'osm')
-      .executeTakeFirst()
-  ).date ?? undefined;
+export async function findNewestOsmDate(db) {
+  const newest = db.selectFrom('places').select(db.fn.max('sourceDate').as('date')).where('source', '=', 'osm');
+  return (await newest.executeTakeFirst()).date ?? undefined;
+}
 
 export const hasNewerListingNear = (db, place, radiusM) =>
   hasRows(

@@ -1,6 +1,6 @@
 import { PHOTO_LIMITS } from '../../../domain/media/photos.js';
 import { prepared } from '../db/prepared.js';
-import { countRows, findById, hasRows, insertUnlessTaken, keepLatest, valuesOf } from './queries.js';
+import { countRows, findById, hasRows, insertUnlessTaken, keepLatest, updateById, valuesOf } from './queries.js';
 
 export const findPhoto = (db, id) => findById(db, 'photos', id);
 
@@ -18,12 +18,7 @@ export const countPhotosOfUser = (db, userId) => countRows(db.selectFrom('photos
 export const insertPhoto = (db, photo) => insertUnlessTaken(db, 'photos', photo, 'id');
 
 export async function deletePhoto(db, { id, tripId }) {
-  await db
-    .updateTable('trips')
-    .set({ coverPhotoId: null })
-    .where('id', '=', tripId)
-    .where('coverPhotoId', '=', id)
-    .execute();
+  await updateById(db, 'trips', tripId, { coverPhotoId: null }).where('coverPhotoId', '=', id).execute();
   await db.deleteFrom('photos').where('id', '=', id).execute();
 }
 

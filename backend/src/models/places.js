@@ -7,7 +7,7 @@ import { findPlacesById } from './placeSearch.js';
 import { indexPlaces, reindexPlace } from './placeWords.js';
 import { reviseTripsAtPlaces } from './trips.js';
 import { lockVenues, settleVenues } from './venues.js';
-import { findById, valuesOf } from './queries.js';
+import { findById, updateById, valuesOf } from './queries.js';
 
 const INDEXED = ['name', 'category', 'lat', 'lng'];
 
@@ -48,11 +48,7 @@ export async function updatePlaces(db, changes) {
     const before = stored.get(id);
     if (!before || before.withdrawn) continue;
     const after = { ...before, ...fields };
-    await db
-      .updateTable('places')
-      .set({ ...fields, ...levelColumns(fields), ...lookupColumns(after) })
-      .where('id', '=', id)
-      .execute();
+    await updateById(db, 'places', id, { ...fields, ...levelColumns(fields), ...lookupColumns(after) }).execute();
     if (INDEXED.some((column) => before[column] !== after[column])) await reindexPlace(db, after);
     versions.push(before, after);
   }

@@ -3,7 +3,7 @@ import { inChunks, isOneOf } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared, preparedByShape } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';
-import { insertUnlessTaken, upsert, valuesOf } from './queries.js';
+import { insertUnlessTaken, updateById, upsert, valuesOf } from './queries.js';
 
 const JSON_COLUMNS = ['tags', 'card', 'snapshot', 'sources'];
 
@@ -23,18 +23,11 @@ export const findPublicationOfTrip = async (db, tripId) =>
   fromRow(await db.selectFrom('publications').selectAll().where('tripId', '=', tripId).executeTakeFirst());
 
 /** Creates or changes the trip's publication. The caller holds the trip's lock. */
-export const savePublication = async (db, trip, fields) =>
-  fromRow(
-    await upsert(
-      db,
-      'publications',
-      { id: randomUUID(), tripId: trip.id, ownerId: trip.ownerId, ...toRow(fields) },
-      ['tripId'],
-      { ownerId: trip.ownerId, ...toRow(fields) },
-    )
-      .returningAll()
-      .executeTakeFirstOrThrow(),
-  );
+export async function savePublication(db, trip, fields) {
+  const changes = { ownerId: trip.ownerId, ...toRow(fields) };
+  const saving = upsert(db, 'publications', { id: randomUUID(), tripId: trip.id, ...changes }, ['tripId'], changes);
+  return fromRow(await saving.returningAll().executeTakeFirstOrThrow());
+}
 
 /** A trip that is published now, with `hidden` set while it is under review. One that `viewerId` muted is left out. */
 export const findPublished = async (db, id, viewerId) =>
@@ -66,11 +59,7 @@ export async function listCards(db, ids) {
 export async function countCopy(db, publicationId, userId) {
   if (!(await insertUnlessTaken(db, 'publicationCopiers', { publicationId, userId }))) return;
   for (const table of ['publications', 'listings'])
-    await db
-      .updateTable(table)
-      .set({ copyCount: sql`"copyCount" + 1` })
-      .where('id', '=', publicationId)
-      .execute();
+    await updateById(db, table, publicationId, { copyCount: sql`"copyCount" + 1` }).execute();
 }
 
 /** The owner's own show-or-mask choices, by stop id. */

@@ -1,7 +1,7 @@
 import { ALERT_RULES } from '../../../domain/events/alerts.js';
 import { sql } from '../db/kysely.js';
 import { prepared } from '../db/prepared.js';
-import { upsert } from './queries.js';
+import { updateById, upsert } from './queries.js';
 
 /** The user's id leads, so that a fan-out, which goes in user order, writes to neighbouring pages of the outbox. */
 export const deviceIdOf = ({ userId, sessionId }) => `${userId} ${sessionId.slice(0, 16)}`;
@@ -71,8 +71,6 @@ export async function deleteOutboxBefore(db, instant, limit) {
 
 /** Call after ending sessions: the user's `pushToken` becomes that of a device that is still signed in, or null. */
 export const refreshPushToken = (db, userId) =>
-  db
-    .updateTable('users')
-    .set({ pushToken: db.selectFrom('pushDevices').select('token').where('userId', '=', userId).limit(1) })
-    .where('id', '=', userId)
-    .execute();
+  updateById(db, 'users', userId, {
+    pushToken: db.selectFrom('pushDevices').select('token').where('userId', '=', userId).limit(1),
+  }).execute();

@@ -1,6 +1,9 @@
 // The statements that many tables need in the same form.
 import { sql } from '../db/kysely.js';
 
+// Kysely's own `eb.and(object)` skips a value that is undefined, which would make a delete reach too far.
+const matches = (values) => (eb) => eb.and(Object.entries(values).map(([column, value]) => eb(column, '=', value)));
+
 export const findById = (db, table, id) => db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
 /** Gives the stored row, or undefined when `column` is taken. With no `column`, any unique column counts. */
@@ -34,7 +37,12 @@ export const valuesOf = async (column, query) => (await query.select(column).exe
 
 /** Of the rows that match `owner`, such as `{ tripId }`, deletes all but the `count` that are highest `by` a column. */
 export function keepLatest(db, table, owner, { by, count, key = 'id' }) {
-  const isOwned = (eb) => eb.and(owner);
-  const latest = db.selectFrom(table).select(key).where(isOwned).orderBy(by, 'desc').limit(count);
-  return db.deleteFrom(table).where(isOwned).where(key, 'not in', latest).execute();
+  const latest = db.selectFrom(table).select(key).where(matches(owner)).orderBy(by, 'desc').limit(count);
+  return db.deleteFrom(table).where(matches(owner)).where(key, 'not in', latest).execute();
 }
+
+/** An update of one row, for the caller to narrow further and execute. */
+export const updateById = (db, table, id, changes) => db.updateTable(table).set(changes).where('id', '=', id);
+
+/** `match` gives a value for each column, as `{ tripId, userId }` does. */
+export const deleteMatching = (db, table, match) => db.deleteFrom(table).where(matches(match)).execute();

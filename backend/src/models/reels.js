@@ -1,4 +1,4 @@
-import { findById, insertUnlessTaken } from './queries.js';
+import { findById, insertUnlessTaken, updateById } from './queries.js';
 
 export const findReel = (db, id) => findById(db, 'reels', id);
 
@@ -21,13 +21,7 @@ export const insertReel = (db, reel) => insertUnlessTaken(db, 'reels', reel, 'id
 
 /** Changes a reel that is still being made, and gives undefined for one that is finished or gone. */
 export const advanceReel = (db, id, changes) =>
-  db
-    .updateTable('reels')
-    .set(changes)
-    .where('id', '=', id)
-    .where('state', 'in', ['queued', 'rendering'])
-    .returningAll()
-    .executeTakeFirst();
+  updateById(db, 'reels', id, changes).where('state', 'in', ['queued', 'rendering']).returningAll().executeTakeFirst();
 
 export const deleteReel = (db, id) => db.deleteFrom('reels').where('id', '=', id).execute();
 

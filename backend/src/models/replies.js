@@ -1,4 +1,5 @@
 import { prepared, preparedOne, slotsFor } from '../db/prepared.js';
+import { insertUnlessTaken } from './queries.js';
 
 export const findReply = preparedOne((db, $) =>
   db
@@ -17,10 +18,6 @@ export const ABANDONED = 'abandoned';
 
 /** Takes the key unless a write has it. On PostgreSQL this waits for a write that is storing its reply right now. */
 export const abandonKey = (db, { userId, key, createdAt }) =>
-  db
-    .insertInto('replies')
-    .values({ userId, key, request: ABANDONED, json: 'null', createdAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  insertUnlessTaken(db, 'replies', { userId, key, request: ABANDONED, json: 'null', createdAt });
 
 export const deleteRepliesBefore = (db, instant) => db.deleteFrom('replies').where('createdAt', '<', instant).execute();

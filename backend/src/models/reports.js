@@ -1,21 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { countRows, findById, insertUnlessTaken, upsert, valuesOf } from './queries.js';
+import { countRows, findById, insertUnlessTaken, updateById, upsert, valuesOf } from './queries.js';
 
 /** The target's case, opened if it has none, and locked until the transaction ends. */
-export const lockCaseOf = (db, { targetType, targetId, tripId }, at) =>
-  upsert(
-    db,
-    'moderationCases',
-    { id: randomUUID(), targetType, targetId, tripId, state: 'open', updatedAt: at },
-    ['targetType', 'targetId'],
-    { targetType },
-  )
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export function lockCaseOf(db, { targetType, targetId, tripId }, at) {
+  const opened = { id: randomUUID(), targetType, targetId, tripId, state: 'open', updatedAt: at };
+  const locking = upsert(db, 'moderationCases', opened, ['targetType', 'targetId'], { targetType });
+  return locking.returningAll().executeTakeFirstOrThrow();
+}
 
 /** Also locks the case. Undefined when there is none. */
 export const updateCase = (db, id, changes) =>
-  db.updateTable('moderationCases').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+  updateById(db, 'moderationCases', id, changes).returningAll().executeTakeFirst();
 
 export const findCaseOfTrip = (db, tripId) =>
   db.selectFrom('moderationCases').selectAll().where('tripId', '=', tripId).executeTakeFirst();
@@ -115,14 +110,9 @@ export const listDecisions = (db, caseId) =>
     .orderBy('number', 'desc')
     .execute();
 
-export const findReportable = findById;
-
 /** An imported event loses its key when its calendar makes it private, and no report or moderator brings that back. */
 export const flagEvent = (db, id, flags) =>
-  db
-    .updateTable('events')
-    .set(flags)
-    .where('id', '=', id)
+  updateById(db, 'events', id, flags)
     .where((eb) => eb.or([eb('source', '!=', 'calendar'), eb('importKey', 'is not', null)]))
     .execute();
 

@@ -1,12 +1,7 @@
-import { countRows } from './queries.js';
+import { countRows, deleteMatching, insertUnlessTaken } from './queries.js';
 
 /** Saving a place twice keeps the first record. */
-export const insertSavedPlace = (db, saved) =>
-  db
-    .insertInto('savedPlaces')
-    .values(saved)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+export const insertSavedPlace = (db, saved) => insertUnlessTaken(db, 'savedPlaces', saved);
 
 export const findSavedPlace = (db, userId, placeId) =>
   db
@@ -16,8 +11,7 @@ export const findSavedPlace = (db, userId, placeId) =>
     .where('placeId', '=', placeId)
     .executeTakeFirst();
 
-export const deleteSavedPlace = (db, userId, placeId) =>
-  db.deleteFrom('savedPlaces').where('userId', '=', userId).where('placeId', '=', placeId).execute();
+export const deleteSavedPlace = (db, userId, placeId) => deleteMatching(db, 'savedPlaces', { userId, placeId });
 
 /** The places, last saved first, each with `savedId` and `savedAt`. `after` is `[savedAt, savedId]`. */
 export const listSavedPlaces = (db, userId, { after, limit }) =>

@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { preparedOne } from '../db/prepared.js';
+import { keepLatest, upsert } from './queries.js';
 
 /** A session is stored under its token's hash, so a copy of the database signs nobody in. */
 export const sessionIdOf = (token) => hash('sha256', token);
@@ -56,3 +57,28 @@ export async function deleteSessionsUnusedSince(db, ms) {
   const rows = await db.deleteFrom('sessions').where('lastUsedMs', '<=', ms).returning('userId').execute();
   return [...new Set(rows.map(({ userId }) => userId))];
 }
+
+// The network addresses that an account has been used from, so that strangers' wrong guesses cannot lock it out there.
+
+const KEPT_FOR_EACH_USER = 20;
+
+const digestOf = (userId, address) => hash('sha256', `${userId} ${address}`);
+
+export async function rememberAddress(db, userId, address, lastUsedMs) {
+  const digest = digestOf(userId, address);
+  await upsert(db, 'knownAddresses', { userId, digest, lastUsedMs }, ['userId', 'digest'], { lastUsedMs }).execute();
+  await keepLatest(db, 'knownAddresses', { userId }, { by: 'lastUsedMs', count: KEPT_FOR_EACH_USER, key: 'digest' });
+}
+
+export async function isKnownAddress(db, email, address) {
+  const known = await db
+    .selectFrom('knownAddresses')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['userId', 'digest'])
+    .where('email', '=', email)
+    .execute();
+  return known.some(({ userId, digest }) => digest === digestOf(userId, address));
+}
+
+export const forgetAddressesUnusedSince = (db, ms) =>
+  db.deleteFrom('knownAddresses').where('lastUsedMs', '<=', ms).execute();

@@ -1,6 +1,6 @@
 import { sql } from '../db/kysely.js';
 import { prepared, preparedByShape, preparedOne } from '../db/prepared.js';
-import { insertUnlessTaken } from './queries.js';
+import { insertUnlessTaken, updateById } from './queries.js';
 
 const nextRevision = sql`revision + 1`;
 
@@ -11,7 +11,7 @@ const selectTrip = preparedOne((db, $) => db.selectFrom('trips').selectAll().whe
 
 export const findTrip = (db, id) => selectTrip(db, { id });
 
-export const updateTrip = (db, id, changes) => db.updateTable('trips').set(changes).where('id', '=', id).execute();
+export const updateTrip = (db, id, changes) => updateById(db, 'trips', id, changes).execute();
 
 export const deleteTrip = (db, id) => db.deleteFrom('trips').where('id', '=', id).execute();
 

@@ -1,7 +1,7 @@
 import { bandOf } from './nearby.js';
 import { reviseTrips } from './trips.js';
 import { soonestFirst, upcoming } from './upcoming.js';
-import { findById, insertUnlessTaken } from './queries.js';
+import { findById, insertUnlessTaken, updateById } from './queries.js';
 
 /** Undefined when the id is taken. */
 export const insertTruckStop = (db, truckStop) =>
@@ -13,10 +13,7 @@ export const findTruckStops = async (db, ids) =>
   ids.length === 0 ? [] : db.selectFrom('truckStops').selectAll().where('id', 'in', ids).execute();
 
 export const updateTruckStop = (db, id, changes) =>
-  db
-    .updateTable('truckStops')
-    .set({ ...changes, ...('lat' in changes && { band: bandOf(changes.lat) }) })
-    .where('id', '=', id)
+  updateById(db, 'truckStops', id, { ...changes, ...('lat' in changes && { band: bandOf(changes.lat) }) })
     .where('withdrawn', '=', false)
     .returningAll()
     .executeTakeFirst();

@@ -1,4 +1,4 @@
-import { findById, hasRows, insertUnlessTaken } from './queries.js';
+import { findById, hasRows, insertUnlessTaken, updateById } from './queries.js';
 
 export const insertUser = (db, user) => insertUnlessTaken(db, 'users', user, 'email');
 
@@ -8,7 +8,7 @@ export const findUserByEmail = (db, email) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 
 export const updateUser = (db, id, changes) =>
-  db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+  updateById(db, 'users', id, changes).returningAll().executeTakeFirstOrThrow();
 
 export const hasModerator = (db) => hasRows(db.selectFrom('users').where('isModerator', '=', true));
 
@@ -20,10 +20,7 @@ export const lockUser = (db, id) => updateUser(db, id, (eb) => ({ createdAt: eb.
 
 /** Locks the user's row, and gives undefined if the account or the password that `user` was read with is gone. */
 export const lockIfPasswordUnchanged = (db, { id, passwordHash }) =>
-  db
-    .updateTable('users')
-    .set({ passwordHash })
-    .where('id', '=', id)
+  updateById(db, 'users', id, { passwordHash })
     .where('passwordHash', '=', passwordHash)
     .returning('id')
     .executeTakeFirst();

@@ -6,6 +6,7 @@ import { inChunks, isPostgres } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared, slotsFor } from '../db/prepared.js';
 import { reviseTripsAtPlaces } from './trips.js';
+import { boxTable } from './nearby.js';
 
 const SETTLED_COLUMNS = ['gfLevel', 'sourcesJson', 'unconfirmed', 'duplicateOf'];
 // Any number that no other advisory lock uses.
@@ -16,17 +17,10 @@ export async function lockVenues(db) {
   if (isPostgres(db)) await sql`select pg_advisory_xact_lock(${sql.lit(VENUE_LOCK)})`.execute(db);
 }
 
-const boxTable = (db, json) =>
-  isPostgres(db)
-    ? sql`(select b->>0 as word, (b->>1)::float8 as south, (b->>2)::float8 as north,
-        (b->>3)::float8 as west, (b->>4)::float8 as east from jsonb_array_elements(${json}::jsonb) b)`
-    : sql`(select value->>0 as word, value->>1 as south, value->>2 as north, value->>3 as west, value->>4 as east
-        from json_each(${json}) limit -1 offset 0)`;
-
 // A private pin has no first word, so it is never found. `offset 0` keeps PostgreSQL to one index lookup a box.
 const selectNamesakes = prepared((db, $) => {
   const inBox = sql`"firstWord" = box.word and lat between south and north and lng between west and east`;
-  const boxes = boxTable(db, $.boxes);
+  const boxes = boxTable(db, $.boxes, 'word', 'text');
   const ids = isPostgres(db)
     ? sql`id = any(array(select id from ${boxes} box, lateral (select id from places where ${inBox} offset 0) p))`
     : sql`id in (select id from ${boxes} box cross join places where ${inBox})`;

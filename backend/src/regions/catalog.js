@@ -66,14 +66,14 @@ function stampOf({ folder }) {
   return `${folder} ${stats.map((one) => one && `${one.size} ${one.mtimeMs}`)}`;
 }
 
-const lastSeen = perServer(() => ({ listing: '', byStamp: new Map(), regions: [], damaged: [] }));
+const lastSeen = perServer(() => ({ fingerprint: '', byStamp: new Map(), regions: [], damaged: [] }));
 
 function lookAtDisk(server) {
   const seen = lastSeen(server);
   const latest = [...new Map(listVersions(server).map((version) => [version.name, version])).values()];
   const stamps = latest.map(stampOf);
-  const listing = stamps.join();
-  if (listing === seen.listing) return seen;
+  const fingerprint = stamps.join();
+  if (fingerprint === seen.fingerprint) return seen;
 
   const all = latest.map((version, i) => seen.byStamp.get(stamps[i]) ?? describe(version));
   // A version that was replaced while it was being read is gone, not damaged.
@@ -83,7 +83,12 @@ function lookAtDisk(server) {
   const regions = all
     .filter(({ damagedFile }) => !damagedFile)
     .sort((a, b) => (b.dataDate ?? '').localeCompare(a.dataDate ?? ''));
-  return Object.assign(seen, { listing, byStamp: new Map(all.map((one, i) => [stamps[i], one])), regions, damaged });
+  return Object.assign(seen, {
+    fingerprint,
+    byStamp: new Map(all.map((one, i) => [stamps[i], one])),
+    regions,
+    damaged,
+  });
 }
 
 /**

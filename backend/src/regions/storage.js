@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, stat, writeFile } from 'node:fs/promises';
 import { hostname } from 'node:os';
 import path from 'node:path';
+import { removeFolder } from '../services/media/files.js';
 import { listVersions, REGION_FILES, regionsFolder } from './catalog.js';
 
 const WORK_FOLDER = /^\.work (\d+) (\S*) /;
 
 const workFolderPath = (server) =>
   path.join(regionsFolder(server), `.work ${process.pid} ${hostname()} ${randomUUID()}`);
-
-export const deleteFolder = (folder) => rm(folder, { recursive: true, force: true, maxRetries: 3 });
 
 function isRunning(processId) {
   try {
@@ -25,7 +24,7 @@ export async function createWorkFolder(server) {
   await mkdir(root, { recursive: true });
   for (const entry of await readdir(root)) {
     const [, processId, host] = WORK_FOLDER.exec(entry) ?? [];
-    if (host === hostname() && !isRunning(Number(processId))) await deleteFolder(path.join(root, entry));
+    if (host === hostname() && !isRunning(Number(processId))) await removeFolder(path.join(root, entry));
   }
   const folder = workFolderPath(server);
   await mkdir(folder);
@@ -35,14 +34,14 @@ export async function createWorkFolder(server) {
 /** Gives what `work(folder)` does. The folder is deleted afterwards, unless the work has moved it into place. */
 export async function inWorkFolder(server, work) {
   const folder = await createWorkFolder(server);
-  return work(folder).finally(() => deleteFolder(folder));
+  return work(folder).finally(() => removeFolder(folder));
 }
 
 /** Renamed first, so that no server finds half of it. */
 export async function retire(server, { folder }) {
   const hidden = workFolderPath(server);
   await rename(folder, hidden).catch((error) => (error.code === 'ENOENT' ? undefined : Promise.reject(error)));
-  await deleteFolder(hidden);
+  await removeFolder(hidden);
 }
 
 const versionsOf = (server, name) => listVersions(server).filter((version) => version.name === name);

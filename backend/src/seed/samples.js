@@ -1,7 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, toInstant } from '../../../domain/dates.js';
-import { newEventInput } from '../../../domain/schemas/events.js';
-import { newTruckStopInput } from '../../../domain/schemas/truckStops.js';
+import { newEventInput, newTruckStopInput } from '../../../domain/schemas/events.js';
 import { stopFieldsFromPlace } from '../../../domain/trips/stops.js';
 import * as events from '../controllers/events.controller.js';
 import { publish } from '../controllers/publish.controller.js';

@@ -20,16 +20,16 @@ function readMembers(folder) {
   }
 }
 
-const lastSeen = perServer(() => ({ listing: '', graphs: [] }));
+const lastSeen = perServer(() => ({ fingerprint: '', graphs: [] }));
 
 /** Each graph's `folder`, and those of `regions` that are its `members`. The newest comes first. */
 export function joinedGraphs(server, regions) {
   const seen = lastSeen(server);
   const entries = unlessMissing(() => readdirSync(joinedFolder(server)), []);
-  const listing = entries.sort().reverse().join();
-  if (listing !== seen.listing) {
+  const fingerprint = entries.sort().reverse().join();
+  if (fingerprint !== seen.fingerprint) {
     const folders = entries.map((entry) => path.join(joinedFolder(server), entry));
-    Object.assign(seen, { listing, graphs: folders.map((folder) => ({ folder, ids: readMembers(folder) })) });
+    Object.assign(seen, { fingerprint, graphs: folders.map((folder) => ({ folder, ids: readMembers(folder) })) });
   }
   return seen.graphs.map(({ folder, ids }) => ({ folder, members: regions.filter((one) => ids.has(memberIdOf(one))) }));
 }

@@ -2,16 +2,17 @@ import { DAY_MS } from '../../../../domain/dates.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { isStorageOutage } from '../../db/outages.js';
 import { ApiError } from '../../http/errors.js';
-import { forgetAddressesUnusedSince, rememberAddress } from '../../models/knownAddresses.js';
-import { refreshPushToken } from '../../models/push.js';
 import {
   createSession,
   deleteSessionsUnusedSince,
   findUserByToken,
+  forgetAddressesUnusedSince,
   markSessionUsed,
   markUndatedSessionsUsed,
+  rememberAddress,
   trimSessionsOf,
 } from '../../models/sessions.js';
+import { refreshPushToken } from '../../models/push.js';
 import { isSuspended } from '../../models/suspensions.js';
 import { presentUser } from '../../views/users.view.js';
 

@@ -4,14 +4,15 @@ import { moderationFlags } from '../../../../domain/community/reports.js';
 import { reviseTripsAtEvent } from '../../models/events.js';
 import { enqueueJob } from '../../models/jobs.js';
 import { findPublished } from '../../models/publications.js';
-import { findReportable, flagEvent, listReports, lockCaseIfAny } from '../../models/reports.js';
+import { flagEvent, listReports, lockCaseIfAny } from '../../models/reports.js';
 import { isSuspended } from '../../models/suspensions.js';
 import { reviseTrips, updateTrip } from '../../models/trips.js';
+import { findById } from '../../models/queries.js';
 import { findSubject, scheduleAlerts } from '../alerts/fanOut.js';
 import { flagPlace, flagTruckStop } from '../places/submissions.js';
 
 const findIn = (table, title, texts) => async (db, id) => {
-  const row = await findReportable(db, table, id);
+  const row = await findById(db, table, id);
   if (!row || row.source === 'user') return undefined;
   return {
     authorId: row.createdBy,

@@ -3,6 +3,7 @@ import { toInstant } from '../../../../domain/dates.js';
 import {
   collidingFields,
   nextVersion,
+  pick,
   sharesUnreadNote,
   splitStaleEdit,
   unseenFields,
@@ -65,17 +66,14 @@ async function reportCollisions(context, record, { kept, lost, callerWon, seen, 
     );
   }
 
-  const textsIn = (side) => Object.fromEntries(fields.map((field) => [field, side[field]]));
   await recordChange(context, 'collision', record.id, {
     title: record.title,
     date: record.date,
-    before: textsIn(lost),
-    kept: textsIn(kept),
+    before: pick(lost, fields),
+    kept: pick(kept, fields),
   });
   return true;
 }
-
-const only = (values, fields) => Object.fromEntries(Object.entries(values).filter(([name]) => fields.includes(name)));
 
 const blanked = (values) => Object.fromEntries(Object.keys(values).map((field) => [field, '']));
 
@@ -93,7 +91,7 @@ export async function decideEdit(context, record, changes, basis) {
     (await reportCollisions(context, record, { ...sides, seen: basis.seen })) && { collided: true };
 
   if (version) {
-    const outcome = await report({ kept: only(changes, unseen), lost: record, callerWon: true });
+    const outcome = await report({ kept: pick(changes, unseen), lost: record, callerWon: true });
     if (!staysPrivate) return { changes, version, outcome: { ...outcome } };
     const { notePrivate: _notePrivate, ...rest } = changes;
     return { changes: rest, version, outcome: { unsaved: ['notePrivate'], ...outcome } };
@@ -116,7 +114,7 @@ export async function reportEditOfDeleted(context, stop, changes, { seen }) {
 
 /** Tells both sides when a stop is deleted together with text that the caller had not seen. */
 export async function reportUnseenRemoval(context, stop, seen = {}) {
-  const lost = only(stop, unseenFields(stop, seen));
+  const lost = pick(stop, unseenFields(stop, seen));
   const collided = await reportCollisions(context, stop, { kept: blanked(lost), lost, callerWon: true, seen });
   return collided ? { collided } : {};
 }

@@ -1,7 +1,7 @@
 // What the server works out for a stop, whichever way it was made.
 import tzLookup from '@photostructure/tz-lookup';
 import { LRUCache } from 'lru-cache';
-import { hasLocation } from '../../../../domain/geo/points.js';
+import { clamp, hasLocation } from '../../../../domain/geo/points.js';
 import { mealOfNewStop } from '../../../../domain/meals/guess.js';
 import { isFoodType } from '../../../../domain/places/places.js';
 import { seenFields } from '../../../../domain/trips/stopSource.js';
@@ -37,12 +37,13 @@ export const newStopDetails = async (db, tripId, fields) => ({
 
 const BORDER_REACH_DEGREES = 0.1;
 
-const clamp = (degrees, bound) => Math.max(-bound, Math.min(bound, degrees));
-
 /** The zone table is quick, but rough near a border. There the towns around decide, which takes a millisecond. */
 function findZone(point) {
   const zoneBeside = (north, east) =>
-    tzLookup(clamp(point.lat + north * BORDER_REACH_DEGREES, 90), clamp(point.lng + east * BORDER_REACH_DEGREES, 180));
+    tzLookup(
+      clamp(point.lat + north * BORDER_REACH_DEGREES, -90, 90),
+      clamp(point.lng + east * BORDER_REACH_DEGREES, -180, 180),
+    );
   const zone = zoneBeside(0, 0);
   const isInside = [-1, 1].every((step) => zoneBeside(step, 0) === zone && zoneBeside(0, step) === zone);
   return isInside ? zone : localityOf(point).timeZone;

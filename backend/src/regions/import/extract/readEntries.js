@@ -1,7 +1,8 @@
 import { boxHolds, distanceM } from '../../../../../domain/geo/points.js';
 import { isClosed } from '../../../services/places/osmTags.js';
-import { emptyBox, stretchBox } from '../../boxes.js';
+import { centreOf, emptyBox, stretchBox } from '../../boxes.js';
 import { joinStretches, NodeIndex, UNITS_PER_DEGREE } from '../../tiles/streets/nodeIndex.js';
+import { boxOf } from '../../tiles/streets/shapes.js';
 import { joined, streetLines } from './addresses.js';
 import { elementsOf } from './readExtract.js';
 import { isStreet, nameOf, otherNamesOf, poiKindOf } from './tags.js';
@@ -11,13 +12,6 @@ const SAME_WITHIN_M = { street: 1500, address: 150, poi: 40 };
 const CELL_DEGREES = 0.1;
 
 const toPoint = (lng, lat) => ({ lat: lat / UNITS_PER_DEGREE, lng: lng / UNITS_PER_DEGREE });
-
-function centreOf(positions) {
-  const box = emptyBox();
-  for (let i = 0; i < positions.length; i += 2)
-    stretchBox(box, positions[i + 1] / UNITS_PER_DEGREE, positions[i] / UNITS_PER_DEGREE);
-  return { lat: (box.south + box.north) / 2, lng: (box.west + box.east) / 2 };
-}
 
 function midpointOf(positions) {
   const middle = (positions.length >> 2) * 2;
@@ -71,7 +65,7 @@ export function readEntries({ pbfFile, box, onProgress }) {
     way({ id, refs, tags }) {
       const positions = joinStretches(nodes.stretchesOf(refs));
       if (positions.length === 0) return undefined;
-      const point = tags?.highway ? midpointOf(positions) : centreOf(positions);
+      const point = tags?.highway ? midpointOf(positions) : centreOf(boxOf(positions));
       ways.add(id, point.lng, point.lat);
       return point;
     },
@@ -79,7 +73,7 @@ export function readEntries({ pbfFile, box, onProgress }) {
       if (tags?.type !== 'multipolygon') return undefined;
       const outline = members.filter(({ type, role }) => type === 'way' && role !== 'inner').map(({ ref }) => ref);
       const positions = joinStretches(ways.stretchesOf(outline));
-      return positions.length > 0 && centreOf(positions);
+      return positions.length > 0 && centreOf(boxOf(positions));
     },
   };
 

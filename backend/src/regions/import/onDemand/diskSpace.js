@@ -2,10 +2,11 @@
 import { DAY_MS, toInstant } from '../../../../../domain/dates.js';
 import { OperatorError } from '../../../http/errors.js';
 import { deleteArea, findArea, hasTripIn } from '../../../models/mapAreas.js';
+import { removeFolder } from '../../../services/media/files.js';
 import { currentRegions } from '../../catalog.js';
 import { joinedGraphs } from '../../roads/joinedGraphs.js';
 import { pruneJoinedGraphs } from '../../roads/joinRoads.js';
-import { deleteFolder, folderBytes, removeRegion } from '../../storage.js';
+import { folderBytes, removeRegion } from '../../storage.js';
 import { listDownloads } from './downloads.js';
 
 export const capBytes = (server) => server.settings.mapDiskGb * 1e9;
@@ -20,7 +21,7 @@ async function listStored(server) {
   const { db, now } = server;
   const regions = await currentRegions(server);
   const yesterday = toInstant(now() - DAY_MS).slice(0, 10);
-  const stored = (await listDownloads(server)).map((one) => ({ ...one, remove: () => deleteFolder(one.folder) }));
+  const stored = (await listDownloads(server)).map((one) => ({ ...one, remove: () => removeFolder(one.folder) }));
   for (const { name, folder, box } of regions.filter(({ automatic }) => automatic))
     stored.push({
       name,

@@ -4,9 +4,9 @@ import { hash } from 'node:crypto';
 import { existsSync, readdirSync } from 'node:fs';
 import { mkdir, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { removeFolder } from '../../../services/media/files.js';
 import { unlessMissing } from '../../catalog.js';
 import { download, readNote } from '../download.js';
-import { deleteFolder } from '../../storage.js';
 
 const NOTE_FILE = 'note.json';
 
@@ -18,7 +18,7 @@ export const downloadFolderOf = (server, url) => path.join(downloadsFolder(serve
  * The `file` fetched from `url`, and the `finalUrl` that it came from. A copy on disk is used as it is unless
  * `isDue({ file, checkedAtMs })`, and also when the mirror then fails. The other options are those of `download`.
  */
-export async function keptDownload(server, url, { isDue, ...options }) {
+export async function cachedDownload(server, url, { isDue, ...options }) {
   const folder = downloadFolderOf(server, url);
   const [file, noteFile] = [path.join(folder, 'data'), path.join(folder, NOTE_FILE)];
   await mkdir(folder, { recursive: true });
@@ -37,7 +37,7 @@ export async function keptDownload(server, url, { isDue, ...options }) {
   return { file, finalUrl: note.fetched.url };
 }
 
-export const forgetDownload = (server, url) => deleteFolder(downloadFolderOf(server, url));
+export const forgetDownload = (server, url) => removeFolder(downloadFolderOf(server, url));
 
 /** Each download's `folder` and `usedAtMs`. One that was never finished counts as used when it was begun. */
 export function listDownloads(server) {

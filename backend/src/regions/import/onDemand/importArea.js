@@ -11,7 +11,7 @@ import { withSteps } from '../runStep.js';
 import { isUrl, kindOfFile } from '../source.js';
 import { boxOfArea, isOld, regionHolds } from './areas.js';
 import { capBytes, makeRoom, noSpace, trimToCap } from './diskSpace.js';
-import { downloadFolderOf, forgetDownload, keptDownload } from './downloads.js';
+import { downloadFolderOf, forgetDownload, cachedDownload } from './downloads.js';
 
 const CATALOGUE_KEPT_MS = 7 * DAY_MS;
 const MAX_CATALOGUE_BYTES = 100e6;
@@ -22,7 +22,7 @@ async function locateSource(server, signal) {
     const isFolder = (await stat(mapSource)).isDirectory();
     return isFolder ? { folder: mapSource } : { catalogueFile: mapSource, base: pathToFileURL(mapSource).href };
   }
-  const { file, finalUrl } = await keptDownload(server, mapSource, {
+  const { file, finalUrl } = await cachedDownload(server, mapSource, {
     signal,
     hasChecksum: false,
     isDue: ({ checkedAtMs }) => server.now() - checkedAtMs > CATALOGUE_KEPT_MS,
@@ -53,7 +53,7 @@ async function refuseUnlessExtract(file) {
 async function fetchExtract(server, area, url, options) {
   const keep = [area.id, downloadFolderOf(server, url)];
   let hasRoom = false;
-  const { file } = await keptDownload(server, url, {
+  const { file } = await cachedDownload(server, url, {
     signal: options.signal,
     onProgress: (share) => options.report('download', share),
     checkFile: refuseUnlessExtract,

@@ -51,7 +51,7 @@ const CATEGORIES = [
 const TYPES = { supermarket: 'grocery', hotel: 'lodging' };
 
 /** `dedicated`, `gf_menu`, `options`, `no`, or undefined for any other text. */
-export const levelNamed = (text) => LEVELS.get(foldText(text));
+const levelNamed = (text) => LEVELS.get(foldText(text));
 
 // "Latitude (WGS84)" and "postalCode" are known headings too.
 const columnNamed = (heading) =>
@@ -64,7 +64,7 @@ function isHeadingRow(cells) {
 }
 
 /** `{ column: text }` from headings and their cells. Of two columns that mean the same, the first with any text wins. */
-export function recordOf(headings, cells) {
+function recordOf(headings, cells) {
   const record = {};
   for (const [i, heading] of headings.entries()) {
     const text = cells[i]

@@ -20,7 +20,7 @@ function centreOf(points) {
 }
 
 /** Numbers become text, as tags are, and anything nested is left out. */
-export const textFields = (fields) =>
+const textFields = (fields) =>
   Object.fromEntries(
     Object.entries(fields ?? {})
       .filter(([, value]) => typeof value === 'string' || typeof value === 'number')
