@@ -1,7 +1,9 @@
 #!/usr/bin/env node
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
+import dotenv from 'dotenv';
 import { commands } from './src/commands/index.js';
-import { loadEnvFile } from './src/config/envFile.js';
 import { describeStorage, readSettings } from './src/config/settings.js';
 import { isStorageOutage } from './src/db/outages.js';
 import { OperatorError } from './src/http/errors.js';
@@ -26,6 +28,18 @@ function readCommandLine(given) {
   } catch (error) {
     throw new OperatorError(`${error.message}\nUsage: ${usageOf(command)}`);
   }
+}
+
+/** Adds the settings in `.env` to the environment, in whichever encoding the file was saved. PowerShell writes UTF-16. */
+async function loadEnvFile() {
+  const file = path.resolve('.env');
+  if (!existsSync(file)) return;
+  const { decodeText } = await import('../domain/decodeText.js');
+  const text = decodeText(readFileSync(file));
+  // Settings that were silently skipped would leave a public server with a private one's defaults.
+  if (text.includes('\0') || (/^\s*[^\s#]/m.test(text) && Object.keys(dotenv.parse(text)).length === 0))
+    throw new OperatorError(`${file} cannot be read. Save it as UTF-8, with one NAME=value on each line.`);
+  dotenv.populate(process.env, dotenv.parse(text));
 }
 
 async function main(words) {

@@ -9,7 +9,7 @@ import { deleteAccount } from '../services/accounts/deletion.js';
 import { hashPassword, isPasswordOf, replacePassword } from '../services/accounts/passwords.js';
 import { startSession } from '../services/accounts/sessions.js';
 import { withdrawFromPublicationsOf } from '../services/community/privacy.js';
-import { presentUser } from '../views/users.view.js';
+import { presentDeletionPreview, presentUser } from '../views/users.view.js';
 
 export const show = async ({ db, user, now }) => presentUser(await findUser(db, user.id), now);
 
@@ -39,14 +39,7 @@ export async function changePassword(context) {
     .execute(async (trx) => startSession({ ...context, db: trx }, await replacePassword(trx, user.id, passwordHash)));
 }
 
-export async function previewDeletion({ db, user }) {
-  const trips = await listOwnTrips(db, user.id);
-  return {
-    tripCount: trips.length,
-    publishedCount: trips.filter((trip) => trip.status === 'published').length,
-    sharedTrips: trips.filter((trip) => trip.otherMembers > 0),
-  };
-}
+export const previewDeletion = async ({ db, user }) => presentDeletionPreview(await listOwnTrips(db, user.id));
 
 export async function remove({ server, db, user, body, now }) {
   const account = await findUser(db, user.id);

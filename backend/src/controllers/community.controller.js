@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { wordsOf } from '../../../domain/community/card.js';
-import { readTripSearch } from '../../../domain/community/search.js';
-import { addDays } from '../../../domain/dates.js';
 import { copiedStopFields } from '../../../domain/community/publishing.js';
+import { feedWordsOf, readTripSearch } from '../../../domain/community/search.js';
+import { addDays } from '../../../domain/dates.js';
 import { dateRange } from '../../../domain/schemas/trips.js';
 import { newStop } from '../../../domain/trips/stops.js';
 import { parseInput } from '../http/errors.js';
@@ -12,6 +11,9 @@ import { updateDay } from '../models/days.js';
 import { searchListings } from '../models/publicationFeed.js';
 import { countCopy } from '../models/publications.js';
 import { insertStops } from '../models/stops.js';
+import { readAppPage, withLinkPreview } from '../services/community/linkPreview.js';
+import { cityMeantBy } from '../services/search/gazetteer.js';
+import { createTrip } from '../services/trips/creation.js';
 import {
   findVisiblePublication,
   presentCards,
@@ -20,9 +22,6 @@ import {
   publicLink,
   whyNotVisible,
 } from '../views/community.view.js';
-import { cityMeantBy } from '../services/search/gazetteer.js';
-import { readAppPage, withLinkPreview } from '../services/community/linkPreview.js';
-import { createTrip } from '../services/trips/creation.js';
 import { loadTripView } from '../views/trips.view.js';
 
 const cursorKey = (rank) => z.tuple([rank, z.int(), z.guid()]);
@@ -41,14 +40,14 @@ async function requirePublication({ db, params, user }) {
 /** Trips are found by their city's English name, so "Roma" is searched as "Rome" when it finds nothing itself. */
 async function inEnglishIfNeeded(db, search) {
   const city = search.words.length > 0 && cityMeantBy(search.words.join(' '));
-  if (!city || String(wordsOf(city.name)) === String(search.words)) return search;
+  if (!city || String(feedWordsOf(city.name)) === String(search.words)) return search;
   const [match] = await searchListings(db, { ...search, sort: 'newest', after: null, limit: 1 });
-  return match ? search : { ...search, words: wordsOf(city.name) };
+  return match ? search : { ...search, words: feedWordsOf(city.name) };
 }
 
 export async function list({ db, user, query }) {
   const after = readCursor(query.cursor, CURSOR_KEYS[query.sort]);
-  if (query.q && wordsOf(query.q).length === 0) return { items: [], next: null };
+  if (query.q && feedWordsOf(query.q).length === 0) return { items: [], next: null };
   const search = { ...readTripSearch(query.q), ...query, after, limit: query.limit + 1, viewerId: user?.id };
   const rows = await searchListings(db, await inEnglishIfNeeded(db, search));
   const { items, next } = toPage(rows, query.limit, (row) => [row.rank, row.publishedMs, row.id]);

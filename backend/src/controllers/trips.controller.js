@@ -21,7 +21,14 @@ import { decideEdit } from '../services/trips/collisions.js';
 import { askForStreets } from '../services/trips/coverage.js';
 import { createTrip, destinationFields } from '../services/trips/creation.js';
 import { changeTripDates, undoDateChange } from '../services/trips/dates.js';
-import { loadTripView, presentDay, renderTrip, renderTripSummary, tripTag } from '../views/trips.view.js';
+import {
+  loadTripView,
+  presentChange,
+  presentDay,
+  renderTrip,
+  renderTripSummary,
+  tripTag,
+} from '../views/trips.view.js';
 
 const listKey = z.object({ id: z.string(), startDate: z.string(), endDate: z.string() });
 
@@ -170,7 +177,7 @@ const historyKey = z.tuple([z.int32(), z.string(), z.string()]);
 
 export async function history({ db, trip, query: { cursor, limit } }) {
   const changes = await listChanges(db, trip.id, { after: readCursor(cursor, historyKey), limit: limit + 1 });
-  return toPage(changes, limit, changeKey);
+  return toPage(changes.map(presentChange), limit, changeKey);
 }
 
 export async function dismissCollision({ db, trip, user, params }) {

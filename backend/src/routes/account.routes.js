@@ -14,9 +14,7 @@ export default [
       'Change name, home area or alert toggles. Any `disclaimerAcceptedAt` accepts the disclaimer at the server’s time. Gives the user.',
     body: profileChanges,
   }),
-  post('/me/disclaimer', account.acceptDisclaimer, {
-    summary: 'Accept the safety disclaimer. Gives the user.',
-  }),
+  post('/me/disclaimer', account.acceptDisclaimer, { summary: 'Accept the safety disclaimer. Gives the user.' }),
   post('/me/password', account.changePassword, {
     summary: 'Change the password, ending every session. Gives a new `token` and the `user`.',
     body: passwordChange,
@@ -40,7 +38,5 @@ export default [
     summary: 'Turn Plus on for a year, without charge. Gives the user; 403 when billing is off.',
   }),
   // A purchase is recorded on the account itself, so restoring it is reading the account.
-  post('/billing/restore', account.show, {
-    summary: 'Gives the user, with any Plus that the account holds.',
-  }),
+  post('/billing/restore', account.show, { summary: 'Gives the user, with any Plus that the account holds.' }),
 ];

@@ -26,7 +26,5 @@ export default [
     summary: 'The contributors that you hid, each known by the title that you hid them from.',
     query: z.object(paging),
   }),
-  del('/hidden-contributors/:id', reports.showContributorAgain, {
-    summary: 'See a contributor’s content again.',
-  }),
+  del('/hidden-contributors/:id', reports.showContributorAgain, { summary: 'See a contributor’s content again.' }),
 ];

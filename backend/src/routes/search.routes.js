@@ -38,7 +38,5 @@ export default [
     summary: 'Towns, islands and regions whose name starts with `q`, best first. A country gives its largest towns.',
     query: z.object({ q: searchText, limit: paging.limit.unwrap().default(8) }),
   }),
-  get('/cities/:id', search.showCity, {
-    summary: 'One town, island or region.',
-  }),
+  get('/cities/:id', search.showCity, { summary: 'One town, island or region.' }),
 ];

@@ -21,7 +21,5 @@ export default [
     body: truckStopChanges,
     limits: [correctionLimit],
   }),
-  del('/truck-stops/:id', truckStops.withdraw, {
-    summary: 'Withdraw a food truck stop that you added.',
-  }),
+  del('/truck-stops/:id', truckStops.withdraw, { summary: 'Withdraw a food truck stop that you added.' }),
 ];

@@ -3,9 +3,7 @@ import * as wishlist from '../controllers/wishlist.controller.js';
 import { del, get, post } from '../http/serveRoute.js';
 
 export default [
-  get('/wishlist', wishlist.list, {
-    summary: 'The cities that you follow, each with `eventCount` and `nextEvent`.',
-  }),
+  get('/wishlist', wishlist.list, { summary: 'The cities that you follow, each with `eventCount` and `nextEvent`.' }),
   post('/wishlist', wishlist.follow, {
     summary: 'Follow a city. Following it again changes nothing.',
     body: newWishlistCity,

@@ -32,15 +32,43 @@ const TRIP_FIELDS = [
   ...['note', 'notePrivate', 'noteUpdatedAt', 'noteUpdatedBy'],
 ];
 const DAY_FIELDS = ['id', 'tripId', 'date', 'note', 'notePrivate', 'selfCatered', 'updatedBy', 'updatedAt'];
-const STOP_FIELDS = [
-  ...['id', 'tripId', 'dayId', 'orderIndex', 'type', 'meal', 'title', 'time', 'activity', 'link'],
-  ...['lat', 'lng', 'address', 'placeId', 'eventId', 'truckStopId', 'calendarEventId', 'sourceSeen'],
-  ...['note', 'notePrivate', 'visited', 'checkedBy', 'checkedAt', 'updatedBy', 'updatedAt', 'deletedAt'],
-];
 
 export const presentDay = (day) => pick(day, DAY_FIELDS);
 
-export const presentStop = (stop, trip) => withTimeZone(pick(stop, STOP_FIELDS), trip.timeZone);
+// Written out, because with `pick` a trip of 200 stops takes a third longer to open.
+const stopFields = (stop) => ({
+  id: stop.id,
+  tripId: stop.tripId,
+  dayId: stop.dayId,
+  orderIndex: stop.orderIndex,
+  type: stop.type,
+  meal: stop.meal,
+  title: stop.title,
+  time: stop.time,
+  activity: stop.activity,
+  link: stop.link,
+  lat: stop.lat,
+  lng: stop.lng,
+  address: stop.address,
+  placeId: stop.placeId,
+  eventId: stop.eventId,
+  truckStopId: stop.truckStopId,
+  calendarEventId: stop.calendarEventId,
+  sourceSeen: stop.sourceSeen,
+  note: stop.note,
+  notePrivate: stop.notePrivate,
+  visited: stop.visited,
+  checkedBy: stop.checkedBy,
+  checkedAt: stop.checkedAt,
+  updatedBy: stop.updatedBy,
+  updatedAt: stop.updatedAt,
+  deletedAt: stop.deletedAt,
+});
+
+export const presentStop = (stop, trip) => withTimeZone(stopFields(stop), trip.timeZone);
+
+export const presentChange = (change) =>
+  pick(change, ['revision', 'userId', 'displayName', 'kind', 'targetId', 'memberName', 'details', 'createdAt']);
 
 const byId = (rows, present) => Object.fromEntries(rows.map((row) => [row.id, present(row)]));
 

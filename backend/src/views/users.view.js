@@ -18,3 +18,11 @@ export const presentUser = (user, nowMs) => ({
   pushToken: user.pushToken,
   createdAt: user.createdAt,
 });
+
+export const presentDeletionPreview = (trips) => ({
+  tripCount: trips.length,
+  publishedCount: trips.filter((trip) => trip.status === 'published').length,
+  sharedTrips: trips
+    .filter((trip) => trip.otherMembers > 0)
+    .map(({ id, title, status, otherMembers }) => ({ id, title, status, otherMembers })),
+});
