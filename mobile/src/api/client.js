@@ -18,8 +18,6 @@ export class RequestError extends Error {
 
 const http = axios.create({ baseURL: `${serverUrl}/api`, timeout: 15_000, validateStatus: null });
 
-export { serverNow } from '../store/connection';
-
 /** Sends an axios request with this token. Gives `{ status, data, etag, serverTime }`, or throws a RequestError. */
 export async function sendAs(token, { headers, ...config }) {
   if (serverUrl === null) throw new RequestError(0, { message: i18n.t('auth.noServer') });
