@@ -19,5 +19,5 @@ test('an opened notification lands on its subject once the screens are ready, an
   expect(navigate).not.toHaveBeenCalled();
   listen.mock.calls.find(([event]) => event === 'ready')[1]();
   expect(navigate).toHaveBeenCalledWith('Event', { eventId: 'festival' });
-  expect(post).toHaveBeenCalledWith('/alerts/read', { ids: ['alert'] });
+  expect(post).toHaveBeenCalledWith('/alerts/read', { ids: ['alert'] }, { repeatable: true });
 });
