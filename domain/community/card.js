@@ -62,4 +62,3 @@ export function searchWordsOf(snapshot, area = '') {
   ];
   return feedWordsOf(texts.filter(Boolean).join(' ')).slice(0, WORDS_PER_TRIP);
 }
-export { feedWordsOf as wordsOf };
