@@ -16,7 +16,7 @@ import { findTrip } from '../models/trips.js';
 import { findTruckStops } from '../models/truckStops.js';
 import { perServer } from '../runtime.js';
 import { findCity } from '../services/search/gazetteer.js';
-import { withTimeZone } from '../services/trips/stopDetails.js';
+import { timeZoneOfStop } from '../services/trips/stopDetails.js';
 import { presentEventInTrip } from './events.view.js';
 import { presentPhoto } from './media.view.js';
 import { presentMember } from './members.view.js';
@@ -35,8 +35,8 @@ const DAY_FIELDS = ['id', 'tripId', 'date', 'note', 'notePrivate', 'selfCatered'
 
 export const presentDay = (day) => pick(day, DAY_FIELDS);
 
-// Written out, because with `pick` a trip of 200 stops takes a third longer to open.
-const stopFields = (stop) => ({
+// Written out, because with `pick` a trip of 200 stops is noticeably slower to open.
+export const presentStop = (stop, trip) => ({
   id: stop.id,
   tripId: stop.tripId,
   dayId: stop.dayId,
@@ -63,9 +63,8 @@ const stopFields = (stop) => ({
   updatedBy: stop.updatedBy,
   updatedAt: stop.updatedAt,
   deletedAt: stop.deletedAt,
+  timeZone: timeZoneOfStop(stop, trip.timeZone),
 });
-
-export const presentStop = (stop, trip) => withTimeZone(stopFields(stop), trip.timeZone);
 
 export const presentChange = (change) =>
   pick(change, ['revision', 'userId', 'displayName', 'kind', 'targetId', 'memberName', 'details', 'createdAt']);

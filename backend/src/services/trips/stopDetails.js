@@ -52,9 +52,9 @@ function findZone(point) {
 // Stops within about a kilometre share one look-up, which keeps a long trip quick to open.
 const zones = new LRUCache({ max: 20_000, memoMethod: (_key, _stale, { context }) => findZone(context) });
 
-/** A stop as a reply gives it: with the zone of its own position, or else the trip's. */
-export function withTimeZone(stop, tripZone) {
-  if (!hasLocation(stop)) return { ...stop, timeZone: tripZone };
+/** The zone of a stop's own position, or else the trip's. */
+export function timeZoneOfStop(stop, tripZone) {
+  if (!hasLocation(stop)) return tripZone;
   const point = { lat: Math.round(stop.lat * 100) / 100, lng: Math.round(stop.lng * 100) / 100 };
-  return { ...stop, timeZone: zones.memo(`${point.lat} ${point.lng}`, { context: point }) };
+  return zones.memo(`${point.lat} ${point.lng}`, { context: point });
 }
