@@ -2,6 +2,39 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
+const inApp = (folders) => folders.map((folder) => `mobile/src/${folder}`);
+const inServer = (folders) => folders.map((folder) => `backend/src/${folder}`);
+
+const SCREEN_AREAS = 'auth account trips members explore events alerts community media moderation'.split(' ');
+const BELOW_SCREENS = 'api sync offline components services store hooks map theme i18n'.split(' ');
+
+// Imports go one way. Each zone says that `target` may not import `from`.
+const zones = [
+  ...SCREEN_AREAS.map((area) => ({
+    target: `mobile/src/screens/${area}`,
+    from: 'mobile/src/screens',
+    except: [area],
+    message: 'What two screen areas share belongs in components/.',
+  })),
+  { target: inApp(BELOW_SCREENS), from: 'mobile/src/screens', message: 'Only navigation imports screens.' },
+  {
+    target: inApp(['screens', 'components']),
+    from: 'mobile/src/api/client.js',
+    message: 'Give the call a named function or hook in api/.',
+  },
+  {
+    target: inServer(['models']),
+    from: inServer(['services', 'regions', 'views', 'controllers']),
+    message: 'A model holds only SQL.',
+  },
+  {
+    target: inServer(['services', 'views', 'regions', 'middleware', 'jobs']),
+    from: inServer(['controllers', 'routes']),
+    message: 'Only routes import controllers.',
+  },
+  { target: 'domain', from: ['backend/src', 'mobile/src'], message: 'A shared rule depends on neither side.' },
+];
+
 export default [
   { ignores: ['**/dist/', 'var/', 'mobile/generated/', 'test-results/', '**/.expo/'] },
   js.configs.recommended,
@@ -27,6 +60,11 @@ export default [
       'expo/no-dynamic-env-var': 'off',
       'react-hooks/rules-of-hooks': 'off',
     },
+  },
+  {
+    files: ['mobile/src/**', 'backend/src/**', 'domain/**'],
+    ignores: ['domain/test/**'],
+    rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
   },
   { files: ['mobile/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];

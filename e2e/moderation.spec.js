@@ -81,7 +81,7 @@ test('hiding a contributor clears their places from Explore, until they are show
   await button(page, 'Report this place').click();
   await button(page, /^Hide this contributor/).click();
   await button(page, 'Hide contributor').click();
-  await expect(text(page, 'Nothing listed here yet')).toBeVisible();
+  await expect(text(page, /^We have no data near/)).toBeVisible();
 
   await button(page, 'Hidden contributors').click();
   await button(page, 'Show again: Contributor of “Spam One”').click();
