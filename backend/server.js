@@ -5,8 +5,7 @@ import https from 'node:https';
 import { createApp } from './src/app.js';
 import { OperatorError } from './src/http/errors.js';
 import { createJobRunner } from './src/jobs/runner.js';
-import { seedStarterPlaces } from './src/seed/starterPlaces.js';
-import { seedStarterRegion } from './src/seed/starterRegion.js';
+import { seedStarterPlaces, seedStarterRegion } from './src/seed/starter.js';
 
 const SHUTDOWN_GRACE_MS = 5000;
 // Longer than the 5-second poll and than common proxies' idle limit, so that neither meets a closing socket.

@@ -24,24 +24,24 @@ export function isKnownZone(timeZone) {
 export const isUtcName = (timeZone) => /^(Etc\/)?UTC$/i.test(timeZone);
 
 /** A local time as a number to count with, and back. */
-export const wallToMs = (localTime) => Date.parse(`${localTime}:00Z`);
-export const msToWall = (ms) => new Date(ms).toISOString().slice(0, 16);
+export const localTimeToMs = (localTime) => Date.parse(`${localTime}:00Z`);
+export const msToLocalTime = (ms) => new Date(ms).toISOString().slice(0, 16);
 
-export const dateOfWall = (localTime) => localTime.slice(0, 10);
-export const timeOfWall = (localTime) => localTime.slice(11);
+export const datePart = (localTime) => localTime.slice(0, 10);
+export const timePart = (localTime) => localTime.slice(11);
 
 /** What clocks in the zone show at a moment. With no zone, this device's clock. */
-export function wallAt(ms, timeZone) {
-  if (!timeZone) return msToWall(ms - new Date(ms).getTimezoneOffset() * MINUTE_MS);
+export function localTimeAt(ms, timeZone) {
+  if (!timeZone) return msToLocalTime(ms - new Date(ms).getTimezoneOffset() * MINUTE_MS);
   const parts = formatFor(timeZone).formatToParts(new Date(ms));
   const { year, month, day, hour, minute } = Object.fromEntries(parts.map(({ type, value }) => [type, Number(value)]));
-  return msToWall(Date.UTC(year, month - 1, day, hour % 24, minute));
+  return msToLocalTime(Date.UTC(year, month - 1, day, hour % 24, minute));
 }
 
 /** When clocks in the zone show `localTime`: the first time if they show it twice, and an hour on if they skip it. */
-export function momentOfWall(localTime, timeZone) {
-  const shown = wallToMs(localTime);
-  const byOffsetAt = (ms) => shown - (wallToMs(wallAt(ms, timeZone)) - ms);
+export function momentOfLocalTime(localTime, timeZone) {
+  const shown = localTimeToMs(localTime);
+  const byOffsetAt = (ms) => shown - (localTimeToMs(localTimeAt(ms, timeZone)) - ms);
   const [earlier, later] = [byOffsetAt(shown - DAY_MS), byOffsetAt(shown + DAY_MS)];
-  return [earlier, later].find((ms) => wallAt(ms, timeZone) === localTime) ?? earlier;
+  return [earlier, later].find((ms) => localTimeAt(ms, timeZone) === localTime) ?? earlier;
 }

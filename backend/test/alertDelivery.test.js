@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/dates.js';
 import { CompiledQuery } from '../src/db/kysely.js';
-import { readStandings } from '../src/models/alerts.js';
+import { readAlertCounts } from '../src/models/alerts.js';
 import { fanOut } from '../src/services/alerts/fanOut.js';
 import { releaseWaiting } from '../src/services/alerts/release.js';
 import {
@@ -162,7 +162,7 @@ if (!POSTGRES_URL)
   test('a fan-out finds each user’s standing without reading their older alerts', async (t) => {
     const { db } = await startApi(t);
     const executeQuery = t.mock.method(db.getExecutor(), 'executeQuery');
-    await readStandings(db, ['someone'], { since: '2030-01-01' });
+    await readAlertCounts(db, ['someone'], { since: '2030-01-01' });
     const [query] = executeQuery.mock.calls[0].arguments;
     const plan = await db.executeQuery(CompiledQuery.raw(`explain query plan ${query.sql}`, query.parameters));
     const reads = plan.rows.map((step) => step.detail).filter((detail) => / alerts /.test(detail));

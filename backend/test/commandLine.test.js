@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { readSettings } from '../src/config/settings.js';
 import serveCommand from '../src/commands/serve.command.js';
 import { openServer } from '../src/runtime.js';
-import { seedStarterPlaces } from '../src/seed/starterPlaces.js';
+import { seedStarterPlaces } from '../src/seed/starter.js';
 import { startApi } from './support/api.js';
 import { CLI } from './support/process.js';
 import { createSandbox } from './support/sandbox.js';

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { DAY_MS, toInstant } from '../../domain/dates.js';
-import { seedStarterRegion } from '../src/seed/starterRegion.js';
+import { seedStarterRegion } from '../src/seed/starter.js';
 import { importCalendar } from '../src/services/events/importCalendar.js';
 import { alertsOf, followerOf } from './support/alerts.js';
 import { startApi } from './support/api.js';

@@ -4,7 +4,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '../../domain/dates.js';
-import { formatInviteCode } from '../../domain/trips/invites.js';
+import { formatInviteCode } from '../../domain/trips/members.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 
 async function ownedTrip(t, options) {

@@ -15,7 +15,7 @@ import { addRegion } from '../src/regions/import/addRegion.js';
 import { currentRegions, regionsFolder } from '../src/regions/catalog.js';
 import { joinedFolder } from '../src/regions/roads/joinedGraphs.js';
 import { removeRegion } from '../src/regions/storage.js';
-import { seedStarterRegion } from '../src/seed/starterRegion.js';
+import { seedStarterRegion } from '../src/seed/starter.js';
 import { placeIdOf } from '../src/services/places/osmPlaces.js';
 import { writeArchive } from '../src/regions/tiles/archiveWriter.js';
 import { EARTH, encodeTile } from '../src/regions/tiles/vectorTile.js';

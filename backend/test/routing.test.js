@@ -7,7 +7,7 @@ import { distanceM, pointText } from '../../domain/geo/points.js';
 import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../domain/geo/routes.js';
 import { addRegion } from '../src/regions/import/addRegion.js';
 import { currentRegions } from '../src/regions/catalog.js';
-import { seedStarterRegion } from '../src/seed/starterRegion.js';
+import { seedStarterRegion } from '../src/seed/starter.js';
 import { routeBetween } from '../src/regions/roads/routing.js';
 import { startApi } from './support/api.js';
 import { apiClient } from './support/client.js';

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { distanceM, pointText } from '../../domain/geo/points.js';
 import { insertPlaces } from '../src/models/places.js';
 import { addRegion } from '../src/regions/import/addRegion.js';
-import { seedStarterRegion } from '../src/seed/starterRegion.js';
+import { seedStarterRegion } from '../src/seed/starter.js';
 import { startApi } from './support/api.js';
 import { alongRoad, KAMP, villageExtract } from './support/regions.js';
 

@@ -3,13 +3,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { distanceM, pointText } from '../../domain/geo/points.js';
-import { reachKmFrom } from '../../domain/geo/sights.js';
+import { reachKmFrom } from '../../domain/places/explore.js';
 import { readAreas } from '../../scripts/sightLists.js';
 import { up as indexTails } from '../src/migrations/96-place-word-tails.js';
 import { insertPlaces } from '../src/models/places.js';
 import { addRegion } from '../src/regions/import/addRegion.js';
 import { citiesAround, findCity } from '../src/services/search/gazetteer.js';
-import { findPlusCode } from '../src/services/search/plusCodes.js';
+import { findPlusCode } from '../src/services/search/pasted.js';
 import { startApi } from './support/api.js';
 import { alongRoad, villageExtract } from './support/regions.js';
 

@@ -10,7 +10,7 @@ import { writeArchive } from '../src/regions/tiles/archiveWriter.js';
 import { contains } from '../src/regions/tiles/rings.js';
 import { isSea } from '../src/regions/tiles/shore.js';
 import { decodeTile, EARTH, encodeTile, EXTENT, LINE } from '../src/regions/tiles/vectorTile.js';
-import { WORLD_FILE } from '../src/regions/tiles/worldFiles.js';
+import { WORLD_FILE } from '../src/regions/catalog.js';
 import { startApi } from './support/api.js';
 
 const HELSINKI = path.join(STARTER_DIR, 'helsinki-centre.osm.pbf');

@@ -5,7 +5,7 @@ import { SAME_VENUE_M } from '../events/events.js';
 import { distanceM } from '../geo/points.js';
 import { LIMITS } from '../limits.js';
 import { clip } from '../text.js';
-import { dateOfWall, isKnownZone, isUtcName, msToWall, timeOfWall, wallAt, wallToMs } from '../localTime.js';
+import { datePart, isKnownZone, isUtcName, msToLocalTime, timePart, localTimeAt, localTimeToMs } from '../localTime.js';
 
 const LODGING_WORDS = /\b(hotel|hostel|motel|airbnb|b&b|stay at)\b/i;
 
@@ -33,14 +33,14 @@ export function occurrenceOfPhoneEvent(event, { platform, phoneZone }) {
 
   if (event.allDay) {
     // Android stores UTC midnight to an exclusive end; iOS stores local midnight to 23:59:59.
-    const start = `${dateOfWall(wallAt(startMs, platform === 'android' ? 'UTC' : phoneZone))}T00:00`;
+    const start = `${datePart(localTimeAt(startMs, platform === 'android' ? 'UTC' : phoneZone))}T00:00`;
     const dayCount = Math.max(1, Math.round((endMs - startMs) / DAY_MS));
-    return { ...details, status, allDay: true, start, end: msToWall(wallToMs(start) + dayCount * DAY_MS) };
+    return { ...details, status, allDay: true, start, end: msToLocalTime(localTimeToMs(start) + dayCount * DAY_MS) };
   }
   const isUtc = isUtcName(event.timeZone);
   // iOS gives an abbreviation, which says nothing of summer time.
   const zone = !isUtc && event.timeZone?.includes('/') && isKnownZone(event.timeZone) ? event.timeZone : null;
-  const [start, end] = [startMs, endMs].map((ms) => wallAt(ms, zone ?? phoneZone));
+  const [start, end] = [startMs, endMs].map((ms) => localTimeAt(ms, zone ?? phoneZone));
   const instants = { startsAt: toInstant(startMs), endsAt: toInstant(endMs) };
   return { ...details, status, allDay: false, isUtc, zone, start, end, ...instants };
 }
@@ -50,21 +50,21 @@ const onClockOf = (occurrence, timeZone) =>
   occurrence.startsAt && timeZone
     ? {
         ...occurrence,
-        start: wallAt(Date.parse(occurrence.startsAt), timeZone),
-        end: wallAt(Date.parse(occurrence.endsAt), timeZone),
+        start: localTimeAt(Date.parse(occurrence.startsAt), timeZone),
+        end: localTimeAt(Date.parse(occurrence.endsAt), timeZone),
       }
     : occurrence;
 
 /** An all-day event has no time, nor has one that starts outside the trip's dates: it goes on the nearest day. */
 function dateAndTime(trip, occurrence, timeZone) {
   const { start, allDay } = onClockOf(occurrence, timeZone);
-  const date = [trip.startDate, dateOfWall(start), trip.endDate].sort()[1];
-  return { date, time: allDay || date !== dateOfWall(start) ? null : timeOfWall(start) };
+  const date = [trip.startDate, datePart(start), trip.endDate].sort()[1];
+  return { date, time: allDay || date !== datePart(start) ? null : timePart(start) };
 }
 
 /** Whether the stop's time is not the one that the calendar shows. A UTC time is never shown as written. */
 export const isConverted = ({ occurrence, time }) =>
-  Boolean(time) && !occurrence.isUtc && time !== timeOfWall(occurrence.start);
+  Boolean(time) && !occurrence.isUtc && time !== timePart(occurrence.start);
 
 /**
  * What can be imported into a trip, earliest first, as `{ calendarEventId, title, location, geo, date, time,
@@ -103,7 +103,7 @@ export function offersFor(trip, occurrences, { asWritten = false, chosenZone = n
       needsClock: Boolean(occurrence.isUtc) && !timeZone,
     });
   }
-  const sortKey = ({ date, time }) => wallToMs(`${date}T${time ?? '00:00'}`);
+  const sortKey = ({ date, time }) => localTimeToMs(`${date}T${time ?? '00:00'}`);
   return [...offers.values()].sort((a, b) => sortKey(a) - sortKey(b));
 }
 

@@ -2,7 +2,7 @@
 // `uid@start|repeatOf|location`. Stops imported by version 0.1.0 have only `uid@start`.
 import { HOUR_MS } from '../dates.js';
 import { clip, foldText } from '../text.js';
-import { wallToMs } from '../localTime.js';
+import { localTimeToMs } from '../localTime.js';
 
 const MAX_UID = 500;
 const MAX_LOCATION = 40;
@@ -17,7 +17,7 @@ export const uidOfStop = (stop) => `${stop.id}@gluten-free-trip-planner`;
 const uidOf = (uid) => clip(uid, MAX_UID).trimStart();
 const startOf = (occurrence) => occurrence.startsAt ?? occurrence.start;
 const locationOf = (occurrence) => clip(foldText(occurrence.location), MAX_LOCATION).trim();
-const msOf = (time) => (time.endsWith('Z') ? Date.parse(time) : wallToMs(time));
+const msOf = (time) => (time.endsWith('Z') ? Date.parse(time) : localTimeToMs(time));
 
 export const calendarEventIdOf = (occurrence) =>
   `${uidOf(occurrence.uid)}@${startOf(occurrence)}|${occurrence.repeatOf ?? ''}|${locationOf(occurrence)}`;

@@ -1,7 +1,7 @@
 import zoneAtPoint from '@photostructure/tz-lookup';
 import ICAL from 'ical.js';
 import { DAY_MS, toInstant } from '../dates.js';
-import { msToWall, wallAt, wallToMs } from '../localTime.js';
+import { msToLocalTime, localTimeAt, localTimeToMs } from '../localTime.js';
 import { decodeText } from '../decodeText.js';
 import { overlapsDates } from './importOffers.js';
 import { walkRule } from './repeats.js';
@@ -91,7 +91,7 @@ function detailsOf(event) {
 
 function statedLengthMs(event, start, end) {
   const lengthMs = end
-    ? wallToMs(end.localTime) - wallToMs(start.localTime)
+    ? localTimeToMs(end.localTime) - localTimeToMs(start.localTime)
     : (event.getFirstPropertyValue('duration')?.toSeconds() ?? 0) * 1000;
   return Math.max(lengthMs, start.allDay ? DAY_MS : 0);
 }
@@ -102,10 +102,10 @@ const trueLengthMs = (event, start, end) =>
 
 function timingOf(time, lengthMs, timeZone) {
   const moment = momentOf(time);
-  const start = time.isUtc ? wallAt(moment, timeZone) : time.localTime;
+  const start = time.isUtc ? localTimeAt(moment, timeZone) : time.localTime;
   const [startsAt, endsAt] = [0, lengthMs].map((afterMs) => (time.toMoment ? toInstant(moment + afterMs) : null));
   const { allDay, isUtc = false, zone = null } = time;
-  return { allDay, isUtc, zone, start, end: msToWall(wallToMs(start) + lengthMs), startsAt, endsAt };
+  return { allDay, isUtc, zone, start, end: msToLocalTime(localTimeToMs(start) + lengthMs), startsAt, endsAt };
 }
 
 function occurrencesOf(event, { from, to, timeZone, movedByUid, privateUids }, spend) {
@@ -123,7 +123,7 @@ function occurrencesOf(event, { from, to, timeZone, movedByUid, privateUids }, s
   const [replaces] = timesOf(event, 'recurrence-id');
   const rules = replaces ? [] : event.getAllProperties('rrule').map((property) => property.getFirstValue());
   const starts = [first, ...timesOf(event, 'rdate'), ...rules.flatMap((rule) => walkRule(rule, first, span, spend))];
-  const isNear = (time) => wallToMs(time.localTime) >= span.fromMs && wallToMs(time.localTime) <= span.toMs;
+  const isNear = (time) => localTimeToMs(time.localTime) >= span.fromMs && localTimeToMs(time.localTime) <= span.toMs;
   const near = starts.filter(isNear);
   if (near.length === 0) return [];
 
@@ -162,7 +162,7 @@ function occurrencesOf(event, { from, to, timeZone, movedByUid, privateUids }, s
  * (`confirmed`, `tentative` or `cancelled`), `allDay`, and:
  * - `start` and the exclusive `end`, as YYYY-MM-DDTHH:mm on the event's own clock, whose IANA name is `zone` if it has
  *   one. When `isUtc`, they are put in `timeZone`.
- * - `startsAt` and `endsAt` as instants, or null when the file names no zone: see `momentOfWall`.
+ * - `startsAt` and `endsAt` as instants, or null when the file names no zone: see `momentOfLocalTime`.
  * - `recurrenceId` and `repeatOf`, null unless it repeats: where its series put it, even if it was then moved. The
  *   first is as the file writes it, and the second an instant where there is one.
  */
@@ -197,5 +197,9 @@ export function readCalendar(text, { from, to, timeZone }) {
     if (found.size > MAX_OCCURRENCES)
       throw new CalendarError(`This calendar has over ${MAX_OCCURRENCES.toLocaleString('en')} events on these dates.`);
   }
-  return { name, occurrences: [...found.values()].sort((a, b) => wallToMs(a.start) - wallToMs(b.start)), unreadable };
+  return {
+    name,
+    occurrences: [...found.values()].sort((a, b) => localTimeToMs(a.start) - localTimeToMs(b.start)),
+    unreadable,
+  };
 }

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 import { DAY_MS, HOUR_MS } from '../dates.js';
-import { dateOfWall, msToWall, wallToMs } from '../localTime.js';
+import { datePart, msToLocalTime, localTimeToMs } from '../localTime.js';
 import { CalendarError, dayNamedBy, momentOf, parseTime, toIcalTime } from './times.js';
 import { tooMuchWork } from './workLimit.js';
 
@@ -14,9 +14,9 @@ const monthsOf = (localTime) => Number(localTime.slice(0, 4)) * 12 + Number(loca
 
 /** The same day and time in a later month, or null when that month has no such day. */
 function monthsLater(localTime, months) {
-  const date = new Date(wallToMs(localTime));
+  const date = new Date(localTimeToMs(localTime));
   date.setUTCMonth(date.getUTCMonth() + months);
-  const later = msToWall(date.getTime());
+  const later = msToLocalTime(date.getTime());
   return later.slice(8) === localTime.slice(8) ? later : null;
 }
 
@@ -25,13 +25,13 @@ function firstWorthWalking({ localTime }, { freq, interval, count }, fromMs) {
   if (count) return localTime;
   if (PERIOD_MS[freq]) {
     const stepMs = PERIOD_MS[freq] * interval;
-    return msToWall(
-      wallToMs(localTime) + Math.max(0, Math.floor((fromMs - wallToMs(localTime)) / stepMs) - 1) * stepMs,
+    return msToLocalTime(
+      localTimeToMs(localTime) + Math.max(0, Math.floor((fromMs - localTimeToMs(localTime)) / stepMs) - 1) * stepMs,
     );
   }
   const step = PERIOD_MONTHS[freq] * interval;
   for (
-    let skipped = Math.floor((monthsOf(msToWall(fromMs)) - monthsOf(localTime)) / step) - 1;
+    let skipped = Math.floor((monthsOf(msToLocalTime(fromMs)) - monthsOf(localTime)) / step) - 1;
     skipped > 0;
     skipped -= 1
   ) {
@@ -42,7 +42,7 @@ function firstWorthWalking({ localTime }, { freq, interval, count }, fromMs) {
 }
 
 function isPast(until, time) {
-  if (until.allDay || time.allDay) return dateOfWall(time.localTime) > dayNamedBy(until);
+  if (until.allDay || time.allDay) return datePart(time.localTime) > dayNamedBy(until);
   return until.toMoment && time.toMoment ? momentOf(time) > momentOf(until) : time.localTime > until.localTime;
 }
 
@@ -88,18 +88,19 @@ const spillsOver = ({ freq, parts }, start, next) =>
 /** The starts that a rule gives from `fromMs` to `toMs`. */
 export function walkRule(given, start, { fromMs, toMs }, spend) {
   const until = given.until && parseTime(given.until.toString());
-  if (wallToMs(start.localTime) > toMs || (until && wallToMs(until.localTime) + 2 * DAY_MS < fromMs)) return [];
+  if (localTimeToMs(start.localTime) > toMs || (until && localTimeToMs(until.localTime) + 2 * DAY_MS < fromMs))
+    return [];
   if (!(PERIOD_MS[given.freq] || PERIOD_MONTHS[given.freq]) || given.interval > MAX_INTERVAL) throw tooMuchWork();
   if (isMisread(given)) throw new CalendarError('It repeats by a rule that we cannot read, such as by week number.');
 
   // The rule is walked on the event's own clock, so that 09:00 stays 09:00 when summer time begins.
-  const rule = Object.assign(given.clone(), { until: toIcalTime(msToWall(toMs)), spend });
+  const rule = Object.assign(given.clone(), { until: toIcalTime(msToLocalTime(toMs)), spend });
   const iterator = new BoundedIterator({ rule, dtstart: toIcalTime(firstWorthWalking(start, rule, fromMs)) });
   const starts = [];
   for (let next = iterator.next(); next; next = iterator.next()) {
     const localMs = next.toUnixTime() * 1000;
     if (localMs < fromMs || spillsOver(given, start, next)) continue;
-    const time = { ...start, localTime: msToWall(localMs) };
+    const time = { ...start, localTime: msToLocalTime(localMs) };
     if (until && isPast(until, time)) break;
     starts.push(time);
   }

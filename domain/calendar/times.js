@@ -3,7 +3,7 @@
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 import { HOUR_MS } from '../dates.js';
-import { dateOfWall, isKnownZone, isUtcName, momentOfWall, msToWall, wallToMs } from '../localTime.js';
+import { datePart, isKnownZone, isUtcName, momentOfLocalTime, msToLocalTime, localTimeToMs } from '../localTime.js';
 
 /** A file or an event that cannot be read. The message is fit to show to a user. */
 export class CalendarError extends Error {}
@@ -20,7 +20,7 @@ const changesYearly = (definition) =>
     .map((property) => property.getFirstValue())
     .every(({ freq, parts }) => freq === 'YEARLY' && parts.BYMONTH?.length === 1 && !parts.BYMINUTE && !parts.BYSECOND);
 
-const UTC = { isUtc: true, toMoment: wallToMs };
+const UTC = { isUtc: true, toMoment: localTimeToMs };
 
 // In CLDR's table, territory 001 is a Windows zone's main city.
 const ianaNameOf = (tzid) => (isKnownZone(tzid) ? tzid : findIana(tzid, '001').find(isKnownZone));
@@ -28,10 +28,10 @@ const ianaNameOf = (tzid) => (isKnownZone(tzid) ? tzid : findIana(tzid, '001').f
 /** IANA and Windows names are trusted over the file's own definition, which is often years old. */
 function findClock(tzid, calendar) {
   const zone = ianaNameOf(tzid);
-  if (zone) return isUtcName(zone) ? UTC : { zone, toMoment: (localTime) => momentOfWall(localTime, zone) };
+  if (zone) return isUtcName(zone) ? UTC : { zone, toMoment: (localTime) => momentOfLocalTime(localTime, zone) };
   const defined = calendar.getTimeZoneByID(tzid);
   if (!defined || !changesYearly(defined.component)) return {};
-  return { toMoment: (localTime) => wallToMs(localTime) - defined.utcOffset(toIcalTime(localTime)) * 1000 };
+  return { toMoment: (localTime) => localTimeToMs(localTime) - defined.utcOffset(toIcalTime(localTime)) * 1000 };
 }
 
 const clocksByCalendar = new WeakMap();
@@ -45,7 +45,7 @@ function clockOf(tzid, calendar) {
 export function parseTime(text, clock) {
   const [, date, time, utc] = DATE_AND_TIME.exec(text) ?? [];
   const localTime = `${date}T${time ?? '00:00'}`;
-  if (Number.isNaN(wallToMs(localTime)) || msToWall(wallToMs(localTime)) !== localTime)
+  if (Number.isNaN(localTimeToMs(localTime)) || msToLocalTime(localTimeToMs(localTime)) !== localTime)
     throw new CalendarError('It has a date or time that does not exist.');
   if (!time) return { localTime, allDay: true };
   return { localTime, allDay: false, ...(utc ? UTC : clock) };
@@ -62,16 +62,16 @@ export const momentOf = (time) => time.toMoment?.(time.localTime);
 
 /** The whole day that a mark names. Exchange writes a day as its local midnight, in UTC. */
 export const dayNamedBy = ({ localTime, isUtc }) =>
-  dateOfWall(isUtc && !localTime.endsWith('59') ? msToWall(wallToMs(localTime) + 12 * HOUR_MS) : localTime);
+  datePart(isUtc && !localTime.endsWith('59') ? msToLocalTime(localTimeToMs(localTime) + 12 * HOUR_MS) : localTime);
 
 /** Gives `start => boolean`: whether one of these EXDATEs or RECURRENCE-IDs means it. Writers often leave out a mark's zone or time. */
 export function namedByAny(marks) {
-  const datesOf = (some) => new Set(some.map((mark) => dateOfWall(mark.localTime)));
+  const datesOf = (some) => new Set(some.map((mark) => datePart(mark.localTime)));
   const moments = new Set(marks.filter((mark) => mark.toMoment).map(momentOf));
   const [dates, datesWithoutZone] = [datesOf(marks), datesOf(marks.filter((mark) => !mark.toMoment))];
   const wholeDays = new Set(marks.map(dayNamedBy));
   return (start) => {
-    const date = dateOfWall(start.localTime);
+    const date = datePart(start.localTime);
     if (!start.toMoment) return (start.allDay ? wholeDays : dates).has(date);
     return datesWithoutZone.has(date) || (moments.size > 0 && moments.has(momentOf(start)));
   };

@@ -5,12 +5,12 @@ import { addDays, HOUR_MS } from '../dates.js';
 import { hasLocation } from '../geo/points.js';
 import { stopsByDay } from '../trips/ordering.js';
 import { stopState } from '../trips/stopState.js';
-import { momentOfWall, msToWall, wallToMs } from '../localTime.js';
+import { momentOfLocalTime, msToLocalTime, localTimeToMs } from '../localTime.js';
 
 // ical.js leaves its continuation space out of the count, which makes lines one byte too long.
 ICAL.foldLength = 74;
 
-const utcText = (ms) => `${msToWall(ms)}:00Z`;
+const utcText = (ms) => `${msToLocalTime(ms)}:00Z`;
 
 // A carriage return would end the line early.
 const text = (name, value) => (value ? [[name, {}, 'text', value.replace(/\r\n?/g, '\n')]] : []);
@@ -24,7 +24,7 @@ function zoneOf(trip, stop) {
 /** When a stop with a time starts. With no zone known, it is floating and `ms` only counts its clock. */
 function startOf(trip, stop, date) {
   const [localTime, zone] = [`${date}T${stop.time}`, zoneOf(trip, stop)];
-  return { isFloating: !zone, ms: zone ? momentOfWall(localTime, zone) : wallToMs(localTime) };
+  return { isFloating: !zone, ms: zone ? momentOfLocalTime(localTime, zone) : localTimeToMs(localTime) };
 }
 
 const wholeDay = (date) => [
@@ -36,7 +36,7 @@ const wholeDay = (date) => [
 /** A timed stop lasts an hour, or until the day's next one. */
 function timingOf({ ms, isFloating }, dayStarts) {
   const later = dayStarts.filter((other) => other.isFloating === isFloating && other.ms > ms);
-  const written = (at) => (isFloating ? `${msToWall(at)}:00` : utcText(at));
+  const written = (at) => (isFloating ? `${msToLocalTime(at)}:00` : utcText(at));
   return [
     ['dtstart', {}, 'date-time', written(ms)],
     ['dtend', {}, 'date-time', written(Math.min(ms + HOUR_MS, ...later.map((other) => other.ms)))],

@@ -1,7 +1,7 @@
 // What the feed shows and searches. All of it is worked out from the snapshot, so it cannot say more than that does.
 import { formatDate } from '../dates.js';
 import { hasLocation } from '../geo/points.js';
-import { hasGlutenListing, isFoodType } from '../places/places.js';
+import { hasGlutenClaim, isFoodType } from '../places/places.js';
 import { stopsOfSnapshot } from './publishing.js';
 import { feedWordsOf } from './search.js';
 
@@ -42,7 +42,7 @@ export function cardOf(snapshot) {
   };
 }
 
-const isDedicated = (place) => hasGlutenListing(place) && place.gfLevel === 'dedicated';
+const isDedicated = (place) => hasGlutenClaim(place) && place.gfLevel === 'dedicated';
 
 /** `places` is today's places by id. */
 export const presentCard = ({ foodPlaceIds, ...card }, places) => ({

@@ -12,10 +12,10 @@ export const REPORT_GUARDS = { accountAgeHours: 24, countedPerDay: 5 };
 export const REPORT_NOTE_LENGTH = 300;
 
 /** A report is active until a moderator restores its target, except while its sender is suspended. */
-export const isStanding = (report) => !report.dismissed && !report.suspensionId;
+export const isActiveReport = (report) => !report.dismissed && !report.suspensionId;
 
 /** The author's own report, and one that a guard caught, are shown to moderators but never count. */
-export const isCounted = (report) => isStanding(report) && !report.byAuthor && !report.uncounted;
+export const isCounted = (report) => isActiveReport(report) && !report.byAuthor && !report.uncounted;
 
 export const countReports = (reports) => reports.filter(isCounted).length;
 
@@ -30,7 +30,7 @@ export function moderationFlags({ caseState, reports, authorSuspended }) {
 export const tallyReasons = (reports) =>
   REPORT_REASONS.map((reason) => ({
     reason,
-    count: reports.filter((report) => isStanding(report) && report.reason === reason).length,
+    count: reports.filter((report) => isActiveReport(report) && report.reason === reason).length,
   }))
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count);

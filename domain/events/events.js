@@ -3,7 +3,7 @@ import { addDays, DAY_MS } from '../dates.js';
 import { distanceM } from '../geo/points.js';
 import { LIMITS } from '../limits.js';
 import { clip, foldText, withoutDietWords } from '../text.js';
-import { dateOfWall, timeOfWall } from '../localTime.js';
+import { datePart, timePart } from '../localTime.js';
 
 export const EVENT_LIMITS = { title: 120, venueName: 120, description: 2000, days: 60, perAccount: 2000 };
 
@@ -28,8 +28,8 @@ export function timingProblem({ startsAt, endsAt }, nowMs) {
 
 /** The dates that an event is on. One that ends at midnight is not on the day that follows. */
 export function eventDates({ localStart, localEnd }) {
-  const [startDate, lastDate] = [dateOfWall(localStart), dateOfWall(localEnd)];
-  const endsAtMidnight = timeOfWall(localEnd) === '00:00' && lastDate > startDate;
+  const [startDate, lastDate] = [datePart(localStart), datePart(localEnd)];
+  const endsAtMidnight = timePart(localEnd) === '00:00' && lastDate > startDate;
   return { startDate, endDate: endsAtMidnight ? addDays(lastDate, -1) : lastDate };
 }
 
@@ -97,5 +97,5 @@ export const stopFieldsFromEvent = (event, date) => ({
   lat: event.lat,
   lng: event.lng,
   address: clip(addressOf(event), LIMITS.address),
-  time: !event.allDay && date === dateOfWall(event.localStart) ? timeOfWall(event.localStart) : null,
+  time: !event.allDay && date === datePart(event.localStart) ? timePart(event.localStart) : null,
 });

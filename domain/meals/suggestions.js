@@ -2,7 +2,7 @@ import { MEALS } from '../trips/days.js';
 import { distanceM, hasLocation } from '../geo/points.js';
 import { isCafeOrBakery, isNamedForSnacks } from './guess.js';
 import { hoursState } from '../places/openingHours.js';
-import { hasGlutenListing, isFoodType } from '../places/places.js';
+import { hasGlutenClaim, isFoodType } from '../places/places.js';
 import { isSameVenue } from '../places/venues.js';
 
 /** Nothing further away is offered. */
@@ -32,7 +32,7 @@ const sortedBy = (options, keysOf) =>
     .map(({ option }) => option);
 
 const optionsAmong = (places, { date, time }) =>
-  places.filter(hasGlutenListing).map((place) => ({ place, hoursState: hoursState(place.hours, date, time) }));
+  places.filter(hasGlutenClaim).map((place) => ({ place, hoursState: hoursState(place.hours, date, time) }));
 
 /**
  * Places for a slot from `mealSlot`, as `{ place, hoursState, distanceM, detourM }`: dedicated kitchens first, then

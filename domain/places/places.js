@@ -10,4 +10,4 @@ export const PLACE_LIMITS = { pins: 2000, saved: 5000 };
 export const isFoodType = (type) => type === 'restaurant' || type === 'food_truck';
 
 /** A place that is under review keeps its stops but loses its claim. */
-export const hasGlutenListing = (place) => Boolean(place) && !place.hidden && place.gfLevel !== 'unknown';
+export const hasGlutenClaim = (place) => Boolean(place) && !place.hidden && place.gfLevel !== 'unknown';

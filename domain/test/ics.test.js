@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../dates.js';
 import { CalendarError, calendarText, readCalendar } from '../calendar/readCalendar.js';
-import { momentOfWall, msToWall, wallAt } from '../localTime.js';
+import { momentOfLocalTime, msToLocalTime, localTimeAt } from '../localTime.js';
 
 const JUNE = { from: '2030-06-10', to: '2030-06-12', timeZone: 'Europe/Rome' };
 const event = (...lines) => ['BEGIN:VEVENT', 'UID:a', 'SUMMARY:Dinner', ...lines, 'END:VEVENT'].join('\r\n');
@@ -78,8 +78,8 @@ test('skipping ahead to the range gives what walking the whole series gives', ()
 test('a wall clock leads back to a moment that shows it', () => {
   const zones = fc.constantFrom('Europe/Rome', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland');
   const property = fc.property(zones, fc.nat(1_000_000), (zone, minutes) => {
-    const wall = wallAt(Date.UTC(2030, 0) + minutes * 60_000, zone);
-    assert.equal(wallAt(momentOfWall(wall, zone), zone), wall);
+    const wall = localTimeAt(Date.UTC(2030, 0) + minutes * 60_000, zone);
+    assert.equal(localTimeAt(momentOfLocalTime(wall, zone), zone), wall);
   });
   fc.assert(property, { seed: 7 });
 });
@@ -143,10 +143,10 @@ test('a calendar with 2,000 birthdays is read whole', () => {
 });
 
 test('4,000 excluded dates are all left out', () => {
-  const hour = (i) => `${msToWall(Date.UTC(2030, 0, 1, i)).replace(/[-:]/g, '')}00`;
+  const hour = (i) => `${msToLocalTime(Date.UTC(2030, 0, 1, i)).replace(/[-:]/g, '')}00`;
   const excluded = Array.from({ length: 4000 }, (_, i) => `EXDATE;TZID=Asia/Tokyo:${hour(i)}`);
   const series = event(`DTSTART;TZID=Asia/Tokyo:${hour(0)}`, 'RRULE:FREQ=HOURLY;COUNT=4001', ...excluded);
-  assert.deepEqual(startsOf(calendar(series), YEAR), [msToWall(Date.UTC(2030, 0, 1, 4000))]);
+  assert.deepEqual(startsOf(calendar(series), YEAR), [msToLocalTime(Date.UTC(2030, 0, 1, 4000))]);
 });
 
 test('skipping months and years gives what walking them gives', () => {

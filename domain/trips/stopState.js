@@ -1,7 +1,7 @@
 // The one answer to "what is true of this stop?". Rows, sheets, pins, chips, cards, posters and exports only draw it.
 import { stopFieldsFromEvent } from '../events/events.js';
 import { hoursState } from '../places/openingHours.js';
-import { hasGlutenListing, isFoodType } from '../places/places.js';
+import { hasGlutenClaim, isFoodType } from '../places/places.js';
 import { namesVenue } from './stops.js';
 import { hasPlaceMoved, isOnAt, isOnDate, sourceChanges, sourceOf } from './stopSource.js';
 
@@ -35,7 +35,7 @@ function workOutState(trip, stop, hoursByPlace) {
   const truck = trip.truckStops?.[stop.truckStopId];
   const venue = truck ?? place;
   const venueName = truck ? truck.truckName : place?.name;
-  const isListed = hasGlutenListing(venue);
+  const isListed = hasGlutenClaim(venue);
 
   const source = sourceOf(stop, trip);
   const changes = source && !source.hidden ? sourceChanges(stop, source) : UNCHANGED;

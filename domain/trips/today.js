@@ -1,6 +1,6 @@
 // Where a trip and its stops are in time: past, current or still to come.
 import { addDays, MINUTE_MS } from '../dates.js';
-import { wallToMs } from '../localTime.js';
+import { localTimeToMs } from '../localTime.js';
 import { compareText } from '../text.js';
 
 export const hasEnded = (trip, today) => trip.endDate < today;
@@ -29,7 +29,7 @@ const LATE_MS = 30 * MINUTE_MS;
  * `localTimeAtStop(stop)` is what clocks show where that stop is.
  */
 export function nextStop(dayStops, date, localTimeAtStop) {
-  const msUntil = (stop) => wallToMs(`${date}T${stop.time}`) - wallToMs(localTimeAtStop(stop));
+  const msUntil = (stop) => localTimeToMs(`${date}T${stop.time}`) - localTimeToMs(localTimeAtStop(stop));
   const hasPassed = (stop) => stop.time && msUntil(stop) < -LATE_MS;
   // An untimed stop is left behind once a later one has passed, and the lodging that a day sets out from always is.
   const setsOutAt = dayStops.length > 1 && dayStops[0].type === 'lodging' ? 0 : -1;

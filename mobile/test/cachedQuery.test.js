@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { useKeptQuery } from '../src/offline/useKeptQuery';
+import { useCachedQuery } from '../src/offline/useCachedQuery';
 import { storage } from '../src/services/storage';
 import { useSession } from '../src/store/session';
 import { renderInApp } from './support/render';
@@ -9,7 +9,7 @@ import { renderInApp } from './support/render';
 const KEY = 'account:ana:cache:wishlist';
 
 function Wishlist({ queryFn }) {
-  const { data, isCached, isError } = useKeptQuery({ keepAs: 'wishlist', queryKey: ['wishlist'], queryFn });
+  const { data, isCached, isError } = useCachedQuery({ cacheAs: 'wishlist', queryKey: ['wishlist'], queryFn });
   return <Text>{`${data} ${isCached ? 'saved' : 'fresh'}${isError ? ' failed' : ''}`}</Text>;
 }
 

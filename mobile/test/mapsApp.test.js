@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
-import { typedVenue } from '../../domain/geo/typedVenue.js';
-import { openInMapsApp, searchMapsApp } from '../src/services/mapsApp';
+import { typedVenue } from '../../domain/geo/pastedText.js';
+import { openInMapsApp, searchMapsApp } from '../src/services/otherApps';
 
 afterEach(() => jest.restoreAllMocks());
 

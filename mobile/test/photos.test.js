@@ -11,7 +11,7 @@ import { backUpDuePhotos, catchUpOwnPhotos, retryBackup } from '../src/sync/phot
 import { AttachPhotos } from '../src/components/photos/AttachPhotos';
 import { deletePhoto, savePhoto } from '../src/components/photos/tripPhotos';
 import { mediaStore } from '../src/services/mediaStore';
-import { shareFile } from '../src/services/shareFile';
+import { shareFile } from '../src/services/share';
 import { storage } from '../src/services/storage';
 import { useConnection } from '../src/store/connection';
 import {

@@ -4,7 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Alert, Linking, Platform } from 'react-native';
 import { confirm, DateField, GlutenLevel, TimeField } from '../src/components';
 import { gapAt, itineraryRows, moveInto } from '../src/screens/trips/itinerary/rows';
-import { openInMapsApp } from '../src/services/mapsApp';
+import { openInMapsApp } from '../src/services/otherApps';
 import { writeToken } from '../src/services/secureToken';
 import { renderInApp } from './support/render';
 

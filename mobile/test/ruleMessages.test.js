@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { fieldErrors } from '../../domain/schemas/fieldErrors.js';
+import { fieldErrors } from '../../domain/messages.js';
 import { newTrip } from '../../domain/schemas/trips.js';
 import '../src/i18n';
 

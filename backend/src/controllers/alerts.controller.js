@@ -1,6 +1,6 @@
 import { coarsePosition, isQuietAt } from '../../../domain/events/alerts.js';
-import { timeOfWall, wallAt } from '../../../domain/localTime.js';
-import { instantAndId } from '../../../domain/schemas/cursors.js';
+import { timePart, localTimeAt } from '../../../domain/localTime.js';
+import { instantAndId } from '../../../domain/schemas/common.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { bearerToken } from '../middleware/authenticate.js';
 import { countAlerts, findAlerts, listAlerts, markAlertsRead } from '../models/alerts.js';
@@ -54,7 +54,7 @@ export async function registerDevice({ db, req, user, body }) {
 
 async function isQuietNow({ db, user, now }) {
   const hours = await findQuietHours(db, user.id);
-  return Boolean(hours) && isQuietAt(hours, timeOfWall(wallAt(now, hours.timeZone)));
+  return Boolean(hours) && isQuietAt(hours, timePart(localTimeAt(now, hours.timeZone)));
 }
 
 const isStillNews = ({ read, status }) => !read && (status === 'current' || status === 'changed');

@@ -8,7 +8,7 @@ import { newStop } from '../../../domain/trips/stops.js';
 import { parseInput } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { updateDay } from '../models/days.js';
-import { searchListings } from '../models/publicationFeed.js';
+import { searchFeed } from '../models/publicationFeed.js';
 import { countCopy } from '../models/publications.js';
 import { insertStops } from '../models/stops.js';
 import { readAppPage, withLinkPreview } from '../services/community/linkPreview.js';
@@ -41,7 +41,7 @@ async function requirePublication({ db, params, user }) {
 async function inEnglishIfNeeded(db, search) {
   const city = search.words.length > 0 && cityMeantBy(search.words.join(' '));
   if (!city || String(feedWordsOf(city.name)) === String(search.words)) return search;
-  const [match] = await searchListings(db, { ...search, sort: 'newest', after: null, limit: 1 });
+  const [match] = await searchFeed(db, { ...search, sort: 'newest', after: null, limit: 1 });
   return match ? search : { ...search, words: feedWordsOf(city.name) };
 }
 
@@ -49,7 +49,7 @@ export async function list({ db, user, query }) {
   const after = readCursor(query.cursor, CURSOR_KEYS[query.sort]);
   if (query.q && feedWordsOf(query.q).length === 0) return { items: [], next: null };
   const search = { ...readTripSearch(query.q), ...query, after, limit: query.limit + 1, viewerId: user?.id };
-  const rows = await searchListings(db, await inEnglishIfNeeded(db, search));
+  const rows = await searchFeed(db, await inEnglishIfNeeded(db, search));
   const { items, next } = toPage(rows, query.limit, (row) => [row.rank, row.publishedMs, row.id]);
   const ids = items.map((row) => row.id);
   return { items: await presentCards(db, ids), next };

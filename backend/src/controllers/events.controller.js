@@ -8,7 +8,7 @@ import {
 } from '../../../domain/events/events.js';
 import { distanceM } from '../../../domain/geo/points.js';
 import { isOpenTo } from '../../../domain/community/reports.js';
-import { instantAndId } from '../../../domain/schemas/cursors.js';
+import { instantAndId } from '../../../domain/schemas/common.js';
 import { ApiError, forbidden, idTaken, invalidField, limitReached, notFound, unavailable } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { countEventsBy, findEvent, listUpcomingEvents, lockEvent } from '../models/events.js';

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { isExpiredInvite } from '../../../domain/accounts/plans.js';
 import { DAY_MS, toInstant } from '../../../domain/dates.js';
-import { CODE_ALPHABET, CODE_LENGTH, INVITE_DAYS, readInviteCode } from '../../../domain/trips/invites.js';
+import { CODE_ALPHABET, CODE_LENGTH, INVITE_DAYS, readInviteCode } from '../../../domain/trips/members.js';
 import { ApiError, idTaken } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
 import { findInvite, findMember, insertInvite, updateMember } from '../models/members.js';

@@ -1,5 +1,5 @@
 import { countReports } from '../../../domain/community/reports.js';
-import { instantAndId } from '../../../domain/schemas/cursors.js';
+import { instantAndId } from '../../../domain/schemas/common.js';
 import { forbidden, notFound } from '../http/errors.js';
 import { pageByOffset, readCursor, toPage } from '../http/paging.js';
 import {

@@ -15,9 +15,16 @@ import {
 import { sendMediaFile } from '../http/respond.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
 import { withUpload } from '../middleware/uploads.js';
-import { rememberDeletedPhoto, wasPhotoDeleted } from '../models/deletedPhotos.js';
+import {
+  countPhotos,
+  countPhotosOfUser,
+  deletePhoto,
+  findPhoto,
+  insertPhoto,
+  rememberDeletedPhoto,
+  wasPhotoDeleted,
+} from '../models/photos.js';
 import { listMembers } from '../models/members.js';
-import { countPhotos, countPhotosOfUser, deletePhoto, findPhoto, insertPhoto } from '../models/photos.js';
 import { findStop } from '../models/stops.js';
 import { updateTrip } from '../models/trips.js';
 import { photoFile, writeDurably } from '../services/media/files.js';

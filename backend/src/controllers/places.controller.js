@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { instantAndId } from '../../../domain/schemas/cursors.js';
+import { instantAndId } from '../../../domain/schemas/common.js';
 import { idTaken, unavailable } from '../http/errors.js';
 import { pageByOffset, readCursor, toPage } from '../http/paging.js';
 import { findPlace } from '../models/places.js';
 import { listNewestPlaces, searchPlaces } from '../models/placeSearch.js';
 import { deleteSavedPlace, findSavedPlace, listSavedPlaces } from '../models/savedPlaces.js';
 import { openOwnPlace, openPlace } from '../services/places/access.js';
-import { savePlace } from '../services/places/saving.js';
-import { addSubmission, correctPlace, withdrawPlace } from '../services/places/submissions.js';
-import { suggestPlaces } from '../services/places/suggestions.js';
+import { addSubmission, correctPlace, savePlace, withdrawPlace } from '../services/places/submissions.js';
+import { suggestPlaces } from '../models/dining.js';
 import { presentPlaceTo, presentSavedPlace } from '../views/places.view.js';
 
 const presentTo = (user) => (place) => presentPlaceTo(user, place);

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { PHOTO_LIMITS } from '../../../domain/media/photos.js';
-import { reelStoryboard } from '../../../domain/media/reels.js';
+import { PHOTO_LIMITS, reelStoryboard } from '../../../domain/media/photos.js';
 import { newReelInput } from '../../../domain/schemas/media.js';
 import { ApiError, idTaken, invalidField, notFound, parseInput } from '../http/errors.js';
 import { sendMediaFile } from '../http/respond.js';

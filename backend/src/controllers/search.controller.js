@@ -1,11 +1,10 @@
 import { setImmediate as otherRequests } from 'node:timers/promises';
-import { LISTED_WITHIN_M } from '../../../domain/geo/sights.js';
+import { LISTED_WITHIN_M } from '../../../domain/places/explore.js';
 import { cityId } from '../../../domain/schemas/common.js';
 import { notFound, parseInput } from '../http/errors.js';
-import { countListedNear } from '../models/listedNearby.js';
-import { hasVenueData } from '../services/search/coverage.js';
+import { countListedNear } from '../models/dining.js';
+import { describePoint, geocodeText, hasVenueData, ownTownNamed, searchText } from '../services/search/geocode.js';
 import { findCity, suggestCities } from '../services/search/gazetteer.js';
-import { describePoint, geocodeText, ownTownNamed, searchText } from '../services/search/geocode.js';
 import { sightsAround } from '../services/search/sights.js';
 
 export const find = async ({ server, user, query: { q, near, limit } }) => ({

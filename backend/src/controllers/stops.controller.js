@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { nextVersion } from '../../../domain/trips/lastWriteWins.js';
+import { nextVersion } from '../../../domain/trips/merging.js';
 import { checksOtherVenue } from '../../../domain/trips/stops.js';
 import { isSwappedOut, leftAfterSwap, replacementOf, takenBySwap, untouchedSince } from '../../../domain/trips/swap.js';
 import { ApiError, idTaken, notFound, staleWrite } from '../http/errors.js';
-import { findCalendarStop, findStop } from '../models/stops.js';
-import { deleteSwap, findSwap, insertSwap, listSwapsOf } from '../models/swaps.js';
+import { deleteSwap, findCalendarStop, findStop, findSwap, insertSwap, listSwapsOf } from '../models/stops.js';
 import { decideEdit, reportEditOfDeleted } from '../services/trips/collisions.js';
 import { addStop, changeStop, removeStop, restoreStop } from '../services/trips/stopWriting.js';
 import { presentStop } from '../views/trips.view.js';

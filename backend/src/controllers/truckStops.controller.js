@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { distanceM } from '../../../domain/geo/points.js';
 import { isOpenTo } from '../../../domain/community/reports.js';
 import { truckEndProblem } from '../../../domain/places/truckStops.js';
-import { instantAndId } from '../../../domain/schemas/cursors.js';
+import { instantAndId } from '../../../domain/schemas/common.js';
 import { forbidden, idTaken, invalidField, notFound, unavailable } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { enqueueJob } from '../models/jobs.js';

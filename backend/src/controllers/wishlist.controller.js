@@ -3,7 +3,7 @@ import { ALERT_RULES } from '../../../domain/events/alerts.js';
 import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
 import { lockUsers } from '../models/alerts.js';
 import { countUpcomingEvents, listUpcomingEvents } from '../models/events.js';
-import { deleteWishlistCity, insertWishlistCity, listWishlist } from '../models/wishlist.js';
+import { deleteWishlistCity, insertWishlistCity, listWishlist } from '../models/alertSettings.js';
 import { areaOfCity } from '../services/events/locality.js';
 import { findCity } from '../services/search/gazetteer.js';
 import { presentFollowedCity } from '../views/alerts.view.js';

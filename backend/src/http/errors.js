@@ -1,4 +1,4 @@
-import { fieldErrors } from '../../../domain/schemas/fieldErrors.js';
+import { fieldErrors } from '../../../domain/messages.js';
 
 /** A refusal whose message is fit to show to a user. */
 export class ApiError extends Error {

@@ -1,4 +1,4 @@
-import { can } from '../../../domain/trips/permissions.js';
+import { can } from '../../../domain/trips/members.js';
 import { ApiError, forbidden } from '../http/errors.js';
 import { findMembership, findTripIdOf, reviseTrip } from '../models/trips.js';
 import { withdrawFromPublication } from '../services/community/privacy.js';

@@ -1,4 +1,4 @@
-import { wallAt } from '../../../domain/localTime.js';
+import { localTimeAt } from '../../../domain/localTime.js';
 import { addIndex, columnTypes, defaulting } from '../db/columns.js';
 
 export async function up(db) {
@@ -7,7 +7,7 @@ export async function up(db) {
     await db.schema.alterTable('truckStops').addColumn(column, text, defaulting('')).execute();
   const stored = await db.selectFrom('truckStops').select(['id', 'startsAt', 'endsAt', 'timeZone']).execute();
   for (const { id, startsAt, endsAt, timeZone } of stored) {
-    const [localStart, localEnd] = [startsAt, endsAt].map((instant) => wallAt(Date.parse(instant), timeZone));
+    const [localStart, localEnd] = [startsAt, endsAt].map((instant) => localTimeAt(Date.parse(instant), timeZone));
     await db.updateTable('truckStops').set({ localStart, localEnd }).where('id', '=', id).execute();
   }
 

@@ -61,7 +61,7 @@ const selectAlertCounts = prepared((db, $) => {
 });
 
 /** Gives `userId => counts` (see domain/events/alerts.js). `told` is 1 when the user already has an alert about `refId`. */
-export async function readStandings(db, userIds, { since, refId = '' }) {
+export async function readAlertCounts(db, userIds, { since, refId = '' }) {
   const rows = await selectAlertCounts(db, { userIds: JSON.stringify(userIds), since, until: untilOf(since), refId });
   const byUser = new Map(rows.map((row) => [row.userId, row]));
   return (userId) => byUser.get(userId);

@@ -7,7 +7,7 @@ import { upsert, valuesOf } from './queries.js';
 
 const spaced = (words) => ` ${words.join(' ')} `;
 
-export const toListingRow = ({ position, tags, words, ...fields }) => ({
+export const toFeedRow = ({ position, tags, words, ...fields }) => ({
   ...fields,
   ...spotOf(position),
   tags: spaced(tags),
@@ -16,7 +16,7 @@ export const toListingRow = ({ position, tags, words, ...fields }) => ({
 
 /** An update keeps the entry's `publishedMs`, so that updating does not push a trip back to the top. */
 export async function saveFeedEntry(db, entry) {
-  const { id, publishedMs, ...changing } = toListingRow(entry);
+  const { id, publishedMs, ...changing } = toFeedRow(entry);
   await upsert(db, 'listings', { id, publishedMs, ...changing }, ['id'], changing).execute();
   await recountSpot(db, changing);
   await saveWords(db, { id, ...changing }, entry.words);
@@ -92,7 +92,7 @@ async function nearestFirst(db, query, { near, after, limit }) {
 }
 
 /** Up to `limit` rows of `{ id, rank, publishedMs }`. Each of `words` must start a word of the trip. */
-export async function searchListings(db, search) {
+export async function searchFeed(db, search) {
   const shortlist = await shortlistFor(db, search.words, filtersOf(search));
   const query = matching(db, search, shortlist);
   if (search.sort === 'copied') return ranked(query, sql.ref('copyCount'), search);

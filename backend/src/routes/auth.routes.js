@@ -3,7 +3,7 @@ import { credentials, registration } from '../../../domain/schemas/auth.js';
 import * as auth from '../controllers/auth.controller.js';
 import { post } from '../http/serveRoute.js';
 import { byAddress } from '../middleware/rateLimits.js';
-import { isKnownAddress } from '../models/knownAddresses.js';
+import { isKnownAddress } from '../models/sessions.js';
 import { codeGuesses } from './invites.routes.js';
 
 const failedLogins = (name, max, by) => ({ name, max, by, windowMs: 15 * MINUTE_MS, failuresOnly: true });

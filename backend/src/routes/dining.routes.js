@@ -1,4 +1,4 @@
-import { mealSuggestionQuery } from '../../../domain/schemas/dining.js';
+import { mealSuggestionQuery } from '../../../domain/schemas/places.js';
 import * as dining from '../controllers/dining.controller.js';
 import { get } from '../http/serveRoute.js';
 

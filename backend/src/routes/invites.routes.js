@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../../domain/dates.js';
-import { newInvite } from '../../../domain/schemas/members.js';
+import { newInvite } from '../../../domain/schemas/trips.js';
 import * as invites from '../controllers/invites.controller.js';
 import { get, post } from '../http/serveRoute.js';
 import { byAddress } from '../middleware/rateLimits.js';

@@ -1,4 +1,4 @@
-import { memberChanges } from '../../../domain/schemas/members.js';
+import { memberChanges } from '../../../domain/schemas/trips.js';
 import * as members from '../controllers/members.controller.js';
 import { del, get, patch } from '../http/serveRoute.js';
 

@@ -1,5 +1,4 @@
-import { removalBasis, stopEdit, swapInput } from '../../../domain/schemas/edits.js';
-import { newStopInput } from '../../../domain/schemas/stops.js';
+import { newStopInput, removalBasis, stopEdit, swapInput } from '../../../domain/schemas/stops.js';
 import * as stops from '../controllers/stops.controller.js';
 import { del, patch, post } from '../http/serveRoute.js';
 

@@ -1,4 +1,4 @@
-import { newTruckStopInput, truckStopChanges, truckStopSearch } from '../../../domain/schemas/truckStops.js';
+import { newTruckStopInput, truckStopChanges, truckStopSearch } from '../../../domain/schemas/events.js';
 import * as truckStops from '../controllers/truckStops.controller.js';
 import { del, get, patch, post } from '../http/serveRoute.js';
 import { correctionLimit, submissionLimit } from '../middleware/rateLimits.js';

@@ -1,5 +1,4 @@
-import { invitePath } from '../../../domain/trips/invites.js';
-import { can } from '../../../domain/trips/permissions.js';
+import { can, invitePath } from '../../../domain/trips/members.js';
 import { pick, publicOrigin } from '../http/respond.js';
 
 const FIELDS = ['id', 'tripId', 'userId', 'displayName', 'role', 'state', 'invitedAt', 'inviteExpiresAt'];

@@ -1,4 +1,4 @@
-import { countReports, isCounted, isStanding, tallyReasons } from '../../../domain/community/reports.js';
+import { countReports, isCounted, isActiveReport, tallyReasons } from '../../../domain/community/reports.js';
 import { pick } from '../http/respond.js';
 import { findCaseOfTrip, listDecisions, listReports } from '../models/reports.js';
 import { isSuspended } from '../models/suspensions.js';
@@ -24,7 +24,7 @@ const presentReport = (report) => ({
 /** Names neither the author nor the reporters. `content` is null for a trip that has since been unpublished. */
 export async function presentCase(db, { id, targetType, targetId, state, updatedAt }) {
   const target = await findTarget(db, { targetType, targetId });
-  const reports = (await listReports(db, id)).filter(isStanding);
+  const reports = (await listReports(db, id)).filter(isActiveReport);
   const authorSuspended = await isSuspended(db, target?.authorId);
   return {
     ...{ id, targetType, targetId, state, updatedAt },

@@ -10,7 +10,7 @@ import { createSession } from '../../src/models/sessions.js';
 import { reviseTrips } from '../../src/models/trips.js';
 import { insertUser } from '../../src/models/users.js';
 import { openServer } from '../../src/runtime.js';
-import { seedStarterPlaces } from '../../src/seed/starterPlaces.js';
+import { seedStarterPlaces } from '../../src/seed/starter.js';
 import { apiClient } from './client.js';
 import { createSandbox } from './sandbox.js';
 

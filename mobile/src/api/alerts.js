@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { getCalendars } from 'expo-localization';
 import { coarsePosition } from '../../../domain/events/alerts.js';
 import { useLoadMore } from '../hooks/useLoadMore';
-import { useKeptQuery } from '../offline/useKeptQuery';
+import { useCachedQuery } from '../offline/useCachedQuery';
 import { api } from './client';
 
 export const ALERTS = ['alerts'];
@@ -23,8 +23,8 @@ export const useUnreadAlertCount = () => useAlertCounts().unread;
 
 /** The newest alerts, which open offline, and `loadMore` for older ones. */
 export function useAlertHistory() {
-  const newest = useKeptQuery({
-    keepAs: 'alerts',
+  const newest = useCachedQuery({
+    cacheAs: 'alerts',
     queryKey: [...ALERTS, 'newest'],
     queryFn: () => api.get('/alerts'),
     staleTime: 0,
@@ -61,7 +61,7 @@ export async function markAlertsRead(client, ids) {
 }
 
 export const useWishlist = () =>
-  useKeptQuery({ keepAs: 'wishlist', queryKey: WISHLIST, queryFn: async () => (await api.get('/wishlist')).items });
+  useCachedQuery({ cacheAs: 'wishlist', queryKey: WISHLIST, queryFn: async () => (await api.get('/wishlist')).items });
 
 export const followCity = (cityId) => api.post('/wishlist', { cityId }, { repeatable: true });
 

@@ -1,12 +1,12 @@
 import { hasLocation } from '../../../domain/geo/points.js';
-import { wallAt } from '../../../domain/localTime.js';
+import { localTimeAt } from '../../../domain/localTime.js';
 import { api, RequestError } from './client';
 
 const TEXTS_PER_CALL = 50;
 
 const pointOf = (located) => located && { lat: located.lat, lng: located.lng };
 
-const isOnClockOf = (zone, { startsAt, start }) => Boolean(zone) && wallAt(Date.parse(startsAt), zone) === start;
+const isOnClockOf = (zone, { startsAt, start }) => Boolean(zone) && localTimeAt(Date.parse(startsAt), zone) === start;
 
 /** Where to look for an offer's location, in turn, as `{ near }`. A step gives nothing for an offer that it cannot help. */
 const stepsFor = (trip) => [

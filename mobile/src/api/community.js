@@ -4,7 +4,7 @@ import { useUser } from '../store/session';
 import { addDays } from '../../../domain/dates.js';
 import { api } from './client';
 import { queryClient } from './queryClient';
-import { useKeptQuery } from '../offline/useKeptQuery';
+import { useCachedQuery } from '../offline/useCachedQuery';
 
 const FEED = '/community/trips';
 const STRIP_LENGTH = 6;
@@ -28,8 +28,8 @@ export function useCommunityFeed({ near, ...filters }) {
 /** A city's most copied trips, or else the nearest, or else the newest. */
 export function useCommunityStrip({ cityId, near }) {
   const params = cityId ? { cityId, sort: 'copied' } : near && { sort: 'nearest', near: roughly(near) };
-  return useKeptQuery({
-    keepAs: `community:${cityId ?? 'explore'}`,
+  return useCachedQuery({
+    cacheAs: `community:${cityId ?? 'explore'}`,
     queryKey: ['community', 'strip', params ?? null],
     queryFn: ({ signal }) => api.get(FEED, { ...params, limit: STRIP_LENGTH }, { signal }),
   });

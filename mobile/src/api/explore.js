@@ -4,12 +4,12 @@ import { coarsePosition } from '../../../domain/events/alerts.js';
 import { levelsFrom, mergeResults, wantsEvents, wantsTrucks } from '../../../domain/places/explore.js';
 import { pointText } from '../../../domain/geo/points.js';
 import { LIMITS } from '../../../domain/limits.js';
-import { readCachedResult, useKeptQuery } from '../offline/useKeptQuery';
+import { readCachedResult, useCachedQuery } from '../offline/useCachedQuery';
 import { useUser } from '../store/session';
 import { readTrip, useCachedTripCards } from '../sync';
 import { api } from './client';
 import { queryClient } from './queryClient';
-import { SAVED_PLACES, useSavedPlaces } from './savedPlaces';
+import { SAVED_PLACES, useSavedPlaces } from './places';
 
 const RESULTS_NAME = 'explore-results';
 const PATHS = { places: '/places', truckStops: '/truck-stops' };
@@ -60,8 +60,8 @@ async function searchAndMerge(userId, area, filters, signal) {
 export function useExploreResults(area, filters) {
   const userId = useUser()?.id;
   const lastSearch = useLastSearch();
-  const query = useKeptQuery({
-    keepAs: RESULTS_NAME,
+  const query = useCachedQuery({
+    cacheAs: RESULTS_NAME,
     queryKey: ['explore', 'results', area, filters],
     queryFn: ({ signal }) => searchAndMerge(userId, area, filters, signal),
     enabled: Boolean(area),

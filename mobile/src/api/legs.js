@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { legsOf, pointText } from '../../../domain/geo/points.js';
 import { stopsByDay } from '../../../domain/trips/ordering.js';
 import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../../domain/geo/routes.js';
-import { persisterFor, readCachedResult } from '../offline/useKeptQuery';
+import { persisterFor, readCachedResult } from '../offline/useCachedQuery';
 import { useMapVersion } from '../store/maps';
 import { useUser } from '../store/session';
 import { api } from './client';

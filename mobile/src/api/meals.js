@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { HOUR_MS } from '../../../domain/dates.js';
 import { guideCovers } from '../../../domain/meals/diningGuide.js';
 import { pointText } from '../../../domain/geo/points.js';
-import { cachedAs, isCachedResult, readCachedResult, useKeptQuery } from '../offline/useKeptQuery';
+import { cachedAs, isCachedResult, readCachedResult, useCachedQuery } from '../offline/useCachedQuery';
 import { storage } from '../services/storage';
 import { accountKey } from '../store/session';
 import { useSync } from '../sync';
@@ -48,9 +48,9 @@ const guideQuery = (tripId) => ({
 /** A trip's dining guide, saved on the phone. It is fetched again when the server's copy of the trip outgrows it. */
 export function useDiningGuide(tripId) {
   const trip = useSync((state) => state.snapshots[tripId]?.trip);
-  const query = useKeptQuery({
+  const query = useCachedQuery({
     ...guideQuery(tripId),
-    keepAs: guideName(tripId),
+    cacheAs: guideName(tripId),
     enabled: Boolean(trip),
     refetchInterval: ({ state }) => state.status === 'error' && GUIDE_RETRY_MS,
   });

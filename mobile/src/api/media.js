@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../i18n';
-import { useKeptQuery } from '../offline/useKeptQuery';
+import { useCachedQuery } from '../offline/useCachedQuery';
 import { mediaStore } from '../services/mediaStore';
 import { newId } from '../services/newId';
 import { findOwnPhoto, ownFileName, removeFiles } from '../store/photos';
@@ -59,8 +59,8 @@ const reelsKey = (tripId) => ['reels', tripId];
 
 /** Every member's reels, newest first. The list is kept, so that a video that was downloaded plays offline. */
 export const useReels = (tripId) =>
-  useKeptQuery({
-    keepAs: `reels:${tripId}`,
+  useCachedQuery({
+    cacheAs: `reels:${tripId}`,
     queryKey: reelsKey(tripId),
     queryFn: async () => (await api.get(`/trips/${tripId}/reels`, { by: 'anyone' })).items,
     refetchInterval: (query) => Boolean(query.state.data?.some(isBeingMade)) && 700,

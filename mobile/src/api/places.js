@@ -1,6 +1,6 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { pointText } from '../../../domain/geo/points.js';
-import { useKeptQuery } from '../offline/useKeptQuery';
+import { useCachedQuery } from '../offline/useCachedQuery';
 import { useUser } from '../store/session';
 import { api } from './client';
 import { listAll } from './listAll';
@@ -36,8 +36,8 @@ export const findAddressAt = (point) => api.get('/reverse', { at: pointText(poin
 
 /** Every saved place, last saved first. They open offline too. */
 export const useSavedPlaces = () =>
-  useKeptQuery({
-    keepAs: 'saved-places',
+  useCachedQuery({
+    cacheAs: 'saved-places',
     queryKey: SAVED_PLACES,
     queryFn: async () => (await listAll('/saved-places')).map((saved) => saved.place),
     enabled: Boolean(useUser()),

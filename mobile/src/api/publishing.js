@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from '../i18n';
-import { useKeptQuery } from '../offline/useKeptQuery';
+import { useCachedQuery } from '../offline/useCachedQuery';
 import { useIsPlus } from '../store/session';
 import { flushQueue, tripActions } from '../sync';
 import { api, refreshUser } from './client';
@@ -69,8 +69,8 @@ export function usePublishing(tripId, revision, { onMaskError }) {
 
 /** Which stops the owner chose to mask or show, by stop id. Only the owner can read this. */
 export const useMasks = (trip) =>
-  useKeptQuery({
-    keepAs: `masks:${trip.id}`,
+  useCachedQuery({
+    cacheAs: `masks:${trip.id}`,
     queryKey: ['masks', trip.id],
     queryFn: async () => (await api.get(`/trips/${trip.id}/publish`)).choices.masks,
     enabled: trip.role === 'owner',

@@ -2,7 +2,7 @@ import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../../../domain/
 import { hasLocation, pointText } from '../../../domain/geo/points.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { api } from './client';
-import { useKeptQuery } from '../offline/useKeptQuery';
+import { useCachedQuery } from '../offline/useCachedQuery';
 
 const STALE_MS = 10 * 60_000;
 // Points within a few kilometres of each other share one request and one offline copy.
@@ -19,8 +19,8 @@ export function useSights(near, radiusKm = DEFAULT_SEARCH_RADIUS_KM) {
     radiusKm: Math.min(MAX_SEARCH_RADIUS_KM, Math.ceil((radiusKm + CELL_REACH_KM) / 10) * 10),
     limit: LIMITS.pageSize,
   };
-  return useKeptQuery({
-    keepAs: `sights:${params.near}:${params.radiusKm}`,
+  return useCachedQuery({
+    cacheAs: `sights:${params.near}:${params.radiusKm}`,
     queryKey: ['sights', params],
     queryFn: async () => (await api.get('/sights', params)).items,
     enabled,

@@ -1,7 +1,7 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { flushQueue, tripActions } from '../sync';
-import { deviceTiles } from '../map/deviceTiles';
-import { useMapVersion } from '../store/mapVersion';
+import { deviceTiles } from '../map/tileCache';
+import { useMapVersion } from '../store/maps';
 import { api } from './client';
 import { queryClient } from './queryClient';
 

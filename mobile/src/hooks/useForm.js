@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { fieldErrors } from '../../../domain/schemas/fieldErrors.js';
+import { fieldErrors } from '../../../domain/messages.js';
 import { useTranslation } from '../i18n';
 
 const keepFields = (fields, keeps) => Object.fromEntries(Object.entries(fields).filter(([name]) => keeps(name)));

@@ -1,7 +1,7 @@
 import { useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '../../../domain/dates.js';
-import { dateOfWall, wallAt } from '../../../domain/localTime.js';
+import { datePart, localTimeAt } from '../../../domain/localTime.js';
 
 const TICK_MS = 20_000;
 
@@ -19,14 +19,14 @@ const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 export const useMinute = () => useSyncExternalStore(watchClock, thisMinute);
 
 /** What clocks in the zone show now, as YYYY-MM-DDTHH:mm. Zone arithmetic is slow, so it is done once a minute. */
-export function useWallClock(timeZone) {
+export function useLocalTime(timeZone) {
   const minute = useMinute();
-  return useMemo(() => wallAt(minute, timeZone), [minute, timeZone]);
+  return useMemo(() => localTimeAt(minute, timeZone), [minute, timeZone]);
 }
 
 /** The day that a trip's screen shows, or null for all, and its setter. It starts on today, and moves on at midnight. */
 export function useChosenDay({ days, timeZone }) {
-  const today = dateOfWall(useWallClock(timeZone));
+  const today = datePart(useLocalTime(timeZone));
   const idOn = (date) => days.find((day) => day.date === date)?.id ?? null;
   const [chosenId, setChosenId] = useState(() => idOn(today));
   const [lastToday, setLastToday] = useState(today);

@@ -1,6 +1,6 @@
 import { deviceDate, formatDate, formatDateRange } from '../../../domain/dates.js';
 import { eventDates } from '../../../domain/events/events.js';
-import { timeOfWall } from '../../../domain/localTime.js';
+import { timePart } from '../../../domain/localTime.js';
 import { i18n } from '.';
 
 export const shortDay = (date) => formatDate(date, 'ddd, D MMM');
@@ -16,7 +16,7 @@ export function timesText({ localStart, localEnd, allDay }) {
   const { startDate, endDate } = eventDates({ localStart, localEnd });
   const [first, last] = [dayText(startDate), dayText(endDate)];
   if (allDay) return startDate === endDate ? first : `${first} – ${last}`;
-  const [from, to] = [timeOfWall(localStart), timeOfWall(localEnd)];
+  const [from, to] = [timePart(localStart), timePart(localEnd)];
   if (localStart === localEnd) return `${first}, ${from}`;
   return startDate === endDate ? `${first}, ${from}–${to}` : `${first}, ${from} – ${last}, ${to}`;
 }

@@ -1,5 +1,5 @@
 import { i18n } from '../i18n';
-import { shareFile } from './shareFile';
+import { shareFile } from './share';
 
 export const HAS_PHOTO_LIBRARY = false;
 

@@ -1,7 +1,7 @@
 // Nothing here touches React Native, so the simulation runs this very code in Node.
 import { createStore } from 'zustand/vanilla';
 import { toInstant } from '../../../domain/dates.js';
-import { can } from '../../../domain/trips/permissions.js';
+import { can } from '../../../domain/trips/members.js';
 import { editActions, editKindFor } from './actions.js';
 import { createClock } from './clock.js';
 import { withOperations } from './operations.js';

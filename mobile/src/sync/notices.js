@@ -2,7 +2,7 @@
 // `refused` are about one record, `role` about what they may now do, and `lost` about a trip that they can no longer
 // see. Texts that collide are not notices of this kind: the server keeps those, as the trip's `collisions`.
 
-import { TEXT_FIELDS } from '../../../domain/typedText.js';
+import { TEXT_FIELDS } from '../../../domain/trips/merging.js';
 import { isEdit } from './operations.js';
 
 // Only what the author did. The rest of an operation is the trip's, and goes when the trip does.

@@ -1,7 +1,7 @@
 // Who a subject concerns, and why. New alerts and waiting ones are both checked here.
 import { ALERT_RULES, isTripSoon } from '../../../../domain/events/alerts.js';
 import { distanceM } from '../../../../domain/geo/points.js';
-import { dateOfWall, wallAt } from '../../../../domain/localTime.js';
+import { datePart, localTimeAt } from '../../../../domain/localTime.js';
 import * as audiences from '../../models/audiences.js';
 import { reachOf, zoneAt } from '../events/locality.js';
 import { citiesAround, findCity, listAreas } from '../search/gazetteer.js';
@@ -9,7 +9,7 @@ import { citiesAround, findCity, listAreas } from '../search/gazetteer.js';
 const WIDEST_HOME_M = 50_000;
 const { cityRadiusM, nearbyRadiusM, locationKeptMs } = ALERT_RULES;
 
-const todayAt = (subject, nowMs) => dateOfWall(wallAt(nowMs, subject.timeZone ?? zoneAt(subject)));
+const todayAt = (subject, nowMs) => datePart(localTimeAt(nowMs, subject.timeZone ?? zoneAt(subject)));
 const match = ({ userId }, reason, reasonName = null) => ({ userId, reason, reasonName });
 
 /** The event's own city first, then the towns around it, nearest first, then the islands and regions that it is in. */

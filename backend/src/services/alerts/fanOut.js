@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { ALERT_RULES, goesAtOnce, isWorthAlerting, windowOpensAtMs } from '../../../../domain/events/alerts.js';
 import { DAY_MS, toInstant } from '../../../../domain/dates.js';
 import { isPostgres } from '../../db/columns.js';
-import { filterListeners, findSubjects, insertAlerts, lockUsers, readStandings } from '../../models/alerts.js';
+import { filterListeners, findSubjects, insertAlerts, lockUsers, readAlertCounts } from '../../models/alerts.js';
 import { enqueueJob } from '../../models/jobs.js';
 import { addToOutboxes } from '../../models/push.js';
 import { audienceOf, bestMatches, groupByReason } from './audience.js';
@@ -24,7 +24,7 @@ async function alertPage(db, subject, page, { now, settings }) {
   const nowMs = now();
   const [at, since] = [toInstant(nowMs), toInstant(nowMs - DAY_MS)];
   const listeners = await filterListeners(db, userIds, subject);
-  const countsOf = await readStandings(db, userIds, { since, refId: subject.id });
+  const countsOf = await readAlertCounts(db, userIds, { since, refId: subject.id });
 
   const untold = [...matches.values()].filter(({ userId }) => listeners.has(userId) && !countsOf(userId).told);
   const mayBeOverShare = userIds.filter((userId) => countsOf(userId).sent >= ALERT_RULES.perAuthorPerDay);

@@ -33,7 +33,7 @@ async function releaseFor(db, userIds, { now, settings }) {
   await alerts.lockUsers(db, userIds);
   const nowMs = now();
   const [sentAt, since] = [toInstant(nowMs), toInstant(nowMs - DAY_MS)];
-  const countsOf = await alerts.readStandings(db, userIds, { since });
+  const countsOf = await alerts.readAlertCounts(db, userIds, { since });
   const slots = new Map(userIds.map((userId) => [userId, slotsForWaiting(countsOf(userId))]));
   const shares = await readShares(db, settings, userIds, since);
   const queue = await queueOf(db, userIds);

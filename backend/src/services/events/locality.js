@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import { LRUCache } from 'lru-cache';
 import { ALERT_RULES } from '../../../../domain/events/alerts.js';
 import { pointText } from '../../../../domain/geo/points.js';
-import { wallAt } from '../../../../domain/localTime.js';
+import { localTimeAt } from '../../../../domain/localTime.js';
 import { citiesAround } from '../search/gazetteer.js';
 
 const require = createRequire(import.meta.url);
@@ -21,7 +21,7 @@ export function zoneAt(point) {
 }
 
 const WINTER_AND_SUMMER = [Date.UTC(2030, 0, 15), Date.UTC(2030, 6, 15)];
-const clocksAgree = (a, b) => WINTER_AND_SUMMER.every((ms) => wallAt(ms, a) === wallAt(ms, b));
+const clocksAgree = (a, b) => WINTER_AND_SUMMER.every((ms) => localTimeAt(ms, a) === localTimeAt(ms, b));
 
 function findLocality(point) {
   const city =

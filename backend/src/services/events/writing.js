@@ -2,7 +2,7 @@
 import { toInstant } from '../../../../domain/dates.js';
 import { changeStamps } from '../../../../domain/events/events.js';
 import { namesZone } from '../../../../domain/schemas/events.js';
-import { momentOfWall, wallAt } from '../../../../domain/localTime.js';
+import { momentOfLocalTime, localTimeAt } from '../../../../domain/localTime.js';
 import { deleteAlertsByAuthor } from '../../models/alerts.js';
 import { insertEvent, removeEventsBy, reviseTripsAtEvent, updateEvent } from '../../models/events.js';
 import { scheduleAlerts } from '../alerts/fanOut.js';
@@ -12,7 +12,7 @@ import { localityOf } from './locality.js';
 export function placeAndTime({ lat, lng, startsAt, endsAt }) {
   const locality = localityOf({ lat, lng });
   const [start, end] = [startsAt, endsAt].map((time) =>
-    namesZone(time) ? Date.parse(time) : momentOfWall(time.slice(0, 16), locality.timeZone),
+    namesZone(time) ? Date.parse(time) : momentOfLocalTime(time.slice(0, 16), locality.timeZone),
   );
   return {
     lat,
@@ -20,8 +20,8 @@ export function placeAndTime({ lat, lng, startsAt, endsAt }) {
     ...locality,
     startsAt: toInstant(start),
     endsAt: toInstant(end),
-    localStart: wallAt(start, locality.timeZone),
-    localEnd: wallAt(end, locality.timeZone),
+    localStart: localTimeAt(start, locality.timeZone),
+    localEnd: localTimeAt(end, locality.timeZone),
   };
 }
 

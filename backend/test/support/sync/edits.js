@@ -1,6 +1,6 @@
 import { MEALS } from '../../../../domain/trips/days.js';
-import { can } from '../../../../domain/trips/permissions.js';
-import { TEXT_FIELDS } from '../../../../domain/typedText.js';
+import { can } from '../../../../domain/trips/members.js';
+import { TEXT_FIELDS } from '../../../../domain/trips/merging.js';
 import { unreadCollisions } from '../../../../mobile/src/sync/notices.js';
 
 const REMOVALS = ['deleteStop', 'swapStop', 'unswapStop'];

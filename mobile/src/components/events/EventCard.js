@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatDate } from '../../../../domain/dates.js';
-import { dateOfWall } from '../../../../domain/localTime.js';
+import { datePart } from '../../../../domain/localTime.js';
 import { useTranslation } from '../../i18n';
 import { timesText } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../theme';
@@ -24,7 +24,7 @@ export function StatusBadge({ status }) {
 export function EventCard({ event }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const date = dateOfWall(event.localStart);
+  const date = datePart(event.localStart);
   const where = [event.venueName || event.address, event.cityName].filter(Boolean).join(', ');
   return (
     <Card onPress={() => navigation.navigate('Event', { eventId: event.id })}>

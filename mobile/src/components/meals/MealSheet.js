@@ -1,8 +1,8 @@
 import { isListedMeal, mealSlot } from '../../../../domain/meals/meals.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { ListRow, SafetyNotice, Sheet, StopMarker, SwitchRow, toastError } from '..';
-import { StopListing } from '../trips/StopSummary';
+import { StopClaim } from '../trips/StopSummary';
 import { StopWarning } from '../trips/StopWarning';
 import { useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
@@ -31,7 +31,7 @@ export function MealSheet({ trip, day, stops, check: { meal, state, stop }, hour
     >
       {stop && (
         <ListRow start={<StopMarker type={stop.type} />} title={stop.title}>
-          <StopListing state={shown} />
+          <StopClaim state={shown} />
           <StopWarning state={shown} />
         </ListRow>
       )}

@@ -1,6 +1,6 @@
 import { distanceM } from '../../../../domain/geo/points.js';
 import { suggestMeals } from '../../../../domain/meals/suggestions.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { useDiningGuide, useMealCandidates } from '../../api/meals';
 import { LoadFailure, Loading, Meta, Notice, Text, toastError, toastWithUndo } from '..';

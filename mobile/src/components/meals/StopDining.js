@@ -2,7 +2,7 @@ import { isFoodStop } from '../../../../domain/trips/stopState.js';
 import { spotOf } from '../../../../domain/meals/diningGuide.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { DINING_REACH_M, groceriesNear, planB } from '../../../../domain/meals/suggestions.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { clip } from '../../../../domain/text.js';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { deviceDate } from '../../../../domain/dates.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { venueOf } from '../../../../domain/trips/stops.js';
 import { Button, ListRow, Meta, Row, Stack, SwitchRow, Text, toast, toastError } from '..';
 import { i18n, useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
-import { dial } from '../../services/dialer';
+import { dial } from '../../services/otherApps';
 import { tripActions } from '../../sync';
 import { space } from '../../theme';
 import { Languages, MessageCircle, Phone } from '../../theme/icons';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { useTranslation } from '../../i18n';
 import { Card, Stack, Text } from '..';
 import { AttachPhotos } from './AttachPhotos';

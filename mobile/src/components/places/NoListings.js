@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useListingCoverage } from '../../api/search';
 import { useTranslation } from '../../i18n';
-import { searchMapsApp } from '../../services/mapsApp';
+import { searchMapsApp } from '../../services/otherApps';
 import { space } from '../../theme';
 import { MapPinOff, Navigation, Utensils } from '../../theme/icons';
 import { Button } from '../ui/Button';

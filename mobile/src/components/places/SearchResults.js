@@ -1,5 +1,5 @@
 import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
-import { typedVenue } from '../../../../domain/geo/typedVenue.js';
+import { typedVenue } from '../../../../domain/geo/pastedText.js';
 import { useSearch } from '../../api/search';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useTranslation } from '../../i18n';

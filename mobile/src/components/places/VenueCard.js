@@ -2,8 +2,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Card, ListRow, toast } from '..';
 import { i18n, useTranslation } from '../../i18n';
 import { MapView } from '../../map/MapView';
-import { dial } from '../../services/dialer';
-import { openInMapsApp } from '../../services/mapsApp';
+import { dial, openInMapsApp } from '../../services/otherApps';
 import { radius } from '../../theme';
 import { Clock, Globe, Navigation, Phone } from '../../theme/icons';
 

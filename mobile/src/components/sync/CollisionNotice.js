@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { can } from '../../../../domain/trips/permissions.js';
-import { bothTexts, holdsText } from '../../../../domain/typedText.js';
+import { can } from '../../../../domain/trips/members.js';
+import { bothTexts, holdsText } from '../../../../domain/trips/merging.js';
 import { bringBackStop } from '../../api/members';
 import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';

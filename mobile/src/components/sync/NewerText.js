@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { bothTexts, TEXT_FIELDS } from '../../../../domain/typedText.js';
+import { bothTexts, TEXT_FIELDS } from '../../../../domain/trips/merging.js';
 import { useTranslation } from '../../i18n';
 import { Button, Notice, Row } from '..';
 import { TextVersion } from './NoticeParts';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { useTranslation } from '../../i18n';
 import { readTrip, tripActions, useSync, useTripPoll } from '../../sync';
 import { typedTextOf } from '../../sync/notices';

@@ -1,5 +1,5 @@
-import { can } from '../../../../domain/trips/permissions.js';
-import { TEXT_FIELDS } from '../../../../domain/typedText.js';
+import { can } from '../../../../domain/trips/members.js';
+import { TEXT_FIELDS } from '../../../../domain/trips/merging.js';
 import { confirm, Notice, Row, Text } from '..';
 import { i18n, useTranslation } from '../../i18n';
 import { tripActions, useCachedTrip } from '../../sync';

@@ -16,7 +16,7 @@ export function stopKicker({ time, activity, meal, type }) {
 }
 
 /** The gluten claim in a state from `stopState`. */
-export const StopListing = ({ state: { claim, claimIsFor } }) => {
+export const StopClaim = ({ state: { claim, claimIsFor } }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -44,7 +44,7 @@ export const StopSummary = ({ stop, state, number, noteLines, children }) => {
         <Text variant="strong" style={state.isOff && styles.off}>
           {stop.title}
         </Text>
-        <StopListing state={state} />
+        <StopClaim state={state} />
         <StopWarning state={state} />
         <NoteLine note={stop.note} notePrivate={stop.notePrivate} lines={noteLines} />
         {!hasLocation(stop) && <Meta icon={MapPinOff}>{t('trips.stop.noLocation')}</Meta>}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { dateOfWall } from '../../../../domain/localTime.js';
+import { datePart } from '../../../../domain/localTime.js';
 import { Button, Card, ListRow, Loaded, RoundButton, Text } from '../../components';
 import { useFollowing } from '../../components/events/FollowCityButton';
 import { i18n, useTranslation } from '../../i18n';
@@ -12,7 +12,7 @@ const comingText = ({ eventCount, nextEvent }) =>
     ? i18n.t('alerts.city.next', {
         count: eventCount,
         title: nextEvent.title,
-        date: shortDay(dateOfWall(nextEvent.localStart)),
+        date: shortDay(datePart(nextEvent.localStart)),
       })
     : i18n.t('alerts.city.noEvents');
 

@@ -6,7 +6,7 @@ import { Card, Meta, Row, Stack, StopMarker, Text, toast, toastError } from '../
 import { LegRow } from '../../components/trips/LegRow';
 import { NoteLine, StopSummary } from '../../components/trips/StopSummary';
 import { i18n, useTranslation } from '../../i18n';
-import { shareLink } from '../../services/shareLink';
+import { shareLink } from '../../services/share';
 import { space } from '../../theme';
 import { EyeOff, MapPin } from '../../theme/icons';
 

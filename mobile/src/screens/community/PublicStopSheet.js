@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { copiedStopFields } from '../../../../domain/community/publishing.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { Button, Row, Sheet, Stack, Text } from '../../components';
-import { stopKicker, StopListing } from '../../components/trips/StopSummary';
+import { stopKicker, StopClaim } from '../../components/trips/StopSummary';
 import { useTranslation } from '../../i18n';
 import { SavePlaceButton } from '../../components/places/SavePlaceButton';
 import { CalendarPlus, Info } from '../../theme/icons';
@@ -27,7 +27,7 @@ export function PublicStopSheet({ stop, places, onClose }) {
     <Sheet kicker={stopKicker(stop)} title={stop.title} onClose={onClose}>
       <Row>
         <Stack grow gap="xs">
-          <StopListing state={stopState({ places }, stop)} />
+          <StopClaim state={stopState({ places }, stop)} />
           {stop.address ? <Text variant="meta">{stop.address}</Text> : null}
         </Stack>
         {isListed && <SavePlaceButton place={place} kind="soft" />}

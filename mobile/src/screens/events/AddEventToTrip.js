@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { firstSharedDate, stopFieldsFromEvent, tripDatesFor } from '../../../../domain/events/events.js';
-import { dateOfWall, wallAt } from '../../../../domain/localTime.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { datePart, localTimeAt } from '../../../../domain/localTime.js';
+import { can } from '../../../../domain/trips/members.js';
 import { Button, ListRow, Sheet, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText, shortDay } from '../../i18n/format';
@@ -11,7 +11,7 @@ import { openTrip } from '../../navigation/actions';
 import { readTrip, tripActions, useTripCards } from '../../sync';
 import { Check, Luggage, Plus } from '../../theme/icons';
 
-const todayAt = ({ timeZone }) => dateOfWall(wallAt(Date.now(), timeZone));
+const todayAt = ({ timeZone }) => datePart(localTimeAt(Date.now(), timeZone));
 
 const dateIn = (trip, event) => firstSharedDate(event, trip, todayAt(event));
 

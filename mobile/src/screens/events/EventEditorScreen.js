@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { addDays, daysBetween } from '../../../../domain/dates.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
-import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
+import { datePart, timePart } from '../../../../domain/localTime.js';
 import { newEventInput } from '../../../../domain/schemas/events.js';
 import { typedLink } from '../../../../domain/text.js';
 import { useEvent, useSaveEvent } from '../../api/events';
@@ -34,7 +34,7 @@ export default function EventEditorScreen({ route, navigation }) {
   return <EventForm event={query.data} city={city} near={near} navigation={navigation} />;
 }
 
-const momentOf = (local) => ({ date: local ? dateOfWall(local) : null, time: local ? timeOfWall(local) : null });
+const momentOf = (local) => ({ date: local ? datePart(local) : null, time: local ? timePart(local) : null });
 
 // The form holds the venue's `lat` and `lng` too, because the API reports a bad position under those names.
 const valuesOf = (event = {}) => ({
@@ -127,7 +127,7 @@ function EventForm({ event, city, near, navigation }) {
 
   // The event keeps its length in days. A date that is being typed is empty for a moment, so the length has its own state.
   const [extraDays, setExtraDays] = useState(
-    event ? daysBetween(dateOfWall(event.localStart), dateOfWall(event.localEnd)) : 0,
+    event ? daysBetween(datePart(event.localStart), datePart(event.localEnd)) : 0,
   );
 
   function moveStart(start) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { claimOf } from '../../../../domain/places/claims.js';
-import { hasGlutenListing } from '../../../../domain/places/places.js';
+import { hasGlutenClaim } from '../../../../domain/places/places.js';
 import { Card, Icon, ListRow, Meta, Notice, SafetyNotice, Stack, Text } from '../../components';
 import { GlutenLevel, sourceLabel } from '../../components/places/GlutenLevel';
 import { i18n, useTranslation } from '../../i18n';
@@ -26,7 +26,7 @@ function OnlySource({ place }) {
         <Meta icon={Database}>
           {t(`explore.claim.source.${place.source}`, { name: place.sourceName, date: fullDate(place.sourceDate) })}
         </Meta>
-        {place.source === 'osm' && hasGlutenListing(place) && <Meta icon={CalendarCheck}>{checkText(place)}</Meta>}
+        {place.source === 'osm' && hasGlutenClaim(place) && <Meta icon={CalendarCheck}>{checkText(place)}</Meta>}
       </Stack>
     </>
   );

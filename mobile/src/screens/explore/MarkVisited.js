@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { Button, ListRow, Sheet, toast, toastError, toastWithUndo } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isSameVenue, SAME_NAME_WITHIN_M } from '../../../../domain/places/venues.js';
 import { newPlaceInput } from '../../../../domain/schemas/places.js';
-import { newTruckStopInput } from '../../../../domain/schemas/truckStops.js';
+import { newTruckStopInput } from '../../../../domain/schemas/events.js';
 import {
   addSubmission,
   correctSubmission,

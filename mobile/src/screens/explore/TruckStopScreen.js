@@ -1,4 +1,4 @@
-import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
+import { datePart, timePart } from '../../../../domain/localTime.js';
 import { truckPhase } from '../../../../domain/places/truckStops.js';
 import { useTruckStop } from '../../api/explore';
 import { Badge, Button, Card, ListRow, LoadingPage, Notice, Page } from '../../components';
@@ -29,11 +29,11 @@ export default function TruckStopScreen({ route, navigation }) {
     lat,
     lng,
     address,
-    time: timeOfWall(localStart),
+    time: timePart(localStart),
     truckStopId: id,
     truckStop,
   };
-  const addToTrip = () => navigation.navigate('AddToTrip', { stops: [stop], date: dateOfWall(localStart) });
+  const addToTrip = () => navigation.navigate('AddToTrip', { stops: [stop], date: datePart(localStart) });
 
   return (
     <Page

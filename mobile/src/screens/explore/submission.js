@@ -1,6 +1,6 @@
 // Converts between the Submit form's fields and the API's. `kind` is community, user (a private pin) or truck.
 import { addDays, deviceDate } from '../../../../domain/dates.js';
-import { dateOfWall, timeOfWall } from '../../../../domain/localTime.js';
+import { datePart, timePart } from '../../../../domain/localTime.js';
 import { typedLink } from '../../../../domain/text.js';
 import { searchPoint } from '../../api/explore';
 import { i18n } from '../../i18n';
@@ -45,10 +45,10 @@ export function formOfTruckStop({ truckName, gfLevel, gfNote, localStart, localE
     ...formAtVenue({ ...truckStop, name: truckName, type: 'food_truck' }),
     gfLevel,
     gfNote,
-    date: dateOfWall(localStart),
-    startsAt: timeOfWall(localStart),
-    endsAt: timeOfWall(localEnd),
-    overnight: dateOfWall(localEnd) > dateOfWall(localStart),
+    date: datePart(localStart),
+    startsAt: timePart(localStart),
+    endsAt: timePart(localEnd),
+    overnight: datePart(localEnd) > datePart(localStart),
   };
 }
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { canDeletePhoto } from '../../../../domain/media/photos.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { Button, confirm, LoadingPage, Meta, Page, Placeholder, Row, toast, toastError } from '../../components';
 import { BACKUP_ICONS } from '../../components/photos/PhotoGrid';
 import { PhotoImage } from '../../components/photos/PhotoImage';

@@ -1,5 +1,5 @@
 import { backupObstacle } from '../../../../domain/media/photos.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { Button, Card, LoadingPage, Notice, Page, Placeholder, Text, toastError } from '../../components';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { StopPhotos } from '../../components/photos/StopPhotos';

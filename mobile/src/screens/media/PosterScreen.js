@@ -12,7 +12,7 @@ import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
 import { useLandmarks } from '../../hooks/useLandmarks';
 import { useTranslation } from '../../i18n';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
-import { shareFile } from '../../services/shareFile';
+import { shareFile } from '../../services/share';
 import { useTrip } from '../../sync';
 import { space } from '../../theme';
 import { usePhotoChoice, useShownStops } from './choosing';

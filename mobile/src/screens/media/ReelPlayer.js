@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useReelVideo } from '../../api/media';
 import { Button, Card, ListRow, Loaded, Text, toastError } from '../../components';
 import { useTranslation } from '../../i18n';
-import { shareFile } from '../../services/shareFile';
+import { shareFile } from '../../services/share';
 import { radius } from '../../theme';
 import { Clapperboard } from '../../theme/icons';
 

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PHOTO_LIMITS } from '../../../../domain/media/photos.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { isBeingMade, startReel, useReels } from '../../api/media';
 import { Button, Card, confirm, LoadingPage, Notice, Page, Placeholder, Text } from '../../components';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';

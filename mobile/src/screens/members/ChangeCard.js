@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { bringBackStop } from '../../api/members';
 import { Avatar, Button, Card, IconTile, Row, Stack, Text, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';

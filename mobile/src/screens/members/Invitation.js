@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
-import { invitePath } from '../../../../domain/trips/invites.js';
+import { invitePath } from '../../../../domain/trips/members.js';
 import { acceptInvite, useInvitePreview } from '../../api/members';
 import {
   Avatar,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { newInvite } from '../../../../domain/schemas/members.js';
+import { newInvite } from '../../../../domain/schemas/trips.js';
 import { createInvite } from '../../api/members';
 import { Button, Card, Notice, Text, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';

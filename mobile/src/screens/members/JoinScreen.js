@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { readInviteCode } from '../../../../domain/trips/invites.js';
+import { readInviteCode } from '../../../../domain/trips/members.js';
 import { Button, Card, IconTile, Page, Text, TextField } from '../../components';
 import { useTranslation } from '../../i18n';
 import { space } from '../../theme';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { leaveTrip, useSeats } from '../../api/members';
 import { Button, Card, confirm, Loaded, Notice, Page, RoundButton, Text, toast, toastError } from '../../components';
 import { useTranslation } from '../../i18n';

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { INVITE_ROLES } from '../../../../domain/trips/invites.js';
+import { INVITE_ROLES } from '../../../../domain/trips/members.js';
 import { Labelled, PillChoice } from '../../components';
 import { useTranslation } from '../../i18n';
 import { Eye, Pencil } from '../../theme/icons';

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { hasLocation } from '../../../../domain/geo/points.js';
-import { typedVenue } from '../../../../domain/geo/typedVenue.js';
+import { typedVenue } from '../../../../domain/geo/pastedText.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import {

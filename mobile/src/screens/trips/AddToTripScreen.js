@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { mergeNotes } from '../../../../domain/trips/days.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { Button, Card, ListRow, Loaded, Notice, Page, Placeholder, Text, toast } from '../../components';
 import { dayTitle } from '../../components/trips/DayPills';
 import { useTranslation } from '../../i18n';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { distanceM } from '../../../../domain/geo/points.js';
 import { usePlacesToAdd } from '../../api/search';
 import { useDiningGuide } from '../../api/meals';
-import { useSavedPlaces } from '../../api/savedPlaces';
+import { useSavedPlaces } from '../../api/places';
 import { Card, Loaded, Placeholder, Text } from '../../components';
 import { NoListings, SearchMapsButton } from '../../components/places/NoListings';
 import { useTranslation } from '../../i18n';

@@ -1,4 +1,4 @@
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { isOnDate, keepStop, updateFromPlace, updateFromSource } from '../../../../domain/trips/stopSource.js';
 import { Button, Notice, Row, Text, toastError, toastWithUndo } from '../../components';
 import { needsWarningLine, warningLook, warningText } from '../../components/trips/StopWarning';

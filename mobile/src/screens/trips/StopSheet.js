@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { isFoodStop, stopState } from '../../../../domain/trips/stopState.js';
 import { useTripHours } from '../../api/meals';
 import { ListRow, Meta, Sheet, toastError } from '../../components';
 import { dayTitle } from '../../components/trips/DayPills';
-import { NoteLine, stopKicker, StopListing } from '../../components/trips/StopSummary';
+import { NoteLine, stopKicker, StopClaim } from '../../components/trips/StopSummary';
 import { useTranslation } from '../../i18n';
-import { openInMapsApp } from '../../services/mapsApp';
+import { openInMapsApp } from '../../services/otherApps';
 import { tripActions, useSync } from '../../sync';
 import { HoursLine } from '../../components/meals/HoursLine';
 import { StopPhotos } from '../../components/photos/StopPhotos';
@@ -108,7 +108,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
 
   return (
     <Sheet kicker={stopKicker(stop)} title={stop.title} onClose={onClose}>
-      <StopListing state={state} />
+      <StopClaim state={state} />
       <StopChangeNotice trip={trip} stop={stop} state={state} onDone={onClose} />
       {showsHours(stop, place, state) && <HoursLine hours={state.hours} date={state.date} time={stop.time} />}
       {where.address ? <Meta icon={MapPin}>{where.address}</Meta> : null}

@@ -6,7 +6,7 @@ import { AvatarStack, Badge, Card, Meta, Row, Stack, Text } from '../../componen
 import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { radius, space } from '../../theme';
-import { TripCover } from '../../components/photos/TripCover';
+import { TripCover } from '../../components/photos/PhotoImage';
 import { MealSummary } from '../../components/meals/MealSummary';
 import { CalendarDays, MapPin } from '../../theme/icons';
 import { CoverArt } from './CoverArt';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { deleteTrip } from '../../api/trips';
 import { confirm, ListRow, Sheet, Stack, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
@@ -21,7 +21,7 @@ import {
 } from '../../theme/icons';
 import { hoursOnPhone } from '../../api/meals';
 import { warningText } from '../../components/trips/StopWarning';
-import { shareFile } from '../../services/shareFile';
+import { shareFile } from '../../services/share';
 import { useShownTrip } from './shownTrip';
 import { OfflineReadiness } from './itinerary/OfflineReadiness';
 

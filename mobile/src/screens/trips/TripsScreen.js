@@ -8,7 +8,7 @@ import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { useTranslation } from '../../i18n';
 import { useTripCards } from '../../sync';
 import { space } from '../../theme';
-import { KeptPhotosNotice } from '../../components/photos/KeptPhotosNotice';
+import { KeptPhotosNotice } from '../../components/photos/phoneOnlyPhotos';
 import { SyncNotices } from '../../components/sync/SyncNotices';
 import { Luggage, Plus, Ticket } from '../../theme/icons';
 import { TripCard } from './TripCard';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { can } from '../../../../domain/trips/permissions.js';
+import { can } from '../../../../domain/trips/members.js';
 import { Loaded, Page, Placeholder } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useTrip } from '../../sync';

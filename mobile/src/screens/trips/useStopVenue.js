@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
-import { splitLink } from '../../../../domain/geo/pastedText.js';
-import { typedVenue } from '../../../../domain/geo/typedVenue.js';
+import { splitLink, typedVenue } from '../../../../domain/geo/pastedText.js';
 import { guessStopType } from '../../../../domain/trips/writtenStop.js';
 import { useSearch } from '../../api/search';
 import { useTranslation } from '../../i18n';

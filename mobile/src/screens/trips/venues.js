@@ -1,5 +1,5 @@
 import { hasLocation } from '../../../../domain/geo/points.js';
-import { reachKmFrom } from '../../../../domain/geo/sights.js';
+import { reachKmFrom } from '../../../../domain/places/explore.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { webLink } from '../../../../domain/schemas/common.js';

@@ -2,7 +2,7 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { PMTiles } from 'pmtiles';
 import { ancestorAt, tileKey, WORLD_MAX_ZOOM } from '../../../../../domain/geo/tiles.js';
-import { deviceTiles } from '../../../map/deviceTiles.js';
+import { deviceTiles } from '../../../map/tileCache.js';
 import { readWorldMap } from '../../../services/worldMap';
 
 const POLYGON = 3;

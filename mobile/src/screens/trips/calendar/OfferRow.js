@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { isConverted } from '../../../../../domain/calendar/importOffers.js';
-import { dateOfWall } from '../../../../../domain/localTime.js';
+import { datePart } from '../../../../../domain/localTime.js';
 import { Card, Icon, Meta, Stack, Text } from '../../../components';
 import { i18n } from '../../../i18n';
 import { shortDay } from '../../../i18n/format';
@@ -12,7 +12,7 @@ function whenText(offer) {
   const { date, time, occurrence, needsClock } = offer;
   if (needsClock) return `${shortDay(occurrence.startsAt.slice(0, 10))} · ${occurrence.startsAt.slice(11, 16)} UTC`;
   // The stop's own clock is not known until its location has been looked up, so this shows the calendar's.
-  if (isConverted(offer)) return `${shortDay(dateOfWall(occurrence.start))} · ${writtenTime(occurrence)}`;
+  if (isConverted(offer)) return `${shortDay(datePart(occurrence.start))} · ${writtenTime(occurrence)}`;
   return `${shortDay(date)} · ${time ?? i18n.t(occurrence.allDay ? 'calendar.allDay' : 'calendar.noTime')}`;
 }
 

@@ -1,6 +1,6 @@
 import { isConverted, setsVenue, stopFromOffer } from '../../../../../domain/calendar/importOffers.js';
 import { hasLocation } from '../../../../../domain/geo/points.js';
-import { timeOfWall, wallAt } from '../../../../../domain/localTime.js';
+import { timePart, localTimeAt } from '../../../../../domain/localTime.js';
 import { geocodeOffers } from '../../../api/calendar';
 import { i18n } from '../../../i18n';
 import { tripActions } from '../../../sync';
@@ -12,7 +12,7 @@ export const cityOfZone = (zone) => zone.split('/').at(-1).replaceAll('_', ' ');
 /** The time that the calendar shows, such as "16:20 New York time". */
 export const writtenTime = ({ start, zone }) =>
   i18n.t(zone ? 'calendar.timeInZone' : 'calendar.timeInCalendar', {
-    time: timeOfWall(start),
+    time: timePart(start),
     city: zone && cityOfZone(zone),
   });
 
@@ -26,7 +26,7 @@ async function updateStop(trip, { occurrence, update }, { fields, place }) {
   const { stop } = update;
   const { zone } = occurrence;
   const before =
-    zone && update.start.endsWith('Z') && writtenTime({ zone, start: wallAt(Date.parse(update.start), zone) });
+    zone && update.start.endsWith('Z') && writtenTime({ zone, start: localTimeAt(Date.parse(update.start), zone) });
   const note = before && stop.note.includes(before) && stop.note.replace(before, writtenTime(occurrence));
   await tripActions.editStop(trip.id, stop.id, { ...fields, ...(note && { note }) }, { place });
 }

@@ -2,7 +2,7 @@ import { deviceDate } from '../../../../../domain/dates.js';
 import { isNeededOffline } from '../../../../../domain/trips/today.js';
 import { Meta } from '../../../components';
 import { useTranslation } from '../../../i18n';
-import { useOfflineMaps } from '../../../store/offlineMaps';
+import { useOfflineMaps } from '../../../store/maps';
 import { CloudCheck, CloudDownload, CloudOff } from '../../../theme/icons';
 
 const UNREADY = {

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 import { checkMeals } from '../../../../../domain/meals/meals.js';
 import { outOfOrderIds, stopsByDay } from '../../../../../domain/trips/ordering.js';
-import { can } from '../../../../../domain/trips/permissions.js';
+import { can } from '../../../../../domain/trips/members.js';
 import { canShorten } from '../../../../../domain/trips/shortening.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
 

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { distanceM } from '../../domain/geo/points.js';
 import { inChunks } from '../src/db/columns.js';
-import { searchListings, toListingRow } from '../src/models/publicationFeed.js';
+import { searchFeed, toFeedRow } from '../src/models/publicationFeed.js';
 import { recountSpot, spotOf } from '../src/models/publicationSpots.js';
 import { toWordRows } from '../src/models/publicationWords.js';
 import { startApi } from './support/api.js';
@@ -33,8 +33,8 @@ async function insertListings(db, listings) {
   const tables = {
     trips: ({ tripId, ownerId }) => ({ id: tripId, ownerId, title: 'Trip', destinationCity: 'Town', ...dates }),
     publications: ({ id, tripId, ownerId }) => ({ id, tripId, ownerId }),
-    listings: toListingRow,
-    listingWords: (listing) => toWordRows(toListingRow(listing), listing.words),
+    listings: toFeedRow,
+    listingWords: (listing) => toWordRows(toFeedRow(listing), listing.words),
   };
   for (const [table, toRows] of Object.entries(tables))
     for (const chunk of inChunks(listings)) await db.insertInto(table).values(chunk.flatMap(toRows)).execute();
@@ -69,7 +69,7 @@ test('paging through the indexes gives what filtering and sorting the whole list
     let page;
     do {
       const last = found.at(-1);
-      page = await searchListings(api.db, { ...search, after: last && [last.rank, last.publishedMs, last.id] });
+      page = await searchFeed(api.db, { ...search, after: last && [last.rank, last.publishedMs, last.id] });
       found.push(...page);
     } while (page.length === search.limit);
     const ids = (rows) => rows.map((row) => row.id);

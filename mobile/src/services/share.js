@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
-import { safeFileName } from '../../../domain/media/fileNames.js';
+import { safeFileName } from '../../../domain/text.js';
 
 /** Opens the share sheet for `text`, or for the file at `uri`, under this file name. On the web it downloads. */
 export async function shareFile({ name, mimeType, text, uri }) {

@@ -46,11 +46,11 @@ export const cachedAs = (userId, name) => ({
 });
 
 /**
- * `useQuery`, with the last result saved on the phone under `keepAs`.
+ * `useQuery`, with the last result saved on the phone under `cacheAs`.
  * Until a fresh one arrives, or if none can, `data` is the saved one and `isCached` is true.
  */
-export function useKeptQuery({ keepAs, ...options }) {
-  const { data, error, isError, isFetching, refetch } = useQuery({ ...options, ...cachedAs(useUser()?.id, keepAs) });
+export function useCachedQuery({ cacheAs, ...options }) {
+  const { data, error, isError, isFetching, refetch } = useQuery({ ...options, ...cachedAs(useUser()?.id, cacheAs) });
   const isCached = isCachedResult(data);
   // The persister starts the request a moment after it restores a result.
   return { data, isCached, error, isError, isFetching: isFetching || (isCached && !isError), refetch };

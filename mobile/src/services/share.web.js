@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { safeFileName } from '../../../domain/media/fileNames.js';
+import { safeFileName } from '../../../domain/text.js';
 
 // The browser reads the file some time after the click.
 const RELEASE_AFTER_MS = 60_000;

@@ -1,1 +1,0 @@
-export { listDeletedPhotoIds, wasPhotoDeleted, rememberDeletedPhoto } from './photos.js';

@@ -1,1 +1,0 @@
-export { rememberAddress, isKnownAddress, forgetAddressesUnusedSince } from './sessions.js';

@@ -1,1 +1,0 @@
-export { countListedNear } from './dining.js';

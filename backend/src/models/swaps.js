@@ -1,1 +1,0 @@
-export { insertSwap, findSwap, listSwapsOf, deleteSwap } from './stops.js';

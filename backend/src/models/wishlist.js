@@ -1,1 +1,0 @@
-export { listWishlist, insertWishlistCity, deleteWishlistCity } from './alertSettings.js';

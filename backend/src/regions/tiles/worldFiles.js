@@ -1,1 +1,0 @@
-export { WORLD_FILE, COAST_FILE } from '../catalog.js';

@@ -1,1 +1,0 @@
-export { seedStarterPlaces } from './starter.js';

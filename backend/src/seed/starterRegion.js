@@ -1,1 +1,0 @@
-export { seedStarterRegion } from './starter.js';

@@ -1,1 +1,0 @@
-export { savePlace } from './submissions.js';

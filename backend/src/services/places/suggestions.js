@@ -1,1 +1,0 @@
-export { suggestPlaces } from '../../models/dining.js';

@@ -1,1 +1,0 @@
-export { hasVenueData } from './geocode.js';

@@ -1,1 +1,0 @@
-export { findPlusCode } from './pasted.js';

@@ -1,1 +1,0 @@
-export { changeDetails } from '../../../../domain/trips/merging.js';

@@ -1,1 +1,0 @@
-export { LISTED_WITHIN_M, reachKmFrom } from '../places/explore.js';

@@ -1,1 +1,0 @@
-export { typedVenue } from './pastedText.js';

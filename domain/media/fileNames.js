@@ -1,1 +1,0 @@
-export { safeFileName } from '../text.js';

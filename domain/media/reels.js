@@ -1,1 +1,0 @@
-export { reelStoryboard } from './photos.js';

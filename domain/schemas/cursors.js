@@ -1,1 +1,0 @@
-export { instantAndId } from './common.js';

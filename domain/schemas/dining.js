@@ -1,1 +1,0 @@
-export { mealSuggestionQuery } from './places.js';

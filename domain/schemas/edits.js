@@ -1,1 +1,0 @@
-export { selfCatered, editBasis, removalBasis, stopEdit, swapInput } from './stops.js';

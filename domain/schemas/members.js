@@ -1,1 +1,0 @@
-export { newInvite, memberChanges } from './trips.js';

@@ -1,1 +1,0 @@
-export { newTruckStopInput, truckStopChanges, truckStopSearch } from './events.js';

@@ -1,1 +1,0 @@
-export { nextVersion } from './merging.js';

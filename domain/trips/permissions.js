@@ -1,1 +1,0 @@
-export { can } from './members.js';

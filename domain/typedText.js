@@ -1,1 +1,0 @@
-export { TEXT_FIELDS, holdsText, bothTexts } from './trips/merging.js';

@@ -1,1 +1,0 @@
-export { KeptPhotosNotice } from './phoneOnlyPhotos';

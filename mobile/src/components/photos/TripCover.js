@@ -1,1 +1,0 @@
-export { TripCover } from './PhotoImage';

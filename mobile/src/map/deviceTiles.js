@@ -1,1 +1,0 @@
-export { deviceTiles } from './tileCache';

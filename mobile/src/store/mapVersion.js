@@ -1,1 +1,0 @@
-export { useMapVersion, useTileChanges } from './maps';

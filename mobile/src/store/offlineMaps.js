@@ -1,1 +1,0 @@
-export { useOfflineMaps } from './maps';
