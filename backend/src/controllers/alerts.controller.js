@@ -9,7 +9,7 @@ import { findQuietHours } from '../models/alertSettings.js';
 import { deleteFromOutbox, deviceIdOf, listOutbox, saveDevice } from '../models/push.js';
 import { sessionIdOf } from '../models/sessions.js';
 import { updateUser } from '../models/users.js';
-import { presentAlerts } from '../views/alerts.view.js';
+import { presentAlerts, presentQuietHours } from '../views/alerts.view.js';
 
 export async function list({ db, user, query, now }) {
   const before = readCursor(query.cursor, instantAndId);
@@ -26,11 +26,11 @@ export async function markRead(context) {
   return counts(context);
 }
 
-export const showQuietHours = ({ db, user }) => settings.findQuietHours(db, user.id);
+export const showQuietHours = async ({ db, user }) => presentQuietHours(await findQuietHours(db, user.id));
 
 export async function setQuietHours({ db, user, body }) {
   await settings.saveQuietHours(db, user.id, body);
-  return body;
+  return presentQuietHours(body);
 }
 
 export async function clearQuietHours({ db, user }) {

@@ -8,7 +8,7 @@ import { countMutes, deleteMute, insertMute, listMutes } from '../models/mutes.j
 import { countCountedReports, findOwnReport, insertReport, lockCaseOf, updateCase } from '../models/reports.js';
 import { findUser, lockUser } from '../models/users.js';
 import { findTarget, settleTarget } from '../services/moderation/targets.js';
-import { presentOwnReport } from '../views/moderation.view.js';
+import { presentMute, presentOwnReport } from '../views/moderation.view.js';
 
 const TARGET_NAMES = { place: 'place', event: 'event', truck_stop: 'food truck stop', trip: 'community trip' };
 
@@ -63,7 +63,7 @@ export async function hideContributor({ db, user, body, at }) {
   if (authorId === user.id) throw invalidField('targetId', 'You added this yourself.');
   if ((await countMutes(db, user.id)) >= ALERT_RULES.hiddenContributors)
     throw limitReached(`You can hide at most ${ALERT_RULES.hiddenContributors.toLocaleString('en')} contributors.`);
-  return insertMute(db, {
+  const mute = await insertMute(db, {
     id: randomUUID(),
     userId: user.id,
     contributorId: authorId,
@@ -71,10 +71,11 @@ export async function hideContributor({ db, user, body, at }) {
     title: hidden ? '' : title,
     createdAt: at,
   });
+  return presentMute(mute);
 }
 
 export const listHiddenContributors = ({ db, user, query }) =>
-  pageByOffset(query, (count) => listMutes(db, user.id, count));
+  pageByOffset(query, async (count) => (await listMutes(db, user.id, count)).map(presentMute));
 
 export async function showContributorAgain({ db, user, params }) {
   await deleteMute(db, user.id, params.id);

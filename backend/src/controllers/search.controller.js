@@ -6,6 +6,7 @@ import { countListedNear } from '../models/dining.js';
 import { describePoint, geocodeText, hasVenueData, ownTownNamed, searchText } from '../services/search/geocode.js';
 import { findCity, suggestCities } from '../services/search/gazetteer.js';
 import { sightsAround } from '../services/search/sights.js';
+import { presentCity } from '../views/places.view.js';
 
 export const find = async ({ server, user, query: { q, near, limit } }) => ({
   items: await searchText(server, q, { near, limit, userId: user.id }),
@@ -33,10 +34,10 @@ export async function geocode({ server, body }) {
   return { items };
 }
 
-export const listCities = ({ query }) => ({ items: suggestCities(query.q, query.limit), next: null });
+export const listCities = ({ query }) => ({ items: suggestCities(query.q, query.limit).map(presentCity), next: null });
 
 export function showCity({ params }) {
   const city = findCity(parseInput(cityId, params.id));
   if (!city) throw notFound('city');
-  return city;
+  return presentCity(city);
 }

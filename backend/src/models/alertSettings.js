@@ -9,7 +9,7 @@ export const saveQuietHours = saveForUser('quietHours');
 export const deleteQuietHours = deleteForUser('quietHours');
 
 export const findQuietHours = (db, userId) =>
-  db.selectFrom('quietHours').select(['start', 'end', 'timeZone']).where('userId', '=', userId).executeTakeFirst();
+  db.selectFrom('quietHours').selectAll().where('userId', '=', userId).executeTakeFirst();
 
 export const saveLocation = saveForUser('userLocations');
 export const deleteLocation = deleteForUser('userLocations');

@@ -12,18 +12,16 @@ export const notMutedBy = (userId, column) => (eb) =>
     ),
   );
 
-const SHOWN_COLUMNS = ['id', 'targetType', 'title', 'createdAt'];
-
 /** Muting a contributor again keeps the first record. */
 export const insertMute = (db, mute) =>
   upsert(db, 'mutedContributors', mute, ['userId', 'contributorId'], { userId: mute.userId })
-    .returning(SHOWN_COLUMNS)
+    .returningAll()
     .executeTakeFirstOrThrow();
 
 export const listMutes = (db, userId, limit) =>
   db
     .selectFrom('mutedContributors')
-    .select(SHOWN_COLUMNS)
+    .selectAll()
     .where('userId', '=', userId)
     .orderBy('createdAt', 'desc')
     .orderBy('id')

@@ -62,3 +62,5 @@ export const presentFollowedCity = (context, followed, eventCount, nextEvent) =>
   eventCount,
   nextEvent: nextEvent ? presentEvent(nextEvent, context) : null,
 });
+
+export const presentQuietHours = (hours) => hours && pick(hours, ['start', 'end', 'timeZone']);

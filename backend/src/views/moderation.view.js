@@ -42,6 +42,9 @@ export async function presentCase(db, { id, targetType, targetId, state, updated
   };
 }
 
+/** Who the contributor is stays unknown to the one who hides them. */
+export const presentMute = (mute) => pick(mute, ['id', 'targetType', 'title', 'createdAt']);
+
 export const presentSuspension = (suspension) =>
   pick(suspension, ['id', 'cause', 'title', 'moderatorName', 'createdAt']);
 

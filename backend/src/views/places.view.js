@@ -67,3 +67,6 @@ export const presentTruckStopInTrip = (truckStop) =>
   truckStop.hidden
     ? { id: truckStop.id, hidden: true, removed: truckStop.removed, gfLevel: 'unknown' }
     : presentTruckStop(truckStop);
+
+export const presentCity = (city) =>
+  pick(city, ['id', 'name', 'region', 'country', 'countryCode', 'lat', 'lng', 'timeZone', 'population', 'radiusKm']);
