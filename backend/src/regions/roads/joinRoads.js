@@ -60,7 +60,7 @@ async function buildGraph(server, group, folder, steps) {
 
 /** Gives the names of the regions that `name` is `joinedTo`, or the `joinProblem`, which leaves the region in service. */
 export async function joinRoads(server, name, { report = () => {}, signal, isBackground }) {
-  // Regions from before 0.2 have no `extract`, and kept no roads to join.
+  // Regions that 0.1.0 imported have no `extract`, and kept no roads to join.
   const regions = (await currentRegions(server)).filter(({ hasRoads, extract }) => hasRoads && extract);
   const region = regions.find((one) => one.name === name);
   const group = region ? groupAround(region, regions) : [];
