@@ -8,6 +8,7 @@ import { countAttempt } from '../src/models/attempts.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 import { apiClient } from './support/client.js';
 import { publishTrip } from './support/community.js';
+import { POSTGRES_URL } from './support/sandbox.js';
 
 const LIMITED = { env: { RATE_LIMITS: 'on' } };
 const LONGEST_NOTE = '🌾'.repeat(LIMITS.note);
@@ -92,3 +93,22 @@ test('a caller’s calls take turns, slow ones are followed by a rest, and their
   call(4);
   assert.deepEqual(await outcomesAfter(0), [4]);
 });
+
+test(
+  'a long SQLite transaction lets other requests read before it ends, and they see none of it',
+  { skip: Boolean(POSTGRES_URL) },
+  async (t) => {
+    const api = await startApi(t);
+    const { id } = await api.user('Before');
+    const nameIn = async (db) =>
+      (await db.selectFrom('users').select('displayName').where('id', '=', id).executeTakeFirst()).displayName;
+    let seenMeanwhile;
+    await api.db.transaction().execute(async (trx) => {
+      await trx.updateTable('users').set({ displayName: 'After' }).where('id', '=', id).execute();
+      setImmediate().then(() => (seenMeanwhile = nameIn(api.db)));
+      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 60);
+      await nameIn(trx);
+      assert.equal(await seenMeanwhile, 'Before');
+    });
+  },
+);

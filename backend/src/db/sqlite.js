@@ -46,7 +46,7 @@ function createDriver(file) {
     meter: undefined,
     async executeQuery(query) {
       meterQuery(this, query);
-      if (this.inTransaction) return writer.execute(query);
+      if (this.inTransaction) return writer.executeInTransaction(query);
       // A commit empties every other connection's page cache, so reads use the writer's own whenever it is free.
       const handle = writeHandle.database.inTransaction ? readHandle : writeHandle;
       return handle.onlyReads(query.sql) ? handle.execute(query) : writeAlone(query);

@@ -1,8 +1,9 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setImmediate as otherRequests, setTimeout as pause } from 'node:timers/promises';
 
 const WAIT_FOR_OTHER_PROCESS_MS = 10_000;
 const RETRY_MS = 5;
 const STUCK_MS = 500;
+const LONGEST_HOLD_MS = 40;
 
 const stuckError = () =>
   Object.assign(
@@ -23,6 +24,8 @@ export function groupCommitter(handle, afterCommit) {
   let taken = false;
   let batch = null;
   let statementCount = 0;
+  // When the current transaction last took the thread, or null while it lets other requests run.
+  let holdingSince = 0;
 
   // SQLite's own wait for a lock would block the event loop.
   handle.database.pragma('busy_timeout = 0');
@@ -51,7 +54,7 @@ export function groupCommitter(handle, afterCommit) {
   function watchForDeadlock() {
     let seenCount = statementCount;
     return setInterval(() => {
-      if (batch && statementCount === seenCount)
+      if (batch && holdingSince !== null && statementCount === seenCount)
         for (const waiter of waiting.splice(0)) {
           if (waiter.patient) waiting.push(waiter);
           else waiter.reject(stuckError());
@@ -103,14 +106,26 @@ export function groupCommitter(handle, afterCommit) {
     }
   }
 
+  /** SQLite answers without ever yielding, so a long transaction would hold up even the requests that only read. */
+  async function executeAfterOthers(query) {
+    holdingSince = null;
+    await otherRequests();
+    holdingSince = performance.now();
+    return execute(query);
+  }
+
+  const isOverdue = () => holdingSince !== null && performance.now() - holdingSince > LONGEST_HOLD_MS;
+
   return {
     execute,
+    executeInTransaction: (query) => (isOverdue() ? executeAfterOthers(query) : execute(query)),
     finish: flush,
     async begin() {
       await takeTurn();
       try {
         if (!batch) await openBatch();
         execute({ sql: 'savepoint turn' });
+        holdingSince = performance.now();
       } catch (error) {
         endTurn();
         throw error;

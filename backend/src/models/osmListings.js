@@ -22,6 +22,7 @@ export const listOsmClaims = (db, box) =>
     .selectFrom('places')
     .where('source', '=', 'osm')
     .where('ownLevel', '!=', 'unknown')
+    .where('osmId', 'is not', null)
     .select(['id', 'osmId', 'lat', 'lng'])
     .$if(Boolean(box), (query) =>
       query.where((eb) =>
