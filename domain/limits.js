@@ -3,6 +3,7 @@ export const LIMITS = {
   tripTitle: 80,
   stopTitle: 200,
   activity: 80,
+  bookingDetail: 80,
   address: 300,
   displayName: 60,
   note: 5000,

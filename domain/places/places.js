@@ -1,4 +1,7 @@
-export const STOP_TYPES = ['restaurant', 'grocery', 'event', 'lodging', 'parking', 'food_truck', 'activity', 'other'];
+export const PLACE_TYPES = ['restaurant', 'grocery', 'event', 'lodging', 'parking', 'food_truck', 'activity', 'other'];
+
+/** A journey is a stop, but never a place. */
+export const STOP_TYPES = [...PLACE_TYPES, 'transport'];
 
 /** Strongest claim first. */
 export const GF_LEVELS = ['dedicated', 'gf_menu', 'options', 'unknown'];

@@ -110,3 +110,8 @@ export const editStamp = {
 
 /** The cursor of a list that is sorted by an instant, and then by id. */
 export const instantAndId = z.tuple([z.string(), z.string()]);
+
+export const phone = z
+  .string()
+  .trim()
+  .regex(/^\+?[\d\s()./-]{3,30}$/, refusal('phone'));

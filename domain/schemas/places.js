@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../places/explore.js';
 import { LIMITS } from '../limits.js';
 import { refusal } from '../messages.js';
-import { GF_LEVELS } from '../places/places.js';
+import { GF_LEVELS, PLACE_TYPES } from '../places/places.js';
 import { MEALS } from '../trips/days.js';
 import {
   calendarDate,
@@ -14,9 +14,11 @@ import {
   paging,
   point,
   requiredText,
+  phone,
   webLink,
 } from './common.js';
-import { stopType } from './stops.js';
+
+const placeType = z.enum(PLACE_TYPES, { error: `The type must be one of: ${PLACE_TYPES.join(', ')}.` });
 
 const GF_NOTE_LENGTH = 500;
 
@@ -39,7 +41,7 @@ export const searchArea = {
   gfLevel: anyOf(gfLevel).optional(),
 };
 
-export const placeSearch = z.object({ ...searchArea, type: anyOf(stopType).optional(), ...paging });
+export const placeSearch = z.object({ ...searchArea, type: anyOf(placeType).optional(), ...paging });
 
 export const suggestionSearch = placeSearch
   .pick({ radiusKm: true, type: true })
@@ -55,14 +57,9 @@ export const venueClaim = {
   gfNote: optionalText('gfNote', GF_NOTE_LENGTH).default(''),
 };
 
-const phone = z
-  .string()
-  .trim()
-  .regex(/^\+?[\d\s()./-]{3,30}$/, refusal('phone'));
-
 export const newPlaceInput = z.object({
   name: requiredText('name', LIMITS.stopTitle),
-  type: stopType,
+  type: placeType,
   ...venueClaim,
   phone: phone.nullish(),
   website: webLink.nullish(),

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { STOP_MEALS } from '../meals/guess.js';
+import { refusal } from '../messages.js';
 import { STOP_TYPES } from '../places/places.js';
 import { MEALS } from '../trips/days.js';
+import { TRANSPORT_MODES } from '../trips/stops.js';
 import {
+  calendarDate,
   clockTime,
   editStamp,
   flag,
@@ -12,6 +15,7 @@ import {
   longitude,
   note,
   optionalText,
+  phone,
   requiredText,
   webLink,
 } from './common.js';
@@ -19,6 +23,25 @@ import {
 export const stopType = z.enum(STOP_TYPES, { error: `The type must be one of: ${STOP_TYPES.join(', ')}.` });
 
 const required = { dayId: id, type: stopType, title: requiredText('name', LIMITS.stopTitle) };
+
+const blankAsNull = (schema) =>
+  z.preprocess((text) => (typeof text === 'string' ? text.trim() || null : text), schema.nullable());
+
+const wholePoint = [
+  (stop) => typeof stop.lat === typeof stop.lng,
+  { path: ['lat'], error: 'Give lat and lng together.' },
+];
+
+/** Where and when a journey ends. The date and time are on the clock of that place. */
+const arrival = z
+  .object({
+    title: optionalText('name', LIMITS.stopTitle).default(''),
+    lat: latitude.nullable().default(null),
+    lng: longitude.nullable().default(null),
+    date: calendarDate('end').nullable().default(null),
+    time: clockTime.nullable().default(null),
+  })
+  .refine(...wholePoint);
 
 const optional = z
   .object({
@@ -32,7 +55,16 @@ const optional = z
     time: clockTime.nullable(),
     activity: optionalText('activity', LIMITS.activity),
     meal: z.enum(STOP_MEALS, { error: `The meal must be one of: ${STOP_MEALS.join(', ')}, or null.` }).nullable(),
-    link: z.preprocess((link) => (typeof link === 'string' ? link.trim() || null : link), webLink.nullable()),
+    link: blankAsNull(webLink),
+    durationMin: z.int(refusal('duration')).min(1, refusal('duration')).max(1440, refusal('duration')).nullable(),
+    phone: blankAsNull(phone),
+    bookingRef: blankAsNull(optionalText('bookingRef', LIMITS.bookingDetail)),
+    checkOutDate: calendarDate('checkOut').nullable(),
+    hasBreakfast: flag,
+    mode: z.enum(TRANSPORT_MODES, { error: `The mode must be one of: ${TRANSPORT_MODES.join(', ')}.` }).nullable(),
+    serviceNumber: blankAsNull(optionalText('serviceNumber', LIMITS.bookingDetail)),
+    seat: blankAsNull(optionalText('seat', LIMITS.bookingDetail)),
+    arrival: arrival.nullable(),
     note,
     notePrivate: flag,
     visited: flag,
@@ -41,11 +73,6 @@ const optional = z
       .min(0, { error: 'orderIndex cannot be negative.' }),
   })
   .partial().shape;
-
-const wholePoint = [
-  (stop) => typeof stop.lat === typeof stop.lng,
-  { path: ['lat'], error: 'Give lat and lng together.' },
-];
 
 export const newStopInput = z
   .object({

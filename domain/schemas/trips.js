@@ -40,7 +40,9 @@ const moveTo = z.enum(['first', 'last'], { error: 'moveTo must be first or last.
 
 export const tripChanges = z.object({ ...tripFields, confirm: flag, moveTo, ...editBasis }).partial();
 
-export const dayChanges = z.object({ note, notePrivate: flag, selfCatered, ...editBasis }).partial();
+export const dayChanges = z
+  .object({ note, notePrivate: flag, selfCatered, cityId: cityId.nullable(), ...editBasis })
+  .partial();
 
 const role = z.enum(INVITE_ROLES, { error: 'The role must be editor or viewer.' });
 

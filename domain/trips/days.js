@@ -10,6 +10,7 @@ export const newDay = ({ id, tripId, date }, { userId, at }) => ({
   note: '',
   notePrivate: true,
   selfCatered: [],
+  cityId: null,
   updatedBy: userId,
   updatedAt: at,
 });

@@ -3,6 +3,8 @@ import { LIMITS } from '../limits.js';
 import { message } from '../messages.js';
 import { foldText } from '../text.js';
 
+export const TRANSPORT_MODES = ['flight', 'train', 'bus', 'ferry'];
+
 const BLANK_STOP = {
   placeId: null,
   eventId: null,
@@ -16,6 +18,15 @@ const BLANK_STOP = {
   activity: '',
   meal: null,
   link: null,
+  durationMin: null,
+  phone: null,
+  bookingRef: null,
+  checkOutDate: null,
+  hasBreakfast: false,
+  mode: null,
+  serviceNumber: null,
+  seat: null,
+  arrival: null,
   note: '',
   notePrivate: true,
   visited: false,

@@ -25,6 +25,7 @@ import * as mapAreas from './95-map-areas.js';
 import * as placeWordTails from './96-place-word-tails.js';
 import * as saferPublishing from './97-safer-publishing.js';
 import * as replyDigests from './98-reply-digests.js';
+import * as staysAndJourneys from './99-stays-and-journeys.js';
 
 /** Every migration, under the name that databases have stored for it. They run in name order. */
 export const migrations = {
@@ -55,4 +56,5 @@ export const migrations = {
   '96-place-word-tails': placeWordTails,
   '97-safer-publishing': saferPublishing,
   '98-reply-digests': replyDigests,
+  '99-stays-and-journeys': staysAndJourneys,
 };

@@ -5,7 +5,7 @@ const toRow = (day) => (day.selfCatered ? { ...day, selfCatered: JSON.stringify(
 
 const fromRow = (row) => ({ ...row, selfCatered: JSON.parse(row.selfCatered) });
 
-const DAY_COLUMNS = ['id', 'tripId', 'date', 'note', 'notePrivate', 'selfCatered', 'updatedBy', 'updatedAt'];
+const DAY_COLUMNS = ['id', 'tripId', 'date', 'note', 'notePrivate', 'selfCatered', 'cityId', 'updatedBy', 'updatedAt'];
 
 /** False when an id is taken. */
 export async function insertDays(db, days) {

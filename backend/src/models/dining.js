@@ -1,4 +1,4 @@
-import { isFoodType, LISTED_LEVELS, STOP_TYPES } from '../../../domain/places/places.js';
+import { isFoodType, LISTED_LEVELS, PLACE_TYPES } from '../../../domain/places/places.js';
 import { distanceM } from '../../../domain/geo/points.js';
 import { compareSuggestions } from '../../../domain/places/venues.js';
 import { prepared } from '../db/prepared.js';
@@ -7,7 +7,7 @@ import { IS_PUBLIC, nearestFirst, searchConfirmedFirst, searchPlaces } from './p
 import { notMutedBy } from './mutes.js';
 import { stripsAround, stripTable } from './nearby.js';
 
-const FOOD_TYPES = STOP_TYPES.filter(isFoodType);
+const FOOD_TYPES = PLACE_TYPES.filter(isFoodType);
 
 export const findEateries = (db, search) =>
   searchConfirmedFirst(db, { ...search, types: FOOD_TYPES, gfLevels: LISTED_LEVELS });

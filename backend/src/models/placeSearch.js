@@ -1,5 +1,5 @@
 import { distanceM } from '../../../domain/geo/points.js';
-import { GF_LEVELS, STOP_TYPES } from '../../../domain/places/places.js';
+import { GF_LEVELS, PLACE_TYPES } from '../../../domain/places/places.js';
 import { isOneOf } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared, preparedByShape } from '../db/prepared.js';
@@ -77,7 +77,7 @@ async function findNearest(read, { near, radiusM, limit }) {
 
 /** The nearest public places of any of these types and gluten levels, and of `category` if given, each with `distanceM`. */
 export async function searchPlaces(db, search) {
-  const { types = STOP_TYPES, gfLevels = GF_LEVELS, category, confirmedOnly = false, userId, ...area } = search;
+  const { types = PLACE_TYPES, gfLevels = GF_LEVELS, category, confirmedOnly = false, userId, ...area } = search;
   const filters = {
     types: JSON.stringify(types),
     gfLevels: JSON.stringify(gfLevels),
@@ -105,7 +105,7 @@ export async function searchConfirmedFirst(db, search) {
 }
 
 /** Filters only the latest public places, so that a filter that matches nothing does not read them all. */
-export function listNewestPlaces(db, { types = STOP_TYPES, gfLevels = GF_LEVELS, userId, limit }) {
+export function listNewestPlaces(db, { types = PLACE_TYPES, gfLevels = GF_LEVELS, userId, limit }) {
   const newestFirst = (query) => query.selectAll().orderBy('createdAt', 'desc').orderBy('id', 'desc');
   const latest = newestFirst(db.selectFrom('places').where(IS_PUBLIC)).limit(NEWEST_READ);
   return newestFirst(db.selectFrom(latest.as('latest')))

@@ -4,12 +4,18 @@ import { countRows, findById } from './queries.js';
 
 const liveStops = (db) => db.selectFrom('stops').where('deletedAt', 'is', null);
 
+const toRow = (stop) => (stop.arrival ? { ...stop, arrival: JSON.stringify(stop.arrival) } : stop);
+
+const fromRow = (row) => (row?.arrival ? { ...row, arrival: JSON.parse(row.arrival) } : row);
+
+const selectStop = preparedOne((db, $) => db.selectFrom('stops').selectAll().where('id', '=', $.id));
+
 /** Finds deleted stops too: their `deletedAt` is set. */
-export const findStop = preparedOne((db, $) => db.selectFrom('stops').selectAll().where('id', '=', $.id));
+export const findStop = async (db, { id }) => fromRow(await selectStop(db, { id }));
 
 const selectStops = prepared((db, $) => liveStops(db).selectAll().where('tripId', '=', $.tripId).orderBy('orderIndex'));
 
-export const listStops = (db, tripId) => selectStops(db, { tripId });
+export const listStops = async (db, tripId) => (await selectStops(db, { tripId })).map(fromRow);
 
 export const listPositions = (db, dayIds) =>
   liveStops(db).select(['id', 'dayId', 'orderIndex', 'time']).where('dayId', 'in', dayIds).execute();
@@ -21,10 +27,11 @@ export const findCalendarStop = (db, tripId, calendarEventId) =>
     .selectAll()
     .where('tripId', '=', tripId)
     .where('calendarEventId', '=', calendarEventId)
-    .executeTakeFirst();
+    .executeTakeFirst()
+    .then(fromRow);
 
 export async function insertStops(db, stops) {
-  for (const chunk of inChunks(stops)) await db.insertInto('stops').values(chunk).execute();
+  for (const chunk of inChunks(stops)) await db.insertInto('stops').values(chunk.map(toRow)).execute();
 }
 
 // Setting only the changed columns leaves the other columns' indexes alone.
@@ -32,7 +39,8 @@ const updateColumns = preparedByShape((db, $, columns) =>
   db.updateTable('stops').set(slotsFor($, columns)).where('id', '=', $.id),
 );
 
-export const updateStop = (db, id, changes) => updateColumns(db, Object.keys(changes).sort(), { ...changes, id });
+export const updateStop = (db, id, changes) =>
+  updateColumns(db, Object.keys(changes).sort(), { ...toRow(changes), id });
 
 /** Stores the day and position of each stop that ordering.js replaced. Versions stay, so neighbours' edits are not made stale. */
 export async function savePositions(db, before, after) {

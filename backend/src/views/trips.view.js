@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { citiesOfDays } from '../../../domain/trips/dayCity.js';
 import { stopsByDay } from '../../../domain/trips/ordering.js';
 import { summarizeTrip } from '../../../domain/trips/summary.js';
 import { notFound } from '../http/errors.js';
@@ -20,22 +21,26 @@ import { presentEventInTrip } from './events.view.js';
 import { presentPhoto } from './media.view.js';
 import { presentMember } from './members.view.js';
 import { whyTripIsHidden } from './moderation.view.js';
-import { presentPlace, presentTruckStopInTrip } from './places.view.js';
+import { presentCity, presentPlace, presentTruckStopInTrip } from './places.view.js';
 import { hasUnpublishedChanges } from './publish.view.js';
 
 const CACHED_CHARACTERS = 6_000_000;
 
 const TRIP_FIELDS = [
-  ...['id', 'ownerId', 'title', 'startDate', 'endDate', 'coverPhotoId', 'revision', 'updatedAt'],
+  ...['id', 'ownerId', 'title', 'startDate', 'endDate', 'coverPhotoId', 'travelMode', 'revision', 'updatedAt'],
   ...['destinationCity', 'cityId', 'countryCode', 'timeZone', 'lat', 'lng'],
   ...['note', 'notePrivate', 'noteUpdatedAt', 'noteUpdatedBy'],
 ];
-const DAY_FIELDS = ['id', 'tripId', 'date', 'note', 'notePrivate', 'selfCatered', 'updatedBy', 'updatedAt'];
+const DAY_FIELDS = ['id', 'tripId', 'date', 'note', 'notePrivate', 'selfCatered', 'cityId', 'updatedBy', 'updatedAt'];
 
-export const presentDay = (day) => pick(day, DAY_FIELDS);
+/** `city` is the one that this day names, if any. `cityOfDay` gives the one in force. */
+export function presentDay(day) {
+  const city = day.cityId && findCity(day.cityId);
+  return { ...pick(day, DAY_FIELDS), city: city ? presentCity(city) : null };
+}
 
 // Written out, because with `pick` a trip of 200 stops is noticeably slower to open.
-export const presentStop = (stop, trip) => ({
+export const presentStop = (stop, city) => ({
   id: stop.id,
   tripId: stop.tripId,
   dayId: stop.dayId,
@@ -46,6 +51,15 @@ export const presentStop = (stop, trip) => ({
   time: stop.time,
   activity: stop.activity,
   link: stop.link,
+  durationMin: stop.durationMin,
+  phone: stop.phone,
+  bookingRef: stop.bookingRef,
+  checkOutDate: stop.checkOutDate,
+  hasBreakfast: stop.hasBreakfast,
+  mode: stop.mode,
+  serviceNumber: stop.serviceNumber,
+  seat: stop.seat,
+  arrival: stop.arrival && { ...stop.arrival, timeZone: timeZoneOfStop(stop.arrival, null) },
   lat: stop.lat,
   lng: stop.lng,
   address: stop.address,
@@ -62,7 +76,7 @@ export const presentStop = (stop, trip) => ({
   updatedBy: stop.updatedBy,
   updatedAt: stop.updatedAt,
   deletedAt: stop.deletedAt,
-  timeZone: timeZoneOfStop(stop, trip.timeZone),
+  timeZone: timeZoneOfStop(stop, city.timeZone),
 });
 
 export const presentChange = (change) =>
@@ -76,7 +90,8 @@ const linkedIds = (stops, field) => [...new Set(stops.flatMap((stop) => stop[fie
 export async function loadTripView(db, tripId, role) {
   const row = await findTrip(db, tripId);
   if (!row) throw notFound('trip');
-  const days = await listDays(db, tripId);
+  const days = (await listDays(db, tripId)).map(presentDay);
+  const cities = new Map(citiesOfDays({ ...row, days }).map((city, i) => [days[i].id, city]));
   const stops = [...stopsByDay(days, await listStops(db, tripId)).values()].flat();
   const trip = {
     ...pick(row, TRIP_FIELDS),
@@ -84,8 +99,8 @@ export async function loadTripView(db, tripId, role) {
     role,
     // How far an island or region reaches from the trip's position. It is 0 for a town.
     destinationRadiusKm: (row.cityId && findCity(row.cityId)?.radiusKm) || 0,
-    days: days.map(presentDay),
-    stops: stops.map((stop) => presentStop(stop, row)),
+    days,
+    stops: stops.map((stop) => presentStop(stop, cities.get(stop.dayId))),
     members: (await listMembers(db, tripId)).map((member) => presentMember(member, role)),
     // What the stops were made from, so that a change or cancellation shows on the stop and each opens offline.
     places: byId(await listPlacesOfTrip(db, tripId), presentPlace),

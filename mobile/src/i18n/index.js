@@ -18,6 +18,10 @@ import publishing from './en/publishing';
 import media from './en/media';
 import meals from './en/meals';
 import calendar from './en/calendar';
+import cities from './en/cities';
+import stays from './en/stays';
+import stopForm from './en/stopForm';
+import travel from './en/travel';
 import search from './en/search';
 
 const en = {
@@ -37,6 +41,10 @@ const en = {
   media,
   meals,
   calendar,
+  cities,
+  stays,
+  stopForm,
+  travel,
   search,
   sending,
   rules: MESSAGES,

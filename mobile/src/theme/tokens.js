@@ -53,6 +53,7 @@ export const STOP_COLORS = {
   food_truck: '#BF4B0A',
   activity: '#8A5A2B',
   other: '#5F676E',
+  transport: '#274C77',
 };
 
 export const ON_STOP_COLOR = '#FFFFFF';
@@ -66,6 +67,7 @@ export const STOP_ICON_NAMES = {
   food_truck: 'truck',
   activity: 'landmark',
   other: 'map-pin',
+  transport: 'train-front',
 };
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };

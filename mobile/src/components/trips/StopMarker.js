@@ -5,7 +5,17 @@ import { i18n } from '../../i18n';
 import { ON_STOP_COLOR, radius, STOP_COLORS, STOP_ICON_NAMES, themedStyles } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { BedDouble, Landmark, MapPin, ShoppingBasket, SquareParking, Ticket, Truck, Utensils } from '../../theme/icons';
+import {
+  BedDouble,
+  Landmark,
+  MapPin,
+  ShoppingBasket,
+  SquareParking,
+  Ticket,
+  TrainFront,
+  Truck,
+  Utensils,
+} from '../../theme/icons';
 
 const GLYPHS = {
   'bed-double': BedDouble,
@@ -14,13 +24,14 @@ const GLYPHS = {
   'shopping-basket': ShoppingBasket,
   'square-parking': SquareParking,
   ticket: Ticket,
+  'train-front': TrainFront,
   truck: Truck,
   utensils: Utensils,
 };
 
 export const stopIcon = (type) => GLYPHS[STOP_ICON_NAMES[type]];
 
-/** The eight types as PillChoice options. */
+/** The types as PillChoice options. */
 export const stopTypeOptions = () =>
   STOP_TYPES.map((type) => ({ value: type, title: i18n.t(`common.stopTypes.${type}`), icon: stopIcon(type) }));
 

@@ -38,6 +38,7 @@ export default {
   stopTypes: {
     restaurant: 'Restaurant',
     grocery: 'Grocery',
+    transport: 'Journey',
     event: 'Event',
     lodging: 'Lodging',
     parking: 'Parking',
