@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../places/explore.js';
 import { LIMITS } from '../limits.js';
-import { refusal } from '../messages.js';
 import { GF_LEVELS, PLACE_TYPES } from '../places/places.js';
 import { MEALS } from '../trips/days.js';
 import {
