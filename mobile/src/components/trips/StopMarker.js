@@ -1,14 +1,17 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { STOP_TYPES } from '../../../../domain/places/places.js';
+import { PLACE_TYPES } from '../../../../domain/places/places.js';
 import { i18n } from '../../i18n';
 import { ON_STOP_COLOR, radius, STOP_COLORS, STOP_ICON_NAMES, themedStyles } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import {
   BedDouble,
+  Bus,
   Landmark,
   MapPin,
+  Plane,
+  Ship,
   ShoppingBasket,
   SquareParking,
   Ticket,
@@ -29,18 +32,21 @@ const GLYPHS = {
   utensils: Utensils,
 };
 
-export const stopIcon = (type) => GLYPHS[STOP_ICON_NAMES[type]];
+const MODE_GLYPHS = { flight: Plane, train: TrainFront, bus: Bus, ferry: Ship };
 
-/** The types as PillChoice options. */
-export const stopTypeOptions = () =>
-  STOP_TYPES.map((type) => ({ value: type, title: i18n.t(`common.stopTypes.${type}`), icon: stopIcon(type) }));
+/** A journey with a `mode` has the icon of that mode. */
+export const stopIcon = (type, mode) => (type === 'transport' && MODE_GLYPHS[mode]) || GLYPHS[STOP_ICON_NAMES[type]];
+
+/** Types as PillChoice options. Unless `types` are given they are those of a place, which is never a journey. */
+export const stopTypeOptions = (types = PLACE_TYPES) =>
+  types.map((type) => ({ value: type, title: i18n.t(`common.stopTypes.${type}`), icon: stopIcon(type) }));
 
 /** A type's colour and icon, with the stop's number as on its pin. */
-export const StopMarker = memo(function StopMarker({ type, number }) {
+export const StopMarker = memo(function StopMarker({ type, mode, number }) {
   const styles = useStyles();
   return (
     <View style={[styles.tile, { backgroundColor: STOP_COLORS[type] }]}>
-      <Icon glyph={stopIcon(type)} color={ON_STOP_COLOR} />
+      <Icon glyph={stopIcon(type, mode)} color={ON_STOP_COLOR} />
       {number ? (
         <View style={styles.number}>
           <Text variant="label" tone="page" allowFontScaling={false} style={styles.digits}>
