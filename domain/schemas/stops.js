@@ -38,7 +38,7 @@ const arrival = z
     title: optionalText('name', LIMITS.stopTitle).default(''),
     lat: latitude.nullable().default(null),
     lng: longitude.nullable().default(null),
-    date: calendarDate('end').nullable().default(null),
+    date: calendarDate('arrivalDate').nullable().default(null),
     time: clockTime.nullable().default(null),
   })
   .refine(...wholePoint);

@@ -15,6 +15,8 @@ export const newDay = ({ id, tripId, date }, { userId, at }) => ({
   updatedAt: at,
 });
 
+export const dateOfDay = (trip, dayId) => trip.days.find(({ id }) => id === dayId)?.date;
+
 const BETWEEN_NOTES = '\n\n';
 
 /** Joins notes into one, which stays private if any part was. */

@@ -44,18 +44,22 @@ export function editActions({ edit, newId, userId }) {
   const removalOf = (stop) => ({ title: stop?.title, seen: stop && textsOf(stop) });
 
   return {
-    createTrip(fields, { dayCount, destination, displayName }) {
+    /** `dayCities` has the city, or null, for each of `fields.dayCityIds`. */
+    createTrip(fields, { dayCount, destination, dayCities, displayName }) {
       const id = newId();
       return edit('createTrip', id, id, () => ({
         changes: { ...fields, id, dayIds: Array.from({ length: dayCount }, () => newId()) },
         destination,
+        dayCities,
         displayName,
       }));
     },
     editTripNote: (tripId, changes, { seen } = {}) =>
       edit('editTripNote', tripId, tripId, (trip) => basisOf(trip, tripId, changes, seen)),
-    editDay: (tripId, dayId, changes, { seen } = {}) =>
+    /** A change of `cityId` gives its `city` too, to show until the server answers. */
+    editDay: (tripId, dayId, changes, { seen, city } = {}) =>
       edit('editDay', tripId, dayId, (trip) => ({
+        city,
         ...basisOf(trip, dayId, changes, seen),
         date: (findRecord(trip, dayId) ?? seen)?.date,
       })),

@@ -50,12 +50,16 @@ const withStopBack = (trip, op, stop) =>
 
 const withStopChanged = (trip, stop, changes) => ({ ...trip, stops: replaceIn(trip.stops, { ...stop, ...changes }) });
 
+const namedCity = ({ changes, city }) => 'cityId' in changes && { city: (changes.cityId && city) ?? null };
+
 const withoutCollision = (trip, op) => ({
   ...trip,
   collisions: trip.collisions?.filter(({ id }) => id !== op.targetId),
 });
 
-function draftTrip({ changes: { dayIds, ...fields }, destination, displayName, userId, madeAt }) {
+function draftTrip(op) {
+  const { changes, destination, dayCities, displayName, userId, madeAt } = op;
+  const { dayIds, dayCityIds, ...fields } = changes;
   return {
     note: '',
     notePrivate: true,
@@ -66,7 +70,11 @@ function draftTrip({ changes: { dayIds, ...fields }, destination, displayName, u
     status: 'private',
     revision: 0,
     noteUpdatedAt: madeAt,
-    days: datesOf(fields).map((date, i) => newDay({ id: dayIds[i], tripId: fields.id, date }, { userId, at: madeAt })),
+    days: datesOf(fields).map((date, i) => ({
+      ...newDay({ id: dayIds[i], tripId: fields.id, date }, authorOf(op)),
+      cityId: dayCityIds?.[i] ?? null,
+      city: dayCities?.[i] ?? null,
+    })),
     stops: [],
     places: {},
     photos: [],
@@ -99,7 +107,9 @@ export const OPERATIONS = {
     apply: (trip, op) => ({
       ...trip,
       days: trip.days.map((day) =>
-        day.id === op.targetId ? { ...day, ...dayEdits(day, op.changes, op.seen), updatedBy: op.userId } : day,
+        day.id === op.targetId
+          ? { ...day, ...dayEdits(day, op.changes, op.seen), ...namedCity(op), updatedBy: op.userId }
+          : day,
       ),
     }),
     take: (trip, day) => ({ ...trip, days: replaceIn(trip.days, day) }),
