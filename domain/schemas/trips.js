@@ -25,6 +25,7 @@ const tripFields = {
   ...dates,
   note: note.optional(),
   notePrivate: flag.optional(),
+  travelMode: z.enum(['walk', 'drive'], { error: 'travelMode must be walk, drive or null.' }).nullish(),
 };
 
 export const newTrip = z

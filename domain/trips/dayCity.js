@@ -1,3 +1,5 @@
+import { datePart, localTimeAt } from '../localTime.js';
+
 /** A trip's own destination, in the shape of a day's `city`. Free text has no id, position, zone or country. */
 export const destinationOf = (trip) => ({
   id: trip.cityId,
@@ -28,4 +30,32 @@ export function routeOf(trip) {
     else route.push({ ...city, firstDayIndex: index, dayCount: 1 });
   }
   return route;
+}
+
+/** The route's names. A card carries them as `route`, unless it was saved before trips had several cities. */
+export const routeNames = (trip) =>
+  trip.days ? routeOf(trip).map(({ name }) => name) : (trip.route ?? [trip.destinationCity]);
+
+/**
+ * Where the traveller is at a moment, as `{ day, city, localTime }`: on the last day that has begun on its own city's
+ * clock. Before and after the trip there is no `day`, and `city` is its first or last.
+ */
+export function whereAt(trip, ms) {
+  const cities = citiesOfDays(trip);
+  const zones = new Set(cities.map(({ timeZone }) => timeZone));
+  const clocks = new Map([...zones].map((zone) => [zone, localTimeAt(ms, zone)]));
+  const begun = trip.days.findLastIndex(({ date }, i) => date <= datePart(clocks.get(cities[i].timeZone)));
+  const city = cities[Math.max(0, begun)];
+  const localTime = clocks.get(city.timeZone);
+  const isOver = datePart(localTime) > trip.days.at(-1).date && begun === trip.days.length - 1;
+  return { day: isOver ? undefined : trip.days[begun], city, localTime };
+}
+
+/** The edits that give each day its city in `cities`, as `{ dayId, city }`. A day names one only where the route turns. */
+export function cityEdits(trip, cities) {
+  return trip.days.flatMap((day, i) => {
+    const before = i === 0 ? destinationOf(trip) : cities[i - 1];
+    const city = cities[i].id && cities[i].id !== before.id ? cities[i] : null;
+    return (city?.id ?? null) === (day.cityId ?? null) ? [] : [{ dayId: day.id, city }];
+  });
 }

@@ -1,4 +1,5 @@
 import { countMeals } from '../meals/meals.js';
+import { routeNames } from './dayCity.js';
 import { stopState } from './stopState.js';
 
 /** The server's cards are made without hours, which are not part of a trip. A phone that has them counts again. */
@@ -11,6 +12,7 @@ export const summarizeTrip = (trip) => ({
   ownerId: trip.ownerId,
   title: trip.title,
   destinationCity: trip.destinationCity,
+  route: routeNames(trip),
   cityId: trip.cityId,
   timeZone: trip.timeZone,
   startDate: trip.startDate,

@@ -4,7 +4,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { dateRange } from '../../../domain/schemas/trips.js';
 import { codePointCount } from '../../../domain/text.js';
 import { withMovedNote, withoutMovedNote } from '../../../domain/trips/days.js';
-import { changeDetails, dayEdits, nextVersion, withMealsSwitched } from '../../../domain/trips/merging.js';
+import { changeDetails, dayEdits, nextVersion, pick, withMealsSwitched } from '../../../domain/trips/merging.js';
 import { compareTripsOn } from '../../../domain/trips/today.js';
 import { limitReached, parseInput, staleWrite } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
@@ -17,7 +17,7 @@ import { enqueueJob } from '../models/jobs.js';
 import { deleteTrip, findTrip, listMemberships, updateTrip } from '../models/trips.js';
 import { decideEdit } from '../services/trips/collisions.js';
 import { askForStreets } from '../services/trips/coverage.js';
-import { createTrip, destinationFields } from '../services/trips/creation.js';
+import { createTrip, destinationFields, requireCity } from '../services/trips/creation.js';
 import { changeTripDates, undoDateChange } from '../services/trips/dates.js';
 import {
   loadTripView,
@@ -59,16 +59,20 @@ export function show({ server, req, trip }) {
   return clientHas(req, etag) ? new Serialized('', etag) : renderTrip(server, trip);
 }
 
+// Any editor may change these, and they share the note's version.
+const QUEUED_FIELDS = ['note', 'notePrivate', 'travelMode'];
+
 /** Gives what the reply should say about how the edit fared. */
 async function changeNote(context, stored, given, basis) {
   const { db, trip, user } = context;
-  const { id, note, notePrivate, noteUpdatedAt: updatedAt, noteUpdatedBy: updatedBy } = stored;
-  const decided = await decideEdit(context, { id, note, notePrivate, updatedAt, updatedBy }, given, basis);
+  const { id, noteUpdatedAt: updatedAt, noteUpdatedBy: updatedBy } = stored;
+  const decided = await decideEdit(context, { id, ...pick(stored, QUEUED_FIELDS), updatedAt, updatedBy }, given, basis);
   if (!decided) throw staleWrite({ ...(await loadTripView(db, trip.id, trip.role)), revision: trip.revision - 1 });
   const { changes, version, outcome } = decided;
   if (Object.keys(changes).length === 0) return outcome;
   await updateTrip(db, trip.id, { ...changes, noteUpdatedAt: version, noteUpdatedBy: user.id });
-  await recordChange(context, 'trip_note', trip.id, { version, ...changeDetails(stored, changes) });
+  const kind = 'note' in changes || 'notePrivate' in changes ? 'trip_note' : 'trip_changed';
+  await recordChange(context, kind, trip.id, { version, ...changeDetails(stored, changes) });
   return outcome;
 }
 
@@ -90,8 +94,9 @@ async function changeOutline(context, stored, { cityId, ...fields }, choices) {
 
 export async function update(context) {
   const { db, trip, body } = context;
-  const { note, notePrivate, updatedAt, baseUpdatedAt, seen, merge, confirm, moveTo, ...outline } = body;
-  const noteChanges = { ...(note !== undefined && { note }), ...(notePrivate !== undefined && { notePrivate }) };
+  const { updatedAt, baseUpdatedAt, seen, merge, confirm, moveTo, ...fields } = body;
+  const noteChanges = pick(fields, QUEUED_FIELDS);
+  const outline = Object.fromEntries(Object.entries(fields).filter(([name]) => !QUEUED_FIELDS.includes(name)));
   const stored = await findTrip(db, trip.id);
   if (Object.keys(outline).length > 0) await changeOutline(context, stored, outline, { confirm, moveTo });
   const outcome =
@@ -131,13 +136,17 @@ function joinedNote(day, removed, { note = '', notePrivate }, hasRead) {
   return notePrivate ? { ...joined, notePrivate } : joined;
 }
 
-/** The removed day goes on recording its own note and meals, for the next edit of it and for Undo. */
+/**
+ * The removed day goes on recording its own note, meals and city, for the next edit of it and for Undo. Its city is
+ * not passed on, since the day that took its stops may be spent somewhere else.
+ */
 async function redirectedEdit({ db, user, params, now }, day, given, seen) {
-  const { selfCatered, ...noteFields } = given;
+  const { selfCatered, cityId, ...noteFields } = given;
   const removed = await findDay(db, day.tripId, params.id);
   const hasRead = seen?.note === undefined ? removed.updatedBy === user.id : seen.note === removed.note;
   if (given.note) await updateDay(db, removed.id, { note: given.note, updatedBy: user.id });
   if (given.notePrivate) await updateDay(db, removed.id, { notePrivate: true });
+  if (cityId !== undefined) await updateDay(db, removed.id, { cityId });
   if (selfCatered) await updateDay(db, removed.id, dayEdits(removed, { selfCatered }, seen));
   const mealsBefore = seen?.selfCatered ?? removed.selfCatered;
   const changes = {
@@ -150,6 +159,7 @@ async function redirectedEdit({ db, user, params, now }, day, given, seen) {
 export async function editDay(context) {
   const { db, trip, user, params, body } = context;
   const { updatedAt, baseUpdatedAt, seen, merge, ...given } = body;
+  if (given.cityId) requireCity(given.cityId);
   const day = await findLandingDay(db, trip.id, params.id);
 
   const decided =
@@ -162,6 +172,7 @@ export async function editDay(context) {
 
   const edits = { ...changes, updatedBy: user.id, updatedAt: version };
   await updateDay(db, day.id, edits);
+  if (changes.cityId) await askForStreets(context, trip.id);
   await recordChange(context, 'day_changed', day.id, {
     date: day.date,
     version,

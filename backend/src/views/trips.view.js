@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { citiesOfDays } from '../../../domain/trips/dayCity.js';
+import { hasLocation } from '../../../domain/geo/points.js';
+import { citiesOfDays, cityOfDay } from '../../../domain/trips/dayCity.js';
 import { stopsByDay } from '../../../domain/trips/ordering.js';
 import { summarizeTrip } from '../../../domain/trips/summary.js';
 import { notFound } from '../http/errors.js';
@@ -78,6 +79,12 @@ export const presentStop = (stop, city) => ({
   deletedAt: stop.deletedAt,
   timeZone: timeZoneOfStop(stop, city.timeZone),
 });
+
+/** One stop, outside its trip. Only a stop with no position needs its day's city, so only then are the days read. */
+export async function loadStopView(db, trip, stop) {
+  const days = hasLocation(stop) ? [] : (await listDays(db, trip.id)).map(presentDay);
+  return presentStop(stop, cityOfDay({ ...trip, days }, stop.dayId));
+}
 
 export const presentChange = (change) =>
   pick(change, ['revision', 'userId', 'displayName', 'kind', 'targetId', 'memberName', 'details', 'createdAt']);

@@ -2,6 +2,7 @@
 import { DAY_MS, HOUR_MS, toInstant } from '../../../../domain/dates.js';
 import { boxHolds, distanceM, hasLocation } from '../../../../domain/geo/points.js';
 import { MAP_AREAS_PER_DAY } from '../../../../domain/geo/tiles.js';
+import { listDays } from '../../models/days.js';
 import { enqueueJob } from '../../models/jobs.js';
 import {
   countAreasAskedBy,
@@ -13,14 +14,14 @@ import {
 } from '../../models/mapAreas.js';
 import { findTrip } from '../../models/trips.js';
 import { areaAround, boxOfArea, currentRegions, isOld, regionHolds, roughly } from '../../regions/index.js';
-import { townAt } from '../search/gazetteer.js';
+import { findCity, townAt } from '../search/gazetteer.js';
 
 // Wider than an area's box, in degrees of latitude.
 const AREA_REACH_DEGREES = 0.2;
 // The source was asked only about the area's own point, and may well hold one further off.
 const UNAVAILABLE_WITHIN_M = 1000;
 
-/** Call this in the transaction that gives a trip a new destination or stop position. Seeds have no `server`, and ask for none. */
+/** Call this in the transaction that gives a trip a new city or stop position. Seeds have no `server`, and ask for none. */
 export async function askForStreets({ server, db, user }, tripId, { isNew = false } = {}) {
   if (server?.settings.mapSource) await enqueueJob(db, 'cover-trip', { tripId, userId: user.id, isNew });
 }
@@ -29,7 +30,8 @@ async function pointsOf(db, tripId) {
   const trip = await findTrip(db, tripId);
   if (!trip) return [];
   const destination = { lat: trip.lat, lng: trip.lng, name: trip.destinationCity };
-  const points = [destination, ...(await listStopPoints(db, { tripId }))].filter(hasLocation);
+  const cities = (await listDays(db, tripId)).map(({ cityId }) => cityId && findCity(cityId));
+  const points = [destination, ...cities, ...(await listStopPoints(db, { tripId }))].filter(hasLocation);
   // An import judges by the area's stored point. Judging by another here could ask for the same area for ever.
   return points.map((point) => ({ ...point, ...roughly(point) }));
 }

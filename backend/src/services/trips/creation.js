@@ -8,11 +8,16 @@ import { findMembership, insertTrip } from '../../models/trips.js';
 import { cityMeantBy, findCity } from '../search/gazetteer.js';
 import { askForStreets } from './coverage.js';
 
+export function requireCity(cityId) {
+  const city = findCity(cityId);
+  if (!city) throw invalidField('cityId', 'We do not know that city. Pick one from the suggestions.');
+  return city;
+}
+
 /** What a trip stores about its destination. With a null `cityId` it is free text, which has no position or zone. */
 export function destinationFields({ destinationCity, cityId = cityMeantBy(destinationCity)?.id }) {
   if (!cityId) return { cityId: null, countryCode: null, timeZone: null, lat: null, lng: null };
-  const city = findCity(cityId);
-  if (!city) throw invalidField('cityId', 'We do not know that city. Pick one from the suggestions.');
+  const city = requireCity(cityId);
   const { name, countryCode, timeZone, lat, lng } = city;
   return { destinationCity: destinationCity ?? name, cityId: city.id, countryCode, timeZone, lat, lng };
 }
