@@ -14,6 +14,8 @@ export default defineConfig({
   retries: process.env.CI ? 2 : 0,
   use: {
     viewport: { width: 390, height: 844 },
+    // English with kilometres. The default, en-US, would show miles.
+    locale: 'en-IE',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -1,4 +1,5 @@
 export const MAX_LEGS_PER_BATCH = 200;
+export const TRAVEL_MODES = ['drive', 'walk'];
 
 const POLYLINE_UNITS_PER_DEGREE = 1e6;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_LEGS_PER_BATCH } from '../geo/routes.js';
+import { MAX_LEGS_PER_BATCH, TRAVEL_MODES } from '../geo/routes.js';
 import { MAX_STOPS_TO_SHORTEN } from '../trips/shortening.js';
 import { flag, latitude, longitude, optionalText, paging, point } from './common.js';
 import { searchArea } from './places.js';
@@ -34,14 +34,18 @@ export const geocodeInput = z.object({
   near: z.union([position, point], { error: 'Give near as { lat, lng }.' }).nullish(),
 });
 
-export const routeQuery = z.object({ from: point, to: point });
+const mode = z.enum(TRAVEL_MODES, { error: 'The mode is drive or walk.' }).default('drive');
+
+export const routeQuery = z.object({ from: point, to: point, mode });
 
 export const routesInput = z.object({
   pairs: listOf(z.object({ from: position, to: position }), 'pairs', MAX_LEGS_PER_BATCH),
+  mode,
 });
 
 export const shorterOrderInput = z.object({
   points: listOf(position.extend({ fixed: flag.default(false) }), 'points', MAX_STOPS_TO_SHORTEN).min(2, {
     error: 'Send at least 2 points.',
   }),
+  mode,
 });

@@ -45,16 +45,17 @@ export async function sendTile({ server, params, req, res }) {
 
 const countLegs = ({ server, user, req }, count) => limitRouteLegs(server, user?.id ?? req.ip, count);
 
-export const showRoute = ({ server, query }) => routeBetween(server, query.from, query.to);
+export const showRoute = ({ server, query }) => routeBetween(server, query.from, query.to, { mode: query.mode });
 
 export async function listRoutes(context) {
-  await countLegs(context, context.body.pairs.length);
-  return { items: await routeEach(context.server, context.body.pairs, { isSignedIn: Boolean(context.user) }) };
+  const { pairs, mode } = context.body;
+  await countLegs(context, pairs.length);
+  return { items: await routeEach(context.server, pairs, { mode, isSignedIn: Boolean(context.user) }) };
 }
 
 export async function shorterOrder(context) {
   await countLegs(context, context.body.points.length ** 2);
-  return proposeOrder(context.server, context.body.points);
+  return proposeOrder(context.server, context.body.points, context.body.mode);
 }
 
 /** Changes whenever a tile, a search result or a route may have. */

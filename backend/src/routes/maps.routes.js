@@ -23,17 +23,17 @@ export default [
     summary: 'A vector tile in the Protomaps basemap schema: streets inside a region, coast and towns everywhere.',
   }),
   get('/route', maps.showRoute, {
-    summary: 'The driving route between two points. Its `polyline` is encoded with six decimals.',
+    summary: 'The route between two points, by car or on foot. Its `polyline` is encoded with six decimals.',
     query: routeQuery,
   }),
   post('/routes', maps.listRoutes, {
-    summary: 'The driving route for each pair of points, in order. Open to all, for published trips.',
+    summary: 'The route for each pair of points, in order. Open to all, for published trips.',
     auth: 'optional',
     transaction: false,
     body: routesInput,
   }),
   post('/routes/shorter-order', maps.shorterOrder, {
-    summary: 'A quicker order in which to drive to some points, as indexes. `fixed` points keep their place.',
+    summary: 'A quicker order in which to drive or walk to some points, as indexes. `fixed` points keep their place.',
     transaction: false,
     body: shorterOrderInput,
   }),

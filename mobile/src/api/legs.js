@@ -2,7 +2,8 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
 import { legsOf, pointText } from '../../../domain/geo/points.js';
 import { stopsByDay } from '../../../domain/trips/ordering.js';
-import { decodePolyline, MAX_LEGS_PER_BATCH } from '../../../domain/geo/routes.js';
+import { decodePolyline, MAX_LEGS_PER_BATCH, TRAVEL_MODES } from '../../../domain/geo/routes.js';
+import { isWorthAsking, waysOf } from '../../../domain/trips/travel.js';
 import { persisterFor, readCachedResult } from '../offline/useCachedQuery';
 import { useMapVersion } from '../store/maps';
 import { useUser } from '../store/session';
@@ -13,11 +14,11 @@ import { queryClient } from './queryClient';
 const ASK_AGAIN_MS = { routed: 24 * 60 * 60_000, unrouted: 10 * 60_000 };
 const CHECK_EVERY_MS = 30_000;
 // Legs that the trip no longer has are kept for a while, so that undoing a move needs no request.
-const SPARE_ROUTES = 40;
+const SPARE_ROUTES = 80;
 const NO_ROUTES = {};
 
 const positionOf = ({ lat, lng }) => ({ lat, lng });
-const keyOf = ({ from, to }) => `${pointText(from)} ${pointText(to)}`;
+const keyOf = ({ from, to }, mode) => `${pointText(from)} ${pointText(to)}${mode === 'walk' ? ' walk' : ''}`;
 
 function isFresh(route) {
   if (!route) return false;
@@ -35,21 +36,26 @@ function withAnswers(routes, answers, wanted) {
 }
 
 /** Routes by key. An engine failure says nothing about the road, so it is left out and replaces nothing. */
-async function askForRoutes(legs) {
+async function askForRoutes(legs, mode) {
   const pairs = legs.map(({ from, to }) => ({ from: positionOf(from), to: positionOf(to) }));
   const mapVersion = useMapVersion.getState().version;
-  const { items } = await api.send('post', '/routes', { pairs });
+  const { items } = await api.send('post', '/routes', { pairs, mode });
   return Object.fromEntries(
     items.flatMap(({ available, reason, durationS, distanceM, polyline }, i) =>
       reason === 'engine_failed'
         ? []
-        : [[keyOf(legs[i]), { available, reason, durationS, distanceM, polyline, mapVersion, askedAtMs: Date.now() }]],
+        : [
+            [
+              keyOf(legs[i], mode),
+              { available, reason, durationS, distanceM, polyline, mapVersion, askedAtMs: Date.now() },
+            ],
+          ],
     ),
   );
 }
 
 const legsIn = (days, stops) => [...stopsByDay(days, stops).values()].flatMap(legsOf);
-const byKey = (legs) => new Map(legs.map((leg) => [keyOf(leg), leg]));
+const keysOf = (legs) => new Set(legs.flatMap((leg) => TRAVEL_MODES.map((mode) => keyOf(leg, mode))));
 const routesName = (tripId) => `legs:${tripId}`;
 
 /** Every route that is known for a trip. It starts from the saved ones, and `fillRoutes` adds to it. */
@@ -59,56 +65,69 @@ const knownRoutes = (userId, tripId) => ({
   staleTime: Infinity,
 });
 
-/** Asks for the `wanted` legs whose known route `isEnough` turns down, and saves the answers. */
-async function fillRoutes(client, { userId, tripId, wanted, isEnough }) {
+/** Asks for the routes of `legs` that `isEnough` turns down, and saves the answers. */
+async function fillRoutes(client, { userId, tripId, legs, isEnough }) {
   const query = knownRoutes(userId, tripId);
-  const known = await client.ensureQueryData(query);
-  const missing = [...wanted.values()].filter((leg) => !isEnough(known[keyOf(leg)]));
-  while (missing.length > 0) {
-    const answers = await askForRoutes(missing.splice(0, MAX_LEGS_PER_BATCH));
-    const routes = client.setQueryData(query.queryKey, (before) => before && withAnswers(before, answers, wanted));
-    if (routes && tripId) await persisterFor(userId, routesName(tripId)).persistQueryByKey(query.queryKey, client);
+  const wanted = keysOf(legs);
+  // Drives go first, since a long walk is asked for only where no car can go.
+  for (const mode of TRAVEL_MODES) {
+    const known = await client.ensureQueryData(query);
+    const isMissing = (leg) =>
+      isWorthAsking(mode, leg, known[keyOf(leg, 'drive')]) && !isEnough(known[keyOf(leg, mode)]);
+    const missing = [...new Map(legs.filter(isMissing).map((leg) => [keyOf(leg, mode), leg])).values()];
+    while (missing.length > 0) {
+      const answers = await askForRoutes(missing.splice(0, MAX_LEGS_PER_BATCH), mode);
+      const routes = client.setQueryData(query.queryKey, (before) => before && withAnswers(before, answers, wanted));
+      if (routes && tripId) await persisterFor(userId, routesName(tripId)).persistQueryByKey(query.queryKey, client);
+    }
   }
 }
 
 const tripsWithRoutes = new WeakSet();
 
-/** Saves a trip's drives on the phone, unless it is open and so asks for its own. */
+/** Saves a trip's routes on the phone, unless it is open and so asks for its own. */
 export async function saveRoutes(userId, trip) {
   const query = queryClient.getQueryCache().find({ queryKey: knownRoutes(userId, trip.id).queryKey });
   if (tripsWithRoutes.has(trip) || query?.isActive()) return;
   const isEnough = (route) => route?.available || isFresh(route);
-  await fillRoutes(queryClient, { userId, tripId: trip.id, wanted: byKey(legsIn(trip.days, trip.stops)), isEnough });
+  await fillRoutes(queryClient, { userId, tripId: trip.id, legs: legsIn(trip.days, trip.stops), isEnough });
   tripsWithRoutes.add(trip);
 }
 
 const decoded = new WeakMap();
 
-function presentLeg(leg, route, isAsking) {
-  if (!route?.available) return { ...leg, available: false, reason: route?.reason, pending: !route && isAsking };
-  if (!decoded.has(route)) decoded.set(route, decodePolyline(route.polyline));
-  const { durationS, distanceM } = route;
-  return { ...leg, available: true, durationS, distanceM, points: decoded.get(route) };
+function wayOf(route) {
+  if (!route?.available) return undefined;
+  const { durationS, distanceM, polyline } = route;
+  if (!decoded.has(route)) decoded.set(route, { durationS, distanceM, points: decodePolyline(polyline) });
+  return decoded.get(route);
+}
+
+function presentLeg(leg, known, travelMode, isAsking) {
+  const [drive, walk] = [known[keyOf(leg, 'drive')], known[keyOf(leg, 'walk')]];
+  const ways = waysOf(leg, { drive: wayOf(drive), walk: wayOf(walk) }, travelMode);
+  if (ways.available) return { ...leg, ...ways };
+  const lacksAnswer = !drive || (!walk && isWorthAsking('walk', leg, drive));
+  return { ...leg, ...ways, reason: drive?.reason, pending: lacksAnswer && isAsking };
 }
 
 /**
- * Each leg, by the id of the stop that it leads to. It has its straight line at once, and its route when that arrives.
+ * Each leg, by the id of the stop that it leads to. It has its straight line at once, and `waysOf` when they arrive.
  * Routes are asked for by position, so a stop that is still in the queue gets one. With `tripId` they are saved offline.
  */
-export function useLegs(days, stops, { tripId } = {}) {
+export function useLegs(days, stops, { tripId, travelMode } = {}) {
   const client = useQueryClient();
   const userId = useUser()?.id;
   const legs = useMemo(() => legsIn(days, stops), [days, stops]);
-  const wanted = useMemo(() => byKey(legs), [legs]);
-  const signature = useMemo(() => [...wanted.keys()].sort().join(), [wanted]);
+  const signature = useMemo(() => [...new Set(legs.map((leg) => keyOf(leg, 'drive')))].sort().join(), [legs]);
   // An edit is drawn before its routes are asked for.
   const askedFor = useDeferredValue(signature);
   const { data: known } = useQuery(knownRoutes(userId, tripId));
 
   const { isFetched } = useQuery({
     queryKey: ['routes', tripId, askedFor],
-    queryFn: () => fillRoutes(client, { userId, tripId, wanted, isEnough: isFresh }).then(() => null),
-    enabled: Boolean(known) && wanted.size > 0,
+    queryFn: () => fillRoutes(client, { userId, tripId, legs, isEnough: isFresh }).then(() => null),
+    enabled: Boolean(known) && legs.length > 0,
     refetchInterval: CHECK_EVERY_MS,
     staleTime: 0,
     gcTime: 0,
@@ -116,8 +135,8 @@ export function useLegs(days, stops, { tripId } = {}) {
 
   const isAsking = askedFor !== signature || !isFetched;
   return useMemo(
-    () => new Map(legs.map((leg) => [leg.to.id, presentLeg(leg, known?.[keyOf(leg)], isAsking)])),
-    [legs, known, isAsking],
+    () => new Map(legs.map((leg) => [leg.to.id, presentLeg(leg, known ?? NO_ROUTES, travelMode, isAsking)])),
+    [legs, known, travelMode, isAsking],
   );
 }
 

@@ -2,6 +2,7 @@ import { deviceDate, formatDate, formatDateRange } from '../../../domain/dates.j
 import { eventDates } from '../../../domain/events/events.js';
 import { timePart } from '../../../domain/localTime.js';
 import { i18n } from '.';
+import { usesMiles } from './units';
 
 export const shortDay = (date) => formatDate(date, 'ddd, D MMM');
 
@@ -21,11 +22,26 @@ export function timesText({ localStart, localEnd, allDay }) {
   return startDate === endDate ? `${first}, ${from}–${to}` : `${first}, ${from} – ${last}, ${to}`;
 }
 
-export const kilometresText = (metres) =>
-  i18n.t('common.kilometres', { value: (metres / 1000).toFixed(metres < 100_000 ? 1 : 0) });
+const METRES_PER_MILE = 1609.344;
+const METRES_PER_FOOT = 0.3048;
 
-export const distanceText = (metres) =>
-  metres < 995 ? i18n.t('common.metres', { value: Math.round(metres / 10) * 10 }) : kilometresText(metres);
+const largeFigure = (value) => value.toFixed(value < 100 ? 1 : 0);
+const smallFigure = (value) => Math.round(value / 10) * 10;
+
+/** In kilometres or miles, however short. */
+export const longDistanceText = (metres) =>
+  usesMiles()
+    ? i18n.t('travel.miles', { value: largeFigure(metres / METRES_PER_MILE) })
+    : i18n.t('common.kilometres', { value: largeFigure(metres / 1000) });
+
+export const kilometresText = longDistanceText;
+
+export function distanceText(metres) {
+  if (metres >= (usesMiles() ? METRES_PER_MILE / 10 : 995)) return longDistanceText(metres);
+  return usesMiles()
+    ? i18n.t('travel.feet', { value: smallFigure(metres / METRES_PER_FOOT) })
+    : i18n.t('common.metres', { value: smallFigure(metres) });
+}
 
 export function durationText(seconds) {
   const minutes = Math.max(1, Math.round(seconds / 60));

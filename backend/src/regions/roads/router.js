@@ -11,7 +11,7 @@ const MOST_WAITING = { member: 300, visitor: 20 };
 const BUSY_FOR_MS = 2000;
 
 /**
- * `ask({ action, graphFolder, points }, { isSignedIn })` gives routerProcess.js's answer, which is null when there is no road.
+ * `ask({ action, graphFolder, points, mode }, { isSignedIn })` gives routerProcess.js's answer, which is null when there is no road.
  * It rejects when the engine fails. The process starts on first use, and takes one question at a time.
  * Signed-in users' questions go first. When too many are waiting, `ask` refuses at once with a 429.
  */

@@ -10,21 +10,23 @@ const NO_ROUTE_CODES = [154, 170, 171, 442];
 const SHORT_WALK = { radius: 200, minimum_reachability: 100 };
 const NO_PATH = 442;
 
+const COSTINGS = { drive: 'auto', walk: 'pedestrian' };
+
 const actors = new LRUCache({ max: 4, memoMethod: (graphFolder) => new Actor(engineConfig(graphFolder)) });
 const locationsOf = (points, snapping) => points.map(({ lat, lng }) => ({ lat, lon: lng, ...snapping }));
 
 const ACTIONS = {
-  async route(actor, points) {
+  async route(actor, points, costing) {
     const ask = (snapping) =>
-      actor.route({ locations: locationsOf(points, snapping), costing: 'auto', directions_type: 'none' });
+      actor.route({ locations: locationsOf(points, snapping), costing, directions_type: 'none' });
     const { trip } = await ask().catch((error) => (error.code === NO_PATH ? ask(SHORT_WALK) : Promise.reject(error)));
     const { time, length } = trip.summary;
     return { durationS: Math.round(time), distanceM: Math.round(length * 1000), polyline: trip.legs[0].shape };
   },
-  async durations(actor, points) {
+  async durations(actor, points, costing) {
     async function ask(snapping) {
       const locations = locationsOf(points, snapping);
-      const reply = await actor.matrix({ sources: locations, targets: locations, costing: 'auto', verbose: false });
+      const reply = await actor.matrix({ sources: locations, targets: locations, costing, verbose: false });
       return reply.sources_to_targets.durations;
     }
     const nearest = await ask();
@@ -35,9 +37,9 @@ const ACTIONS = {
 };
 
 process.on('disconnect', () => process.exit());
-process.on('message', async ({ action, graphFolder, points }) => {
+process.on('message', async ({ action, graphFolder, points, mode }) => {
   try {
-    process.send({ answer: await ACTIONS[action](actors.memo(graphFolder), points) });
+    process.send({ answer: await ACTIONS[action](actors.memo(graphFolder), points, COSTINGS[mode]) });
   } catch (error) {
     process.send(NO_ROUTE_CODES.includes(error.code) ? { answer: null } : { problem: error.message });
   }

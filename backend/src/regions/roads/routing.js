@@ -16,7 +16,6 @@ const BYTES_PER_ROUTE = 400;
 const MIN_SHARE_OF_GAP = 0.5;
 const WALKABLE_M = 300;
 const ESTIMATE_SLACK_DEGREES = 0.01;
-const SIGNED_IN = { isSignedIn: true };
 
 const routeCache = perServer(
   () =>
@@ -61,15 +60,15 @@ async function firstAnswer(server, points, askGraph) {
   return { reason };
 }
 
-/** The driving route, or `available: false` with a `reason`. It throws only when the engine is too busy. */
-export async function routeBetween(server, from, to, caller = SIGNED_IN) {
+/** The route by car or on foot, or `available: false` with a `reason`. It throws only when the engine is too busy. */
+export async function routeBetween(server, from, to, { mode = 'drive', isSignedIn = true } = {}) {
   const points = [from, to].map(({ lat, lng }) => ({ lat, lng }));
   const straightLineM = Math.round(distanceM(from, to));
   const { answer, reason } = await firstAnswer(server, points, async (graphFolder) => {
-    const key = `${graphFolder} ${points.map(pointText)}`;
+    const key = `${graphFolder} ${mode} ${points.map(pointText)}`;
     let cached = routeCache(server).get(key);
     if (!cached) {
-      cached = { route: await routerOf(server).ask({ action: 'route', graphFolder, points }, caller) };
+      cached = { route: await routerOf(server).ask({ action: 'route', graphFolder, points, mode }, { isSignedIn }) };
       routeCache(server).set(key, cached);
     }
     const { route } = cached;
@@ -79,33 +78,35 @@ export async function routeBetween(server, from, to, caller = SIGNED_IN) {
 }
 
 /** One after another, so that other callers' legs get their turn in between. */
-export async function routeEach(server, pairs, caller = SIGNED_IN) {
+export async function routeEach(server, pairs, options) {
   const routes = [];
-  for (const { from, to } of pairs) routes.push(await routeBetween(server, from, to, caller));
+  for (const { from, to } of pairs) routes.push(await routeBetween(server, from, to, options));
   return routes;
 }
 
-async function drivingTimeS(server, points) {
+async function travelTimeS(server, points, mode) {
   const legs = await routeEach(
     server,
     points.slice(1).map((to, i) => ({ from: points[i], to })),
+    { mode },
   );
   return legs.reduce((sum, leg) => sum + (leg.available ? leg.durationS : Infinity), 0);
 }
 
 /** A quicker order for points, of which the `fixed` ones stay put. Both times are those that the itinerary would show. */
-export async function proposeOrder(server, points) {
+export async function proposeOrder(server, points, mode = 'drive') {
   const { answer: durations, reason } = await firstAnswer(server, points, (graphFolder) =>
-    routerOf(server).ask({ action: 'durations', graphFolder, points }, SIGNED_IN),
+    routerOf(server).ask({ action: 'durations', graphFolder, points, mode }, { isSignedIn: true }),
   );
-  const beforeS = durations ? await drivingTimeS(server, points) : Infinity;
+  const beforeS = durations ? await travelTimeS(server, points, mode) : Infinity;
   if (beforeS === Infinity) return { available: false, reason: reason ?? 'no_road' };
 
   const isFixed = points.map(({ fixed }) => fixed);
   const order = shorterOrder(durations, isFixed);
-  const afterS = await drivingTimeS(
+  const afterS = await travelTimeS(
     server,
     order.map((i) => points[i]),
+    mode,
   );
   return afterS < beforeS
     ? { available: true, order, beforeS, afterS }

@@ -1,35 +1,53 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { i18n } from '../../i18n';
-import { distanceText, durationText, kilometresText } from '../../i18n/format';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+import { pointText } from '../../../../domain/geo/points.js';
+import { useTranslation } from '../../i18n';
+import { legText } from '../../i18n/travelText';
+import { space, TARGET } from '../../theme';
+import { MoveDown, Navigation } from '../../theme/icons';
+import { Icon } from '../ui/Icon';
 import { Meta } from '../ui/Meta';
-import { Car, MoveDown } from '../../theme/icons';
-
-/** A leg with no route shows the straight-line distance, never a guessed time. */
-function legText(leg) {
-  if (leg.available) {
-    // Two doors on a car-free street join the road at the same point.
-    const distance = distanceText(Math.max(leg.distanceM, leg.straightLineM));
-    return i18n.t('trips.leg.routed', { time: durationText(leg.durationS), distance });
-  }
-  return i18n.t(leg.pending ? 'trips.leg.straight' : 'trips.leg.unavailable', {
-    distance: kilometresText(leg.straightLineM),
-  });
-}
+import { Touchable } from '../ui/Touchable';
+import { DirectionsSheet, MODE_ICONS } from './Directions';
 
 // Every edit creates new leg objects for the whole trip, so legs are compared by content.
-const looksSame = (a, b) =>
-  ['available', 'pending', 'durationS', 'distanceM', 'straightLineM'].every((field) => a[field] === b[field]);
+const contentOf = ({ caption, leg: { from, to, mode, drive, walk, pending } }) => [
+  ...[caption, mode, drive, walk, pending],
+  ...[from, to].flatMap((end) => [end.title, pointText(end)]),
+];
 
+/** The way to the next stop. A tap offers directions. */
 export const LegRow = memo(
-  function LegRow({ leg }) {
+  function LegRow({ leg, caption }) {
+    const { t } = useTranslation();
+    const [isOpen, setOpen] = useState(false);
+    const text = [caption, legText(leg)].filter(Boolean).join(' · ');
+    const line = <Meta icon={leg.available ? MODE_ICONS[leg.mode] : MoveDown}>{text}</Meta>;
+    if (leg.straightLineM === 0) return <View style={styles.leg}>{line}</View>;
     return (
-      <Meta icon={leg.available ? Car : MoveDown} style={styles.leg}>
-        {legText(leg)}
-      </Meta>
+      <>
+        <Touchable label={t('travel.directions.ofLeg', { leg: text })} onPress={() => setOpen(true)} style={styles.leg}>
+          {line}
+          <Icon glyph={Navigation} size={14} tone="action" />
+        </Touchable>
+        {isOpen && <DirectionsSheet legs={[leg]} onClose={() => setOpen(false)} />}
+      </>
     );
   },
-  (before, after) => looksSame(before.leg, after.leg),
+  (before, after) => shallow(contentOf(before), contentOf(after)),
 );
 
-const styles = StyleSheet.create({ leg: { paddingLeft: 29, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  // It reaches into the gap under the card above, so that a thumb-sized target adds little height.
+  leg: {
+    minHeight: TARGET,
+    marginTop: -space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingLeft: 29,
+    paddingRight: space.md,
+  },
+});

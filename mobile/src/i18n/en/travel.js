@@ -1,1 +1,24 @@
-export default {};
+export default {
+  miles: '{{value}} mi',
+  feet: '{{value}} ft',
+  units: { title: 'Distances', system: 'Automatic', kilometres: 'Kilometres', miles: 'Miles' },
+  time: { drive: '{{time}} drive', walk: '{{time}} walk' },
+  straight: '{{distance}} in a straight line',
+  unavailable: '{{distance}} in a straight line · route unavailable',
+  total: { drive: '{{time}} driving', walk: '{{time}} walking', atLeast: 'at least {{times}}' },
+  mode: { title: 'Getting around', drive: 'Mostly by car', walk: 'Mostly on foot' },
+  directions: {
+    title: 'Directions',
+    ofDay: 'Directions, {{day}}',
+    ofLeg: '{{leg}}. Directions',
+    app: 'Open in',
+    apps: { google: 'Google Maps', apple: 'Apple Maps', phone: 'Default app' },
+    part: '{{from}} to {{to}}',
+    drive: 'By car',
+    walk: 'On foot',
+    via_one: '{{how}}, with 1 stop on the way',
+    via_other: '{{how}}, with {{count}} stops on the way',
+    inParts: 'This day does not fit in one route, so it opens in parts.',
+    destinationOnly: 'Your default app is given the destination. Start directions from there.',
+  },
+};

@@ -1,5 +1,6 @@
 import { Avatar, Card, ListRow, Page, PillChoice, RoundButton, Text } from '../../components';
 import { useTranslation } from '../../i18n';
+import { UNIT_CHOICES, useUnitChoice } from '../../i18n/units';
 import { useUser } from '../../store/session';
 import { useThemeChoice } from '../../theme';
 import { Bell, BookOpen, Bookmark, EyeOff, KeyRound, Pencil, Shield, Trash } from '../../theme/icons';
@@ -12,6 +13,7 @@ export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const { choice } = useThemeChoice();
+  const units = useUnitChoice((state) => state.choice);
   if (!user) return null;
 
   const link = (screen, icon, options) => (
@@ -55,6 +57,14 @@ export default function ProfileScreen({ navigation }) {
           options={THEME_CHOICES.map((value) => ({ value, title: t(`account.theme.${value}`) }))}
           value={choice}
           onChange={(value) => useThemeChoice.setState({ choice: value })}
+        />
+        <Text variant="strong">{t('travel.units.title')}</Text>
+        <PillChoice
+          wrap
+          label={t('travel.units.title')}
+          options={UNIT_CHOICES.map((value) => ({ value, title: t(`travel.units.${value}`) }))}
+          value={units}
+          onChange={(value) => useUnitChoice.setState({ choice: value })}
         />
       </Card>
       <Card style={{ gap: 0 }}>

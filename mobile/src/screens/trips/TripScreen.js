@@ -23,7 +23,7 @@ const OpenTrip = memo(function OpenTrip({ trip }) {
   const { id: tripId, title, days, startDate, endDate, timeZone } = trip;
   return (
     <ShownTrip value={trip}>
-      <Legs value={useLegs(days, trip.stops, { tripId })}>
+      <Legs value={useLegs(days, trip.stops, { tripId, travelMode: trip.travelMode })}>
         <TripFrame {...{ tripId, title, days, startDate, endDate, timeZone }} />
       </Legs>
     </ShownTrip>

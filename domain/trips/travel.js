@@ -1,0 +1,51 @@
+import { pointText } from '../geo/points.js';
+import { TRAVEL_MODES } from '../geo/routes.js';
+
+const SHORT_WALK_S = 30 * 60;
+// What the routing engine's walker, at 5.1 km/h, covers in that time.
+const SHORT_WALK_M = 2550;
+const LONGEST_WALK_M = 10_000;
+
+/** Whether a leg's route in this mode could be shown. `drive` is the server's answer for the car, if there is one. */
+export function isWorthAsking(mode, { straightLineM }, drive) {
+  if (mode === 'drive') return true;
+  if (drive?.reason === 'no_coverage') return false;
+  return straightLineM <= (drive?.reason === 'no_road' ? LONGEST_WALK_M : SHORT_WALK_M);
+}
+
+/**
+ * The `drive` and `walk` that a leg shows, and the `mode` that the trip uses, with that route's fields.
+ * A walk shows when it is short, or when no car can go. A trip on foot drives only the legs that show no walk.
+ */
+export function waysOf({ straightLineM }, routes, travelMode) {
+  const { drive } = routes;
+  const walk = !drive || routes.walk?.durationS <= SHORT_WALK_S ? routes.walk : undefined;
+  const isOnFoot = travelMode === 'walk';
+  const walks = drive || walk ? Boolean(walk) && (isOnFoot || !drive) : isOnFoot && straightLineM <= SHORT_WALK_M;
+  const used = walks ? walk : drive;
+  return { drive, walk, mode: walks ? 'walk' : 'drive', available: Boolean(used), ...used };
+}
+
+/** What a day's routed legs add up to, for each mode that it uses. */
+export const travelTotals = (legs) =>
+  TRAVEL_MODES.flatMap((mode) => {
+    const routed = legs.filter((leg) => leg.available && leg.mode === mode);
+    const sum = (field) => routed.reduce((total, leg) => total + leg[field], 0);
+    return routed.length > 0 ? [{ mode, durationS: sum('durationS'), distanceM: sum('distanceM') }] : [];
+  });
+
+/**
+ * A day's legs as `{ mode, points }`, one for each link to a maps app. A part ends at a journey, where the mode
+ * changes, and when it has `mostWaypoints(mode)` stops between its ends.
+ */
+export function directionParts(legs, mostWaypoints) {
+  const parts = [];
+  for (const { from, to, mode } of legs) {
+    if (pointText(from) === pointText(to)) continue;
+    const last = parts.at(-1);
+    const goesOn = last?.mode === mode && pointText(last.points.at(-1)) === pointText(from);
+    if (goesOn && last.points.length - 2 < mostWaypoints(mode)) last.points.push(to);
+    else parts.push({ mode, points: [from, to] });
+  }
+  return parts;
+}
