@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { distanceM, pointText } from '../../domain/geo/points.js';
 import { reachKmFrom } from '../../domain/places/explore.js';
+import { destinationOf } from '../../domain/trips/dayCity.js';
 import { readAreas } from '../../scripts/sightLists.js';
 import { up as indexTails } from '../src/migrations/96-place-word-tails.js';
 import { insertPlaces } from '../src/models/places.js';
@@ -154,7 +155,7 @@ test('finding places with nothing set up', async (t) => {
     assert.equal(trip.cityId, '9000000070');
     const { items } = await user.get('/places/suggestions', {
       near: pointText(trip),
-      radiusKm: reachKmFrom(trip, trip),
+      radiusKm: reachKmFrom(trip, destinationOf(trip)),
     });
     assert.ok(items.some((place) => distanceM(place, trip) > 30_000));
   });

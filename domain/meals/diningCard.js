@@ -53,10 +53,10 @@ const TEXTS = { ...TRANSLATIONS, en: ENGLISH };
 
 export const CARD_LANGUAGES = Object.entries(TEXTS).map(([code, { name }]) => ({ code, name }));
 
-/** The language of a trip's destination, or undefined when there is no card for it. */
-export const cardLanguageOf = (trip) =>
-  REGIONS.find(({ countryCode, contains }) => countryCode === trip.countryCode && contains(trip))?.language ??
-  Object.keys(COUNTRIES).find((code) => COUNTRIES[code].split(' ').includes(trip.countryCode));
+/** The language of a city, or undefined when there is no card for it. */
+export const cardLanguageOf = (city) =>
+  REGIONS.find(({ countryCode, contains }) => countryCode === city.countryCode && contains(city))?.language ??
+  Object.keys(COUNTRIES).find((code) => COUNTRIES[code].split(' ').includes(city.countryCode));
 
 const wording = (text) => ({ headline: text.headline, paragraphs: PARAGRAPHS.map((key) => text[key]) });
 

@@ -1,5 +1,6 @@
 // A trip's dining guide is what a phone keeps so that hours, Plan B and suggestions work with no signal.
 import { hasLocation } from '../geo/points.js';
+import { routeOf } from '../trips/dayCity.js';
 import { isFoodStop } from '../trips/stopState.js';
 
 /** Names a spot about 100 m across. Stops in the same spot share one search. */
@@ -13,7 +14,7 @@ export function guideNeeds(trip) {
   return {
     startDate: trip.startDate,
     endDate: trip.endDate,
-    mealSpots: spotsOf([trip, ...trip.stops.filter(isFoodStop), ...lodgings]),
+    mealSpots: spotsOf([...routeOf(trip), ...trip.stops.filter(isFoodStop), ...lodgings]),
     grocerySpots: spotsOf(lodgings),
     placeIds: [...new Set(trip.stops.map(({ placeId }) => placeId).filter(Boolean))],
   };

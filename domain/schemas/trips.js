@@ -33,6 +33,8 @@ export const newTrip = z
     id: id.optional(),
     // Lets a phone add stops to a trip that the server has not seen yet.
     dayIds: z.array(id).max(LIMITS.tripDays).optional(),
+    // The city that each day names, if any.
+    dayCityIds: z.array(cityId.nullable()).max(LIMITS.tripDays).optional(),
     ...tripFields,
   })
   .superRefine(checkRange);

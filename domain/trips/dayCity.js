@@ -1,3 +1,4 @@
+import { distanceM, hasLocation } from '../geo/points.js';
 import { datePart, localTimeAt } from '../localTime.js';
 
 /** A trip's own destination, in the shape of a day's `city`. Free text has no id, position, zone or country. */
@@ -37,25 +38,32 @@ export const routeNames = (trip) =>
   trip.days ? routeOf(trip).map(({ name }) => name) : (trip.route ?? [trip.destinationCity]);
 
 /**
- * Where the traveller is at a moment, as `{ day, city, localTime }`: on the last day that has begun on its own city's
- * clock. Before and after the trip there is no `day`, and `city` is its first or last.
+ * Where the traveller is at a moment, as `{ day, city, localTime }`: on the first day that has not ended on its own
+ * city's clock. Before and after the trip there is no `day`, and `city` is its first or last.
  */
 export function whereAt(trip, ms) {
   const cities = citiesOfDays(trip);
   const zones = new Set(cities.map(({ timeZone }) => timeZone));
   const clocks = new Map([...zones].map((zone) => [zone, localTimeAt(ms, zone)]));
-  const begun = trip.days.findLastIndex(({ date }, i) => date <= datePart(clocks.get(cities[i].timeZone)));
-  const city = cities[Math.max(0, begun)];
+  const index = trip.days.findIndex(({ date }, i) => date >= datePart(clocks.get(cities[i].timeZone)));
+  const city = cities.at(index);
   const localTime = clocks.get(city.timeZone);
-  const isOver = datePart(localTime) > trip.days.at(-1).date && begun === trip.days.length - 1;
-  return { day: isOver ? undefined : trip.days[begun], city, localTime };
+  const isAhead = index === 0 && trip.days[0].date > datePart(localTime);
+  return { day: isAhead ? undefined : trip.days[index], city, localTime };
 }
 
-/** The edits that give each day its city in `cities`, as `{ dayId, city }`. A day names one only where the route turns. */
+/** What each day must name to have its city in `cities`. A day names one only where the route turns. */
+export const namedCities = (cities, destinationId) =>
+  cities.map((city, i) => (city?.id && city.id !== (i === 0 ? destinationId : cities[i - 1]?.id) ? city : null));
+
+/** The edits that give each day its city in `cities`, as `{ dayId, city }`. */
 export function cityEdits(trip, cities) {
-  return trip.days.flatMap((day, i) => {
-    const before = i === 0 ? destinationOf(trip) : cities[i - 1];
-    const city = cities[i].id && cities[i].id !== before.id ? cities[i] : null;
-    return (city?.id ?? null) === (day.cityId ?? null) ? [] : [{ dayId: day.id, city }];
-  });
+  const named = namedCities(cities, trip.cityId);
+  return trip.days.flatMap((day, i) =>
+    named[i]?.id === day.city?.id ? [] : [{ dayId: day.id, city: named[i] ?? null }],
+  );
 }
+
+/** The city of a route that is nearest to `point`, or its first if none has a position. */
+export const nearestCity = (route, point) =>
+  route.filter(hasLocation).sort((a, b) => distanceM(a, point) - distanceM(b, point))[0] ?? route[0];

@@ -2,6 +2,7 @@ import { setImmediate as otherRequests } from 'node:timers/promises';
 import { tripLength } from '../../../domain/dates.js';
 import { guideNeeds } from '../../../domain/meals/diningGuide.js';
 import { DEDICATED_DETOUR_M, DINING_REACH_M, suggestMeals } from '../../../domain/meals/suggestions.js';
+import { nearestCity, routeOf } from '../../../domain/trips/dayCity.js';
 import { findDedicatedEateries, findEateries, findGroceriesAndBakeries } from '../models/dining.js';
 import { withHours } from '../services/places/openingHours.js';
 import { presentPlace } from '../views/places.view.js';
@@ -40,6 +41,19 @@ export async function suggest(context) {
   return { items: suggestMeals(places, { ...context.query, to }), next: null };
 }
 
+/** Each place closes on the public holidays of the country of the trip's city nearest to it. */
+async function withHoursInTrip(server, trip, places) {
+  const range = { from: trip.startDate, dayCount: tripLength(trip) + MORNING_AFTER };
+  const route = routeOf(trip);
+  const countries = places.map((place) => nearestCity(route, place).countryCode);
+  const read = [];
+  for (const countryCode of new Set(countries)) {
+    const inCountry = places.filter((_place, i) => countries[i] === countryCode);
+    read.push(...(await withHours(server, inCountry, { ...range, countryCode })));
+  }
+  return read;
+}
+
 export async function guide(context) {
   const { server, db, user } = context;
   const trip = await loadTripView(db, context.trip.id, context.trip.role);
@@ -61,11 +75,10 @@ export async function guide(context) {
     findGroceriesAndBakeries(db, { near, userId: user.id, radiusM: DINING_REACH_M, limit: FEWEST_PER_SPOT }),
   );
 
-  const range = { from: trip.startDate, dayCount: tripLength(trip) + MORNING_AFTER, countryCode: trip.countryCode };
-  const planned = await withHours(server, Object.values(trip.places), range);
+  const planned = await withHoursInTrip(server, trip, Object.values(trip.places));
   return {
     covers,
     hours: Object.fromEntries(planned.map(({ id, hours }) => [id, hours])),
-    nearby: await withHours(server, [...nearby.values()], range),
+    nearby: await withHoursInTrip(server, trip, [...nearby.values()]),
   };
 }

@@ -2,6 +2,7 @@ import { useMemo, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '../../../domain/dates.js';
 import { datePart, localTimeAt } from '../../../domain/localTime.js';
+import { whereAt } from '../../../domain/trips/dayCity.js';
 
 const TICK_MS = 20_000;
 
@@ -26,7 +27,9 @@ export function useLocalTime(timeZone) {
 
 /** The day that a trip's screen shows, or null for all, and its setter. It starts on today, and moves on at midnight. */
 export function useChosenDay({ days, timeZone }) {
-  const today = datePart(useLocalTime(timeZone));
+  const minute = useMinute();
+  const { day: current, localTime } = useMemo(() => whereAt({ days, timeZone }, minute), [days, timeZone, minute]);
+  const today = current?.date ?? datePart(localTime);
   const idOn = (date) => days.find((day) => day.date === date)?.id ?? null;
   const [chosenId, setChosenId] = useState(() => idOn(today));
   const [lastToday, setLastToday] = useState(today);

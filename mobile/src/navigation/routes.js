@@ -33,6 +33,7 @@ const TABLE = [
     tripForm: true,
     load: () => import('../screens/trips/NoteEditorScreen'),
   },
+  { name: 'DayCity', path: 'trips/:tripId/city', tripForm: true, load: () => import('../screens/trips/DayCityScreen') },
   {
     name: 'AddToTrip',
     path: 'add-to-trip',

@@ -2,6 +2,8 @@ import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { deviceDate } from '../../../domain/dates.js';
 import { hasLocation } from '../../../domain/geo/points.js';
+import { citiesOfDays } from '../../../domain/trips/dayCity.js';
+import { isJourney } from '../../../domain/trips/journeys.js';
 import { isNeededOffline } from '../../../domain/trips/today.js';
 import { saveRoutes } from '../api/legs';
 import { dropOtherGuides, loadCachedHours, saveDiningGuide } from '../api/meals';
@@ -92,9 +94,16 @@ async function saveMaps(pinsJson, { signal }) {
   return trips.every(({ id }) => useOfflineMaps.getState()[id]?.state !== 'waiting');
 }
 
+/** A trip's pins, and the centre of each of its cities that has none yet. A journey's pin is in the city that it leaves. */
 function pointsOf(trip) {
-  const located = trip.stops.filter(hasLocation);
-  return (located.length > 0 ? located : [trip].filter(hasLocation))
+  const cities = citiesOfDays(trip);
+  const pinnedDayIds = new Set(
+    trip.stops.filter((stop) => hasLocation(stop) && !isJourney(stop)).map(({ dayId }) => dayId),
+  );
+  const pinned = new Set(cities.filter((_city, i) => pinnedDayIds.has(trip.days[i].id)).map(({ id }) => id));
+  const bare = new Set(cities.filter(({ id }) => !pinned.has(id)));
+  return [...trip.stops, ...trip.stops.map(({ arrival }) => arrival), ...bare]
+    .filter(hasLocation)
     .map(({ lat, lng }) => ({ lat, lng }))
     .sort((a, b) => a.lat - b.lat || a.lng - b.lng);
 }

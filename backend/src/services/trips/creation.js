@@ -8,9 +8,9 @@ import { findMembership, insertTrip } from '../../models/trips.js';
 import { cityMeantBy, findCity } from '../search/gazetteer.js';
 import { askForStreets } from './coverage.js';
 
-export function requireCity(cityId) {
+export function requireCity(cityId, field = 'cityId') {
   const city = findCity(cityId);
-  if (!city) throw invalidField('cityId', 'We do not know that city. Pick one from the suggestions.');
+  if (!city) throw invalidField(field, 'We do not know that city. Pick one from the suggestions.');
   return city;
 }
 
@@ -23,7 +23,7 @@ export function destinationFields({ destinationCity, cityId = cityMeantBy(destin
 }
 
 /** Creates a trip with its days and owner. `days` is null when the caller had already created it. */
-export async function createTrip(context, { id = randomUUID(), dayIds = [], cityId, ...fields }) {
+export async function createTrip(context, { id = randomUUID(), dayIds = [], dayCityIds = [], cityId, ...fields }) {
   const { db, user, at } = context;
   const destination = destinationFields({ ...fields, cityId });
   const row = { ...fields, ...destination, id, ownerId: user.id, updatedAt: at, noteUpdatedAt: at };
@@ -31,9 +31,10 @@ export async function createTrip(context, { id = randomUUID(), dayIds = [], city
     if ((await findMembership(db, { tripId: id, userId: user.id }))?.role !== 'owner') throw idTaken();
     return { id, days: null };
   }
-  const days = datesOf(fields).map((date, i) =>
-    newDay({ id: dayIds[i] ?? randomUUID(), tripId: id, date }, { userId: user.id, at }),
-  );
+  const days = datesOf(fields).map((date, i) => ({
+    ...newDay({ id: dayIds[i] ?? randomUUID(), tripId: id, date }, { userId: user.id, at }),
+    cityId: dayCityIds[i] ? requireCity(dayCityIds[i], 'dayCityIds').id : null,
+  }));
   if (!(await insertDays(db, days))) throw idTaken();
   await insertMember(db, {
     id: randomUUID(),

@@ -1,1 +1,31 @@
-export default {};
+export default {
+  more: '{{count}} more',
+  editor: {
+    add: 'Add a city',
+    city: 'City {{number}}',
+    unnamed: 'city {{number}}',
+    example: 'Where next?',
+    nights_one: '{{count}} night',
+    nights_other: '{{count}} nights',
+    nights_zero: 'No night',
+    fewer: 'One night fewer in {{name}}',
+    more: 'One night more in {{name}}',
+    remove: 'Remove {{name}}',
+    pick: 'Pick this city from the suggestions, or remove it.',
+    tooManyNights: 'These cities take {{nights}} nights, which is more than the dates hold.',
+    span: '{{first}} to {{last}}',
+  },
+  day: {
+    title: 'City of day {{number}}',
+    field: 'City',
+    others: 'Cities of this trip',
+    now: 'This day is in {{name}} now.',
+    pick: 'Pick a city from the suggestions.',
+    only: 'Only this day',
+    onlyDetail: 'A day trip. The next day is in {{name}} again.',
+    holds_one: 'This changes 1 day.',
+    holds_other: 'This changes {{count}} days, up to {{date}}.',
+    stopsStay: 'Stops stay where they are. Suggestions, meal times and the dining card follow the city.',
+    gone: 'This day is no longer part of the trip.',
+  },
+};

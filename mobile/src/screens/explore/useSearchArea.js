@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { distanceM, hasLocation, pointText } from '../../../../domain/geo/points.js';
 import { DEFAULT_SEARCH_RADIUS_KM, MAX_SEARCH_RADIUS_KM } from '../../../../domain/places/explore.js';
+import { whereAt } from '../../../../domain/trips/dayCity.js';
+import { useMinute } from '../../hooks/useLocalTime';
 import { currentPosition } from '../../services/location';
 import { useUser } from '../../store/session';
 import { useCachedTrip, useTripCards } from '../../sync';
@@ -28,14 +30,15 @@ export function areaOfCity(city) {
 export const mapArea = (view, { fitKey }) =>
   areaAround('map', view, { fitKey, radiusKm: Math.min(MAX_SEARCH_RADIUS_KM, Math.max(0.1, view.radiusM / 1000)) });
 
-/** Where someone who has not searched yet is likely to want food: their next trip, or else home. */
+/** Where someone who has not searched yet is likely to want food: today's or the first city of their next trip, or else home. */
 export function useLikelyArea() {
   const user = useUser();
   const next = useTripCards().data?.find((card) => card.endDate >= deviceDate(new Date()));
   const trip = useCachedTrip(next?.id);
   const home = { lat: user?.homeLat, lng: user?.homeLng };
-  if (hasLocation(trip))
-    return areaOfCity({ ...trip, id: trip.cityId, name: trip.destinationCity, radiusKm: trip.destinationRadiusKm });
+  const minute = useMinute();
+  const city = trip && whereAt(trip, minute).city;
+  if (hasLocation(city)) return areaOfCity(city);
   return hasLocation(home) ? areaAround('home', home) : null;
 }
 

@@ -2,15 +2,18 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CARD_LANGUAGES, cardLanguageOf, diningCard } from '../../../../domain/meals/diningCard.js';
+import { cityOfDay, whereAt } from '../../../../domain/trips/dayCity.js';
 import { Card, Loaded, Meta, Notice, Page, PillChoice, Stack, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useTrip } from '../../sync';
 import { space } from '../../theme';
 import { Languages } from '../../theme/icons';
 
-function Cards({ trip }) {
+/** The card is for the city of the day that it was opened from, or else for where the traveller is now. */
+function Cards({ trip, dayId }) {
   const { t } = useTranslation();
-  const local = cardLanguageOf(trip);
+  const [city] = useState(() => (dayId ? cityOfDay(trip, dayId) : whereAt(trip, Date.now()).city));
+  const local = cardLanguageOf(city);
   const [language, setLanguage] = useState(local ?? 'en');
   const { headline, paragraphs, rightToLeft, english } = diningCard(language);
   const options = CARD_LANGUAGES.map(({ code, name }) => ({ value: code, title: name }));
@@ -28,9 +31,7 @@ function Cards({ trip }) {
         onChange={setLanguage}
       />
       {!local && language === 'en' && (
-        <Notice
-          message={t(`meals.card.${trip.countryCode ? 'noLanguage' : 'noCountry'}`, { city: trip.destinationCity })}
-        />
+        <Notice message={t(`meals.card.${city.countryCode ? 'noLanguage' : 'noCountry'}`, { city: city.name })} />
       )}
       {english && <Meta icon={Languages}>{t('meals.card.machineTranslated')}</Meta>}
       <Card style={styles.card}>
@@ -62,7 +63,7 @@ export default function DiningCardScreen({ route }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Page title={t('meals.card.title')}>
-      <Loaded query={useTrip(route.params.tripId)}>{(trip) => <Cards trip={trip} />}</Loaded>
+      <Loaded query={useTrip(route.params.tripId)}>{(trip) => <Cards trip={trip} dayId={route.params.dayId} />}</Loaded>
     </Page>
   );
 }

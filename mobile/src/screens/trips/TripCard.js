@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysBetween, tripLength } from '../../../../domain/dates.js';
+import { routeNames } from '../../../../domain/trips/dayCity.js';
 import { hasEnded, tripPhase } from '../../../../domain/trips/today.js';
 import { AvatarStack, Badge, Card, Meta, Row, Stack, Text } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
+import { routeText } from '../../i18n/route';
 import { radius, space } from '../../theme';
 import { TripCover } from '../../components/photos/PhotoImage';
 import { MealSummary } from '../../components/meals/MealSummary';
@@ -38,7 +40,9 @@ export const TripCard = memo(function TripCard({ trip, today, navigation }) {
             {trip.title}
           </Text>
           <Meta icon={CalendarDays}>{dateRangeText(trip)}</Meta>
-          <Meta icon={MapPin}>{`${trip.destinationCity} · ${t('trips.stopCount', { count: trip.stopCount })}`}</Meta>
+          <Meta
+            icon={MapPin}
+          >{`${routeText(routeNames(trip))} · ${t('trips.stopCount', { count: trip.stopCount })}`}</Meta>
           <MealSummary trip={trip} isOver={hasEnded(trip, today)} />
         </Stack>
         <AvatarStack names={trip.members.map((member) => member.displayName)} />

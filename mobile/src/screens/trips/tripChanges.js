@@ -1,4 +1,5 @@
 import { datesOf, tripLength } from '../../../../domain/dates.js';
+import { cityEdits, namedCities } from '../../../../domain/trips/dayCity.js';
 import { findCity } from '../../api/search';
 import { saveOutline, undoDateChange } from '../../api/trips';
 import { confirm, toast, toastWithUndo } from '../../components';
@@ -26,19 +27,34 @@ export async function askWhichCity(text) {
   return (await confirm(question)) ? city : null;
 }
 
-/** Queued like any edit, so a trip can be started with no connection. `firstStop` is one stop or several. Gives its id. */
-export async function createTrip(fields, city, firstStop = []) {
+/**
+ * Queued like any edit, so a trip can be started with no connection. `firstStop` is one stop or several, and `cities`
+ * holds each day's city. Gives the trip's id.
+ */
+export async function createTrip(fields, city, firstStop = [], cities = []) {
+  const dayCities = namedCities(cities, fields.cityId);
+  const dayCityIds = dayCities.map((named) => named?.id ?? null);
   const destination = city && { countryCode: city.countryCode, timeZone: city.timeZone, lat: city.lat, lng: city.lng };
-  const tripId = await tripActions.createTrip(fields, {
-    dayCount: tripLength(fields),
-    destination,
-    displayName: useSession.getState().user.displayName,
-  });
+  const tripId = await tripActions.createTrip(
+    { ...fields, dayCityIds },
+    {
+      dayCount: tripLength(fields),
+      destination,
+      dayCities,
+      displayName: useSession.getState().user.displayName,
+    },
+  );
   for (const { place, event, truckStop, date, ...stop } of [firstStop].flat()) {
     const day = readTrip(tripId).days[Math.max(0, datesOf(fields).indexOf(date))];
     await tripActions.addStop(tripId, { ...stop, dayId: day.id }, { place, event, truckStop });
   }
   return tripId;
+}
+
+/** Queues the edits that give each day of the trip its city in `cities`. */
+export async function saveCities(trip, cities) {
+  for (const { dayId, city } of cityEdits(trip, cities))
+    await tripActions.editDay(trip.id, dayId, { cityId: city?.id ?? null }, { city });
 }
 
 /**

@@ -1,16 +1,27 @@
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { reachKmFrom } from '../../../../domain/places/explore.js';
 import { LIMITS } from '../../../../domain/limits.js';
+import { cityOfDay } from '../../../../domain/trips/dayCity.js';
+import { dateOfDay } from '../../../../domain/trips/days.js';
+import { isJourney } from '../../../../domain/trips/journeys.js';
+import { stayOn } from '../../../../domain/trips/stays.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip } from '../../../../domain/text.js';
 
-/** Where to look for a day's next stop: by its last one, else at the destination, else by any stop of the trip. */
+/**
+ * Where to look for a day's next stop: where its last one ends, else where the night is spent, else in the day's city,
+ * else by any stop of the trip.
+ */
 export function anchorOf(trip, dayId) {
-  const anchor = [...stopsOfDay(trip.stops, dayId).reverse(), trip, ...trip.stops].find(hasLocation);
+  const city = cityOfDay(trip, dayId);
+  const ends = stopsOfDay(trip.stops, dayId).map((stop) => (isJourney(stop) ? stop.arrival : stop));
+  const stay = stayOn(trip, dateOfDay(trip, dayId));
+  // On a day trip the bed is in another city.
+  const bed = stay && cityOfDay(trip, stay.dayId).id === city.id ? stay : null;
+  const anchor = [...ends.reverse(), bed, city, ...trip.stops].find(hasLocation);
   if (!anchor) return undefined;
-  const name = anchor === trip ? trip.destinationCity : anchor.title;
-  return { lat: anchor.lat, lng: anchor.lng, name, reachKm: reachKmFrom(anchor, trip) };
+  return { lat: anchor.lat, lng: anchor.lng, name: anchor.title ?? anchor.name, reachKm: reachKmFrom(anchor, city) };
 }
 
 /** Each of the trip's lodgings once, as a search result, so that the next day needs no second search or pin. */
@@ -33,7 +44,7 @@ export function lodgingsOf({ stops, places }) {
 export const storableLink = (link) => webLink.safeParse(link).data ?? null;
 
 /** A search result or dropped pin as a stop's fields. */
-export const stopFieldsOf = ({ name, address, lat, lng, type, place, link }) => ({
+export const stopFieldsOf = ({ name, address, lat, lng, type, place, link, visitMin }) => ({
   title: clip(name, LIMITS.stopTitle),
   type: type ?? 'other',
   placeId: place?.id ?? null,
@@ -41,4 +52,5 @@ export const stopFieldsOf = ({ name, address, lat, lng, type, place, link }) => 
   lng,
   address: clip(address ?? '', LIMITS.address),
   ...(link && { link: storableLink(link) }),
+  ...(visitMin && { durationMin: visitMin }),
 });
