@@ -1,5 +1,6 @@
 import { MEALS } from './days.js';
-import { hasLocation } from '../geo/points.js';
+import { isJourney } from './journeys.js';
+import { LONGEST_WALK_M } from './travel.js';
 
 export const MAX_STOPS_TO_SHORTEN = 40;
 export const MIN_SAVING_S = 60;
@@ -7,22 +8,50 @@ export const MIN_SAVING_S = 60;
 // Up to this many free stops, every order is tried.
 const TRY_ALL_UP_TO = 7;
 
-/** A day's located stops. Where it starts, where one sleeps, the three meals and what is timed or done stay put. */
-export const shorteningPlan = (dayStops) =>
-  dayStops.filter(hasLocation).map((stop, i) => ({
-    stop,
-    fixed: i === 0 || Boolean(stop.time || stop.visited || MEALS.includes(stop.meal)) || stop.type === 'lodging',
-  }));
-
-export function canShorten(dayStops) {
-  const plan = shorteningPlan(dayStops);
-  return plan.length <= MAX_STOPS_TO_SHORTEN && plan.filter(({ fixed }) => !fixed).length >= 2;
+/** A day's legs in unbroken runs. A journey ends one, so that no stop is moved to its other side. */
+function runsOf(legs) {
+  const runs = [];
+  for (const leg of legs) {
+    const last = runs.at(-1)?.at(-1);
+    if (last?.to.id === leg.from.id && !isJourney(last.to)) runs.at(-1).push(leg);
+    else runs.push([leg]);
+  }
+  return runs;
 }
 
-/** The whole day in a new order, given as indexes into its plan. Stops with no location keep their rows. */
-export function reorderedDay(dayStops, order) {
-  const located = dayStops.filter(hasLocation);
-  return dayStops.map((stop) => (hasLocation(stop) ? located[order[located.indexOf(stop)]] : stop));
+/** The one mode in which a run can be compared with another order, if there is one. */
+function modeOf(run, travelMode) {
+  if (!run.every(({ available }) => available)) return undefined;
+  const isWalkable = run.every(({ straightLineM }) => straightLineM <= LONGEST_WALK_M);
+  if (isWalkable && (travelMode === 'walk' || run.every(({ mode }) => mode === 'walk'))) return 'walk';
+  return run.every(({ drive }) => drive) ? 'drive' : undefined;
+}
+
+const keepsItsPlace = (stop) =>
+  Boolean(stop.time || stop.visited || MEALS.includes(stop.meal)) || stop.type === 'lodging' || isJourney(stop);
+
+/**
+ * The parts of a day that another order could shorten, each a `mode` and its `points` of `{ stop, fixed }`.
+ * `legs` are the day's, with their `waysOf`. Where a part starts, stays, journeys, the three meals and what is
+ * timed or done stay put.
+ */
+export const shorteningPlans = (legs, travelMode) =>
+  runsOf(legs).flatMap((run) => {
+    const stops = [run[0].from, ...run.map(({ to }) => to)];
+    const points = stops.map((stop, i) => ({ stop, fixed: i === 0 || keepsItsPlace(stop) }));
+    const mode = modeOf(run, travelMode);
+    const hasChoice = points.filter(({ fixed }) => !fixed).length >= 2;
+    return mode && hasChoice && points.length <= MAX_STOPS_TO_SHORTEN ? [{ mode, points }] : [];
+  });
+
+/** The whole day with each plan's free stops in its `order`, given as indexes into its points. The rest keep their rows. */
+export function reorderedDay(dayStops, plans) {
+  const replacedBy = new Map(
+    plans.flatMap(({ points, order }) =>
+      points.flatMap(({ stop, fixed }, i) => (fixed ? [] : [[stop.id, points[order[i]].stop.id]])),
+    ),
+  );
+  return dayStops.map((stop) => dayStops.find(({ id }) => id === replacedBy.get(stop.id)) ?? stop);
 }
 
 /** The single moves, `{ id, orderIndex }`, that turn one order of ids into another. Ids in only one list are left alone. */

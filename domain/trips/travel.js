@@ -4,7 +4,7 @@ import { TRAVEL_MODES } from '../geo/routes.js';
 const SHORT_WALK_S = 30 * 60;
 // What the routing engine's walker, at 5.1 km/h, covers in that time.
 const SHORT_WALK_M = 2550;
-const LONGEST_WALK_M = 10_000;
+export const LONGEST_WALK_M = 10_000;
 
 /** Whether a leg's route in this mode could be shown. `drive` is the server's answer for the car, if there is one. */
 export function isWorthAsking(mode, { straightLineM }, drive) {

@@ -140,12 +140,15 @@ export function useLegs(days, stops, { tripId, travelMode } = {}) {
   );
 }
 
-/** The server's quickest order for a `shorteningPlan`. */
-export function useShorterOrder(plan) {
-  const points = plan.map(({ stop, fixed }) => ({ ...positionOf(stop), fixed }));
+/** The server's quickest order for each of the `shorteningPlans`. */
+export function useShorterOrders(plans) {
+  const questions = plans.map(({ mode, points }) => ({
+    mode,
+    points: points.map(({ stop, fixed }) => ({ ...positionOf(stop), fixed })),
+  }));
   return useQuery({
-    queryKey: ['shorter-order', points],
-    queryFn: () => api.send('post', '/routes/shorter-order', { points }),
+    queryKey: ['shorter-order', questions],
+    queryFn: () => Promise.all(questions.map((question) => api.send('post', '/routes/shorter-order', question))),
     gcTime: 0,
   });
 }

@@ -1,9 +1,11 @@
 export default {
   shorten: 'Shorten this day',
   shortenDay: 'Shorten this day, {{day}}',
-  saves: 'Saves {{time}} of driving',
+  saves: 'Saves {{time}} of travel',
+  saves_drive: 'Saves {{time}} of driving',
+  saves_walk: 'Saves {{time}} of walking',
   comparison: '{{after}} instead of {{before}}',
-  rule: 'The first stop, lodging, named meals, and timed or visited stops keep their place.',
+  rule: 'Where the day starts, stays, journeys, named meals, and timed or visited stops keep their place.',
   stays: 'Not moved',
   was: 'Was {{number}}',
   apply: 'Use this order',
@@ -19,7 +21,7 @@ export default {
       queued: 'Waiting to start. You can keep planning.',
       working: 'Finding the map. You can keep planning.',
       download: 'Downloading. You can keep planning.',
-      build: 'Preparing the map, search and drive times.',
+      build: 'Preparing the map, search and travel times.',
       join: 'Connecting roads to nearby areas.',
     },
     reasons: {
@@ -31,12 +33,12 @@ export default {
   },
   alreadyShort: {
     title: 'No quicker order found',
-    message: 'Moving the untimed stops would not save a minute of driving.',
+    message: 'Moving the untimed stops would not save a minute.',
   },
   unavailable: {
-    title: 'Drive times are missing',
+    title: 'Travel times are missing',
     no_coverage: 'This server has no road map that holds all of this day’s stops. You can still drag them into order.',
-    no_road: 'One of these stops cannot be reached by road. You can still drag them into order.',
+    no_road: 'One of these stops cannot be reached from the others. You can still drag them into order.',
     engine_failed: 'Routing is not answering. Try again in a moment.',
   },
 };

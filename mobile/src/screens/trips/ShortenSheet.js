@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
-import { MIN_SAVING_S, movesBetween, reorderedDay, shorteningPlan } from '../../../../domain/trips/shortening.js';
-import { useShorterOrder } from '../../api/legs';
+import { MIN_SAVING_S, movesBetween, reorderedDay } from '../../../../domain/trips/shortening.js';
+import { useShorterOrders } from '../../api/legs';
 import {
   Button,
   Icon,
@@ -57,9 +57,10 @@ function ProposedStop({ stop, position, before }) {
   );
 }
 
-function Proposal({ tripId, day, stops, proposal: { order, beforeS, afterS }, onClose }) {
+function Proposal({ tripId, day, stops, plans, beforeS, afterS, onClose }) {
   const { t } = useTranslation();
-  const proposed = reorderedDay(stops, order);
+  const proposed = reorderedDay(stops, plans);
+  const context = plans.every(({ mode }) => mode === plans[0].mode) ? plans[0].mode : undefined;
   // Rounded first, so that the three figures add up.
   const saving = durationText(toWholeMinutes(beforeS) - toWholeMinutes(afterS));
 
@@ -75,7 +76,7 @@ function Proposal({ tripId, day, stops, proposal: { order, beforeS, afterS }, on
         <IconTile icon={Route} />
         <Stack grow gap="none">
           <Text variant="strong" tone="action">
-            {t('routes.saves', { time: saving })}
+            {t('routes.saves', { time: saving, context })}
           </Text>
           <Text variant="meta">
             {t('routes.comparison', { after: durationText(afterS), before: durationText(beforeS) })}
@@ -93,13 +94,14 @@ function Proposal({ tripId, day, stops, proposal: { order, beforeS, afterS }, on
   );
 }
 
-export function ShortenSheet({ tripId, day, stops, onClose }) {
+export function ShortenSheet({ tripId, day, stops, plans, onClose }) {
   const { t } = useTranslation();
-  const query = useShorterOrder(shorteningPlan(stops));
+  const query = useShorterOrders(plans);
 
-  function show(proposal) {
-    const { available, reason, beforeS, afterS } = proposal;
-    if (!available) {
+  function show(answers) {
+    const answered = plans.map((plan, i) => ({ ...plan, ...answers[i] })).filter(({ available }) => available);
+    if (answered.length === 0) {
+      const [{ reason }] = answers;
       const retry = { title: t('common.retry'), kind: 'soft', busy: query.isFetching, onPress: () => query.refetch() };
       return (
         <Placeholder
@@ -111,11 +113,12 @@ export function ShortenSheet({ tripId, day, stops, onClose }) {
         />
       );
     }
+    const [beforeS, afterS] = ['beforeS', 'afterS'].map((field) => answered.reduce((sum, plan) => sum + plan[field], 0));
     if (beforeS - afterS < MIN_SAVING_S)
       return (
         <Placeholder icon={Check} title={t('routes.alreadyShort.title')} message={t('routes.alreadyShort.message')} />
       );
-    return <Proposal tripId={tripId} day={day} stops={stops} proposal={proposal} onClose={onClose} />;
+    return <Proposal {...{ tripId, day, stops, beforeS, afterS, onClose }} plans={answered} />;
   }
 
   return (

@@ -1,17 +1,25 @@
 import { useState } from 'react';
 import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
+import { shorteningPlans } from '../../../../../domain/trips/shortening.js';
 import { Button } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { shortDay } from '../../../i18n/format';
 import { Route } from '../../../theme/icons';
 import { ShortenSheet } from '../ShortenSheet';
-import { useShownTrip } from '../shownTrip';
+import { useShownLegs, useShownTrip } from '../shownTrip';
 
+/** Offered only where the day has routes, and stops that are free to move. */
 export function ShortenDay({ day }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const trip = useShownTrip();
-  const stops = stopsOfDay(trip.stops, day.id);
+  const dayLegs = [...useShownLegs().values()].filter(({ dayId }) => dayId === day.id);
+  const plans = shorteningPlans(dayLegs, trip.travelMode);
+  if (plans.length === 0) {
+    // A companion's edit can take the choice away. The sheet must not come back by itself when it returns.
+    if (isOpen) setOpen(false);
+    return null;
+  }
   return (
     <>
       <Button
@@ -22,7 +30,7 @@ export function ShortenDay({ day }) {
         label={t('routes.shortenDay', { day: shortDay(day.date) })}
         onPress={() => setOpen(true)}
       />
-      {isOpen && <ShortenSheet tripId={trip.id} day={day} stops={stops} onClose={() => setOpen(false)} />}
+      {isOpen && <ShortenSheet tripId={trip.id} day={day} stops={stopsOfDay(trip.stops, day.id)} plans={plans} onClose={() => setOpen(false)} />}
     </>
   );
 }
