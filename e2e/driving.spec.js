@@ -53,13 +53,11 @@ test('acceptance 11: legs show routed times, then the straight line when routing
   const trip = await helsinkiTrip(owner, [KAMP, KIASMA, MARKET]);
   const page = await phone(owner, '/api/health', TALL);
   const batches = [];
-  page.on(
-    'request',
-    (request) => request.url().endsWith('/api/routes') && batches.push(request.postDataJSON().pairs.length),
-  );
+  page.on('request', (request) => request.url().endsWith('/api/routes') && batches.push(request.postDataJSON()));
   await page.goto(`/trips/${trip.id}`);
   await expect(text(page, ROUTED)).toHaveCount(2);
-  expect(batches).toEqual([2]);
+  await expect(text(page, /min walk$/)).toHaveCount(2);
+  expect(batches.map(({ mode, pairs }) => `${pairs.length} ${mode}`)).toEqual(['2 drive', '2 walk']);
 
   await page.route('**/api/routes', (route) => route.abort());
   await addStop(owner, trip, 0, STATION);
@@ -134,4 +132,36 @@ test('“Shorten this day” keeps a timed stop in place, shows the saving and c
   await button(page, 'Close').click();
   await expect.poll(() => titlesByDay(owner, trip)).toEqual([before]);
   await expectItinerary(page, before);
+});
+
+test('a trip on foot totals, shortens and gives directions by walking, in the reader’s units', async ({
+  phone,
+  account,
+}) => {
+  const owner = await account();
+  const trip = await helsinkiTrip(owner, [KAMP, KIASMA, MARKET, STATION, SENATE, { ...KIASMA, title: 'Concert' }]);
+  const page = await phone(owner, `/trips/${trip.id}`, { ...TALL, locale: 'en-US' });
+  await expect(text(page, /^\d+ min drive · [\d.]+ mi · \d+ min walk$/)).toHaveCount(5);
+
+  await button(page, 'Trip menu').click();
+  await page.getByRole('radio', { name: 'Mostly on foot' }).click();
+  await button(page, 'Close').click();
+  await expect(text(page, /6 stops · .+ min walking, [\d.]+ mi/)).toBeVisible();
+  await expect.poll(async () => (await owner.get(`/trips/${trip.id}`)).travelMode).toBe('walk');
+  await button(page, /^Shorten this day/).click();
+  await expect(text(page, /^Saves \d+ min of walking$/)).toBeVisible();
+  await button(page, 'Close').click();
+
+  await page.evaluate(() => (window.open = (url) => (window.opened = url)));
+  await button(page, /^Directions, /).click();
+  await expect(button(page, /^Hotel Kämp to Senate Square/)).toContainText('with 3 stops on the way');
+  await button(page, /^Senate Square to Concert/).click();
+  expect(await page.evaluate(() => window.opened)).toBe(
+    'https://www.google.com/maps/dir/?api=1&origin=60.169,24.9523&destination=60.172,24.937&travelmode=walking',
+  );
+
+  await page.goto('/profile');
+  await page.getByRole('radio', { name: 'Kilometres' }).click();
+  await page.goto(`/trips/${trip.id}`);
+  await expect(text(page, /^\d+ min walk · [\d.]+ k?m · \d+ min drive$/)).toHaveCount(5);
 });

@@ -14,7 +14,7 @@ import { apiClient } from './support/client.js';
 import { spawnServer } from './support/process.js';
 import { admin, alongRoad, KAMP, KIASMA, villageExtract } from './support/regions.js';
 
-const route = (user, from, to) => user.get('/route', { from: pointText(from), to: pointText(to) });
+const route = (user, from, to, mode) => user.get('/route', { from: pointText(from), to: pointText(to), mode });
 const addVillage = (api) => addRegion(api.server, { name: 'village', source: villageExtract(api, '2024-01-01') });
 
 test('drives in Helsinki', async (t) => {
@@ -62,6 +62,22 @@ test('drives in Helsinki', async (t) => {
     assert.deepEqual([refused.status, refused.body.message], [400, 'Send at most 200 pairs at a time.']);
     assert.equal((await user.raw.get('/route', { from: 'here', to: '1,1' })).status, 400);
   });
+});
+
+test('a footway has a walking time and no drive, alone, in a batch and for a shorter order', async (t) => {
+  const api = await startApi(t);
+  await addRegion(api.server, { name: 'path', source: villageExtract(api, '2024-01-01', [], { highway: 'footway' }) });
+  const user = await api.user();
+  const [from, to] = [alongRoad(1), alongRoad(8)];
+  assert.equal((await route(user, from, to)).reason, 'no_road');
+  const walk = await route(user, from, to, 'walk');
+  const kmPerHour = (walk.distanceM / walk.durationS) * 3.6;
+  assert.ok(kmPerHour > 4 && kmPerHour < 6);
+  assert.deepEqual((await user.post('/routes', { pairs: [{ from, to }], mode: 'walk' })).items, [walk]);
+  const points = [0, 6, 2].map((step, i) => ({ ...alongRoad(step), fixed: i === 0 }));
+  assert.deepEqual((await user.post('/routes/shorter-order', { points, mode: 'walk' })).order, [0, 2, 1]);
+  const refused = await user.raw.post('/routes', { pairs: [], mode: 'fly' });
+  assert.deepEqual([refused.status, refused.body.message], [400, 'The mode is drive or walk.']);
 });
 
 test('a shorter order keeps fixed points in place and reports the itinerary’s own times', async (t) => {

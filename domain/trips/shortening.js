@@ -1,4 +1,5 @@
 import { MEALS } from './days.js';
+import { distanceM, hasLocation } from '../geo/points.js';
 import { isJourney } from './journeys.js';
 import { LONGEST_WALK_M } from './travel.js';
 
@@ -32,13 +33,14 @@ const keepsItsPlace = (stop) =>
 
 /**
  * The parts of a day that another order could shorten, each a `mode` and its `points` of `{ stop, fixed }`.
- * `legs` are the day's, with their `waysOf`. Where a part starts, stays, journeys, the three meals and what is
- * timed or done stay put.
+ * `legs` are the day's, with their `waysOf`, and `end` is tonight's stay. Where a part starts, what is at that stay,
+ * lodging, journeys, the three meals and what is timed or done stay put.
  */
-export const shorteningPlans = (legs, travelMode) =>
+export const shorteningPlans = (legs, { travelMode, end }) =>
   runsOf(legs).flatMap((run) => {
     const stops = [run[0].from, ...run.map(({ to }) => to)];
-    const points = stops.map((stop, i) => ({ stop, fixed: i === 0 || keepsItsPlace(stop) }));
+    const isAtEnd = (stop) => hasLocation(end) && distanceM(stop, end) === 0;
+    const points = stops.map((stop, i) => ({ stop, fixed: i === 0 || keepsItsPlace(stop) || isAtEnd(stop) }));
     const mode = modeOf(run, travelMode);
     const hasChoice = points.filter(({ fixed }) => !fixed).length >= 2;
     return mode && hasChoice && points.length <= MAX_STOPS_TO_SHORTEN ? [{ mode, points }] : [];
@@ -53,6 +55,8 @@ export function reorderedDay(dayStops, plans) {
   );
   return dayStops.map((stop) => dayStops.find(({ id }) => id === replacedBy.get(stop.id)) ?? stop);
 }
+
+export const canShorten = (dayStops) => dayStops.length > 1;
 
 /** The single moves, `{ id, orderIndex }`, that turn one order of ids into another. Ids in only one list are left alone. */
 export function movesBetween(currentIds, wantedIds) {

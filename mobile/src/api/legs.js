@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDeferredValue, useMemo } from 'react';
-import { legsOf, pointText } from '../../../domain/geo/points.js';
-import { stopsByDay } from '../../../domain/trips/ordering.js';
+import { pointText } from '../../../domain/geo/points.js';
+import { legsOfDay } from '../../../domain/trips/legs.js';
 import { decodePolyline, MAX_LEGS_PER_BATCH, TRAVEL_MODES } from '../../../domain/geo/routes.js';
 import { isWorthAsking, waysOf } from '../../../domain/trips/travel.js';
 import { persisterFor, readCachedResult } from '../offline/useCachedQuery';
@@ -54,7 +54,7 @@ async function askForRoutes(legs, mode) {
   );
 }
 
-const legsIn = (days, stops) => [...stopsByDay(days, stops).values()].flatMap(legsOf);
+const legsIn = (days, stops) => days.flatMap((day) => legsOfDay({ days, stops }, day));
 const keysOf = (legs) => new Set(legs.flatMap((leg) => TRAVEL_MODES.map((mode) => keyOf(leg, mode))));
 const routesName = (tripId) => `legs:${tripId}`;
 
@@ -112,7 +112,7 @@ function presentLeg(leg, known, travelMode, isAsking) {
 }
 
 /**
- * Each leg, by the id of the stop that it leads to. It has its straight line at once, and `waysOf` when they arrive.
+ * Each of `legsOfDay`, by its id. It has its straight line at once, and `waysOf` when they arrive.
  * Routes are asked for by position, so a stop that is still in the queue gets one. With `tripId` they are saved offline.
  */
 export function useLegs(days, stops, { tripId, travelMode } = {}) {
@@ -135,7 +135,7 @@ export function useLegs(days, stops, { tripId, travelMode } = {}) {
 
   const isAsking = askedFor !== signature || !isFetched;
   return useMemo(
-    () => new Map(legs.map((leg) => [leg.to.id, presentLeg(leg, known ?? NO_ROUTES, travelMode, isAsking)])),
+    () => new Map(legs.map((leg) => [leg.id, presentLeg(leg, known ?? NO_ROUTES, travelMode, isAsking)])),
     [legs, known, travelMode, isAsking],
   );
 }

@@ -113,7 +113,9 @@ export function ShortenSheet({ tripId, day, stops, plans, onClose }) {
         />
       );
     }
-    const [beforeS, afterS] = ['beforeS', 'afterS'].map((field) => answered.reduce((sum, plan) => sum + plan[field], 0));
+    const [beforeS, afterS] = ['beforeS', 'afterS'].map((field) =>
+      answered.reduce((sum, plan) => sum + plan[field], 0),
+    );
     if (beforeS - afterS < MIN_SAVING_S)
       return (
         <Placeholder icon={Check} title={t('routes.alreadyShort.title')} message={t('routes.alreadyShort.message')} />

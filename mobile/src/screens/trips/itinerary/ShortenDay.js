@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { endsOfDay } from '../../../../../domain/trips/legs.js';
 import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
 import { shorteningPlans } from '../../../../../domain/trips/shortening.js';
 import { Button } from '../../../components';
@@ -14,7 +15,7 @@ export function ShortenDay({ day }) {
   const [isOpen, setOpen] = useState(false);
   const trip = useShownTrip();
   const dayLegs = [...useShownLegs().values()].filter(({ dayId }) => dayId === day.id);
-  const plans = shorteningPlans(dayLegs, trip.travelMode);
+  const plans = shorteningPlans(dayLegs, { travelMode: trip.travelMode, end: endsOfDay(trip, day).end });
   if (plans.length === 0) {
     // A companion's edit can take the choice away. The sheet must not come back by itself when it returns.
     if (isOpen) setOpen(false);
@@ -30,7 +31,15 @@ export function ShortenDay({ day }) {
         label={t('routes.shortenDay', { day: shortDay(day.date) })}
         onPress={() => setOpen(true)}
       />
-      {isOpen && <ShortenSheet tripId={trip.id} day={day} stops={stopsOfDay(trip.stops, day.id)} plans={plans} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <ShortenSheet
+          tripId={trip.id}
+          day={day}
+          stops={stopsOfDay(trip.stops, day.id)}
+          plans={plans}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }
