@@ -77,6 +77,21 @@ test('a trip’s members hear once about events there, until its last day ends',
   assert.deepEqual(await alertTitles(api, viewer), ['Before midnight in Rome']);
 });
 
+test('a trip hears about events in each of its cities, once, and no longer when the city is dropped', async (t) => {
+  const api = await startApi(t);
+  const [author, owner, other] = [await api.user(), await api.user(), await api.user()];
+  const [{ id: cityId, lat, lng }] = searchCities('florence italy', 1);
+  const { days } = await createTrip(owner);
+  await createTrip(other);
+  for (const day of days.slice(1)) await owner.patch(`/days/${day.id}`, { cityId });
+  await postEvent(api, author, { lat, lng });
+  assert.deepEqual([await whyOf(api, owner), await whyOf(api, other)], [[['event', 'trip', 'Florence']], []]);
+
+  for (const day of days.slice(1)) await owner.patch(`/days/${day.id}`, { cityId: null });
+  await postEvent(api, author, { title: 'Later', lat, lng });
+  assert.deepEqual(await alertTitles(api, owner), ['Pizza festival']);
+});
+
 test('trucks and new spots alert inside the home radius, across longitude 180 too', async (t) => {
   const api = await startApi(t);
   const [author, user, fijian] = [

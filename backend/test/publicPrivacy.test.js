@@ -3,8 +3,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { writeItinerary } from '../../domain/calendar/writeCalendar.js';
+import { shownStops } from '../../domain/community/masking.js';
 import { addDays } from '../../domain/dates.js';
 import { legsOf } from '../../domain/geo/points.js';
+import { reelStoryboard } from '../../domain/media/photos.js';
+import { posterOf } from '../../domain/media/poster.js';
 import { STOP_TYPES } from '../../domain/places/places.js';
 import { copiedStopFields } from '../../domain/community/publishing.js';
 import { TYPED_BY_HAND } from '../../domain/test/support/typedByHand.js';
@@ -13,7 +17,7 @@ import { addPlace } from './support/community.js';
 
 const stopPlan = fc.record({
   day: fc.nat(2),
-  type: fc.constantFrom(...STOP_TYPES),
+  type: fc.constantFrom(...STOP_TYPES, 'lodging', 'transport', 'transport'),
   origin: fc.constantFrom('search', 'place', 'ownPin', 'calendar', 'address', 'nearHome', 'typed', 'typed'),
   typed: fc.constantFrom(...Object.values(TYPED_BY_HAND).flat()),
   choice: fc.constantFrom(undefined, undefined, true, false),
@@ -30,7 +34,7 @@ const tripPlan = fc.record({
 // The rule restated from the plan, so that the test does not lean on the code that it checks.
 const shouldBeMasked = ({ choice, type, origin }) =>
   choice ??
-  (['lodging', 'parking'].includes(type) ||
+  (['lodging', 'parking', 'transport'].includes(type) ||
     ['calendar', 'address', 'nearHome', 'ownPin', 'typed'].includes(origin) ||
     (type === 'other' && origin !== 'place'));
 
@@ -41,13 +45,21 @@ const around = (lat, lng) => {
   return { lat: Number((lat + tail).toFixed(11)), lng: Number((lng + tail).toFixed(11)) };
 };
 
-async function plantStop(api, { owner, trip, home, secrets }, plan) {
+/** What only members see of a stop, even when the owner shows it. */
+function bookingFor(type, date) {
+  const booking = { link: `https://example.com/${word()}`, phone: `+39 06 55${(planted += 1)}55`, bookingRef: word() };
+  if (type === 'lodging') return { ...booking, checkOutDate: addDays(date, 3) };
+  if (type !== 'transport') return booking;
+  const arrival = { title: word(), ...around(43.7, 11.2), date: addDays(date, 3), time: '04:47' };
+  return { ...booking, serviceNumber: word(), seat: word(), arrival };
+}
+
+async function plantStop(api, { owner, trip, home, secrets, bookings }, plan) {
   const { day, type, origin, notePrivate } = plan;
   const position = origin === 'nearHome' ? around(home.lat, home.lng) : around(41.9 + (planted % 7) / 100, 12.5);
   const fields = { type, title: word(), activity: word(), address: word(), note: word(), notePrivate, ...position };
   const hidden = {
     eventId: randomUUID(),
-    link: `https://example.com/${word()}`,
     ...(origin === 'calendar' && { calendarEventId: word() }),
   };
   if (origin === 'address') fields.title = fields.address;
@@ -59,7 +71,15 @@ async function plantStop(api, { owner, trip, home, secrets }, plan) {
     hidden.placeId = pin.id;
     secrets.add(pin.name);
   }
-  const stop = await addStop(owner, trip, day, { ...fields, ...hidden, title, visited: true });
+  const booking = bookingFor(type, trip.days[day].date);
+  const stop = await addStop(owner, trip, day, { ...fields, ...hidden, ...booking, title, visited: true });
+  for (const field of Object.keys(booking)) assert.ok(stop[field], `${field} was not stored`);
+  const { arrival, ...texts } = booking;
+  for (const secret of Object.values({ ...texts, ...arrival })) {
+    bookings.add(secret);
+    // A time of day could be in any timestamp.
+    if (secret !== arrival?.time) secrets.add(secret);
+  }
   for (const secret of [stop.id, ...Object.values(hidden)]) secrets.add(secret);
 
   const details = ['title', 'activity', 'address', 'note', 'lat', 'lng', 'placeId'].flatMap((key) => fields[key] ?? []);
@@ -84,7 +104,7 @@ async function plantTrip(api, plan) {
     ...trip.days.flatMap((day) => [day.id, day.date]),
     ...notes.filter(({ notePrivate }) => notePrivate).map(({ note }) => note),
   ]);
-  const world = { owner, editor, trip, home, notes, secrets, stops: [] };
+  const world = { owner, editor, trip, home, notes, secrets, bookings: new Set(), stops: [] };
   for (const stop of plan.stops) world.stops.push(await plantStop(api, world, stop));
   for (const { masked, details, notePrivate, stop } of world.stops)
     for (const secret of masked ? details : notePrivate ? [stop.note] : []) secrets.add(secret);
@@ -124,6 +144,24 @@ async function assertNoLeak(api, world, id, phase) {
   return text;
 }
 
+/** The poster, the reel and the calendar file are made from the members' own trip. */
+async function assertExportsHoldNoBooking({ owner, trip: { id }, home, stops, bookings }) {
+  const trip = await owner.get(`/trips/${id}`);
+  const shown = shownStops(trip, { masks: (await owner.get(`/trips/${id}/publish`)).choices.masks, home });
+  const slides = trip.stops.map((stop) => ({ id: 'photo', stop }));
+  const exports = {
+    poster: JSON.stringify(posterOf(trip, shown)),
+    reel: JSON.stringify(reelStoryboard(trip, slides)),
+    calendar: writeItinerary(trip, 0).replaceAll('\r\n ', ''),
+  };
+  const leakedBy = (text, sought) => sought.filter((secret) => text.includes(secret));
+  for (const [name, text] of Object.entries(exports)) assert.deepEqual(leakedBy(text, [...bookings]), [], name);
+  for (const { masked, stop } of stops) {
+    assert.equal(exports.poster.includes(stop.lat), !masked, `the poster and ${stop.title}`);
+    assert.ok(exports.calendar.includes(stop.address));
+  }
+}
+
 async function withdrawSome({ owner, editor, trip, stops, notes, secrets }) {
   await editor.patch(`/trips/${trip.id}`, { notePrivate: true });
   await editor.patch(`/days/${trip.days[1].id}`, { notePrivate: true });
@@ -147,7 +185,7 @@ function publish({ owner, trip, stops }) {
   return owner.post(`/trips/${trip.id}/publish`, { masks });
 }
 
-test('nothing private is in any public response, page, search result or copy, at any stage', async (t) => {
+test('nothing private is in any public response, page, search result, copy or export, at any stage', async (t) => {
   const api = await startApi(t);
   const property = fc.asyncProperty(tripPlan, async (plan) => {
     const world = await plantTrip(api, plan);
@@ -158,6 +196,8 @@ test('nothing private is in any public response, page, search result or copy, at
     const shown = [...stops.flatMap(({ details }) => details), ...notes.map(({ note }) => note)];
     for (const detail of shown.filter((value) => !secrets.has(value)))
       assert.ok(text.includes(detail), `lost ${detail}`);
+
+    await assertExportsHoldNoBooking(world);
 
     await withdrawSome(world);
     const unpublished = await addStop(editor, trip, 0, { title: word() });
@@ -183,6 +223,18 @@ test('nothing of lodging, a booking or an address that was typed by hand is publ
     .map((typed, i) => ({ day: i % 3, type: types[i % 3], origin: 'typed', typed, notePrivate: false }));
   const world = await plantTrip(api, { notesPrivate: [true, true, true, true], stops });
   await assertNoLeak(api, world, (await publish(world)).id, 'after publishing');
+});
+
+test('a stay and a journey that the owner shows still keep their booking, check-out and arrival', async (t) => {
+  const api = await startApi(t);
+  const stops = ['lodging', 'transport'].map((type) => ({ day: 0, type, origin: 'search', choice: false }));
+  const world = await plantTrip(api, {
+    notesPrivate: [true, true, true, true],
+    stops: stops.map((stop) => ({ ...stop, notePrivate: false })),
+  });
+  const text = await assertNoLeak(api, world, (await publish(world)).id, 'after publishing');
+  for (const { stop } of world.stops) assert.ok(text.includes(stop.title));
+  await assertExportsHoldNoBooking(world);
 });
 
 test('order and content are the same in the preview, the public view and the copy', async (t) => {

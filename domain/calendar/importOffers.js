@@ -5,6 +5,7 @@ import { SAME_VENUE_M } from '../events/events.js';
 import { distanceM } from '../geo/points.js';
 import { LIMITS } from '../limits.js';
 import { clip } from '../text.js';
+import { cityOfDay } from '../trips/dayCity.js';
 import { datePart, isKnownZone, isUtcName, msToLocalTime, timePart, localTimeAt, localTimeToMs } from '../localTime.js';
 
 const LODGING_WORDS = /\b(hotel|hostel|motel|airbnb|b&b|stay at)\b/i;
@@ -62,6 +63,14 @@ function dateAndTime(trip, occurrence, timeZone) {
   return { date, time: allDay || date !== datePart(start) ? null : timePart(start) };
 }
 
+/** The day that an occurrence falls on, by the clock of that day's own city. A change of zone can leave none: then the written one. */
+function dayOfOccurrence(trip, occurrence) {
+  const { date } = dateAndTime(trip, occurrence);
+  const written = trip.days.findIndex((day) => day.date === date);
+  const fallsOn = (day) => day && datePart(onClockOf(occurrence, cityOfDay(trip, day.id).timeZone).start) === day.date;
+  return [0, -1, 1].map((offset) => trip.days[written + offset]).find(fallsOn) ?? trip.days[written];
+}
+
 /** Whether the stop's time is not the one that the calendar shows. A UTC time is never shown as written. */
 export const isConverted = ({ occurrence, time }) =>
   Boolean(time) && !occurrence.isUtc && time !== timePart(occurrence.start);
@@ -71,7 +80,7 @@ export const isConverted = ({ occurrence, time }) =>
  * occurrence }`. An occurrence that is in the trip already is offered only if it has moved, with `update` (see
  * `findImportedStops`).
  *
- * A stop's time is on the clock where the stop is, so an event's time is converted unless `asWritten`. A trip with a
+ * A stop's time is on the clock where the stop is, so an event's time is converted unless `asWritten`. A day in a
  * typed destination has no clock: there a UTC event `needsClock` until the user's choice is given as `chosenZone`.
  */
 export function offersFor(trip, occurrences, { asWritten = false, chosenZone = null } = {}) {
@@ -85,7 +94,8 @@ export function offersFor(trip, occurrences, { asWritten = false, chosenZone = n
 
     const keepsClock = asWritten && !occurrence.isUtc;
     const stopZone = update && !update.relocated ? update.stop.timeZone : null;
-    const knownZone = stopZone ?? occurrence.geoZone ?? trip.timeZone ?? (occurrence.isUtc ? chosenZone : null);
+    const cityZone = cityOfDay(trip, dayOfOccurrence(trip, occurrence).id).timeZone;
+    const knownZone = stopZone ?? occurrence.geoZone ?? cityZone ?? (occurrence.isUtc ? chosenZone : null);
     const timeZone = keepsClock ? null : knownZone;
     const readings = [onClockOf(occurrence, timeZone), ...(occurrence.isUtc ? [] : [occurrence])];
     if (!readings.some((reading) => overlapsDates(reading, trip.startDate, trip.endDate))) continue;

@@ -1,9 +1,12 @@
 import zoneAtPoint from '@photostructure/tz-lookup';
 import ICAL from 'ical.js';
 import { uidOfStop } from './importedStops.js';
-import { addDays, HOUR_MS } from '../dates.js';
+import { addDays, daysBetween, HOUR_MS, MINUTE_MS } from '../dates.js';
 import { hasLocation } from '../geo/points.js';
+import { cityOfDay } from '../trips/dayCity.js';
+import { isJourney, journeyEnds, journeyTimes } from '../trips/journeys.js';
 import { stopsByDay } from '../trips/ordering.js';
+import { nightsOf } from '../trips/stays.js';
 import { stopState } from '../trips/stopState.js';
 import { momentOfLocalTime, msToLocalTime, localTimeToMs } from '../localTime.js';
 
@@ -15,62 +18,90 @@ const utcText = (ms) => `${msToLocalTime(ms)}:00Z`;
 // A carriage return would end the line early.
 const text = (name, value) => (value ? [[name, {}, 'text', value.replace(/\r\n?/g, '\n')]] : []);
 
-/** The server gives each stop its zone. One whose edit is still in the queue has none yet, or that of its old pin. */
-function zoneOf(trip, stop) {
-  if (stop.timeZone && !trip.pendingIds?.has(stop.id)) return stop.timeZone;
-  return hasLocation(stop) ? zoneAtPoint(stop.lat, stop.lng) : trip.timeZone;
+/** The server gives each position its zone. A stop whose edit is still in the queue has none yet, or that of its old pin. */
+function withZones(trip, stop) {
+  const isSettled = !trip.pendingIds?.has(stop.id);
+  const zoneOf = (end) => (isSettled && end.timeZone) || (hasLocation(end) ? zoneAtPoint(end.lat, end.lng) : null);
+  return {
+    ...stop,
+    timeZone: zoneOf(stop) ?? cityOfDay(trip, stop.dayId).timeZone,
+    arrival: stop.arrival && { ...stop.arrival, timeZone: zoneOf(stop.arrival) },
+  };
 }
 
 /** When a stop with a time starts. With no zone known, it is floating and `ms` only counts its clock. */
-function startOf(trip, stop, date) {
-  const [localTime, zone] = [`${date}T${stop.time}`, zoneOf(trip, stop)];
-  return { isFloating: !zone, ms: zone ? momentOfLocalTime(localTime, zone) : localTimeToMs(localTime) };
+function startOf({ time, timeZone }, date) {
+  const localTime = `${date}T${time}`;
+  return { isFloating: !timeZone, ms: timeZone ? momentOfLocalTime(localTime, timeZone) : localTimeToMs(localTime) };
 }
 
-const wholeDay = (date) => [
+const wholeDays = (date, count) => [
   ['dtstart', {}, 'date', date],
-  ['dtend', {}, 'date', addDays(date, 1)],
+  ['dtend', {}, 'date', addDays(date, count)],
   ['transp', {}, 'text', 'TRANSPARENT'],
 ];
 
-/** A timed stop lasts an hour, or until the day's next one. */
-function timingOf({ ms, isFloating }, dayStarts) {
-  const later = dayStarts.filter((other) => other.isFloating === isFloating && other.ms > ms);
-  const written = (at) => (isFloating ? `${msToLocalTime(at)}:00` : utcText(at));
+/** When a journey arrives, counted as its start is. Null when that is not known. */
+function arrivalOf(trip, stop, { isFloating }) {
+  const { arrival } = journeyEnds(trip, stop);
+  if (!arrival.time) return null;
+  return isFloating ? localTimeToMs(`${arrival.date}T${arrival.time}`) : journeyTimes(trip, stop).arrivesAtMs;
+}
+
+/** A journey lasts until it arrives, and another stop for its length. With neither, an hour or until the day's next stop. */
+function endOf(trip, stop, start, dayStarts) {
+  const arrivesAtMs = isJourney(stop) ? arrivalOf(trip, stop, start) : null;
+  if (arrivesAtMs !== null && arrivesAtMs > start.ms) return arrivesAtMs;
+  if (stop.durationMin) return start.ms + stop.durationMin * MINUTE_MS;
+  const later = dayStarts.filter((other) => other.isFloating === start.isFloating && other.ms > start.ms);
+  return Math.min(start.ms + HOUR_MS, ...later.map((other) => other.ms));
+}
+
+function timingOf(trip, stop, date, dayStarts) {
+  const nights = nightsOf(trip, stop);
+  if (nights > 0) return wholeDays(date, nights);
+  if (!stop.time) {
+    const laterDays = isJourney(stop) ? daysBetween(date, journeyEnds(trip, stop).arrival.date) : 0;
+    return wholeDays(date, 1 + Math.max(0, laterDays));
+  }
+  const start = startOf(stop, date);
+  const written = (at) => (start.isFloating ? `${msToLocalTime(at)}:00` : utcText(at));
   return [
-    ['dtstart', {}, 'date-time', written(ms)],
-    ['dtend', {}, 'date-time', written(Math.min(ms + HOUR_MS, ...later.map((other) => other.ms)))],
+    ['dtstart', {}, 'date-time', written(start.ms)],
+    ['dtend', {}, 'date-time', written(endOf(trip, stop, start, dayStarts))],
   ];
 }
 
-function detailsOf(stop, state, warning) {
+function detailsOf(trip, stop, state, warning) {
   const where = state.where ?? stop;
+  // A stay takes whole days, which have no place for a time.
+  const checkIn = stop.time && nightsOf(trip, stop) > 0 && `Check-in ${stop.time}`;
   return [
     ...text('summary', stop.activity ? `${stop.activity}: ${stop.title}` : stop.title),
     ...text('status', state.isOff ? 'CANCELLED' : state.warning && 'TENTATIVE'),
     ...text('location', where.address),
     ...(hasLocation(where) ? [['geo', {}, 'float', [where.lat, where.lng]]] : []),
-    ...text('description', [warning, !stop.notePrivate && stop.note].filter(Boolean).join('\n\n')),
+    ...text('description', [warning, checkIn, !stop.notePrivate && stop.note].filter(Boolean).join('\n\n')),
   ];
 }
 
 /**
- * A trip as an .ics file, one event a stop. Private notes and links are left out, since calendars get shared.
- * `warningText(state)` words a stop's warning, and `hoursByPlace` is as for `stopState`.
+ * A trip as an .ics file, one event a stop. Private notes, booking details and where a journey ends are left out,
+ * since calendars get shared. `warningText(state)` words a stop's warning, and `hoursByPlace` is as for `stopState`.
  */
 export function writeItinerary(trip, nowMs, { hoursByPlace, warningText } = {}) {
   const grouped = stopsByDay(trip.days, trip.stops);
   const events = trip.days.flatMap(({ id, date }) => {
     const stops = grouped.get(id);
-    const starts = new Map(stops.filter((stop) => stop.time).map((stop) => [stop, startOf(trip, stop, date)]));
+    const starts = stops.filter((stop) => stop.time).map((stop) => startOf(withZones(trip, stop), date));
     return stops.map((stop) => {
       const state = stopState(trip, stop, hoursByPlace);
       const properties = [
         ...text('uid', uidOfStop(stop)),
         ['dtstamp', {}, 'date-time', utcText(nowMs)],
         ['sequence', {}, 'integer', trip.revision ?? 0],
-        ...(stop.time ? timingOf(starts.get(stop), [...starts.values()]) : wholeDay(date)),
-        ...detailsOf(stop, state, warningText?.(state)),
+        ...timingOf(trip, withZones(trip, stop), date, starts),
+        ...detailsOf(trip, stop, state, warningText?.(state)),
       ];
       return ['vevent', properties, []];
     });

@@ -2,6 +2,7 @@
 import { formatDate } from '../dates.js';
 import { hasLocation } from '../geo/points.js';
 import { hasGlutenClaim, isFoodType } from '../places/places.js';
+import { routeNames } from '../trips/dayCity.js';
 import { stopsOfSnapshot } from './publishing.js';
 import { feedWordsOf } from './search.js';
 
@@ -34,6 +35,7 @@ export function cardOf(snapshot) {
   const food = stops.filter((stop) => isFoodType(stop.type));
   return {
     ...{ title, destinationCity, cityId, countryCode, month, summary, tags },
+    route: routeNames(snapshot),
     dayCount: days.length,
     stopCount: stops.length,
     foodStopCount: food.length,
@@ -47,12 +49,13 @@ const isDedicated = (place) => hasGlutenClaim(place) && place.gfLevel === 'dedic
 /** `places` is today's places by id. */
 export const presentCard = ({ foodPlaceIds, ...card }, places) => ({
   ...card,
+  route: routeNames(card),
   dedicatedCount: foodPlaceIds.filter((id) => isDedicated(places[id])).length,
 });
 
 const monthName = (month) => formatDate(`2000-${String(month).padStart(2, '0')}-01`, 'MMMM');
 
-/** The words that find a trip, most telling first. `area` names its region and country. */
+/** The words that find a trip, most telling first. `area` names its cities, with their regions and countries. */
 export function searchWordsOf(snapshot, area = '') {
   const stops = stopsOfSnapshot(snapshot);
   const texts = [

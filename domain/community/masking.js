@@ -1,8 +1,10 @@
 import { distanceM, hasLocation } from '../geo/points.js';
 import { foldText } from '../text.js';
+import { stopsByDay } from '../trips/ordering.js';
 import { readsLikeAddress, readsLikeBooking, readsLikeLodging } from '../trips/writtenStop.js';
 
 const HOME_MASK_RADIUS_M = 300;
+const MASKED_TYPES = ['lodging', 'parking', 'transport'];
 
 /** Whether the stop is at a place that everyone can look up, rather than at somebody's own pin. */
 export const isAtPublicPlace = (stop, places) => Boolean(stop.placeId) && places?.[stop.placeId]?.source !== 'user';
@@ -39,7 +41,7 @@ const isNearHome = (stop, home) =>
 
 /** Why a stop is masked unless its owner says otherwise, or null. `places` is the trip's places by id. */
 export function maskReason(stop, { home, places } = {}) {
-  if (stop.type === 'lodging' || stop.type === 'parking') return stop.type;
+  if (MASKED_TYPES.includes(stop.type)) return stop.type;
   if (isNearHome(stop, home)) return 'home';
   const reading = privateReading(stop, places);
   if (reading) return reading;
@@ -56,5 +58,12 @@ export const isMasked = (stop, { masks, ...surroundings }) => masks[stop.id] ?? 
 /** Masked only because nobody has said that it is harmless, as a dropped pin or a calendar entry is. */
 export const isMaskedInCase = (stop, { masks, ...surroundings }) =>
   !(stop.id in masks) && ['calendar', 'pin', 'written'].includes(maskReason(stop, surroundings));
+
+/** The stops that publishing would show, in order. `withDoubtful` adds those that it masks only as a precaution. */
+export function shownStops(trip, { masks, home }, { withDoubtful } = {}) {
+  const masking = { masks, home, places: trip.places };
+  const stops = [...stopsByDay(trip.days, trip.stops).values()].flat();
+  return stops.filter((stop) => !isMasked(stop, masking) || (withDoubtful && isMaskedInCase(stop, masking)));
+}
 
 export const homeOf = (user) => ({ lat: user.homeLat, lng: user.homeLng });

@@ -1,6 +1,7 @@
 import { datesOf } from '../dates.js';
 import { distanceM, hasLocation } from '../geo/points.js';
 import { foldText } from '../text.js';
+import { routeNames } from '../trips/dayCity.js';
 import { readsLikeLodging } from '../trips/writtenStop.js';
 
 const EMAIL = /[^\s@]{1,64}@[^\s@]{1,255}\.\p{L}{2,}/u;
@@ -9,6 +10,7 @@ const DATE_OR_HOURS = /\d{4}-\d\d-\d\d|\b\d\d?\.\d\d?\.\d{4}\b|\b\d\d?\.\d\d\s?-
 const PHONE_DIGITS = 7;
 const SHORTEST_NAME_PART = 3;
 const SAME_SPOT_M = 30;
+const SHORTEST_BOOKING_CODE = 4;
 // Says that there is lodging, and not which.
 const LODGING_WORDS =
   /\b(the|our|my|at|to|back|stay|night|check|in|out|hotel|hostel|apartment|flat|airbnb|b b|lodging|home|house|room)\b/g;
@@ -123,13 +125,20 @@ function maskedLodgings({ snapshot, sources }, trip) {
   );
 }
 
-/** The part of a lodging's name that tells it from others, unless that is only the destination's name. */
-function lodgingPatterns({ title }, { destinationCity }) {
+/** The part of a lodging's name that tells it from others, unless that is only the name of one of the trip's cities. */
+function lodgingPatterns({ title }, trip) {
   const name = foldText(title.split(/[,(]/)[0]);
   const telling = foldText(name.replace(LODGING_WORDS, ''));
   if (!/\p{L}{3}/u.test(telling)) return [];
-  return telling === foldText(destinationCity) ? [name] : [name, telling];
+  return routeNames(trip).map(foldText).includes(telling) ? [name] : [name, telling];
 }
+
+/** The trip's references and flight or train numbers, as typed and without their spaces. */
+const bookingCodes = (trip) =>
+  trip.stops
+    .flatMap((stop) => [stop.bookingRef, stop.serviceNumber].filter(Boolean))
+    .map((name) => ({ name, patterns: [foldText(name), foldText(name).replace(/ /g, '')] }))
+    .filter(({ patterns }) => patterns[1].length >= SHORTEST_BOOKING_CODE);
 
 /** Shown stops that point to masked lodging, such as breakfast at the hotel. */
 function lodgingWarnings(snapshot, lodgings) {
@@ -142,13 +151,14 @@ function lodgingWarnings(snapshot, lodgings) {
 
 /**
  * What the owner may not mean to publish: `{ kind, found, field, dayNumber?, stopTitle? }`, where `kind` is
- * `name`, `email`, `phone`, `date`, `lodgingName`, `lodging` or `event`. Warnings never block publishing.
+ * `name`, `email`, `phone`, `date`, `booking`, `lodgingName`, `lodging` or `event`. Warnings never block publishing.
  */
 export function publishWarnings({ snapshot, sources }, trip) {
   const names = [...new Set(trip.members.flatMap((member) => [member.displayName, member.label]).filter(Boolean))];
   const people = names.map((name) => ({ name, patterns: namePatterns(name) }));
   const findDate = phraseFinder(datesOf(trip).map((name) => ({ name, patterns: datePatterns(name) })));
   const findShortDate = shortDateFinder(datesOf(trip));
+  const findBooking = phraseFinder(bookingCodes(trip));
   const lodgings = maskedLodgings({ snapshot, sources }, trip);
   const findLodging = phraseFinder(
     lodgings.map((stop) => ({ name: stop.title, patterns: lodgingPatterns(stop, trip) })),
@@ -161,6 +171,7 @@ export function publishWarnings({ snapshot, sources }, trip) {
       name: people.find(({ patterns }) => patterns.some((pattern) => folded.includes(pattern)))?.name,
       // A house number can be written 7/9.
       date: findDate(words) ?? (where.field !== 'address' && findShortDate(text)),
+      booking: findBooking(words),
       // Hotels are often named after their street.
       lodgingName: where.field !== 'address' && findLodging(words),
       email: text.includes('@') && EMAIL.exec(text)?.[0],

@@ -37,6 +37,11 @@ const publicNote = (holder) => (holder.notePrivate === false ? holder.note : '')
 
 const maskedStop = ({ type }) => ({ type, masked: true });
 
+// A snapshot leaves out the optional fields that are not set. One that was published before such a field existed
+// therefore still equals what publishing again would give.
+const ifSet = (fields) => Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
+
+// Showing a stop never shows its booking, its check-out or where and when a journey ends.
 const shownStop = (stop, places) => ({
   type: stop.type,
   masked: false,
@@ -49,6 +54,7 @@ const shownStop = (stop, places) => ({
   placeId: isAtPublicPlace(stop, places) ? stop.placeId : null,
   note: publicNote(stop),
   meal: stop.meal,
+  ...ifSet({ durationMin: stop.durationMin, mode: stop.type === 'transport' && stop.mode }),
 });
 
 /**
@@ -70,6 +76,7 @@ export function buildSnapshot(trip, { summary, tags, masks, home }) {
       note: publicNote(trip),
       days: days.map((day) => ({
         note: publicNote(day),
+        ...ifSet({ city: day.city && { id: day.city.id, name: day.city.name } }),
         stops: grouped
           .get(day.id)
           .map((stop) => (isMasked(stop, { masks, home, places }) ? maskedStop(stop) : shownStop(stop, places))),
@@ -103,6 +110,7 @@ export function withdrawFromSnapshot({ snapshot, sources }, trip, { masks, home 
       ...snapshot,
       note: keptNote(snapshot, trip),
       days: snapshot.days.map((day, d) => ({
+        ...day,
         note: keptNote(day, days.get(sources[d].dayId)),
         stops: day.stops.flatMap((stop, s) => keptStops(stop, stops.get(sources[d].stopIds[s]))),
       })),
@@ -119,7 +127,7 @@ export function itineraryOf({ days, ...outline }) {
   return {
     ...outline,
     dayCount: days.length,
-    days: days.map((day, d) => ({ id: dayId(d), number: d + 1, note: day.note })),
+    days: days.map((day, d) => ({ id: dayId(d), number: d + 1, note: day.note, city: day.city ?? null })),
     stops: days.flatMap((day, d) =>
       day.stops.map((stop, orderIndex) => ({
         id: `${dayId(d)}-stop-${orderIndex + 1}`,
@@ -151,11 +159,16 @@ const PLACEHOLDER_TITLES = {
   food_truck: 'Food truck',
   activity: 'Activity',
   other: 'Stop',
+  transport: 'Journey',
 };
 
 /** A public stop as the fields of a new one. A masked stop keeps its slot, for the traveller to fill in. */
 export function copiedStopFields(stop, places) {
   if (stop.masked) return { type: stop.type, title: PLACEHOLDER_TITLES[stop.type] };
-  const { type, title, activity, meal, time, address, lat, lng, note, placeId } = stop;
-  return { type, title, activity, meal, time, address, lat, lng, note, placeId: places[placeId] ? placeId : null };
+  const { type, title, activity, meal, time, address, lat, lng, note, placeId, durationMin, mode } = stop;
+  return {
+    ...{ type, title, activity, meal, time, address, lat, lng, note },
+    ...ifSet({ durationMin, mode }),
+    placeId: places[placeId] ? placeId : null,
+  };
 }

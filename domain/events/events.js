@@ -1,8 +1,9 @@
 // An event's `localStart` and `localEnd` are what the venue's clocks show, as YYYY-MM-DDTHH:mm.
 import { addDays, DAY_MS } from '../dates.js';
-import { distanceM } from '../geo/points.js';
+import { distanceM, hasLocation } from '../geo/points.js';
 import { LIMITS } from '../limits.js';
 import { clip, foldText, withoutDietWords } from '../text.js';
+import { citiesOfDays } from '../trips/dayCity.js';
 import { datePart, timePart } from '../localTime.js';
 
 export const EVENT_LIMITS = { title: 120, venueName: 120, description: 2000, days: 60, perAccount: 2000 };
@@ -79,6 +80,16 @@ export function firstSharedDate(event, trip, today = trip.startDate) {
   const { startDate, endDate } = eventDates(event);
   const date = [startDate, trip.startDate, today].sort().at(-1);
   return date <= endDate && date <= trip.endDate ? date : null;
+}
+
+/** The day to plan the event on, as `{ index, day, city }`: of those that it is on, the first in the city nearest to it. */
+export function dayForEvent(event, trip, today) {
+  const [from, { endDate }] = [firstSharedDate(event, trip, today), eventDates(event)];
+  const awayM = ({ city }) => (hasLocation(city) ? distanceM(city, event) : Number.MAX_SAFE_INTEGER);
+  const shared = citiesOfDays(trip)
+    .map((city, index) => ({ index, day: trip.days[index], city }))
+    .filter(({ day }) => from && day.date >= from && day.date <= endDate);
+  return shared.sort((a, b) => awayM(a) - awayM(b))[0] ?? null;
 }
 
 /** The dates of a trip started for the event, leaving out days that have passed. */

@@ -1,4 +1,5 @@
 import { can } from '../trips/members.js';
+import { routeNames } from '../trips/dayCity.js';
 import { formatDateRange } from '../dates.js';
 
 export const PHOTO_LIMITS = {
@@ -33,7 +34,7 @@ export const canDeletePhoto = (photo, { userId, role }) => photo.ownerId === use
 
 /** The words of a reel: an opening card, then a slide for each `{ id, stop }`. Notes never appear. */
 export const reelStoryboard = (trip, photos) => ({
-  opening: { kicker: trip.destinationCity, title: trip.title, footer: formatDateRange(trip) },
+  opening: { kicker: [...new Set(routeNames(trip))].join(' · '), title: trip.title, footer: formatDateRange(trip) },
   slides: photos.map(({ id, stop }) => ({
     photoId: id,
     kicker: `Day ${trip.days.findIndex((day) => day.id === stop.dayId) + 1}`,

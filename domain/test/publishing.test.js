@@ -45,6 +45,7 @@ test('which stops are masked by default, and why', () => {
     [{}, null],
     [{ type: 'lodging', placeId: 'osm' }, 'lodging'],
     [{ type: 'parking' }, 'parking'],
+    [{ type: 'transport' }, 'transport'],
     [{ calendarEventId: 'c' }, 'calendar'],
     [{ lat: 0.0026, lng: 0, placeId: 'osm' }, 'home'],
     [{ lat: 0.0028, lng: 0 }, null],
@@ -140,6 +141,24 @@ test('text that names masked lodging is warned of', () => {
   assert.deepEqual(kindsFor('Apartment 2', 'Table for 2'), []);
   assert.deepEqual(kindsFor('Our hotel', 'Five minutes from our hotel'), []);
   assert.deepEqual(kindsFor('Hotel Rome', 'The best in Rome'), []);
+});
+
+test('public text that repeats a reference or a flight number is warned of', () => {
+  const foundIn = (note) => {
+    const flight = { type: 'transport', bookingRef: 'XK9P2L', serviceNumber: 'AZ 611' };
+    const trip = tripWith([flight, { type: 'transport', serviceNumber: '64' }, { note, notePrivate: false }]);
+    return publishWarnings(buildSnapshot(trip, CHOICES), trip).map((warning) => warning.found);
+  };
+  assert.deepEqual(['Quote xk9p2l', 'After AZ611 lands', 'Take bus 64'].map(foundIn), [['XK9P2L'], ['AZ 611'], []]);
+});
+
+test('a trip with no cities, lengths or journeys gives the snapshot that earlier versions published', () => {
+  const { days } = buildSnapshot(tripWith([{}], { days: [{ id: 'd', note: '', city: null }] }), CHOICES).snapshot;
+  const stop = { type: 'restaurant', masked: false, title: 'Lunch', activity: '', time: null, address: '' };
+  const earlier = [
+    { note: '', stops: [{ ...stop, lat: null, lng: null, placeId: null, note: '', meal: days[0].stops[0].meal }] },
+  ];
+  assert.equal(JSON.stringify(days), JSON.stringify(earlier));
 });
 
 test('a shown stop at masked lodging is warned of', () => {

@@ -13,6 +13,7 @@ import { countCopy } from '../models/publications.js';
 import { insertStops } from '../models/stops.js';
 import { readAppPage, withLinkPreview } from '../services/community/linkPreview.js';
 import { cityMeantBy } from '../services/search/gazetteer.js';
+import { askForStreets } from '../services/trips/coverage.js';
 import { createTrip } from '../services/trips/creation.js';
 import {
   findVisiblePublication,
@@ -62,7 +63,7 @@ async function copyDays({ db, user, at }, snapshot, days) {
   const stops = [];
   for (const [d, { id: dayId, tripId }] of days.entries()) {
     const day = snapshot.days[d];
-    if (day.note) await updateDay(db, dayId, { note: day.note });
+    if (day.note || day.city) await updateDay(db, dayId, { note: day.note, cityId: day.city?.id ?? null });
     for (const [orderIndex, stop] of day.stops.entries()) {
       const fields = { ...copiedStopFields(stop, places), id: randomUUID(), tripId, dayId, orderIndex };
       stops.push(newStop(fields, { userId: user.id, at }));
@@ -80,6 +81,7 @@ export async function copy(context) {
   const { id, days } = await createTrip(context, { id: body.id, title, destinationCity, cityId, note, ...range });
   if (days) {
     await copyDays(context, snapshot, days);
+    if (snapshot.days.some((day) => day.city)) await askForStreets(context, id);
     if (ownerId !== user.id) await countCopy(db, publicationId, user.id);
   }
   return loadTripView(db, id, 'owner');

@@ -40,22 +40,33 @@ export const followedAmong = (db, cityIds) => cityIdsAmong(db.selectFrom('wishli
 
 export const destinationsAmong = (db, cityIds) => cityIdsAmong(db.selectFrom('trips'), cityIds);
 
+export const dayCitiesAmong = (db, cityIds) => cityIdsAmong(db.selectFrom('tripDays'), cityIds);
+
 export const followersOf = (db, cityId, userIds) =>
   pagesOf(db.selectFrom('wishlistCities').select('userId').where('cityId', '=', cityId), { userId: 'userId' }, [''], {
     userColumn: 'userId',
     userIds,
   });
 
-export const travellersTo = (db, cityId, today, userIds) =>
+const travellers = (db, whichTrips, today, userIds) =>
   pagesOf(
     withActiveMembers(db.selectFrom('trips'))
       .select(['trips.id as tripId', 'tripMembers.userId'])
-      .where('trips.cityId', '=', cityId)
+      .where(...whichTrips)
       .where('trips.endDate', '>=', today),
     { tripId: 'trips.id', userId: 'tripMembers.userId' },
     ['', ''],
     { userColumn: 'tripMembers.userId', userIds },
   );
+
+export const travellersTo = (db, cityId, today, userIds) =>
+  travellers(db, ['trips.cityId', '=', cityId], today, userIds);
+
+/** The members of trips with a day that names the city. */
+export function travellersThrough(db, cityId, today, userIds) {
+  const tripIds = db.selectFrom('tripDays').select('tripDays.tripId').where('tripDays.cityId', '=', cityId);
+  return travellers(db, ['trips.id', 'in', tripIds], today, userIds);
+}
 
 export const homesAround = (db, centre, radiusM, userIds) =>
   pagesAround(db.selectFrom('users').select(['id as userId', 'homeLat as lat', 'homeLng as lng', 'homeRadiusKm']), {

@@ -1,4 +1,5 @@
 // The feed's index: one entry, in the `listings` table, for each publication that has a stop.
+import { isAmong } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { closenessTo, onSphere, recountSpot, runsOutward, spotOf } from './publicationSpots.js';
 import { passing, saveWords, shortlistFor } from './publicationWords.js';
@@ -6,6 +7,9 @@ import { notMutedBy } from './mutes.js';
 import { upsert, valuesOf } from './queries.js';
 
 const spaced = (words) => ` ${words.join(' ')} `;
+
+/** An entry's `cityId` is its destination. Its other cities are indexed as words that no search can contain. */
+export const passesThroughWord = (cityId) => `@${cityId}`;
 
 export const toFeedRow = ({ position, tags, words, ...fields }) => ({
   ...fields,
@@ -39,13 +43,12 @@ const filtersOf = ({ tag, minDays, maxDays }) =>
   ].filter(Boolean);
 
 function matching(db, search, shortlist) {
-  const { words, cityId, viewerId } = search;
+  const { words, viewerId } = search;
   let query = db
     .selectFrom('listings')
     .select(['id', 'publishedMs'])
     .where(passing(filtersOf(search)));
   if (shortlist) query = query.where(shortlist.condition);
-  if (cityId) query = query.where('cityId', '=', cityId);
   // Folded words hold only letters and digits, so they need no escaping.
   for (const word of words) if (!shortlist?.words.includes(word)) query = query.where('words', 'like', `% ${word}%`);
   query = query.where(
@@ -91,12 +94,25 @@ async function nearestFirst(db, query, { near, after, limit }) {
   return rows;
 }
 
+const inFeedOrder = (a, b) => b.rank - a.rank || b.publishedMs - a.publishedMs || (a.id < b.id ? 1 : -1);
+
+/** Trips to a city and trips through it are read apart, so that each uses its own index. All are equally near. */
+async function inCity(db, query, rank, search) {
+  const { cityId, limit } = search;
+  const through = db.selectFrom('listingWords').select('listingId').where('word', '=', passesThroughWord(cityId));
+  const rows = [
+    ...(await ranked(query.where('cityId', '=', cityId), rank, search)),
+    ...(await ranked(query.where(isAmong(db, 'id', through)), rank, search)),
+  ];
+  return rows.sort(inFeedOrder).slice(0, limit);
+}
+
 /** Up to `limit` rows of `{ id, rank, publishedMs }`. Each of `words` must start a word of the trip. */
 export async function searchFeed(db, search) {
   const shortlist = await shortlistFor(db, search.words, filtersOf(search));
   const query = matching(db, search, shortlist);
-  if (search.sort === 'copied') return ranked(query, sql.ref('copyCount'), search);
-  // One city's trips all lie at its centre.
-  if (search.sort === 'newest' || search.cityId) return ranked(query, null, search);
+  const rank = search.sort === 'copied' ? sql.ref('copyCount') : null;
+  if (search.cityId) return inCity(db, query, rank, search);
+  if (search.sort !== 'nearest') return ranked(query, rank, search);
   return shortlist ? ranked(query, closenessTo(onSphere(search.near)), search) : nearestFirst(db, query, search);
 }

@@ -1,5 +1,7 @@
+import { addDays } from '../../../domain/dates.js';
 import { hasLocation } from '../../../domain/geo/points.js';
 import { localTimeAt } from '../../../domain/localTime.js';
+import { cityOfDay } from '../../../domain/trips/dayCity.js';
 import { api, RequestError } from './client';
 
 const TEXTS_PER_CALL = 50;
@@ -8,20 +10,31 @@ const pointOf = (located) => located && { lat: located.lat, lng: located.lng };
 
 const isOnClockOf = (zone, { startsAt, start }) => Boolean(zone) && localTimeAt(Date.parse(startsAt), zone) === start;
 
+const dayIdOn = (trip, date) => trip.days.find((day) => day.date === date)?.id;
+
+const cityOn = (trip, date) => cityOfDay(trip, dayIdOn(trip, date));
+
 /** Where to look for an offer's location, in turn, as `{ near }`. A step gives nothing for an offer that it cannot help. */
 const stepsFor = (trip) => [
-  ({ geo }) => ({ near: pointOf(geo ?? [trip, ...trip.stops].find(hasLocation)) }),
-  // On a road trip, the day's own stops say more than the destination does.
+  ({ geo, date }) => ({ near: pointOf(geo ?? [cityOn(trip, date), ...trip.stops].find(hasLocation)) }),
+  // The day that a trip moves on still begins in the city before.
   ({ geo, date }) => {
-    const dayId = trip.days.find((day) => day.date === date).id;
+    const before = cityOn(trip, addDays(date, -1));
+    return !geo && before.id !== cityOn(trip, date).id && hasLocation(before) && { near: pointOf(before) };
+  },
+  // On a road trip, the day's own stops say more than its city does.
+  ({ geo, date }) => {
+    const dayId = dayIdOn(trip, date);
     const near = pointOf(trip.stops.findLast((stop) => stop.dayId === dayId && hasLocation(stop)));
     return !geo && near && { near };
   },
   // An event on another clock, such as the flight out, can be anywhere that keeps that clock.
-  ({ geo, occurrence }) =>
+  ({ geo, date, occurrence }) =>
     !geo &&
     occurrence.zone &&
-    !isOnClockOf(trip.timeZone, occurrence) && { accepts: (match) => isOnClockOf(match.timeZone, occurrence) },
+    !isOnClockOf(cityOn(trip, date).timeZone, occurrence) && {
+      accepts: (match) => isOnClockOf(match.timeZone, occurrence),
+    },
 ];
 
 async function geocode(texts, near) {

@@ -30,9 +30,16 @@ async function* byCity(db, event, nowMs, userIds) {
       yield rows.map((row) => match(row, 'wishlist', city.name));
 
   const destinations = await audiences.destinationsAmong(db, cityIds);
-  for (const city of cities.filter(({ id }) => destinations.has(id)))
-    for await (const rows of audiences.travellersTo(db, city.id, todayAt(city, nowMs), userIds))
-      yield rows.map((row) => match(row, 'trip', city.name));
+  const dayCities = await audiences.dayCitiesAmong(db, cityIds);
+  for (const city of cities) {
+    const readers = [
+      destinations.has(city.id) && audiences.travellersTo,
+      dayCities.has(city.id) && audiences.travellersThrough,
+    ];
+    for (const travellers of readers.filter(Boolean))
+      for await (const rows of travellers(db, city.id, todayAt(city, nowMs), userIds))
+        yield rows.map((row) => match(row, 'trip', city.name));
+  }
 }
 
 async function* byHome(db, subject, _nowMs, userIds) {

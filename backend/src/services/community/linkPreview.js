@@ -4,6 +4,7 @@ import { cardOf } from '../../../../domain/community/card.js';
 import { WEB_DIR } from '../../config/paths.js';
 
 const SITE_NAME = 'Gluten Free Trip Planner';
+const AND_LIST = new Intl.ListFormat('en-GB');
 
 // A server that runs without the web build still gives chat apps their preview.
 const BARE_PAGE = '<!doctype html><html lang="en"><head><meta charset="utf-8"></head><body></body></html>';
@@ -19,8 +20,9 @@ export const readAppPage = () =>
 
 /** The web app's page, with a published trip's title and description in place of its own. */
 export function withLinkPreview(html, snapshot, url) {
-  const { title, summary, destinationCity, dayCount, stopCount } = cardOf(snapshot);
-  const outline = `${counted(dayCount, 'day')} in ${destinationCity}, ${counted(stopCount, 'stop')}.`;
+  const { title, summary, route, dayCount, stopCount } = cardOf(snapshot);
+  const cities = AND_LIST.format(new Set(route));
+  const outline = `${counted(dayCount, 'day')} in ${cities}, ${counted(stopCount, 'stop')}.`;
   const description = `${outline} ${summary || 'A trip shared by a gluten-free traveller.'}`;
   const meta = (attribute, name, content) => `<meta ${attribute}="${name}" content="${escapeHtml(content)}">`;
   const tags = [

@@ -2,8 +2,9 @@ import { cardOf, searchWordsOf } from '../../../../domain/community/card.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { homeOf } from '../../../../domain/community/masking.js';
 import { stopsOfSnapshot } from '../../../../domain/community/publishing.js';
+import { routeOf } from '../../../../domain/trips/dayCity.js';
 import { listDays } from '../../models/days.js';
-import { deleteFeedEntry, saveFeedEntry } from '../../models/publicationFeed.js';
+import { deleteFeedEntry, passesThroughWord, saveFeedEntry } from '../../models/publicationFeed.js';
 import { listPlacesOfTrip } from '../../models/places.js';
 import { listMasks, savePublication } from '../../models/publications.js';
 import { listStops } from '../../models/stops.js';
@@ -18,7 +19,7 @@ export async function loadForPublishing(db, tripId) {
   const places = await listPlacesOfTrip(db, tripId);
   const trip = {
     ...row,
-    days: await listDays(db, tripId),
+    days: (await listDays(db, tripId)).map((day) => ({ ...day, city: day.cityId && findCity(day.cityId) })),
     stops: await listStops(db, tripId),
     places: Object.fromEntries(places.map((place) => [place.id, place])),
   };
@@ -27,13 +28,18 @@ export async function loadForPublishing(db, tripId) {
 
 export function feedEntryOf({ id, tripId, ownerId, copyCount, snapshot }, publishedMs) {
   const city = snapshot.cityId && findCity(snapshot.cityId);
+  const otherIds = new Set(routeOf(snapshot).map((stage) => stage.id));
+  otherIds.delete(snapshot.cityId);
+  const others = [...otherIds].map(findCity).filter(Boolean);
+  const cities = [city, ...others].filter(Boolean);
+  const area = cities.flatMap(({ name, region, country }) => [name, region, country]).join(' ');
   return {
     ...{ id, tripId, ownerId, copyCount, publishedMs },
     cityId: snapshot.cityId,
     dayCount: snapshot.days.length,
     tags: snapshot.tags,
-    position: city ?? stopsOfSnapshot(snapshot).find(hasLocation),
-    words: searchWordsOf(snapshot, city ? [city.name, city.region, city.country].join(' ') : ''),
+    position: cities[0] ?? stopsOfSnapshot(snapshot).find(hasLocation),
+    words: [...searchWordsOf(snapshot, area), ...others.map((other) => passesThroughWord(other.id))],
   };
 }
 

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../domain/dates.js';
+import { routeNames } from '../../../../domain/trips/dayCity.js';
 import { Badge, Card, Meta, Row, Stack, Text } from '..';
 import { useTranslation } from '../../i18n';
+import { routeText } from '../../i18n/route';
 import { radius, space } from '../../theme';
 import { CopyPlus, MapPin, WheatOff } from '../../theme/icons';
 import { RouteSketch } from './RouteSketch';
@@ -29,7 +31,9 @@ export function CommunityCard({ trip, onPress, compact, style }) {
           </Text>
         ) : null}
         <Meta icon={MapPin} lines={lines}>
-          {[trip.destinationCity, monthName(trip.month), t('community.stops', { count: trip.stopCount })].join(' · ')}
+          {[routeText(routeNames(trip)), monthName(trip.month), t('community.stops', { count: trip.stopCount })].join(
+            ' · ',
+          )}
         </Meta>
         {foodStopCount > 0 && (
           <Meta icon={WheatOff} tone={dedicatedCount > 0 ? 'action' : 'muted'}>

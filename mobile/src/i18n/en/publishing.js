@@ -42,7 +42,8 @@ export default {
   },
   heldBack: {
     title: 'Held back',
-    always: 'The member list, exact dates, photos and invite codes are never published.',
+    always:
+      'The member list, exact dates, booking details, where journeys end, photos and invite codes are never published.',
     stops_one: '{{count}} masked stop, which shows only its type',
     stops_other: '{{count}} masked stops, which show only their type',
     notes_one: '{{count}} private note',
@@ -58,6 +59,7 @@ export default {
     email: '{{where}} has an email address: {{found}}',
     phone: '{{where}} has what looks like a phone number: {{found}}',
     date: '{{where}} has one of your trip’s dates, {{found}}.',
+    booking: '{{where}} repeats a booking detail: {{found}}',
     lodgingName: '{{where}} may name your masked lodging, {{found}}.',
     lodging: '{{where}} is at your masked lodging, so it shows where you sleep.',
     event: '“{{found}}” is a named event, so it can give away your dates.',
@@ -80,6 +82,7 @@ export default {
     choice: 'Masked by you',
     lodging: 'Masked: where you sleep',
     parking: 'Masked: where you park',
+    transport: 'Masked: how you travel',
     calendar: 'Masked: from a calendar',
     home: 'Masked: close to your home',
     pin: 'Masked: a pin of your own',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
+import { routeNames } from '../../../../domain/trips/dayCity.js';
 import { useCommunityTrip } from '../../api/community';
 import { useLegs } from '../../api/legs';
 import {
@@ -22,6 +23,7 @@ import { ReportButton } from '../../components/community/ReportButton';
 import { DayPills } from '../../components/trips/DayPills';
 import { TripMap } from '../../components/trips/TripMap';
 import { useTranslation } from '../../i18n';
+import { routeText } from '../../i18n/route';
 import { useUser } from '../../store/session';
 import { radius, space } from '../../theme';
 import { CalendarPlus, CopyPlus, EyeOff, List, Map as MapIcon, MapPinOff, Share2 } from '../../theme/icons';
@@ -99,7 +101,7 @@ function PublishedTrip({ trip }) {
   return (
     <Page
       kicker={t('community.view.kicker')}
-      title={trip.destinationCity}
+      title={routeText(routeNames(trip))}
       scroll={false}
       actions={<RoundButton icon={Share2} label={t('community.view.share')} onPress={() => shareTrip(trip)} />}
       footer={<Button icon={CopyPlus} {...copy} />}

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { cityOfDay, routeOf } from '../../../../domain/trips/dayCity.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { Card, Meta, Row, Stack, StopMarker, Text, toast, toastError } from '../../components';
@@ -39,13 +40,14 @@ export function PublicStop({ stop, places, noteLines }) {
   );
 }
 
-function DayHeading({ day, stops, action, tools }) {
+function DayHeading({ day, city, stops, action, tools }) {
   const { t } = useTranslation();
   return (
     <Stack gap="sm" style={styles.day}>
       <Row>
-        <Stack grow>
+        <Stack grow gap="none">
           <Text variant="heading">{dayName(day)}</Text>
+          {city && <Meta icon={MapPin}>{city.name}</Meta>}
         </Stack>
         {action}
       </Row>
@@ -72,8 +74,18 @@ export function PublicItinerary({ trip, legs, dayId, header, dayAction, dayTools
       ]);
   }, [days, stops, dayId]);
 
+  const hasSeveralCities = routeOf(trip).length > 1;
+
   function renderRow({ item: { stop, followsMask, ...heading } }) {
-    if (!stop) return <DayHeading {...heading} action={dayAction?.(heading)} tools={dayTools?.(heading.day)} />;
+    if (!stop)
+      return (
+        <DayHeading
+          {...heading}
+          city={hasSeveralCities && cityOfDay(trip, heading.day.id)}
+          action={dayAction?.(heading)}
+          tools={dayTools?.(heading.day)}
+        />
+      );
     // Legs skip masked stops. One drawn under a masked stop would look like the route from that stop.
     const leg = !followsMask && legs.get(stop.id);
     return (

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { firstSharedDate, stopFieldsFromEvent, tripDatesFor } from '../../../../domain/events/events.js';
+import { dayForEvent, firstSharedDate, stopFieldsFromEvent, tripDatesFor } from '../../../../domain/events/events.js';
 import { datePart, localTimeAt } from '../../../../domain/localTime.js';
 import { can } from '../../../../domain/trips/members.js';
+import { routeNames } from '../../../../domain/trips/dayCity.js';
 import { Button, ListRow, Sheet, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText, shortDay } from '../../i18n/format';
+import { routeText } from '../../i18n/route';
 import { openTrip } from '../../navigation/actions';
 import { readTrip, tripActions, useTripCards } from '../../sync';
 import { Check, Luggage, Plus } from '../../theme/icons';
@@ -17,13 +19,20 @@ const dateIn = (trip, event) => firstSharedDate(event, trip, todayAt(event));
 
 const holds = (tripId, event) => readTrip(tripId)?.stops.some((stop) => stop.eventId === event.id);
 
+/** Where the trip is on the day that the event would go on. A trip that is not on this phone is known only by its card. */
+function whereAndWhen(card, event) {
+  const trip = readTrip(card.id);
+  const planned = trip && dayForEvent(event, trip, todayAt(event));
+  return planned ? `${planned.city.name} · ${shortDay(planned.day.date)}` : routeText(routeNames(card));
+}
+
 async function addToItsDay(tripId, event) {
   if (!readTrip(tripId)) await tripActions.refreshTrip(tripId);
-  const trip = readTrip(tripId);
-  const date = dateIn(trip, event);
-  const dayIndex = trip.days.findIndex((day) => day.date === date);
-  await tripActions.addStop(tripId, { ...stopFieldsFromEvent(event, date), dayId: trip.days[dayIndex].id }, { event });
-  toast(i18n.t('trips.addStop.added', { title: event.title, number: dayIndex + 1 }), {
+  const planned = dayForEvent(event, readTrip(tripId), todayAt(event));
+  if (!planned) throw new Error(i18n.t('events.noSharedDay'));
+  const { day, index } = planned;
+  await tripActions.addStop(tripId, { ...stopFieldsFromEvent(event, day.date), dayId: day.id }, { event });
+  toast(i18n.t('trips.addStop.added', { title: event.title, number: index + 1 }), {
     title: i18n.t('trips.addTo.open'),
     onPress: () => openTrip(tripId),
   });
@@ -68,11 +77,7 @@ export function AddEventToTrip({ event }) {
               key={trip.id}
               icon={holds(trip.id, event) ? Check : Luggage}
               title={trip.title}
-              detail={
-                holds(trip.id, event)
-                  ? t('events.inTrip')
-                  : `${trip.destinationCity} · ${shortDay(dateIn(trip, event))}`
-              }
+              detail={holds(trip.id, event) ? t('events.inTrip') : whereAndWhen(trip, event)}
               onPress={() => choose(trip.id)}
             />
           ))}

@@ -4,13 +4,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { PHOTO_LIMITS } from '../../../../domain/media/photos.js';
-import { stopState } from '../../../../domain/trips/stopState.js';
+import { posterOf } from '../../../../domain/media/poster.js';
 import { photoQuery } from '../../api/media';
 import { Button, Card, LoadingPage, Notice, Page, SwitchRow, Text, toast, toastError } from '../../components';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
 import { useLandmarks } from '../../hooks/useLandmarks';
 import { useTranslation } from '../../i18n';
+import { dateRangeText } from '../../i18n/format';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
 import { shareFile } from '../../services/share';
 import { useTrip } from '../../sync';
@@ -37,8 +38,7 @@ function PosterMaker({ trip }) {
   const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perPoster);
   const images = useQueries({ queries: chosen.map((photo) => photoQuery(photo, 'small')) });
 
-  const takesPlace = (stop) => !stopState(trip, stop).isOff;
-  const route = shown.filter(hasLocation).filter(takesPlace);
+  const { route, ...heading } = posterOf(trip, shown);
   const pins = posterPins(route);
   const points = route.length > 0 ? route : [trip].filter(hasLocation);
   const mapWidth = width - 2 * POSTER_MARGIN;
@@ -87,9 +87,9 @@ function PosterMaker({ trip }) {
       <View style={{ alignItems: 'center' }}>
         <ForExport ref={poster} width={width}>
           <Poster
-            trip={trip}
+            {...heading}
+            dates={dateRangeText(trip)}
             width={width}
-            stopCount={trip.stops.filter(takesPlace).length}
             pins={pins}
             map={frame && <PosterMap frame={frame} route={route} pins={pins} shapes={shapes.data} sights={landmarks} />}
             photoUris={images.map((image) => image.data).filter(Boolean)}

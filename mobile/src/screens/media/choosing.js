@@ -1,23 +1,21 @@
 // Which stops and photos go into a poster or a reel.
 import { useState } from 'react';
-import { homeOf, isMasked, isMaskedInCase } from '../../../../domain/community/masking.js';
-import { stopsByDay } from '../../../../domain/trips/ordering.js';
+import { homeOf, isMaskedInCase, shownStops } from '../../../../domain/community/masking.js';
 import { useMasks } from '../../api/publishing';
 import { toast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 
-/** The stops that publishing would show, in order. `withDoubtful` adds those that it masks only as a precaution. */
+/** `shownStops`, by the owner's choices and this user's home. */
 export function useShownStops(trip, { withDoubtful } = {}) {
   const home = homeOf(useUser() ?? {});
   const { data: masks = {}, isFetching } = useMasks(trip);
   const offline = useOffline();
   const masking = { masks, home, places: trip.places };
-  const stops = [...stopsByDay(trip.days, trip.stops).values()].flat();
   return {
-    shown: stops.filter((stop) => !isMasked(stop, masking) || (withDoubtful && isMaskedInCase(stop, masking))),
-    hasDoubtful: trip.role === 'owner' && stops.some((stop) => isMaskedInCase(stop, masking)),
+    shown: shownStops(trip, masking, { withDoubtful }),
+    hasDoubtful: trip.role === 'owner' && trip.stops.some((stop) => isMaskedInCase(stop, masking)),
     isChecking: isFetching && !offline,
   };
 }

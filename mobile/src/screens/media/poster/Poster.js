@@ -1,7 +1,7 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
 import { clip, codePointCount } from '../../../../../domain/text.js';
 import { useTranslation } from '../../../i18n';
-import { dateRangeText } from '../../../i18n/format';
+import { routeText } from '../../../i18n/route';
 import { PALETTES, radius, space, TYPE } from '../../../theme';
 
 export const POSTER_MARGIN = space.md;
@@ -31,16 +31,14 @@ const Key = ({ numbered, rest }) => {
   );
 };
 
-export const Poster = ({ trip, stopCount, width, map, pins, photoUris }) => {
+export const Poster = ({ title, cities, dates, stopCount, width, map, pins, photoUris }) => {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={t('media.poster.preview', { title: trip.title })} style={[styles.poster, { width }]}>
+    <View role="img" aria-label={t('media.poster.preview', { title })} style={[styles.poster, { width }]}>
       <View>
-        <Words style={[TYPE.kicker, styles.tinted]}>{trip.destinationCity}</Words>
-        <Words style={[TYPE.title, styles.white]}>{trip.title}</Words>
-        <Words
-          style={[TYPE.strong, styles.tinted]}
-        >{`${dateRangeText(trip)} · ${t('trips.stopCount', { count: stopCount })}`}</Words>
+        <Words style={[TYPE.kicker, styles.tinted]}>{routeText(cities)}</Words>
+        <Words style={[TYPE.title, styles.white]}>{title}</Words>
+        <Words style={[TYPE.strong, styles.tinted]}>{`${dates} · ${t('trips.stopCount', { count: stopCount })}`}</Words>
       </View>
       {map && (
         <View style={styles.rounded}>
