@@ -20,7 +20,7 @@ const phoneEvent = (startDate, endDate, fields, phone = IN_ROME) =>
 const whenOffered = (...args) => offersFor(...args).map(({ date, time }) => [date, time]);
 
 test('a one-day trip offers an event that evening', () => {
-  const trip = { ...JUNE, startDate: '2030-12-25', endDate: '2030-12-25' };
+  const trip = tripOn('2030-12-25', '2030-12-25', 'Europe/Rome');
   const event = phoneEvent('2030-12-25T17:00:00Z', '2030-12-25T19:00:00Z');
   assert.deepEqual(whenOffered(trip, [event]), [['2030-12-25', '18:00']]);
 });
