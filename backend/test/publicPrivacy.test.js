@@ -6,11 +6,11 @@ import fc from 'fast-check';
 import { writeItinerary } from '../../domain/calendar/writeCalendar.js';
 import { shownStops } from '../../domain/community/masking.js';
 import { addDays } from '../../domain/dates.js';
-import { legsOf } from '../../domain/geo/points.js';
 import { reelStoryboard } from '../../domain/media/photos.js';
 import { posterOf } from '../../domain/media/poster.js';
 import { STOP_TYPES } from '../../domain/places/places.js';
 import { copiedStopFields } from '../../domain/community/publishing.js';
+import { legsOfDay } from '../../domain/trips/legs.js';
 import { TYPED_BY_HAND } from '../../domain/test/support/typedByHand.js';
 import { addStop, createTrip, PASSWORD, ROME, startApi } from './support/api.js';
 import { addPlace } from './support/community.js';
@@ -125,7 +125,8 @@ async function allThatIsPublic(api, { secrets, trip }, id) {
     await stranger.raw.get('/community/trips', { sort: 'nearest', near: '41,12' }),
   ];
   // The app asks for legs between the stops that it was given.
-  const pairs = legsOf(replies[0].body.data?.stops ?? []).map(({ from, to }) => ({ from, to }));
+  const shared = replies[0].body.data;
+  const pairs = (shared?.days ?? []).flatMap((day) => legsOfDay(shared, day)).map(({ from, to }) => ({ from, to }));
   if (pairs.length > 0) replies.push(await api.anonymous.raw.post('/routes', { pairs }).expect(200));
   const search = await api.anonymous.get('/community/trips', { q: trip.title });
   for (const q of [...secrets].filter(isWord))

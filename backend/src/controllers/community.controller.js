@@ -13,7 +13,6 @@ import { countCopy } from '../models/publications.js';
 import { insertStops } from '../models/stops.js';
 import { readAppPage, withLinkPreview } from '../services/community/linkPreview.js';
 import { cityMeantBy } from '../services/search/gazetteer.js';
-import { askForStreets } from '../services/trips/coverage.js';
 import { createTrip } from '../services/trips/creation.js';
 import {
   findVisiblePublication,
@@ -63,7 +62,7 @@ async function copyDays({ db, user, at }, snapshot, days) {
   const stops = [];
   for (const [d, { id: dayId, tripId }] of days.entries()) {
     const day = snapshot.days[d];
-    if (day.note || day.city) await updateDay(db, dayId, { note: day.note, cityId: day.city?.id ?? null });
+    if (day.note) await updateDay(db, dayId, { note: day.note });
     for (const [orderIndex, stop] of day.stops.entries()) {
       const fields = { ...copiedStopFields(stop, places), id: randomUUID(), tripId, dayId, orderIndex };
       stops.push(newStop(fields, { userId: user.id, at }));
@@ -76,12 +75,12 @@ export async function copy(context) {
   const { db, user, body } = context;
   const { id: publicationId, ownerId, snapshot } = await requirePublication(context);
   const { title, destinationCity, cityId, note } = snapshot;
+  const fields = { title, destinationCity, cityId, note, dayCityIds: snapshot.days.map((day) => day.city?.id ?? null) };
   const range = parseInput(dateRange, { ...body, endDate: addDays(body.startDate, snapshot.days.length - 1) });
 
-  const { id, days } = await createTrip(context, { id: body.id, title, destinationCity, cityId, note, ...range });
+  const { id, days } = await createTrip(context, { id: body.id, ...fields, ...range });
   if (days) {
     await copyDays(context, snapshot, days);
-    if (snapshot.days.some((day) => day.city)) await askForStreets(context, id);
     if (ownerId !== user.id) await countCopy(db, publicationId, user.id);
   }
   return loadTripView(db, id, 'owner');
