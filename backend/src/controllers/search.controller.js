@@ -6,12 +6,14 @@ import { countListedNear } from '../models/dining.js';
 import { describePoint, geocodeText, hasVenueData, ownTownNamed, searchText } from '../services/search/geocode.js';
 import { findCity, suggestCities } from '../services/search/gazetteer.js';
 import { sightsAround } from '../services/search/sights.js';
+import { timeZoneOfStop } from '../services/trips/stopDetails.js';
 import { presentCity } from '../views/places.view.js';
 
-export const find = async ({ server, user, query: { q, near, limit } }) => ({
-  items: await searchText(server, q, { near, limit, userId: user.id }),
-  next: null,
-});
+/** Each item has the zone that a stop there would get, so that the app can check a journey's times before it is sent. */
+export async function find({ server, user, query: { q, near, limit } }) {
+  const items = await searchText(server, q, { near, limit, userId: user.id });
+  return { items: items.map((item) => ({ ...item, timeZone: timeZoneOfStop(item, null) })), next: null };
+}
 
 export async function listSights({ db, user, query: { near, radiusKm, limit } }) {
   const sights = sightsAround(near, radiusKm * 1000).slice(0, limit);

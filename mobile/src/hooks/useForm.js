@@ -24,7 +24,7 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
 
   function refuse(fields, message, { bySchema } = {}) {
     setRefused({ fields: fields ?? {}, bySchema });
-    setProblem(Object.keys(fields ?? {}).some((name) => name in values) ? null : message);
+    setProblem(Object.keys(fields ?? {}).some((path) => path.split('.')[0] in values) ? null : message);
   }
 
   async function submit() {

@@ -96,9 +96,9 @@ export function PlanB(props) {
   );
 }
 
-const Groceries = (props) => {
+export const Groceries = (props) => {
   const { t } = useTranslation();
-  return <Section {...props} title={t('meals.groceries')} find={groceriesNear} searchedSpots="grocerySpots" />;
+  return <Section title={t('meals.groceries')} {...props} find={groceriesNear} searchedSpots="grocerySpots" />;
 };
 
 /** The food part of a stop's sheet: checking with the venue, other places nearby and groceries. `onDone` closes the stop's sheet. */
@@ -106,7 +106,7 @@ export function StopDining(props) {
   const isFood = isFoodStop(props.stop);
   return (
     <>
-      {isFood && <VenueCheck {...props} />}
+      {(isFood || props.stop.hasBreakfast || props.stop.checkedAt) && <VenueCheck {...props} />}
       {isFood && <PlanB {...props} />}
       {props.stop.type === 'lodging' && <Groceries {...props} />}
     </>

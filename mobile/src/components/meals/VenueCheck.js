@@ -10,7 +10,17 @@ import { tripActions } from '../../sync';
 import { space } from '../../theme';
 import { Languages, MessageCircle, Phone } from '../../theme/icons';
 
-const QUESTIONS = ['preparation', 'fryer', 'pasta'];
+const ASKING = {
+  venue: { words: 'meals.venue', questions: ['preparation', 'fryer', 'pasta'] },
+  hotel: { words: 'stopForm.hotel', questions: ['offer', 'buffet', 'toaster'] },
+};
+
+/** `onDone` closes the sheet, which would cover the message of a device that cannot call. */
+export const callVenue = (phone, onDone) =>
+  dial(phone).catch(() => {
+    onDone();
+    toast(i18n.t('meals.venue.cannotCall', { phone }));
+  });
 
 function checkText(trip, { checkedBy, checkedAt }) {
   if (!checkedAt) return i18n.t('meals.venue.staysInTrip');
@@ -22,29 +32,25 @@ function checkText(trip, { checkedBy, checkedAt }) {
 export function VenueCheck({ trip, stop, onDone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const phone = trip.places[stop.placeId]?.phone;
-  const check = { title: t('meals.venue.checked'), detail: checkText(trip, stop) };
+  const { words, questions } = stop.hasBreakfast ? ASKING.hotel : ASKING.venue;
+  // A stop's own number has its Call button with the booking details.
+  const phone = !stop.phone && trip.places[stop.placeId]?.phone;
+  const check = { title: t(`${words}.checked`), detail: checkText(trip, stop) };
 
   const setChecked = (venueChecked) =>
     tripActions.editStop(trip.id, stop.id, { venueChecked, checkedVenue: venueOf(stop) }).catch(toastError);
 
-  const call = () =>
-    dial(phone).catch(() => {
-      onDone();
-      toast(t('meals.venue.cannotCall', { phone }));
-    });
-
   function showCard() {
     onDone();
-    navigation.navigate('DiningCard', { tripId: trip.id });
+    navigation.navigate('DiningCard', { tripId: trip.id, dayId: stop.dayId });
   }
 
   return (
     <Stack gap="sm" style={{ marginTop: space.sm }}>
-      <Text variant="kicker">{t('meals.venue.title')}</Text>
-      {QUESTIONS.map((question) => (
+      <Text variant="kicker">{t(`${words}.title`)}</Text>
+      {questions.map((question) => (
         <Meta key={question} icon={MessageCircle} tone="text">
-          {t(`meals.venue.questions.${question}`)}
+          {t(`${words}.questions.${question}`)}
         </Meta>
       ))}
       <Row wrap>
@@ -55,11 +61,11 @@ export function VenueCheck({ trip, stop, onDone }) {
             icon={Phone}
             title={t('meals.venue.call')}
             label={t('meals.venue.callPlace', { name: stop.title })}
-            onPress={call}
+            onPress={() => callVenue(phone, onDone)}
           />
         ) : null}
         <Button small kind="soft" icon={Languages} title={t('meals.card.title')} onPress={showCard} />
-        {phone ? null : <Text variant="meta">{t('meals.venue.noPhone')}</Text>}
+        {phone || stop.phone ? null : <Text variant="meta">{t('meals.venue.noPhone')}</Text>}
       </Row>
       {can(trip.role, 'edit') ? (
         <SwitchRow {...check} value={Boolean(stop.checkedAt)} onChange={setChecked} />

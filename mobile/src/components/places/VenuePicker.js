@@ -15,6 +15,7 @@ import { MapPinned, Search } from '../../theme/icons';
  */
 export function VenuePicker({
   label,
+  searchLabel,
   value,
   address = '',
   near,
@@ -79,7 +80,7 @@ export function VenuePicker({
           hideLabel
           clearable
           icon={Search}
-          label={t('common.venue.search')}
+          label={searchLabel ?? t('common.venue.search')}
           hint={onText && text.trim() ? keptHint : t('search.pasteHint')}
           value={text}
           onChange={write}

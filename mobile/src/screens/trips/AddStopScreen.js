@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { typedVenue } from '../../../../domain/geo/pastedText.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
@@ -21,9 +22,20 @@ import { ResultRow } from '../../components/places/ResultRow';
 import { SearchResults } from '../../components/places/SearchResults';
 import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
-import { readTrip } from '../../sync';
-import { Bookmark, Landmark, Link, MapPinned, PencilLine, Search, Utensils } from '../../theme/icons';
+import { readTrip, useSync } from '../../sync';
+import {
+  BedDouble,
+  Bookmark,
+  Landmark,
+  Link,
+  MapPinned,
+  PencilLine,
+  Search,
+  TrainFront,
+  Utensils,
+} from '../../theme/icons';
 import { AddChoiceButton } from './AddChoiceButton';
+import { lacksNights, NightsQuestion } from './NightsQuestion';
 import { SavedChoices, Suggestions } from './PlaceChoices';
 import { SightChoices } from './SightChoices';
 import { StreetsProgress } from './StreetsProgress';
@@ -58,14 +70,18 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
   const [{ dayId, near, lodgings, plannedIds }, setFocus] = useState(() => focusOn(startDayId ?? days[0].id));
   const [text, setText] = useState('');
   const [source, setSource] = useState('eat');
+  const [lodgingId, setLodgingId] = useState(null);
+  const needsNights = useSync(() => lacksNights(readTrip(tripId), lodgingId));
   const number = days.findIndex((day) => day.id === dayId) + 1 || days.length;
 
   function renderAdd(venue, fields = stopFieldsOf(venue)) {
-    const onAdded = (stopId) =>
+    function onAdded(stopId) {
+      if (fields.type === 'lodging') setLodgingId(stopId);
       toast(t('trips.addStop.added', { title: fields.title, number }), {
         title: t('trips.addStop.addDetails'),
         onPress: () => navigation.navigate('StopEditor', { tripId, stopId, justAdded: 'yes' }),
       });
+    }
     return <AddChoiceButton tripId={tripId} fields={{ ...fields, dayId }} place={venue.place} onAdded={onAdded} />;
   }
 
@@ -100,6 +116,17 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
     navigation.navigate('StopEditor', { tripId, dayId, ...typed, ...params });
   }
 
+  const starts = [
+    { icon: BedDouble, title: t('stopForm.stay.add'), onPress: () => write({ type: 'lodging' }) },
+    {
+      icon: TrainFront,
+      title: t('stopForm.journey.add'),
+      onPress: () => navigation.navigate('StopEditor', { tripId, dayId, type: 'transport' }),
+    },
+    { icon: MapPinned, title: t('common.venue.dropPin'), onPress: () => write({ pin: 'yes' }) },
+    { icon: PencilLine, title: t('trips.addStop.write'), onPress: () => write() },
+  ];
+
   function renderSource() {
     if (source === 'saved') return <SavedChoices near={near} renderPlace={renderPlace} />;
     if (!near)
@@ -119,6 +146,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
       kicker={title}
       title={t('trips.addStop.title')}
       actions={<Button small title={t('common.done')} onPress={() => leaveScreen(navigation)} />}
+      footer={needsNights && <NightsQuestion tripId={tripId} stopId={lodgingId} />}
     >
       <TextField
         hideLabel
@@ -141,22 +169,9 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
         />
       )}
       <Row wrap>
-        <Button
-          small
-          kind="secondary"
-          icon={MapPinned}
-          title={t('common.venue.dropPin')}
-          onPress={() => write({ pin: 'yes' })}
-          style={{ flexGrow: 1 }}
-        />
-        <Button
-          small
-          kind="secondary"
-          icon={PencilLine}
-          title={t('trips.addStop.write')}
-          onPress={() => write()}
-          style={{ flexGrow: 1 }}
-        />
+        {starts.map((start) => (
+          <Button key={start.title} small kind="secondary" style={styles.start} {...start} />
+        ))}
       </Row>
       <StreetsProgress tripId={tripId} />
       {!searching && <Segments options={sources} value={source} onChange={setSource} />}
@@ -171,3 +186,5 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
     </Page>
   );
 });
+
+const styles = StyleSheet.create({ start: { flexGrow: 1, flexBasis: '40%' } });

@@ -3,23 +3,18 @@ import { distanceM } from '../../../../domain/geo/points.js';
 import { useSights } from '../../api/sights';
 import { Button, Card, Loaded, Meta, Placeholder, Text } from '../../components';
 import { keepingUnits, SightRow } from '../../components/places/ResultRow';
-import { i18n, useTranslation } from '../../i18n';
-import { durationText } from '../../i18n/format';
+import { useTranslation } from '../../i18n';
 import { Landmark, Utensils } from '../../theme/icons';
+import { lengthText } from './stopForm/LengthField';
 
 const FIRST_SHOWN = 15;
-
-const visitText = (minutes) =>
-  minutes % 30 === 0 && minutes >= 60
-    ? i18n.t('search.sights.hours', { hours: minutes / 60 })
-    : durationText(minutes * 60);
 
 const Sight = ({ sight, end }) => {
   const { t } = useTranslation();
   return (
     <SightRow
       sight={sight}
-      note={t('search.sights.visit', { time: keepingUnits(visitText(sight.visitMin)) })}
+      note={t('search.sights.visit', { time: keepingUnits(lengthText(sight.visitMin)) })}
       end={end}
     >
       <Meta icon={Utensils} tone={sight.listedNearby > 0 ? 'action' : 'muted'}>

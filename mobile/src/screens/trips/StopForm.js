@@ -1,18 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { newStopInput } from '../../../../domain/schemas/stops.js';
+import { STOP_TYPES } from '../../../../domain/places/places.js';
+import { stopInTrip } from '../../../../domain/schemas/stopInTrip.js';
+import { isJourney } from '../../../../domain/trips/journeys.js';
+import { isStay } from '../../../../domain/trips/stays.js';
 import { namesVenue } from '../../../../domain/trips/stops.js';
-import { guessStopType } from '../../../../domain/trips/writtenStop.js';
-import {
-  Button,
-  Labelled,
-  Notice,
-  Page,
-  PillChoice,
-  Row,
-  stopTypeOptions,
-  TextField,
-  TimeField,
-} from '../../components';
+import { Button, Labelled, Notice, Page, PillChoice, stopTypeOptions, TextField, TimeField } from '../../components';
 import { DayPills } from '../../components/trips/DayPills';
 import { MealField } from '../../components/meals/MealField';
 import { NewerText, useNewerText } from '../../components/sync/NewerText';
@@ -20,37 +11,31 @@ import { VenuePicker } from '../../components/places/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useTranslation } from '../../i18n';
-import { space } from '../../theme';
 import { NoteFields } from './NoteFields';
+import { BookingFields } from './stopForm/BookingFields';
+import { JourneyFields } from './stopForm/JourneyFields';
+import { LengthField } from './stopForm/LengthField';
+import { Pair } from './stopForm/Pair';
+import { StayFields } from './stopForm/StayFields';
+import { changedFields, inputOf, journeyName, onDay, valuesOf } from './stopForm/values';
 import { useStopVenue } from './useStopVenue';
 import { anchorOf } from './venues';
 
-const FIELDS = [
-  'title',
-  'type',
-  'dayId',
-  'time',
-  'activity',
-  'note',
-  'notePrivate',
-  'placeId',
-  'lat',
-  'lng',
-  'address',
-  'meal',
-  'link',
-];
-
-// A new stop's meal is guessed for as long as it is left undefined.
-const guessesFor = ({ type, title }) => ({ meal: undefined, type: type === 'other' ? guessStopType(title) : type });
-
-/** Every field of a stop. `onSave(input, { changed, place })` stores it and leaves. */
+/** Every field of a stop. `onSave(input, { changed, place, zones, seen })` stores it and leaves. */
 export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   const { t } = useTranslation();
+  const initial = valuesOf(stop);
   const form = useForm({
-    schema: newStopInput,
-    initial: { ...Object.fromEntries(FIELDS.map((name) => [name, stop[name]])), ...(!stop.id && guessesFor(stop)) },
-    onSubmit: (input) => onSave(input, { changed: form.changed, place: venue?.place, seen: newer.seen }),
+    schema: stopInTrip(trip),
+    initial,
+    toInput: inputOf,
+    onSubmit: (input, values) =>
+      onSave(input, {
+        changed: changedFields(initial, values),
+        place: venue?.place,
+        zones: { timeZone: values.timeZone, arrivalTimeZone: values.arrival?.timeZone },
+        seen: newer.seen,
+      }),
   });
   const newer = useNewerText(
     form,
@@ -59,7 +44,8 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   );
   useDiscardGuard(form.dirty && !form.busy);
 
-  const { venue, rename, pickType, choose: chooseVenue, writeAddress } = useStopVenue(trip, stop, form);
+  const { values } = form;
+  const { venue, rename, pickType, choose: chooseVenue, writeAddress, leaveFrom } = useStopVenue(trip, stop, form);
 
   const footer = (
     <>
@@ -68,63 +54,24 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
       <Button title={saveTitle} busy={form.busy} disabled={newer.isWaiting} onPress={form.submit} />
     </>
   );
-  const where = (
-    <VenuePicker
-      label={t('trips.stop.where')}
-      value={venue}
-      address={form.values.address}
-      error={form.errors.address}
-      onText={writeAddress}
-      type={form.values.type}
-      near={anchorOf(trip, form.values.dayId)}
-      landmarks={trip.stops.filter(({ id }) => id !== stop.id)}
-      startPinning={pinFirst}
-      onChange={chooseVenue}
-    />
-  );
   const kind = (
     <Labelled label={t('trips.stop.type')}>
       <PillChoice
         wrap
         label={t('trips.stop.type')}
-        options={stopTypeOptions()}
+        options={stopTypeOptions(STOP_TYPES)}
         {...form.field('type')}
         onChange={pickType}
       />
     </Labelled>
   );
-  const { title: name, placeId, lat } = form.values;
-  const hasClaim = Boolean(placeId) || (Boolean(stop.checkedAt) && lat === stop.lat);
-  const mayBeOtherVenue = venue && hasClaim && Boolean(name.trim()) && !namesVenue(name, venue.name);
-  // What and where come first for a new stop. An edit is mostly of the time or the note.
-  const isNew = !stop.id;
-  return (
-    <Page kicker={trip.title} title={title} footer={footer}>
-      {pinFirst && where}
-      <TextField label={t('trips.stop.name')} {...form.field('title')} onChange={rename} />
-      {mayBeOtherVenue && (
-        <Notice tone="warning" message={t('trips.stop.stillAt', { name: venue.name })}>
-          <Button small kind="card" title={t('trips.stop.otherVenue')} onPress={() => chooseVenue(null)} />
-        </Notice>
-      )}
-      {isNew && !pinFirst && where}
-      {isNew && kind}
-      <Row wrap style={styles.pair}>
-        <TimeField clearable label={t('trips.stop.time')} style={styles.half} {...form.field('time')} />
-        <TextField
-          label={t('trips.stop.activity')}
-          placeholder={t('trips.stop.activityExample')}
-          style={styles.half}
-          {...form.field('activity')}
-        />
-      </Row>
-      <MealField
-        trip={trip}
-        stop={form.values}
-        place={venue?.place}
-        value={form.values.meal}
-        onChange={(meal) => form.set({ meal })}
-      />
+  const day = (label) => (
+    <Labelled label={label}>
+      <DayPills days={trip.days} value={values.dayId} onChange={(dayId) => form.set(onDay(trip, values, dayId))} />
+    </Labelled>
+  );
+  const noteAndLink = (
+    <>
       <NoteFields form={form} trip={trip} />
       <TextField
         label={t('search.link.label')}
@@ -133,19 +80,89 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
         autoCapitalize="none"
         autoCorrect={false}
         {...form.field('link')}
-        value={form.values.link ?? ''}
+        value={values.link ?? ''}
       />
-      {!isNew && kind}
-      <Labelled label={t('trips.dayFilter')}>
-        <DayPills days={trip.days} {...form.field('dayId')} />
-      </Labelled>
+    </>
+  );
+  // What and where come first for a new stop. An edit is mostly of the time or the note.
+  const isNew = !stop.id;
+  const isTypeOpen = isNew && stop.type === 'other';
+
+  if (isJourney(values))
+    return (
+      <Page kicker={trip.title} title={title} footer={footer}>
+        {!isJourney(stop) && kind}
+        <JourneyFields trip={trip} form={form} day={day(t('stopForm.journey.departureDay'))} onFrom={leaveFrom} />
+        <BookingFields form={form} />
+        <TextField label={t('trips.stop.name')} placeholder={journeyName(values)} {...form.field('title')} />
+        {noteAndLink}
+        {isJourney(stop) && !isNew && kind}
+      </Page>
+    );
+
+  const where = (
+    <VenuePicker
+      label={t('trips.stop.where')}
+      value={venue}
+      address={values.address}
+      error={form.errors.address}
+      onText={writeAddress}
+      type={values.type}
+      near={anchorOf(trip, values.dayId)}
+      landmarks={trip.stops.filter(({ id }) => id !== stop.id)}
+      startPinning={pinFirst}
+      onChange={chooseVenue}
+    />
+  );
+  const hasClaim = Boolean(values.placeId) || (Boolean(stop.checkedAt) && values.lat === stop.lat);
+  const mayBeOtherVenue = venue && hasClaim && Boolean(values.title.trim()) && !namesVenue(values.title, venue.name);
+  const isLodging = values.type === 'lodging';
+  // A field that is rarely wanted for this type still shows if the stop has something in it, so nothing is saved unseen.
+  const holds = (...names) => names.some((name) => initial[name] || values[name]);
+  const hasActivity = !isStay(values) || holds('activity', 'meal');
+  const isWhereFirst = pinFirst || (isNew && stop.type === 'lodging');
+  return (
+    <Page kicker={trip.title} title={title} footer={footer}>
+      {isWhereFirst && where}
+      <TextField label={t('trips.stop.name')} {...form.field('title')} onChange={rename} />
+      {mayBeOtherVenue && (
+        <Notice tone="warning" message={t('trips.stop.stillAt', { name: venue.name })}>
+          <Button small kind="card" title={t('trips.stop.otherVenue')} onPress={() => chooseVenue(null)} />
+        </Notice>
+      )}
+      {isNew && !isWhereFirst && where}
+      {isTypeOpen && kind}
+      {isLodging && day(t('stopForm.stay.checkIn'))}
+      {isLodging && <StayFields trip={trip} form={form} />}
+      {(isLodging || holds('phone', 'bookingRef')) && <BookingFields form={form} />}
+      <Pair>
+        <TimeField
+          clearable
+          label={t(isStay(values) ? 'stopForm.stay.checkInTime' : 'trips.stop.time')}
+          {...form.field('time')}
+        />
+        {hasActivity && (
+          <TextField
+            label={t('trips.stop.activity')}
+            placeholder={t('trips.stop.activityExample')}
+            {...form.field('activity')}
+          />
+        )}
+      </Pair>
+      <LengthField {...form.field('durationMin')} />
+      {hasActivity && (
+        <MealField
+          trip={trip}
+          stop={values}
+          place={venue?.place}
+          value={values.meal}
+          onChange={(meal) => form.set({ meal })}
+        />
+      )}
+      {noteAndLink}
+      {!isTypeOpen && kind}
+      {!isLodging && day(t('trips.dayFilter'))}
       {!isNew && where}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { alignItems: 'flex-start', rowGap: space.md },
-  // Room for a twelve-hour time and its Clear button.
-  half: { flexGrow: 1, flexBasis: 170 },
-});

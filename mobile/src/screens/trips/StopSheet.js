@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
+import { isJourney } from '../../../../domain/trips/journeys.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { can } from '../../../../domain/trips/members.js';
 import { isFoodStop, stopState } from '../../../../domain/trips/stopState.js';
@@ -32,6 +33,7 @@ import {
 } from '../../theme/icons';
 import { ActionGrid } from './ActionGrid';
 import { deleteWithUndo } from './tripChanges';
+import { StopBooking, StopTimes } from './StopBooking';
 import { StopChangeNotice } from './StopChangeNotice';
 
 /** A truck or event shows its own times instead of opening hours, and a visited stop needs neither. */
@@ -111,7 +113,9 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
       <StopClaim state={state} />
       <StopChangeNotice trip={trip} stop={stop} state={state} onDone={onClose} />
       {showsHours(stop, place, state) && <HoursLine hours={state.hours} date={state.date} time={stop.time} />}
-      {where.address ? <Meta icon={MapPin}>{where.address}</Meta> : null}
+      {where.address && !isJourney(stop) ? <Meta icon={MapPin}>{where.address}</Meta> : null}
+      <StopTimes trip={trip} stop={stop} />
+      <StopBooking stop={stop} onDone={onClose} />
       <NoteLine note={stop.note} notePrivate={stop.notePrivate} />
       {stop.link ? (
         <ListRow

@@ -7,7 +7,7 @@ import { useTranslation } from '../../i18n';
 import { stopFieldsOf, storableLink } from './venues';
 
 const SAME_SPOT_M = 100;
-const NOWHERE = { placeId: null, lat: null, lng: null, address: '' };
+const NOWHERE = { placeId: null, lat: null, lng: null, address: '', timeZone: undefined };
 
 /** Whether a saved stop bears its venue's name. Unless that is a listed place, a search says what is at its pin. */
 function useHasVenueName(trip, stop) {
@@ -24,15 +24,16 @@ function useHasVenueName(trip, stop) {
   return !stop.title || names.includes(stop.title);
 }
 
-/** Keeps a stop form's name, type, address and link in step with the venue in its Where field. */
+/** Keeps a stop form's name, type, address, link and length in step with the venue in its Where field. */
 export function useStopVenue(trip, stop, form) {
   const [venue, setVenue] = useState(
     hasLocation(stop) ? { ...stop, name: trip.places[stop.placeId]?.name ?? stop.title } : null,
   );
-  // A name or link that the user wrote stays; one that came with a venue follows the next venue.
+  // A name, link or length that the user wrote stays; one that came with a venue follows the next venue.
   const hadVenueName = useHasVenueName(trip, stop);
   const wroteName = useRef(undefined);
   const venueLink = useRef(stop.link && hasLocation(typedVenue(stop.link)) ? stop.link : null);
+  const venueLength = useRef(null);
 
   // A new stop's type follows its name, until the user picks one or a venue brings its own.
   const isTypeSettled = useRef(Boolean(stop.id) || stop.type !== 'other');
@@ -54,16 +55,24 @@ export function useStopVenue(trip, stop, form) {
     return { link };
   }
 
+  function lengthFields(durationMin) {
+    if (form.values.durationMin !== venueLength.current) return {};
+    venueLength.current = durationMin;
+    return { durationMin };
+  }
+
   function choose(next) {
     setVenue(next);
-    if (!next) return form.set({ ...NOWHERE, ...linkFields(null) });
-    const { title, type, link = null, ...where } = stopFieldsOf(next);
+    if (!next) return form.set({ ...NOWHERE, ...linkFields(null), ...lengthFields(null) });
+    const { title, type, link = null, durationMin = null, ...where } = stopFieldsOf(next);
     const keepsName = wroteName.current ?? !hadVenueName;
     if (type !== 'other') isTypeSettled.current = true;
     // An address or position alone does not say what kind of place it is, so the chosen type is not changed.
     return form.set({
       ...where,
+      timeZone: next.timeZone,
       ...linkFields(link),
+      ...lengthFields(durationMin),
       ...(!keepsName && named(title)),
       ...(type !== 'other' && { type }),
     });
@@ -75,5 +84,11 @@ export function useStopVenue(trip, stop, form) {
     form.set({ address, ...(link && linkFields(storableLink(link))) });
   }
 
-  return { venue, rename, pickType, choose, writeAddress };
+  /** A journey is named after where it goes, so the place that it leaves from is kept as its address. */
+  function leaveFrom({ title, ...position }) {
+    setVenue(hasLocation(position) ? { name: title, ...position } : null);
+    form.set({ ...position, address: title, placeId: null });
+  }
+
+  return { venue, rename, pickType, choose, writeAddress, leaveFrom };
 }

@@ -6,6 +6,7 @@ import { dateOfDay } from '../../../../domain/trips/days.js';
 import { isJourney } from '../../../../domain/trips/journeys.js';
 import { stayOn } from '../../../../domain/trips/stays.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
+import { isStay } from '../../../../domain/trips/stays.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip } from '../../../../domain/text.js';
 
@@ -24,10 +25,10 @@ export function anchorOf(trip, dayId) {
   return { lat: anchor.lat, lng: anchor.lng, name: anchor.title ?? anchor.name, reachKm: reachKmFrom(anchor, city) };
 }
 
-/** Each of the trip's lodgings once, as a search result, so that the next day needs no second search or pin. */
+/** Each lodging with no nights once, as a search result. A stay is left out, since its days start and end there anyway. */
 export function lodgingsOf({ stops, places }) {
   const lodgings = stops
-    .filter(({ type }) => type === 'lodging')
+    .filter((stop) => stop.type === 'lodging' && !isStay(stop))
     .map(({ title, type, address, lat, lng, placeId, link }) => ({
       name: title,
       type,
