@@ -1,6 +1,7 @@
 // A trip's dining guide is what a phone keeps so that hours, Plan B and suggestions work with no signal.
 import { hasLocation } from '../geo/points.js';
 import { routeOf } from '../trips/dayCity.js';
+import { isJourney } from '../trips/journeys.js';
 import { isFoodStop } from '../trips/stopState.js';
 
 /** Names a spot about 100 m across. Stops in the same spot share one search. */
@@ -15,7 +16,7 @@ export function guideNeeds(trip) {
     startDate: trip.startDate,
     endDate: trip.endDate,
     mealSpots: spotsOf([...routeOf(trip), ...trip.stops.filter(isFoodStop), ...lodgings]),
-    grocerySpots: spotsOf(lodgings),
+    grocerySpots: spotsOf([...lodgings, ...trip.stops.filter(isJourney)]),
     placeIds: [...new Set(trip.stops.map(({ placeId }) => placeId).filter(Boolean))],
   };
 }

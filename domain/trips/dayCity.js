@@ -22,6 +22,8 @@ export function citiesOfDays(trip) {
 export const cityOfDay = (trip, dayId) =>
   citiesOfDays(trip)[trip.days.findIndex(({ id }) => id === dayId)] ?? destinationOf(trip);
 
+export const hasCityDays = (trip) => trip.days.some((day) => day.city);
+
 /** The cities in the order that the trip passes through them, each with its `firstDayIndex` and `dayCount`. */
 export function routeOf(trip) {
   const route = [];

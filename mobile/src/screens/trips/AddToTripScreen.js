@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { cityOfDay, hasCityDays } from '../../../../domain/trips/dayCity.js';
 import { mergeNotes } from '../../../../domain/trips/days.js';
 import { can } from '../../../../domain/trips/members.js';
 import { Button, Card, ListRow, Loaded, Notice, Page, Placeholder, Text, toast } from '../../components';
@@ -79,11 +80,14 @@ function DayChoice({ tripId, date, disabled, onChoose }) {
               key={day.id}
               icon={CalendarDays}
               title={dayTitle(day, i)}
-              detail={
+              detail={[
+                hasCityDays(trip) && cityOfDay(trip, day.id).name,
                 day.date === date
                   ? t('trips.addTo.suits')
-                  : t('trips.stopCount', { count: trip.stops.filter((stop) => stop.dayId === day.id).length })
-              }
+                  : t('trips.stopCount', { count: trip.stops.filter((stop) => stop.dayId === day.id).length }),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
               disabled={disabled}
               onPress={() => onChoose({ day, number: i + 1 })}
             />

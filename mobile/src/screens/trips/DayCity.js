@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { citiesOfDays } from '../../../../domain/trips/dayCity.js';
+import { citiesOfDays, hasCityDays } from '../../../../domain/trips/dayCity.js';
 import { RoundButton, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { routeText } from '../../i18n/route';
@@ -13,7 +13,7 @@ export function DayKicker({ number }) {
   const cities = citiesOfDays(trip);
   const [before, city] = [cities[number - 2], cities[number - 1]];
   const passed = before && before.id !== city?.id ? [before, city] : [city];
-  const where = city && trip.days.some((day) => day.city) && routeText(passed.map(({ name }) => name));
+  const where = city && hasCityDays(trip) && routeText(passed.map(({ name }) => name));
   return <Text variant="kicker">{[t('trips.day', { number }), where].filter(Boolean).join(' · ')}</Text>;
 }
 

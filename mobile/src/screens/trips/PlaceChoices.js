@@ -30,11 +30,14 @@ export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
     title: t('trips.addStop.submit'),
     onPress: () => navigation.navigate('SubmitPlace', { lat: near.lat, lng: near.lng }),
   };
-  if (!query.data && query.error && guide?.nearby.length > 0) {
+  // The guide holds the places of every city of the trip.
+  const isInReach = (place) => distanceM(near, place) <= near.reachKm * 1000;
+  const kept = !query.data && query.error && guide?.nearby.filter(isInReach);
+  if (kept?.length > 0) {
     return (
       <Card>
         <Text variant="kicker">{t('trips.addStop.kept')}</Text>
-        {dedicatedFirst(nearestFirst(guide.nearby.filter(isNew), near).slice(0, MOST_SHOWN_OFFLINE)).map(renderPlace)}
+        {dedicatedFirst(nearestFirst(kept.filter(isNew), near).slice(0, MOST_SHOWN_OFFLINE)).map(renderPlace)}
       </Card>
     );
   }
