@@ -90,6 +90,31 @@ test('acceptance 8: a published trip appears in Community with private notes hid
   expect(await reader.content()).not.toMatch(/Door code|Our row|Hotel Secret|Market hall|Olivia/);
 });
 
+test('a tour is published with its route, and a shown train keeps its booking private', async ({ account, phone }) => {
+  const owner = await account('Olivia Owner', { plus: true });
+  const word = uniqueWord();
+  const trip = await createTrip(owner, { title: `Italy ${word}`, dayCityIds: [null, '3176959', '3164603'] });
+  await addStop(owner, trip, 0, { type: 'activity', title: 'Pantheon', lat: 41.8986, lng: 12.4769, durationMin: 60 });
+  await addStop(owner, trip, 1, {
+    ...{ type: 'transport', mode: 'train', title: 'Fast train north', time: '09:10', lat: 41.901, lng: 12.502 },
+    ...{ bookingRef: 'XK9P2L', seat: 'Coach 7', serviceNumber: 'FR 9512' },
+    arrival: { title: 'Campo di Marte', lat: 43.777, lng: 11.277, time: '10:46' },
+  });
+  await addStop(owner, trip, 1, { type: 'activity', title: 'Uffizi', lat: 43.7678, lng: 11.2553 });
+  const page = await phone(owner, `/trips/${trip.id}/publish`);
+  await expect(text(page, /Masked: how you travel/).first()).toBeVisible();
+  await button(page, 'Show Fast train north').click();
+  await button(page, 'Mask Fast train north').waitFor();
+  await button(page, 'Publish trip').click();
+  await expect(text(page, 'The published trip is up to date.')).toBeVisible();
+
+  const reader = await phone(await account('Reader'), '/community');
+  await field(reader, 'Search trips').fill(`${word} venice`);
+  await button(reader, new RegExp(`${word}.*Rome → Florence → Venice`)).click();
+  await expect(reader.getByTestId('public-stop')).toHaveText([/Pantheon/, /Fast train north/, /Uffizi/]);
+  expect(await reader.content()).not.toMatch(/XK9P2L|Coach 7|FR 9512|Campo di Marte|10:46|straight line/);
+});
+
 test('the owner sees unpublished changes and copies, updates, and unpublishes', async ({ account, phone }) => {
   const { owner, trip, shared } = await publishedTrip(account, 'Weekend');
   const path = `/community/trips/${shared.id}`;
