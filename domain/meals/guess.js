@@ -53,9 +53,9 @@ export function withoutMealName(activity) {
   return kept.length === parts.length ? activity : kept.join(', ').replace(/^./, (first) => first.toUpperCase());
 }
 
-/** "Breakfast" at a hotel is eaten there. "Buy breakfast" at a grocery is not. */
+/** "Breakfast" at a hotel is eaten there. "Buy breakfast" at a grocery is not, and nor is the "Dinner train". */
 function namedMeal(stop, place) {
-  if (stop.type === 'grocery' || stop.type === 'parking') return undefined;
+  if (['grocery', 'parking', 'transport'].includes(stop.type)) return undefined;
   const isOwnTitle = stop.type !== 'lodging' && stop.title !== place?.name;
   return mealIn(stop.activity, ANYWHERE) ?? (isOwnTitle ? mealIn(stop.title, AS_SUBJECT) : undefined);
 }

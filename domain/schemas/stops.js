@@ -65,6 +65,8 @@ const optional = z
     serviceNumber: blankAsNull(optionalText('serviceNumber', LIMITS.bookingDetail)),
     seat: blankAsNull(optionalText('seat', LIMITS.bookingDetail)),
     arrival: arrival.nullable(),
+    // Never stored: the date that the stop's day had when its check-out or arrival was written.
+    dayDate: calendarDate('dayDate'),
     note,
     notePrivate: flag,
     visited: flag,

@@ -49,6 +49,12 @@ export function withoutMovedNote(note, removed) {
   return note;
 }
 
+/** When days are cut from the start, the day that is now first must name the city that it had from them. */
+function carriedCity(firstDay, daysCutFromStart) {
+  const cityId = daysCutFromStart.findLast((day) => day.cityId)?.cityId;
+  return cityId && !firstDay.cityId ? { dayId: firstDay.id, cityId } : null;
+}
+
 /**
  * What new dates do to a trip's days. With the same length, or no overlap, days keep their numbers;
  * otherwise they keep their dates. `slots` pairs each new date with the day that takes it, if any.
@@ -64,10 +70,12 @@ export function planDateChange({ days, stops }, range) {
   const grouped = stopsByDay(days, stops);
   const stopsOf = (someDays) => someDays.flatMap((day) => grouped.get(day.id));
   const redatedDays = days.filter((day) => (newDates.get(day.id) ?? dates.at(-1)) !== day.date);
+  const daysCutFromStart = keepNumbers ? [] : removedDays.filter((day) => day.date < dates[0]);
   return {
     slots,
     removedDays,
-    daysCutFromStart: keepNumbers ? [] : removedDays.filter((day) => day.date < dates[0]),
+    daysCutFromStart,
+    carriedCity: carriedCity(slots[0].day, daysCutFromStart),
     redatedNoteCount: redatedDays.filter((day) => day.note).length,
     displacedStops: stopsOf(removedDays),
     redatedStopCount: stopsOf(redatedDays).length,

@@ -4,11 +4,18 @@ import { LIMITS } from '../limits.js';
 import { codePointCount } from '../text.js';
 import { toInstant } from '../dates.js';
 import { MEALS } from './days.js';
+import { TYPE_OF_FIELD } from './stops.js';
 
 const RULES = {
   title: { between: ' / ', max: LIMITS.stopTitle },
   activity: { between: ' / ', max: LIMITS.activity },
   note: { between: '\n\n', max: LIMITS.note },
+  bookingRef: { between: ' / ', max: LIMITS.bookingDetail },
+  serviceNumber: { between: ' / ', max: LIMITS.bookingDetail },
+  seat: { between: ' / ', max: LIMITS.bookingDetail },
+  // Two of these joined could not be dialled or opened.
+  phone: {},
+  link: {},
 };
 
 /** The fields of a stop, day or trip that hold someone's own words, which a conflict must never lose. */
@@ -17,19 +24,24 @@ export const TEXT_FIELDS = Object.keys(RULES);
 /** True when `part` is the whole text or one of the texts that were joined to make it. */
 export function holdsText(field, whole, part) {
   const { between } = RULES[field];
-  return !part || (between + whole + between).includes(between + part + between);
+  if (!part || part === whole) return true;
+  return Boolean(whole && between) && (between + whole + between).includes(between + part + between);
 }
 
-/** One text that holds both, or null when it would be too long for the field. */
+/** One text that holds both, or null when the field cannot take that. */
 export function bothTexts(field, first, second) {
   if (holdsText(field, first, second)) return first;
+  if (!RULES[field].between) return null;
   const joined = holdsText(field, second, first) ? second : first + RULES[field].between + second;
   return codePointCount(joined) <= RULES[field].max ? joined : null;
 }
 
 const VENUE_FIELDS = ['placeId', 'truckStopId', 'lat', 'lng', 'address'];
 
-const sameValue = (a, b) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+// The one object among the values is an arrival. A phone's copy also has its `timeZone`, which is not stored.
+const comparable = (value) => JSON.stringify(value ?? null, ['title', 'lat', 'lng', 'date', 'time']);
+
+const sameValue = (a, b) => comparable(a) === comparable(b);
 
 /** The stored fields that must be as the author saw them for their change of `field` to still make sense. */
 function fieldsBehind(field, changes) {
@@ -38,6 +50,7 @@ function fieldsBehind(field, changes) {
   if (field === 'title' && VENUE_FIELDS.some((name) => name in changes)) return ['title', ...VENUE_FIELDS];
   // Making a note private is always safe. Making it public was a decision about the text that was there.
   if (field === 'notePrivate') return changes.notePrivate && !('note' in changes) ? [] : ['note'];
+  if (field in TYPE_OF_FIELD) return [field, 'type'];
   // Positions shift whenever a neighbour moves, so only the day tells whether someone moved this stop.
   if (field === 'orderIndex') return ['dayId'];
   // Meals are combined one by one, in `withMealsSwitched`.
@@ -115,7 +128,7 @@ export function nextVersion(storedAt, { updatedAt, baseUpdatedAt = updatedAt }, 
 
 /** For a trip's history: the `fields` that an edit alters, and the text that they held `before`, to restore. */
 export function changeDetails(stored, changes) {
-  const fields = Object.keys(changes).filter((field) => changes[field] !== stored[field]);
+  const fields = Object.keys(changes).filter((field) => !sameValue(changes[field], stored[field]));
   const overwritten = TEXT_FIELDS.filter((field) => fields.includes(field) && stored[field]);
   return { fields, before: Object.fromEntries(overwritten.map((field) => [field, stored[field]])) };
 }

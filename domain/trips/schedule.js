@@ -1,11 +1,33 @@
 // The dates that a stop holds besides its day's: a stay's check-out and a journey's arrival.
-import { HOUR_MS } from '../dates.js';
+import { addDays, daysBetween, HOUR_MS } from '../dates.js';
 import { hasLocation } from '../geo/points.js';
 import { localTimeToMs, momentOfLocalTime } from '../localTime.js';
 import { message } from '../messages.js';
 import { dateOfDay } from './days.js';
 import { isJourney } from './journeys.js';
 import { isStay } from './stays.js';
+
+export const holdsDates = (fields) => Boolean(fields.checkOutDate || fields.arrival);
+
+/** The fields that change when a stop goes from one date to another. A stay keeps its nights, and a journey its length. */
+export function movedDates({ checkOutDate, arrival }, from, to) {
+  if (!from || !to || from === to) return {};
+  const moved = (date) => addDays(date, daysBetween(from, to));
+  return {
+    ...(checkOutDate && { checkOutDate: moved(checkOutDate) }),
+    ...(arrival?.date && { arrival: { ...arrival, date: moved(arrival.date) } }),
+  };
+}
+
+/**
+ * An edit's changes for a stop that was on the date `from` and ends up on `to`. The dates that it leaves alone move
+ * with the stop. Those that it gives were written for a day dated `dayDate`, which may have changed while it waited.
+ */
+export const datedChanges = (stop, changes, { from, to, dayDate }) => ({
+  ...movedDates(stop, from, to),
+  ...changes,
+  ...movedDates(changes, dayDate, to),
+});
 
 // The world's clocks run from 14 hours ahead of UTC to 12 behind.
 const EARLIEST_MS = -14 * HOUR_MS;

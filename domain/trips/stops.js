@@ -34,7 +34,43 @@ const BLANK_STOP = {
   checkedAt: null,
 };
 
-export const newStop = (fields, { userId, at }) => ({ ...BLANK_STOP, ...fields, updatedBy: userId, updatedAt: at });
+/** The fields that only one type of stop has, each with that type. */
+export const TYPE_OF_FIELD = {
+  checkOutDate: 'lodging',
+  hasBreakfast: 'lodging',
+  mode: 'transport',
+  serviceNumber: 'transport',
+  seat: 'transport',
+  arrival: 'transport',
+};
+
+export const typeHasField = (type, field) => (TYPE_OF_FIELD[field] ?? type) === type;
+
+/** A blank for each filled field that the stop's type does not have. */
+const blanksFor = (stop) =>
+  Object.fromEntries(
+    Object.keys(TYPE_OF_FIELD)
+      .filter((field) => stop[field] && !typeHasField(stop.type, field))
+      .map((field) => [field, BLANK_STOP[field]]),
+  );
+
+/** The fields that an edit empties, because they do not apply to the type that it leaves the stop with. */
+export function clearedByType(stop, changes) {
+  const isMealMadeJourney = stop.meal && stop.type !== 'transport' && changes.type === 'transport';
+  return { ...(isMealMadeJourney && { meal: changes.meal ?? null }), ...blanksFor({ ...stop, ...changes }) };
+}
+
+/** An edit that waited in a queue may give a seat to what someone has since made a restaurant. */
+export const editsOtherType = (stop, changes, seen) =>
+  Boolean(seen?.type) && seen.type !== stop.type && Object.keys(blanksFor({ type: stop.type, ...changes })).length > 0;
+
+export const newStop = (fields, { userId, at }) => ({
+  ...BLANK_STOP,
+  ...fields,
+  ...blanksFor(fields),
+  updatedBy: userId,
+  updatedAt: at,
+});
 
 // Dragging a pin onto the right door is not a change of venue.
 const SAME_DOOR_M = 25;
@@ -61,7 +97,7 @@ export const checksOtherVenue = (stop, { venueChecked, checkedVenue, ...fields }
 /** The stored fields that an edit sets. Position is left to ordering.js. */
 export function stopEdits(stop, changes, { userId, at }) {
   const { venueChecked, checkedVenue, dayId: _dayId, orderIndex: _orderIndex, ...fields } = changes;
-  const edits = { ...fields, updatedBy: userId, updatedAt: at };
+  const edits = { ...fields, ...clearedByType(stop, fields), updatedBy: userId, updatedAt: at };
   // A check made with one venue says nothing about the next.
   if (changesVenue(stop, fields) || venueChecked === false) Object.assign(edits, { checkedBy: null, checkedAt: null });
   // Nor does the gluten claim of a place or truck follow a pin that is moved away from it.

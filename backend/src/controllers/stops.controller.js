@@ -1,15 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { hasLocation } from '../../../domain/geo/points.js';
+import { cityOfDay } from '../../../domain/trips/dayCity.js';
 import { nextVersion } from '../../../domain/trips/merging.js';
-import { checksOtherVenue } from '../../../domain/trips/stops.js';
+import { checksOtherVenue, editsOtherType } from '../../../domain/trips/stops.js';
 import { isSwappedOut, leftAfterSwap, replacementOf, takenBySwap, untouchedSince } from '../../../domain/trips/swap.js';
 import { ApiError, idTaken, notFound, staleWrite } from '../http/errors.js';
+import { listDays } from '../models/days.js';
 import { deleteSwap, findCalendarStop, findStop, findSwap, insertSwap, listSwapsOf } from '../models/stops.js';
 import { decideEdit, reportEditOfDeleted } from '../services/trips/collisions.js';
 import { addStop, changeStop, removeStop, restoreStop } from '../services/trips/stopWriting.js';
-import { presentStop } from '../views/trips.view.js';
+import { presentDay, presentStop } from '../views/trips.view.js';
 
 /** A stop, with how the caller's edit of it fared. */
-const present = ({ trip }, { unsaved, collided, ...stop }) => ({ ...presentStop(stop, trip), unsaved, collided });
+async function present({ db, trip }, { unsaved, collided, ...stop }) {
+  // Only a stop with no position takes its zone from its day's city.
+  const days = hasLocation(stop) ? [] : (await listDays(db, trip.id)).map(presentDay);
+  return { ...presentStop(stop, cityOfDay({ ...trip, days }, stop.dayId)), unsaved, collided };
+}
 
 const stopDeleted = (stop) => new ApiError(404, 'stop_deleted', `“${stop.title}” has been deleted.`);
 
@@ -27,7 +34,7 @@ export async function create(context) {
 
 export async function update(context) {
   const { db, params, body } = context;
-  const { updatedAt, baseUpdatedAt, seen, merge, ...given } = body;
+  const { updatedAt, baseUpdatedAt, seen, merge, dayDate, ...given } = body;
   const basis = { updatedAt, baseUpdatedAt, seen, merge };
   const stop = await findStop(db, params);
   if (stop.deletedAt && !merge) throw stopDeleted(stop);
@@ -35,11 +42,14 @@ export async function update(context) {
   if (Object.keys(given).length === 0) return present(context, stop);
   if (checksOtherVenue(stop, given))
     throw new ApiError(409, 'venue_changed', `The stop has moved to another venue, “${stop.title}”. Ask there too.`);
+  if (editsOtherType(stop, given, seen))
+    throw new ApiError(409, 'type_changed', `“${stop.title}” is now another type of stop, without those details.`);
 
   const decided = await decideEdit(context, stop, given, basis);
-  if (!decided) throw staleWrite(present(context, stop));
+  if (!decided) throw staleWrite(await present(context, stop));
   const { changes, version, outcome } = decided;
-  const changed = Object.keys(changes).length > 0 ? await changeStop(context, stop, changes, version) : stop;
+  const changed =
+    Object.keys(changes).length > 0 ? await changeStop(context, stop, { ...changes, dayDate }, version) : stop;
   return present(context, { ...changed, ...outcome });
 }
 
@@ -49,9 +59,9 @@ export const remove = async (context) =>
 export const restore = async (context) =>
   present(context, await restoreStop(context, await findStop(context.db, context.params)));
 
-const presentSwap = (context, { collided, ...original }, { collided: alsoCollided, ...replacement }) => ({
-  original: present(context, original),
-  replacement: present(context, replacement),
+const presentSwap = async (context, { collided, ...original }, { collided: alsoCollided, ...replacement }) => ({
+  original: await present(context, original),
+  replacement: await present(context, replacement),
   collided: Boolean(collided || alsoCollided),
 });
 

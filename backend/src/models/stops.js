@@ -20,6 +20,18 @@ export const listStops = async (db, tripId) => (await selectStops(db, { tripId }
 export const listPositions = (db, dayIds) =>
   liveStops(db).select(['id', 'dayId', 'orderIndex', 'time']).where('dayId', 'in', dayIds).execute();
 
+/** The stays and journeys, deleted ones too, each with the `date` of its day. */
+export async function listDatedStops(db, tripId) {
+  const rows = await db
+    .selectFrom('stops')
+    .innerJoin('tripDays', 'tripDays.id', 'stops.dayId')
+    .select(['stops.id', 'stops.checkOutDate', 'stops.arrival', 'tripDays.date'])
+    .where('stops.tripId', '=', tripId)
+    .where((eb) => eb('stops.checkOutDate', 'is not', null).or('stops.arrival', 'is not', null))
+    .execute();
+  return rows.map(fromRow);
+}
+
 export const countStops = (db, tripId) => countRows(liveStops(db).where('tripId', '=', tripId));
 
 export const findCalendarStop = (db, tripId, calendarEventId) =>

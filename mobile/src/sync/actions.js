@@ -1,4 +1,6 @@
 import { mealInTrip } from '../../../domain/meals/guess.js';
+import { dateOfDay } from '../../../domain/trips/days.js';
+import { holdsDates } from '../../../domain/trips/schedule.js';
 import { stopLimitProblem } from '../../../domain/trips/stops.js';
 import { seenFor, textsOf } from '../../../domain/trips/merging.js';
 import { seenFields } from '../../../domain/trips/stopSource.js';
@@ -27,9 +29,13 @@ function requireRoom(trip, dayId, { adding }) {
   if (problem) throw new Error(problem);
 }
 
+/** A check-out or arrival goes with the date of its stop's day, which may change while the edit waits. */
+const dayDateFor = (trip, dayId, changes) => (trip && holdsDates(changes) ? dateOfDay(trip, dayId) : undefined);
+
 /**
  * The edits that can be queued. `edit(kind, tripId, targetId, details)` saves one; `details` gets the trip as it then
- * stands. `linked` is the `{ place, event, truckStop }` that a stop links to. A form gives `seen`, the record as
+ * stands. `linked` is the `{ place, event, truckStop }` that a stop links to, with any `zones` for
+ * `withZones`. A form gives `seen`, the record as
  * its user last read it, which polls may have overtaken.
  */
 export function editActions({ edit, newId, userId }) {
@@ -67,13 +73,15 @@ export function editActions({ edit, newId, userId }) {
       edit('addStop', tripId, newId(), (trip) => {
         if (trip) requireRoom(trip, fields.dayId, { adding: true });
         const changes = trip ? { ...fields, meal: mealInTrip(trip, fields, linked.place) } : fields;
-        return { ...linked, changes: { ...changes, ...seenFields(linked) }, title: fields.title };
+        const dayDate = dayDateFor(trip, fields.dayId, fields);
+        return { ...linked, changes: { ...changes, ...seenFields(linked) }, dayDate, title: fields.title };
       }),
     editStop: (tripId, stopId, changes, { seen, ...linked } = {}) =>
       edit('editStop', tripId, stopId, (trip) => {
         const stop = stopIn(trip, stopId);
         if (stop && changes.dayId && changes.dayId !== stop.dayId) requireRoom(trip, changes.dayId, { adding: false });
-        return { ...linked, ...basisOf(trip, stopId, changes, seen), title: (stop ?? seen)?.title };
+        const dayDate = dayDateFor(trip, changes.dayId ?? stop?.dayId, changes);
+        return { ...linked, ...basisOf(trip, stopId, changes, seen), dayDate, title: (stop ?? seen)?.title };
       }),
     deleteStop: (tripId, stopId) => edit('deleteStop', tripId, stopId, (trip) => removalOf(stopIn(trip, stopId))),
     restoreStop: (tripId, stop, linked = {}) =>

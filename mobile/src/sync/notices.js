@@ -97,7 +97,9 @@ export const typedTextOf = (notice) =>
     .filter(({ changes }) => TEXT_FIELDS.some((field) => changes[field]))
     .map(({ title, changes }) => {
       const heading = changes.title ?? (notice.kind === 'lost' && title);
-      return [heading, changes.activity, changes.note].filter(Boolean).join('\n');
+      return [heading, ...TEXT_FIELDS.filter((field) => field !== 'title').map((field) => changes[field])]
+        .filter(Boolean)
+        .join('\n');
     })
     .join('\n\n');
 

@@ -1,8 +1,10 @@
 // Each kind of queued edit: the request that sends it, how it shows before the server has it,
 // and how the server's reply is taken in. Applying one twice does no more than applying it once.
 import { datesOf } from '../../../domain/dates.js';
-import { newDay } from '../../../domain/trips/days.js';
+import { dateOfDay, newDay } from '../../../domain/trips/days.js';
 import { withoutStop, withStopPlaced } from '../../../domain/trips/ordering.js';
+import { datedChanges, movedDates } from '../../../domain/trips/schedule.js';
+import { withCityZones, withZones } from '../../../domain/trips/stopZones.js';
 import { isMove, moveTarget, newStop, stopEdits } from '../../../domain/trips/stops.js';
 import { dayEdits } from '../../../domain/trips/merging.js';
 import { leftAfterSwap, replacementOf, untouchedSince } from '../../../domain/trips/swap.js';
@@ -24,8 +26,10 @@ const withLinked = (trip, op) =>
     trip,
   );
 
+const landingDay = (trip, dayId) => findIn(trip.days, dayId) ?? trip.days.at(-1);
+
 function placeStop(trip, stop, position) {
-  const dayId = findIn(trip.days, stop.dayId) ? stop.dayId : trip.days.at(-1).id;
+  const dayId = landingDay(trip, stop.dayId).id;
   return {
     ...trip,
     stops: withStopPlaced(trip.stops, { ...stop, dayId }, dayId === stop.dayId ? position : undefined),
@@ -42,7 +46,8 @@ const withoutStopIn = (trip, stopId) => ({ ...trip, stops: withoutStop(trip.stop
 function withNewStop(trip, op, fields) {
   if (findIn(trip.stops, op.targetId)) return trip;
   const stop = newStop({ ...fields, id: op.targetId, tripId: trip.id }, authorOf(op));
-  return placeStop(withLinked(trip, op), stop, fields.orderIndex);
+  const dated = { ...stop, ...movedDates(stop, op.dayDate, landingDay(trip, stop.dayId).date) };
+  return placeStop(withLinked(trip, op), withZones(trip, dated, op.zones), fields.orderIndex);
 }
 
 const withStopBack = (trip, op, stop) =>
@@ -104,35 +109,38 @@ export const OPERATIONS = {
   },
   editDay: {
     request: (op) => ({ method: 'patch', url: `/days/${op.targetId}`, data: stamped(op) }),
-    apply: (trip, op) => ({
-      ...trip,
-      days: trip.days.map((day) =>
-        day.id === op.targetId
-          ? { ...day, ...dayEdits(day, op.changes, op.seen), ...namedCity(op), updatedBy: op.userId }
-          : day,
-      ),
-    }),
-    take: (trip, day) => ({ ...trip, days: replaceIn(trip.days, day) }),
+    apply: (trip, op) =>
+      withCityZones({
+        ...trip,
+        days: trip.days.map((day) =>
+          day.id === op.targetId
+            ? { ...day, ...dayEdits(day, op.changes, op.seen), ...namedCity(op), updatedBy: op.userId }
+            : day,
+        ),
+      }),
+    take: (trip, day) => withCityZones({ ...trip, days: replaceIn(trip.days, day) }),
   },
   addStop: {
     request: (op) => ({
       method: 'post',
       url: `/trips/${op.tripId}/stops`,
-      data: { ...op.changes, id: op.targetId, updatedAt: op.madeAt },
+      data: { ...op.changes, id: op.targetId, updatedAt: op.madeAt, dayDate: op.dayDate },
     }),
     apply: (trip, op) => withNewStop(trip, op, op.changes),
     take: takeStop,
   },
   editStop: {
-    request: (op) => ({ method: 'patch', url: `/stops/${op.targetId}`, data: stamped(op) }),
+    request: (op) => ({ method: 'patch', url: `/stops/${op.targetId}`, data: { ...stamped(op), dayDate: op.dayDate } }),
     apply(trip, op) {
       const stop = findIn(trip.stops, op.targetId);
       if (!stop) return trip;
-      // The version stays the server's, as the base of the next edit.
-      const edited = { ...stop, ...stopEdits(stop, op.changes, authorOf(op)), updatedAt: stop.updatedAt };
-      if (!isMove(op.changes)) return { ...withLinked(trip, op), stops: replaceIn(trip.stops, edited) };
       const { dayId, position } = moveTarget(stop, op.changes);
-      return placeStop(withLinked(trip, op), { ...edited, dayId }, position);
+      const dates = { from: dateOfDay(trip, stop.dayId), to: landingDay(trip, dayId).date, dayDate: op.dayDate };
+      const edits = datedChanges(stop, stopEdits(stop, op.changes, authorOf(op)), dates);
+      // The version stays the server's, as the base of the next edit.
+      const edited = withZones(trip, { ...stop, ...edits, dayId, updatedAt: stop.updatedAt }, op.zones);
+      if (!isMove(op.changes)) return { ...withLinked(trip, op), stops: replaceIn(trip.stops, edited) };
+      return placeStop(withLinked(trip, op), edited, position);
     },
     take: takeStop,
   },

@@ -57,7 +57,7 @@ async function reportCollisions(context, record, { kept, lost, callerWon, seen, 
     // The caller has rewritten a text of theirs that lost earlier, so this notice takes the place of that one.
     if (typeof seen?.[field] === 'string')
       await deleteCollisionsOver(db, { ...about, field, lostBy: user.id, lostText: seen[field] }, userIds);
-    const texts = { field, keptText: kept[field], keptBy, lostText: lost[field], lostBy };
+    const texts = { field, keptText: kept[field] ?? '', keptBy, lostText: lost[field], lostBy };
     const row = { ...about, ...texts, title: record.title ?? null, revision: trip.revision };
     await insertCollisions(
       db,

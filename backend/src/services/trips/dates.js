@@ -8,6 +8,7 @@ import { ApiError, limitReached } from '../../http/errors.js';
 import { recordChange } from '../../models/changes.js';
 import { findDay, insertDays, listDays, saveDateChange, takeDateChange, updateDay } from '../../models/days.js';
 import { listStops, savePositions } from '../../models/stops.js';
+import { withDatesFollowing } from './stopSchedule.js';
 
 const counted = (count, noun) => (count === 0 ? null : `${count} ${noun}${count === 1 ? '' : 's'}`);
 
@@ -79,16 +80,26 @@ export async function changeTripDates(context, stored, range, { confirm, moveTo 
     day ? { ...day, date } : newDay({ id: randomUUID(), tripId: trip.id, date }, { userId: user.id, at }),
   );
 
-  const added = days.filter((_day, i) => !plan.slots[i].day);
-  if (added.length > 0) await insertDays(db, added);
-  for (const { date, day } of plan.slots) if (day && day.date !== date) await updateDay(db, day.id, { date });
-
   const grouped = stopsByDay(oldDays, stops);
   const toFirst = moveTo === 'first' && days.length > 1 ? plan.daysCutFromStart : [];
   const toLast = plan.removedDays.filter((day) => !toFirst.includes(day));
+  // A stay that is still under way on the day that takes it only starts later, so it keeps its check-out.
+  const shortenedIds = plan.daysCutFromStart.flatMap((day) => {
+    const { date } = toFirst.includes(day) ? days[0] : days.at(-1);
+    return grouped.get(day.id).flatMap((stop) => (stop.checkOutDate > date ? stop.id : []));
+  });
+
   const gathered = [];
-  if (toFirst.length > 0) gathered.push(await gather(context, days[0], toFirst, { grouped, inFront: true }));
-  if (toLast.length > 0) gathered.push(await gather(context, days.at(-1), toLast, { grouped }));
+  async function rearrange() {
+    const added = days.filter((_day, i) => !plan.slots[i].day);
+    if (added.length > 0) await insertDays(db, added);
+    for (const { date, day } of plan.slots) if (day && day.date !== date) await updateDay(db, day.id, { date });
+    if (toFirst.length > 0) gathered.push(await gather(context, days[0], toFirst, { grouped, inFront: true }));
+    if (toLast.length > 0) gathered.push(await gather(context, days.at(-1), toLast, { grouped }));
+  }
+  await withDatesFollowing(context, rearrange, shortenedIds);
+  const { carriedCity } = plan;
+  if (carriedCity) await updateDay(db, carriedCity.dayId, { cityId: carriedCity.cityId });
 
   // Asked last, so that nobody confirms a change that is then refused. A refusal rolls everything back.
   if (plan.redatedStopCount + plan.redatedNoteCount > 0 && !confirm) throw confirmationNeeded(plan);
@@ -97,6 +108,8 @@ export async function changeTripDates(context, stored, range, { confirm, moveTo 
     title: { from: stored.title, to: context.body.title },
     days: oldDays.map(({ id, date }) => ({ id, date })),
     gathered,
+    shortenedIds,
+    carriedCity,
   });
 }
 
@@ -124,12 +137,8 @@ async function scatter(context, { dayId, notePrivate, version, from }) {
     await saveNote(context, day, { note, notePrivate: day.updatedAt === version ? notePrivate : day.notePrivate }, []);
 }
 
-/** Takes back the trip's latest change of dates, and keeps what was added since. Gives the trip's fields to store. */
-export async function undoDateChange(context, stored) {
+async function restoreDays(context, earlier) {
   const { db, trip } = context;
-  const earlier = await takeDateChange(db, trip.id);
-  if (!earlier) throw new ApiError(409, 'nothing_to_undo', 'There is no change of dates to undo.');
-
   for (const gathered of earlier.gathered) await scatter(context, gathered);
   for (const { id, date } of earlier.days) await updateDay(db, id, { date, removed: false, movedTo: null });
 
@@ -138,5 +147,15 @@ export async function undoDateChange(context, stored) {
   const lastDay = days.find(({ id }) => id === earlier.days.at(-1).id);
   const grouped = stopsByDay(days, await listStops(db, trip.id));
   if (added.length > 0) await gather(context, lastDay, added, { grouped });
+
+  const { dayId, cityId } = earlier.carriedCity ?? {};
+  if (days.some((day) => day.id === dayId && day.cityId === cityId)) await updateDay(db, dayId, { cityId: null });
+}
+
+/** Takes back the trip's latest change of dates, and keeps what was added since. Gives the trip's fields to store. */
+export async function undoDateChange(context, stored) {
+  const earlier = await takeDateChange(context.db, context.trip.id);
+  if (!earlier) throw new ApiError(409, 'nothing_to_undo', 'There is no change of dates to undo.');
+  await withDatesFollowing(context, () => restoreDays(context, earlier), earlier.shortenedIds);
   return { ...earlier.outline, ...(stored.title === earlier.title.to && { title: earlier.title.from }) };
 }

@@ -1,7 +1,8 @@
 // The four things that can happen to a stop. A swap is two of them in one transaction.
 import { toInstant } from '../../../../domain/dates.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
-import { isMove, moveTarget, newStop, stopEdits } from '../../../../domain/trips/stops.js';
+import { datedChanges, holdsDates, movedDates } from '../../../../domain/trips/schedule.js';
+import { clearedByType, isMove, moveTarget, newStop, stopEdits } from '../../../../domain/trips/stops.js';
 import { changeDetails } from '../../../../domain/trips/merging.js';
 import { ApiError } from '../../http/errors.js';
 import { recordChange } from '../../models/changes.js';
@@ -11,6 +12,9 @@ import { closeGapOf, makeRoomFor } from './stopPlacement.js';
 import { reportUnseenRemoval } from './collisions.js';
 import { askForStreets } from './coverage.js';
 import { newStopDetails, sourceDetails } from './stopDetails.js';
+import { findDateOf, requireSchedule } from './stopSchedule.js';
+
+const SCHEDULE_FIELDS = ['checkOutDate', 'arrival', 'time', 'lat', 'placeId'];
 
 /** A stop at a place takes the place's position and address unless it gives its own. */
 async function placeDefaults(context, placeId) {
@@ -24,7 +28,7 @@ async function requireNotImported(db, { tripId, calendarEventId }) {
   if (other) throw new ApiError(409, 'already_imported', `“${other.title}” has been imported from the calendar again.`);
 }
 
-export async function addStop(context, { dayId, orderIndex, updatedAt = context.at, ...fields }) {
+export async function addStop(context, { dayId, dayDate, orderIndex, updatedAt = context.at, ...fields }) {
   const { db, trip, user, now } = context;
   const stop = newStop(
     {
@@ -36,13 +40,28 @@ export async function addStop(context, { dayId, orderIndex, updatedAt = context.
     { userId: user.id, at: toInstant(Math.min(Date.parse(updatedAt), now)) },
   );
   Object.assign(stop, await makeRoomFor(db, stop, { dayId, position: orderIndex }));
+  if (holdsDates(stop)) {
+    const date = await findDateOf(db, stop);
+    Object.assign(stop, movedDates(stop, dayDate, date));
+    requireSchedule(stop, date);
+  }
   await insertStops(db, [stop]);
   if (hasLocation(stop)) await askForStreets(context, trip.id);
   await recordChange(context, 'stop_added', stop.id, { title: stop.title });
   return { ...stop, deletedAt: null };
 }
 
-export async function changeStop(context, stop, changes, version) {
+/** The check-out or arrival to store with these edits, which must leave the stop's times in order. */
+async function scheduleEdits(db, stop, edits, dayDate) {
+  const edited = { ...stop, ...edits };
+  if (!holdsDates(edited)) return {};
+  const [from, to] = [await findDateOf(db, stop), await findDateOf(db, edited)];
+  const dated = datedChanges(stop, edits, { from, to, dayDate });
+  if (SCHEDULE_FIELDS.some((field) => field in edits)) requireSchedule({ ...stop, ...dated }, to);
+  return dated;
+}
+
+export async function changeStop(context, stop, { dayDate, ...changes }, version) {
   const { db, user } = context;
   const isNew = (field) => Boolean(changes[field]) && changes[field] !== stop[field];
   if (isNew('calendarEventId')) await requireNotImported(db, { ...stop, ...changes });
@@ -55,6 +74,7 @@ export async function changeStop(context, stop, changes, version) {
       edits,
       await makeRoomFor(db, { ...stop, ...edits }, { ...moveTarget(stop, changes), fromDayId: stop.dayId }),
     );
+  Object.assign(edits, await scheduleEdits(db, stop, edits, dayDate));
   await updateStop(db, stop.id, edits);
 
   const changed = { ...stop, ...edits };
@@ -63,7 +83,7 @@ export async function changeStop(context, stop, changes, version) {
     title: changed.title,
     dayId: changed.dayId,
     version,
-    ...changeDetails(stop, changes),
+    ...changeDetails(stop, { ...changes, ...clearedByType(stop, changes) }),
   });
   return changed;
 }
@@ -84,6 +104,7 @@ export async function restoreStop(context, stop) {
   if (!stop.deletedAt) return stop;
   await requireNotImported(db, stop);
   const edits = { deletedAt: null, ...(await makeRoomFor(db, stop, { dayId: stop.dayId, position: stop.orderIndex })) };
+  Object.assign(edits, await scheduleEdits(db, stop, edits));
   await updateStop(db, stop.id, edits);
   await recordChange(context, 'stop_restored', stop.id, { title: stop.title });
   return { ...stop, ...edits };

@@ -72,7 +72,7 @@ export function CollisionNotice({ collision }) {
   if (!trip) return null;
 
   const record = findRecord(trip, targetId);
-  const current = record ? record[field] : keptText;
+  const current = record ? (record[field] ?? '') : keptText;
   const side = sideOf(collision);
   const isSettled = holdsText(field, current, lostText);
   const mayEdit = can(trip.role, 'edit');

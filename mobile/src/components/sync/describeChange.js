@@ -1,3 +1,4 @@
+import { typeHasField } from '../../../../domain/trips/stops.js';
 import { i18n } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { editKindFor, findRecord } from '../../sync/actions';
@@ -14,6 +15,17 @@ const FIELD_NAMES = {
   selfCatered: 'meals',
   meal: 'meal',
   link: 'link',
+  durationMin: 'length',
+  phone: 'phone',
+  bookingRef: 'bookingRef',
+  checkOutDate: 'checkOut',
+  hasBreakfast: 'breakfast',
+  mode: 'mode',
+  serviceNumber: 'serviceNumber',
+  seat: 'seat',
+  arrival: 'arrival',
+  cityId: 'city',
+  travelMode: 'travelMode',
   placeId: 'place',
   lat: 'place',
   address: 'place',
@@ -31,6 +43,7 @@ export function fieldNames(fields) {
 
 function contextOf(kind, details, day) {
   if (kind === 'collision' && !details.title) return details.date ? 'day' : 'trip';
+  if (kind === 'day_changed' && details.fields?.includes('cityId')) return 'city';
   return day > 0 && kind === 'stop_moved' ? 'day' : undefined;
 }
 
@@ -50,9 +63,9 @@ export function describeChange({ kind, userId, displayName, memberName, details 
   return { sentence, fields: fieldNames(details.fields ?? []) };
 }
 
-/** The queued edit that puts one overwritten text back, or null when its record is gone or already has that text. */
+/** The queued edit that puts one overwritten text back, or null when its record is gone, has that text or has no such field. */
 export function restoringEdit({ kind, targetId }, field, text, trip) {
   const record = kind !== 'trip_changed' && findRecord(trip, targetId);
-  if (!record || record[field] === text) return null;
+  if (!record || record[field] === text || !typeHasField(record.type, field)) return null;
   return { kind: editKindFor(trip, targetId), targetId, changes: { [field]: text } };
 }
