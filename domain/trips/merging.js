@@ -51,6 +51,8 @@ function fieldsBehind(field, changes) {
   // Making a note private is always safe. Making it public was a decision about the text that was there.
   if (field === 'notePrivate') return changes.notePrivate && !('note' in changes) ? [] : ['note'];
   if (field in TYPE_OF_FIELD) return [field, 'type'];
+  // A change of type empties these texts.
+  if (field === 'type') return ['type', 'serviceNumber', 'seat'];
   // Positions shift whenever a neighbour moves, so only the day tells whether someone moved this stop.
   if (field === 'orderIndex') return ['dayId'];
   // Meals are combined one by one, in `withMealsSwitched`.

@@ -1,22 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { hasLocation } from '../../../domain/geo/points.js';
-import { cityOfDay } from '../../../domain/trips/dayCity.js';
 import { nextVersion } from '../../../domain/trips/merging.js';
 import { checksOtherVenue, editsOtherType } from '../../../domain/trips/stops.js';
 import { isSwappedOut, leftAfterSwap, replacementOf, takenBySwap, untouchedSince } from '../../../domain/trips/swap.js';
 import { ApiError, idTaken, notFound, staleWrite } from '../http/errors.js';
-import { listDays } from '../models/days.js';
 import { deleteSwap, findCalendarStop, findStop, findSwap, insertSwap, listSwapsOf } from '../models/stops.js';
 import { decideEdit, reportEditOfDeleted } from '../services/trips/collisions.js';
 import { addStop, changeStop, removeStop, restoreStop } from '../services/trips/stopWriting.js';
-import { presentDay, presentStop } from '../views/trips.view.js';
+import { loadStopView } from '../views/trips.view.js';
 
 /** A stop, with how the caller's edit of it fared. */
-async function present({ db, trip }, { unsaved, collided, ...stop }) {
-  // Only a stop with no position takes its zone from its day's city.
-  const days = hasLocation(stop) ? [] : (await listDays(db, trip.id)).map(presentDay);
-  return { ...presentStop(stop, cityOfDay({ ...trip, days }, stop.dayId)), unsaved, collided };
-}
+const present = async ({ db, trip }, { unsaved, collided, ...stop }) => ({
+  ...(await loadStopView(db, trip, stop)),
+  unsaved,
+  collided,
+});
 
 const stopDeleted = (stop) => new ApiError(404, 'stop_deleted', `“${stop.title}” has been deleted.`);
 

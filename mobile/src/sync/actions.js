@@ -8,11 +8,11 @@ import { leftAfterSwap, takenBySwap } from '../../../domain/trips/swap.js';
 
 const stopIn = (trip, stopId) => trip?.stops.find((stop) => stop.id === stopId);
 
-/** A stop, a day, or for the trip's own id its note, each with `updatedAt` and `updatedBy`. */
+/** A stop, a day, or for the trip's own id its note and travel mode, each with `updatedAt` and `updatedBy`. */
 export function findRecord(trip, id) {
   if (trip?.id !== id) return stopIn(trip, id) ?? trip?.days.find((day) => day.id === id);
-  const { note, notePrivate, noteUpdatedAt: updatedAt, noteUpdatedBy: updatedBy } = trip;
-  return { id, note, notePrivate, updatedAt, updatedBy };
+  const { note, notePrivate, travelMode, noteUpdatedAt: updatedAt, noteUpdatedBy: updatedBy } = trip;
+  return { id, note, notePrivate, travelMode, updatedAt, updatedBy };
 }
 
 /** The kind of edit that changes the record with this id. */

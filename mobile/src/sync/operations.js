@@ -98,10 +98,11 @@ export const OPERATIONS = {
   editTripNote: {
     request: (op) => ({ method: 'patch', url: `/trips/${op.tripId}`, data: stamped(op) }),
     apply: (trip, op) => ({ ...trip, ...op.changes, noteUpdatedBy: op.userId }),
-    take: (trip, { note, notePrivate, noteUpdatedAt, noteUpdatedBy }) => ({
+    take: (trip, { note, notePrivate, travelMode, noteUpdatedAt, noteUpdatedBy }) => ({
       ...trip,
       note,
       notePrivate,
+      travelMode,
       noteUpdatedAt,
       noteUpdatedBy,
     }),

@@ -8,6 +8,7 @@ import {
   splitStaleEdit,
   unseenFields,
 } from '../../../../domain/trips/merging.js';
+import { clearedByType } from '../../../../domain/trips/stops.js';
 import { listChangesOf, recordChange } from '../../models/changes.js';
 import { deleteCollisionsOver, insertCollisions } from '../../models/collisions.js';
 
@@ -91,7 +92,8 @@ export async function decideEdit(context, record, changes, basis) {
     (await reportCollisions(context, record, { ...sides, seen: basis.seen })) && { collided: true };
 
   if (version) {
-    const outcome = await report({ kept: pick(changes, unseen), lost: record, callerWon: true });
+    const written = { ...changes, ...clearedByType(record, changes) };
+    const outcome = await report({ kept: pick(written, unseen), lost: record, callerWon: true });
     if (!staysPrivate) return { changes, version, outcome: { ...outcome } };
     const { notePrivate: _notePrivate, ...rest } = changes;
     return { changes: rest, version, outcome: { unsaved: ['notePrivate'], ...outcome } };

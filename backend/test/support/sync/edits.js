@@ -1,7 +1,11 @@
-import { MEALS } from '../../../../domain/trips/days.js';
+import { addDays } from '../../../../domain/dates.js';
+import { dateOfDay, MEALS } from '../../../../domain/trips/days.js';
 import { can } from '../../../../domain/trips/members.js';
 import { TEXT_FIELDS } from '../../../../domain/trips/merging.js';
+import { clearedByType, typeHasField } from '../../../../domain/trips/stops.js';
 import { unreadCollisions } from '../../../../mobile/src/sync/notices.js';
+
+const CITY_IDS = { florence: '3176959', honolulu: '5856195', none: null };
 
 const REMOVALS = ['deleteStop', 'swapStop', 'unswapStop'];
 
@@ -9,8 +13,10 @@ const REMOVALS = ['deleteStop', 'swapStop', 'unswapStop'];
 function textsShown(trip, op) {
   const id = op.kind === 'swapStop' ? op.stop.id : op.targetId;
   const record = [...trip.stops, ...trip.days, trip].find((each) => each.id === id);
-  const fields = TEXT_FIELDS.filter((field) => REMOVALS.includes(op.kind) || field in { ...op.changes });
-  return record ? fields.map((field) => ({ field, text: record[field] ?? '' })) : [];
+  if (!record) return [];
+  const written = { ...op.changes, ...clearedByType(record, { ...op.changes }) };
+  const fields = TEXT_FIELDS.filter((field) => REMOVALS.includes(op.kind) || field in written);
+  return fields.map((field) => ({ field, text: record[field] ?? '' }));
 }
 
 /** Reads the first collision notice, and answers it in one of the three ways that the screen offers. */
@@ -18,7 +24,8 @@ async function answerCollision({ chance, read }, device, trip) {
   const [collision] = unreadCollisions(device.state(), device.user.id);
   if (!collision) return;
   read.push(collision);
-  const current = [...trip.stops, ...trip.days, trip].find(({ id }) => id === collision.targetId)?.[collision.field];
+  const record = [...trip.stops, ...trip.days, trip].find(({ id }) => id === collision.targetId);
+  const current = record && typeHasField(record.type, collision.field) ? record[collision.field] : undefined;
   const text =
     current !== undefined &&
     chance.pick([null, collision.lostText, collision.field === 'note' && `${collision.lostText}\n\n${current}`]);
@@ -50,8 +57,19 @@ export async function makeEdit(world, device) {
   ];
   const isOn = !day.selfCatered.includes(meal);
   const time = chance.pick([null, '09:00', '19:30']);
+  // Every stay is written with two or three nights, and every journey arrives the next morning.
+  const stay = (date) => ({ type: 'lodging', checkOutDate: addDays(date, 2 + chance.below(2)) });
+  const journey = (date) => ({
+    type: 'transport',
+    arrival: { title: 'Venice', lat: 45.44, lng: 12.32, date: addDays(date, 1), time: '07:00' },
+  });
   const add = () =>
-    actions.addStop(tripId, { dayId: day.id, type: chance.pick(['restaurant', 'lodging']), title: text, time, meal });
+    actions.addStop(tripId, {
+      dayId: day.id,
+      title: text,
+      time,
+      ...chance.pick([{ type: 'restaurant', meal }, { ...stay(day.date), meal }, journey(day.date)]),
+    });
   const change = (changes) => () => actions.editStop(tripId, stop.id, changes);
   const tick = () =>
     actions.editDay(tripId, day.id, {
@@ -71,6 +89,11 @@ export async function makeEdit(world, device) {
     change({ visited: !stop.visited }),
     change({ notePrivate: !stop.notePrivate }),
     () => actions.editDay(tripId, day.id, { note: text }),
+    change({ bookingRef: text }),
+    change(stop.type === 'transport' ? { seat: text } : { durationMin: 1 + chance.below(90) }),
+    change(chance.pick([stay, journey])(dateOfDay(trip, stop.dayId))),
+    () => actions.editDay(tripId, day.id, { cityId: chance.pick(Object.values(CITY_IDS)) }),
+    () => actions.editTripNote(tripId, { travelMode: chance.pick(['walk', 'drive']) }),
     tick,
     tick,
     () => actions.editTripNote(tripId, { note: text }),

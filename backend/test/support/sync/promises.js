@@ -1,6 +1,8 @@
 // What must hold once every phone in the simulation has reconnected.
 import assert from 'node:assert/strict';
-import { MEALS } from '../../../../domain/trips/days.js';
+import { addDays } from '../../../../domain/dates.js';
+import { dateOfDay, MEALS } from '../../../../domain/trips/days.js';
+import { isStay, nightsOf } from '../../../../domain/trips/stays.js';
 import { isFoodType } from '../../../../domain/places/places.js';
 import { listChanges } from '../../../src/models/changes.js';
 
@@ -42,6 +44,16 @@ const noticeHolding = ({ device, op }) =>
 /** The fields of an edit that did not land, or null when the server refused all of it. */
 const unsavedOf = ({ replies }, { op }) => (replies.has(op.key) ? (replies.get(op.key)?.unsaved ?? []) : null);
 
+/** The other edits that a field can lose to, where that is not just one of the same field. */
+const CAUSES = {
+  notePrivate: ['note'],
+  orderIndex: ['dayId'],
+  type: ['type', 'seat'],
+  seat: ['seat', 'type'],
+  checkOutDate: ['checkOutDate', 'type', 'dayId'],
+  arrival: ['arrival', 'type', 'dayId'],
+};
+
 function eachEditLandsOrIsReported(world) {
   for (const [i, edit] of world.made.entries()) {
     const { device, op } = edit;
@@ -53,13 +65,16 @@ function eachEditLandsOrIsReported(world) {
     const writes = (other, field) => other.op.targetId === op.targetId && field in { ...other.op.changes };
     for (const field of unsaved ?? []) {
       const isRewritten = world.made.slice(i + 1).some((later) => later.device === device && writes(later, field));
-      const isText = field === 'note' || field === 'activity';
+      const isText = ['note', 'activity', 'bookingRef', 'seat'].includes(field);
       assert.ok(isText || isRewritten || field in { ...noticeHolding(edit)?.changes }, `a lost ${field} is reported`);
 
-      // Cutting a day moves its stops and notes, and a swap takes a meal, without an edit of that field.
-      const cause = { notePrivate: 'note', orderIndex: 'dayId' }[field] ?? field;
-      const hasCause = world.made.some((other) => other !== edit && writes(other, cause));
-      const isExcused = world.replies.get(op.key).deletedAt || (world.cuts.size > 0 && /^(note|dayId)$/.test(cause));
+      // Cutting a day moves its stops, notes and city, and new dates move a check-out, without an edit of that field.
+      const causes = CAUSES[field] ?? [field];
+      const hasCause = world.made.some((other) => other !== edit && causes.some((cause) => writes(other, cause)));
+      const isExcused =
+        world.replies.get(op.key).deletedAt ||
+        (world.cuts.size > 0 && causes.some((cause) => /^(note|dayId|cityId)$/.test(cause))) ||
+        (world.isRedated && /^(checkOutDate|arrival)$/.test(field));
       assert.ok(hasCause || isExcused, `${field} lands unless another edit changed it`);
     }
   }
@@ -102,11 +117,24 @@ async function noTextIsLostSilently(world, { collisions, note, days, stops }) {
   }
 }
 
+/** However they were moved, and whatever the dates did meanwhile. Only a cut at the start changes a stay's nights. */
+function staysAndJourneysKeepTheirLength({ cuts }, trip) {
+  for (const stop of trip.stops) {
+    assert.ok(!stop.checkOutDate || stop.type === 'lodging', 'only a lodging has a check-out');
+    assert.ok(!(stop.arrival || stop.seat) || stop.type === 'transport', 'only a journey has an arrival or a seat');
+    if (stop.arrival)
+      assert.equal(stop.arrival.date, addDays(dateOfDay(trip, stop.dayId), 1), 'a journey keeps its length');
+    const nights = nightsOf(trip, stop);
+    if (isStay(stop)) assert.ok(cuts.has('start') ? nights > 0 : [2, 3].includes(nights), 'a stay keeps its nights');
+  }
+}
+
 export async function checkPromises(world) {
   await devicesEqualServer(world);
   await nothingIsDoubled(world);
   eachEditLandsOrIsReported(world);
   const stored = await world.owner.get(`/trips/${world.trip.id}`);
   mealTicksAddUp(world, stored);
+  staysAndJourneysKeepTheirLength(world, stored);
   await noTextIsLostSilently(world, stored);
 }

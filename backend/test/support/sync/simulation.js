@@ -1,5 +1,5 @@
 // Three phones run the app's real queue against the real API, over a network that misbehaves as a seed dictates.
-import { HOUR_MS } from '../../../../domain/dates.js';
+import { addDays, HOUR_MS } from '../../../../domain/dates.js';
 import { findLastChange } from '../../../src/models/changes.js';
 import { createTrip } from '../api.js';
 import { noReply, startDevice } from './device.js';
@@ -69,14 +69,21 @@ async function crashWhileSending(device, writesLeft) {
 /** An Undo lives in a toast, which a restart ends. */
 const restart = (device) => Object.assign(device, { undoSwap: null }).restart();
 
-/** Cuts a day from the trip's start or end, or undoes that. */
-async function changeDates({ chance, owner, trip, cuts }) {
+/** Cuts a day from the trip's start or end, undoes that, or puts the whole trip off or forward. */
+async function changeDates(world) {
+  const { chance, owner, trip, cuts } = world;
   const path = `/trips/${trip.id}`;
-  if ((await owner.get(path)).days.length < trip.days.length) return owner.post(`${path}/dates/undo`);
+  const { days, startDate, endDate } = await owner.get(path);
+  if (days.length < trip.days.length) return owner.post(`${path}/dates/undo`);
+  if (chance.odds(0.3)) {
+    const by = chance.pick([-9, 1, 9]);
+    world.isRedated = true;
+    return owner.patch(path, { startDate: addDays(startDate, by), endDate: addDays(endDate, by), confirm: true });
+  }
   const cut = chance.pick(['start', 'end', 'end']);
   cuts.add(cut);
   const choices = { confirm: true, moveTo: chance.pick(['first', 'last']) };
-  return owner.patch(path, { [`${cut}Date`]: trip.days[1].date, ...choices });
+  return owner.patch(path, { [`${cut}Date`]: days[1].date, ...choices });
 }
 
 async function step(world) {
@@ -114,6 +121,7 @@ export async function simulate(api, seed, tally = newTally()) {
     writtenKeys: [],
     read: [],
     cuts: new Set(),
+    isRedated: false,
     stragglers: [],
     devices: [],
   };

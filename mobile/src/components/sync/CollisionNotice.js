@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { can } from '../../../../domain/trips/members.js';
 import { bothTexts, holdsText } from '../../../../domain/trips/merging.js';
+import { typeHasField } from '../../../../domain/trips/stops.js';
 import { bringBackStop } from '../../api/members';
 import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
@@ -76,7 +77,7 @@ export function CollisionNotice({ collision }) {
   const side = sideOf(collision);
   const isSettled = holdsText(field, current, lostText);
   const mayEdit = can(trip.role, 'edit');
-  const mayChoose = mayEdit && Boolean(record) && !isSettled;
+  const mayChoose = mayEdit && Boolean(record) && typeHasField(record.type, field) && !isSettled;
   const both = current && bothTexts(field, lostText, current);
   const [useLost, keepCurrent] = CHOICES[side].map((key) => t(`members.${key}`));
   const write = (text) => () => tripActions.settleCollision(tripId, collision, text);

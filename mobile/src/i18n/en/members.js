@@ -129,7 +129,7 @@ export default {
       seat: 'Seat',
       arrival: 'Arrival',
       city: 'City',
-      travelMode: 'On foot or by car',
+      travelMode: 'Getting around',
       place: 'Place',
       position: 'Day or order',
       destination: 'Destination',
