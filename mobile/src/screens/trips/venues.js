@@ -4,9 +4,8 @@ import { LIMITS } from '../../../../domain/limits.js';
 import { cityOfDay } from '../../../../domain/trips/dayCity.js';
 import { dateOfDay } from '../../../../domain/trips/days.js';
 import { isJourney } from '../../../../domain/trips/journeys.js';
-import { stayOn } from '../../../../domain/trips/stays.js';
+import { isStay, stayOn } from '../../../../domain/trips/stays.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
-import { isStay } from '../../../../domain/trips/stays.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip } from '../../../../domain/text.js';
 
