@@ -21,6 +21,8 @@ const ROWS = {
   'delete /trips/:id': [MANAGE],
   'get /trips/:id/history': [READ],
   'get /trips/:id/dining': [READ],
+  'post /trips/:id/drive-food': [READ, { body: ({ days, stops }) => ({ line: [stops, stops], date: days.date }) }],
+  'post /trips/:id/duplicate': [[201, 201, 201], { body: () => ({ startDate: '2031-06-01' }) }],
   'get /trips/:id/coverage': [READ],
   'post /trips/:id/coverage/retry': [READ],
   'patch /days/:id': [EDIT, { body: () => ({ note: 'Early start' }) }],

@@ -3,6 +3,8 @@ import alerts from './alerts.routes.js';
 import auth from './auth.routes.js';
 import community from './community.routes.js';
 import dining from './dining.routes.js';
+import drives from './drives.routes.js';
+import duplicates from './duplicates.routes.js';
 import events from './events.routes.js';
 import invites from './invites.routes.js';
 import maps from './maps.routes.js';
@@ -29,6 +31,8 @@ export const routes = [
   auth,
   community,
   dining,
+  drives,
+  duplicates,
   events,
   invites,
   maps,

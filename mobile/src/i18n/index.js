@@ -22,6 +22,8 @@ import cities from './en/cities';
 import stays from './en/stays';
 import stopForm from './en/stopForm';
 import travel from './en/travel';
+import duplicates from './en/duplicates';
+import longDrives from './en/longDrives';
 import search from './en/search';
 
 const en = {
@@ -45,6 +47,8 @@ const en = {
   stays,
   stopForm,
   travel,
+  duplicates,
+  longDrives,
   search,
   sending,
   rules: MESSAGES,

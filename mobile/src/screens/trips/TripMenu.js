@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { can } from '../../../../domain/trips/members.js';
 import { deleteTrip } from '../../api/trips';
 import { confirm, ListRow, Sheet, Stack, toast, toastError } from '../../components';
@@ -10,6 +11,7 @@ import {
   CalendarArrowDown,
   CalendarPlus,
   Clapperboard,
+  CopyPlus,
   Frame,
   Globe,
   Images,
@@ -22,7 +24,9 @@ import {
 import { hoursOnPhone } from '../../api/meals';
 import { warningText } from '../../components/trips/StopWarning';
 import { shareFile } from '../../services/share';
+import { DuplicateForm } from './DuplicateForm';
 import { useShownTrip } from './shownTrip';
+import { TravelModeChoice } from './TravelModeChoice';
 import { OfflineReadiness } from './itinerary/OfflineReadiness';
 
 const SCREENS = [
@@ -65,13 +69,22 @@ export function TripMenu({ onClose }) {
   const { t } = useTranslation();
   const trip = useShownTrip();
   const navigation = useNavigation();
+  const [isDuplicating, setDuplicating] = useState(false);
   const choose = (action) => () => {
     onClose();
     Promise.resolve().then(action).catch(toastError);
   };
+  if (isDuplicating) {
+    return (
+      <Sheet kicker={t('duplicates.trip.title')} title={trip.title} onClose={onClose}>
+        <DuplicateForm trip={trip} onDone={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet kicker={trip.destinationCity} title={trip.title} onClose={onClose}>
       <OfflineReadiness trip={trip} />
+      <TravelModeChoice trip={trip} />
       {trip.cityId && <FollowCityButton cityId={trip.cityId} />}
       <Stack gap="none">
         {SCREENS.filter(({ needs }) => can(trip.role, needs)).map(({ screen, icon }) => (
@@ -87,6 +100,7 @@ export function TripMenu({ onClose }) {
           title={t('trips.menu.export')}
           onPress={() => exportCalendar(trip).finally(onClose)}
         />
+        <ListRow icon={CopyPlus} title={t('duplicates.trip.title')} onPress={() => setDuplicating(true)} />
         {can(trip.role, 'manage') && (
           <ListRow
             destructive

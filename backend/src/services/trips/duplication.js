@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, daysBetween } from '../../../../domain/dates.js';
+import { dateRange } from '../../../../domain/schemas/trips.js';
+import { duplicateOf } from '../../../../domain/trips/duplicates.js';
+import { pick } from '../../../../domain/trips/merging.js';
+import { newStop } from '../../../../domain/trips/stops.js';
+import { parseInput } from '../../http/errors.js';
+import { listDays, updateDay } from '../../models/days.js';
+import { insertStops, listStops } from '../../models/stops.js';
+import { findTrip } from '../../models/trips.js';
+import { askForStreets } from './coverage.js';
+import { createTrip } from './creation.js';
+
+const TRIP_FIELDS = ['title', 'destinationCity', 'cityId', 'note', 'notePrivate', 'travelMode'];
+const DAY_FIELDS = ['note', 'notePrivate', 'selfCatered', 'cityId'];
+
+/** Makes the caller a private trip with the plan of another, from `startDate`. Gives its id. */
+export async function duplicateTrip(context, sourceId, { id, startDate }) {
+  const { db, user, at } = context;
+  const source = await findTrip(db, sourceId);
+  const dayShift = daysBetween(source.startDate, startDate);
+  const range = parseInput(dateRange, { startDate, endDate: addDays(source.endDate, dayShift) });
+  const { id: tripId, days } = await createTrip(context, { id, ...pick(source, TRIP_FIELDS), ...range });
+  if (!days) return tripId;
+
+  const newDayIds = new Map();
+  for (const [i, day] of (await listDays(db, sourceId)).entries()) {
+    newDayIds.set(day.id, days[i].id);
+    await updateDay(db, days[i].id, pick(day, DAY_FIELDS));
+  }
+  const copies = (await listStops(db, sourceId)).map((stop) => {
+    const position = { tripId, dayId: newDayIds.get(stop.dayId), orderIndex: stop.orderIndex };
+    return newStop(
+      { ...duplicateOf(stop, dayShift, randomUUID), ...position, id: randomUUID() },
+      { userId: user.id, at },
+    );
+  });
+  await insertStops(db, copies);
+  await askForStreets(context, tripId);
+  return tripId;
+}
