@@ -6,14 +6,15 @@ import { useTranslation } from '../../i18n';
 import { legText } from '../../i18n/travelText';
 import { space, TARGET } from '../../theme';
 import { MoveDown, Navigation } from '../../theme/icons';
+import { DriveFood } from '../meals/DriveFood';
 import { Icon } from '../ui/Icon';
 import { Meta } from '../ui/Meta';
 import { Touchable } from '../ui/Touchable';
 import { DirectionsSheet, MODE_ICONS } from './Directions';
 
 // Every edit creates new leg objects for the whole trip, so legs are compared by content.
-const contentOf = ({ caption, leg: { from, to, mode, drive, walk, pending } }) => [
-  ...[caption, mode, drive, walk, pending],
+const contentOf = ({ caption, leg: { id, dayId, from, to, mode, drive, walk, pending } }) => [
+  ...[id, dayId, caption, mode, drive, walk, pending],
   ...[from, to].flatMap((end) => [end.title, pointText(end)]),
 ];
 
@@ -31,6 +32,7 @@ export const LegRow = memo(
           {line}
           <Icon glyph={Navigation} size={14} tone="action" />
         </Touchable>
+        <DriveFood leg={leg} />
         {isOpen && <DirectionsSheet legs={[leg]} onClose={() => setOpen(false)} />}
       </>
     );
