@@ -17,6 +17,7 @@ export default {
   },
   day: {
     title: 'City of day {{number}}',
+    change: 'Change city',
     field: 'City',
     others: 'Cities of this trip',
     now: 'This day is in {{name}} now.',

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { citiesOfDays } from '../../../../domain/trips/dayCity.js';
+import { citiesOfDays, cityOfDay } from '../../../../domain/trips/dayCity.js';
 import { planOfDay } from '../../../../domain/trips/duplicates.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { ListRow, RoundButton, Sheet, Stack, Text, toastError } from '../../components';
 import { useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
-import { CalendarDays, CopyPlus, Ellipsis, RefreshCw } from '../../theme/icons';
+import { CalendarDays, CopyPlus, Ellipsis, MapPin, RefreshCw } from '../../theme/icons';
 import { duplicateDay, swapDays } from './dayActions';
 import { useShownTrip } from './shownTrip';
 
@@ -30,6 +31,7 @@ function OtherDays({ trip, day, onPick }) {
 
 function DayMenuSheet({ day, number, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const trip = useShownTrip();
   const [action, setAction] = useState(null);
   const hasOtherDays = trip.days.length > 1;
@@ -37,6 +39,11 @@ function DayMenuSheet({ day, number, onClose }) {
   function finish(other) {
     onClose();
     ACTIONS[action](trip.id, [day.id, other.id]).catch(toastError);
+  }
+
+  function changeCity() {
+    onClose();
+    navigation.navigate('DayCity', { tripId: trip.id, dayId: day.id });
   }
 
   if (action) {
@@ -52,6 +59,13 @@ function DayMenuSheet({ day, number, onClose }) {
   return (
     <Sheet kicker={t('trips.day', { number })} title={shortDay(day.date)} onClose={onClose}>
       <Stack gap="none">
+        <ListRow
+          icon={MapPin}
+          title={t('cities.day.change')}
+          label={t('cities.day.change')}
+          detail={cityOfDay(trip, day.id).name}
+          onPress={changeCity}
+        />
         <ListRow
           icon={CopyPlus}
           title={t('duplicates.day.duplicate.row')}
