@@ -1,4 +1,7 @@
-import { MEALS } from '../trips/days.js';
+import { citiesOfDays, cityOfDay } from '../trips/dayCity.js';
+import { dateOfDay, MEALS } from '../trips/days.js';
+import { isJourney, journeyDuring } from '../trips/journeys.js';
+import { arrivalOf, endsOfDay } from '../trips/legs.js';
 import { hasLocation } from '../geo/points.js';
 import { stopsByDay } from '../trips/ordering.js';
 import { LISTED_LEVELS } from '../places/places.js';
@@ -16,14 +19,44 @@ const LOCAL_TIMES = {
   PT: { dinner: '20:00' },
 };
 
+const timeOfMeal = (trip, day, meal) => LOCAL_TIMES[cityOfDay(trip, day.id).countryCode]?.[meal] ?? USUAL_TIMES[meal];
+
+const UNPLANNED = ['gap', 'off', 'packFood'];
+
 const MOST_CAUTIOUS_FIRST = ['off', 'unlisted', 'closed', ...[...LISTED_LEVELS].reverse()];
 
 /** Whether a state from `checkMeals` is a gluten level. */
 export const isListedMeal = (state) => LISTED_LEVELS.includes(state);
 
+/** The journey under way at a meal's usual time, or null. */
+function journeyAt(trip, day, meal) {
+  const touchesDay = (stop) =>
+    stop.dayId === day.id || (dateOfDay(trip, stop.dayId) < day.date && stop.arrival?.date >= day.date);
+  const stops = trip.stops.filter((stop) => isJourney(stop) && touchesDay(stop));
+  return stops.length > 0 ? journeyDuring({ ...trip, stops }, day.date, timeOfMeal(trip, day, meal)) : null;
+}
+
+/** Last night's stay, if it serves breakfast and no journey leaves before then. */
+function stayWithBreakfast(trip, day, dayStops) {
+  const { start } = endsOfDay(trip, day);
+  const leavesEarly = (stop) => isJourney(stop) && stop.time && stop.time <= timeOfMeal(trip, day, 'breakfast');
+  return start?.hasBreakfast && !dayStops.some(leavesEarly) ? start : null;
+}
+
+/** What becomes of a meal that has no stop. */
+function withoutStop(trip, day, dayStops, meal) {
+  const journey = journeyAt(trip, day, meal);
+  if (journey) return { state: 'packFood', journey };
+  const stay = meal === 'breakfast' && stayWithBreakfast(trip, day, dayStops);
+  return stay ? { state: stay.checkedAt ? 'checkedAtStay' : 'atStay', stay } : { state: 'gap' };
+}
+
 /**
- * `{ meal, state, stop }` for each meal of a day. `state` is its stop's `mealState`, or selfCatered or gap. When a
- * meal has several stops, the least promising one decides, but one that is off gives way to its replacement.
+ * `{ meal, state, stop }` for each meal of a day. `state` is its stop's `mealState`, or selfCatered. When a meal has
+ * several stops, the least promising one decides, but one that is off gives way to its replacement.
+ *
+ * A meal with no stop is packFood, with the `journey` that it falls in; atStay or checkedAtStay, with the `stay` that
+ * serves it, neither of which is a gluten claim; or else a gap.
  */
 export function checkMeals(trip, day, dayStops, hoursByPlace) {
   const caution = ({ state }) => MOST_CAUTIOUS_FIRST.indexOf(state);
@@ -32,15 +65,16 @@ export function checkMeals(trip, day, dayStops, hoursByPlace) {
       .filter((stop) => stop.meal === meal)
       .map((stop) => ({ stop, state: stopState(trip, stop, hoursByPlace).mealState }))
       .sort((a, b) => caution(a) - caution(b));
-    const { stop, state = 'gap' } = planned.find((each) => each.state !== 'off') ?? planned[0] ?? {};
-    return { meal, stop, state: !isListedMeal(state) && day.selfCatered.includes(meal) ? 'selfCatered' : state };
+    const found = planned.find((each) => each.state !== 'off') ?? planned[0] ?? withoutStop(trip, day, dayStops, meal);
+    const isOwnFood = !isListedMeal(found.state) && day.selfCatered.includes(meal);
+    return { meal, ...found, state: isOwnFood ? 'selfCatered' : found.state };
   });
 }
 
 export function countMeals(trip) {
   const grouped = stopsByDay(trip.days, trip.stops);
   const meals = trip.days.flatMap((day) => checkMeals(trip, day, grouped.get(day.id)));
-  return { planned: meals.filter(({ state }) => state !== 'gap' && state !== 'off').length, total: meals.length };
+  return { planned: meals.filter(({ state }) => !UNPLANNED.includes(state)).length, total: meals.length };
 }
 
 /** Among the untimed stops around that hour, breakfast goes first, lunch halfway and dinner last. */
@@ -67,14 +101,20 @@ const pointOf = (located) => located && { lat: located.lat, lng: located.lng };
 export function mealSlot(trip, day, meal) {
   const grouped = stopsByDay(trip.days, trip.stops);
   const dayStops = grouped.get(day.id);
-  const time = LOCAL_TIMES[trip.countryCode]?.[meal] ?? USUAL_TIMES[meal];
+  const time = timeOfMeal(trip, day, meal);
   const position = positionOfMeal(dayStops, meal, time);
 
-  const earlier = trip.days.flatMap(({ id, date }) => (date < day.date ? grouped.get(id) : [])).filter(hasLocation);
-  const slept = earlier.findLast(({ type }) => type === 'lodging');
-  const before = dayStops.slice(0, position).findLast(hasLocation);
-  const after = dayStops.slice(position).find(hasLocation);
-  const base = slept ?? earlier.at(-1) ?? [trip, ...trip.stops].find(hasLocation);
+  // A journey leaves the traveller at its arrival.
+  const leftAt = (stops) => stops.map((stop) => (isJourney(stop) ? arrivalOf(stop) : stop)).filter(hasLocation);
+  const city = cityOfDay(trip, day.id);
+  const cities = citiesOfDays(trip);
+  const isEarlierHere = ({ date }, i) => date < day.date && cities[i].id === city.id;
+  const earlier = leftAt(trip.days.filter(isEarlierHere).flatMap(({ id }) => grouped.get(id)));
+  const { start, end } = endsOfDay(trip, day);
+  const slept = hasLocation(start) ? start : earlier.findLast(({ type }) => type === 'lodging');
+  const before = leftAt(dayStops.slice(0, position)).at(-1);
+  const after = [...dayStops.slice(position), meal === 'dinner' && end].find(hasLocation);
+  const base = slept ?? earlier.at(-1) ?? [end, city, ...trip.stops].find(hasLocation);
   const from = before ?? (meal === 'breakfast' ? slept : undefined) ?? after ?? base;
   return { meal, date: day.date, time, position, from: pointOf(from), to: pointOf(after ?? from) };
 }

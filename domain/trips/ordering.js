@@ -18,6 +18,18 @@ export function naturalPosition(dayStops, time) {
   return later === -1 ? dayStops.length : later;
 }
 
+/**
+ * A stay is often entered before the journey that leads to it. So a journey goes before a check-in that has no time,
+ * unless that would put it before an earlier stop.
+ */
+function positionOfNew(dayStops, { type, time }) {
+  const position = naturalPosition(dayStops, time);
+  if (type !== 'transport') return position;
+  const lastTimed = dayStops.slice(0, position).findLastIndex((stop) => stop.time);
+  const checkIn = dayStops.findIndex((stop, i) => i > lastTimed && i < position && stop.checkOutDate);
+  return checkIn === -1 ? position : checkIn;
+}
+
 /** The stops without one, with its day renumbered. */
 export function withoutStop(stops, stopId) {
   const gone = stops.find((stop) => stop.id === stopId);
@@ -30,12 +42,14 @@ export function withoutStop(stops, stopId) {
 export function withStopPlaced(stops, stop, position) {
   const others = withoutStop(stops, stop.id);
   const dayStops = stopsOfDay(others, stop.dayId);
-  dayStops.splice(position ?? naturalPosition(dayStops, stop.time), 0, stop);
+  dayStops.splice(position ?? positionOfNew(dayStops, stop), 0, stop);
   return [...others.filter((other) => other.dayId !== stop.dayId), ...renumber(dayStops)];
 }
 
 /** Ids of stops timed earlier than the timed stop above them. They get a hint and are never re-sorted. */
 export function outOfOrderIds(dayStops) {
   const timed = dayStops.filter((stop) => stop.time);
-  return new Set(timed.filter((stop, i) => i > 0 && stop.time < timed[i - 1].time).map((stop) => stop.id));
+  // A flight to the west can land at an earlier time than it left.
+  const earliestAfter = ({ time, arrival }) => (arrival?.time && arrival.time < time ? arrival.time : time);
+  return new Set(timed.filter((stop, i) => i > 0 && stop.time < earliestAfter(timed[i - 1])).map((stop) => stop.id));
 }

@@ -2,6 +2,7 @@
 import { stopFieldsFromEvent } from '../events/events.js';
 import { hoursState } from '../places/openingHours.js';
 import { hasGlutenClaim, isFoodType } from '../places/places.js';
+import { nightsOf } from './stays.js';
 import { namesVenue } from './stops.js';
 import { hasPlaceMoved, isOnAt, isOnDate, sourceChanges, sourceOf } from './stopSource.js';
 
@@ -51,6 +52,7 @@ function workOutState(trip, stop, hoursByPlace) {
   return {
     date,
     time: stop.time,
+    nights: nightsOf(trip, stop),
     where: changes.moved ? stopFieldsFromEvent(source) : placeStatus === 'moved' ? place : null,
     claim: isListed || venue?.hidden ? venue : isFoodStop(stop) ? NO_LISTING : null,
     // A stop can be renamed to anything, and the claim must not seem to be about that.
@@ -73,6 +75,7 @@ const known = new WeakMap();
 /**
  * `trip` needs `places`, and may have `days`, `events` and `truckStops`. `hoursByPlace` is from the dining guide.
  *
+ * - `nights`: how many a stay lasts, or 0.
  * - `claim`: the place or truck whose gluten claim to show, a claim of `unknown` for food with none, or null.
  * - `claimIsFor`: that venue's name, when the stop's title does not name it.
  * - `hours`: the place's listed hours, and `hoursState`: open, closed, unclear or unknown at the stop's time.

@@ -32,7 +32,8 @@ export function createCamera(map, onViewChange) {
   function boundsToFit({ pins, lines, circle }) {
     if (circle) return L.latLng(circle).toBounds(circle.radiusM * 2);
     const fitted = pins.filter(({ outlier }) => !outlier);
-    const points = [...fitted.map(({ lat, lng }) => [lat, lng]), ...lines.flatMap((line) => line.points)];
+    const legs = lines.filter(({ journey }) => !journey);
+    const points = [...fitted.map(({ lat, lng }) => [lat, lng]), ...legs.flatMap((line) => line.points)];
     return points.length > 0 ? L.latLngBounds(gathered(points)) : undefined;
   }
 

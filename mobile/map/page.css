@@ -241,6 +241,12 @@ body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-presse
   stroke-width: 3;
   stroke-dasharray: 0.5 7;
 }
+.journey {
+  stroke: var(--text);
+  stroke-width: 2.5;
+  stroke-opacity: 0.7;
+  stroke-dasharray: 10 8;
+}
 .area {
   stroke: var(--accent);
   stroke-width: 2;

@@ -23,12 +23,11 @@ async function run() {
   const load = async (file) =>
     import(`data:text/javascript,${encodeURIComponent(await bundle(file, { format: 'esm', plugins: [shapesOnly] }))}`);
 
-  const { STOP_COLORS, STOP_ICON_NAMES } = await load(TOKENS);
+  const { STOP_COLORS, STOP_ICON_NAMES, MODE_ICON_NAMES } = await load(TOKENS);
   const pinStyles = {};
-  for (const [type, color] of Object.entries(STOP_COLORS)) {
-    const { __iconNode: icon } = await load(
-      `node_modules/lucide-react-native/dist/esm/icons/${STOP_ICON_NAMES[type]}.mjs`,
-    );
+  for (const [type, name] of Object.entries({ ...STOP_ICON_NAMES, ...MODE_ICON_NAMES })) {
+    const { __iconNode: icon } = await load(`node_modules/lucide-react-native/dist/esm/icons/${name}.mjs`);
+    const color = STOP_COLORS[type] ?? STOP_COLORS.transport;
     pinStyles[type] = { color, icon };
   }
 

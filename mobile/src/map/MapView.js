@@ -71,9 +71,10 @@ export function MapView({
         mark,
         outlier,
       })),
-      lines: lines.map(({ points, dashed }) => ({
+      lines: lines.map(({ points, dashed, journey }) => ({
         points: points.filter((point) => point.every(Number.isFinite)),
         dashed,
+        journey,
       })),
       landmarks: landmarks.map(({ id, lat, lng, name }) => ({ id, lat, lng, name })),
       circle: hasLocation(circle) ? circle : undefined,

@@ -70,6 +70,9 @@ export const STOP_ICON_NAMES = {
   transport: 'train-front',
 };
 
+/** A journey's pins have the icon of its mode. */
+export const MODE_ICON_NAMES = { flight: 'plane', train: 'train-front', bus: 'bus', ferry: 'ship' };
+
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 
 export const radius = { tile: 14, field: 14, card: 24, pill: 999 };

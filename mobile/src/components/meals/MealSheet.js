@@ -8,15 +8,18 @@ import { useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { tripActions } from '../../sync';
 import { CookingPot } from '../../theme/icons';
+import { GroceriesBefore, JourneyMeal, StayBreakfast } from './MealAway';
 import { MealSuggestions } from './MealSuggestions';
 import { PlanB } from './StopDining';
 
 /** One meal of one day. `check` is its entry from `checkMeals`. */
-export function MealSheet({ trip, day, stops, check: { meal, state, stop }, hours, onClose }) {
+export function MealSheet({ trip, day, stops, check: { meal, state, stop, stay, journey }, hours, onClose }) {
   const { t } = useTranslation();
   const slot = mealSlot(trip, day, meal);
   const shown = stop && stopState(trip, stop, hours);
-  const time = state === 'gap' ? slot.time : stop?.time;
+  const time = state === 'gap' || journey ? slot.time : stop?.time;
+  // A hotel's breakfast may have nothing safe, so other places stay on offer.
+  const offersPlaces = state === 'gap' || (Boolean(stay) && state !== 'selfCatered');
 
   function setSelfCatered(isOn) {
     const selfCatered = [...day.selfCatered.filter((other) => other !== meal), ...(isOn ? [meal] : [])];
@@ -35,6 +38,8 @@ export function MealSheet({ trip, day, stops, check: { meal, state, stop }, hour
           <StopWarning state={shown} />
         </ListRow>
       )}
+      {stay && <StayBreakfast stay={stay} />}
+      {journey && <JourneyMeal trip={trip} journey={journey} />}
       {!isListedMeal(state) && (
         <SwitchRow
           icon={CookingPot}
@@ -45,9 +50,10 @@ export function MealSheet({ trip, day, stops, check: { meal, state, stop }, hour
           disabled={!can(trip.role, 'edit')}
         />
       )}
-      {state === 'gap' && <MealSuggestions trip={trip} day={day} stops={stops} slot={slot} onDone={onClose} />}
+      {journey && <GroceriesBefore trip={trip} journey={journey} onDone={onClose} />}
+      {offersPlaces && <MealSuggestions trip={trip} day={day} stops={stops} slot={slot} onDone={onClose} />}
       {stop && <PlanB trip={trip} stop={stop} date={day.date} onDone={onClose} />}
-      {(stop || state === 'gap') && <SafetyNotice />}
+      {(stop || journey || offersPlaces) && <SafetyNotice />}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { distanceM } from '../../../../domain/geo/points.js';
 import { suggestMeals } from '../../../../domain/meals/suggestions.js';
+import { cityOfDay } from '../../../../domain/trips/dayCity.js';
 import { can } from '../../../../domain/trips/members.js';
 import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { useDiningGuide, useMealCandidates } from '../../api/meals';
@@ -28,7 +29,7 @@ function distanceOf(option, isTravelling) {
 /** Places for an empty meal: the server's, or with no connection those cached with the trip. */
 export function MealSuggestions({ trip, day, stops, slot, onDone }) {
   const { t } = useTranslation();
-  const candidates = useMealCandidates(slot, trip.countryCode ?? undefined);
+  const candidates = useMealCandidates(slot, cityOfDay(trip, day.id).countryCode ?? undefined);
   const { data: guide } = useDiningGuide(trip.id);
   if (!slot.from) return <Notice message={t('meals.noLocation')} />;
   if (!candidates.data && !candidates.error) return <Loading />;

@@ -1,18 +1,26 @@
 import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
+import { isJourney } from '../../../../domain/trips/journeys.js';
+import { isStay } from '../../../../domain/trips/stays.js';
 import { i18n, useTranslation } from '../../i18n';
+import { durationText, shortDay } from '../../i18n/format';
 import { GlutenLevel } from '../places/GlutenLevel';
 import { Row, Stack } from '../ui/Layout';
 import { Meta } from '../ui/Meta';
+import { JourneyEnds } from './JourneyEnds';
 import { StopMarker } from './StopMarker';
 import { Text } from '../ui/Text';
-import { CircleCheck, Lock, MapPinOff, PhoneCall, StickyNote } from '../../theme/icons';
+import { Armchair, CircleCheck, Coffee, Lock, MapPinOff, Moon, PhoneCall, StickyNote } from '../../theme/icons';
 import { StopWarning } from './StopWarning';
 
-export function stopKicker({ time, activity, meal, type }) {
+export function stopKicker(stop) {
+  const { time, activity, meal, type, mode, serviceNumber, durationMin } = stop;
+  if (isJourney(stop) && mode) return [i18n.t(`stopForm.modes.${mode}`), serviceNumber].filter(Boolean).join(' · ');
+  if (isStay(stop)) return [time, i18n.t('stays.kicker')].filter(Boolean).join(' · ');
   const doing = activity || (meal && i18n.t(`meals.names.${meal}`));
   const typeAddsNothing = doing && (type === 'activity' || type === 'other');
-  return [time, doing, !typeAddsNothing && i18n.t(`common.stopTypes.${type}`)].filter(Boolean).join(' · ');
+  const length = durationMin && durationText(durationMin * 60);
+  return [time, doing, !typeAddsNothing && i18n.t(`common.stopTypes.${type}`), length].filter(Boolean).join(' · ');
 }
 
 /** The gluten claim in a state from `stopState`. */
@@ -38,12 +46,18 @@ export const StopSummary = ({ stop, state, number, noteLines, children }) => {
   const { t } = useTranslation();
   return (
     <Row style={styles.summary}>
-      <StopMarker type={stop.type} number={number} />
+      <StopMarker type={stop.type} mode={stop.mode} number={number} />
       <Stack grow style={styles.details}>
         <Text variant="kicker">{stopKicker(stop)}</Text>
         <Text variant="strong" style={state.isOff && styles.off}>
           {stop.title}
         </Text>
+        {isJourney(stop) && <JourneyEnds stop={stop} date={state.date} />}
+        {stop.seat ? <Meta icon={Armchair}>{t('stays.journey.seat', { seat: stop.seat })}</Meta> : null}
+        {state.nights > 0 && (
+          <Meta icon={Moon}>{t('stays.until', { count: state.nights, day: shortDay(stop.checkOutDate) })}</Meta>
+        )}
+        {stop.hasBreakfast ? <Meta icon={Coffee}>{t('stopForm.stay.breakfast')}</Meta> : null}
         <StopClaim state={state} />
         <StopWarning state={state} />
         <NoteLine note={stop.note} notePrivate={stop.notePrivate} lines={noteLines} />
@@ -53,7 +67,9 @@ export const StopSummary = ({ stop, state, number, noteLines, children }) => {
             {t('trips.stop.visited')}
           </Meta>
         )}
-        {stop.checkedAt ? <Meta icon={PhoneCall}>{t('meals.venue.checked')}</Meta> : null}
+        {stop.checkedAt ? (
+          <Meta icon={PhoneCall}>{t(stop.hasBreakfast ? 'stopForm.stay.checked' : 'meals.venue.checked')}</Meta>
+        ) : null}
         {children}
       </Stack>
     </Row>

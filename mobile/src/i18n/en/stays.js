@@ -1,1 +1,35 @@
-export default {};
+export default {
+  kicker: 'Check-in',
+  until_one: '{{count}} night, until {{day}}',
+  until_other: '{{count}} nights, until {{day}}',
+  startAt: 'Start at {{title}}',
+  checkOut: 'Check out of {{title}}',
+  arriveAt: 'Arrive at {{title}}',
+  arrive: 'Arrive',
+  nightAt: 'Night at {{title}}',
+  nightOf: 'Night {{number}} of {{count}}',
+  noLodging: 'No lodging for this night',
+  addFor: 'Add a stay for the night of {{day}}',
+  late: 'Cannot be reached in time: about {{time}} late',
+  journey: {
+    departure: 'Departure',
+    arrival: 'Arrival',
+    arrivalPin: 'Arrival: {{title}}',
+    seat: 'Seat {{seat}}',
+    leavesNow: 'Leaves now',
+    leavesIn: 'Leaves in {{time}}',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
+  breakfast: {
+    included: 'Breakfast is included. That says nothing about gluten, so ask the hotel and mark it on the stay.',
+    checked: 'Breakfast is included, and someone on this trip has checked with the hotel. Ask again when you arrive.',
+  },
+  pack: {
+    message: 'This meal falls during your journey, so bring your own food.',
+    orderTitle: 'Order the gluten-free meal',
+    order:
+      'Ask the airline for it (code GFML), usually at least 48 hours ahead. Bring food too, in case it is not loaded.',
+    groceries: 'Groceries beforehand, near {{title}}',
+  },
+};

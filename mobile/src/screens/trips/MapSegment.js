@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { reachKmFrom } from '../../../../domain/places/explore.js';
+import { cityOfDay } from '../../../../domain/trips/dayCity.js';
+import { endsOfDay } from '../../../../domain/trips/legs.js';
 import { can } from '../../../../domain/trips/members.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { useTripHours } from '../../api/meals';
@@ -43,10 +45,14 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
   const [cardHeight, setCardHeight] = useState(0);
   const hours = useTripHours(trip.id);
   const stateOf = useCallback((stop) => stopState(trip, stop, hours), [trip, hours]);
-  const selected = trip.stops.find((stop) => stop.id === selectedId && (!dayId || stop.dayId === dayId));
+  const day = trip.days.find(({ id }) => id === dayId);
+  const isOnMap = (stop) =>
+    !day || stop.dayId === dayId || Object.values(endsOfDay(trip, day)).some((end) => end?.id === stop.id);
+  const selected = trip.stops.find((stop) => stop.id === selectedId && isOnMap(stop));
   useSelectOwnNewStop(trip.stops, onSelect);
 
-  const { landmarks, onViewChange } = useLandmarks(trip, trip.stops, reachKmFrom(trip, trip));
+  const city = cityOfDay(trip, dayId);
+  const { landmarks, onViewChange } = useLandmarks(city, trip.stops, reachKmFrom(city, city));
   const [sightId, setSightId] = useState(null);
   const sight = !selected && landmarks.find(({ id }) => id === sightId);
   function choose({ stopId = null, landmark }) {
@@ -68,7 +74,7 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
         stops={trip.stops}
         legs={legs}
         dayId={dayId}
-        destination={trip}
+        destination={city}
         stateOf={stateOf}
         landmarks={landmarks}
         selectedId={(selected || sight)?.id}

@@ -77,8 +77,8 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
   }
 
   function renderRow({ item: row }) {
-    if (row.kind === 'head') return <DayHead row={row} />;
-    if (row.kind === 'foot') return <DayFoot row={row} />;
+    if (row.kind === 'head') return <DayHead row={row} onOpenStop={onOpenStop} />;
+    if (row.kind === 'foot') return <DayFoot row={row} onOpenStop={onOpenStop} />;
     return <StopRow row={row} drag={drag} onOpen={onOpenStop} />;
   }
 

@@ -9,7 +9,18 @@ import { shortDay } from '../../../i18n/format';
 import { radius, space, TARGET, themedStyles } from '../../../theme';
 import { MealSheet } from '../../../components/meals/MealSheet';
 import { useShownTrip } from '../shownTrip';
-import { CalendarX, ClockAlert, CookingPot, Leaf, Plus, TriangleAlert, WheatOff } from '../../../theme/icons';
+import {
+  CalendarX,
+  ClockAlert,
+  Coffee,
+  CookingPot,
+  Leaf,
+  PhoneCall,
+  Plus,
+  ShoppingBasket,
+  TriangleAlert,
+  WheatOff,
+} from '../../../theme/icons';
 
 const LOOKS = {
   dedicated: { icon: WheatOff, tone: 'onAction' },
@@ -19,6 +30,9 @@ const LOOKS = {
   unlisted: { icon: TriangleAlert, tone: 'warning' },
   closed: { icon: ClockAlert, tone: 'danger' },
   selfCatered: { icon: CookingPot, tone: 'brown' },
+  atStay: { icon: Coffee, tone: 'brown' },
+  checkedAtStay: { icon: PhoneCall, tone: 'brown' },
+  packFood: { icon: ShoppingBasket, tone: 'warning' },
   gap: { icon: Plus, tone: 'muted' },
 };
 
@@ -84,6 +98,9 @@ const useStyles = themedStyles(({ colors }) => ({
   unlisted: { backgroundColor: colors.warningTint },
   closed: { backgroundColor: colors.dangerTint },
   selfCatered: { backgroundColor: colors.brownTint },
+  atStay: { backgroundColor: colors.brownTint },
+  checkedAtStay: { backgroundColor: colors.brownTint },
+  packFood: { backgroundColor: colors.warningTint },
   gap: { borderStyle: 'dashed', borderColor: colors.fieldLine },
-  state: { fontSize: 11, lineHeight: 14 },
+  state: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
 }));

@@ -1,14 +1,16 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { lateStops } from '../../../../../domain/trips/timing.js';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
-import { LegRow } from '../../../components/trips/LegRow';
 import { StopSummary } from '../../../components/trips/StopSummary';
 import { useTranslation } from '../../../i18n';
+import { durationText } from '../../../i18n/format';
 import { readTrip, tripActions } from '../../../sync';
 import { space, TARGET, themedStyles } from '../../../theme';
-import { useShownLegs } from '../shownTrip';
-import { Clock, CloudUpload, GripVertical } from '../../../theme/icons';
+import { useShownLegs, useShownTrip } from '../shownTrip';
+import { Clock, ClockAlert, CloudUpload, GripVertical } from '../../../theme/icons';
+import { Leg } from './DayEnds';
 import { moveInto } from './rows';
 
 async function dropStop(drag, tripId, stopId, y) {
@@ -41,18 +43,23 @@ const DragHandle = memo(function DragHandle({ drag, tripId, stopId }) {
   );
 });
 
-function LegInto({ stopId }) {
-  const leg = useShownLegs().get(stopId);
-  return leg ? <LegRow leg={leg} /> : null;
+function LateWarning({ day, stopId }) {
+  const { t } = useTranslation();
+  const minutes = lateStops(useShownTrip(), day, useShownLegs()).get(stopId);
+  return minutes ? (
+    <Meta icon={ClockAlert} tone="warning">
+      {t('stays.late', { time: durationText(minutes * 60) })}
+    </Meta>
+  ) : null;
 }
 
 export function StopRow({ row, drag, onOpen }) {
-  const { stop, state, outOfOrder, pending, updated, highlighted, editable } = row;
+  const { day, stop, state, outOfOrder, pending, updated, highlighted, editable } = row;
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <>
-      <LegInto stopId={stop.id} />
+      <Leg id={stop.id} />
       <Card testID="stop" style={[styles.card, updated && styles.updated, highlighted && styles.highlighted]}>
         <Touchable onPress={() => onOpen(stop.id)} style={[styles.body, !editable && styles.withoutHandle]}>
           <StopSummary stop={stop} state={state} number={stop.orderIndex + 1} noteLines={3}>
@@ -61,6 +68,7 @@ export function StopRow({ row, drag, onOpen }) {
                 {t('trips.stop.outOfOrder')}
               </Meta>
             )}
+            {stop.time ? <LateWarning day={day} stopId={stop.id} /> : null}
           </StopSummary>
         </Touchable>
         {editable && <DragHandle drag={drag} tripId={stop.tripId} stopId={stop.id} />}

@@ -1,37 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../../../domain/dates.js';
+import { whereAt } from '../../../../../domain/trips/dayCity.js';
+import { dateOfDay } from '../../../../../domain/trips/days.js';
+import { nextJourney } from '../../../../../domain/trips/timing.js';
 import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
 import { nextStop } from '../../../../../domain/trips/today.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
-import { datePart, timePart, localTimeAt } from '../../../../../domain/localTime.js';
-import { Button, Card, ListRow, StopMarker, Text } from '../../../components';
+import { timePart, localTimeAt } from '../../../../../domain/localTime.js';
+import { Button, Card, ListRow, Meta, StopMarker, Text } from '../../../components';
+import { JourneyEnds } from '../../../components/trips/JourneyEnds';
 import { StopClaim } from '../../../components/trips/StopSummary';
 import { StopWarning } from '../../../components/trips/StopWarning';
-import { useTranslation } from '../../../i18n';
+import { i18n, useTranslation } from '../../../i18n';
+import { durationText } from '../../../i18n/format';
 import { space } from '../../../theme';
-import { useMinute, useLocalTime } from '../../../hooks/useLocalTime';
-import { Languages } from '../../../theme/icons';
+import { useMinute } from '../../../hooks/useLocalTime';
+import { Hourglass, Languages } from '../../../theme/icons';
+
+function countdownText(ms) {
+  if (ms < MINUTE_MS) return i18n.t('stays.journey.leavesNow');
+  const days = Math.floor(ms / DAY_MS);
+  const time = days >= 2 ? i18n.t('stays.journey.days', { count: days }) : durationText(ms / SECOND_MS);
+  return i18n.t('stays.journey.leavesIn', { time });
+}
+
+const NextJourney = ({ trip, stop, leftMs, onPress }) => (
+  <ListRow start={<StopMarker type={stop.type} mode={stop.mode} />} title={stop.title} onPress={onPress}>
+    <Meta icon={Hourglass} tone="action">
+      {countdownText(leftMs)}
+    </Meta>
+    {leftMs < DAY_MS && <JourneyEnds stop={stop} date={dateOfDay(trip, stop.dayId)} />}
+  </ListRow>
+);
 
 /** Shows only while the trip is under way. */
 export function TodayCard({ trip, hours, onShowStop }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const minute = useMinute();
-  const localTime = useLocalTime(trip.timeZone);
-  const day = trip.days.find(({ date }) => date === datePart(localTime));
+  const { day, city, localTime } = useMemo(() => whereAt(trip, minute), [trip, minute]);
+  const journey = useMemo(() => day && nextJourney(trip, day.date, minute), [trip, day, minute]);
   if (!day) return null;
 
   const stops = stopsOfDay(trip.stops, day.id);
   const stop = nextStop(stops, day.date, ({ timeZone }) =>
-    timeZone && timeZone !== trip.timeZone ? localTimeAt(minute, timeZone) : localTime,
+    timeZone && timeZone !== city.timeZone ? localTimeAt(minute, timeZone) : localTime,
   );
   const state = stop && stopState(trip, stop, hours);
-  const clock = { time: timePart(localTime), city: trip.destinationCity };
+  const clock = { time: timePart(localTime), city: city.name };
   return (
     <Card testID="today" style={{ marginBottom: space.sm }}>
-      <Text variant="kicker">{t(trip.timeZone ? 'meals.today.kicker' : 'meals.today.kickerWithoutZone', clock)}</Text>
-      {stop ? (
+      <Text variant="kicker">{t(city.timeZone ? 'meals.today.kicker' : 'meals.today.kickerWithoutZone', clock)}</Text>
+      {stop && stop !== journey?.stop && (
         <ListRow
-          start={<StopMarker type={stop.type} />}
+          start={<StopMarker type={stop.type} mode={stop.mode} />}
           title={t('meals.today.next', { title: stop.title })}
           detail={[stop.time, stop.activity, (state.where ?? stop).address].filter(Boolean).join(' · ')}
           onPress={() => onShowStop(stop.id)}
@@ -39,8 +62,15 @@ export function TodayCard({ trip, hours, onShowStop }) {
           <StopClaim state={state} />
           <StopWarning state={state} />
         </ListRow>
-      ) : (
-        <Text variant="strong">{t(stops.length > 0 ? 'meals.today.nothingLeft' : 'meals.today.nothing')}</Text>
+      )}
+      {!stop && <Text variant="strong">{t(stops.length > 0 ? 'meals.today.nothingLeft' : 'meals.today.nothing')}</Text>}
+      {journey && (
+        <NextJourney
+          trip={trip}
+          stop={journey.stop}
+          leftMs={journey.departsAtMs - minute}
+          onPress={() => onShowStop(journey.stop.id)}
+        />
       )}
       <Button
         small

@@ -1,9 +1,15 @@
 import { shallow } from 'zustand/shallow';
+import { daysBetween } from '../../../../../domain/dates.js';
 import { checkMeals } from '../../../../../domain/meals/meals.js';
+import { endsOfDay } from '../../../../../domain/trips/legs.js';
+import { nightsWithoutLodging } from '../../../../../domain/trips/stays.js';
 import { outOfOrderIds, stopsByDay } from '../../../../../domain/trips/ordering.js';
 import { can } from '../../../../../domain/trips/members.js';
 import { canShorten } from '../../../../../domain/trips/shortening.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
+
+/** Which of a stay's nights follows a day, as `{ number, count }`. */
+const nightOf = ({ date: checkIn, nights }, day) => ({ number: daysBetween(checkIn, day.date) + 1, count: nights });
 
 /**
  * The itinerary as one flat list, so that it can be virtualised: each day is a head, its stops and a foot.
@@ -12,14 +18,18 @@ import { stopState } from '../../../../../domain/trips/stopState.js';
 export function itineraryRows(trip, { dayId, selectedId, hours }) {
   const editable = can(trip.role, 'edit');
   const grouped = stopsByDay(trip.days, trip.stops);
+  const bedless = nightsWithoutLodging(trip);
   return trip.days.flatMap((day, dayIndex) => {
     if (dayId && day.id !== dayId) return [];
     const stops = grouped.get(day.id);
     const outOfOrder = outOfOrderIds(stops);
     const mealStates = checkMeals(trip, day, stops, hours).map(({ state }) => state);
+    const { start, end } = endsOfDay(trip, day);
+    // A check-in that ends the day is already its last row.
+    const stay = end?.id === stops.at(-1)?.id ? null : end;
     const ofDay = { tripId: trip.id, day, number: dayIndex + 1, editable };
     return [
-      { key: `head ${day.id}`, kind: 'head', ...ofDay, stopCount: stops.length, mealStates, position: 0 },
+      { key: `head ${day.id}`, kind: 'head', ...ofDay, stopCount: stops.length, mealStates, start, position: 0 },
       ...stops.map((stop, position) => ({
         key: stop.id,
         kind: 'stop',
@@ -33,7 +43,16 @@ export function itineraryRows(trip, { dayId, selectedId, hours }) {
         updated: trip.updatedIds.has(stop.id),
         highlighted: stop.id === selectedId,
       })),
-      { key: `foot ${day.id}`, kind: 'foot', ...ofDay, shortenable: canShorten(stops), position: stops.length },
+      {
+        key: `foot ${day.id}`,
+        kind: 'foot',
+        ...ofDay,
+        stay,
+        night: stay && nightOf(stopState(trip, stay, hours), day),
+        lacksLodging: bedless.includes(day.date),
+        shortenable: canShorten(stops),
+        position: stops.length,
+      },
     ];
   });
 }
