@@ -68,7 +68,7 @@ export const StopSummary = ({ stop, state, number, noteLines, children }) => {
           </Meta>
         )}
         {stop.checkedAt ? (
-          <Meta icon={PhoneCall}>{t(stop.hasBreakfast ? 'stopForm.stay.checked' : 'meals.venue.checked')}</Meta>
+          <Meta icon={PhoneCall}>{t(stop.hasBreakfast ? 'stopForm.hotel.checked' : 'meals.venue.checked')}</Meta>
         ) : null}
         {children}
       </Stack>

@@ -60,7 +60,7 @@ function Directions({ day }) {
 }
 
 export function DayFoot({ row, onOpenStop }) {
-  const { tripId, day, number, stay, night, lacksLodging, shortenable, editable } = row;
+  const { tripId, day, number, stay, night, lacksLodging, editable } = row;
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -79,7 +79,7 @@ export function DayFoot({ row, onOpenStop }) {
             style={styles.add}
           />
         )}
-        {editable && shortenable && <ShortenDay day={day} />}
+        {editable && <ShortenDay day={day} />}
         <Directions day={day} />
       </Row>
     </>

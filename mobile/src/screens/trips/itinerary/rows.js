@@ -5,7 +5,6 @@ import { endsOfDay } from '../../../../../domain/trips/legs.js';
 import { nightsWithoutLodging } from '../../../../../domain/trips/stays.js';
 import { outOfOrderIds, stopsByDay } from '../../../../../domain/trips/ordering.js';
 import { can } from '../../../../../domain/trips/members.js';
-import { canShorten } from '../../../../../domain/trips/shortening.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
 
 /** Which of a stay's nights follows a day, as `{ number, count }`. */
@@ -50,7 +49,6 @@ export function itineraryRows(trip, { dayId, selectedId, hours }) {
         stay,
         night: stay && nightOf(stopState(trip, stay, hours), day),
         lacksLodging: bedless.includes(day.date),
-        shortenable: canShorten(stops),
         position: stops.length,
       },
     ];
