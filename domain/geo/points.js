@@ -34,9 +34,3 @@ export function boxesAround({ lat, lng }, radiusM) {
 
 /** A point as the API takes it in a query. */
 export const pointText = ({ lat, lng }) => `${lat},${lng}`;
-
-/** Joins neighbouring stops, skipping those with no location. */
-export function legsOf(dayStops) {
-  const located = dayStops.filter(hasLocation);
-  return located.slice(1).map((to, i) => ({ from: located[i], to, straightLineM: distanceM(located[i], to) }));
-}

@@ -32,7 +32,7 @@ function stopsOf(...given) {
   const guesses = guessMeals(DAY, stops, PLACES);
   return stops.map((stop) => ({ meal: guesses.get(stop), ...stop }));
 }
-const checksOf = (stops, day = DAY, hours) => checkMeals({ days: [day], places: PLACES }, day, stops, hours);
+const checksOf = (stops, day = DAY, hours) => checkMeals({ stops, days: [day], places: PLACES }, day, stops, hours);
 const statesOf = (stops, day) => checksOf(stops, day).map(({ state }) => state);
 const sight = (time, lng) => ({ type: 'activity', time, lat: 0, lng });
 const placeAt = (name, lng, fields) => ({
@@ -196,7 +196,7 @@ test('hours past midnight are shown with the evening that they began on', () => 
 });
 
 test('a guide serves until the trip gains a food stop somewhere new or changes dates', () => {
-  const trip = { startDate: DATE, endDate: DATE, stops: stopsOf({ lat: 1, lng: 1 }) };
+  const trip = { days: [DAY], startDate: DATE, endDate: DATE, stops: stopsOf({ lat: 1, lng: 1 }) };
   const guide = { covers: guideNeeds(trip) };
   assert.ok(guideCovers(guide, { ...trip, stops: stopsOf({ lat: 1, lng: 1, time: '13:00' }, sight(null, 5)) }));
   assert.ok(!guideCovers(guide, { ...trip, stops: stopsOf({ lat: 1, lng: 2 }) }));

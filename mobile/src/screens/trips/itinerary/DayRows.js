@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../../domain/dates.js';
 import { Button, RoundButton, Row, Stack, Text } from '../../../components';
 import { DayDirections } from '../../../components/trips/Directions';
@@ -7,7 +7,8 @@ import { NoteLine } from '../../../components/trips/StopSummary';
 import { useTranslation } from '../../../i18n';
 import { travelTotalText } from '../../../i18n/travelText';
 import { space } from '../../../theme';
-import { DayCityButton, DayKicker } from '../DayCity';
+import { DayKicker } from '../DayCity';
+import { DayMenu } from '../DayMenu';
 import { useShownLegs } from '../shownTrip';
 import { NotebookPen, Plus } from '../../../theme/icons';
 import { DayEnd, DayStart, NoLodging } from './DayEnds';
@@ -29,24 +30,26 @@ export function DayHead({ row: { tripId, day, number, stopCount, mealStates, sta
   const navigation = useNavigation();
   return (
     <Stack gap="sm" testID="day" style={[styles.head, start && styles.withStart]}>
-      <Row>
-        <Stack grow gap="none">
-          <DayKicker number={number} />
-          <Text variant="heading">{formatDate(day.date, 'dddd, D MMMM')}</Text>
-          <Text variant="meta">
-            <DaySummary dayId={day.id} stopCount={stopCount} />
-          </Text>
-        </Stack>
-        {editable && <DayCityButton tripId={tripId} dayId={day.id} number={number} />}
-        {editable && (
-          <RoundButton
-            icon={NotebookPen}
-            kind="quiet"
-            label={t('trips.note.ofDay', { number })}
-            onPress={() => navigation.navigate('NoteEditor', { tripId, dayId: day.id })}
-          />
-        )}
-      </Row>
+      <View>
+        <Row gap="none">
+          <Stack grow gap="none">
+            <DayKicker number={number} />
+            <Text variant="heading">{formatDate(day.date, 'dddd, D MMMM')}</Text>
+          </Stack>
+          {editable && (
+            <RoundButton
+              icon={NotebookPen}
+              kind="quiet"
+              label={t('trips.note.ofDay', { number })}
+              onPress={() => navigation.navigate('NoteEditor', { tripId, dayId: day.id })}
+            />
+          )}
+          {editable && <DayMenu day={day} number={number} />}
+        </Row>
+        <Text variant="meta">
+          <DaySummary dayId={day.id} stopCount={stopCount} />
+        </Text>
+      </View>
       <NoteLine note={day.note} notePrivate={day.notePrivate} />
       <MealCheck day={day} states={mealStates} editable={editable} />
       {start && <DayStart day={day} start={start} onOpen={onOpenStop} />}
