@@ -42,7 +42,8 @@ test('cities are changed later, and suggestions follow the day', async ({ phone,
   const owner = await account();
   const trip = await createTrip(owner, { endDate: '2030-06-05', dayCityIds: [null, null, null, FLORENCE, VENICE] });
   const page = await phone(owner, `/trips/${trip.id}`);
-  await button(page, 'City of day 2').click();
+  await button(page, 'More for day 2').click();
+  await button(page, 'Change city').click();
   await pickCity(page, 'City', 'Tivoli');
   await page.getByRole('switch', { name: 'Only this day' }).click();
   await button(page, 'Save').click();
