@@ -56,8 +56,6 @@ export function reorderedDay(dayStops, plans) {
   return dayStops.map((stop) => dayStops.find(({ id }) => id === replacedBy.get(stop.id)) ?? stop);
 }
 
-export const canShorten = (dayStops) => dayStops.length > 1;
-
 /** The single moves, `{ id, orderIndex }`, that turn one order of ids into another. Ids in only one list are left alone. */
 export function movesBetween(currentIds, wantedIds) {
   const ids = [...currentIds];

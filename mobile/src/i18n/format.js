@@ -34,8 +34,6 @@ export const longDistanceText = (metres) =>
     ? i18n.t('travel.miles', { value: largeFigure(metres / METRES_PER_MILE) })
     : i18n.t('common.kilometres', { value: largeFigure(metres / 1000) });
 
-export const kilometresText = longDistanceText;
-
 export function distanceText(metres) {
   if (metres >= (usesMiles() ? METRES_PER_MILE / 10 : 995)) return longDistanceText(metres);
   return usesMiles()

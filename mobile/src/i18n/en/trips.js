@@ -101,12 +101,7 @@ export default {
     publishedHint: 'Anyone can read it. The public sees your edits once the published trip is updated.',
   },
   leg: {
-    routed: '{{time}} drive · {{distance}}',
-    straight: '{{distance}} in a straight line',
-    unavailable: '{{distance}} in a straight line · route unavailable',
-    total: '{{time}} driving, {{distance}}',
     beyondMap: 'Some stops lie beyond the street map',
-    partialTotal: 'at least {{time}} driving',
   },
   stop: {
     new: 'New stop',
