@@ -27,7 +27,7 @@ async function planTrip(owner) {
   return trip;
 }
 
-const showDay = (page, number) => button(page, new RegExp(`^Day ${number}\\b`)).click();
+const showDay = (page, number) => page.getByRole('radio', { name: `Day ${number}` }).click();
 const meal = (page, name, state) => button(page, new RegExp(`^${name} on .*: ${state}`));
 
 test('days run from stay to stay, with their journeys, meals and warnings', async ({ account, phone }) => {

@@ -5,6 +5,7 @@ import { arrivalOf, endsOfDay } from '../trips/legs.js';
 import { hasLocation } from '../geo/points.js';
 import { stopsByDay } from '../trips/ordering.js';
 import { LISTED_LEVELS } from '../places/places.js';
+import { isStay } from '../trips/stays.js';
 import { stopState } from '../trips/stopState.js';
 
 const USUAL_TIMES = { breakfast: '08:30', lunch: '13:00', dinner: '19:00' };
@@ -88,7 +89,9 @@ function positionOfMeal(dayStops, meal, time) {
   // An untimed lodging at either end of the day is where it starts or ends.
   const isBookend = (stop) => stop?.type === 'lodging' && !stop.time;
   const first = earliest === 0 && latest > 0 && isBookend(dayStops[0]) ? 1 : earliest;
-  const last = latest === dayStops.length && latest > first && isBookend(dayStops.at(-1)) ? latest - 1 : latest;
+  // A day goes back to a stay by itself, so dinner can follow the check-in.
+  const endsAtLodging = isBookend(dayStops.at(-1)) && !isStay(dayStops.at(-1));
+  const last = latest === dayStops.length && latest > first && endsAtLodging ? latest - 1 : latest;
   return { breakfast: first, lunch: Math.ceil((first + last) / 2), dinner: last }[meal];
 }
 

@@ -22,17 +22,17 @@ function End({ time, place, isArrival }) {
   );
 }
 
-/** Where and when a journey leaves and arrives, each on its own clock. `date` is the day that it leaves. */
+/** Both ends of a journey that has an arrival, each on its own clock. `date` is the day that it leaves. */
 export function JourneyEnds({ stop: { time, address, arrival }, date }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (!time && !address && !arrival) return null;
-  const otherDay = arrival?.date && arrival.date !== date && shortDay(arrival.date);
-  const destination = [arrival?.title || t('stays.journey.arrival'), otherDay].filter(Boolean).join(' · ');
+  if (!arrival) return null;
+  const otherDay = arrival.date && arrival.date !== date && shortDay(arrival.date);
+  const destination = [arrival.title || t('stays.journey.arrival'), otherDay].filter(Boolean).join(' · ');
   return (
     <View testID="journey-ends" style={styles.ends}>
       <End time={time} place={address || t('stays.journey.departure')} />
-      {arrival && <End isArrival time={arrival.time} place={destination} />}
+      <End isArrival time={arrival.time} place={destination} />
     </View>
   );
 }

@@ -15,7 +15,9 @@ import { StopWarning } from './StopWarning';
 
 export function stopKicker(stop) {
   const { time, activity, meal, type, mode, serviceNumber, durationMin } = stop;
-  if (isJourney(stop) && mode) return [i18n.t(`stopForm.modes.${mode}`), serviceNumber].filter(Boolean).join(' · ');
+  // A journey with an arrival shows its time among its two ends.
+  if (isJourney(stop) && mode)
+    return [!stop.arrival && time, i18n.t(`stopForm.modes.${mode}`), serviceNumber].filter(Boolean).join(' · ');
   if (isStay(stop)) return [time, i18n.t('stays.kicker')].filter(Boolean).join(' · ');
   const doing = activity || (meal && i18n.t(`meals.names.${meal}`));
   const typeAddsNothing = doing && (type === 'activity' || type === 'other');

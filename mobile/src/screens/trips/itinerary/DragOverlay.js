@@ -22,7 +22,7 @@ function HeldStop({ stop, fingerY, lineY }) {
       <Animated.View style={[styles.held, atFinger]}>
         <Card style={styles.card}>
           <Row>
-            <StopMarker type={stop.type} />
+            <StopMarker type={stop.type} mode={stop.mode} />
             <Text variant="strong" numberOfLines={1} style={styles.title}>
               {stop.title}
             </Text>
