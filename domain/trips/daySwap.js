@@ -28,7 +28,7 @@ function movesTo(trip, layout) {
   return moves;
 }
 
-/** The `{ dayId, changes, city }` that exchange two days' notes, self-catered meals and cities. */
+/** The `{ dayId, changes, seen, city }` that exchange two days' notes, self-catered meals and cities. */
 function dayChanges(trip, dayIds) {
   const [a, b] = dayIds.map((dayId) => trip.days.findIndex(({ id }) => id === dayId));
   const swapped = (list) => list.map((item, i) => (i === a ? list[b] : i === b ? list[a] : item));
@@ -42,7 +42,12 @@ function dayChanges(trip, dayIds) {
       ...(String(selfCatered) !== String(day.selfCatered) && { selfCatered }),
       ...(turn && { cityId: turn.city?.id ?? null }),
     };
-    return Object.keys(changes).length > 0 ? [{ dayId: day.id, changes, city: turn?.city }] : [];
+    if (Object.keys(changes).length === 0) return [];
+    const edit = { dayId: day.id, changes, seen: day, city: turn?.city };
+    if (day.notePrivate || changes.notePrivate !== false) return [edit];
+    // A published note is tied to its day. Unless it is withdrawn now, making it private on its new day would miss it.
+    const withdrawal = { dayId: day.id, changes: { notePrivate: true }, seen: day };
+    return [withdrawal, { ...edit, seen: { ...day, notePrivate: true } }];
   });
 }
 

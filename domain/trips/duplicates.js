@@ -1,7 +1,7 @@
 // What a copy of a stop keeps, for duplicating a trip or a day.
-import { addDays, daysBetween } from '../dates.js';
 import { pick } from './merging.js';
 import { stopsOfDay } from './ordering.js';
+import { movedDates } from './schedule.js';
 import { isStay } from './stays.js';
 import { stopLimitProblem } from './stops.js';
 
@@ -9,17 +9,14 @@ import { stopLimitProblem } from './stops.js';
 const COPIED_FIELDS = [
   ...['type', 'title', 'time', 'activity', 'meal', 'durationMin', 'note', 'notePrivate', 'link', 'phone'],
   ...['placeId', 'eventId', 'truckStopId', 'sourceSeen', 'lat', 'lng', 'address'],
-  ...['hasBreakfast', 'mode', 'serviceNumber'],
+  ...['checkOutDate', 'hasBreakfast', 'mode', 'serviceNumber', 'arrival'],
 ];
 
-/** The fields of a stop's copy that falls `dayShift` days later. */
-export function duplicateOf(stop, dayShift, newId) {
-  const shifted = (date) => (date ? addDays(date, dayShift) : null);
-  const { arrival } = stop;
+/** The fields of a stop's copy when the plan moves from one date to another. */
+export function duplicateOf(stop, from, to, newId) {
   return {
     ...pick(stop, COPIED_FIELDS),
-    checkOutDate: shifted(stop.checkOutDate),
-    arrival: arrival ? { ...pick(arrival, ['title', 'lat', 'lng', 'time']), date: shifted(arrival.date) } : null,
+    ...movedDates(stop, from, to),
     // The copy is not that calendar entry, but it has the entry's words, so publishing must still mask it.
     calendarEventId: stop.calendarEventId ? `copy ${newId()}` : null,
   };
@@ -35,6 +32,9 @@ export function duplicatesOfDay(trip, from, to, newId) {
   const beforeLast = stops.length - 1;
   const problem = stopLimitProblem({ dayCount: taken + beforeLast, tripCount: trip.stops.length + beforeLast });
   if (problem) throw new Error(problem);
-  const dayShift = daysBetween(from.date, to.date);
-  return stops.map((stop, i) => ({ ...duplicateOf(stop, dayShift, newId), dayId: to.id, orderIndex: taken + i }));
+  return stops.map((stop, i) => ({
+    ...duplicateOf(stop, from.date, to.date, newId),
+    dayId: to.id,
+    orderIndex: taken + i,
+  }));
 }

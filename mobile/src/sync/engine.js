@@ -9,6 +9,7 @@ import { createQueue, isPassing } from './queue.js';
 import { openAccountStorage } from './storage.js';
 import { createTripCache } from './tripCache.js';
 import { QUEUE_FORMAT, upgradeQueue } from './upgrade.js';
+import { wholeDayActions } from './wholeDays.js';
 
 /**
  * `stall` is the status that polls fail with (0 for no reply), `retries` the edit that each trip's queue is
@@ -118,6 +119,7 @@ export async function openEngine({
 
   const actions = {
     ...edits,
+    ...wholeDayActions({ edits, viewOf, newId }),
     rewrite,
     dismissNotice: queue.dismissNotice,
     discardEdit: queue.discardEdit,

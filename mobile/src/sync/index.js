@@ -67,6 +67,7 @@ export async function openSync({ token, userId }) {
 const REFUSALS = {
   storage_full: 'common.storageFailed',
   stop_gone: 'trips.stop.gone',
+  day_gone: 'duplicates.day.gone',
   view_only: 'members.access.cannotSave.viewer',
   trip_gone: 'members.access.cannotSave.gone',
 };
@@ -81,7 +82,7 @@ const action =
     }
   };
 
-/** What the signed-in user can do to a trip. The edits are written in actions.js, and the rest in engine.js. */
+/** What the signed-in user can do to a trip. The edits are written in actions.js and wholeDays.js, and the rest in engine.js. */
 export const tripActions = {
   createTrip: action('createTrip'),
   editTripNote: action('editTripNote'),
@@ -91,6 +92,8 @@ export const tripActions = {
   deleteStop: action('deleteStop'),
   restoreStop: action('restoreStop'),
   swapStop: action('swapStop'),
+  duplicateDay: action('duplicateDay'),
+  swapDays: action('swapDays'),
   rewrite: action('rewrite'),
   insistOn: action('insistOn'),
   discardEdit: action('discardEdit'),

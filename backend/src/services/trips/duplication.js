@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, daysBetween } from '../../../../domain/dates.js';
+import { addDays, tripLength } from '../../../../domain/dates.js';
 import { dateRange } from '../../../../domain/schemas/trips.js';
 import { duplicateOf } from '../../../../domain/trips/duplicates.js';
 import { pick } from '../../../../domain/trips/merging.js';
@@ -18,8 +18,7 @@ const DAY_FIELDS = ['note', 'notePrivate', 'selfCatered', 'cityId'];
 export async function duplicateTrip(context, sourceId, { id, startDate }) {
   const { db, user, at } = context;
   const source = await findTrip(db, sourceId);
-  const dayShift = daysBetween(source.startDate, startDate);
-  const range = parseInput(dateRange, { startDate, endDate: addDays(source.endDate, dayShift) });
+  const range = parseInput(dateRange, { startDate, endDate: addDays(startDate, tripLength(source) - 1) });
   const { id: tripId, days } = await createTrip(context, { id, ...pick(source, TRIP_FIELDS), ...range });
   if (!days) return tripId;
 
@@ -31,7 +30,7 @@ export async function duplicateTrip(context, sourceId, { id, startDate }) {
   const copies = (await listStops(db, sourceId)).map((stop) => {
     const position = { tripId, dayId: newDayIds.get(stop.dayId), orderIndex: stop.orderIndex };
     return newStop(
-      { ...duplicateOf(stop, dayShift, randomUUID), ...position, id: randomUUID() },
+      { ...duplicateOf(stop, source.startDate, startDate, randomUUID), ...position, id: randomUUID() },
       { userId: user.id, at },
     );
   });
