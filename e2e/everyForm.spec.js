@@ -68,6 +68,14 @@ const ROWS = {
     const stored = () => countOf(user, '/trips');
     return { page, press: 'Create trip', write: ['POST', /trips$/], shows: 'Itinerary', stored, once: 1 };
   },
+  async DayCityScreen({ phone, user }) {
+    const trip = await createTrip(user);
+    const page = await phone(user, `/trips/${trip.id}/city?dayId=${trip.days[1].id}`);
+    await fill(page, { City: 'Florence' });
+    await button(page, /^Florence, .*Italy/).click();
+    const stored = async () => (await tripOf(user, trip)).days.map(({ city }) => city?.name ?? null);
+    return { page, press: 'Save', write: ['PATCH', /days\//], stored, once: [null, 'Florence', null] };
+  },
   async StopForm({ phone, user }) {
     const trip = await createTrip(user);
     const page = await phone(user, `/trips/${trip.id}/stop`);
