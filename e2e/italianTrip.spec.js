@@ -81,7 +81,7 @@ async function expectWholeTrip(page) {
   async function expectSheet(title, lines) {
     await stopRow(page, title).getByRole('button').first().click();
     for (const line of lines) await expect(sheet).toContainText(line);
-    await page.keyboard.press('Escape');
+    await button(page, 'Close').click();
     await expect(sheet).toHaveCount(0);
   }
 
@@ -114,7 +114,7 @@ test('ten days in Rome, Florence and Venice are planned, seen by a companion and
   await enterStayInRome(page);
   await stopRow(page, 'Hotel Artemide').getByRole('button').first().click();
   await page.getByRole('switch', { name: 'Checked with the hotel' }).click();
-  await page.keyboard.press('Escape');
+  await button(page, 'Close').click();
   await enterTrainToFlorence(page);
 
   const [{ id }] = (await maria.get('/trips')).items;

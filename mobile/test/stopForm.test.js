@@ -15,8 +15,8 @@ test('a stop cached before stays existed sends only what was edited', () => {
 test('what was typed for a stay is not saved with another type', () => {
   const before = valuesOf({ ...hotel, checkOutDate: '2030-06-03', hasBreakfast: true });
   const after = { ...before, type: 'restaurant', seat: '12A' };
-  expect(inputOf(after)).toMatchObject({ checkOutDate: null, hasBreakfast: false, seat: null });
-  expect(changedFields(before, after)).toEqual(['type', 'checkOutDate', 'hasBreakfast']);
+  expect(inputOf(after)).not.toHaveProperty('checkOutDate');
+  expect(changedFields(before, after)).toEqual(['type']);
 });
 
 test('a place is never offered the type of a journey', () => {

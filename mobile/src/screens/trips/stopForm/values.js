@@ -1,9 +1,9 @@
-import { addDays, daysBetween } from '../../../../../domain/dates.js';
 import { LIMITS } from '../../../../../domain/limits.js';
 import { clip } from '../../../../../domain/text.js';
 import { dateOfDay } from '../../../../../domain/trips/days.js';
 import { isJourney } from '../../../../../domain/trips/journeys.js';
-import { newStop } from '../../../../../domain/trips/stops.js';
+import { movedDates } from '../../../../../domain/trips/schedule.js';
+import { newStop, typeHasField } from '../../../../../domain/trips/stops.js';
 import { guessStopType } from '../../../../../domain/trips/writtenStop.js';
 import { i18n } from '../../../i18n';
 
@@ -12,9 +12,6 @@ const FIELDS = [
   ...['placeId', 'lat', 'lng', 'address', 'phone', 'bookingRef'],
   ...['checkOutDate', 'hasBreakfast', 'mode', 'serviceNumber', 'seat', 'arrival'],
 ];
-
-const NO_STAY = { checkOutDate: null, hasBreakfast: false };
-const NO_JOURNEY = { mode: null, serviceNumber: null, seat: null, arrival: null };
 
 /** What a journey is called until the user names it. */
 export function journeyName({ mode, arrival }) {
@@ -39,23 +36,15 @@ export function valuesOf(stop) {
 
 /** What was typed for another type stays in the form, in case the type is switched back, and is not saved. */
 export const inputOf = (values) => ({
-  ...values,
-  ...(values.type !== 'lodging' && NO_STAY),
-  ...(isJourney(values)
-    ? { title: values.title.trim() || journeyName(values), meal: values.meal ?? null }
-    : NO_JOURNEY),
+  ...Object.fromEntries(Object.entries(values).filter(([name]) => typeHasField(values.type, name))),
+  ...(isJourney(values) && { title: values.title.trim() || journeyName(values), meal: values.meal ?? null }),
 });
 
 /** The changes that put a stop on another day. A stay keeps its nights, and a journey its length. */
-export function onDay(trip, { dayId: oldDayId, checkOutDate, arrival }, dayId) {
-  const oldDate = dateOfDay(trip, oldDayId);
-  const shifted = (date) => (oldDate ? addDays(date, daysBetween(oldDate, dateOfDay(trip, dayId))) : date);
-  return {
-    dayId,
-    ...(checkOutDate && { checkOutDate: shifted(checkOutDate) }),
-    ...(arrival?.date && { arrival: { ...arrival, date: shifted(arrival.date) } }),
-  };
-}
+export const onDay = (trip, values, dayId) => ({
+  dayId,
+  ...movedDates(values, dateOfDay(trip, values.dayId), dateOfDay(trip, dayId)),
+});
 
 // These are only understood together. A new day without its dates would have the server shift them a second time.
 const SENT_WITH = { lat: ['lng'], lng: ['lat'], dayId: ['checkOutDate', 'arrival'] };
@@ -65,5 +54,5 @@ export function changedFields(before, after) {
   const [old, next] = [inputOf(before), inputOf(after)];
   const changed = FIELDS.filter((name) => JSON.stringify(old[name]) !== JSON.stringify(next[name]));
   const along = changed.flatMap((name) => SENT_WITH[name] ?? []).filter((name) => next[name] !== null);
-  return [...new Set([...changed, ...along])];
+  return [...new Set([...changed, ...along])].filter((name) => typeHasField(next.type, name));
 }
