@@ -150,6 +150,13 @@ const ROWS = {
     const stored = () => countOf(user, '/trips');
     return { page, press: 'Copy trip', write: ['POST', /copy$/], shows: /^Copied\./, stored, once: 1 };
   },
+  async DuplicateForm({ phone, user }) {
+    const page = await phone(user, `/trips/${(await createTrip(user)).id}`);
+    await button(page, 'Trip menu').click();
+    await button(page, 'Duplicate trip').click();
+    const stored = () => countOf(user, '/trips');
+    return { page, press: 'Duplicate', write: ['POST', /duplicate$/], shows: /^Duplicated\./, stored, once: 2 };
+  },
   async SubmissionForm({ phone, user }) {
     const near = `${-40 - Math.random()},-120`;
     const page = await phone(user, `/submit?lat=${near.split(',')[0]}&lng=-120`);
