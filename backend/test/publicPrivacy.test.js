@@ -238,6 +238,21 @@ test('a stay and a journey that the owner shows still keep their booking, check-
   await assertExportsHoldNoBooking(world);
 });
 
+test('a shown journey that is named after its arrival goes by its mode outside the trip', async (t) => {
+  const api = await startApi(t);
+  const owner = await api.user('Owner', { plus: true });
+  const planned = await createTrip(owner);
+  const journey = { type: 'transport', mode: 'train', title: 'Train to Fiesole', arrival: { title: 'Fiesole' } };
+  const stop = await addStop(owner, planned, 0, { ...journey, ...around(41.9, 12.5) });
+  const shared = await owner.post(`/trips/${planned.id}/publish`, { masks: { [stop.id]: false } });
+  const trip = await owner.get(`/trips/${planned.id}`);
+  const outside = [shared.stops, posterOf(trip, [stop]).route, reelStoryboard(trip, [{ stop }]).slides];
+  assert.deepEqual(
+    outside.map(([{ title }]) => title),
+    ['Train', 'Train', 'Train'],
+  );
+});
+
 test('order and content are the same in the preview, the public view and the copy', async (t) => {
   const api = await startApi(t);
   const reader = await api.user();

@@ -59,6 +59,14 @@ export const isMasked = (stop, { masks, ...surroundings }) => masks[stop.id] ?? 
 export const isMaskedInCase = (stop, { masks, ...surroundings }) =>
   !(stop.id in masks) && ['calendar', 'pin', 'written'].includes(maskReason(stop, surroundings));
 
+const JOURNEY_TITLES = { flight: 'Flight', train: 'Train', bus: 'Bus', ferry: 'Ferry' };
+
+/** The app names a journey after where it ends, which is private. Outside the trip, such a journey is only "Train". */
+export function publicTitle({ title, mode, arrival }) {
+  const place = foldText(arrival?.title ?? '');
+  return place && foldText(title).includes(place) ? (JOURNEY_TITLES[mode] ?? 'Journey') : title;
+}
+
 /** The stops that publishing would show, in order. `withDoubtful` adds those that it masks only as a precaution. */
 export function shownStops(trip, { masks, home }, { withDoubtful } = {}) {
   const masking = { masks, home, places: trip.places };

@@ -1,6 +1,6 @@
 // A published trip is a snapshot. `buildSnapshot` is the only way that anything gets into one, and it names each
 // field that it takes. The server and the preview on the phone both call it.
-import { isAtPublicPlace, isMasked } from './masking.js';
+import { isAtPublicPlace, isMasked, publicTitle } from './masking.js';
 import { stopsByDay } from '../trips/ordering.js';
 
 export const TRIP_TAGS = [
@@ -45,7 +45,7 @@ const ifSet = (fields) => Object.fromEntries(Object.entries(fields).filter(([, v
 const shownStop = (stop, places) => ({
   type: stop.type,
   masked: false,
-  title: stop.title,
+  title: publicTitle(stop),
   activity: stop.activity,
   time: stop.time,
   address: stop.address,

@@ -1,4 +1,5 @@
 import { can } from '../trips/members.js';
+import { publicTitle } from '../community/masking.js';
 import { routeNames } from '../trips/dayCity.js';
 import { formatDateRange } from '../dates.js';
 
@@ -38,6 +39,6 @@ export const reelStoryboard = (trip, photos) => ({
   slides: photos.map(({ id, stop }) => ({
     photoId: id,
     kicker: `Day ${trip.days.findIndex((day) => day.id === stop.dayId) + 1}`,
-    title: stop.title,
+    title: publicTitle(stop),
   })),
 });

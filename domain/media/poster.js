@@ -1,3 +1,4 @@
+import { publicTitle } from '../community/masking.js';
 import { hasLocation } from '../geo/points.js';
 import { routeNames } from '../trips/dayCity.js';
 import { stopState } from '../trips/stopState.js';
@@ -11,6 +12,6 @@ export function posterOf(trip, shown) {
     stopCount: trip.stops.filter(takesPlace).length,
     route: shown
       .filter((stop) => hasLocation(stop) && takesPlace(stop))
-      .map(({ id, type, title, lat, lng }) => ({ id, type, title, lat, lng })),
+      .map((stop) => ({ id: stop.id, type: stop.type, title: publicTitle(stop), lat: stop.lat, lng: stop.lng })),
   };
 }
