@@ -159,7 +159,7 @@ async function assertExportsHoldNoBooking({ owner, trip: { id }, home, stops, bo
   for (const [name, text] of Object.entries(exports)) assert.deepEqual(leakedBy(text, [...bookings]), [], name);
   for (const { masked, stop } of stops) {
     assert.equal(exports.poster.includes(stop.lat), !masked, `the poster and ${stop.title}`);
-    assert.ok(exports.calendar.includes(stop.address));
+    assert.ok(exports.calendar.includes(stop.activity));
   }
 }
 
