@@ -67,7 +67,7 @@ test('Today counts down to the train, and the map shows its day from hotel to ho
   const page = await phone(owner);
   await page.clock.install({ time: new Date('2030-06-03T07:00:00Z') });
   await page.goto(`/trips/${trip.id}`);
-  await expect(page.getByTestId('today')).toContainText(/09:00 in Florence.*Leaves in 3 h 10 min/);
+  await expect(page.getByTestId('today')).toContainText(/09:00 in Rome.*Leaves in 3 h 10 min/);
 
   await page.getByRole('tab', { name: 'Map' }).click();
   const map = page.locator('iframe:visible').contentFrame();
@@ -76,4 +76,8 @@ test('Today counts down to the train, and the map shows its day from hotel to ho
   await expect(page.getByTestId('pin-card')).toContainText('2 nights');
   await map.getByRole('button', { name: 'Arrival: Firenze S.M.N.' }).click();
   await expect(page.getByTestId('pin-card')).toContainText('Train to Florence');
+
+  await page.getByRole('tab', { name: 'Itinerary' }).click();
+  await page.clock.fastForward('05:00:00');
+  await expect(page.getByTestId('today')).toContainText(/in Florence.*Flight homeLeaves in 2 days/);
 });

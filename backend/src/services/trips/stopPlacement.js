@@ -22,7 +22,7 @@ export async function makeRoomFor(db, stop, { dayId, position, fromDayId }) {
   // A position on a day that has since been removed means nothing on another.
   const after = withStopPlaced(
     before,
-    { id: stop.id, dayId: day.id, time: stop.time },
+    { id: stop.id, dayId: day.id, type: stop.type, time: stop.time },
     day.id === dayId ? position : undefined,
   );
   await savePositions(

@@ -51,7 +51,9 @@ function shapesOf({ days, stops, legs, dayId, stateOf }, t) {
   const { start, end } = day ? endsOfDay({ days, stops }, day) : {};
   // One day's map also shows where it starts and ends, though that stay or journey is a stop of an earlier day.
   const ends = [...new Set([start, end])].filter((spot) => spot && spot.dayId !== dayId);
-  const pins = [...numbered, ...[...ends, ...journeys.map(arrivalOf)].map(pinAt)].filter(hasLocation);
+  // Among all days, arrivals would only add to the crowd of pins on each city.
+  const arrivals = day ? journeys.map(arrivalOf) : [];
+  const pins = [...numbered, ...[...ends, ...arrivals].map(pinAt)].filter(hasLocation);
 
   const shownLegs = [...legs.values()].filter(isShown);
   return {

@@ -15,7 +15,7 @@ export default {
     departure: 'Departure',
     arrival: 'Arrival',
     arrivalPin: 'Arrival: {{title}}',
-    seat: 'Seat {{seat}}',
+    seat: 'Seat: {{seat}}',
     leavesNow: 'Leaves now',
     leavesIn: 'Leaves in {{time}}',
     days_one: '{{count}} day',

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { reachKmFrom } from '../../../../domain/places/explore.js';
 import { cityOfDay } from '../../../../domain/trips/dayCity.js';
+import { isJourney } from '../../../../domain/trips/journeys.js';
 import { endsOfDay } from '../../../../domain/trips/legs.js';
 import { can } from '../../../../domain/trips/members.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
@@ -23,6 +24,8 @@ import { AddChoiceButton } from './AddChoiceButton';
 import { stopFieldsOf } from './venues';
 
 const BUTTON_ROOM = 48;
+// A map that spans a journey stacks each city's pins, and the top one must stay clear of the button.
+const STACK_ROOM = 44;
 
 /** Choosing a stop brings it into view. Another member's new stop must not move the map under the reader. */
 function useSelectOwnNewStop(stops, onSelect) {
@@ -51,6 +54,7 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
   const selected = trip.stops.find((stop) => stop.id === selectedId && isOnMap(stop));
   useSelectOwnNewStop(trip.stops, onSelect);
 
+  const hasJourney = trip.stops.some((stop) => isJourney(stop) && (!day || stop.dayId === dayId));
   const city = cityOfDay(trip, dayId);
   const { landmarks, onViewChange } = useLandmarks(city, trip.stops, reachKmFrom(city, city));
   const [sightId, setSightId] = useState(null);
@@ -82,7 +86,10 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
         onLandmarkPress={(landmark) => choose({ landmark })}
         onMapPress={() => choose({})}
         onViewChange={onViewChange}
-        insets={{ top: BUTTON_ROOM, bottom: bottom + (selected || sight ? cardHeight + space.md : 0) }}
+        insets={{
+          top: BUTTON_ROOM + (hasJourney ? STACK_ROOM : 0),
+          bottom: bottom + (selected || sight ? cardHeight + space.md : 0),
+        }}
         style={StyleSheet.absoluteFill}
       />
       {dayToAddTo && <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} style={styles.add} />}

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../../../domain/dates.js';
-import { whereAt } from '../../../../../domain/trips/dayCity.js';
+import { cityOfDay, whereAt } from '../../../../../domain/trips/dayCity.js';
 import { dateOfDay } from '../../../../../domain/trips/days.js';
+import { isJourney } from '../../../../../domain/trips/journeys.js';
 import { nextJourney } from '../../../../../domain/trips/timing.js';
 import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
 import { nextStop } from '../../../../../domain/trips/today.js';
@@ -48,10 +49,16 @@ export function TodayCard({ trip, hours, onShowStop }) {
     timeZone && timeZone !== city.timeZone ? localTimeAt(minute, timeZone) : localTime,
   );
   const state = stop && stopState(trip, stop, hours);
-  const clock = { time: timePart(localTime), city: city.name };
+  // A day of travel belongs to the city that it ends in, but until its journey leaves the traveller is in yesterday's.
+  const yesterday = trip.days[trip.days.indexOf(day) - 1];
+  const here = yesterday && journey && journey.stop === stops.find(isJourney) ? cityOfDay(trip, yesterday.id) : city;
+  const clock = {
+    time: timePart(here.timeZone === city.timeZone ? localTime : localTimeAt(minute, here.timeZone)),
+    city: here.name,
+  };
   return (
     <Card testID="today" style={{ marginBottom: space.sm }}>
-      <Text variant="kicker">{t(city.timeZone ? 'meals.today.kicker' : 'meals.today.kickerWithoutZone', clock)}</Text>
+      <Text variant="kicker">{t(here.timeZone ? 'meals.today.kicker' : 'meals.today.kickerWithoutZone', clock)}</Text>
       {stop && stop !== journey?.stop && (
         <ListRow
           start={<StopMarker type={stop.type} mode={stop.mode} />}
