@@ -42,10 +42,15 @@ test('a city chosen for a day that has since been removed changes no other day',
 });
 
 test('the dining guide covers every city, each with its own country’s holidays', async (t) => {
-  const owner = await (await startApi(t, { starterPlaces: true })).user();
+  const api = await startApi(t, { starterPlaces: true });
+  const owner = await api.user();
   const trip = await createTrip(owner, { dayCityIds: [null, null, LONDON] });
-  const openingHours = 'Mo-Su 12:00-15:00; PH off';
-  const places = [await addPlace(owner, { openingHours }), await addPlace(owner, { openingHours, ...SOHO })];
+  const places = [await addPlace(owner), await addPlace(owner, SOHO)];
+  await api.db
+    .updateTable('places')
+    .set({ openingHours: 'Mo-Su 12:00-15:00; PH off' })
+    .where('source', '=', 'community')
+    .execute();
   for (const { id, lat, lng } of places) await addStop(owner, trip, 0, { placeId: id, type: 'other', lat, lng });
 
   const { nearby, hours } = await owner.get(`/trips/${trip.id}/dining`);

@@ -8,6 +8,7 @@ export default {
     nights_one: '{{count}} night',
     nights_other: '{{count}} nights',
     nights_zero: 'No night',
+    from: 'From {{date}}',
     fewer: 'One night fewer in {{name}}',
     more: 'One night more in {{name}}',
     remove: 'Remove {{name}}',

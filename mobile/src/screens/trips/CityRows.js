@@ -30,7 +30,7 @@ function Nights({ name, nights, least, arrival, onChange, children }) {
         onPress={() => onChange(nights + 1)}
       />
       <Text variant="meta" style={styles.arrival}>
-        {arrival && shortDay(arrival)}
+        {arrival && t('cities.editor.from', { date: shortDay(arrival) })}
       </Text>
       {children}
     </Row>
