@@ -18,7 +18,7 @@ const selectStops = prepared((db, $) => liveStops(db).selectAll().where('tripId'
 export const listStops = async (db, tripId) => (await selectStops(db, { tripId })).map(fromRow);
 
 export const listPositions = (db, dayIds) =>
-  liveStops(db).select(['id', 'dayId', 'orderIndex', 'time']).where('dayId', 'in', dayIds).execute();
+  liveStops(db).select(['id', 'dayId', 'orderIndex', 'time', 'checkOutDate']).where('dayId', 'in', dayIds).execute();
 
 /** The stays and journeys, deleted ones too, each with the `date` of its day. */
 export async function listDatedStops(db, tripId) {
