@@ -19,6 +19,14 @@ function textsShown(trip, op) {
   return fields.map((field) => ({ field, text: record[field] ?? '' }));
 }
 
+/** The meals that an edit of a day switches from what the screen showed. */
+function mealsTicked(trip, { targetId, changes }) {
+  if (!changes?.selfCatered) return [];
+  const shown = trip.days.find(({ id }) => id === targetId).selfCatered;
+  const ticks = MEALS.map((meal) => ({ meal, isOn: changes.selfCatered.includes(meal) }));
+  return ticks.filter(({ meal, isOn }) => isOn !== shown.includes(meal));
+}
+
 /** Reads the first collision notice, and answers it in one of the three ways that the screen offers. */
 async function answerCollision({ chance, read }, device, trip) {
   const [collision] = unreadCollisions(device.state(), device.user.id);
@@ -36,7 +44,7 @@ async function answerCollision({ chance, read }, device, trip) {
 
 /**
  * Makes one random edit that the phone's screen would offer, and gives what it queued. Each has the `text` that was
- * newly typed, the texts that were `shown` in its place, and the meal that it `ticks`.
+ * newly typed, the texts that were `shown` in its place, and the meals that it `ticks`.
  */
 export async function makeEdit(world, device) {
   const {
@@ -55,6 +63,7 @@ export async function makeEdit(world, device) {
     chance.pick(trip.days),
     chance.pick(MEALS),
   ];
+  const otherDay = trip.days.find((each) => each !== day);
   const isOn = !day.selfCatered.includes(meal);
   const time = chance.pick([null, '09:00', '19:30']);
   // Every stay is written with two or three nights, and every journey arrives the next morning.
@@ -94,6 +103,7 @@ export async function makeEdit(world, device) {
     change(chance.pick([stay, journey])(dateOfDay(trip, stop.dayId))),
     () => actions.editDay(tripId, day.id, { cityId: chance.pick(Object.values(CITY_IDS)) }),
     () => actions.editTripNote(tripId, { travelMode: chance.pick(['walk', 'drive']) }),
+    otherDay ? () => actions.swapDays(tripId, [day.id, otherDay.id]) : add,
     tick,
     tick,
     () => actions.editTripNote(tripId, { note: text }),
@@ -114,6 +124,6 @@ export async function makeEdit(world, device) {
       op,
       text: Object.values({ ...op.changes }).includes(text) ? text : undefined,
       shown: textsShown(trip, op),
-      ticks: op.changes?.selfCatered && { meal, isOn },
+      ticks: mealsTicked(trip, op),
     }));
 }

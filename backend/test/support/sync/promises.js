@@ -85,8 +85,8 @@ function mealTicksAddUp({ trip, made, writtenKeys, cuts }, { days }) {
   if (cuts.has('start')) return;
   const ticks = writtenKeys
     .map((key) => made.find(({ op }) => op.key === key))
-    .filter((edit) => edit?.ticks && edit.op.targetId === trip.days[0].id)
-    .map((edit) => edit.ticks);
+    .filter((edit) => edit?.op.targetId === trip.days[0].id)
+    .flatMap((edit) => edit.ticks);
   const expected = MEALS.filter((meal) => ticks.findLast((tick) => tick.meal === meal)?.isOn);
   assert.deepEqual(days[0].selfCatered, expected, 'ticks of different meals all land');
 }
