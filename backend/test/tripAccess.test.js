@@ -104,7 +104,7 @@ test('each trip route answers each kind of caller as its row says', async (t) =>
   }
 });
 
-test('an editor adds a stop of each of the 8 types, and once made a viewer adds none', async (t) => {
+test('an editor adds a stop of each of the 9 types, and once made a viewer adds none', async (t) => {
   const api = await startApi(t);
   const [owner, member] = [await api.user(), await api.user()];
   const trip = await createTrip(owner);
@@ -112,5 +112,5 @@ test('an editor adds a stop of each of the 8 types, and once made a viewer adds 
   for (const type of STOP_TYPES) await addStop(member, trip, 0, { type });
   await owner.patch(`/members/${seat.id}`, { role: 'viewer' });
   for (const type of STOP_TYPES) await assert.rejects(addStop(member, trip, 0, { type }), /403/);
-  assert.equal((await titlesByDay(owner, trip))[0].length, 8);
+  assert.equal((await titlesByDay(owner, trip))[0].length, 9);
 });

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { routeNames } from '../../../../domain/trips/dayCity.js';
 import { can } from '../../../../domain/trips/members.js';
 import { deleteTrip } from '../../api/trips';
 import { confirm, ListRow, Sheet, Stack, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
+import { routeText } from '../../i18n/route';
 import { leaveScreen } from '../../navigation/actions';
 import { tripActions } from '../../sync';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
@@ -82,7 +84,7 @@ export function TripMenu({ onClose }) {
     );
   }
   return (
-    <Sheet kicker={trip.destinationCity} title={trip.title} onClose={onClose}>
+    <Sheet kicker={routeText(routeNames(trip))} title={trip.title} onClose={onClose}>
       <OfflineReadiness trip={trip} />
       <TravelModeChoice trip={trip} />
       {trip.cityId && <FollowCityButton cityId={trip.cityId} />}
