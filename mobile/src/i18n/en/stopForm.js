@@ -4,7 +4,7 @@ export default {
   booking: {
     reference: 'Booking reference',
     phone: 'Phone',
-    membersOnly: 'Booking details are for members only. They are never published or exported.',
+    membersOnly: 'Booking details are for members only. They are never published.',
   },
   stay: {
     add: 'Add a stay',
@@ -16,6 +16,7 @@ export default {
     saved: '{{nights}} at {{title}}',
     checkIn: 'Check-in day',
     checkInTime: 'Check-in time',
+    length: 'Time spent checking in',
     checkOut: 'Check-out',
     nightsLabel: 'Nights',
     nights_zero: 'No nights',

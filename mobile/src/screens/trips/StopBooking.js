@@ -1,3 +1,4 @@
+import { hasLocation } from '../../../../domain/geo/points.js';
 import { dateOfDay } from '../../../../domain/trips/days.js';
 import { isJourney, journeyEnds, journeyTimes } from '../../../../domain/trips/journeys.js';
 import { isStay, nightsOf } from '../../../../domain/trips/stays.js';
@@ -27,7 +28,9 @@ function Journey({ trip, stop }) {
   const { departsAtMs, arrivesAtMs } = journeyTimes(trip, stop);
   const when = ({ date, time }) => [shortDay(date), time].filter(Boolean).join(', ');
   const lines = (place, times) => (place ? { title: place, detail: times } : { title: times });
-  const length = departsAtMs !== null && arrivesAtMs !== null && durationText((arrivesAtMs - departsAtMs) / 1000);
+  // The clock of an end with no pin is a guess, and a length worked out from it could be hours off.
+  const isKnown = hasLocation(stop) && hasLocation(stop.arrival) && departsAtMs !== null && arrivesAtMs !== null;
+  const length = isKnown && durationText((arrivesAtMs - departsAtMs) / 1000);
   const lengthKey = departure.timeZone === arrival.timeZone ? 'takes' : 'takesAcrossZones';
   return (
     <Stack gap="xs">
@@ -90,7 +93,7 @@ export function StopBooking({ stop, onDone }) {
           onPress={() => callVenue(stop.phone, onDone)}
         />
       ) : null}
-      <Meta icon={Lock}>{t('stopForm.booking.membersOnly')}</Meta>
+      {stop.seat || stop.bookingRef || stop.phone ? <Meta icon={Lock}>{t('stopForm.booking.membersOnly')}</Meta> : null}
     </Stack>
   );
 }

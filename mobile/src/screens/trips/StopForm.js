@@ -149,7 +149,10 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
           />
         )}
       </Pair>
-      <LengthField {...form.field('durationMin')} />
+      <LengthField
+        label={t(isStay(values) ? 'stopForm.stay.length' : 'stopForm.length.label')}
+        {...form.field('durationMin')}
+      />
       {hasActivity && (
         <MealField
           trip={trip}

@@ -11,7 +11,7 @@ export const lengthText = (minutes) =>
     : durationText(minutes * 60);
 
 /** How long a stop takes, in minutes or null. */
-export function LengthField({ value, onChange, error }) {
+export function LengthField({ label, value, onChange, error }) {
   const { t } = useTranslation();
   const [first] = useState(value);
   const lengths = [...new Set([...USUAL_MINUTES, first, value])].filter(Boolean).sort((a, b) => a - b);
@@ -20,8 +20,8 @@ export function LengthField({ value, onChange, error }) {
     ...lengths.map((minutes) => ({ value: minutes, title: lengthText(minutes) })),
   ];
   return (
-    <Labelled label={t('stopForm.length.label')} error={error}>
-      <PillChoice label={t('stopForm.length.label')} options={options} value={value} onChange={onChange} />
+    <Labelled label={label} error={error}>
+      <PillChoice label={label} options={options} value={value} onChange={onChange} />
     </Labelled>
   );
 }

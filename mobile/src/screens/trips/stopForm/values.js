@@ -37,7 +37,7 @@ export function valuesOf(stop) {
 /** What was typed for another type stays in the form, in case the type is switched back, and is not saved. */
 export const inputOf = (values) => ({
   ...Object.fromEntries(Object.entries(values).filter(([name]) => typeHasField(values.type, name))),
-  ...(isJourney(values) && { title: values.title.trim() || journeyName(values), meal: values.meal ?? null }),
+  ...(isJourney(values) && { title: values.title.trim() || journeyName(values), meal: null, durationMin: null }),
 });
 
 /** The changes that put a stop on another day. A stay keeps its nights, and a journey its length. */
