@@ -3,17 +3,27 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { directionParts, isWorthAsking, waysOf } from '../trips/travel.js';
 
-const minutes = (count) => ({ durationS: count * 60 });
+const LEG = { from: { lat: 0, lng: 0 }, to: { lat: 0.01, lng: 0 }, straightLineM: 1112 };
+const minutes = (count, startLat = 0) => ({
+  durationS: count * 60,
+  points: [
+    [startLat, 0],
+    [0.01, 0],
+  ],
+});
 
 test('a walk shows when it is short or no car can go, and a trip on foot uses it', () => {
   const shown = (routes, travelMode) => {
-    const { drive, walk, mode, durationS } = waysOf({ straightLineM: 900 }, routes, travelMode);
+    const { drive, walk, mode, durationS } = waysOf(LEG, routes, travelMode);
     return [Boolean(drive), Boolean(walk), mode, durationS && durationS / 60];
   };
   assert.deepEqual(shown({ drive: minutes(5), walk: minutes(30) }), [true, true, 'drive', 5]);
   assert.deepEqual(shown({ drive: minutes(5), walk: minutes(30) }, 'walk'), [true, true, 'walk', 30]);
   assert.deepEqual(shown({ drive: minutes(5), walk: minutes(31) }, 'walk'), [true, false, 'drive', 5]);
   assert.deepEqual(shown({ walk: minutes(40) }, 'drive'), [false, true, 'walk', 40]);
+  const fromAFarRoad = minutes(7, 0.007);
+  assert.deepEqual(shown({ drive: fromAFarRoad, walk: minutes(21) }), [false, true, 'walk', 21]);
+  assert.deepEqual(shown({ drive: fromAFarRoad }), [true, false, 'drive', 7]);
   assert.deepEqual(shown({}, 'walk'), [false, false, 'walk', undefined]);
 });
 

@@ -1,10 +1,11 @@
-import { pointText } from '../geo/points.js';
+import { distanceM, pointText } from '../geo/points.js';
 import { TRAVEL_MODES } from '../geo/routes.js';
 
 const SHORT_WALK_S = 30 * 60;
 // What the routing engine's walker, at 5.1 km/h, covers in that time.
 const SHORT_WALK_M = 2550;
 export const LONGEST_WALK_M = 10_000;
+const NEAR_A_ROAD_M = 300;
 
 /** Whether a leg's route in this mode could be shown. `drive` is the server's answer for the car, if there is one. */
 export function isWorthAsking(mode, { straightLineM }, drive) {
@@ -13,15 +14,22 @@ export function isWorthAsking(mode, { straightLineM }, drive) {
   return straightLineM <= (drive?.reason === 'no_road' ? LONGEST_WALK_M : SHORT_WALK_M);
 }
 
+/** A drive runs between the roads nearest to its stops. In Venice those can be further off than half the whole way. */
+function missesItsStops({ from, to, straightLineM }, { points }) {
+  const gapM = (stop, [lat, lng]) => distanceM(stop, { lat, lng });
+  const gaps = [gapM(from, points[0]), gapM(to, points.at(-1))];
+  return Math.max(...gaps) > NEAR_A_ROAD_M && gaps[0] + gaps[1] > straightLineM / 2;
+}
+
 /**
  * The `drive` and `walk` that a leg shows, and the `mode` that the trip uses, with that route's fields.
  * A walk shows when it is short, or when no car can go. A trip on foot drives only the legs that show no walk.
  */
-export function waysOf({ straightLineM }, routes, travelMode) {
-  const { drive } = routes;
+export function waysOf(leg, routes, travelMode) {
+  const drive = routes.drive && routes.walk && missesItsStops(leg, routes.drive) ? undefined : routes.drive;
   const walk = !drive || routes.walk?.durationS <= SHORT_WALK_S ? routes.walk : undefined;
   const isOnFoot = travelMode === 'walk';
-  const walks = drive || walk ? Boolean(walk) && (isOnFoot || !drive) : isOnFoot && straightLineM <= SHORT_WALK_M;
+  const walks = drive || walk ? Boolean(walk) && (isOnFoot || !drive) : isOnFoot && leg.straightLineM <= SHORT_WALK_M;
   const used = walks ? walk : drive;
   return { drive, walk, mode: walks ? 'walk' : 'drive', available: Boolean(used), ...used };
 }
