@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { LegRow } from '../src/components/trips/LegRow';
+import { i18n } from '../src/i18n';
 import { useUnitChoice } from '../src/i18n/units';
 import { mostWaypoints, openDirections } from '../src/services/otherApps';
 import { renderInApp } from './support/render';
@@ -47,4 +48,13 @@ test('a leg follows the choice of units at once, and opens its walk in the maps 
   fireEvent.press(await screen.findByRole('radio', { name: 'Apple Maps' }));
   fireEvent.press(screen.getByText('Stop 1 to Stop 2'));
   expect(Linking.openURL).toHaveBeenLastCalledWith('https://maps.apple.com/?saddr=1,-1&daddr=2,-2&dirflg=w');
+});
+
+test.each([
+  ['kilometres', 'Within 5 km', '2 listed GF places within 1 km'],
+  ['miles', 'Within 3.1 mi', '2 listed GF places within 0.6 mi'],
+])('a radius is written in %s', (choice, homeArea, sight) => {
+  useUnitChoice.setState({ choice });
+  expect(i18n.t('alerts.settings.within', { km: 5 })).toBe(homeArea);
+  expect(i18n.t('search.sights.listed', { count: 2 })).toBe(sight);
 });

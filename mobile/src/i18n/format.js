@@ -2,7 +2,7 @@ import { deviceDate, formatDate, formatDateRange } from '../../../domain/dates.j
 import { eventDates } from '../../../domain/events/events.js';
 import { timePart } from '../../../domain/localTime.js';
 import { i18n } from '.';
-import { usesMiles } from './units';
+import { METRES_PER_MILE, usesMiles } from './units';
 
 export const shortDay = (date) => formatDate(date, 'ddd, D MMM');
 
@@ -22,7 +22,6 @@ export function timesText({ localStart, localEnd, allDay }) {
   return startDate === endDate ? `${first}, ${from}–${to}` : `${first}, ${from} – ${last}, ${to}`;
 }
 
-const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
 
 const largeFigure = (value) => value.toFixed(value < 100 ? 1 : 0);

@@ -25,6 +25,7 @@ import travel from './en/travel';
 import duplicates from './en/duplicates';
 import longDrives from './en/longDrives';
 import search from './en/search';
+import { METRES_PER_MILE, useUnitChoice, usesMiles } from './units';
 
 const en = {
   common,
@@ -61,6 +62,16 @@ i18n.use(initReactI18next).init({
   // React escapes text itself.
   interpolation: { escapeValue: false },
 });
+
+// `{{km, radius}}` writes a round number of kilometres in the reader's units.
+i18n.services.formatter.add('radius', (km) =>
+  usesMiles()
+    ? i18n.t('travel.miles', { value: Number(((km * 1000) / METRES_PER_MILE).toFixed(1)) })
+    : i18n.t('common.kilometres', { value: km }),
+);
+
+// Units are part of the wording, so a change redraws all that a change of language does.
+useUnitChoice.subscribe(({ choice }, before) => choice !== before.choice && i18n.changeLanguage(i18n.language));
 
 translateMessagesWith((key, values) => i18n.t(`rules.${key}`, values));
 

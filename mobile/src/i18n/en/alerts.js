@@ -42,7 +42,7 @@ export default {
     fromTrips: 'From your trips',
     showAll: 'Show all {{count}} cities',
     unfollowed: 'You no longer follow {{city}}.',
-    hint: 'You hear about events within 25 km, up to 60 days ahead.',
+    hint: 'You hear about events within $t(travel.radius, {"km": 25}), up to 60 days ahead.',
     thisCity: 'this city',
     follow: 'Follow {{city}}',
     following: 'Following {{city}}',
@@ -75,7 +75,7 @@ export default {
     useLocation: 'Use my location',
     noLocation: 'Your location is not available. Search for your town instead.',
     removeHome: 'Remove',
-    within: 'Within {{km}} km',
+    within: 'Within {{km, radius}}',
     smaller: 'Smaller area',
     larger: 'Larger area',
     quiet: {

@@ -20,9 +20,9 @@ export default {
   sights: {
     near: 'Top sights near {{name}}',
     more: 'Show more',
-    listed_one: '{{count}} listed GF place within 1 km',
-    listed_other: '{{count}} listed GF places within 1 km',
-    noneListed: 'No GF listing known within 1 km',
+    listed_one: '{{count}} listed GF place within $t(travel.radius, {"km": 1})',
+    listed_other: '{{count}} listed GF places within $t(travel.radius, {"km": 1})',
+    noneListed: 'No GF listing known within $t(travel.radius, {"km": 1})',
     visit: '{{time}} visit',
     hours: '{{hours}} h',
     source: 'Sights and visit times are model-compiled. Check opening hours before you go.',
