@@ -8,6 +8,7 @@ import { renderInApp } from './support/render';
 
 const POINTS = [1, 2, 3, 4].map((n) => ({ title: `Stop ${n}`, lat: n, lng: -n }));
 
+beforeEach(() => Linking.openURL.mockResolvedValue());
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
