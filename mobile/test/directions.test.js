@@ -6,6 +6,9 @@ import { useUnitChoice } from '../src/i18n/units';
 import { mostWaypoints, openDirections } from '../src/services/otherApps';
 import { renderInApp } from './support/render';
 
+// The sheet's animations cannot run without a device.
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
 const POINTS = [1, 2, 3, 4].map((n) => ({ title: `Stop ${n}`, lat: n, lng: -n }));
 
 beforeEach(() => Linking.openURL.mockResolvedValue());

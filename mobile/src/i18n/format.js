@@ -42,6 +42,7 @@ export function distanceText(metres) {
 
 export function durationText(seconds) {
   const minutes = Math.max(1, Math.round(seconds / 60));
+  if (minutes % 60 === 0) return i18n.t('travel.wholeHours', { hours: minutes / 60 });
   return minutes < 60
     ? i18n.t('common.minutes', { value: minutes })
     : i18n.t('common.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });

@@ -5,7 +5,7 @@ import { shortDay } from '../../i18n/format';
 import { directionsApps, mostWaypoints, openDirections } from '../../services/otherApps';
 import { useDirectionsApp } from '../../store/directions';
 import { Car, Footprints, Navigation } from '../../theme/icons';
-import { Button } from '../ui/Button';
+import { RoundButton } from '../ui/Button';
 import { Stack } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { PillChoice } from '../ui/Pill';
@@ -60,11 +60,9 @@ export function DayDirections({ day, legs }) {
   if (!legs.some(({ straightLineM }) => straightLineM > 0)) return null;
   return (
     <>
-      <Button
-        small
+      <RoundButton
         kind="secondary"
         icon={Navigation}
-        title={t('travel.directions.title')}
         label={t('travel.directions.ofDay', { day: shortDay(day.date) })}
         onPress={() => setOpen(true)}
       />

@@ -1,6 +1,7 @@
 export default {
   miles: '{{value}} mi',
   feet: '{{value}} ft',
+  wholeHours: '{{hours}} h',
   radius: '{{km, radius}}',
   units: { title: 'Distances', system: 'Automatic', kilometres: 'Kilometres', miles: 'Miles' },
   time: { drive: '{{time}} drive', walk: '{{time}} walk' },
