@@ -71,6 +71,16 @@ test('with permission granted, an event becomes a stop with its time and locatio
   expect(await screen.findByText('Nothing new to import')).toBeTruthy();
 });
 
+test('a location is looked for near its day’s city, and then near the city that the trip has just left', async () => {
+  const geocode = jest.spyOn(api, 'send').mockResolvedValue({ items: [null] });
+  const florence = { id: '3176959', lat: 43.8, lng: 11.2, timeZone: 'Europe/Rome' };
+  open('granted', { ...TRIP, days: [{ ...TRIP.days[0], city: florence }] });
+  fireEvent.press(await screen.findByText('Select all'));
+  fireEvent.press(screen.getByText('Add 1 stop'));
+  await waitFor(() => expect(tripActions.addStop).toHaveBeenCalled());
+  expect(geocode.mock.calls.map(([, , { near }]) => near.lat)).toEqual([43.8, 41.9]);
+});
+
 test('denied permission explains itself and links to Settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   Calendar.requestCalendarPermissionsAsync.mockResolvedValue(permission('denied'));
