@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatDate } from '../../../../../domain/dates.js';
 import { Button, RoundButton, Row, Stack, Text } from '../../../components';
 import { DayDirections } from '../../../components/trips/Directions';
@@ -30,26 +30,25 @@ export function DayHead({ row: { tripId, day, number, stopCount, mealStates, sta
   const navigation = useNavigation();
   return (
     <Stack gap="sm" testID="day" style={[styles.head, start && styles.withStart]}>
-      <View>
-        <Row gap="none">
-          <Stack grow gap="none">
-            <DayKicker number={number} />
-            <Text variant="heading">{formatDate(day.date, 'dddd, D MMMM')}</Text>
-          </Stack>
-          {editable && (
-            <RoundButton
-              icon={NotebookPen}
-              kind="quiet"
-              label={t('trips.note.ofDay', { number })}
-              onPress={() => navigation.navigate('NoteEditor', { tripId, dayId: day.id })}
-            />
-          )}
-          {editable && <DayMenu day={day} number={number} />}
-        </Row>
-        <Text variant="meta">
-          <DaySummary dayId={day.id} stopCount={stopCount} />
-        </Text>
-      </View>
+      <Row gap="none">
+        <Stack grow gap="none">
+          <DayKicker number={number} />
+          <Text variant="heading">{formatDate(day.date, 'dddd, D MMMM')}</Text>
+          <Text variant="meta">
+            <DaySummary dayId={day.id} stopCount={stopCount} />
+          </Text>
+        </Stack>
+        {editable && (
+          <RoundButton
+            icon={NotebookPen}
+            kind="quiet"
+            label={t('trips.note.ofDay', { number })}
+            onPress={() => navigation.navigate('NoteEditor', { tripId, dayId: day.id })}
+          />
+        )}
+        {editable && <DayMenu day={day} number={number} />}
+      </Row>
+
       <NoteLine note={day.note} notePrivate={day.notePrivate} />
       <MealCheck day={day} states={mealStates} editable={editable} />
       {start && <DayStart day={day} start={start} onOpen={onOpenStop} />}
