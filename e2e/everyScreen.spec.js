@@ -40,6 +40,7 @@ async function furnish(account) {
   const where = { lat: 41.9, lng: 12.5, startsAt: `${inDays(21)}T09:00:00Z`, endsAt: `${inDays(21)}T16:00:00Z` };
   const ids = {
     trip: trip.id,
+    day: trip.days[1].id,
     stop: stop.id,
     place: places[0].id,
     city: ROME.cityId,
@@ -137,6 +138,7 @@ const TOURS = [
       ['TripEditor', '/trip-editor'],
       ['AddStop', '/trips/:trip/add'],
       ['StopEditor', '/trips/:trip/stop?stopId=:stop'],
+      ['DayCity', '/trips/:trip/city?dayId=:day'],
       ['NoteEditor', '/trips/:trip/note'],
       ['AddToTrip', '/add-to-trip?stops=:stops'],
       ['DiningCard', '/trips/:trip/dining-card'],
@@ -145,6 +147,16 @@ const TOURS = [
       ['Members-invite', '/trips/:trip/members', openSheet(/, Pending/)],
       ['Members-member', '/trips/:trip/members', openSheet(/^Tom, /)],
       ['History', '/trips/:trip/history'],
+    ],
+  },
+  {
+    name: 'stays and journeys',
+    visitor: 'owner',
+    views: [
+      ['StopEditor-stay', '/trips/:trip/stop?type=lodging'],
+      ['StopEditor-journey', '/trips/:trip/stop?type=transport'],
+      ['Trip-day', '/trips/:trip', openSheet('More for day 1')],
+      ['Trip-directions', '/trips/:trip', openSheet(/^Directions, /)],
     ],
   },
   {
