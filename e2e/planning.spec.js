@@ -81,7 +81,10 @@ test('seven taps lead from the list to a trip with a real place, which outlives 
     .first()
     .click();
   await expect(text(page, /^Listed /).first()).toHaveText(/dedicated/);
-  await page.getByRole('button', { name: /^Add / }).first().click();
+  await page
+    .getByRole('button', { name: /^Add (?!a stay|a journey)/ })
+    .first()
+    .click();
 
   const saved = async () => owner.get(`/trips/${(await owner.get('/trips')).items[0].id}`);
   await expect.poll(async () => (await owner.get('/trips')).items[0]?.stopCount).toBe(1);
