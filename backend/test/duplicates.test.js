@@ -53,6 +53,15 @@ test('a duplicated trip has the plan on new dates, and nothing of the first occa
   await assertRefused(tom.raw.post(`/trips/${trip.id}/duplicate`, { startDate: '2199-12-31' }), { status: 400 });
 });
 
+test('a stop that the owner masked is masked in a duplicated trip too, and one that they showed is not shown', async (t) => {
+  const { maria, tom, trip, read } = await italianTrip(t);
+  const source = await read();
+  const masks = { [named(source, 'Forno').id]: true, [named(source, 'Hotel').id]: false };
+  await maria.patch(`/trips/${trip.id}/publish`, { masks });
+  const copy = await tom.post(`/trips/${trip.id}/duplicate`, { startDate: '2031-02-27' });
+  assert.deepEqual((await tom.get(`/trips/${copy.id}/publish`)).choices.masks, { [named(copy, 'Forno').id]: true });
+});
+
 test('a day duplicated offline repeats its stops but no stay or booking, and Undo takes them away', async (t) => {
   const { maria, trip, phone, dayIds, read } = await italianTrip(t);
   await phone.actions.duplicateDay(trip.id, [dayIds[0], dayIds[2]]);
@@ -127,4 +136,11 @@ test('a swap never overfills a day on the way, and two full days are refused bef
   }
   assert.ok(stops.every(({ id, dayId, orderIndex }) => id === (dayId === 'a' ? 'b' : 'a') + orderIndex));
   assert.throws(() => swapOfDays({ days, stops: [...fill('a', 100), ...fill('b', 100)] }, ['a', 'b']), /100/);
+});
+
+test('a swap with a day at a free-text destination leaves every day its city', () => {
+  const days = ['a', 'b', 'c'].map((id) => ({ id, note: '', selfCatered: [] }));
+  days[2].city = { id: FLORENCE, name: 'Florence' };
+  const trip = { cityId: null, destinationCity: 'The farm', days, stops: [] };
+  assert.deepEqual(swapOfDays(trip, ['a', 'c']).dayEdits, []);
 });

@@ -60,10 +60,12 @@ export const isMaskedInCase = (stop, { masks, ...surroundings }) =>
   !(stop.id in masks) && ['calendar', 'pin', 'written'].includes(maskReason(stop, surroundings));
 
 const JOURNEY_TITLES = { flight: 'Flight', train: 'Train', bus: 'Bus', ferry: 'Ferry' };
+// A title may hold only the start of a long name.
+const TELLING_LENGTH = 60;
 
 /** The app names a journey after where it ends, which is private. Outside the trip, such a journey is only "Train". */
 export function publicTitle({ title, mode, arrival }) {
-  const place = foldText(arrival?.title ?? '');
+  const place = foldText(arrival?.title ?? '').slice(0, TELLING_LENGTH);
   return place && foldText(title).includes(place) ? (JOURNEY_TITLES[mode] ?? 'Journey') : title;
 }
 

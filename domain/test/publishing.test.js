@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { cardOf, routeSketch, searchWordsOf } from '../community/card.js';
-import { maskReason } from '../community/masking.js';
+import { maskReason, publicTitle } from '../community/masking.js';
 import { STOP_TYPES } from '../places/places.js';
 import { buildSnapshot, fingerprintOf, withdrawFromSnapshot } from '../community/publishing.js';
 import { publishWarnings } from '../community/publishWarnings.js';
@@ -166,4 +166,9 @@ test('a shown stop at masked lodging is warned of', () => {
   const trip = tripWith([hotel, { title: 'Breakfast', lat: 41.9001, lng: 12.5 }, { lat: 41.901, lng: 12.5 }]);
   const found = (masks) => publishWarnings(buildSnapshot(trip, { ...CHOICES, masks }), trip).map((one) => one.found);
   assert.deepEqual([found({}), found({ s0: false }), found({ s1: true })], [['Breakfast'], [], []]);
+});
+
+test('a journey named after an arrival that was too long to fit still goes by its mode', () => {
+  const arrival = { title: 'Flat 4, 12 Via Roma, ring twice. '.repeat(7).slice(0, 200) };
+  assert.equal(publicTitle({ mode: 'bus', title: `Bus to ${arrival.title}`.slice(0, 200), arrival }), 'Bus');
 });

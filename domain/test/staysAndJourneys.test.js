@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import { datesOf } from '../dates.js';
 import { mealOfNewStop } from '../meals/guess.js';
 import { journeyDuring, journeyTimes } from '../trips/journeys.js';
-import { bothTexts } from '../trips/merging.js';
+import { bothTexts, seenFor, textsOf, unseenFields } from '../trips/merging.js';
 import { nightsOf, nightsWithoutLodging, stayOn } from '../trips/stays.js';
+import { newStop, stopEdits } from '../trips/stops.js';
 
 const june = (day) => `2030-06-0${day}`;
 const tripWith = (...stops) => ({
@@ -57,4 +58,19 @@ test('a journey is never guessed to be a meal', () => {
 test('two seats can both be kept, but not two links', () => {
   assert.equal(bothTexts('seat', '12A', '12B'), '12A / 12B');
   assert.equal(bothTexts('link', 'https://a.example', 'https://b.example'), null);
+});
+
+test('a reference is unseen by a phone that cached the stop before stops had one', () => {
+  const cached = { type: 'lodging', title: 'Hotel', activity: '', note: '' };
+  const stored = newStop({ ...cached, bookingRef: 'REF-1' }, {});
+  assert.deepEqual(unseenFields(stored, seenFor(cached, { bookingRef: 'REF-2', phone: '555' })), ['bookingRef']);
+  assert.deepEqual(unseenFields(stored, textsOf(cached)), ['bookingRef']);
+});
+
+test('a check made for dinner at a hotel does not pass to its breakfast', () => {
+  const hotel = newStop({ ...stay(1, 3), title: 'Hotel', meal: 'dinner', checkedAt: 'then' }, {});
+  const checkAfter = (stop, changes) => ({ ...stop, ...stopEdits(stop, changes, { at: 'now' }) }).checkedAt;
+  assert.equal(checkAfter(hotel, { hasBreakfast: true }), null);
+  assert.equal(checkAfter({ ...hotel, meal: 'breakfast' }, { hasBreakfast: true }), 'then');
+  assert.equal(checkAfter({ ...hotel, hasBreakfast: true }, { hasBreakfast: true }), 'then');
 });

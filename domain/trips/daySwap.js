@@ -33,7 +33,9 @@ function dayChanges(trip, dayIds) {
   const [a, b] = dayIds.map((dayId) => trip.days.findIndex(({ id }) => id === dayId));
   const swapped = (list) => list.map((item, i) => (i === a ? list[b] : i === b ? list[a] : item));
   const [cities, sources] = [citiesOfDays(trip), swapped(trip.days)];
-  const turns = cities[a].id === cities[b].id ? [] : cityEdits(trip, swapped(cities));
+  // No day can name a free-text destination, so moving it would take it from the days between as well.
+  const swapsCities = cities[a].id && cities[b].id && cities[a].id !== cities[b].id;
+  const turns = swapsCities ? cityEdits(trip, swapped(cities)) : [];
   return trip.days.flatMap((day, i) => {
     const { note, notePrivate, selfCatered } = sources[i];
     const turn = turns.find(({ dayId }) => dayId === day.id);

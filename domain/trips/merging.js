@@ -62,17 +62,20 @@ function fieldsBehind(field, changes) {
 export const pick = (record, fields) =>
   Object.fromEntries(fields.filter((field) => field in record).map((field) => [field, record[field]]));
 
+// A stop that an earlier release cached lacks these, which means that its reader saw them empty.
+const NEWER_TEXTS = { bookingRef: null, serviceNumber: null, seat: null, phone: null };
+
 /** The `seen` to send with these changes of a record. */
 export const seenFor = (record, changes) =>
   pick(
-    record,
+    { ...NEWER_TEXTS, ...record },
     Object.keys(changes)
       .flatMap((field) => [field, ...fieldsBehind(field, changes)])
       .filter((field) => field !== 'orderIndex'),
   );
 
 /** The `seen` to send when a record is removed. */
-export const textsOf = (record) => pick(record, TEXT_FIELDS);
+export const textsOf = (record) => pick({ ...NEWER_TEXTS, ...record }, TEXT_FIELDS);
 
 export const unseenFields = (stored, seen) =>
   Object.keys(seen).filter((field) => field in stored && !sameValue(stored[field], seen[field]));

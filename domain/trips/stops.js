@@ -98,8 +98,10 @@ export const checksOtherVenue = (stop, { venueChecked, checkedVenue, ...fields }
 export function stopEdits(stop, changes, { userId, at }) {
   const { venueChecked, checkedVenue, dayId: _dayId, orderIndex: _orderIndex, ...fields } = changes;
   const edits = { ...fields, ...clearedByType(stop, fields), updatedBy: userId, updatedAt: at };
-  // A check made with one venue says nothing about the next.
-  if (changesVenue(stop, fields) || venueChecked === false) Object.assign(edits, { checkedBy: null, checkedAt: null });
+  // A check made with one venue says nothing about the next, and one made for dinner nothing about breakfast.
+  const gainsBreakfast = edits.hasBreakfast && !stop.hasBreakfast && stop.meal !== 'breakfast';
+  if (changesVenue(stop, fields) || gainsBreakfast || venueChecked === false)
+    Object.assign(edits, { checkedBy: null, checkedAt: null });
   // Nor does the gluten claim of a place or truck follow a pin that is moved away from it.
   if (changesVenue(stop, fields)) {
     if (!('placeId' in fields)) edits.placeId = null;

@@ -6,6 +6,7 @@ import { pick } from '../../../../domain/trips/merging.js';
 import { newStop } from '../../../../domain/trips/stops.js';
 import { parseInput } from '../../http/errors.js';
 import { listDays, updateDay } from '../../models/days.js';
+import { listMasks, saveMasks } from '../../models/publications.js';
 import { insertStops, listStops } from '../../models/stops.js';
 import { findTrip } from '../../models/trips.js';
 import { askForStreets } from './coverage.js';
@@ -27,7 +28,8 @@ export async function duplicateTrip(context, sourceId, { id, startDate }) {
     newDayIds.set(day.id, days[i].id);
     await updateDay(db, days[i].id, pick(day, DAY_FIELDS));
   }
-  const copies = (await listStops(db, sourceId)).map((stop) => {
+  const stops = await listStops(db, sourceId);
+  const copies = stops.map((stop) => {
     const position = { tripId, dayId: newDayIds.get(stop.dayId), orderIndex: stop.orderIndex };
     return newStop(
       { ...duplicateOf(stop, source.startDate, startDate, randomUUID), ...position, id: randomUUID() },
@@ -35,6 +37,10 @@ export async function duplicateTrip(context, sourceId, { id, startDate }) {
     );
   });
   await insertStops(db, copies);
+  // A stop that was kept from the public stays so. Showing one is a choice for the new trip's owner to make.
+  const masks = await listMasks(db, sourceId);
+  const masked = copies.filter((_copy, i) => masks[stops[i].id]);
+  await saveMasks(db, tripId, Object.fromEntries(masked.map((copy) => [copy.id, true])));
   await askForStreets(context, tripId);
   return tripId;
 }
