@@ -68,8 +68,12 @@ async function openStop(page) {
   await expect(page.getByRole('dialog')).toBeVisible();
 }
 
-async function openShortening(page) {
-  await page.getByRole('radio', { name: 'Day 2' }).click();
+/** Shortening needs routes, which only central Helsinki has. */
+async function openShortening(page, { owner }) {
+  const trip = await createTrip(owner, { title: 'Helsinki', endDate: '2030-06-01' });
+  for (const [title, lng] of Object.entries({ Kamppi: 24.9365, Esplanadi: 24.9505, Forum: 24.9385, Harbour: 24.9525 }))
+    await addStop(owner, trip, 0, { type: 'activity', title, lat: 60.1675, lng });
+  await page.goto(`/trips/${trip.id}`);
   await openSheet(/^Shorten this day/)(page);
 }
 

@@ -251,6 +251,7 @@ test('a shown journey that is named after its arrival goes by its mode outside t
     outside.map(([{ title }]) => title),
     ['Train', 'Train', 'Train'],
   );
+  assert.match(writeItinerary(trip, 0), /SUMMARY:Train\r\n/);
 });
 
 test('order and content are the same in the preview, the public view and the copy', async (t) => {

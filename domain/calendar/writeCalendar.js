@@ -1,6 +1,7 @@
 import zoneAtPoint from '@photostructure/tz-lookup';
 import ICAL from 'ical.js';
 import { uidOfStop } from './importedStops.js';
+import { publicTitle } from '../community/masking.js';
 import { addDays, daysBetween, HOUR_MS, MINUTE_MS } from '../dates.js';
 import { hasLocation } from '../geo/points.js';
 import { cityOfDay } from '../trips/dayCity.js';
@@ -77,7 +78,7 @@ function detailsOf(trip, stop, state, warning) {
   // A stay takes whole days, which have no place for a time.
   const checkIn = stop.time && nightsOf(trip, stop) > 0 && `Check-in ${stop.time}`;
   return [
-    ...text('summary', stop.activity ? `${stop.activity}: ${stop.title}` : stop.title),
+    ...text('summary', [stop.activity, publicTitle(stop)].filter(Boolean).join(': ')),
     ...text('status', state.isOff ? 'CANCELLED' : state.warning && 'TENTATIVE'),
     ...text('location', where.address),
     ...(hasLocation(where) ? [['geo', {}, 'float', [where.lat, where.lng]]] : []),
