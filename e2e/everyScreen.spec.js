@@ -355,7 +355,7 @@ test('the core job works by keyboard alone', async ({ phone, account }) => {
   await choose(button(page, /, 12 \w+ \d{4}$/));
   await choose(button(page, 'Create trip'));
   await choose(button(page, 'Add stop to day 1'));
-  await choose(button(page, /^Add (?!stop)/).first());
+  await choose(button(page, /^Add (?!stop|a stay|a journey)/).first());
   await choose(button(page, 'Done'));
   await choose(stopRow(page, 'Listed').getByRole('button').first());
   await choose(button(page, 'Move to day'));
