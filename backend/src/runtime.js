@@ -5,7 +5,7 @@ import { openDatabase } from './db/open.js';
 /** What every request, job and command is given: settings, the migrated database, a clock and a log. */
 export async function openServer(
   settings,
-  { now = Date.now, log = pino({ level: settings.logLevel }), longQueries, servedOnly } = {},
+  { now = Date.now, busyMs, log = pino({ level: settings.logLevel }), longQueries, servedOnly } = {},
 ) {
   if (!servedOnly) mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
   const db = await openDatabase(settings, log, { longQueries, servedOnly });
@@ -14,6 +14,8 @@ export async function openServer(
     settings,
     db,
     now,
+    // The clock that times callers' work, if not the thread's own.
+    busyMs,
     log,
     onClose: (closer) => closers.push(closer),
     async close() {

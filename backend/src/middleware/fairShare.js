@@ -18,13 +18,18 @@ const VERY_SLOW_MS = 150;
 const costOf = (ms) => (ms > VERY_SLOW_MS ? SLOW_MS_A_MINUTE / 3 : Math.max(0, ms - SLOW_MS));
 
 /** A clock that runs only while the thread is working. */
-const busyMs = () => performance.now() - performance.nodeTiming.idleTime;
+const threadBusyMs = () => performance.now() - performance.nodeTiming.idleTime;
 
 export class FairShare {
   #lastTurn;
   #restMs = 0;
   #slowMs = 0;
   #minuteEndsAt = 0;
+  #busyMs;
+
+  constructor(busyMs = threadBusyMs) {
+    this.#busyMs = busyMs;
+  }
 
   /** Runs `work` once the caller's earlier calls are done, or refuses it when their allowance is spent. */
   async takeTurn(work) {
@@ -50,11 +55,11 @@ export class FairShare {
 
   /** Charges the caller for `work`. It is kept apart from the turn, so that waiting for others' writes is free. */
   async charge(work) {
-    const startedAt = busyMs();
+    const startedAt = this.#busyMs();
     try {
       return await work();
     } finally {
-      const ms = busyMs() - startedAt;
+      const ms = this.#busyMs() - startedAt;
       this.#restMs += ms;
       this.#slowMs += costOf(ms);
     }
@@ -70,6 +75,6 @@ export class FairShare {
   }
 }
 
-const shares = perServer(() => new LRUCache({ max: 20_000, memoMethod: () => new FairShare() }));
+const shares = perServer(({ busyMs }) => new LRUCache({ max: 20_000, memoMethod: () => new FairShare(busyMs) }));
 
 export const fairShareOf = (server, caller) => shares(server).memo(caller);

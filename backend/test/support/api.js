@@ -31,7 +31,10 @@ function testClock(startsAt) {
   };
 }
 
-/** A real server on its own empty database, closed when test `t` ends. Jobs run only in `api.jobs.drain()`. */
+/**
+ * A real server on its own empty database, closed when test `t` ends. Jobs run only in `api.jobs.drain()`.
+ * No call counts as slow, so that a busy machine cannot change an answer.
+ */
 export async function startApi(
   t,
   { env = {}, starterPlaces = false, startsAt = '2030-05-01T12:00:00Z', log, dataFrom } = {},
@@ -47,7 +50,11 @@ export async function startApi(
 
   /** Another server on the same database and data folder. */
   async function startServer(ownEnv) {
-    const server = await openServer(readSettings({ ...sandbox.env, ...env, ...ownEnv }), { now: clock.now, log });
+    const server = await openServer(readSettings({ ...sandbox.env, ...env, ...ownEnv }), {
+      now: clock.now,
+      busyMs: () => 0,
+      log,
+    });
     servers.push(server);
     return { server, jobs: await createJobRunner(server), url: await listen(server) };
   }
