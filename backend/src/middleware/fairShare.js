@@ -2,6 +2,7 @@
 // requests cannot see that, so each caller's calls take turns, and the time that the slow ones take is limited.
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '../../../domain/dates.js';
+import { clamp } from '../../../domain/geo/points.js';
 import { tooFast } from '../http/errors.js';
 import { perServer } from '../runtime.js';
 
@@ -12,10 +13,12 @@ const QUICK_MS = 10;
 // Only what a call takes beyond this is counted against the minute's allowance.
 const SLOW_MS = 50;
 const SLOW_MS_A_MINUTE = 2100;
-// Others notice a call as long as this, so three of them use up the allowance. One alone, such as a first load, never does.
+// Others notice a call as long as this, so three of them use up the allowance, or two that are much longer.
+// One alone, such as a first load, never does.
 const VERY_SLOW_MS = 150;
 
-const costOf = (ms) => (ms > VERY_SLOW_MS ? SLOW_MS_A_MINUTE / 3 : Math.max(0, ms - SLOW_MS));
+const costOf = (ms) =>
+  ms > VERY_SLOW_MS ? clamp(3 * ms, SLOW_MS_A_MINUTE / 3, (2 * SLOW_MS_A_MINUTE) / 3) : Math.max(0, ms - SLOW_MS);
 
 /** A clock that runs only while the thread is working. */
 const threadBusyMs = () => performance.now() - performance.nodeTiming.idleTime;
