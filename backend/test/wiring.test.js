@@ -10,7 +10,7 @@ const filesIn = (folder, pattern) =>
   readdirSync(new URL(`../src/${folder}`, import.meta.url)).filter((name) => pattern.test(name));
 
 test('every migration is listed under the name of its file', async () => {
-  for (const file of filesIn('migrations', /^\d/))
+  for (const file of filesIn('migrations', /-/))
     assert.equal(migrations[file.replace('.js', '')], await import(`../src/migrations/${file}`), file);
 });
 
