@@ -13,6 +13,7 @@ import eatNow from './eatNow.js';
 import events from './events.js';
 import explore from './explore.js';
 import feeds from './feeds.js';
+import formats from './formats.js';
 import guests from './guests.js';
 import ideas from './ideas.js';
 import lists from './lists.js';
@@ -47,6 +48,7 @@ export default {
   events,
   explore,
   feeds,
+  formats,
   guests,
   ideas,
   lists,

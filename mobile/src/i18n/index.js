@@ -2,8 +2,9 @@ import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { getLocales } from 'expo-localization';
 import en from '../../../domain/i18n/en/index.js';
+import { createFormats } from '../../../domain/i18n/formats.js';
 import { translateMessagesWith } from '../../../domain/messages.js';
-import { METRES_PER_MILE, useUnitChoice, usesMiles } from './units';
+import { useUnitChoice, usesMiles } from './units';
 
 i18n.use(initReactI18next).init({
   resources: { en: { translation: en } },
@@ -13,12 +14,15 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+export const formats = createFormats({
+  t: (key, values) => i18n.t(key, values),
+  language: () => i18n.resolvedLanguage,
+  usesMiles,
+  uses12Hours: () => false,
+});
+
 // `{{km, radius}}` writes a round number of kilometres in the reader's units.
-i18n.services.formatter.add('radius', (km) =>
-  usesMiles()
-    ? i18n.t('travel.miles', { value: Number(((km * 1000) / METRES_PER_MILE).toFixed(1)) })
-    : i18n.t('common.kilometres', { value: km }),
-);
+i18n.services.formatter.add('radius', formats.radiusText);
 
 // Units are part of the wording, so a change redraws all that a change of language does.
 useUnitChoice.subscribe(({ choice }, before) => choice !== before.choice && i18n.changeLanguage(i18n.language));

@@ -1,16 +1,14 @@
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { regionUsesMiles } from '../../../domain/i18n/formats.js';
 import { storage } from '../services/storage';
 
-export const METRES_PER_MILE = 1609.344;
 export const UNIT_CHOICES = ['system', 'kilometres', 'miles'];
 
-// A browser tells only its region, not its measurement system.
-const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
-
 const [{ measurementSystem, regionCode }] = getLocales();
-const localeUsesMiles = measurementSystem ? measurementSystem !== 'metric' : MILE_REGIONS.includes(regionCode);
+// A browser tells only its region, not its measurement system.
+const localeUsesMiles = measurementSystem ? measurementSystem !== 'metric' : regionUsesMiles(regionCode);
 
 export const useUnitChoice = create(
   persist(() => ({ choice: 'system' }), { name: 'units', storage: createJSONStorage(() => storage) }),
