@@ -62,6 +62,26 @@ test('a stop that the owner masked is masked in a duplicated trip too, and one t
   assert.deepEqual((await tom.get(`/trips/${copy.id}/publish`)).choices.masks, { [named(copy, 'Forno').id]: true });
 });
 
+test('a stop near the owner’s home is masked in a companion’s duplicate', async (t) => {
+  const { maria, tom, trip } = await italianTrip(t);
+  const home = { lat: 41.8986, lng: 12.4769 };
+  await maria.patch('/me', { homeLat: home.lat, homeLng: home.lng });
+  await addStop(maria, trip, 2, { type: 'activity', title: 'Playground', ...home });
+  const copy = await tom.post(`/trips/${trip.id}/duplicate`, { startDate: '2031-02-27' });
+  const { masks } = (await tom.get(`/trips/${copy.id}/publish`)).choices;
+  assert.equal(masks[named(copy, 'Playground').id], true);
+});
+
+test('a stop that the owner masked is masked on a day that a companion duplicated', async (t) => {
+  const { maria, trip, stop, phone, dayIds, read } = await italianTrip(t);
+  await maria.patch(`/trips/${trip.id}/publish`, { masks: { [stop.id]: true } });
+  await phone.actions.duplicateDay(trip.id, [dayIds[0], dayIds[2]]);
+  await phone.sync();
+  const { masks } = (await maria.get(`/trips/${trip.id}/publish`)).choices;
+  assert.deepEqual(masks, { [stop.id]: true, [named(await read(), 'Forno').id]: true });
+  assert.equal(Object.keys(masks).length, 2);
+});
+
 test('a day duplicated offline repeats its stops but no stay or booking, and Undo takes them away', async (t) => {
   const { maria, trip, phone, dayIds, read } = await italianTrip(t);
   await phone.actions.duplicateDay(trip.id, [dayIds[0], dayIds[2]]);

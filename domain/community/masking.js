@@ -55,6 +55,9 @@ export function maskReason(stop, { home, places } = {}) {
 /** `masks` holds the owner's own choices by stop id, which beat the default either way. */
 export const isMasked = (stop, { masks, ...surroundings }) => masks[stop.id] ?? maskReason(stop, surroundings) !== null;
 
+/** Masked by the owner's choice or for being near their home. Under another owner, nothing else would mask it. */
+export const isMaskedForOwner = (stop, { masks, home }) => masks[stop.id] ?? isNearHome(stop, home);
+
 /** Masked only because nobody has said that it is harmless, as a dropped pin or a calendar entry is. */
 export const isMaskedInCase = (stop, { masks, ...surroundings }) =>
   !(stop.id in masks) && ['calendar', 'pin', 'written'].includes(maskReason(stop, surroundings));

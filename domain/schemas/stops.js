@@ -82,6 +82,8 @@ export const newStopInput = z
     ...required,
     ...optional,
     eventId: id.nullish(),
+    // Never stored: the stop that this one repeats, so that what its owner kept from the public stays so.
+    copyOf: id.optional(),
     updatedAt: editStamp.updatedAt,
   })
   .refine(...wholePoint);

@@ -34,6 +34,7 @@ export function duplicatesOfDay(trip, from, to, newId) {
   if (problem) throw new Error(problem);
   return stops.map((stop, i) => ({
     ...duplicateOf(stop, from.date, to.date, newId),
+    copyOf: stop.id,
     dayId: to.id,
     orderIndex: taken + i,
   }));

@@ -125,7 +125,7 @@ export const OPERATIONS = {
     request: (op) => ({
       method: 'post',
       url: `/trips/${op.tripId}/stops`,
-      data: { ...op.changes, id: op.targetId, updatedAt: op.madeAt, dayDate: op.dayDate },
+      data: { ...op.changes, id: op.targetId, updatedAt: op.madeAt, dayDate: op.dayDate, copyOf: op.copyOf },
     }),
     apply: (trip, op) => withNewStop(trip, op, op.changes),
     take: takeStop,

@@ -23,7 +23,8 @@ export function wholeDayActions({ edits, viewOf, newId }) {
     async duplicateDay(tripId, dayIds) {
       const { trip, days } = read(tripId, dayIds);
       const added = [];
-      for (const fields of duplicatesOfDay(trip, ...days, newId)) added.push(await edits.addStop(tripId, fields));
+      for (const { copyOf, ...fields } of duplicatesOfDay(trip, ...days, newId))
+        added.push(await edits.addStop(tripId, fields, { copyOf }));
       return async () => {
         for (const stopId of added) await edits.deleteStop(tripId, stopId);
       };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { homeOf, isMaskedForOwner } from '../../../../domain/community/masking.js';
 import { addDays, tripLength } from '../../../../domain/dates.js';
 import { dateRange } from '../../../../domain/schemas/trips.js';
 import { duplicateOf } from '../../../../domain/trips/duplicates.js';
@@ -9,6 +10,7 @@ import { listDays, updateDay } from '../../models/days.js';
 import { listMasks, saveMasks } from '../../models/publications.js';
 import { insertStops, listStops } from '../../models/stops.js';
 import { findTrip } from '../../models/trips.js';
+import { findUser } from '../../models/users.js';
 import { askForStreets } from './coverage.js';
 import { createTrip } from './creation.js';
 
@@ -38,8 +40,8 @@ export async function duplicateTrip(context, sourceId, { id, startDate }) {
   });
   await insertStops(db, copies);
   // A stop that was kept from the public stays so. Showing one is a choice for the new trip's owner to make.
-  const masks = await listMasks(db, sourceId);
-  const masked = copies.filter((_copy, i) => masks[stops[i].id]);
+  const masking = { masks: await listMasks(db, sourceId), home: homeOf(await findUser(db, source.ownerId)) };
+  const masked = copies.filter((_copy, i) => isMaskedForOwner(stops[i], masking));
   await saveMasks(db, tripId, Object.fromEntries(masked.map((copy) => [copy.id, true])));
   await askForStreets(context, tripId);
   return tripId;

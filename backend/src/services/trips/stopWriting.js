@@ -6,6 +6,7 @@ import { clearedByType, isMove, moveTarget, newStop, stopEdits } from '../../../
 import { changeDetails } from '../../../../domain/trips/merging.js';
 import { ApiError } from '../../http/errors.js';
 import { recordChange } from '../../models/changes.js';
+import { listMasks, saveMasks } from '../../models/publications.js';
 import { findCalendarStop, insertStops, updateStop } from '../../models/stops.js';
 import { requireUsablePlace } from '../places/access.js';
 import { closeGapOf, makeRoomFor } from './stopPlacement.js';
@@ -28,7 +29,7 @@ async function requireNotImported(db, { tripId, calendarEventId }) {
   if (other) throw new ApiError(409, 'already_imported', `“${other.title}” has been imported from the calendar again.`);
 }
 
-export async function addStop(context, { dayId, dayDate, orderIndex, updatedAt = context.at, ...fields }) {
+export async function addStop(context, { dayId, dayDate, copyOf, orderIndex, updatedAt = context.at, ...fields }) {
   const { db, trip, user, now } = context;
   const stop = newStop(
     {
@@ -46,6 +47,7 @@ export async function addStop(context, { dayId, dayDate, orderIndex, updatedAt =
     requireSchedule(stop, date);
   }
   await insertStops(db, [stop]);
+  if (copyOf && (await listMasks(db, trip.id))[copyOf]) await saveMasks(db, trip.id, { [stop.id]: true });
   if (hasLocation(stop)) await askForStreets(context, trip.id);
   await recordChange(context, 'stop_added', stop.id, { title: stop.title });
   return { ...stop, deletedAt: null };
