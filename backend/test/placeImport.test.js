@@ -56,6 +56,32 @@ test('an Overpass result gives its open, named venues, and names what it cannot 
   assert.deepEqual([report.leftOut, report.skipped.map(({ label }) => label)], [4, ['node/3 Adler', 'way/9 Nowhere']]);
 });
 
+test('a listing brings its kind of food, other diets, chain and Latin name, and a later import corrects them', async (t) => {
+  const api = await startApi(t);
+  const foodOf = async () =>
+    (await placesOf(api)).map(({ cuisine, diets, brand, latinName }) => ({ cuisine, diets, brand, latinName }));
+  const nothing = { cuisine: [], diets: {}, brand: null, latinName: null };
+  const tags = { cuisine: 'Ramen; ice cream,ramen', brand: 'ソラノイロ', 'name:en': '空', 'name:ja-Latn': 'Soranoiro' };
+  const diets = { 'diet:vegan': 'only', 'diet:lactose_free': 'limited', 'diet:halal': 'no', 'diet:odd': 'yes' };
+  const others = [
+    cafe(2, 'Café Žižkov', 'yes', { 'name:en': 'Zizkov' }),
+    cafe(3, '米 Kome', 'yes', { int_name: 'kome' }),
+  ];
+  await load(api, overpass('2030-01-01', cafe(1, 'ソラノイロ', 'yes', { ...tags, ...diets }), ...others));
+  assert.deepEqual(await foodOf(), [
+    {
+      cuisine: ['ramen', 'ice_cream'],
+      diets: { lactose_free: 'yes', vegan: 'only' },
+      brand: 'ソラノイロ',
+      latinName: 'Soranoiro',
+    },
+    nothing,
+    nothing,
+  ]);
+  await load(api, overpass('2030-02-01', cafe(1, 'ソラノイロ', 'yes')));
+  assert.deepEqual(await foodOf(), [nothing, nothing, nothing]);
+});
+
 test('a later import updates, withdraws only on evidence, and alone sends alerts; an older one changes nothing', async (t) => {
   const api = await startApi(t);
   const first = overpass(

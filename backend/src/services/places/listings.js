@@ -16,6 +16,7 @@ const NEWER_DATA_REACH_M = 1000;
 // Reports and moderation are this server's own, and outlive every import.
 const IMPORTED = [
   ...['name', 'type', 'category', 'lat', 'lng', 'address', 'phone', 'website', 'openingHours'],
+  ...['cuisine', 'dietsJson', 'brand', 'latinName'],
   ...['gfLevel', 'gfNote', 'checkedOn', 'gfCheckedOn', 'sourceDate', 'sourceName'],
 ];
 

@@ -21,9 +21,30 @@ export function toWebLink(text) {
 
 const wholeDate = (text) => (/^\d{4}-\d\d-\d\d$/.test(text ?? '') ? text : null);
 
+const foodColumns = ({ cuisine = [], diets = {}, brand, latinName }) => ({
+  cuisine: cuisine.join(';') || null,
+  dietsJson: Object.keys(diets).length > 0 ? JSON.stringify(diets) : null,
+  brand: brand ?? null,
+  latinName: latinName ?? null,
+});
+
 /** A `places` row from an OpenStreetMap listing, as of `sourceDate`. */
 export const placeFromOsm = (
-  { osmId, lat, lng, name, level, category, address, website, phone, opening_hours, check_date, gluten_check_date },
+  {
+    osmId,
+    lat,
+    lng,
+    name,
+    level,
+    category,
+    address,
+    website,
+    phone,
+    opening_hours,
+    check_date,
+    gluten_check_date,
+    ...food
+  },
   sourceDate,
   createdAt,
 ) => ({
@@ -43,5 +64,6 @@ export const placeFromOsm = (
   phone: phone?.split(';')[0].trim() ?? null,
   website: toWebLink(website),
   openingHours: opening_hours ?? null,
+  ...foodColumns(food),
   createdAt,
 });
