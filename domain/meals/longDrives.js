@@ -1,6 +1,7 @@
 // Food along a drive. A `line` is the road as `{ lat, lng }` points, or just its two ends when no route is known.
 import { clamp, distanceM, radians } from '../geo/points.js';
 import { hasGlutenClaim } from '../places/places.js';
+import { isRuledOut, rankByVisits } from '../places/visits.js';
 
 export const DRIVE_LIMITS = { lengthKm: 2000, points: 1000, places: 60 };
 
@@ -91,24 +92,24 @@ const bestFirst = (a, b) =>
   a.detourM - b.detourM;
 
 /** The best few of each part of the drive, so that the city at one end cannot fill the list. */
-function spreadOut(options, lengthM) {
+function spreadOut(options, lengthM, traveller) {
   // Two places are kept free for those on either side of the longest gap.
   const partCount = Math.floor((DRIVE_LIMITS.places - 2) / PLACES_PER_PART);
   const partM = Math.max(SEARCH_EVERY_M, (lengthM + 1) / partCount);
   const parts = Array.from({ length: partCount }, () => []);
   for (const option of options) parts[Math.floor(option.alongM / partM)].push(option);
-  return parts.flatMap((part) => part.sort(bestFirst).slice(0, PLACES_PER_PART));
+  return parts.flatMap((part) => rankByVisits(part.sort(bestFirst), traveller).slice(0, PLACES_PER_PART));
 }
 
 /**
  * The listed places in the corridor as `items` of `{ place, alongM, detourM }`, in driving order. A detour is the
  * straight line there and back. `longestGap` is `{ fromM, toM }`, and no unconfirmed submission shortens it.
  */
-export function foodAlong(line, places) {
+export function foodAlong(line, places, traveller) {
   const points = measured(line.length === 2 ? searchPoints(line) : line);
   const lengthM = Math.round(points.at(-1).alongM);
   const options = places
-    .filter(hasGlutenClaim)
+    .filter((place) => hasGlutenClaim(place) && !isRuledOut(place, traveller))
     .map((place) => ({ place, ...nearestOn(points, place) }))
     .filter(({ asideM }) => asideM <= CORRIDOR_M)
     .map(({ place, alongM, asideM }) => ({ place, alongM: Math.round(alongM), detourM: Math.round(2 * asideM) }))
@@ -116,7 +117,7 @@ export function foodAlong(line, places) {
 
   const confirmed = options.filter(({ place }) => !place.unconfirmed);
   const { start, end } = longestGapOf(confirmed, lengthM);
-  const shown = new Set([...spreadOut(options, lengthM), start, end]);
+  const shown = new Set([...spreadOut(options, lengthM, traveller), start, end]);
   return {
     items: options.filter((option) => shown.has(option)),
     lengthM,

@@ -4,6 +4,7 @@ import { isCafeOrBakery, isNamedForSnacks } from './guess.js';
 import { hoursState } from '../places/openingHours.js';
 import { hasGlutenClaim, isFoodType } from '../places/places.js';
 import { isSameVenue } from '../places/venues.js';
+import { headStartM, rankByVisits } from '../places/visits.js';
 
 /** Nothing further away is offered. */
 export const DINING_REACH_M = 15_000;
@@ -37,10 +38,10 @@ const optionsAmong = (places, { date, time }) =>
 /**
  * Places for a slot from `mealSlot`, as `{ place, hoursState, distanceM, detourM }`: dedicated kitchens first, then
  * those listed as open, then by least detour. Unconfirmed submissions and those listed as closed come last,
- * and `planned` stops are left out.
+ * and `planned` stops are left out. Visit reports and the `traveller`'s marks count as in places/visits.js.
  */
-export function suggestMeals(places, slot, planned = []) {
-  const { from, to, meal } = slot;
+export function suggestMeals(places, slot, planned = [], traveller) {
+  const { from, to, meal, dedicatedDetourM = DEDICATED_DETOUR_M } = slot;
   const options = optionsAmong(places, slot)
     .filter(({ place }) => isFoodType(place.type) && !planned.some((stop) => isAt(stop, place)))
     .map((option) => {
@@ -58,35 +59,38 @@ export function suggestMeals(places, slot, planned = []) {
     state === 'closed',
     Boolean(place.unconfirmed),
     isUnfitFor(meal, place),
-    !(place.gfLevel === 'dedicated' && detourM - leastM <= DEDICATED_DETOUR_M),
+    !(place.gfLevel === 'dedicated' && detourM - leastM <= dedicatedDetourM),
     isLightFor(meal, place),
     state !== 'open',
-    detourM,
+    // A detour is there and back.
+    detourM - 2 * headStartM(place, traveller),
   ];
-  return sortedBy(options, keysOf).slice(0, SUGGESTIONS);
+  return rankByVisits(sortedBy(options, keysOf), traveller).slice(0, SUGGESTIONS);
 }
 
-function nearestTo(stop, places, { meal, ...when }) {
+function nearestTo(stop, places, { meal, ...when }, traveller) {
   const keysOf = ({ place, hoursState: state, distanceM: awayM }) => [
     state === 'closed',
     Boolean(place.unconfirmed),
     isUnfitFor(meal, place),
     state !== 'open',
     isLightFor(meal, place),
-    awayM,
+    awayM - headStartM(place, traveller),
   ];
   const options = optionsAmong(places, when)
     .map((option) => ({ ...option, distanceM: distanceM(stop, option.place) }))
     .filter((option) => option.distanceM <= DINING_REACH_M);
-  return sortedBy(options, keysOf).slice(0, ALTERNATIVES);
+  return rankByVisits(sortedBy(options, keysOf), traveller).slice(0, ALTERNATIVES);
 }
 
 /** The nearest other places to eat: those listed as open first, and after breakfast restaurants before cafés. */
-export const planB = (stop, places, date) =>
+export const planB = (stop, places, date, traveller) =>
   nearestTo(
     stop,
     places.filter((place) => isFoodType(place.type) && !isAt(stop, place)),
     { date, time: stop.time, meal: stop.meal },
+    traveller,
   );
 
-export const groceriesNear = (lodging, places, date) => nearestTo(lodging, places.filter(isGroceryOrBakery), { date });
+export const groceriesNear = (lodging, places, date, traveller) =>
+  nearestTo(lodging, places.filter(isGroceryOrBakery), { date }, traveller);

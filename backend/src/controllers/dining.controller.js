@@ -4,8 +4,10 @@ import { guideNeeds } from '../../../domain/meals/diningGuide.js';
 import { DEDICATED_DETOUR_M, DINING_REACH_M, suggestMeals } from '../../../domain/meals/suggestions.js';
 import { nearestCity, routeOf } from '../../../domain/trips/dayCity.js';
 import { findDedicatedEateries, findEateries, findGroceriesAndBakeries } from '../models/dining.js';
+import { listPlacesOfTrip } from '../models/places.js';
+import { travellerOf } from '../services/places/marks.js';
 import { withHours } from '../services/places/openingHours.js';
-import { presentPlace } from '../views/places.view.js';
+import { presentPlace, visitsOf } from '../views/places.view.js';
 import { loadTripView } from '../views/trips.view.js';
 
 const CANDIDATES_PER_POINT = 14;
@@ -38,7 +40,7 @@ export async function suggest(context) {
 
   const range = { from: date, dayCount: 1 + MORNING_AFTER, countryCode };
   const places = await withHours(context.server, [...found.values()], range);
-  return { items: suggestMeals(places, { ...context.query, to }), next: null };
+  return { items: suggestMeals(places, { ...context.query, to }, [], await travellerOf(context)), next: null };
 }
 
 /** Each place closes on the public holidays of the country of the trip's city nearest to it. */
@@ -52,6 +54,12 @@ async function withHoursInTrip(server, trip, places) {
     read.push(...(await withHours(server, inCountry, { ...range, countryCode })));
   }
   return read;
+}
+
+/** What travellers reported of the trip's places, by place id. A place with no report is left out. */
+export async function visits({ db, trip }) {
+  const reported = (await listPlacesOfTrip(db, trip.id)).filter(({ visitsJson }) => visitsJson);
+  return Object.fromEntries(reported.map((place) => [place.id, visitsOf(place)]));
 }
 
 export async function guide(context) {
@@ -79,6 +87,7 @@ export async function guide(context) {
   return {
     covers,
     hours: Object.fromEntries(planned.map(({ id, hours }) => [id, hours])),
+    visits: await visits(context),
     nearby: await withHoursInTrip(server, trip, [...nearby.values()]),
   };
 }

@@ -7,7 +7,7 @@ import { listNewestPlaces, searchPlaces } from '../models/placeSearch.js';
 import { deleteSavedPlace, findSavedPlace, listSavedPlaces } from '../models/savedPlaces.js';
 import { openOwnPlace, openPlace } from '../services/places/access.js';
 import { addSubmission, correctPlace, savePlace, withdrawPlace } from '../services/places/submissions.js';
-import { suggestPlaces } from '../models/dining.js';
+import { suggestPlaces } from '../services/places/suggestions.js';
 import { presentPlaceTo, presentSavedPlace } from '../views/places.view.js';
 
 const presentTo = (user) => (place) => presentPlaceTo(user, place);
@@ -29,7 +29,7 @@ export async function list(context) {
 }
 
 export async function suggest(context) {
-  const items = await suggestPlaces(context.db, areaOf(context), context.query.limit);
+  const items = await suggestPlaces(context.server, areaOf(context), context.query.limit);
   return { items: items.map(presentTo(context.user)), next: null };
 }
 

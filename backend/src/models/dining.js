@@ -1,6 +1,5 @@
 import { isFoodType, LISTED_LEVELS, PLACE_TYPES } from '../../../domain/places/places.js';
 import { distanceM } from '../../../domain/geo/points.js';
-import { compareSuggestions } from '../../../domain/places/venues.js';
 import { prepared } from '../db/prepared.js';
 import { sql } from '../db/kysely.js';
 import { IS_PUBLIC, nearestFirst, searchConfirmedFirst, searchPlaces } from './placeSearch.js';
@@ -52,11 +51,21 @@ export async function countListedNear(db, points, { radiusM, userId }) {
   return points.map((point) => venues.filter((venue) => distanceM(point, venue) <= radiusM).length);
 }
 
-/** Listed places in an area. Dedicated ones are worth a longer walk, but take at most half of the list from what is close by. */
-export async function suggestPlaces(db, area, limit) {
+// These take the room of places that visit reports or a mark rule out.
+const SPARE_SUGGESTIONS = 8;
+
+/**
+ * Listed places in an area, a few more than `limit`, in the order in which they earn a spot in the list.
+ * Dedicated ones are worth a longer walk, but take at most half of the list from what is close by.
+ */
+export async function findPlacesToSuggest(db, area, limit) {
   const half = Math.ceil(limit / 2);
   const dedicated = await searchPlaces(db, { ...area, gfLevels: ['dedicated'], confirmedOnly: true, limit: half });
-  const closeBy = await searchConfirmedFirst(db, { ...area, gfLevels: LISTED_LEVELS, limit });
+  const closeBy = await searchConfirmedFirst(db, {
+    ...area,
+    gfLevels: LISTED_LEVELS,
+    limit: limit + SPARE_SUGGESTIONS,
+  });
   const distinct = new Map([...dedicated, ...closeBy].map((place) => [place.id, place]));
-  return [...distinct.values()].slice(0, limit).sort(compareSuggestions);
+  return [...distinct.values()];
 }

@@ -1,8 +1,11 @@
 import { claimOf } from '../../../domain/places/claims.js';
+import { NO_VISITS } from '../../../domain/places/visits.js';
 import { pick } from '../http/respond.js';
 
 /** The `createdBy` that a user is told: their own id for what they added, and never anyone else's. */
 export const authorFor = (user, { createdBy }) => (createdBy === user.id ? createdBy : null);
+
+export const visitsOf = ({ visitsJson }) => (visitsJson ? JSON.parse(visitsJson) : NO_VISITS);
 
 /** A place as anyone may see it, with its venue's one claim. A new column stays private until it is listed here. */
 export const presentPlace = (place) => ({
@@ -28,6 +31,7 @@ export const presentPlace = (place) => ({
   checkedOn: place.checkedOn,
   gfCheckedOn: place.hidden ? null : place.gfCheckedOn,
   ...claimOf({ ...place, gfSources: place.sourcesJson && JSON.parse(place.sourcesJson) }),
+  visits: visitsOf(place),
   unconfirmed: place.unconfirmed,
   hidden: place.hidden,
   removed: place.removed,
@@ -35,6 +39,12 @@ export const presentPlace = (place) => ({
   createdAt: place.createdAt,
   ...(place.distanceM !== undefined && { distanceM: place.distanceM }),
 });
+
+/** Without `visits`, so that a report need not revise every trip that stops there. */
+export function presentPlaceInTrip(place) {
+  const { visits: _visits, ...shown } = presentPlace(place);
+  return shown;
+}
 
 /** Its author also learns that it is theirs, and what they `submitted`, which the venue's claim may differ from. */
 export function presentPlaceTo(user, place) {

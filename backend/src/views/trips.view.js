@@ -22,7 +22,7 @@ import { presentEventInTrip } from './events.view.js';
 import { presentPhoto } from './media.view.js';
 import { presentMember } from './members.view.js';
 import { whyTripIsHidden } from './moderation.view.js';
-import { presentCity, presentPlace, presentTruckStopInTrip } from './places.view.js';
+import { presentCity, presentPlaceInTrip, presentTruckStopInTrip } from './places.view.js';
 import { hasUnpublishedChanges } from './publish.view.js';
 
 const CACHED_CHARACTERS = 6_000_000;
@@ -110,7 +110,7 @@ export async function loadTripView(db, tripId, role) {
     stops: stops.map((stop) => presentStop(stop, cities.get(stop.dayId))),
     members: (await listMembers(db, tripId)).map((member) => presentMember(member, role)),
     // What the stops were made from, so that a change or cancellation shows on the stop and each opens offline.
-    places: byId(await listPlacesOfTrip(db, tripId), presentPlace),
+    places: byId(await listPlacesOfTrip(db, tripId), presentPlaceInTrip),
     events: byId(await findEvents(db, linkedIds(stops, 'eventId')), presentEventInTrip),
     truckStops: byId(await findTruckStops(db, linkedIds(stops, 'truckStopId')), presentTruckStopInTrip),
     photos: (await listPhotos(db, tripId)).map(presentPhoto),

@@ -1,7 +1,7 @@
 import { DEFAULT_SEARCH_RADIUS_KM } from '../../../../domain/places/explore.js';
 import { distanceM } from '../../../../domain/geo/points.js';
 import { foldText, withoutDietWords, wordsOf } from '../../../../domain/text.js';
-import { suggestPlaces } from '../../models/dining.js';
+import { suggestPlaces } from '../places/suggestions.js';
 import { currentRegions, distanceToBoxM, indexesNear, presentEntry } from '../../regions/index.js';
 import { searchPlaces } from '../../models/placeSearch.js';
 import { zoneAt } from '../events/locality.js';
@@ -50,7 +50,7 @@ async function searchWords(server, text, { near, userId, limit }) {
   // "Gluten free" alone asks for what is listed nearby, whatever it is called.
   if (near && foldText(text) && !withoutDietWords(text)) {
     const area = { near, radiusM: DEFAULT_SEARCH_RADIUS_KM * 1000, userId };
-    return (await suggestPlaces(server.db, area, limit)).map(placeResult);
+    return (await suggestPlaces(server, area, limit)).map(placeResult);
   }
   const matches = await rankedMatches(server, text, { near, userId, limit, typing: true });
   return matches.map((match) => match.present());

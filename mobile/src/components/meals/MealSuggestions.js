@@ -4,6 +4,7 @@ import { cityOfDay } from '../../../../domain/trips/dayCity.js';
 import { can } from '../../../../domain/trips/members.js';
 import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { useDiningGuide, useMealCandidates } from '../../api/meals';
+import { useTraveller } from '../../api/visits';
 import { LoadFailure, Loading, Meta, Notice, Text, toastError, toastWithUndo } from '..';
 import { i18n, useTranslation } from '../../i18n';
 import { distanceText } from '../../i18n/format';
@@ -31,10 +32,11 @@ export function MealSuggestions({ trip, day, stops, slot, onDone }) {
   const { t } = useTranslation();
   const candidates = useMealCandidates(slot, cityOfDay(trip, day.id).countryCode ?? undefined);
   const { data: guide } = useDiningGuide(trip.id);
+  const traveller = useTraveller();
   if (!slot.from) return <Notice message={t('meals.noLocation')} />;
   if (!candidates.data && !candidates.error) return <Loading />;
 
-  const options = suggestMeals(candidates.data ?? guide?.nearby ?? [], slot, stops);
+  const options = suggestMeals(candidates.data ?? guide?.nearby ?? [], slot, stops, traveller);
   if (options.length === 0) {
     if (candidates.data) return <NoPlaceKnown near={slot.from} onLeave={onDone} />;
     return <LoadFailure error={candidates.error} onRetry={candidates.refetch} />;

@@ -8,6 +8,7 @@ import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { clip } from '../../../../domain/text.js';
 import { leftAfterSwap } from '../../../../domain/trips/swap.js';
 import { useDiningGuide } from '../../api/meals';
+import { useTraveller } from '../../api/visits';
 import { Loading, Notice, Stack, Text, toastError, toastWithUndo } from '..';
 import { SearchMapsButton } from '../places/NoListings';
 import { i18n, useTranslation } from '../../i18n';
@@ -47,9 +48,10 @@ const NoneNear = ({ stop }) => {
 function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDone }) {
   const { t } = useTranslation();
   const { data: guide, isFetching } = useDiningGuide(trip.id);
+  const traveller = useTraveller();
   if (!hasLocation(stop)) return <Text variant="meta">{t('meals.stopHasNoLocation')}</Text>;
 
-  const options = guide ? find(stop, guide.nearby, date) : [];
+  const options = guide ? find(stop, guide.nearby, date, traveller) : [];
   if (options.length === 0) {
     // "We know of none" is only true of a spot that the server has searched.
     if (guide?.covers[searchedSpots].includes(spotOf(stop))) return <NoneNear stop={stop} />;
