@@ -85,8 +85,11 @@ function inOrder(matches, limit) {
   return limit > 1 && ranked.indexOf(best) >= limit ? ranked.toSpliced(limit - 1, 0, best) : ranked;
 }
 
-/** The best answers to a text. It looks for the words as typed, then for typos, then for fewer words. */
-export async function rankedMatches(server, text, { near, userId, typing, limit }) {
+/**
+ * The best answers to a text. It looks for the words as typed, then for typos, then for fewer words.
+ * `asTyped` stops after the first of these, which is much the quickest.
+ */
+export async function rankedMatches(server, text, { near, userId, typing, limit, asTyped = false }) {
   const query = parseQuery(text, { typing });
   const terms = query.terms.filter(({ isOptional }) => !isOptional);
   if (terms.length === 0) return [];
@@ -127,8 +130,8 @@ export async function rankedMatches(server, text, { near, userId, typing, limit 
 
   rank(cityCandidates(text), false);
   await look([query.whole], false);
-  if (!hasAnswer(SCORE_TO_SKIP.typos)) await look([...query.wholeTypos()], true);
-  if (!hasAnswer(SCORE_TO_SKIP.thinning) && terms.length > 1) {
+  if (!asTyped && !hasAnswer(SCORE_TO_SKIP.typos)) await look([...query.wholeTypos()], true);
+  if (!asTyped && !hasAnswer(SCORE_TO_SKIP.thinning) && terms.length > 1) {
     const focus = focusOf(terms, near);
     if (focus !== near) rank(await placeCandidates(server.db, { terms, near: focus, userId }), true);
     rank(await entryCandidates(server, { termSets: thinnedSets(terms), near: focus, withTypos: true }), true);
