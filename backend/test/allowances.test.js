@@ -93,6 +93,20 @@ test('a caller’s calls take turns, slow ones are followed by a rest, and their
   assert.deepEqual(await outcomesAfter(0), [4]);
 });
 
+test('a slow write keeps its caller’s turn, and a call that only waits does not', async (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  for (const isWrite of [true, false]) {
+    const share = new FairShare(() => 0);
+    let nextStarted = false;
+    share.takeTurn(() => new Promise(() => {}), { isWrite });
+    share.takeTurn(() => (nextStarted = true));
+    await setImmediate();
+    t.mock.timers.tick(1000);
+    await setImmediate();
+    assert.equal(nextStarted, !isWrite);
+  }
+});
+
 test(
   'a long SQLite transaction lets other requests read before it ends, and they see none of it',
   { skip: Boolean(POSTGRES_URL) },

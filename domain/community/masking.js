@@ -36,6 +36,19 @@ function privateReading(stop, places) {
   return isTitledByAddress(stop) || readsLikeAddress(activity ?? '') ? 'address' : null;
 }
 
+const REMEMBERED_READINGS = 10_000;
+const readings = new Map();
+
+/** Every edit of a published trip asks about all its stops again, and matching the word lists is most of that work. */
+function rememberedReading(stop, places) {
+  const { title, activity, address, link } = stop;
+  const place = isAtPublicPlace(stop, places) && (places?.[stop.placeId]?.name ?? '');
+  const key = JSON.stringify([title, activity, address, link, place, isAtPostedVenue(stop)]);
+  if (readings.size > REMEMBERED_READINGS) readings.clear();
+  if (!readings.has(key)) readings.set(key, privateReading(stop, places));
+  return readings.get(key);
+}
+
 const isNearHome = (stop, home) =>
   hasLocation(home) && hasLocation(stop) && distanceM(home, stop) <= HOME_MASK_RADIUS_M;
 
@@ -43,7 +56,7 @@ const isNearHome = (stop, home) =>
 export function maskReason(stop, { home, places } = {}) {
   if (MASKED_TYPES.includes(stop.type)) return stop.type;
   if (isNearHome(stop, home)) return 'home';
-  const reading = privateReading(stop, places);
+  const reading = rememberedReading(stop, places);
   if (reading) return reading;
   if (stop.calendarEventId) return 'calendar';
   if (isAtPublicPlace(stop, places)) return null;

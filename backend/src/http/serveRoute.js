@@ -93,6 +93,6 @@ export function serveRoute(server, route) {
     };
     if (!takesTurns) return reply(context, await perform(context, run));
     const share = fairShareOf(server, caller);
-    return share.takeTurn(() => answerWithin(share, context));
+    return share.takeTurn(() => answerWithin(share, context), { isWrite: transactional });
   };
 }

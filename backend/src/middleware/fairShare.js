@@ -34,13 +34,16 @@ export class FairShare {
     this.#busyMs = busyMs;
   }
 
-  /** Runs `work` once the caller's earlier calls are done, or refuses it when their allowance is spent. */
-  async takeTurn(work) {
+  /**
+   * Runs `work` once the caller's earlier calls are done, or refuses it when their allowance is spent. A write keeps
+   * its turn to the end. Otherwise the caller's next ones would line up for the database before it had been charged.
+   */
+  async takeTurn(work, { isWrite } = {}) {
     const earlier = this.#lastTurn;
     let endTurn;
     this.#lastTurn = new Promise((resolve) => (endTurn = resolve)).then(() => this.#rest());
     await earlier;
-    const cutOff = setTimeout(endTurn, LONGEST_TURN_MS);
+    const cutOff = isWrite ? undefined : setTimeout(endTurn, LONGEST_TURN_MS);
     try {
       this.#requireAllowance();
       return await work();
