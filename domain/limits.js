@@ -9,6 +9,8 @@ export const LIMITS = {
   note: 5000,
   stopsPerDay: 100,
   stopsPerTrip: 2000,
+  ideasPerTrip: 500,
+  ideasBatchKb: 1500,
   passwordMin: 8,
   // bcrypt ignores everything past this, so longer passwords are refused.
   passwordBytes: 72,

@@ -22,6 +22,7 @@ export const MESSAGES = {
   endsBeforeStart: 'The last day cannot be before the first.',
   longTrip: 'A trip can last at most {{max}} days. This one has {{length}}.',
   fullTrip: 'A trip holds at most {{max}} stops.',
+  fullIdeas: 'A trip holds at most {{max}} ideas.',
   fullDay: 'A day holds at most {{max}} stops.',
   duration: 'Give the length in whole minutes, up to 24 hours.',
   checkOutEarly: 'The check-out cannot be before the check-in.',

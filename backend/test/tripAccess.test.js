@@ -34,6 +34,16 @@ const ROWS = {
   'post /stops/:id/swap': [[409, 201, 403], { body: () => ({ type: 'restaurant', title: 'Forno' }) }],
   // Editors pass the check, and are told that this stop came from no swap.
   'post /stops/:id/unswap': [[404, 404, 403]],
+  'get /trips/:id/ideas': [READ],
+  'post /trips/:id/ideas': [ADD, { body: () => ({ type: 'other', title: 'Market' }) }],
+  'post /trips/:id/ideas/batch': [ADD, { body: () => ({ ideas: [{ type: 'other', title: 'Market' }] }) }],
+  'patch /ideas/:id': [EDIT, { body: () => ({ note: 'Mornings only' }) }],
+  'patch /ideas/:id (to a day)': [EDIT, { body: ({ days }) => ({ dayId: days.id }) }],
+  'patch /stops/:id (to the ideas)': [EDIT, { body: () => ({ dayId: null }) }],
+  'delete /ideas/:id': [EDIT],
+  'post /ideas/:id/restore': [EDIT],
+  'put /ideas/:id/heart': [READ],
+  'delete /ideas/:id/heart': [READ],
   'post /trips/:id/dates/undo': [[409, 403, 403]],
   'delete /trips/:id/collisions/:collisionId': [READ],
   'get /trips/:id/members': [READ],
@@ -58,7 +68,7 @@ const ROWS = {
 };
 
 // Going by the path as well catches a route that forgot to declare its check.
-const isTripRoute = (route) => route.trip || /^\/(trips\/|days|stops|members|photos|reels)/.test(route.path);
+const isTripRoute = (route) => route.trip || /^\/(trips\/|days|stops|ideas|members|photos|reels)/.test(route.path);
 
 test('every trip route has a row, and every row a route', async () => {
   const routes = allRoutes.filter(isTripRoute).map(({ method, path }) => `${method} ${path}`);
@@ -76,7 +86,8 @@ async function furnishedTrip(api, { owner, editor, viewer, removed }) {
   const photos = await uploadPhoto(owner, stops);
   const reels = (await sendReel(owner, trips, [photos]).expect(201)).body.data;
   const members = await owner.post(`/trips/${trips.id}/invites`, { role: 'editor' });
-  return { trips, days: trips.days[0], stops, photos, reels, members };
+  const ideas = await owner.post(`/trips/${trips.id}/ideas`, { type: 'other', title: 'Catacombs' });
+  return { trips, days: trips.days[0], stops, ideas, photos, reels, members };
 }
 
 test('each trip route answers each kind of caller as its row says', async (t) => {

@@ -27,7 +27,7 @@ const required = { dayId: id, type: stopType, title: requiredText('name', LIMITS
 const blankAsNull = (schema) =>
   z.preprocess((text) => (typeof text === 'string' ? text.trim() || null : text), schema.nullable());
 
-const wholePoint = [
+export const wholePoint = [
   (stop) => typeof stop.lat === typeof stop.lng,
   { path: ['lat'], error: 'Give lat and lng together.' },
 ];
@@ -82,6 +82,8 @@ export const newStopInput = z
     ...required,
     ...optional,
     eventId: id.nullish(),
+    // Never stored: the idea that becomes this stop.
+    ideaId: id.nullish(),
     // Never stored: the stop that this one repeats, so that what its owner kept from the public stays so.
     copyOf: id.optional(),
     updatedAt: editStamp.updatedAt,
@@ -94,7 +96,7 @@ const checkedVenue = z.object(
 );
 
 const stopChanges = z
-  .object({ ...required, ...optional, venueChecked: flag, checkedVenue, ...editStamp })
+  .object({ ...required, ...optional, dayId: id.nullable(), venueChecked: flag, checkedVenue, ...editStamp })
   .partial()
   .refine(...wholePoint);
 

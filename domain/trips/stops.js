@@ -114,9 +114,9 @@ export function stopEdits(stop, changes, { userId, at }) {
 
 export const isMove = (changes) => changes.dayId !== undefined || changes.orderIndex !== undefined;
 
-/** Where a move lands when it names only a day or only a position. */
+/** Where a move lands when it names only a day or only a position. A `dayId` of null is the Ideas list. */
 export function moveTarget(stop, changes) {
-  const dayId = changes.dayId ?? stop.dayId;
+  const dayId = changes.dayId === undefined ? stop.dayId : changes.dayId;
   return { dayId, position: changes.orderIndex ?? (dayId === stop.dayId ? stop.orderIndex : undefined) };
 }
 

@@ -89,7 +89,7 @@ export function serveRoute(server, route) {
       at: toInstant(now),
       params: req.params,
       query: route.query && parseInput(route.query, withoutBlanks(req.query)),
-      body: route.body && parseInput(route.body, await readJsonBody(req, res)),
+      body: route.body && parseInput(route.body, await readJsonBody(req, res, route.maxBodyKb)),
     };
     if (!takesTurns) return reply(context, await perform(context, run));
     const share = fairShareOf(server, caller);

@@ -4,7 +4,12 @@ import { ApiError } from '../http/errors.js';
 const MAX_BODY_KB = 256;
 const MAX_DEPTH = 8;
 
-const parseJson = express.json({ limit: `${MAX_BODY_KB}kb`, type: () => true });
+const parsers = new Map();
+
+function parserFor(maxKb) {
+  if (!parsers.has(maxKb)) parsers.set(maxKb, express.json({ limit: `${maxKb}kb`, type: () => true }));
+  return parsers.get(maxKb);
+}
 
 const badBody = (message) => new ApiError(400, 'invalid_input', message);
 
@@ -22,9 +27,9 @@ function checkValue(value, depth) {
   for (const inner of Object.values(value)) checkValue(inner, depth + 1);
 }
 
-export async function readJsonBody(req, res) {
-  const error = await new Promise((resolve) => parseJson(req, res, resolve));
-  if (error?.status === 413) throw new ApiError(413, 'too_large', `A request can be at most ${MAX_BODY_KB} kB.`);
+export async function readJsonBody(req, res, maxKb = MAX_BODY_KB) {
+  const error = await new Promise((resolve) => parserFor(maxKb)(req, res, resolve));
+  if (error?.status === 413) throw new ApiError(413, 'too_large', `A request can be at most ${maxKb} kB.`);
   if (error) throw badBody('The request is not valid JSON.');
   checkValue(req.body, 1);
   return req.body ?? {};

@@ -26,6 +26,7 @@ import * as placeWordTails from './96-place-word-tails.js';
 import * as saferPublishing from './97-safer-publishing.js';
 import * as replyDigests from './98-reply-digests.js';
 import * as staysAndJourneys from './99-stays-and-journeys.js';
+import * as ideas from './a1-ideas.js';
 import * as visitReports from './a4-visit-reports.js';
 import * as placeFood from './a6-place-food.js';
 
@@ -59,6 +60,7 @@ export const migrations = {
   '97-safer-publishing': saferPublishing,
   '98-reply-digests': replyDigests,
   '99-stays-and-journeys': staysAndJourneys,
+  'a1-ideas': ideas,
   'a4-visit-reports': visitReports,
   'a6-place-food': placeFood,
 };

@@ -97,6 +97,7 @@ export const plannedStopsAround = (db, centre, radiusM, endingFrom, userIds) =>
       .select(['stops.id', 'stops.lat', 'stops.lng', 'stops.tripId', 'tripMembers.userId'])
       .select(['trips.destinationCity', 'trips.startDate', 'trips.endDate'])
       .where('stops.deletedAt', 'is', null)
+      .where('stops.dayId', 'is not', null)
       .where('trips.endDate', '>=', endingFrom),
     {
       lat: 'stops.lat',

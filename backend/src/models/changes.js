@@ -29,6 +29,20 @@ export async function recordChange({ db, trip, user, at }, kind, targetId, detai
   }
 }
 
+/**
+ * The history shows a list of ideas as one change. Each also gets an `idea_imported` that is never shown, which
+ * tells whose its texts are if they collide.
+ */
+export async function recordImport(context, ideas) {
+  const { db, trip, user, at } = context;
+  const row = { tripId: trip.id, revision: trip.revision, userId: user.id, details: '{}', createdAt: at };
+  await db
+    .insertInto('tripChanges')
+    .values(ideas.map(({ id }) => ({ ...row, kind: 'idea_imported', targetId: id })))
+    .execute();
+  await recordChange(context, 'ideas_added', ideas[0].id, { count: ideas.length });
+}
+
 const newestFirst = (query) =>
   query.orderBy('changes.revision', 'desc').orderBy('changes.kind', 'desc').orderBy('changes.targetId', 'desc');
 
@@ -45,6 +59,7 @@ export async function listChanges(db, tripId, { after, limit }) {
     .select(['changes.revision', 'changes.userId', 'changes.kind', 'changes.targetId', 'changes.details'])
     .select(['changes.createdAt', 'authors.displayName', 'subjects.displayName as memberName'])
     .where('changes.tripId', '=', tripId)
+    .where('changes.kind', '!=', 'idea_imported')
     .$if(Boolean(after), (query) =>
       query.where(({ eb, refTuple, tuple }) =>
         eb(refTuple('changes.revision', 'changes.kind', 'changes.targetId'), '<', tuple(...after)),

@@ -1,8 +1,11 @@
-import { inChunks } from '../db/columns.js';
+import { inChunks, isOneOf } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
 import { prepared, preparedByShape, preparedOne, slotsFor } from '../db/prepared.js';
 import { countRows, findById } from './queries.js';
 
 const liveStops = (db) => db.selectFrom('stops').where('deletedAt', 'is', null);
+
+const plannedStops = (db) => liveStops(db).where('dayId', 'is not', null);
 
 const toRow = (stop) => (stop.arrival ? { ...stop, arrival: JSON.stringify(stop.arrival) } : stop);
 
@@ -13,9 +16,33 @@ const selectStop = preparedOne((db, $) => db.selectFrom('stops').selectAll().whe
 /** Finds deleted stops too: their `deletedAt` is set. */
 export const findStop = async (db, { id }) => fromRow(await selectStop(db, { id }));
 
-const selectStops = prepared((db, $) => liveStops(db).selectAll().where('tripId', '=', $.tripId).orderBy('orderIndex'));
+const selectByIds = prepared((db, $) =>
+  db
+    .selectFrom('stops')
+    .selectAll()
+    .where(isOneOf(db, 'id', $.ids)),
+);
 
+export const findStops = async (db, ids) => (await selectByIds(db, { ids: JSON.stringify(ids) })).map(fromRow);
+
+const selectStops = prepared((db, $) =>
+  plannedStops(db).selectAll().where('tripId', '=', $.tripId).orderBy('orderIndex'),
+);
+
+/** Those that are on a day. Ideas are in the same table, and are listed only by `listIdeas`. */
 export const listStops = async (db, tripId) => (await selectStops(db, { tripId })).map(fromRow);
+
+// Without statistics SQLite would go by the index of days, through the ideas of every trip.
+const ideasOfTrip = (db, tripId) =>
+  liveStops(db)
+    .where('tripId', '=', tripId)
+    .where((eb) => eb(eb.fn.coalesce('dayId', sql.lit('')), '=', sql.lit('')));
+
+const selectIdeas = prepared((db, $) => ideasOfTrip(db, $.tripId).selectAll().orderBy('orderIndex').orderBy('id'));
+
+export const listIdeas = async (db, tripId) => (await selectIdeas(db, { tripId })).map(fromRow);
+
+export const listIdeaPositions = (db, tripId) => ideasOfTrip(db, tripId).select(['id', 'orderIndex']).execute();
 
 export const listPositions = (db, dayIds) =>
   liveStops(db).select(['id', 'dayId', 'orderIndex', 'time', 'checkOutDate']).where('dayId', 'in', dayIds).execute();
@@ -32,7 +59,7 @@ export async function listDatedStops(db, tripId) {
   return rows.map(fromRow);
 }
 
-export const countStops = (db, tripId) => countRows(liveStops(db).where('tripId', '=', tripId));
+export const countStops = (db, tripId) => countRows(plannedStops(db).where('tripId', '=', tripId));
 
 export const findCalendarStop = (db, tripId, calendarEventId) =>
   liveStops(db)

@@ -6,6 +6,7 @@ import dining from './dining.routes.js';
 import drives from './drives.routes.js';
 import duplicates from './duplicates.routes.js';
 import events from './events.routes.js';
+import ideas from './ideas.routes.js';
 import invites from './invites.routes.js';
 import maps from './maps.routes.js';
 import members from './members.routes.js';
@@ -34,6 +35,7 @@ export const routes = [
   drives,
   duplicates,
   events,
+  ideas,
   invites,
   maps,
   members,

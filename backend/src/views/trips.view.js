@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { hasLocation } from '../../../domain/geo/points.js';
 import { citiesOfDays, cityOfDay } from '../../../domain/trips/dayCity.js';
+import { isIdea } from '../../../domain/trips/ideas.js';
 import { stopsByDay } from '../../../domain/trips/ordering.js';
 import { summarizeTrip } from '../../../domain/trips/summary.js';
 import { notFound } from '../http/errors.js';
@@ -10,9 +11,10 @@ import { listCollisions } from '../models/collisions.js';
 import { listDays } from '../models/days.js';
 import { listDeletedPhotoIds, listPhotos } from '../models/photos.js';
 import { findEvents } from '../models/events.js';
+import { listHearts, listHeartsOf } from '../models/hearts.js';
 import { listMembers } from '../models/members.js';
 import { listPlacesOfTrip } from '../models/places.js';
-import { listStops } from '../models/stops.js';
+import { listIdeas, listStops } from '../models/stops.js';
 import { findTrip } from '../models/trips.js';
 import { findTruckStops } from '../models/truckStops.js';
 import { perServer } from '../runtime.js';
@@ -80,8 +82,20 @@ export const presentStop = (stop, city) => ({
   timeZone: timeZoneOfStop(stop, city.timeZone),
 });
 
-/** One stop, outside its trip. Only a stop with no position needs its day's city, so only then are the days read. */
+const presentIdea = (idea, trip, hearts = []) => ({
+  ...presentStop(idea, trip),
+  lastDate: idea.lastDate ?? null,
+  hearts,
+});
+
+export async function loadIdeaViews(db, trip, ideas) {
+  const hearts = ideas.length > 0 && (await listHearts(db, trip.id));
+  return ideas.map((idea) => presentIdea(idea, trip, hearts.get(idea.id)));
+}
+
+/** One stop or idea, outside its trip. Only a stop with no position needs its day's city, so only then are the days read. */
 export async function loadStopView(db, trip, stop) {
+  if (isIdea(stop)) return presentIdea(stop, trip, await listHeartsOf(db, stop.id));
   const days = hasLocation(stop) ? [] : (await listDays(db, trip.id)).map(presentDay);
   return presentStop(stop, cityOfDay({ ...trip, days }, stop.dayId));
 }
@@ -100,6 +114,8 @@ export async function loadTripView(db, tripId, role) {
   const days = (await listDays(db, tripId)).map(presentDay);
   const cities = new Map(citiesOfDays({ ...row, days }).map((city, i) => [days[i].id, city]));
   const stops = [...stopsByDay(days, await listStops(db, tripId)).values()].flat();
+  const ideas = await listIdeas(db, tripId);
+  const linking = [...stops, ...ideas];
   const trip = {
     ...pick(row, TRIP_FIELDS),
     status: row.hidden ? 'hidden' : row.status,
@@ -108,11 +124,12 @@ export async function loadTripView(db, tripId, role) {
     destinationRadiusKm: (row.cityId && findCity(row.cityId)?.radiusKm) || 0,
     days,
     stops: stops.map((stop) => presentStop(stop, cities.get(stop.dayId))),
+    ideas: await loadIdeaViews(db, row, ideas),
     members: (await listMembers(db, tripId)).map((member) => presentMember(member, role)),
-    // What the stops were made from, so that a change or cancellation shows on the stop and each opens offline.
+    // What the stops and ideas were made from, so that a change or cancellation shows on the stop and each opens offline.
     places: byId(await listPlacesOfTrip(db, tripId), presentPlaceInTrip),
-    events: byId(await findEvents(db, linkedIds(stops, 'eventId')), presentEventInTrip),
-    truckStops: byId(await findTruckStops(db, linkedIds(stops, 'truckStopId')), presentTruckStopInTrip),
+    events: byId(await findEvents(db, linkedIds(linking, 'eventId')), presentEventInTrip),
+    truckStops: byId(await findTruckStops(db, linkedIds(linking, 'truckStopId')), presentTruckStopInTrip),
     photos: (await listPhotos(db, tripId)).map(presentPhoto),
     deletedPhotoIds: await listDeletedPhotoIds(db, tripId),
     // Texts that collided, each for the `userId` who has yet to look. Every member can read them in the history too.

@@ -1,12 +1,17 @@
 import { mealInTrip } from '../../../domain/meals/guess.js';
 import { dateOfDay } from '../../../domain/trips/days.js';
+import { ideaLimitProblem } from '../../../domain/trips/ideas.js';
 import { holdsDates } from '../../../domain/trips/schedule.js';
-import { stopLimitProblem } from '../../../domain/trips/stops.js';
+import { moveTarget, stopLimitProblem } from '../../../domain/trips/stops.js';
 import { seenFor, textsOf } from '../../../domain/trips/merging.js';
 import { seenFields } from '../../../domain/trips/stopSource.js';
 import { leftAfterSwap, takenBySwap } from '../../../domain/trips/swap.js';
 
-const stopIn = (trip, stopId) => trip?.stops.find((stop) => stop.id === stopId);
+export const refusal = (code) => Object.assign(new Error(code), { code });
+
+/** A stop or an idea. */
+export const stopIn = (trip, stopId) =>
+  trip?.stops.find(({ id }) => id === stopId) ?? trip?.ideas.find(({ id }) => id === stopId);
 
 /** A stop, a day, or for the trip's own id its note and travel mode, each with `updatedAt` and `updatedBy`. */
 export function findRecord(trip, id) {
@@ -22,10 +27,13 @@ export function editKindFor(trip, id) {
 }
 
 function requireRoom(trip, dayId, { adding }) {
-  const problem = stopLimitProblem({
-    dayCount: trip.stops.filter((stop) => stop.dayId === dayId).length,
-    tripCount: adding ? trip.stops.length : 0,
-  });
+  const problem =
+    dayId === null
+      ? ideaLimitProblem(trip.ideas.length + 1)
+      : stopLimitProblem({
+          dayCount: trip.stops.filter((stop) => stop.dayId === dayId).length,
+          tripCount: adding ? trip.stops.length : 0,
+        });
   if (problem) throw new Error(problem);
 }
 
@@ -79,8 +87,9 @@ export function editActions({ edit, newId, userId }) {
     editStop: (tripId, stopId, changes, { seen, ...linked } = {}) =>
       edit('editStop', tripId, stopId, (trip) => {
         const stop = stopIn(trip, stopId);
-        if (stop && changes.dayId && changes.dayId !== stop.dayId) requireRoom(trip, changes.dayId, { adding: false });
-        const dayDate = dayDateFor(trip, changes.dayId ?? stop?.dayId, changes);
+        const { dayId } = moveTarget(stop ?? {}, changes);
+        if (stop && dayId !== stop.dayId) requireRoom(trip, dayId, { adding: !stop.dayId });
+        const dayDate = dayDateFor(trip, dayId, changes);
         return { ...linked, ...basisOf(trip, stopId, changes, seen), dayDate, title: (stop ?? seen)?.title };
       }),
     deleteStop: (tripId, stopId) => edit('deleteStop', tripId, stopId, (trip) => removalOf(stopIn(trip, stopId))),
@@ -92,7 +101,7 @@ export function editActions({ edit, newId, userId }) {
       let undoing;
       const id = await edit('swapStop', tripId, newId(), (trip) => {
         const stop = stopIn(trip, stopId);
-        if (!stop) throw Object.assign(new Error('The stop is gone.'), { code: 'stop_gone' });
+        if (!stop) throw refusal('stop_gone');
         if (leftAfterSwap(stop)) requireRoom(trip, stop.dayId, { adding: true });
         undoing = { stop, taken: takenBySwap(stop), place: trip.places[stop.placeId] };
         return { ...linked, ...removalOf(stop), stop, changes: { meal: stop.meal, ...fields, ...seenFields(linked) } };

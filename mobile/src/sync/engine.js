@@ -2,9 +2,10 @@
 import { createStore } from 'zustand/vanilla';
 import { toInstant } from '../../../domain/dates.js';
 import { can } from '../../../domain/trips/members.js';
-import { editActions, editKindFor } from './actions.js';
+import { editActions, editKindFor, refusal } from './actions.js';
 import { createClock } from './clock.js';
-import { withOperations } from './operations.js';
+import { ideaActions } from './ideas.js';
+import { isEdit, withOperations } from './operations.js';
 import { createQueue, isPassing } from './queue.js';
 import { openAccountStorage } from './storage.js';
 import { createTripCache } from './tripCache.js';
@@ -18,8 +19,6 @@ import { wholeDayActions } from './wholeDays.js';
 export const EMPTY_STATE = { cards: null, snapshots: {}, ops: [], notices: [], stall: null, retries: {}, updates: {} };
 
 const CLOCK_DRIFT_TO_SAVE_MS = 2000;
-
-const refusal = (code) => Object.assign(new Error(code), { code });
 
 /**
  * One account's trips on one device. `request` makes an axios-style call as that account and no other,
@@ -85,17 +84,21 @@ export async function openEngine({
     const trip = withOperations(snapshots[tripId]?.trip, ops);
     const view = trip && {
       ...trip,
-      pendingIds: new Set(ops.map((op) => op.targetId)),
+      pendingIds: new Set(ops.filter(isEdit).flatMap((op) => op.ideas?.map(({ fields }) => fields.id) ?? op.targetId)),
       updatedIds: new Set(updates[tripId]?.ids),
     };
     views.set(tripId, { sources, view });
     return view;
   }
 
+  /** `details` gives null when there proves to be nothing to do. */
   async function enqueue(kind, tripId, targetId, details) {
     const madeAt = toInstant(clock.now());
     const op = { format: QUEUE_FORMAT, kind, userId, tripId, targetId, madeAt };
-    await queue.enqueue(() => ({ ...op, key: newId(), ...details(viewOf(tripId)) }));
+    await queue.enqueue(() => {
+      const own = details(viewOf(tripId));
+      return own && { ...op, key: newId(), ...own };
+    });
     return targetId;
   }
 
@@ -120,6 +123,7 @@ export async function openEngine({
   const actions = {
     ...edits,
     ...wholeDayActions({ edits, viewOf, newId }),
+    ...ideaActions({ edit, enqueue, edits, viewOf, newId }),
     rewrite,
     dismissNotice: queue.dismissNotice,
     discardEdit: queue.discardEdit,

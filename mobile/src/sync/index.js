@@ -67,6 +67,8 @@ export async function openSync({ token, userId }) {
 const REFUSALS = {
   storage_full: 'common.storageFailed',
   stop_gone: 'trips.stop.gone',
+  idea_gone: 'ideas.gone',
+  ideas_too_long: 'ideas.tooLong',
   day_gone: 'duplicates.day.gone',
   view_only: 'members.access.cannotSave.viewer',
   trip_gone: 'members.access.cannotSave.gone',
@@ -82,7 +84,7 @@ const action =
     }
   };
 
-/** What the signed-in user can do to a trip. The edits are written in actions.js and wholeDays.js, and the rest in engine.js. */
+/** What the signed-in user can do to a trip. The edits are written in actions.js, ideas.js and wholeDays.js, and the rest in engine.js. */
 export const tripActions = {
   createTrip: action('createTrip'),
   editTripNote: action('editTripNote'),
@@ -92,6 +94,10 @@ export const tripActions = {
   deleteStop: action('deleteStop'),
   restoreStop: action('restoreStop'),
   swapStop: action('swapStop'),
+  addIdeas: action('addIdeas'),
+  planIdea: action('planIdea'),
+  moveToIdeas: action('moveToIdeas'),
+  heartIdea: action('heartIdea'),
   duplicateDay: action('duplicateDay'),
   swapDays: action('swapDays'),
   rewrite: action('rewrite'),

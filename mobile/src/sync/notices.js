@@ -6,13 +6,14 @@ import { TEXT_FIELDS } from '../../../domain/trips/merging.js';
 import { isEdit } from './operations.js';
 
 // Only what the author did. The rest of an operation is the trip's, and goes when the trip does.
-export const editOf = ({ key, kind, targetId, title, date, changes = {} }) => ({
+export const editOf = ({ key, kind, targetId, title, date, changes = {}, ideas }) => ({
   keys: [key],
   kind,
   targetId,
   title,
   date,
   changes,
+  ...(ideas && { ideas: ideas.map(({ fields }) => fields) }),
 });
 
 /** What a merged edit lost besides its texts, which the server reports. A note's privacy goes with the note. */
@@ -94,6 +95,7 @@ export const noticeOfRole = ({ id: tripId, title: tripTitle, role }) => ({
 /** What the author typed, as plain text to show or copy. Empty when the edits hold none. */
 export const typedTextOf = (notice) =>
   notice.edits
+    .flatMap((edit) => edit.ideas?.map((changes) => ({ changes })) ?? edit)
     .filter(({ changes }) => TEXT_FIELDS.some((field) => changes[field]))
     .map(({ title, changes }) => {
       const heading = changes.title ?? (notice.kind === 'lost' && title);

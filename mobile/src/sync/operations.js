@@ -2,12 +2,14 @@
 // and how the server's reply is taken in. Applying one twice does no more than applying it once.
 import { datesOf } from '../../../domain/dates.js';
 import { dateOfDay, newDay } from '../../../domain/trips/days.js';
+import { inIdeaOrder, isIdea, nextIdeaIndex, withHeart } from '../../../domain/trips/ideas.js';
 import { withoutStop, withStopPlaced } from '../../../domain/trips/ordering.js';
 import { datedChanges, movedDates } from '../../../domain/trips/schedule.js';
 import { withCityZones, withZones } from '../../../domain/trips/stopZones.js';
 import { isMove, moveTarget, newStop, stopEdits } from '../../../domain/trips/stops.js';
-import { dayEdits } from '../../../domain/trips/merging.js';
+import { dayEdits, pick } from '../../../domain/trips/merging.js';
 import { leftAfterSwap, replacementOf, untouchedSince } from '../../../domain/trips/swap.js';
+import { stopIn } from './actions.js';
 
 const findIn = (records, id) => records.find((record) => record.id === id);
 const replaceIn = (records, changed) => records.map((record) => (record.id === changed.id ? changed : record));
@@ -28,32 +30,60 @@ const withLinked = (trip, op) =>
 
 const landingDay = (trip, dayId) => findIn(trip.days, dayId) ?? trip.days.at(-1);
 
+const withoutStopIn = (trip, stopId) =>
+  findIn(trip.ideas, stopId)
+    ? { ...trip, ideas: trip.ideas.filter(({ id }) => id !== stopId) }
+    : { ...trip, stops: withoutStop(trip.stops, stopId) };
+
+const withIdeas = (trip, ideas) => ({ ...trip, ideas: [...trip.ideas, ...ideas].sort(inIdeaOrder) });
+
+/** Puts a stop on its day, or an idea among the ideas, from wherever it was. */
 function placeStop(trip, stop, position) {
+  const rest = withoutStopIn(trip, stop.id);
+  if (isIdea(stop))
+    return withIdeas(rest, [{ hearts: [], ...stop, orderIndex: position ?? nextIdeaIndex(rest.ideas) }]);
   const dayId = landingDay(trip, stop.dayId).id;
   return {
-    ...trip,
-    stops: withStopPlaced(trip.stops, { ...stop, dayId }, dayId === stop.dayId ? position : undefined),
+    ...rest,
+    stops: withStopPlaced(rest.stops, { ...stop, dayId }, dayId === stop.dayId ? position : undefined),
   };
 }
 
+// The server leaves hearts off a stop. They stay here, to show if it goes back to the ideas with no signal.
+const heartsKept = (trip, { id }) => pick(stopIn(trip, id) ?? {}, ['hearts']);
+
 const takeStop = (trip, stop, op) =>
   stop.deletedAt
-    ? { ...trip, stops: withoutStop(trip.stops, stop.id) }
-    : placeStop(withLinked(trip, op), stop, stop.orderIndex);
+    ? withoutStopIn(trip, stop.id)
+    : placeStop(withLinked(trip, op), { ...heartsKept(trip, stop), ...stop }, stop.orderIndex);
 
-const withoutStopIn = (trip, stopId) => ({ ...trip, stops: withoutStop(trip.stops, stopId) });
+/** Adds those of an edit's ideas that the trip does not have. `made(fields, i)` gives each. */
+function withNewIdeas(trip, op, made) {
+  const known = new Set([...trip.stops, ...trip.ideas].map(({ id }) => id));
+  const fresh = op.ideas.filter(({ fields }) => !known.has(fields.id));
+  const ideas = fresh.flatMap(({ fields }, i) => made(fields, i) ?? []);
+  return fresh.length === 0 ? trip : withIdeas(fresh.reduce(withLinked, trip), ideas);
+}
 
 function withNewStop(trip, op, fields) {
-  if (findIn(trip.stops, op.targetId)) return trip;
+  if (stopIn(trip, op.targetId)) return trip;
   const stop = newStop({ ...fields, id: op.targetId, tripId: trip.id }, authorOf(op));
   const dated = { ...stop, ...movedDates(stop, op.dayDate, landingDay(trip, stop.dayId).date) };
   return placeStop(withLinked(trip, op), withZones(trip, dated, op.zones), fields.orderIndex);
 }
 
 const withStopBack = (trip, op, stop) =>
-  findIn(trip.stops, stop.id) ? trip : placeStop(withLinked(trip, op), stop, stop.orderIndex);
+  stopIn(trip, stop.id) ? trip : placeStop(withLinked(trip, op), stop, stop.orderIndex);
 
-const withStopChanged = (trip, stop, changes) => ({ ...trip, stops: replaceIn(trip.stops, { ...stop, ...changes }) });
+function withStopChanged(trip, stop, changes) {
+  const list = isIdea(stop) ? 'ideas' : 'stops';
+  return { ...trip, [list]: replaceIn(trip[list], { ...stop, ...changes }) };
+}
+
+function withHearts(trip, id, heartsFrom) {
+  const idea = findIn(trip.ideas, id);
+  return idea ? withStopChanged(trip, idea, { hearts: heartsFrom(idea.hearts) }) : trip;
+}
 
 const namedCity = ({ changes, city }) => 'cityId' in changes && { city: (changes.cityId && city) ?? null };
 
@@ -81,6 +111,7 @@ function draftTrip(op) {
       city: dayCities?.[i] ?? null,
     })),
     stops: [],
+    ideas: [],
     places: {},
     photos: [],
     collisions: [],
@@ -93,6 +124,7 @@ export const OPERATIONS = {
     request: (op) => ({ method: 'post', url: '/trips', data: op.changes }),
     apply: (trip, op) => trip ?? draftTrip(op),
     take: (trip, created) => trip ?? created,
+    alsoMade: (trip) => trip.days,
     versionOf: (trip) => trip.noteUpdatedAt,
   },
   editTripNote: {
@@ -133,15 +165,16 @@ export const OPERATIONS = {
   editStop: {
     request: (op) => ({ method: 'patch', url: `/stops/${op.targetId}`, data: { ...stamped(op), dayDate: op.dayDate } }),
     apply(trip, op) {
-      const stop = findIn(trip.stops, op.targetId);
+      const stop = stopIn(trip, op.targetId);
       if (!stop) return trip;
       const { dayId, position } = moveTarget(stop, op.changes);
-      const dates = { from: dateOfDay(trip, stop.dayId), to: landingDay(trip, dayId).date, dayDate: op.dayDate };
+      const from = isIdea(stop) ? stop.lastDate : dateOfDay(trip, stop.dayId);
+      const dates = { from, to: dayId ? landingDay(trip, dayId).date : from, dayDate: op.dayDate };
       const edits = datedChanges(stop, stopEdits(stop, op.changes, authorOf(op)), dates);
       // The version stays the server's, as the base of the next edit.
       const edited = withZones(trip, { ...stop, ...edits, dayId, updatedAt: stop.updatedAt }, op.zones);
-      if (!isMove(op.changes)) return { ...withLinked(trip, op), stops: replaceIn(trip.stops, edited) };
-      return placeStop(withLinked(trip, op), edited, position);
+      if (!isMove(op.changes)) return withStopChanged(withLinked(trip, op), edited);
+      return placeStop(withLinked(trip, op), dayId ? edited : { ...edited, lastDate: from }, position);
     },
     take: takeStop,
   },
@@ -166,8 +199,8 @@ export const OPERATIONS = {
       data: { ...op.changes, id: op.targetId, updatedAt: op.madeAt, seen: op.seen },
     }),
     apply(trip, op) {
-      const stop = findIn(trip.stops, op.stop.id);
-      if (!stop || findIn(trip.stops, op.targetId)) return trip;
+      const stop = stopIn(trip, op.stop.id);
+      if (!stop || stopIn(trip, op.targetId)) return trip;
       const left = leftAfterSwap(stop);
       const rest = left ? withStopChanged(trip, stop, left) : withoutStopIn(trip, stop.id);
       return withNewStop(rest, op, replacementOf(stop, op.changes));
@@ -178,13 +211,35 @@ export const OPERATIONS = {
   unswapStop: {
     request: (op) => ({ method: 'post', url: `/stops/${op.targetId}/unswap`, data: { seen: op.seen } }),
     apply(trip, op) {
-      if (!findIn(trip.stops, op.targetId)) return trip;
+      if (!stopIn(trip, op.targetId)) return trip;
       const rest = withoutStopIn(trip, op.targetId);
       if (!op.taken) return withStopBack(rest, op, op.stop);
-      const stop = findIn(rest.stops, op.stop.id);
+      const stop = stopIn(rest, op.stop.id);
       return stop ? withStopChanged(rest, stop, untouchedSince(stop, op.taken)) : rest;
     },
     take: (trip, { original, replacement }, op) => takeStop(takeStop(trip, replacement, op), original, op),
+    keepsVersion: true,
+  },
+  addIdeas: {
+    request: (op) => ({
+      method: 'post',
+      url: `/trips/${op.tripId}/ideas/batch`,
+      data: { ideas: op.ideas.map(({ fields }) => fields), updatedAt: op.madeAt },
+    }),
+    apply(trip, op) {
+      const [first, blank] = [nextIdeaIndex(trip.ideas), { tripId: trip.id, dayId: null, lastDate: null, hearts: [] }];
+      return withNewIdeas(trip, op, (fields, i) =>
+        newStop({ ...fields, ...blank, orderIndex: first + i }, authorOf(op)),
+      );
+    },
+    // The server leaves out any that a companion has added meanwhile.
+    take: (trip, { items }, op) => withNewIdeas(trip, op, ({ id }) => findIn(items, id)),
+    alsoMade: ({ items }, op) => items.filter(({ id }) => op.ideas.some(({ fields }) => fields.id === id)),
+  },
+  heartIdea: {
+    request: (op) => ({ method: op.isHearted ? 'put' : 'delete', url: `/ideas/${op.targetId}/heart` }),
+    apply: (trip, op) => withHearts(trip, op.targetId, (hearts) => withHeart(hearts, op.userId, op.isHearted)),
+    take: (trip, { id, hearts }) => withHearts(trip, id, () => hearts),
     keepsVersion: true,
   },
   dismissCollision: {
@@ -196,7 +251,7 @@ export const OPERATIONS = {
 };
 
 /** False for an operation that changes nothing of the plan, which nobody needs to count or be warned about. */
-export const isEdit = (op) => op.kind !== 'dismissCollision';
+export const isEdit = (op) => op.kind !== 'dismissCollision' && op.kind !== 'heartIdea';
 
 /** A trip as the server last sent it, with the edits that still wait. */
 export const withOperations = (trip, ops) =>

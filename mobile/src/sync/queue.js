@@ -36,7 +36,9 @@ export function createQueue({ store, accountStorage, cache, send, isOpen, exclus
   const enqueue = inTurn(async (draft) => {
     const { ops, notices } = getState();
     const sequence = Math.max(ops.at(-1)?.sequence ?? 0, ...notices.map((notice) => notice.queuedUpTo ?? 0)) + 1;
-    const op = { ...draft(), sequence };
+    const drafted = draft();
+    if (!drafted) return;
+    const op = { ...drafted, sequence };
     await accountStorage.saveOp(op);
     setState({ ops: [...ops, op] });
   });
@@ -84,11 +86,11 @@ export function createQueue({ store, accountStorage, cache, send, isOpen, exclus
 
   /** Later edits of the same record build on the version that this one made, so one device never conflicts with itself. */
   async function rebaseAfter(op, record) {
-    const { keepsVersion, versionOf = () => record.updatedAt } = OPERATIONS[op.kind];
+    const { keepsVersion, alsoMade, versionOf = () => record.updatedAt } = OPERATIONS[op.kind];
     if (keepsVersion) return;
     const versions = new Map([
       [op.targetId, versionOf(record)],
-      ...(op.kind === 'createTrip' ? record.days.map((day) => [day.id, day.updatedAt]) : []),
+      ...(alsoMade?.(record, op) ?? []).map(({ id, updatedAt }) => [id, updatedAt]),
     ]);
     const rebased = getState()
       .ops.filter((later) => later.key !== op.key && versions.has(later.targetId))

@@ -6,9 +6,14 @@ import { withOthersChanges } from './updates.js';
 /** Keeps the objects of whatever did not change, so that their rows do not draw again. */
 function shareUnchanged(before, trip) {
   if (!before) return trip;
-  const known = new Map(before.stops.map((stop) => [stop.id, stop]));
-  const { stops, ...rest } = trip;
-  return { ...replaceEqualDeep(before, rest), stops: stops.map((stop) => replaceEqualDeep(known.get(stop.id), stop)) };
+  const known = new Map([...before.stops, ...before.ideas].map((stop) => [stop.id, stop]));
+  const shared = (list) => list.map((stop) => replaceEqualDeep(known.get(stop.id), stop));
+  const { stops, ideas, ...rest } = trip;
+  return {
+    ...replaceEqualDeep(before, rest),
+    stops: shared(stops),
+    ideas: replaceEqualDeep(before.ideas, shared(ideas)),
+  };
 }
 
 /**

@@ -1,9 +1,11 @@
 /** Each record that differs between two copies of a trip, with who changed it. */
 function changesBetween(before, after) {
   const { lastChange } = after;
-  const versions = new Map([...before.stops, ...before.days].map((record) => [record.id, record.updatedAt]));
+  const versions = new Map(
+    [...before.stops, ...before.ideas, ...before.days].map((record) => [record.id, record.updatedAt]),
+  );
   const known = new Set(before.days.map((day) => day.id));
-  const changes = [...after.stops, ...after.days.filter((day) => known.has(day.id))]
+  const changes = [...after.stops, ...after.ideas, ...after.days.filter((day) => known.has(day.id))]
     .filter((record) => versions.get(record.id) !== record.updatedAt)
     .map((record) => ({ id: record.id, userId: record.updatedBy }));
   if (before.noteUpdatedAt !== after.noteUpdatedAt) changes.push({ id: after.id, userId: after.noteUpdatedBy });

@@ -6,7 +6,10 @@ import { withOperations } from './operations.js';
 
 export const QUEUE_FORMAT = 2;
 
-export const upgradeSnapshot = (snapshot) => ({ ...snapshot, trip: upgradeCachedTrip(snapshot.trip) });
+export const upgradeSnapshot = (snapshot) => ({
+  ...snapshot,
+  trip: { ideas: [], ...upgradeCachedTrip(snapshot.trip) },
+});
 
 /** The cached record is what the author saw only if it is still the version that the edit names. */
 function withSeen(op, trip) {

@@ -12,7 +12,8 @@ import { clearedByType } from '../../../../domain/trips/stops.js';
 import { listChangesOf, recordChange } from '../../models/changes.js';
 import { deleteCollisionsOver, insertCollisions } from '../../models/collisions.js';
 
-const writes = ({ kind, details }, field) => kind === 'stop_added' || details.fields?.includes(field);
+const writes = ({ kind, details }, field) =>
+  kind === 'stop_added' || kind === 'idea_imported' || details.fields?.includes(field);
 
 /** The fields that others have changed behind the author's back. An edit without `seen` is judged by the history. */
 async function findUnseen({ db, trip, user }, record, { seen, updatedAt, baseUpdatedAt = updatedAt }) {

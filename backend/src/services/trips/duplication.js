@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { homeOf, isMaskedForOwner } from '../../../../domain/community/masking.js';
-import { addDays, tripLength } from '../../../../domain/dates.js';
+import { addDays, daysBetween, tripLength } from '../../../../domain/dates.js';
 import { dateRange } from '../../../../domain/schemas/trips.js';
 import { duplicateOf } from '../../../../domain/trips/duplicates.js';
 import { pick } from '../../../../domain/trips/merging.js';
@@ -8,7 +8,7 @@ import { newStop } from '../../../../domain/trips/stops.js';
 import { parseInput } from '../../http/errors.js';
 import { listDays, updateDay } from '../../models/days.js';
 import { listMasks, saveMasks } from '../../models/publications.js';
-import { insertStops, listStops } from '../../models/stops.js';
+import { insertStops, listIdeas, listStops } from '../../models/stops.js';
 import { findTrip } from '../../models/trips.js';
 import { findUser } from '../../models/users.js';
 import { askForStreets } from './coverage.js';
@@ -17,7 +17,7 @@ import { createTrip } from './creation.js';
 const TRIP_FIELDS = ['title', 'destinationCity', 'cityId', 'note', 'notePrivate', 'travelMode'];
 const DAY_FIELDS = ['note', 'notePrivate', 'selfCatered', 'cityId'];
 
-/** Makes the caller a private trip with the plan of another, from `startDate`. Gives its id. */
+/** Makes the caller a private trip with the plan and ideas of another, from `startDate`. Gives its id. */
 export async function duplicateTrip(context, sourceId, { id, startDate }) {
   const { db, user, at } = context;
   const source = await findTrip(db, sourceId);
@@ -30,9 +30,10 @@ export async function duplicateTrip(context, sourceId, { id, startDate }) {
     newDayIds.set(day.id, days[i].id);
     await updateDay(db, days[i].id, pick(day, DAY_FIELDS));
   }
-  const stops = await listStops(db, sourceId);
+  const stops = [...(await listStops(db, sourceId)), ...(await listIdeas(db, sourceId))];
   const copies = stops.map((stop) => {
-    const position = { tripId, dayId: newDayIds.get(stop.dayId), orderIndex: stop.orderIndex };
+    const lastDate = stop.lastDate && addDays(stop.lastDate, daysBetween(source.startDate, startDate));
+    const position = { tripId, dayId: newDayIds.get(stop.dayId) ?? null, orderIndex: stop.orderIndex, lastDate };
     return newStop(
       { ...duplicateOf(stop, source.startDate, startDate, randomUUID), ...position, id: randomUUID() },
       { userId: user.id, at },

@@ -13,7 +13,7 @@ import { findPlace } from '../../models/places.js';
 import { findTruckStop } from '../../models/truckStops.js';
 import { localityOf } from '../events/locality.js';
 
-async function guessMeal(db, tripId, fields) {
+export async function guessMeal(db, tripId, fields) {
   const place = fields.placeId && (await findPlace(db, fields.placeId));
   // Only a food stop with no time depends on the rest of its day.
   const day = isFoodType(fields.type) && !fields.time && (await findLandingDay(db, tripId, fields.dayId));

@@ -5,8 +5,9 @@ import { findDay } from '../../models/days.js';
 import { listDatedStops, updateStop } from '../../models/stops.js';
 import { timeZoneOfStop } from './stopDetails.js';
 
-/** A removed day keeps the date that it had. */
-export const findDateOf = async (db, { tripId, dayId }) => (await findDay(db, tripId, dayId)).date;
+/** A removed day keeps the date that it had, and so does a stop that went back to being an idea. */
+export const findDateOf = async (db, { tripId, dayId, lastDate }) =>
+  dayId ? (await findDay(db, tripId, dayId)).date : lastDate;
 
 const withOwnZone = (end) => end && { ...end, timeZone: timeZoneOfStop(end, null) };
 

@@ -1,6 +1,7 @@
 // The four things that can happen to a stop. A swap is two of them in one transaction.
 import { toInstant } from '../../../../domain/dates.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
+import { isIdea } from '../../../../domain/trips/ideas.js';
 import { datedChanges, holdsDates, movedDates } from '../../../../domain/trips/schedule.js';
 import { clearedByType, isMove, moveTarget, newStop, stopEdits } from '../../../../domain/trips/stops.js';
 import { changeDetails } from '../../../../domain/trips/merging.js';
@@ -12,7 +13,7 @@ import { requireUsablePlace } from '../places/access.js';
 import { closeGapOf, makeRoomFor } from './stopPlacement.js';
 import { reportUnseenRemoval } from './collisions.js';
 import { askForStreets } from './coverage.js';
-import { newStopDetails, sourceDetails } from './stopDetails.js';
+import { guessMeal, newStopDetails, sourceDetails } from './stopDetails.js';
 import { findDateOf, requireSchedule } from './stopSchedule.js';
 
 const SCHEDULE_FIELDS = ['checkOutDate', 'arrival', 'time', 'lat', 'placeId'];
@@ -29,17 +30,20 @@ async function requireNotImported(db, { tripId, calendarEventId }) {
   if (other) throw new ApiError(409, 'already_imported', `“${other.title}” has been imported from the calendar again.`);
 }
 
-export async function addStop(context, { dayId, dayDate, copyOf, orderIndex, updatedAt = context.at, ...fields }) {
-  const { db, trip, user, now } = context;
-  const stop = newStop(
-    {
-      ...(await placeDefaults(context, fields.placeId)),
-      ...fields,
-      tripId: trip.id,
-      ...(await newStopDetails(db, trip.id, { ...fields, dayId, orderIndex })),
-    },
-    { userId: user.id, at: toInstant(Math.min(Date.parse(updatedAt), now)) },
+/** A new stop or idea, not stored yet. */
+export const stopFromInput = async (context, { updatedAt = context.at, ...fields }) =>
+  newStop(
+    { ...(await placeDefaults(context, fields.placeId)), ...fields, tripId: context.trip.id },
+    { userId: context.user.id, at: toInstant(Math.min(Date.parse(updatedAt), context.now)) },
   );
+
+/** What the history says of it. */
+const named = (stop) => ({ title: stop.title, ...(isIdea(stop) && { isIdea: true }) });
+
+export async function addStop(context, { dayId, dayDate, copyOf, orderIndex, ideaId: _ideaId, ...fields }) {
+  const { db, trip } = context;
+  const details = await newStopDetails(db, trip.id, { ...fields, dayId, orderIndex });
+  const stop = await stopFromInput(context, { ...fields, ...details });
   Object.assign(stop, await makeRoomFor(db, stop, { dayId, position: orderIndex }));
   if (holdsDates(stop)) {
     const date = await findDateOf(db, stop);
@@ -49,7 +53,7 @@ export async function addStop(context, { dayId, dayDate, copyOf, orderIndex, upd
   await insertStops(db, [stop]);
   if (copyOf && (await listMasks(db, trip.id))[copyOf]) await saveMasks(db, trip.id, { [stop.id]: true });
   if (hasLocation(stop)) await askForStreets(context, trip.id);
-  await recordChange(context, 'stop_added', stop.id, { title: stop.title });
+  await recordChange(context, 'stop_added', stop.id, named(stop));
   return { ...stop, deletedAt: null };
 }
 
@@ -63,6 +67,13 @@ async function scheduleEdits(db, stop, edits, dayDate) {
   return dated;
 }
 
+/** What a stop remembers on becoming an idea, and what an idea gets on becoming a stop. */
+async function crossingEdits(db, stop, changes) {
+  if (changes.dayId === null && !isIdea(stop)) return { lastDate: await findDateOf(db, stop) };
+  if (!changes.dayId || !isIdea(stop) || stop.meal || 'meal' in changes) return {};
+  return { meal: await guessMeal(db, stop.tripId, { ...stop, meal: undefined, orderIndex: undefined, ...changes }) };
+}
+
 export async function changeStop(context, stop, { dayDate, ...changes }, version) {
   const { db, user } = context;
   const isNew = (field) => Boolean(changes[field]) && changes[field] !== stop[field];
@@ -71,6 +82,7 @@ export async function changeStop(context, stop, { dayDate, ...changes }, version
   const defaults = isNew('placeId') ? await placeDefaults(context, changes.placeId) : {};
   const edits = stopEdits(stop, { ...defaults, ...changes }, { userId: user.id, at: version });
   if (isNew('truckStopId')) Object.assign(edits, await sourceDetails(db, changes));
+  Object.assign(edits, await crossingEdits(db, stop, changes));
   if (isMove(changes))
     Object.assign(
       edits,
@@ -80,9 +92,10 @@ export async function changeStop(context, stop, { dayDate, ...changes }, version
   await updateStop(db, stop.id, edits);
 
   const changed = { ...stop, ...edits };
-  if (changed.lat !== stop.lat || changed.lng !== stop.lng) await askForStreets(context, stop.tripId);
+  const isNewOnMap = isIdea(stop) || changed.lat !== stop.lat || changed.lng !== stop.lng;
+  if (isNewOnMap && !isIdea(changed)) await askForStreets(context, stop.tripId);
   await recordChange(context, isMove(changes) ? 'stop_moved' : 'stop_changed', stop.id, {
-    title: changed.title,
+    ...named(changed),
     dayId: changed.dayId,
     version,
     ...changeDetails(stop, { ...changes, ...clearedByType(stop, changes) }),
@@ -97,7 +110,7 @@ export async function removeStop(context, stop, seen) {
   const outcome = await reportUnseenRemoval(context, stop, seen);
   await closeGapOf(db, stop);
   await updateStop(db, stop.id, { deletedAt: at });
-  await recordChange(context, 'stop_removed', stop.id, { title: stop.title });
+  await recordChange(context, 'stop_removed', stop.id, named(stop));
   return { ...stop, deletedAt: at, ...outcome };
 }
 
@@ -108,6 +121,6 @@ export async function restoreStop(context, stop) {
   const edits = { deletedAt: null, ...(await makeRoomFor(db, stop, { dayId: stop.dayId, position: stop.orderIndex })) };
   Object.assign(edits, await scheduleEdits(db, stop, edits));
   await updateStop(db, stop.id, edits);
-  await recordChange(context, 'stop_restored', stop.id, { title: stop.title });
+  await recordChange(context, 'stop_restored', stop.id, named(stop));
   return { ...stop, ...edits };
 }
