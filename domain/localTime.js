@@ -38,6 +38,12 @@ export function localTimeAt(ms, timeZone) {
   return msToLocalTime(Date.UTC(year, month - 1, day, hour % 24, minute));
 }
 
+/** Gives a function from a zone to its local time at one moment. Zone arithmetic is slow, so each zone is done once. */
+export function clocksAt(ms) {
+  const clocks = new Map();
+  return (timeZone) => clocks.get(timeZone) ?? clocks.set(timeZone, localTimeAt(ms, timeZone)).get(timeZone);
+}
+
 /** When clocks in the zone show `localTime`: the first time if they show it twice, and an hour on if they skip it. */
 export function momentOfLocalTime(localTime, timeZone) {
   const shown = localTimeToMs(localTime);

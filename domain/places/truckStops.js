@@ -14,3 +14,11 @@ export function truckPhase({ startsAt, endsAt }, nowMs) {
   if (Date.parse(endsAt) <= nowMs) return 'ended';
   return Date.parse(startsAt) <= nowMs ? 'serving' : 'upcoming';
 }
+
+/** A truck stop in the shape of a place, for the parts that show a name and a claim. */
+export const truckAsPlace = (truckStop) => ({
+  ...truckStop,
+  name: truckStop.truckName,
+  type: 'food_truck',
+  sourceDate: truckStop.sourceDate ?? truckStop.createdAt.slice(0, 10),
+});

@@ -24,7 +24,6 @@ export default {
   noDetour: 'On your way',
   away: '{{distance}} away',
   alsoOnDay: 'Already on day {{number}}',
-  categories: { cafe: 'Café', bakery: 'Bakery', supermarket: 'Supermarket' },
   add: 'Add',
   addPlace: 'Add {{name}}',
   added: '{{name}} added at {{time}}',

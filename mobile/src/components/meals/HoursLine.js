@@ -1,11 +1,14 @@
 import { hoursState, spansAsPosted } from '../../../../domain/places/openingHours.js';
-import { Meta } from '..';
 import { i18n } from '../../i18n';
+import { clockText } from '../../i18n/format';
 import { Clock, ClockAlert } from '../../theme/icons';
+import { Meta } from '../ui/Meta';
 
 const spanText = ([opens, closes, unsure]) => {
-  if (unsure) return i18n.t('meals.hours.from', { time: opens });
-  return opens === '00:00' && closes === '24:00' ? i18n.t('meals.hours.allDay') : `${opens}–${closes}`;
+  if (unsure) return i18n.t('meals.hours.from', { time: clockText(opens) });
+  return opens === '00:00' && closes === '24:00'
+    ? i18n.t('meals.hours.allDay')
+    : `${clockText(opens)}–${clockText(closes)}`;
 };
 
 function hoursText(hours, date, time) {
@@ -14,7 +17,9 @@ function hoursText(hours, date, time) {
   const spans = spansAsPosted(hours, date, time).map(spanText).join(', ');
   if (state === 'open') return i18n.t('meals.hours.open', { spans });
   if (!spans) return i18n.t('meals.hours.closedAllDay');
-  return i18n.t(time ? 'meals.hours.closedWithSpans' : 'meals.hours.closedAllDay', { time, spans });
+  return time
+    ? i18n.t('meals.hours.closedWithSpans', { time: clockText(time), spans })
+    : i18n.t('meals.hours.closedAllDay');
 }
 
 /** What the listed hours say of a date and time. */

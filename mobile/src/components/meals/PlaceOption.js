@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, GlutenLevel, ListRow, Stack } from '..';
+import { View } from 'react-native';
+import { Button } from '..';
 import { NoListings } from '../places/NoListings';
+import { PlaceRow } from '../places/PlaceRow';
 import { i18n, useTranslation } from '../../i18n';
 import { themedStyles } from '../../theme';
-import { HoursLine } from './HoursLine';
 
 /** Says when a place is already in the trip, so that the user does not pick the same one each night by accident. */
 function plannedDayText(trip, place) {
@@ -13,10 +14,8 @@ function plannedDayText(trip, place) {
 
 /** A place on offer in a sheet. `action` is a Button's props, and `onLeave` closes the sheet. */
 export function PlaceOption({ trip, place, distance, date, time, action, onLeave }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const kind = t([`meals.categories.${place.category}`, `common.stopTypes.${place.type}`]);
 
   function open() {
     onLeave();
@@ -24,16 +23,16 @@ export function PlaceOption({ trip, place, distance, date, time, action, onLeave
   }
 
   return (
-    <Stack gap="xs" style={styles.option}>
-      <ListRow
-        title={place.name}
-        detail={[kind, distance, plannedDayText(trip, place)].filter(Boolean).join(' · ')}
+    <View style={styles.option}>
+      <PlaceRow
+        place={place}
+        distance={distance}
+        note={plannedDayText(trip, place)}
+        when={{ date, time }}
         onPress={open}
         end={action && <Button small kind="soft" {...action} />}
       />
-      <GlutenLevel place={place} />
-      <HoursLine hours={place.hours} date={date} time={time} />
-    </Stack>
+    </View>
   );
 }
 
@@ -49,5 +48,5 @@ export function NoPlaceKnown({ near, onLeave }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  option: { borderTopWidth: 1, borderTopColor: colors.line, paddingVertical: 4 },
+  option: { borderTopWidth: 1, borderTopColor: colors.line, paddingTop: 6 },
 }));

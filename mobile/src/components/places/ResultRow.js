@@ -62,5 +62,10 @@ export const ResultRow = ({ result, ...row }) =>
   result.code || result.visitMin !== undefined ? (
     <SightRow sight={result} note={result.address} {...row} />
   ) : (
-    <PlaceRow place={result} claim={result.place ?? null} {...row} />
+    <PlaceRow
+      place={{ ...result.place, ...result }}
+      claim={result.place ?? null}
+      showsAddress={result.kind && true}
+      {...row}
+    />
   );

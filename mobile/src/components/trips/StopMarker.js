@@ -41,12 +41,12 @@ export const stopIcon = (type, mode) => (type === 'transport' && MODE_GLYPHS[mod
 export const stopTypeOptions = (types = PLACE_TYPES) =>
   types.map((type) => ({ value: type, title: i18n.t(`common.stopTypes.${type}`), icon: stopIcon(type) }));
 
-/** A type's colour and icon, with the stop's number as on its pin. */
-export const StopMarker = memo(function StopMarker({ type, mode, number }) {
+/** A type's colour and icon, with the stop's number as on its pin. `glyph` is an icon that says more. */
+export const StopMarker = memo(function StopMarker({ type, mode, glyph, number, style }) {
   const styles = useStyles();
   return (
-    <View style={[styles.tile, { backgroundColor: STOP_COLORS[type] }]}>
-      <Icon glyph={stopIcon(type, mode)} color={ON_STOP_COLOR} />
+    <View style={[styles.tile, { backgroundColor: STOP_COLORS[type] }, style]}>
+      <Icon glyph={glyph ?? stopIcon(type, mode)} color={ON_STOP_COLOR} />
       {number ? (
         <View style={styles.number}>
           <Text variant="label" tone="page" allowFontScaling={false} style={styles.digits}>

@@ -1,6 +1,7 @@
 import { useCityEvents } from '../../api/events';
 import { useCity, useCityPlaces } from '../../api/places';
-import { Button, Card, Loaded, LoadingPage, Page, PlaceRow, SafetyNotice, Text } from '../../components';
+import { Button, Card, Loaded, LoadingPage, Page, SafetyNotice, Text } from '../../components';
+import { PlaceRow } from '../../components/places/PlaceRow';
 import { CommunityStrip } from '../../components/community/CommunityStrip';
 import { EventCard } from '../../components/events/EventCard';
 import { FollowCityButton } from '../../components/events/FollowCityButton';

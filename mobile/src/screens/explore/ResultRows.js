@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Meta, PlaceRow } from '../../components';
+import { truckAsPlace } from '../../../../domain/places/truckStops.js';
+import { Meta } from '../../components';
+import { PlaceRow } from '../../components/places/PlaceRow';
 import { timesText } from '../../i18n/format';
 import { SavePlaceButton } from '../../components/places/SavePlaceButton';
 import { Clock } from '../../theme/icons';
-
-/** A truck stop in the shape of a place, for the parts that show a name and a claim. */
-export const truckAsPlace = (truckStop) => ({
-  ...truckStop,
-  name: truckStop.truckName,
-  type: 'food_truck',
-  sourceDate: truckStop.sourceDate ?? truckStop.createdAt.slice(0, 10),
-});
 
 export function OpenablePlaceRow({ place }) {
   const navigation = useNavigation();

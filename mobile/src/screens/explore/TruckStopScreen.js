@@ -1,5 +1,5 @@
 import { datePart, timePart } from '../../../../domain/localTime.js';
-import { truckPhase } from '../../../../domain/places/truckStops.js';
+import { truckAsPlace, truckPhase } from '../../../../domain/places/truckStops.js';
 import { useTruckStop } from '../../api/explore';
 import { Badge, Button, Card, ListRow, LoadingPage, Notice, Page } from '../../components';
 import { ReportButton } from '../../components/community/ReportButton';
@@ -10,7 +10,6 @@ import { serverNow } from '../../store/connection';
 import { Clock, Plus, WifiOff } from '../../theme/icons';
 import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
-import { truckAsPlace } from './ResultRows';
 
 const PHASE_LOOKS = { upcoming: 'brown', serving: 'green', ended: 'neutral' };
 
