@@ -29,9 +29,9 @@ export function createCamera(map, onViewChange) {
   // How far the middle of the uncovered part is from the middle of the map.
   const openOffset = () => L.point(0, (state.insets.top - state.insets.bottom) / 2);
 
-  function boundsToFit({ pins, lines, circle }) {
+  function boundsToFit({ pins, choices, lines, circle }) {
     if (circle) return L.latLng(circle).toBounds(circle.radiusM * 2);
-    const fitted = pins.filter(({ outlier }) => !outlier);
+    const fitted = [...pins, ...choices].filter(({ outlier }) => !outlier);
     const legs = lines.filter(({ journey }) => !journey);
     const points = [...fitted.map(({ lat, lng }) => [lat, lng]), ...legs.flatMap((line) => line.points)];
     return points.length > 0 ? L.latLngBounds(gathered(points)) : undefined;
@@ -53,7 +53,7 @@ export function createCamera(map, onViewChange) {
   }
 
   function revealSelected() {
-    const pin = state.pins.find(({ id }) => id === state.selectedId);
+    const pin = [...state.pins, ...state.choices].find(({ id }) => id === state.selectedId);
     if (pin) map.panInside([pin.lat, nearestCopy(pin.lng, map.getCenter().lng)], padding());
   }
 
@@ -88,7 +88,8 @@ export function createCamera(map, onViewChange) {
     fit,
     /** Close up, a lone pin with no streets stands on nothing, so the view widens to the towns around it. */
     showStreetless(isStreetless) {
-      if (isStreetless && !hasUserMoved && state.pins.length === 1 && !state.circle && map.getZoom() > STREET_ZOOM)
+      const isLone = state?.pins.length === 1 && state.choices.length === 0 && !state.circle;
+      if (isStreetless && !hasUserMoved && isLone && map.getZoom() > STREET_ZOOM)
         map.setZoomAround(state.pins[0], STREET_ZOOM, { animate: false });
     },
     show(next) {

@@ -2,6 +2,7 @@
 import L from 'leaflet';
 import { createBasemap } from './basemap.js';
 import { createCamera } from './camera.js';
+import { createChoices } from './choices.js';
 import { createControls } from './controls.js';
 import { listen, tell } from './host.js';
 import { createLandmarks } from './landmarks.js';
@@ -28,6 +29,7 @@ const camera = createCamera(map, (view) => tell({ type: 'viewChange', view }));
 const controls = createControls(map, { onFit: camera.fit });
 const shapes = createShapes(map);
 const pins = createPins(map, (id) => tell({ type: 'pinPress', id }));
+const choices = createChoices(map, (id) => tell({ type: 'choicePress', id }));
 const landmarks = createLandmarks(map, (id) => tell({ type: 'landmarkPress', id }));
 const rings = createRings(map);
 const locator = createLocator(map);
@@ -45,7 +47,7 @@ listen({
   show({ state }) {
     const palette = PALETTES[state.dark ? 'dark' : 'light'];
     for (const [name, color] of Object.entries(palette)) document.body.style.setProperty(`--${name}`, color);
-    for (const part of [controls, camera, shapes, pins, landmarks, rings]) part.show(state);
+    for (const part of [controls, camera, shapes, pins, choices, landmarks, rings]) part.show(state);
     locator.setPalette(palette);
     basemap.show(palette, state.tileChanges);
   },

@@ -183,6 +183,86 @@ body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-presse
   box-shadow: 0 0 0 4px #8bc34a66;
 }
 
+.choice {
+  position: absolute;
+  left: -18px;
+  top: -18px;
+  width: 36px;
+  height: 36px;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  pointer-events: auto;
+}
+/* Reaches a thumb's width without taking that much of the map from its neighbours. */
+.choice::before {
+  content: '';
+  position: absolute;
+  inset: -4px;
+}
+.disc {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  box-sizing: border-box;
+  width: 26px;
+  height: 26px;
+  border: 1.5px solid #fff;
+  border-radius: 9px;
+  background: var(--pin);
+  color: #fff;
+  box-shadow: 0 1px 3px #0004;
+  transition: transform 0.12s;
+}
+.disc svg {
+  width: 14px;
+  height: 14px;
+}
+.choice[inert] {
+  pointer-events: none;
+}
+.choice[inert] .disc {
+  width: 9px;
+  height: 9px;
+  box-shadow: none;
+}
+.choice[inert] svg {
+  display: none;
+}
+.choice .name {
+  display: none;
+  position: absolute;
+  top: 35px;
+  width: max-content;
+  max-width: 104px;
+  overflow: hidden;
+  color: var(--text);
+  font-size: 11px;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+  text-shadow:
+    0 0 2px var(--land),
+    0 0 3px var(--land),
+    0 0 4px var(--land);
+  pointer-events: none;
+}
+.choice:is(.is-named, [aria-pressed='true'], :focus-visible) .name {
+  display: block;
+}
+.choice:is(:active, [aria-pressed='true']) .disc {
+  transform: scale(1.3);
+  box-shadow: 0 0 0 1.5px var(--text);
+}
+.choice[aria-pressed='true'] .name {
+  top: 40px;
+  max-width: 170px;
+  padding: 2px 8px;
+  border-radius: 9px;
+  background: var(--card);
+  text-shadow: none;
+  box-shadow: 0 1px 4px #0004;
+}
+
 .landmark {
   position: absolute;
   left: -52px;

@@ -2,13 +2,23 @@ import L from 'leaflet';
 import Supercluster from 'supercluster';
 import { nearestCopy } from './longitudes.js';
 import { clusterElement, pinElement, shiftPin } from './pinElement.js';
-import { isTitleBetterBelow, roomForCaptions, spread } from './spread.js';
+import { isTitleBetterBelow, PIN_ROOM, roomForCaptions, spread } from './spread.js';
 
 // More pins than this cannot be spread out legibly, so they are clustered even unasked.
 const MOST_SPREAD = 30;
 // Closer to an edge than this, a title centred on its pin would be cut off.
 const TITLE_REACH = 64;
 const CLUSTERS = { radius: 56, extent: 256, maxZoom: 16, minPoints: 3 };
+
+// At this zoom or wider, moving a pin aside carries it kilometres, onto another town.
+const TOWN_ZOOM = 10;
+const TOWN_FIT = { padding: [72, 96], maxZoom: 16 };
+
+function clusterOptions({ cluster, groupTowns, pins }) {
+  const isCrowded = cluster || pins.length > MOST_SPREAD;
+  if (groupTowns) return { ...CLUSTERS, radius: PIN_ROOM, minPoints: 2, ...(!isCrowded && { maxZoom: TOWN_ZOOM }) };
+  return isCrowded ? CLUSTERS : undefined;
+}
 
 const pinItem = (pin) => ({ key: JSON.stringify(pin), pin, at: [pin.lat, pin.lng] });
 
@@ -43,13 +53,26 @@ export function createPins(map, onPress) {
     return !selected || items.some(({ pin }) => pin?.id === selected.id) ? items : [...items, pinItem(selected)];
   }
 
+  /** A town's pins are shown whole in one tap. Any other cluster opens as far as it takes to split. */
+  function openCluster(clusterId, at) {
+    const splitZoom = clusters.getClusterExpansionZoom(clusterId);
+    if (!state.groupTowns || map.getZoom() > TOWN_ZOOM) return map.setView(at, splitZoom);
+    const members = clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties);
+    const bounds = L.latLngBounds(members.map(({ lat, lng }) => [lat, nearestCopy(lng, at.lng)]));
+    const fitZoom = Math.min(
+      TOWN_FIT.maxZoom,
+      map.getBoundsZoom(bounds, false, L.point(TOWN_FIT.padding).multiplyBy(2)),
+    );
+    return map.setView(bounds.getCenter(), Math.max(splitZoom, fitZoom));
+  }
+
   function addMarker({ pin, clusterId, count, at }) {
     const button = pin ? pinElement(pin) : clusterElement(count, state.text.cluster.replace('#', count));
     L.DomEvent.on(button, 'click dblclick', L.DomEvent.stopPropagation);
     button.addEventListener('click', () => {
       if (pin) return onPress(pin.id);
       map.fire('userview');
-      map.setView(button.marker.getLatLng(), clusters.getClusterExpansionZoom(clusterId));
+      openCluster(clusterId, button.marker.getLatLng());
     });
     const icon = L.divIcon({ html: button, className: 'anchor', iconSize: [0, 0] });
     button.marker = L.marker(at, { icon, keyboard: false, interactive: false }).addTo(map);
@@ -85,13 +108,14 @@ export function createPins(map, onPress) {
 
   return {
     show(next) {
-      if (next.cluster !== state.cluster || JSON.stringify(next.pins) !== JSON.stringify(state.pins)) {
+      if (['cluster', 'groupTowns', 'pins'].some((key) => JSON.stringify(next[key]) !== JSON.stringify(state[key]))) {
         const points = next.pins.map((pin) => ({
           type: 'Feature',
           properties: pin,
           geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
         }));
-        clusters = next.cluster || points.length > MOST_SPREAD ? new Supercluster(CLUSTERS).load(points) : undefined;
+        const options = clusterOptions(next);
+        clusters = options && new Supercluster(options).load(points);
       }
       state = next;
       draw();

@@ -1,6 +1,12 @@
 export default {
   addToDay: 'Add to day {{number}}',
   label: 'Map',
+  nearby: {
+    title: 'Nearby',
+    label: 'Show listed places and sights nearby',
+    none: 'No gluten-free places are listed in this part of the map.',
+    unreachable: 'No listed places are saved for this part of the map. They need a connection.',
+  },
   loading: 'Loading the map',
   unavailable: 'The map needs a connection the first time. It will appear when you are back online.',
   zoomIn: 'Zoom in',

@@ -36,14 +36,18 @@ export function MapView({
   pins = [],
   lines = [],
   landmarks = [],
+  choices = [],
   circle,
   selectedId,
+  pointedId,
   center,
   fitKey,
   cluster = false,
+  groupTowns = false,
   insets,
   onPinPress,
   onLandmarkPress,
+  onChoicePress,
   onMapPress,
   onViewChange,
   accessibilityLabel,
@@ -77,12 +81,15 @@ export function MapView({
         journey,
       })),
       landmarks: landmarks.map(({ id, lat, lng, name }) => ({ id, lat, lng, name })),
+      choices: choices.map(({ id, lat, lng, type, title, outlier }) => ({ id, lat, lng, type, title, outlier })),
       circle: hasLocation(circle) ? circle : undefined,
       center: hasLocation(center) ? { lat: center.lat, lng: center.lng, zoom: center.zoom } : undefined,
       insets: { top: insets?.top ?? 0, bottom: insets?.bottom ?? 0 },
       selectedId,
+      pointedId,
       fitKey,
       cluster,
+      groupTowns,
       dark,
       tileChanges,
       language: i18n.resolvedLanguage,
@@ -102,6 +109,7 @@ export function MapView({
     const message = JSON.parse(text);
     if (message.type === 'ready') setStarts((count) => count + 1);
     else if (message.type === 'pinPress') onPinPress?.(message.id);
+    else if (message.type === 'choicePress') onChoicePress?.(message.id);
     else if (message.type === 'landmarkPress') onLandmarkPress?.(landmarks.find(({ id }) => id === message.id));
     else if (message.type === 'mapPress') onMapPress?.(message.point);
     else if (message.type === 'viewChange') onViewChange?.(message.view);

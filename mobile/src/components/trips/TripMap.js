@@ -95,6 +95,7 @@ export function TripMap({ days, stops, legs, dayId, destination, stateOf, select
       pins={pins}
       lines={lines}
       center={center}
+      groupTowns={!dayId && days.length > 1}
       selectedId={selectedPin?.id ?? selectedId}
       onPinPress={press}
       fitKey={`${dayId} ${pins.length > 0}`}

@@ -5,8 +5,9 @@ import { narrowResults, NO_FILTERS } from '../../../../domain/places/explore.js'
 import { refreshResults, useExploreResults, useLastFilters, useLastResults } from '../../api/explore';
 import { Button, Notice, Page, RoundButton, Stack, useBottomClearance } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
+import { SideBySide } from '../../map/SideBySide';
 import { serverNow, useOffline } from '../../store/connection';
-import { NARROW_BELOW, space } from '../../theme';
+import { NARROW_BELOW, space, WIDE_FROM } from '../../theme';
 import { Bookmark, List, Map as MapIcon, Plus, WifiOff } from '../../theme/icons';
 import { AreaSearch } from './AreaSearch';
 import { Filters } from './Filters';
@@ -64,13 +65,24 @@ export default function ExploreScreen({ navigation }) {
     }, []),
   );
   const found = useMemo(() => data && narrowResults(data, filters, serverNow()), [data, filters]);
-  const showsMap = wantsMap && Boolean(found);
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const showsMap = wantsMap && !wide && Boolean(found);
   const filterPills = found && <Filters filters={filters} onChange={setFilters} />;
   const submit = () => navigation.navigate('SubmitPlace');
+  const map = found && (
+    <ResultMap
+      area={data.area}
+      found={found}
+      isCurrent={query.isCurrent}
+      bottom={clearance}
+      onSearch={(view) => setArea(mapArea(view, data.area))}
+    />
+  );
 
   return (
     <Page
       tab
+      wide={wide && Boolean(map)}
       scroll={false}
       title={t('common.tabs.Explore')}
       kicker={data ? areaName(data.area) : t('explore.area.none')}
@@ -85,32 +97,28 @@ export default function ExploreScreen({ navigation }) {
         </>
       }
     >
-      <Stack gap="sm" style={styles.search}>
-        <AreaSearch onArea={setArea} onLocate={locate} isBusy={isLocating || (query.isFetching && !query.isCurrent)}>
-          {found && <ViewSwitch showsMap={showsMap} onPress={() => setWantsMap(!showsMap)} />}
-        </AreaSearch>
-        <StaleNotice query={query} />
-      </Stack>
-      {showsMap && filterPills}
-      {showsMap ? (
-        <ResultMap
-          area={data.area}
-          found={found}
-          isCurrent={query.isCurrent}
-          bottom={clearance}
-          onSearch={(view) => setArea(mapArea(view, data.area))}
-        />
-      ) : (
-        <ResultList
-          header={filterPills}
-          query={query}
-          found={found}
-          isWaiting={Boolean(area) || isLocating}
-          onClearFilters={filters.type || filters.level ? () => setFilters(NO_FILTERS) : null}
-          onSubmit={submit}
-          bottom={clearance}
-        />
-      )}
+      <SideBySide map={wide && map}>
+        <Stack gap="sm" style={styles.search}>
+          <AreaSearch onArea={setArea} onLocate={locate} isBusy={isLocating || (query.isFetching && !query.isCurrent)}>
+            {found && !wide && <ViewSwitch showsMap={showsMap} onPress={() => setWantsMap(!showsMap)} />}
+          </AreaSearch>
+          <StaleNotice query={query} />
+        </Stack>
+        {showsMap && filterPills}
+        {showsMap ? (
+          map
+        ) : (
+          <ResultList
+            header={filterPills}
+            query={query}
+            found={found}
+            isWaiting={Boolean(area) || isLocating}
+            onClearFilters={filters.type || filters.level ? () => setFilters(NO_FILTERS) : null}
+            onSubmit={submit}
+            bottom={clearance}
+          />
+        )}
+      </SideBySide>{' '}
     </Page>
   );
 }

@@ -8,7 +8,6 @@ import {
   Button,
   Card,
   ListRow,
-  Page,
   Placeholder,
   Row,
   SafetyNotice,
@@ -35,11 +34,13 @@ import {
   Utensils,
 } from '../../theme/icons';
 import { AddChoiceButton } from './AddChoiceButton';
+import { MapPage } from './MapPage';
 import { lacksNights, NightsQuestion } from './NightsQuestion';
+import { Pinned } from './Pinned';
 import { SavedChoices, Suggestions } from './PlaceChoices';
 import { SightChoices } from './SightChoices';
 import { StreetsProgress } from './StreetsProgress';
-import { anchorOf, lodgingsOf, stopFieldsOf } from './venues';
+import { anchorOf, lodgingsOf, spotOf, stopFieldsOf } from './venues';
 import { WithTrip } from './WithTrip';
 
 const SOURCES = [
@@ -87,7 +88,11 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
 
   function renderChoice(venue, key, fields) {
     const showPlace = venue.place && (() => navigation.navigate('Place', { placeId: venue.place.id, tripId }));
-    return <ResultRow key={key} result={venue} end={renderAdd(venue, fields)} onPress={showPlace} />;
+    return (
+      <Pinned key={key} spot={spotOf(venue)}>
+        <ResultRow result={venue} end={renderAdd(venue, fields)} onPress={showPlace} />
+      </Pinned>
+    );
   }
 
   function renderAsWritten(written) {
@@ -142,7 +147,9 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
   }
 
   return (
-    <Page
+    <MapPage
+      tripId={tripId}
+      dayId={dayId}
       kicker={title}
       title={t('trips.addStop.title')}
       actions={<Button small title={t('common.done')} onPress={() => leaveScreen(navigation)} />}
@@ -183,7 +190,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
       )}
       {!searching && renderSource()}
       <SafetyNotice />
-    </Page>
+    </MapPage>
   );
 });
 

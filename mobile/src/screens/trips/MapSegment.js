@@ -1,26 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hasLocation } from '../../../../domain/geo/points.js';
+import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
 import { reachKmFrom } from '../../../../domain/places/explore.js';
-import { cityOfDay } from '../../../../domain/trips/dayCity.js';
+import { citiesOfDays, cityOfDay } from '../../../../domain/trips/dayCity.js';
 import { isJourney } from '../../../../domain/trips/journeys.js';
 import { endsOfDay } from '../../../../domain/trips/legs.js';
 import { can } from '../../../../domain/trips/members.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
+import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { useTripHours } from '../../api/meals';
-import { Button, Card, Text, toast } from '../../components';
+import { Button, Card, Notice, Pill, PlaceRow, Row, Text, toast } from '../../components';
 import { StopSummary } from '../../components/trips/StopSummary';
 import { TripMap } from '../../components/trips/TripMap';
 import { useLandmarks } from '../../hooks/useLandmarks';
 import { useTranslation } from '../../i18n';
+import { MapCard } from '../../map/SideBySide';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
-import { Plus } from '../../theme/icons';
+import { Compass, Plus } from '../../theme/icons';
 import { SightRow } from '../../components/places/ResultRow';
 import { useShownLegs, useShownTrip } from './shownTrip';
 import { AddChoiceButton } from './AddChoiceButton';
+import { useNearby } from './nearby';
 import { stopFieldsOf } from './venues';
 
 const BUTTON_ROOM = 48;
@@ -57,19 +60,33 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
   const hasJourney = trip.stops.some((stop) => isJourney(stop) && (!day || stop.dayId === dayId));
   const city = cityOfDay(trip, dayId);
   const { landmarks, onViewChange } = useLandmarks(city, trip.stops, reachKmFrom(city, city));
-  const [sightId, setSightId] = useState(null);
-  const sight = !selected && landmarks.find(({ id }) => id === sightId);
-  function choose({ stopId = null, landmark }) {
+  const [showsNearby, setShowsNearby] = useState(false);
+  const shownStops = trip.stops.filter(isOnMap);
+  const nearby = useNearby({ isOn: showsNearby, tripId: trip.id, shownStops, sights: landmarks });
+  const [venueId, setVenueId] = useState(null);
+  const venue = !selected && [...nearby.choices, ...landmarks].find(({ id }) => id === venueId);
+  function choose({ stopId = null, id }) {
     onSelect(stopId);
-    setSightId(landmark?.id);
+    setVenueId(id);
+  }
+  function followView(view) {
+    onViewChange(view);
+    nearby.onViewChange(view);
   }
 
-  const dayIndex = Math.max(
-    0,
-    trip.days.findIndex(({ id }) => id === dayId),
-  );
-  const dayToAddTo = can(trip.role, 'edit') ? { id: trip.days[dayIndex].id, number: dayIndex + 1 } : undefined;
-  const addStop = () => navigation.navigate('AddStop', { tripId: trip.id, dayId: dayToAddTo.id });
+  const mayEdit = can(trip.role, 'edit');
+  const addStop = () => navigation.navigate('AddStop', { tripId: trip.id, dayId: (day ?? trip.days[0]).id });
+
+  function renderCard() {
+    if (venue) return <VenueCard venue={venue} trip={trip} day={mayEdit && (day ?? dayNear(trip, venue))} />;
+    if (!selected) return nearby.lack && <Notice message={t(`map.nearby.${nearby.lack}`)} />;
+    return (
+      <Card onPress={() => onOpenStop(selected.id)} testID="pin-card">
+        <StopSummary stop={selected} state={stateOf(selected)} number={selected.orderIndex + 1} noteLines={1} />
+      </Card>
+    );
+  }
+  const card = renderCard();
 
   return (
     <>
@@ -80,60 +97,78 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
         dayId={dayId}
         destination={city}
         stateOf={stateOf}
-        landmarks={landmarks}
-        selectedId={(selected || sight)?.id}
+        landmarks={showsNearby ? [] : landmarks}
+        choices={nearby.choices}
+        selectedId={(selected || venue)?.id}
         onPinPress={(stopId) => choose({ stopId })}
-        onLandmarkPress={(landmark) => choose({ landmark })}
+        onLandmarkPress={({ id }) => choose({ id })}
+        onChoicePress={(id) => choose({ id })}
         onMapPress={() => choose({})}
-        onViewChange={onViewChange}
+        onViewChange={followView}
         insets={{
           top: BUTTON_ROOM + (hasJourney ? STACK_ROOM : 0),
-          bottom: bottom + (selected || sight ? cardHeight + space.md : 0),
+          bottom: bottom + (card ? cardHeight + space.md : 0),
         }}
         style={StyleSheet.absoluteFill}
       />
-      {dayToAddTo && <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} style={styles.add} />}
-      {(selected || sight) && (
-        <View
-          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
-          style={[styles.overlay, { bottom: bottom + space.md }]}
-        >
-          {sight ? (
-            <LandmarkCard sight={sight} tripId={trip.id} day={dayToAddTo} style={styles.card} />
-          ) : (
-            <Card onPress={() => onOpenStop(selected.id)} testID="pin-card" style={styles.card}>
-              <StopSummary stop={selected} state={stateOf(selected)} number={selected.orderIndex + 1} noteLines={1} />
-            </Card>
-          )}
-        </View>
-      )}
+      <Row wrap style={styles.tools}>
+        {mayEdit && <Button small icon={Plus} title={t('trips.addStop.title')} onPress={addStop} />}
+        <Pill
+          role="checkbox"
+          icon={Compass}
+          title={t('map.nearby.title')}
+          label={t('map.nearby.label')}
+          selected={showsNearby}
+          onPress={() => setShowsNearby(!showsNearby)}
+        />
+      </Row>
+      {card ? (
+        <MapCard bottom={bottom} onHeight={setCardHeight}>
+          {card}
+        </MapCard>
+      ) : null}
     </>
   );
 }
 
-/** A sight that was tapped on the map. With a `day`, one more tap adds it there. */
-function LandmarkCard({ sight, tripId, day, style }) {
+/** Among all days, a place goes to the first day that is spent in the city nearest to it. */
+function dayNear(trip, point) {
+  const distances = citiesOfDays(trip).map((city) => (hasLocation(city) ? distanceM(city, point) : Infinity));
+  return trip.days[distances.indexOf(Math.min(...distances))];
+}
+
+/** A sight or a listed place that was tapped on the map. With a `day`, one more tap adds it there. */
+function VenueCard({ venue, trip, day }) {
   const { t } = useTranslation();
-  const fields = { ...stopFieldsOf(sight), dayId: day?.id };
-  const onAdded = () => toast(t('trips.addStop.added', { title: fields.title, number: day.number }));
+  const navigation = useNavigation();
+  const { place, listedNearby } = venue;
+  const number = trip.days.indexOf(day) + 1;
+  const fields = { ...(place ? stopFieldsFromPlace(place) : stopFieldsOf(venue)), dayId: day?.id };
+  const onAdded = () => toast(t('trips.addStop.added', { title: fields.title, number }));
+  const end = day && (
+    <AddChoiceButton key={venue.id} tripId={trip.id} fields={fields} place={place} onAdded={onAdded} />
+  );
   return (
-    <Card testID="landmark-card" style={style}>
-      {day && <Text variant="kicker">{t('map.addToDay', { number: day.number })}</Text>}
-      <SightRow
-        sight={{ ...sight, distanceM: undefined }}
-        note={
-          sight.listedNearby > 0
-            ? t('search.sights.listed', { count: sight.listedNearby })
-            : t('search.sights.noneListed')
-        }
-        end={day && <AddChoiceButton tripId={tripId} fields={fields} onAdded={onAdded} />}
-      />
+    <Card testID={place ? 'place-card' : 'landmark-card'}>
+      {day && <Text variant="kicker">{t('map.addToDay', { number })}</Text>}
+      {place ? (
+        <PlaceRow
+          place={{ ...place, distanceM: undefined }}
+          end={end}
+          onPress={() => navigation.navigate('Place', { placeId: place.id, tripId: trip.id })}
+        />
+      ) : (
+        <SightRow
+          sight={{ ...venue, distanceM: undefined }}
+          note={listedNearby > 0 ? t('search.sights.listed', { count: listedNearby }) : t('search.sights.noneListed')}
+          end={end}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'box-none' },
-  add: { position: 'absolute', top: 12, left: 12 },
-  card: { width: '100%', maxWidth: 460 },
+  // The map's own buttons are at the right.
+  tools: { position: 'absolute', top: 12, left: 12, right: 60, pointerEvents: 'box-none' },
 });

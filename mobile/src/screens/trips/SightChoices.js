@@ -5,7 +5,9 @@ import { Button, Card, Loaded, Meta, Placeholder, Text } from '../../components'
 import { keepingUnits, SightRow } from '../../components/places/ResultRow';
 import { useTranslation } from '../../i18n';
 import { Landmark, Utensils } from '../../theme/icons';
+import { Pinned } from './Pinned';
 import { lengthText } from './stopForm/LengthField';
+import { spotOf } from './venues';
 
 const FIRST_SHOWN = 15;
 
@@ -47,11 +49,9 @@ export function SightChoices({ near, renderAdd }) {
           <Card>
             <Text variant="kicker">{t('search.sights.near', { name: near.name })}</Text>
             {sights.slice(0, showsAll ? undefined : FIRST_SHOWN).map((sight) => (
-              <Sight
-                key={`${sight.name} ${sight.lat}`}
-                sight={{ ...sight, distanceM: distanceM(near, sight) }}
-                end={renderAdd(sight)}
-              />
+              <Pinned key={`${sight.name} ${sight.lat}`} spot={spotOf(sight)}>
+                <Sight sight={{ ...sight, distanceM: distanceM(near, sight) }} end={renderAdd(sight)} />
+              </Pinned>
             ))}
             {!showsAll && sights.length > FIRST_SHOWN && (
               <Button small kind="soft" title={t('search.sights.more')} onPress={() => setShowsAll(true)} />

@@ -5,6 +5,7 @@ import { Page, RoundButton, Segments, Stack, toast } from '../../components';
 import { DayPills } from '../../components/trips/DayPills';
 import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
+import { SideBySide } from '../../map/SideBySide';
 import { radius, space, themedStyles, WIDE_FROM } from '../../theme';
 import { SyncNotices } from '../../components/sync/SyncNotices';
 import { useChosenDay } from '../../hooks/useLocalTime';
@@ -80,8 +81,8 @@ export const TripFrame = memo(function TripFrame({ tripId, title, days, startDat
 
   return (
     <Page wide={wide} scroll={false} kicker={dateRangeText({ startDate, endDate })} title={title} actions={actions}>
-      <View style={styles.panes}>
-        <Stack gap="xs" style={wide ? styles.sidePane : styles.fill}>
+      <SideBySide map={wide && map}>
+        <Stack gap="xs" style={styles.fill}>
           {!wide && <Segments options={views} value={segment} onChange={setSegment} style={styles.inset} />}
           {days.length > 1 && (
             <DayPills withAll days={days} value={dayId} onChange={setChosenDayId} contentStyle={styles.pills} />
@@ -98,8 +99,7 @@ export const TripFrame = memo(function TripFrame({ tripId, title, days, startDat
             {mapShown && <View style={styles.cover}>{map}</View>}
           </View>
         </Stack>
-        {wide && <View style={styles.mapPane}>{map}</View>}
-      </View>
+      </SideBySide>
       {sheet === 'stop' && <OpenStop stopId={selectedId} onShowOnMap={showOnMap} onClose={closeSheet} />}
       {sheet === 'menu' && <TripMenu onClose={closeSheet} />}
     </Page>
@@ -107,9 +107,7 @@ export const TripFrame = memo(function TripFrame({ tripId, title, days, startDat
 });
 
 const useStyles = themedStyles(() => ({
-  panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1, minWidth: 0 },
-  sidePane: { width: 460 },
   inset: { marginHorizontal: space.md },
   pills: { paddingHorizontal: space.md },
   covered: { opacity: 0, visibility: 'hidden' },
@@ -123,5 +121,4 @@ const useStyles = themedStyles(() => ({
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
-  mapPane: { flex: 1, marginRight: space.md, marginBottom: space.md, overflow: 'hidden', borderRadius: radius.card },
 }));

@@ -40,6 +40,9 @@ export function lodgingsOf({ stops, places }) {
   return [...new Map(lodgings.map((lodging) => [`${lodging.name} ${lodging.lat} ${lodging.lng}`, lodging])).values()];
 }
 
+/** A search result as a pin. */
+export const spotOf = ({ name, lat, lng, type }) => ({ title: name, lat, lng, type: type ?? 'other' });
+
 /** A `geo:` link, or a very long one, has given its position and is not kept. */
 export const storableLink = (link) => webLink.safeParse(link).data ?? null;
 

@@ -1,0 +1,71 @@
+import L from 'leaflet';
+import { labelsWithRoom } from '../../domain/geo/labels.js';
+import { nearestCopy } from './longitudes.js';
+import { svgIcon } from './pinElement.js';
+
+/* global PIN_STYLES */
+
+const ROOM = { choice: { width: 36, height: 36 }, pin: { width: 40, height: 40 }, caption: { width: 104, height: 16 } };
+// A pin's head stands this far above its position, and a caption this far below.
+const HEAD_RISE = 24;
+const CAPTION_DROP = 27;
+
+/**
+ * Places that could be added to a plan. Each stays on its own position, under the plan's pins. Earlier ones get a
+ * button, and a name where that fits too. The rest are dots until the map is zoomed in.
+ */
+export function createChoices(map, onPress) {
+  map.createPane('choices').style.zIndex = 550;
+  const markers = new Map();
+  let state = { choices: [], pins: [] };
+
+  function addMarker({ id, type, title, at }) {
+    const { color, icon } = PIN_STYLES[type] ?? PIN_STYLES.other;
+    const disc = Object.assign(document.createElement('span'), { className: 'disc' });
+    disc.append(svgIcon(icon));
+    const button = Object.assign(document.createElement('button'), { className: 'choice' });
+    button.append(disc, Object.assign(document.createElement('span'), { className: 'name', textContent: title }));
+    button.setAttribute('aria-label', title);
+    button.style.setProperty('--pin', color);
+    L.DomEvent.on(button, 'click dblclick', L.DomEvent.stopPropagation);
+    button.addEventListener('click', () => onPress(id));
+    const anchor = L.divIcon({ html: button, className: 'anchor', iconSize: [0, 0] });
+    const marker = L.marker(at, { icon: anchor, pane: 'choices', keyboard: false, interactive: false }).addTo(map);
+    return { button, marker };
+  }
+
+  function draw() {
+    const middle = map.getCenter().lng;
+    const placed = (point, size, drop = 0) => {
+      const at = [point.lat, nearestCopy(point.lng, middle)];
+      return { ...point, at, ...size, ...map.latLngToContainerPoint(at).add([0, drop]) };
+    };
+    const isChosen = ({ id }) => id === state.selectedId || id === state.pointedId;
+    const { x: width, y: height } = map.getSize();
+    const choices = state.choices.map((choice) => placed(choice, ROOM.choice));
+    const heads = state.pins.map((pin) => placed(pin, ROOM.pin, -HEAD_RISE));
+    const roomy = labelsWithRoom(choices, heads, { width, height });
+    const captions = roomy.map((choice) => placed(choice, ROOM.caption, CAPTION_DROP));
+    const named = labelsWithRoom(captions, [...heads, ...roomy], { width, height });
+    const [allIds, roomyIds, namedIds] = [choices, roomy, named].map((list) => new Set(list.map(({ id }) => id)));
+
+    for (const [id, { marker }] of markers) if (!allIds.has(id) && markers.delete(id)) marker.remove();
+    for (const choice of choices) {
+      if (!markers.has(choice.id)) markers.set(choice.id, addMarker(choice));
+      const { button, marker } = markers.get(choice.id);
+      const isButton = isChosen(choice) || roomyIds.has(choice.id);
+      marker.setLatLng(choice.at).setZIndexOffset((isButton ? 10_000 : 0) + (isChosen(choice) ? 10_000 : 0));
+      button.inert = !isButton;
+      button.setAttribute('aria-pressed', isChosen(choice));
+      button.classList.toggle('is-named', namedIds.has(choice.id));
+    }
+  }
+
+  map.on('moveend', draw);
+  return {
+    show(next) {
+      state = next;
+      draw();
+    },
+  };
+}
