@@ -20,7 +20,8 @@ const LOCAL_TIMES = {
   PT: { dinner: '20:00' },
 };
 
-const timeOfMeal = (trip, day, meal) => LOCAL_TIMES[cityOfDay(trip, day.id).countryCode]?.[meal] ?? USUAL_TIMES[meal];
+export const timeOfMeal = (trip, day, meal) =>
+  LOCAL_TIMES[cityOfDay(trip, day.id).countryCode]?.[meal] ?? USUAL_TIMES[meal];
 
 const UNPLANNED = ['gap', 'off', 'packFood'];
 
