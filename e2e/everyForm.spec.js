@@ -42,6 +42,12 @@ const ROWS = {
     await fill(page, { 'Your name': 'Maria Rossi' });
     return { page, press: 'Save', write: ['PATCH', /me$/], shows: 'Maria Rossi' };
   },
+  async DinersScreen({ phone, user }) {
+    const page = await phone(user, '/profile');
+    await button(page, 'Who is eating').click();
+    await page.getByRole('switch', { name: 'My child has celiac disease' }).click();
+    return { page, press: 'Save', write: ['PATCH', /me$/], shows: 'Change password' };
+  },
   async ChangePasswordScreen({ phone, user }) {
     const page = await phone(user, '/profile/password');
     await fill(page, { 'Current password': PASSWORD, 'New password': 'buckwheat galettes' });

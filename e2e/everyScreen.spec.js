@@ -205,6 +205,7 @@ const TOURS = [
       ['Profile', '/profile'],
       ['Paywall', '/plus'],
       ['ChangeName', '/profile/name'],
+      ['Diners', '/profile/who-is-eating'],
       ['ChangePassword', '/profile/password'],
       ['Credits', '/profile/credits'],
       ['HiddenContributors', '/hidden-contributors'],

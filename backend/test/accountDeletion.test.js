@@ -56,6 +56,7 @@ async function setUp(t) {
 
 async function useAlertsAndReports({ api, leaver, friend, own, theirs }) {
   await leaver.post('/wishlist', { cityId: ROME.cityId });
+  await leaver.patch('/me', { diners: [{ who: 'child', avoids: ['shellfish'] }] });
   await leaver.put('/me/location', PANTHEON);
   await leaver.put('/me/quiet-hours', { start: '22:00', end: '07:00', timeZone: 'Europe/Rome' });
   await leaver.put('/push/device', { token: 'Own device' });
@@ -95,7 +96,7 @@ test('no table and no media file holds anything of a deleted account', async (t)
 
   const needles = [
     ...[leaver.id, leaver.email, NAME, '47.123456', own.trip.id, own.stop.id, own.shared.id, pending.inviteCode],
-    ...['Own title', 'Own note', 'Own stop', 'Own summary', 'Own device', reel.id],
+    ...['Own title', 'Own note', 'Own stop', 'Own summary', 'Own device', 'shellfish', reel.id],
   ];
   const holdingBefore = await tablesHolding(api.db, needles);
   assert.deepEqual(

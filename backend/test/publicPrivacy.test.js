@@ -91,6 +91,7 @@ async function plantTrip(api, plan) {
   const names = [word(), word(), word()];
   const owner = await api.user(names[0], { plus: true, homeLat: home.lat, homeLng: home.lng });
   const editor = await api.user(names[1], { email: `${word()}@example.com` });
+  await owner.patch('/me', { diners: [{ who: 'child', avoids: ['shellfish'] }] });
   const startDate = addDays('2041-01-01', planted % 3000);
   const notes = plan.notesPrivate.map((notePrivate) => ({ note: word(), notePrivate }));
   const trip = await createTrip(owner, { title: word(), startDate, endDate: addDays(startDate, 2), ...notes[0] });
@@ -100,7 +101,17 @@ async function plantTrip(api, plan) {
 
   const secrets = new Set([
     ...[owner, editor].flatMap(({ id, email, token }) => [id, email, token]),
-    ...[...names, home.lat, home.lng, trip.id, trip.members[0].id, member.id, invite.id, invite.inviteCode],
+    ...[
+      ...names,
+      'shellfish',
+      home.lat,
+      home.lng,
+      trip.id,
+      trip.members[0].id,
+      member.id,
+      invite.id,
+      invite.inviteCode,
+    ],
     ...trip.days.flatMap((day) => [day.id, day.date]),
     ...notes.filter(({ notePrivate }) => notePrivate).map(({ note }) => note),
   ]);

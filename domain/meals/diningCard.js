@@ -1,6 +1,5 @@
-import { ENGLISH, TRANSLATIONS } from './diningCardTexts.js';
-
-const PARAGRAPHS = ['avoid', 'crossContact', 'traps', 'ask'];
+import { CARDS } from './cards/index.js';
+import { DEFAULT_DINER } from './diners.js';
 
 const COUNTRIES = {
   it: 'IT SM VA',
@@ -13,6 +12,14 @@ const COUNTRIES = {
   el: 'GR CY',
   ar: 'EG MA TN DZ LY JO LB SY IQ PS SA AE QA KW BH OM YE SD',
   ja: 'JP',
+  zh: 'CN',
+  'zh-Hant': 'TW HK MO',
+  ko: 'KR',
+  th: 'TH',
+  tr: 'TR',
+  pl: 'PL',
+  cs: 'CZ',
+  hr: 'HR BA',
   en: 'US GB IE CA AU NZ ZA SG MT JM BS BB VI',
 };
 
@@ -49,20 +56,35 @@ const REGIONS = [
   { countryCode: 'CH', language: 'it', contains: ({ lat, lng }) => lat < 46.4 && lng > 8.5 && lng < 9.3 },
 ];
 
-const TEXTS = { ...TRANSLATIONS, en: ENGLISH };
-
-export const CARD_LANGUAGES = Object.entries(TEXTS).map(([code, { name }]) => ({ code, name }));
+export const CARD_LANGUAGES = Object.keys(CARDS);
 
 /** The language of a city, or undefined when there is no card for it. */
 export const cardLanguageOf = (city) =>
   REGIONS.find(({ countryCode, contains }) => countryCode === city.countryCode && contains(city))?.language ??
   Object.keys(COUNTRIES).find((code) => COUNTRIES[code].split(' ').includes(city.countryCode));
 
-const wording = (text) => ({ headline: text.headline, paragraphs: PARAGRAPHS.map((key) => text[key]) });
+function wording(card, { who, avoids }) {
+  const paragraph = (kind) => ({ kind, text: card[kind] });
+  const foods = { kind: 'foods', text: card.alsoAvoid, items: avoids.map((food) => card.foods[food]) };
+  return {
+    headline: card.headlines[who],
+    sections: [
+      paragraph('avoid'),
+      ...(avoids.length > 0 ? [foods] : []),
+      paragraph('crossContact'),
+      paragraph('traps'),
+      { kind: 'questions', items: card.questions },
+      paragraph('ask'),
+    ],
+  };
+}
 
-/** A card's `headline` and `paragraphs`, and the same in `english` unless it is in English already. */
-export function diningCard(code) {
-  const text = TEXTS[code];
-  const english = code === 'en' ? null : wording({ ...ENGLISH, traps: text.trapsInEnglish });
-  return { ...wording(text), rightToLeft: Boolean(text.rightToLeft), english };
+/**
+ * The card that speaks for a diner: its `headline`, and `sections` of a `kind` with a `text`, `items` or both.
+ * The same is in `english`, unless the card is in English already.
+ */
+export function diningCard(language, diner = DEFAULT_DINER) {
+  const card = CARDS[language];
+  const english = language === 'en' ? null : wording({ ...CARDS.en, traps: card.trapsInEnglish }, diner);
+  return { ...wording(card, diner), rightToLeft: Boolean(card.rightToLeft), english };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { DINERS, FOODS } from '../meals/diners.js';
 import { refusal } from '../messages.js';
 import { flag, instant, latitude, longitude, optionalText, requiredText } from './common.js';
 
@@ -41,6 +42,17 @@ export const passwordChange = z.object({ currentPassword, newPassword });
 
 const radiusError = { error: 'The home radius must be from 1 to 50 km.' };
 
+const isDistinct = (values) => new Set(values).size === values.length;
+
+const diner = z.object({
+  who: z.enum(DINERS),
+  avoids: z.array(z.enum(FOODS)).refine(isDistinct, { error: 'Give each food once.' }).default([]),
+});
+
+const diners = z
+  .array(diner)
+  .refine((list) => isDistinct(list.map(({ who }) => who)), { error: 'Give each person once.' });
+
 export const profileChanges = z
   .object({
     displayName,
@@ -50,6 +62,7 @@ export const profileChanges = z
     alertEvents: flag,
     alertFoodTrucks: flag,
     alertNewSpots: flag,
+    diners,
     disclaimerAcceptedAt: instant('disclaimerAcceptedAt').nullable(),
   })
   .partial()

@@ -1,16 +1,41 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DINERS, FOODS } from '../meals/diners.js';
 import { CARD_LANGUAGES, cardLanguageOf, diningCard } from '../meals/diningCard.js';
 
-test('every card has each paragraph, with English below it, and never says "safe"', () => {
-  assert.equal(CARD_LANGUAGES.length, 11);
-  for (const { code } of CARD_LANGUAGES) {
-    const card = diningCard(code);
-    assert.equal(card.english === null, code === 'en');
-    for (const { headline, paragraphs } of [card, card.english ?? card])
-      for (const text of [headline, ...paragraphs]) assert.doesNotMatch(text, /^$|\bsafe/i);
+const linesOf = ({ headline, sections }) => [
+  headline,
+  ...sections.flatMap(({ kind, text, items = [] }) => (kind === 'questions' ? items : [text, ...items])),
+];
+
+test('every card says everything for every diner, line for line with its English, and never "safe"', () => {
+  assert.equal(CARD_LANGUAGES.length, 19);
+  for (const language of CARD_LANGUAGES) {
+    const cards = DINERS.map((who) => diningCard(language, { who, avoids: FOODS }));
+    assert.equal(new Set(cards.map(({ headline }) => headline)).size, DINERS.length, language);
+    for (const card of cards) {
+      assert.equal(card.english === null, language === 'en');
+      for (const lines of [card, card.english ?? card].map(linesOf)) {
+        assert.equal(new Set(lines).size, 9 + FOODS.length, language);
+        for (const line of lines) assert.doesNotMatch(line, /^$|\bsafe/i);
+      }
+    }
   }
-  assert.match(diningCard('ja').english.paragraphs.join(), /soy sauce/);
+});
+
+test('a card names only its diner’s foods, and says "I" only for the user', () => {
+  const card = diningCard('it', { who: 'child', avoids: ['egg'] });
+  const foodsOn = ({ sections }) => sections.find(({ kind }) => kind === 'foods')?.items;
+  assert.deepEqual([card, card.english, diningCard('it')].map(foodsOn), [['uova'], ['eggs'], undefined]);
+  assert.doesNotMatch(linesOf(card.english).join(), /\bI\b|my food/);
+});
+
+test('the cards for East Asia warn of soy sauce', () => {
+  const soySauce = { ja: '醤油', zh: '酱油', 'zh-Hant': '醬油', ko: '간장', th: 'ซีอิ๊ว' };
+  for (const [language, word] of Object.entries(soySauce)) {
+    assert.ok(linesOf(diningCard(language)).join().includes(word), language);
+    assert.match(linesOf(diningCard(language).english).join(), /soy sauce/);
+  }
 });
 
 test('the language follows the destination’s country and region', () => {
@@ -20,10 +45,11 @@ test('the language follows the destination’s country and region', () => {
     { countryCode: 'CH', lat: 46.2, lng: 6.15 },
     { countryCode: 'CH', lat: 47.37, lng: 8.55 },
     { countryCode: 'BE', lat: 51.22, lng: 4.4 },
+    { countryCode: 'TW' },
     { countryCode: 'MN' },
     { countryCode: null },
   ];
-  assert.deepEqual(destinations.map(cardLanguageOf), ['it', 'pt', 'fr', 'de', 'nl', undefined, undefined]);
+  assert.deepEqual(destinations.map(cardLanguageOf), ['it', 'pt', 'fr', 'de', 'nl', 'zh-Hant', undefined, undefined]);
 });
 
 test('the card is French in Québec and English in the rest of Canada', () => {

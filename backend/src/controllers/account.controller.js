@@ -15,7 +15,8 @@ export const show = async ({ db, user, now }) => presentUser(await findUser(db, 
 
 export async function update(context) {
   const { db, user } = context;
-  const { disclaimerAcceptedAt, ...body } = context.body;
+  const { disclaimerAcceptedAt, diners, ...body } = context.body;
+  if (diners) body.dinersJson = JSON.stringify(diners);
   if (Object.keys(body).length > 0) await updateUser(db, user.id, body);
   if (body.displayName) await reviseTripsOfUser(db, user.id);
   if (body.homeLat !== undefined) await withdrawFromPublicationsOf(db, user.id);

@@ -28,6 +28,7 @@ import * as replyDigests from './98-reply-digests.js';
 import * as staysAndJourneys from './99-stays-and-journeys.js';
 import * as ideas from './a1-ideas.js';
 import * as visitReports from './a4-visit-reports.js';
+import * as diners from './a6-diners.js';
 import * as placeFood from './a6-place-food.js';
 
 /** Every migration, under the name that databases have stored for it. They run in name order. */
@@ -62,5 +63,6 @@ export const migrations = {
   '99-stays-and-journeys': staysAndJourneys,
   'a1-ideas': ideas,
   'a4-visit-reports': visitReports,
+  'a6-diners': diners,
   'a6-place-food': placeFood,
 };

@@ -1,4 +1,4 @@
-// The text index of public places: one row for each word of a name.
+// The text index of public places: one row for each word of a name or a kind of food.
 import { inChunks, isAmong, isOneOf, pastPrefix } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { preparedByShape } from '../db/prepared.js';
@@ -14,15 +14,17 @@ const FAR_ROWS = 150;
 export async function indexPlaces(db, places) {
   const rows = places
     .filter(({ source }) => source !== 'user')
-    .flatMap(({ id, name, category, lat, lng }) =>
-      [...new Set(placeWordsOf(`${name} ${category ?? ''}`).flatMap((word) => [word, ...tailsOf(word)]))].map(
-        (word) => ({
-          word,
-          placeId: id,
-          lat,
-          lng,
-        }),
-      ),
+    .flatMap(({ id, name, latinName, category, cuisine, lat, lng }) =>
+      [
+        ...new Set(
+          placeWordsOf([name, latinName, category, cuisine].join(' ')).flatMap((word) => [word, ...tailsOf(word)]),
+        ),
+      ].map((word) => ({
+        word,
+        placeId: id,
+        lat,
+        lng,
+      })),
     );
   for (const chunk of inChunks(rows)) await db.insertInto('placeWords').values(chunk).execute();
 }

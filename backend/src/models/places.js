@@ -9,7 +9,7 @@ import { reviseTripsAtPlaces } from './trips.js';
 import { lockVenues, settleVenues } from './venues.js';
 import { findById, updateById, valuesOf } from './queries.js';
 
-const INDEXED = ['name', 'category', 'lat', 'lng'];
+const INDEXED = ['name', 'latinName', 'category', 'cuisine', 'lat', 'lng'];
 
 const isPublic = ({ source }) => source !== 'user';
 
@@ -29,7 +29,7 @@ export async function insertPlaces(db, places) {
       .insertInto('places')
       .values(chunk.map((place) => ({ ...place, ...levelColumns(place), ...lookupColumns(place) })))
       .onConflict((conflict) => conflict.doNothing())
-      .returning(['id', 'name', 'category', 'address', 'source', 'lat', 'lng'])
+      .returning(['id', 'address', 'source', ...INDEXED])
       .execute();
     await indexPlaces(db, inserted);
     await settleVenues(db, inserted.filter(isPublic));

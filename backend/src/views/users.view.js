@@ -1,5 +1,8 @@
 import { planInForce } from '../../../domain/accounts/plans.js';
 
+/** Who has celiac disease and what else they avoid. It is health data, for its owner alone. */
+export const dinersOf = (user) => JSON.parse(user.dinersJson ?? '[]');
+
 /** A user as they see themselves. A column is private until it is listed here. */
 export const presentUser = (user, nowMs) => ({
   id: user.id,
@@ -15,6 +18,7 @@ export const presentUser = (user, nowMs) => ({
   alertEvents: user.alertEvents,
   alertFoodTrucks: user.alertFoodTrucks,
   alertNewSpots: user.alertNewSpots,
+  diners: dinersOf(user),
   pushToken: user.pushToken,
   createdAt: user.createdAt,
 });

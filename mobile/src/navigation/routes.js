@@ -54,6 +54,7 @@ const TABLE = [
   { name: 'Profile', path: 'profile', tab: true, load: () => import('../screens/account/ProfileScreen') },
   { name: 'Paywall', path: 'plus', load: () => import('../screens/account/PaywallScreen') },
   { name: 'ChangeName', path: 'profile/name', load: () => import('../screens/account/ChangeNameScreen') },
+  { name: 'Diners', path: 'profile/who-is-eating', load: () => import('../screens/account/DinersScreen') },
   { name: 'ChangePassword', path: 'profile/password', load: () => import('../screens/account/ChangePasswordScreen') },
   { name: 'Credits', path: 'profile/credits', load: () => import('../screens/account/CreditsScreen') },
   { name: 'DeleteAccount', path: 'delete-account', load: () => import('../screens/account/DeleteAccountScreen') },

@@ -3,6 +3,7 @@ import { usePlace } from '../../api/explore';
 import { Button, Card, ListRow, LoadingPage, Notice, Page, Row, Text } from '../../components';
 import { ReportButton } from '../../components/community/ReportButton';
 import { PlacePhotos } from '../../components/photos/StopPhotos';
+import { OtherDiets } from '../../components/places/OtherDiets';
 import { SavePlaceButton } from '../../components/places/SavePlaceButton';
 import { VenueCard } from '../../components/places/VenueCard';
 import { i18n, useTranslation } from '../../i18n';
@@ -54,6 +55,7 @@ export default function PlaceScreen({ route, navigation }) {
         )}
       </ClaimCard>
       <VenueCard place={place} />
+      <OtherDiets place={place} />
       {visits.length > 0 && (
         <Card>
           <Text variant="heading">{t('explore.visits.title')}</Text>

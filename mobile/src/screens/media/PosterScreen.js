@@ -1,14 +1,15 @@
-import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { PHOTO_LIMITS } from '../../../../domain/media/photos.js';
 import { posterOf } from '../../../../domain/media/poster.js';
 import { photoQuery } from '../../api/media';
-import { Button, Card, LoadingPage, Notice, Page, SwitchRow, Text, toast, toastError } from '../../components';
+import { Button, Card, LoadingPage, Notice, Page, SwitchRow, Text } from '../../components';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
+import { ForExport } from '../../components/ui/ForExport';
+import { useImageExport } from '../../hooks/useImageExport';
 import { useLandmarks } from '../../hooks/useLandmarks';
 import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
@@ -17,7 +18,6 @@ import { shareFile } from '../../services/share';
 import { useTrip } from '../../sync';
 import { space } from '../../theme';
 import { usePhotoChoice, useShownStops } from './choosing';
-import { ForExport } from './poster/ForExport';
 import { fitFrame } from './poster/mapFrame';
 import { loadMapShapes } from './poster/mapShapes';
 import { posterPins } from './poster/pins';
@@ -30,7 +30,6 @@ const REGION_ZOOM = 7;
 
 function PosterMaker({ trip }) {
   const { t } = useTranslation();
-  const poster = useRef(null);
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * space.md);
   const [withDoubtful, setWithDoubtful] = useState(false);
   const { shown, hasDoubtful, isChecking } = useShownStops(trip, { withDoubtful });
@@ -52,16 +51,7 @@ function PosterMaker({ trip }) {
     gcTime: 0,
   });
 
-  const exporting = useMutation({
-    async mutationFn(deliver) {
-      const uri = await captureRef(poster, { format: 'png' }).catch(() =>
-        Promise.reject(new Error(t('media.poster.failed'))),
-      );
-      return deliver({ uri, name: `${trip.title}.png`, mimeType: 'image/png' });
-    },
-    onSuccess: (message) => message && toast(message),
-    onError: toastError,
-  });
+  const [poster, exporting] = useImageExport(trip.title, t('media.poster.failed'));
   const busy = exporting.isPending || isChecking || shapes.isLoading || images.some((image) => image.isLoading);
   const maskedCount = trip.stops.length - shown.length;
   const footer = (

@@ -6,7 +6,7 @@ const EXPORT_PIXELS = 1080;
 /** Shows its children, and points `ref` at what to capture. A coarse screen captures an enlarged copy, out of sight. */
 export function ForExport({ ref, width, children }) {
   const [height, setHeight] = useState(0);
-  const scale = Math.round(EXPORT_PIXELS / (width * PixelRatio.get()));
+  const scale = width > 0 ? Math.round(EXPORT_PIXELS / (width * PixelRatio.get())) : 1;
   const isSharp = scale <= 1;
   return (
     <>

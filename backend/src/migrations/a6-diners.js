@@ -1,0 +1,5 @@
+import { columnTypes } from '../db/columns.js';
+
+export async function up(db) {
+  await db.schema.alterTable('users').addColumn('dinersJson', columnTypes(db).text).execute();
+}

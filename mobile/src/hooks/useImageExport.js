@@ -1,0 +1,21 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { captureRef } from 'react-native-view-shot';
+import { toast, toastError } from '../components';
+
+/**
+ * Gives the `ref` for a ForExport, and a mutation that takes a picture of it: `mutate(saveImage)` or `mutate(shareFile)`.
+ * `failure` is the message for a picture that could not be made.
+ */
+export function useImageExport(name, failure) {
+  const ref = useRef(null);
+  const exporting = useMutation({
+    async mutationFn(deliver) {
+      const uri = await captureRef(ref, { format: 'png' }).catch(() => Promise.reject(new Error(failure)));
+      return deliver({ uri, name: `${name}.png`, mimeType: 'image/png' });
+    },
+    onSuccess: (message) => message && toast(message),
+    onError: toastError,
+  });
+  return [ref, exporting];
+}
