@@ -8,7 +8,7 @@ import { changeDetails, dayEdits, nextVersion, pick, withMealsSwitched } from '.
 import { compareTripsOn } from '../../../domain/trips/today.js';
 import { limitReached, parseInput, staleWrite } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
-import { clientHas, Serialized } from '../http/respond.js';
+import { Serialized } from '../http/respond.js';
 import { requireTripAction } from '../middleware/tripAccess.js';
 import { changeKey, listChanges, recordChange } from '../models/changes.js';
 import { deleteCollision } from '../models/collisions.js';
@@ -19,14 +19,7 @@ import { decideEdit } from '../services/trips/collisions.js';
 import { askForStreets } from '../services/trips/coverage.js';
 import { createTrip, destinationFields, requireCity } from '../services/trips/creation.js';
 import { changeTripDates, undoDateChange } from '../services/trips/dates.js';
-import {
-  loadTripView,
-  presentChange,
-  presentDay,
-  renderTrip,
-  renderTripSummary,
-  tripTag,
-} from '../views/trips.view.js';
+import { loadTripView, presentChange, presentDay, renderTrip, renderTripSummary } from '../views/trips.view.js';
 
 const listKey = z.object({ id: z.string(), startDate: z.string(), endDate: z.string() });
 
@@ -54,10 +47,7 @@ export async function create(context) {
   return loadTripView(context.db, id, 'owner');
 }
 
-export function show({ server, req, trip }) {
-  const etag = tripTag(trip);
-  return clientHas(req, etag) ? new Serialized('', etag) : renderTrip(server, trip);
-}
+export const show = ({ server, trip }) => renderTrip(server, trip);
 
 // Any editor may change these, and they share the note's version.
 const QUEUED_FIELDS = ['note', 'notePrivate', 'travelMode'];

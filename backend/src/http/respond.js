@@ -4,11 +4,20 @@ import { notFound } from './errors.js';
 const COMPRESS_FROM_BYTES = 4096;
 const compress = compression({ level: 1 });
 
+const enveloped = (json) => `{"success":true,"data":${json}}`;
+
 /** Data that is already JSON text, such as a cached trip. A matching `etag` gives a 304. */
 export class Serialized {
+  #body;
+
   constructor(json, etag) {
     this.json = json;
     this.etag = etag;
+  }
+
+  /** The whole reply as bytes. They are kept, since encoding the text is most of the cost of sending it again. */
+  get body() {
+    return (this.#body ??= Buffer.from(enveloped(this.json)));
   }
 }
 
@@ -26,7 +35,7 @@ export function sendData(req, res, status, data) {
       return;
     }
   }
-  const body = `{"success":true,"data":${toJson(data)}}`;
+  const body = data instanceof Serialized && data.etag ? data.body : enveloped(toJson(data));
   res.statusCode = status;
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
   if (body.length < COMPRESS_FROM_BYTES) res.end(body);

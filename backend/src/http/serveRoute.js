@@ -4,12 +4,14 @@ import { authenticate, signInRequired } from '../middleware/authenticate.js';
 import { fairShareOf } from '../middleware/fairShare.js';
 import { runOnce } from '../middleware/idempotency.js';
 import { readJsonBody, refuseNul } from '../middleware/jsonBody.js';
+import { backlogOf } from '../middleware/overload.js';
 import { limitRequests, withAttemptLimits } from '../middleware/rateLimits.js';
 import { requireStorageBudget } from '../middleware/storageBudget.js';
 import { authorizeTrip, withdrawPrivateContent } from '../middleware/tripAccess.js';
 import { isSuspended } from '../models/suspensions.js';
+import { tripTag } from '../views/trips.view.js';
 import { forbidden, parseInput } from './errors.js';
-import { sendData } from './respond.js';
+import { clientHas, sendData, Serialized } from './respond.js';
 
 // Some platforms write UUIDs in capitals.
 const ID_PARAMS = ['id', 'placeId'];
@@ -36,7 +38,9 @@ export function serveRoute(server, route) {
   const auth = route.auth ?? 'user';
   const removes = route.removes ?? route.method === 'delete';
   // Files, uploads, passwords and routing mostly wait, and have limits of their own.
-  const takesTurns = server.settings.rateLimits && !route.raw && (route.transaction !== false || Boolean(route.trip));
+  const mostlyWaits = route.raw || (route.transaction === false && !route.trip);
+  const takesTurns = server.settings.rateLimits && !mostlyWaits;
+  const backlog = backlogOf(server);
 
   /** The access check, then the controller, then the privacy step. */
   async function run(context) {
@@ -50,7 +54,8 @@ export function serveRoute(server, route) {
 
   function perform(context, write) {
     const work = () => (transactional ? runOnce(context, write) : write(context));
-    return route.limits ? withAttemptLimits(context, route.limits, work) : work();
+    const done = route.limits ? withAttemptLimits(context, route.limits, work) : work();
+    return mostlyWaits ? done : backlog.waitFor(done);
   }
 
   function reply({ req, res }, data) {
@@ -71,11 +76,14 @@ export function serveRoute(server, route) {
     req.routePattern = route.path;
     const now = server.now();
     res.setHeader('Server-Time', now);
-    const user = auth === 'none' ? undefined : await authenticate(server.db, req, now);
+    backlog.requireRoom();
+    const user = auth === 'none' ? undefined : await backlog.waitFor(authenticate(server.db, req, now, route));
     const caller = user?.id ?? req.ip;
     await limitRequests(server, caller);
     if (!user && (auth === 'user' || auth === 'moderator')) throw signInRequired();
     if (auth === 'moderator' && !user.isModerator) throw forbidden('Only moderators can do this.');
+    const etag = user?.polled && tripTag(user.polled);
+    if (etag && clientHas(req, etag)) return reply({ req, res }, new Serialized('', etag));
     refuseNul(req.url);
     for (const name of ID_PARAMS) if (req.params[name]) req.params[name] = req.params[name].toLowerCase();
 

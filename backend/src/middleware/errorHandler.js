@@ -21,7 +21,8 @@ function toRefusal(error) {
 export const errorHandler = (log) => (error, req, res, _next) => {
   const { status, code, message, data } = toRefusal(error);
   // Only these fields: a database error's details can quote what users typed.
-  if (status >= 500) log.error({ route: req.routePattern, code: error.code, stack: error.stack }, 'request failed');
+  if (status >= 500 && code !== 'overloaded')
+    log.error({ route: req.routePattern, code: error.code, stack: error.stack }, 'request failed');
   if (res.headersSent) {
     res.destroy();
     return;

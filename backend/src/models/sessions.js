@@ -1,5 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
-import { preparedOne } from '../db/prepared.js';
+import { batched } from '../db/batched.js';
+import { textsIn } from '../db/columns.js';
+import { sql } from '../db/kysely.js';
+import { prepared } from '../db/prepared.js';
 import { keepLatest, upsert } from './queries.js';
 
 /** A session is stored under its token's hash, so a copy of the database signs nobody in. */
@@ -14,16 +17,39 @@ export async function createSession(db, userId, createdAt) {
   return token;
 }
 
-const selectCaller = preparedOne((db, $) =>
+const SESSION_ID_LENGTH = sessionIdOf('').length;
+
+// Each key is a session's id, followed by the id of the trip that it is polling, if any.
+const selectCallers = prepared((db, $) =>
   db
-    .selectFrom('sessions')
+    .selectFrom(textsIn(db, $.keys).as('asked'))
+    .innerJoin('sessions', (join) =>
+      join.on('sessions.id', '=', sql`substr(asked.value, 1, ${sql.lit(SESSION_ID_LENGTH)})`),
+    )
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'users.isModerator', 'users.plusExpiresAt', 'sessions.lastUsedMs'])
-    .where('sessions.id', '=', $.id),
+    .leftJoin('tripMembers', (join) =>
+      join
+        .onRef('tripMembers.userId', '=', 'users.id')
+        .on('tripMembers.state', '=', sql.lit('active'))
+        .on('tripMembers.tripId', '=', sql`substr(asked.value, ${sql.lit(SESSION_ID_LENGTH + 1)})`),
+    )
+    .leftJoin('trips', 'trips.id', 'tripMembers.tripId')
+    .select(['asked.value as key', 'users.id', 'users.isModerator', 'users.plusExpiresAt', 'sessions.lastUsedMs'])
+    .select(['tripMembers.role', 'trips.revision', 'trips.updatedAt']),
 );
 
-/** Only what every request needs. `findUser` has the rest. */
-export const findUserByToken = (db, token) => selectCaller(db, { id: sessionIdOf(token) });
+const findCaller = batched((db, keys) => selectCallers(db, { keys: JSON.stringify(keys) }));
+
+/**
+ * Only what every request needs. `findUser` has the rest. `polled` is the user's role in that trip and its version,
+ * so that a poll of an unchanged trip needs no other read.
+ */
+export async function findUserByToken(db, token, polledTripId = '') {
+  const row = await findCaller(db, sessionIdOf(token) + polledTripId);
+  if (!row) return undefined;
+  const { id, isModerator, plusExpiresAt, lastUsedMs, role, revision, updatedAt } = row;
+  return { id, isModerator, plusExpiresAt, lastUsedMs, polled: role && { role, revision, updatedAt } };
+}
 
 export const deleteSession = (db, token) => db.deleteFrom('sessions').where('id', '=', sessionIdOf(token)).execute();
 

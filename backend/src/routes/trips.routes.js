@@ -9,6 +9,7 @@ export default [
     summary:
       'The trip with its `days`, `stops`, `members` and `places`. Send its ETag as If-None-Match to get 304 while it is unchanged.',
     trip: { action: 'read' },
+    polled: true,
   }),
   get('/trips', trips.list, {
     summary: 'Own and shared trips, current and upcoming ones first.',

@@ -38,8 +38,8 @@ const recordUse = ({ db, req, now }, token, userId) =>
     .catch((error) => isStorageOutage(error) || Promise.reject(error));
 
 /** The token's user, unless it has gone unused too long. Use is written once a day, so other reads cost no write. */
-export async function resumeSession(context, token) {
-  const user = await findUserByToken(context.db, token);
+export async function resumeSession(context, token, polledTripId) {
+  const user = await findUserByToken(context.db, token, polledTripId);
   if (!user) return undefined;
   const idleMs = context.now - (user.lastUsedMs ?? context.now);
   if (idleMs >= IDLE_MS) return undefined;
