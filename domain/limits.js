@@ -11,6 +11,9 @@ export const LIMITS = {
   stopsPerTrip: 2000,
   ideasPerTrip: 500,
   ideasBatchKb: 1500,
+  visitComment: 500,
+  visitReports: 2000,
+  placeMarks: 2000,
   passwordMin: 8,
   // bcrypt ignores everything past this, so longer passwords are refused.
   passwordBytes: 72,

@@ -29,6 +29,7 @@ export const MESSAGES = {
   arrivesEarly: 'The arrival cannot be before the departure. Give each in its own local time.',
   tags: 'Pick at most {{max}} tags.',
   quietHours: 'Quiet hours must end at another time than they start.',
+  futureVisit: 'The date of the visit cannot be in the future.',
   labels: {
     activity: 'The activity',
     address: 'The address',
@@ -37,6 +38,7 @@ export const MESSAGES = {
     checkOut: 'The check-out date',
     seat: 'The seat',
     serviceNumber: 'The number',
+    comment: 'The comment',
     description: 'The description',
     destination: 'The destination',
     end: 'The end',
@@ -51,6 +53,7 @@ export const MESSAGES = {
     start: 'The start',
     summary: 'The summary',
     title: 'The title',
+    visitDate: 'The date of the visit',
     venueName: 'The venue’s name',
   },
 };

@@ -57,6 +57,13 @@ async function setUp(t) {
 async function useAlertsAndReports({ api, leaver, friend, own, theirs }) {
   await leaver.post('/wishlist', { cityId: ROME.cityId });
   await leaver.patch('/me', { diners: [{ who: 'child', avoids: ['shellfish'] }] });
+  const { id: placeId } = await addPlace(api, { name: 'Visited kitchen' });
+  await leaver.put(`/places/${placeId}/visit-report`, {
+    visitedOn: '2029-11-17',
+    outcome: 'ill',
+    comment: 'Own visit',
+  });
+  await leaver.put(`/places/${placeId}/mark`, { mark: 'never_again' });
   await leaver.put('/me/location', PANTHEON);
   await leaver.put('/me/quiet-hours', { start: '22:00', end: '07:00', timeZone: 'Europe/Rome' });
   await leaver.put('/push/device', { token: 'Own device' });
@@ -76,7 +83,7 @@ async function useAlertsAndReports({ api, leaver, friend, own, theirs }) {
 
 const TABLES_IN_USE = `users sessions replies trips tripMembers tripDays stops tripChanges stopMasks publications
   publicationCopiers listings listingWords places savedPlaces photos reels wishlistCities userLocations quietHours
-  pushDevices alerts events truckStops reports moderationCases mutedContributors`.split(/\s+/);
+  pushDevices alerts events truckStops reports moderationCases mutedContributors visitReports placeMarks`.split(/\s+/);
 
 test('no table and no media file holds anything of a deleted account', async (t) => {
   const world = await setUp(t);
@@ -97,6 +104,7 @@ test('no table and no media file holds anything of a deleted account', async (t)
   const needles = [
     ...[leaver.id, leaver.email, NAME, '47.123456', own.trip.id, own.stop.id, own.shared.id, pending.inviteCode],
     ...['Own title', 'Own note', 'Own stop', 'Own summary', 'Own device', 'shellfish', reel.id],
+    ...['Own visit', '2029-11', 'never_again'],
   ];
   const holdingBefore = await tablesHolding(api.db, needles);
   assert.deepEqual(

@@ -21,6 +21,7 @@ const ROWS = {
   'delete /trips/:id': [MANAGE],
   'get /trips/:id/history': [READ],
   'get /trips/:id/dining': [READ],
+  'get /trips/:id/visits': [READ],
   'post /trips/:id/drive-food': [READ, { body: ({ days, stops }) => ({ line: [stops, stops], date: days.date }) }],
   'post /trips/:id/duplicate': [[201, 201, 201], { body: () => ({ startDate: '2031-06-01' }) }],
   'get /trips/:id/coverage': [READ],

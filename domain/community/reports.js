@@ -1,4 +1,4 @@
-export const REPORT_TARGETS = ['place', 'event', 'truck_stop', 'trip'];
+export const REPORT_TARGETS = ['place', 'event', 'truck_stop', 'trip', 'visit_report'];
 
 export const REPORT_REASONS = ['closed', 'wrong_info', 'duplicate', 'abuse'];
 

@@ -113,3 +113,17 @@ export function settleClaims(listings) {
   }
   return settled;
 }
+
+/**
+ * Maps each listing's id to its venue's, given the `claims` of `settleClaims`. A hidden listing has no part in a
+ * claim, but what travellers reported there still belongs to the venue, if another of its listings is in view.
+ */
+export function venueIdsOf(listings, claims) {
+  const visible = listings.some(({ hidden }) => hidden) ? listings.filter(({ hidden }) => !hidden) : [];
+  const twinsOf = twinFinder(visible.sort(compareLeads));
+  const venueIdOf = (listing) => {
+    const { id } = (listing.hidden && twinsOf(listing).next().value) || listing;
+    return claims.get(id).duplicateOf ?? id;
+  };
+  return new Map(listings.map((listing) => [listing.id, venueIdOf(listing)]));
+}

@@ -10,7 +10,16 @@ import { findUser, lockUser } from '../models/users.js';
 import { findTarget, settleTarget } from '../services/moderation/targets.js';
 import { presentMute, presentOwnReport } from '../views/moderation.view.js';
 
-const TARGET_NAMES = { place: 'place', event: 'event', truck_stop: 'food truck stop', trip: 'community trip' };
+const TARGET_NAMES = {
+  place: 'place',
+  event: 'event',
+  truck_stop: 'food truck stop',
+  trip: 'community trip',
+  visit_report: 'visit report',
+};
+
+// Whoever hid the author of a visit report could see which places and trips vanish, and so learn whose it is.
+const hasContributor = ({ authorId, visit }) => Boolean(authorId) && !visit;
 
 async function requireTarget(db, key) {
   const target = await findTarget(db, key);
@@ -47,19 +56,21 @@ export async function create(context) {
 
 export async function showOwn(context) {
   const { db, user, query } = context;
-  const { authorId } = await requireTarget(db, query);
+  const target = await requireTarget(db, query);
+  const { authorId } = target;
   const report = await findOwnReport(db, query, user.id);
   return {
     report: report ? presentOwnReport(query, report) : null,
     isOwn: authorId === user.id,
     wouldCount: authorId !== user.id && (await wouldCount(context, await findUser(db, user.id))),
-    canHideContributor: Boolean(authorId) && authorId !== user.id,
+    canHideContributor: hasContributor(target) && authorId !== user.id,
   };
 }
 
 export async function hideContributor({ db, user, body, at }) {
-  const { authorId, title, hidden } = await requireTarget(db, body);
-  if (!authorId) throw invalidField('targetId', 'This has no contributor to hide.');
+  const target = await requireTarget(db, body);
+  const { authorId, title, hidden } = target;
+  if (!hasContributor(target)) throw invalidField('targetId', 'This has no contributor to hide.');
   if (authorId === user.id) throw invalidField('targetId', 'You added this yourself.');
   if ((await countMutes(db, user.id)) >= ALERT_RULES.hiddenContributors)
     throw limitReached(`You can hide at most ${ALERT_RULES.hiddenContributors.toLocaleString('en')} contributors.`);

@@ -123,6 +123,7 @@ export async function listTargetsBy(db, userId) {
     place: addedIn('places').where('source', '=', 'community'),
     event: addedIn('events'),
     truck_stop: addedIn('truckStops'),
+    visit_report: db.selectFrom('visitReports').where('userId', '=', userId),
     trip: db.selectFrom('publications').where('ownerId', '=', userId).where('snapshot', 'is not', null),
   };
   const targets = [];

@@ -1,12 +1,13 @@
 // Keeps each venue's one claim stored on all of its listings, so that a filter or a ranking reads it like any column.
 import { boxesAround } from '../../../domain/geo/points.js';
-import { settleClaims, twinFinder } from '../../../domain/places/claims.js';
+import { settleClaims, twinFinder, venueIdsOf } from '../../../domain/places/claims.js';
 import { firstWordOf, SAME_NAME_WITHIN_M } from '../../../domain/places/venues.js';
 import { inChunks, isPostgres } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { prepared, slotsFor } from '../db/prepared.js';
 import { reviseTripsAtPlaces } from './trips.js';
 import { boxTable } from './nearby.js';
+import { refileVisits } from './visitReports.js';
 
 const SETTLED_COLUMNS = ['gfLevel', 'sourcesJson', 'unconfirmed', 'duplicateOf'];
 // Any number that no other advisory lock uses.
@@ -70,5 +71,6 @@ export async function settleVenues(db, changed) {
     await storeClaim(db, { ...settled, id: place.id });
     restated.push(place.id);
   }
+  await refileVisits(db, affected, venueIdsOf(affected, claims));
   for (const ids of inChunks(restated)) await reviseTripsAtPlaces(db, ids);
 }

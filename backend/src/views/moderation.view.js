@@ -29,7 +29,7 @@ export async function presentCase(db, { id, targetType, targetId, state, updated
   return {
     ...{ id, targetType, targetId, state, updatedAt },
     content: target
-      ? { title: target.title, hidden: target.hidden, gfLevel: target.gfLevel, texts: target.texts.filter(Boolean) }
+      ? { ...pick(target, ['title', 'hidden', 'gfLevel', 'visit']), texts: target.texts.filter(Boolean) }
       : null,
     authorSuspended,
     canSuspendAuthor: Boolean(target?.authorId) && !authorSuspended,

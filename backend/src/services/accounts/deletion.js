@@ -9,6 +9,8 @@ import {
   tripsShowing,
 } from '../../models/accountDeletion.js';
 import { reviseTrips } from '../../models/trips.js';
+import { lockVenues } from '../../models/venues.js';
+import { deleteVisitReportsOf } from '../../models/visitReports.js';
 import { forgetMediaOfUser } from '../media/storage.js';
 
 /** A reply as it reads without the records whose ids are `gone`: they drop out, and references to them become null. */
@@ -41,6 +43,8 @@ async function scrubReplies(db, userId) {
 
 /** Call this in a transaction. Raising the trips' revisions is what makes phones and caches drop the name. */
 export async function deleteAccount(db, userId) {
+  await lockVenues(db);
+  await deleteVisitReportsOf(db, userId);
   await reviseTrips(db, tripsShowing(db, userId));
   await scrubReplies(db, userId);
   await forgetMediaOfUser(db, userId);

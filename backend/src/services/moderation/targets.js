@@ -1,6 +1,7 @@
-// The four kinds of thing that can be reported, each read and flagged in the same way.
+// The kinds of thing that can be reported, each read and flagged in the same way.
 import { stopsOfSnapshot } from '../../../../domain/community/publishing.js';
 import { moderationFlags } from '../../../../domain/community/reports.js';
+import { monthOf } from '../../../../domain/places/visits.js';
 import { reviseTripsAtEvent } from '../../models/events.js';
 import { enqueueJob } from '../../models/jobs.js';
 import { findPublished } from '../../models/publications.js';
@@ -8,6 +9,8 @@ import { flagEvent, listReports, lockCaseIfAny } from '../../models/reports.js';
 import { isSuspended } from '../../models/suspensions.js';
 import { reviseTrips, updateTrip } from '../../models/trips.js';
 import { findById } from '../../models/queries.js';
+import { lockVenues } from '../../models/venues.js';
+import { findVisitReport, flagVisitReport } from '../../models/visitReports.js';
 import { findSubject, scheduleAlerts } from '../alerts/fanOut.js';
 import { flagPlace, flagTruckStop } from '../places/submissions.js';
 
@@ -48,6 +51,19 @@ const KINDS = {
     flag: (db, { targetId }, flags) => flagTruckStop(db, targetId, flags),
     resumeAlerts: (db, truckStopId) => enqueueJob(db, 'truck-stop-added', { truckStopId }),
   },
+  visit_report: {
+    async find(db, id) {
+      const report = await findVisitReport(db, id);
+      if (!report) return undefined;
+      const { userId, hidden, placeName, comment, venueId, outcome, visitedOn } = report;
+      const visit = { placeId: venueId, outcome, month: monthOf(visitedOn) };
+      return { authorId: userId, hidden, title: placeName, texts: [comment], visit };
+    },
+    async flag(db, { targetId }, flags) {
+      await lockVenues(db);
+      await flagVisitReport(db, targetId, flags);
+    },
+  },
   trip: {
     /** Read from the public snapshot, so a moderator sees nothing that the public could not. */
     async find(db, id) {
@@ -65,7 +81,7 @@ const KINDS = {
   },
 };
 
-/** `{ authorId, hidden, title, texts, gfLevel?, tripId? }`, or undefined when it is gone or was never public. */
+/** `{ authorId, hidden, title, texts, gfLevel?, tripId?, visit? }`, or undefined when it is gone or was never public. */
 export const findTarget = (db, { targetType, targetId }) => KINDS[targetType].find(db, targetId);
 
 /**
