@@ -1,6 +1,7 @@
 import { MEALS } from '../trips/days.js';
 import { distanceM, hasLocation } from '../geo/points.js';
 import { isCafeOrBakery, isNamedForSnacks } from './guess.js';
+import { oncePerChain } from '../places/chains.js';
 import { hoursState } from '../places/openingHours.js';
 import { hasGlutenClaim, isFoodType } from '../places/places.js';
 import { isSameVenue } from '../places/venues.js';
@@ -17,7 +18,7 @@ const ALTERNATIVES = 3;
 
 const isGroceryOrBakery = (place) => place.type === 'grocery' || place.category === 'bakery';
 
-const isUnfitFor = (meal, place) =>
+export const isUnfitFor = (meal, place) =>
   (meal === 'dinner' && isCafeOrBakery(place)) || (MEALS.includes(meal) && isNamedForSnacks(place.name));
 
 const isLightFor = (meal, place) => (meal === 'lunch' || meal === 'dinner') && isCafeOrBakery(place);
@@ -38,7 +39,8 @@ const optionsAmong = (places, { date, time }) =>
 /**
  * Places for a slot from `mealSlot`, as `{ place, hoursState, distanceM, detourM }`: dedicated kitchens first, then
  * those listed as open, then by least detour. Unconfirmed submissions and those listed as closed come last,
- * and `planned` stops are left out. Visit reports and the `traveller`'s marks count as in places/visits.js.
+ * a chain appears once, and `planned` stops are left out.
+ * Visit reports and the `traveller`'s marks count as in places/visits.js.
  */
 export function suggestMeals(places, slot, planned = [], traveller) {
   const { from, to, meal, dedicatedDetourM = DEDICATED_DETOUR_M } = slot;
@@ -65,10 +67,10 @@ export function suggestMeals(places, slot, planned = [], traveller) {
     // A detour is there and back.
     detourM - 2 * headStartM(place, traveller),
   ];
-  return rankByVisits(sortedBy(options, keysOf), traveller).slice(0, SUGGESTIONS);
+  return oncePerChain(rankByVisits(sortedBy(options, keysOf), traveller)).slice(0, SUGGESTIONS);
 }
 
-function nearestTo(stop, places, { meal, ...when }, traveller) {
+function nearestTo(point, places, { meal, ...when }, traveller) {
   const keysOf = ({ place, hoursState: state, distanceM: awayM }) => [
     state === 'closed',
     Boolean(place.unconfirmed),
@@ -78,15 +80,18 @@ function nearestTo(stop, places, { meal, ...when }, traveller) {
     awayM - headStartM(place, traveller),
   ];
   const options = optionsAmong(places, when)
-    .map((option) => ({ ...option, distanceM: distanceM(stop, option.place) }))
+    .map((option) => ({ ...option, distanceM: distanceM(point, option.place) }))
     .filter((option) => option.distanceM <= DINING_REACH_M);
-  return rankByVisits(sortedBy(options, keysOf), traveller).slice(0, ALTERNATIVES);
+  return oncePerChain(rankByVisits(sortedBy(options, keysOf), traveller)).slice(0, ALTERNATIVES);
 }
 
-/** The nearest other places to eat: those listed as open first, and after breakfast restaurants before cafés. */
-export const planB = (stop, places, date, traveller) =>
+/**
+ * The nearest other places to eat: those listed as open first, and after breakfast restaurants before cafés.
+ * They are measured from the stop, unless `from` says where the user is.
+ */
+export const planB = (stop, places, date, traveller, from = stop) =>
   nearestTo(
-    stop,
+    from,
     places.filter((place) => isFoodType(place.type) && !isAt(stop, place)),
     { date, time: stop.time, meal: stop.meal },
     traveller,

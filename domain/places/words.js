@@ -1,5 +1,5 @@
 // How text is split for search, and which other words a typed word may stand for.
-import { wordsOf } from '../text.js';
+import { withoutDietWords, wordsOf } from '../text.js';
 
 const SAME_MEANING = [
   'st street', 'st saint', 'st sankt', 'ave avenue', 'av avenue', 'av avenida', 'rd road', 'blvd boulevard',
@@ -59,4 +59,15 @@ export function typosOf(word) {
   }
   typos.delete(word);
   return [...typos];
+}
+
+const MOST_SOUGHT_WORDS = 5;
+
+/** The words of a search by name or kind of food. A place matches when each of them begins one of its own. */
+export const soughtWordsOf = (text) => placeWordsOf(withoutDietWords(text)).slice(0, MOST_SOUGHT_WORDS);
+
+/** The words that find a place: those of its names and its kinds of food. `cuisine` is a list, or that list as stored. */
+export function searchWordsOf({ name, latinName, category, cuisine }) {
+  const words = placeWordsOf([name, latinName, category, cuisine].join(' '));
+  return [...new Set(words.flatMap((word) => [word, ...tailsOf(word)]))];
 }

@@ -13,6 +13,7 @@ import {
   paging,
   point,
   requiredText,
+  searchText,
   phone,
   webLink,
 } from './common.js';
@@ -40,11 +41,20 @@ export const searchArea = {
   gfLevel: anyOf(gfLevel).optional(),
 };
 
-export const placeSearch = z.object({ ...searchArea, type: anyOf(placeType).optional(), ...paging });
+const switchedOn = (name) => z.stringbool({ error: `${name} must be true or false.` }).default(false);
+
+export const placeSearch = z.object({
+  ...searchArea,
+  type: anyOf(placeType).optional(),
+  q: searchText.default(''),
+  hours: switchedOn('hours'),
+  openNow: switchedOn('openNow'),
+  ...paging,
+});
 
 export const suggestionSearch = placeSearch
   .pick({ radiusKm: true, type: true })
-  .extend({ near: point, limit: paging.limit.unwrap().default(20) });
+  .extend({ near: point, date: calendarDate('The date').optional(), limit: paging.limit.unwrap().default(20) });
 
 /** Spread into a submission: where it is and what is claimed for it. */
 export const venueClaim = {

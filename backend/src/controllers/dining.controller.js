@@ -1,6 +1,7 @@
 import { setImmediate as otherRequests } from 'node:timers/promises';
 import { tripLength } from '../../../domain/dates.js';
-import { guideNeeds } from '../../../domain/meals/diningGuide.js';
+import { hasLocation } from '../../../domain/geo/points.js';
+import { guideNeeds, spotOf } from '../../../domain/meals/diningGuide.js';
 import { DEDICATED_DETOUR_M, DINING_REACH_M, suggestMeals } from '../../../domain/meals/suggestions.js';
 import { nearestCity, routeOf } from '../../../domain/trips/dayCity.js';
 import { findDedicatedEateries, findEateries, findGroceriesAndBakeries } from '../models/dining.js';
@@ -14,6 +15,7 @@ const CANDIDATES_PER_POINT = 14;
 // A phone keeps a guide under one storage key, so a long trip gets fewer places for each stop.
 const GUIDE_PLACES = 800;
 const FEWEST_PER_SPOT = 4;
+const MOST_ACROSS_CITY = 80;
 // The last evening's closing time may fall on the day after it.
 const MORNING_AFTER = 1;
 
@@ -79,9 +81,17 @@ export async function guide(context) {
     }
   }
   await collect(covers.mealSpots, (near) => eateriesAround(context, near, limit));
-  await collect(covers.grocerySpots, (near) =>
-    findGroceriesAndBakeries(db, { near, userId: user.id, radiusM: DINING_REACH_M, limit: FEWEST_PER_SPOT }),
-  );
+  const around = (near, most) => ({ near, userId: user.id, radiusM: DINING_REACH_M, limit: most });
+  const groceries = (near) => findGroceriesAndBakeries(db, around(near, FEWEST_PER_SPOT));
+  await collect(covers.grocerySpots, groceries);
+
+  // Eat now is asked far from any planned meal, so the room that is left goes to the rest of each city.
+  const citySpots = [...new Set(routeOf(trip).filter(hasLocation).map(spotOf))];
+  const perCity = Math.min(MOST_ACROSS_CITY, Math.floor((GUIDE_PLACES - nearby.size) / citySpots.length));
+  if (perCity > limit) {
+    await collect(citySpots, (near) => findEateries(db, around(near, perCity)));
+    await collect(citySpots, groceries);
+  }
 
   const planned = await withHoursInTrip(server, trip, Object.values(trip.places));
   return {

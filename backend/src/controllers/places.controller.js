@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { soughtWordsOf } from '../../../domain/places/words.js';
 import { instantAndId } from '../../../domain/schemas/common.js';
-import { idTaken, unavailable } from '../http/errors.js';
+import { idTaken, invalidField, unavailable } from '../http/errors.js';
 import { pageByOffset, readCursor, toPage } from '../http/paging.js';
 import { findPlace } from '../models/places.js';
 import { listNewestPlaces, searchPlaces } from '../models/placeSearch.js';
+import { searchPlacesByWords } from '../models/placesByWords.js';
 import { deleteSavedPlace, findSavedPlace, listSavedPlaces } from '../models/savedPlaces.js';
 import { openOwnPlace, openPlace } from '../services/places/access.js';
+import { firstOpenNow, withHoursNow, withHoursOn } from '../services/places/hoursNow.js';
 import { addSubmission, correctPlace, savePlace, withdrawPlace } from '../services/places/submissions.js';
 import { suggestPlaces } from '../services/places/suggestions.js';
 import { presentPlaceTo, presentSavedPlace } from '../views/places.view.js';
@@ -19,18 +22,28 @@ const areaOf = ({ user, query }) => ({
   userId: user.id,
 });
 
+// Open places are picked from this many of the nearest, which bounds the hours that one request may read.
+const LOOKED_AT_FOR_OPEN = 500;
+
 export async function list(context) {
   const { db, query } = context;
-  const find = query.near ? searchPlaces : listNewestPlaces;
-  const { items, next } = await pageByOffset(query, (limit) =>
-    find(db, { ...areaOf(context), gfLevels: query.gfLevel, limit }),
-  );
-  return { items: items.map(presentTo(context.user)), next };
+  const { near, hours, openNow } = query;
+  if (!near && (query.q || hours || openNow)) throw invalidField('near', 'Give near with q, hours or openNow.');
+
+  const words = soughtWordsOf(query.q);
+  const search = words.length > 0 ? searchPlacesByWords : near ? searchPlaces : listNewestPlaces;
+  const find = (limit) => search(db, { ...areaOf(context), gfLevels: query.gfLevel, words, limit });
+  const findOpen = async (limit) => firstOpenNow(context, await find(LOOKED_AT_FOR_OPEN), { near, limit });
+  const { items, next } = await pageByOffset(query, openNow ? findOpen : find);
+
+  const shown = items.map(presentTo(context.user));
+  return { items: hours || openNow ? await withHoursNow(context, shown, near) : shown, next };
 }
 
 export async function suggest(context) {
-  const items = await suggestPlaces(context.server, areaOf(context), context.query.limit);
-  return { items: items.map(presentTo(context.user)), next: null };
+  const { server, user, query } = context;
+  const items = (await suggestPlaces(server, areaOf(context), query.limit)).map(presentTo(user));
+  return { items: query.date ? await withHoursOn(server, items, query) : items, next: null };
 }
 
 export const show = async (context) => presentPlaceTo(context.user, await openPlace(context, context.params.id));

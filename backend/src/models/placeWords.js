@@ -2,7 +2,7 @@
 import { inChunks, isAmong, isOneOf, pastPrefix } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
 import { preparedByShape } from '../db/prepared.js';
-import { tailsOf, placeWordsOf } from '../../../domain/places/words.js';
+import { searchWordsOf } from '../../../domain/places/words.js';
 import { notMutedBy } from './mutes.js';
 import { IS_PUBLIC } from './placeSearch.js';
 
@@ -14,17 +14,8 @@ const FAR_ROWS = 150;
 export async function indexPlaces(db, places) {
   const rows = places
     .filter(({ source }) => source !== 'user')
-    .flatMap(({ id, name, latinName, category, cuisine, lat, lng }) =>
-      [
-        ...new Set(
-          placeWordsOf([name, latinName, category, cuisine].join(' ')).flatMap((word) => [word, ...tailsOf(word)]),
-        ),
-      ].map((word) => ({
-        word,
-        placeId: id,
-        lat,
-        lng,
-      })),
+    .flatMap((place) =>
+      searchWordsOf(place).map((word) => ({ word, placeId: place.id, lat: place.lat, lng: place.lng })),
     );
   for (const chunk of inChunks(rows)) await db.insertInto('placeWords').values(chunk).execute();
 }

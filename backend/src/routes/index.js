@@ -5,6 +5,7 @@ import community from './community.routes.js';
 import dining from './dining.routes.js';
 import drives from './drives.routes.js';
 import duplicates from './duplicates.routes.js';
+import eatNow from './eatNow.routes.js';
 import events from './events.routes.js';
 import ideas from './ideas.routes.js';
 import invites from './invites.routes.js';
@@ -34,6 +35,7 @@ export const routes = [
   dining,
   drives,
   duplicates,
+  eatNow,
   events,
   ideas,
   invites,

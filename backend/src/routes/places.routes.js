@@ -14,11 +14,12 @@ import { correctionLimit, submissionLimit } from '../middleware/rateLimits.js';
 export default [
   get('/places', places.list, {
     summary:
-      'Public places around a point, one for each venue, nearest first, each with `distanceM`. With no `near`, the newest.',
+      'Public places around a point, one for each venue, nearest first, each with `distanceM`. With no `near`, the newest. `q` searches names and kinds of food, `hours=true` adds today’s `hours` and `timeZone`, and `openNow=true` keeps those listed as open.',
     query: placeSearch,
   }),
   get('/places/suggestions', places.suggest, {
-    summary: 'Places with a gluten-free listing around a point, dedicated ones first and unconfirmed ones last.',
+    summary:
+      'Places with a gluten-free listing around a point, dedicated ones first and unconfirmed ones last, one for each chain. With `date`, each has its `hours`.',
     query: suggestionSearch,
   }),
   get('/places/:id', places.show, { summary: 'One place.' }),

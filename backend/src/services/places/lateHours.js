@@ -1,7 +1,7 @@
 // By the letter of the format, "Mo-Fr 16:00-02:00; Sa 17:00-02:00" closes at midnight on Friday, because Saturday's
 // rule replaces all of Saturday. Mappers mean 02:00, so each day's hours after midnight are read on their own.
-const TIMES = /(\d\d?):(\d\d)(?:\s*[-–]\s*(\d\d?):(\d\d))?\+?/g;
-const DAY_MINUTES = 24 * 60;
+export const TIMES = /(\d\d?):(\d\d)(?:\s*[-–]\s*(\d\d?):(\d\d))?\+?/g;
+export const DAY_MINUTES = 24 * 60;
 // Replaces a range that has no hours after midnight, so that its rule still overrides earlier ones.
 const NO_SMALL_HOURS = '23:59-24:00';
 

@@ -6,6 +6,8 @@ const IDLE_MS = 120_000;
 const TASK_LIMIT_MS = 20_000;
 // Small tasks let someone's suggestions pass between the parts of a long trip's guide.
 const TEXTS_PER_TASK = 25;
+// Hours like these cannot depend on public holidays, so they are read once for all countries.
+const ONLY_WEEKDAYS = /^(Mo|Tu|We|Th|Fr|Sa|Su|off|[\d\s:;,+/-])*$/;
 
 // The library is large and takes a millisecond a listing, so it lives in a thread that ends when idle.
 const reader = perServer(async (server) => {
@@ -28,7 +30,8 @@ const known = perServer(() => new LRUCache({ max: 5000 }));
  * or null when they are missing or unreadable. `countryCode` says whose public holidays apply.
  */
 export async function withHours(server, places, range) {
-  const keyOf = (text) => `${range.countryCode} ${range.from} ${range.dayCount} ${text}`;
+  const keyOf = (text) =>
+    `${ONLY_WEEKDAYS.test(text) ? '' : range.countryCode} ${range.from} ${range.dayCount} ${text}`;
   const texts = [...new Set(places.map((place) => place.openingHours).filter(Boolean))];
   const found = new Map(texts.map((text) => [text, known(server).get(keyOf(text))]));
 

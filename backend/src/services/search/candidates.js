@@ -42,8 +42,8 @@ export async function placeCandidates(db, { terms, near, userId, withTypos }) {
     return {
       key: id,
       osmId,
-      names: [name],
-      context: `${address} ${category ?? type} gluten free`,
+      names: [name, place.latinName].filter(Boolean),
+      context: `${address} ${category ?? type} ${place.cuisine ?? ''} gluten free`,
       lat,
       lng,
       isPlace: true,
