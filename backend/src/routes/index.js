@@ -22,6 +22,7 @@ import stops from './stops.routes.js';
 import system from './system.routes.js';
 import trips from './trips.routes.js';
 import truckStops from './truckStops.routes.js';
+import visits from './visits.routes.js';
 import wishlist from './wishlist.routes.js';
 
 /** Every route. Express tries them in this order. */
@@ -50,5 +51,6 @@ export const routes = [
   search,
   system,
   truckStops,
+  visits,
   wishlist,
 ].flat();
