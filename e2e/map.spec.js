@@ -11,7 +11,7 @@ const HELSINKI = {
 const KAMP = { title: 'Hotel Kämp', type: 'lodging', lat: 60.168, lng: 24.947 };
 const CATHEDRAL = { title: 'Cathedral', type: 'activity', lat: 60.1704, lng: 24.9522 };
 const PANTHEON = { lat: 41.8986, lng: 12.4769 };
-// From mobile/map/palette.js.
+// From domain/geo/palette.js.
 const [BUILDING, WATER] = ['227,218,201', '183,217,227'];
 
 const mapOf = (page) => page.locator('iframe:visible').contentFrame();

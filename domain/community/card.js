@@ -1,6 +1,7 @@
 // What the feed shows and searches. All of it is worked out from the snapshot, so it cannot say more than that does.
 import { formatDate } from '../dates.js';
 import { hasLocation } from '../geo/points.js';
+import { evenlyPicked, routePins } from '../geo/routePins.js';
 import { hasGlutenClaim, isFoodType } from '../places/places.js';
 import { routeNames } from '../trips/dayCity.js';
 import { stopsOfSnapshot } from './publishing.js';
@@ -12,11 +13,8 @@ const WORDS_PER_TRIP = 400;
 
 /** The route's shape as `[x, y, type]` in a square from 0 to 100, with north up. It holds no coordinates. */
 export function routeSketch(stops) {
-  const located = stops.filter(hasLocation);
-  const count = Math.min(located.length, SKETCH_POINTS);
-  if (count === 0) return [];
-  const stride = (located.length - 1) / Math.max(1, count - 1);
-  const picked = Array.from({ length: count }, (_, i) => located[Math.round(i * stride)]);
+  const picked = evenlyPicked(stops.filter(hasLocation), SKETCH_POINTS);
+  if (picked.length === 0) return [];
 
   const [origin] = picked;
   const squeeze = Math.cos((origin.lat * Math.PI) / 180);
@@ -40,6 +38,7 @@ export function cardOf(snapshot) {
     stopCount: stops.length,
     foodStopCount: food.length,
     sketch: routeSketch(stops),
+    pins: routePins(stops),
     foodPlaceIds: food.map((stop) => stop.placeId).filter(Boolean),
   };
 }

@@ -1,3 +1,4 @@
+import { routePins } from '../geo/routePins.js';
 import { countMeals } from '../meals/meals.js';
 import { routeNames } from './dayCity.js';
 import { stopState } from './stopState.js';
@@ -15,6 +16,9 @@ export const summarizeTrip = (trip) => ({
   route: routeNames(trip),
   cityId: trip.cityId,
   timeZone: trip.timeZone,
+  lat: trip.lat,
+  lng: trip.lng,
+  pins: routePins(trip.stops),
   startDate: trip.startDate,
   endDate: trip.endDate,
   status: trip.status,

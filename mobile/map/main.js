@@ -1,5 +1,6 @@
 // Leaflet comes first: protomaps-leaflet expects it as a global.
 import L from 'leaflet';
+import { PALETTES } from '../../domain/geo/palette.js';
 import { createBasemap } from './basemap.js';
 import { createCamera } from './camera.js';
 import { createChoices } from './choices.js';
@@ -7,7 +8,6 @@ import { createControls } from './controls.js';
 import { listen, tell } from './host.js';
 import { createLandmarks } from './landmarks.js';
 import { createLocator } from './locator.js';
-import { PALETTES } from './palette.js';
 import { createPins } from './pins.js';
 import { createRings } from './rings.js';
 import { createShapes } from './shapes.js';

@@ -45,7 +45,14 @@ async function run() {
 
 export default {
   title: 'the map page',
-  inputs: ['mobile/map', TOKENS, 'domain/geo/tiles.js', 'domain/geo/labels.js'],
+  inputs: [
+    'mobile/map',
+    TOKENS,
+    'domain/places/stopColors.js',
+    'domain/geo/tiles.js',
+    'domain/geo/labels.js',
+    'domain/geo/palette.js',
+  ],
   packages: ['leaflet', 'protomaps-leaflet', 'pmtiles', 'supercluster', 'lucide-react-native'],
   outputs: [PAGE, SCRIPT_HASH],
   run,

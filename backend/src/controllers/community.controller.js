@@ -12,10 +12,12 @@ import { searchFeed } from '../models/publicationFeed.js';
 import { countCopy } from '../models/publications.js';
 import { insertStops } from '../models/stops.js';
 import { readAppPage, withLinkPreview } from '../services/community/linkPreview.js';
+import { previewImage } from '../services/community/previewImage.js';
 import { cityMeantBy } from '../services/search/gazetteer.js';
 import { createTrip } from '../services/trips/creation.js';
 import {
   findVisiblePublication,
+  notPublished,
   presentCards,
   presentPublication,
   presentSnapshot,
@@ -93,4 +95,13 @@ export async function page(context) {
   const publication = await findVisiblePublication(db, params.id);
   res.status(publication ? 200 : 404).set('Cache-Control', 'no-store');
   res.send(publication ? withLinkPreview(html, publication.snapshot, publicLink(context, publication.id)) : html);
+}
+
+export async function sendPreviewImage({ server, db, params, res }) {
+  res.set('Cache-Control', 'no-store');
+  const publication = await findVisiblePublication(db, params.id);
+  if (!publication) throw notPublished();
+  const picture = await previewImage(server, publication.snapshot);
+  // Other sites show it in their previews of the link.
+  res.set('Cross-Origin-Resource-Policy', 'cross-origin').type('png').send(picture);
 }

@@ -27,6 +27,7 @@ import * as saferPublishing from './97-safer-publishing.js';
 import * as replyDigests from './98-reply-digests.js';
 import * as staysAndJourneys from './99-stays-and-journeys.js';
 import * as ideas from './a1-ideas.js';
+import * as cardPins from './a3-card-pins.js';
 import * as visitReports from './a4-visit-reports.js';
 import * as diners from './a6-diners.js';
 import * as placeFood from './a6-place-food.js';
@@ -62,6 +63,7 @@ export const migrations = {
   '98-reply-digests': replyDigests,
   '99-stays-and-journeys': staysAndJourneys,
   'a1-ideas': ideas,
+  'a3-card-pins': cardPins,
   'a4-visit-reports': visitReports,
   'a6-diners': diners,
   'a6-place-food': placeFood,

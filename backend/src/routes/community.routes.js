@@ -23,4 +23,10 @@ export default [
     auth: 'none',
     raw: true,
   }),
+  get('/community/:id/preview.png', community.sendPreviewImage, {
+    page: true,
+    summary: 'A picture of a published trip’s route on its map, for link previews.',
+    auth: 'none',
+    raw: true,
+  }),
 ];

@@ -65,7 +65,6 @@ export default {
   poster: {
     title: 'Poster',
     preview: 'Poster of {{title}}',
-    credit: '© OpenStreetMap contributors',
     masked_one: '{{count}} private stop, such as lodging, is left off the map.',
     masked_other: '{{count}} private stops, such as lodging, are left off the map.',
     ownStops: 'Show dropped pins and calendar stops',

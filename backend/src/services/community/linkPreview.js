@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { cardOf } from '../../../../domain/community/card.js';
 import { WEB_DIR } from '../../config/paths.js';
+import { PREVIEW_SIZE, previewImageLink } from './previewImage.js';
 
 const SITE_NAME = 'Gluten Free Trip Planner';
 const AND_LIST = new Intl.ListFormat('en-GB');
@@ -33,7 +34,10 @@ export function withLinkPreview(html, snapshot, url) {
     meta('property', 'og:title', title),
     meta('property', 'og:description', description),
     meta('property', 'og:url', url),
-    meta('name', 'twitter:card', 'summary'),
+    meta('property', 'og:image', previewImageLink(url, snapshot)),
+    meta('property', 'og:image:width', String(PREVIEW_SIZE.width)),
+    meta('property', 'og:image:height', String(PREVIEW_SIZE.height)),
+    meta('name', 'twitter:card', 'summary_large_image'),
   ];
   // Given as a function, so that "$&" in a title is not read as a replacement pattern.
   return html

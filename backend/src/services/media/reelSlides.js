@@ -1,6 +1,5 @@
 // Titles are drawn here and not by ffmpeg, whose text filter gives quotes, `%` and `:` special meanings.
-import { createRequire } from 'node:module';
-import { loadSharp } from './images.js';
+import { FONT_FAMILY, loadSharpWithFonts, toMarkup } from './fonts.js';
 
 export const FRAME = { width: 1080, height: 1920 };
 
@@ -10,43 +9,12 @@ const PHOTO_AREA = { top: 170, width: FRAME.width - 2 * MARGIN, height: 1216 };
 const CAPTION = { gap: 48, height: 280 };
 const ACCENT = '#AED581';
 
-// A server may have no fonts of its own. Each letter is drawn from a font that has it.
-const FONT_FILES = [
-  'dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf', // Latin, Greek, Cyrillic, Arabic, Hebrew, Armenian, Georgian and Lao
-  '@expo-google-fonts/noto-sans-thai/700Bold/NotoSansThai_700Bold.ttf',
-  '@expo-google-fonts/hind/700Bold/Hind_700Bold.ttf', // Devanagari
-  '@expo-google-fonts/kosugi-maru/400Regular/KosugiMaru_400Regular.ttf', // Japanese
-  '@expo-google-fonts/zcool-xiaowei/400Regular/ZCOOLXiaoWei_400Regular.ttf', // Simplified Chinese
-  '@expo-google-fonts/gowun-dodum/400Regular/GowunDodum_400Regular.ttf', // Korean
-];
-
-let fontsLoaded;
-
-/** sharp takes one font file with each text, and keeps it for as long as the process runs. */
-async function loadFonts(sharp) {
-  const { resolve } = createRequire(import.meta.url);
-  for (const file of FONT_FILES)
-    await sharp({ text: { text: 'A', fontfile: resolve(file) } })
-      .raw()
-      .toBuffer();
-}
-
-// The fonts have no emoji, and would draw a box for each.
-const EMOJI = /\p{Emoji_Presentation}\u200D?|\p{Extended_Pictographic}\uFE0F\u200D?|\uFE0F/gu;
-
-const toMarkup = (text) =>
-  text
-    .replace(EMOJI, '')
-    .replace(/[\p{Cc}\uFFFE\uFFFF]+/gu, ' ')
-    .replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
-
 /** Draws `{ text, size, color }` lines, in smaller type until they fit the height. */
 async function drawText(sharp, lines, maxHeight) {
-  await (fontsLoaded ??= loadFonts(sharp));
   const text = lines
     .map((line) => `<span font="Bold ${line.size}" foreground="${line.color}">${toMarkup(line.text)}</span>`)
     .join('\n');
-  const layout = { text, font: 'DejaVu Sans Bold', width: PHOTO_AREA.width, align: 'centre', rgba: true };
+  const layout = { text, font: `${FONT_FAMILY} Bold`, width: PHOTO_AREA.width, align: 'centre', rgba: true };
   for (let dpi = 72; ; dpi = Math.floor(dpi * 0.85)) {
     const drawn = await sharp({ text: { ...layout, dpi, spacing: 14, wrap: 'word-char' } })
       .resize(FRAME.width, FRAME.height, { fit: 'inside', withoutEnlargement: true })
@@ -74,7 +42,7 @@ async function compose(sharp, photo, layers, outFile) {
 }
 
 export async function drawOpening(photo, { kicker, title, footer }, outFile) {
-  const sharp = await loadSharp();
+  const sharp = await loadSharpWithFonts();
   const lines = [
     { text: kicker, size: 46, color: ACCENT },
     { text: title, size: 92, color: 'white' },
@@ -85,7 +53,7 @@ export async function drawOpening(photo, { kicker, title, footer }, outFile) {
 }
 
 export async function drawSlide(photo, { kicker, title }, outFile) {
-  const sharp = await loadSharp();
+  const sharp = await loadSharpWithFonts();
   const picture = await sharp(photo)
     .resize(PHOTO_AREA.width, PHOTO_AREA.height, { fit: 'inside' })
     .raw()

@@ -6,7 +6,7 @@ import { useTranslation } from '../../i18n';
 import { routeText } from '../../i18n/route';
 import { radius, space } from '../../theme';
 import { CopyPlus, MapPin, WheatOff } from '../../theme/icons';
-import { RouteSketch } from './RouteSketch';
+import { MapCover } from '../trips/MapCover';
 
 const monthName = (month) => formatDate(Date.UTC(2000, month - 1), 'MMMM');
 
@@ -18,7 +18,7 @@ export function CommunityCard({ trip, onPress, compact, style }) {
   return (
     <Card onPress={onPress} style={[styles.card, style]}>
       <View style={[styles.cover, compact && styles.compactCover]}>
-        <RouteSketch points={trip.sketch} />
+        <MapCover pins={trip.pins} />
         <Badge title={t('community.days', { count: trip.dayCount })} style={styles.length} />
       </View>
       <Stack gap="xs" style={styles.body}>
@@ -57,8 +57,8 @@ const NOT_A_HEADING = { role: undefined, 'aria-level': undefined };
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  cover: { height: 128, overflow: 'hidden', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  compactCover: { height: 104 },
+  cover: { height: 148, overflow: 'hidden', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  compactCover: { height: 120 },
   length: { position: 'absolute', top: 12, left: 12 },
   body: { padding: space.md },
   summary: { marginBottom: space.xs },

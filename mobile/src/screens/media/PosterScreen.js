@@ -1,4 +1,4 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
@@ -10,23 +10,18 @@ import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
 import { ForExport } from '../../components/ui/ForExport';
 import { useImageExport } from '../../hooks/useImageExport';
-import { useLandmarks } from '../../hooks/useLandmarks';
 import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
+import { StaticMap, useIsMapDrawing } from '../../map/StaticMap';
 import { HAS_PHOTO_LIBRARY, saveImage } from '../../services/saveImage';
 import { shareFile } from '../../services/share';
 import { useTrip } from '../../sync';
 import { space } from '../../theme';
 import { usePhotoChoice, useShownStops } from './choosing';
-import { fitFrame } from './poster/mapFrame';
-import { loadMapShapes } from './poster/mapShapes';
-import { posterPins } from './poster/pins';
+import { posterPins, posterPoints } from './poster/pins';
 import { Poster, POSTER_MARGIN } from './poster/Poster';
-import { PosterMap } from './poster/PosterMap';
 
 const MAX_WIDTH = 420;
-// With no stop to show, the map is of the country around the destination.
-const REGION_ZOOM = 7;
 
 function PosterMaker({ trip }) {
   const { t } = useTranslation();
@@ -39,20 +34,16 @@ function PosterMaker({ trip }) {
 
   const { route, ...heading } = posterOf(trip, shown);
   const pins = posterPins(route);
-  const points = route.length > 0 ? route : [trip].filter(hasLocation);
-  const mapWidth = width - 2 * POSTER_MARGIN;
-  const mapHeight = Math.round(mapWidth * (chosen.length > 0 ? 0.8 : 1));
-  const frame = points.length > 0 && fitFrame(points, mapWidth, mapHeight, route.length > 0 ? undefined : REGION_ZOOM);
-  const { landmarks } = useLandmarks(points[0], route);
-  const shapes = useQuery({
-    queryKey: ['poster-map', frame],
-    queryFn: () => loadMapShapes(frame),
-    enabled: Boolean(frame),
-    gcTime: 0,
-  });
+  const mapHeight = Math.round((width - 2 * POSTER_MARGIN) * (chosen.length > 0 ? 0.8 : 1));
+  const map = (route.length > 0 || hasLocation(trip)) && (
+    <View style={{ height: mapHeight }}>
+      <StaticMap light points={posterPoints(route, pins)} centre={trip} />
+    </View>
+  );
+  const isMapDrawing = useIsMapDrawing();
 
   const [poster, exporting] = useImageExport(trip.title, t('media.poster.failed'));
-  const busy = exporting.isPending || isChecking || shapes.isLoading || images.some((image) => image.isLoading);
+  const busy = exporting.isPending || isChecking || isMapDrawing || images.some((image) => image.isLoading);
   const maskedCount = trip.stops.length - shown.length;
   const footer = (
     <>
@@ -81,7 +72,7 @@ function PosterMaker({ trip }) {
             dates={dateRangeText(trip)}
             width={width}
             pins={pins}
-            map={frame && <PosterMap frame={frame} route={route} pins={pins} shapes={shapes.data} sights={landmarks} />}
+            map={map}
             photoUris={images.map((image) => image.data).filter(Boolean)}
           />
         </ForExport>

@@ -10,8 +10,8 @@ import { routeText } from '../../i18n/route';
 import { radius, space } from '../../theme';
 import { TripCover } from '../../components/photos/PhotoImage';
 import { MealSummary } from '../../components/meals/MealSummary';
+import { MapCover } from '../../components/trips/MapCover';
 import { CalendarDays, MapPin } from '../../theme/icons';
-import { CoverArt } from './CoverArt';
 
 function countdown(trip, today) {
   const phase = tripPhase(trip, today);
@@ -26,7 +26,7 @@ export const TripCard = memo(function TripCard({ trip, today, navigation }) {
   return (
     <Card onPress={() => navigation.navigate('Trip', { tripId: trip.id })} style={styles.card}>
       <View style={styles.cover}>
-        <CoverArt seed={trip.destinationCity} />
+        <MapCover pins={trip.pins} lat={trip.lat} lng={trip.lng} />
         <TripCover trip={trip} style={StyleSheet.absoluteFill} />
         <Row wrap style={styles.badges}>
           <Badge title={countdown(trip, today)} kind={tripPhase(trip, today) === 'current' ? 'green' : 'brown'} />
@@ -53,7 +53,7 @@ export const TripCard = memo(function TripCard({ trip, today, navigation }) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  cover: { height: 116, overflow: 'hidden', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  cover: { height: 148, overflow: 'hidden', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   badges: { position: 'absolute', top: 12, left: 12, right: 12 },
   body: { padding: space.md, alignItems: 'flex-end' },
 });

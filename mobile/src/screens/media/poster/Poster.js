@@ -55,9 +55,7 @@ export const Poster = ({ title, cities, dates, stopCount, width, map, pins, phot
           ))}
         </View>
       )}
-      <Words style={[styles.small, styles.tinted]}>
-        {[t('common.appName'), map && t('media.poster.credit')].filter(Boolean).join(' · ')}
-      </Words>
+      <Words style={[styles.small, styles.tinted]}>{t('common.appName')}</Words>
     </View>
   );
 };
