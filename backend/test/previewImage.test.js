@@ -82,7 +82,11 @@ test('the picture goes when its trip is unpublished or hidden', async (t) => {
 
 test('a map with no streets names its sights, numbers its pins and credits its data', async (t) => {
   const api = await startApi(t);
-  const points = [{ ...PANTHEON, label: 1 }, { lat: null, lng: null, label: 2 }, { lat: 41.88, lng: 12.51, label: 3 }];
+  const points = [
+    { ...PANTHEON, label: 1 },
+    { lat: null, lng: null, label: 2 },
+    { lat: 41.88, lng: 12.51, label: 3 },
+  ];
   const shapes = await mapShapes(api.server, { points, width: 400, height: 300, credit: '© OpenStreetMap' });
   const texts = shapes.flatMap(({ text }) => text ?? []);
   for (const text of ['1', '3', 'Colosseum', '© OpenStreetMap']) assert.ok(texts.includes(text), text);

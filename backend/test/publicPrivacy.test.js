@@ -12,6 +12,7 @@ import { STOP_TYPES } from '../../domain/places/places.js';
 import { copiedStopFields } from '../../domain/community/publishing.js';
 import { legsOfDay } from '../../domain/trips/legs.js';
 import { TYPED_BY_HAND } from '../../domain/test/support/typedByHand.js';
+import { previewImage } from '../src/services/community/previewImage.js';
 import { addStop, createTrip, PASSWORD, ROME, startApi } from './support/api.js';
 import { addPlace } from './support/community.js';
 
@@ -124,6 +125,15 @@ async function plantTrip(api, plan) {
 
 const isWord = (secret) => /^zq\d+x$/.test(secret);
 
+/** A picture cannot be searched for secrets, so it must be the one that the public stops alone would give. */
+async function assertPictureAddsNothing(api, id, shared) {
+  const reply = await fetch(`${api.url}/community/${id}/preview.png`);
+  assert.equal(reply.status, shared ? 200 : 404);
+  if (!shared) return;
+  const fromPublicStops = await previewImage(api.server, { cityId: shared.cityId, days: [{ stops: shared.stops }] });
+  assert.ok(fromPublicStops.equals(Buffer.from(await reply.arrayBuffer())), 'the preview image shows more');
+}
+
 /** Everything that a stranger can get about the trip, as one text. It also checks that no secret finds the trip. */
 async function allThatIsPublic(api, { secrets, trip }, id) {
   const stranger = await api.user('Stranger');
@@ -142,6 +152,7 @@ async function allThatIsPublic(api, { secrets, trip }, id) {
   const search = await api.anonymous.get('/community/trips', { q: trip.title });
   for (const q of [...secrets].filter(isWord))
     assert.deepEqual((await api.anonymous.get('/community/trips', { q })).items, [], `search finds ${q}`);
+  await assertPictureAddsNothing(api, id, shared);
   const page = await (await fetch(`${api.url}/community/${id}`)).text();
   return [page, JSON.stringify(search), ...replies.map((reply) => reply.text + JSON.stringify(reply.headers))].join();
 }
