@@ -22,6 +22,7 @@ const ROWS = {
   'get /trips/:id/history': [READ],
   'get /trips/:id/dining': [READ],
   'get /trips/:id/visits': [READ],
+  'post /trips/:id/draft': [EDIT, { body: () => ({}) }],
   'post /trips/:id/drive-food': [READ, { body: ({ days, stops }) => ({ line: [stops, stops], date: days.date }) }],
   'post /trips/:id/duplicate': [[201, 201, 201], { body: () => ({ startDate: '2031-06-01' }) }],
   'get /trips/:id/coverage': [READ],

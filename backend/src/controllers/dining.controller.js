@@ -1,13 +1,13 @@
 import { setImmediate as otherRequests } from 'node:timers/promises';
-import { tripLength } from '../../../domain/dates.js';
 import { hasLocation } from '../../../domain/geo/points.js';
 import { guideNeeds, spotOf } from '../../../domain/meals/diningGuide.js';
-import { DEDICATED_DETOUR_M, DINING_REACH_M, suggestMeals } from '../../../domain/meals/suggestions.js';
-import { nearestCity, routeOf } from '../../../domain/trips/dayCity.js';
-import { findDedicatedEateries, findEateries, findGroceriesAndBakeries } from '../models/dining.js';
+import { DINING_REACH_M, suggestMeals } from '../../../domain/meals/suggestions.js';
+import { routeOf } from '../../../domain/trips/dayCity.js';
+import { findEateries, findGroceriesAndBakeries } from '../models/dining.js';
 import { listPlacesOfTrip } from '../models/places.js';
 import { travellerOf } from '../services/places/marks.js';
 import { withHours } from '../services/places/openingHours.js';
+import { eateriesAround, MORNING_AFTER, withHoursInTrip } from '../services/places/tripDining.js';
 import { presentPlace, visitsOf } from '../views/places.view.js';
 import { loadTripView } from '../views/trips.view.js';
 
@@ -16,17 +16,6 @@ const CANDIDATES_PER_POINT = 14;
 const GUIDE_PLACES = 800;
 const FEWEST_PER_SPOT = 4;
 const MOST_ACROSS_CITY = 80;
-// The last evening's closing time may fall on the day after it.
-const MORNING_AFTER = 1;
-
-async function eateriesAround({ db, user }, near, limit) {
-  const search = { near, userId: user.id };
-  const nearest = await findEateries(db, { ...search, radiusM: DINING_REACH_M, limit });
-  if (nearest.length < limit) return nearest;
-  // A detour is there and back, and a dedicated kitchen's is counted beyond the least one.
-  const radiusM = nearest[0].distanceM + DEDICATED_DETOUR_M / 2;
-  return [...nearest, ...(await findDedicatedEateries(db, { ...search, radiusM, limit: Math.floor(limit / 3) }))];
-}
 
 const withoutDistance = ({ distanceM: _distanceM, ...place }) => presentPlace(place);
 
@@ -43,19 +32,6 @@ export async function suggest(context) {
   const range = { from: date, dayCount: 1 + MORNING_AFTER, countryCode };
   const places = await withHours(context.server, [...found.values()], range);
   return { items: suggestMeals(places, { ...context.query, to }, [], await travellerOf(context)), next: null };
-}
-
-/** Each place closes on the public holidays of the country of the trip's city nearest to it. */
-async function withHoursInTrip(server, trip, places) {
-  const range = { from: trip.startDate, dayCount: tripLength(trip) + MORNING_AFTER };
-  const route = routeOf(trip);
-  const countries = places.map((place) => nearestCity(route, place).countryCode);
-  const read = [];
-  for (const countryCode of new Set(countries)) {
-    const inCountry = places.filter((_place, i) => countries[i] === countryCode);
-    read.push(...(await withHours(server, inCountry, { ...range, countryCode })));
-  }
-  return read;
 }
 
 /** What travellers reported of the trip's places, by place id. A place with no report is left out. */

@@ -3,6 +3,7 @@ import alerts from './alerts.routes.js';
 import auth from './auth.routes.js';
 import community from './community.routes.js';
 import dining from './dining.routes.js';
+import drafts from './drafts.routes.js';
 import drives from './drives.routes.js';
 import duplicates from './duplicates.routes.js';
 import eatNow from './eatNow.routes.js';
@@ -34,6 +35,7 @@ export const routes = [
   auth,
   community,
   dining,
+  drafts,
   drives,
   duplicates,
   eatNow,

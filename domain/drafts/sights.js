@@ -1,0 +1,171 @@
+// Which sights and ideas a draft may use, and which of them go on a day.
+import { distanceM, hasLocation } from '../geo/points.js';
+import { foldText } from '../text.js';
+import { isActivity } from './emptyDays.js';
+import { isInArea, minutesOf, withStep } from './timetable.js';
+import { luckOf } from './variety.js';
+
+const IDEA_TYPES = ['activity', 'other'];
+const IDEA_MIN = 60;
+// A longer visit, such as a theme park, leaves no time for lunch. It is drafted only if it is one of the ideas.
+export const LONGEST_VISIT_MIN = 240;
+const SAME_SPOT_M = 40;
+const SAME_NAME_M = 1000;
+const NEXT_DOOR_M = 450;
+
+// The list of sights has no opening hours, so each kind is kept to the hours that most of its kind keep.
+const ENDS_BY = { market: '17:00', landmark: '19:00', square: '20:00', street: '20:00', district: '20:00' };
+const USUALLY_ENDS_BY = '18:00';
+const MUSEUMS_OPEN = minutesOf('09:30');
+const FOR_EVENING = ['district', 'viewpoint'];
+const MONDAY = 1;
+
+/** How far apart two sights of one day may be. */
+const HOP_M = { walk: 1300, drive: 3000, usual: 1700, region: 12_000 };
+const WIDER = 3;
+const EASY_REACH_M = { walk: 3000, drive: 15_000, usual: 6000 };
+const FOOD_NEARBY_M = 1000;
+
+function isSameSight(sight, { title, ...spot }) {
+  const apartM = hasLocation(spot) ? distanceM(sight, spot) : 0;
+  if (apartM > SAME_NAME_M) return false;
+  if (hasLocation(spot) && apartM <= SAME_SPOT_M && IDEA_TYPES.includes(spot.type)) return true;
+  const words = ` ${foldText(title)} `;
+  return IDEA_TYPES.includes(spot.type) && sight.names.some((name) => words.includes(name));
+}
+
+/** Vatican City has been seen by someone who has seen what is in it. */
+function isSeenAnyway(sight, betterKnown) {
+  if (sight.category !== 'district') return false;
+  const inside = betterKnown.filter((other) => distanceM(sight, other) <= NEXT_DOOR_M);
+  return inside.length > 1 && inside.reduce((sum, { visitMin }) => sum + visitMin, 0) >= sight.visitMin;
+}
+
+function stepOf(point, { category, visitMin = IDEA_MIN } = {}, pace) {
+  const minutes = point.durationMin ?? visitMin;
+  const earliest = Math.max(minutesOf(pace.startsAt), category === 'museum' ? MUSEUMS_OPEN : 0);
+  const latest = Math.max(earliest, minutesOf(ENDS_BY[category] ?? USUALLY_ENDS_BY) - minutes);
+  return { point, minutes, earliest, latest, isForEvening: FOR_EVENING.includes(category) };
+}
+
+/**
+ * A step for each idea and sight that is not in the trip yet. `sightLists` has one list for each area, best known first.
+ * `tier` is 2 for a hearted idea, 1 for another idea and 0 for a sight, and `worth` orders those of one tier.
+ */
+export function visitsOnOffer(trip, sightLists, { pace, variant }) {
+  const luck = (name) => (variant ? 0.25 + luckOf(name, variant) : 1);
+  const ranked = sightLists.flatMap((list) =>
+    list
+      .filter(({ category }) => category !== 'station')
+      .map((sight, rank, all) => {
+        const betterKnown = all.slice(0, rank);
+        const isByMuseum = (other) => other.category === 'museum' && distanceM(sight, other) <= NEXT_DOOR_M;
+        return {
+          ...sight,
+          names: [sight.name, sight.localName].filter(Boolean).map((name) => ` ${foldText(name)} `),
+          worth: (sight.category === 'entertainment' ? 0.5 : 1) / (1 + rank / 5),
+          isSkipped: sight.visitMin > LONGEST_VISIT_MIN || isSeenAnyway(sight, betterKnown),
+          // What is next to a better-known museum is best seen on the same day as it.
+          avoidsMonday: [sight, ...betterKnown].some(isByMuseum),
+        };
+      }),
+  );
+  const sights = [...new Map(ranked.map((sight) => [`${sight.name} ${sight.lat}`, sight])).values()];
+  const planned = trip.stops.filter(isActivity);
+  const taken = new Set(sights.filter((sight) => planned.some((stop) => isSameSight(sight, stop))));
+
+  const ideas = [];
+  for (const idea of (trip.ideas ?? []).filter(
+    (each) => hasLocation(each) && IDEA_TYPES.includes(each.type) && !each.eventId,
+  )) {
+    const sight = sights.find((each) => isSameSight(each, idea));
+    const isTwin = (other) => other.title === idea.title && hasLocation(other) && distanceM(other, idea) <= SAME_SPOT_M;
+    if (taken.has(sight) || planned.some(isTwin)) continue;
+    if (sight) taken.add(sight);
+    const hearts = idea.hearts.length;
+    const worth = (1 + hearts + (sight?.worth ?? 0)) * luck(idea.title);
+    ideas.push({ ...stepOf(idea, sight, pace), idea, tier: hearts > 0 ? 2 : 1, worth });
+  }
+
+  const others = sights
+    .filter((sight) => !sight.isSkipped && !taken.has(sight))
+    .map((sight) => ({ ...stepOf(sight, sight, pace), sight, tier: 0, worth: sight.worth * luck(sight.name) }));
+  return [...ideas, ...others];
+}
+
+export const isVisit = (step) => Boolean(step.idea ?? step.sight) && !step.meal;
+
+const isOuting = (step) => isVisit(step) || Boolean(step.stop && isActivity(step.stop) && !step.stop.meal);
+
+const nearestM = (point, others) => Math.min(...others.map((other) => distanceM(point, other)));
+
+const bestFirst = (visits, scoreOf) =>
+  visits
+    .map((visit) => ({ visit, score: scoreOf(visit) }))
+    .sort((a, b) => b.visit.tier - a.visit.tier || b.score - a.score)
+    .map(({ visit }) => visit);
+
+/**
+ * The plan with visits added until the pace is met. The day gathers around what it already has, or else around the best
+ * visit on offer. `foodM(point)` is how far the day's meals would be, and `daysLeft` counts the days that share these visits.
+ */
+export function withVisits(start, day, { visits, foodM, daysLeft }) {
+  const { pace, travelMode, areas } = day;
+  const inReach = visits.filter(({ point }) => areas.some((area) => isInArea(area, point)));
+  const isRegion = areas.some((area) => area.isRegion) && travelMode !== 'walk';
+  const hopM = isRegion ? HOP_M.region : (HOP_M[travelMode] ?? HOP_M.usual);
+  const easyM = isRegion ? Infinity : (EASY_REACH_M[travelMode] ?? EASY_REACH_M.usual);
+  // A short list is shared out, so that the last days are not left bare.
+  const most = Math.min(pace.visits, Math.max(2, Math.ceil(inReach.length / daysLeft) + 1));
+  const isMonday = new Date(day.day.date).getUTCDay() === MONDAY;
+  const worthOf = ({ worth, sight }) => (isMonday && sight?.avoidsMonday ? worth / 4 : worth);
+
+  let plan = start;
+  const outings = () => plan.steps.filter(isOuting);
+  const spentMin = () => outings().reduce((sum, { minutes }) => sum + minutes, 0);
+  const unused = () => inReach.filter((visit) => !plan.steps.includes(visit));
+  const anchors = () =>
+    plan.steps.filter((step) => step.point && (isVisit(step) || (step.stop && isActivity(step.stop))));
+
+  function addFirstThatFits(candidates) {
+    if (outings().length >= most) return false;
+    const leftMin = outings().length > 0 ? pace.visitMinutes - spentMin() : Infinity;
+    for (const visit of candidates) {
+      const next = visit.minutes <= leftMin && withStep(plan.steps, visit, day);
+      if (next) return (plan = next);
+    }
+    return false;
+  }
+
+  function addNear(withinM, isWanted) {
+    const points = anchors().map(({ point }) => point);
+    const acrossM = ({ point }) =>
+      Math.max(...points.map((other) => distanceM(point, other)).filter((metres) => metres < 2 * WIDER * hopM), 0);
+    const isNear = (visit) => nearestM(visit.point, points) <= withinM && acrossM(visit) <= 2 * withinM;
+    const scoreOf = (visit) => worthOf(visit) / (1 + (4 * nearestM(visit.point, points)) / hopM);
+    return addFirstThatFits(bestFirst(unused().filter(isWanted).filter(isNear), scoreOf));
+  }
+
+  // A day of travel has an area on each side of its journey, and the one where it ends comes first.
+  for (const area of [...areas].reverse()) {
+    if (anchors().some(({ point }) => isInArea(area, point))) continue;
+    const base = [day.to, day.from].find((point) => point && isInArea(area, point)) ?? area;
+    const scoreOf = (visit) =>
+      worthOf(visit) /
+      Math.max(1, distanceM(base, visit.point) / easyM) ** 2 /
+      Math.sqrt(Math.max(1, foodM(visit.point) / Math.max(FOOD_NEARBY_M, hopM)));
+    const inArea = unused().filter(({ point }) => isInArea(area, point));
+    addFirstThatFits(bestFirst(inArea, scoreOf));
+  }
+
+  const isIdea = ({ idea }) => Boolean(idea);
+  const hasIdeasToSpare = () => unused().filter(isIdea).length >= daysLeft;
+  const isThin = () => spentMin() < pace.visitMinutes / 2 && unused().length >= daysLeft;
+  const addOne = () =>
+    addNear(hopM, isIdea) ||
+    (hasIdeasToSpare() && addNear(WIDER * hopM, isIdea)) ||
+    addNear(hopM, () => true) ||
+    (isThin() && addNear(WIDER * hopM, () => true));
+  while (addOne());
+  return plan;
+}
