@@ -17,7 +17,7 @@ export function guideNeeds(trip) {
     endDate: trip.endDate,
     mealSpots: spotsOf([...routeOf(trip), ...trip.stops.filter(isFoodStop), ...lodgings]),
     grocerySpots: spotsOf([...lodgings, ...trip.stops.filter(isJourney)]),
-    placeIds: [...new Set(trip.stops.map(({ placeId }) => placeId).filter(Boolean))],
+    placeIds: [...new Set([...trip.stops, ...trip.ideas].map(({ placeId }) => placeId).filter(Boolean))],
   };
 }
 

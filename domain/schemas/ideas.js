@@ -6,7 +6,7 @@ import { newStopInput, wholePoint } from './stops.js';
 
 const IDEA_FIELDS = [
   ...['id', 'type', 'title', 'placeId', 'eventId', 'truckStopId', 'sourceSeen', 'lat', 'lng', 'address'],
-  ...['note', 'notePrivate', 'link', 'phone', 'activity', 'durationMin', 'time', 'meal', 'updatedAt'],
+  ...['note', 'notePrivate', 'link', 'phone', 'activity', 'durationMin', 'time', 'meal', 'mode', 'updatedAt'],
 ];
 
 const shape = Object.fromEntries(IDEA_FIELDS.map((field) => [field, newStopInput.shape[field]]));

@@ -196,7 +196,7 @@ test('hours past midnight are shown with the evening that they began on', () => 
 });
 
 test('a guide serves until the trip gains a food stop somewhere new or changes dates', () => {
-  const trip = { days: [DAY], startDate: DATE, endDate: DATE, stops: stopsOf({ lat: 1, lng: 1 }) };
+  const trip = { ideas: [], days: [DAY], startDate: DATE, endDate: DATE, stops: stopsOf({ lat: 1, lng: 1 }) };
   const guide = { covers: guideNeeds(trip) };
   assert.ok(guideCovers(guide, { ...trip, stops: stopsOf({ lat: 1, lng: 1, time: '13:00' }, sight(null, 5)) }));
   assert.ok(!guideCovers(guide, { ...trip, stops: stopsOf({ lat: 1, lng: 2 }) }));

@@ -3,8 +3,9 @@
 import { distanceM, hasLocation } from '../geo/points.js';
 import { LIMITS } from '../limits.js';
 import { message } from '../messages.js';
+import { isFoodType } from '../places/places.js';
 import { compareText, foldText } from '../text.js';
-import { holdsText } from './merging.js';
+import { holdsText, pick } from './merging.js';
 
 export const isIdea = (stop) => stop.dayId === null;
 
@@ -23,6 +24,57 @@ export const inIdeaOrder = (a, b) => a.orderIndex - b.orderIndex || compareText(
 
 /** The most hearted first, and then the latest. */
 export const rankIdeas = (ideas) => [...ideas].sort((a, b) => b.hearts.length - a.hearts.length || inIdeaOrder(b, a));
+
+export const IDEA_FILTERS = {
+  all: () => true,
+  hearted: (idea) => idea.hearts.length > 0,
+  eat: (idea) => isFoodType(idea.type),
+  see: (idea) => idea.type === 'activity' || idea.type === 'other',
+  unplaced: (idea) => !hasLocation(idea),
+};
+
+/** The ideas whose name, address or note has this text. */
+export function ideasMentioning(ideas, text = '') {
+  const sought = foldText(text);
+  return ideas.filter(
+    ({ title, address, note }) => !text.trim() || (sought && foldText(`${title} ${address} ${note}`).includes(sought)),
+  );
+}
+
+/**
+ * Ideas in the order to offer them for a day spent `near` a point: those within its `reachKm`, the most hearted and
+ * then the nearest, then those with no position, and last those that are somewhere else.
+ */
+export function ideasAround(ideas, near) {
+  const keysOf = (idea) => {
+    const awayM = near && hasLocation(idea) ? distanceM(near, idea) : null;
+    const group = awayM === null ? 1 : awayM <= near.reachKm * 1000 ? 0 : 2;
+    return { idea, group, awayM };
+  };
+  return rankIdeas(ideas)
+    .map(keysOf)
+    .sort((a, b) => a.group - b.group || b.idea.hearts.length - a.idea.hearts.length || a.awayM - b.awayM)
+    .map(({ idea }) => idea);
+}
+
+/** `{ stop, distanceM }` for the one of these stops that is nearest to an idea, if both have a position. */
+export const nearestStop = (stops, idea) =>
+  (hasLocation(idea) ? stops.filter(hasLocation) : [])
+    .map((stop) => ({ stop, distanceM: distanceM(stop, idea) }))
+    .sort((a, b) => a.distanceM - b.distanceM)[0];
+
+/**
+ * The `places` on offer for a meal, with those of the trip's ideas added or marked by `isIdea`. The dining `guide` has
+ * the hours and reports of the trip's own places.
+ */
+export function withIdeaPlaces(places, trip, guide) {
+  const offered = new Map(places.map((place) => [place.id, place]));
+  for (const { placeId } of trip.ideas.filter((idea) => trip.places[idea.placeId])) {
+    const own = { ...trip.places[placeId], hours: guide?.hours[placeId] ?? null, visits: guide?.visits?.[placeId] };
+    offered.set(placeId, { ...(offered.get(placeId) ?? own), isIdea: true });
+  }
+  return [...offered.values()];
+}
 
 export const withHeart = (hearts, userId, isHearted) =>
   [...hearts.filter((id) => id !== userId), ...(isHearted ? [userId] : [])].sort();
@@ -82,5 +134,20 @@ export function withoutDoubles(known, wanted, isDouble = () => true) {
   });
 }
 
-/** The trip's idea for this place, event or search result, if it has one. */
-export const findIdeaFor = (trip, fields) => indexOfDoubles(trip.ideas).find(fields)[0];
+// Every row of a list asks, and an edit of a stop leaves the ideas as they are.
+const indexes = new WeakMap();
+
+/** The trip's idea with this id, or for this place, event or search result, if it has one. */
+export function findIdeaFor({ ideas }, fields) {
+  if (!indexes.has(ideas)) indexes.set(ideas, indexOfDoubles(ideas));
+  return ideas.find(({ id }) => id === fields.id) ?? indexes.get(ideas).find(fields)[0];
+}
+
+const WHEN = ['dayId', 'orderIndex', 'time', 'meal', 'durationMin'];
+
+/**
+ * The changes that make an idea the new stop with these fields. It keeps its own name and texts, which someone may have
+ * changed since the fields were read, and takes their place and position only if it has none.
+ */
+export const plannedFields = (idea, fields) =>
+  knownFields(pick(fields, hasLocation(idea) ? WHEN : [...WHEN, 'placeId', 'lat', 'lng']));

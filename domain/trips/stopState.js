@@ -15,7 +15,7 @@ function sourceStatusOf(stop, date, source, changes) {
   if (source.hidden) return source.removed ? 'removed' : 'hidden';
   if (source.cancelledAt) return 'cancelled';
   if (changes.renamed || changes.moved || changes.retimed) return 'changed';
-  return isOnDate(source, date) ? null : 'otherDay';
+  return !date || isOnDate(source, date) ? null : 'otherDay';
 }
 
 function placeStatusOf(stop, place) {
@@ -26,6 +26,8 @@ function placeStatusOf(stop, place) {
 function hoursStateOf(stop, date, { truck, hours }) {
   // Someone who has been there knows better than a listing.
   if (stop.visited) return 'unknown';
+  // An idea has no day to be closed on.
+  if (!date) return 'unknown';
   if (!truck || truck.hidden) return hoursState(hours, date, stop.time);
   return isOnAt(truck, date, stop.time) ? 'open' : 'closed';
 }
@@ -45,7 +47,7 @@ function workOutState(trip, stop, hoursByPlace) {
 
   const hours = place?.hidden ? undefined : hoursByPlace?.[stop.placeId];
   const openState = hoursStateOf(stop, date, { truck, hours });
-  const isElsewhen = Boolean(source) && !source.hidden && !isOnDate(source, date);
+  const isElsewhen = Boolean(date && source) && !source.hidden && !isOnDate(source, date);
   const isClosed = openState === 'closed' || isElsewhen;
   const isOff = sourceStatus === 'cancelled' || sourceStatus === 'removed';
 

@@ -25,7 +25,6 @@ export function createChoices(map, onPress) {
     disc.append(svgIcon(icon));
     const button = Object.assign(document.createElement('button'), { className: 'choice' });
     button.append(disc, Object.assign(document.createElement('span'), { className: 'name', textContent: title }));
-    button.setAttribute('aria-label', title);
     button.style.setProperty('--pin', color);
     L.DomEvent.on(button, 'click dblclick', L.DomEvent.stopPropagation);
     button.addEventListener('click', () => onPress(id));
@@ -55,6 +54,8 @@ export function createChoices(map, onPress) {
       const { button, marker } = markers.get(choice.id);
       const isButton = isChosen(choice) || roomyIds.has(choice.id);
       marker.setLatLng(choice.at).setZIndexOffset((isButton ? 10_000 : 0) + (isChosen(choice) ? 10_000 : 0));
+      button.setAttribute('aria-label', choice.label ?? choice.title);
+      button.classList.toggle('hollow', Boolean(choice.hollow));
       button.inert = !isButton;
       button.setAttribute('aria-pressed', isChosen(choice));
       button.classList.toggle('is-named', namedIds.has(choice.id));

@@ -218,6 +218,15 @@ body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-presse
   width: 14px;
   height: 14px;
 }
+/* An idea: the round head of a stop's pin, not filled in yet. */
+.hollow .disc {
+  width: 28px;
+  height: 28px;
+  border: 2.5px solid var(--pin);
+  border-radius: 50%;
+  background: #fff;
+  color: var(--pin);
+}
 .choice[inert] {
   pointer-events: none;
 }

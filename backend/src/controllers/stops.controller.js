@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { isIdea } from '../../../domain/trips/ideas.js';
-import { nextVersion, pick } from '../../../domain/trips/merging.js';
+import { isIdea, plannedFields } from '../../../domain/trips/ideas.js';
+import { nextVersion } from '../../../domain/trips/merging.js';
 import { checksOtherVenue, editsOtherType } from '../../../domain/trips/stops.js';
 import { isSwappedOut, leftAfterSwap, replacementOf, takenBySwap, untouchedSince } from '../../../domain/trips/swap.js';
 import { ApiError, idTaken, notFound, staleWrite } from '../http/errors.js';
@@ -21,14 +21,11 @@ const stopDeleted = (stop) => new ApiError(404, 'stop_deleted', `“${stop.title
 const changeNow = (context, stop, changes) =>
   changeStop(context, stop, changes, nextVersion(stop.updatedAt, {}, context.now));
 
-// The idea keeps its own name, place and texts, which someone may have changed since they were read.
-const PLANNED_FIELDS = ['dayId', 'orderIndex', 'time', 'meal', 'durationMin'];
-
 /** The stop that the idea `ideaId` becomes or has already become. Undefined if it is gone. */
 async function planIdea(context, { ideaId, ...fields }) {
   const idea = ideaId && (await findStop(context.db, { id: ideaId }));
   if (idea?.tripId !== context.trip.id || idea.deletedAt) return undefined;
-  return isIdea(idea) ? changeNow(context, idea, pick(fields, PLANNED_FIELDS)) : idea;
+  return isIdea(idea) ? changeNow(context, idea, plannedFields(idea, fields)) : idea;
 }
 
 export async function create(context) {

@@ -6,7 +6,7 @@ export default {
   offline: 'You are offline. Inviting people and changing roles need a connection.',
   roleHints: {
     editor: 'Editors add and change stops, notes and photos.',
-    viewer: 'Viewers see the whole plan, notes included, and change nothing.',
+    viewer: 'Viewers see the whole plan, notes included, and can only heart ideas.',
   },
   yourRole: {
     editor: 'You can change stops, notes and photos. The owner manages who is on the trip.',
@@ -90,6 +90,10 @@ export default {
     roles: { editor: 'an editor', viewer: 'a viewer' },
     kinds: {
       stop_added: '{{name}} added {{title}}',
+      stop_added_idea: '{{name}} added {{title}} to Ideas',
+      ideas_added_one: '{{name}} added {{count}} idea',
+      ideas_added_other: '{{name}} added {{count}} ideas',
+      stop_moved_idea: '{{name}} moved {{title}} to Ideas',
       stop_changed: '{{name}} changed {{title}}',
       stop_moved: '{{name}} moved {{title}}',
       stop_moved_day: '{{name}} moved {{title}} to day {{day}}',
@@ -251,6 +255,9 @@ export default {
       editDay: 'Your change to a day',
       editDay_dated: 'Your change to {{date}}',
       addStop: 'Your new stop “{{title}}”',
+      addIdeas: 'Adding “{{title}}” to Ideas',
+      addIdeas_list: 'Your list of ideas',
+      heartIdea: 'Your heart on an idea',
       editStop: 'Your change to “{{title}}”',
       deleteStop: 'Removing “{{title}}”',
       swapStop: 'Your swap of “{{title}}”',

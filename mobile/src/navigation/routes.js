@@ -28,6 +28,12 @@ const TABLE = [
     load: () => import('../screens/trips/StopEditorScreen'),
   },
   {
+    name: 'IdeaEditor',
+    path: 'trips/:tripId/idea',
+    tripForm: true,
+    load: () => import('../screens/trips/ideas/IdeaEditorScreen'),
+  },
+  {
     name: 'NoteEditor',
     path: 'trips/:tripId/note',
     tripForm: true,

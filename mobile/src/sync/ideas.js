@@ -1,6 +1,12 @@
 import { LIMITS } from '../../../domain/limits.js';
 import { mealInTrip } from '../../../domain/meals/guess.js';
-import { ideaLimitProblem, knownFields, withoutDoubles } from '../../../domain/trips/ideas.js';
+import {
+  findIdeaFor,
+  ideaLimitProblem,
+  knownFields,
+  plannedFields,
+  withoutDoubles,
+} from '../../../domain/trips/ideas.js';
 import { pick } from '../../../domain/trips/merging.js';
 import { seenFields } from '../../../domain/trips/stopSource.js';
 import { refusal } from './actions.js';
@@ -22,7 +28,7 @@ export function ideaActions({ edit, enqueue, edits, viewOf, newId }) {
     return () => edits.editStop(tripId, record.id, pick(record, [...Object.keys(changes), 'orderIndex', 'meal']));
   }
 
-  return {
+  const actions = {
     /**
      * Adds those of `wanted` that the trip does not have yet, as one edit, and gives their ids. Each may have the
      * `place`, `event` or `truckStop` that it links to.
@@ -55,9 +61,23 @@ export function ideaActions({ edit, enqueue, edits, viewOf, newId }) {
       return move(tripId, idea, { ...changes, meal: mealInTrip(trip, planned, trip.places[idea.placeId]) });
     },
 
+    /**
+     * Adds a stop to `fields.dayId`. The idea with `fields.id`, or for the same place, moves from there, with its note and link.
+     * Gives the stop's `id` and an `undo`.
+     */
+    async addToDay(tripId, fields, linked) {
+      const trip = viewOf(tripId);
+      const idea = trip && findIdeaFor(trip, fields);
+      if (idea) return { id: idea.id, undo: await actions.planIdea(tripId, idea.id, plannedFields(idea, fields)) };
+      if (fields.id) throw refusal('idea_gone');
+      const id = await edits.addStop(tripId, fields, linked);
+      return { id, undo: () => edits.deleteStop(tripId, id) };
+    },
+
     /** Gives its Undo. */
     moveToIdeas: async (tripId, stopId) => move(tripId, read(tripId, 'stops', stopId).record, { dayId: null }),
 
     heartIdea: (tripId, ideaId, isHearted) => enqueue('heartIdea', tripId, ideaId, () => ({ isHearted })),
   };
+  return actions;
 }

@@ -95,6 +95,7 @@ export const tripActions = {
   restoreStop: action('restoreStop'),
   swapStop: action('swapStop'),
   addIdeas: action('addIdeas'),
+  addToDay: action('addToDay'),
   planIdea: action('planIdea'),
   moveToIdeas: action('moveToIdeas'),
   heartIdea: action('heartIdea'),

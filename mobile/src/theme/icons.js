@@ -73,6 +73,7 @@ export { default as KeyRound } from 'lucide-react-native/icons/key-round';
 export { default as Landmark } from 'lucide-react-native/icons/landmark';
 export { default as Languages } from 'lucide-react-native/icons/languages';
 export { default as Leaf } from 'lucide-react-native/icons/leaf';
+export { default as Lightbulb } from 'lucide-react-native/icons/lightbulb';
 export { default as Link } from 'lucide-react-native/icons/link';
 export { default as List } from 'lucide-react-native/icons/list';
 export { default as ListRestart } from 'lucide-react-native/icons/list-restart';

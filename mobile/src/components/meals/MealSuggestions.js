@@ -1,6 +1,7 @@
 import { distanceM } from '../../../../domain/geo/points.js';
 import { suggestMeals } from '../../../../domain/meals/suggestions.js';
 import { cityOfDay } from '../../../../domain/trips/dayCity.js';
+import { withIdeaPlaces } from '../../../../domain/trips/ideas.js';
 import { can } from '../../../../domain/trips/members.js';
 import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { useDiningGuide, useMealCandidates } from '../../api/meals';
@@ -16,8 +17,8 @@ const NO_DETOUR_M = 50;
 
 async function addMeal(trip, day, { meal, time, position }, place) {
   const fields = { ...stopFieldsFromPlace(place), dayId: day.id, time, meal, orderIndex: position };
-  const stopId = await tripActions.addStop(trip.id, fields, { place });
-  toastWithUndo(i18n.t('meals.added', { name: place.name, time }), () => tripActions.deleteStop(trip.id, stopId));
+  const { undo } = await tripActions.addToDay(trip.id, fields, { place });
+  toastWithUndo(i18n.t('meals.added', { name: place.name, time }), undo);
 }
 
 function distanceOf(option, isTravelling) {
@@ -36,7 +37,12 @@ export function MealSuggestions({ trip, day, stops, slot, onDone }) {
   if (!slot.from) return <Notice message={t('meals.noLocation')} />;
   if (!candidates.data && !candidates.error) return <Loading />;
 
-  const options = suggestMeals(candidates.data ?? guide?.nearby ?? [], slot, stops, traveller);
+  const options = suggestMeals(
+    withIdeaPlaces(candidates.data ?? guide?.nearby ?? [], trip, guide),
+    slot,
+    stops,
+    traveller,
+  );
   if (options.length === 0) {
     if (candidates.data) return <NoPlaceKnown near={slot.from} onLeave={onDone} />;
     return <LoadFailure error={candidates.error} onRetry={candidates.refetch} />;

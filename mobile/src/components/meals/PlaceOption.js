@@ -27,7 +27,7 @@ export function PlaceOption({ trip, place, distance, date, time, action, onLeave
       <PlaceRow
         place={place}
         distance={distance}
-        note={plannedDayText(trip, place)}
+        note={plannedDayText(trip, place) ?? (place.isIdea && i18n.t('ideas.isIdea'))}
         when={{ date, time }}
         onPress={open}
         end={action && <Button small kind="soft" {...action} />}

@@ -44,6 +44,7 @@ export function fieldNames(fields) {
 function contextOf(kind, details, day) {
   if (kind === 'collision' && !details.title) return details.date ? 'day' : 'trip';
   if (kind === 'day_changed' && details.fields?.includes('cityId')) return 'city';
+  if (details.isIdea) return kind === 'stop_moved' || kind === 'stop_added' ? 'idea' : undefined;
   return day > 0 && kind === 'stop_moved' ? 'day' : undefined;
 }
 
@@ -59,6 +60,7 @@ export function describeChange({ kind, userId, displayName, memberName, details 
     title: details.title,
     date: details.date && shortDay(details.date),
     day,
+    count: details.count,
   });
   return { sentence, fields: fieldNames(details.fields ?? []) };
 }

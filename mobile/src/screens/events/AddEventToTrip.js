@@ -6,12 +6,13 @@ import { datePart, localTimeAt } from '../../../../domain/localTime.js';
 import { can } from '../../../../domain/trips/members.js';
 import { routeNames } from '../../../../domain/trips/dayCity.js';
 import { Button, ListRow, Sheet, toast, toastError } from '../../components';
+import { addToIdeas } from '../../components/trips/addToIdeas';
 import { i18n, useTranslation } from '../../i18n';
 import { dateRangeText, shortDay } from '../../i18n/format';
 import { routeText } from '../../i18n/route';
 import { openTrip } from '../../navigation/actions';
 import { readTrip, tripActions, useTripCards } from '../../sync';
-import { Check, Luggage, Plus } from '../../theme/icons';
+import { Check, Lightbulb, Luggage, Plus } from '../../theme/icons';
 
 const todayAt = ({ timeZone }) => datePart(localTimeAt(Date.now(), timeZone));
 
@@ -26,13 +27,15 @@ function whereAndWhen(card, event) {
   return planned ? `${planned.city.name} · ${shortDay(planned.day.date)}` : routeText(routeNames(card));
 }
 
-async function addToItsDay(tripId, event) {
+async function addEvent(tripId, event, { asIdea }) {
   if (!readTrip(tripId)) await tripActions.refreshTrip(tripId);
   const planned = dayForEvent(event, readTrip(tripId), todayAt(event));
   if (!planned) throw new Error(i18n.t('events.noSharedDay'));
   const { day, index } = planned;
-  await tripActions.addStop(tripId, { ...stopFieldsFromEvent(event, day.date), dayId: day.id }, { event });
-  toast(i18n.t('trips.addStop.added', { title: event.title, number: index + 1 }), {
+  const fields = stopFieldsFromEvent(event, day.date);
+  if (asIdea) return addToIdeas(tripId, [{ ...fields, event }], event.title);
+  await tripActions.addToDay(tripId, { ...fields, dayId: day.id }, { event });
+  return toast(i18n.t('trips.addStop.added', { title: event.title, number: index + 1 }), {
     title: i18n.t('trips.addTo.open'),
     onPress: () => openTrip(tripId),
   });
@@ -44,7 +47,10 @@ export function AddEventToTrip({ event }) {
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
   const trips = (useTripCards().data ?? []).filter((trip) => can(trip.role, 'edit') && dateIn(trip, event));
-  const add = useMutation({ mutationFn: (tripId) => addToItsDay(tripId, event), onError: toastError });
+  const add = useMutation({
+    mutationFn: ({ tripId, asIdea }) => addEvent(tripId, event, { asIdea }),
+    onError: toastError,
+  });
   const dates = tripDatesFor(event, todayAt(event));
 
   function startTrip() {
@@ -56,10 +62,10 @@ export function AddEventToTrip({ event }) {
     });
   }
 
-  function choose(tripId) {
+  function choose(tripId, asIdea) {
     setChoosing(false);
     if (holds(tripId, event)) openTrip(tripId);
-    else add.mutate(tripId);
+    else add.mutate({ tripId, asIdea });
   }
 
   return (
@@ -79,6 +85,18 @@ export function AddEventToTrip({ event }) {
               title={trip.title}
               detail={holds(trip.id, event) ? t('events.inTrip') : whereAndWhen(trip, event)}
               onPress={() => choose(trip.id)}
+              end={
+                !holds(trip.id, event) && (
+                  <Button
+                    small
+                    kind="soft"
+                    icon={Lightbulb}
+                    title={t('ideas.title')}
+                    label={t('ideas.addToTrip', { title: trip.title })}
+                    onPress={() => choose(trip.id, true)}
+                  />
+                )
+              }
             />
           ))}
           <ListRow icon={Plus} title={t('trips.addTo.newTrip')} detail={dateRangeText(dates)} onPress={startTrip} />

@@ -5,6 +5,7 @@ import { Avatar, Button, Card, IconTile, Row, Stack, Text, toast, toastError } f
 import { i18n, useTranslation } from '../../i18n';
 import { useUser } from '../../store/session';
 import { tripActions } from '../../sync';
+import { stopIn } from '../../sync/actions';
 import { space, themedStyles } from '../../theme';
 import { describeChange, restoringEdit } from '../../components/sync/describeChange';
 import { Split, Undo2 as Undo } from '../../theme/icons';
@@ -36,7 +37,7 @@ function OverwrittenText({ change, field, text, label, trip }) {
 function BringBack({ change: { targetId, details }, trip }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (!can(trip.role, 'edit') || trip.stops.some(({ id }) => id === targetId)) return null;
+  if (!can(trip.role, 'edit') || stopIn(trip, targetId)) return null;
   const bringBack = () =>
     bringBackStop(trip.id, targetId).then(
       () => toast(t('members.history.broughtBack', { title: details.title })),

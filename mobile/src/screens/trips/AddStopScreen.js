@@ -34,6 +34,7 @@ import {
   Utensils,
 } from '../../theme/icons';
 import { AddChoiceButton } from './AddChoiceButton';
+import { IdeaChoices } from './ideas/IdeaChoices';
 import { MapPage } from './MapPage';
 import { lacksNights, NightsQuestion } from './NightsQuestion';
 import { Pinned } from './Pinned';
@@ -53,22 +54,37 @@ export default function AddStopScreen({ route: { params }, navigation }) {
   return (
     <WithTrip tripId={params.tripId}>
       {({ id, title, days }) => (
-        <AddStop tripId={id} title={title} days={days} startDayId={params.dayId} navigation={navigation} />
+        <AddStop
+          tripId={id}
+          title={title}
+          days={days}
+          startDayId={params.to === 'ideas' ? null : (params.dayId ?? days[0].id)}
+          navigation={navigation}
+        />
       )}
     </WithTrip>
   );
 }
 
-/** It is not given the stops, so adding one renders only that stop's button again. */
+/**
+ * Adds to a day, or with a `dayId` of null to the ideas. It is not given the stops, so adding one renders only that
+ * stop's button again.
+ */
 const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigation }) {
   const { t } = useTranslation();
-  // The anchor is fixed for each day, so that the list does not shift under a finger as stops are added.
+  // The anchor and the ideas are fixed for each day, so that the list does not shift under a finger as stops are added.
   function focusOn(dayId) {
     const trip = readTrip(tripId);
     const plannedIds = stopsOfDay(trip?.stops ?? [], dayId).map(({ placeId }) => placeId);
-    return { dayId, plannedIds, near: trip && anchorOf(trip, dayId), lodgings: trip ? lodgingsOf(trip) : [] };
+    return {
+      dayId,
+      plannedIds,
+      opened: trip,
+      near: trip && anchorOf(trip, dayId),
+      lodgings: trip && dayId ? lodgingsOf(trip) : [],
+    };
   }
-  const [{ dayId, near, lodgings, plannedIds }, setFocus] = useState(() => focusOn(startDayId ?? days[0].id));
+  const [{ dayId, near, lodgings, plannedIds, opened }, setFocus] = useState(() => focusOn(startDayId));
   const [text, setText] = useState('');
   const [source, setSource] = useState('eat');
   const [lodgingId, setLodgingId] = useState(null);
@@ -77,8 +93,13 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
 
   function renderAdd(venue, fields = stopFieldsOf(venue)) {
     function onAdded(stopId) {
+      if (!dayId)
+        return toast(t('ideas.added', { title: fields.title }), {
+          title: t('trips.addStop.addDetails'),
+          onPress: () => navigation.navigate('IdeaEditor', { tripId, ideaId: stopId }),
+        });
       if (fields.type === 'lodging') setLodgingId(stopId);
-      toast(t('trips.addStop.added', { title: fields.title, number }), {
+      return toast(t('trips.addStop.added', { title: fields.title, number }), {
         title: t('trips.addStop.addDetails'),
         onPress: () => navigation.navigate('StopEditor', { tripId, stopId, justAdded: 'yes' }),
       });
@@ -112,22 +133,27 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
   }
 
   const renderPlace = (place) => renderChoice({ ...place, place }, place.id, stopFieldsFromPlace(place));
+  const renderIdeaAdd = ({ id, title: name, type }) => renderAdd({}, { id, title: name, type });
   const searching = Boolean(text.trim());
   const sources = SOURCES.map(({ value, icon }) => ({ value, icon, title: t(`search.${value}`) }));
 
   function write(params) {
     const { title: name, address, link } = stopFieldsOf(typedVenue(text));
     const typed = { ...(name && { title: name }), ...(address && { address }), ...(link && { link }) };
-    navigation.navigate('StopEditor', { tripId, dayId, ...typed, ...params });
+    if (dayId) navigation.navigate('StopEditor', { tripId, dayId, ...typed, ...params });
+    else navigation.navigate('IdeaEditor', { tripId, ...typed, ...params });
   }
 
-  const starts = [
+  const booked = [
     { icon: BedDouble, title: t('stopForm.stay.add'), onPress: () => write({ type: 'lodging' }) },
     {
       icon: TrainFront,
       title: t('stopForm.journey.add'),
       onPress: () => navigation.navigate('StopEditor', { tripId, dayId, type: 'transport' }),
     },
+  ];
+  const starts = [
+    ...(dayId ? booked : []),
     { icon: MapPinned, title: t('common.venue.dropPin'), onPress: () => write({ pin: 'yes' }) },
     { icon: PencilLine, title: t('trips.addStop.write'), onPress: () => write() },
   ];
@@ -151,7 +177,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
       tripId={tripId}
       dayId={dayId}
       kicker={title}
-      title={t('trips.addStop.title')}
+      title={t(dayId ? 'trips.addStop.title' : 'ideas.add')}
       actions={<Button small title={t('common.done')} onPress={() => leaveScreen(navigation)} />}
       footer={needsNights && <NightsQuestion tripId={tripId} stopId={lodgingId} />}
     >
@@ -166,7 +192,8 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
         autoCorrect={false}
         enterKeyHint="search"
       />
-      {days.length > 1 && <DayPills days={days} value={dayId} onChange={(id) => setFocus(focusOn(id))} />}
+      <DayPills withIdeas days={days} value={dayId} onChange={(id) => setFocus(focusOn(id))} />
+      {dayId && opened && <IdeaChoices key={dayId} trip={opened} near={near} text={text} renderAdd={renderIdeaAdd} />}
       {searching && (
         <SearchResults
           text={text}

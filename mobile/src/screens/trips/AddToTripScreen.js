@@ -4,14 +4,15 @@ import { cityOfDay, hasCityDays } from '../../../../domain/trips/dayCity.js';
 import { mergeNotes } from '../../../../domain/trips/days.js';
 import { can } from '../../../../domain/trips/members.js';
 import { Button, Card, ListRow, Loaded, Notice, Page, Placeholder, Text, toast } from '../../components';
+import { addToIdeas } from '../../components/trips/addToIdeas';
 import { dayTitle } from '../../components/trips/DayPills';
 import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
 import { leaveScreen, openTrip } from '../../navigation/actions';
 import { tripActions, useTrip, useTripCards } from '../../sync';
-import { CalendarDays, Luggage, Plus } from '../../theme/icons';
+import { CalendarDays, Lightbulb, Luggage, Plus } from '../../theme/icons';
 
-/** Adds `stops` (fields, each with an optional `place`, `event` or `truckStop`) and a `note` to a day. `date` marks the day that suits. */
+/** Adds `stops` (fields, each with an optional `place`, `event` or `truckStop`) and a `note` to a day, or the stops to the ideas. `date` marks the day that suits. */
 export default function AddToTripScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { stops = [], note, date } = route.params ?? {};
@@ -23,14 +24,15 @@ export default function AddToTripScreen({ route, navigation }) {
 
   const add = useMutation({
     async mutationFn({ day, number }) {
+      if (!day) return addToIdeas(tripId, stops, what).then(() => leaveScreen(navigation));
       for (const { place, event, truckStop, ...fields } of stops)
-        await tripActions.addStop(tripId, { ...fields, dayId: day.id }, { place, event, truckStop });
+        await tripActions.addToDay(tripId, { ...fields, dayId: day.id }, { place, event, truckStop });
       if (note) await tripActions.editDay(tripId, day.id, mergeNotes([day, { note, notePrivate: true }]));
       toast(t('trips.addStop.added', { title: what, number }), {
         title: t('trips.addTo.open'),
         onPress: () => openTrip(tripId),
       });
-      leaveScreen(navigation);
+      return leaveScreen(navigation);
     },
   });
   const startTrip = () =>
@@ -40,7 +42,13 @@ export default function AddToTripScreen({ route, navigation }) {
     <Page kicker={what} title={t('trips.addTo.title')}>
       <Notice tone="danger" message={add.error?.message} />
       {tripId ? (
-        <DayChoice tripId={tripId} date={date} disabled={add.isPending || add.isSuccess} onChoose={add.mutate} />
+        <DayChoice
+          tripId={tripId}
+          date={date}
+          offersIdeas={!note}
+          disabled={add.isPending || add.isSuccess}
+          onChoose={add.mutate}
+        />
       ) : (
         <Loaded query={{ ...cards, data: editable }}>
           {(trips) =>
@@ -68,13 +76,22 @@ export default function AddToTripScreen({ route, navigation }) {
   );
 }
 
-function DayChoice({ tripId, date, disabled, onChoose }) {
+function DayChoice({ tripId, date, offersIdeas, disabled, onChoose }) {
   const { t } = useTranslation();
   return (
     <Loaded query={useTrip(tripId)}>
       {(trip) => (
         <Card>
           <Text variant="heading">{trip.title}</Text>
+          {offersIdeas && (
+            <ListRow
+              icon={Lightbulb}
+              title={t('ideas.title')}
+              detail={t('ideas.decideLater')}
+              disabled={disabled}
+              onPress={() => onChoose({})}
+            />
+          )}
           {trip.days.map((day, i) => (
             <ListRow
               key={day.id}

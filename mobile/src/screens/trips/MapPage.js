@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
+import { distanceM, hasLocation, pointText } from '../../../../domain/geo/points.js';
 import { markOutliers } from '../../../../domain/places/explore.js';
 import { cityOfDay } from '../../../../domain/trips/dayCity.js';
 import { useLegs } from '../../api/legs';
@@ -14,6 +14,8 @@ import { stopState } from '../../../../domain/trips/stopState.js';
 import { useTripHours } from '../../api/meals';
 import { useCachedTrip } from '../../sync';
 import { space, WIDE_FROM } from '../../theme';
+import { IdeaSummary } from './ideas/IdeaSummary';
+import { ideaPins } from './ideas/pins';
 import { createPinboard, Pinboard } from './Pinned';
 
 // A result this far from the first is a namesake in another region, and fitting it would shrink the rest to a dot.
@@ -27,6 +29,15 @@ function choicesOf(rows, dayStops) {
     .filter((row) => !isPlanned(row));
 }
 
+/** A row that is among the ideas is hollow, and the other ideas show around the rows. */
+function withIdeas(choices, ideas) {
+  const [rowSpots, ideaSpots] = [choices, ideas.filter(hasLocation)].map((list) => new Set(list.map(pointText)));
+  return [
+    ...choices.map((row) => ({ ...row, hollow: ideaSpots.has(pointText(row)) })),
+    ...ideaPins(ideas).filter((pin) => !rowSpots.has(pointText(pin))),
+  ];
+}
+
 function MapOfRows({ trip, dayId, board }) {
   const { rows, pointedId } = useStore(board);
   const [selectedId, setSelectedId] = useState(null);
@@ -35,10 +46,11 @@ function MapOfRows({ trip, dayId, board }) {
   const hours = useTripHours(trip.id);
   const dayStops = trip.stops.filter((stop) => !dayId || stop.dayId === dayId);
   const stop = trip.stops.find(({ id }) => id === selectedId);
+  const idea = trip.ideas.find(({ id }) => id === selectedId);
   const card = stop ? (
     <StopSummary stop={stop} state={stopState(trip, stop, hours)} number={stop.orderIndex + 1} noteLines={1} />
   ) : (
-    rows.get(selectedId)?.row
+    (rows.get(selectedId)?.row ?? (idea && <IdeaSummary trip={trip} idea={idea} />))
   );
   return (
     <>
@@ -48,7 +60,7 @@ function MapOfRows({ trip, dayId, board }) {
         legs={legs}
         dayId={dayId}
         destination={cityOfDay(trip, dayId)}
-        choices={choicesOf([...rows.values()], dayStops)}
+        choices={withIdeas(choicesOf([...rows.values()], dayStops), trip.ideas)}
         // Adding a row leaves the list as it is, so the map stays still too.
         fitKey={`${dayId} ${[...rows.keys()]}`}
         selectedId={selectedId}

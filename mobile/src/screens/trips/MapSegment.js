@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
@@ -23,6 +23,9 @@ import { Compass, Plus } from '../../theme/icons';
 import { SightRow } from '../../components/places/ResultRow';
 import { useShownLegs, useShownTrip } from './shownTrip';
 import { AddChoiceButton } from './AddChoiceButton';
+import { HeartButton } from './ideas/HeartButton';
+import { IdeaSummary } from './ideas/IdeaSummary';
+import { ideaPins } from './ideas/pins';
 import { useNearby } from './nearby';
 import { stopFieldsOf } from './venues';
 
@@ -42,7 +45,7 @@ function useSelectOwnNewStop(stops, onSelect) {
   }, [stops, userId, onSelect]);
 }
 
-export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
+export function MapSegment({ dayId, fitsIdeas, selectedId, onSelect, onOpenStop }) {
   const { t } = useTranslation();
   const trip = useShownTrip();
   const legs = useShownLegs();
@@ -59,12 +62,16 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
 
   const hasJourney = trip.stops.some((stop) => isJourney(stop) && (!day || stop.dayId === dayId));
   const city = cityOfDay(trip, dayId);
-  const { landmarks, onViewChange } = useLandmarks(city, trip.stops, reachKmFrom(city, city));
+  const idea = trip.ideas.find((each) => each.id === selectedId && hasLocation(each));
+  const marked = useMemo(() => [...trip.stops, ...trip.ideas], [trip.stops, trip.ideas]);
+  const areFitted = fitsIdeas || (!day && !trip.stops.some(hasLocation));
+  const hollowPins = useMemo(() => ideaPins(trip.ideas, { areFitted }), [trip.ideas, areFitted]);
+  const { landmarks, onViewChange } = useLandmarks(city, marked, reachKmFrom(city, city));
   const [showsNearby, setShowsNearby] = useState(false);
-  const shownStops = trip.stops.filter(isOnMap);
+  const shownStops = [...trip.stops.filter(isOnMap), ...trip.ideas];
   const nearby = useNearby({ isOn: showsNearby, tripId: trip.id, shownStops, sights: landmarks });
   const [venueId, setVenueId] = useState(null);
-  const venue = !selected && [...nearby.choices, ...landmarks].find(({ id }) => id === venueId);
+  const venue = !selected && !idea && [...nearby.choices, ...landmarks].find(({ id }) => id === venueId);
   function choose({ stopId = null, id }) {
     onSelect(stopId);
     setVenueId(id);
@@ -79,6 +86,17 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
 
   function renderCard() {
     if (venue) return <VenueCard venue={venue} trip={trip} day={mayEdit && (day ?? dayNear(trip, venue))} />;
+    if (idea)
+      return (
+        <Card testID="idea-card">
+          <IdeaSummary
+            trip={trip}
+            idea={idea}
+            onPress={() => onOpenStop(idea.id)}
+            end={<HeartButton tripId={trip.id} idea={idea} />}
+          />
+        </Card>
+      );
     if (!selected) return nearby.lack && <Notice message={t(`map.nearby.${nearby.lack}`)} />;
     return (
       <Card onPress={() => onOpenStop(selected.id)} testID="pin-card">
@@ -98,11 +116,12 @@ export function MapSegment({ dayId, selectedId, onSelect, onOpenStop }) {
         destination={city}
         stateOf={stateOf}
         landmarks={showsNearby ? [] : landmarks}
-        choices={nearby.choices}
-        selectedId={(selected || venue)?.id}
+        choices={[...hollowPins, ...nearby.choices]}
+        {...(areFitted && hollowPins.length > 0 && { fitKey: `${dayId} ideas` })}
+        selectedId={(selected || idea || venue)?.id}
         onPinPress={(stopId) => choose({ stopId })}
         onLandmarkPress={({ id }) => choose({ id })}
-        onChoicePress={(id) => choose({ id })}
+        onChoicePress={(id) => choose(hollowPins.some((pin) => pin.id === id) ? { stopId: id } : { id })}
         onMapPress={() => choose({})}
         onViewChange={followView}
         insets={{

@@ -23,3 +23,18 @@ export const NoteFields = ({ form, trip, ...field }) => {
     </>
   );
 };
+
+export function LinkField({ form }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('search.link.label')}
+      placeholder={t('search.link.example')}
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...form.field('link')}
+      value={form.values.link ?? ''}
+    />
+  );
+}

@@ -2,7 +2,6 @@ import { STOP_TYPES } from '../../../../domain/places/places.js';
 import { stopInTrip } from '../../../../domain/schemas/stopInTrip.js';
 import { isJourney } from '../../../../domain/trips/journeys.js';
 import { isStay } from '../../../../domain/trips/stays.js';
-import { namesVenue } from '../../../../domain/trips/stops.js';
 import { Button, Labelled, Notice, Page, PillChoice, stopTypeOptions, TextField, TimeField } from '../../components';
 import { DayPills } from '../../components/trips/DayPills';
 import { MealField } from '../../components/meals/MealField';
@@ -11,10 +10,12 @@ import { VenuePicker } from '../../components/places/VenuePicker';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useTranslation } from '../../i18n';
-import { NoteFields } from './NoteFields';
+import { stopIn } from '../../sync/actions';
+import { LinkField, NoteFields } from './NoteFields';
 import { BookingFields } from './stopForm/BookingFields';
 import { JourneyFields } from './stopForm/JourneyFields';
 import { LengthField } from './stopForm/LengthField';
+import { OtherVenueNotice } from './stopForm/OtherVenueNotice';
 import { Pair } from './stopForm/Pair';
 import { StayFields } from './stopForm/StayFields';
 import { changedFields, inputOf, journeyName, onDay, valuesOf } from './stopForm/values';
@@ -37,11 +38,7 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
         seen: newer.seen,
       }),
   });
-  const newer = useNewerText(
-    form,
-    stop,
-    trip.stops.find(({ id }) => id === stop.id),
-  );
+  const newer = useNewerText(form, stop, stopIn(trip, stop.id));
   useDiscardGuard(form.dirty && !form.busy);
 
   const { values } = form;
@@ -73,15 +70,7 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
   const noteAndLink = (
     <>
       <NoteFields form={form} trip={trip} />
-      <TextField
-        label={t('search.link.label')}
-        placeholder={t('search.link.example')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...form.field('link')}
-        value={values.link ?? ''}
-      />
+      <LinkField form={form} />
     </>
   );
   // What and where come first for a new stop. An edit is mostly of the time or the note.
@@ -114,8 +103,6 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
       onChange={chooseVenue}
     />
   );
-  const hasClaim = Boolean(values.placeId) || (Boolean(stop.checkedAt) && values.lat === stop.lat);
-  const mayBeOtherVenue = venue && hasClaim && Boolean(values.title.trim()) && !namesVenue(values.title, venue.name);
   const isLodging = values.type === 'lodging';
   // A field that is rarely wanted for this type still shows if the stop has something in it, so nothing is saved unseen.
   const holds = (...names) => names.some((name) => initial[name] || values[name]);
@@ -125,11 +112,7 @@ export function StopForm({ trip, stop, title, saveTitle, pinFirst, onSave }) {
     <Page kicker={trip.title} title={title} footer={footer}>
       {isWhereFirst && where}
       <TextField label={t('trips.stop.name')} {...form.field('title')} onChange={rename} />
-      {mayBeOtherVenue && (
-        <Notice tone="warning" message={t('trips.stop.stillAt', { name: venue.name })}>
-          <Button small kind="card" title={t('trips.stop.otherVenue')} onPress={() => chooseVenue(null)} />
-        </Notice>
-      )}
+      <OtherVenueNotice stop={stop} values={values} venue={venue} onOtherVenue={() => chooseVenue(null)} />
       {isNew && !isWhereFirst && where}
       {isTypeOpen && kind}
       {isLodging && day(t('stopForm.stay.checkIn'))}

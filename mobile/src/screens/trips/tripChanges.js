@@ -7,6 +7,7 @@ import { i18n } from '../../i18n';
 import { cityArea, dateRangeText } from '../../i18n/format';
 import { useSession } from '../../store/session';
 import { flushQueue, readTrip, tripActions } from '../../sync';
+import { stopIn } from '../../sync/actions';
 
 /**
  * The town for a destination that was typed and not picked: the likeliest, if the user agrees, or null to keep the
@@ -79,9 +80,13 @@ export async function changeOutline(tripId, changes, askAboutDates) {
 }
 
 export async function deleteWithUndo(tripId, stopId) {
-  const { stops, places } = readTrip(tripId);
-  const stop = stops.find(({ id }) => id === stopId);
+  const trip = readTrip(tripId);
+  const stop = stopIn(trip, stopId);
   await tripActions.deleteStop(tripId, stopId);
-  const undo = () => tripActions.restoreStop(tripId, stop, { place: places[stop.placeId] });
+  const undo = () => tripActions.restoreStop(tripId, stop, { place: trip.places[stop.placeId] });
   toastWithUndo(i18n.t('trips.stop.deleted', { title: stop.title }), undo);
+}
+
+export async function moveToIdeasWithUndo(tripId, { id, title }) {
+  toastWithUndo(i18n.t('ideas.moved', { title }), await tripActions.moveToIdeas(tripId, id));
 }
