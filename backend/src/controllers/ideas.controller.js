@@ -1,4 +1,5 @@
 import { pageByOffset } from '../http/paging.js';
+import { recordChange } from '../models/changes.js';
 import { deleteHeart, insertHeart, listHeartsOf } from '../models/hearts.js';
 import { listIdeas, listStops } from '../models/stops.js';
 import { addIdeas } from '../services/trips/ideaWriting.js';
@@ -20,12 +21,13 @@ export async function createMany(context) {
   return { items: await loadIdeaViews(db, trip, ideas), next: null };
 }
 
-const switchingHeart =
-  (write) =>
-  async ({ db, trip, user, params: { id } }) => {
-    await write(db, { stopId: id, userId: user.id, tripId: trip.id });
-    return { id, hearts: await listHeartsOf(db, id) };
-  };
+const switchingHeart = (write) => async (context) => {
+  const { db, trip, user } = context;
+  const { id } = context.params;
+  await write(db, { stopId: id, userId: user.id, tripId: trip.id });
+  await recordChange(context, 'hearts_changed', id);
+  return { id, hearts: await listHeartsOf(db, id) };
+};
 
 export const heart = switchingHeart(insertHeart);
 

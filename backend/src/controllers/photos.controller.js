@@ -15,6 +15,7 @@ import {
 import { sendMediaFile } from '../http/respond.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
 import { withUpload } from '../middleware/uploads.js';
+import { recordChange } from '../models/changes.js';
 import {
   countPhotos,
   countPhotosOfUser,
@@ -79,8 +80,10 @@ async function store(context, { id, stopId, takenAt }, upload) {
     await writeDurably(photoFile(server, photo, 'small'), small.data);
     // The trip can have changed while the image was being read, so the checks run again under its lock.
     return db.transaction().execute(async (trx) => {
-      const stored = (await admit({ ...context, db: trx }, photo, { lock: true })) ?? (await insertPhoto(trx, photo));
+      const locked = { ...context, db: trx };
+      const stored = (await admit(locked, photo, { lock: true })) ?? (await insertPhoto(trx, photo));
       if (!stored) throw idTaken();
+      await recordChange(locked, 'photo_added', stored.id);
       return stored;
     });
   });

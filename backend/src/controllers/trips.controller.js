@@ -19,6 +19,7 @@ import { decideEdit } from '../services/trips/collisions.js';
 import { askForStreets } from '../services/trips/coverage.js';
 import { createTrip, destinationFields, requireCity } from '../services/trips/creation.js';
 import { changeTripDates, undoDateChange } from '../services/trips/dates.js';
+import { renderChanges } from '../views/tripChanges.view.js';
 import { loadTripView, presentChange, presentDay, renderTrip, renderTripSummary } from '../views/trips.view.js';
 
 const listKey = z.object({ id: z.string(), startDate: z.string(), endDate: z.string() });
@@ -47,7 +48,8 @@ export async function create(context) {
   return loadTripView(context.db, id, 'owner');
 }
 
-export const show = ({ server, trip }) => renderTrip(server, trip);
+export const show = ({ server, trip, query: { since } }) =>
+  since === undefined ? renderTrip(server, trip) : renderChanges(server, trip, since);
 
 // Any editor may change these, and they share the note's version.
 const QUEUED_FIELDS = ['note', 'notePrivate', 'travelMode'];
@@ -79,7 +81,8 @@ async function changeOutline(context, stored, { cityId, ...fields }, choices) {
   const changes = { ...fields, ...(moved && destinationFields({ ...fields, cityId })) };
   if (Object.keys(changes).length > 0) await updateTrip(db, trip.id, changes);
   if (moved) await askForStreets(context, trip.id, { isNew: true });
-  await recordChange(context, 'trip_changed', trip.id, changeDetails(stored, fields));
+  const recorded = { ...fields, ...(moved && pick(changes, ['destinationCity', 'cityId'])) };
+  await recordChange(context, 'trip_changed', trip.id, changeDetails(stored, recorded));
 }
 
 export async function update(context) {
@@ -179,6 +182,8 @@ export async function history({ db, trip, query: { cursor, limit } }) {
   return toPage(changes.map(presentChange), limit, changeKey);
 }
 
-export async function dismissCollision({ db, trip, user, params }) {
+export async function dismissCollision(context) {
+  const { db, trip, user, params } = context;
   await deleteCollision(db, { id: params.collisionId, tripId: trip.id, userId: user.id });
+  await recordChange(context, 'collision_seen', trip.id);
 }

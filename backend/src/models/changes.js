@@ -1,3 +1,4 @@
+import { sql } from '../db/kysely.js';
 import { prepared, preparedOne, slotsFor } from '../db/prepared.js';
 
 const insertChange = prepared((db, $) =>
@@ -6,11 +7,18 @@ const insertChange = prepared((db, $) =>
     .values(slotsFor($, ['tripId', 'revision', 'userId', 'kind', 'targetId', 'details', 'createdAt'])),
 );
 
+// These are never shown. They say whose an imported idea's texts are, and which records a poll must send again.
+const UNLISTED_KINDS = ['idea_imported', 'hearts_changed', 'photo_added', 'collision_seen'];
+
+export const isListed = ({ kind }) => !UNLISTED_KINDS.includes(kind);
+
+const listedOnly = (query) => query.where('kind', 'not in', UNLISTED_KINDS);
+
 const KEPT_REVISIONS = 1000;
 const TRIM_EVERY = 50;
 
 /** Adds to the trip's history. `details.before` holds the text that the change overwrote. */
-export async function recordChange({ db, trip, user, at }, kind, targetId, details) {
+export async function recordChange({ db, trip, user, at }, kind, targetId, details = {}) {
   await insertChange(db, {
     tripId: trip.id,
     revision: trip.revision,
@@ -59,7 +67,7 @@ export async function listChanges(db, tripId, { after, limit }) {
     .select(['changes.revision', 'changes.userId', 'changes.kind', 'changes.targetId', 'changes.details'])
     .select(['changes.createdAt', 'authors.displayName', 'subjects.displayName as memberName'])
     .where('changes.tripId', '=', tripId)
-    .where('changes.kind', '!=', 'idea_imported')
+    .$call(listedOnly)
     .$if(Boolean(after), (query) =>
       query.where(({ eb, refTuple, tuple }) =>
         eb(refTuple('changes.revision', 'changes.kind', 'changes.targetId'), '<', tuple(...after)),
@@ -82,10 +90,25 @@ export async function listChangesOf(db, tripId, targetId) {
   return rows.map((row) => ({ ...row, details: JSON.parse(row.details) }));
 }
 
+const LAST_CHANGE_COLUMNS = ['revision', 'userId', 'kind', 'targetId', 'createdAt'];
+
 export const findLastChange = preparedOne((db, $) =>
-  newestFirst(db.selectFrom('tripChanges as changes').select(['revision', 'userId', 'kind', 'targetId']))
+  newestFirst(db.selectFrom('tripChanges as changes').select(LAST_CHANGE_COLUMNS))
     .where('tripId', '=', $.tripId)
+    .$call(listedOnly)
     .limit(1),
 );
+
+const selectChangesAround = prepared((db, $) => {
+  const ofTrip = db.selectFrom('tripChanges as changes').where('tripId', '=', $.tripId);
+  const lastSeen = listedOnly(ofTrip).select('revision').where('revision', '<=', $.since).orderBy('revision', 'desc');
+  return newestFirst(ofTrip.select([...LAST_CHANGE_COLUMNS, 'details']))
+    .where((eb) => eb('revision', '>=', eb.fn.coalesce(lastSeen.limit(1), sql.lit(0))))
+    .limit($.limit);
+});
+
+/** The changes after revision `since`, newest first, and on back to the last listed one before them. */
+export const listChangesAround = async (db, values) =>
+  (await selectChangesAround(db, values)).map((row) => ({ ...row, details: JSON.parse(row.details) }));
 
 export const changeKey = ({ revision, kind, targetId }) => [revision, kind, targetId];

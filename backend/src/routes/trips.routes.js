@@ -7,7 +7,8 @@ import { del, get, patch, post } from '../http/serveRoute.js';
 export default [
   get('/trips/:id', trips.show, {
     summary:
-      'The trip with its `days`, `stops`, `members` and `places`. Send its ETag as If-None-Match to get 304 while it is unchanged.',
+      'The trip with its `days`, `stops`, `members` and `places`. Send its ETag as If-None-Match to get 304 while it is unchanged, and its `revision` as `since` to get only what has changed.',
+    query: z.object({ since: z.coerce.number().pipe(z.int32().min(0)).optional() }),
     trip: { action: 'read' },
     polled: true,
   }),

@@ -105,7 +105,17 @@ export const presentChange = (change) =>
 
 const byId = (rows, present) => Object.fromEntries(rows.map((row) => [row.id, present(row)]));
 
-const linkedIds = (stops, field) => [...new Set(stops.flatMap((stop) => stop[field] ?? []))];
+export const linkedIds = (stops, field) => [...new Set(stops.flatMap((stop) => stop[field] ?? []))];
+
+/** What stops and ideas were made from, so that a change or cancellation shows on the stop and each opens offline. */
+export const loadLinked = async (db, stops, places) => ({
+  places: byId(places, presentPlaceInTrip),
+  events: byId(await findEvents(db, linkedIds(stops, 'eventId')), presentEventInTrip),
+  truckStops: byId(await findTruckStops(db, linkedIds(stops, 'truckStopId')), presentTruckStopInTrip),
+});
+
+export const presentLastChange = (change) =>
+  change ? pick(change, ['revision', 'userId', 'kind', 'targetId', 'createdAt']) : null;
 
 /** The whole trip as a member with this role sees it. */
 export async function loadTripView(db, tripId, role) {
@@ -115,7 +125,6 @@ export async function loadTripView(db, tripId, role) {
   const cities = new Map(citiesOfDays({ ...row, days }).map((city, i) => [days[i].id, city]));
   const stops = [...stopsByDay(days, await listStops(db, tripId)).values()].flat();
   const ideas = await listIdeas(db, tripId);
-  const linking = [...stops, ...ideas];
   const trip = {
     ...pick(row, TRIP_FIELDS),
     status: row.hidden ? 'hidden' : row.status,
@@ -126,16 +135,13 @@ export async function loadTripView(db, tripId, role) {
     stops: stops.map((stop) => presentStop(stop, cities.get(stop.dayId))),
     ideas: await loadIdeaViews(db, row, ideas),
     members: (await listMembers(db, tripId)).map((member) => presentMember(member, role)),
-    // What the stops and ideas were made from, so that a change or cancellation shows on the stop and each opens offline.
-    places: byId(await listPlacesOfTrip(db, tripId), presentPlaceInTrip),
-    events: byId(await findEvents(db, linkedIds(linking, 'eventId')), presentEventInTrip),
-    truckStops: byId(await findTruckStops(db, linkedIds(linking, 'truckStopId')), presentTruckStopInTrip),
+    ...(await loadLinked(db, [...stops, ...ideas], await listPlacesOfTrip(db, tripId))),
     photos: (await listPhotos(db, tripId)).map(presentPhoto),
     deletedPhotoIds: await listDeletedPhotoIds(db, tripId),
     // Texts that collided, each for the `userId` who has yet to look. Every member can read them in the history too.
     collisions: await listCollisions(db, { tripId }),
     // Lets a phone name who made a change that leaves no row to carry a name, such as removing a stop.
-    lastChange: (await findLastChange(db, { tripId })) ?? null,
+    lastChange: presentLastChange(await findLastChange(db, { tripId })),
   };
   return {
     ...trip,

@@ -94,7 +94,15 @@ export async function openEngine({
   /** `details` gives null when there proves to be nothing to do. */
   async function enqueue(kind, tripId, targetId, details) {
     const madeAt = toInstant(clock.now());
-    const op = { format: QUEUE_FORMAT, kind, userId, tripId, targetId, madeAt };
+    const op = {
+      format: QUEUE_FORMAT,
+      kind,
+      userId,
+      tripId,
+      targetId,
+      madeAt,
+      base: store.getState().snapshots[tripId]?.base,
+    };
     await queue.enqueue(() => {
       const own = details(viewOf(tripId));
       return own && { ...op, key: newId(), ...own };

@@ -81,7 +81,7 @@ export function createQueue({ store, accountStorage, cache, send, isOpen, exclus
 
   async function takeRecord(op, record) {
     const trip = getState().snapshots[op.tripId]?.trip;
-    if (trip || op.kind === 'createTrip') await cache.take(OPERATIONS[op.kind].take(trip, record, op));
+    if (trip || op.kind === 'createTrip') await cache.take(OPERATIONS[op.kind].take(trip, record, op), op.base);
   }
 
   /** Later edits of the same record build on the version that this one made, so one device never conflicts with itself. */

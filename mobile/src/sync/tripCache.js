@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { baseOf, earlierBase, followsOn, isPartial, withChanges } from '../../../domain/trips/changes.js';
 import { summarizeTrip } from '../../../domain/trips/summary.js';
 import { isNeededOffline } from '../../../domain/trips/today.js';
 import { withOthersChanges } from './updates.js';
@@ -29,11 +30,12 @@ export function createTripCache({ store, accountStorage, send, isOpen, userId, o
 
   const goneIds = new Set();
 
-  async function put(trip, etag, at) {
+  /** `base` is how far the copy is known to be complete. Without one, the next poll fetches the trip whole. */
+  async function put(trip, { etag = null, base }, at) {
     changedAt.set(trip.id, at);
     goneIds.delete(trip.id);
     const { snapshots, cards } = getState();
-    const snapshot = { trip: shareUnchanged(snapshots[trip.id]?.trip, trip), etag };
+    const snapshot = { trip: shareUnchanged(snapshots[trip.id]?.trip, trip), etag, base };
     const newCards = cards && [...cards.filter((card) => card.id !== trip.id), summarizeTrip(trip)];
     setState({ snapshots: { ...snapshots, [trip.id]: snapshot }, cards: newCards });
     await Promise.all([accountStorage.saveSnapshot(snapshot), newCards && accountStorage.saveCards(newCards)]);
@@ -57,22 +59,31 @@ export function createTripCache({ store, accountStorage, send, isOpen, userId, o
 
   const awaitsCreation = (tripId) => getState().ops.some((op) => op.kind === 'createTrip' && op.tripId === tripId);
 
+  /** Asks only for what the copy here lacks. Gives null if that is nothing. */
+  async function fetchTrip(tripId, { trip, etag: knownEtag, base } = {}) {
+    const { status, data, etag } = await send({
+      method: 'get',
+      url: `/trips/${encodeURIComponent(tripId)}`,
+      params: { since: base?.revision },
+      headers: knownEtag ? { 'If-None-Match': knownEtag } : {},
+    });
+    if (status === 304) return null;
+    if (!isPartial(data)) return { trip: data, etag };
+    return followsOn(base, data) ? { trip: withChanges(trip, data), etag } : fetchTrip(tripId);
+  }
+
   async function refreshTrip(tripId) {
     if (awaitsCreation(tripId)) return;
     const askedAt = ++tick;
-    const etag = getState().snapshots[tripId]?.etag;
     const isWanted = () => isOpen() && !changedSince(tripId, askedAt);
     try {
-      const reply = await send({
-        method: 'get',
-        url: `/trips/${encodeURIComponent(tripId)}`,
-        headers: etag ? { 'If-None-Match': etag } : {},
-      });
-      if (reply.status === 304 || !isWanted()) return;
-      noteOthersChanges(reply.data);
+      const fetched = await fetchTrip(tripId, getState().snapshots[tripId]);
+      if (!fetched || !isWanted()) return;
+      const { trip, etag } = fetched;
+      noteOthersChanges(trip);
       const role = getState().snapshots[tripId]?.trip.role;
-      await put(reply.data, reply.etag, askedAt);
-      if (role && role !== reply.data.role) await onNewRole(reply.data);
+      await put(trip, { etag, base: baseOf(trip) }, askedAt);
+      if (role && role !== trip.role) await onNewRole(trip);
     } catch (error) {
       if (error.status === 404 && isWanted()) {
         await onGone(tripId);
@@ -122,9 +133,9 @@ export function createTripCache({ store, accountStorage, send, isOpen, userId, o
     const askedAt = ++tick;
     const saved = await accountStorage.loadCopies();
     const snapshots = { ...getState().snapshots };
-    for (const [id, { trip, etag }] of Object.entries(saved.snapshots)) {
+    for (const [id, { trip, etag, base }] of Object.entries(saved.snapshots)) {
       const isNews = !changedSince(id, askedAt) && !(etag && etag === snapshots[id]?.etag);
-      if (isNews) snapshots[id] = { trip: shareUnchanged(snapshots[id]?.trip, trip), etag };
+      if (isNews) snapshots[id] = { trip: shareUnchanged(snapshots[id]?.trip, trip), etag, base };
     }
     setState(({ cards }) => ({ snapshots, cards: replaceEqualDeep(cards, saved.cards ?? cards) }));
   }
@@ -135,7 +146,10 @@ export function createTripCache({ store, accountStorage, send, isOpen, userId, o
     reload,
     forget,
     isGone: (tripId) => goneIds.has(tripId),
-    /** Takes in a trip that a write changed. It has no ETag, so the next poll fetches it whole. */
-    take: (trip) => put(trip, null, ++tick),
+    /**
+     * Takes in a trip that a write changed. Its reply can be older than the last poll's, so the next poll asks for
+     * everything since `base`, the copy on which the edit was made.
+     */
+    take: (trip, base) => put(trip, { base: earlierBase(base, getState().snapshots[trip.id]?.base) }, ++tick),
   };
 }
