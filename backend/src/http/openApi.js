@@ -61,11 +61,11 @@ function parametersOf(route) {
   ];
 }
 
-function requestBodyOf({ body, form }) {
+function requestBodyOf({ body, form, orJson }) {
   if (!body && !form) return undefined;
   const schema = inputSchema(body ?? form);
   const content = form
-    ? { 'multipart/form-data': { schema: { ...schema, additionalProperties: FILE } } }
+    ? { 'multipart/form-data': { schema: { ...schema, additionalProperties: FILE } }, ...(orJson && json(schema)) }
     : json(schema);
   return { required: Boolean(schema.required?.length), content };
 }

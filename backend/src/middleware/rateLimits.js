@@ -20,6 +20,9 @@ export const limitRequests = perMinuteLimit(3000);
 /** A batch of driving routes is one request but the work of many, so its legs are counted too. */
 export const limitRouteLegs = perMinuteLimit(4000);
 
+/** Likewise each row of an imported list is a search. */
+export const limitListRows = perMinuteLimit(6000);
+
 /**
  * Limits kept in the database, so that they hold across servers and restarts.
  * Each is `{ name, max, windowMs, by(context), applies?(context), failuresOnly? }`. A try is counted before it runs,

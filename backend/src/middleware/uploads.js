@@ -16,12 +16,15 @@ const FORM_OVERHEAD_BYTES = 64 * 1024;
 const FILES_AT_ONCE = { account: 20, server: 200 };
 const FOLDER_PREFIX = 'planner-upload-';
 
-const tooLarge = () => new ApiError(413, 'too_large', `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
+const PHOTO = { noun: 'photo', maxBytes: LIMITS.photoBytes };
 
-function toRefusal(error, maxFiles) {
-  if (error.code === 'LIMIT_FILE_SIZE') return tooLarge();
+const tooLarge = ({ noun, maxBytes }) =>
+  new ApiError(413, 'too_large', `A ${noun} can be at most ${maxBytes / 2 ** 20} MB.`);
+
+function toRefusal(error, kind, maxFiles) {
+  if (error.code === 'LIMIT_FILE_SIZE') return tooLarge(kind);
   if (error.code === 'LIMIT_FILE_COUNT')
-    return new ApiError(400, 'limit_reached', `Send at most ${maxFiles} ${maxFiles === 1 ? 'photo' : 'photos'}.`);
+    return new ApiError(400, 'limit_reached', `Send at most ${maxFiles} ${kind.noun}${maxFiles === 1 ? '' : 's'}.`);
   if (error.syscall && isStorageOutage(error)) return error;
   return new ApiError(400, 'invalid_input', 'The upload could not be read. Try again.');
 }
@@ -37,11 +40,11 @@ function idFromKey({ req, user }) {
 const filesUnderWay = perServer(() => new Set());
 
 /** Counts one more temporary file, or refuses it. Gives the function that stops counting it. */
-function claimRoom({ server, user }) {
+function claimRoom({ server, user }, { noun }) {
   const files = filesUnderWay(server);
   const ownCount = [...files].filter(({ userId }) => userId === user.id).length;
   if (server.settings.rateLimits && (ownCount >= FILES_AT_ONCE.account || files.size >= FILES_AT_ONCE.server))
-    throw new ApiError(429, 'too_fast', 'Too many photos are being sent at once. Try again shortly.');
+    throw new ApiError(429, 'too_fast', `Too many ${noun}s are being sent at once. Try again shortly.`);
   const file = { userId: user.id };
   files.add(file);
   return () => files.delete(file);
@@ -52,21 +55,21 @@ function claimRoom({ server, user }) {
  * Nothing of a file is written until `wantsFile(fields, name)` has seen the unchecked fields that came before it.
  * That throws to refuse the upload, or gives false to skip the file. The files are gone when this returns.
  */
-export async function withUpload(context, { schema, maxFiles, wantsFile }, use) {
+export async function withUpload(context, { schema, kind = PHOTO, maxFiles, wantsFile }, use) {
   const { req, res } = context;
   const withId = (body) => ({ ...idFromKey(context), ...body });
   if (!req.is('multipart/form-data')) return use(parseInput(schema, withId(await readJsonBody(req, res))), []);
-  if (req.headers['content-length'] > maxFiles * LIMITS.photoBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
+  if (req.headers['content-length'] > maxFiles * kind.maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge(kind);
 
   const { default: multer } = await import('multer');
   const dest = await mkdtemp(path.join(os.tmpdir(), FOLDER_PREFIX));
-  const limits = { fileSize: LIMITS.photoBytes, files: maxFiles, fields: 24, fieldSize: 4096, fieldNameSize: 64 };
+  const limits = { fileSize: kind.maxBytes, files: maxFiles, fields: 24, fieldSize: 4096, fieldNameSize: 64 };
   const checks = [];
   const releases = [];
 
   async function admitFile(name) {
     const wanted = await wantsFile(withId(req.body), name);
-    if (wanted) releases.push(claimRoom(context));
+    if (wanted) releases.push(claimRoom(context, kind));
     return wanted;
   }
   function fileFilter(_req, file, answer) {
@@ -78,7 +81,7 @@ export async function withUpload(context, { schema, maxFiles, wantsFile }, use) 
     await promisify(multer({ dest, limits, fileFilter }).any())(req, res).catch(async (error) => {
       // A check's own error is the one to report.
       await Promise.all(checks);
-      throw toRefusal(error, maxFiles);
+      throw toRefusal(error, kind, maxFiles);
     });
     return await use(parseInput(schema, withId(req.body)), req.files ?? []);
   } finally {

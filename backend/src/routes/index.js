@@ -10,6 +10,7 @@ import eatNow from './eatNow.routes.js';
 import events from './events.routes.js';
 import ideas from './ideas.routes.js';
 import invites from './invites.routes.js';
+import lists from './lists.routes.js';
 import maps from './maps.routes.js';
 import members from './members.routes.js';
 import moderation from './moderation.routes.js';
@@ -42,6 +43,7 @@ export const routes = [
   events,
   ideas,
   invites,
+  lists,
   maps,
   members,
   moderation,

@@ -1,5 +1,4 @@
 import { hash, randomUUID } from 'node:crypto';
-import { convert } from 'html-to-text';
 import { addDays, toInstant } from '../../../../domain/dates.js';
 import { EVENT_LIMITS, timingProblem } from '../../../../domain/events/events.js';
 import { readCalendar } from '../../../../domain/calendar/readCalendar.js';
@@ -7,6 +6,7 @@ import { LIMITS } from '../../../../domain/limits.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip } from '../../../../domain/text.js';
 import { listImportedEvents, lockEvent } from '../../models/events.js';
+import { plainText } from '../plainText.js';
 import { geocodeText } from '../search/geocode.js';
 import { addEvent, changeEvent, placeAndTime } from './writing.js';
 
@@ -26,17 +26,6 @@ function bySeries(occurrences) {
   }
   return series;
 }
-
-// Google Calendar writes descriptions as HTML.
-const plainText = (text) =>
-  /<(br|p|div|b|i|u|a|ul|ol|span)\b[^>]*>/i.test(text)
-    ? convert(text, {
-        wordwrap: false,
-        preserveNewlines: true,
-        limits: { maxDepth: 50 },
-        selectors: [{ selector: 'a', options: { hideLinkHrefIfSameAsText: true } }],
-      })
-    : text;
 
 function venueIn(location) {
   const [venueName, ...address] = location.split(/\s*[,\n]\s*/);

@@ -87,9 +87,11 @@ function inOrder(matches, limit) {
 
 /**
  * The best answers to a text. It looks for the words as typed, then for typos, then for fewer words.
- * `asTyped` stops after the first of these, which is much the quickest.
+ * `asTyped` stops after the first of these, and leaves towns out, which is much quicker.
+ * Only the candidates that `accepts` are weighed.
  */
-export async function rankedMatches(server, text, { near, userId, typing, limit, asTyped = false }) {
+export async function rankedMatches(server, text, options) {
+  const { near, userId, typing, limit, asTyped = false, accepts = () => true } = options;
   const query = parseQuery(text, { typing });
   const terms = query.terms.filter(({ isOptional }) => !isOptional);
   if (terms.length === 0) return [];
@@ -98,6 +100,7 @@ export async function rankedMatches(server, text, { near, userId, typing, limit,
 
   function rank(candidates, withTypos) {
     for (const candidate of new Map(candidates.map((one) => [one.key, one])).values()) {
+      if (!accepts(candidate)) continue;
       const fit = matchOf(query, candidate, withTypos);
       const score = fit.match + candidate.boost - distanceCost(candidate, near);
       if (fit.match < LOOSE.matchBelow && (fit.match === 0 || score < LOOSE.minScore)) continue;
@@ -128,7 +131,7 @@ export async function rankedMatches(server, text, { near, userId, typing, limit,
     rank(sources.flat(), withTypos);
   }
 
-  rank(cityCandidates(text), false);
+  if (!asTyped) rank(cityCandidates(text), false);
   await look([query.whole], false);
   if (!asTyped && !hasAnswer(SCORE_TO_SKIP.typos)) await look([...query.wholeTypos()], true);
   if (!asTyped && !hasAnswer(SCORE_TO_SKIP.thinning) && terms.length > 1) {

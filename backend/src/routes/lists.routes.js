@@ -1,0 +1,14 @@
+import { listInput } from '../../../domain/schemas/lists.js';
+import * as lists from '../controllers/lists.controller.js';
+import { post } from '../http/serveRoute.js';
+
+export default [
+  post('/trips/:id/ideas/read', lists.read, {
+    summary:
+      'The places in a multipart `file` (CSV, xlsx, KML, KMZ, GPX, GeoJSON or Google Takeout’s JSON) or in JSON `text`, matched near the trip’s cities. It stores nothing.',
+    trip: { action: 'edit' },
+    form: listInput,
+    orJson: true,
+    transaction: false,
+  }),
+];
