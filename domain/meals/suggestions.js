@@ -13,6 +13,9 @@ export const DINING_REACH_M = 15_000;
 /** A dedicated kitchen comes first only while it adds no more than this to the least detour. */
 export const DEDICATED_DETOUR_M = 5000;
 
+/** Likewise a place among the trip's ideas, which comes before any other. */
+const IDEA_DETOUR_M = 5000;
+
 const SUGGESTIONS = 8;
 const ALTERNATIVES = 3;
 
@@ -37,8 +40,8 @@ const optionsAmong = (places, { date, time }) =>
   places.filter(hasGlutenClaim).map((place) => ({ place, hoursState: hoursState(place.hours, date, time) }));
 
 /**
- * Places for a slot from `mealSlot`, as `{ place, hoursState, distanceM, detourM }`: dedicated kitchens first, then
- * those listed as open, then by least detour. Unconfirmed submissions and those listed as closed come last,
+ * Places for a slot from `mealSlot`, as `{ place, hoursState, distanceM, detourM }`: the trip's ideas first, then
+ * dedicated kitchens, then those listed as open, then by least detour. Unconfirmed submissions and those listed as closed come last,
  * a chain appears once, and `planned` stops are left out.
  * Visit reports and the `traveller`'s marks count as in places/visits.js.
  */
@@ -61,6 +64,7 @@ export function suggestMeals(places, slot, planned = [], traveller) {
     state === 'closed',
     Boolean(place.unconfirmed),
     isUnfitFor(meal, place),
+    !(place.isIdea && detourM - leastM <= IDEA_DETOUR_M),
     !(place.gfLevel === 'dedicated' && detourM - leastM <= dedicatedDetourM),
     isLightFor(meal, place),
     state !== 'open',
@@ -75,6 +79,7 @@ function nearestTo(point, places, { meal, ...when }, traveller) {
     state === 'closed',
     Boolean(place.unconfirmed),
     isUnfitFor(meal, place),
+    !(place.isIdea && 2 * awayM <= IDEA_DETOUR_M),
     state !== 'open',
     isLightFor(meal, place),
     awayM - headStartM(place, traveller),
@@ -86,7 +91,8 @@ function nearestTo(point, places, { meal, ...when }, traveller) {
 }
 
 /**
- * The nearest other places to eat: those listed as open first, and after breakfast restaurants before cafés.
+ * The nearest other places to eat: the trip's ideas first, then those listed as open, and
+ * after breakfast restaurants before cafés.
  * They are measured from the stop, unless `from` says where the user is.
  */
 export const planB = (stop, places, date, traveller, from = stop) =>
