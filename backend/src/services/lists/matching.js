@@ -144,7 +144,7 @@ function createMatcher(server, trip, userId) {
     if (!candidates.some(hasWholeName) && looseSearchesLeft > 0) {
       looseSearchesLeft -= 1;
       const loose = await searchNear(cities.slice(0, 1), row.title, address, false);
-      candidates = [...new Map([...loose.candidates, ...candidates].map((found) => [found.key, found])).values()];
+      candidates = [...new Map([...candidates, ...loose.candidates].map((found) => [found.key, found])).values()];
       namesake = onlyNamesake({ ...loose, candidates }, address);
     }
     if (namesake) return { sure: choiceOf(namesake) };
