@@ -1,5 +1,6 @@
 // A trip's dining guide is what a phone keeps so that hours, Plan B and suggestions work with no signal.
 import { hasLocation } from '../geo/points.js';
+import { hasRecentIllness } from '../places/visits.js';
 import { routeOf } from '../trips/dayCity.js';
 import { isJourney } from '../trips/journeys.js';
 import { isFoodStop } from '../trips/stopState.js';
@@ -33,4 +34,16 @@ export function guideCovers({ covers }, trip) {
     covers.endDate === needs.endDate &&
     ['mealSpots', 'grocerySpots', 'placeIds'].every(hasAll)
   );
+}
+
+/**
+ * What `stopState` takes from a guide: each place's hours by its id, and in `illMonths`, by place id too, the month of
+ * an illness that is still recent on the date `today`.
+ */
+export function placeFactsIn(guide, today) {
+  const nearby = (field) => Object.fromEntries(guide.nearby.map((place) => [place.id, place[field]]));
+  const illMonths = Object.entries({ ...nearby('visits'), ...guide.visits })
+    .filter(([, visits]) => hasRecentIllness({ visits }, today))
+    .map(([placeId, visits]) => [placeId, visits.illMonth]);
+  return { ...nearby('hours'), ...guide.hours, illMonths: Object.fromEntries(illMonths) };
 }

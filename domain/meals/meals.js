@@ -25,7 +25,7 @@ export const timeOfMeal = (trip, day, meal) =>
 
 const UNPLANNED = ['gap', 'off', 'packFood'];
 
-const MOST_CAUTIOUS_FIRST = ['off', 'unlisted', 'closed', ...[...LISTED_LEVELS].reverse()];
+const MOST_CAUTIOUS_FIRST = ['off', 'illness', 'unlisted', 'closed', ...[...LISTED_LEVELS].reverse()];
 
 /** Whether a state from `checkMeals` is a gluten level. */
 export const isListedMeal = (state) => LISTED_LEVELS.includes(state);

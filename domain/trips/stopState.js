@@ -50,6 +50,8 @@ function workOutState(trip, stop, hoursByPlace) {
   const isElsewhen = Boolean(date && source) && !source.hidden && !isOnDate(source, date);
   const isClosed = openState === 'closed' || isElsewhen;
   const isOff = sourceStatus === 'cancelled' || sourceStatus === 'removed';
+  const illMonth = (!stop.visited && hoursByPlace?.illMonths?.[stop.placeId]) || null;
+  const concern = isClosed ? 'closed' : illMonth && 'illness';
 
   return {
     date,
@@ -65,9 +67,10 @@ function workOutState(trip, stop, hoursByPlace) {
     sourceKind: truck ? 'truck' : source ? 'event' : null,
     sourceStatus,
     ...changes,
-    warning: sourceStatus ?? placeStatus ?? (isClosed ? 'closed' : null),
+    illMonth,
+    warning: sourceStatus ?? placeStatus ?? concern,
     isOff,
-    mealState: isOff ? 'off' : isClosed ? 'closed' : isListed ? venue.gfLevel : 'unlisted',
+    mealState: isOff ? 'off' : (concern ?? (isListed ? venue.gfLevel : 'unlisted')),
   };
 }
 
@@ -75,7 +78,7 @@ function workOutState(trip, stop, hoursByPlace) {
 const known = new WeakMap();
 
 /**
- * `trip` needs `places`, and may have `days`, `events` and `truckStops`. `hoursByPlace` is from the dining guide.
+ * `trip` needs `places`, and may have `days`, `events` and `truckStops`. `hoursByPlace` is from `placeFactsIn`.
  *
  * - `nights`: how many a stay lasts, or 0.
  * - `claim`: the place or truck whose gluten claim to show, a claim of `unknown` for food with none, or null.
@@ -83,9 +86,11 @@ const known = new WeakMap();
  * - `hours`: the place's listed hours, and `hoursState`: open, closed, unclear or unknown at the stop's time.
  * - `source`, `sourceKind` (event or truck) and `sourceStatus`: hidden, removed, cancelled, changed, otherDay or null.
  *   `renamed`, `moved` and `retimed` say what changed, and `where` has the new `address`, `lat` and `lng` after a move.
- * - `warning`: the one thing that most needs saying: a `sourceStatus`, hidden, removed or moved for a place, closed, or null.
+ * - `illMonth`: when a traveller recently reported getting ill there, until the stop is visited.
+ * - `warning`: the one thing that most needs saying: a `sourceStatus`, hidden, removed or moved for a place, closed,
+ *   illness, or null.
  * - `isOff`: there is nothing to go to, since it was cancelled or removed.
- * - `mealState`: what it does for its meal: a gluten level, closed, unlisted or off.
+ * - `mealState`: what it does for its meal: a gluten level, closed, illness, unlisted or off.
  */
 export function stopState(trip, stop, hoursByPlace) {
   const inputs = [trip.days, trip.places, trip.events, trip.truckStops, hoursByPlace];

@@ -5,15 +5,15 @@ import { datePart, localTimeAt } from '../../../domain/localTime.js';
 import { monthOf } from '../../../domain/places/visits.js';
 import { visitReportOn } from '../../../domain/schemas/visits.js';
 import { ApiError, limitReached, notFound, parseInput } from '../http/errors.js';
-import { readCursor, toPage } from '../http/paging.js';
-import { countMarks, deleteMark, insertMark } from '../models/placeMarks.js';
+import { pageByOffset, readCursor, toPage } from '../http/paging.js';
+import { countMarks, deleteMark, insertMark, listMarkedPlaces } from '../models/placeMarks.js';
 import { findPlace } from '../models/places.js';
 import { lockVenues } from '../models/venues.js';
 import * as visitReports from '../models/visitReports.js';
 import { zoneAt } from '../services/events/locality.js';
 import { openPlace } from '../services/places/access.js';
 import { marksOf } from '../services/places/marks.js';
-import { visitsOf } from '../views/places.view.js';
+import { presentPlaceTo, visitsOf } from '../views/places.view.js';
 import { presentOwnVisitReport, presentVisitReport } from '../views/visits.view.js';
 
 const monthAndId = z.tuple([z.string(), z.string()]);
@@ -74,6 +74,11 @@ export async function remove(context) {
 }
 
 export const listMarks = ({ db, user }) => marksOf(db, user.id);
+
+export async function listMarked({ db, user, query }) {
+  const { items, next } = await pageByOffset(query, (count) => listMarkedPlaces(db, user.id, count));
+  return { items: items.map((place) => presentPlaceTo(user, place)), next };
+}
 
 export async function mark(context) {
   const { db, user, body } = context;

@@ -12,3 +12,14 @@ export const countMarks = (db, userId) => countRows(db.selectFrom('placeMarks').
 export const deleteMark = (db, userId, venueId) => deleteMatching(db, 'placeMarks', { userId, venueId });
 
 export const insertMark = (db, mark) => db.insertInto('placeMarks').values(mark).execute();
+
+export const listMarkedPlaces = (db, userId, limit) =>
+  db
+    .selectFrom('places')
+    .selectAll()
+    .where('id', 'in', db.selectFrom('placeMarks').select('venueId').where('userId', '=', userId))
+    .where('hidden', '=', false)
+    .orderBy('name')
+    .orderBy('id')
+    .limit(limit)
+    .execute();

@@ -88,14 +88,14 @@ export async function refileVisits(db, listings, venueIds) {
   ]);
 }
 
-const ownReports = (db, userId) =>
+const withVenues = (db) =>
   db
     .selectFrom('visitReports')
     .innerJoin('places', 'places.id', 'visitReports.venueId')
     .selectAll('visitReports')
-    .select('places.name as placeName')
-    .where('userId', '=', userId)
-    .where(isLatestOfAuthor);
+    .select(['places.name as placeName', 'lat', 'lng']);
+
+const ownReports = (db, userId) => withVenues(db).where('userId', '=', userId).where(isLatestOfAuthor);
 
 export const findOwnVisitReport = (db, userId, venueId) =>
   ownReports(db, userId).where('venueId', '=', venueId).executeTakeFirst();
@@ -107,15 +107,8 @@ const reportsBy = (db, userId) => db.selectFrom('visitReports').where('userId', 
 
 export const countOwnVisitReports = (db, userId) => countRows(reportsBy(db, userId));
 
-/** A report with its `placeName`, whoever wrote it. */
-export const findVisitReport = (db, id) =>
-  db
-    .selectFrom('visitReports')
-    .innerJoin('places', 'places.id', 'visitReports.venueId')
-    .selectAll('visitReports')
-    .select('places.name as placeName')
-    .where('visitReports.id', '=', id)
-    .executeTakeFirst();
+/** A report with its venue's name and position, whoever wrote it. */
+export const findVisitReport = (db, id) => withVenues(db).where('visitReports.id', '=', id).executeTakeFirst();
 
 /** Latest month first. Within a month the order is that of the random ids, which tells nothing. `after` is `[month, id]`. */
 export const listVisitReports = (db, venueId, { after, limit }) =>

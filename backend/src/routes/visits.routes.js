@@ -19,6 +19,10 @@ export default [
   del('/places/:id/visit-report', visits.remove, { summary: 'Delete your report of a venue.' }),
   get('/me/visit-reports', visits.listOwn, { summary: 'Your own visit reports.', query: z.object(paging) }),
   get('/me/place-marks', visits.listMarks, { summary: 'Your marks, by place id.' }),
+  get('/me/marked-places', visits.listMarked, {
+    summary: 'The places that you marked, by name.',
+    query: z.object(paging),
+  }),
   put('/places/:id/mark', visits.mark, {
     summary: 'Privately mark a venue `favourite`, or `never_again`, which leaves it out of your suggestions.',
     body: markInput,

@@ -12,4 +12,4 @@ export const presentVisitReport = (user, report) => ({
 
 /** A report as only its author sees it. */
 export const presentOwnVisitReport = (report) =>
-  pick(report, [...SHARED_FIELDS, 'visitedOn', 'placeId', 'venueId', 'placeName', 'hidden', 'removed']);
+  pick(report, [...SHARED_FIELDS, 'visitedOn', 'placeId', 'venueId', 'placeName', 'lat', 'lng', 'hidden', 'removed']);

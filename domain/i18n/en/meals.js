@@ -7,6 +7,7 @@ export default {
     options: 'GF options',
     off: 'Cancelled',
     closed: 'Closed then',
+    illness: 'Illness reported',
     unlisted: 'No listing',
     selfCatered: 'Own food',
     atStay: 'At the hotel',

@@ -1,5 +1,11 @@
 export default {
-  targets: { place: 'Place', event: 'Event', truck_stop: 'Food truck stop', trip: 'Community trip' },
+  targets: {
+    place: 'Place',
+    event: 'Event',
+    truck_stop: 'Food truck stop',
+    trip: 'Community trip',
+    visit_report: 'Visit report',
+  },
   reasons: {
     closed: 'Closed or gone',
     wrong_info: 'Wrong information',
@@ -18,6 +24,7 @@ export default {
       event: 'Report this event',
       truck_stop: 'Report this truck stop',
       trip: 'Report this trip',
+      visit_report: 'Flag this visit report',
     },
     reason: 'What is wrong?',
     pickReason: 'Choose a reason.',
@@ -93,7 +100,7 @@ export default {
     authorQuestion: 'Suspend whoever added this?',
     reporterQuestion: 'Suspend whoever sent this report?',
     detail:
-      'They are signed out and cannot sign in. All their places, events, truck stops, published trips and reports are withdrawn. You can undo this.',
+      'They are signed out and cannot sign in. All their places, events, truck stops, published trips, visit reports and other reports are withdrawn. You can undo this.',
     confirm: 'Suspend account',
     done: 'The account is suspended.',
   },

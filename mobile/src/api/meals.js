@@ -1,8 +1,8 @@
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { HOUR_MS } from '../../../domain/dates.js';
-import { guideCovers } from '../../../domain/meals/diningGuide.js';
+import { deviceDate, HOUR_MS, MINUTE_MS } from '../../../domain/dates.js';
+import { guideCovers, placeFactsIn } from '../../../domain/meals/diningGuide.js';
 import { pointText } from '../../../domain/geo/points.js';
 import { cachedAs, isCachedResult, readCachedResult, useCachedQuery } from '../offline/useCachedQuery';
 import { storage } from '../services/storage';
@@ -18,21 +18,15 @@ const SUGGESTION_WAIT_MS = 4000;
 
 const guideName = (tripId) => `dining:${tripId}`;
 
-/** The hours of each place in a guide, by its id. */
-const hoursInGuide = (guide) => ({
-  ...Object.fromEntries(guide.nearby.map((place) => [place.id, place.hours])),
-  ...guide.hours,
-});
-
 // Everything that shows a stop reads its hours from here, so they agree and hundreds of rows need no query each.
 const useHoursByTrip = create(() => ({}));
 
 function shareHours(tripId, guide) {
-  const hours = replaceEqualDeep(hoursOnPhone(tripId), hoursInGuide(guide));
+  const hours = replaceEqualDeep(hoursOnPhone(tripId), placeFactsIn(guide, deviceDate(new Date())));
   if (hours !== hoursOnPhone(tripId)) useHoursByTrip.setState({ [tripId]: hours });
 }
 
-/** Hours by place id, for `stopState`. They are there for current and upcoming trips, and any that has been opened. */
+/** Hours and illnesses by place id, for `stopState`. They are there for current and upcoming trips, and any that has been opened. */
 export const useTripHours = (tripId) => useHoursByTrip((byTrip) => byTrip[tripId]);
 
 export const hoursOnPhone = (tripId) => useHoursByTrip.getState()[tripId];
@@ -65,11 +59,23 @@ export function useDiningGuide(tripId) {
   return query;
 }
 
+const visitsCheckedAt = new Map();
+
+/** A visit report revises no trip, so only asking tells that a guide's counts are out of date. */
+async function haveVisitsChanged(tripId, guide) {
+  const fetchedAt = queryClient.getQueryState(guideQuery(tripId).queryKey).dataUpdatedAt;
+  const ageMs = Date.now() - Math.max(fetchedAt, visitsCheckedAt.get(tripId) ?? 0);
+  if (ageMs < MINUTE_MS || guide.covers.placeIds.length === 0) return false;
+  const visits = await api.get(`/trips/${tripId}/visits`);
+  visitsCheckedAt.set(tripId, Date.now());
+  return replaceEqualDeep(guide.visits, visits) !== guide.visits;
+}
+
 /** Brings the saved guide of a trip up to date, whether or not the trip is open. */
 export async function saveDiningGuide(userId, trip) {
   const query = { ...guideQuery(trip.id), ...cachedAs(userId, guideName(trip.id)) };
   const known = await queryClient.ensureQueryData(query);
-  const isOutdated = isCachedResult(known) || !guideCovers(known, trip);
+  const isOutdated = isCachedResult(known) || !guideCovers(known, trip) || (await haveVisitsChanged(trip.id, known));
   shareHours(trip.id, await queryClient.fetchQuery(isOutdated ? { ...query, staleTime: 0 } : query));
 }
 

@@ -12,3 +12,5 @@ export function countsText(visits) {
     .join(', ');
   return i18n.t('visits.counts', { count: reportTotal(visits), outcomes, month: monthText(visits.latestMonth) });
 }
+
+export const illnessText = (month) => i18n.t('visits.illness', { month: monthText(month) });

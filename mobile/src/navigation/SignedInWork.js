@@ -1,5 +1,6 @@
 import { useFreshUser } from '../api/account';
 import { BackUpPhotos } from '../components/photos/BackUpPhotos';
+import { KeepOwnVisits } from '../offline/KeepOwnVisits';
 import { SaveTripsOffline } from '../offline/SaveTripsOffline';
 import { ReceiveAlerts } from '../components/events/ReceiveAlerts';
 
@@ -10,6 +11,7 @@ export function SignedInWork() {
     <>
       <ReceiveAlerts />
       <SaveTripsOffline />
+      <KeepOwnVisits />
       <BackUpPhotos />
     </>
   );

@@ -80,6 +80,8 @@ const TABLE = [
   { name: 'Explore', path: 'explore', tab: true, load: () => import('../screens/explore/ExploreScreen') },
   { name: 'Place', path: 'places/:placeId', load: () => import('../screens/explore/PlaceScreen') },
   { name: 'TruckStop', path: 'truck-stops/:truckStopId', load: () => import('../screens/explore/TruckStopScreen') },
+  { name: 'VisitReport', path: 'visit-report', load: () => import('../screens/explore/VisitReportScreen') },
+  { name: 'OwnVisits', path: 'profile/visits', load: () => import('../screens/account/OwnVisitsScreen') },
   { name: 'SavedPlaces', path: 'saved', load: () => import('../screens/explore/SavedPlacesScreen') },
   { name: 'SubmitPlace', path: 'submit', parse: POINT, load: () => import('../screens/explore/SubmitPlaceScreen') },
 

@@ -1,7 +1,8 @@
 import { Meta } from '../ui/Meta';
-import { CalendarClock, CalendarX, ClockAlert, Flag, MapPin } from '../../theme/icons';
+import { CalendarClock, CalendarX, ClockAlert, Flag, MapPin, TriangleAlert } from '../../theme/icons';
 import { i18n } from '../../i18n';
 import { timesText } from '../../i18n/format';
+import { illnessText } from '../../i18n/visitText';
 
 const ICONS = {
   cancelled: CalendarX,
@@ -11,6 +12,7 @@ const ICONS = {
   moved: MapPin,
   otherDay: CalendarClock,
   closed: ClockAlert,
+  illness: TriangleAlert,
 };
 
 function changesText({ source, renamed, retimed, where }) {
@@ -28,6 +30,7 @@ function changesText({ source, renamed, retimed, where }) {
 export function warningText(state) {
   const { warning, sourceKind, sourceStatus, time } = state;
   if (!warning) return null;
+  if (warning === 'illness') return illnessText(state.illMonth);
   if (warning === 'closed' && sourceKind !== 'truck')
     return time ? i18n.t('meals.hours.closedAt', { time }) : i18n.t('meals.hours.closedAllDay');
   const subject = sourceStatus || warning === 'closed' ? sourceKind : 'place';
@@ -37,11 +40,24 @@ export function warningText(state) {
   });
 }
 
-export const warningLook = (state) => ({ icon: ICONS[state.warning], tone: state.isOff ? 'danger' : 'warning' });
+export const warningLook = (state) => ({
+  icon: ICONS[state.warning],
+  tone: state.isOff || state.warning === 'illness' ? 'danger' : 'warning',
+});
 
 /** The badge of a hidden place or truck says that it is hidden, so its warning needs no line of its own. */
 export const needsWarningLine = ({ warning, claim }) =>
   Boolean(warning) && !(claim?.hidden && (warning === 'hidden' || warning === 'removed'));
 
-export const StopWarning = ({ state }) =>
-  needsWarningLine(state) && <Meta {...warningLook(state)}>{warningText(state)}</Meta>;
+/** An illness is told whatever else the stop warns of. */
+export const IllnessLine = ({ state: { illMonth } }) =>
+  illMonth ? <Meta {...warningLook({ warning: 'illness' })}>{illnessText(illMonth)}</Meta> : null;
+
+export const StopWarning = ({ state }) => (
+  <>
+    {needsWarningLine(state) && state.warning !== 'illness' && (
+      <Meta {...warningLook(state)}>{warningText(state)}</Meta>
+    )}
+    <IllnessLine state={state} />
+  </>
+);

@@ -4,6 +4,7 @@ import { cityOfDay, routeOf } from '../../../../domain/trips/dayCity.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { Card, Meta, Row, Stack, StopMarker, Text, toast, toastError } from '../../components';
+import { VisitGist } from '../../components/places/VisitGist';
 import { LegRow } from '../../components/trips/LegRow';
 import { NoteLine, StopSummary } from '../../components/trips/StopSummary';
 import { i18n, useTranslation } from '../../i18n';
@@ -25,6 +26,7 @@ export function PublicStop({ stop, places, noteLines }) {
   if (!stop.masked)
     return (
       <StopSummary stop={{ ...stop, note: '' }} state={stopState({ places }, stop)} number={number}>
+        {place && <VisitGist place={place} />}
         {where ? <Meta icon={MapPin}>{where}</Meta> : null}
         <NoteLine note={stop.note} lines={noteLines} />
       </StopSummary>

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { can } from '../../../../domain/trips/members.js';
 import { Button, ListRow, Sheet, toast, toastError, toastWithUndo } from '../../components';
+import { asksForReport } from '../../components/visits/venues';
 import { i18n, useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { readTrip, tripActions, useSync, useTrip, useTripCards } from '../../sync';
@@ -42,15 +44,19 @@ export const visitText = ({ stop, day, dayNumber }) =>
 
 const setVisited = ({ trip, stop }, visited) => tripActions.editStop(trip.id, stop.id, { visited });
 
-function toggle(visit) {
-  const visited = !visit.stop.visited;
+async function toggle(visit, navigation) {
+  const { trip, stop } = visit;
+  const visited = !stop.visited;
   const message = i18n.t(visited ? 'explore.visits.marked' : 'explore.visits.unmarked');
-  setVisited(visit, visited).then(() => toastWithUndo(message, () => setVisited(visit, !visited)), toastError);
+  await setVisited(visit, visited);
+  if (visited && asksForReport(trip, stop)) navigation.navigate('VisitReport', { tripId: trip.id, stopId: stop.id });
+  else toastWithUndo(message, () => setVisited(visit, !visited));
 }
 
 /** A visit belongs to a stop, so with several stops at the place it asks which, and with none it offers to add one. */
 export function MarkVisited({ visits, onAddToTrip, style }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isAsking, setAsking] = useState(false);
   const editable = visits.filter(({ trip }) => can(trip.role, 'edit'));
   if (visits.length > 0 && editable.length === 0) return null;
@@ -59,13 +65,13 @@ export function MarkVisited({ visits, onAddToTrip, style }) {
   function press() {
     if (editable.length === 0)
       toast(t('explore.visits.needsStop'), { title: t('explore.visits.add'), onPress: onAddToTrip });
-    else if (editable.length === 1) toggle(editable[0]);
+    else if (editable.length === 1) toggle(editable[0], navigation).catch(toastError);
     else setAsking(true);
   }
 
   function choose(visit) {
     setAsking(false);
-    toggle(visit);
+    toggle(visit, navigation).catch(toastError);
   }
 
   return (

@@ -11,6 +11,7 @@ import { CalendarDays, CircleCheck, Plus, WifiOff } from '../../theme/icons';
 import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
 import { MarkVisited, useTripsAt, visitsAt, visitText } from './MarkVisited';
+import { PlaceVisits } from './PlaceVisits';
 
 const kindOf = ({ category, type }) =>
   i18n.t(`explore.place.categories.${category}`, { defaultValue: i18n.t(`common.stopTypes.${type}`) });
@@ -56,6 +57,7 @@ export default function PlaceScreen({ route, navigation }) {
       </ClaimCard>
       <VenueCard place={place} />
       <OtherDiets place={place} />
+      <PlaceVisits place={place} tripId={trips[0]?.id} />
       {visits.length > 0 && (
         <Card>
           <Text variant="heading">{t('explore.visits.title')}</Text>

@@ -6,6 +6,7 @@ import { decideCase } from '../../api/moderation';
 import { Badge, Button, Card, Meta, Row, Stack, Text, TextField, toast } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
+import { monthText } from '../../i18n/visitText';
 import { Gavel, UserX } from '../../theme/icons';
 import { CaseReports } from './CaseReports';
 import { SuspendButton } from './SuspendButton';
@@ -15,6 +16,7 @@ const SCREENS = {
   event: (eventId) => ['Event', { eventId }],
   truck_stop: (truckStopId) => ['TruckStop', { truckStopId }],
   trip: (id) => ['CommunityTrip', { id }],
+  visit_report: (_id, { visit }) => ['Place', { placeId: visit.placeId }],
 };
 
 function decisionText({ action, moderatorName, createdAt, note }) {
@@ -88,11 +90,16 @@ export function CaseCard({ item }) {
             kind="plain"
             title={t('moderation.case.open')}
             label={`${t('moderation.case.open')}: ${title}`}
-            onPress={() => navigation.navigate(...SCREENS[targetType](targetId))}
+            onPress={() => navigation.navigate(...SCREENS[targetType](targetId, content))}
           />
         )}
       </Row>
       {content?.gfLevel && <Text variant="label">{t(`common.gluten.${content.gfLevel}`)}</Text>}
+      {content?.visit && (
+        <Text variant="label">
+          {t(`visits.outcomes.${content.visit.outcome}`)} · {monthText(content.visit.month)}
+        </Text>
+      )}
       {content?.texts.length > 0 && (
         <Text tone="muted" numberOfLines={8}>
           {content.texts.join('\n')}
