@@ -112,8 +112,6 @@ export function mealNow(trip, nowMs) {
   return { day, time, meal, planned: stops[0] ?? null };
 }
 
-/** The user's `position`, if a stop is today and within their reach. Someone planning from home gets null. */
-export function positionNear(trip, stop, position, nowMs) {
-  const isToday = whereAt(trip, nowMs).day?.id === stop.dayId;
-  return isToday && position && (!hasLocation(stop) || distanceM(position, stop) <= DINING_REACH_M) ? position : null;
-}
+/** The user's `position` if it is within reach of a stop. Someone who is planning from another town gets null. */
+export const positionNear = (stop, position) =>
+  position && (!hasLocation(stop) || distanceM(position, stop) <= DINING_REACH_M) ? position : null;

@@ -1,12 +1,18 @@
 import { addDays } from '../dates.js';
 import { eventDates } from '../events/events.js';
 import { distanceM, hasLocation } from '../geo/points.js';
+import { clocksAt } from '../localTime.js';
+import { openStatus } from './openNow.js';
 import { GF_LEVELS } from './places.js';
+import { truckPhase } from './truckStops.js';
+import { searchWordsOf, soughtWordsOf } from './words.js';
 
 export const MAX_SEARCH_RADIUS_KM = 200;
 export const DEFAULT_SEARCH_RADIUS_KM = 25;
 
-export const NO_FILTERS = { type: null, level: null, from: null, to: null };
+export const NO_FILTERS = { type: null, level: null, from: null, to: null, q: '', openNow: false };
+
+export const isFiltered = ({ type, level, q, openNow }) => Boolean(type || level || q || openNow);
 
 /** A level filter also lets stronger claims through: whoever can eat at "options" can eat at "dedicated". */
 export const levelsFrom = (level) => GF_LEVELS.slice(0, GF_LEVELS.indexOf(level) + 1);
@@ -29,14 +35,21 @@ export function markOutliers(results) {
   return results.map((result) => ({ ...result, outlier: result.distanceM > OUTLYING_MEDIANS * medianM }));
 }
 
-/** Events make no gluten claim, so a level filter leaves them out. */
-export const wantsEvents = ({ type, level }) => (!type || type === 'event') && !level;
+/** Events make no gluten claim and keep no opening hours, so a filter on either leaves them out. */
+export const wantsEvents = ({ type, level, openNow }) => (!type || type === 'event') && !level && !openNow;
 
 export const wantsTrucks = ({ type }) => !type || type === 'food_truck';
 
 const hasLevel = (item, { level }) => !level || levelsFrom(level).includes(item.gfLevel);
 
-const fitsPlace = (place, filters) => hasLevel(place, filters) && (!filters.type || place.type === filters.type);
+function hasWords(named, { q }) {
+  if (!q) return true;
+  const words = searchWordsOf(named);
+  return soughtWordsOf(q).every((sought) => words.some((word) => word.startsWith(sought)));
+}
+
+const fitsPlace = (place, filters) =>
+  hasLevel(place, filters) && (!filters.type || place.type === filters.type) && hasWords(place, filters);
 
 // Android stores about 2 MB under one key.
 const MOST_KEPT = 500;
@@ -48,7 +61,8 @@ const MOST_KEPT = 500;
 export function mergeResults(earlier, fresh, filters) {
   const reachM = fresh.hasMore ? distanceM(fresh.area, fresh.places.at(-1)) : Infinity;
   const wasSought = {
-    places: (place) => fitsPlace(place, filters) && distanceM(fresh.area, place) < reachM,
+    // A place that "Open now" did not find may only be shut.
+    places: (place) => !filters.openNow && fitsPlace(place, filters) && distanceM(fresh.area, place) < reachM,
     events: (event) => wantsEvents(filters) && touchesDates(event, filters),
     truckStops: (truckStop) => wantsTrucks(filters) && hasLevel(truckStop, filters),
   };
@@ -66,19 +80,21 @@ export function mergeResults(earlier, fresh, filters) {
  */
 export function narrowResults({ area, places, events, truckStops }, filters, nowMs) {
   const isComing = (item) => Date.parse(item.endsAt) > nowMs && touchesDates(item, filters);
+  const clockIn = clocksAt(nowMs);
+  const isOpen = ({ hours, timeZone }) => openStatus(hours, clockIn(timeZone)).state === 'open';
+  const fitsTruck = (truckStop) =>
+    hasLevel(truckStop, filters) &&
+    hasWords({ name: truckStop.truckName }, filters) &&
+    (!filters.openNow || truckPhase(truckStop, nowMs) === 'serving');
+  const isSoughtEvent = (event) => isComing(event) && hasWords({ name: event.title }, filters);
   const measured = (item) => ({ ...item, distanceM: distanceM(area, item) });
   return {
     places: places
-      .filter((place) => fitsPlace(place, filters))
+      .filter((place) => fitsPlace(place, filters) && (!filters.openNow || isOpen(place)))
       .map(measured)
       .sort((a, b) => a.distanceM - b.distanceM),
-    events: wantsEvents(filters) ? events.filter(isComing).map(measured) : [],
-    truckStops: wantsTrucks(filters)
-      ? truckStops
-          .filter(isComing)
-          .filter((truckStop) => hasLevel(truckStop, filters))
-          .map(measured)
-      : [],
+    events: wantsEvents(filters) ? events.filter(isSoughtEvent).map(measured) : [],
+    truckStops: wantsTrucks(filters) ? truckStops.filter(isComing).filter(fitsTruck).map(measured) : [],
   };
 }
 

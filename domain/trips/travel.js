@@ -7,6 +7,8 @@ const SHORT_WALK_M = 2550;
 export const LONGEST_WALK_M = 10_000;
 const NEAR_A_ROAD_M = 300;
 
+export const isShortWalk = (straightLineM) => straightLineM <= SHORT_WALK_M;
+
 /** Whether a leg's route in this mode could be shown. `drive` is the server's answer for the car, if there is one. */
 export function isWorthAsking(mode, { straightLineM }, drive) {
   if (mode === 'drive') return true;
@@ -29,7 +31,7 @@ export function waysOf(leg, routes, travelMode) {
   const drive = routes.drive && routes.walk && missesItsStops(leg, routes.drive) ? undefined : routes.drive;
   const walk = !drive || routes.walk?.durationS <= SHORT_WALK_S ? routes.walk : undefined;
   const isOnFoot = travelMode === 'walk';
-  const walks = drive || walk ? Boolean(walk) && (isOnFoot || !drive) : isOnFoot && leg.straightLineM <= SHORT_WALK_M;
+  const walks = drive || walk ? Boolean(walk) && (isOnFoot || !drive) : isOnFoot && isShortWalk(leg.straightLineM);
   const used = walks ? walk : drive;
   return { drive, walk, mode: walks ? 'walk' : 'drive', available: Boolean(used), ...used };
 }

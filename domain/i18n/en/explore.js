@@ -6,7 +6,6 @@ export default {
     home: 'Near home',
     map: 'Map area',
   },
-  searchCity: 'Search a city',
   useLocation: 'Use my location',
   noLocation: 'Your location is not available. Search for a city instead.',
   lastResults: 'These are your last results ({{area}}).',

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { coarsePosition } from '../../../domain/events/alerts.js';
-import { levelsFrom, mergeResults, wantsEvents, wantsTrucks } from '../../../domain/places/explore.js';
+import { levelsFrom, mergeResults, NO_FILTERS, wantsEvents, wantsTrucks } from '../../../domain/places/explore.js';
 import { pointText } from '../../../domain/geo/points.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { readCachedResult, useCachedQuery } from '../offline/useCachedQuery';
@@ -29,7 +29,13 @@ async function search(area, filters, signal) {
   const list = (path, params) => api.get(path, { ...around, ...params }, { signal });
   const gfLevel = filters.level && levelsFrom(filters.level).join();
   const [places, events, truckStops] = await Promise.all([
-    list('/places', { type: filters.type, gfLevel }),
+    list('/places', {
+      type: filters.type,
+      gfLevel,
+      q: filters.q || null,
+      openNow: filters.openNow || null,
+      hours: true,
+    }),
     wantsEvents(filters) ? list('/events', { from: filters.from, to: filters.to }) : NOTHING,
     wantsTrucks(filters) ? list('/truck-stops', { gfLevel }) : NOTHING,
   ]);
@@ -51,8 +57,8 @@ async function searchAndMerge(userId, area, filters, signal) {
   const fresh = await search(area, filters, signal);
   const earlier = widest(await readCachedResult(userId, RESULTS_NAME));
   const isSameArea = earlier && searchedCircle(earlier.area) === searchedCircle(area);
-  // Dates go stale, so only the other filters come back when the app is opened again.
-  const keptFilters = { ...filters, from: null, to: null };
+  // Dates, words and "Open now" are for the moment, so only the other filters come back when the app is opened again.
+  const keptFilters = { ...NO_FILTERS, type: filters.type, level: filters.level };
   return { ...fresh, keptFilters, unfiltered: isSameArea ? mergeResults(earlier, fresh, filters) : undefined };
 }
 
@@ -90,11 +96,17 @@ function useRecord(path, copy) {
   return { data: error?.status === 404 ? undefined : (data ?? copy), error, refetch };
 }
 
+/** The places that Plan B and Eat now have to hand, so that any which they offer opens with no signal. */
+const offeredToEat = () => [
+  ...queryClient.getQueriesData({ queryKey: ['dining'] }).flatMap(([, guide]) => guide?.nearby ?? []),
+  ...queryClient.getQueriesData({ queryKey: ['explore', 'eat-now'] }).flatMap(([, open]) => open?.places ?? []),
+];
+
 /** `trips` are the cached trips that stop there. */
 export function usePlace(placeId, trips) {
   const saved = useSavedPlaces().data ?? [];
   const seen = useSeenInExplore('places', placeId);
-  const copies = [...trips.map((trip) => trip.places[placeId]), ...saved, seen];
+  const copies = [...trips.map((trip) => trip.places[placeId]), ...saved, seen, ...offeredToEat()];
   return useRecord(
     pathOf('places', placeId),
     copies.find((place) => place?.id === placeId),

@@ -28,7 +28,9 @@ export const openInMapsApp = (venue, name) =>
 
 const googleLink = (points, mode) =>
   [
-    `https://www.google.com/maps/dir/?api=1&origin=${points[0]}&destination=${points.at(-1)}`,
+    'https://www.google.com/maps/dir/?api=1',
+    points.length > 1 && `origin=${points[0]}`,
+    `destination=${points.at(-1)}`,
     points.length > 2 && `waypoints=${points.slice(1, -1).join('%7C')}`,
     `travelmode=${mode === 'walk' ? 'walking' : 'driving'}`,
   ]
@@ -38,8 +40,8 @@ const googleLink = (points, mode) =>
 // Every iPhone reads the first form. Only the second has waypoints, and it needs iOS 18.4.
 function appleLink(points, mode) {
   const [first, last] = [points[0], points.at(-1)];
-  if (points.length === 2)
-    return `https://maps.apple.com/?saddr=${first}&daddr=${last}&dirflg=${mode === 'walk' ? 'w' : 'd'}`;
+  const start = points.length > 1 ? `saddr=${first}&` : '';
+  if (points.length <= 2) return `https://maps.apple.com/?${start}daddr=${last}&dirflg=${mode === 'walk' ? 'w' : 'd'}`;
   const waypoints = points.slice(1, -1).map((point) => `&waypoint=${point}`);
   return `https://maps.apple.com/directions?source=${first}${waypoints.join('')}&destination=${last}&mode=driving`;
 }
@@ -68,6 +70,9 @@ export const mostWaypoints = (app, mode) => DIRECTIONS[app].mostWaypoints(mode);
 
 export const openDirections = (app, { points, mode }) =>
   Linking.openURL(DIRECTIONS[app].link(points.map(pointText), mode));
+
+/** The link names no start, so the maps app begins where it finds the user. */
+export const openDirectionsTo = (app, point, mode) => openDirections(app, { points: [point], mode });
 
 // "+44 (0)20 …" writes the national prefix that an international call must leave out.
 export const dial = (phone) => Linking.openURL(`tel:${phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '')}`);

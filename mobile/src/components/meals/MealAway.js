@@ -43,5 +43,6 @@ export function GroceriesBefore({ trip, journey, onDone }) {
   const stay = stayBefore(trip, date);
   const [near, name] = hasLocation(stay) ? [stay, stay.title] : [journey, journey.address];
   const title = name ? t('stays.pack.groceries', { title: name }) : t('meals.groceries');
-  return <Groceries {...{ trip, date, title, onDone }} stop={near} />;
+  const beforeJourney = { dayId: journey.dayId, orderIndex: journey.orderIndex };
+  return <Groceries {...{ trip, date, title, onDone }} stop={near} placement={beforeJourney} />;
 }

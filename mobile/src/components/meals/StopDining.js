@@ -1,68 +1,55 @@
-import { isFoodStop } from '../../../../domain/trips/stopState.js';
-import { spotOf } from '../../../../domain/meals/diningGuide.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
+import { spotOf } from '../../../../domain/meals/diningGuide.js';
+import { positionNear } from '../../../../domain/meals/eatNow.js';
 import { DINING_REACH_M, groceriesNear, planB } from '../../../../domain/meals/suggestions.js';
+import { whereAt } from '../../../../domain/trips/dayCity.js';
 import { can } from '../../../../domain/trips/members.js';
-import { LIMITS } from '../../../../domain/limits.js';
-import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
-import { clip } from '../../../../domain/text.js';
-import { leftAfterSwap } from '../../../../domain/trips/swap.js';
+import { isFoodStop } from '../../../../domain/trips/stopState.js';
+import { useOpenAround } from '../../api/eatNow';
 import { useDiningGuide } from '../../api/meals';
 import { useTraveller } from '../../api/visits';
-import { Loading, Notice, Stack, Text, toastError, toastWithUndo } from '..';
+import { Loading, Notice, Stack, Text, toastError } from '..';
 import { SearchMapsButton } from '../places/NoListings';
-import { i18n, useTranslation } from '../../i18n';
-import { distanceText } from '../../i18n/format';
+import { useMinute } from '../../hooks/useLocalTime';
+import { usePosition } from '../../hooks/usePosition';
+import { useTranslation } from '../../i18n';
+import { distanceText, radiusText } from '../../i18n/format';
 import { space } from '../../theme';
-import { tripActions } from '../../sync';
-import { VenueCheck } from './VenueCheck';
+import { EatNowButton } from './EatNowButton';
+import { addWithUndo, swapMeal } from './mealActions';
+import { VenueButtons, VenueCheck } from './VenueCheck';
 import { PlaceOption } from './PlaceOption';
-
-/** What the new stop takes from one that it replaces. The note says which venue it was about. */
-const inherited = ({ activity, title, note }) => ({
-  activity,
-  note: note && clip(i18n.t('meals.noteAbout', { title, note }), LIMITS.note),
-});
-
-/** Another venue is another stop, so that no check, visit, link or photo passes to it. */
-async function swapMeal(trip, stop, place) {
-  const fields = {
-    ...stopFieldsFromPlace(place),
-    time: stop.time,
-    meal: stop.meal,
-    ...(!leftAfterSwap(stop) && inherited(stop)),
-  };
-  const undo = await tripActions.swapStop(trip.id, stop.id, fields, { place });
-  toastWithUndo(i18n.t('meals.swapped', { name: place.name }), undo);
-}
 
 const NoneNear = ({ stop }) => {
   const { t } = useTranslation();
   return (
-    <Notice message={t('meals.noneKnown', { distance: t('common.kilometres', { value: DINING_REACH_M / 1000 }) })}>
+    <Notice message={t('meals.noneKnown', { distance: radiusText(DINING_REACH_M / 1000) })}>
       <SearchMapsButton near={stop} small kind="card" style={{ alignSelf: 'flex-start' }} />
     </Notice>
   );
 };
 
-function Options({ trip, stop, date, time, find, searchedSpots, actionFor, onDone }) {
+/** Places near a stop, or near the user when their `position` is given. */
+function Options({ trip, stop, position, date, time, find, searchedSpots, actionFor, onDone }) {
   const { t } = useTranslation();
   const { data: guide, isFetching } = useDiningGuide(trip.id);
+  const aroundUser = useOpenAround(position).data?.places ?? [];
   const traveller = useTraveller();
-  if (!hasLocation(stop)) return <Text variant="meta">{t('meals.stopHasNoLocation')}</Text>;
+  if (!position && !hasLocation(stop)) return <Text variant="meta">{t('meals.stopHasNoLocation')}</Text>;
 
-  const options = guide ? find(stop, guide.nearby, date, traveller) : [];
+  const known = new Map([...(guide?.nearby ?? []), ...aroundUser].map((place) => [place.id, place]));
+  const options = find(stop, [...known.values()], date, traveller, position ?? stop);
   if (options.length === 0) {
     // "We know of none" is only true of a spot that the server has searched.
-    if (guide?.covers[searchedSpots].includes(spotOf(stop))) return <NoneNear stop={stop} />;
+    if (hasLocation(stop) && guide?.covers[searchedSpots].includes(spotOf(stop))) return <NoneNear stop={stop} />;
     return isFetching ? <Loading /> : <Notice message={t('meals.noneKept')} />;
   }
   return options.map(({ place, distanceM }) => (
     <PlaceOption
       key={place.id}
       {...{ trip, place, date, time }}
-      distance={t('meals.away', { distance: distanceText(distanceM) })}
-      action={actionFor?.(place)}
+      distance={t(position ? 'eatNow.fromYouDistance' : 'meals.away', { distance: distanceText(distanceM) })}
+      action={can(trip.role, 'edit') ? actionFor(place) : undefined}
       onLeave={onDone}
     />
   ));
@@ -75,15 +62,19 @@ const Section = ({ title, ...options }) => (
   </Stack>
 );
 
+const useIsToday = (trip, stop) => whereAt(trip, useMinute()).day?.id === stop.dayId;
+
 export function PlanB(props) {
   const { t } = useTranslation();
   const { trip, stop, onDone } = props;
+  const isToday = useIsToday(trip, stop);
+  const { position } = usePosition({ enabled: isToday });
   const swapAction = (place) => ({
     title: t('meals.swap'),
     label: t('meals.swapFor', { name: place.name }),
     onPress() {
       onDone();
-      swapMeal(trip, stop, place).catch(toastError);
+      swapMeal(trip, stop, { place }).catch(toastError);
     },
   });
   return (
@@ -91,26 +82,62 @@ export function PlanB(props) {
       {...props}
       title={t('meals.planB')}
       time={stop.time}
+      position={isToday ? positionNear(stop, position) : null}
       find={planB}
       searchedSpots="mealSpots"
-      actionFor={can(trip.role, 'edit') ? swapAction : undefined}
+      actionFor={swapAction}
     />
   );
 }
 
-export const Groceries = (props) => {
+/** Shops near `stop`. Add puts one at `placement`, a `dayId` and `orderIndex`, unless that day has it already. */
+export function Groceries({ placement, ...props }) {
   const { t } = useTranslation();
-  return <Section title={t('meals.groceries')} {...props} find={groceriesNear} searchedSpots="grocerySpots" />;
-};
+  const { trip, onDone } = props;
+  const isAdded = (place) => trip.stops.some(({ dayId, placeId }) => dayId === placement.dayId && placeId === place.id);
+  const addAction = (place) =>
+    !isAdded(place) && {
+      title: t('meals.add'),
+      label: t('meals.addPlace', { name: place.name }),
+      onPress() {
+        onDone();
+        // Buying bread at a bakery is not a meal.
+        addWithUndo(trip, { place }, { ...placement, meal: null }).catch(toastError);
+      },
+    };
+  return (
+    <Section
+      title={t('meals.groceries')}
+      {...props}
+      find={groceriesNear}
+      searchedSpots="grocerySpots"
+      actionFor={addAction}
+    />
+  );
+}
 
-/** The food part of a stop's sheet: checking with the venue, other places nearby and groceries. `onDone` closes the stop's sheet. */
+/** What a food stop's sheet leads with: Call, the card, and on the day itself, Eat now. `onDone` closes the sheet. */
+export function FoodStopButtons({ trip, stop, onDone }) {
+  const isToday = useIsToday(trip, stop);
+  return (
+    <VenueButtons trip={trip} stop={stop} onDone={onDone}>
+      {isToday && <EatNowButton kind="soft" tripId={trip.id} onLeave={onDone} />}
+    </VenueButtons>
+  );
+}
+
+/** What can wait until further down a stop's sheet: the questions for the venue, and a lodging's groceries. */
 export function StopDining(props) {
-  const isFood = isFoodStop(props.stop);
+  const { stop } = props;
+  const isFood = isFoodStop(stop);
   return (
     <>
-      {(isFood || props.stop.hasBreakfast || props.stop.checkedAt) && <VenueCheck {...props} />}
-      {isFood && <PlanB {...props} />}
-      {props.stop.type === 'lodging' && <Groceries {...props} />}
+      {(isFood || stop.hasBreakfast || stop.checkedAt) && (
+        <VenueCheck {...props}>{!isFood && <VenueButtons {...props} />}</VenueCheck>
+      )}
+      {stop.type === 'lodging' && (
+        <Groceries {...props} placement={{ dayId: stop.dayId, orderIndex: stop.orderIndex + 1 }} />
+      )}
     </>
   );
 }

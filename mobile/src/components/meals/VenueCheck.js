@@ -29,21 +29,45 @@ function checkText(trip, { checkedBy, checkedAt }) {
   return i18n.t('meals.venue.checkedBy', { name, date: fullDate(deviceDate(checkedAt)) });
 }
 
-export function VenueCheck({ trip, stop, onDone }) {
+/** Call and the dining card, and then any `children`. */
+export function VenueButtons({ trip, stop, onDone, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { words, questions } = stop.hasBreakfast ? ASKING.hotel : ASKING.venue;
   // A stop's own number has its Call button with the booking details.
   const phone = !stop.phone && trip.places[stop.placeId]?.phone;
-  const check = { title: t(`${words}.checked`), detail: checkText(trip, stop) };
-
-  const setChecked = (venueChecked) =>
-    tripActions.editStop(trip.id, stop.id, { venueChecked, checkedVenue: venueOf(stop) }).catch(toastError);
 
   function showCard() {
     onDone();
     navigation.navigate('DiningCard', { tripId: trip.id, dayId: stop.dayId });
   }
+
+  return (
+    <Row wrap>
+      {phone ? (
+        <Button
+          small
+          kind="soft"
+          icon={Phone}
+          title={t('meals.venue.call')}
+          label={t('meals.venue.callPlace', { name: stop.title })}
+          onPress={() => callVenue(phone, onDone)}
+        />
+      ) : null}
+      <Button small kind="soft" icon={Languages} title={t('meals.card.title')} onPress={showCard} />
+      {children}
+      {phone || stop.phone ? null : <Text variant="meta">{t('meals.venue.noPhone')}</Text>}
+    </Row>
+  );
+}
+
+/** The questions to ask, and the record that they were. `children` go between the two. */
+export function VenueCheck({ trip, stop, children }) {
+  const { t } = useTranslation();
+  const { words, questions } = stop.hasBreakfast ? ASKING.hotel : ASKING.venue;
+  const check = { title: t(`${words}.checked`), detail: checkText(trip, stop) };
+
+  const setChecked = (venueChecked) =>
+    tripActions.editStop(trip.id, stop.id, { venueChecked, checkedVenue: venueOf(stop) }).catch(toastError);
 
   return (
     <Stack gap="sm" style={{ marginTop: space.sm }}>
@@ -53,20 +77,7 @@ export function VenueCheck({ trip, stop, onDone }) {
           {t(`${words}.questions.${question}`)}
         </Meta>
       ))}
-      <Row wrap>
-        {phone ? (
-          <Button
-            small
-            kind="soft"
-            icon={Phone}
-            title={t('meals.venue.call')}
-            label={t('meals.venue.callPlace', { name: stop.title })}
-            onPress={() => callVenue(phone, onDone)}
-          />
-        ) : null}
-        <Button small kind="soft" icon={Languages} title={t('meals.card.title')} onPress={showCard} />
-        {phone || stop.phone ? null : <Text variant="meta">{t('meals.venue.noPhone')}</Text>}
-      </Row>
+      {children}
       {can(trip.role, 'edit') ? (
         <SwitchRow {...check} value={Boolean(stop.checkedAt)} onChange={setChecked} />
       ) : (

@@ -9,8 +9,11 @@ import { Stack } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { TextField } from '../ui/TextField';
 
-/** Text with suggestions from the world's towns. They show until `picked` is true. Other props are TextField's. */
-export function CityField({ value, picked, onPick, allowsFreeText, hint, ...field }) {
+/**
+ * Text with suggestions from the world's towns. They show until `picked` is true, below `children`, which are other
+ * things that the text may mean. `onSubmit` gets the best town, if there is one. Other props are TextField's.
+ */
+export function CityField({ value, picked, onPick, onSubmit, allowsFreeText, hint, children, ...field }) {
   const { t } = useTranslation();
   const q = useDebounced(value.trim());
   const searching = !picked && value.trim().length > 1 && q.length > 1;
@@ -19,6 +22,7 @@ export function CityField({ value, picked, onPick, allowsFreeText, hint, ...fiel
   const failure = error && (error.offline ? t('common.city.offline') : error.message);
   const status =
     searching &&
+    !children &&
     (failure || (data?.items.length === 0 && t(allowsFreeText ? 'common.city.keepTyped' : 'common.city.none')));
 
   return (
@@ -29,9 +33,10 @@ export function CityField({ value, picked, onPick, allowsFreeText, hint, ...fiel
         hint={status || hint}
         autoCorrect={false}
         autoComplete="off"
-        onSubmitEditing={() => cities[0] && onPick(cities[0])}
+        onSubmitEditing={() => (onSubmit ? onSubmit(cities[0]) : cities[0] && onPick(cities[0]))}
         {...field}
       />
+      {children}
       {cities.length > 0 && (
         <Card style={{ gap: 0, paddingVertical: space.sm }}>
           {cities.map((city) => (

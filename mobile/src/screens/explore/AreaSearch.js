@@ -1,35 +1,60 @@
 import { useState } from 'react';
-import { ActivityIndicator, Keyboard, Linking, StyleSheet, View } from 'react-native';
-import { CityField, RoundButton, Row, Stack, toast } from '../../components';
-import { i18n, useTranslation } from '../../i18n';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { CityField, RoundButton, Row, Stack } from '../../components';
+import { sayNoLocation } from '../../components/places/noLocation';
+import { useTranslation } from '../../i18n';
 import { TARGET, useTheme } from '../../theme';
 import { LocateFixed } from '../../theme/icons';
+import { FoodSuggestions, kindNamed } from './FoodSuggestions';
 import { areaOfCity } from './useSearchArea';
 
-// A browser has no settings page to open.
-const settingsAction = () =>
-  Linking.openSettings && { title: i18n.t('common.openSettings'), onPress: () => Linking.openSettings() };
+const MOST_TYPED = 100;
 
-/** `children` are further buttons. They make way for the suggestions while a city is typed. */
-export function AreaSearch({ onArea, onLocate, isBusy, children }) {
+/**
+ * One field finds a city, and once there is an area, `onWords` searches it by name or kind of food.
+ * `children` are further buttons. They make way for the suggestions while something is typed.
+ */
+export function AreaSearch({ onArea, onWords, onLocate, isBusy, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [text, setText] = useState('');
 
-  function pick(city) {
+  const words = onWords && text.trim();
+
+  const thenClear = (action) => (choice) => {
     Keyboard.dismiss();
     setText('');
-    onArea(areaOfCity(city));
+    action(choice);
+  };
+  const pick = thenClear((city) => onArea(areaOfCity(city)));
+  const search = thenClear(onWords);
+
+  function submit(city) {
+    const kind = words && kindNamed(words);
+    if (city && !kind) pick(city);
+    else if (words) search(kind ?? words);
   }
 
   async function locate() {
-    if (!(await onLocate())) toast(t('explore.noLocation'), settingsAction());
+    if (!(await onLocate())) sayNoLocation(t('explore.noLocation'));
   }
 
   return (
     <Row style={styles.row}>
       <Stack grow>
-        <CityField hideLabel label={t('explore.searchCity')} value={text} onChange={setText} onPick={pick} />
+        <CityField
+          hideLabel
+          label={t('eatNow.search.label')}
+          placeholder={t('eatNow.search.placeholder')}
+          maxLength={MOST_TYPED}
+          enterKeyHint="search"
+          value={text}
+          onChange={setText}
+          onPick={pick}
+          onSubmit={submit}
+        >
+          {words ? <FoodSuggestions text={words} onSearch={search} /> : null}
+        </CityField>
       </Stack>
       {!text && (
         <Row style={styles.buttons}>

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { narrowResults, NO_FILTERS } from '../../../../domain/places/explore.js';
+import { isFiltered, narrowResults, NO_FILTERS } from '../../../../domain/places/explore.js';
 import { refreshResults, useExploreResults, useLastFilters, useLastResults } from '../../api/explore';
 import { Button, Notice, Page, RoundButton, Stack, useBottomClearance } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
@@ -10,7 +10,7 @@ import { serverNow, useOffline } from '../../store/connection';
 import { NARROW_BELOW, space, WIDE_FROM } from '../../theme';
 import { Bookmark, List, Map as MapIcon, Plus, WifiOff } from '../../theme/icons';
 import { AreaSearch } from './AreaSearch';
-import { Filters } from './Filters';
+import { Filters, QuickFilters } from './Filters';
 import { ResultList } from './ResultList';
 import { ResultMap } from './ResultMap';
 import { mapArea, useLikelyArea, useSearchArea } from './useSearchArea';
@@ -67,7 +67,12 @@ export default function ExploreScreen({ navigation }) {
   const found = useMemo(() => data && narrowResults(data, filters, serverNow()), [data, filters]);
   const wide = useWindowDimensions().width >= WIDE_FROM;
   const showsMap = wantsMap && !wide && Boolean(found);
-  const filterPills = found && <Filters filters={filters} onChange={setFilters} />;
+  const filterPills = (
+    <>
+      <QuickFilters filters={found && filters} onChange={setFilters} />
+      {found && <Filters filters={filters} onChange={setFilters} />}
+    </>
+  );
   const submit = () => navigation.navigate('SubmitPlace');
   const map = found && (
     <ResultMap
@@ -99,7 +104,12 @@ export default function ExploreScreen({ navigation }) {
     >
       <SideBySide map={wide && map}>
         <Stack gap="sm" style={styles.search}>
-          <AreaSearch onArea={setArea} onLocate={locate} isBusy={isLocating || (query.isFetching && !query.isCurrent)}>
+          <AreaSearch
+            onArea={setArea}
+            onWords={area && ((q) => setFilters({ ...filters, q }))}
+            onLocate={locate}
+            isBusy={isLocating || (query.isFetching && !query.isCurrent)}
+          >
             {found && !wide && <ViewSwitch showsMap={showsMap} onPress={() => setWantsMap(!showsMap)} />}
           </AreaSearch>
           <StaleNotice query={query} />
@@ -113,12 +123,12 @@ export default function ExploreScreen({ navigation }) {
             query={query}
             found={found}
             isWaiting={Boolean(area) || isLocating}
-            onClearFilters={filters.type || filters.level ? () => setFilters(NO_FILTERS) : null}
+            onClearFilters={isFiltered(filters) ? () => setFilters(NO_FILTERS) : null}
             onSubmit={submit}
             bottom={clearance}
           />
         )}
-      </SideBySide>{' '}
+      </SideBySide>
     </Page>
   );
 }

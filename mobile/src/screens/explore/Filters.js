@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { nextDays, NO_FILTERS } from '../../../../domain/places/explore.js';
-import { DateField, PillChoice, Row, stopTypeOptions } from '../../components';
+import { clip } from '../../../../domain/text.js';
+import { DateField, Pill, PillChoice, Row, stopTypeOptions } from '../../components';
+import { EatNowButton } from '../../components/meals/EatNowButton';
 import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
-import { CalendarDays, WheatOff } from '../../theme/icons';
+import { CalendarDays, Clock, WheatOff, X } from '../../theme/icons';
+import { searchName } from './FoodSuggestions';
 
 const FIRST_TYPES = ['restaurant', 'event', 'food_truck', 'grocery'];
+const LONGEST_PILL = 24;
 const DAY_SPANS = { today: 1, week: 7, month: 30 };
 
 const rank = ({ value }) => (FIRST_TYPES.includes(value) ? FIRST_TYPES.indexOf(value) : FIRST_TYPES.length);
@@ -53,6 +57,35 @@ function DateRange({ span = 'any', from, to, onChange }) {
   );
 }
 
+/** Eat now, and once there are `filters` to change, "Open now" and the words being searched for. */
+export function QuickFilters({ filters, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap style={[styles.padded, styles.quick]}>
+      <EatNowButton />
+      {filters && filters.type !== 'event' && (
+        <Pill
+          role="checkbox"
+          icon={Clock}
+          title={t('eatNow.openNow')}
+          selected={Boolean(filters.openNow)}
+          onPress={() => onChange({ ...filters, openNow: !filters.openNow })}
+        />
+      )}
+      {filters?.q ? (
+        <Pill
+          selected
+          role="button"
+          icon={X}
+          title={clip(searchName(filters.q), LONGEST_PILL)}
+          label={t('eatNow.search.clear', { text: searchName(filters.q) })}
+          onPress={() => onChange({ ...filters, q: '' })}
+        />
+      ) : null}
+    </Row>
+  );
+}
+
 /** A type, then dates for events or a gluten level for everything else. */
 export function Filters({ filters, onChange }) {
   const { t } = useTranslation();
@@ -64,8 +97,9 @@ export function Filters({ filters, onChange }) {
     { value: 'options', title: t('explore.filters.options') },
   ];
   const change = (changes) => onChange({ ...filters, ...changes });
+  const { level, q, openNow } = filters;
   const chooseType = (type) =>
-    type !== filters.type && onChange({ ...NO_FILTERS, type, level: type === 'event' ? null : filters.level });
+    type !== filters.type && onChange({ ...NO_FILTERS, type, q, ...(type !== 'event' && { level, openNow }) });
   return (
     <View style={styles.filters}>
       <PillChoice
@@ -81,8 +115,8 @@ export function Filters({ filters, onChange }) {
         <PillChoice
           label={t('explore.filters.level')}
           options={levelOptions}
-          value={filters.level}
-          onChange={(level) => change({ level })}
+          value={level}
+          onChange={(chosen) => change({ level: chosen })}
           contentStyle={styles.padded}
         />
       )}
@@ -93,5 +127,6 @@ export function Filters({ filters, onChange }) {
 const styles = StyleSheet.create({
   filters: { paddingBottom: space.xs },
   padded: { paddingHorizontal: space.md },
+  quick: { rowGap: 0, paddingTop: space.xs },
   half: { flex: 1, minWidth: 0 },
 });

@@ -15,7 +15,7 @@ import { openInMapsApp } from '../../services/otherApps';
 import { tripActions, useSync } from '../../sync';
 import { HoursLine } from '../../components/meals/HoursLine';
 import { StopPhotos } from '../../components/photos/StopPhotos';
-import { StopDining } from '../../components/meals/StopDining';
+import { FoodStopButtons, PlanB, StopDining } from '../../components/meals/StopDining';
 import {
   ArrowDown,
   ArrowUp,
@@ -94,6 +94,8 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
     hasLocation(stop) && action('trips.stop.showOnMap', MapIcon, onShowOnMap),
     (hasLocation(where) || where.address) &&
       action('trips.stop.openInMaps', Navigation, () => openInMapsApp(where, stop.title).catch(toastError)),
+  ];
+  const rearranging = [
     editable && stop.orderIndex > 0 && action('trips.stop.moveUp', ArrowUp, moveBy(-1), 'brown'),
     editable && !isLast && action('trips.stop.moveDown', ArrowDown, moveBy(1), 'brown'),
     editable &&
@@ -113,6 +115,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
       <StopClaim state={state} />
       <StopChangeNotice trip={trip} stop={stop} state={state} onDone={onClose} />
       {showsHours(stop, place, state) && <HoursLine hours={state.hours} date={state.date} time={stop.time} />}
+      {isFoodStop(stop) && <FoodStopButtons trip={trip} stop={stop} onDone={onClose} />}
       {where.address && !isJourney(stop) ? <Meta icon={MapPin}>{where.address}</Meta> : null}
       <StopTimes trip={trip} stop={stop} />
       <StopBooking stop={stop} onDone={onClose} />
@@ -124,9 +127,11 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
           onPress={() => Linking.openURL(stop.link).catch(toastError)}
         />
       ) : null}
+      {isFoodStop(stop) && <PlanB trip={trip} stop={stop} date={state.date} onDone={onClose} />}
       <ActionGrid actions={actions.filter(Boolean)} />
       <StopDining trip={trip} stop={stop} date={state.date} onDone={onClose} />
       <StopPhotos trip={trip} stop={stop} onDone={onClose} />
+      {editable && <ActionGrid actions={rearranging.filter(Boolean)} />}
     </Sheet>
   );
 }

@@ -1,8 +1,9 @@
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
-import { hasEnded } from '../../../../domain/trips/today.js';
+import { hasEnded, tripPhase } from '../../../../domain/trips/today.js';
 import { Button, Loaded, Page, Placeholder, RoundButton, Stack, Text, useBottomClearance } from '../../components';
+import { EatNowButton } from '../../components/meals/EatNowButton';
 import { AdBanner } from '../../components/ui/AdBanner';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { useTranslation } from '../../i18n';
@@ -31,6 +32,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomClearance({ tab: true });
   const firstPast = cards?.find((trip) => hasEnded(trip, today));
+  const firstCurrent = cards?.find((trip) => tripPhase(trip, today) === 'current');
   const create = () => navigation.navigate('TripEditor');
   // It goes before the past trips, so that years of them do not bury it.
   const join = (
@@ -47,6 +49,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
       {item === firstPast && join}
       {item === firstPast && <Text variant="kicker">{t('trips.list.past')}</Text>}
       <TripCard trip={item} today={today} navigation={navigation} />
+      {item === firstCurrent && <EatNowButton tripId={item.id} small={false} />}
     </Stack>
   );
 

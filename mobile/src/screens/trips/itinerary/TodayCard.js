@@ -9,7 +9,8 @@ import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
 import { nextStop } from '../../../../../domain/trips/today.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
 import { timePart, localTimeAt } from '../../../../../domain/localTime.js';
-import { Button, Card, ListRow, Meta, StopMarker, Text } from '../../../components';
+import { Button, Card, ListRow, Meta, Row, StopMarker, Text } from '../../../components';
+import { EatNowButton } from '../../../components/meals/EatNowButton';
 import { JourneyEnds } from '../../../components/trips/JourneyEnds';
 import { StopClaim } from '../../../components/trips/StopSummary';
 import { StopWarning } from '../../../components/trips/StopWarning';
@@ -18,6 +19,8 @@ import { durationText } from '../../../i18n/format';
 import { space } from '../../../theme';
 import { useMinute } from '../../../hooks/useLocalTime';
 import { Hourglass, Languages } from '../../../theme/icons';
+
+const HALF = { flexGrow: 1, flexBasis: 120 };
 
 function countdownText(ms) {
   if (ms < MINUTE_MS) return i18n.t('stays.journey.leavesNow');
@@ -79,13 +82,17 @@ export function TodayCard({ trip, hours, onShowStop }) {
           onPress={() => onShowStop(journey.stop.id)}
         />
       )}
-      <Button
-        small
-        kind="soft"
-        icon={Languages}
-        title={t('meals.card.title')}
-        onPress={() => navigation.navigate('DiningCard', { tripId: trip.id })}
-      />
+      <Row wrap>
+        <EatNowButton tripId={trip.id} style={HALF} />
+        <Button
+          small
+          kind="soft"
+          icon={Languages}
+          title={t('meals.card.title')}
+          onPress={() => navigation.navigate('DiningCard', { tripId: trip.id })}
+          style={HALF}
+        />
+      </Row>
     </Card>
   );
 }
