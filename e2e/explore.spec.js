@@ -6,7 +6,7 @@ const pill = (page, name) => page.getByRole('radio', { name, exact: true });
 const mapOf = (page) => page.locator('iframe:visible').contentFrame();
 
 async function searchCity(page, name) {
-  await field(page, 'Search a city').fill(name);
+  await field(page, 'Search a city, place or food').fill(name);
   await button(page, new RegExp(`^${name}, `))
     .first()
     .click();
@@ -64,7 +64,7 @@ test('with location it shows what is near, sends only a rounded position, and fi
   const search = page.waitForRequest(/\/api\/places\?/);
   await page.goto('/explore');
   expect(new URL((await search).url()).searchParams.get('near')).toBe('64.15,-21.94');
-  for (const words of ['Near you', 'Harbour Bakery', '60 m · Restaurant', 'Arepa Van', 'Skyr Fair'])
+  for (const words of ['Near you', 'Harbour Bakery', 'Restaurant · 60 m', 'Arepa Van', 'Skyr Fair'])
     await expect(text(page, words).first()).toBeVisible();
 
   await pill(page, 'Event').click();
@@ -108,7 +108,7 @@ test('a failed search is an error with Retry, never an empty list', async ({ acc
   await page.route('**/api/places?*', (route) =>
     route.fulfill({ status: 500, json: { success: false, message: 'Down.' } }),
   );
-  await field(page, 'Search a city').fill('Rome');
+  await field(page, 'Search a city, place or food').fill('Rome');
   await button(page, /^Rome, /)
     .first()
     .click();
