@@ -86,7 +86,7 @@ function firstPlan(day, visits) {
 }
 
 function draftDay(day, { visits, daysLeft, ...shared }) {
-  const { usedCounts, ideaByVenue } = shared;
+  const { usedCounts, usedNames, ideaByVenue } = shared;
   const reasons = {};
   let plan = withOpenMeals(firstPlan(day, visits), day, { ...shared, reasons });
   const open = plan.steps.filter(({ foodM }) => foodM);
@@ -102,6 +102,7 @@ function draftDay(day, { visits, daysLeft, ...shared }) {
     reasons[step.meal] = seating.reason ?? reasonFor(place, shared);
     if (!place) continue;
     countUse(usedCounts, place.venueId);
+    usedNames.add(place.name);
     today.add(place.venueId);
     mealIdeas[step.meal] = ideaByVenue.get(place.venueId);
     ideaByVenue.delete(place.venueId);
@@ -129,9 +130,8 @@ export function draftDays(trip, days, { sightLists, variant = 0, ...food }) {
   let visits = visitsOnOffer(trip, sightLists, { pace: days[0].pace, variant });
   const usedCounts = new Map();
   for (const stop of trip.stops) countUse(usedCounts, venueOf(trip, stop));
-  const ideaByVenue = new Map(
-    (trip.ideas ?? []).filter(({ placeId }) => placeId).map((idea) => [venueOf(trip, idea), idea]),
-  );
+  const usedNames = new Set(trip.stops.map(({ title }) => title));
+  const ideaByVenue = new Map(trip.ideas.filter(({ placeId }) => placeId).map((idea) => [venueOf(trip, idea), idea]));
 
   // A day with a booking gets the sights around it before another day takes them, and a day of travel gets what is left.
   const turnOf = ({ steps }) => {
@@ -144,7 +144,16 @@ export function draftDays(trip, days, { sightLists, variant = 0, ...food }) {
   for (const [i, day] of queue.entries()) {
     const sharesArea = (other) => other.areas.some((area) => day.areas.some((own) => isInArea(own, area)));
     const daysLeft = Math.max(1, queue.slice(i).filter(sharesArea).length);
-    const { used, drafted } = draftDay(day, { ...food, trip, visits, daysLeft, usedCounts, ideaByVenue, variant });
+    const { used, drafted } = draftDay(day, {
+      ...food,
+      trip,
+      visits,
+      daysLeft,
+      usedCounts,
+      usedNames,
+      ideaByVenue,
+      variant,
+    });
     const fits = drafted.stops.length <= Math.min(room, LIMITS.stopsPerDay - day.steps.length);
     drafts.set(day, fits ? drafted : { ...drafted, stops: [], meals: [] });
     if (fits) room -= drafted.stops.length;

@@ -1,5 +1,6 @@
 // Finds a listed place for a drafted lunch or dinner. The order among places is `suggestMeals`'s, as everywhere else.
 import { distanceM } from '../geo/points.js';
+import { isCafeOrBakery } from '../meals/guess.js';
 import { isUnfitFor, suggestMeals } from '../meals/suggestions.js';
 import { hoursState } from '../places/openingHours.js';
 import { hasGlutenClaim, isFoodType } from '../places/places.js';
@@ -14,7 +15,7 @@ const SHORTEST_MEAL_MIN = 44;
 // The search widens through these detours, so that a far place never wins over a near one for its hours alone.
 const DETOURS_M = [1200, 3000, 7000, 14_000];
 const LAST_RESORT_M = 30_000;
-// A dedicated kitchen, a favourite or one of the trip's ideas is worth going this many times as far.
+// A dedicated restaurant, a favourite or one of the trip's ideas is worth going this many times as far.
 const WORTH_THE_WALK = 3;
 const FARTHEST_FOOD_M = 5000;
 
@@ -46,12 +47,18 @@ export function openMeal(meal, window, day, { eateries, usedCounts, traveller })
   const startsAt = remembered((place) => sittings.filter((start) => isOpenAt(place, start)));
 
   const likely = places.filter((place) => !usedCounts.has(place.venueId) && isOpenAt(place, window.usual));
-  const foodM = remembered((point) => Math.min(FARTHEST_FOOD_M, ...likely.map((place) => distanceM(point, place))));
-  function foodNear(neighbours) {
-    const known = neighbours.filter(Boolean);
-    return known.length > 0 && likely.length > 0 ? Math.min(...known.map(foodM)) : 0;
+  const nearestTo = remembered((point) =>
+    likely.reduce((best, place) => (distanceM(point, place) < distanceM(point, best) ? place : best)),
+  );
+  const foodM = (point) => (likely.length > 0 ? Math.min(FARTHEST_FOOD_M, distanceM(point, nearestTo(point))) : 0);
+  function likelyPlace(before, after) {
+    const [from, to] = [before ?? after, after ?? before];
+    if (!from || likely.length === 0) return null;
+    const wayM = (place) => distanceM(from, place) + distanceM(place, to);
+    const [first, second] = [nearestTo(from), nearestTo(to)];
+    return first === second || wayM(first) <= wayM(second) ? first : second;
   }
-  return { ...window, meal, places, startsAt, foodM, foodNear };
+  return { ...window, meal, places, startsAt, foodM, likelyPlace };
 }
 
 /** The points that the traveller is between at a meal. A journey's far end is never one of them. */
@@ -65,14 +72,17 @@ function endsOf({ steps }, position, day) {
 }
 
 /** The places for a meal, best first: those not yet in the trip, then the least used, and last those in doubt. */
-function* optionsFor(step, slot, { usedCounts, ideaByVenue, today, variant, traveller }) {
+function* optionsFor(step, slot, { usedCounts, usedNames, ideaByVenue, today, variant, traveller }) {
   const direct = distanceM(slot.from, slot.to);
   const isFavoured = (place) =>
-    place.gfLevel === 'dedicated' || ideaByVenue.has(place.venueId) || markOf(place, traveller) === 'favourite';
+    (place.gfLevel === 'dedicated' && !isCafeOrBakery(place)) ||
+    ideaByVenue.has(place.venueId) ||
+    markOf(place, traveller) === 'favourite';
   const detourOf = remembered((place) => distanceM(slot.from, place) + distanceM(place, slot.to) - direct);
   const effortOf = (place) => detourOf(place) / (isFavoured(place) ? WORTH_THE_WALK : 1);
-  // Another draft passes over half of the ordinary places at first, so that its meals differ too.
-  const isPassedOver = (place) => variant > 0 && !isFavoured(place) && luckOf(place.name, variant) < 0.5;
+  // Passed over at first: another branch of a chain that the trip has, and in another draft half of the ordinary places.
+  const isPassedOver = (place) =>
+    !isFavoured(place) && (usedNames.has(place.name) || (variant > 0 && luckOf(place.name, variant) < 0.5));
   const usesOf = (place) => (usedCounts.get(place.venueId) ?? 0) + (today.has(place.venueId) ? 1000 : 0);
   const heartsOf = ({ place }) => ideaByVenue.get(place.venueId).hearts.length;
 

@@ -39,7 +39,7 @@ const located = (point) => (hasLocation(point) ? point : null);
 
 /** Each day's area, as `{ lat, lng, reachM, isRegion }`. A destination with no position borrows one from the plan. */
 function areasOfDays(trip) {
-  const standIn = [...trip.stops.filter((stop) => !isJourney(stop)), ...(trip.ideas ?? [])].find(hasLocation);
+  const standIn = [...trip.stops.filter((stop) => !isJourney(stop)), ...trip.ideas].find(hasLocation);
   return citiesOfDays(trip).map((city) => {
     const centre = located(city) ?? standIn;
     if (!centre) return null;

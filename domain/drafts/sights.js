@@ -3,6 +3,7 @@ import { distanceM, hasLocation } from '../geo/points.js';
 import { foldText } from '../text.js';
 import { isActivity } from './emptyDays.js';
 import { isInArea, minutesOf, withStep } from './timetable.js';
+import { UNSUITED_SIGHTS } from './unsuited.js';
 import { luckOf } from './variety.js';
 
 const IDEA_TYPES = ['activity', 'other'];
@@ -23,8 +24,11 @@ const MONDAY = 1;
 /** How far apart two sights of one day may be. */
 const HOP_M = { walk: 1300, drive: 3000, usual: 1700, region: 12_000 };
 const WIDER = 3;
-const EASY_REACH_M = { walk: 3000, drive: 15_000, usual: 6000 };
-const FOOD_NEARBY_M = 1000;
+const FRONT_LOADING = 1.2;
+const EASY_REACH_M = { walk: 5000, drive: 20_000, usual: 10_000 };
+const FOOD_NEARBY_M = 2000;
+// So many of the likeliest visits are tried in the day, to see what each would really add to its way.
+const SHORTLIST = 5;
 
 function isSameSight(sight, { title, ...spot }) {
   const apartM = hasLocation(spot) ? distanceM(sight, spot) : 0;
@@ -63,8 +67,9 @@ export function visitsOnOffer(trip, sightLists, { pace, variant }) {
         return {
           ...sight,
           names: [sight.name, sight.localName].filter(Boolean).map((name) => ` ${foldText(name)} `),
-          worth: (sight.category === 'entertainment' ? 0.5 : 1) / (1 + rank / 5),
-          isSkipped: sight.visitMin > LONGEST_VISIT_MIN || isSeenAnyway(sight, betterKnown),
+          worth: (sight.category === 'entertainment' ? 0.3 : 1) / (1 + rank / 5),
+          isSkipped:
+            UNSUITED_SIGHTS.has(sight.name) || sight.visitMin > LONGEST_VISIT_MIN || isSeenAnyway(sight, betterKnown),
           // What is next to a better-known museum is best seen on the same day as it.
           avoidsMonday: [sight, ...betterKnown].some(isByMuseum),
         };
@@ -75,7 +80,7 @@ export function visitsOnOffer(trip, sightLists, { pace, variant }) {
   const taken = new Set(sights.filter((sight) => planned.some((stop) => isSameSight(sight, stop))));
 
   const ideas = [];
-  for (const idea of (trip.ideas ?? []).filter(
+  for (const idea of trip.ideas.filter(
     (each) => hasLocation(each) && IDEA_TYPES.includes(each.type) && !each.eventId,
   )) {
     const sight = sights.find((each) => isSameSight(each, idea));
@@ -97,8 +102,6 @@ export const isVisit = (step) => Boolean(step.idea ?? step.sight) && !step.meal;
 
 const isOuting = (step) => isVisit(step) || Boolean(step.stop && isActivity(step.stop) && !step.stop.meal);
 
-const nearestM = (point, others) => Math.min(...others.map((other) => distanceM(point, other)));
-
 const bestFirst = (visits, scoreOf) =>
   visits
     .map((visit) => ({ visit, score: scoreOf(visit) }))
@@ -116,7 +119,7 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
   const hopM = isRegion ? HOP_M.region : (HOP_M[travelMode] ?? HOP_M.usual);
   const easyM = isRegion ? Infinity : (EASY_REACH_M[travelMode] ?? EASY_REACH_M.usual);
   // A short list is shared out, so that the last days are not left bare.
-  const most = Math.min(pace.visits, Math.max(2, Math.ceil(inReach.length / daysLeft) + 1));
+  const most = Math.min(pace.visits, Math.ceil((FRONT_LOADING * inReach.length) / daysLeft));
   const isMonday = new Date(day.day.date).getUTCDay() === MONDAY;
   const worthOf = ({ worth, sight }) => (isMonday && sight?.avoidsMonday ? worth / 4 : worth);
 
@@ -127,23 +130,34 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
   const anchors = () =>
     plan.steps.filter((step) => step.point && (isVisit(step) || (step.stop && isActivity(step.stop))));
 
-  function addFirstThatFits(candidates) {
-    if (outings().length >= most) return false;
+  /** Each of the candidates that the day has room for, with the plan that would have it. */
+  function* fitting(candidates) {
+    if (outings().length >= most) return;
     const leftMin = outings().length > 0 ? pace.visitMinutes - spentMin() : Infinity;
     for (const visit of candidates) {
       const next = visit.minutes <= leftMin && withStep(plan.steps, visit, day);
-      if (next) return (plan = next);
+      if (next) yield { visit, next };
     }
-    return false;
   }
 
   function addNear(withinM, isWanted) {
     const points = anchors().map(({ point }) => point);
-    const acrossM = ({ point }) =>
-      Math.max(...points.map((other) => distanceM(point, other)).filter((metres) => metres < 2 * WIDER * hopM), 0);
-    const isNear = (visit) => nearestM(visit.point, points) <= withinM && acrossM(visit) <= 2 * withinM;
-    const scoreOf = (visit) => worthOf(visit) / (1 + (4 * nearestM(visit.point, points)) / hopM);
-    return addFirstThatFits(bestFirst(unused().filter(isWanted).filter(isNear), scoreOf));
+    const fromAnchors = ({ point }) => points.map((other) => distanceM(point, other));
+    // An anchor on the other side of a journey says nothing of how far the day spreads.
+    const isSpread = (metres) => metres > 2 * withinM && metres < 2 * WIDER * hopM;
+    const isNear = (visit) => Math.min(...fromAnchors(visit)) <= withinM && !fromAnchors(visit).some(isSpread);
+    const worthAt = (visit, metres) => worthOf(visit) / (1 + (2 * Math.max(0, metres)) / hopM);
+    const near = unused().filter(isWanted).filter(isNear);
+
+    const shortlist = [];
+    for (const { visit, next } of fitting(bestFirst(near, (each) => worthAt(each, Math.min(...fromAnchors(each)))))) {
+      const addedM = next.cost - plan.cost;
+      if (visit.idea || addedM <= withinM + hopM) shortlist.push({ ...visit, next, addedM });
+      if (shortlist.length === SHORTLIST) break;
+    }
+    const [best] = bestFirst(shortlist, (visit) => worthAt(visit, visit.addedM));
+    plan = best?.next ?? plan;
+    return Boolean(best);
   }
 
   // A day of travel has an area on each side of its journey, and the one where it ends comes first.
@@ -153,14 +167,15 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
     const scoreOf = (visit) =>
       worthOf(visit) /
       Math.max(1, distanceM(base, visit.point) / easyM) ** 2 /
-      Math.sqrt(Math.max(1, foodM(visit.point) / Math.max(FOOD_NEARBY_M, hopM)));
+      Math.sqrt(Math.max(1, foodM(visit.point) / FOOD_NEARBY_M));
     const inArea = unused().filter(({ point }) => isInArea(area, point));
-    addFirstThatFits(bestFirst(inArea, scoreOf));
+    const [first] = fitting(bestFirst(inArea, scoreOf));
+    plan = first?.next ?? plan;
   }
 
   const isIdea = ({ idea }) => Boolean(idea);
   const hasIdeasToSpare = () => unused().filter(isIdea).length >= daysLeft;
-  const isThin = () => spentMin() < pace.visitMinutes / 2 && unused().length >= daysLeft;
+  const isThin = () => spentMin() <= pace.visitMinutes / 2 && unused().length >= daysLeft;
   const addOne = () =>
     addNear(hopM, isIdea) ||
     (hasIdeasToSpare() && addNear(WIDER * hopM, isIdea)) ||

@@ -50,9 +50,9 @@ export function timetable(steps, day) {
   const [starts, arrivals] = [[], []];
   let [clock, here, cost, hasDrafted] = [day.setsOutAt, day.from, 0, false];
   for (const [i, step] of steps.entries()) {
-    // A meal with no place yet counts the way to the food that is nearest to its neighbours.
-    const toFoodM = step.foodNear?.([here, steps[i + 1]?.point]);
-    const legM = toFoodM ?? (here && step.point ? distanceM(here, step.point) : null);
+    // A meal with no place yet is taken to be at the likeliest one.
+    const point = step.point ?? step.likelyPlace?.(here, steps[i + 1]?.point);
+    const legM = here && point ? distanceM(here, point) : null;
     const arrival = clock + (legM === null ? UNKNOWN_LEG_MIN : travelMinutes(legM, day.travelMode));
     const start = startOf(step, arrival, day.pace);
     hasDrafted ||= !step.stop;
@@ -61,10 +61,10 @@ export function timetable(steps, day) {
 
     starts.push(start);
     arrivals.push(arrival);
-    cost += (legM ?? 0) + (toFoodM ?? 0) + flawsOf(step, start, arrival);
+    cost += (legM ?? 0) + flawsOf(step, start, arrival);
     clock = Math.max(clock, Math.min(start, step.isTimed ? step.latest : Infinity) + step.minutes);
     if (step.isTimed) hasDrafted = false;
-    here = step.journey ? step.journey.to : (step.point ?? here);
+    here = step.journey ? step.journey.to : (point ?? here);
   }
   return { steps, starts, arrivals, cost: cost + (here && day.to ? distanceM(here, day.to) : 0) };
 }
@@ -102,8 +102,24 @@ function* nearbyPlans({ steps }, day) {
   }
 }
 
-/** Moves, swaps and reverses drafted steps for as long as that makes the day better. */
-export function improved(plan, day) {
-  for (const rival of nearbyPlans(plan, day)) if (rival && rival.cost < plan.cost - 1) return improved(rival, day);
+/** Makes small changes to the order for as long as they help. */
+function polished(plan, day) {
+  for (const rival of nearbyPlans(plan, day)) if (rival && rival.cost < plan.cost - 1) return polished(rival, day);
   return plan;
+}
+
+/**
+ * The best order found for the same steps. No small change moves a long visit to the other side of lunch, so the day
+ * is also built again from each visit in turn, with the longest ones next.
+ */
+export function improved(plan, day) {
+  const isFrame = (step) => step.stop || step.meal;
+  const visits = plan.steps.filter((step) => !isFrame(step)).sort((a, b) => b.minutes - a.minutes);
+  const rebuilt = visits.map((first) =>
+    [first, ...visits.filter((visit) => visit !== first)].reduce(
+      (built, visit) => built && withStep(built.steps, visit, day),
+      { steps: plan.steps.filter(isFrame) },
+    ),
+  );
+  return polished([plan, ...rebuilt.filter(Boolean)].sort((a, b) => a.cost - b.cost)[0], day);
 }
