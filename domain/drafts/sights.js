@@ -24,6 +24,7 @@ const MONDAY = 1;
 /** How far apart two sights of one day may be. */
 const HOP_M = { walk: 1300, drive: 3000, usual: 1700, region: 12_000 };
 const WIDER = 3;
+const THIN_SHARE = 0.6;
 const FRONT_LOADING = 1.2;
 const EASY_REACH_M = { walk: 5000, drive: 20_000, usual: 10_000 };
 const FOOD_NEARBY_M = 2000;
@@ -152,10 +153,12 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
     const shortlist = [];
     for (const { visit, next } of fitting(bestFirst(near, (each) => worthAt(each, Math.min(...fromAnchors(each)))))) {
       const addedM = next.cost - plan.cost;
-      if (visit.idea || addedM <= withinM + hopM) shortlist.push({ ...visit, next, addedM });
+      // What is next door belongs with its neighbour, even when another visit lies more squarely on the way.
+      const effortM = (addedM + Math.min(...fromAnchors(visit))) / 2;
+      if (visit.idea || addedM <= withinM + hopM) shortlist.push({ ...visit, next, effortM });
       if (shortlist.length === SHORTLIST) break;
     }
-    const [best] = bestFirst(shortlist, (visit) => worthAt(visit, visit.addedM));
+    const [best] = bestFirst(shortlist, (visit) => worthAt(visit, visit.effortM));
     plan = best?.next ?? plan;
     return Boolean(best);
   }
@@ -175,7 +178,7 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
 
   const isIdea = ({ idea }) => Boolean(idea);
   const hasIdeasToSpare = () => unused().filter(isIdea).length >= daysLeft;
-  const isThin = () => spentMin() <= pace.visitMinutes / 2 && unused().length >= daysLeft;
+  const isThin = () => spentMin() <= THIN_SHARE * pace.visitMinutes && unused().length >= daysLeft;
   const addOne = () =>
     addNear(hopM, isIdea) ||
     (hasIdeasToSpare() && addNear(WIDER * hopM, isIdea)) ||
