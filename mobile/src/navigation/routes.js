@@ -78,6 +78,7 @@ const TABLE = [
   },
 
   { name: 'Explore', path: 'explore', tab: true, load: () => import('../screens/explore/ExploreScreen') },
+  { name: 'EatNow', path: 'eat-now', load: () => import('../screens/eatNow/EatNowScreen') },
   { name: 'Place', path: 'places/:placeId', load: () => import('../screens/explore/PlaceScreen') },
   { name: 'TruckStop', path: 'truck-stops/:truckStopId', load: () => import('../screens/explore/TruckStopScreen') },
   { name: 'VisitReport', path: 'visit-report', load: () => import('../screens/explore/VisitReportScreen') },
