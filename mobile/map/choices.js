@@ -1,13 +1,13 @@
 import L from 'leaflet';
 import { labelsWithRoom } from '../../domain/geo/labels.js';
+import { boxesOf } from './boxes.js';
 import { nearestCopy } from './longitudes.js';
 import { svgIcon } from './pinElement.js';
 
 /* global PIN_STYLES */
 
-const ROOM = { choice: { width: 36, height: 36 }, pin: { width: 40, height: 40 }, caption: { width: 104, height: 16 } };
-// A pin's head stands this far above its position, and a caption this far below.
-const HEAD_RISE = 24;
+const ROOM = { choice: { width: 36, height: 36 }, caption: { width: 104, height: 16 } };
+// A caption stands this far below its position.
 const CAPTION_DROP = 27;
 
 /**
@@ -17,7 +17,7 @@ const CAPTION_DROP = 27;
 export function createChoices(map, onPress) {
   map.createPane('choices').style.zIndex = 550;
   const markers = new Map();
-  let state = { choices: [], pins: [] };
+  let state = { choices: [] };
 
   function addMarker({ id, type, title, at }) {
     const { color, icon } = PIN_STYLES[type] ?? PIN_STYLES.other;
@@ -42,10 +42,10 @@ export function createChoices(map, onPress) {
     const isChosen = ({ id }) => id === state.selectedId || id === state.pointedId;
     const { x: width, y: height } = map.getSize();
     const choices = state.choices.map((choice) => placed(choice, ROOM.choice));
-    const heads = state.pins.map((pin) => placed(pin, ROOM.pin, -HEAD_RISE));
-    const roomy = labelsWithRoom(choices, heads, { width, height });
+    const taken = boxesOf('.pin .head, #overlay > *');
+    const roomy = labelsWithRoom(choices, taken, { width, height });
     const captions = roomy.map((choice) => placed(choice, ROOM.caption, CAPTION_DROP));
-    const named = labelsWithRoom(captions, [...heads, ...roomy], { width, height });
+    const named = labelsWithRoom(captions, [...taken, ...roomy], { width, height });
     const [allIds, roomyIds, namedIds] = [choices, roomy, named].map((list) => new Set(list.map(({ id }) => id)));
 
     for (const [id, { marker }] of markers) if (!allIds.has(id) && markers.delete(id)) marker.remove();
@@ -62,11 +62,14 @@ export function createChoices(map, onPress) {
     }
   }
 
-  map.on('moveend', draw);
+  // The pins and the map's own controls take their places first.
+  const drawSoon = () => requestAnimationFrame(draw);
+  map.on('moveend', drawSoon);
   return {
     show(next) {
       state = next;
-      draw();
+      document.body.classList.toggle('has-choices', next.choices.length > 0);
+      drawSoon();
     },
   };
 }

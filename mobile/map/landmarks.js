@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import { labelsWithRoom } from '../../domain/geo/labels.js';
+import { boxesOf, centredBox } from './boxes.js';
 import { nearestCopy } from './longitudes.js';
 
 // Wider than this, a city's sights would all stand on its own name.
@@ -29,16 +30,8 @@ export function createLandmarks(map, onPress) {
   /** The map's own buttons and notes, and the strips that the app lays its controls over. */
   function coveredParts(width, height) {
     const open = document.getElementById('overlay').getBoundingClientRect();
-    const parts = [...document.querySelectorAll('#overlay > *, .ring-size span')].map((part) =>
-      part.getBoundingClientRect(),
-    );
     const strips = [new DOMRect(0, 0, width, open.top), new DOMRect(0, open.bottom, width, height - open.bottom)];
-    return [...parts, ...strips].map((box) => ({
-      x: box.x + box.width / 2,
-      y: box.y + box.height / 2,
-      width: box.width,
-      height: box.height,
-    }));
+    return [...boxesOf('#overlay > *, .ring-size span'), ...strips.map(centredBox)];
   }
 
   function inView() {

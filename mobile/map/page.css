@@ -163,8 +163,8 @@ button svg {
 .pin:focus-visible .title {
   display: block;
 }
-/* With no streets to go by, the stops' own names are the map. */
-body:is([data-detail='none'], [data-detail='unreachable']) .has-room[aria-pressed='false'] .title {
+/* With no streets to go by, the stops' own names are the map, unless they would cover places to choose from. */
+body:is([data-detail='none'], [data-detail='unreachable']):not(.has-choices) .has-room[aria-pressed='false'] .title {
   display: block;
   top: 52px;
   bottom: auto;

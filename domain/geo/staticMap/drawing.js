@@ -9,9 +9,12 @@ const LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 const LETTERING = { tag: 'text', fontFamily: 'sans-serif', fontWeight: 'bold', textAnchor: 'middle' };
 const PIN_RADIUS = 10;
 const PIN_ROOM = 2 * PIN_RADIUS + 3;
-const DOT_RADIUS = { besidePins: 4, alone: 5.5 };
+const DOT_RADIUS = { besidePins: 4, alone: 6 };
 const LETTER_WIDTH = { town: 6.5, sight: 4.6, credit: 4.3 };
 const MOST_TOWNS = 6;
+const LONGEST_TOWN_NAME = 20;
+// A town this many pixels from a stop is taken to be the stop's own.
+const VISITED_WITHIN = 8;
 const MOST_SIGHTS = 10;
 // Wider than this, a city's sights would all stand on its own name.
 const SIGHTS_FROM_ZOOM = 9;
@@ -71,7 +74,7 @@ const disc = ({ x, y }, r, fill) => ({ tag: 'circle', cx: x, cy: y, r, fill, str
 
 const pathThrough = (spots) => `M${spots.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 
-/** The route's shapes, and the boxes that names must keep clear of. */
+/** The route's `line`, the `shapes` of its dots and pins, and their boxes as `marks`. */
 function routeShapes(frame, points, inks) {
   const spots = points.map((point) => ({ ...point, ...spotIn(frame, point) }));
   const pins = spots.filter(({ label }) => label);
@@ -81,9 +84,9 @@ function routeShapes(frame, points, inks) {
   const line = { tag: 'path', ...LINE, stroke: inks.route, strokeWidth: 1.8, strokeDasharray: '1 4' };
   const boxAround = (radius) => (spot) => ({ x: spot.x, y: spot.y, width: 2 * radius, height: 2 * radius });
   return {
-    taken: [...heads.map(boxAround(PIN_RADIUS)), ...dots.map(boxAround(dotRadius / 2))],
+    marks: [...heads.map(boxAround(PIN_RADIUS)), ...dots.map(boxAround(dotRadius / 2))],
+    line: spots.length > 1 ? [{ ...line, d: pathThrough(spots) }] : [],
     shapes: [
-      ...(spots.length > 1 ? [{ ...line, d: pathThrough(spots) }] : []),
       ...dots.map((dot) => disc(dot, dotRadius, colorOf(dot))),
       ...pins.map((pin, i) => ({
         tag: 'path',
@@ -109,20 +112,36 @@ function routeShapes(frame, points, inks) {
 
 const labelBox = (label, letterWidth) => ({ ...label, width: label.name.length * letterWidth + 8, height: 24 });
 
-/** The largest towns, then the best-known sights, whose names fit in the frame clear of what is `taken`. */
-function nameShapes(frame, { ground, sights, taken }, inks) {
-  const townBoxes = [...ground.towns].sort((a, b) => b.rank - a.rank).map((town) => labelBox(town, LETTER_WIDTH.town));
-  const towns = labelsWithRoom(townBoxes, taken, frame).slice(0, MOST_TOWNS);
+/** The towns that the route visits, each beside its mark, and then the others. The largest come first. */
+function townLabels({ z }, towns, marks) {
+  const labels = towns
+    .filter(({ name }) => name.length <= LONGEST_TOWN_NAME)
+    .sort((a, b) => b.rank - a.rank)
+    .map((town) => labelBox(town, LETTER_WIDTH.town));
+  const visited = marks.flatMap((mark) => {
+    const label = labels.find(({ x, y }) => Math.hypot(x - mark.x, y - mark.y) < VISITED_WITHIN);
+    return label ? [{ ...label, x: mark.x + label.width / 2 + mark.width / 2 + DOT_RADIUS.besidePins, y: mark.y }] : [];
+  });
+  const all = [...visited, ...labels.filter(({ minZoom }) => minZoom <= z)];
+  return all.filter((label, i) => all.findIndex(({ name }) => name === label.name) === i);
+}
+
+/** A rim of the ground's colour keeps a text legible where the route or a street crosses it. */
+const withRim = (text, inks) => [{ ...text, ...LINE, stroke: inks.built, strokeWidth: 2.5 }, text];
+
+/** The towns, then the best-known sights, whose names fit in the frame clear of what is `taken`. */
+function nameShapes(frame, { ground, sights, marks, taken }, inks) {
+  const towns = labelsWithRoom(townLabels(frame, ground.towns, marks), taken, frame).slice(0, MOST_TOWNS);
   const sightBoxes = (wantsSights(frame, ground) ? sights : []).map((sight) =>
     labelBox({ name: sight.name, ...spotIn(frame, sight) }, LETTER_WIDTH.sight),
   );
   const named = labelsWithRoom(sightBoxes, [...taken, ...towns], frame).slice(0, MOST_SIGHTS);
-  const lettering = { ...LETTERING, fill: inks.label };
+  const written = (text) => withRim({ ...LETTERING, fill: inks.label, ...text }, inks);
   return [
-    ...towns.map(({ name, x, y }) => ({ ...lettering, text: name.toUpperCase(), x, y: y + 3, fontSize: 9 })),
+    ...towns.flatMap(({ name, x, y }) => written({ text: name.toUpperCase(), x, y: y + 3, fontSize: 9 })),
     ...named.flatMap(({ name, x, y }) => [
       { tag: 'circle', cx: x, cy: y, r: 2.2, fill: inks.card, stroke: inks.route, strokeWidth: 1.2 },
-      { ...lettering, text: name, x, y: y + 11, fontSize: 8, fontWeight: 'normal' },
+      ...written({ text: name, x, y: y + 11, fontSize: 8, fontWeight: 'normal' }),
     ]),
   ];
 }
@@ -146,8 +165,9 @@ export function drawMap({ frame, ground, points, sights = [], width, height, cre
   const paper = groundShapes({ width, height }, ground, inks);
   if (!frame) return paper;
   const route = routeShapes(frame, points, inks);
-  if (!ground) return [...paper, ...route.shapes];
+  if (!ground) return [...paper, ...route.line, ...route.shapes];
   const footer = creditShapes(frame, credit, inks);
-  const taken = [...route.taken, ...footer.taken, { x: width / 2, y: 0, width, height: 2 * clearTop }];
-  return [...paper, ...nameShapes(frame, { ground, sights, taken }, inks), ...route.shapes, ...footer.shapes];
+  const taken = [...route.marks, ...footer.taken, { x: width / 2, y: 0, width, height: 2 * clearTop }];
+  const names = nameShapes(frame, { ground, sights, marks: route.marks, taken }, inks);
+  return [...paper, ...route.line, ...names, ...route.shapes, ...footer.shapes];
 }

@@ -13,13 +13,13 @@ function shapeOf(layer, { type, properties: { kind } }) {
   return layer === 'landuse' ? GREEN.test(kind) && 'parks' : layer;
 }
 
-function townsIn({ places }, { z }, { size, left, top }) {
+function townsIn({ places }, { size, left, top }) {
   return Array.from({ length: places?.length ?? 0 }, (_, i) => places.feature(i))
-    .filter(({ properties: { name, min_zoom: minZoom = 0 } }) => name && minZoom <= z)
+    .filter(({ properties }) => properties.name)
     .map((town) => {
       const [[{ x, y }]] = town.loadGeometry();
-      const { name, population_rank: rank = 0 } = town.properties;
-      return { name, rank, x: left + (x * size) / town.extent, y: top + (y * size) / town.extent };
+      const { name, population_rank: rank = 0, min_zoom: minZoom = 0 } = town.properties;
+      return { name, rank, minZoom, x: left + (x * size) / town.extent, y: top + (y * size) / town.extent };
     });
 }
 
@@ -79,7 +79,7 @@ export async function loadGround(frame, readTile) {
     const placement = { size, left: tile.x * size + lap * 2 ** z * tileSize - left, top: tile.y * size - top };
     const { layers } = new VectorTile(new PbfReader(bytes));
     addShapes(ground, layers, frame, placement);
-    ground.towns.push(...townsIn(layers, frame, placement));
+    ground.towns.push(...townsIn(layers, placement));
   }
   return ground;
 }
