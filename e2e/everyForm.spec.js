@@ -82,6 +82,16 @@ const ROWS = {
     const stored = async () => (await tripOf(user, trip)).days.map(({ city }) => city?.name ?? null);
     return { page, press: 'Save', write: ['PATCH', /days\//], stored, once: [null, 'Florence', null] };
   },
+  async DraftScreen({ phone, user }) {
+    const trip = await createTrip(user, { endDate: '2030-06-01' });
+    const { days } = await user.post(`/trips/${trip.id}/draft`, {});
+    const page = await phone(user, `/trips/${trip.id}`);
+    await button(page, 'Draft my days').click();
+    await expect(button(page, 'Add 1 day')).toBeEnabled();
+    const stored = async () => (await tripOf(user, trip)).stops.map(({ title }) => title);
+    const once = days[0].stops.map(({ title }) => title);
+    return { page, press: 'Add 1 day', write: ['POST', /stops$/], shows: 'Undo', stored, once };
+  },
   async StopForm({ phone, user }) {
     const trip = await createTrip(user);
     const page = await phone(user, `/trips/${trip.id}/stop`);

@@ -142,6 +142,7 @@ const TOURS = [
       ['TripEditor', '/trip-editor'],
       ['AddStop', '/trips/:trip/add'],
       ['StopEditor', '/trips/:trip/stop?stopId=:stop'],
+      ['Draft', '/trips/:trip/draft?dayId=:day'],
       ['DayCity', '/trips/:trip/city?dayId=:day'],
       ['NoteEditor', '/trips/:trip/note'],
       ['AddToTrip', '/add-to-trip?stops=:stops'],

@@ -5,7 +5,6 @@ export default {
     title: 'Start from a draft',
     message: 'Sights grouped by area, with lunch and dinner at places that have a gluten-free listing.',
     fromIdeas: 'Your ideas grouped by area, with lunch and dinner at places that have a gluten-free listing.',
-    inCommunity: 'Nobody has published a trip here yet. Pick a city and dates, and we draft the sights and meals.',
   },
   paces: { relaxed: 'Relaxed', full: 'Full days' },
   another: 'Another draft',

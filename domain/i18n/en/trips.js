@@ -74,6 +74,7 @@ export default {
     title: 'Trip menu',
     members: 'Members',
     TripEditor: 'Edit trip',
+    Draft: 'Draft my days',
     NoteEditor: 'Trip note',
     DiningCard: 'Dining card',
     CalendarImport: 'Import from calendar',

@@ -39,6 +39,12 @@ const TABLE = [
     tripForm: true,
     load: () => import('../screens/trips/NoteEditorScreen'),
   },
+  {
+    name: 'Draft',
+    path: 'trips/:tripId/draft',
+    tripForm: true,
+    load: () => import('../screens/trips/draft/DraftScreen'),
+  },
   { name: 'DayCity', path: 'trips/:tripId/city', tripForm: true, load: () => import('../screens/trips/DayCityScreen') },
   {
     name: 'AddToTrip',

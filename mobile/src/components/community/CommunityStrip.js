@@ -4,6 +4,7 @@ import { useCommunityStrip } from '../../api/community';
 import { Button, Card, Loading, Notice, Row, Stack, Text } from '..';
 import { useTranslation } from '../../i18n';
 import { space } from '../../theme';
+import { Sparkles } from '../../theme/icons';
 import { CommunityCard } from './CommunityCard';
 
 function Cards({ query: { data, error, refetch }, cityId }) {
@@ -20,6 +21,13 @@ function Cards({ query: { data, error, refetch }, cityId }) {
     return (
       <Card style={styles.none}>
         <Text tone="muted">{t(cityId ? 'community.strip.noneInCity' : 'community.strip.none')}</Text>
+        <Button
+          small
+          kind="soft"
+          icon={Sparkles}
+          title={t('drafts.title')}
+          onPress={() => navigation.navigate('TripEditor', { ...(cityId && { cityId }), next: 'draft' })}
+        />
       </Card>
     );
   return (

@@ -26,7 +26,7 @@ import { currentPosition } from '../../services/location';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
 import { CommunityCard } from '../../components/community/CommunityCard';
-import { Route, Search, SlidersHorizontal, WifiOff } from '../../theme/icons';
+import { Route, Search, SlidersHorizontal, Sparkles, WifiOff } from '../../theme/icons';
 import { ActiveFilters, FilterPanel, NO_FILTERS } from './FeedFilters';
 
 const LONGEST_SEARCH = 200;
@@ -44,15 +44,18 @@ function useFeedOrder() {
   return [order, (sort) => sortBy(sort).catch(toastError)];
 }
 
-function NothingListed({ narrowed, onClear, onLeave }) {
+function NothingListed({ narrowed, onClear, onDraft }) {
   const { t } = useTranslation();
-  const [title, message, action] = narrowed ? ['noMatchTitle', 'noMatch', 'clear'] : ['noneTitle', 'none', 'toTrips'];
+  const [title, message] = narrowed ? ['noMatchTitle', 'noMatch'] : ['noneTitle', 'none'];
+  const action = narrowed
+    ? { title: t('community.feed.clear'), kind: 'soft', onPress: onClear }
+    : { title: t('drafts.title'), icon: Sparkles, onPress: onDraft };
   return (
     <Placeholder
       icon={narrowed ? Search : Route}
       title={t(`community.feed.${title}`)}
       message={t(`community.feed.${message}`)}
-      action={{ title: t(`community.feed.${action}`), kind: 'soft', onPress: narrowed ? onClear : onLeave }}
+      action={action}
     />
   );
 }
@@ -110,8 +113,10 @@ export default function CommunityScreen({ navigation, route }) {
     if (feed.isFetchNextPageError) return <LoadFailure error={feed.error} onRetry={feed.fetchNextPage} />;
     if (feed.isPending || feed.hasNextPage || (feed.isPlaceholderData && trips.length === 0)) return <Loading />;
     if (trips.length > 0) return null;
-    const toTrips = () => navigation.popTo('Tabs', { screen: 'Trips' });
-    return <NothingListed narrowed={Boolean(q) || filterCount > 0} onClear={clear} onLeave={toTrips} />;
+    const draft = () => navigation.navigate('TripEditor', { ...(cityId && { cityId }), next: 'draft' });
+    // A city with no trips is an empty feed too, and the draft is for that city.
+    const narrowed = Boolean(q) || filterCount > (cityId ? 1 : 0);
+    return <NothingListed narrowed={narrowed} onClear={clear} onDraft={draft} />;
   }
 
   return (

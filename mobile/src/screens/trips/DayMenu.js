@@ -6,7 +6,7 @@ import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { ListRow, RoundButton, Sheet, Stack, Text, toastError } from '../../components';
 import { useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
-import { CalendarDays, CopyPlus, Ellipsis, MapPin, RefreshCw } from '../../theme/icons';
+import { CalendarDays, CopyPlus, Ellipsis, MapPin, RefreshCw, Sparkles } from '../../theme/icons';
 import { duplicateDay, swapDays } from './dayActions';
 import { useShownTrip } from './shownTrip';
 
@@ -41,9 +41,9 @@ function DayMenuSheet({ day, number, onClose }) {
     ACTIONS[action](trip.id, [day.id, other.id]).catch(toastError);
   }
 
-  function changeCity() {
+  function open(screen) {
     onClose();
-    navigation.navigate('DayCity', { tripId: trip.id, dayId: day.id });
+    navigation.navigate(screen, { tripId: trip.id, dayId: day.id });
   }
 
   if (action) {
@@ -59,12 +59,13 @@ function DayMenuSheet({ day, number, onClose }) {
   return (
     <Sheet kicker={t('trips.day', { number })} title={shortDay(day.date)} onClose={onClose}>
       <Stack gap="none">
+        <ListRow icon={Sparkles} title={t('drafts.titleOfDay')} onPress={() => open('Draft')} />
         <ListRow
           icon={MapPin}
           title={t('cities.day.change')}
           label={t('cities.day.change')}
           detail={cityOfDay(trip, day.id).name}
-          onPress={changeCity}
+          onPress={() => open('DayCity')}
         />
         <ListRow
           icon={CopyPlus}

@@ -14,7 +14,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { i18n, useTranslation } from '../../i18n';
 import { cityArea } from '../../i18n/format';
-import { leaveScreen, openTrip } from '../../navigation/actions';
+import { leaveScreen, navigationRef, openTrip } from '../../navigation/actions';
 import { readTrip, tripActions } from '../../sync';
 import { findRecord } from '../../sync/actions';
 import { CityRows } from './CityRows';
@@ -43,7 +43,7 @@ function suggestedTitle(values, trip) {
   return city && count > 0 && count <= LIMITS.tripDays ? i18n.t('trips.editor.suggestedTitle', { city, count }) : city;
 }
 
-function TripForm({ trip, startCity, startDate = null, endDate = startDate, note: firstNote = '', firstStop }) {
+function TripForm({ trip, startCity, startDate = null, endDate = startDate, note: firstNote = '', firstStop, next }) {
   const { t } = useTranslation();
   const [city, setCity] = useState(startCity);
   // The version that the user started from, whatever polls bring meanwhile.
@@ -77,7 +77,11 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
     if (problem) throw Object.assign(new Error(problem), { fields: { visits: problem } });
     const citiesFrom = (destination) => citiesOfVisits([{ ...visits[0], city: destination }, ...visits.slice(1)]);
     const { input, town } = await withDestination(typed);
-    if (!trip) return openTrip(await createTrip(input, town, firstStop, citiesFrom(town)));
+    if (!trip) {
+      const tripId = await createTrip(input, town, firstStop, citiesFrom(town));
+      openTrip(tripId);
+      return next === 'draft' ? navigationRef.navigate('Draft', { tripId }) : undefined;
+    }
     const names = input.title === opened.title ? form.changed : [...form.changed, 'title'];
     const { note, visits: _visits, ...outline } = Object.fromEntries(names.map((name) => [name, input[name]]));
     const askAboutDates = (effects) =>

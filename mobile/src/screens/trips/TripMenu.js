@@ -21,6 +21,7 @@ import {
   ListRestart,
   NotebookPen,
   Pencil,
+  Sparkles,
   Trash,
 } from '../../theme/icons';
 import { hoursOnPhone } from '../../api/meals';
@@ -33,6 +34,7 @@ import { OfflineReadiness } from './itinerary/OfflineReadiness';
 
 const SCREENS = [
   { screen: 'TripEditor', icon: Pencil, needs: 'manage' },
+  { screen: 'Draft', icon: Sparkles, needs: 'edit' },
   { screen: 'NoteEditor', icon: NotebookPen, needs: 'edit' },
   { screen: 'DiningCard', icon: Languages, needs: 'read' },
   { screen: 'CalendarImport', icon: CalendarPlus, needs: 'edit' },

@@ -5,6 +5,7 @@ import { useDiningGuide, useTripHours } from '../../../api/meals';
 import { Button, Notice, SafetyNotice, Stack, useBottomClearance } from '../../../components';
 import { i18n, useTranslation } from '../../../i18n';
 import { space } from '../../../theme';
+import { DraftOffer } from '../draft/DraftOffer';
 import { useShownTrip } from '../shownTrip';
 import { HiddenNotice } from '../../../components/trips/HiddenNotice';
 import { useIsPlus } from '../../../store/session';
@@ -110,6 +111,7 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
               <PublishedNotice trip={trip} />
               <TodayCard trip={trip} hours={hours} onShowStop={onOpenStop} />
               <Notice tone="action" title={t('trips.note.ofTrip')} message={trip.note} />
+              <DraftOffer trip={trip} />
             </>
           }
           ListFooterComponent={<Footer id={trip.id} startDate={trip.startDate} endDate={trip.endDate} />}
