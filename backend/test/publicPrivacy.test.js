@@ -23,7 +23,7 @@ const stopPlan = fc.record({
   typed: fc.constantFrom(...Object.values(TYPED_BY_HAND).flat()),
   choice: fc.constantFrom(undefined, undefined, true, false),
   notePrivate: fc.boolean(),
-  later: fc.constantFrom('keep', 'keep', 'mask', 'delete', 'hideNote'),
+  later: fc.constantFrom('keep', 'keep', 'mask', 'delete', 'hideNote', 'makeIdea'),
 });
 
 const tripPlan = fc.record({
@@ -87,6 +87,18 @@ async function plantStop(api, { owner, trip, home, secrets, bookings }, plan) {
   return { ...plan, stop, details, masked: shouldBeMasked(plan) };
 }
 
+/** Nothing of an idea is public, even with a note that is not private. */
+async function plantIdea(api, { owner, editor, trip, secrets, bookings }) {
+  const position = around(41.95, 12.55);
+  const place = await addPlace(api, { ...position, name: word(), createdBy: owner.id });
+  const texts = { title: word(), address: word(), note: word(), link: `https://example.com/${word()}` };
+  const fields = { ...texts, ...position, placeId: place.id };
+  const idea = await editor.post(`/trips/${trip.id}/ideas`, { ...fields, type: 'restaurant', notePrivate: false });
+  await owner.put(`/ideas/${idea.id}/heart`);
+  for (const secret of [idea.id, place.name, ...Object.values(fields)])
+    [secrets, bookings].forEach((all) => all.add(secret));
+}
+
 async function plantTrip(api, plan) {
   const home = around(41.7, 12.3);
   const names = [word(), word(), word()];
@@ -117,6 +129,7 @@ async function plantTrip(api, plan) {
     ...notes.filter(({ notePrivate }) => notePrivate).map(({ note }) => note),
   ]);
   const world = { owner, editor, trip, home, notes, secrets, bookings: new Set(), stops: [] };
+  await plantIdea(api, world);
   for (const stop of plan.stops) world.stops.push(await plantStop(api, world, stop));
   for (const { masked, details, notePrivate, stop } of world.stops)
     for (const secret of masked ? details : notePrivate ? [stop.note] : []) secrets.add(secret);
@@ -192,6 +205,7 @@ async function withdrawSome({ owner, editor, trip, stops, notes, secrets }) {
   for (const { later, stop, details } of stops) {
     if (later === 'mask') await owner.patch(`/trips/${trip.id}/publish`, { masks: { [stop.id]: true } });
     if (later === 'delete') await editor.delete(`/stops/${stop.id}`);
+    if (later === 'makeIdea') await editor.patch(`/stops/${stop.id}`, { dayId: null });
     if (later === 'hideNote') await editor.patch(`/stops/${stop.id}`, { notePrivate: true });
     if (later !== 'keep') for (const secret of later === 'hideNote' ? [stop.note] : details) secrets.add(secret);
   }

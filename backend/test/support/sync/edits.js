@@ -12,7 +12,7 @@ const REMOVALS = ['deleteStop', 'swapStop', 'unswapStop'];
 /** What the screen showed in the fields that an edit writes over or removes. It is read from the trip, not the edit. */
 function textsShown(trip, op) {
   const id = op.kind === 'swapStop' ? op.stop.id : op.targetId;
-  const record = [...trip.stops, ...trip.days, trip].find((each) => each.id === id);
+  const record = [...trip.stops, ...trip.ideas, ...trip.days, trip].find((each) => each.id === id);
   if (!record) return [];
   const written = { ...op.changes, ...clearedByType(record, { ...op.changes }) };
   const fields = TEXT_FIELDS.filter((field) => REMOVALS.includes(op.kind) || field in written);
@@ -32,7 +32,7 @@ async function answerCollision({ chance, read }, device, trip) {
   const [collision] = unreadCollisions(device.state(), device.user.id);
   if (!collision) return;
   read.push(collision);
-  const record = [...trip.stops, ...trip.days, trip].find(({ id }) => id === collision.targetId);
+  const record = [...trip.stops, ...trip.ideas, ...trip.days, trip].find(({ id }) => id === collision.targetId);
   const current = record && typeHasField(record.type, collision.field) ? record[collision.field] : undefined;
   const text =
     current !== undefined &&
@@ -113,8 +113,26 @@ export async function makeEdit(world, device) {
     device.undoSwap ? undoSwap : add,
     () => answerCollision(world, device, trip),
   ];
+  const idea = chance.pick(chance.odds(0.5) ? trip.ideas.slice(0, 1) : trip.ideas);
+  const addIdeas = () =>
+    actions.addIdeas(
+      tripId,
+      [text, `${text} too`].slice(0, 1 + chance.below(2)).map((title) => ({ type: 'other', title })),
+    );
+  const withIdeas = [
+    addIdeas,
+    ...(stop ? [() => actions.moveToIdeas(tripId, stop.id)] : []),
+    ...(idea
+      ? [
+          () => actions.planIdea(tripId, idea.id, { dayId: day.id }),
+          () => actions.editStop(tripId, idea.id, { note: text }),
+          () => actions.heartIdea(tripId, idea.id, !idea.hearts.includes(device.user.id)),
+          () => actions.deleteStop(tripId, (device.lastDeleted = idea).id),
+        ]
+      : []),
+  ];
   const waiting = device.state().ops.length;
-  await (stop ? chance.pick(withStops()) : add)();
+  await chance.pick(chance.odds(0.3) ? withIdeas : stop ? withStops() : [add])();
 
   return device
     .state()
@@ -122,7 +140,7 @@ export async function makeEdit(world, device) {
     .map((op) => ({
       device,
       op,
-      text: Object.values({ ...op.changes }).includes(text) ? text : undefined,
+      text: Object.values({ ...op.changes, ...op.ideas?.[0].fields }).includes(text) ? text : undefined,
       shown: textsShown(trip, op),
       ticks: mealsTicked(trip, op),
     }));

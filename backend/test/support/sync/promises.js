@@ -4,6 +4,7 @@ import { addDays } from '../../../../domain/dates.js';
 import { dateOfDay, MEALS } from '../../../../domain/trips/days.js';
 import { isStay, nightsOf } from '../../../../domain/trips/stays.js';
 import { isFoodType } from '../../../../domain/places/places.js';
+import { isEdit } from '../../../../mobile/src/sync/operations.js';
 import { listChanges } from '../../../src/models/changes.js';
 
 const holds = (value, text) => JSON.stringify(value).includes(text);
@@ -57,7 +58,7 @@ const CAUSES = {
 function eachEditLandsOrIsReported(world) {
   for (const [i, edit] of world.made.entries()) {
     const { device, op } = edit;
-    if (op.kind === 'dismissCollision') continue;
+    if (!isEdit(op)) continue;
     const unsaved = unsavedOf(world, edit);
     world.tally[unsaved?.length === 0 ? 'applied' : 'reported'] += 1;
     if (!unsaved) assert.ok(noticeHolding(edit), `a refused ${op.kind} is reported`);
@@ -91,11 +92,23 @@ function mealTicksAddUp({ trip, made, writtenKeys, cuts }, { days }) {
   assert.deepEqual(days[0].selfCatered, expected, 'ticks of different meals all land');
 }
 
+/** Each member's heart on each idea is as their last tap to arrive left it. */
+function heartsAddUp({ made, replies }, { ideas }) {
+  const taps = [...replies.keys()].flatMap(
+    (key) => made.find(({ op }) => op.key === key && op.kind === 'heartIdea')?.op ?? [],
+  );
+  for (const { id, hearts } of ideas) {
+    const lastTaps = new Map(taps.filter(({ targetId }) => targetId === id).map((op) => [op.userId, op.isHearted]));
+    const expected = [...lastTaps.keys()].filter((userId) => lastTaps.get(userId)).sort();
+    assert.deepEqual(hearts, expected, 'hearts of different members all land');
+  }
+}
+
 /**
  * Any text that anyone typed is still current, was knowingly replaced, or is in the history and was reported to its
  * author. A text that the server refused outright, as from someone who is now a viewer, stays in its author's notice.
  */
-async function noTextIsLostSilently(world, { collisions, note, days, stops }) {
+async function noTextIsLostSilently(world, { collisions, note, days, stops, ideas }) {
   const history = await listChanges(world.api.db, world.trip.id, { limit: 1000 });
   for (const edit of world.made.filter(({ text }) => text)) {
     const { device, text } = edit;
@@ -108,7 +121,7 @@ async function noTextIsLostSilently(world, { collisions, note, days, stops }) {
       );
     const tellsAuthor = ({ userId, lostText }) => userId === device.user.id && lostText.includes(text);
     const fate =
-      (holds([note, days, stops], text) && 'current') ||
+      (holds([note, days, stops, ideas], text) && 'current') ||
       (holds(history, text) && [...collisions, ...world.read].some(tellsAuthor) && 'told') ||
       (!unsavedOf(world, edit) && holds(noticeHolding(edit) ?? '', text) && 'refused') ||
       (world.made.some(replacesKnowingly) && 'replaced');
@@ -135,6 +148,7 @@ export async function checkPromises(world) {
   eachEditLandsOrIsReported(world);
   const stored = await world.owner.get(`/trips/${world.trip.id}`);
   mealTicksAddUp(world, stored);
+  heartsAddUp(world, stored);
   staysAndJourneysKeepTheirLength(world, stored);
   await noTextIsLostSilently(world, stored);
 }
