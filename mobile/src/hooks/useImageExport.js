@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { captureRef } from 'react-native-view-shot';
 import { toast, toastError } from '../components';
 
 /**
@@ -11,7 +10,10 @@ export function useImageExport(name, failure) {
   const ref = useRef(null);
   const exporting = useMutation({
     async mutationFn(deliver) {
-      const uri = await captureRef(ref, { format: 'png' }).catch(() => Promise.reject(new Error(failure)));
+      // On the web this library is large, and one that two screens import would be part of the first load.
+      const uri = await import('react-native-view-shot')
+        .then(({ captureRef }) => captureRef(ref, { format: 'png' }))
+        .catch(() => Promise.reject(new Error(failure)));
       return deliver({ uri, name: `${name}.png`, mimeType: 'image/png' });
     },
     onSuccess: (message) => message && toast(message),
