@@ -22,7 +22,10 @@ test('every point of a trip is drawn inside its picture and below the badges, ac
 });
 
 test('a town that the route visits is named beside its dot, though it is too small for the zoom', () => {
-  const points = [{ lat: 41.9, lng: 12.48 }, { lat: 43.77, lng: 11.25 }];
+  const points = [
+    { lat: 41.9, lng: 12.48 },
+    { lat: 43.77, lng: 11.25 },
+  ];
   const frame = fitFrame({ ...SIZE, points });
   const towns = [
     { name: 'Florence', rank: 9, minZoom: 12, ...spotIn(frame, points[1]) },
@@ -34,5 +37,8 @@ test('a town that the route visits is named beside its dot, though it is too sma
 
 test('with no position at all, the picture is plain paper', () => {
   const frame = fitFrame({ ...SIZE, points: [], centre: { lat: null, lng: null } });
-  assert.deepEqual(drawMap({ ...SIZE, points: [], frame }).map(({ tag }) => tag), ['rect', 'path']);
+  assert.deepEqual(
+    drawMap({ ...SIZE, points: [], frame }).map(({ tag }) => tag),
+    ['rect', 'path'],
+  );
 });
