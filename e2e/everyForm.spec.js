@@ -113,6 +113,15 @@ const ROWS = {
     const stored = async () => (await tripOf(user, trip)).stops.length;
     return { page, press: /^Day 2/, write: ['POST', /stops$/], shows: /Pantheon.* day 2/, stored, once: 1 };
   },
+  async IdeaImportScreen({ phone, user }) {
+    const trip = await createTrip(user);
+    const page = await phone(user, `/trips/${trip.id}/import`);
+    await fill(page, { 'Paste names, addresses or links': 'Pantheon\nZia Rosa' });
+    await button(page, 'Find these places').click();
+    await expect(button(page, 'Add 2 ideas')).toBeVisible();
+    const stored = async () => (await tripOf(user, trip)).ideas.length;
+    return { page, press: 'Add 2 ideas', write: ['POST', /ideas\/batch$/], shows: '2 ideas added', stored, once: 2 };
+  },
   async Swap({ phone, user }) {
     const trip = await createTrip(user, { startDate: inDays(3), endDate: inDays(3) });
     const [place] = (await user.get('/places/suggestions', { near: '41.8986,12.4769' })).items;

@@ -77,6 +77,20 @@ async function openShortening(page, { owner }) {
   await openSheet(/^Shorten this day/)(page);
 }
 
+const reviewList = (group) => async (page) => {
+  await field(page, 'Paste names, addresses or links').fill(
+    'Villa d’Este - take the early bus\nVoglia di Pizza\nFiocco di Neve\nTivoli\nZia Rosa, Via Ignota 3\nPantheon',
+  );
+  await press('Find these places')(page);
+  await page.getByRole('radio', { name: group }).click();
+};
+
+async function openExport(page) {
+  await press('Trip menu')(page);
+  await press('Export to a maps app')(page);
+  await expect(button(page, /^KML file/)).toBeVisible();
+}
+
 async function askToDelete(page) {
   await press('Trip menu')(page);
   await press('Delete trip')(page);
@@ -152,6 +166,16 @@ const TOURS = [
       ['Members-invite', '/trips/:trip/members', openSheet(/, Pending/)],
       ['Members-member', '/trips/:trip/members', openSheet(/^Tom, /)],
       ['History', '/trips/:trip/history'],
+    ],
+  },
+  {
+    name: 'importing and exporting lists',
+    visitor: 'owner',
+    views: [
+      ['IdeaImport', '/trips/:trip/import'],
+      ['IdeaImport-unsure', '/trips/:trip/import', reviewList(/^Unsure/)],
+      ['IdeaImport-matched', '/trips/:trip/import', reviewList(/^Matched/)],
+      ['Trip-export', '/trips/:trip', openExport],
     ],
   },
   {

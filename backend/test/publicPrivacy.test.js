@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import { writeItinerary } from '../../domain/calendar/writeCalendar.js';
 import { shownStops } from '../../domain/community/masking.js';
 import { addDays } from '../../domain/dates.js';
+import { placesToExport, writeGpx, writeKml } from '../../domain/geo/writePlaces.js';
 import { reelStoryboard } from '../../domain/media/photos.js';
 import { posterOf } from '../../domain/media/poster.js';
 import { STOP_TYPES } from '../../domain/places/places.js';
@@ -185,13 +186,21 @@ async function assertExportsHoldNoBooking({ owner, trip: { id }, home, stops, bo
   const trip = await owner.get(`/trips/${id}`);
   const shown = shownStops(trip, { masks: (await owner.get(`/trips/${id}/publish`)).choices.masks, home });
   const slides = trip.stops.map((stop) => ({ id: 'photo', stop }));
+  const pins = placesToExport(trip, { dayName: ({ date }) => date, ideasName: 'Ideas', details: () => [] });
   const exports = {
+    kml: writeKml(trip.title, pins),
+    gpx: writeGpx(trip.title, pins),
     poster: JSON.stringify(posterOf(trip, shown)),
     reel: JSON.stringify(reelStoryboard(trip, slides)),
     calendar: writeItinerary(trip, 0).replaceAll('\r\n ', ''),
   };
   const leakedBy = (text, sought) => sought.filter((secret) => text.includes(secret));
   for (const [name, text] of Object.entries(exports)) assert.deepEqual(leakedBy(text, [...bookings]), [], name);
+  for (const map of [exports.kml, exports.gpx]) {
+    const noted = [...trip.stops, ...trip.ideas].filter(({ note, lat }) => note && lat !== null);
+    for (const { note, notePrivate } of noted) assert.equal(map.includes(note), !notePrivate, `a map and ${note}`);
+    for (const { arrival } of trip.stops) assert.ok(!arrival || !map.includes(arrival.lng.toFixed(6)));
+  }
   for (const { masked, stop } of stops) {
     assert.equal(exports.poster.includes(stop.lat), !masked, `the poster and ${stop.title}`);
     assert.ok(exports.calendar.includes(stop.activity));

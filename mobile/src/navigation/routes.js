@@ -54,6 +54,12 @@ const TABLE = [
   },
   { name: 'DiningCard', path: 'trips/:tripId/dining-card', load: () => import('../screens/trips/DiningCardScreen') },
   {
+    name: 'IdeaImport',
+    path: 'trips/:tripId/import',
+    tripForm: true,
+    load: () => import('../screens/trips/lists/IdeaImportScreen'),
+  },
+  {
     name: 'CalendarImport',
     path: 'trips/:tripId/calendar',
     load: () => import('../screens/trips/calendar/CalendarImportScreen'),

@@ -32,6 +32,7 @@ export { default as Circle } from 'lucide-react-native/icons/circle';
 export { default as CircleAlert } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleCheck } from 'lucide-react-native/icons/circle-check';
 export { default as CircleOff } from 'lucide-react-native/icons/circle-off';
+export { default as CircleQuestionMark } from 'lucide-react-native/icons/circle-question-mark';
 export { default as Clapperboard } from 'lucide-react-native/icons/clapperboard';
 export { default as ClipboardPen } from 'lucide-react-native/icons/clipboard-pen';
 export { default as Clock } from 'lucide-react-native/icons/clock';
@@ -55,6 +56,8 @@ export { default as ExternalLink } from 'lucide-react-native/icons/external-link
 export { default as Eye } from 'lucide-react-native/icons/eye';
 export { default as EyeOff } from 'lucide-react-native/icons/eye-off';
 export { default as FerrisWheel } from 'lucide-react-native/icons/ferris-wheel';
+export { default as FileSpreadsheet } from 'lucide-react-native/icons/file-spreadsheet';
+export { default as FileUp } from 'lucide-react-native/icons/file-up';
 export { default as Fish } from 'lucide-react-native/icons/fish';
 export { default as Flag } from 'lucide-react-native/icons/flag';
 export { default as Footprints } from 'lucide-react-native/icons/footprints';

@@ -1,11 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isConverted } from '../../../../../domain/calendar/importOffers.js';
 import { datePart } from '../../../../../domain/localTime.js';
-import { Card, Icon, Meta, Stack, Text } from '../../../components';
+import { Card, Meta, Stack, Text } from '../../../components';
+import { TickBox } from '../../../components/ui/TickBox';
 import { i18n } from '../../../i18n';
 import { shortDay } from '../../../i18n/format';
-import { themedStyles } from '../../../theme';
-import { Check, Clock, MapPin, RefreshCw } from '../../../theme/icons';
+import { Clock, MapPin, RefreshCw } from '../../../theme/icons';
 import { titleOf, writtenTime } from './importOffers';
 
 function whenText(offer) {
@@ -22,12 +22,9 @@ function plannedText(trip, { title, dayId, time }) {
 }
 
 export function OfferRow({ trip, offer, selected, onToggle }) {
-  const styles = useStyles();
   return (
     <Card role="checkbox" aria-checked={selected} onPress={onToggle} style={styles.row}>
-      <View style={[styles.box, selected && styles.ticked]}>
-        {selected && <Icon glyph={Check} size={16} tone="onAction" />}
-      </View>
+      <TickBox isTicked={selected} />
       <Stack grow gap="xs">
         <Text variant="strong">{titleOf(offer)}</Text>
         <Meta icon={Clock}>{whenText(offer)}</Meta>
@@ -46,16 +43,4 @@ export function OfferRow({ trip, offer, selected, onToggle }) {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  box: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 8,
-    borderWidth: 2,
-    borderColor: colors.fieldLine,
-  },
-  ticked: { backgroundColor: colors.action, borderColor: colors.action },
-}));
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 14 } });
