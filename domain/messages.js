@@ -30,6 +30,9 @@ export const MESSAGES = {
   tags: 'Pick at most {{max}} tags.',
   quietHours: 'Quiet hours must end at another time than they start.',
   futureVisit: 'The date of the visit cannot be in the future.',
+  repeatOverlaps: 'An event that repeats must end before its next date starts.',
+  repeatTooLong: 'An event can repeat for at most {{max}} days.',
+  repeatTooShort: 'The event would not repeat by then. Pick a later last day.',
   labels: {
     activity: 'The activity',
     address: 'The address',

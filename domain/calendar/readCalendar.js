@@ -76,6 +76,8 @@ function pointIn(text) {
 // The standard says to treat a class that is not known as private.
 const isPrivate = (event) => !['', 'PUBLIC'].includes(textOf(event, 'class').toUpperCase());
 
+const uidOf = (event) => textOf(event, 'uid') || textOf(event, 'summary');
+
 function detailsOf(event) {
   const geo = pointIn(textOf(event, 'x-geo-text')) ?? pointIn(textOf(event, 'x-apple-structured-location'));
   return {
@@ -112,7 +114,7 @@ function occurrencesOf(event, { from, to, timeZone, movedByUid, privateUids }, s
   const [first] = timesOf(event, 'dtstart');
   if (!first) throw new CalendarError('It has no start.');
   const details = detailsOf(event);
-  const uid = textOf(event, 'uid') || details.title;
+  const uid = uidOf(event);
   const [end] = timesOf(event, 'dtend');
   // Two days each way covers any difference between the event's clock and the reader's.
   const span = {
@@ -156,7 +158,8 @@ function occurrencesOf(event, { from, to, timeZone, movedByUid, privateUids }, s
 
 /**
  * An .ics file's `name`, its `occurrences` that touch the dates `from` to `to`, earliest first, and its `unreadable`
- * events, as `{ title, reason }`. Throws a CalendarError when the file as a whole cannot be read.
+ * events, as `{ uid, title, reason }`. It `isEmpty` with no event on any date. Throws a CalendarError when the file as
+ * a whole cannot be read.
  *
  * An occurrence has `uid`, `title`, `location`, `geo` with its `geoZone`, `description`, `url`, `isPrivate`, `status`
  * (`confirmed`, `tentative` or `cancelled`), `allDay`, and:
@@ -192,13 +195,14 @@ export function readCalendar(text, { from, to, timeZone }) {
         found.set(`${occurrence.uid} ${occurrence.start}`, occurrence);
     } catch (error) {
       const reason = error instanceof CalendarError ? error.message : 'Its dates are not written in a form we know.';
-      unreadable.push({ title: textOf(event, 'summary'), reason });
+      unreadable.push({ uid: uidOf(event), title: textOf(event, 'summary'), reason });
     }
     if (found.size > MAX_OCCURRENCES)
       throw new CalendarError(`This calendar has over ${MAX_OCCURRENCES.toLocaleString('en')} events on these dates.`);
   }
   return {
     name,
+    isEmpty: events.length === 0,
     occurrences: [...found.values()].sort((a, b) => localTimeToMs(a.start) - localTimeToMs(b.start)),
     unreadable,
   };

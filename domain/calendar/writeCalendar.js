@@ -3,6 +3,7 @@ import ICAL from 'ical.js';
 import { uidOfStop } from './importedStops.js';
 import { publicTitle } from '../community/masking.js';
 import { addDays, daysBetween, HOUR_MS, MINUTE_MS } from '../dates.js';
+import { addressOf, eventDates } from '../events/events.js';
 import { hasLocation } from '../geo/points.js';
 import { cityOfDay } from '../trips/dayCity.js';
 import { isJourney, journeyEnds, journeyTimes } from '../trips/journeys.js';
@@ -18,6 +19,16 @@ const utcText = (ms) => `${msToLocalTime(ms)}:00Z`;
 
 // A carriage return would end the line early.
 const text = (name, value) => (value ? [[name, {}, 'text', value.replace(/\r\n?/g, '\n')]] : []);
+
+function calendarOf(name, events, moreHeader = []) {
+  const header = [
+    ...text('version', '2.0'),
+    ...text('prodid', '-//Gluten Free Trip Planner//EN'),
+    ['x-wr-calname', {}, 'unknown', name.replace(/\s+/g, ' ')],
+    ...moreHeader,
+  ];
+  return ICAL.stringify(['vcalendar', header, events]);
+}
 
 /** The server gives each position its zone. A stop whose edit is still in the queue has none yet, or that of its old pin. */
 function withZones(trip, stop) {
@@ -107,10 +118,40 @@ export function writeItinerary(trip, nowMs, { hoursByPlace, warningText } = {}) 
       return ['vevent', properties, []];
     });
   });
-  const header = [
-    ...text('version', '2.0'),
-    ...text('prodid', '-//Gluten Free Trip Planner//EN'),
-    ['x-wr-calname', {}, 'unknown', trip.title.replace(/\s+/g, ' ')],
+  return calendarOf(trip.title, events);
+}
+
+const REFRESH_EVERY = 'PT12H';
+
+function timingOfEvent(event) {
+  const { startDate, endDate } = eventDates(event);
+  if (event.allDay) return wholeDays(startDate, daysBetween(startDate, endDate) + 1);
+  // The standard has no event that ends as it starts: one with no length has no end.
+  const end = event.endsAt > event.startsAt ? [['dtend', {}, 'date-time', utcText(Date.parse(event.endsAt))]] : [];
+  // These are things that the reader might go to, so they do not make the reader look busy.
+  return [['dtstart', {}, 'date-time', utcText(Date.parse(event.startsAt))], ...end, ...text('transp', 'TRANSPARENT')];
+}
+
+/** Public events, each with its `url`, as a calendar to subscribe to. The same events give the same text. */
+export function writeEvents(name, events) {
+  const propertiesOf = (event) => [
+    ...text('uid', `${event.id}@events.gluten-free-trip-planner`),
+    ['dtstamp', {}, 'date-time', utcText(Date.parse(event.updatedAt))],
+    ['sequence', {}, 'integer', event.revision],
+    ...timingOfEvent(event),
+    ...text('summary', event.title),
+    ...text('status', event.cancelledAt ? 'CANCELLED' : 'CONFIRMED'),
+    ...text('location', addressOf(event) || event.cityName),
+    ['geo', {}, 'float', [event.lat, event.lng]],
+    ...text('description', event.description),
+    ['url', {}, 'uri', event.url],
   ];
-  return ICAL.stringify(['vcalendar', header, events]);
+  return calendarOf(
+    name,
+    events.map((event) => ['vevent', propertiesOf(event), []]),
+    [
+      ['refresh-interval', {}, 'duration', REFRESH_EVERY],
+      ['x-published-ttl', {}, 'unknown', REFRESH_EVERY],
+    ],
+  );
 }

@@ -1,5 +1,6 @@
 // Who hears about what, and how often. Every limit is inclusive.
 import { addDays, DAY_MS, HOUR_MS } from '../dates.js';
+import { localTimeAt, timePart } from '../localTime.js';
 import { hasEnded } from '../trips/today.js';
 
 export const ALERT_RULES = {
@@ -70,6 +71,9 @@ export const compareTurns = (a, b) => (turnOf(a) < turnOf(b) ? -1 : 1);
 /** Times are HH:mm. Quiet hours include their start, end just before their end, and may cross midnight. */
 export const isQuietAt = ({ start, end }, time) =>
   start <= end ? time >= start && time < end : time >= start || time < end;
+
+export const isQuietNow = (hours, nowMs) =>
+  Boolean(hours) && isQuietAt(hours, timePart(localTimeAt(nowMs, hours.timeZone)));
 
 /** To about 1 km. */
 export const coarsePosition = ({ lat, lng }) => ({

@@ -6,7 +6,14 @@ import { clip, foldText, withoutDietWords } from '../text.js';
 import { citiesOfDays } from '../trips/dayCity.js';
 import { datePart, timePart } from '../localTime.js';
 
-export const EVENT_LIMITS = { title: 120, venueName: 120, description: 2000, days: 60, perAccount: 2000 };
+export const EVENT_LIMITS = {
+  title: 120,
+  venueName: 120,
+  description: 2000,
+  sourceName: 80,
+  days: 60,
+  perAccount: 2000,
+};
 
 // A small correction of the pin does not count as a change of venue.
 export const SAME_VENUE_M = 150;
@@ -34,7 +41,7 @@ export function eventDates({ localStart, localEnd }) {
   return { startDate, endDate: endsAtMidnight ? addDays(lastDate, -1) : lastDate };
 }
 
-const addressOf = ({ venueName, address }) => [...new Set([venueName, address])].filter(Boolean).join(', ');
+export const addressOf = ({ venueName, address }) => [...new Set([venueName, address])].filter(Boolean).join(', ');
 
 const readsTheSame = (a, b) => foldText(a) === foldText(b);
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { EVENT_LIMITS } from '../events/events.js';
+import { REPEATS } from '../events/series.js';
 import { LIMITS } from '../limits.js';
 import { refusal } from '../messages.js';
 import {
@@ -42,7 +43,18 @@ const optional = z
   })
   .partial().shape;
 
-export const newEventInput = z.object({ id: id.optional(), ...required, ...optional });
+export const newEventInput = z.object({
+  id: id.optional(),
+  ...required,
+  ...optional,
+  repeats: z.enum(REPEATS, { error: `repeats must be one of: ${REPEATS.join(', ')}.` }).nullish(),
+  repeatUntil: calendarDate('lastDay').nullish(),
+});
+
+/** Which dates of an event that repeats a change is for. */
+export const datesToChange = z.object({
+  dates: z.enum(['this', 'following'], { error: 'dates must be this or following.' }).default('this'),
+});
 
 export const eventChanges = z
   .object({ ...required, ...optional })
@@ -64,6 +76,7 @@ export const eventSearch = z
     radiusKm: z.coerce.number(radiusError).gt(0, radiusError).max(500, radiusError).default(25),
     from: rangeEnd('from'),
     to: rangeEnd('to'),
+    dates: z.enum(['all', 'next'], { error: 'dates must be all or next.' }).default('all'),
     ...paging,
   })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'to must not be before from.' });

@@ -1,5 +1,4 @@
-import { coarsePosition, isQuietAt } from '../../../domain/events/alerts.js';
-import { timePart, localTimeAt } from '../../../domain/localTime.js';
+import { coarsePosition, isQuietNow } from '../../../domain/events/alerts.js';
 import { instantAndId } from '../../../domain/schemas/common.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { bearerToken } from '../middleware/authenticate.js';
@@ -52,11 +51,6 @@ export async function registerDevice({ db, req, user, body }) {
   await saveDevice(db, { ...signInOf({ req, user }), token: body.token });
 }
 
-async function isQuietNow({ db, user, now }) {
-  const hours = await findQuietHours(db, user.id);
-  return Boolean(hours) && isQuietAt(hours, timePart(localTimeAt(now, hours.timeZone)));
-}
-
 const isStillNews = ({ read, status }) => !read && (status === 'current' || status === 'changed');
 
 export async function outbox(context) {
@@ -64,7 +58,7 @@ export async function outbox(context) {
   const deviceId = deviceIdOf(signInOf(context));
   const refIds = await listOutbox(db, deviceId);
   const reply = { registered: refIds !== null, items: [], next: null };
-  if (!refIds?.length || (await isQuietNow(context))) return reply;
+  if (!refIds?.length || isQuietNow(await findQuietHours(db, user.id), now)) return reply;
 
   const alerts = await presentAlerts(db, await findAlerts(db, user.id, refIds), now);
   const items = alerts.filter(isStillNews);

@@ -7,7 +7,7 @@ import { pageByOffset } from '../http/paging.js';
 import { countMutes, deleteMute, insertMute, listMutes } from '../models/mutes.js';
 import { countCountedReports, findOwnReport, insertReport, lockCaseOf, updateCase } from '../models/reports.js';
 import { findUser, lockUser } from '../models/users.js';
-import { findTarget, settleTarget } from '../services/moderation/targets.js';
+import { findTarget, reportedKeyOf, settleTarget } from '../services/moderation/targets.js';
 import { presentMute, presentOwnReport } from '../views/moderation.view.js';
 
 const TARGET_NAMES = {
@@ -38,7 +38,8 @@ export async function create(context) {
   const { db, user, body, at } = context;
   // Locked, so that reports sent at the same moment cannot all slip under the daily limit.
   const reporter = await lockUser(db, user.id);
-  const { id = randomUUID(), reason, note, ...key } = body;
+  const { id = randomUUID(), reason, note } = body;
+  const key = await reportedKeyOf(db, body);
   const target = await requireTarget(db, key);
   const reported = await lockCaseOf(db, { ...key, tripId: target.tripId }, at);
   const earlier = await findOwnReport(db, key, user.id);
@@ -58,7 +59,7 @@ export async function showOwn(context) {
   const { db, user, query } = context;
   const target = await requireTarget(db, query);
   const { authorId } = target;
-  const report = await findOwnReport(db, query, user.id);
+  const report = await findOwnReport(db, await reportedKeyOf(db, query), user.id);
   return {
     report: report ? presentOwnReport(query, report) : null,
     isOwn: authorId === user.id,

@@ -4,15 +4,13 @@ import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js
 import { lockUsers } from '../models/alerts.js';
 import { countUpcomingEvents, listUpcomingEvents } from '../models/events.js';
 import { deleteWishlistCity, insertWishlistCity, listWishlist } from '../models/alertSettings.js';
-import { areaOfCity } from '../services/events/locality.js';
+import { areaOfFollowedCity } from '../services/events/locality.js';
 import { findCity } from '../services/search/gazetteer.js';
 import { presentFollowedCity } from '../views/alerts.view.js';
 
 async function withEvents(context, followed) {
   const { db, user, at } = context;
-  // A newer list of towns may have dropped one that is followed.
-  const city = findCity(followed.cityId) ?? { ...followed, id: followed.cityId, radiusKm: 0 };
-  const search = { userId: user.id, at, area: areaOfCity(city) };
+  const search = { userId: user.id, at, area: areaOfFollowedCity(followed), dates: 'next' };
   const [next] = await listUpcomingEvents(db, { ...search, limit: 1 });
   return presentFollowedCity(context, followed, next ? await countUpcomingEvents(db, search) : 0, next);
 }

@@ -1,4 +1,5 @@
 import alerts from './alerts.job.js';
+import eventFeeds from './eventFeeds.job.js';
 import media from './media.job.js';
 import recheckPublications from './recheckPublications.job.js';
 import streets from './streets.job.js';
@@ -9,4 +10,4 @@ import tidy from './tidy.job.js';
  * `giveUp(server, payload, error)` if it must record a final failure. A job can run twice after a crash, so it must
  * be harmless to repeat.
  */
-export const jobs = [alerts, media, recheckPublications, streets, tidy].flat();
+export const jobs = [alerts, eventFeeds, media, recheckPublications, streets, tidy].flat();

@@ -31,6 +31,7 @@ import * as cardPins from './a3-card-pins.js';
 import * as visitReports from './a4-visit-reports.js';
 import * as diners from './a6-diners.js';
 import * as placeFood from './a6-place-food.js';
+import * as eventFeeds from './a7-event-feeds.js';
 
 /** Every migration, under the name that databases have stored for it. They run in name order. */
 export const migrations = {
@@ -67,4 +68,5 @@ export const migrations = {
   'a4-visit-reports': visitReports,
   'a6-diners': diners,
   'a6-place-food': placeFood,
+  'a7-event-feeds': eventFeeds,
 };

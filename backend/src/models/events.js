@@ -1,6 +1,7 @@
+import { sql } from '../db/kysely.js';
 import { bandOf } from './nearby.js';
 import { reviseTrips } from './trips.js';
-import { soonestFirst, upcoming } from './upcoming.js';
+import { isOnOrAfter, soonestFirst, upcoming } from './upcoming.js';
 import { countRows, findById, insertUnlessTaken, updateById } from './queries.js';
 
 /** Undefined when the id or import key is taken. */
@@ -33,6 +34,30 @@ export const listImportedEvents = (db, prefix) =>
     .where('importKey', '<', `${prefix.slice(0, -1)}!`)
     .execute();
 
+export const raiseRevision = (db, id) => updateById(db, 'events', id, { revision: sql`revision + 1` }).execute();
+
+const inSeries = (db, seriesId) => db.selectFrom('events').selectAll().where('seriesId', '=', seriesId);
+
+export const listDatesOfSeries = (db, seriesId) => inSeries(db, seriesId).orderBy('startsAt').orderBy('id').execute();
+
+/** The first date that has not ended and is still on. If all of those are cancelled, the first of them. */
+export const findNextDate = (db, seriesId, at) =>
+  inSeries(db, seriesId)
+    .where('endsAt', '>=', at)
+    .where('hidden', '=', false)
+    .orderBy(sql`"cancelledAt" is not null`)
+    .orderBy('startsAt')
+    .limit(1)
+    .executeTakeFirst();
+
+/** A `where` condition for an event and, if it is the first of a series, the other dates. */
+export const withItsSeries = (id) => (eb) => eb('id', '=', id).or('seriesId', '=', id);
+
+export function reviseTripsAtSeries(db, id) {
+  const eventIds = db.selectFrom('events').select('id').where(withItsSeries(id));
+  return reviseTrips(db, db.selectFrom('stops').select('tripId').where('eventId', 'in', eventIds));
+}
+
 export const reviseTripsAtEvent = (db, eventId) =>
   reviseTrips(db, db.selectFrom('stops').select('tripId').where('eventId', '=', eventId));
 
@@ -48,7 +73,29 @@ export async function removeEventsBy(db, userId) {
   );
 }
 
-const upcomingEvents = (db, search) => upcoming(db, 'events', search).where('cancelledAt', 'is', null);
+/** Leaves out a date when the search would find an earlier one of its series, in the same city. */
+const isNextDate =
+  ({ at, from }) =>
+  (eb) => {
+    const earlier = eb
+      .selectFrom('events as earlier')
+      .select('earlier.id')
+      .whereRef('earlier.seriesId', '=', 'events.seriesId')
+      .whereRef('earlier.startsAt', '<', 'events.startsAt')
+      .where(sql`coalesce(earlier."cityId", '') = coalesce(events."cityId", '')`)
+      .where('earlier.endsAt', '>=', at)
+      .where('earlier.cancelledAt', 'is', null)
+      .where('earlier.hidden', '=', false)
+      .$if(Boolean(from), (query) => query.where(isOnOrAfter('earlier', from)));
+    return eb.or([eb('seriesId', 'is', null), eb.not(eb.exists(earlier))]);
+  };
+
+const upcomingEvents = (db, search) =>
+  upcoming(db, 'events', search)
+    .where('cancelledAt', 'is', null)
+    .$if(search.dates === 'next', (query) => query.where(isNextDate(search)));
+
+export const listEventsAndCancellations = (db, search) => soonestFirst(upcoming(db, 'events', search), search);
 
 export const listUpcomingEvents = (db, search) => soonestFirst(upcomingEvents(db, search), search);
 

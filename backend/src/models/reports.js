@@ -1,3 +1,4 @@
+import { withItsSeries } from './events.js';
 import { randomUUID } from 'node:crypto';
 import { countRows, findById, insertUnlessTaken, updateById, upsert, valuesOf } from './queries.js';
 
@@ -112,7 +113,10 @@ export const listDecisions = (db, caseId) =>
 
 /** An imported event loses its key when its calendar makes it private, and no report or moderator brings that back. */
 export const flagEvent = (db, id, flags) =>
-  updateById(db, 'events', id, flags)
+  db
+    .updateTable('events')
+    .set(flags)
+    .where(withItsSeries(id))
     .where((eb) => eb.or([eb('source', '!=', 'calendar'), eb('importKey', 'is not', null)]))
     .execute();
 
@@ -121,7 +125,7 @@ export async function listTargetsBy(db, userId) {
   const addedIn = (table) => db.selectFrom(table).where('createdBy', '=', userId);
   const queries = {
     place: addedIn('places').where('source', '=', 'community'),
-    event: addedIn('events'),
+    event: addedIn('events').where((eb) => eb('seriesId', 'is', null).or('seriesId', '=', eb.ref('id'))),
     truck_stop: addedIn('truckStops'),
     visit_report: db.selectFrom('visitReports').where('userId', '=', userId),
     trip: db.selectFrom('publications').where('ownerId', '=', userId).where('snapshot', 'is not', null),

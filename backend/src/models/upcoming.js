@@ -18,6 +18,9 @@ function inCircle(centre, radiusM) {
   return (eb) => eb.and([inBoxAround(centre, radiusM)(eb), eb(chord, '<=', widest)]);
 }
 
+export const isOnOrAfter = (table, date) => (eb) =>
+  eb.or([eb(`${table}.localEnd`, '>', `${date}T00:00`), eb(`${table}.localStart`, '>=', date)]);
+
 /** `area` is `{ lat, lng, radiusM, cityId? }`, and `from` and `to` are dates at the venue. */
 export function upcoming(db, table, { userId, at, area, from, to }) {
   const notOver = (eb) => eb('endsAt', '>=', at);
@@ -36,9 +39,7 @@ export function upcoming(db, table, { userId, at, area, from, to }) {
     .where(area ? inArea : anywhere)
     .where('hidden', '=', false)
     .where(notMutedBy(userId, `${table}.createdBy`))
-    .$if(Boolean(from), (query) =>
-      query.where((eb) => eb.or([eb('localEnd', '>', `${from}T00:00`), eb('localStart', '>=', from)])),
-    )
+    .$if(Boolean(from), (query) => query.where(isOnOrAfter(table, from)))
     .$if(Boolean(to), (query) => query.where('localStart', '<=', `${to}T23:59`));
 }
 

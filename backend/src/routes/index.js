@@ -1,12 +1,14 @@
 import account from './account.routes.js';
 import alerts from './alerts.routes.js';
 import auth from './auth.routes.js';
+import calendarAddress from './calendarAddress.routes.js';
 import community from './community.routes.js';
 import dining from './dining.routes.js';
 import drafts from './drafts.routes.js';
 import drives from './drives.routes.js';
 import duplicates from './duplicates.routes.js';
 import eatNow from './eatNow.routes.js';
+import eventInterests from './eventInterests.routes.js';
 import events from './events.routes.js';
 import ideas from './ideas.routes.js';
 import invites from './invites.routes.js';
@@ -34,12 +36,14 @@ export const routes = [
   account,
   alerts,
   auth,
+  calendarAddress,
   community,
   dining,
   drafts,
   drives,
   duplicates,
   eatNow,
+  eventInterests,
   events,
   ideas,
   invites,

@@ -1,7 +1,7 @@
 import { changesSince, eventStatus } from '../../../domain/events/events.js';
 import { pick } from '../http/respond.js';
-import { findSubjects } from '../models/alerts.js';
 import { citiesOf } from '../services/alerts/audience.js';
+import { findSubjectsAt } from '../services/alerts/subjects.js';
 import { presentEvent } from './events.view.js';
 
 /** What has changed since the alert was sent. `city` means that the event has left the city that the alert was for. */
@@ -16,8 +16,12 @@ function changesOf(event, { sentAt, reasonName }) {
 
 const DETAILS = {
   event(event, alert) {
-    const { title, venueName, cityName, localStart, localEnd, allDay } = event;
-    return { title, where: venueName || cityName, cityName, localStart, localEnd, allDay, ...changesOf(event, alert) };
+    return {
+      ...pick(event, ['title', 'cityName', 'localStart', 'localEnd', 'allDay', 'repeats']),
+      eventId: event.eventId ?? event.id,
+      where: event.venueName || event.cityName,
+      ...changesOf(event, alert),
+    };
   },
   food_truck: ({ truckName, address, localStart, localEnd }) => ({
     title: truckName,
@@ -36,7 +40,7 @@ function statusOf(alert, subject, nowMs) {
 
 /** Alerts with their subjects as they are now. A user has one alert for each subject, so the two share an id. */
 export async function presentAlerts(db, alerts, nowMs) {
-  const subjects = await findSubjects(db, alerts);
+  const subjects = await findSubjectsAt(db, alerts, nowMs);
   return alerts.map((alert) => {
     const { userId, kind, refId, sentAt, reason, reasonName, readRevision } = alert;
     const subject = subjects.get(refId);

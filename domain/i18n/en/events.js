@@ -4,6 +4,7 @@ export default {
   anAssociation: 'an association',
   posted: 'Posted {{date}}. We have not checked it.',
   link: 'Event page',
+  repeats: { weekly: 'Every week', monthly: 'Every month', other: 'On several dates' },
   noSharedDay: 'That trip’s dates have changed, and the event is no longer on any of them.',
   inTrip: 'Already in this trip',
   changed: 'Its time or venue changed on {{date}}.',

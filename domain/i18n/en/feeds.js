@@ -1,1 +1,6 @@
-export default {};
+export default {
+  calendar: {
+    name: 'Gluten-free events',
+    cancelled: 'Cancelled: {{title}}',
+  },
+};

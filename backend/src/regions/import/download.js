@@ -8,7 +8,7 @@ import { OperatorError } from '../../http/errors.js';
 
 const { name, version } = JSON.parse(readFileSync(new URL('../../../../package.json', import.meta.url)));
 // Mirrors block clients that do not say who they are. A range counts bytes as sent, so they must not be recoded.
-const HEADERS = { 'User-Agent': `${name}/${version}`, 'Accept-Encoding': 'identity' };
+export const HEADERS = { 'User-Agent': `${name}/${version}`, 'Accept-Encoding': 'identity' };
 const SILENCE_MS = 60_000;
 
 /** `code` is `dropped` if trying again soon may help, `corrupt` for a wrong checksum, and otherwise `refused`. */
@@ -19,7 +19,7 @@ export class DownloadError extends OperatorError {
   }
 }
 
-const refusalOf = ({ status }) =>
+export const refusalOf = ({ status }) =>
   new DownloadError(status >= 500 || status === 408 ? 'dropped' : 'refused', `the server answered ${status}`);
 
 const sizeOf = (file) =>

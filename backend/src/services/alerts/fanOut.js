@@ -7,6 +7,7 @@ import { enqueueJob } from '../../models/jobs.js';
 import { addToOutboxes } from '../../models/push.js';
 import { audienceOf, bestMatches, groupByReason } from './audience.js';
 import { readShares } from './shares.js';
+import { findSubjectAt } from './subjects.js';
 
 const PAGES_AT_ONCE = 4;
 const JOB_KINDS = { event: 'alert-event', food_truck: 'alert-food_truck' };
@@ -66,14 +67,15 @@ async function* sideBySide(pages, most) {
  */
 export async function fanOut(server, kind, refId, signal) {
   const { db, now } = server;
-  const subject = await findSubject(db, kind, refId);
-  if (!isWorthAlerting(subject, now())) return;
+  const subject = await findSubjectAt(db, kind, refId, now());
+  // A date that has joined a series since its job was queued is covered by the series' alert.
+  if (!isWorthAlerting(subject, now()) || (subject.seriesId ?? refId) !== refId) return;
   // SQLite has one writer at a time.
   for await (const pages of sideBySide(audienceOf(db, subject, now()), isPostgres(db) ? PAGES_AT_ONCE : 1)) {
     signal.throwIfAborted();
     if (pages.some((page) => page.length > 0)) {
       // A long fan-out stops when its subject is hidden or cancelled.
-      if (!isWorthAlerting(await findSubject(db, kind, refId), now())) return;
+      if (!isWorthAlerting(await findSubjectAt(db, kind, refId, now()), now())) return;
       await Promise.all(pages.map((page) => db.transaction().execute((trx) => alertPage(trx, subject, page, server))));
     }
     await letOthersRun();

@@ -6,6 +6,7 @@ import * as alerts from '../../models/alerts.js';
 import { addToOutboxes } from '../../models/push.js';
 import { audienceOf, bestMatches, groupByReason } from './audience.js';
 import { readShares } from './shares.js';
+import { findSubjectsAt } from './subjects.js';
 
 const USERS_AT_ONCE = 100;
 
@@ -18,14 +19,14 @@ async function stillMatching(db, subject, userIds, nowMs) {
 }
 
 /** What these users wait for, in turn, as `{ subject, userIds }`. A subject that is gone counts as hidden. */
-async function queueOf(db, userIds) {
+async function queueOf(db, userIds, nowMs) {
   const queue = new Map();
   for (const { userId, kind, refId } of await alerts.listWaiting(db, userIds)) {
     if (!queue.has(refId)) queue.set(refId, { kind, refId, subject: { id: refId, hidden: true }, userIds: [] });
     queue.get(refId).userIds.push(userId);
   }
   for (const refs of inChunks([...queue.values()]))
-    for (const [refId, subject] of await alerts.findSubjects(db, refs)) queue.get(refId).subject = subject;
+    for (const [refId, subject] of await findSubjectsAt(db, refs, nowMs)) queue.get(refId).subject = subject;
   return [...queue.values()].sort((a, b) => compareTurns(a.subject, b.subject));
 }
 
@@ -36,7 +37,7 @@ async function releaseFor(db, userIds, { now, settings }) {
   const countsOf = await alerts.readAlertCounts(db, userIds, { since });
   const slots = new Map(userIds.map((userId) => [userId, slotsForWaiting(countsOf(userId))]));
   const shares = await readShares(db, settings, userIds, since);
-  const queue = await queueOf(db, userIds);
+  const queue = await queueOf(db, userIds, nowMs);
 
   for (const { subject, userIds: waiting } of queue) {
     const hasRoom = (userId) => slots.get(userId) > 0 && !shares.isUsedUp(userId, subject);

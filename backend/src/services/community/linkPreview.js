@@ -25,6 +25,12 @@ export function withLinkPreview(html, snapshot, url) {
   const cities = AND_LIST.format(new Set(route));
   const outline = `${counted(dayCount, 'day')} in ${cities}, ${counted(stopCount, 'stop')}.`;
   const description = `${outline} ${summary || 'A trip shared by a gluten-free traveller.'}`;
+  const image = { ...PREVIEW_SIZE, url: previewImageLink(url, snapshot) };
+  return withPreviewTags(html, { title, description, url, image });
+}
+
+/** The web app's page, with this title, description and optional image in place of its own. */
+export function withPreviewTags(html, { title, description, url, image }) {
   const meta = (attribute, name, content) => `<meta ${attribute}="${name}" content="${escapeHtml(content)}">`;
   const tags = [
     `<title>${escapeHtml(title)} · ${SITE_NAME}</title>`,
@@ -34,10 +40,14 @@ export function withLinkPreview(html, snapshot, url) {
     meta('property', 'og:title', title),
     meta('property', 'og:description', description),
     meta('property', 'og:url', url),
-    meta('property', 'og:image', previewImageLink(url, snapshot)),
-    meta('property', 'og:image:width', String(PREVIEW_SIZE.width)),
-    meta('property', 'og:image:height', String(PREVIEW_SIZE.height)),
-    meta('name', 'twitter:card', 'summary_large_image'),
+    ...(image
+      ? [
+          meta('property', 'og:image', image.url),
+          meta('property', 'og:image:width', String(image.width)),
+          meta('property', 'og:image:height', String(image.height)),
+        ]
+      : []),
+    meta('name', 'twitter:card', image ? 'summary_large_image' : 'summary'),
   ];
   // Given as a function, so that "$&" in a title is not read as a replacement pattern.
   return html

@@ -1,30 +1,51 @@
 import { hash, randomUUID } from 'node:crypto';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { addDays, toInstant } from '../../../../domain/dates.js';
 import { EVENT_LIMITS, timingProblem } from '../../../../domain/events/events.js';
+import { rhythmOf } from '../../../../domain/events/series.js';
 import { readCalendar } from '../../../../domain/calendar/readCalendar.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip } from '../../../../domain/text.js';
+import { pick } from '../../http/respond.js';
 import { listImportedEvents, lockEvent } from '../../models/events.js';
 import { plainText } from '../plainText.js';
 import { geocodeText } from '../search/geocode.js';
 import { addEvent, changeEvent, placeAndTime } from './writing.js';
 
 const DAYS_AHEAD = 365;
+const MODERATION_FLAGS = ['hidden', 'removed', 'reportCount'];
 
 const keyPrefixOf = (uid) => `${hash('sha256', uid)} `;
 
-/** Occurrences by key prefix and then by key. Events that share a UID without repeating are told apart by their start. */
-function bySeries(occurrences) {
-  const series = new Map();
+const repeatDateOf = ({ recurrenceId }) => recurrenceId?.slice(0, 10);
+
+/** Occurrences by UID, and then by the end of their key. Events that share a UID without repeating are told apart by their start. */
+function byUid(occurrences) {
+  const grouped = new Map();
   for (const occurrence of occurrences) {
-    const prefix = keyPrefixOf(occurrence.uid);
-    const keyed = series.get(prefix) ?? series.set(prefix, new Map()).get(prefix);
+    const keyed = grouped.get(occurrence.uid) ?? grouped.set(occurrence.uid, new Map()).get(occurrence.uid);
     // A repeat is known by its date, so a series that moves by an hour keeps its events.
-    const key = prefix + (occurrence.recurrenceId?.slice(0, 10) ?? '');
+    const key = repeatDateOf(occurrence) ?? '';
     keyed.set(keyed.has(key) ? `${key} ${occurrence.start}` : key, occurrence);
   }
-  return series;
+  return grouped;
+}
+
+/**
+ * The `prefix` of a UID's keys, and the events `stored` under it. A feed takes over what a file import of the same
+ * calendar stored. Some writers number their events from 1, so where the UID is another calendar's, it has its own keys.
+ */
+async function findStored(db, uid, occurrences, { feedId, sourceName }) {
+  const under = async (prefix) => ({ prefix, stored: await listImportedEvents(db, prefix) });
+  const shared = await under(keyPrefixOf(uid));
+  if (!feedId) return shared;
+  const own = await under(keyPrefixOf(`${feedId} ${uid}`));
+  if (own.stored.length > 0) return own;
+  const isAlike = (event) => event.sourceName === sourceName || occurrences.some(({ title }) => title === event.title);
+  const holder = shared.stored.find((event) => event.feedId)?.feedId;
+  const isOurs = holder ? holder === feedId : shared.stored.length === 0 || shared.stored.some(isAlike);
+  return isOurs ? shared : own;
 }
 
 function venueIn(location) {
@@ -62,7 +83,7 @@ async function readOccurrence(occurrence, stored, { locate, sourceName, nowMs })
   };
 }
 
-async function importOne({ db }, { importKey, occurrence, stored }, reading) {
+async function importOne({ db }, { occurrence, stored, links, asNew }, reading) {
   const at = toInstant(reading.nowMs);
   const change = (changes) =>
     db.transaction().execute(async (trx) => changeEvent(trx, await lockEvent(trx, stored.id), changes, at));
@@ -83,48 +104,80 @@ async function importOne({ db }, { importKey, occurrence, stored }, reading) {
     return { outcome: 'cancelled', reason };
   }
   if (!stored) {
-    await db.transaction().execute((trx) => addEvent(trx, { ...fields, id: randomUUID(), importKey }, at));
+    await db.transaction().execute((trx) => addEvent(trx, { ...fields, ...links, ...asNew }, at));
     return { outcome: 'added' };
   }
-  if (holdsAll(stored, fields)) return { outcome: 'unchanged' };
-  await change(fields);
+  if (holdsAll(stored, { ...fields, ...links })) return { outcome: 'unchanged' };
+  await change({ ...fields, ...links });
   return { outcome: 'updated' };
 }
 
-/**
- * Loads the coming year of an .ics file, updating earlier imports by UID. Gives the counts, and what was
- * `skipped` or `notPublic` as `{ title, start?, reason }`. Throws a CalendarError when the file cannot be read at all.
- */
-export async function importCalendar(server, text, { sourceName: givenName, fileName, near }) {
-  const nowMs = server.now();
-  const today = toInstant(nowMs).slice(0, 10);
-  const range = { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD), timeZone: 'UTC' };
-  const { name, occurrences, unreadable } = readCalendar(text, range);
-  const sourceName = givenName || name || fileName;
+/** What the dates of one UID share, if they repeat often enough to be a series. A new date is hidden if the others are. */
+function seriesOf(occurrences, stored) {
+  const sibling = stored.find((event) => event.seriesId);
+  const repeats = rhythmOf(occurrences.map(repeatDateOf).filter(Boolean)) ?? sibling?.repeats;
+  return repeats && { id: sibling?.seriesId, repeats, flags: sibling && pick(sibling, MODERATION_FLAGS) };
+}
 
+/** Stores the occurrences of one UID, and adds what became of them to the report. */
+async function importUid(server, { uid, listed, isWhole }, reading, report) {
+  const occurrences = [...listed.values()];
+  const { prefix, stored: all } = await findStored(server.db, uid, occurrences, reading);
+  const known = new Map(all.map((event) => [event.importKey.slice(prefix.length), event]));
+  const series = seriesOf(occurrences, all);
+  for (const { id } of all) report.listedIds.add(id);
+
+  // A stored repeat that its series no longer lists has been called off.
+  for (const key of new Set([...listed.keys(), ...(isWhole ? known.keys() : [])])) {
+    const [occurrence, stored] = [listed.get(key), known.get(key)];
+    const id = stored?.id ?? randomUUID();
+    const inSeries = series && occurrence?.recurrenceId && { seriesId: series.id ?? id, repeats: series.repeats };
+    const links = { ...inSeries, ...(reading.feedId && { feedId: reading.feedId }) };
+    const asNew = { id, importKey: prefix + key, ...(inSeries && series.flags) };
+    const { outcome, reason } = await importOne(server, { occurrence, stored, links, asNew }, reading);
+    if (inSeries && outcome && outcome !== 'cancelled') series.id = inSeries.seriesId;
+    report.listedIds.add(id);
+    if (outcome) report[outcome] += 1;
+    if (reason)
+      report[occurrence.isPrivate ? 'notPublic' : 'skipped'].push({
+        title: occurrence.title,
+        start: occurrence.start,
+        reason,
+      });
+    await letOthersRun();
+  }
+}
+
+/** Throws a CalendarError when the text cannot be read at all. */
+export function readComingYear(text, nowMs) {
+  const today = toInstant(nowMs).slice(0, 10);
+  return readCalendar(text, { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD), timeZone: 'UTC' });
+}
+
+/**
+ * Stores what was read, updating earlier imports by UID. Gives the counts, what was `skipped` or `notPublic` as
+ * `{ title, start?, reason }`, and the `listedIds` of the events whose UID the calendar has.
+ */
+export async function storeCalendar(server, { occurrences, unreadable }, { sourceName, near, feedId, signal }) {
   const located = new Map();
   const locate = (location) =>
     located.get(location) ?? located.set(location, geocodeText(server, location, near)).get(location);
-  const report = { added: 0, updated: 0, cancelled: 0, unchanged: 0, skipped: [...unreadable], notPublic: [] };
+  const reading = { locate, sourceName, feedId, nowMs: server.now() };
+  const counts = { added: 0, updated: 0, cancelled: 0, unchanged: 0 };
+  const report = { ...counts, skipped: [...unreadable], notPublic: [], listedIds: new Set() };
 
-  for (const [prefix, listed] of bySeries(occurrences)) {
-    const known = new Map((await listImportedEvents(server.db, prefix)).map((event) => [event.importKey, event]));
-    // A stored repeat that its series no longer lists has been called off.
-    for (const importKey of new Set([...listed.keys(), ...known.keys()])) {
-      const [occurrence, stored] = [listed.get(importKey), known.get(importKey)];
-      const { outcome, reason } = await importOne(
-        server,
-        { importKey, occurrence, stored },
-        { locate, sourceName, nowMs },
-      );
-      if (outcome) report[outcome] += 1;
-      if (reason)
-        report[occurrence.isPrivate ? 'notPublic' : 'skipped'].push({
-          title: occurrence.title,
-          start: occurrence.start,
-          reason,
-        });
-    }
+  // An event that cannot be read has not been called off, so what is stored of it stays.
+  const unread = new Set(unreadable.map(({ uid }) => uid));
+  const grouped = byUid(occurrences);
+  for (const uid of new Set([...grouped.keys(), ...unread])) {
+    signal?.throwIfAborted();
+    await importUid(server, { uid, listed: grouped.get(uid) ?? new Map(), isWhole: !unread.has(uid) }, reading, report);
   }
   return report;
+}
+
+/** Loads the coming year of an .ics file. */
+export async function importCalendar(server, text, { sourceName, fileName, near }) {
+  const calendar = readComingYear(text, server.now());
+  return storeCalendar(server, calendar, { sourceName: sourceName || calendar.name || fileName, near });
 }

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { ALERT_RULES } from '../../../../domain/events/alerts.js';
 import { pointText } from '../../../../domain/geo/points.js';
 import { localTimeAt } from '../../../../domain/localTime.js';
-import { citiesAround } from '../search/gazetteer.js';
+import { citiesAround, findCity } from '../search/gazetteer.js';
 
 const require = createRequire(import.meta.url);
 
@@ -44,3 +44,7 @@ export const reachOf = ({ radiusKm }) => Math.max(ALERT_RULES.cityRadiusM, radiu
 
 /** Where a city's events are looked for. */
 export const areaOfCity = (city) => ({ lat: city.lat, lng: city.lng, cityId: city.id, radiusM: reachOf(city) });
+
+/** A newer list of towns may have dropped one that is followed. */
+export const areaOfFollowedCity = (followed) =>
+  areaOfCity(findCity(followed.cityId) ?? { ...followed, id: followed.cityId, radiusKm: 0 });

@@ -4,7 +4,14 @@ import { changeStamps } from '../../../../domain/events/events.js';
 import { namesZone } from '../../../../domain/schemas/events.js';
 import { momentOfLocalTime, localTimeAt } from '../../../../domain/localTime.js';
 import { deleteAlertsByAuthor } from '../../models/alerts.js';
-import { insertEvent, removeEventsBy, reviseTripsAtEvent, updateEvent } from '../../models/events.js';
+import {
+  findNextDate,
+  insertEvent,
+  raiseRevision,
+  removeEventsBy,
+  reviseTripsAtEvent,
+  updateEvent,
+} from '../../models/events.js';
 import { scheduleAlerts } from '../alerts/fanOut.js';
 import { localityOf } from './locality.js';
 
@@ -25,10 +32,16 @@ export function placeAndTime({ lat, lng, startsAt, endsAt }) {
   };
 }
 
+/** The event that an alert about this one shows: itself, or the next date of its series. */
+const alertedFor = async (db, event, at) => (event.seriesId ? findNextDate(db, event.seriesId, at) : event);
+
+const scheduleEventAlerts = (db, event) =>
+  scheduleAlerts(db, { ...event, id: event.seriesId ?? event.id, kind: 'event' });
+
 /** Undefined when its id or import key is taken. */
 export async function addEvent(db, fields, at) {
   const event = await insertEvent(db, { ...fields, createdAt: at, updatedAt: at });
-  if (event) await scheduleAlerts(db, { ...event, kind: 'event' });
+  if (event && (await alertedFor(db, event, at))?.id === event.id) await scheduleEventAlerts(db, event);
   return event;
 }
 
@@ -36,6 +49,7 @@ export async function changeEvent(db, event, changes, at) {
   const after = { ...event, ...changes };
   const stamps = changeStamps(event, after, at);
   const isNews = Boolean(stamps.changedAt) || after.cancelledAt !== event.cancelledAt;
+  const shownBefore = isNews && (await alertedFor(db, event, at));
   const changed = await updateEvent(db, event.id, {
     ...changes,
     ...stamps,
@@ -43,8 +57,12 @@ export async function changeEvent(db, event, changes, at) {
     revision: event.revision + Number(isNews),
   });
   await reviseTripsAtEvent(db, event.id);
-  // It may now concern other people, or enter its window at another time.
-  if (isNews) await scheduleAlerts(db, { ...changed, kind: 'event' });
+  const shown = isNews && (await alertedFor(db, changed, at));
+  if (shown && [shown.id, shownBefore?.id].includes(event.id)) {
+    if (changed.seriesId && changed.seriesId !== event.id) await raiseRevision(db, changed.seriesId);
+    // It may now concern other people, or enter its window at another time.
+    await scheduleEventAlerts(db, shown);
+  }
   return changed;
 }
 

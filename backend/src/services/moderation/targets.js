@@ -2,7 +2,7 @@
 import { stopsOfSnapshot } from '../../../../domain/community/publishing.js';
 import { moderationFlags } from '../../../../domain/community/reports.js';
 import { monthOf } from '../../../../domain/places/visits.js';
-import { reviseTripsAtEvent } from '../../models/events.js';
+import { findEvent, listDatesOfSeries, reviseTripsAtSeries } from '../../models/events.js';
 import { enqueueJob } from '../../models/jobs.js';
 import { findPublished } from '../../models/publications.js';
 import { flagEvent, listReports, lockCaseIfAny } from '../../models/reports.js';
@@ -27,6 +27,8 @@ const findIn = (table, title, texts) => async (db, id) => {
   };
 };
 
+const EVENT_TEXTS = ['venueName', 'address', 'description', 'link'];
+
 // Hiding holds back or drops a subject's alerts, so they are resumed. Nobody who already has the alert gets a second.
 const KINDS = {
   place: {
@@ -39,10 +41,17 @@ const KINDS = {
     },
   },
   event: {
-    find: findIn('events', 'title', ['venueName', 'address', 'description', 'link']),
+    /** Each date of a series can be edited by itself, so a moderator sees the texts of them all. */
+    async find(db, id) {
+      const target = await findIn('events', 'title', EVENT_TEXTS)(db, id);
+      const dates = await listDatesOfSeries(db, id);
+      const others = dates.flatMap((date) => ['title', ...EVENT_TEXTS].map((column) => date[column]));
+      const isNew = (text) => text !== target.title && !target.texts.includes(text);
+      return target && { ...target, texts: [...target.texts, ...new Set(others.filter(isNew))] };
+    },
     async flag(db, { targetId }, flags) {
       await flagEvent(db, targetId, flags);
-      await reviseTripsAtEvent(db, targetId);
+      await reviseTripsAtSeries(db, targetId);
     },
     resumeAlerts: async (db, eventId) => scheduleAlerts(db, await findSubject(db, 'event', eventId)),
   },
@@ -80,6 +89,12 @@ const KINDS = {
     },
   },
 };
+
+/** The target that a report is about. A series is reported and hidden as one, under its first date. */
+export async function reportedKeyOf(db, { targetType, targetId }) {
+  const event = targetType === 'event' ? await findEvent(db, targetId) : undefined;
+  return { targetType, targetId: event?.seriesId ?? targetId };
+}
 
 /** `{ authorId, hidden, title, texts, gfLevel?, tripId?, visit? }`, or undefined when it is gone or was never public. */
 export const findTarget = (db, { targetType, targetId }) => KINDS[targetType].find(db, targetId);
