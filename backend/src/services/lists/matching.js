@@ -8,6 +8,7 @@ import { isSameVenue } from '../../../../domain/places/venues.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip, foldText, wordsOf } from '../../../../domain/text.js';
 import { routeOf } from '../../../../domain/trips/dayCity.js';
+import { currentRegions, distanceToBoxM } from '../../regions/index.js';
 import { readPasted } from '../search/pasted.js';
 import { rankedMatches } from '../search/rankedMatches.js';
 import { readAddress } from './addresses.js';
@@ -22,10 +23,11 @@ const DAY_TRIP_M = 150_000;
 const AT_THE_PIN_M = 150;
 const SAME_DOOR_M = 300;
 const BRANCHES_OF_A_CHAIN = 6;
-// A search also finds what is far away unless the name is common, so a long route needs no search in every city.
+// A search also finds what is far away, unless this many nearer things share its words. Only then is it repeated.
+const CROWDED_FROM = 24;
 const MOST_CITIES_SEARCHED = 3;
 // Looking for typos and other wordings is several times slower, so only this many rows of one list get it.
-const MOST_LOOSE_SEARCHES = 100;
+const MOST_LOOSE_SEARCHES = 50;
 
 /** The trip's cities, longest stay first. A destination that was typed has no position, so its stops stand in. */
 function centresOf(trip) {
@@ -78,8 +80,11 @@ async function venueAt(search, { title, point }) {
   return venue && choiceOf(venue);
 }
 
-function createMatcher(server, trip, userId) {
+async function createMatcher(server, trip, userId) {
   const centres = centresOf(trip);
+  const hasStreets = (await currentRegions(server)).some(({ box }) =>
+    centres.some((centre) => distanceToBoxM(box, centre) <= DAY_TRIP_M),
+  );
   const isWithin = (reachM, point) =>
     centres.some((centre) => distanceM(centre, point) <= Math.max(reachM, centre.radiusM));
   const isInTown = (point, address) => isWithin(IN_TOWN_M, point) || address.namesTownAt(point);
@@ -90,13 +95,15 @@ function createMatcher(server, trip, userId) {
   /** The `candidates` near the trip, searching in `cities` until one has the whole name. */
   async function searchNear(cities, text, address, asTyped = true) {
     const [seen, branches, name] = [new Map(), new Set(), foldText(text)];
+    let weighed = 0;
     function accepts(found) {
+      weighed += 1;
       if (found.isPlace && foldText(found.names[0]) === name) branches.add(found.key);
       return isWithin(DAY_TRIP_M, found) && !address.namesOtherTown(found);
     }
     for (const near of cities) {
       for (const found of await search(text, { near, asTyped, accepts })) seen.set(found.key, found);
-      if ([...seen.values()].some(hasWholeName)) break;
+      if (weighed < CROWDED_FROM || [...seen.values()].some(hasWholeName)) break;
     }
     return { candidates: [...seen.values()], isChain: branches.size >= BRANCHES_OF_A_CHAIN };
   }
@@ -138,7 +145,7 @@ function createMatcher(server, trip, userId) {
     const asWritten = await searchNear(cities, row.title, address);
     let { candidates } = asWritten;
     let namesake = onlyNamesake(asWritten, address);
-    const door = !namesake && address.door && (await doorOf(cities, address));
+    const door = !namesake && hasStreets && address.door && (await doorOf(cities, address));
     if (door) return atPin(door, choiceOf(door));
 
     if (!candidates.some(hasWholeName) && looseSearchesLeft > 0) {
@@ -179,7 +186,7 @@ function createMatcher(server, trip, userId) {
 
 /** An item of the API for each row, in order. */
 export async function matchRows(server, rows, { trip, userId }) {
-  const match = createMatcher(server, trip, userId);
+  const match = await createMatcher(server, trip, userId);
   const items = [];
   for (const row of rows) {
     items.push(await match(row));

@@ -13,9 +13,10 @@ const NEAR_M = 100_000;
 /** `isNear(point)` and `isAbroad(point)`, seen from `near`. On an island or in a region, all of it is near. */
 function nearnessTo(near) {
   if (!near) return { isNear: () => false, isAbroad: () => false };
-  const areas = areasHolding(near);
+  let areas;
   const isNear = (point) =>
-    distanceM(point, near) <= NEAR_M || areas.some((area) => distanceM(point, area) <= area.radiusKm * 1000);
+    distanceM(point, near) <= NEAR_M ||
+    (areas ??= areasHolding(near)).some((area) => distanceM(point, area) <= area.radiusKm * 1000);
   const isAtHome = (point) => [...areaAt(point).countryCodes].some((code) => areaAt(near).countryCodes.has(code));
   return { isNear, isAbroad: (point) => !isNear(point) && !isAtHome(point) };
 }
