@@ -21,6 +21,7 @@ const ROWS = {
   'delete /trips/:id': [MANAGE],
   'get /trips/:id/history': [READ],
   'get /trips/:id/dining': [READ],
+  'get /trips/:id/itinerary.pdf': [READ],
   'get /trips/:id/visits': [READ],
   'post /trips/:id/draft': [EDIT, { body: () => ({}) }],
   'post /trips/:id/drive-food': [READ, { body: ({ days, stops }) => ({ line: [stops, stops], date: days.date }) }],

@@ -43,6 +43,9 @@ export const note = boundedText(z.string(refusal('text', { label: 'note' })), 'n
 
 export const flag = z.boolean(naming('must be true or false'));
 
+/** A flag in a query, off unless it is given. */
+export const switchedOn = (name) => z.stringbool({ error: `${name} must be true or false.` }).default(false);
+
 export const calendarDate = (label) =>
   z.iso
     .date({ error: ({ input }) => message(input ? 'date' : 'required', { label }), abort: true })

@@ -16,6 +16,7 @@ import {
   searchText,
   phone,
   webLink,
+  switchedOn,
 } from './common.js';
 
 const placeType = z.enum(PLACE_TYPES, { error: `The type must be one of: ${PLACE_TYPES.join(', ')}.` });
@@ -40,8 +41,6 @@ export const searchArea = {
   radiusKm: radiusKm.default(DEFAULT_SEARCH_RADIUS_KM),
   gfLevel: anyOf(gfLevel).optional(),
 };
-
-const switchedOn = (name) => z.stringbool({ error: `${name} must be true or false.` }).default(false);
 
 export const placeSearch = z.object({
   ...searchArea,

@@ -18,6 +18,7 @@ import members from './members.routes.js';
 import moderation from './moderation.routes.js';
 import photos from './photos.routes.js';
 import places from './places.routes.js';
+import printing from './printing.routes.js';
 import publish from './publish.routes.js';
 import reels from './reels.routes.js';
 import reports from './reports.routes.js';
@@ -53,6 +54,7 @@ export const routes = [
   moderation,
   photos,
   places,
+  printing,
   publish,
   reels,
   reports,

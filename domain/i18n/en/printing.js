@@ -1,1 +1,22 @@
-export default {};
+export default {
+  title: 'Print or save as PDF',
+  intro: 'Each day with its map, addresses, meals and a Plan B, and then your dining cards.',
+  paper: 'Paper',
+  papers: { a4: 'A4', letter: 'US Letter' },
+  largeType: { title: 'Large type', detail: 'Half as large again, on more pages.' },
+  privateNotes: { title: 'Private notes', detail: 'Anyone who sees the paper can read them.' },
+  bookings: { title: 'Booking details', detail: 'References, seats, links and the phone numbers that you typed.' },
+  make: 'Make the PDF',
+  busy: 'Many plans are being printed. Try again in a minute.',
+  tooLong: 'This trip’s notes are too long to print. Leave out the private ones, or shorten them.',
+
+  printedOn: 'This is the plan as it stood on {{date}}. Map and place data © OpenStreetMap contributors.',
+  page: 'Page {{number}} of {{count}}',
+  phone: 'Tel. {{phone}}',
+  bookingRef: 'Booking reference: {{reference}}',
+  source: 'Source: {{origin}}',
+  planB: 'Plan B: {{name}}',
+  from: '{{distance}} from {{name}}',
+  noPlanB: 'Plan B: we know of no other place with a gluten-free listing nearby.',
+  nothingPlanned: 'Nothing is planned for this day yet.',
+};

@@ -3,15 +3,15 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import { safeFileName } from '../../../domain/text.js';
 
-/** Opens the share sheet for `text`, or for the file at `uri`, under this file name. On the web it downloads. */
-export async function shareFile({ name, mimeType, text, uri }) {
+/** Opens the share sheet for `text`, `bytes` or the file at `uri`, under this file name. On the web it downloads. */
+export async function shareFile({ name, mimeType, text, bytes, uri }) {
   const file = new File(Paths.cache, safeFileName(name));
   if (file.exists) file.delete();
   if (uri) {
     await new File(uri).copy(file);
   } else {
     file.create();
-    file.write(text);
+    file.write(bytes ?? text);
   }
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

@@ -108,6 +108,7 @@ export { default as PhoneCall } from 'lucide-react-native/icons/phone-call';
 export { default as Pizza } from 'lucide-react-native/icons/pizza';
 export { default as Plane } from 'lucide-react-native/icons/plane';
 export { default as Plus } from 'lucide-react-native/icons/plus';
+export { default as Printer } from 'lucide-react-native/icons/printer';
 export { default as RefreshCw } from 'lucide-react-native/icons/refresh-cw';
 export { default as RotateCcwClock } from 'lucide-react-native/icons/rotate-ccw-clock';
 export { default as Route } from 'lucide-react-native/icons/route';

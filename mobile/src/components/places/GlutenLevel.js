@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { claimOf } from '../../../../domain/places/claims.js';
+import { createClaimTexts } from '../../../../domain/i18n/claimTexts.js';
 import { i18n, useTranslation } from '../../i18n';
 import { dateText } from '../../i18n/format';
 import { Badge } from '../ui/Badge';
@@ -13,45 +13,42 @@ const LOOKS = {
   options: { kind: 'soft', icon: Leaf },
 };
 
-export const sourceLabel = ({ source, sourceName }) => sourceName ?? i18n.t(`common.gluten.source.${source}`);
+export const { sourceLabel, claimTexts } = createClaimTexts({ t: (key, values) => i18n.t(key, values), dateText });
 
-function badgeWithoutClaim(place) {
-  if (place.removed) return { kind: 'neutral', icon: CircleOff, title: i18n.t('explore.takenDown.removed') };
-  if (place.hidden) return { kind: 'warning', icon: Flag, title: i18n.t('common.gluten.underReview') };
-  return LOOKS[place.gfLevel] ? null : { kind: 'neutral', title: i18n.t('common.gluten.unknown') };
+function lookOf(place) {
+  if (place.removed) return { kind: 'neutral', icon: CircleOff };
+  if (place.hidden) return { kind: 'warning', icon: Flag };
+  return LOOKS[place.gfLevel] ?? { kind: 'neutral' };
 }
 
 /** A place's gluten claim. It never appears without its source and date, which go below any `children`. */
 export const GlutenLevel = memo(function GlutenLevel({ place, children }) {
-  const { t } = useTranslation();
-  const withoutClaim = badgeWithoutClaim(place);
-  if (withoutClaim)
+  // Draws it again when the language changes.
+  useTranslation();
+  const { level, origin, doubt } = claimTexts(place);
+  const badge = <Badge {...lookOf(place)} title={level} />;
+  if (!origin)
     return (
       <>
-        <Badge {...withoutClaim} />
+        {badge}
         {children}
       </>
     );
 
-  const {
-    gfSources: [deciding],
-    gfDisputed,
-  } = claimOf(place);
-  const origin = (
+  const originLine = (
     <Text variant="meta" style={{ fontSize: 12 }}>
-      {t('common.gluten.claim', { source: sourceLabel(deciding), date: dateText(deciding.date, 'shortMonth') })}
+      {origin}
     </Text>
   );
-  const doubt = (gfDisputed && 'disputed') || (place.unconfirmed && 'unconfirmed');
   return (
     <>
       <Row wrap style={{ rowGap: 2 }}>
-        <Badge {...LOOKS[place.gfLevel]} title={t(`common.gluten.${place.gfLevel}`)} />
-        {!children && origin}
-        {doubt ? <Badge kind="warning" title={t(`explore.claim.${doubt}`)} /> : null}
+        {badge}
+        {!children && originLine}
+        {doubt ? <Badge kind="warning" title={doubt} /> : null}
       </Row>
       {children}
-      {children && origin}
+      {children && originLine}
     </>
   );
 });

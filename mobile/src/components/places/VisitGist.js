@@ -1,7 +1,7 @@
 import { hasRecentIllness, markOf, NO_VISITS, reportTotal } from '../../../../domain/places/visits.js';
 import { useTraveller } from '../../api/visits';
 import { useTranslation } from '../../i18n';
-import { countsText } from '../../i18n/visitText';
+import { countsText } from '../../i18n/stopTexts';
 import { Ban, Heart, TriangleAlert, Users } from '../../theme/icons';
 import { Meta } from '../ui/Meta';
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { isJourney } from '../../../../domain/trips/journeys.js';
-import { isStay } from '../../../../domain/trips/stays.js';
-import { i18n, useTranslation } from '../../i18n';
-import { durationText, shortDay } from '../../i18n/format';
+import { useTranslation } from '../../i18n';
+import { shortDay } from '../../i18n/format';
+import { stopKicker } from '../../i18n/stopTexts';
 import { GlutenLevel } from '../places/GlutenLevel';
 import { Row, Stack } from '../ui/Layout';
 import { Meta } from '../ui/Meta';
@@ -12,18 +12,6 @@ import { StopMarker } from './StopMarker';
 import { Text } from '../ui/Text';
 import { Armchair, CircleCheck, Coffee, Lock, MapPinOff, Moon, PhoneCall, StickyNote } from '../../theme/icons';
 import { StopWarning } from './StopWarning';
-
-export function stopKicker(stop) {
-  const { time, activity, meal, type, mode, serviceNumber, durationMin } = stop;
-  // A journey with an arrival shows its time among its two ends.
-  if (isJourney(stop) && mode)
-    return [!stop.arrival && time, i18n.t(`stopForm.modes.${mode}`), serviceNumber].filter(Boolean).join(' · ');
-  if (isStay(stop)) return [time, i18n.t('stays.kicker')].filter(Boolean).join(' · ');
-  const doing = activity || (meal && i18n.t(`meals.names.${meal}`));
-  const typeAddsNothing = doing && (type === 'activity' || type === 'other');
-  const length = durationMin && durationText(durationMin * 60);
-  return [time, doing, !typeAddsNothing && i18n.t(`common.stopTypes.${type}`), length].filter(Boolean).join(' · ');
-}
 
 /** The gluten claim in a state from `stopState`. */
 export const StopClaim = ({ state: { claim, claimIsFor } }) => {

@@ -4,8 +4,8 @@ import { isJourney } from '../../../../domain/trips/journeys.js';
 import { arrivalOf, endsOfDay } from '../../../../domain/trips/legs.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { i18n, useTranslation } from '../../i18n';
+import { warningText } from '../../i18n/stopTexts';
 import { MapView } from '../../map/MapView';
-import { warningText } from './StopWarning';
 
 const pointOf = ({ lat, lng }) => [lat, lng];
 

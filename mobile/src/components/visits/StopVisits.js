@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { NO_VISITS, reportTotal } from '../../../../domain/places/visits.js';
 import { useDiningGuide } from '../../api/meals';
 import { useTranslation } from '../../i18n';
-import { countsText } from '../../i18n/visitText';
+import { countsText } from '../../i18n/stopTexts';
 import { useOwnVisits } from '../../store/visits';
 import { Users } from '../../theme/icons';
 import { ListRow, Stack } from '..';

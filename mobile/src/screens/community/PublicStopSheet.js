@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { copiedStopFields } from '../../../../domain/community/publishing.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { Button, Row, Sheet, Stack, Text } from '../../components';
-import { stopKicker, StopClaim } from '../../components/trips/StopSummary';
+import { StopClaim } from '../../components/trips/StopSummary';
 import { useTranslation } from '../../i18n';
+import { stopKicker } from '../../i18n/stopTexts';
 import { SavePlaceButton } from '../../components/places/SavePlaceButton';
 import { CalendarPlus, Info } from '../../theme/icons';
 

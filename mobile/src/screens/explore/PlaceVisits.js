@@ -9,7 +9,7 @@ import { MarkPills } from '../../components/visits/MarkPills';
 import { OwnReportRow } from '../../components/visits/OwnReportRow';
 import { venueOfPlace } from '../../components/visits/venues';
 import { useTranslation } from '../../i18n';
-import { countsText, illnessText, monthText } from '../../i18n/visitText';
+import { countsText, illnessText, monthText } from '../../i18n/stopTexts';
 import { useOwnVisits } from '../../store/visits';
 import { themedStyles } from '../../theme';
 import { Check, CircleOff, Flag, TriangleAlert, Utensils, WifiOff, X } from '../../theme/icons';

@@ -6,7 +6,7 @@ import { decideCase } from '../../api/moderation';
 import { Badge, Button, Card, Meta, Row, Stack, Text, TextField, toast } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { fullDate } from '../../i18n/format';
-import { monthText } from '../../i18n/visitText';
+import { monthText } from '../../i18n/stopTexts';
 import { Gavel, UserX } from '../../theme/icons';
 import { CaseReports } from './CaseReports';
 import { SuspendButton } from './SuspendButton';

@@ -1,8 +1,10 @@
+import { needsWarningLine } from '../../../../domain/i18n/stopTexts.js';
 import { can } from '../../../../domain/trips/members.js';
 import { isOnDate, keepStop, updateFromPlace, updateFromSource } from '../../../../domain/trips/stopSource.js';
 import { Button, Notice, Row, Text, toastError, toastWithUndo } from '../../components';
-import { needsWarningLine, warningLook, warningText } from '../../components/trips/StopWarning';
+import { warningLook } from '../../components/trips/StopWarning';
 import { i18n, useTranslation } from '../../i18n';
+import { warningText } from '../../i18n/stopTexts';
 import { tripActions } from '../../sync';
 import { space } from '../../theme';
 

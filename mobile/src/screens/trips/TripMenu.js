@@ -6,6 +6,7 @@ import { deleteTrip } from '../../api/trips';
 import { confirm, ListRow, Sheet, Stack, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { routeText } from '../../i18n/route';
+import { warningText } from '../../i18n/stopTexts';
 import { leaveScreen } from '../../navigation/actions';
 import { tripActions } from '../../sync';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
@@ -21,13 +22,14 @@ import {
   ListRestart,
   NotebookPen,
   Pencil,
+  Printer,
   Sparkles,
   Trash,
 } from '../../theme/icons';
 import { hoursOnPhone } from '../../api/meals';
-import { warningText } from '../../components/trips/StopWarning';
 import { shareFile } from '../../services/share';
 import { DuplicateForm } from './DuplicateForm';
+import { PrintForm } from './PrintForm';
 import { useShownTrip } from './shownTrip';
 import { TravelModeChoice } from './TravelModeChoice';
 import { OfflineReadiness } from './itinerary/OfflineReadiness';
@@ -43,6 +45,12 @@ const SCREENS = [
   { screen: 'Poster', icon: Frame, needs: 'read' },
   { screen: 'Reel', icon: Clapperboard, needs: 'edit' },
   { screen: 'History', icon: ListRestart, needs: 'read' },
+];
+
+// These take the menu's place in its sheet.
+const FORMS = [
+  { title: 'printing.title', icon: Printer, Form: PrintForm },
+  { title: 'duplicates.trip.title', icon: CopyPlus, Form: DuplicateForm },
 ];
 
 async function shareItinerary(trip) {
@@ -73,15 +81,15 @@ export function TripMenu({ onClose }) {
   const { t } = useTranslation();
   const trip = useShownTrip();
   const navigation = useNavigation();
-  const [isDuplicating, setDuplicating] = useState(false);
+  const [form, setForm] = useState(null);
   const choose = (action) => () => {
     onClose();
     Promise.resolve().then(action).catch(toastError);
   };
-  if (isDuplicating) {
+  if (form) {
     return (
-      <Sheet kicker={t('duplicates.trip.title')} title={trip.title} onClose={onClose}>
-        <DuplicateForm trip={trip} onDone={onClose} />
+      <Sheet kicker={t(form.title)} title={trip.title} onClose={onClose}>
+        <form.Form trip={trip} onDone={onClose} />
       </Sheet>
     );
   }
@@ -104,7 +112,9 @@ export function TripMenu({ onClose }) {
           title={t('trips.menu.export')}
           onPress={() => exportCalendar(trip).finally(onClose)}
         />
-        <ListRow icon={CopyPlus} title={t('duplicates.trip.title')} onPress={() => setDuplicating(true)} />
+        {FORMS.map((one) => (
+          <ListRow key={one.title} icon={one.icon} title={t(one.title)} onPress={() => setForm(one)} />
+        ))}
         {can(trip.role, 'manage') && (
           <ListRow
             destructive

@@ -1,0 +1,173 @@
+// What the printed plan says, as text. The layout is given nothing else, so what is left out here cannot be printed.
+import { daysBetween } from '../../../../domain/dates.js';
+import { hasLocation } from '../../../../domain/geo/points.js';
+import { createClaimTexts } from '../../../../domain/i18n/claimTexts.js';
+import { createStopTexts, needsWarningLine } from '../../../../domain/i18n/stopTexts.js';
+import { DEFAULT_DINER } from '../../../../domain/meals/diners.js';
+import { cardLanguageOf, diningCard } from '../../../../domain/meals/diningCard.js';
+import { placeFactsIn } from '../../../../domain/meals/diningGuide.js';
+import { planB } from '../../../../domain/meals/suggestions.js';
+import { reportTotal } from '../../../../domain/places/visits.js';
+import { citiesOfDays, routeNames } from '../../../../domain/trips/dayCity.js';
+import { dateOfDay } from '../../../../domain/trips/days.js';
+import { isJourney } from '../../../../domain/trips/journeys.js';
+import { stopsByDay } from '../../../../domain/trips/ordering.js';
+import { nightsOf, stayBefore, stayOn } from '../../../../domain/trips/stays.js';
+import { isFoodStop, stopState } from '../../../../domain/trips/stopState.js';
+
+const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Each line is `[kind, text]`, where the kind names a style of the layout. Lines with no text are left out. */
+const present = (lines) => lines.filter((line) => line?.[1]);
+
+const noteOf = ({ options }, { note, notePrivate }) => (options.privateNotes || !notePrivate ? note : '');
+
+/** The stop without its booking details, unless they were asked for. */
+const asPrinted = ({ options }, stop) =>
+  options.bookings ? stop : { ...stop, phone: null, link: null, bookingRef: null, seat: null, serviceNumber: null };
+
+const latinNameOf = (place, title) => (place?.latinName && !title.includes(place.latinName) ? place.latinName : '');
+
+function contactOf({ t, trip }, stop) {
+  const place = trip.places[stop.placeId];
+  const phone = stop.phone || (!place?.hidden && place?.phone);
+  return dotted(stop.address, phone && t('printing.phone', { phone }));
+}
+
+function claimLines(plan, claim, visits, illMonth) {
+  const { level, origin, doubt } = plan.claimTexts(claim);
+  return [
+    [origin ? 'claim' : 'caution', level],
+    ['quiet', origin && plan.t('printing.source', { origin })],
+    ['caution', doubt],
+    ['quiet', visits && reportTotal(visits) > 0 && plan.countsText(visits)],
+    ['danger', illMonth && plan.illnessText(illMonth)],
+  ];
+}
+
+/** The best other place to eat near `stop`, as its sheet in the app offers first. */
+function planBLines(plan, stop, date) {
+  const { t } = plan;
+  if (!hasLocation(stop)) return [];
+  const [option] = planB(stop, plan.guide.nearby, date, plan.traveller);
+  if (!option) return [['quiet', t('printing.noPlanB')]];
+  const { place, distanceM, hoursState } = option;
+  const away = t('printing.from', { distance: plan.distanceText(distanceM), name: stop.title });
+  return present([
+    ['name', dotted(t('printing.planB', { name: place.name }), latinNameOf(place, place.name))],
+    ['quiet', dotted(away, place.address, place.phone && t('printing.phone', { phone: place.phone }))],
+    ...claimLines(plan, place, place.visits, plan.facts.illMonths[place.id]),
+    [hoursState === 'closed' ? 'caution' : 'quiet', plan.hoursText(place.hours, date, stop.time)],
+  ]);
+}
+
+function arrivalText({ t, shortDay, clockText }, { arrival }, date) {
+  if (!arrival) return '';
+  const where = arrival.title ? t('stays.journey.arrivalPin', arrival) : t('stays.journey.arrival');
+  return dotted(
+    where,
+    arrival.date !== date && arrival.date && shortDay(arrival.date),
+    arrival.time && clockText(arrival.time),
+  );
+}
+
+function stopEntry(plan, whole) {
+  const { t, trip, guide } = plan;
+  const state = stopState(trip, whole, plan.facts);
+  const stop = asPrinted(plan, whole);
+  const isClosed = state.warning === 'closed' && state.hours;
+  const isToldAlready = isClosed || state.warning === 'illness' || !needsWarningLine(state);
+  const bookingRef = stop.bookingRef && t('printing.bookingRef', { reference: stop.bookingRef });
+  return {
+    time: stop.time && plan.clockText(stop.time),
+    number: stop.orderIndex + 1,
+    type: stop.type,
+    lines: present([
+      ['title', dotted(stop.title, latinNameOf(trip.places[stop.placeId], stop.title))],
+      ['kind', plan.stopKicker({ ...stop, time: null })],
+      ['body', contactOf(plan, stop)],
+      ['body', isJourney(stop) && arrivalText(plan, stop, state.date)],
+      ['body', state.nights > 0 && t('stays.until', { count: state.nights, day: plan.shortDay(stop.checkOutDate) })],
+      ['body', stop.hasBreakfast && t('stopForm.stay.breakfast')],
+      ['body', dotted(bookingRef, stop.seat && t('stays.journey.seat', stop), stop.link)],
+      ['quiet', state.claimIsFor && t('trips.stop.listingFor', { name: state.claimIsFor })],
+      ...(state.claim ? claimLines(plan, state.claim, guide.visits[stop.placeId], state.illMonth) : []),
+      [isClosed ? 'caution' : 'quiet', state.hours && plan.hoursText(state.hours, state.date, stop.time)],
+      [state.isOff ? 'danger' : 'caution', !isToldAlready && plan.warningText(state)],
+      ['quiet', stop.checkedAt && t(stop.hasBreakfast ? 'stopForm.hotel.checked' : 'meals.venue.checked')],
+      ['body', noteOf(plan, stop)],
+    ]),
+    planB: isFoodStop(stop) ? planBLines(plan, stop, state.date) : [],
+  };
+}
+
+function stayLines(plan, date) {
+  const { t, trip } = plan;
+  const [before, tonight] = [stayBefore(trip, date), stayOn(trip, date)];
+  const night = tonight && {
+    number: daysBetween(dateOfDay(trip, tonight.dayId), date) + 1,
+    count: nightsOf(trip, tonight),
+  };
+  const linesOf = (stay, text, detail) => [
+    ['stay', t(text, { title: stay.title })],
+    ['quiet', dotted(detail, contactOf(plan, asPrinted(plan, stay)))],
+  ];
+  return present([
+    ...(before && before !== tonight ? linesOf(before, 'stays.checkOut') : []),
+    ...(tonight ? linesOf(tonight, 'stays.nightAt', t('stays.nightOf', night)) : []),
+  ]);
+}
+
+function dayEntry(plan, day, { number, city, stops }) {
+  const { t, trip } = plan;
+  const hasMeal = stops.some((stop) => isFoodStop(stop) && hasLocation(stop));
+  const stay = stayOn(trip, day.date) ?? stayBefore(trip, day.date);
+  // A day with no meal planned needs somewhere to eat most of all.
+  const base = hasLocation(stay) ? { ...stay, time: null } : { title: city.name, lat: city.lat, lng: city.lng };
+  const kicker = dotted(t('trips.day', { number }), city.name);
+  return {
+    kicker,
+    title: plan.dateText(day.date, 'longDay'),
+    language: cardLanguageOf(city),
+    summary: [t('trips.day', { number }), plan.shortDay(day.date), city.name, stayOn(trip, day.date)?.title ?? ''],
+    stay: stayLines(plan, day.date),
+    note: noteOf(plan, day) || (stops.length === 0 ? t('printing.nothingPlanned') : ''),
+    stops: stops.map((stop) => stopEntry(plan, stop)),
+    planB: hasMeal ? [] : planBLines(plan, base, day.date),
+  };
+}
+
+/** A card for each diner, in each language of the route. */
+function cardsOf({ t, trip, diners }) {
+  const languages = new Set(citiesOfDays(trip).map((city) => cardLanguageOf(city) ?? 'en'));
+  return [...languages].flatMap((language) =>
+    (diners.length > 0 ? diners : [DEFAULT_DINER]).map((diner) => ({
+      ...diningCard(language, diner),
+      language,
+      kicker: dotted(t('meals.card.title'), t(`diners.languages.${language}`), t(`diners.card.for.${diner.who}`)),
+      caveat: t('meals.card.machineTranslated'),
+      englishTitle: t('meals.card.english'),
+    })),
+  );
+}
+
+/** `request` has the member's `trip`, dining `guide`, `traveller`, `diners` and `options`. */
+export function contentOf(request, wording) {
+  const facts = placeFactsIn(request.guide, request.traveller.today);
+  const plan = { ...request, facts, ...wording, ...createClaimTexts(wording), ...createStopTexts(wording) };
+  const { t, trip } = plan;
+  const [cities, stopsOfDays] = [citiesOfDays(trip), stopsByDay(trip.days, trip.stops)];
+  return {
+    kicker: plan.routeText(routeNames(trip)),
+    title: trip.title,
+    dates: plan.dateRangeText(trip),
+    note: noteOf(plan, trip),
+    notice: t('common.gluten.notice'),
+    printed: t('printing.printedOn', { date: plan.fullDate(plan.traveller.today) }),
+    days: trip.days.map((day, i) =>
+      dayEntry(plan, day, { number: i + 1, city: cities[i], stops: stopsOfDays.get(day.id) }),
+    ),
+    cards: cardsOf(plan),
+    pageText: (number, count) => t('printing.page', { number, count }),
+  };
+}
