@@ -99,6 +99,13 @@ const ROWS = {
     const stored = async () => (await tripOf(user, trip)).stops.length;
     return { page, press: 'Add stop', write: ['POST', /stops$/], shows: 'Itinerary', stored, once: 1 };
   },
+  async IdeaEditorScreen({ phone, user }) {
+    const trip = await createTrip(user);
+    const page = await phone(user, `/trips/${trip.id}/idea`);
+    await fill(page, { Name: 'Picnic' });
+    const stored = async () => (await tripOf(user, trip)).ideas.length;
+    return { page, press: 'Add to Ideas', write: ['POST', /batch$/], shows: 'Add ideas', stored, once: 1 };
+  },
   async NoteEditorScreen({ phone, user }) {
     const trip = await createTrip(user);
     const page = await phone(user, `/trips/${trip.id}/note`);

@@ -33,6 +33,14 @@ async function furnish(account) {
   await addStop(owner, trip, 1, sight('Villa Borghese', 41.9142, 12.4923));
   await addStop(owner, trip, 1, sight('Roman Forum', 41.8925, 12.4853));
 
+  const ideas = [
+    { ...sight('Vatican Museums', 41.9065, 12.4536), note: 'Book the first slot', link: 'https://example.com/tickets' },
+    ...places.slice(2, 6).map(stopFieldsFromPlace),
+    { type: 'other', title: 'The bakery that Anna told us about' },
+  ];
+  const [idea] = (await owner.post(`/trips/${trip.id}/ideas/batch`, { ideas: ideas.reverse() })).items.reverse();
+  await owner.put(`/ideas/${idea.id}/heart`);
+
   const invite = () => owner.post(`/trips/${trip.id}/invites`, { role: 'editor' });
   await other.post(`/invites/${(await invite()).inviteCode}/accept`);
   await owner.post('/saved-places', { placeId: places[0].id });
@@ -42,6 +50,7 @@ async function furnish(account) {
     trip: trip.id,
     day: trip.days[1].id,
     stop: stop.id,
+    idea: idea.id,
     place: places[0].id,
     city: ROME.cityId,
     photo: (await uploadPhoto(owner, stop)).id,
@@ -176,6 +185,17 @@ const TOURS = [
       ['IdeaImport-unsure', '/trips/:trip/import', reviewList(/^Unsure/)],
       ['IdeaImport-matched', '/trips/:trip/import', reviewList(/^Matched/)],
       ['Trip-export', '/trips/:trip', openExport],
+    ],
+  },
+  {
+    name: 'ideas',
+    visitor: 'owner',
+    views: [
+      ['Trip-ideas', '/trips/:trip?view=ideas'],
+      ['Trip-idea', '/trips/:trip?view=ideas', openSheet(/^Vatican Museums/)],
+      ['Trip-ideaDays', '/trips/:trip?view=ideas', openSheet('Add Vatican Museums to a day')],
+      ['AddStop-ideas', '/trips/:trip/add?to=ideas'],
+      ['IdeaEditor', '/trips/:trip/idea?ideaId=:idea'],
     ],
   },
   {

@@ -5,6 +5,7 @@ import { SAME_VENUE_M } from '../events/events.js';
 import { distanceM } from '../geo/points.js';
 import { LIMITS } from '../limits.js';
 import { clip } from '../text.js';
+import { isIdea } from '../trips/ideas.js';
 import { cityOfDay } from '../trips/dayCity.js';
 import { datePart, isKnownZone, isUtcName, msToLocalTime, timePart, localTimeAt, localTimeToMs } from '../localTime.js';
 
@@ -84,12 +85,15 @@ export const isConverted = ({ occurrence, time }) =>
  * typed destination has no clock: there a UTC event `needsClock` until the user's choice is given as `chosenZone`.
  */
 export function offersFor(trip, occurrences, { asWritten = false, chosenZone = null } = {}) {
-  const exported = new Set(trip.stops.map(uidOfStop));
-  const imported = findImportedStops(trip.stops, occurrences);
+  const { stops, ideas = [] } = trip;
+  const exported = new Set([...stops, ...ideas].map(uidOfStop));
+  const imported = findImportedStops([...stops, ...ideas], occurrences);
   const offers = new Map();
   for (const occurrence of occurrences) {
     const update = imported.get(occurrence);
-    const isInTrip = exported.has(occurrence.uid) || (update && !update.retimed && !update.relocated);
+    // A stop that was moved to the ideas has no day to keep up to date.
+    const isCurrent = update && (isIdea(update.stop) || (!update.retimed && !update.relocated));
+    const isInTrip = exported.has(occurrence.uid) || isCurrent;
     if (occurrence.status === 'cancelled' || isInTrip) continue;
 
     const keepsClock = asWritten && !occurrence.isUtc;

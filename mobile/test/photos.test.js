@@ -45,7 +45,7 @@ const ASSET = { uri: 'file:///mock/cache/IMG_1.heic', width: 3000, height: 4000 
 const GRANTED = { status: 'granted', granted: true };
 const DENIED = { status: 'denied', granted: false };
 const ACTIVE = { state: 'active' };
-const TRIP = { role: 'owner', members: [ACTIVE, ACTIVE], stops: [{ id: 'stop' }], pendingIds: new Set() };
+const TRIP = { role: 'owner', members: [ACTIVE, ACTIVE], stops: [{ id: 'stop' }], ideas: [], pendingIds: new Set() };
 const LOST = { offline: true, status: 0 };
 const resize = jest.fn();
 

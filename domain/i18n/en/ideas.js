@@ -31,8 +31,6 @@ export default {
   hearts_other: '{{count}} hearts',
   noHearts: 'Heart it if you would like to go.',
   noPin: 'Not on the map yet',
-  photosKept_one: 'Its photo shows again when it is on a day.',
-  photosKept_other: 'Its {{count}} photos show again when it is on a day.',
   search_one: 'Search {{count}} idea',
   search_other: 'Search {{count}} ideas',
   filters: { label: 'Show', all: 'All', hearted: 'Hearted', eat: 'To eat', see: 'To see', unplaced: 'Not on the map' },

@@ -5,6 +5,7 @@ import { deleteBackup, postPhotos } from '../api/media';
 import { useConnection } from '../store/connection';
 import { changeOwnPhoto, findOwnPhoto, removeOwnPhoto, useOwnPhotos } from '../store/photos';
 import { readTrip, tripActions } from '.';
+import { stopIn } from './actions';
 
 const PUT_OFF_MS = 60_000;
 
@@ -12,7 +13,7 @@ function isDue({ tripId, stopId, backupState, retryAtMs = 0 }, plan) {
   const trip = readTrip(tripId);
   if (!trip || !['local', 'uploading'].includes(backupState) || retryAtMs > Date.now()) return false;
   // A photo of a deleted stop waits on the phone, in case the stop is brought back.
-  const hasStop = trip.stops.some(({ id }) => id === stopId) && !trip.pendingIds.has(stopId);
+  const hasStop = Boolean(stopIn(trip, stopId)) && !trip.pendingIds.has(stopId);
   return hasStop && !backupObstacle({ plan, role: trip.role, members: trip.members });
 }
 

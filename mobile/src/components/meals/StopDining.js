@@ -3,6 +3,7 @@ import { spotOf } from '../../../../domain/meals/diningGuide.js';
 import { positionNear } from '../../../../domain/meals/eatNow.js';
 import { DINING_REACH_M, groceriesNear, planB } from '../../../../domain/meals/suggestions.js';
 import { whereAt } from '../../../../domain/trips/dayCity.js';
+import { withIdeaPlaces } from '../../../../domain/trips/ideas.js';
 import { can } from '../../../../domain/trips/members.js';
 import { isFoodStop } from '../../../../domain/trips/stopState.js';
 import { useOpenAround } from '../../api/eatNow';
@@ -38,7 +39,7 @@ function Options({ trip, stop, position, date, time, find, searchedSpots, action
   if (!position && !hasLocation(stop)) return <Text variant="meta">{t('meals.stopHasNoLocation')}</Text>;
 
   const known = new Map([...(guide?.nearby ?? []), ...aroundUser].map((place) => [place.id, place]));
-  const options = find(stop, [...known.values()], date, traveller, position ?? stop);
+  const options = find(stop, withIdeaPlaces([...known.values()], trip, guide), date, traveller, position ?? stop);
   if (options.length === 0) {
     // "We know of none" is only true of a spot that the server has searched.
     if (hasLocation(stop) && guide?.covers[searchedSpots].includes(spotOf(stop))) return <NoneNear stop={stop} />;

@@ -9,6 +9,7 @@ import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { useUser } from '../../store/session';
 import { useTrip } from '../../sync';
+import { stopIn } from '../../sync/actions';
 import { retryBackup } from '../../sync/photoBackup';
 import { Images } from '../../theme/icons';
 
@@ -56,7 +57,7 @@ function Viewer({ trip, photoId, navigation }) {
       </Row>
     </>
   );
-  const title = trip.stops.find((stop) => stop.id === photo.stopId)?.title ?? t('media.photos.title');
+  const title = stopIn(trip, photo.stopId)?.title ?? t('media.photos.title');
   return (
     <Page scroll={false} kicker={trip.title} title={title} footer={footer}>
       <PhotoImage full photo={photo} style={styles.photo} />

@@ -16,10 +16,11 @@ function TripPhotos({ trip, stopId, navigation }) {
   const editable = can(trip.role, 'edit');
   const obstacle = backupObstacle({ plan: useIsPlus() ? 'plus' : 'free', role: trip.role, members: trip.members });
   const failed = photos.filter((photo) => photo.backupState === 'failed');
-  const stops = trip.stops.filter((stop) =>
+  const all = [...trip.stops, ...trip.ideas];
+  const stops = all.filter((stop) =>
     stopId ? stop.id === stopId : (editable && stop.visited) || photos.some((photo) => photo.stopId === stop.id),
   );
-  const strays = stopId ? [] : photos.filter((photo) => !trip.stops.some((stop) => stop.id === photo.stopId));
+  const strays = stopId ? [] : photos.filter((photo) => !all.some((stop) => stop.id === photo.stopId));
 
   return (
     <Page title={t('media.photos.title')} kicker={trip.title}>

@@ -4,10 +4,12 @@ import { hasLocation } from '../../../../../domain/geo/points.js';
 import { can } from '../../../../../domain/trips/members.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
 import { Button, Meta, Row, Sheet, Text, toastError } from '../../../components';
+import { StopPhotos } from '../../../components/photos/StopPhotos';
+import { useTripPhotos } from '../../../components/photos/tripPhotos';
 import { memberName } from '../../../components/sync/words';
 import { NoteLine } from '../../../components/trips/StopSummary';
 import { useTranslation } from '../../../i18n';
-import { CalendarPlus, Images, MapPin, MapPinOff, Pencil, Trash } from '../../../theme/icons';
+import { CalendarPlus, MapPin, MapPinOff, Pencil, Trash } from '../../../theme/icons';
 import { ActionGrid } from '../ActionGrid';
 import { StopBooking } from '../StopBooking';
 import { StopLink, venueActions } from '../stopLinks';
@@ -21,11 +23,11 @@ export function IdeaSheet({ trip, idea, onShowOnMap, onClose }) {
   const navigation = useNavigation();
   const [choosingDay, setChoosingDay] = useState(false);
   const editable = can(trip.role, 'edit');
+  const hasPhotos = useTripPhotos(trip).some(({ stopId }) => stopId === idea.id);
   if (choosingDay && editable) return <IdeaDays trip={trip} idea={idea} onClose={onClose} />;
 
   const state = stopState(trip, idea);
   const { address } = state.where ?? idea;
-  const photoCount = trip.photos.filter(({ stopId }) => stopId === idea.id).length;
   const thenClose = (action) => () => {
     onClose();
     action();
@@ -49,7 +51,6 @@ export function IdeaSheet({ trip, idea, onShowOnMap, onClose }) {
       {!hasLocation(idea) && <Meta icon={MapPinOff}>{t('ideas.noPin')}</Meta>}
       <StopBooking stop={idea} onDone={onClose} />
       <NoteLine note={idea.note} notePrivate={idea.notePrivate} />
-      {photoCount > 0 && <Meta icon={Images}>{t('ideas.photosKept', { count: photoCount })}</Meta>}
       <StopLink stop={idea} />
       <Row>
         <HeartButton tripId={trip.id} idea={idea} />
@@ -59,6 +60,7 @@ export function IdeaSheet({ trip, idea, onShowOnMap, onClose }) {
       </Row>
       {editable && <Button icon={CalendarPlus} title={t('ideas.addToDay')} onPress={() => setChoosingDay(true)} />}
       <ActionGrid actions={actions.filter(Boolean)} />
+      {hasPhotos && <StopPhotos trip={trip} stop={idea} onDone={onClose} />}
     </Sheet>
   );
 }
