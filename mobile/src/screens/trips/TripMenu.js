@@ -20,6 +20,7 @@ import {
   Images,
   Languages,
   ListRestart,
+  MapPinned,
   NotebookPen,
   Pencil,
   Printer,
@@ -29,6 +30,7 @@ import {
 import { hoursOnPhone } from '../../api/meals';
 import { shareFile } from '../../services/share';
 import { DuplicateForm } from './DuplicateForm';
+import { ExportChoices } from './lists/ExportChoices';
 import { PrintForm } from './PrintForm';
 import { useShownTrip } from './shownTrip';
 import { TravelModeChoice } from './TravelModeChoice';
@@ -49,6 +51,7 @@ const SCREENS = [
 
 // These take the menu's place in its sheet.
 const FORMS = [
+  { title: 'lists.export.title', icon: MapPinned, Form: ExportChoices },
   { title: 'printing.title', icon: Printer, Form: PrintForm },
   { title: 'duplicates.trip.title', icon: CopyPlus, Form: DuplicateForm },
 ];
