@@ -95,7 +95,7 @@ export async function create(context) {
   const [first, ...later] = datesOf(fields, repeats, repeatUntil);
   if ((await countEventsBy(db, user.id)) + later.length >= EVENT_LIMITS.perAccount)
     throw limitReached(
-      `An account can post at most ${EVENT_LIMITS.perAccount.toLocaleString('en')} events, counting each date of one that repeats.`,
+      `An account can post at most ${EVENT_LIMITS.perAccount.toLocaleString('en')} events.${repeats ? ' Each date counts as one.' : ''}`,
     );
   const added = await addEvent(db, first, at);
   if (added) for (const date of later) await addEvent(db, date, at);

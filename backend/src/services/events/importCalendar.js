@@ -14,6 +14,7 @@ import { geocodeText } from '../search/geocode.js';
 import { addEvent, changeEvent, placeAndTime } from './writing.js';
 
 const DAYS_AHEAD = 365;
+const FEWEST_FOR_RHYTHM = 4;
 const MODERATION_FLAGS = ['hidden', 'removed', 'reportCount'];
 
 const keyPrefixOf = (uid) => `${hash('sha256', uid)} `;
@@ -115,7 +116,9 @@ async function importOne({ db }, { occurrence, stored, links, asNew }, reading) 
 /** What the dates of one UID share, if they repeat often enough to be a series. A new date is hidden if the others are. */
 function seriesOf(occurrences, stored) {
   const sibling = stored.find((event) => event.seriesId);
-  const repeats = rhythmOf(occurrences.map(repeatDateOf).filter(Boolean)) ?? sibling?.repeats;
+  const rhythm = rhythmOf(occurrences.map(repeatDateOf).filter(Boolean));
+  // The last few dates of a series may be too few to show its rhythm.
+  const repeats = sibling && occurrences.length < FEWEST_FOR_RHYTHM ? sibling.repeats : (rhythm ?? sibling?.repeats);
   return repeats && { id: sibling?.seriesId, repeats, flags: sibling && pick(sibling, MODERATION_FLAGS) };
 }
 
