@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import Papa from 'papaparse';
-import { placesToExport, writeGpx, writeKml } from '../../domain/geo/writePlaces.js';
 import { addStop, createTrip, startApi } from './support/api.js';
 import { addPlace } from './support/community.js';
 import { readFileRows, readTextRows, sendList } from './support/lists.js';
@@ -260,15 +259,15 @@ test('an exported trip reads back with its names, pins and public notes', async 
   await addStop(user, trip, 1, { title, lat: 41.9, lng: 1e-7, note: 'Ask <b>twice</b>\u0007', notePrivate: false });
   await addStop(user, trip, 0, { title: 'No pin' });
   await user.post(`/trips/${trip.id}/ideas`, { title: 'Lido', type: 'other', lat: -41.5, lng: 12, note: 'Private' });
-  const words = { dayName: (_day, i) => `Day ${i + 1}`, ideasName: 'Ideas', details: () => [] };
-  const groups = placesToExport(await user.get(`/trips/${trip.id}`), words);
-  for (const write of [writeKml, writeGpx]) {
-    const rows = await read('trip', write(trip.title, groups));
+  for (const format of ['kml', 'gpx']) {
+    const reply = await user.raw.get(`/trips/${trip.id}/places.${format}`).responseType('blob').expect(200);
+    assert.match(reply.headers['content-type'], new RegExp(`${format}\\+xml`));
+    const rows = await read('trip', reply.body);
     assert.deepEqual(only(rows, 'title', 'lat', 'lng', 'isDouble'), [
       [title, 41.9, 0, true],
       ['Lido', -41.5, 12, true],
     ]);
-    assert.match(rows[0].note, /^Day 2\nAsk .*twice/);
+    assert.match(rows[0].note, /^Day 2 · Sun, 2 Jun\nNot listed as gluten-free\nAsk .*twice/);
     assert.equal(rows[1].note, 'Ideas');
   }
 });

@@ -6,7 +6,6 @@ import fc from 'fast-check';
 import { writeItinerary } from '../../domain/calendar/writeCalendar.js';
 import { shownStops } from '../../domain/community/masking.js';
 import { addDays } from '../../domain/dates.js';
-import { placesToExport, writeGpx, writeKml } from '../../domain/geo/writePlaces.js';
 import { reelStoryboard } from '../../domain/media/photos.js';
 import { posterOf } from '../../domain/media/poster.js';
 import { STOP_TYPES } from '../../domain/places/places.js';
@@ -186,10 +185,11 @@ async function assertExportsHoldNoBooking({ owner, trip: { id }, home, stops, bo
   const trip = await owner.get(`/trips/${id}`);
   const shown = shownStops(trip, { masks: (await owner.get(`/trips/${id}/publish`)).choices.masks, home });
   const slides = trip.stops.map((stop) => ({ id: 'photo', stop }));
-  const pins = placesToExport(trip, { dayName: ({ date }) => date, ideasName: 'Ideas', details: () => [] });
+  const mapFile = async (format) =>
+    `${(await owner.raw.get(`/trips/${id}/places.${format}`).responseType('blob').expect(200)).body}`;
   const exports = {
-    kml: writeKml(trip.title, pins),
-    gpx: writeGpx(trip.title, pins),
+    kml: await mapFile('kml'),
+    gpx: await mapFile('gpx'),
     poster: JSON.stringify(posterOf(trip, shown)),
     reel: JSON.stringify(reelStoryboard(trip, slides)),
     calendar: writeItinerary(trip, 0).replaceAll('\r\n ', ''),

@@ -27,6 +27,8 @@ const ROWS = {
   'post /trips/:id/drive-food': [READ, { body: ({ days, stops }) => ({ line: [stops, stops], date: days.date }) }],
   'post /trips/:id/duplicate': [[201, 201, 201], { body: () => ({ startDate: '2031-06-01' }) }],
   'post /trips/:id/ideas/read': [EDIT, { body: () => ({ text: 'Pantheon' }) }],
+  'get /trips/:id/places.kml': [READ],
+  'get /trips/:id/places.gpx': [READ],
   'get /trips/:id/coverage': [READ],
   'post /trips/:id/coverage/retry': [READ],
   'patch /days/:id': [EDIT, { body: () => ({ note: 'Early start' }) }],

@@ -1,5 +1,7 @@
 // A trip's pins as GPX and KML, for other maps apps.
 import { publicTitle } from '../community/masking.js';
+import { createClaimTexts } from '../i18n/claimTexts.js';
+import { createStopTexts, needsWarningLine } from '../i18n/stopTexts.js';
 import { stopsByDay } from '../trips/ordering.js';
 import { isFoodStop, stopState } from '../trips/stopState.js';
 import { hasLocation } from './points.js';
@@ -9,23 +11,38 @@ const MOST_FOLDERS = 10;
 // Organic Maps knows these styles by their names. KML writes a colour as opacity, blue, green and red.
 const STYLES = { 'placemark-green': 'ff1e7a3f', 'placemark-blue': 'ffd18802' };
 
+/** A claim leaves the app with its source, its date and the notice, as it is shown in it. */
+function claimLines({ claim, claimIsFor }, wording) {
+  if (!claim) return [];
+  const { t } = wording;
+  const { level, origin, doubt } = createClaimTexts(wording).claimTexts(claim);
+  const isFor = claimIsFor && t('lists.export.listedAs', { name: claimIsFor });
+  return [isFor, level, origin, doubt, origin && t('common.gluten.notice')];
+}
+
 /**
  * The stops of each day and then the ideas, as groups of `{ name, places }`. As in the calendar file, private notes,
  * booking details and where a journey ends are left out, since maps get shared. So is whatever has no pin.
- * `words` has `dayName(day, index)`, `ideasName` and `details(state)`, which gives lines about a stop's state.
  */
-export function placesToExport(trip, words, hoursByPlace) {
+function groupsOf(trip, wording, hoursByPlace) {
+  const { t, shortDay, clockText } = wording;
+  const { warningText } = createStopTexts(wording);
   function placeOf(stop, groupName) {
     const state = stopState(trip, stop, hoursByPlace);
     const { lat, lng, address } = state.where ?? stop;
-    const lines = [groupName, stop.activity, address, ...words.details(state), !stop.notePrivate && stop.note];
-    const description = lines.filter(Boolean).join('\n');
+    const when = [groupName, state.date && stop.time && clockText(stop.time)].filter(Boolean).join(' · ');
+    const facts = [when, stop.activity, address, needsWarningLine(state) && warningText(state)];
+    const description = [...facts, ...claimLines(state, wording), !stop.notePrivate && stop.note]
+      .filter(Boolean)
+      .join('\n');
     return { name: publicTitle(stop), description, lat, lng, type: stop.type, isFood: isFoodStop(stop) };
   }
   const group = (name, stops) => ({ name, places: stops.map((stop) => placeOf(stop, name)).filter(hasLocation) });
   const byDay = stopsByDay(trip.days, trip.stops);
-  const days = trip.days.map((day, i) => group(words.dayName(day, i), byDay.get(day.id)));
-  return [...days, group(words.ideasName, trip.ideas)].filter(({ places }) => places.length > 0);
+  const days = trip.days.map(({ id, date }, i) =>
+    group(t('lists.export.day', { number: i + 1, date: shortDay(date) }), byDay.get(id)),
+  );
+  return [...days, group(t('lists.export.ideas'), trip.ideas)].filter(({ places }) => places.length > 0);
 }
 
 const NOT_IN_XML = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
@@ -40,7 +57,7 @@ const degrees = (value) => value.toFixed(6);
 
 const xmlFile = (lines) => ['<?xml version="1.0" encoding="UTF-8"?>', ...lines, ''].join('\n');
 
-export function writeGpx(title, groups) {
+function writeGpx(title, groups) {
   const waypoint = ({ name, description, lat, lng, type }) =>
     `<wpt lat="${degrees(lat)}" lon="${degrees(lng)}">${element('name', name)}${element('desc', description)}${element('type', type)}</wpt>`;
   return xmlFile([
@@ -62,7 +79,7 @@ const placemark = ({ name, description, lat, lng, isFood }) =>
     '</Placemark>',
   ].join('');
 
-export function writeKml(title, groups) {
+function writeKml(title, groups) {
   const style = ([id, colour]) => `<Style id="${id}"><IconStyle><color>${colour}</color></IconStyle></Style>`;
   const folder = ({ name, places }) => [`<Folder>${element('name', name)}`, ...places.map(placemark), '</Folder>'];
   const oneFolder = { name: title, places: groups.flatMap(({ places }) => places) };
@@ -73,4 +90,17 @@ export function writeKml(title, groups) {
     ...(groups.length > MOST_FOLDERS ? [oneFolder] : groups).flatMap(folder),
     '</Document></kml>',
   ]);
+}
+
+const FORMATS = {
+  kml: { write: writeKml, mimeType: 'application/vnd.google-earth.kml+xml' },
+  gpx: { write: writeGpx, mimeType: 'application/gpx+xml' },
+};
+
+export const MAP_FORMATS = Object.keys(FORMATS);
+
+/** The file's `name`, `mimeType` and `text`. `wording` has a reader's `t` and formats, and `hoursByPlace` is as for `stopState`. */
+export function mapFileOf(trip, format, wording, hoursByPlace) {
+  const { write, mimeType } = FORMATS[format];
+  return { name: `${trip.title}.${format}`, mimeType, text: write(trip.title, groupsOf(trip, wording, hoursByPlace)) };
 }

@@ -1,6 +1,7 @@
+import { MAP_FORMATS } from '../../../domain/geo/writePlaces.js';
 import { listInput } from '../../../domain/schemas/lists.js';
 import * as lists from '../controllers/lists.controller.js';
-import { post } from '../http/serveRoute.js';
+import { get, post } from '../http/serveRoute.js';
 
 export default [
   post('/trips/:id/ideas/read', lists.read, {
@@ -11,4 +12,11 @@ export default [
     orJson: true,
     transaction: false,
   }),
+  ...MAP_FORMATS.map((format) =>
+    get(`/trips/:id/places.${format}`, lists.sendMapFile(format), {
+      summary: `The pins of the trip’s stops and ideas as ${format.toUpperCase()}, without private notes or booking details.`,
+      trip: { action: 'read' },
+      raw: true,
+    }),
+  ),
 ];
