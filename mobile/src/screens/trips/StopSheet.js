@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Linking } from 'react-native';
-import { hasLocation } from '../../../../domain/geo/points.js';
 import { isJourney } from '../../../../domain/trips/journeys.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { can } from '../../../../domain/trips/members.js';
@@ -12,28 +10,14 @@ import { dayTitle } from '../../components/trips/DayPills';
 import { NoteLine, StopClaim } from '../../components/trips/StopSummary';
 import { useTranslation } from '../../i18n';
 import { stopKicker } from '../../i18n/stopTexts';
-import { openInMapsApp } from '../../services/otherApps';
 import { tripActions, useSync } from '../../sync';
 import { HoursLine } from '../../components/meals/HoursLine';
 import { StopPhotos } from '../../components/photos/StopPhotos';
 import { FoodStopButtons, PlanB, StopDining } from '../../components/meals/StopDining';
-import {
-  ArrowDown,
-  ArrowUp,
-  CalendarDays,
-  CircleCheck,
-  Info,
-  Link,
-  Map as MapIcon,
-  MapPin,
-  Navigation,
-  Pencil,
-  Ticket,
-  Trash,
-  Truck,
-} from '../../theme/icons';
+import { ArrowDown, ArrowUp, CalendarDays, CircleCheck, Lightbulb, MapPin, Pencil, Trash } from '../../theme/icons';
 import { ActionGrid } from './ActionGrid';
-import { deleteWithUndo } from './tripChanges';
+import { StopLink, venueActions } from './stopLinks';
+import { deleteWithUndo, moveToIdeasWithUndo } from './tripChanges';
 import { StopBooking, StopTimes } from './StopBooking';
 import { StopChangeNotice } from './StopChangeNotice';
 
@@ -43,8 +27,6 @@ const showsHours = (stop, place, state) =>
   !state.source &&
   !place?.hidden &&
   (isFoodStop(stop) || stop.type === 'grocery' || Boolean(place?.openingHours));
-
-const siteOf = (link) => link.replace(/^https?:\/\/(www\.)?([^/?#]*).*/i, '$2');
 
 export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   const { t } = useTranslation();
@@ -89,12 +71,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
       action(stop.visited ? 'trips.stop.markUnvisited' : 'trips.stop.markVisited', CircleCheck, () =>
         edit({ visited: !stop.visited }),
       ),
-    place && action('trips.stop.placeDetails', Info, open('Place', { placeId: place.id, tripId: trip.id })),
-    stop.eventId && action('trips.stop.eventDetails', Ticket, open('Event', { eventId: stop.eventId })),
-    stop.truckStopId && action('meals.truckDetails', Truck, open('TruckStop', { truckStopId: stop.truckStopId })),
-    hasLocation(stop) && action('trips.stop.showOnMap', MapIcon, onShowOnMap),
-    (hasLocation(where) || where.address) &&
-      action('trips.stop.openInMaps', Navigation, () => openInMapsApp(where, stop.title).catch(toastError)),
+    ...venueActions({ trip, stop, state, open, onShowOnMap }),
   ];
   const rearranging = [
     editable && stop.orderIndex > 0 && action('trips.stop.moveUp', ArrowUp, moveBy(-1), 'brown'),
@@ -102,6 +79,13 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
     editable &&
       trip.days.length > 1 &&
       action('trips.stop.moveToDay', CalendarDays, () => setChoosingDay(true), 'brown'),
+    editable &&
+      action(
+        'ideas.moveTo',
+        Lightbulb,
+        thenClose(() => moveToIdeasWithUndo(trip.id, stop).catch(toastError)),
+        'brown',
+      ),
     editable &&
       action(
         'common.delete',
@@ -121,13 +105,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
       <StopTimes trip={trip} stop={stop} />
       <StopBooking stop={stop} onDone={onClose} />
       <NoteLine note={stop.note} notePrivate={stop.notePrivate} />
-      {stop.link ? (
-        <ListRow
-          icon={Link}
-          title={t('meals.openLink', { site: siteOf(stop.link) })}
-          onPress={() => Linking.openURL(stop.link).catch(toastError)}
-        />
-      ) : null}
+      <StopLink stop={stop} />
       {isFoodStop(stop) && <PlanB trip={trip} stop={stop} date={state.date} onDone={onClose} />}
       <ActionGrid actions={actions.filter(Boolean)} />
       <StopDining trip={trip} stop={stop} date={state.date} onDone={onClose} />

@@ -18,7 +18,7 @@ import {
 } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { space } from '../../../theme';
-import { CalendarPlus, Lightbulb, Plus, Search } from '../../../theme/icons';
+import { CalendarPlus, FileUp, Lightbulb, Plus, Search } from '../../../theme/icons';
 import { useShownTrip } from '../shownTrip';
 import { HeartButton } from './HeartButton';
 import { IdeaDays } from './IdeaDays';
@@ -66,6 +66,14 @@ function Starts({ tripId }) {
         title={t('ideas.add')}
         style={styles.start}
         onPress={() => navigation.navigate('AddStop', { tripId, to: 'ideas' })}
+      />
+      <Button
+        small
+        kind="secondary"
+        icon={FileUp}
+        title={t('lists.open')}
+        style={styles.start}
+        onPress={() => navigation.navigate('IdeaImport', { tripId })}
       />
     </Row>
   );
