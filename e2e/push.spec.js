@@ -1,16 +1,6 @@
 import { HOUR_MS, toInstant } from '../domain/dates.js';
 import { expect, test } from './support/fixtures.js';
-
-/** A headless browser has no notification tray, so this stands in for it and keeps what it is given. */
-function keepNotifications() {
-  globalThis.notified = [];
-  globalThis.Notification = class {
-    static permission = 'granted';
-    constructor(title, { body }) {
-      globalThis.notified.push({ title, body });
-    }
-  };
-}
+import { keepNotifications } from './support/notifications.js';
 
 test('acceptance 9: a truck 2 km from home is pushed once and stored as an alert', async ({ phone, account }) => {
   const [neighbour, poster] = [await account(), await account()];

@@ -25,6 +25,8 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: false }),
   getLastNotificationResponse: () => null,
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getAllScheduledNotificationsAsync: async () => [],
+  cancelAllScheduledNotificationsAsync: async () => {},
   dismissAllNotificationsAsync: async () => {},
 }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

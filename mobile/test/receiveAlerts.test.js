@@ -5,7 +5,11 @@ import { navigationRef } from '../src/navigation/actions';
 import { createLocalPushChannel } from './support/localPushChannel';
 import { renderInApp } from './support/render';
 
-jest.mock('expo-notifications', () => ({ setNotificationHandler() {}, dismissAllNotificationsAsync() {} }));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler() {},
+  cancelAllScheduledNotificationsAsync() {},
+  dismissAllNotificationsAsync() {},
+}));
 jest.mock('../src/services/backgroundTask', () => jest.requireActual('../src/services/backgroundTask.web.js'));
 
 test('an opened notification lands on its subject once the screens are ready, and is marked read', async () => {

@@ -7,6 +7,7 @@ import { api } from './client';
 
 export const ALERTS = ['alerts'];
 export const WISHLIST = ['wishlist'];
+export const INTERESTS = ['events', 'interests'];
 const QUIET_HOURS = ['quiet-hours'];
 
 // New alerts also arrive through the push channel; this catches changes and quiet hours.

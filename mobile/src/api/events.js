@@ -28,7 +28,7 @@ export function useEventOrCopy(eventId) {
 export const useCityEvents = (cityId) =>
   useQuery({
     queryKey: ['events', 'city', cityId],
-    queryFn: () => api.get('/events', { cityId, limit: 100 }),
+    queryFn: () => api.get('/events', { cityId, dates: 'next', limit: 100 }),
     staleTime: 0,
   });
 
@@ -45,7 +45,7 @@ export function useSaveEvent(eventId) {
     api.post('/events', input).catch((error) => {
       if (error.code === 'outcome_unknown') mayBePosted.current = true;
       if (error.code !== 'already_saved') throw error;
-      return api.patch(`/events/${error.earlier.id}`, input);
+      return api.patch(`/events/${error.earlier.id}?dates=following`, input);
     });
 
   async function findDuplicate(input) {
@@ -54,8 +54,9 @@ export function useSaveEvent(eventId) {
     return (await api.send('post', '/events/duplicates', input)).items[0];
   }
 
-  async function save(input) {
-    const saved = await (eventId ? api.patch(`/events/${eventId}`, input) : post(input));
+  /** For a series, `dates` is `this` or `following`. */
+  async function save(input, dates) {
+    const saved = await (eventId ? api.patch(`/events/${eventId}?dates=${dates}`, input) : post(input));
     refreshEventLists(client);
     return saved;
   }
@@ -64,6 +65,6 @@ export function useSaveEvent(eventId) {
 
 export function useCancelEvent(eventId, { onError }) {
   const client = useQueryClient();
-  const mutationFn = () => api.post(`/events/${eventId}/cancel`);
+  const mutationFn = (dates) => api.post(`/events/${eventId}/cancel?dates=${dates}`);
   return useMutation({ mutationFn, onSuccess: () => refreshEventLists(client), onError });
 }

@@ -36,7 +36,7 @@ async function search(area, filters, signal) {
       openNow: filters.openNow || null,
       hours: true,
     }),
-    wantsEvents(filters) ? list('/events', { from: filters.from, to: filters.to }) : NOTHING,
+    wantsEvents(filters) ? list('/events', { from: filters.from, to: filters.to, dates: 'next' }) : NOTHING,
     wantsTrucks(filters) ? list('/truck-stops', { gfLevel }) : NOTHING,
   ]);
   return {

@@ -1,8 +1,11 @@
+import { repeatsText } from '../../../domain/events/wording.js';
 import { i18n } from '.';
 import { timesText } from './format';
 
 export const alertDetail = (alert) =>
-  [alert.localStart ? timesText(alert) : i18n.t(`alerts.kinds.${alert.kind}`), alert.where].filter(Boolean).join(' · ');
+  [alert.localStart ? timesText(alert) : i18n.t(`alerts.kinds.${alert.kind}`), repeatsText(alert, i18n.t), alert.where]
+    .filter(Boolean)
+    .join(' · ');
 
 /** Why the alert came or, for an event that has since left that city, where it went. */
 export function alertReason({ reason, reasonName, changes, cityName }) {
@@ -17,9 +20,10 @@ export const alertChanges = ({ status, changes = [] }) =>
     .filter((change) => change !== 'venue' || !changes.includes('city'))
     .map((change) => i18n.t(`alerts.changes.${change}`));
 
-export const subjectScreen = ({ kind, refId }) =>
+/** The alert about a series opens its next date, which is `eventId`. */
+export const subjectScreen = ({ kind, refId, eventId }) =>
   ({
-    event: ['Event', { eventId: refId }],
+    event: ['Event', { eventId: eventId ?? refId }],
     food_truck: ['TruckStop', { truckStopId: refId }],
     new_spot: ['Place', { placeId: refId }],
   })[kind];

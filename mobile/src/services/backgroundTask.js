@@ -1,6 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { createPushChannel } from './pushChannel';
+import { syncReminders } from './reminders';
 import { readToken } from './secureToken';
 import { storage } from './storage';
 import { USER_KEY } from '../store/session';
@@ -13,7 +14,11 @@ const EVERY_MINUTES = 15;
 TaskManager.defineTask(FETCH_ALERTS, async () => {
   try {
     const [token, user] = await Promise.all([readToken(), storage.getItem(USER_KEY)]);
-    if (token && user) await createPushChannel({ token, userId: JSON.parse(user).id }).drain();
+    if (token && user) {
+      const session = { token, userId: JSON.parse(user).id };
+      await createPushChannel(session).drain();
+      await syncReminders(session);
+    }
     return BackgroundTask.BackgroundTaskResult.Success;
   } catch {
     return BackgroundTask.BackgroundTaskResult.Failed;

@@ -47,6 +47,34 @@ export async function showNotification({ id, title, body, data }) {
   });
 }
 
+export const remindsWhileClosed = true;
+
+/** The system shows it at `atMs`, even with the app closed or after a restart. */
+export async function scheduleNotification({ id, title, body, data, atMs }) {
+  await ensureChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    // iOS gives a date trigger back as an interval, so the moment is kept in the data too.
+    content: { title, body, data: { ...data, atMs } },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: atMs, channelId: CHANNEL_ID },
+  });
+}
+
+/** What is still to be shown, as `{ id, title, body, atMs }`. */
+export const listScheduled = async () =>
+  (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier, content: { title, body, data } }) => ({
+    id: identifier,
+    title,
+    body,
+    atMs: data?.atMs,
+  }));
+
+/** Whether it is still to be shown or already in the tray. */
+export async function takeBackNotification(id) {
+  await Notifications.cancelScheduledNotificationAsync(id);
+  await Notifications.dismissNotificationAsync(id);
+}
+
 /** Also reports the notification that started the app, once. */
 export function onNotificationOpened(handler) {
   function open(response) {
@@ -59,4 +87,7 @@ export function onNotificationOpened(handler) {
   return () => subscription.remove();
 }
 
-export const clearNotifications = () => Notifications.dismissAllNotificationsAsync();
+export async function clearNotifications() {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}

@@ -30,7 +30,7 @@ export function createPushChannel({ token, userId }) {
         id: alert.id,
         title: alert.title,
         body,
-        data: { id: alert.id, kind: alert.kind, refId: alert.refId },
+        data: { id: alert.id, kind: alert.kind, refId: alert.refId, eventId: alert.eventId },
       });
     }
     await storage.setItem(shownKey, JSON.stringify([...shown, alert.id].slice(-REMEMBERED)));

@@ -129,6 +129,7 @@ export { default as Soup } from 'lucide-react-native/icons/soup';
 export { default as Sparkles } from 'lucide-react-native/icons/sparkles';
 export { default as Split } from 'lucide-react-native/icons/split';
 export { default as SquareParking } from 'lucide-react-native/icons/square-parking';
+export { default as Star } from 'lucide-react-native/icons/star';
 export { default as StickyNote } from 'lucide-react-native/icons/sticky-note';
 export { default as Store } from 'lucide-react-native/icons/store';
 export { default as Ticket } from 'lucide-react-native/icons/ticket';

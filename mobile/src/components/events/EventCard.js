@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatDate } from '../../../../domain/dates.js';
+import { repeatsText } from '../../../../domain/events/wording.js';
 import { datePart } from '../../../../domain/localTime.js';
 import { useTranslation } from '../../i18n';
 import { timesText } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../theme';
-import { Clock, MapPin } from '../../theme/icons';
+import { Clock, MapPin, RefreshCw } from '../../theme/icons';
 import { Badge, Card, Meta, Row, Stack, Text } from '..';
 
 const STATUS_LOOKS = {
@@ -22,6 +23,7 @@ export function StatusBadge({ status }) {
 }
 
 export function EventCard({ event }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const date = datePart(event.localStart);
@@ -38,6 +40,7 @@ export function EventCard({ event }) {
         <Stack grow gap="xs">
           <Text variant="strong">{event.title}</Text>
           <Meta icon={Clock}>{timesText(event)}</Meta>
+          {event.repeats ? <Meta icon={RefreshCw}>{repeatsText(event, t)}</Meta> : null}
           {where ? <Meta icon={MapPin}>{where}</Meta> : null}
           <StatusBadge status={event.status} />
         </Stack>

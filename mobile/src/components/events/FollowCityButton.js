@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { followCity, unfollowCity, useWishlist, WISHLIST } from '../../api/alerts';
 import { useCity } from '../../api/places';
 import { useTranslation } from '../../i18n';
 import { askToNotify } from '../../services/notifier';
 import { Bell, BellRing } from '../../theme/icons';
-import { Button, toastError, toastWithUndo } from '..';
+import { Button, toast, toastError, toastWithUndo } from '..';
 import { MAY_NOTIFY } from './PermissionNotice';
 
 /** The wishlist, with `toggle.mutate(cityId)` to follow or unfollow. */
@@ -34,11 +35,22 @@ export function useFollowing() {
   return { wishlist, follows: (cityId) => Boolean(entryOf(cityId)), toggle };
 }
 
-export function FollowCityButton({ cityId, style }) {
+/** Following sends no alert for what a city already has, so this offers it at once, unless the screen `listsEvents`. */
+export function FollowCityButton({ cityId, listsEvents, style }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { follows, toggle } = useFollowing();
   const city = useCity(cityId).data?.name ?? t('alerts.city.thisCity');
   const following = follows(cityId);
+
+  function offerEvents(followed) {
+    if (listsEvents || !followed?.eventCount) return;
+    toast(t('feeds.whatsOn.followed', { count: followed.eventCount, city: followed.cityName }), {
+      title: t('feeds.whatsOn.see'),
+      onPress: () => navigation.navigate('City', { cityId }),
+    });
+  }
+
   return (
     <Button
       small
@@ -46,7 +58,7 @@ export function FollowCityButton({ cityId, style }) {
       icon={following ? BellRing : Bell}
       title={t(following ? 'alerts.city.following' : 'alerts.city.follow', { city })}
       busy={toggle.isPending}
-      onPress={() => toggle.mutate(cityId)}
+      onPress={() => toggle.mutate(cityId, { onSuccess: offerEvents })}
       style={style}
     />
   );

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { MINUTE_MS } from '../../../../domain/dates.js';
-import { markAlertsRead, moveQuietHours, refreshAlerts, sharePosition } from '../../api/alerts';
+import { INTERESTS, markAlertsRead, moveQuietHours, refreshAlerts, sharePosition } from '../../api/alerts';
 import { subjectScreen } from '../../i18n/alertText';
 import { navigateWhenReady } from '../../navigation/actions';
 import { startBackgroundAlerts, stopBackgroundAlerts } from '../../services/backgroundTask';
@@ -11,6 +11,7 @@ import { createPushChannel } from '../../services/pushChannel';
 import { useSession } from '../../store/session';
 
 const DRAIN_EVERY_MS = 8000;
+const REMINDERS_EVERY_MS = { some: MINUTE_MS, none: 15 * MINUTE_MS };
 const LOCATE_EVERY_MS = 15 * MINUTE_MS;
 
 /** Only with permission that was already given, and only while the app is in front. */
@@ -30,6 +31,14 @@ export function ReceiveAlerts({ createChannel = createPushChannel }) {
     queryKey: ['outbox', userId],
     queryFn: () => channel.drain().then(() => null),
     refetchInterval: DRAIN_EVERY_MS,
+    staleTime: 0,
+  });
+  useQuery({
+    queryKey: [...INTERESTS, 'reminders', userId],
+    queryFn: async () => (await import('../../services/reminders')).syncReminders({ token, userId }),
+    refetchInterval: ({ state }) => REMINDERS_EVERY_MS[state.data === 0 ? 'none' : 'some'],
+    // A browser tab that is not in front can still notify.
+    refetchIntervalInBackground: true,
     staleTime: 0,
   });
   useQuery({

@@ -4,6 +4,7 @@ import { Card, Page, stopIcon, SwitchRow, Text, toastError } from '../../compone
 import { PermissionNotice } from '../../components/events/PermissionNotice';
 import { useTranslation } from '../../i18n';
 import { setUser, useUser } from '../../store/session';
+import { CalendarAddress } from './CalendarAddress';
 import { FollowedCities } from './FollowedCities';
 import { HomeArea } from './HomeArea';
 import { QuietHours } from './QuietHours';
@@ -44,6 +45,7 @@ export default function AlertSettingsScreen() {
       </Card>
       <HomeArea user={user} onChange={save.mutate} />
       <FollowedCities />
+      <CalendarAddress />
       <QuietHours />
       <Text variant="meta">{t('alerts.settings.limits')}</Text>
     </Page>

@@ -27,7 +27,7 @@ import { alertChanges, alertDetail, alertReason, subjectScreen } from '../../i18
 import { shortDay } from '../../i18n/format';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
-import { Bell, CheckCheck, Settings2 as Settings, WifiOff } from '../../theme/icons';
+import { Bell, CheckCheck, Settings2 as Settings, Star, WifiOff } from '../../theme/icons';
 import { FollowedCities } from './FollowedCities';
 
 const CITIES_SHOWN = 3;
@@ -124,6 +124,7 @@ export default function AlertsScreen({ navigation }) {
           onPress={() => markAlertsRead(client).catch(toastError)}
         />
       )}
+      <RoundButton icon={Star} label={t('feeds.interested.open')} onPress={() => navigation.navigate('Interested')} />
       <RoundButton icon={Settings} label={t('alerts.settings.title')} onPress={openSettings} />
     </>
   );

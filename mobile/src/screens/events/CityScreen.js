@@ -39,7 +39,7 @@ export default function CityScreen({ route, navigation }) {
         />
       }
     >
-      <FollowCityButton cityId={cityId} />
+      <FollowCityButton listsEvents cityId={cityId} />
       <Text variant="heading">{t('alerts.city.events')}</Text>
       <Loaded query={events}>
         {({ items }) =>

@@ -15,6 +15,7 @@ import {
   Notice,
   Page,
   Row,
+  SwitchRow,
   TextField,
   TimeField,
 } from '../../components';
@@ -24,6 +25,7 @@ import { useForm } from '../../hooks/useForm';
 import { i18n, useTranslation } from '../../i18n';
 import { timesText } from '../../i18n/format';
 import { leaveScreen } from '../../navigation/actions';
+import { RepeatFields } from './RepeatFields';
 
 export default function EventEditorScreen({ route, navigation }) {
   const { eventId, cityId, lat, lng } = route.params ?? {};
@@ -56,10 +58,14 @@ const valuesOf = (event = {}) => ({
   endsAt: momentOf(event.localEnd),
   description: event.description ?? '',
   link: event.link ?? '',
+  repeats: null,
+  repeatUntil: null,
+  changesLater: false,
 });
 
-const toInput = ({ venue, startsAt, endsAt, link, ...unchanged }) => ({
+const toInput = ({ venue, startsAt, endsAt, link, repeatUntil, ...unchanged }) => ({
   ...unchanged,
+  repeatUntil: (unchanged.repeats && repeatUntil) || null,
   link: typedLink(link),
   placeId: venue?.place?.id ?? null,
   startsAt: `${startsAt.date}T${startsAt.time}`,
@@ -105,10 +111,10 @@ function EventForm({ event, city, near, navigation }) {
       confirmLabel: t('events.editor.postAnyway'),
     });
 
-  async function onSubmit(input) {
+  async function onSubmit(input, { changesLater }) {
     const duplicate = await findDuplicate(input);
     if (duplicate && !(await askToPostAnyway(duplicate))) return;
-    const saved = await save(input);
+    const saved = await save(input, changesLater ? 'following' : 'this');
     if (event) leaveScreen(navigation);
     else navigation.replace('Event', { eventId: saved.id });
   }
@@ -169,6 +175,8 @@ function EventForm({ event, city, near, navigation }) {
         value={{ ...endsAt, date: endsAt.date ?? startsAt.date }}
         onChange={moveEnd}
       />
+      {!event && <RepeatFields form={form} />}
+      {event?.seriesId && <SwitchRow title={t('events.series.changeLater')} {...form.field('changesLater')} />}
       <Notice message={t(event ? 'events.editor.changeHint' : 'events.editor.hint')} />
       <TextField multiline label={t('events.editor.description')} {...form.field('description')} />
       <TextField

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
+import { eventSourceText, repeatsText } from '../../../../domain/events/wording.js';
 import { useCancelEvent, useEventOrCopy } from '../../api/events';
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   RoundButton,
   SafetyNotice,
   Text,
+  toast,
   toastError,
 } from '../../components';
 import { ReportButton } from '../../components/community/ReportButton';
@@ -19,33 +21,36 @@ import { FollowCityButton } from '../../components/events/FollowCityButton';
 import { VenueCard } from '../../components/places/VenueCard';
 import { i18n, useTranslation } from '../../i18n';
 import { fullDate, timesText, zoneText } from '../../i18n/format';
-import { Clock, Link, Pencil, Users, WifiOff } from '../../theme/icons';
+import { shareLink } from '../../services/share';
+import { useUser } from '../../store/session';
+import { Clock, Link, Pencil, RefreshCw, Share2, Users, WifiOff } from '../../theme/icons';
 import { AddEventToTrip } from './AddEventToTrip';
+import { InterestButton } from './InterestButton';
+import { OtherDates } from './OtherDates';
 
 // The page's heading is cut at two lines.
 const FITS_HEADING = 32;
 
-const sourceText = (event) =>
-  event.source === 'community'
-    ? i18n.t('common.gluten.source.community')
-    : i18n.t('events.imported', { name: event.sourceName || i18n.t('events.anAssociation') });
+const share = ({ title, url }) =>
+  shareLink({ title, url }).then((copied) => copied && toast(i18n.t('events.linkCopied')), toastError);
 
 export default function EventScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { eventId } = route.params;
+  const signedIn = Boolean(useUser());
   const query = useEventOrCopy(eventId);
   const cancel = useCancelEvent(eventId, { onError: toastError });
   const event = query.data;
   if (!event) return <LoadingPage title={t('alerts.kinds.event')} query={query} />;
 
-  async function askToCancel() {
+  async function askToCancel(dates, confirmLabel) {
     const question = {
       title: t('events.cancelTitle'),
       message: t('events.cancelMessage'),
-      confirmLabel: t('events.cancel'),
+      confirmLabel,
       cancelLabel: t('events.keep'),
     };
-    if (await confirm({ ...question, destructive: true })) cancel.mutate();
+    if (await confirm({ ...question, destructive: true })) cancel.mutate(dates);
   }
 
   const isOn = event.status === 'scheduled';
@@ -56,12 +61,27 @@ export default function EventScreen({ route, navigation }) {
       onPress={() => navigation.navigate('EventEditor', { eventId })}
     />
   );
+  const actions = (
+    <>
+      {event.url && !event.hidden && (
+        <RoundButton icon={Share2} label={t('events.share')} onPress={() => share(event)} />
+      )}
+      {isOn && event.mine && edit}
+    </>
+  );
+  const cancelButton = (dates, title) => (
+    <Button kind="danger" title={title} busy={cancel.isPending} onPress={() => askToCancel(dates, title)} />
+  );
+  const hasLaterDates = event.otherDates?.some(
+    (date) => date.status === 'scheduled' && date.localStart > event.localStart,
+  );
+  const signIn = <Button title={t('events.signIn')} onPress={() => navigation.navigate('SignIn')} />;
   return (
     <Page
       kicker={[t('alerts.kinds.event'), event.cityName].filter(Boolean).join(' · ')}
       title={event.title}
-      actions={isOn && event.mine && edit}
-      footer={isOn && <AddEventToTrip event={event} />}
+      actions={actions}
+      footer={isOn && (signedIn ? <AddEventToTrip event={event} /> : signIn)}
     >
       {query.error && <Notice icon={WifiOff} message={t('explore.cachedCopy')} />}
       {!isOn && (
@@ -73,9 +93,10 @@ export default function EventScreen({ route, navigation }) {
       <Card>
         {event.title.length > FITS_HEADING && <Text variant="strong">{event.title}</Text>}
         <ListRow icon={Clock} title={timesText(event)} detail={zoneText(event)} />
+        {event.repeats ? <ListRow icon={RefreshCw} title={repeatsText(event, t)} /> : null}
         <ListRow
           icon={Users}
-          title={sourceText(event)}
+          title={eventSourceText(event, t)}
           detail={t('events.posted', { date: fullDate(deviceDate(event.createdAt)) })}
         />
         {event.link ? (
@@ -88,6 +109,8 @@ export default function EventScreen({ route, navigation }) {
         ) : null}
         {event.description ? <Text selectable>{event.description}</Text> : null}
       </Card>
+      {signedIn && <InterestButton event={event} />}
+      <OtherDates dates={event.otherDates} />
       <VenueCard
         place={{
           id: event.id,
@@ -99,11 +122,10 @@ export default function EventScreen({ route, navigation }) {
         }}
       />
       <SafetyNotice />
-      {event.cityId && <FollowCityButton cityId={event.cityId} />}
-      {isOn && event.mine && (
-        <Button kind="danger" title={t('events.cancel')} busy={cancel.isPending} onPress={askToCancel} />
-      )}
-      {!event.mine && <ReportButton targetType="event" targetId={eventId} />}
+      {signedIn && event.cityId && <FollowCityButton cityId={event.cityId} />}
+      {isOn && event.mine && cancelButton('this', t(event.seriesId ? 'events.series.cancelOne' : 'events.cancel'))}
+      {event.mine && hasLaterDates && cancelButton('following', t('events.series.cancelLater'))}
+      {signedIn && !event.mine && <ReportButton targetType="event" targetId={eventId} />}
     </Page>
   );
 }

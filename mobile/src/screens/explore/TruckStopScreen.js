@@ -1,4 +1,5 @@
-import { datePart, timePart } from '../../../../domain/localTime.js';
+import { stopFieldsFromTruck } from '../../../../domain/events/whatsOn.js';
+import { datePart } from '../../../../domain/localTime.js';
 import { truckAsPlace, truckPhase } from '../../../../domain/places/truckStops.js';
 import { useTruckStop } from '../../api/explore';
 import { Badge, Button, Card, ListRow, LoadingPage, Notice, Page } from '../../components';
@@ -19,19 +20,10 @@ export default function TruckStopScreen({ route, navigation }) {
   const truckStop = query.data;
   if (!truckStop) return <LoadingPage title={t('common.stopTypes.food_truck')} query={query} />;
 
-  const { id, truckName, lat, lng, address, localStart } = truckStop;
+  const { id, truckName, localStart } = truckStop;
   const place = truckAsPlace(truckStop);
   const phase = truckPhase(truckStop, serverNow());
-  const stop = {
-    type: 'food_truck',
-    title: truckName,
-    lat,
-    lng,
-    address,
-    time: timePart(localStart),
-    truckStopId: id,
-    truckStop,
-  };
+  const stop = { ...stopFieldsFromTruck(truckStop), truckStop };
   const addToTrip = () => navigation.navigate('AddToTrip', { stops: [stop], date: datePart(localStart) });
 
   return (

@@ -9,6 +9,7 @@ import { citiesOfVisits } from '../../../../domain/trips/cityNights.js';
 import { destinationOf } from '../../../../domain/trips/dayCity.js';
 import { useCity } from '../../api/places';
 import { Button, CityField, DateField, LoadingPage, Notice, Page, Row, TextField } from '../../components';
+import { AlreadyOn } from '../../components/events/AlreadyOn';
 import { NewerText, useNewerText } from '../../components/sync/NewerText';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
@@ -178,6 +179,14 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
         hint={(!opened || opened.notePrivate) && t('trips.note.privateHint')}
         {...form.field('note')}
       />
+      {!trip && values.cityId && (
+        <AlreadyOn
+          cityId={values.cityId}
+          cityName={values.destinationCity}
+          startDate={values.startDate}
+          endDate={values.endDate}
+        />
+      )}
       {dateQuestion && <DateChangeSheet {...dateQuestion} />}
     </Page>
   );

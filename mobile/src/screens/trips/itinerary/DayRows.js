@@ -14,6 +14,7 @@ import { NotebookPen, Plus } from '../../../theme/icons';
 import { DayEnd, DayStart, NoLodging } from './DayEnds';
 import { MealCheck } from './MealCheck';
 import { ShortenDay } from './ShortenDay';
+import { WhatsOn } from './WhatsOn';
 
 function DaySummary({ dayId, stopCount }) {
   const { t } = useTranslation();
@@ -84,6 +85,7 @@ export function DayFoot({ row, onOpenStop }) {
         {editable && <ShortenDay day={day} />}
         <Directions day={day} />
       </Row>
+      <WhatsOn day={day} number={number} editable={editable} />
     </>
   );
 }
