@@ -31,9 +31,9 @@ const CITY_WAIT_MS = 3000;
 /** `{ items }` with the town that `text` most likely means, if any. It gives up soon, because a form waits for it. */
 export const findCity = (text) => api.get('/cities', { q: text, limit: 1 }, { timeout: CITY_WAIT_MS });
 
-/** Gluten-free places to suggest within `near.reachKm` of a point. */
-export const usePlacesToAdd = (near) =>
+/** Gluten-free places to suggest within `near.reachKm` of a point, with their hours on `date` if it is given. */
+export const usePlacesToAdd = (near, date) =>
   useQuery({
-    queryKey: ['suggestions', near.lat, near.lng, near.reachKm],
-    queryFn: () => api.get('/places/suggestions', { near: pointText(near), radiusKm: near.reachKm }),
+    queryKey: ['suggestions', near.lat, near.lng, near.reachKm, date],
+    queryFn: () => api.get('/places/suggestions', { near: pointText(near), radiusKm: near.reachKm, date }),
   });

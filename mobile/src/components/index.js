@@ -14,7 +14,6 @@ export { Notice, SafetyNotice } from './ui/Notice';
 export { LoadingPage, Page, useBottomClearance } from './ui/Page';
 export { Pill, PillChoice } from './ui/Pill';
 export { Loaded, LoadFailure, Loading, Placeholder } from './ui/Placeholder';
-export { PlaceRow } from './places/PlaceRow';
 export { Segments } from './ui/Segments';
 export { Sheet } from './ui/Sheet';
 export { stopIcon, StopMarker, stopTypeOptions } from './trips/StopMarker';

@@ -1,6 +1,7 @@
 import { SectionList, StyleSheet } from 'react-native';
 import { useMarkedPlaces } from '../../api/visitReports';
-import { Card, LoadFailure, Loading, Page, Placeholder, PlaceRow, Text, useBottomClearance } from '../../components';
+import { Card, LoadFailure, Loading, Page, Placeholder, Text, useBottomClearance } from '../../components';
+import { PlaceRow } from '../../components/places/PlaceRow';
 import { OwnReportRow } from '../../components/visits/OwnReportRow';
 import { useTranslation } from '../../i18n';
 import { useOwnVisits } from '../../store/visits';

@@ -91,6 +91,8 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
   const needsNights = useSync(() => lacksNights(readTrip(tripId), lodgingId));
   const number = days.findIndex((day) => day.id === dayId) + 1 || days.length;
 
+  const date = days.find((day) => day.id === dayId)?.date;
+
   function renderAdd(venue, fields = stopFieldsOf(venue)) {
     function onAdded(stopId) {
       if (!dayId)
@@ -111,7 +113,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
     const showPlace = venue.place && (() => navigation.navigate('Place', { placeId: venue.place.id, tripId }));
     return (
       <Pinned key={key} spot={spotOf(venue)}>
-        <ResultRow result={venue} end={renderAdd(venue, fields)} onPress={showPlace} />
+        <ResultRow result={venue} when={date && { date }} end={renderAdd(venue, fields)} onPress={showPlace} />
       </Pinned>
     );
   }
@@ -169,7 +171,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
         />
       );
     if (source === 'see') return <SightChoices near={near} renderAdd={renderAdd} />;
-    return <Suggestions tripId={tripId} near={near} plannedIds={plannedIds} renderPlace={renderPlace} />;
+    return <Suggestions tripId={tripId} near={near} date={date} plannedIds={plannedIds} renderPlace={renderPlace} />;
   }
 
   return (

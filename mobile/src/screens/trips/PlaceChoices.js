@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { distanceM } from '../../../../domain/geo/points.js';
+import { oncePerChain } from '../../../../domain/places/chains.js';
+import { compareSuggestions } from '../../../../domain/places/venues.js';
+import { rankByVisits } from '../../../../domain/places/visits.js';
 import { usePlacesToAdd } from '../../api/search';
 import { useDiningGuide } from '../../api/meals';
 import { useSavedPlaces } from '../../api/places';
+import { useTraveller } from '../../api/visits';
 import { Card, Loaded, Placeholder, Text } from '../../components';
 import { NoListings, SearchMapsButton } from '../../components/places/NoListings';
 import { useTranslation } from '../../i18n';
@@ -16,13 +20,19 @@ const withDistance = (place, near) => ({ ...place, distanceM: near && distanceM(
 const nearestFirst = (places, near) =>
   places.map((place) => withDistance(place, near)).sort((a, b) => a.distanceM - b.distanceM);
 
-const dedicatedFirst = (places) =>
-  [...places].sort((a, b) => (b.gfLevel === 'dedicated') - (a.gfLevel === 'dedicated'));
+/** Chooses among the guide's places as the server would. */
+function suggestOffline(places, near, traveller) {
+  const options = nearestFirst(places, near).map((place) => ({ place }));
+  const chosen = oncePerChain(rankByVisits(options, traveller)).slice(0, MOST_SHOWN_OFFLINE);
+  chosen.sort((a, b) => compareSuggestions(a.place, b.place));
+  return rankByVisits(chosen, traveller).map(({ place }) => place);
+}
 
-export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
+export function Suggestions({ tripId, near, date, plannedIds, renderPlace }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = usePlacesToAdd(near);
+  const query = usePlacesToAdd(near, date);
+  const traveller = useTraveller();
   const { data: guide } = useDiningGuide(tripId);
 
   const isNew = (place) => !plannedIds.includes(place.id);
@@ -37,7 +47,7 @@ export function Suggestions({ tripId, near, plannedIds, renderPlace }) {
     return (
       <Card>
         <Text variant="kicker">{t('trips.addStop.kept')}</Text>
-        {dedicatedFirst(nearestFirst(kept.filter(isNew), near).slice(0, MOST_SHOWN_OFFLINE)).map(renderPlace)}
+        {suggestOffline(kept.filter(isNew), near, traveller).map(renderPlace)}
       </Card>
     );
   }
