@@ -35,14 +35,14 @@ const sourceOf = ({ id, source, sourceName, gfNote, gfCheckedOn, sourceDate }, g
 });
 
 /** Who claims what about a place, most cautious first. One that has no other listing is its own only source. */
-function claimSourcesOf(place) {
+function claimSourcesOf(place, settled) {
   if (place.hidden || place.gfLevel === 'unknown') return [];
-  return place.gfSources ?? [sourceOf(place, place.gfLevel)];
+  return settled ?? [sourceOf(place, place.gfLevel)];
 }
 
 /** The fields of a reply that say what is claimed. A hidden place has no claim. */
-export function claimOf(place) {
-  const gfSources = claimSourcesOf(place);
+export function claimOf(place, settledSources = place.gfSources) {
+  const gfSources = claimSourcesOf(place, settledSources);
   return {
     gfLevel: gfSources[0]?.gfLevel ?? 'unknown',
     gfNote: place.hidden ? '' : (gfSources[0] ?? place).gfNote,

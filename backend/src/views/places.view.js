@@ -8,37 +8,45 @@ export const authorFor = (user, { createdBy }) => (createdBy === user.id ? creat
 export const visitsOf = ({ visitsJson }) => (visitsJson ? JSON.parse(visitsJson) : NO_VISITS);
 
 /** A place as anyone may see it, with its venue's one claim. A new column stays private until it is listed here. */
-export const presentPlace = (place) => ({
-  id: place.id,
-  venueId: place.duplicateOf ?? place.id,
-  name: place.name,
-  type: place.type,
-  category: place.category,
-  latinName: place.latinName,
-  brand: place.brand,
-  cuisine: place.cuisine?.split(';') ?? [],
-  diets: place.dietsJson ? JSON.parse(place.dietsJson) : {},
-  lat: place.lat,
-  lng: place.lng,
-  address: place.address,
-  phone: place.phone,
-  website: place.website,
-  openingHours: place.openingHours,
-  source: place.source,
-  sourceName: place.sourceName,
-  sourceDate: place.sourceDate,
-  osmId: place.osmId,
-  checkedOn: place.checkedOn,
-  gfCheckedOn: place.hidden ? null : place.gfCheckedOn,
-  ...claimOf({ ...place, gfSources: place.sourcesJson && JSON.parse(place.sourcesJson) }),
-  visits: visitsOf(place),
-  unconfirmed: place.unconfirmed,
-  hidden: place.hidden,
-  removed: place.removed,
-  reportCount: place.reportCount,
-  createdAt: place.createdAt,
-  ...(place.distanceM !== undefined && { distanceM: place.distanceM }),
-});
+export function presentPlace(place) {
+  const claim = claimOf(place, place.sourcesJson && JSON.parse(place.sourcesJson));
+  // Spreading objects into one this large is slow enough to show in a list of fifty.
+  const shown = {
+    id: place.id,
+    venueId: place.duplicateOf ?? place.id,
+    name: place.name,
+    type: place.type,
+    category: place.category,
+    latinName: place.latinName,
+    brand: place.brand,
+    cuisine: place.cuisine?.split(';') ?? [],
+    diets: place.dietsJson ? JSON.parse(place.dietsJson) : {},
+    lat: place.lat,
+    lng: place.lng,
+    address: place.address,
+    phone: place.phone,
+    website: place.website,
+    openingHours: place.openingHours,
+    source: place.source,
+    sourceName: place.sourceName,
+    sourceDate: place.sourceDate,
+    osmId: place.osmId,
+    checkedOn: place.checkedOn,
+    gfCheckedOn: place.hidden ? null : place.gfCheckedOn,
+    gfLevel: claim.gfLevel,
+    gfNote: claim.gfNote,
+    gfSources: claim.gfSources,
+    gfDisputed: claim.gfDisputed,
+    visits: visitsOf(place),
+    unconfirmed: place.unconfirmed,
+    hidden: place.hidden,
+    removed: place.removed,
+    reportCount: place.reportCount,
+    createdAt: place.createdAt,
+  };
+  if (place.distanceM !== undefined) shown.distanceM = place.distanceM;
+  return shown;
+}
 
 /** Without `visits`, so that a report need not revise every trip that stops there. */
 export function presentPlaceInTrip(place) {
@@ -50,7 +58,7 @@ export function presentPlaceInTrip(place) {
 export function presentPlaceTo(user, place) {
   const createdBy = authorFor(user, place);
   const submitted = { gfLevel: place.ownLevel, gfNote: place.gfNote };
-  return { ...presentPlace(place), createdBy, ...(createdBy && !place.hidden && { submitted }) };
+  return Object.assign(presentPlace(place), { createdBy }, createdBy && !place.hidden && { submitted });
 }
 
 export const presentSavedPlace = (user, { id, createdAt }, place) => ({
