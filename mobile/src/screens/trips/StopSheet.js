@@ -8,6 +8,9 @@ import { useTripHours } from '../../api/meals';
 import { ListRow, Meta, Sheet, toastError } from '../../components';
 import { dayTitle } from '../../components/trips/DayPills';
 import { NoteLine, StopClaim } from '../../components/trips/StopSummary';
+import { IllnessLine } from '../../components/trips/StopWarning';
+import { StopVisits } from '../../components/visits/StopVisits';
+import { asksForReport } from '../../components/visits/venues';
 import { useTranslation } from '../../i18n';
 import { stopKicker } from '../../i18n/stopTexts';
 import { tripActions, useSync } from '../../sync';
@@ -51,6 +54,11 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   };
   const moveBy = (steps) => move({ dayId: stop.dayId, orderIndex: stop.orderIndex + steps });
 
+  async function toggleVisited() {
+    await tripActions.editStop(trip.id, stop.id, { visited: !stop.visited });
+    if (!stop.visited && asksForReport(trip, stop)) open('VisitReport', { tripId: trip.id, stopId: stop.id })();
+  }
+
   if (choosingDay && editable) {
     return (
       <Sheet kicker={t('trips.stop.moveToDay')} title={stop.title} onClose={onClose}>
@@ -69,7 +77,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
     editable && action('common.edit', Pencil, open('StopEditor', { tripId: trip.id, stopId: stop.id })),
     editable &&
       action(stop.visited ? 'trips.stop.markUnvisited' : 'trips.stop.markVisited', CircleCheck, () =>
-        edit({ visited: !stop.visited }),
+        toggleVisited().catch(toastError),
       ),
     ...venueActions({ trip, stop, state, open, onShowOnMap }),
   ];
@@ -98,6 +106,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
   return (
     <Sheet kicker={stopKicker(stop)} title={stop.title} onClose={onClose}>
       <StopClaim state={state} />
+      <IllnessLine state={state} />
       <StopChangeNotice trip={trip} stop={stop} state={state} onDone={onClose} />
       {showsHours(stop, place, state) && <HoursLine hours={state.hours} date={state.date} time={stop.time} />}
       {isFoodStop(stop) && <FoodStopButtons trip={trip} stop={stop} onDone={onClose} />}
@@ -107,6 +116,7 @@ export function StopSheet({ trip, stop, onShowOnMap, onClose }) {
       <NoteLine note={stop.note} notePrivate={stop.notePrivate} />
       <StopLink stop={stop} />
       {isFoodStop(stop) && <PlanB trip={trip} stop={stop} date={state.date} onDone={onClose} />}
+      <StopVisits trip={trip} stop={stop} onDone={onClose} />
       <ActionGrid actions={actions.filter(Boolean)} />
       <StopDining trip={trip} stop={stop} date={state.date} onDone={onClose} />
       <StopPhotos trip={trip} stop={stop} onDone={onClose} />
