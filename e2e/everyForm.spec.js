@@ -206,6 +206,14 @@ const ROWS = {
       (await user.get('/events', { near: '-21.2,-159.78' })).items.filter((event) => event.title === title).length;
     return { page, press: 'Post event', write: ['POST', /events$/], shows: 'Cancel event', stored, once: 1 };
   },
+  async VisitReportForm({ phone, user, account }) {
+    const place = await addPlace(await account(), { name: randomUUID(), ...FAR_AWAY });
+    const page = await phone(user, `/places/${place.id}`);
+    await button(page, /^Report your visit/).click();
+    await page.getByRole('radio', { name: 'Ate and felt fine' }).click();
+    const stored = () => countOf(user, `/places/${place.id}/visit-reports`);
+    return { page, press: 'Save report', write: ['PUT', /visit-report$/], shows: /report is saved/, stored, once: 1 };
+  },
   async ReportScreen({ phone, user, account }) {
     const place = await addPlace(await account(), { name: randomUUID(), ...FAR_AWAY });
     const page = await phone(user, `/report/place/${place.id}`);

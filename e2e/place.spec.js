@@ -55,6 +55,7 @@ test('offline, a trip’s place opens and Mark visited asks which stop, then syn
     .getByRole('dialog')
     .getByRole('button', { name: /^Day 3/ })
     .click();
+  await button(page, 'Skip').click();
   await expect(text(page, /^Day 3 .* Visited$/)).toBeVisible();
 
   await page.unrouteAll();
