@@ -12,9 +12,9 @@ export default {
 
   printedOn: 'This is the plan as it stood on {{date}}. Map and place data © OpenStreetMap contributors.',
   page: 'Page {{number}} of {{count}}',
+  continued: 'Day {{number}} · {{date}}, continued',
   phone: 'Tel. {{phone}}',
   bookingRef: 'Booking reference: {{reference}}',
-  source: 'Source: {{origin}}',
   planB: 'Plan B: {{name}}',
   from: '{{distance}} from {{name}}',
   noPlanB: 'Plan B: we know of no other place with a gluten-free listing nearby.',

@@ -28,17 +28,17 @@ const asPrinted = ({ options }, stop) =>
 
 const latinNameOf = (place, title) => (place?.latinName && !title.includes(place.latinName) ? place.latinName : '');
 
-function contactOf({ t, trip }, stop) {
-  const place = trip.places[stop.placeId];
-  const phone = stop.phone || (!place?.hidden && place?.phone);
-  return dotted(stop.address, phone && t('printing.phone', { phone }));
+const phoneText = ({ t }, phone) => phone && t('printing.phone', { phone }).replaceAll(' ', '\u00A0');
+
+function contactOf(plan, stop) {
+  const place = plan.trip.places[stop.placeId];
+  return dotted(stop.address, phoneText(plan, stop.phone || (!place?.hidden && place?.phone)));
 }
 
-function claimLines(plan, claim, visits, illMonth) {
+function claimLines(plan, claim, { visits, illMonth, kind }) {
   const { level, origin, doubt } = plan.claimTexts(claim);
   return [
-    [origin ? 'claim' : 'caution', level],
-    ['quiet', origin && plan.t('printing.source', { origin })],
+    [origin ? kind : 'caution', dotted(level, origin)],
     ['caution', doubt],
     ['quiet', visits && reportTotal(visits) > 0 && plan.countsText(visits)],
     ['danger', illMonth && plan.illnessText(illMonth)],
@@ -55,15 +55,15 @@ function planBLines(plan, stop, date) {
   const away = t('printing.from', { distance: plan.distanceText(distanceM), name: stop.title });
   return present([
     ['name', dotted(t('printing.planB', { name: place.name }), latinNameOf(place, place.name))],
-    ['quiet', dotted(away, place.address, place.phone && t('printing.phone', { phone: place.phone }))],
-    ...claimLines(plan, place, place.visits, plan.facts.illMonths[place.id]),
+    ['quiet', dotted(away, place.address, phoneText(plan, place.phone))],
+    ...claimLines(plan, place, { visits: place.visits, illMonth: plan.facts.illMonths[place.id], kind: 'quiet' }),
     [hoursState === 'closed' ? 'caution' : 'quiet', plan.hoursText(place.hours, date, stop.time)],
   ]);
 }
 
 function arrivalText({ t, shortDay, clockText }, { arrival }, date) {
   if (!arrival) return '';
-  const where = arrival.title ? t('stays.journey.arrivalPin', arrival) : t('stays.journey.arrival');
+  const where = arrival.title ? t('stays.journey.arrivalPin', { title: arrival.title }) : t('stays.journey.arrival');
   return dotted(
     where,
     arrival.date !== date && arrival.date && shortDay(arrival.date),
@@ -89,9 +89,11 @@ function stopEntry(plan, whole) {
       ['body', isJourney(stop) && arrivalText(plan, stop, state.date)],
       ['body', state.nights > 0 && t('stays.until', { count: state.nights, day: plan.shortDay(stop.checkOutDate) })],
       ['body', stop.hasBreakfast && t('stopForm.stay.breakfast')],
-      ['body', dotted(bookingRef, stop.seat && t('stays.journey.seat', stop), stop.link)],
+      ['body', dotted(bookingRef, stop.seat && t('stays.journey.seat', { seat: stop.seat }), stop.link)],
       ['quiet', state.claimIsFor && t('trips.stop.listingFor', { name: state.claimIsFor })],
-      ...(state.claim ? claimLines(plan, state.claim, guide.visits[stop.placeId], state.illMonth) : []),
+      ...(state.claim
+        ? claimLines(plan, state.claim, { visits: guide.visits[stop.placeId], illMonth: state.illMonth, kind: 'claim' })
+        : []),
       [isClosed ? 'caution' : 'quiet', state.hours && plan.hoursText(state.hours, state.date, stop.time)],
       [state.isOff ? 'danger' : 'caution', !isToldAlready && plan.warningText(state)],
       ['quiet', stop.checkedAt && t(stop.hasBreakfast ? 'stopForm.hotel.checked' : 'meals.venue.checked')],
@@ -110,7 +112,8 @@ function stayLines(plan, date) {
   };
   const linesOf = (stay, text, detail) => [
     ['stay', t(text, { title: stay.title })],
-    ['quiet', dotted(detail, contactOf(plan, asPrinted(plan, stay)))],
+    ['quiet', detail],
+    ['body', contactOf(plan, asPrinted(plan, stay))],
   ];
   return present([
     ...(before && before !== tonight ? linesOf(before, 'stays.checkOut') : []),
@@ -124,9 +127,9 @@ function dayEntry(plan, day, { number, city, stops }) {
   const stay = stayOn(trip, day.date) ?? stayBefore(trip, day.date);
   // A day with no meal planned needs somewhere to eat most of all.
   const base = hasLocation(stay) ? { ...stay, time: null } : { title: city.name, lat: city.lat, lng: city.lng };
-  const kicker = dotted(t('trips.day', { number }), city.name);
   return {
-    kicker,
+    kicker: dotted(t('trips.day', { number }), city.name),
+    continued: t('printing.continued', { number, date: plan.shortDay(day.date) }),
     title: plan.dateText(day.date, 'longDay'),
     language: cardLanguageOf(city),
     summary: [t('trips.day', { number }), plan.shortDay(day.date), city.name, stayOn(trip, day.date)?.title ?? ''],

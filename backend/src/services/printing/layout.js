@@ -35,8 +35,8 @@ class Layout extends Pages {
 
   styled(kind, text, { style, ...box } = {}) {
     const { size, ...rest } = STYLES[kind];
-    // Headings are large already, and would take a line for each word.
-    const scaled = size > 16 ? size * Math.sqrt(this.sizes.typeScale) : this.scaled(size);
+    // Headings and cards are large already, and a card has to stay on one page.
+    const scaled = size > 12 ? size * Math.sqrt(this.sizes.typeScale) : this.scaled(size);
     return this.text(text, { color: COLORS.text, language: this.language, ...rest, size: scaled, ...style }, box);
   }
 
@@ -134,9 +134,10 @@ function dayHead(layout, day, picture) {
   return [layout.bookmark(`${day.kicker} · ${day.title}`), together(heading, layout.map(picture, dayMap)), ...note];
 }
 
-/** A day starts a page, unless all of it fits on the current one. So a day's sheets can go in a pocket. */
+/** A day stays on one page if it can, so that its sheet can go in a pocket. */
 function addDay(layout, day, picture, isFirst) {
-  Object.assign(layout, { language: day.language, subject: `${day.kicker} · ${day.title}` });
+  layout.language = day.language;
+  layout.runningHead = layout.styled('kicker', day.continued);
   const longestTime = Math.max(0, ...day.stops.map(({ time }) => time?.length ?? 0));
   const timeWidth = layout.scaled(longestTime * 7.6);
   const blocks = [
@@ -145,7 +146,9 @@ function addDay(layout, day, picture, isFirst) {
     day.planB.length > 0 ? [layout.rule(7), ...planBRows(layout, day.planB, 0)] : [],
   ];
   const divider = layout.rule(16, COLORS.text, 1);
-  if (isFirst || heightOf([divider, ...blocks.flat()]) > layout.room) layout.newPage();
+  const height = heightOf(blocks.flat());
+  const needed = height > layout.pageHeight ? 0.6 * layout.pageHeight : height + divider.height;
+  if (isFirst || needed > layout.room) layout.newPage();
   else layout.add([divider]);
   for (const rows of blocks) layout.add(rows);
 }
@@ -159,7 +162,8 @@ function sectionRows(layout, kind, { text, items = [] }, style) {
 
 function addCard(layout, card) {
   const { headline, sections, rightToLeft, english } = card;
-  Object.assign(layout, { language: card.language, subject: card.kicker });
+  layout.language = card.language;
+  layout.runningHead = [];
   layout.newPage();
   const style = { rightToLeft };
   layout.add([
@@ -180,11 +184,12 @@ function addCard(layout, card) {
 }
 
 function addFooters(layout, { title, pageText }) {
-  const { subjects, sizes } = layout;
-  for (const [i, subject] of subjects.entries()) {
-    layout.doc.switchToPage(i);
-    const about = layout.text([subject, title].filter(Boolean).join(' · '), FOOTER, { width: sizes.column - 90 });
-    const number = layout.text(pageText(i + 1, subjects.length), FOOTER, { align: 1 });
+  const { doc, sizes } = layout;
+  const { count } = doc.bufferedPageRange();
+  const about = layout.text(title, { ...FOOTER, language: layout.language }, { width: sizes.column - 90 });
+  for (let i = 0; i < count; i += 1) {
+    doc.switchToPage(i);
+    const number = layout.text(pageText(i + 1, count), FOOTER, { align: 1 });
     together(about.slice(0, 1), number).draw(sizes.bottom + 16);
   }
 }

@@ -18,9 +18,8 @@ export const together = (...columns) => ({
 });
 
 export class Pages {
-  /** What each page is about, for its footer. */
-  subjects = [];
-  subject = '';
+  /** The rows that head a page when `add` runs over onto it. */
+  runningHead = [];
   #y = 0;
 
   constructor(sizes, { title, language }) {
@@ -39,7 +38,6 @@ export class Pages {
 
   newPage() {
     this.doc.addPage();
-    this.subjects.push(this.subject);
     this.#y = this.sizes.margin;
   }
 
@@ -52,14 +50,23 @@ export class Pages {
     }));
   }
 
+  #draw(row) {
+    row.draw(this.#y);
+    this.#y += row.height;
+  }
+
+  #runOver() {
+    this.newPage();
+    for (const row of this.runningHead) this.#draw(row);
+  }
+
   /** Keeps the rows on one page, unless they would fill more than half of it. */
   add(rows) {
-    if (heightOf(rows) > this.room && heightOf(rows) < this.pageHeight / 2) this.newPage();
+    if (heightOf(rows) > this.room && heightOf(rows) < this.pageHeight / 2) this.#runOver();
     for (const row of rows) {
-      if (row.isGap && (row.height > this.room || this.#y === this.sizes.margin)) continue;
-      if (row.height > this.room && this.#y > this.sizes.margin) this.newPage();
-      row.draw(this.#y);
-      this.#y += row.height;
+      if (row.height > this.room && row.isGap) continue;
+      if (row.height > this.room) this.#runOver();
+      this.#draw(row);
     }
   }
 }

@@ -16,8 +16,9 @@ import { wordingFor } from '../wording.js';
 import { pageSizes } from './pageSizes.js';
 
 export const MOST_IN_QUEUE = 6;
-// About 300 pages. A longer plan would keep everyone else's waiting.
-export const MOST_NOTE_CHARACTERS = 1_000_000;
+// About 200 pages. A longer plan would keep everyone else's waiting.
+const MOST_NOTE_LINES = 10_000;
+const CHARACTERS_IN_A_LINE = 100;
 
 const IDLE_MS = 120_000;
 const TASK_LIMIT_MS = 60_000;
@@ -86,10 +87,9 @@ async function drawMaps(server, trip, options) {
 
 function requirePrintable(trip, { privateNotes }) {
   const printed = [trip, ...trip.days, ...trip.stops].filter(({ notePrivate }) => privateNotes || !notePrivate);
-  if (printed.reduce((sum, { note }) => sum + note.length, 0) > MOST_NOTE_CHARACTERS)
-    throw limitReached(
-      `A printed plan holds at most ${MOST_NOTE_CHARACTERS.toLocaleString('en')} characters of notes.`,
-    );
+  const paragraphs = printed.flatMap(({ note }) => note.split('\n'));
+  if (paragraphs.reduce((sum, { length }) => sum + Math.ceil(length / CHARACTERS_IN_A_LINE), 0) > MOST_NOTE_LINES)
+    throw limitReached(`A printed plan holds at most ${MOST_NOTE_LINES.toLocaleString('en')} lines of notes.`);
 }
 
 /** The `title` and `pdf` of the context's trip, for its user. `options` are the call's, with a `language`. */
