@@ -13,7 +13,7 @@ export default {
     title: 'None on this phone',
     message: 'No place saved on this phone is open near here. There may be some when you are back online.',
   },
-  noneOpen: 'No place to eat within {{distance}} is listed as open now.',
+  noneOpen: 'None of the nearest places to eat is listed as open now.',
   lists: {
     open: 'Open now',
     unsure: 'Hours unknown: call first',

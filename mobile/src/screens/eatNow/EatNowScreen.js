@@ -23,7 +23,7 @@ import { SearchMapsButton } from '../../components/places/NoListings';
 import { sayNoLocation } from '../../components/places/noLocation';
 import { PlaceRow } from '../../components/places/PlaceRow';
 import { useTranslation } from '../../i18n';
-import { distanceText, durationText, radiusText } from '../../i18n/format';
+import { distanceText, durationText } from '../../i18n/format';
 import { space, themedStyles } from '../../theme';
 import { ClockAlert, Languages, LocateFixed, MapPinOff, Navigation, WifiOff } from '../../theme/icons';
 import { ChoiceSheet, getDirections } from './ChoiceSheet';
@@ -52,7 +52,7 @@ function NoneOpen({ from, query, isLive, isEmpty }) {
   const { t } = useTranslation();
   if (isLive)
     return (
-      <Notice icon={ClockAlert} message={t('eatNow.noneOpen', { distance: radiusText(DINING_REACH_M / 1000) })}>
+      <Notice icon={ClockAlert} message={t('eatNow.noneOpen')}>
         <SearchMapsButton near={from} small kind="card" style={fixed.start} />
       </Notice>
     );
@@ -98,7 +98,7 @@ function Options({ eating, isForTrip }) {
       onPress={() => setChosenId(option.place.id)}
       end={
         <RoundButton
-          kind={option.status.state === 'open' ? 'primary' : 'soft'}
+          kind="soft"
           icon={Navigation}
           label={t('eatNow.directionsTo', { name: option.place.name })}
           onPress={() => getDirections(option)}

@@ -62,7 +62,7 @@ export function QuickFilters({ filters, onChange }) {
   const { t } = useTranslation();
   return (
     <Row wrap style={[styles.padded, styles.quick]}>
-      <EatNowButton />
+      <EatNowButton kind="secondary" style={styles.eatNow} />
       {filters && filters.type !== 'event' && (
         <Pill
           role="checkbox"
@@ -128,5 +128,6 @@ const styles = StyleSheet.create({
   filters: { paddingBottom: space.xs },
   padded: { paddingHorizontal: space.md },
   quick: { rowGap: 0, paddingTop: space.xs },
+  eatNow: { flexGrow: 1 },
   half: { flex: 1, minWidth: 0 },
 });
