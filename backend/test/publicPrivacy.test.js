@@ -128,7 +128,10 @@ async function plantTrip(api, plan) {
     ...trip.days.flatMap((day) => [day.id, day.date]),
     ...notes.filter(({ notePrivate }) => notePrivate).map(({ note }) => note),
   ]);
-  const world = { owner, editor, trip, home, notes, secrets, bookings: new Set(), stops: [] };
+  // A calendar address opens with no sign-in, so it counts as public.
+  await owner.post('/wishlist', ROME);
+  const { url: calendarUrl } = await owner.post('/me/event-feed');
+  const world = { calendarUrl, owner, editor, trip, home, notes, secrets, bookings: new Set(), stops: [] };
   await plantIdea(api, world);
   for (const stop of plan.stops) world.stops.push(await plantStop(api, world, stop));
   for (const { masked, details, notePrivate, stop } of world.stops)
@@ -148,7 +151,7 @@ async function assertPictureAddsNothing(api, id, shared) {
 }
 
 /** Everything that a stranger can get about the trip, as one text. It also checks that no secret finds the trip. */
-async function allThatIsPublic(api, { secrets, trip }, id) {
+async function allThatIsPublic(api, { secrets, trip, calendarUrl }, id) {
   const stranger = await api.user('Stranger');
   const path = `/community/trips/${id}`;
   const replies = [
@@ -167,7 +170,13 @@ async function allThatIsPublic(api, { secrets, trip }, id) {
     assert.deepEqual((await api.anonymous.get('/community/trips', { q })).items, [], `search finds ${q}`);
   await assertPictureAddsNothing(api, id, shared);
   const page = await (await fetch(`${api.url}/community/${id}`)).text();
-  return [page, JSON.stringify(search), ...replies.map((reply) => reply.text + JSON.stringify(reply.headers))].join();
+  const calendar = await (await fetch(calendarUrl)).text();
+  return [
+    page,
+    calendar,
+    JSON.stringify(search),
+    ...replies.map((reply) => reply.text + JSON.stringify(reply.headers)),
+  ].join();
 }
 
 async function assertNoLeak(api, world, id, phase) {

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { STOP_TYPES } from '../../domain/places/places.js';
 import { routes as allRoutes } from '../src/routes/index.js';
 import { addStop, createTrip, startApi, titlesByDay } from './support/api.js';
+import { apiClient } from './support/client.js';
 import { addVisitedStop, jpeg, sendPhoto, sendReel, uploadPhoto } from './support/media.js';
 
 // What the owner, an editor and a viewer get. A removed member and an outsider always get 404, and a signed-out caller 401.
@@ -130,4 +131,27 @@ test('an editor adds a stop of each of the 9 types, and once made a viewer adds 
   await owner.patch(`/members/${seat.id}`, { role: 'viewer' });
   for (const type of STOP_TYPES) await assert.rejects(addStop(member, trip, 0, { type }), /403/);
   assert.equal((await titlesByDay(owner, trip))[0].length, 9);
+});
+
+test('a calendar address is each account’s own, and opens nothing of a trip whatever its role there', async (t) => {
+  const api = await startApi(t);
+  const callers = {};
+  for (const name of ['outsider', 'removed', 'viewer', 'editor', 'owner'])
+    callers[name] = await api.user(name, { plus: true });
+  const { trips, stops } = await furnishedTrip(api, callers);
+  for (const method of ['get', 'post', 'delete']) await api.anonymous.raw[method]('/me/event-feed').expect(401);
+  const urls = [];
+  for (const caller of Object.values(callers)) {
+    await caller.post('/wishlist', { cityId: trips.cityId });
+    urls.push((await caller.post('/me/event-feed')).url);
+  }
+  for (const url of urls) {
+    const text = await (await fetch(url)).text();
+    assert.match(text, /^BEGIN:VCALENDAR/);
+    assert.deepEqual(
+      [trips.title, stops.title, 'VEVENT'].filter((secret) => text.includes(secret)),
+      [],
+    );
+    await apiClient(api.url, url.split('/').at(-2)).raw.get(`/trips/${trips.id}`).expect(401);
+  }
 });
