@@ -145,12 +145,12 @@ test('offline, a place with no saved tiles still has its coast, and sharpens whe
   const owner = await account();
   const pastTrip = { ...HELSINKI, startDate: inDays(-9), endDate: inDays(-8) };
   const trip = await tripWith(owner, pastTrip, [KAMP, { title: 'Suomenlinna', lat: 60.1454, lng: 24.9881 }]);
-  await createTrip(owner);
-  const page = await phone(owner, `/trips/${trip.id}`);
-  await page.getByRole('button', { name: 'Back' }).click();
-  await text(page, 'Rome, 3 days').click();
+  const upcoming = await createTrip(owner);
+  // The Trips list is not opened, since drawing the past trip's cover would save some of its tiles.
+  const page = await phone(owner, `/trips/${upcoming.id}`);
   await expect(text(page, 'Ready offline. No street map for this area.')).toBeVisible({ timeout: 45_000 });
   await page.goto(`/trips/${trip.id}`);
+  await expect(text(page, 'Suomenlinna')).toBeVisible();
 
   await restartOffline(page);
   await openMap(page);
