@@ -21,7 +21,9 @@ export function isSameVenueKey(a, b) {
   return a.houseNumber !== undefined && a.houseNumber === b.houseNumber && distanceM(a, b) <= SAME_DOOR_WITHIN_M;
 }
 
-export const isSameVenue = (a, b) => isSameVenueKey(venueKeyOf(a), venueKeyOf(b));
+// Reading a name is far slower than measuring a distance, and most pairs are far apart.
+export const isSameVenue = (a, b) =>
+  distanceM(a, b) <= SAME_NAME_WITHIN_M && isSameVenueKey(venueKeyOf(a), venueKeyOf(b));
 
 const strength = (place) => GF_LEVELS.length - 1 - GF_LEVELS.indexOf(place.gfLevel);
 

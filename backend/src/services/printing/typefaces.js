@@ -14,8 +14,13 @@ function typeface(regular, bold) {
   };
 }
 
-// Latin, Greek, Cyrillic, Armenian, Georgian, Hebrew, Ethiopic, Thai, Lao, Khmer, Sinhala and the scripts of India.
-const MAIN = typeface(
+// The next font has Latin too, but takes eight times as long to shape it.
+const LATIN = typeface(
+  '@expo-google-fonts/hind/400Regular/Hind_400Regular.ttf',
+  '@expo-google-fonts/hind/700Bold/Hind_700Bold.ttf',
+);
+// Greek, Cyrillic, Armenian, Georgian, Hebrew, Ethiopic, Thai, Lao, Khmer, Sinhala and the scripts of India.
+const MANY_SCRIPTS = typeface(
   '@expo-google-fonts/google-sans/400Regular/GoogleSans_400Regular.ttf',
   '@expo-google-fonts/google-sans/700Bold/GoogleSans_700Bold.ttf',
 );
@@ -30,7 +35,7 @@ const KOREAN = typeface('@expo-google-fonts/gowun-dodum/400Regular/GowunDodum_40
 
 // Chinese and Japanese share characters but draw some of them differently, so the language says which comes first.
 const inOrder = (language) => [
-  ...[MAIN, ARABIC_AND_SYMBOLS, BURMESE],
+  ...[LATIN, MANY_SCRIPTS, ARABIC_AND_SYMBOLS, BURMESE],
   ...(language === 'ja' ? [JAPANESE, CHINESE] : [CHINESE, JAPANESE]),
   ...[KOREAN, SIMPLIFIED_CHINESE],
 ];
