@@ -11,7 +11,7 @@ import { isVisit, LONGEST_VISIT_MIN, visitsOnOffer, withVisits } from './sights.
 import { improved, isInArea, timeOf, timetable, withStep } from './timetable.js';
 
 const PACES = {
-  relaxed: { startsAt: '09:30', visits: 5, visitMinutes: 360, roundTo: 15 },
+  relaxed: { startsAt: '09:30', visits: 5, visitMinutes: 390, roundTo: 15 },
   full: { startsAt: '09:00', visits: 8, visitMinutes: 510, roundTo: 5 },
 };
 
@@ -97,7 +97,8 @@ function draftDay(day, { visits, daysLeft, ...shared }) {
   const mealIdeas = {};
   for (const step of open) {
     const seating = seatMeal(plan, step, day, { ...shared, today });
-    plan = seating.plan;
+    // The place may suit another order, and that order decides where the next meal is looked for.
+    plan = improved(seating.plan, day);
     const place = plan.steps.find(({ meal }) => meal === step.meal)?.place;
     reasons[step.meal] = seating.reason ?? reasonFor(place, shared);
     if (!place) continue;
@@ -107,7 +108,6 @@ function draftDay(day, { visits, daysLeft, ...shared }) {
     mealIdeas[step.meal] = ideaByVenue.get(place.venueId);
     ideaByVenue.delete(place.venueId);
   }
-  plan = improved(plan, day);
 
   const meals = DRAFTED_MEALS.filter((meal) => reasons[meal]).map((meal) => {
     const step = plan.steps.find((each) => each.meal === meal);

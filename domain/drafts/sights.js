@@ -24,7 +24,9 @@ const MONDAY = 1;
 /** How far apart two sights of one day may be. */
 const HOP_M = { walk: 1300, drive: 3000, usual: 1700, region: 12_000 };
 const WIDER = 3;
-const THIN_SHARE = 0.6;
+// A sight is left out if it adds much more to the way than it may lie from the others, as an island does after lunch.
+const MOST_ADDED_SHARE = 1.2;
+const THIN_SHARE = 0.55;
 const FRONT_LOADING = 1.2;
 const EASY_REACH_M = { walk: 5000, drive: 20_000, usual: 10_000 };
 const FOOD_NEARBY_M = 2000;
@@ -155,7 +157,7 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
       const addedM = next.cost - plan.cost;
       // What is next door belongs with its neighbour, even when another visit lies more squarely on the way.
       const effortM = (addedM + Math.min(...fromAnchors(visit))) / 2;
-      if (visit.idea || addedM <= withinM + hopM) shortlist.push({ ...visit, next, effortM });
+      if (visit.idea || addedM <= withinM * MOST_ADDED_SHARE) shortlist.push({ ...visit, next, effortM });
       if (shortlist.length === SHORTLIST) break;
     }
     const [best] = bestFirst(shortlist, (visit) => worthAt(visit, visit.effortM));

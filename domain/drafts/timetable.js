@@ -49,6 +49,7 @@ function flawsOf(step, start, arrival) {
 export function timetable(steps, day) {
   const [starts, arrivals] = [[], []];
   let [clock, here, cost, hasDrafted] = [day.setsOutAt, day.from, 0, false];
+  let draftedUntil = -Infinity;
   for (const [i, step] of steps.entries()) {
     // A meal with no place yet is taken to be at the likeliest one.
     const point = step.point ?? step.likelyPlace?.(here, steps[i + 1]?.point);
@@ -58,12 +59,15 @@ export function timetable(steps, day) {
     hasDrafted ||= !step.stop;
     // A plan that was already too tight is the traveller's own affair.
     if (start > step.latest && hasDrafted) return null;
+    // Planned times may be out of order, so each is checked, and not only the next.
+    if (step.isTimed && draftedUntil > step.latest) return null;
 
     starts.push(start);
     arrivals.push(arrival);
     cost += (legM ?? 0) + flawsOf(step, start, arrival);
     clock = Math.max(clock, Math.min(start, step.isTimed ? step.latest : Infinity) + step.minutes);
     if (step.isTimed) hasDrafted = false;
+    if (!step.stop) draftedUntil = clock;
     here = step.journey ? step.journey.to : (point ?? here);
   }
   return { steps, starts, arrivals, cost: cost + (here && day.to ? distanceM(here, day.to) : 0) };

@@ -3,6 +3,7 @@ import { can } from '../../../../../domain/trips/members.js';
 import { isActivity } from '../../../../../domain/drafts/emptyDays.js';
 import { Button, Card, ListRow } from '../../../components';
 import { useTranslation } from '../../../i18n';
+import { space } from '../../../theme';
 import { Sparkles } from '../../../theme/icons';
 
 /** Heads the itinerary of a trip that has nothing yet but stays and journeys. */
@@ -11,7 +12,7 @@ export function DraftOffer({ trip }) {
   const navigation = useNavigation();
   if (!can(trip.role, 'edit') || trip.stops.some(isActivity)) return null;
   return (
-    <Card>
+    <Card style={{ marginBottom: space.sm }}>
       <ListRow
         icon={Sparkles}
         title={t('drafts.offer.title')}

@@ -12,7 +12,9 @@ import { Check, X } from '../../../theme/icons';
 import { DraftedDay } from './DraftedDay';
 import { previewTrip } from './previewTrip';
 
-const MAP_SHARE_OF_PHONE = 0.28;
+const MAP_SHARE_OF_PHONE = 0.34;
+// Close pins stand on stems, which would reach past the top of a small map.
+const MAP_INSETS = { top: space.lg };
 
 function DayChoice({ trip, day, drafted, isUsed, onUse }) {
   const { t } = useTranslation();
@@ -57,6 +59,7 @@ export function DraftPreview({ trip, days, places, leftOut, onUse, children }) {
       dayId={day.id}
       destination={cityOfDay(trip, day.id)}
       fitKey={`${day.id} ${drafted.stops.map(({ title }) => title)}`}
+      insets={MAP_INSETS}
       selectedId={selectedId}
       onPinPress={setSelectedId}
       onMapPress={() => setSelectedId(null)}
