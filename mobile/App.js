@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import './src/i18n';
 import { queryClient } from './src/api/queryClient';
@@ -11,6 +10,7 @@ import { CrashGuard } from './src/components/ui/CrashGuard';
 import { DialogHost } from './src/components/ui/Dialog';
 import { TapShield } from './src/components/ui/TapShield';
 import { ToastHost } from './src/components/ui/Toast';
+import { AppGestureRoot } from './src/components/ui/useGestureParts';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { restoreSession } from './src/store/account';
 import { useSession } from './src/store/session';
@@ -33,7 +33,7 @@ function ThemedApp() {
   }, []);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <AppGestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaProvider>
         <CrashGuard>
           <QueryClientProvider client={queryClient}>
@@ -46,6 +46,6 @@ function ThemedApp() {
           </QueryClientProvider>
         </CrashGuard>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </AppGestureRoot>
   );
 }

@@ -1,6 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ActivityIndicator, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '../../theme';
@@ -10,11 +8,9 @@ import { Row, Stack } from './Layout';
 import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { ToastHost } from './Toast';
+import { useGestureParts } from './useGestureParts';
 
-const OPENING = { duration: 180 };
 const ORIENTATIONS = ['portrait', 'landscape'];
-
-const Backing = ({ style }) => <View style={style} />;
 
 /**
  * A bottom sheet, open for as long as it is rendered. Close it before navigating or asking `confirm`,
@@ -25,6 +21,7 @@ export function Sheet({ title, kicker, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { GestureRoot = View, SlidingPanel } = useGestureParts() ?? {};
   return (
     <Modal
       transparent
@@ -35,23 +32,16 @@ export function Sheet({ title, kicker, onClose, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureRoot style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={styles.column}>
-          <BottomSheet
-            enablePanDownToClose
-            onClose={onClose}
-            animationConfigs={OPENING}
-            maxDynamicContentSize={height - insets.top - 56}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backgroundComponent={Backing}
-            backgroundStyle={styles.sheet}
-            handleComponent={Grip}
-          >
-            <BottomSheetScrollView
-              contentContainerStyle={StyleSheet.flatten([styles.content, { paddingBottom: insets.bottom + space.lg }])}
+          {SlidingPanel ? (
+            <SlidingPanel
+              onClose={onClose}
+              maxHeight={height - insets.top - 56}
+              style={styles.sheet}
+              contentStyle={StyleSheet.flatten([styles.content, { paddingBottom: insets.bottom + space.lg }])}
+              grip={Grip}
             >
               <Row>
                 <Stack grow gap="none">
@@ -61,12 +51,14 @@ export function Sheet({ title, kicker, onClose, children }) {
                 <RoundButton icon={X} kind="quiet" label={t('common.close')} onPress={onClose} />
               </Row>
               {children}
-            </BottomSheetScrollView>
-          </BottomSheet>
+            </SlidingPanel>
+          ) : (
+            <ActivityIndicator aria-label={t('common.loading')} size="large" style={styles.loading} />
+          )}
         </View>
         <ToastHost inSheet />
         <TapShield />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
@@ -87,5 +79,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: 2,
     backgroundColor: colors.line,
   },
+  loading: { marginTop: 'auto', padding: space.xl },
   content: { paddingHorizontal: space.md, gap: 12 },
 }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { Card, Row, StopMarker, Text } from '../../../components';
+import { useGestureParts } from '../../../components/ui/useGestureParts';
 import { space, themedStyles } from '../../../theme';
 
 const HALF_CARD = 30;
@@ -9,17 +9,16 @@ const HALF_CARD = 30;
 export function DragOverlay({ drag, stops }) {
   const heldId = useStore(drag.heldId);
   const stop = heldId && stops.find(({ id }) => id === heldId);
-  return stop ? <HeldStop stop={stop} fingerY={drag.fingerY} lineY={drag.lineY} /> : null;
+  return stop ? <HeldStop stop={stop} attachCard={drag.attachCard} attachLine={drag.attachLine} /> : null;
 }
 
-function HeldStop({ stop, fingerY, lineY }) {
+function HeldStop({ stop, attachCard, attachLine }) {
   const styles = useStyles();
-  const atLine = useAnimatedStyle(() => ({ transform: [{ translateY: lineY.get() - 6 }] }));
-  const atFinger = useAnimatedStyle(() => ({ transform: [{ translateY: fingerY.get() - HALF_CARD }] }));
+  const { Movable } = useGestureParts();
   return (
     <View aria-hidden style={styles.overlay}>
-      <Animated.View style={[styles.line, atLine]} />
-      <Animated.View style={[styles.held, atFinger]}>
+      <Movable ref={attachLine} style={styles.line} />
+      <Movable ref={attachCard} style={styles.held}>
         <Card style={styles.card}>
           <Row>
             <StopMarker type={stop.type} mode={stop.mode} />
@@ -28,7 +27,7 @@ function HeldStop({ stop, fingerY, lineY }) {
             </Text>
           </Row>
         </Card>
-      </Animated.View>
+      </Movable>
     </View>
   );
 }
@@ -37,13 +36,14 @@ const useStyles = themedStyles(({ colors }) => ({
   overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'none' },
   line: {
     position: 'absolute',
+    top: -6,
     left: space.md,
     right: space.md,
     height: 4,
     borderRadius: 2,
     backgroundColor: colors.action,
   },
-  held: { position: 'absolute', left: '25%', right: space.md },
+  held: { position: 'absolute', top: -HALF_CARD, left: '25%', right: space.md },
   card: { padding: space.sm, borderWidth: 2, borderColor: colors.accent },
   title: { flex: 1 },
 }));

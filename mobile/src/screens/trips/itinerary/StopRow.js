@@ -1,9 +1,9 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { lateStops } from '../../../../../domain/trips/timing.js';
 import { Card, Icon, Meta, toastError, Touchable } from '../../../components';
 import { StopSummary } from '../../../components/trips/StopSummary';
+import { useGestureParts } from '../../../components/ui/useGestureParts';
 import { useTranslation } from '../../../i18n';
 import { durationText } from '../../../i18n/format';
 import { readTrip, tripActions } from '../../../sync';
@@ -23,23 +23,23 @@ async function dropStop(drag, tripId, stopId, y) {
 /** For pointers only: the stop's sheet makes the same moves by keyboard or screen reader. */
 const DragHandle = memo(function DragHandle({ drag, tripId, stopId }) {
   const styles = useStyles();
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .minDistance(2)
-        .onStart((event) => drag.start(stopId, event.absoluteY))
-        .onUpdate((event) => drag.move(event.absoluteY))
-        .onEnd((event, completed) => completed && dropStop(drag, tripId, stopId, event.absoluteY).catch(toastError))
-        .onFinalize(drag.cancel),
+  const parts = useGestureParts();
+  const handlers = useMemo(
+    () => ({
+      start: (y) => drag.start(stopId, y),
+      move: drag.move,
+      drop: (y) => dropStop(drag, tripId, stopId, y).catch(toastError),
+      finish: drag.cancel,
+    }),
     [drag, tripId, stopId],
   );
+  if (!parts) return <View style={styles.handle} />;
   return (
-    <GestureDetector gesture={pan}>
+    <parts.Draggable handlers={handlers}>
       <View aria-hidden collapsable={false} testID="drag-handle" style={styles.handle}>
         <Icon glyph={GripVertical} tone="muted" />
       </View>
-    </GestureDetector>
+    </parts.Draggable>
   );
 });
 

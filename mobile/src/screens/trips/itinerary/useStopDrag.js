@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { gapAt } from './rows';
@@ -19,7 +18,7 @@ const measure = (view) =>
  * Rows do not move during a drag: a card follows the finger and a line marks the gap. So the list can stay
  * virtualised, and a poll that lands mid-drag breaks nothing. Only mounted rows are measured.
  */
-function createDrag({ fingerY, lineY }) {
+function createDrag() {
   const heldId = createStore(() => null);
   const mounted = new Map();
   const parts = {};
@@ -53,9 +52,9 @@ function createDrag({ fingerY, lineY }) {
   async function follow(drag) {
     drag.frame = await measure(parts.frame);
     while (active === drag && drag.frame) {
-      fingerY.set(drag.y - drag.frame.top);
+      parts.card?.moveTo(drag.y - drag.frame.top);
       const gap = await findGap(drag.y);
-      if (gap) lineY.set(gap.lineY - drag.frame.top);
+      if (gap) parts.line?.moveTo(gap.lineY - drag.frame.top);
       scrollNearEdge(drag);
       await new Promise((resolve) => setTimeout(resolve, TICK_MS));
     }
@@ -68,10 +67,10 @@ function createDrag({ fingerY, lineY }) {
 
   return {
     heldId,
-    fingerY,
-    lineY,
     cancel,
     attachFrame: (view) => void (parts.frame = view),
+    attachCard: (card) => void (parts.card = card),
+    attachLine: (line) => void (parts.line = line),
     attachList: (list) => void (parts.list = list),
     attachRow: (key, view) => void (view ? mounted.set(key, view) : mounted.delete(key)),
     scrollToIndex: (options) => options.index < parts.list?.props.data.length && parts.list.scrollToIndex(options),
@@ -82,24 +81,20 @@ function createDrag({ fingerY, lineY }) {
     start(stopId, y) {
       last = null;
       active = { y, startY: y };
-      fingerY.set(-999);
-      lineY.set(-999);
       heldId.setState(stopId, true);
       follow(active);
     },
     move(y) {
       if (!active) return;
       active.y = y;
-      if (active.frame) fingerY.set(y - active.frame.top);
+      if (active.frame) parts.card?.moveTo(y - active.frame.top);
     },
     drop: findGap,
   };
 }
 
 export function useStopDrag() {
-  const fingerY = useSharedValue(0);
-  const lineY = useSharedValue(0);
-  const [drag] = useState(() => createDrag({ fingerY, lineY }));
+  const [drag] = useState(createDrag);
   useEffect(() => drag.cancel, [drag]);
   return drag;
 }
