@@ -106,7 +106,7 @@ test('acceptance 2: a stop dragged to day 2 is there on the map and after a relo
   await page.route('**/api/stops/*', async (route) => route.fetch().then(() => route.abort()), { times: 1 });
   const sentAgain = page.waitForResponse('**/api/stops/*', { timeout: 60_000 });
   await dragStop(page, 'Colosseum', page.getByTestId('day').nth(1), () =>
-    page.waitForResponse(`**/api/trips/${trip.id}`),
+    page.waitForResponse(`**/api/trips/${trip.id}?since=*`),
   );
   await expectItinerary(page, ['Day 1', 'Pantheon', 'Day 2', 'Colosseum', 'Day 3']);
   await sentAgain;
@@ -213,7 +213,7 @@ test('a draft outlives a stray tap and two polls, and leaving asks first', async
   await field(page, 'Note').fill('Ask about the fryer');
   await text(page, 'Edit stop').click();
   await owner.patch(`/stops/${stop.id}`, { activity: 'Lunch' });
-  for (let poll = 0; poll < 2; poll += 1) await page.waitForResponse(`**/api/trips/${trip.id}`);
+  for (let poll = 0; poll < 2; poll += 1) await page.waitForResponse(`**/api/trips/${trip.id}?since=*`);
 
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();

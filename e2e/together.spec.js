@@ -42,7 +42,7 @@ test('another member’s change moves nothing on screen and leaves a draft alone
   await page.goto(`/trips/${trip.id}/stop?stopId=${stop.id}`);
   await field(page, /^Note/).fill('Half a thought');
   await maria.patch(`/stops/${stop.id}`, { time: '13:00' });
-  await page.waitForResponse((reply) => reply.url().endsWith(`/api/trips/${trip.id}`) && reply.status() === 200);
+  await page.waitForResponse((reply) => reply.url().includes(`/api/trips/${trip.id}?since=`) && reply.status() === 200);
   await expect(field(page, /^Note/)).toHaveValue('Half a thought');
   await button(page, 'Save').click();
   await expect
