@@ -44,6 +44,9 @@ async function furnish(account) {
   const invite = () => owner.post(`/trips/${trip.id}/invites`, { role: 'editor' });
   await other.post(`/invites/${(await invite()).inviteCode}/accept`);
   await owner.post('/saved-places', { placeId: places[0].id });
+  const visit = { visitedOn: inDays(-30), outcome: 'did_not_eat', separateFryer: false, comment: 'Sample: one fryer' };
+  await owner.put(`/places/${places[0].id}/visit-report`, visit);
+  await owner.put(`/places/${places[0].id}/mark`, { mark: 'favourite' });
   await owner.post('/wishlist', ROME);
   const where = { lat: 41.9, lng: 12.5, startsAt: `${inDays(21)}T09:00:00Z`, endsAt: `${inDays(21)}T16:00:00Z` };
   const ids = {
@@ -231,6 +234,8 @@ const TOURS = [
       ['Place', '/places/:place'],
       ['TruckStop', '/truck-stops/:truck'],
       ['SavedPlaces', '/saved'],
+      ['VisitReport', '/visit-report?placeId=:place'],
+      ['OwnVisits', '/profile/visits'],
       ['SubmitPlace', '/submit'],
       ['Alerts', '/alerts'],
       ['AlertSettings', '/alert-settings'],

@@ -1,3 +1,4 @@
+import { report } from '../backend/test/support/moderation.js';
 import { addPlace } from '../backend/test/support/places.js';
 import { formatDate } from '../domain/dates.js';
 import { LIMITS } from '../domain/limits.js';
@@ -111,6 +112,7 @@ test('offline, “Never again” works at once, and it and a report outlive a re
   await addStop(user, trip, 1, { type: 'activity', title: 'Lookout', time: '11:00', lat: forno.lat, lng: forno.lng });
   const page = await phone(user, `/trips/${trip.id}`);
   await appKeptOffline(page);
+  await page.getByRole('radio', { name: 'Day 1' }).click();
   await openStop(page, 'Forno');
   await expect(button(sheet(page), /Osteria/).first()).toBeVisible();
 
@@ -130,6 +132,22 @@ test('offline, “Never again” works at once, and it and a report outlive a re
   await page.context().setOffline(false);
   await expect.poll(() => reportsOf(user), { timeout: 20_000 }).toMatchObject([{ venueId: forno.id, outcome: 'ill' }]);
   await expect.poll(() => user.get('/me/place-marks')).toEqual({ [forno.id]: 'never_again' });
+});
+
+test('a change that the server refuses stays on the phone, with the reason', async ({ account, phone }) => {
+  const { forno } = await addVenues(account, -34);
+  const user = await account();
+  const { id } = await user.put(`/places/${forno.id}/visit-report`, { visitedOn: VISITED_ON, outcome: 'fine' });
+  const page = await phone(user, '/profile/visits');
+  await button(page, /^Forno/).click();
+  await field(page, 'Comment (optional)').fill('Second thoughts');
+  for (let i = 0; i < 3; i += 1) await report(await account(), { targetType: 'visit_report', targetId: id });
+  await button(page, 'Save report').click();
+  await expect(text(page, /^Not sent\. Your report is hidden/)).toBeVisible();
+
+  await page.reload();
+  await button(page, /^Forno/).click();
+  await expect(field(page, 'Comment (optional)')).toHaveValue('Second thoughts');
 });
 
 test('a report on a venue that is not listed submits it, with no claim', async ({ account, phone }) => {

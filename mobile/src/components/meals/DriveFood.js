@@ -7,6 +7,8 @@ import { can } from '../../../../domain/trips/members.js';
 import { stopsOfDay } from '../../../../domain/trips/ordering.js';
 import { stopFieldsFromPlace } from '../../../../domain/trips/stops.js';
 import { Button, LoadFailure, Loading, Meta, Notice, SafetyNotice, Sheet, Text, toastError, toastWithUndo } from '..';
+import { isRuledOut } from '../../../../domain/places/visits.js';
+import { useTraveller } from '../../api/visits';
 import { useDriveFood } from '../../api/longDrives';
 import { i18n, useTranslation } from '../../i18n';
 import { distanceText, longDistanceText } from '../../i18n/format';
@@ -69,8 +71,11 @@ function PlacesAlong({ trip, leg, onDone }) {
   const date = dateOfDay(trip, dayId);
   const countryCode = cityOfDay(trip, dayId).countryCode ?? undefined;
   const { data: food, error, refetch } = useDriveFood(trip.id, leg, { date, countryCode });
+  const traveller = useTraveller();
   if (!food) return error ? <LoadFailure error={error} onRetry={refetch} /> : <Loading />;
 
+  // The list may have been saved before a place was marked.
+  const items = food.items.filter(({ place }) => !isRuledOut(place, traveller));
   const width = longDistanceText(CORRIDOR_M);
   const addAction = (place) => ({
     title: t('meals.add'),
@@ -87,7 +92,7 @@ function PlacesAlong({ trip, leg, onDone }) {
       <Text variant="meta">
         {t(food.roadM ? 'longDrives.routed' : 'longDrives.noRoute', { width })} {t('longDrives.detours')}
       </Text>
-      {food.items.map((item) => (
+      {items.map((item) => (
         <PlaceOption
           key={item.place.id}
           trip={trip}

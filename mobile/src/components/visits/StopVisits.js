@@ -4,8 +4,9 @@ import { useDiningGuide } from '../../api/meals';
 import { useTranslation } from '../../i18n';
 import { countsText } from '../../i18n/stopTexts';
 import { useOwnVisits } from '../../store/visits';
+import { space } from '../../theme';
 import { Users } from '../../theme/icons';
-import { ListRow, Stack } from '..';
+import { ListRow, Stack, Text } from '..';
 import { MarkPills } from './MarkPills';
 import { OwnReportRow } from './OwnReportRow';
 import { isPublicPlace, ownReportAt, takesReport } from './venues';
@@ -20,12 +21,15 @@ export function StopVisits({ trip, stop, onDone }) {
 
   const place = trip.places[stop.placeId];
   const report = ownReportAt(trip, stop, reports);
+  if (!isPublicPlace(place) && !report && !stop.visited) return null;
+
   const open = (screen, params) => () => {
     onDone();
     navigation.navigate(screen, { tripId: trip.id, ...params });
   };
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={{ marginTop: space.sm }}>
+      <Text variant="kicker">{place?.name ?? stop.title}</Text>
       {reportTotal(visits) > 0 && (
         <ListRow
           icon={Users}

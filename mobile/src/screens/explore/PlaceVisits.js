@@ -94,21 +94,24 @@ function Reports({ query }) {
   );
 }
 
-function VisitsCard({ place, tripId }) {
+export function IllnessNotice({ place, tripId }) {
+  const { today } = useTraveller();
+  // A trip's copy of a place has no counts, so with no signal it is the trip's guide that tells of an illness.
+  const keptMonth = useTripHours(tripId)?.illMonths?.[place.id];
+  const month = place.visits ? hasRecentIllness(place, today) && place.visits.illMonth : keptMonth;
+  return <Notice tone="danger" icon={TriangleAlert} message={month && illnessText(month)} />;
+}
+
+function VisitsCard({ place }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const query = useVisitReports(place.id);
   const own = useOwnVisits(({ reports }) => reports[venueOfPlace(place).venueId]);
-  const { today } = useTraveller();
-  // A trip's copy of a place has no counts, so with no signal its guide still tells of an illness.
-  const keptIllMonth = useTripHours(tripId)?.illMonths?.[place.id];
   const visits = query.data?.visits ?? place.visits;
-  const illMonth = visits ? hasRecentIllness({ visits }, today) && visits.illMonth : keptIllMonth;
   return (
     <Card>
       <Text variant="heading">{t('visits.title')}</Text>
-      {illMonth && <Notice tone="danger" icon={TriangleAlert} message={illnessText(illMonth)} />}
       {visits && reportTotal(visits) > 0 && <Text variant="strong">{countsText(visits)}</Text>}
       <Reports query={query} />
       <Stack gap="xs" style={styles.report}>
@@ -120,9 +123,9 @@ function VisitsCard({ place, tripId }) {
 }
 
 /** What travellers reported of a public place that has food, with the user's own report and mark. */
-export function PlaceVisits({ place, tripId }) {
+export function PlaceVisits({ place }) {
   const hasFood = isFoodType(place.type) || place.gfLevel !== 'unknown' || Boolean(place.visits?.latestMonth);
-  return hasFood && place.source !== 'user' && <VisitsCard place={place} tripId={tripId} />;
+  return hasFood && place.source !== 'user' && <VisitsCard place={place} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
