@@ -63,6 +63,7 @@ async function furnish(account) {
     code: (await invite()).inviteCode,
     stops: encodeURIComponent(JSON.stringify([sight('Trevi Fountain', 41.9009, 12.4833)])),
   };
+  await owner.put(`/events/${ids.event}/interest`);
   return { owner, other, ids };
 }
 
@@ -243,6 +244,7 @@ const TOURS = [
       ['City', '/cities/:city'],
       ['Event', '/events/:event'],
       ['EventEditor', '/event-editor'],
+      ['Interested', '/interested'],
     ],
   },
   {

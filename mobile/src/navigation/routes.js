@@ -81,7 +81,8 @@ const TABLE = [
   { name: 'AlertSettings', path: 'alert-settings', load: () => import('../screens/alerts/AlertSettingsScreen') },
   { name: 'FollowCity', path: 'follow', load: () => import('../screens/alerts/FollowCityScreen') },
   { name: 'City', path: 'cities/:cityId', load: () => import('../screens/events/CityScreen') },
-  { name: 'Event', path: 'events/:eventId', load: () => import('../screens/events/EventScreen') },
+  { name: 'Interested', path: 'interested', load: () => import('../screens/events/InterestedScreen') },
+  { name: 'Event', path: 'events/:eventId', access: 'public', load: () => import('../screens/events/EventScreen') },
   {
     name: 'EventEditor',
     path: 'event-editor',
