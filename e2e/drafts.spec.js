@@ -82,7 +82,7 @@ test('one day is drafted around its booking, and a meal with no listed place say
     .click();
   await button(page, 'Draft this day').click();
   await expect(draftedStops(page)).toHaveText([/10:00.*Lagoon tour.*Already planned/]);
-  await expect(text(page, 'Lunch stays open')).toBeVisible();
+  await expect(text(page, 'No place for lunch')).toBeVisible();
   await expect(text(page, /^We know of no place for this meal/)).toHaveCount(2);
   await expect(button(page, 'No day chosen')).toBeDisabled();
 });

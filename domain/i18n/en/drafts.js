@@ -35,7 +35,7 @@ export default {
     repeat: 'Chosen again, since no other listed place fits. The detour is {{distance}}.',
     repeat_onWay: 'Chosen again, since no other listed place fits. It is on your way.',
   },
-  open: { lunch: 'Lunch stays open', dinner: 'Dinner stays open' },
+  open: { lunch: 'No place for lunch', dinner: 'No place for dinner' },
   whyOpen: {
     none_listed: 'We know of no place for this meal with a gluten-free listing near here. Pack food or ask locally.',
     all_closed: 'The listed places near here are listed as closed then. Pack food or ask locally.',
