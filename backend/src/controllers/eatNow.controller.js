@@ -11,16 +11,24 @@ import { travellerOf } from '../services/places/marks.js';
 import { presentPlace, presentTruckStop } from '../views/places.view.js';
 
 // Of each kind: how many of the nearest are `lookedAt`, and how many are given `withHours` listed and `withoutHours`.
-const EATERIES = { lookedAt: 80, withHours: 20, withoutHours: 8 };
-const DEDICATED = { lookedAt: 8, withHours: 3, withoutHours: 2 };
-const GROCERIES = { lookedAt: 12, withHours: 4, withoutHours: 3 };
+// Reading a place's hours takes about a millisecond, which is most of a request.
+const EATERIES = { lookedAt: 80, withHours: 16, withoutHours: 8 };
+const DEDICATED = { lookedAt: 8, withHours: 2, withoutHours: 2 };
+const GROCERIES = { lookedAt: 12, withHours: 3, withoutHours: 3 };
 const TRUCKS = 10;
 
 const findGroceries = (db, search) => searchPlaces(db, { ...search, types: ['grocery'], gfLevels: LISTED_LEVELS });
 
+async function trucksServing({ db, user, query, now, at }) {
+  const area = { ...query.near, radiusM: DINING_REACH_M };
+  const search = { userId: user.id, at, area, gfLevels: LISTED_LEVELS, limit: TRUCKS };
+  const serving = (await listUpcomingTruckStops(db, search)).filter((row) => truckPhase(row, now) === 'serving');
+  return serving.map((row) => presentTruckStop(row, user));
+}
+
 /** The phone ranks these itself, since it tells the server its position only to about a kilometre. */
 export async function list(context) {
-  const { db, user, query, now, at } = context;
+  const { db, user, query, now } = context;
   const { near } = query;
   const traveller = await travellerOf(context);
 
@@ -32,26 +40,16 @@ export async function list(context) {
       ...offered.filter((place) => !place.openingHours).slice(0, withoutHours),
     ];
   }
-  const found = [
-    ...(await candidates(findEateries, EATERIES)),
-    ...(await candidates(findDedicatedEateries, DEDICATED)),
-    ...(await candidates(findGroceries, GROCERIES)),
-  ];
-  const places = [...new Map(found.map((place) => [place.id, place])).values()].sort(nearestFirst).map(presentPlace);
+  const readHours = (places) => withHoursNow(context, places.map(presentPlace), near);
 
-  const area = { ...near, radiusM: DINING_REACH_M };
-  const trucks = await listUpcomingTruckStops(db, {
-    userId: user.id,
-    at,
-    area,
-    gfLevels: LISTED_LEVELS,
-    limit: TRUCKS,
-  });
-  return {
-    items: await withHoursNow(context, places, near),
-    next: null,
-    truckStops: trucks
-      .filter((truck) => truckPhase(truck, now) === 'serving')
-      .map((row) => presentTruckStop(row, user)),
-  };
+  const eateries = await candidates(findEateries, EATERIES);
+  const isNew = (place) => !eateries.some(({ id }) => id === place.id);
+  // Hours are read in another thread, so the other searches run meanwhile.
+  const [truckStops, ...places] = await Promise.all([
+    trucksServing(context),
+    readHours(eateries),
+    candidates(findDedicatedEateries, DEDICATED).then((dedicated) => readHours(dedicated.filter(isNew))),
+    candidates(findGroceries, GROCERIES).then(readHours),
+  ]);
+  return { items: places.flat().sort(nearestFirst), next: null, truckStops };
 }
