@@ -11,7 +11,7 @@ import { CalendarDays, CircleCheck, Plus, WifiOff } from '../../theme/icons';
 import { AuthorActions } from './AuthorActions';
 import { ClaimCard } from './ClaimCard';
 import { MarkVisited, useTripsAt, visitsAt, visitText } from './MarkVisited';
-import { PlaceVisits } from './PlaceVisits';
+import { IllnessNotice, PlaceVisits } from './PlaceVisits';
 
 const kindOf = ({ category, type }) =>
   i18n.t(`explore.place.categories.${category}`, { defaultValue: i18n.t(`common.stopTypes.${type}`) });
@@ -45,6 +45,7 @@ export default function PlaceScreen({ route, navigation }) {
       }
     >
       {query.error && <Notice icon={WifiOff} message={t('explore.cachedCopy')} />}
+      <IllnessNotice place={place} tripId={trips[0]?.id} />
       <ClaimCard place={place}>
         {place.unconfirmed && !place.createdBy && (
           <Button
@@ -57,7 +58,7 @@ export default function PlaceScreen({ route, navigation }) {
       </ClaimCard>
       <VenueCard place={place} />
       <OtherDiets place={place} />
-      <PlaceVisits place={place} tripId={trips[0]?.id} />
+      <PlaceVisits place={place} />
       {visits.length > 0 && (
         <Card>
           <Text variant="heading">{t('explore.visits.title')}</Text>
