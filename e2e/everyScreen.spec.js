@@ -104,6 +104,14 @@ async function openExport(page) {
   await expect(button(page, /^KML file/)).toBeVisible();
 }
 
+async function openEatNow(page) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 41.8986, longitude: 12.4769 });
+  await page.reload();
+  await expect(button(page, /^Directions to /).first()).toBeVisible();
+  await page.context().clearPermissions();
+}
+
 async function askToDelete(page) {
   await press('Trip menu')(page);
   await press('Delete trip')(page);
@@ -232,6 +240,7 @@ const TOURS = [
     views: [
       ['Explore', '/explore'],
       ['Explore-map', '/explore', press('Map')],
+      ['EatNow', '/eat-now', openEatNow],
       ['Place', '/places/:place'],
       ['TruckStop', '/truck-stops/:truck'],
       ['SavedPlaces', '/saved'],
