@@ -24,9 +24,9 @@ export function ideaOfRow(row, choice) {
 export function findDoubles(trip, rows) {
   const [inTrip, earlier] = [indexOfDoubles([...trip.ideas, ...trip.stops]), indexOfDoubles([])];
   return rows.map((row) => {
-    // An earlier import may have settled on any one of an unsure row's choices.
-    const readings = [row, ...row.choices.map((choice) => withChoice(row, choice))];
-    const isDouble = earlier.find(row).length > 0 || readings.some((one) => inTrip.find(one).length > 0);
+    // An earlier import may have settled on one of an unsure row's choices, and kept the row's name for it.
+    const wasChosen = (choice) => inTrip.find(withChoice(row, choice)).some(({ title }) => title === row.title);
+    const isDouble = earlier.find(row).length > 0 || inTrip.find(row).length > 0 || row.choices.some(wasChosen);
     earlier.add(row);
     return isDouble;
   });

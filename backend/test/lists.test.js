@@ -134,6 +134,22 @@ test('a CSV gives the same rows however it was saved', async (t) => {
   await fc.assert(property, { seed: 18, numRuns: 40 });
 });
 
+test('coordinates in other spellings keep their signs, and unreadable ones give no pin', async (t) => {
+  const { read } = await planner(t);
+  const lines = [
+    'name;lat;lng',
+    'Xa;33.5-;70.25-',
+    'Xb;33°30′S;70°15′W',
+    'Xc;−３３.５;-70,25°',
+    'Xd;(33.5);70',
+    'Xe;95;1',
+    '---',
+  ];
+  const south = [-33.5, -70.25];
+  const rows = await read('list.csv', lines.join('\n'));
+  assert.deepEqual(only(rows, 'lat', 'lng'), [south, south, south, [null, null], [null, null]]);
+});
+
 test('pasted lines may be names, addresses, positions and links', async (t) => {
   const { paste } = await planner(t);
   const marker = 'https://www.google.com/maps/place/Aunt+Lina/@1,2,17z/data=!3d45.1!4d9.2';
@@ -225,6 +241,11 @@ test('reading stores nothing, its rows can be added as they are, and a second im
   assert.ok(again.every(({ isDouble }) => isDouble));
   await user.post(`/trips/${trip.id}/ideas/batch`, { ideas: again });
   assert.equal((await user.get(`/trips/${trip.id}`)).ideas.length, 4);
+
+  const [unsure] = await paste('Mama Eat, Via Appia 90');
+  assert.equal(unsure.isDouble, true, 'the same name, with the listing that is its choice');
+  const [other] = await paste('Mama Eet');
+  assert.deepEqual([other.choices[0].place.id, other.isDouble], [rows[1].placeId, false]);
 });
 
 test('a list that cannot be read is refused with the reason, and a limit is named', async (t) => {

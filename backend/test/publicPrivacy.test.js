@@ -197,15 +197,27 @@ async function assertExportsHoldNoBooking({ owner, trip: { id }, home, stops, bo
   const mapFile = async (format) =>
     `${(await owner.raw.get(`/trips/${id}/places.${format}`).responseType('blob').expect(200)).body}`;
   const exports = {
-    kml: await mapFile('kml'),
-    gpx: await mapFile('gpx'),
     poster: JSON.stringify(posterOf(trip, shown)),
     reel: JSON.stringify(reelStoryboard(trip, slides)),
     calendar: writeItinerary(trip, 0).replaceAll('\r\n ', ''),
   };
   const leakedBy = (text, sought) => sought.filter((secret) => text.includes(secret));
   for (const [name, text] of Object.entries(exports)) assert.deepEqual(leakedBy(text, [...bookings]), [], name);
-  for (const map of [exports.kml, exports.gpx]) {
+  // A member's own map is the one export that has ideas, though not their links.
+  const onMap = trip.ideas.flatMap(({ title, address, note, placeId }) => [
+    title,
+    address,
+    note,
+    trip.places[placeId].name,
+  ]);
+  for (const map of [await mapFile('kml'), await mapFile('gpx')]) {
+    assert.deepEqual(
+      leakedBy(
+        map,
+        [...bookings].filter((secret) => !onMap.includes(secret)),
+      ),
+      [],
+    );
     const noted = [...trip.stops, ...trip.ideas].filter(({ note, lat }) => note && lat !== null);
     for (const { note, notePrivate } of noted) assert.equal(map.includes(note), !notePrivate, `a map and ${note}`);
     for (const { arrival } of trip.stops) assert.ok(!arrival || !map.includes(arrival.lng.toFixed(6)));

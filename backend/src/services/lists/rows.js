@@ -45,7 +45,11 @@ function typeNamed(text = '') {
 const WKT_POINT = /^POINT(?: Z)? ?\((\S+) ([^\s)]+)/i;
 
 function pointOfRecord({ lat, lng, position = '' }) {
-  if (lat && lng) return pointOf(degreesOf(lat), degreesOf(lng)) ?? parseCoordinates(`${lat} ${lng}`);
+  if (lat && lng) {
+    const inMinutes = /[°NSEW]/i.test(lat);
+    const [north, east] = [lat, lng].map((text) => degreesOf(text.normalize('NFKC').replace(/^(.+)-$/, '-$1')));
+    return pointOf(north, east) ?? (inMinutes ? parseCoordinates(`${lat} ${lng}`) : undefined);
+  }
   const [, east, north] = WKT_POINT.exec(position) ?? [];
   return east ? pointOf(degreesOf(north), degreesOf(east)) : parseCoordinates(position);
 }
@@ -83,7 +87,8 @@ export function rowOf(cells, ownPoint) {
   // A link is pasted wherever there is room, so the name's cell may hold it, and "example.com" is a link in its own.
   const link = splitLink(record.website ?? '').link ?? splitLink(`${record.website ?? ''}/`).link ?? named.link;
   const title = named.link && /\/\/|^geo:/i.test(record.name) ? named.words : (record.name ?? '');
-  if (!title && !address && !point && !link) return undefined;
+  // A line of dashes or the like only sets rows apart.
+  if (!/[\p{L}\p{N}\p{So}]/u.test(title) && !address && !point && !link) return undefined;
   return {
     title,
     address: addressPoint ? '' : address,

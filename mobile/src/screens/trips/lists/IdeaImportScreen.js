@@ -76,6 +76,8 @@ function ListForm({ trip, text, onText, reading }) {
             icon={icon}
             title={t(`lists.sources.${source}.title`)}
             detail={t(`lists.sources.${source}.detail`)}
+            disabled={isBusy}
+            onPress={() => reading.mutate(null)}
           />
         ))}
       </Card>

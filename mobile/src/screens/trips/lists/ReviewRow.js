@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { foldText } from '../../../../../domain/text.js';
 import { Card, GlutenLevel, Icon, Meta, Stack, Text, Touchable } from '../../../components';
 import { TickBox } from '../../../components/ui/TickBox';
 import { useTranslation } from '../../../i18n';
@@ -10,7 +11,7 @@ const siteOf = (link) => /\/\/(?:www\.)?([^/?#]+)/.exec(link)?.[1];
 
 function Details({ row }) {
   const { t } = useTranslation();
-  const isOtherName = row.matchedName && row.matchedName.toLowerCase() !== row.title.toLowerCase();
+  const isOtherName = row.matchedName && foldText(row.matchedName) !== foldText(row.title);
   const where = [isOtherName && row.matchedName, row.address].filter(Boolean).join(' · ');
   const isMatched = row.match === 'matched';
   return (
