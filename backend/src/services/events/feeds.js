@@ -1,16 +1,19 @@
 // The calendars that the operator follows. A copy is read whole before anything is stored, so a bad one changes nothing.
 import { hash } from 'node:crypto';
-import { CalendarError } from '../../../../domain/calendar/readCalendar.js';
+import { Piscina } from 'piscina';
 import { toInstant } from '../../../../domain/dates.js';
 import { EVENT_LIMITS } from '../../../../domain/events/events.js';
 import { clip } from '../../../../domain/text.js';
 import { OperatorError } from '../../http/errors.js';
 import * as feeds from '../../models/eventFeeds.js';
 import { lockEvent } from '../../models/events.js';
+import { perServer } from '../../runtime.js';
 import { findCity } from '../search/gazetteer.js';
 import { downloadFeed } from './feedDownload.js';
-import { readComingYear, storeCalendar } from './importCalendar.js';
+import { storeCalendar } from './importCalendar.js';
 import { changeEvent } from './writing.js';
+
+const IDLE_MS = 10_000;
 
 /** Cancels the feed's coming events but those `listed`, and gives their number. Many feeds drop an event once it begins. */
 async function withdrawUnlisted({ db, now }, feedId, listed) {
@@ -21,20 +24,25 @@ async function withdrawUnlisted({ db, now }, feedId, listed) {
   return gone.length;
 }
 
+// Reading 5 MB takes over a second, which would stall every request.
+const readers = perServer((server) => {
+  const filename = new URL('comingYear.js', import.meta.url).href;
+  const pool = new Piscina({ filename, name: 'readInWorker', minThreads: 0, maxThreads: 1, idleTimeout: IDLE_MS });
+  server.onClose(() => pool.destroy());
+  return pool;
+});
+
 /** Throws an OperatorError that says why there is no copy to trust. */
-async function fetchCalendar({ db, now }, url, feed, options) {
+async function fetchCalendar(server, url, feed, options) {
+  const { db, now } = server;
   const held = feed && { text: feed.text, etag: feed.etag, lastModified: feed.lastModified };
   const copy = await downloadFeed(url, { ...options, held });
-  try {
-    // An unchanged copy is read again too, since each day brings more of its repeats into the coming year.
-    const calendar = readComingYear(copy.text, now());
-    const isEmptied =
-      feed && calendar.isEmpty && (await feeds.listComingIdsOfFeed(db, feed.id, toInstant(now()))).length > 0;
-    if (isEmptied) throw new OperatorError('The calendar is suddenly empty, which is more often a fault than true.');
-    return { copy, calendar };
-  } catch (error) {
-    throw error instanceof CalendarError ? new OperatorError(error.message) : error;
-  }
+  // An unchanged copy is read again too, since each day brings more of its repeats into the coming year.
+  const { calendar, problem } = await readers(server).run({ text: copy.text, nowMs: now() });
+  if (problem) throw new OperatorError(problem);
+  if (feed && calendar.isEmpty && (await feeds.listComingIdsOfFeed(db, feed.id, toInstant(now()))).length > 0)
+    throw new OperatorError('The calendar is suddenly empty. If that is true, use `events unfollow NAME --withdraw`.');
+  return { copy, calendar };
 }
 
 async function load(server, { id, name, cityId }, { copy, calendar }, signal) {

@@ -1,9 +1,8 @@
 import { hash, randomUUID } from 'node:crypto';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { addDays, toInstant } from '../../../../domain/dates.js';
+import { toInstant } from '../../../../domain/dates.js';
 import { EVENT_LIMITS, timingProblem } from '../../../../domain/events/events.js';
 import { rhythmOf } from '../../../../domain/events/series.js';
-import { readCalendar } from '../../../../domain/calendar/readCalendar.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip } from '../../../../domain/text.js';
@@ -11,9 +10,9 @@ import { pick } from '../../http/respond.js';
 import { listImportedEvents, lockEvent } from '../../models/events.js';
 import { plainText } from '../plainText.js';
 import { geocodeText } from '../search/geocode.js';
+import { readComingYear } from './comingYear.js';
 import { addEvent, changeEvent, placeAndTime } from './writing.js';
 
-const DAYS_AHEAD = 365;
 const FEWEST_FOR_RHYTHM = 4;
 const MODERATION_FLAGS = ['hidden', 'removed', 'reportCount'];
 
@@ -151,12 +150,6 @@ async function importUid(server, { uid, listed, isWhole }, reading, report) {
   }
 }
 
-/** Throws a CalendarError when the text cannot be read at all. */
-export function readComingYear(text, nowMs) {
-  const today = toInstant(nowMs).slice(0, 10);
-  return readCalendar(text, { from: addDays(today, -1), to: addDays(today, DAYS_AHEAD), timeZone: 'UTC' });
-}
-
 /**
  * Stores what was read, updating earlier imports by UID. Gives the counts, what was `skipped` or `notPublic` as
  * `{ title, start?, reason }`, and the `listedIds` of the events whose UID the calendar has.
@@ -179,7 +172,7 @@ export async function storeCalendar(server, { occurrences, unreadable }, { sourc
   return report;
 }
 
-/** Loads the coming year of an .ics file. */
+/** Loads the coming year of an .ics file. Throws a CalendarError when the file cannot be read at all. */
 export async function importCalendar(server, text, { sourceName, fileName, near }) {
   const calendar = readComingYear(text, server.now());
   return storeCalendar(server, calendar, { sourceName: sourceName || calendar.name || fileName, near });
