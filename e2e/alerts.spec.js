@@ -51,7 +51,7 @@ test('Add to trip picks the event’s day and time in a trip that has it', async
   const page = await phone(traveller, `/events/${event.id}`, TALL);
   await page.waitForResponse(/\/api\/trips\/[^/]+$/);
   await button(page, 'Add to trip').click();
-  await button(page, /Spring break/).click();
+  await button(page, /^Spring break/).click();
   await button(page, 'Open trip').click();
   await expectItinerary(page, ['Day 1', 'Day 2', /18:00.*Polenta evening/, 'Day 3']);
 });

@@ -20,7 +20,7 @@ test('an idea is found, hearted and given a day with no signal, and goes back wi
   await button(page, 'Add ideas').click();
   await tab(page, 'See').click();
   await button(page, 'Add Colosseum').click();
-  await button(page, 'Add details').click();
+  await button(page, 'Add a note').click();
   await field(page, 'Note').fill('Book the underground tour');
   await button(page, 'Save').click();
   await button(page, 'Done').click();
@@ -98,4 +98,20 @@ test('a viewer can heart an idea, and is offered nothing that changes it', async
   await ideaRow(page, 'Pantheon').getByRole('button').first().click();
   await expect(page.getByRole('dialog')).toContainText('Tom');
   await expect(button(page, /^(Add|Edit|Delete)/)).toHaveCount(0);
+});
+
+test('an event is kept as an idea, and lands at its own time', async ({ account, phone }) => {
+  const maria = await account('Maria');
+  const trip = await createTrip(maria, soon);
+  const times = { startsAt: `${soon.endDate}T09:00:00Z`, endsAt: `${soon.endDate}T15:00:00Z` };
+  const event = await maria.post('/events', { title: 'Baking fair', lat: 41.9, lng: 12.5, ...times });
+  const page = await phone(maria, `/events/${event.id}`);
+  await button(page, 'Add to trip').click();
+  await button(page, `Add to the ideas of ${trip.title}`).click();
+  await button(page, 'Open trip').click();
+  await button(page, 'Add Baking fair to a day').click();
+  await button(page, /^Day 2/).click();
+  await expect
+    .poll(async () => (await maria.get(`/trips/${trip.id}`)).stops)
+    .toMatchObject([{ eventId: event.id, dayId: trip.days[1].id, time: event.localStart.slice(11) }]);
 });

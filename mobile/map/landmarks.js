@@ -12,7 +12,7 @@ const ROOM = { landmark: { width: 104, height: 46, below: 10 }, pin: { width: 96
 export function createLandmarks(map, onPress) {
   map.createPane('landmarks').style.zIndex = 450;
   const markers = new Map();
-  let state = { landmarks: [], pins: [] };
+  let state = { landmarks: [], pins: [], choices: [] };
   let isWanted = false;
 
   function addMarker({ id, name }, at) {
@@ -45,7 +45,11 @@ export function createLandmarks(map, onPress) {
     const isChosen = ({ id }) => id === state.selectedId;
     return labelsWithRoom(
       [...state.landmarks].sort((a, b) => isChosen(b) - isChosen(a)).map((landmark) => placed(landmark, ROOM.landmark)),
-      [...state.pins.map((pin) => placed(pin, ROOM.pin)), ...coveredParts(width, height)],
+      [
+        ...state.pins.map((pin) => placed(pin, ROOM.pin)),
+        ...state.choices.map((choice) => placed(choice, ROOM.landmark)),
+        ...coveredParts(width, height),
+      ],
       { width, height },
     );
   }

@@ -13,6 +13,7 @@ export default {
   addToTrip: 'Add to the ideas of {{title}}',
   decideLater: 'Choose the day later',
   added: 'Added {{title}} to Ideas',
+  addNote: 'Add a note',
   already: '{{title}} is already in this trip.',
   new: 'New idea',
   edit: 'Edit idea',

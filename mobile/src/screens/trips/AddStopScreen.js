@@ -97,7 +97,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
     function onAdded(stopId) {
       if (!dayId)
         return toast(t('ideas.added', { title: fields.title }), {
-          title: t('trips.addStop.addDetails'),
+          title: t('ideas.addNote'),
           onPress: () => navigation.navigate('IdeaEditor', { tripId, ideaId: stopId }),
         });
       if (fields.type === 'lodging') setLodgingId(stopId);

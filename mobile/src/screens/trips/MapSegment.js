@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
 import { reachKmFrom } from '../../../../domain/places/explore.js';
-import { citiesOfDays, cityOfDay } from '../../../../domain/trips/dayCity.js';
+import { citiesOfDays, cityOfDay, routeOf } from '../../../../domain/trips/dayCity.js';
 import { isJourney } from '../../../../domain/trips/journeys.js';
 import { endsOfDay } from '../../../../domain/trips/legs.js';
 import { can } from '../../../../domain/trips/members.js';
@@ -66,7 +66,7 @@ export function MapSegment({ dayId, fitsIdeas, selectedId, onSelect, onOpenStop 
   const idea = trip.ideas.find((each) => each.id === selectedId && hasLocation(each));
   const marked = useMemo(() => [...trip.stops, ...trip.ideas], [trip.stops, trip.ideas]);
   const areFitted = fitsIdeas || (!day && !trip.stops.some(hasLocation));
-  const hollowPins = useMemo(() => ideaPins(trip.ideas, { areFitted }), [trip.ideas, areFitted]);
+  const hollowPins = useMemo(() => ideaPins(trip.ideas, areFitted ? routeOf(trip) : []), [trip, areFitted]);
   const { landmarks, onViewChange } = useLandmarks(city, marked, reachKmFrom(city, city));
   const [showsNearby, setShowsNearby] = useState(false);
   const shownStops = [...trip.stops.filter(isOnMap), ...trip.ideas];

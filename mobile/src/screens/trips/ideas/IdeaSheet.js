@@ -45,8 +45,8 @@ export function IdeaSheet({ trip, idea, onShowOnMap, onClose }) {
   ];
 
   return (
-    <Sheet kicker={t('ideas.kicker', { kind: ideaKind(idea) })} title={idea.title} onClose={onClose}>
-      <IdeaFacts state={state} />
+    <Sheet kicker={t('ideas.kicker', { kind: ideaKind(trip, idea) })} title={idea.title} onClose={onClose}>
+      <IdeaFacts trip={trip} idea={idea} />
       {address ? <Meta icon={MapPin}>{address}</Meta> : null}
       {!hasLocation(idea) && <Meta icon={MapPinOff}>{t('ideas.noPin')}</Meta>}
       <StopBooking stop={idea} onDone={onClose} />
