@@ -12,6 +12,7 @@ import { insertUser } from '../../src/models/users.js';
 import { openServer } from '../../src/runtime.js';
 import { seedStarterPlaces } from '../../src/seed/starter.js';
 import { apiClient } from './client.js';
+import { createMigratedSandbox } from './migrated.js';
 import { createSandbox } from './sandbox.js';
 
 export const PASSWORD = 'polenta and risotto';
@@ -39,7 +40,7 @@ export async function startApi(
   t,
   { env = {}, starterPlaces = false, startsAt = '2030-05-01T12:00:00Z', log, dataFrom } = {},
 ) {
-  const sandbox = await createSandbox();
+  const sandbox = await (dataFrom ? createSandbox() : createMigratedSandbox());
   if (dataFrom) await cp(dataFrom, sandbox.env.DATA_DIR, { recursive: true });
   const clock = testClock(startsAt);
   const servers = [];

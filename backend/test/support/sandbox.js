@@ -7,14 +7,14 @@ import pg from 'pg';
 /** Set TEST_DATABASE_URL to run the same tests on PostgreSQL. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function runOnPostgres(statement) {
+export async function runOnPostgres(statement) {
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }
 
-/** An empty data folder and database, as settings for a server. */
-export async function createSandbox() {
+/** An empty data folder and database, as settings for a server. `template` is a PostgreSQL database to start from. */
+export async function createSandbox(template = 'template1') {
   const env = {
     DATA_DIR: await mkdtemp(path.join(os.tmpdir(), 'planner-')),
     PORT: '0',
@@ -23,7 +23,7 @@ export async function createSandbox() {
   };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (POSTGRES_URL) {
-    await runOnPostgres(`create database ${name}`);
+    await runOnPostgres(`create database ${name} template ${template}`);
     env.DATABASE_URL = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
   }
   return {
