@@ -4,15 +4,15 @@ import { toast, toastError } from '../components';
 
 /**
  * Gives the `ref` for a ForExport, and a mutation that takes a picture of it: `mutate(saveImage)` or `mutate(shareFile)`.
- * `failure` is the message for a picture that could not be made.
+ * `failure` is the message for a picture that could not be made, and `options` are react-native-view-shot's.
  */
-export function useImageExport(name, failure) {
+export function useImageExport(name, failure, options) {
   const ref = useRef(null);
   const exporting = useMutation({
     async mutationFn(deliver) {
       // On the web this library is large, and one that two screens import would be part of the first load.
       const uri = await import('react-native-view-shot')
-        .then(({ captureRef }) => captureRef(ref, { format: 'png' }))
+        .then(({ captureRef }) => captureRef(ref, { format: 'png', ...options }))
         .catch(() => Promise.reject(new Error(failure)));
       return deliver({ uri, name: `${name}.png`, mimeType: 'image/png' });
     },

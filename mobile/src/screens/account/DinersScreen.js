@@ -9,7 +9,7 @@ import { useTranslation } from '../../i18n';
 import { leaveScreen } from '../../navigation/actions';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
-import { Check, Lock } from '../../theme/icons';
+import { Lock } from '../../theme/icons';
 
 /** `value` is the foods that this person avoids, or null if they do not have celiac disease. */
 function Diner({ who, value, onChange }) {
@@ -35,7 +35,6 @@ function Diner({ who, value, onChange }) {
                 key={food}
                 role="checkbox"
                 title={t(`diners.foods.${food}`)}
-                icon={value.includes(food) ? Check : undefined}
                 selected={value.includes(food)}
                 onPress={() => toggle(food)}
               />

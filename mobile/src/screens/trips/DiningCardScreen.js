@@ -14,10 +14,13 @@ import { shareFile } from '../../services/share';
 import { useUser } from '../../store/session';
 import { useTrip } from '../../sync';
 import { space } from '../../theme';
-import { Share2, Users } from '../../theme/icons';
+import { Pencil, Share2 } from '../../theme/icons';
 
 // Saving the profile needs a connection, so until there is a profile the card can speak for anybody.
 const ANYBODY = DINERS.map((who) => ({ who, avoids: [] }));
+
+// iOS's usual way to capture a view fails on one that is much taller than the screen.
+const TALL_VIEW = { useRenderInContext: true };
 
 function LanguageChoice({ first, ...choice }) {
   const { t } = useTranslation();
@@ -39,12 +42,12 @@ function Cards({ trip, dayId, onEditDiners }) {
   const diners = saved?.length > 0 ? saved : ANYBODY;
   const diner = diners.find((one) => one.who === who) ?? diners[0];
   const fileName = t('diners.card.fileName', { language: t(`diners.languages.${language}`) });
-  const [image, exporting] = useImageExport(fileName, t('diners.card.failed'));
+  const [image, exporting] = useImageExport(fileName, t('diners.card.failed'), TALL_VIEW);
 
   return (
     <Page
       title={t('meals.card.title')}
-      actions={<RoundButton icon={Users} label={t('diners.title')} onPress={onEditDiners} />}
+      actions={<RoundButton icon={Pencil} label={t('diners.title')} onPress={onEditDiners} />}
     >
       <View>
         <LanguageChoice first={local ?? 'en'} value={language} onChange={setLanguage} />
