@@ -112,6 +112,12 @@ async function openEatNow(page) {
   await page.context().clearPermissions();
 }
 
+async function openPrinting(page) {
+  await press('Trip menu')(page);
+  await press('Print or save as PDF')(page);
+  await expect(button(page, 'Make the PDF')).toBeVisible();
+}
+
 async function askToDelete(page) {
   await press('Trip menu')(page);
   await press('Delete trip')(page);
@@ -165,6 +171,7 @@ const TOURS = [
       ['Trip-map', '/trips/:trip', selectPin],
       ['Trip-stop', '/trips/:trip', openStop],
       ['Trip-menu', '/trips/:trip', openSheet('Trip menu')],
+      ['Trip-print', '/trips/:trip', openPrinting],
       ['Trip-meal', '/trips/:trip', openSheet(/^Breakfast on/)],
       ['Trip-shorten', '/trips/:trip', openShortening],
       ['Trip-delete', '/trips/:trip', askToDelete],

@@ -126,9 +126,9 @@ test('in airplane mode, the meal check, Plan B, groceries and the dining card st
   await openStop(page, lunch.title);
   await expect(button(page, /^Swap for/)).toHaveCount(3);
   await button(sheet(page), 'Dining card').click();
-  await expect(text(page, 'Ho la celiachia')).toBeVisible();
-  await expect(text(page, 'I have celiac disease')).toBeVisible();
-  await expect(text(page, 'Machine-translated')).toBeVisible();
+  await expect(text(page, 'Ho la celiachia').first()).toBeVisible();
+  await expect(text(page, 'I have celiac disease').first()).toBeVisible();
+  await expect(text(page, 'Machine-translated').first()).toBeVisible();
 });
 
 test('where no place is known, a gap says so and offers to submit one', async ({ account, phone }) => {
@@ -154,7 +154,7 @@ test('a trip under way shows the next stop by the destination’s clock', async 
   await page.goto(`/trips/${trip.id}`);
   await expect(text(page, 'Next: Rice-flour ramen')).toBeInViewport();
   await button(page, 'Dining card').click();
-  await expect(text(page, '私はセリアック病です')).toBeVisible();
+  await expect(text(page, '私はセリアック病です').first()).toBeVisible();
 });
 
 test('a swapped hotel breakfast leaves the check-out where it was', async ({ account, phone }) => {
