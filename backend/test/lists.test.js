@@ -67,7 +67,8 @@ test('every format gives the same places', async (t) => {
       <description><![CDATA[<img src="x.png"><b>${note}</b>]]></description>
       <ExtendedData><Data name="Website"><value>${link}</value></Data></ExtendedData>
       <Point><coordinates>${lng},${lat},0</coordinates></Point></Placemark>
-    <Placemark><name>${otherName}</name><address>${otherAddress}</address></Placemark>
+    <Placemark><name>${otherName}</name><address>geocoded</address>
+      <ExtendedData><Data name="Address"><value>${otherAddress}</value></Data></ExtendedData></Placemark>
     <Placemark><name>A walk</name><LineString><coordinates>1,2 3,4</coordinates></LineString></Placemark></Folder>`);
   const files = {
     'list.csv': Papa.unparse(TABLE),

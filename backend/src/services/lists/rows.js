@@ -69,16 +69,22 @@ const paragraphs = (text) =>
     .replace(/[^\P{Cc}\n]/gu, ' ')
     .trim();
 
+const addressLine = (text) => oneLine(text.trim().replace(/ *,?[\r\n]+/g, ', '));
+
+const longerOf = (a = '', b) => (b.length > a.length ? b : a);
+
 /**
  * A row from `[column, text]` pairs, or nothing if they do not tell of a place. Of two columns that mean the same,
- * the first with any text wins, except that every note is kept.
+ * the first with any text wins, except that every note is kept, and the longest address: My Maps may write only
+ * "geocoded" for one, and have the real one in a column of the user's.
  */
 export function rowOf(cells, ownPoint) {
   const [record, notes] = [{}, new Set()];
   for (const [column, text] of cells) {
     if (!column || !text.trim()) continue;
     if (column === 'note') notes.add(paragraphs(text));
-    else record[column] ??= oneLine(column === 'address' ? text.trim().replace(/,?[\r\n]+/g, ', ') : text);
+    else if (column === 'address') record.address = longerOf(record.address, addressLine(text));
+    else record[column] ??= oneLine(text);
   }
   const { address } = addressOfRecord(record);
   const addressPoint = parseCoordinates(address);
