@@ -214,6 +214,13 @@ const ROWS = {
     const stored = () => countOf(user, `/places/${place.id}/visit-reports`);
     return { page, press: 'Save report', write: ['PUT', /visit-report$/], shows: /report is saved/, stored, once: 1 };
   },
+  async InterestButton({ phone, user }) {
+    const times = { startsAt: `${inDays(9)}T10:00`, endsAt: `${inDays(9)}T12:00` };
+    const event = await user.post('/events', { title: 'Tasting', ...FAR_AWAY, ...times });
+    const page = await phone(user, `/events/${event.id}`);
+    const stored = () => countOf(user, '/me/interests');
+    return { page, press: 'Interested', write: ['PUT', /interest$/], shows: 'You are interested', stored, once: 1 };
+  },
   async ReportScreen({ phone, user, account }) {
     const place = await addPlace(await account(), { name: randomUUID(), ...FAR_AWAY });
     const page = await phone(user, `/report/place/${place.id}`);

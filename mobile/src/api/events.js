@@ -6,6 +6,7 @@ import { readTrip, useCachedTripCards } from '../sync';
 import { ALERTS, WISHLIST } from './alerts';
 import { api } from './client';
 import { useSeenInExplore } from './explore';
+import { useInterests } from './interests';
 
 export const useEvent = (eventId) =>
   useQuery({
@@ -15,12 +16,13 @@ export const useEvent = (eventId) =>
     staleTime: 0,
   });
 
-/** When an event cannot be loaded, `data` is the copy in a cached trip or Explore's last results. One that is gone shows none. */
+/** When an event cannot be loaded, `data` is a copy saved on this phone. One that is gone shows none. */
 export function useEventOrCopy(eventId) {
   const { data, error, refetch } = useEvent(eventId);
   const inTrips = (useCachedTripCards() ?? []).map(({ id }) => readTrip(id)?.events?.[eventId]);
   const seen = useSeenInExplore('events', eventId);
-  const copy = [...inTrips, seen].find((event) => event?.startsAt);
+  const interest = useInterests().data?.find(({ id }) => id === eventId);
+  const copy = [interest, ...inTrips, seen].find((event) => event?.startsAt);
   const cached = error && copy ? { ...copy, status: eventStatus(copy, serverNow()) } : undefined;
   return { data: error?.status === 404 ? undefined : (data ?? cached), error, refetch };
 }

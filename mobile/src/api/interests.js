@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCachedQuery } from '../offline/useCachedQuery';
+import { useUser } from '../store/session';
 import { INTERESTS } from './alerts';
 import { api } from './client';
 
@@ -11,6 +12,7 @@ export const useInterests = () =>
     cacheAs: 'interests',
     queryKey: [...INTERESTS, 'list'],
     queryFn: async () => (await api.get('/me/interests')).items,
+    enabled: Boolean(useUser()),
     staleTime: 0,
   });
 

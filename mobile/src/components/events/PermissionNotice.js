@@ -7,9 +7,11 @@ import { BellOff } from '../../theme/icons';
 
 export const MAY_NOTIFY = ['may-notify'];
 
+export const useMayNotify = () => useQuery({ queryKey: MAY_NOTIFY, queryFn: mayNotify, staleTime: 0 });
+
 export function PermissionNotice() {
   const { t } = useTranslation();
-  const { data: allowed, refetch } = useQuery({ queryKey: MAY_NOTIFY, queryFn: mayNotify, staleTime: 0 });
+  const { data: allowed, refetch } = useMayNotify();
 
   async function allow() {
     // Once refused, the system asks no more. A browser has no settings page to open.

@@ -110,7 +110,6 @@ export default function EventScreen({ route, navigation }) {
         {event.description ? <Text selectable>{event.description}</Text> : null}
       </Card>
       {signedIn && <InterestButton event={event} />}
-      <OtherDates dates={event.otherDates} />
       <VenueCard
         place={{
           id: event.id,
@@ -122,6 +121,7 @@ export default function EventScreen({ route, navigation }) {
         }}
       />
       <SafetyNotice />
+      <OtherDates dates={event.otherDates} />
       {signedIn && event.cityId && <FollowCityButton cityId={event.cityId} />}
       {isOn && event.mine && cancelButton('this', t(event.seriesId ? 'events.series.cancelOne' : 'events.cancel'))}
       {event.mine && hasLaterDates && cancelButton('following', t('events.series.cancelLater'))}

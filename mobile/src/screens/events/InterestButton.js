@@ -3,7 +3,7 @@ import { deviceDate } from '../../../../domain/dates.js';
 import { INTERESTS } from '../../api/alerts';
 import { useInterests, useSetInterest } from '../../api/interests';
 import { Button, Stack, Text, toastError } from '../../components';
-import { MAY_NOTIFY, PermissionNotice } from '../../components/events/PermissionNotice';
+import { MAY_NOTIFY, PermissionNotice, useMayNotify } from '../../components/events/PermissionNotice';
 import { useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { askToNotify, remindsWhileClosed } from '../../services/notifier';
@@ -16,6 +16,7 @@ export function InterestButton({ event }) {
   const client = useQueryClient();
   const interest = useInterests().data?.find(({ id }) => id === event.id);
   const set = useSetInterest(event.id, { onError: toastError });
+  const mayNotify = useMayNotify().data;
   if (!interest && event.status !== 'scheduled') return null;
 
   async function askForReminders() {
@@ -29,7 +30,7 @@ export function InterestButton({ event }) {
     set.mutate(!interest);
   }
 
-  const isToRemind = interest?.remindAt && Date.parse(interest.remindAt) > serverNow();
+  const isToRemind = mayNotify && interest?.remindAt && Date.parse(interest.remindAt) > serverNow();
   return (
     <Stack gap="xs">
       <Button

@@ -168,6 +168,14 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
         <DateField label={t('trips.editor.lastDay')} style={{ flex: 1 }} {...dateField('endDate')} />
       </Row>
       <RangeCalendar startDate={values.startDate} endDate={values.endDate} onChange={setDates} />
+      {!trip && values.cityId && (
+        <AlreadyOn
+          cityId={values.cityId}
+          cityName={values.destinationCity}
+          startDate={values.startDate}
+          endDate={values.endDate}
+        />
+      )}
       <TextField
         label={t('trips.editor.title')}
         {...form.field('title')}
@@ -179,14 +187,6 @@ function TripForm({ trip, startCity, startDate = null, endDate = startDate, note
         hint={(!opened || opened.notePrivate) && t('trips.note.privateHint')}
         {...form.field('note')}
       />
-      {!trip && values.cityId && (
-        <AlreadyOn
-          cityId={values.cityId}
-          cityName={values.destinationCity}
-          startDate={values.startDate}
-          endDate={values.endDate}
-        />
-      )}
       {dateQuestion && <DateChangeSheet {...dateQuestion} />}
     </Page>
   );
