@@ -44,12 +44,13 @@ function fieldsOf({ place, sight }, idea) {
 }
 
 function stopsOf({ steps, starts }, day, mealIdeas) {
-  return steps.flatMap((step, orderIndex) => {
+  const rows = steps.filter((step) => !step.meal || step.place);
+  return rows.flatMap((step, orderIndex) => {
     if (step.stop) return [];
     return {
       dayId: day.day.id,
       ...fieldsOf(step, step.idea ?? mealIdeas[step.meal]),
-      time: timeOf(starts[orderIndex]),
+      time: timeOf(starts[steps.indexOf(step)]),
       durationMin: step.minutes,
       meal: step.meal ?? null,
       orderIndex,
@@ -111,7 +112,7 @@ function draftDay(day, { visits, daysLeft, ...shared }) {
 
   const meals = DRAFTED_MEALS.filter((meal) => reasons[meal]).map((meal) => {
     const step = plan.steps.find((each) => each.meal === meal);
-    const seat = step && { placeId: step.place.id, detourM: detourOfMeal(plan, step, day) };
+    const seat = step?.place && { placeId: step.place.id, detourM: detourOfMeal(plan, step, day) };
     return { meal, reason: reasons[meal], placeId: null, detourM: null, ...seat };
   });
   const stops = stopsOf(withoutIdleMorning(plan, day), day, mealIdeas);

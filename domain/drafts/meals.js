@@ -130,7 +130,7 @@ function withPlace(plan, step, place, day, mostDropped) {
   return null;
 }
 
-/** `{ plan }` with the open meal `step` at a place. If none will do, the meal is left out, and `reason` says why. */
+/** `{ plan }` with the open meal `step` at a place. If none will do, it stays open, and `reason` says why. */
 export function seatMeal(plan, step, day, choices) {
   const position = plan.steps.indexOf(step);
   const start = plan.starts[position];
@@ -150,9 +150,10 @@ export function seatMeal(plan, step, day, choices) {
 
   const nearby = step.places.filter((place) => distanceM(slot.from, place) <= LAST_RESORT_M / 2);
   const isAnyOpen = nearby.some((place) => step.startsAt(place).length > 0);
-  const others = plan.steps.filter((other) => other !== step);
+  // Its time stays free, for food that the travellers bring or find.
+  const steps = plan.steps.map((other) => (other === step ? { ...step, likelyPlace: (here) => here } : other));
   return {
-    plan: timetable(others, day) ?? { ...plan, steps: others, starts: plan.starts.filter((_, i) => i !== position) },
+    plan: timetable(steps, day) ?? plan,
     reason: nearby.length === 0 ? 'none_listed' : isAnyOpen ? 'no_time' : 'all_closed',
   };
 }

@@ -32,13 +32,16 @@ const EASY_REACH_M = { walk: 5000, drive: 20_000, usual: 10_000 };
 const FOOD_NEARBY_M = 2000;
 // So many of the likeliest visits are tried in the day, to see what each would really add to its way.
 const SHORTLIST = 5;
+// A day that has no room for this many in a row is full, however long the list of ideas is.
+const MOST_MISFITS = 15;
 
-function isSameSight(sight, { title, ...spot }) {
-  const apartM = hasLocation(spot) ? distanceM(sight, spot) : 0;
-  if (apartM > SAME_NAME_M) return false;
-  if (hasLocation(spot) && apartM <= SAME_SPOT_M && IDEA_TYPES.includes(spot.type)) return true;
-  const words = ` ${foldText(title)} `;
-  return IDEA_TYPES.includes(spot.type) && sight.names.some((name) => words.includes(name));
+/** A test of whether a sight is what this stop or idea visits, by its spot or by its name in the title. */
+function sameSightAs(stop) {
+  if (!IDEA_TYPES.includes(stop.type)) return () => false;
+  const words = ` ${foldText(stop.title)} `;
+  const isNamed = (sight) => sight.names.some((name) => words.includes(name));
+  if (!hasLocation(stop)) return isNamed;
+  return (sight) => distanceM(sight, stop) <= (isNamed(sight) ? SAME_NAME_M : SAME_SPOT_M);
 }
 
 /** Vatican City has been seen by someone who has seen what is in it. */
@@ -80,13 +83,13 @@ export function visitsOnOffer(trip, sightLists, { pace, variant }) {
   );
   const sights = [...new Map(ranked.map((sight) => [`${sight.name} ${sight.lat}`, sight])).values()];
   const planned = trip.stops.filter(isActivity);
-  const taken = new Set(sights.filter((sight) => planned.some((stop) => isSameSight(sight, stop))));
+  const taken = new Set(planned.flatMap((stop) => sights.filter(sameSightAs(stop))));
 
   const ideas = [];
   for (const idea of trip.ideas.filter(
     (each) => hasLocation(each) && IDEA_TYPES.includes(each.type) && !each.eventId,
   )) {
-    const sight = sights.find((each) => isSameSight(each, idea));
+    const sight = sights.find(sameSightAs(idea));
     const isTwin = (other) => other.title === idea.title && hasLocation(other) && distanceM(other, idea) <= SAME_SPOT_M;
     if (taken.has(sight) || planned.some(isTwin)) continue;
     if (sight) taken.add(sight);
@@ -133,30 +136,38 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
   const anchors = () =>
     plan.steps.filter((step) => step.point && (isVisit(step) || (step.stop && isActivity(step.stop))));
 
+  const isFull = () => outings().length >= most;
+
   /** Each of the candidates that the day has room for, with the plan that would have it. */
   function* fitting(candidates) {
-    if (outings().length >= most) return;
+    if (isFull()) return;
     const leftMin = outings().length > 0 ? pace.visitMinutes - spentMin() : Infinity;
-    for (const visit of candidates) {
-      const next = visit.minutes <= leftMin && withStep(plan.steps, visit, day);
+    let misfits = 0;
+    for (const visit of candidates.filter(({ minutes }) => minutes <= leftMin)) {
+      const next = withStep(plan.steps, visit, day);
+      misfits = next ? 0 : misfits + 1;
       if (next) yield { visit, next };
+      if (misfits === MOST_MISFITS) return;
     }
   }
 
   function addNear(withinM, isWanted) {
     const points = anchors().map(({ point }) => point);
-    const fromAnchors = ({ point }) => points.map((other) => distanceM(point, other));
     // An anchor on the other side of a journey says nothing of how far the day spreads.
     const isSpread = (metres) => metres > 2 * withinM && metres < 2 * WIDER * hopM;
-    const isNear = (visit) => Math.min(...fromAnchors(visit)) <= withinM && !fromAnchors(visit).some(isSpread);
     const worthAt = (visit, metres) => worthOf(visit) / (1 + (2 * Math.max(0, metres)) / hopM);
-    const near = unused().filter(isWanted).filter(isNear);
+    const gapsM = new Map();
+    for (const visit of unused().filter(isWanted)) {
+      const apartM = points.map((other) => distanceM(visit.point, other));
+      const gapM = Math.min(...apartM);
+      if (gapM <= withinM && !apartM.some(isSpread)) gapsM.set(visit, gapM);
+    }
 
     const shortlist = [];
-    for (const { visit, next } of fitting(bestFirst(near, (each) => worthAt(each, Math.min(...fromAnchors(each)))))) {
+    for (const { visit, next } of fitting(bestFirst([...gapsM.keys()], (each) => worthAt(each, gapsM.get(each))))) {
       const addedM = next.cost - plan.cost;
       // What is next door belongs with its neighbour, even when another visit lies more squarely on the way.
-      const effortM = (addedM + Math.min(...fromAnchors(visit))) / 2;
+      const effortM = (addedM + gapsM.get(visit)) / 2;
       if (visit.idea || addedM <= withinM * MOST_ADDED_SHARE) shortlist.push({ ...visit, next, effortM });
       if (shortlist.length === SHORTLIST) break;
     }
@@ -186,6 +197,6 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
     (hasIdeasToSpare() && addNear(WIDER * hopM, isIdea)) ||
     addNear(hopM, () => true) ||
     (isThin() && addNear(WIDER * hopM, () => true));
-  while (addOne());
+  while (!isFull() && addOne());
   return plan;
 }

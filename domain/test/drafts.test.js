@@ -140,6 +140,13 @@ test('a meal waits for a place to open, and stays open with its reason when none
   assert.deepEqual(reasonsOf(draft(tripOf({ lat: null, lng: null }))[0]), ['no_location', 'no_location']);
 });
 
+test('a lunch with no place still has its hour', () => {
+  const sights = [0, 1, 2, 3].map((i) => sight(`S${i}`, at(i / 10), { visitMin: 90 }));
+  const starts = draft(tripOf(), { sights })[0].stops.map(({ time }) => minutesOf(time));
+  assert.equal(starts.length, 4);
+  assert.ok(starts.some((start, i) => start - starts[i - 1] >= 90 + 60));
+});
+
 test('a meal that is planned or self-catered is left alone', () => {
   const trip = tripOf({ selfCatered: ['dinner'], stops: [{ type: 'restaurant', meal: 'lunch', ...at(0) }] });
   const [day] = draft(trip, { dayIds: allDays(trip), eateries: [eatery('Inn', at(0))] });
