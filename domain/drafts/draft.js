@@ -17,6 +17,7 @@ const PACES = {
 
 const DRAFTED_MEALS = ['lunch', 'dinner'];
 const LONGEST_LIE_IN_MIN = 90;
+const FULL_DAY_STOPS = 25;
 
 /** The outlines of the days asked for, or else of the empty ones. Their `areas` say where sights and food are needed. */
 export function daysToDraft(trip, { dayIds, pace = 'relaxed' }) {
@@ -120,14 +121,15 @@ function draftDay(day, { visits, daysLeft, ...shared }) {
 }
 
 /**
- * `{ dayId, stops, meals }` for each of `days`, which are from `daysToDraft`. `stops` are new stops' fields, to be added
- * in order. `meals` has the `reason` for each lunch and dinner that the day lacked, whether it was filled or not.
+ * Yields `{ dayId, stops, meals }` for each of `days`, which are from `daysToDraft`, though not in order of date.
+ * `stops` are new stops' fields, to be added in order.
+ * `meals` has the `reason` for each lunch and dinner that the day lacked, whether it was filled or not.
  *
  * `sightLists` has each area's sights, best known first, and `eateries` are places with their `hours`.
  * `traveller` is as in places/visits.js. Each `variant` is another draft.
  */
-export function draftDays(trip, days, { sightLists, variant = 0, ...food }) {
-  if (days.length === 0) return [];
+export function* draftDays(trip, days, { sightLists, variant = 0, ...food }) {
+  if (days.length === 0) return;
   let visits = visitsOnOffer(trip, sightLists, { pace: days[0].pace, variant });
   const usedCounts = new Map();
   for (const stop of trip.stops) countUse(usedCounts, venueOf(trip, stop));
@@ -140,9 +142,12 @@ export function draftDays(trip, days, { sightLists, variant = 0, ...food }) {
     return steps.some(({ journey }) => journey) ? 2 : 1;
   };
   const queue = [...days].sort((a, b) => turnOf(a) - turnOf(b));
-  const drafts = new Map();
   let room = LIMITS.stopsPerTrip - trip.stops.length;
   for (const [i, day] of queue.entries()) {
+    if (day.steps.length > FULL_DAY_STOPS || room < day.pace.visits + DRAFTED_MEALS.length) {
+      yield { dayId: day.day.id, stops: [], meals: [] };
+      continue;
+    }
     const sharesArea = (other) => other.areas.some((area) => day.areas.some((own) => isInArea(own, area)));
     const daysLeft = Math.max(1, queue.slice(i).filter(sharesArea).length);
     const { used, drafted } = draftDay(day, {
@@ -155,10 +160,8 @@ export function draftDays(trip, days, { sightLists, variant = 0, ...food }) {
       ideaByVenue,
       variant,
     });
-    const fits = drafted.stops.length <= Math.min(room, LIMITS.stopsPerDay - day.steps.length);
-    drafts.set(day, fits ? drafted : { ...drafted, stops: [], meals: [] });
-    if (fits) room -= drafted.stops.length;
+    room -= drafted.stops.length;
     visits = visits.filter((visit) => !used.includes(visit));
+    yield drafted;
   }
-  return days.map((day) => drafts.get(day));
 }

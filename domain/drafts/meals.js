@@ -47,9 +47,10 @@ export function openMeal(meal, window, day, { eateries, usedCounts, traveller })
   const startsAt = remembered((place) => sittings.filter((start) => isOpenAt(place, start)));
 
   const likely = places.filter((place) => !usedCounts.has(place.venueId) && isOpenAt(place, window.usual));
-  const nearestTo = remembered((point) =>
-    likely.reduce((best, place) => (distanceM(point, place) < distanceM(point, best) ? place : best)),
-  );
+  const nearestTo = remembered((point) => {
+    const apartM = likely.map((place) => distanceM(point, place));
+    return likely[apartM.indexOf(Math.min(...apartM))];
+  });
   const foodM = (point) => (likely.length > 0 ? Math.min(FARTHEST_FOOD_M, distanceM(point, nearestTo(point))) : 0);
   function likelyPlace(before, after) {
     const [from, to] = [before ?? after, after ?? before];

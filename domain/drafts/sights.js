@@ -32,6 +32,8 @@ const EASY_REACH_M = { walk: 5000, drive: 20_000, usual: 10_000 };
 const FOOD_NEARBY_M = 2000;
 // So many of the likeliest visits are tried in the day, to see what each would really add to its way.
 const SHORTLIST = 5;
+// Finding a visit's nearest food is slow, so only this many compete on it to be what a day gathers around.
+const CONTENDERS = 12;
 // A day that has no room for this many in a row is full, however long the list of ideas is.
 const MOST_MISFITS = 15;
 
@@ -180,12 +182,13 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
   for (const area of [...areas].reverse()) {
     if (anchors().some(({ point }) => isInArea(area, point))) continue;
     const base = [day.to, day.from].find((point) => point && isInArea(area, point)) ?? area;
-    const scoreOf = (visit) =>
-      worthOf(visit) /
-      Math.max(1, distanceM(base, visit.point) / easyM) ** 2 /
-      Math.sqrt(Math.max(1, foodM(visit.point) / FOOD_NEARBY_M));
-    const inArea = unused().filter(({ point }) => isInArea(area, point));
-    const [first] = fitting(bestFirst(inArea, scoreOf));
+    const worthHere = (visit) => worthOf(visit) / Math.max(1, distanceM(base, visit.point) / easyM) ** 2;
+    const worthWithFood = (visit) => worthHere(visit) / Math.sqrt(Math.max(1, foodM(visit.point) / FOOD_NEARBY_M));
+    const inArea = bestFirst(
+      unused().filter(({ point }) => isInArea(area, point)),
+      worthHere,
+    );
+    const [first] = fitting([...bestFirst(inArea.slice(0, CONTENDERS), worthWithFood), ...inArea.slice(CONTENDERS)]);
     plan = first?.next ?? plan;
   }
 

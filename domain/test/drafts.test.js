@@ -49,7 +49,8 @@ function tripOf({ dayCount = 1, stops = [], cities = [], selfCatered = [], ...fi
 
 function draft(trip, { sights = [], eateries = [], marks = {}, variant, ...request } = {}) {
   const traveller = { today: START, marks };
-  return draftDays(trip, daysToDraft(trip, request), { sightLists: [sights], eateries, traveller, variant });
+  const days = draftDays(trip, daysToDraft(trip, request), { sightLists: [sights], eateries, traveller, variant });
+  return [...days].sort((a, b) => a.dayId.localeCompare(b.dayId));
 }
 
 const sightsOf = ({ stops }) => stops.filter(({ meal }) => !meal).map(({ title }) => title);

@@ -1,3 +1,4 @@
+import { setImmediate as otherRequests } from 'node:timers/promises';
 import { daysToDraft, draftDays } from '../../../domain/drafts/draft.js';
 import { notFound } from '../http/errors.js';
 import { travellerOf } from '../services/places/marks.js';
@@ -18,7 +19,14 @@ export async function propose(context) {
   const dates = { startDate: outlines[0].day.date, endDate: outlines.at(-1).day.date };
   const presented = places.map(({ distanceM: _distanceM, ...place }) => presentPlace(place));
   const eateries = await withHoursInTrip(context.server, { ...trip, ...dates }, presented);
-  const days = draftDays(trip, outlines, { sightLists, eateries, variant, traveller: await travellerOf(context) });
+  const traveller = await travellerOf(context);
+  const drafted = new Map();
+  for (const day of draftDays(trip, outlines, { sightLists, eateries, variant, traveller })) {
+    drafted.set(day.dayId, day);
+    await otherRequests();
+  }
+
+  const days = outlines.map(({ day }) => drafted.get(day.id));
   const chosen = new Set(days.flatMap(({ stops }) => stops.map(({ placeId }) => placeId)));
   return {
     days,
