@@ -123,7 +123,8 @@ let sendSoon = () => {};
 
 /** Shows the account's marks and reports, and keeps them in step with the server. Gives a function that stops it. */
 export function keepOwnVisits(userId) {
-  const inOneTab = tabLock(changesPrefix(userId));
+  // A phone has no tabs, and so no lock.
+  const inOneTab = tabLock(changesPrefix(userId)) ?? ((work) => work());
   let [timer, lastRun, isStopped] = [undefined, update(userId).catch(console.warn), false];
   function run() {
     lastRun = lastRun.then(async () => {
