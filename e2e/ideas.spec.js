@@ -85,6 +85,10 @@ test('a place added to Ideas comes first for lunch, with no signal too, and in A
     .click();
   await expect.poll(() => titlesByDay(maria, trip)).toEqual([['Pantheon', place.name], []]);
   expect(await ideasOf(maria, trip)).toEqual([]);
+
+  await maria.post(`/trips/${trip.id}/ideas`, { type: 'other', title: 'Flower market' });
+  await expect(page.getByTestId('idea-choices')).toContainText('Flower market');
+  await expect(page.getByTestId('idea-choices')).toContainText(place.name);
 });
 
 test('a viewer can heart an idea, and is offered nothing that changes it', async ({ account, phone }) => {

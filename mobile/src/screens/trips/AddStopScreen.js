@@ -72,19 +72,18 @@ export default function AddStopScreen({ route: { params }, navigation }) {
  */
 const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigation }) {
   const { t } = useTranslation();
-  // The anchor and the ideas are fixed for each day, so that the list does not shift under a finger as stops are added.
+  // The anchor is fixed for each day, so that the list does not shift under a finger as stops are added.
   function focusOn(dayId) {
     const trip = readTrip(tripId);
     const plannedIds = stopsOfDay(trip?.stops ?? [], dayId).map(({ placeId }) => placeId);
     return {
       dayId,
       plannedIds,
-      opened: trip,
       near: trip && anchorOf(trip, dayId),
       lodgings: trip && dayId ? lodgingsOf(trip) : [],
     };
   }
-  const [{ dayId, near, lodgings, plannedIds, opened }, setFocus] = useState(() => focusOn(startDayId));
+  const [{ dayId, near, lodgings, plannedIds }, setFocus] = useState(() => focusOn(startDayId));
   const [text, setText] = useState('');
   const [source, setSource] = useState('eat');
   const [lodgingId, setLodgingId] = useState(null);
@@ -195,7 +194,9 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
         enterKeyHint="search"
       />
       <DayPills withIdeas days={days} value={dayId} onChange={(id) => setFocus(focusOn(id))} />
-      {dayId && opened && <IdeaChoices key={dayId} trip={opened} near={near} text={text} renderAdd={renderIdeaAdd} />}
+      {dayId && (
+        <IdeaChoices key={dayId} tripId={tripId} dayId={dayId} near={near} text={text} renderAdd={renderIdeaAdd} />
+      )}
       {searching && (
         <SearchResults
           text={text}

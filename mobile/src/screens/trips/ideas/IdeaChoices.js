@@ -4,6 +4,7 @@ import { ideasAround, ideasMentioning } from '../../../../../domain/trips/ideas.
 import { Button, Card, Meta, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { distanceText } from '../../../i18n/format';
+import { useCachedTrip } from '../../../sync';
 import { Heart } from '../../../theme/icons';
 import { Pinned } from '../Pinned';
 import { IdeaSummary } from './IdeaSummary';
@@ -11,11 +12,22 @@ import { IdeaSummary } from './IdeaSummary';
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 20;
 
+/** The trip's ideas, and those that have moved to this day meanwhile, so that a row stays under the finger that adds it. */
+function useListedIdeas(trip, dayId) {
+  const [{ from, listed }, setKnown] = useState({ from: null, listed: [] });
+  if (trip && trip.ideas !== from) {
+    const isOnDay = ({ id }) => trip.stops.some((stop) => stop.id === id && stop.dayId === dayId);
+    setKnown({ from: trip.ideas, listed: [...trip.ideas, ...listed.filter(isOnDay)] });
+  }
+  return trip ? listed : [];
+}
+
 /** A trip's ideas for a day that is spent around `near`. `renderAdd(idea)` draws the button that plans one. */
-export function IdeaChoices({ trip, near, text, renderAdd }) {
+export function IdeaChoices({ tripId, dayId, near, text, renderAdd }) {
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(FIRST_SHOWN);
-  const ideas = ideasAround(ideasMentioning(trip.ideas, text), near);
+  const trip = useCachedTrip(tripId);
+  const ideas = ideasAround(ideasMentioning(useListedIdeas(trip, dayId), text), near);
   if (ideas.length === 0) return null;
   return (
     <Card testID="idea-choices">
