@@ -11,6 +11,9 @@ const WRITTEN_WITHOUT_SPACES =
 // The fonts have no emoji. The joiners stay between letters, where Persian and Sinhala are spelt with them.
 const UNPRINTABLE = /(?![\u200C\u200D]\p{L})\p{Default_Ignorable_Code_Point}|\p{Emoji_Presentation}/gu;
 const CHARACTER = /\P{M}\p{M}*|\p{M}+/gu;
+// Kerning all but closes the space after a 1, so that "+81 3" would read as "+813".
+const NUMBER_WITH_SPACE = /^[\p{sc=Latin}\p{sc=Common}]*\d\s[\p{sc=Latin}\p{sc=Common}]*$/u;
+const UNKERNED = { kern: false };
 const STROKE_FOR_BOLD = 0.03;
 
 const printable = (text) =>
@@ -38,7 +41,7 @@ function wordsOf(text) {
 /** Splits `text` where it needs another font. What no font has is marked as missing rather than left out. */
 function byFont(text, style) {
   const whole = !WRITTEN_WITHOUT_SPACES.test(text) && fontFor(text, style);
-  if (whole) return [{ text, ...whole }];
+  if (whole) return [{ text, ...whole, features: NUMBER_WITH_SPACE.test(text) ? UNKERNED : undefined }];
   const found = (part) => fontFor(part, style) && { text: part, ...fontFor(part, style) };
   return joined(text.match(CHARACTER).map((character) => found(character) ?? found('\uFFFD')));
 }
@@ -48,7 +51,7 @@ function joined(pieces) {
   const runs = [];
   for (const piece of pieces) {
     const last = runs.at(-1);
-    if (last?.font === piece.font)
+    if (last?.font === piece.font && last.features === piece.features)
       Object.assign(last, { text: last.text + piece.text, width: last.width + piece.width });
     else runs.push({ ...piece });
   }
@@ -87,7 +90,7 @@ function linesOfParagraph(doc, text, style, width) {
   const measure = (word, at) =>
     (levels ? byDirection(word, levels.subarray(at), style) : byFont(word, style)).map((piece) => ({
       ...piece,
-      width: doc.font(piece.font, style.size).widthOfString(piece.text),
+      width: doc.font(piece.font, style.size).widthOfString(piece.text, { features: piece.features }),
     }));
 
   const lines = [[]];
@@ -122,6 +125,7 @@ export function drawLine(doc, line, style, { x, baseline, width, align = style.r
     doc.text(piece.text, left, baseline, {
       lineBreak: false,
       baseline: 'alphabetic',
+      features: piece.features,
       fill: true,
       stroke: piece.needsStroke,
     });
