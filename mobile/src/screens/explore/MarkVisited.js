@@ -8,14 +8,16 @@ import { shortDay } from '../../i18n/format';
 import { readTrip, tripActions, useSync, useTrip, useTripCards } from '../../sync';
 import { Circle, CircleCheck } from '../../theme/icons';
 
-/** The user's trips that stop at a place, as they stand on this phone. With `tripId`, only that one. */
+/** The user's trips that have a stop or an idea at a place, as they stand on this phone. With `tripId`, only that one. */
 export function useTripsAt(placeId, tripId) {
   useTripCards();
   useTrip(tripId);
   const sync = useSync();
   return useMemo(() => {
     const ids = tripId ? [tripId] : new Set([...Object.keys(sync.snapshots), ...sync.ops.map((op) => op.tripId)]);
-    return [...ids].map(readTrip).filter((trip) => trip?.stops.some((stop) => stop.placeId === placeId));
+    return [...ids]
+      .map(readTrip)
+      .filter((trip) => trip && [...trip.stops, ...trip.ideas].some((stop) => stop.placeId === placeId));
   }, [sync, placeId, tripId]);
 }
 
