@@ -58,7 +58,7 @@ test('the itinerary downloads as a calendar file, without private notes', async 
   const page = await phone(owner, `/trips/${trip.id}`);
   await button(page, 'Trip menu').click();
   const download = page.waitForEvent('download');
-  await button(page, /Export/).click();
+  await button(page, 'Export to calendar').click();
   const file = await readFile(await (await download).path(), 'utf8');
   expect(file).toContain('DTSTART:20300601T110000Z');
   expect(file).toContain('SUMMARY:Da Rosa');

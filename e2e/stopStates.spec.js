@@ -13,7 +13,7 @@ const WIDE = { viewport: { width: 1280, height: 1000 } };
 async function exportedFile(page) {
   await button(page, 'Trip menu').click();
   const download = page.waitForEvent('download');
-  await button(page, /Export/).click();
+  await button(page, 'Export to calendar').click();
   return (await readFile(await (await download).path(), 'utf8')).replace(/\r\n /g, '').replaceAll('\\,', ',');
 }
 

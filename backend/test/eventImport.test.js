@@ -9,18 +9,13 @@ import { seedStarterRegion } from '../src/seed/starter.js';
 import { importCalendar } from '../src/services/events/importCalendar.js';
 import { alertsOf, followerOf } from './support/alerts.js';
 import { startApi } from './support/api.js';
+import { calendarOf } from './support/eventFeed.js';
 import { addModerator, decideFirstCase, report as reportTarget } from './support/moderation.js';
 import { CLI } from './support/process.js';
 
 const IN_ROME = 'GEO:41.8986;12.4769';
-const calendar = (...events) =>
-  [
-    'BEGIN:VCALENDAR',
-    'X-WR-CALNAME:Sample association',
-    ...events.flatMap((lines) => ['BEGIN:VEVENT', ...lines, 'END:VEVENT']),
-    'END:VCALENDAR',
-  ].join('\r\n');
-const load = (api, ...events) => importCalendar(api.server, calendar(...events), { sourceName: 'Sample association' });
+const load = (api, ...events) =>
+  importCalendar(api.server, calendarOf(...events), { sourceName: 'Sample association' });
 const counts = ({ added, updated, cancelled, unchanged }) => [added, updated, cancelled, unchanged];
 
 test('importing again updates by UID, and the one alert follows', async (t) => {
@@ -100,7 +95,7 @@ test('the command finds venues by address, lists what it could not place, and re
     .replaceAll('-', '')}`;
   await writeFile(
     file,
-    calendar(
+    calendarOf(
       ['UID:a', 'SUMMARY:Baking class', start, 'LOCATION:Aleksanterinkatu 52\\, Helsinki'],
       ['UID:b', 'SUMMARY:Webinar', start, 'LOCATION:Video call'],
       ['UID:c', 'SUMMARY:Picnic', start, 'RRULE:FREQ=WEEKLY;COUNT=3'],
@@ -116,7 +111,7 @@ test('the command finds venues by address, lists what it could not place, and re
   const [event] = (await (await api.user()).get('/events')).items;
   assert.deepEqual([event.cityName, event.sourceName], ['Helsinki', 'Sample association']);
 
-  const fair = calendar(
+  const fair = calendarOf(
     ['UID:d', 'SUMMARY:Päivä', start, 'LOCATION:Hotel Kämp', 'GEO:60,1699;24,9384'],
     ['UID:e', 'SUMMARY:Board', start, 'CLASS:PRIVATE'],
   );
