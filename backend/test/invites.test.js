@@ -35,6 +35,7 @@ test('a preview needs no account, and shows who, what and which role but no stop
     destinationCity: 'Rome',
     startDate: '2030-06-01',
     endDate: '2030-06-03',
+    route: ['Rome'],
     invitedBy: 'Maria',
     role: 'viewer',
     expiresAt: api.clock.instant(14 * DAY_MS),

@@ -58,6 +58,13 @@ const ROWS = {
   'patch /members/:id': [MANAGE, { body: () => ({ role: 'viewer' }) }],
   'delete /members/:id': [MANAGE],
   'post /members/:id/resend': [MANAGE],
+  'patch /members/:id/guest-link': [
+    MANAGE,
+    { send: (caller, { guests }) => caller.raw.patch(`/members/${guests.id}/guest-link`, { bookings: true }) },
+  ],
+  'post /trips/:id/owner': [MANAGE, { body: ({ editorSeat }) => ({ memberId: editorSeat.id }) }],
+  'get /trips/:id/news': [READ],
+  'put /trips/:id/seen': [READ, { body: () => ({ revision: 1 }) }],
   'get /trips/:id/publish': [MANAGE],
   'patch /trips/:id/publish': [MANAGE, { body: () => ({}) }],
   'post /trips/:id/publish': [MANAGE, { body: () => ({}) }],
@@ -86,15 +93,16 @@ test('every trip route has a row, and every row a route', async () => {
 /** A trip with one of everything, keyed by the word that paths use for it. */
 async function furnishedTrip(api, { owner, editor, viewer, removed }) {
   const trips = await createTrip(owner);
-  await api.addMember(trips, editor, 'editor');
+  const editorSeat = await api.addMember(trips, editor, 'editor');
   await api.addMember(trips, viewer, 'viewer');
   await owner.delete(`/members/${(await api.addMember(trips, removed, 'editor')).id}`);
   const stops = await addVisitedStop(owner, trips, { lat: 41.9, lng: 12.48 });
   const photos = await uploadPhoto(owner, stops);
   const reels = (await sendReel(owner, trips, [photos]).expect(201)).body.data;
   const members = await owner.post(`/trips/${trips.id}/invites`, { role: 'editor' });
+  const guests = await owner.post(`/trips/${trips.id}/invites`, { guest: true });
   const ideas = await owner.post(`/trips/${trips.id}/ideas`, { type: 'other', title: 'Catacombs' });
-  return { trips, days: trips.days[0], stops, ideas, photos, reels, members };
+  return { trips, days: trips.days[0], stops, ideas, photos, reels, members, guests, editorSeat };
 }
 
 test('each trip route answers each kind of caller as its row says', async (t) => {
@@ -154,4 +162,24 @@ test('a calendar address is each account’s own, and opens nothing of a trip wh
     );
     await apiClient(api.url, url.split('/').at(-2)).raw.get(`/trips/${trips.id}`).expect(401);
   }
+});
+
+test('a guest link opens its own view and nothing else, and only the owner is given it', async (t) => {
+  const api = await startApi(t);
+  const callers = {};
+  for (const name of ['removed', 'viewer', 'editor', 'owner']) callers[name] = await api.user(name, { plus: true });
+  const records = await furnishedTrip(api, callers);
+  const { guestToken } = records.guests;
+  await api.anonymous.raw.get(`/guest/${guestToken}`).expect(200);
+  for (const name of Object.keys(ROWS)) {
+    const [method, path] = name.split(' ');
+    await apiClient(api.url, guestToken)
+      .raw[method](path.replace(':id', records[path.split('/')[1]].id))
+      .expect(401);
+  }
+  for (const who of ['viewer', 'editor', 'owner'])
+    for (const path of ['', '/members']) {
+      const { text } = await callers[who].raw.get(`/trips/${records.trips.id}${path}`).expect(200);
+      assert.equal(text.includes(guestToken), who === 'owner', `${who} at ${path}`);
+    }
 });

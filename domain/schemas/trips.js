@@ -49,10 +49,15 @@ export const dayChanges = z
 
 const role = z.enum(INVITE_ROLES, { error: 'The role must be editor or viewer.' });
 
-export const newInvite = z.object({
+export const guestChoices = z.object({ privateNotes: flag, bookings: flag, mayJoin: flag }).partial();
+
+export const newInvite = guestChoices.extend({
   id: id.optional(),
-  role: role.default('editor'),
+  role: role.optional(),
+  guest: flag.optional(),
   label: optionalText('label', INVITE_LABEL_LENGTH).default(''),
 });
 
 export const memberChanges = z.object({ role });
+
+export const newOwner = z.object({ memberId: id });

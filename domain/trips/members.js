@@ -34,3 +34,5 @@ export function readInviteCode(text) {
 export const formatInviteCode = (code) => `${code.slice(0, CODE_LENGTH / 2)}-${code.slice(CODE_LENGTH / 2)}`;
 
 export const invitePath = (code) => `/join/${code}`;
+
+export const guestPath = (token) => `/guest/${token}`;

@@ -8,6 +8,8 @@ const CACHE_PREFIX = 'app-';
 const CACHE = CACHE_PREFIX + version;
 const SHELL = '/index.html';
 const HASHED = /^\/(_expo|assets)\//;
+// A guest's page is not one of the app's screens, so the app must not stand in for it on a slow connection.
+const SERVER_ONLY = /^\/(api|guest)\//;
 // On a weak signal a request hangs instead of failing.
 const PAGE_WAIT_MS = 3000;
 
@@ -48,7 +50,7 @@ self.addEventListener('activate', (event) => event.waitUntil(dropOldBuilds()));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  if (request.method !== 'GET' || origin !== self.location.origin || pathname.startsWith('/api/')) return;
+  if (request.method !== 'GET' || origin !== self.location.origin || SERVER_ONLY.test(pathname)) return;
   if (HASHED.test(pathname)) event.respondWith(hashedFile(request));
   else if (paths.includes(pathname)) event.respondWith(namedFile(request, pathname));
   else if (request.mode === 'navigate') event.respondWith(openPage(request));

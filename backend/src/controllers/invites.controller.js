@@ -1,39 +1,40 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { isExpiredInvite } from '../../../domain/accounts/plans.js';
 import { DAY_MS, toInstant } from '../../../domain/dates.js';
-import { CODE_ALPHABET, CODE_LENGTH, INVITE_DAYS, readInviteCode } from '../../../domain/trips/members.js';
-import { ApiError, idTaken } from '../http/errors.js';
+import { INVITE_DAYS, readInviteCode } from '../../../domain/trips/members.js';
+import { ApiError, idTaken, invalidField } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
+import { listDays } from '../models/days.js';
 import { findInvite, findMember, insertInvite, updateMember } from '../models/members.js';
 import { findMembership, reviseTrip } from '../models/trips.js';
-import { loadSeats, requireFreeSeat } from '../services/trips/seats.js';
+import { guestColumns, loadSeats, randomInviteCode, requireFreeSeat } from '../services/trips/seats.js';
 import { presentInvitePreview, presentMemberWithLink } from '../views/members.view.js';
-import { loadTripView } from '../views/trips.view.js';
-
-const randomCode = () =>
-  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+import { loadTripView, presentDay } from '../views/trips.view.js';
 
 const expiryFrom = (nowMs) => toInstant(nowMs + INVITE_DAYS * DAY_MS);
 
 export async function create(context) {
   const { db, trip, body, now, at } = context;
-  const { id = randomUUID(), role, label } = body;
+  const { id = randomUUID(), guest, role = guest ? 'viewer' : 'editor', label } = body;
+  if (guest && role !== 'viewer') throw invalidField('role', 'A guest can only be a viewer.');
   const existing = await findMember(db, id);
   if (existing?.tripId === trip.id) return presentMemberWithLink(context, existing);
   if (existing) throw idTaken();
 
   await requireFreeSeat(context);
-  const seat = { id, tripId: trip.id, role, label, state: 'pending', invitedAt: at, inviteExpiresAt: expiryFrom(now) };
-  const invite = await insertInvite(db, { ...seat, inviteCode: randomCode() });
+  const seat = { id, tripId: trip.id, role, label, state: 'pending', invitedAt: at };
+  const entry = guest ? guestColumns({}, body) : { inviteCode: randomInviteCode(), inviteExpiresAt: expiryFrom(now) };
+  const invite = await insertInvite(db, { ...seat, ...entry });
   // Nothing was inserted: the code was taken, or a request for another trip has just taken the id.
   return invite ? presentMemberWithLink(context, invite) : create(context);
 }
 
-/** The code stays the same, so a link that was already sent works again. */
+/** The code stays the same, so a link that was already sent works again. A guest link never expires. */
 export async function resend(context) {
   const { db, params, now } = context;
   const invite = await findMember(db, params.id);
   if (invite?.state !== 'pending') throw new ApiError(409, 'not_pending', 'That invite has been accepted or revoked.');
+  if (invite.guestToken) return presentMemberWithLink(context, invite);
   if (isExpiredInvite(invite, now)) await requireFreeSeat(context);
   const changes = { inviteExpiresAt: expiryFrom(now) };
   await updateMember(db, invite.id, changes);
@@ -77,7 +78,8 @@ function requireOpen(invite, nowMs) {
 export async function preview(context) {
   const { invite, membership } = await lookUp(context);
   if (!membership) requireOpen(invite, context.now);
-  return presentInvitePreview(invite, membership);
+  const days = (await listDays(context.db, invite.tripId)).map(presentDay);
+  return presentInvitePreview(invite, days, membership);
 }
 
 /** After the owner's Plus has lapsed, an invite past the free seats waits until one is free. */
@@ -105,7 +107,8 @@ export async function accept(context) {
   await requireRoomToJoin({ db, now, trip: { id: invite.tripId, ownerId: invite.ownerId } }, invite.ownerName);
 
   // The label was the owner's reminder of whom they had asked; the account's name replaces it.
-  await updateMember(db, invite.id, { userId: user.id, state: 'active', label: '' });
+  // A guest's link ends here, or its other holders would go on reading with no seat.
+  await updateMember(db, invite.id, { userId: user.id, state: 'active', label: '', guestToken: null });
   const trip = await findMembership(db, { tripId: invite.tripId, userId: user.id });
   await recordChange({ ...context, trip }, 'member_joined', invite.id, { role: invite.role });
   return loadTripView(db, trip.id, trip.role);

@@ -1,10 +1,13 @@
-import { ApiError, notFound } from '../http/errors.js';
+import { ApiError, invalidField, notFound } from '../http/errors.js';
 import { requireTripAction } from '../middleware/tripAccess.js';
 import { recordChange } from '../models/changes.js';
 import { deleteCollisionsFor } from '../models/collisions.js';
 import { findMember, updateMember } from '../models/members.js';
-import { presentMemberWithLink } from '../views/members.view.js';
+import { isSuspended } from '../models/suspensions.js';
+import { handOver } from '../services/trips/handOver.js';
 import { loadSeats } from '../services/trips/seats.js';
+import { presentMemberWithLink } from '../views/members.view.js';
+import { loadTripView } from '../views/trips.view.js';
 
 const ownerStays = (message) => new ApiError(400, 'owner_stays', message);
 
@@ -17,7 +20,8 @@ export async function update(context) {
   const { db, params, body } = context;
   const member = await findMember(db, params.id);
   if (!member || member.state === 'removed') throw notFound('member');
-  if (member.role === 'owner') throw ownerStays('The owner’s role cannot be changed.');
+  if (member.role === 'owner') throw ownerStays('The owner’s role cannot be changed. Hand the trip over instead.');
+  if (member.guestToken && body.role !== 'viewer') throw invalidField('role', 'A guest can only be a viewer.');
 
   await updateMember(db, member.id, body);
   if (member.state === 'active' && member.role !== body.role)
@@ -25,14 +29,27 @@ export async function update(context) {
   return presentMemberWithLink(context, { ...member, ...body });
 }
 
-/** Revokes an invite, removes a member, or lets the caller leave. The row stays, so its code can say what became of it. */
+export async function changeOwner(context) {
+  const { db, trip, body } = context;
+  const member = await findMember(db, body.memberId);
+  if (member?.tripId !== trip.id || member.state !== 'active' || member.role === 'owner')
+    throw invalidField('memberId', 'Choose another member who has joined this trip.');
+  if (await isSuspended(db, member.userId))
+    throw invalidField('memberId', 'That member cannot sign in at present. Choose another.');
+
+  await handOver(db, trip, member);
+  await recordChange(context, 'owner_changed', member.id);
+  return loadTripView(db, trip.id, 'editor');
+}
+
+/** Revokes an invite or a guest link, removes a member, or lets the caller leave. The row stays, so its code can say what became of it. */
 export async function remove(context) {
   const { db, trip, user, params } = context;
   const member = await findMember(db, params.id);
   if (!member) throw notFound('member');
   const leaving = member.userId === user.id;
   if (!leaving) requireTripAction(trip, 'manage');
-  if (member.role === 'owner') throw ownerStays('The owner cannot leave a trip. Delete the trip instead.');
+  if (member.role === 'owner') throw ownerStays('The owner cannot leave a trip. Hand it over first, or delete it.');
 
   await updateMember(db, member.id, { state: 'removed', label: '' });
   if (member.userId) await deleteCollisionsFor(db, { tripId: trip.id, userId: member.userId });

@@ -38,6 +38,10 @@ export function sendData(req, res, status, data) {
   const body = data instanceof Serialized && data.etag ? data.body : enveloped(toJson(data));
   res.statusCode = status;
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
+  sendText(req, res, body);
+}
+
+export function sendText(req, res, body) {
   if (body.length < COMPRESS_FROM_BYTES) res.end(body);
   else compress(req, res, () => res.end(body));
 }

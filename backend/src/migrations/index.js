@@ -32,6 +32,7 @@ import * as visitReports from './a4-visit-reports.js';
 import * as diners from './a6-diners.js';
 import * as placeFood from './a6-place-food.js';
 import * as eventFeeds from './a7-event-feeds.js';
+import * as guests from './a8-guests.js';
 
 /** Every migration, under the name that databases have stored for it. They run in name order. */
 export const migrations = {
@@ -69,4 +70,5 @@ export const migrations = {
   'a6-diners': diners,
   'a6-place-food': placeFood,
   'a7-event-feeds': eventFeeds,
+  'a8-guests': guests,
 };

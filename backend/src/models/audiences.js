@@ -90,12 +90,26 @@ export const locationsAround = (db, centre, radiusM, userIds) =>
     userIds,
   });
 
+/** The city that a stop's day names, or else the latest day before it. Null while the trip is at its destination. */
+const dayCityOfStop = (eb) =>
+  eb
+    .selectFrom('tripDays as own')
+    .innerJoin('tripDays as earlier', 'earlier.tripId', 'own.tripId')
+    .select('earlier.cityId')
+    .whereRef('own.id', '=', 'stops.dayId')
+    .whereRef('earlier.date', '<=', 'own.date')
+    .where('earlier.removed', '=', false)
+    .where('earlier.cityId', 'is not', null)
+    .orderBy('earlier.date', 'desc')
+    .limit(1)
+    .as('dayCityId');
+
 /** One row for each stop and active member, of trips that end on `endingFrom` or later. */
 export const plannedStopsAround = (db, centre, radiusM, endingFrom, userIds) =>
   pagesAround(
     withActiveMembers(db.selectFrom('stops').innerJoin('trips', 'trips.id', 'stops.tripId'))
       .select(['stops.id', 'stops.lat', 'stops.lng', 'stops.tripId', 'tripMembers.userId'])
-      .select(['trips.destinationCity', 'trips.startDate', 'trips.endDate'])
+      .select(['trips.destinationCity', 'trips.startDate', 'trips.endDate', dayCityOfStop])
       .where('stops.deletedAt', 'is', null)
       .where('stops.dayId', 'is not', null)
       .where('trips.endDate', '>=', endingFrom),

@@ -14,6 +14,10 @@ export const isListed = ({ kind }) => !UNLISTED_KINDS.includes(kind);
 
 const listedOnly = (query) => query.where('kind', 'not in', UNLISTED_KINDS);
 
+// Both authors of a collision have a notice of their own, and the edit that caused it is listed too.
+const newsFor = (userId) => (query) =>
+  listedOnly(query).where('kind', '!=', 'collision').where('changes.userId', 'is distinct from', userId);
+
 const KEPT_REVISIONS = 1000;
 const TRIM_EVERY = 50;
 
@@ -56,9 +60,10 @@ const newestFirst = (query) =>
 
 /**
  * The latest changes, newest first, from before the change whose key is `after`.
+ * `unseenBy`, as `{ userId, revision }`, keeps only what others did after that revision.
  * Names are looked up and never stored, so a deleted account leaves none behind.
  */
-export async function listChanges(db, tripId, { after, limit }) {
+export async function listChanges(db, tripId, { after, unseenBy, limit }) {
   const rows = await db
     .selectFrom('tripChanges as changes')
     .leftJoin('users as authors', 'authors.id', 'changes.userId')
@@ -68,6 +73,9 @@ export async function listChanges(db, tripId, { after, limit }) {
     .select(['changes.createdAt', 'authors.displayName', 'subjects.displayName as memberName'])
     .where('changes.tripId', '=', tripId)
     .$call(listedOnly)
+    .$if(Boolean(unseenBy), (query) =>
+      query.where('changes.revision', '>', unseenBy.revision ?? 0).$call(newsFor(unseenBy.userId)),
+    )
     .$if(Boolean(after), (query) =>
       query.where(({ eb, refTuple, tuple }) =>
         eb(refTuple('changes.revision', 'changes.kind', 'changes.targetId'), '<', tuple(...after)),
@@ -77,6 +85,22 @@ export async function listChanges(db, tripId, { after, limit }) {
     .limit(limit)
     .execute();
   return rows.map((row) => ({ ...row, details: JSON.parse(row.details) }));
+}
+
+/** How many changes others have made since the user's last visit, for each trip that has any, or only for `tripId`. */
+export async function countUnseenChanges(db, userId, tripId) {
+  const rows = await db
+    .selectFrom('tripMembers as seats')
+    .innerJoin('tripChanges as changes', 'changes.tripId', 'seats.tripId')
+    .select(['seats.tripId', (eb) => eb.fn.countAll().as('count')])
+    .where('seats.userId', '=', userId)
+    .where('seats.state', '=', 'active')
+    .whereRef('changes.revision', '>', 'seats.seenRevision')
+    .$if(Boolean(tripId), (query) => query.where('seats.tripId', '=', tripId))
+    .$call(newsFor(userId))
+    .groupBy('seats.tripId')
+    .execute();
+  return rows.map((row) => ({ ...row, count: Number(row.count) }));
 }
 
 /** What happened to one stop, day or trip, newest first. */

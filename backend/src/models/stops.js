@@ -25,6 +25,10 @@ const selectByIds = prepared((db, $) =>
 
 export const findStops = async (db, ids) => (await selectByIds(db, { ids: JSON.stringify(ids) })).map(fromRow);
 
+/** Ideas and deleted stops too, since either can come back onto a day. */
+export const listStopPositions = (db, tripId) =>
+  db.selectFrom('stops').select(['id', 'lat', 'lng']).where('tripId', '=', tripId).execute();
+
 const selectStops = prepared((db, $) =>
   plannedStops(db).selectAll().where('tripId', '=', $.tripId).orderBy('orderIndex'),
 );

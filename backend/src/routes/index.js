@@ -10,6 +10,7 @@ import duplicates from './duplicates.routes.js';
 import eatNow from './eatNow.routes.js';
 import eventInterests from './eventInterests.routes.js';
 import events from './events.routes.js';
+import guests from './guests.routes.js';
 import ideas from './ideas.routes.js';
 import invites from './invites.routes.js';
 import lists from './lists.routes.js';
@@ -25,6 +26,7 @@ import reports from './reports.routes.js';
 import search from './search.routes.js';
 import stops from './stops.routes.js';
 import system from './system.routes.js';
+import tripNews from './tripNews.routes.js';
 import trips from './trips.routes.js';
 import truckStops from './truckStops.routes.js';
 import visits from './visits.routes.js';
@@ -46,6 +48,7 @@ export const routes = [
   eatNow,
   eventInterests,
   events,
+  guests,
   ideas,
   invites,
   lists,
@@ -60,6 +63,7 @@ export const routes = [
   reports,
   search,
   system,
+  tripNews,
   truckStops,
   visits,
   wishlist,

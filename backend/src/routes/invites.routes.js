@@ -15,7 +15,7 @@ export const codeGuesses = [
 export default [
   post('/trips/:id/invites', invites.create, {
     summary:
-      'Invite one person. Gives the pending member with `inviteCode` and `url`; 402 when Plus would make room, 409 when the trip is full.',
+      'Invite one person. Gives the pending member with `url`, and `inviteCode` or, with `guest`, `guestToken`; 402 when Plus would make room, 409 when the trip is full.',
     trip: { action: 'manage' },
     body: newInvite,
     status: 201,

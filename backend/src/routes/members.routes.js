@@ -1,6 +1,6 @@
-import { memberChanges } from '../../../domain/schemas/trips.js';
+import { memberChanges, newOwner } from '../../../domain/schemas/trips.js';
 import * as members from '../controllers/members.controller.js';
-import { del, get, patch } from '../http/serveRoute.js';
+import { del, get, patch, post } from '../http/serveRoute.js';
 
 export default [
   get('/trips/:id/members', members.list, {
@@ -12,8 +12,13 @@ export default [
     trip: { action: 'manage', via: 'tripMembers' },
     body: memberChanges,
   }),
+  post('/trips/:id/owner', members.changeOwner, {
+    summary: 'Hand the trip over to a member, and become an editor. A published trip is unpublished. Gives the trip.',
+    trip: { action: 'manage' },
+    body: newOwner,
+  }),
   del('/members/:id', members.remove, {
-    summary: 'Remove a member or revoke an invite (owner), or leave the trip (anyone else).',
+    summary: 'Remove a member or revoke an invite or guest link (owner), or leave the trip (anyone else).',
     trip: { action: 'read', via: 'tripMembers' },
   }),
 ];

@@ -1,1 +1,59 @@
-export default {};
+export default {
+  page: {
+    title: 'A trip shared with you',
+    intro: 'You are a guest. This page follows the plan as it changes.',
+    days: 'Days',
+    today: 'Today',
+    map: 'Map of {{date}}',
+    join: 'Join this trip',
+    joinHint: 'With a free account you keep your seat, and the plan works with no signal.',
+    askToJoin: 'To have this plan in the app, where it works with no signal, ask the trip’s owner to let you join.',
+    credit: 'Map and place data © OpenStreetMap contributors.',
+    offline: 'No connection. This plan may be out of date.',
+    ended: {
+      title: 'This link no longer works',
+      message: 'Ask the trip’s owner for a new one. If you have joined the trip, it is in the app.',
+      openApp: 'Open the app',
+    },
+  },
+  link: {
+    badge: 'Guest',
+    hint: 'Guests read the plan in a browser, with no account. The link holds one seat.',
+    create: 'Create guest link',
+    unlabelled: 'Guest link',
+    for: 'Guest link for {{label}}',
+    detail: 'Reads the plan with no account',
+    earlier: 'Your earlier try made a guest link too. It is in the list above.',
+    qr: 'QR code of the guest link',
+    terms: 'Anyone with this link can read the plan, addresses included, until you revoke it.',
+    message: 'Our plan for “{{title}}”',
+    privateNotes: { title: 'Show private notes', detail: 'On the trip, its days and its stops.' },
+    bookings: {
+      title: 'Show booking details',
+      detail: 'References, seats, links and the phone numbers that you typed.',
+    },
+    mayJoin: {
+      title: 'Let them join',
+      detail: 'They become a viewer in this seat. Viewers see private notes, bookings, ideas and photos.',
+    },
+    revoked: 'Guest link revoked. It no longer opens.',
+  },
+  handOver: {
+    action: 'Hand the trip over',
+    title: 'Make {{name}} the owner?',
+    message:
+      '{{name}} will manage its members, invites, guest links and dates, and their plan will set its seats. You stay as an editor. Only they can hand it back.',
+    unpublishes: 'The trip leaves the community until they publish it again.',
+    confirm: 'Hand over',
+    done: '{{name}} now owns “{{title}}”.',
+    instead: 'Hand a trip over to one of its members, and it stays for all of them.',
+    to: 'Hand over to {{name}}',
+  },
+  news: {
+    badge_one: '{{count}} new change',
+    badge_other: '{{count}} new changes',
+    title_one: '{{count}} change since your last visit',
+    title_other: '{{count}} changes since your last visit',
+    history: 'See history',
+  },
+};

@@ -109,6 +109,7 @@ export default {
       member_joined: '{{name}} joined as {{role}}',
       member_left: '{{name}} left the trip',
       member_removed: '{{name}} removed {{member}} from the trip',
+      owner_changed: '{{name}} handed the trip over to {{member}}',
       role_changed: '{{name}} made {{member}} {{role}}',
     },
     fields: {

@@ -60,7 +60,7 @@ async function* byPlannedStop(db, subject, nowMs, userIds) {
   for await (const rows of audiences.plannedStopsAround(db, subject, nearbyRadiusM, today, userIds))
     yield rows
       .filter((stop) => isTripSoon(stop, today) && distanceM(stop, subject) <= nearbyRadiusM)
-      .map((stop) => match(stop, 'trip', stop.destinationCity));
+      .map((stop) => match(stop, 'trip', (stop.dayCityId && findCity(stop.dayCityId)?.name) ?? stop.destinationCity));
 }
 
 const RULES = { event: [byCity], food_truck: [byHome, byCurrentLocation], new_spot: [byHome, byPlannedStop] };

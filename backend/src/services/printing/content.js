@@ -1,4 +1,4 @@
-// What the printed plan says, as text. The layout is given nothing else, so what is left out here cannot be printed.
+// What the printed plan and a guest's page say, as text. Neither is given anything else, so what is left out cannot show.
 import { daysBetween } from '../../../../domain/dates.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { createClaimTexts } from '../../../../domain/i18n/claimTexts.js';
@@ -10,6 +10,7 @@ import { planB } from '../../../../domain/meals/suggestions.js';
 import { reportTotal } from '../../../../domain/places/visits.js';
 import { citiesOfDays, routeNames } from '../../../../domain/trips/dayCity.js';
 import { dateOfDay } from '../../../../domain/trips/days.js';
+import { shownNote, shownStop } from '../../../../domain/trips/handedOut.js';
 import { isJourney } from '../../../../domain/trips/journeys.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { nightsOf, stayBefore, stayOn } from '../../../../domain/trips/stays.js';
@@ -19,12 +20,6 @@ const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** Each line is `[kind, text]`, where the kind names a style of the layout. Lines with no text are left out. */
 const present = (lines) => lines.filter((line) => line?.[1]);
-
-const noteOf = ({ options }, { note, notePrivate }) => (options.privateNotes || !notePrivate ? note : '');
-
-/** The stop without its booking details, unless they were asked for. */
-const asPrinted = ({ options }, stop) =>
-  options.bookings ? stop : { ...stop, phone: null, link: null, bookingRef: null, seat: null, serviceNumber: null };
 
 const latinNameOf = (place, title) => (place?.latinName && !title.includes(place.latinName) ? place.latinName : '');
 
@@ -74,7 +69,7 @@ function arrivalText({ t, shortDay, clockText }, { arrival }, date) {
 function stopEntry(plan, whole) {
   const { t, trip, guide } = plan;
   const state = stopState(trip, whole, plan.facts);
-  const stop = asPrinted(plan, whole);
+  const stop = shownStop(plan.options, whole);
   const isClosed = state.warning === 'closed' && state.hours;
   const isToldAlready = isClosed || state.warning === 'illness' || !needsWarningLine(state);
   const bookingRef = stop.bookingRef && t('printing.bookingRef', { reference: stop.bookingRef });
@@ -97,7 +92,7 @@ function stopEntry(plan, whole) {
       [isClosed ? 'caution' : 'quiet', state.hours && plan.hoursText(state.hours, state.date, stop.time)],
       [state.isOff ? 'danger' : 'caution', !isToldAlready && plan.warningText(state)],
       ['quiet', stop.checkedAt && t(stop.hasBreakfast ? 'stopForm.hotel.checked' : 'meals.venue.checked')],
-      ['body', noteOf(plan, stop)],
+      ['body', shownNote(plan.options, stop)],
     ]),
     planB: isFoodStop(stop) ? planBLines(plan, stop, state.date) : [],
   };
@@ -113,7 +108,7 @@ function stayLines(plan, date) {
   const linesOf = (stay, text, detail) => [
     ['stay', t(text, { title: stay.title })],
     ['quiet', detail],
-    ['body', contactOf(plan, asPrinted(plan, stay))],
+    ['body', contactOf(plan, shownStop(plan.options, stay))],
   ];
   return present([
     ...(before && before !== tonight ? linesOf(before, 'stays.checkOut') : []),
@@ -134,7 +129,7 @@ function dayEntry(plan, day, { number, city, stops }) {
     language: cardLanguageOf(city),
     summary: [t('trips.day', { number }), plan.shortDay(day.date), city.name, stayOn(trip, day.date)?.title ?? ''],
     stay: stayLines(plan, day.date),
-    note: noteOf(plan, day) || (stops.length === 0 ? t('printing.nothingPlanned') : ''),
+    note: shownNote(plan.options, day) || (stops.length === 0 ? t('printing.nothingPlanned') : ''),
     stops: stops.map((stop) => stopEntry(plan, stop)),
     planB: hasMeal ? [] : planBLines(plan, base, day.date),
   };
@@ -164,7 +159,7 @@ export function contentOf(request, wording) {
     kicker: plan.routeText(routeNames(trip)),
     title: trip.title,
     dates: plan.dateRangeText(trip),
-    note: noteOf(plan, trip),
+    note: shownNote(plan.options, trip),
     notice: t('common.gluten.notice'),
     printed: t('printing.printedOn', { date: plan.fullDate(plan.traveller.today) }),
     days: trip.days.map((day, i) =>

@@ -1,9 +1,8 @@
 // Makes a trip's printable plan. Plans are made one at a time, and set in a worker thread.
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { citiesOfDays, routeOf } from '../../../../domain/trips/dayCity.js';
-import { isJourney } from '../../../../domain/trips/journeys.js';
+import { isOnMap, pinOf, pinsOfDay } from '../../../../domain/trips/handedOut.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
-import { stayOn } from '../../../../domain/trips/stays.js';
 import { ApiError, limitReached } from '../../http/errors.js';
 import { findUser } from '../../models/users.js';
 import { perServer } from '../../runtime.js';
@@ -51,17 +50,6 @@ function inTurn(server, work) {
     () => null,
   );
   return done;
-}
-
-const pinOf = ({ lat, lng, type }, label) => ({ lat, lng, type, label });
-
-// A journey's pin is in the city that it leaves, and would shrink the day's own city to a dot.
-const isOnMap = (stop) => hasLocation(stop) && !isJourney(stop);
-
-function pinsOfDay(trip, day, stops) {
-  const stay = stayOn(trip, day.date);
-  const pins = stops.filter(isOnMap).map((stop) => pinOf(stop, stop.orderIndex + 1));
-  return hasLocation(stay) && stay.dayId !== day.id ? [...pins, pinOf(stay)] : pins;
 }
 
 /** Each city is numbered with the day on which the trip reaches it. A trip to one city shows its stops instead. */

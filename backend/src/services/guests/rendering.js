@@ -1,0 +1,89 @@
+// Makes a guest's page and its maps, and keeps them for as long as they are current.
+import { hash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { MINUTE_MS } from '../../../../domain/dates.js';
+import { regionUsesMiles } from '../../../../domain/i18n/formats.js';
+import { whereAt } from '../../../../domain/trips/dayCity.js';
+import { pinsOfDay } from '../../../../domain/trips/handedOut.js';
+import { guestPath } from '../../../../domain/trips/members.js';
+import { stopsByDay } from '../../../../domain/trips/ordering.js';
+import { listDays } from '../../models/days.js';
+import { listStops } from '../../models/stops.js';
+import { tileCoverage } from '../../regions/index.js';
+import { perServer } from '../../runtime.js';
+import { loadTripView } from '../../views/trips.view.js';
+import { mapPicture } from '../media/mapPicture.js';
+import { diningGuideOf } from '../places/diningGuide.js';
+import { contentOf } from '../printing/content.js';
+import { languageOf, wordingFor } from '../wording.js';
+import { MAP_SIZE, planPage } from './page.js';
+
+// Which day is today, travellers' reports and the places nearby all change without a new revision of the trip.
+const REMADE_EVERY_MS = 15 * MINUTE_MS;
+const CACHE_BYTES = 12 * 1024 * 1024;
+
+// A guest has no account, so nothing is muted or marked for them.
+const NOBODY = { id: '' };
+
+const cache = perServer(
+  () =>
+    new LRUCache({
+      maxSize: CACHE_BYTES,
+      sizeCalculation: (made) => made.length,
+      ignoreFetchAbort: true,
+      fetchMethod: (_key, _stale, { context: make }) => make(),
+    }),
+);
+
+/** Requests that ask for one key together share one call of `make`. */
+const cached = (server, key, make) => cache(server).fetch(key, { context: make });
+
+const digest = (...parts) => hash('sha256', JSON.stringify(parts), 'base64url').slice(0, 16);
+
+/** A guest has no settings, so the browser's first language gives their units and clock. */
+export function readerOf(req) {
+  const region = req.acceptsLanguages()[0]?.split('-').at(-1).toUpperCase();
+  return { language: languageOf(req), miles: regionUsesMiles(region), hour12: region === 'US' };
+}
+
+/** The page's ETag. Changing what a link shows raises the trip's revision too. */
+export const pageVersion = ({ revision, updatedAt }, reader, nowMs) =>
+  `"${digest(revision, updatedAt, reader, Math.floor(nowMs / REMADE_EVERY_MS))}"`;
+
+const pinsByDay = (trip) => {
+  const stops = stopsByDay(trip.days, trip.stops);
+  return trip.days.map((day) => pinsOfDay(trip, day, stops.get(day.id)));
+};
+
+async function makePage({ server, db, now, at }, seat, reader) {
+  const trip = await loadTripView(db, seat.tripId, seat.role);
+  const guide = await diningGuideOf({ server, db, trip, user: NOBODY }, trip);
+  const wording = await wordingFor(reader.language, reader);
+  const traveller = { today: at.slice(0, 10), marks: {} };
+  const content = contentOf({ trip, guide, traveller, diners: [], options: seat }, wording);
+
+  const path = guestPath(seat.guestToken);
+  const [pins, tiles, today] = [pinsByDay(trip), await tileCoverage(server), whereAt(trip, now).day];
+  const days = content.days.map((day, i) => ({
+    ...day,
+    shortTitle: wording.shortDay(trip.days[i].date),
+    isToday: trip.days[i] === today,
+    mapUrl: pins[i].length > 0 && `${path}/maps/${i + 1}?v=${digest(pins[i], tiles.version)}`,
+  }));
+  const joinUrl = seat.inviteCode && `${path}/join`;
+  return planPage({ ...content, days, joinUrl, version: pageVersion(seat, reader, now) }, wording);
+}
+
+export const guestPage = (context, seat, reader) =>
+  cached(context.server, seat.guestToken + pageVersion(seat, reader, context.now), () =>
+    makePage(context, seat, reader),
+  );
+
+/** A WebP picture of the day with this number, or null if it has no pins. */
+export async function guestMap({ server, db }, { tripId }, number, { language }) {
+  const points = pinsByDay({ days: await listDays(db, tripId), stops: await listStops(db, tripId) })[number - 1];
+  if (!points?.length) return null;
+  const [{ t }, tiles] = [await wordingFor(language), await tileCoverage(server)];
+  const map = { points, ...MAP_SIZE, credit: t('map.credit'), format: 'webp' };
+  return cached(server, JSON.stringify([map, tiles.version]), () => mapPicture(server, map));
+}
