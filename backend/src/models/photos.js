@@ -30,6 +30,7 @@ export async function deletePhotosOfUser(db, userId) {
     .where('id', 'in', own.select('tripId'))
     .where('coverPhotoId', 'in', own.select('id'))
     .execute();
+  await db.deleteFrom('tripChanges').where('userId', '=', userId).where('kind', '=', 'photo_added').execute();
   return db.deleteFrom('photos').where('ownerId', '=', userId).returningAll().execute();
 }
 
