@@ -156,6 +156,19 @@ test('a new spot alerts within 10 km of a stop of a trip that starts within 30 d
   assert.deepEqual([await alertTitles(api, later), await alertTitles(api, removed)], [[], []]);
 });
 
+test('a new spot’s alert names the city of the day that it is near', async (t) => {
+  const api = await startApi(t);
+  const [author, owner] = [await api.user(), await api.user()];
+  const [{ id: cityId, lat, lng }] = searchCities('florence italy', 1);
+  const trip = await createTrip(owner, { startDate: '2030-05-31' });
+  await owner.patch(`/days/${trip.days[1].id}`, { cityId });
+  await addStop(owner, trip, 0, ROME_CENTRE);
+  await addStop(owner, trip, 2, { lat, lng });
+  await postPlace(author, { name: 'Forno', ...ROME_CENTRE });
+  await postPlace(author, { name: 'Gelato', lat, lng });
+  assert.deepEqual((await whyOf(api, owner)).map((why) => why[2]).sort(), ['Florence', 'Rome']);
+});
+
 test('each toggle stops its own kind only, and a muted author alerts nobody who muted them', async (t) => {
   const api = await startApi(t);
   const listener = (columns) => followerOf(api, ROME.cityId, { ...livingAt(ROME_CENTRE, 5), ...columns });

@@ -2,6 +2,7 @@ import { planInForce } from '../../../domain/accounts/plans.js';
 import { ApiError, invalidField } from '../http/errors.js';
 import { signInRequired } from '../middleware/authenticate.js';
 import { listOwnTrips } from '../models/accountDeletion.js';
+import { listMembers } from '../models/members.js';
 import { reviseTripsOfUser } from '../models/trips.js';
 import { findUser, updateUser } from '../models/users.js';
 import { grantPlus } from '../services/accounts/billing.js';
@@ -40,7 +41,11 @@ export async function changePassword(context) {
     .execute(async (trx) => startSession({ ...context, db: trx }, await replacePassword(trx, user.id, passwordHash)));
 }
 
-export const previewDeletion = async ({ db, user }) => presentDeletionPreview(await listOwnTrips(db, user.id));
+export async function previewDeletion({ db, user }) {
+  const trips = await listOwnTrips(db, user.id);
+  for (const trip of trips) if (trip.otherMembers > 0) trip.members = await listMembers(db, trip.id);
+  return presentDeletionPreview(trips);
+}
 
 export async function remove({ server, db, user, body, now }) {
   const account = await findUser(db, user.id);

@@ -23,10 +23,22 @@ export const presentUser = (user, nowMs) => ({
   createdAt: user.createdAt,
 });
 
+/** Those to whom a trip could be handed over. */
+const otherMembersOf = (members) =>
+  members
+    .filter(({ state, role }) => state === 'active' && role !== 'owner')
+    .map(({ id, displayName }) => ({ id, displayName }));
+
 export const presentDeletionPreview = (trips) => ({
   tripCount: trips.length,
   publishedCount: trips.filter((trip) => trip.status === 'published').length,
   sharedTrips: trips
     .filter((trip) => trip.otherMembers > 0)
-    .map(({ id, title, status, otherMembers }) => ({ id, title, status, otherMembers })),
+    .map(({ id, title, status, otherMembers, members }) => ({
+      id,
+      title,
+      status,
+      otherMembers,
+      members: otherMembersOf(members),
+    })),
 });

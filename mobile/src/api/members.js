@@ -57,6 +57,14 @@ export const resendInvite = ({ id, tripId }) =>
 
 export const changeRole = ({ id, tripId }, role) => changeOnServer(tripId, () => api.patch(`/members/${id}`, { role }));
 
+export const changeGuestLink = ({ id, tripId }, choices) =>
+  changeOnServer(tripId, () => api.patch(`/members/${id}/guest-link`, choices));
+
+export async function handTripOver(tripId, memberId) {
+  await flushQueue(tripId);
+  await tripActions.takeTrip(await api.post(`/trips/${tripId}/owner`, { memberId }));
+}
+
 export const removeMember = ({ id, tripId }) => changeOnServer(tripId, () => api.delete(`/members/${id}`));
 
 /** For a stop that this phone no longer has a copy of, which the queue could not show until it was sent. */

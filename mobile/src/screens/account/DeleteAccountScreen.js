@@ -3,11 +3,12 @@ import { deleteAccount, useDeletionLosses } from '../../api/account';
 import { Button, Card, IconTile, ListRow, Loaded, Notice, Page, Text, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { useTranslation } from '../../i18n';
-import { Images, Luggage, Trash2, UserRound, Users } from '../../theme/icons';
+import { Images, Luggage, Trash2, UserRound } from '../../theme/icons';
+import { SharedTrip } from './SharedTrip';
 
 const Loss = ({ icon, ...row }) => <ListRow start={<IconTile icon={icon} tone="brown" />} {...row} />;
 
-const Losses = ({ tripCount, publishedCount, sharedTrips }) => {
+const Losses = ({ tripCount, publishedCount, sharedTrips, onChanged }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -26,13 +27,9 @@ const Losses = ({ tripCount, publishedCount, sharedTrips }) => {
       {sharedTrips.length > 0 && (
         <Card>
           <Text variant="heading">{t('community.deletion.shared')}</Text>
-          {sharedTrips.map(({ id, title, otherMembers }) => (
-            <Loss
-              key={id}
-              icon={Users}
-              title={title}
-              detail={t('community.deletion.members', { count: otherMembers })}
-            />
+          <Text variant="meta">{t('guests.handOver.instead')}</Text>
+          {sharedTrips.map((trip) => (
+            <SharedTrip key={trip.id} trip={trip} onChanged={onChanged} />
           ))}
         </Card>
       )}
@@ -50,7 +47,7 @@ export default function DeleteAccountScreen() {
       <Loaded query={losses}>
         {(data) => (
           <>
-            <Losses {...data} />
+            <Losses {...data} onChanged={losses.refetch} />
             <TextField
               label={t('community.deletion.password')}
               hint={t('community.deletion.warning')}

@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
+import { routeText } from '../../i18n/route';
 import { openTrip } from '../../navigation/actions';
 import { linkToInstalledApp } from '../../services/installedApp';
 import { holdInvite, releaseInvite } from '../../store/heldInvite';
@@ -39,7 +40,7 @@ function InviteCard({ invite }) {
         <Text variant="title" center>
           {invite.title}
         </Text>
-        <Meta icon={MapPin}>{invite.destinationCity}</Meta>
+        <Meta icon={MapPin}>{routeText(invite.route)}</Meta>
         <Meta icon={CalendarDays}>{dateRangeText(invite)}</Meta>
       </Stack>
       <Stack style={styles.role}>

@@ -14,6 +14,7 @@ export function InviteForm({ tripId, onInvited, onNeedsPlus }) {
   const form = useForm({
     schema: newInvite,
     initial: { role: 'editor', label: '' },
+    toInput: ({ role, label }) => (role === 'guest' ? { role: 'viewer', guest: true, label } : { role, label }),
     async onSubmit(input) {
       setEarlier(null);
       try {
@@ -25,10 +26,11 @@ export function InviteForm({ tripId, onInvited, onNeedsPlus }) {
       }
     },
   });
+  const role = form.field('role');
   return (
     <Card style={{ gap: space.md }}>
       <Text variant="heading">{t('members.invite.heading')}</Text>
-      <RoleChoice {...form.field('role')} />
+      <RoleChoice withGuest {...role} />
       <TextField
         label={t('members.invite.label')}
         placeholder={t('members.invite.labelExample')}
@@ -36,9 +38,14 @@ export function InviteForm({ tripId, onInvited, onNeedsPlus }) {
         onSubmitEditing={form.submit}
         {...form.field('label')}
       />
-      <Notice message={earlier && t(`sending.earlierInvite.${earlier.role}`)} />
+      <Notice message={earlier && t(earlier.guest ? 'guests.link.earlier' : `sending.earlierInvite.${earlier.role}`)} />
       <Notice tone="danger" message={form.problem} />
-      <Button title={t('members.invite.create')} icon={UserPlus} busy={form.busy} onPress={form.submit} />
+      <Button
+        title={t(role.value === 'guest' ? 'guests.link.create' : 'members.invite.create')}
+        icon={UserPlus}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </Card>
   );
 }

@@ -1,20 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet } from 'react-native';
 import { formatInviteCode, INVITE_DAYS, invitePath } from '../../../../domain/trips/members.js';
 import { serverUrl } from '../../services/serverAddress';
 import { hasExpired, removeMember, resendInvite } from '../../api/members';
 import { Button, Notice, Row, Sheet, Stack, Text, toast } from '../../components';
 import { useTranslation } from '../../i18n';
 import { shareLink } from '../../services/share';
-import { PALETTES, radius, space } from '../../theme';
 import { Check, Copy, RefreshCw, Share2 as Share } from '../../theme/icons';
+import { LinkCode } from './LinkCode';
 import { expiryText } from './MemberRow';
 import { RoleChanger } from './RoleChoice';
-
-// Scanners need dark on light, whatever the theme.
-const { card: PAPER, text: INK } = PALETTES.light;
 
 function WaysToSend({ invite, url, tripTitle }) {
   const { t } = useTranslation();
@@ -25,9 +21,7 @@ function WaysToSend({ invite, url, tripTitle }) {
   const copy = useMutation({ mutationFn: () => setStringAsync(code) });
   return (
     <Stack gap="sm">
-      <View role="img" aria-label={t('members.invite.qr')} style={styles.qr}>
-        <QRCode value={url} size={148} color={INK} backgroundColor={PAPER} />
-      </View>
+      <LinkCode url={url} label={t('members.invite.qr')} />
       <Text variant="title" center selectable role={undefined} style={styles.code}>
         {code}
       </Text>
@@ -107,7 +101,6 @@ export function InviteSheet({ invite, url, tripTitle, onNeedsPlus, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  qr: { alignSelf: 'center', padding: space.md, borderRadius: radius.field, backgroundColor: PAPER },
   code: { letterSpacing: 3 },
   half: { flexGrow: 1, flexBasis: 130 },
 });

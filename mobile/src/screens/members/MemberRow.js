@@ -1,7 +1,7 @@
 import { deviceDate, formatDate } from '../../../../domain/dates.js';
 import { Avatar, Badge, Icon, IconTile, Row, Stack, Text, Touchable } from '../../components';
 import { i18n } from '../../i18n';
-import { ChevronRight, Mail } from '../../theme/icons';
+import { ChevronRight, Link, Mail } from '../../theme/icons';
 import { hasExpired } from '../../api/members';
 
 const ROLE_BADGES = { owner: 'brown', editor: 'soft', viewer: 'neutral' };
@@ -17,6 +17,13 @@ function describe(member, isSelf) {
     const name = isSelf ? i18n.t('members.you', { name: member.displayName }) : member.displayName;
     return { name, badge: { title: role, kind: ROLE_BADGES[member.role] } };
   }
+  if (member.guest) {
+    return {
+      name: member.label || i18n.t('guests.link.unlabelled'),
+      detail: i18n.t('guests.link.detail'),
+      badge: { title: i18n.t('guests.link.badge'), kind: 'neutral' },
+    };
+  }
   return {
     name: member.label || i18n.t('members.invite.unlabelled'),
     detail: `${role} · ${expiryText(member)}`,
@@ -26,7 +33,7 @@ function describe(member, isSelf) {
   };
 }
 
-/** A member or an invite. The owner can press one to manage it. */
+/** A member, an invite or a guest link. The owner can press one to manage it. */
 export function MemberRow({ member, isSelf, onPress }) {
   const { name, detail, badge } = describe(member, isSelf);
   const content = (
@@ -34,7 +41,7 @@ export function MemberRow({ member, isSelf, onPress }) {
       {member.state === 'active' ? (
         <Avatar name={member.displayName} size={44} />
       ) : (
-        <IconTile icon={Mail} tone="brown" size={44} />
+        <IconTile icon={member.guest ? Link : Mail} tone="brown" size={44} />
       )}
       <Stack grow gap="none">
         <Row wrap style={{ rowGap: 0 }}>

@@ -1,10 +1,11 @@
 import { removeMember } from '../../api/members';
 import { Button, confirm, Sheet, toast, toastError } from '../../components';
+import { askToHandOver } from '../../components/trips/askToHandOver';
 import { useTranslation } from '../../i18n';
-import { UserMinus } from '../../theme/icons';
+import { KeyRound, UserMinus } from '../../theme/icons';
 import { RoleChanger } from './RoleChoice';
 
-export function MemberSheet({ member, onClose }) {
+export function MemberSheet({ trip, member, onClose }) {
   const { t } = useTranslation();
   const name = member.displayName;
 
@@ -21,9 +22,15 @@ export function MemberSheet({ member, onClose }) {
     toast(t('members.remove.done', { name }));
   }
 
+  function handOver() {
+    onClose();
+    askToHandOver(trip, member).catch(toastError);
+  }
+
   return (
     <Sheet title={name} onClose={onClose}>
       <RoleChanger member={member} />
+      <Button title={t('guests.handOver.action')} icon={KeyRound} kind="soft" onPress={handOver} />
       <Button
         title={t('members.remove.action')}
         icon={UserMinus}

@@ -7,6 +7,7 @@ import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
 import { useTrip } from '../../sync';
 import { RotateCcwClock as History, LogOut } from '../../theme/icons';
+import { GuestSheet } from './GuestSheet';
 import { InviteForm } from './InviteForm';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
@@ -28,8 +29,9 @@ function Members({ trip, navigation }) {
     .filter((member) => member.state === 'pending')
     .map((invite) => (manages ? invite : { ...invite, label: '' }));
 
-  // The sheet follows the poll, so it closes when its invite is accepted or its member goes.
-  const current = trip.members.find(({ id, state }) => id === chosen?.id && state === chosen.state);
+  // The sheet follows the poll, so it closes when its invite is accepted, its member goes or the trip is handed over.
+  const current = manages ? trip.members.find(({ id, state }) => id === chosen?.id && state === chosen.state) : null;
+  const url = chosen?.url ?? seating?.items.find(({ id }) => id === current?.id)?.url;
   const close = () => setChosen(null);
   const upgrade = () => navigation.navigate('Paywall', { reason: 'seats' });
 
@@ -79,15 +81,10 @@ function Members({ trip, navigation }) {
           />
         </>
       )}
-      {current?.state === 'active' && <MemberSheet member={current} onClose={close} />}
-      {current?.state === 'pending' && (
-        <InviteSheet
-          invite={current}
-          url={chosen.url ?? seating?.items.find(({ id }) => id === current.id)?.url}
-          tripTitle={trip.title}
-          onNeedsPlus={upgrade}
-          onClose={close}
-        />
+      {current?.state === 'active' && <MemberSheet trip={trip} member={current} onClose={close} />}
+      {current?.guest && <GuestSheet guest={current} url={url} tripTitle={trip.title} onClose={close} />}
+      {current?.state === 'pending' && !current.guest && (
+        <InviteSheet invite={current} url={url} tripTitle={trip.title} onNeedsPlus={upgrade} onClose={close} />
       )}
     </>
   );

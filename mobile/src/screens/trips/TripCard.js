@@ -21,7 +21,7 @@ function countdown(trip, today) {
   return i18n.t('trips.card.startsIn', { count: daysBetween(today, trip.startDate) });
 }
 
-export const TripCard = memo(function TripCard({ trip, today, navigation }) {
+export const TripCard = memo(function TripCard({ trip, today, newsCount, navigation }) {
   const { t } = useTranslation();
   return (
     <Card onPress={() => navigation.navigate('Trip', { tripId: trip.id })} style={styles.card}>
@@ -32,6 +32,7 @@ export const TripCard = memo(function TripCard({ trip, today, navigation }) {
           <Badge title={countdown(trip, today)} kind={tripPhase(trip, today) === 'current' ? 'green' : 'brown'} />
           {trip.role !== 'owner' && <Badge kind="brown" title={t(`common.roles.${trip.role}`)} />}
           {trip.status !== 'private' && <Badge kind="brown" title={t(`trips.card.${trip.status}`)} />}
+          {newsCount > 0 && <Badge kind="green" title={t('guests.news.badge', { count: newsCount })} />}
         </Row>
       </View>
       <Row style={styles.body}>

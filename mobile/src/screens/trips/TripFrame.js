@@ -17,6 +17,7 @@ import { IdeasPanel } from './ideas/IdeasPanel';
 import { Itinerary } from './itinerary/Itinerary';
 import { MapSegment } from './MapSegment';
 import { useShownTrip } from './shownTrip';
+import { SinceLastVisit } from './SinceLastVisit';
 import { StreetsProgress } from './StreetsProgress';
 import { StopSheet } from './StopSheet';
 import { TripMenu } from './TripMenu';
@@ -104,6 +105,7 @@ export const TripFrame = memo(function TripFrame({ tripId, title, days, startDat
           )}
           <View style={styles.inset}>
             <SyncNotices tripId={tripId} />
+            <SinceLastVisit tripId={tripId} />
             <StreetsProgress tripId={tripId} />
           </View>
           <View style={styles.fill}>

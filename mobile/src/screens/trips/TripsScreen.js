@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { hasEnded, tripPhase } from '../../../../domain/trips/today.js';
+import { useNewsCounts } from '../../api/tripNews';
 import { Button, Loaded, Page, Placeholder, RoundButton, Stack, Text, useBottomClearance } from '../../components';
 import { EatNowButton } from '../../components/meals/EatNowButton';
 import { AdBanner } from '../../components/ui/AdBanner';
@@ -31,6 +32,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
   const { t } = useTranslation();
   const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomClearance({ tab: true });
+  const newsCounts = useNewsCounts(cards);
   const firstPast = cards?.find((trip) => hasEnded(trip, today));
   const firstCurrent = cards?.find((trip) => tripPhase(trip, today) === 'current');
   const create = () => navigation.navigate('TripEditor');
@@ -48,7 +50,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
     <Stack gap="sm">
       {item === firstPast && join}
       {item === firstPast && <Text variant="kicker">{t('trips.list.past')}</Text>}
-      <TripCard trip={item} today={today} navigation={navigation} />
+      <TripCard trip={item} today={today} newsCount={newsCounts?.[item.id]} navigation={navigation} />
       {item === firstCurrent && <EatNowButton tripId={item.id} small={false} />}
     </Stack>
   );
