@@ -48,6 +48,8 @@ async function setUp(t) {
   await leaver.patch(`/stops/${added.id}`, { venueChecked: true, visited: true });
   await leaver.patch(`/trips/${theirs.trip.id}`, { note: 'Shared note' });
   await leaver.patch(`/days/${theirs.trip.days[0].id}`, { note: 'Day note' });
+  await leaver.put(`/saved-trips/${theirs.shared.id}`);
+  await friend.put(`/saved-trips/${own.shared.id}`);
   await leaver.post('/saved-places', { placeId: submitted.id });
   await leaver.post(`/community/trips/${theirs.shared.id}/copy`, { startDate: '2031-01-01' });
 
@@ -82,7 +84,7 @@ async function useAlertsAndReports({ api, leaver, friend, own, theirs }) {
 }
 
 const TABLES_IN_USE = `users sessions replies trips tripMembers tripDays stops tripChanges stopMasks publications
-  publicationCopiers listings listingWords places savedPlaces photos reels wishlistCities userLocations quietHours
+  publicationCopiers savedTrips listings listingWords places savedPlaces photos reels wishlistCities userLocations quietHours
   pushDevices alerts events truckStops reports moderationCases mutedContributors visitReports placeMarks`.split(/\s+/);
 
 test('no table and no media file holds anything of a deleted account', async (t) => {

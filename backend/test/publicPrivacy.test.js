@@ -29,6 +29,7 @@ const stopPlan = fc.record({
 const tripPlan = fc.record({
   notesPrivate: fc.array(fc.boolean(), { minLength: 4, maxLength: 4 }),
   stops: fc.array(stopPlan, { minLength: 1, maxLength: 6 }),
+  showReports: fc.boolean(),
   ending: fc.constantFrom('unpublish', 'deleteTrip', 'deleteAccount'),
 });
 
@@ -38,6 +39,8 @@ const shouldBeMasked = ({ choice, type, origin }) =>
   (['lodging', 'parking', 'transport'].includes(type) ||
     ['calendar', 'address', 'nearHome', 'ownPin', 'typed'].includes(origin) ||
     (type === 'other' && origin !== 'place'));
+
+const OWNERS_OUTCOME = '"outcome":"did_not_eat"';
 
 let planted = 0;
 const word = () => `zq${(planted += 1)}x`;
@@ -99,13 +102,29 @@ async function plantIdea(api, { owner, editor, trip, secrets, bookings }) {
     [secrets, bookings].forEach((all) => all.add(secret));
 }
 
+/** The owner and a companion both report on each public place. Only the owner's outcome may ever be public. */
+async function plantReports({ owner, editor, trip, stops, secrets }) {
+  for (const { origin, stop } of stops) {
+    if (origin !== 'place') continue;
+    for (const [reporter, outcome] of [
+      [owner, 'did_not_eat'],
+      [editor, 'fine'],
+    ]) {
+      const fields = { visitedOn: trip.startDate, outcome, comment: word() };
+      const { id } = await reporter.put(`/places/${stop.placeId}/visit-report`, fields);
+      secrets.add(id).add(fields.comment);
+    }
+  }
+  secrets.add('"outcome":"fine"');
+}
+
 async function plantTrip(api, plan) {
   const home = around(41.7, 12.3);
   const names = [word(), word(), word()];
   const owner = await api.user(names[0], { plus: true, homeLat: home.lat, homeLng: home.lng });
   const editor = await api.user(names[1], { email: `${word()}@example.com` });
   await owner.patch('/me', { diners: [{ who: 'child', avoids: ['shellfish'] }] });
-  const startDate = addDays('2041-01-01', planted % 3000);
+  const startDate = addDays('2011-01-01', planted % 3000);
   const notes = plan.notesPrivate.map((notePrivate) => ({ note: word(), notePrivate }));
   const trip = await createTrip(owner, { title: word(), startDate, endDate: addDays(startDate, 2), ...notes[0] });
   for (const [d, day] of trip.days.entries()) await owner.patch(`/days/${day.id}`, notes[d + 1]);
@@ -134,6 +153,8 @@ async function plantTrip(api, plan) {
   const world = { calendarUrl, owner, editor, trip, home, notes, secrets, bookings: new Set(), stops: [] };
   await plantIdea(api, world);
   for (const stop of plan.stops) world.stops.push(await plantStop(api, world, stop));
+  await plantReports(world);
+  if (!plan.showReports) secrets.add(OWNERS_OUTCOME);
   for (const { masked, details, notePrivate, stop } of world.stops)
     for (const secret of masked ? details : notePrivate ? [stop.note] : []) secrets.add(secret);
   return world;
@@ -231,7 +252,8 @@ async function assertExportsHoldNoBooking({ owner, trip: { id }, home, stops, bo
 async function withdrawSome({ owner, editor, trip, stops, notes, secrets }) {
   await editor.patch(`/trips/${trip.id}`, { notePrivate: true });
   await editor.patch(`/days/${trip.days[1].id}`, { notePrivate: true });
-  secrets.add(notes[0].note).add(notes[2].note);
+  await owner.patch(`/trips/${trip.id}/publish`, { showReports: false });
+  secrets.add(notes[0].note).add(notes[2].note).add(OWNERS_OUTCOME);
   for (const { later, stop, details } of stops) {
     if (later === 'mask') await owner.patch(`/trips/${trip.id}/publish`, { masks: { [stop.id]: true } });
     if (later === 'delete') await editor.delete(`/stops/${stop.id}`);
@@ -247,9 +269,9 @@ const ENDINGS = {
   deleteAccount: ({ owner }) => owner.delete('/me', { password: PASSWORD }),
 };
 
-function publish({ owner, trip, stops }) {
+function publish({ owner, trip, stops }, showReports) {
   const masks = Object.fromEntries(stops.map(({ stop, choice }) => [stop.id, choice]));
-  return owner.post(`/trips/${trip.id}/publish`, { masks });
+  return owner.post(`/trips/${trip.id}/publish`, { masks, showReports });
 }
 
 test('nothing private is in any public response, page, search result, copy or export, at any stage', async (t) => {
@@ -257,7 +279,7 @@ test('nothing private is in any public response, page, search result, copy or ex
   const property = fc.asyncProperty(tripPlan, async (plan) => {
     const world = await plantTrip(api, plan);
     const { owner, editor, trip, stops, notes, secrets } = world;
-    const { id } = await publish(world);
+    const { id } = await publish(world, plan.showReports);
 
     const text = await assertNoLeak(api, world, id, 'after publishing');
     const shown = [...stops.flatMap(({ details }) => details), ...notes.map(({ note }) => note)];
@@ -304,6 +326,22 @@ test('a stay and a journey that the owner shows still keep their booking, check-
   await assertExportsHoldNoBooking(world);
 });
 
+test('a trip that shows how its meals went gives only its owner’s outcomes, and only at shown stops', async (t) => {
+  const api = await startApi(t);
+  const stops = [false, true].map((choice) => ({
+    day: 0,
+    type: 'restaurant',
+    origin: 'place',
+    choice,
+    notePrivate: true,
+  }));
+  const world = await plantTrip(api, { notesPrivate: [true, true, true, true], stops, showReports: true });
+  const { id } = await publish(world, true);
+  assert.ok((await assertNoLeak(api, world, id, 'after publishing')).includes(OWNERS_OUTCOME));
+  await withdrawSome({ ...world, stops: [] });
+  await assertNoLeak(api, world, id, 'after switching off');
+});
+
 test('a shown journey that is named after its arrival goes by its mode outside the trip', async (t) => {
   const api = await startApi(t);
   const owner = await api.user('Owner', { plus: true });
@@ -340,7 +378,7 @@ test('order and content are the same in the preview, the public view and the cop
     const view = await api.anonymous.get(`/community/trips/${id}`);
     const copy = await reader.post(`/community/trips/${id}/copy`, { startDate: '2099-01-01' });
 
-    const { id: _id, url: _url, isOwn: _isOwn, copyCount: _copyCount, ...shown } = view;
+    const { id: _id, url: _url, isOwn: _isOwn, isSaved: _isSaved, copyCount: _copyCount, ...shown } = view;
     for (const [field, value] of Object.entries(shown)) assert.deepEqual(preview[field], value, field);
     const original = await owner.get(`/trips/${trip.id}`);
     assert.deepEqual(

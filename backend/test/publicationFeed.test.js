@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { distanceM } from '../../domain/geo/points.js';
 import { inChunks } from '../src/db/columns.js';
 import { searchFeed, toFeedRow } from '../src/models/publicationFeed.js';
+import { ALL_DEDICATED_TAG } from '../src/models/publicationMeals.js';
 import { recountSpot, spotOf } from '../src/models/publicationSpots.js';
 import { toWordRows } from '../src/models/publicationWords.js';
 import { startApi } from './support/api.js';
@@ -18,7 +19,8 @@ const [crowded, ...scattered] = fc.sample(position, { seed: SEED, numRuns: 40, u
 const listingsOf = (ownerId) =>
   Array.from({ length: 2400 }, (_, n) => ({
     ...{ id: randomUUID(), tripId: randomUUID(), ownerId, cityId: null },
-    ...{ publishedMs: n % 900, copyCount: n % 7, dayCount: 1 + (n % 11), tags: n % 3 ? ['budget'] : ['family'] },
+    ...{ publishedMs: n % 900, copyCount: n % 7, dayCount: 1 + (n % 11), mealScore: n % 17 },
+    tags: [n % 3 ? 'budget' : 'family', ...(n % 19 < 4 ? [ALL_DEDICATED_TAG] : [])],
     position: n % 2 ? crowded : scattered[n % scattered.length],
     words: [
       n % 10 ? 'common' : 'scarce',
@@ -41,12 +43,15 @@ async function insertListings(db, listings) {
   for (const point of [crowded, ...scattered]) await recountSpot(db, spotOf(point));
 }
 
-function plainSearch(listings, { words, tag, minDays, sort, near }) {
+function plainSearch(listings, { words, tag, dedicated, minDays, sort, near }) {
   const rank = (listing) =>
-    ({ newest: 0, copied: listing.copyCount, nearest: -distanceM(near, listing.position) })[sort];
+    ({ newest: 0, meals: listing.mealScore, copied: listing.copyCount, nearest: -distanceM(near, listing.position) })[
+      sort
+    ];
   return listings
     .filter((listing) => words.every((prefix) => listing.words.some((word) => word.startsWith(prefix))))
     .filter((listing) => (!tag || listing.tags.includes(tag)) && listing.dayCount >= minDays)
+    .filter((listing) => !dedicated || listing.tags.includes(ALL_DEDICATED_TAG))
     .sort((a, b) => rank(b) - rank(a) || b.publishedMs - a.publishedMs || (a.id < b.id ? 1 : -1));
 }
 
@@ -58,8 +63,9 @@ test('paging through the indexes gives what filtering and sorting the whole list
   const anySearch = fc.record({
     words: fc.subarray(['comm', 'gro', 'group1', 'scarce', 'early', 'late'], { maxLength: 3 }),
     tag: fc.constantFrom(undefined, 'family'),
+    dedicated: fc.constantFrom(false, false, true),
     minDays: fc.constantFrom(1, 8),
-    sort: fc.constantFrom('newest', 'copied', 'nearest', 'nearest'),
+    sort: fc.constantFrom('newest', 'meals', 'copied', 'nearest', 'nearest'),
     near: fc.oneof(fc.constant(crowded), position),
     limit: fc.integer({ min: 60, max: 300 }),
   });

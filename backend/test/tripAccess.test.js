@@ -69,6 +69,7 @@ const ROWS = {
   'patch /trips/:id/publish': [MANAGE, { body: () => ({}) }],
   'post /trips/:id/publish': [MANAGE, { body: () => ({}) }],
   'delete /trips/:id/publish': [MANAGE],
+  'delete /trips/:id/copy-check': [EDIT],
   'post /photos': [ADD, { send: (caller, { stops }) => sendPhoto(caller, { stopId: stops.id }, picture) }],
   'get /photos/:id': [READ],
   'get /photos/:id/file': [READ],

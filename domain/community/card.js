@@ -2,8 +2,9 @@
 import { formatDate } from '../dates.js';
 import { hasLocation } from '../geo/points.js';
 import { evenlyPicked, routePins } from '../geo/routePins.js';
-import { hasGlutenClaim, isFoodType } from '../places/places.js';
+import { isFoodType } from '../places/places.js';
 import { routeNames } from '../trips/dayCity.js';
+import { diningOf, isDedicated, mealCoverOf } from './mealCover.js';
 import { stopsOfSnapshot } from './publishing.js';
 import { feedWordsOf } from './search.js';
 
@@ -40,17 +41,22 @@ export function cardOf(snapshot) {
     sketch: routeSketch(stops),
     pins: routePins(stops),
     foodPlaceIds: food.map((stop) => stop.placeId).filter(Boolean),
+    dining: diningOf(snapshot),
   };
 }
 
-const isDedicated = (place) => hasGlutenClaim(place) && place.gfLevel === 'dedicated';
-
 /** `places` is today's places by id. */
-export const presentCard = ({ foodPlaceIds, ...card }, places) => ({
-  ...card,
-  route: routeNames(card),
-  dedicatedCount: foodPlaceIds.filter((id) => isDedicated(places[id])).length,
-});
+export function presentCard(stored, places) {
+  const { foodPlaceIds, dining: _dining, ...card } = stored;
+  const { total, listed } = mealCoverOf(stored, places);
+  return {
+    ...card,
+    route: routeNames(card),
+    dedicatedCount: foodPlaceIds.filter((id) => isDedicated(places[id])).length,
+    mealCount: total,
+    listedMealCount: listed,
+  };
+}
 
 const monthName = (month) => formatDate(`2000-${String(month).padStart(2, '0')}-01`, 'MMMM');
 

@@ -16,7 +16,7 @@ export const TRIP_TAGS = [
   'accessible',
 ];
 
-export const PUBLISH_LIMITS = { summary: 300, tags: 5 };
+export const PUBLISH_LIMITS = { summary: 300, tags: 5, savedTrips: 200 };
 
 /** The feed's length filters, in days. */
 export const TRIP_LENGTHS = {
@@ -25,7 +25,7 @@ export const TRIP_LENGTHS = {
   long: { minDays: 8 },
 };
 
-export const FEED_SORTS = ['newest', 'copied', 'nearest'];
+export const FEED_SORTS = ['newest', 'meals', 'copied', 'nearest'];
 
 /** The reason that this owner cannot publish, or null. */
 export function publishBlocker({ plan, stopCount }) {
@@ -70,6 +70,7 @@ export function buildSnapshot(trip, { summary, tags, masks, home }) {
       destinationCity: trip.destinationCity,
       cityId: trip.cityId,
       countryCode: trip.countryCode,
+      ...ifSet({ travelMode: trip.travelMode }),
       month: Number(trip.startDate.slice(5, 7)),
       summary: summary.trim(),
       tags: TRIP_TAGS.filter((tag) => tags.includes(tag)),
@@ -120,6 +121,8 @@ export function withdrawFromSnapshot({ snapshot, sources }, trip, { masks, home 
 }
 
 export const stopsOfSnapshot = (snapshot) => snapshot.days.flatMap((day) => day.stops);
+
+export const placeIdsOfSnapshot = (snapshot) => stopsOfSnapshot(snapshot).flatMap((stop) => stop.placeId ?? []);
 
 /** A snapshot laid out like a trip, with flat `days` and `stops`. Their ids are only positions. */
 export function itineraryOf({ days, ...outline }) {

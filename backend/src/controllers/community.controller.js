@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { copiedStopFields } from '../../../domain/community/publishing.js';
+import { levelsOf } from '../../../domain/community/copyCheck.js';
+import { copiedStopFields, placeIdsOfSnapshot } from '../../../domain/community/publishing.js';
 import { feedWordsOf, readTripSearch } from '../../../domain/community/search.js';
 import { addDays } from '../../../domain/dates.js';
 import { dateRange } from '../../../domain/schemas/trips.js';
+import { pick } from '../../../domain/trips/merging.js';
 import { newStop } from '../../../domain/trips/stops.js';
 import { parseInput } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { updateDay } from '../models/days.js';
 import { searchFeed } from '../models/publicationFeed.js';
-import { countCopy } from '../models/publications.js';
+import { countCopy, findPlaceLevels } from '../models/publications.js';
 import { insertStops } from '../models/stops.js';
+import { updateTrip } from '../models/trips.js';
 import { readAppPage, withLinkPreview } from '../services/community/linkPreview.js';
 import { previewImage } from '../services/community/previewImage.js';
 import { cityMeantBy } from '../services/search/gazetteer.js';
@@ -20,24 +23,18 @@ import {
   notPublished,
   presentCards,
   presentPublication,
-  presentSnapshot,
   publicLink,
-  whyNotVisible,
+  requirePublication,
 } from '../views/community.view.js';
 import { loadTripView } from '../views/trips.view.js';
 
 const cursorKey = (rank) => z.tuple([rank, z.int(), z.guid()]);
 const CURSOR_KEYS = {
   newest: cursorKey(z.literal(0)),
+  meals: cursorKey(z.int32()),
   copied: cursorKey(z.int32()),
   nearest: cursorKey(z.number().max(0)),
 };
-
-async function requirePublication({ db, params, user }) {
-  const publication = await findVisiblePublication(db, params.id, user);
-  if (!publication) throw await whyNotVisible(db, params.id);
-  return publication;
-}
 
 /** Trips are found by their city's English name, so "Roma" is searched as "Rome" when it finds nothing itself. */
 async function inEnglishIfNeeded(db, search) {
@@ -59,8 +56,7 @@ export async function list({ db, user, query }) {
 
 export const show = async (context) => presentPublication(context, await requirePublication(context));
 
-async function copyDays({ db, user, at }, snapshot, days) {
-  const { places } = await presentSnapshot(db, snapshot);
+async function copyDays({ db, user, at }, snapshot, places, days) {
   const stops = [];
   for (const [d, { id: dayId, tripId }] of days.entries()) {
     const day = snapshot.days[d];
@@ -75,17 +71,26 @@ async function copyDays({ db, user, at }, snapshot, days) {
 
 export async function copy(context) {
   const { db, user, body } = context;
-  const { id: publicationId, ownerId, snapshot } = await requirePublication(context);
-  const { title, destinationCity, cityId, note } = snapshot;
-  const fields = { title, destinationCity, cityId, note, dayCityIds: snapshot.days.map((day) => day.city?.id ?? null) };
+  const { id: publicationId, ownerId, snapshot, levels } = await requirePublication(context);
+  const places = await findPlaceLevels(db, placeIdsOfSnapshot(snapshot));
+  const fields = {
+    ...pick(snapshot, ['title', 'destinationCity', 'cityId', 'note', 'travelMode']),
+    dayCityIds: snapshot.days.map((day) => day.city?.id ?? null),
+    // Only the places that are still shown, since `levels` also has those of stops that were masked later.
+    copiedLevels: JSON.stringify(pick(levels ?? levelsOf(places), Object.keys(places))),
+  };
   const range = parseInput(dateRange, { ...body, endDate: addDays(body.startDate, snapshot.days.length - 1) });
 
   const { id, days } = await createTrip(context, { id: body.id, ...fields, ...range });
   if (days) {
-    await copyDays(context, snapshot, days);
+    await copyDays(context, snapshot, places, days);
     if (ownerId !== user.id) await countCopy(db, publicationId, user.id);
   }
   return loadTripView(db, id, 'owner');
+}
+
+export async function endCopyCheck({ db, trip }) {
+  await updateTrip(db, trip.id, { copiedLevels: null });
 }
 
 /** A link that no longer leads anywhere still gets the app, which says so. */

@@ -28,11 +28,12 @@ async function forgetNeedlessChoices(db, tripId) {
   );
 }
 
-async function storeChoices({ db, trip }, { masks, ...fields }) {
+async function storeChoices({ db, trip }, { masks, showReports, ...fields }) {
   if (masks && !(await saveMasks(db, trip.id, masks)))
     throw invalidField('masks', 'One of those stops is not on this trip.');
   if (masks) await forgetNeedlessChoices(db, trip.id);
-  await savePublication(db, trip, fields);
+  const consent = showReports !== undefined && { reportsBy: showReports ? trip.ownerId : null };
+  await savePublication(db, trip, { ...fields, ...consent });
 }
 
 export const preview = presentPreview;

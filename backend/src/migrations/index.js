@@ -33,6 +33,7 @@ import * as diners from './a6-diners.js';
 import * as placeFood from './a6-place-food.js';
 import * as eventFeeds from './a7-event-feeds.js';
 import * as guests from './a8-guests.js';
+import * as communityMeals from './a9-community-meals.js';
 
 /** Every migration, under the name that databases have stored for it. They run in name order. */
 export const migrations = {
@@ -71,4 +72,5 @@ export const migrations = {
   'a6-place-food': placeFood,
   'a7-event-feeds': eventFeeds,
   'a8-guests': guests,
+  'a9-community-meals': communityMeals,
 };

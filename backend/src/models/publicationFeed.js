@@ -1,12 +1,13 @@
 // The feed's index: one entry, in the `listings` table, for each publication that has a stop.
 import { isAmong } from '../db/columns.js';
 import { sql } from '../db/kysely.js';
+import { ALL_DEDICATED_TAG, spaced } from './publicationMeals.js';
 import { closenessTo, onSphere, recountSpot, runsOutward, spotOf } from './publicationSpots.js';
 import { passing, saveWords, shortlistFor } from './publicationWords.js';
 import { notMutedBy } from './mutes.js';
 import { upsert, valuesOf } from './queries.js';
 
-const spaced = (words) => ` ${words.join(' ')} `;
+const RANK_COLUMNS = { copied: 'copyCount', meals: 'mealScore' };
 
 /** An entry's `cityId` is its destination. Its other cities are indexed as words that no search can contain. */
 export const passesThroughWord = (cityId) => `@${cityId}`;
@@ -35,11 +36,12 @@ export async function listPublishedTripIds(db, { after, limit }) {
 }
 
 /** Every index of the table, and that of their words, answers these without reading a row. */
-const filtersOf = ({ tag, minDays, maxDays }) =>
+const filtersOf = ({ tag, dedicated, minDays, maxDays }) =>
   [
     minDays && ['dayCount', '>=', minDays],
     maxDays && ['dayCount', '<=', maxDays],
     tag && ['tags', 'like', `% ${tag} %`],
+    dedicated && ['tags', 'like', `% ${ALL_DEDICATED_TAG} %`],
   ].filter(Boolean);
 
 function matching(db, search, shortlist) {
@@ -111,7 +113,7 @@ async function inCity(db, query, rank, search) {
 export async function searchFeed(db, search) {
   const shortlist = await shortlistFor(db, search.words, filtersOf(search));
   const query = matching(db, search, shortlist);
-  const rank = search.sort === 'copied' ? sql.ref('copyCount') : null;
+  const rank = RANK_COLUMNS[search.sort] ? sql.ref(RANK_COLUMNS[search.sort]) : null;
   if (search.cityId) return inCity(db, query, rank, search);
   if (search.sort !== 'nearest') return ranked(query, rank, search);
   return shortlist ? ranked(query, closenessTo(onSphere(search.near)), search) : nearestFirst(db, query, search);

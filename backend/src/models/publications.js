@@ -5,7 +5,7 @@ import { prepared, preparedByShape } from '../db/prepared.js';
 import { notMutedBy } from './mutes.js';
 import { insertUnlessTaken, updateById, upsert, valuesOf } from './queries.js';
 
-const JSON_COLUMNS = ['tags', 'card', 'snapshot', 'sources'];
+const JSON_COLUMNS = ['tags', 'card', 'snapshot', 'sources', 'levels'];
 
 const convertJson = (convert) => (row) =>
   row &&
@@ -36,6 +36,7 @@ export const findPublished = async (db, id, viewerId) =>
       .selectFrom('publications')
       .innerJoin('trips', 'trips.id', 'publications.tripId')
       .select(['publications.id', 'tripId', 'publications.ownerId', 'copyCount', 'snapshot', 'trips.hidden'])
+      .select(['levels', 'reportsBy'])
       .where('publications.id', '=', id)
       .where('snapshot', 'is not', null)
       .$if(Boolean(viewerId), (query) => query.where(notMutedBy(viewerId, 'publications.ownerId')))
@@ -95,3 +96,6 @@ export async function findPublicPlaces(db, ids, columns) {
   const places = await selectPublicPlaces(db, columns, { ids: JSON.stringify(ids) });
   return Object.fromEntries(places.map((place) => [place.id, place]));
 }
+
+/** As much of today's public places as tells their gluten level. */
+export const findPlaceLevels = (db, ids) => findPublicPlaces(db, [...new Set(ids)], ['id', 'gfLevel', 'hidden']);

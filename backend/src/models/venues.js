@@ -7,6 +7,7 @@ import { sql } from '../db/kysely.js';
 import { prepared, slotsFor } from '../db/prepared.js';
 import { reviseTripsAtPlaces } from './trips.js';
 import { boxTable } from './nearby.js';
+import { rescoreTripsAt } from './publicationMeals.js';
 import { refileVisits } from './visitReports.js';
 
 const SETTLED_COLUMNS = ['gfLevel', 'sourcesJson', 'unconfirmed', 'duplicateOf'];
@@ -73,4 +74,9 @@ export async function settleVenues(db, changed) {
   }
   await refileVisits(db, affected, venueIdsOf(affected, claims));
   for (const ids of inChunks(restated)) await reviseTripsAtPlaces(db, ids);
+  const releveled = [...changed, ...affected].filter(({ id, gfLevel }) => gfLevel !== claims.get(id)?.gfLevel);
+  await rescoreTripsAt(
+    db,
+    releveled.map(({ id }) => id),
+  );
 }

@@ -100,6 +100,11 @@ const ownReports = (db, userId) => withVenues(db).where('userId', '=', userId).w
 export const findOwnVisitReport = (db, userId, venueId) =>
   ownReports(db, userId).where('venueId', '=', venueId).executeTakeFirst();
 
+export const listOwnVisitReportsAt = (db, userId, venueIds) =>
+  ownReports(db, userId)
+    .where(isOneOf(db, 'venueId', JSON.stringify(venueIds)))
+    .execute();
+
 export const listOwnVisitReports = (db, userId, { after = '', limit }) =>
   ownReports(db, userId).where('visitReports.id', '>', after).orderBy('visitReports.id').limit(limit).execute();
 

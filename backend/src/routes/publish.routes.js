@@ -10,7 +10,7 @@ export default [
   }),
   patch('/trips/:id/publish', publish.choose, {
     summary:
-      'Save the summary, tags or masks without publishing. Masking a stop takes effect at once. Gives the preview.',
+      'Save the summary, tags or masks without publishing. Masking a stop and `showReports: false` take effect at once. Gives the preview.',
     trip: { action: 'manage' },
     body: publishChoices,
   }),

@@ -1,10 +1,15 @@
 import { cardOf, presentCard } from '../../../domain/community/card.js';
-import { itineraryOf, stopsOfSnapshot } from '../../../domain/community/publishing.js';
+import { diningPlaceIds } from '../../../domain/community/mealCover.js';
+import { mealReportsOf } from '../../../domain/community/mealReports.js';
+import { itineraryOf, placeIdsOfSnapshot } from '../../../domain/community/publishing.js';
 import { ApiError, unavailable } from '../http/errors.js';
 import { publicOrigin } from '../http/respond.js';
-import { findPublicPlaces, findPublished, listCards } from '../models/publications.js';
+import { findPlaceLevels, findPublicPlaces, findPublished, listCards } from '../models/publications.js';
 import { findCaseOfTrip } from '../models/reports.js';
+import { isTripSaved } from '../models/savedTrips.js';
 import { isSuspended } from '../models/suspensions.js';
+import { findTrip } from '../models/trips.js';
+import { listOwnVisitReportsAt } from '../models/visitReports.js';
 import { presentPlace } from './places.view.js';
 
 /** The one check for public reads. Moderators can open a hidden trip, to review it. */
@@ -23,34 +28,58 @@ export async function whyNotVisible(db, id) {
   return unavailable('trip', { removed: reviewed || (await isSuspended(db, publication.ownerId)) });
 }
 
+export async function requirePublication({ db, params, user }) {
+  const publication = await findVisiblePublication(db, params.id, user);
+  if (!publication) throw await whyNotVisible(db, params.id);
+  return publication;
+}
+
 export const publicLink = (context, id) => `${publicOrigin(context)}/community/${id}`;
 
 // A place under review shows nothing of its own, least of all its gluten claim.
 const publicPlace = (place) =>
   place.hidden ? { id: place.id, hidden: true, removed: place.removed, gfLevel: 'unknown' } : presentPlace(place);
 
-/** A snapshot with its places as they are today. The preview and the public view both come from here. */
-export async function presentSnapshot(db, snapshot) {
-  const placeIds = stopsOfSnapshot(snapshot).flatMap((stop) => stop.placeId ?? []);
-  const places = await findPublicPlaces(db, placeIds);
+/** Reports are read on each request and stored nowhere else, so a changed or deleted one is never out of date here. */
+async function presentMealReports(db, { tripId, reportsBy }, places) {
+  const trip = reportsBy && (await findTrip(db, tripId));
+  if (!trip || trip.ownerId !== reportsBy) return {};
+  const reports = await listOwnVisitReportsAt(
+    db,
+    reportsBy,
+    places.flatMap((place) => place.venueId ?? []),
+  );
+  return mealReportsOf(places, Object.fromEntries(reports.map((report) => [report.venueId, report])), trip);
+}
+
+/** A snapshot with its places and reports as they are today. The preview and the public view both come from here. */
+export async function presentSnapshot(db, { snapshot, ...publication }) {
+  const places = await findPublicPlaces(db, placeIdsOfSnapshot(snapshot));
+  const shownPlaces = Object.values(places).map(publicPlace);
   return {
     ...presentCard(cardOf(snapshot), places),
     ...itineraryOf(snapshot),
-    places: Object.fromEntries(Object.values(places).map((place) => [place.id, publicPlace(place)])),
+    places: Object.fromEntries(shownPlaces.map((place) => [place.id, place])),
+    mealReports: await presentMealReports(db, publication, shownPlaces),
   };
 }
 
-export const presentPublication = async (context, { id, ownerId, copyCount, snapshot }) => ({
-  id,
-  url: publicLink(context, id),
-  copyCount,
-  isOwn: ownerId === context.user?.id,
-  ...(await presentSnapshot(context.db, snapshot)),
-});
+export async function presentPublication(context, publication) {
+  const { db, user } = context;
+  const { id, ownerId, copyCount } = publication;
+  return {
+    id,
+    url: publicLink(context, id),
+    copyCount,
+    isOwn: ownerId === user?.id,
+    isSaved: Boolean(user) && (await isTripSaved(db, user.id, id)),
+    ...(await presentSnapshot(db, publication)),
+  };
+}
 
 export async function presentCards(db, ids) {
   const rows = await listCards(db, ids);
-  const placeIds = rows.flatMap(({ card }) => card.foodPlaceIds);
-  const places = await findPublicPlaces(db, placeIds, ['id', 'gfLevel', 'hidden']);
+  const placeIds = rows.flatMap(({ card }) => [...card.foodPlaceIds, ...diningPlaceIds(card)]);
+  const places = await findPlaceLevels(db, placeIds);
   return rows.map(({ id, copyCount, card }) => ({ id, copyCount, ...presentCard(card, places) }));
 }

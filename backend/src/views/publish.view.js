@@ -38,9 +38,10 @@ export async function presentPreview(context) {
     fingerprint: fingerprintOf(publication.snapshot),
   };
   return {
-    ...(await presentSnapshot(db, draft.snapshot)),
+    ...(await presentSnapshot(db, { ...publication, snapshot: draft.snapshot })),
     fingerprint,
     choices,
+    showsReports: publication?.reportsBy === trip.ownerId,
     blocker,
     warnings: publishWarnings(draft, { ...trip, members: await listMembers(db, trip.id) }),
     heldBack: heldBack(draft.snapshot, trip),

@@ -127,6 +127,7 @@ export async function loadTripView(db, tripId, role) {
   const ideas = await listIdeas(db, tripId);
   const trip = {
     ...pick(row, TRIP_FIELDS),
+    ...(row.copiedLevels && { copiedLevels: JSON.parse(row.copiedLevels) }),
     status: row.hidden ? 'hidden' : row.status,
     role,
     // How far an island or region reaches from the trip's position. It is 0 for a town.

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { withdrawFromSnapshot } from '../../../../domain/community/publishing.js';
-import { findPublicationOfTrip } from '../../models/publications.js';
+import { findPublicationOfTrip, savePublication } from '../../models/publications.js';
 import { revisePublishedTripsOf, reviseTrips } from '../../models/trips.js';
 import { loadForPublishing, storeSnapshot } from './publishing.js';
 
@@ -12,7 +12,10 @@ export async function withdrawFromPublication(db, tripId) {
   const publication = await findPublicationOfTrip(db, tripId);
   if (!publication?.snapshot) return;
   const { trip, masking } = await loadForPublishing(db, tripId);
-  const kept = withdrawFromSnapshot(publication, trip, masking);
+  // An owner's choice to show their visit reports ends when the trip is no longer theirs.
+  if (publication.reportsBy && publication.reportsBy !== trip.ownerId)
+    await savePublication(db, trip, { reportsBy: null });
+  const kept = { ...publication, ...withdrawFromSnapshot(publication, trip, masking) };
   if (!isDeepStrictEqual(kept.snapshot, publication.snapshot))
     await storeSnapshot(db, trip, kept, Date.parse(trip.updatedAt));
 }
@@ -23,7 +26,8 @@ export async function recheckPublication(db, tripId) {
   const publication = await findPublicationOfTrip(db, tripId);
   if (!publication?.snapshot) return;
   const { trip, masking } = await loadForPublishing(db, tripId);
-  await storeSnapshot(db, trip, withdrawFromSnapshot(publication, trip, masking), Date.parse(trip.updatedAt));
+  const kept = { ...publication, ...withdrawFromSnapshot(publication, trip, masking) };
+  await storeSnapshot(db, trip, kept, Date.parse(trip.updatedAt));
 }
 
 /** Stops near the owner's home are masked, so a new home can mask stops in any of their published trips. */

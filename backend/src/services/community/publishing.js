@@ -1,12 +1,14 @@
 import { cardOf, searchWordsOf } from '../../../../domain/community/card.js';
+import { levelsOf } from '../../../../domain/community/copyCheck.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { homeOf } from '../../../../domain/community/masking.js';
-import { stopsOfSnapshot } from '../../../../domain/community/publishing.js';
+import { placeIdsOfSnapshot, stopsOfSnapshot } from '../../../../domain/community/publishing.js';
 import { routeOf } from '../../../../domain/trips/dayCity.js';
 import { listDays } from '../../models/days.js';
 import { deleteFeedEntry, passesThroughWord, saveFeedEntry } from '../../models/publicationFeed.js';
+import { mealFieldsOf, saveDiningPlaces } from '../../models/publicationMeals.js';
 import { listPlacesOfTrip } from '../../models/places.js';
-import { listMasks, savePublication } from '../../models/publications.js';
+import { findPlaceLevels, listMasks, savePublication } from '../../models/publications.js';
 import { listStops } from '../../models/stops.js';
 import { findTrip } from '../../models/trips.js';
 import { findUser } from '../../models/users.js';
@@ -26,7 +28,8 @@ export async function loadForPublishing(db, tripId) {
   return { trip, owner, masking: { masks: await listMasks(db, tripId), home: homeOf(owner) } };
 }
 
-export function feedEntryOf({ id, tripId, ownerId, copyCount, snapshot }, publishedMs) {
+/** `places` are those of its stops as they are today, by id. */
+export function feedEntryOf({ id, tripId, ownerId, copyCount, snapshot, card }, places, publishedMs) {
   const city = snapshot.cityId && findCity(snapshot.cityId);
   const otherIds = new Set(routeOf(snapshot).map((stage) => stage.id));
   otherIds.delete(snapshot.cityId);
@@ -37,22 +40,35 @@ export function feedEntryOf({ id, tripId, ownerId, copyCount, snapshot }, publis
     ...{ id, tripId, ownerId, copyCount, publishedMs },
     cityId: snapshot.cityId,
     dayCount: snapshot.days.length,
-    tags: snapshot.tags,
+    ...mealFieldsOf(card, places),
     position: cities[0] ?? stopsOfSnapshot(snapshot).find(hasLocation),
     words: [...searchWordsOf(snapshot, area), ...others.map((other) => passesThroughWord(other.id))],
   };
 }
 
-/** Stores the snapshot as the trip's public page, card and search entry. A trip left with no stops leaves the feed. */
-export async function storeSnapshot(db, trip, { snapshot, sources }, nowMs) {
+/**
+ * Stores the snapshot as the trip's public page, card and search entry. A trip left with no stops leaves the feed.
+ * `levels` are the gluten levels that it was published with, which are today's unless they are given.
+ */
+export async function storeSnapshot(db, trip, { snapshot, sources, levels }, nowMs) {
   const card = cardOf(snapshot);
-  const publication = await savePublication(db, trip, { snapshot, sources, card });
-  if (card.stopCount > 0) await saveFeedEntry(db, feedEntryOf(publication, nowMs));
-  else await deleteFeedEntry(db, publication.id);
+  const places = await findPlaceLevels(db, placeIdsOfSnapshot(snapshot));
+  const publication = await savePublication(db, trip, { snapshot, sources, card, levels: levels ?? levelsOf(places) });
+  if (card.stopCount > 0) {
+    await saveFeedEntry(db, feedEntryOf(publication, places, nowMs));
+    await saveDiningPlaces(db, publication.id, card);
+  } else await deleteFeedEntry(db, publication.id);
   return publication;
 }
 
+/** Showing visit reports has to be chosen again the next time. */
 export async function clearSnapshot(db, trip) {
-  const { id } = await savePublication(db, trip, { snapshot: null, sources: null, card: null });
+  const { id } = await savePublication(db, trip, {
+    snapshot: null,
+    sources: null,
+    card: null,
+    levels: null,
+    reportsBy: null,
+  });
   await deleteFeedEntry(db, id);
 }
