@@ -233,6 +233,7 @@ const TOURS = [
     views: [
       ['Publish', '/trips/:trip/publish'],
       ['Community', '/community'],
+      ['SavedTrips', '/saved-trips'],
       ['CommunityTrip-copy', '/community/:published', openSheet('Copy to my trips')],
       ['Photos', '/trips/:trip/photos'],
       ['Photo', '/trips/:trip/photos/:photo'],

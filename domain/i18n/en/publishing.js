@@ -6,6 +6,17 @@ export default {
   summaryHint: 'What should the next traveller know? {{left}} characters left.',
   tags: 'Tags',
   tagsHint: 'Up to {{count}}.',
+  reports: {
+    title: 'Show how your meals went',
+    found_zero: 'You have no visit reports for these stops on this trip’s dates.',
+    found_one: 'From your {{count}} visit report on this trip’s dates.',
+    found_other: 'From your {{count}} visit reports on this trip’s dates.',
+    links:
+      'This links those reports to this trip. Anyone sees whether you got ill, and your answers about the kitchen. They may also tell which comment and month on a place’s page are yours.',
+    atOnce:
+      'Your companions’ reports are never shown. Adding, changing or deleting a report, or switching this off, takes effect without updating the trip.',
+    hidden: 'Your reports no longer show on the published trip.',
+  },
   submit: 'Publish trip',
   update: 'Update published trip',
   upgrade: 'Upgrade to publish',

@@ -1,8 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { pointText } from '../../../domain/geo/points.js';
 import { useUser } from '../store/session';
 import { addDays } from '../../../domain/dates.js';
 import { api } from './client';
+import { listAll } from './listAll';
 import { queryClient } from './queryClient';
 import { useCachedQuery } from '../offline/useCachedQuery';
 
@@ -43,6 +44,29 @@ export function useCommunityTrip(id) {
     staleTime: 0,
   });
 }
+
+/** `{ id, trip }` for each saved trip. `trip` is its card, or null while it is unpublished or hidden. */
+export const useSavedTrips = () =>
+  useCachedQuery({
+    cacheAs: 'saved-trips',
+    queryKey: ['community', 'saved'],
+    queryFn: () => listAll('/saved-trips'),
+    staleTime: 0,
+  });
+
+/** A mutation that takes whether the trip should be saved. */
+export function useTripSaving(id, options) {
+  const path = `/saved-trips/${id}`;
+  const refresh = (...key) => queryClient.invalidateQueries({ queryKey: ['community', ...key] });
+  return useMutation({
+    scope: { id: path },
+    mutationFn: (isSaved) => (isSaved ? api.put(path) : api.delete(path)),
+    onSuccess: () => Promise.all([refresh('saved'), refresh('trip', id)]),
+    ...options,
+  });
+}
+
+export const endCopyCheck = (tripId) => api.delete(`/trips/${tripId}/copy-check`);
 
 /** If a try with another date turns out to have made the copy already, that copy moves to this date. */
 export const copyCommunityTrip = (id, { startDate }) =>

@@ -9,7 +9,7 @@ import { refreshCommunity } from './community';
 import { queryClient } from './queryClient';
 
 /** The server's side of publishing one trip: `status` (a query) and the calls that change it. */
-export function usePublishing(tripId, revision, { onMaskError }) {
+export function usePublishing(tripId, revision, { onChoiceError }) {
   const { t } = useTranslation();
   const path = `/trips/${tripId}/publish`;
   const queryKey = ['publishing', tripId];
@@ -30,15 +30,15 @@ export function usePublishing(tripId, revision, { onMaskError }) {
     refetch();
   }, [refetch, revision, isPlus]);
 
-  const masking = useMutation({
+  const choosing = useMutation({
     scope: { id: path },
-    mutationFn: (masks) => api.patch(path, { masks }),
+    mutationFn: (choices) => api.patch(path, choices),
     async onSuccess(fresh) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, fresh);
       refreshCommunity();
     },
-    onError: onMaskError,
+    onError: onChoiceError,
   });
 
   async function catchUp() {
@@ -64,7 +64,12 @@ export function usePublishing(tripId, revision, { onMaskError }) {
     await catchUp();
   }
 
-  return { status, publish, unpublish, setMasks: masking.mutate, isMasking: masking.isPending };
+  return {
+    ...{ status, publish, unpublish },
+    setMasks: (masks) => choosing.mutate({ masks }),
+    hideReports: (onSuccess) => choosing.mutate({ showReports: false }, { onSuccess }),
+    isChoosing: choosing.isPending,
+  };
 }
 
 /** Which stops the owner chose to mask or show, by stop id. Only the owner can read this. */

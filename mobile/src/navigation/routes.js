@@ -119,7 +119,13 @@ const TABLE = [
     access: 'public',
     load: () => import('../screens/community/CommunityTripScreen'),
   },
-  { name: 'Publish', path: 'trips/:tripId/publish', load: () => import('../screens/community/PublishScreen') },
+  { name: 'SavedTrips', path: 'saved-trips', load: () => import('../screens/community/SavedTripsScreen') },
+  {
+    name: 'Publish',
+    path: 'trips/:tripId/publish',
+    tripForm: true,
+    load: () => import('../screens/community/PublishScreen'),
+  },
 
   { name: 'Photos', path: 'trips/:tripId/photos', load: () => import('../screens/media/PhotosScreen') },
   { name: 'Photo', path: 'trips/:tripId/photos/:photoId', load: () => import('../screens/media/PhotoScreen') },

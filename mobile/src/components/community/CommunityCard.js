@@ -5,7 +5,7 @@ import { Badge, Card, Meta, Row, Stack, Text } from '..';
 import { useTranslation } from '../../i18n';
 import { routeText } from '../../i18n/route';
 import { radius, space } from '../../theme';
-import { CopyPlus, MapPin, WheatOff } from '../../theme/icons';
+import { CopyPlus, MapPin, Utensils, WheatOff } from '../../theme/icons';
 import { MapCover } from '../trips/MapCover';
 
 const monthName = (month) => formatDate(Date.UTC(2000, month - 1), 'MMMM');
@@ -35,6 +35,11 @@ export function CommunityCard({ trip, onPress, compact, style }) {
             ' · ',
           )}
         </Meta>
+        {trip.listedMealCount > 0 && (
+          <Meta icon={Utensils}>
+            {t('community.listedMeals', { listed: trip.listedMealCount, count: trip.mealCount })}
+          </Meta>
+        )}
         {foodStopCount > 0 && (
           <Meta icon={WheatOff} tone={dedicatedCount > 0 ? 'action' : 'muted'}>
             {t('community.dedicated', { dedicated: dedicatedCount, count: foodStopCount })}

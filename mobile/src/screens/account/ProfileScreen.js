@@ -3,7 +3,19 @@ import { useTranslation } from '../../i18n';
 import { UNIT_CHOICES, useUnitChoice } from '../../i18n/units';
 import { useUser } from '../../store/session';
 import { useThemeChoice } from '../../theme';
-import { Bell, BookOpen, Bookmark, EyeOff, Heart, KeyRound, Pencil, Shield, Trash, Users } from '../../theme/icons';
+import {
+  Bell,
+  BookOpen,
+  Bookmark,
+  EyeOff,
+  Heart,
+  KeyRound,
+  Pencil,
+  Route,
+  Shield,
+  Trash,
+  Users,
+} from '../../theme/icons';
 import { PlanCard } from './PlanCard';
 import { SignOutRow } from './SignOutRow';
 
@@ -46,6 +58,7 @@ export default function ProfileScreen({ navigation }) {
       <Card style={{ gap: 0 }}>
         <ListRow icon={Users} title={t('diners.title')} onPress={() => navigation.navigate('Diners')} />
         {link('SavedPlaces', Bookmark)}
+        <ListRow icon={Route} title={t('community.saved.title')} onPress={() => navigation.navigate('SavedTrips')} />
         <ListRow icon={Heart} title={t('visits.list.title')} onPress={() => navigation.navigate('OwnVisits')} />
         {link('AlertSettings', Bell)}
         {link('HiddenContributors', EyeOff)}

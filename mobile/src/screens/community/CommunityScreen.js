@@ -26,7 +26,7 @@ import { currentPosition } from '../../services/location';
 import { useUser } from '../../store/session';
 import { space } from '../../theme';
 import { CommunityCard } from '../../components/community/CommunityCard';
-import { Route, Search, SlidersHorizontal, Sparkles, WifiOff } from '../../theme/icons';
+import { Bookmark, Route, Search, SlidersHorizontal, Sparkles, WifiOff } from '../../theme/icons';
 import { ActiveFilters, FilterPanel, NO_FILTERS } from './FeedFilters';
 
 const LONGEST_SEARCH = 200;
@@ -69,8 +69,8 @@ export default function CommunityScreen({ navigation, route }) {
   const [filtering, setFiltering] = useState(false);
   const [order, sortBy] = useFeedOrder();
   const q = useDebounced(`${filters.destination ?? ''} ${text}`.trim().slice(0, LONGEST_SEARCH));
-  const { cityId, tag, length } = filters;
-  const feed = useCommunityFeed({ q, cityId, tag, ...TRIP_LENGTHS[length], ...order });
+  const { cityId, tag, dedicated, length } = filters;
+  const feed = useCommunityFeed({ q, cityId, tag, dedicated, ...TRIP_LENGTHS[length], ...order });
   const loadMore = useLoadMore(feed);
 
   // A trip whose copy count rose between two pages can be on both.
@@ -120,7 +120,18 @@ export default function CommunityScreen({ navigation, route }) {
   }
 
   return (
-    <Page title={t('community.title')} kicker={t('community.kicker')} scroll={false}>
+    <Page
+      title={t('community.title')}
+      kicker={t('community.kicker')}
+      scroll={false}
+      actions={
+        <RoundButton
+          icon={Bookmark}
+          label={t('community.saved.title')}
+          onPress={() => navigation.navigate('SavedTrips')}
+        />
+      }
+    >
       <Row style={styles.search}>
         <Stack grow>
           <TextField

@@ -13,6 +13,7 @@ import {
   Page,
   Placeholder,
   RoundButton,
+  Row,
   SafetyNotice,
   Segments,
   Stack,
@@ -30,10 +31,11 @@ import { CalendarPlus, CopyPlus, EyeOff, List, Map as MapIcon, MapPinOff, Share2
 import { CopySheet } from './CopySheet';
 import { PublicItinerary, PublicStop, shareTrip } from './PublicItinerary';
 import { addToTrip, PublicStopSheet } from './PublicStopSheet';
+import { SaveTripButton } from './SaveTripButton';
 
 const ROOM_FOR_CARD = { top: 0, bottom: 160 };
 
-function PublicMap({ trip: { days, stops, places }, legs, dayId, onOpenStop }) {
+function PublicMap({ trip: { days, stops, places, mealReports }, legs, dayId, onOpenStop }) {
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState(null);
   const shown = stops.filter((stop) => hasLocation(stop) && (!dayId || stop.dayId === dayId));
@@ -54,7 +56,7 @@ function PublicMap({ trip: { days, stops, places }, legs, dayId, onOpenStop }) {
       />
       {selected && (
         <Card testID="pin-card" style={styles.pinCard} {...(onOpenStop && { onPress: () => onOpenStop(selected) })}>
-          <PublicStop stop={selected} places={places} noteLines={2} />
+          <PublicStop stop={selected} places={places} report={mealReports[selected.placeId]} noteLines={2} />
         </Card>
       )}
     </View>
@@ -69,7 +71,7 @@ function PublishedTrip({ trip }) {
   const [dayId, setDayId] = useState(null);
   const [openStop, setOpenStop] = useState(null);
   const [copying, setCopying] = useState(false);
-  const legs = useLegs(trip.days, trip.stops);
+  const legs = useLegs(trip.days, trip.stops, { travelMode: trip.travelMode });
   const view = { trip, legs, dayId, onOpenStop: signedIn ? setOpenStop : undefined };
 
   const addDay = ({ day, stops }) =>
@@ -103,7 +105,12 @@ function PublishedTrip({ trip }) {
       kicker={t('community.view.kicker')}
       title={routeText(routeNames(trip))}
       scroll={false}
-      actions={<RoundButton icon={Share2} label={t('community.view.share')} onPress={() => shareTrip(trip)} />}
+      actions={
+        <Row>
+          {signedIn && !trip.isOwn && <SaveTripButton trip={trip} />}
+          <RoundButton icon={Share2} label={t('community.view.share')} onPress={() => shareTrip(trip)} />
+        </Row>
+      }
       footer={<Button icon={CopyPlus} {...copy} />}
     >
       <Segments

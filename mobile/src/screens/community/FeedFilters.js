@@ -1,11 +1,17 @@
 import { TRIP_LENGTHS, TRIP_TAGS } from '../../../../domain/community/publishing.js';
 import { useCity } from '../../api/places';
-import { Button, Card, CityField, Labelled, Pill, PillChoice, Row } from '../../components';
+import { Button, Card, CityField, Labelled, Pill, PillChoice, Row, SwitchRow } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { X } from '../../theme/icons';
 
 /** `destination` is a place's name that was typed and not picked from the suggestions. */
-export const NO_FILTERS = { cityId: undefined, destination: undefined, length: undefined, tag: undefined };
+export const NO_FILTERS = {
+  cityId: undefined,
+  destination: undefined,
+  length: undefined,
+  tag: undefined,
+  dedicated: undefined,
+};
 
 function useCityName(cityId) {
   const { t } = useTranslation();
@@ -45,6 +51,12 @@ export function FilterPanel({ filters, onChange, onClose }) {
         onChange={(destination) => onChange({ destination, cityId: undefined })}
         onPick={(city) => onChange({ cityId: city.id, destination: undefined })}
       />
+      <SwitchRow
+        title={t('community.feed.dedicated')}
+        detail={t('community.feed.dedicatedDetail')}
+        value={Boolean(filters.dedicated)}
+        onChange={(isOn) => onChange({ dedicated: isOn || undefined })}
+      />
       <Choice
         label={t('community.feed.length')}
         values={Object.keys(TRIP_LENGTHS)}
@@ -65,11 +77,12 @@ export function FilterPanel({ filters, onChange, onClose }) {
 }
 
 /** The filters that are on, each as a pill that removes it. */
-export function ActiveFilters({ filters: { cityId, destination, length, tag }, onChange }) {
+export function ActiveFilters({ filters: { cityId, destination, length, tag, dedicated }, onChange }) {
   const { t } = useTranslation();
   const names = {
     cityId: useCityName(cityId),
     destination: destination?.trim(),
+    dedicated: dedicated && t('community.feed.dedicated'),
     length: length && lengthTitle(length),
     tag: tag && tagTitle(tag),
   };

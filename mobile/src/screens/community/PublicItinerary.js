@@ -11,13 +11,14 @@ import { i18n, useTranslation } from '../../i18n';
 import { shareLink } from '../../services/share';
 import { space } from '../../theme';
 import { EyeOff, MapPin } from '../../theme/icons';
+import { MealReport } from './MealReport';
 
 export const shareTrip = (link) =>
   shareLink(link).then((copied) => copied && toast(i18n.t('community.view.linkCopied')), toastError);
 
 export const dayName = (day) => i18n.t('community.day', { number: day.number });
 
-export function PublicStop({ stop, places, noteLines }) {
+export function PublicStop({ stop, places, report, noteLines }) {
   const { t } = useTranslation();
   const number = stop.orderIndex + 1;
   const place = places[stop.placeId];
@@ -29,6 +30,7 @@ export function PublicStop({ stop, places, noteLines }) {
         {place && <VisitGist place={place} />}
         {where ? <Meta icon={MapPin}>{where}</Meta> : null}
         <NoteLine note={stop.note} lines={noteLines} />
+        {report && <MealReport report={report} />}
       </StopSummary>
     );
   return (
@@ -65,7 +67,7 @@ function DayHeading({ day, city, stops, action, tools }) {
  * `dayTools(day)` and `stopTools(stop)`. `dayId` narrows it to one day.
  */
 export function PublicItinerary({ trip, legs, dayId, header, dayAction, dayTools, stopTools, onOpenStop, ...list }) {
-  const { days, stops, places } = trip;
+  const { days, stops, places, mealReports } = trip;
   const rows = useMemo(() => {
     const grouped = stopsByDay(days, stops);
     return days
@@ -98,7 +100,7 @@ export function PublicItinerary({ trip, legs, dayId, header, dayAction, dayTools
           style={styles.stop}
           {...(onOpenStop && !stop.masked && { onPress: () => onOpenStop(stop) })}
         >
-          <PublicStop stop={stop} places={places} />
+          <PublicStop stop={stop} places={places} report={mealReports[stop.placeId]} />
           {stopTools?.(stop)}
         </Card>
       </>

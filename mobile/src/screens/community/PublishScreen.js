@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { cardOf, presentCard } from '../../../../domain/community/card.js';
 import { homeOf, maskReason } from '../../../../domain/community/masking.js';
+import { mealReportsOf } from '../../../../domain/community/mealReports.js';
 import { buildSnapshot, fingerprintOf, itineraryOf, publishBlocker } from '../../../../domain/community/publishing.js';
 import { heldBack, publishWarnings } from '../../../../domain/community/publishWarnings.js';
 import { publishChoices } from '../../../../domain/schemas/community.js';
@@ -15,8 +16,10 @@ import { useForm } from '../../hooks/useForm';
 import { useTranslation } from '../../i18n';
 import { useOffline } from '../../store/connection';
 import { useUser } from '../../store/session';
+import { useOwnVisits } from '../../store/visits';
 import { tripActions, useTrip } from '../../sync';
 import { Globe, Sparkles } from '../../theme/icons';
+import { MealReportsChoice } from './MealReport';
 import { NoteTools, StopTools } from './OwnerTools';
 import { dayName, PublicItinerary } from './PublicItinerary';
 import { PublishFields } from './PublishFields';
@@ -44,6 +47,16 @@ const usePreview = (trip, choices) =>
       held: heldBack(snapshot, trip),
     };
   }, [trip, choices]);
+
+/** The owner's reports that the trip would show. One that the server refused exists only on this phone. */
+function useOwnMealReports(trip, publicStops) {
+  const reports = useOwnVisits((state) => state.reports);
+  return useMemo(() => {
+    const places = publicStops.flatMap(({ placeId }) => trip.places[placeId] ?? []);
+    const accepted = Object.entries(reports).filter(([, report]) => !report.refusal);
+    return mealReportsOf(places, Object.fromEntries(accepted), trip);
+  }, [trip, publicStops, reports]);
+}
 
 function hintOf({ blocker, published, changed }) {
   if (blocker === 'needs_plus' && changed) return 'changedAndLapsed';
@@ -86,13 +99,26 @@ function Preview({ trip, status, publishing }) {
   const { choices: saved, published, copyCount } = status;
   const masking = useMemo(() => ({ masks: saved.masks, home: homeOf(user) }), [saved.masks, user]);
 
+  // Like showing a stop, showing reports waits for Publish. Hiding them takes effect at once.
+  const [wantsReports, setWantsReports] = useState(false);
+  const showsReports = wantsReports || Boolean(status.showsReports);
+  function chooseReports(isOn) {
+    setWantsReports(isOn);
+    if (!isOn && status.showsReports) publishing.hideReports(() => toast(t('publishing.reports.hidden')));
+  }
+
   const form = useForm({
     schema: publishChoices,
     initial: { summary: saved.summary, tags: saved.tags },
     async onSubmit(fields) {
       const draft = buildSnapshot(trip, { ...fields, ...masking });
       if (!(await isWantedDespite(publishWarnings(draft, trip)))) return;
-      await publishing.publish({ ...fields, fingerprint: fingerprintOf(draft.snapshot) });
+      await publishing.publish({
+        ...fields,
+        ...(wantsReports && { showReports: true }),
+        fingerprint: fingerprintOf(draft.snapshot),
+      });
+      setWantsReports(false);
       toast(
         t(trip.status === 'hidden' ? 'publishing.stillHidden' : published ? 'publishing.updated' : 'publishing.done'),
       );
@@ -105,11 +131,13 @@ function Preview({ trip, status, publishing }) {
   const typed = useDeferredValue(form.values);
   const choices = useMemo(() => ({ ...typed, ...masking }), [typed, masking]);
   const { view, sourceOf, fingerprint, warnings, held } = usePreview(trip, choices);
-  const legs = useLegs(view.days, view.stops);
+  const legs = useLegs(view.days, view.stops, { travelMode: view.travelMode });
+  const ownReports = useOwnMealReports(trip, view.stops);
 
   const plan = status.blocker === 'needs_plus' ? 'free' : 'plus';
   const blocker = offline ? 'offline' : publishBlocker({ plan, stopCount: trip.stops.length });
-  const changed = Boolean(published) && published.fingerprint !== fingerprint;
+  const changed =
+    Boolean(published) && (published.fingerprint !== fingerprint || (wantsReports && !status.showsReports));
 
   function dayTools(day) {
     const source = sourceOf(day);
@@ -149,6 +177,7 @@ function Preview({ trip, status, publishing }) {
       <CommunityCard trip={{ ...view, copyCount }} />
       <HeldBack {...held} />
       <PublishFields form={form} />
+      <MealReportsChoice count={Object.keys(ownReports).length} value={showsReports} onChange={chooseReports} />
       <Warnings warnings={warnings} />
       <SafetyNotice />
       {view.note ? <Text>{view.note}</Text> : null}
@@ -165,9 +194,12 @@ function Preview({ trip, status, publishing }) {
       title={t('publishing.title')}
       kicker={trip.title}
       scroll={false}
-      footer={<Submit {...{ blocker, published, changed, form }} waiting={publishing.isMasking} />}
+      footer={<Submit {...{ blocker, published, changed, form }} waiting={publishing.isChoosing} />}
     >
-      <PublicItinerary trip={view} {...{ legs, header, dayTools, stopTools }} />
+      <PublicItinerary
+        trip={{ ...view, mealReports: showsReports ? ownReports : {} }}
+        {...{ legs, header, dayTools, stopTools }}
+      />
     </Page>
   );
 }
@@ -176,7 +208,7 @@ export default function PublishScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { tripId } = route.params;
   const trip = useTrip(tripId);
-  const publishing = usePublishing(tripId, trip.data?.revision, { onMaskError: toastError });
+  const publishing = usePublishing(tripId, trip.data?.revision, { onChoiceError: toastError });
   const status = publishing.status.data;
 
   // The paywall opens over the preview, which is then ready after a purchase. An owner whose plan has ended skips
@@ -189,6 +221,10 @@ export default function PublishScreen({ navigation, route }) {
     if (mustUpgrade) openPaywall(navigation);
   }, [status, mustUpgrade, navigation]);
 
-  if (trip.data && status) return <Preview trip={trip.data} status={status} publishing={publishing} />;
+  // If the trip is deleted elsewhere, the preview keeps its last copy, and with it the summary that was typed.
+  const [last, setLast] = useState(null);
+  if (trip.data && status && (trip.data !== last?.trip || status !== last.status)) setLast({ trip: trip.data, status });
+
+  if (last) return <Preview {...last} publishing={publishing} />;
   return <LoadingPage title={t('publishing.title')} query={status ? trip : publishing.status} />;
 }

@@ -13,6 +13,8 @@ import { Globe } from '../../../theme/icons';
 import { OfflineReadiness } from './OfflineReadiness';
 import { TodayCard } from './TodayCard';
 import { Cell, Dragging } from './Cell';
+import { CommunityOffer } from './CommunityOffer';
+import { CopyCheck } from './CopyCheck';
 import { DayFoot, DayHead } from './DayRows';
 import { DragOverlay } from './DragOverlay';
 import { itineraryRows } from './rows';
@@ -109,9 +111,11 @@ export const Itinerary = memo(function Itinerary({ dayId, selectedId, revealId, 
             <>
               <HiddenNotice trip={trip} />
               <PublishedNotice trip={trip} />
+              <CopyCheck trip={trip} hours={hours} onShowStop={onOpenStop} />
               <TodayCard trip={trip} hours={hours} onShowStop={onOpenStop} />
               <Notice tone="action" title={t('trips.note.ofTrip')} message={trip.note} />
               <DraftOffer trip={trip} />
+              <CommunityOffer trip={trip} />
             </>
           }
           ListFooterComponent={<Footer id={trip.id} startDate={trip.startDate} endDate={trip.endDate} />}
