@@ -1,4 +1,4 @@
-// Redraws the app's icon and splash mark: `node scripts/drawIcons.js`.
+// Redraws the icons and the splash mark: `node scripts/drawIcons.js`.
 import sharp from 'sharp';
 import { LOGO } from '../mobile/src/theme/logo.js';
 
@@ -13,8 +13,14 @@ const draw = (name, size, content) =>
     Buffer.from(
       `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">${content}</svg>`,
     ),
-  ).toFile(`mobile/assets/${name}.png`);
+  ).toFile(`mobile/${name}.png`);
 
-await draw('icon', 1024, `<rect width="100" height="100" fill="${LOGO.ground}"/>${mark(0.95)}`);
-await draw('mark', 1024, mark(0.68));
-await draw('favicon', 96, `<rect width="100" height="100" rx="24" fill="${LOGO.ground}"/>${mark(1)}`);
+const ground = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${LOGO.ground}"/>`;
+
+await draw('assets/icon', 1024, ground(0) + mark(0.95));
+await draw('assets/mark', 1024, mark(0.68));
+await draw('assets/favicon', 96, ground(24) + mark(1));
+await draw('public/icons/apple-180', 180, ground(0) + mark(0.95));
+for (const size of [192, 512]) await draw(`public/icons/round-${size}`, size, ground(24) + mark(1));
+// Android may cut away all but a circle of 80% of the width.
+await draw('public/icons/maskable-512', 512, ground(0) + mark(0.8));

@@ -1,57 +1,68 @@
-// Lets the web app start with no network. It keeps the build's own files, lazy screens included, and never sees
-// users' data: anything that is not in the build's list, such as /api, goes straight to the network.
+// Starts the web app from the browser's own copy of the build, with no wait for the network. It never sees users'
+// data: anything that is not the app's page or one of the build's files, such as /api, goes straight to the network.
 /* global importScripts */
 importScripts('/offline-files.js');
 
-const { version, paths } = self.offlineFiles;
+const { version, paths, words } = self.offlineFiles;
 const CACHE_PREFIX = 'app-';
 const CACHE = CACHE_PREFIX + version;
 const SHELL = '/index.html';
 const HASHED = /^\/(_expo|assets)\//;
-// A guest's page is not one of the app's screens, so the app must not stand in for it on a slow connection.
-const SERVER_ONLY = /^\/(api|guest)\//;
-// On a weak signal a request hangs instead of failing.
-const PAGE_WAIT_MS = 3000;
+// What the server answers itself. As there, a name with an extension is a file and never one of the app's screens.
+const NOT_A_SCREEN = /^\/(api|guest|\.well-known)\/|\.[^/]*$/;
 
+// The app names its language in this worker's address, so a change of language installs the worker again.
+// English is what the app falls back on.
+const languages = ['en', new URL(self.location.href).searchParams.get('language')];
+const wordsOf = (codes) => codes.flatMap((code) => words[code] ?? []);
+
+const kept = (request, options) => caches.match(request, { ignoreVary: true, ...options });
+
+/**
+ * One file at a time, which leaves most of a slow link to the app's own requests. A download that was cut goes on
+ * where it stopped. The page comes last, so a cache that holds it is complete.
+ */
 async function keepBuild() {
   const cache = await caches.open(CACHE);
-  await Promise.all(
-    paths.map(async (path) => {
-      const unchanged = HASHED.test(path) && (await caches.match(path, { ignoreVary: true }));
-      await (unchanged ? cache.put(path, unchanged) : cache.add(path));
-    }),
-  );
+  for (const path of [...paths.filter((each) => each !== SHELL), ...wordsOf(languages), SHELL]) {
+    if (await kept(path, { cacheName: CACHE })) continue;
+    const unchanged = HASHED.test(path) && (await kept(path));
+    await (unchanged ? cache.put(path, unchanged) : cache.add(new Request(path, { priority: 'low' })));
+  }
   await self.skipWaiting();
 }
 
-/** The build before this one stays, since a tab that is still running it may yet ask for one of its screens. */
+async function dropOtherLanguages() {
+  const cache = await caches.open(CACHE);
+  const others = Object.keys(words).filter((code) => !languages.includes(code));
+  await Promise.all(wordsOf(others).map((path) => cache.delete(path, { ignoreVary: true })));
+}
+
+/** The complete build before this one stays, since a tab that is still running it may yet ask for one of its screens. */
 async function dropOldBuilds() {
   const others = (await caches.keys()).filter((name) => name.startsWith(CACHE_PREFIX) && name !== CACHE);
-  await Promise.all(others.slice(0, -1).map((name) => caches.delete(name)));
+  const shells = await Promise.all(others.map((cacheName) => kept(SHELL, { cacheName })));
+  const previous = others.findLast((_name, i) => shells[i]);
+  await Promise.all(others.filter((name) => name !== previous).map((name) => caches.delete(name)));
+}
+
+async function takeOver() {
+  await Promise.all([dropOtherLanguages(), dropOldBuilds()]);
   await self.clients.claim();
 }
 
-const fromThisBuild = (path) => caches.match(path, { cacheName: CACHE, ignoreVary: true });
-
-async function openPage(request) {
-  const fromNetwork = fetch(request);
-  const late = new Promise((resolve) => setTimeout(resolve, PAGE_WAIT_MS));
-  const reply = await Promise.race([fromNetwork.catch(() => undefined), late]);
-  return reply && reply.status < 500 ? reply : ((await fromThisBuild(SHELL)) ?? fromNetwork);
+function keptCopy(request, pathname) {
+  if (HASHED.test(pathname)) return kept(request);
+  if (paths.includes(pathname)) return kept(pathname, { cacheName: CACHE });
+  const isScreen = request.mode === 'navigate' && !NOT_A_SCREEN.test(pathname);
+  return isScreen ? kept(SHELL, { cacheName: CACHE }) : undefined;
 }
 
-const hashedFile = async (request) => (await caches.match(request, { ignoreVary: true })) ?? fetch(request);
-
-// A name without a hash may have new content, so the kept copy is only the fallback.
-const namedFile = (request, path) => fetch(request).catch(async () => (await fromThisBuild(path)) ?? Response.error());
-
 self.addEventListener('install', (event) => event.waitUntil(keepBuild()));
-self.addEventListener('activate', (event) => event.waitUntil(dropOldBuilds()));
+self.addEventListener('activate', (event) => event.waitUntil(takeOver()));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  if (request.method !== 'GET' || origin !== self.location.origin || SERVER_ONLY.test(pathname)) return;
-  if (HASHED.test(pathname)) event.respondWith(hashedFile(request));
-  else if (paths.includes(pathname)) event.respondWith(namedFile(request, pathname));
-  else if (request.mode === 'navigate') event.respondWith(openPage(request));
+  const copy = request.method === 'GET' && origin === self.location.origin && keptCopy(request, pathname);
+  if (copy) event.respondWith(copy.then((reply) => reply ?? fetch(request)));
 });

@@ -7,6 +7,10 @@ const OUTPUT = `${WEB}/offline-files.js`;
 const NOT_THE_APP = new Set(['offline-worker.js', 'offline-files.js', 'metadata.json']);
 // Large, and of no use to most people.
 const LOADED_ON_FIRST_USE = /^heic-/;
+// The browser keeps these itself when it installs the app.
+const FOR_INSTALLING = /^(icons[\\/]|manifest\.)/;
+// A language's words, of which a browser keeps only those that it uses.
+const languageOf = (file) => /\/words-([a-z]+)-[^/]+$/.exec(file)?.[1];
 
 /** Lists the web build for mobile/public/offline-worker.js. A changed list is also what makes browsers update the worker. */
 export default {
@@ -16,11 +20,14 @@ export default {
   run() {
     const files = readdirSync(WEB, { recursive: true })
       .filter((file) => !NOT_THE_APP.has(file) && statSync(path.join(WEB, file)).isFile())
-      .filter((file) => !LOADED_ON_FIRST_USE.test(path.basename(file)))
+      .filter((file) => !LOADED_ON_FIRST_USE.test(path.basename(file)) && !FOR_INSTALLING.test(file))
       .sort();
     const hash = createHash('sha1');
     for (const file of files) hash.update(file).update(readFileSync(path.join(WEB, file)));
-    const paths = files.map((file) => encodeURI(`/${file.split(path.sep).join('/')}`));
-    writeFileSync(OUTPUT, `self.offlineFiles = ${JSON.stringify({ version: hash.digest('hex'), paths })};\n`);
+    const all = files.map((file) => encodeURI(`/${file.split(path.sep).join('/')}`));
+    const paths = all.filter((file) => !languageOf(file));
+    const words = {};
+    for (const file of all.filter(languageOf)) (words[languageOf(file)] ??= []).push(file);
+    writeFileSync(OUTPUT, `self.offlineFiles = ${JSON.stringify({ version: hash.digest('hex'), paths, words })};\n`);
   },
 };

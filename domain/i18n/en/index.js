@@ -32,6 +32,7 @@ import stopForm from './stopForm.js';
 import travel from './travel.js';
 import trips from './trips.js';
 import visits from './visits.js';
+import webApp from './webApp.js';
 
 export default {
   account,
@@ -67,6 +68,7 @@ export default {
   travel,
   trips,
   visits,
+  webApp,
   sending,
   rules: MESSAGES,
 };

@@ -16,6 +16,7 @@ import {
   Trash,
   Users,
 } from '../../theme/icons';
+import { InstallHint } from './InstallHint';
 import { PlanCard } from './PlanCard';
 import { SignOutRow } from './SignOutRow';
 
@@ -54,6 +55,7 @@ export default function ProfileScreen({ navigation }) {
           }
         />
       </Card>
+      <InstallHint />
       <PlanCard user={user} onUpgrade={() => navigation.navigate('Paywall')} />
       <Card style={{ gap: 0 }}>
         <ListRow icon={Users} title={t('diners.title')} onPress={() => navigation.navigate('Diners')} />

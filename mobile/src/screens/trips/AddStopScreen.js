@@ -59,6 +59,7 @@ export default function AddStopScreen({ route: { params }, navigation }) {
           title={title}
           days={days}
           startDayId={params.to === 'ideas' ? null : (params.dayId ?? days[0].id)}
+          startText={params.text ?? ''}
           navigation={navigation}
         />
       )}
@@ -70,7 +71,7 @@ export default function AddStopScreen({ route: { params }, navigation }) {
  * Adds to a day, or with a `dayId` of null to the ideas. It is not given the stops, so adding one renders only that
  * stop's button again.
  */
-const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigation }) {
+const AddStop = memo(function AddStop({ tripId, title, days, startDayId, startText, navigation }) {
   const { t } = useTranslation();
   // The anchor is fixed for each day, so that the list does not shift under a finger as stops are added.
   function focusOn(dayId) {
@@ -84,7 +85,7 @@ const AddStop = memo(function AddStop({ tripId, title, days, startDayId, navigat
     };
   }
   const [{ dayId, near, lodgings, plannedIds }, setFocus] = useState(() => focusOn(startDayId));
-  const [text, setText] = useState('');
+  const [text, setText] = useState(startText);
   const [source, setSource] = useState('eat');
   const [lodgingId, setLodgingId] = useState(null);
   const needsNights = useSync(() => lacksNights(readTrip(tripId), lodgingId));

@@ -8,6 +8,7 @@ import { EatNowButton } from '../../components/meals/EatNowButton';
 import { AdBanner } from '../../components/ui/AdBanner';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { useTranslation } from '../../i18n';
+import { NewerVersion } from '../../offline/NewerVersion';
 import { useTripCards } from '../../sync';
 import { space } from '../../theme';
 import { KeptPhotosNotice } from '../../components/photos/phoneOnlyPhotos';
@@ -66,6 +67,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
       <Stack style={styles.notices}>
         <SyncNotices />
         <KeptPhotosNotice />
+        <NewerVersion />
       </Stack>
       <FlatList
         data={cards}
