@@ -53,6 +53,7 @@ export const MESSAGES = {
     name: 'The name',
     note: 'A note',
     ownName: 'Your name',
+    recoveryCode: 'The recovery code',
     start: 'The start',
     summary: 'The summary',
     title: 'The title',

@@ -63,6 +63,7 @@ export const profileChanges = z
     alertFoodTrucks: flag,
     alertNewSpots: flag,
     diners,
+    recoveryOfferDismissed: flag,
     disclaimerAcceptedAt: instant('disclaimerAcceptedAt').nullable(),
   })
   .partial()

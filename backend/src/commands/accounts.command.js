@@ -5,7 +5,8 @@ import { OperatorError } from '../http/errors.js';
 import { findUserByEmail, updateUser } from '../models/users.js';
 import { endPlus, grantPlus } from '../services/accounts/billing.js';
 import { liftSuspension, suspend } from '../services/moderation/suspension.js';
-import { hashPassword, replacePassword } from '../services/accounts/passwords.js';
+import { hashPassword } from '../services/accounts/passwords.js';
+import { makeResetLink, RESET_LINK_HOURS, resetPassword } from '../services/accounts/recovery.js';
 
 async function requireAccount({ db, settings }, email) {
   const user = await findUserByEmail(db, email.trim().toLowerCase());
@@ -59,6 +60,18 @@ export default [
     },
   },
   {
+    name: 'reset-link',
+    args: ['EMAIL'],
+    summary: 'Print a one-time link with which the account’s owner sets a new password.',
+    async run(server, [email]) {
+      const user = await requireAccount(server, email);
+      const link = await makeResetLink(server, user.id);
+      console.log(`This link sets the password of ${user.email}. It works once, within ${RESET_LINK_HOURS} hours:`);
+      console.log(link);
+      if (!server.settings.publicUrl) console.log('PUBLIC_URL is not set, so the link opens only on this computer.');
+    },
+  },
+  {
     name: 'password',
     args: ['EMAIL'],
     summary: 'Give an account a new random password and sign it out everywhere.',
@@ -66,7 +79,7 @@ export default [
       const user = await requireAccount(server, email);
       const password = randomBytes(12).toString('base64url');
       const passwordHash = await hashPassword(server, password);
-      await server.db.transaction().execute((trx) => replacePassword(trx, user.id, passwordHash));
+      await server.db.transaction().execute((trx) => resetPassword(trx, user.id, passwordHash));
       console.log(`The new password for ${user.email} is: ${password}`);
     },
   },

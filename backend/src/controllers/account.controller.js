@@ -1,16 +1,21 @@
 import { planInForce } from '../../../domain/accounts/plans.js';
 import { ApiError, invalidField } from '../http/errors.js';
-import { signInRequired } from '../middleware/authenticate.js';
+import { bearerToken, signInRequired } from '../middleware/authenticate.js';
 import { listOwnTrips } from '../models/accountDeletion.js';
 import { listMembers } from '../models/members.js';
+import { refreshPushToken } from '../models/push.js';
+import { deleteOtherSessions, sessionIdOf } from '../models/sessions.js';
 import { reviseTripsOfUser } from '../models/trips.js';
-import { findUser, updateUser } from '../models/users.js';
+import { findUser, findUserByEmail, updateUser } from '../models/users.js';
 import { grantPlus } from '../services/accounts/billing.js';
 import { deleteAccount } from '../services/accounts/deletion.js';
-import { hashPassword, isPasswordOf, replacePassword } from '../services/accounts/passwords.js';
+import { devicesOf } from '../services/accounts/devices.js';
+import { hashPassword, isPasswordOf, replacePassword, withPasswordConfirmed } from '../services/accounts/passwords.js';
 import { startSession } from '../services/accounts/sessions.js';
 import { withdrawFromPublicationsOf } from '../services/community/privacy.js';
 import { presentDeletionPreview, presentUser } from '../views/users.view.js';
+
+const UNIQUE_VIOLATION = '23505';
 
 export const show = async ({ db, user, now }) => presentUser(await findUser(db, user.id), now);
 
@@ -39,6 +44,34 @@ export async function changePassword(context) {
   return db
     .transaction()
     .execute(async (trx) => startSession({ ...context, db: trx }, await replacePassword(trx, user.id, passwordHash)));
+}
+
+function emailTaken() {
+  const message = 'That email already has an account.';
+  return new ApiError(409, 'email_taken', message, { fields: { email: message } });
+}
+
+export const changeEmail = (context) =>
+  withPasswordConfirmed(context, async (trx, { id }) => {
+    const { email } = context.body;
+    const holder = await findUserByEmail(trx, email);
+    if (holder && holder.id !== id) throw emailTaken();
+    return presentUser(await updateUser(trx, id, { email }), context.now);
+  }).catch((error) => {
+    // On PostgreSQL, someone can register the email between the check and the write.
+    throw error.code === UNIQUE_VIOLATION ? emailTaken() : error;
+  });
+
+export const listDevices = async (context) => ({
+  items: await devicesOf(context, sessionIdOf(bearerToken(context.req))),
+  next: null,
+});
+
+export async function signOutOthers(context) {
+  const { db, req, user } = context;
+  await deleteOtherSessions(db, user.id, bearerToken(req));
+  await refreshPushToken(db, user.id);
+  return listDevices(context);
 }
 
 export async function previewDeletion({ db, user }) {

@@ -32,6 +32,7 @@ import * as visitReports from './a4-visit-reports.js';
 import * as diners from './a6-diners.js';
 import * as placeFood from './a6-place-food.js';
 import * as eventFeeds from './a7-event-feeds.js';
+import * as accountRecovery from './b1-account-recovery.js';
 import * as guests from './a8-guests.js';
 import * as communityMeals from './a9-community-meals.js';
 
@@ -71,6 +72,7 @@ export const migrations = {
   'a6-diners': diners,
   'a6-place-food': placeFood,
   'a7-event-feeds': eventFeeds,
+  'b1-account-recovery': accountRecovery,
   'a8-guests': guests,
   'a9-community-meals': communityMeals,
 };

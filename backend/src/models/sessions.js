@@ -8,11 +8,11 @@ import { keepLatest, upsert } from './queries.js';
 /** A session is stored under its token's hash, so a copy of the database signs nobody in. */
 export const sessionIdOf = (token) => hash('sha256', token);
 
-export async function createSession(db, userId, createdAt) {
+export async function createSession(db, userId, createdAt, userAgent = null) {
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('sessions')
-    .values({ id: sessionIdOf(token), userId, createdAt, lastUsedMs: Date.parse(createdAt) })
+    .values({ id: sessionIdOf(token), userId, createdAt, userAgent, lastUsedMs: Date.parse(createdAt) })
     .execute();
   return token;
 }
@@ -55,8 +55,19 @@ export const deleteSession = (db, token) => db.deleteFrom('sessions').where('id'
 
 export const deleteSessionsOf = (db, userId) => db.deleteFrom('sessions').where('userId', '=', userId).execute();
 
-export const markSessionUsed = (db, token, lastUsedMs) =>
-  db.updateTable('sessions').set({ lastUsedMs }).where('id', '=', sessionIdOf(token)).execute();
+export const deleteOtherSessions = (db, userId, token) =>
+  db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', sessionIdOf(token)).execute();
+
+export const listSessionsUsedSince = (db, userId, ms) =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where((eb) => eb('lastUsedMs', '>', ms).or('lastUsedMs', 'is', null))
+    .execute();
+
+export const markSessionUsed = (db, token, lastUsedMs, userAgent) =>
+  db.updateTable('sessions').set({ lastUsedMs, userAgent }).where('id', '=', sessionIdOf(token)).execute();
 
 /** Sessions that were stored without a time of last use count as used now. */
 export const markUndatedSessionsUsed = (db, lastUsedMs) =>

@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '../../../domain/dates.js';
+import { emailChange } from '../../../domain/schemas/accountAccess.js';
 import { passwordChange, profileChanges } from '../../../domain/schemas/auth.js';
 import { accountDeletion } from '../../../domain/schemas/community.js';
 import * as account from '../controllers/account.controller.js';
 import { del, get, patch, post } from '../http/serveRoute.js';
 import { byUser } from '../middleware/rateLimits.js';
 
-const passwordGuesses = { name: 'password', max: 10, windowMs: 15 * MINUTE_MS, by: byUser, failuresOnly: true };
+export const passwordGuesses = { name: 'password', max: 10, windowMs: 15 * MINUTE_MS, by: byUser, failuresOnly: true };
 
 export default [
   get('/me', account.show, { summary: 'The signed-in user.' }),
@@ -20,6 +21,16 @@ export default [
     body: passwordChange,
     limits: [passwordGuesses],
     transaction: false,
+  }),
+  post('/me/email', account.changeEmail, {
+    summary: 'Change the email that signs in. Gives the user.',
+    body: emailChange,
+    limits: [passwordGuesses],
+    transaction: false,
+  }),
+  get('/me/devices', account.listDevices, { summary: 'Where the account is signed in, this device first.' }),
+  del('/me/devices/others', account.signOutOthers, {
+    summary: 'End every other session, with its push token. Gives the devices that remain.',
   }),
   get('/me/deletion', account.previewDeletion, {
     summary:

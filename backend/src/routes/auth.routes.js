@@ -6,7 +6,7 @@ import { byAddress } from '../middleware/rateLimits.js';
 import { isKnownAddress } from '../models/sessions.js';
 import { codeGuesses } from './invites.routes.js';
 
-const failedLogins = (name, max, by) => ({ name, max, by, windowMs: 15 * MINUTE_MS, failuresOnly: true });
+export const failedLogins = (name, max, by) => ({ name, max, by, windowMs: 15 * MINUTE_MS, failuresOnly: true });
 
 const guessesCode = ({ server, body }) => server.settings.registration === 'invite' && Boolean(body.inviteCode);
 

@@ -1,4 +1,5 @@
 import account from './account.routes.js';
+import accountExport from './accountExport.routes.js';
 import alerts from './alerts.routes.js';
 import auth from './auth.routes.js';
 import calendarAddress from './calendarAddress.routes.js';
@@ -21,6 +22,7 @@ import photos from './photos.routes.js';
 import places from './places.routes.js';
 import printing from './printing.routes.js';
 import publish from './publish.routes.js';
+import recovery from './recovery.routes.js';
 import reels from './reels.routes.js';
 import reports from './reports.routes.js';
 import search from './search.routes.js';
@@ -37,6 +39,7 @@ export const routes = [
   trips,
   stops,
   account,
+  accountExport,
   alerts,
   auth,
   calendarAddress,
@@ -59,6 +62,7 @@ export const routes = [
   places,
   printing,
   publish,
+  recovery,
   reels,
   reports,
   search,

@@ -19,6 +19,8 @@ export const presentUser = (user, nowMs) => ({
   alertFoodTrucks: user.alertFoodTrucks,
   alertNewSpots: user.alertNewSpots,
   diners: dinersOf(user),
+  recoveryCodeAt: user.recoveryCodeAt,
+  recoveryOfferDismissed: user.recoveryOfferDismissed,
   pushToken: user.pushToken,
   createdAt: user.createdAt,
 });

@@ -52,6 +52,11 @@ export default {
     save: 'Save new password',
     done: 'Your password has been changed.',
   },
+  export: {
+    ideas: 'Ideas',
+    readMe:
+      'This is your data from Gluten Free Trip Planner, as it stood on {{date}}.\n\nEach trip has a folder in “trips”. Open trip.txt to read its plan, notes and ideas. trip.json has the same for other programs, and the folder also holds the trip’s backed-up photos and your reels. Photos that were never backed up are only on your phone.\n\nThe other files hold your profile and who is eating, saved places, visit reports, marks, events that interest you, followed cities, what you added or reported, and the contributors that you hid.\n\nThese files hold private notes, booking details and health information, so take care where you keep them.',
+  },
   signOut: {
     action: 'Sign out',
     anyway: 'Sign out anyway',

@@ -1,6 +1,8 @@
 import { availableParallelism } from 'node:os';
+import { invalidField } from '../../http/errors.js';
+import { deleteLinksOf } from '../../models/accountLinks.js';
 import { deleteSessionsOf } from '../../models/sessions.js';
-import { updateUser } from '../../models/users.js';
+import { findUser, lockIfPasswordUnchanged, updateUser } from '../../models/users.js';
 import { perServer } from '../../runtime.js';
 
 const IDLE_MS = 10_000;
@@ -27,9 +29,21 @@ export async function isPasswordOf(server, user, password) {
   return false;
 }
 
-/** Signs the account out everywhere, and gives its row. Call it in a transaction. */
+/** Runs `work(trx, account)` with the user's row locked, if `body.password` is their password and still is by then. */
+export async function withPasswordConfirmed({ server, db, user, body }, work) {
+  const wrongPassword = () => invalidField('password', 'That is not your password.');
+  const account = await findUser(db, user.id);
+  if (!(await isPasswordOf(server, account, body.password))) throw wrongPassword();
+  return db.transaction().execute(async (trx) => {
+    if (!(await lockIfPasswordUnchanged(trx, account))) throw wrongPassword();
+    return work(trx, account);
+  });
+}
+
+/** Signs the account out everywhere, ends its links, and gives its row. Call it in a transaction. */
 export async function replacePassword(db, userId, passwordHash) {
   const user = await updateUser(db, userId, { passwordHash, pushToken: null });
   await deleteSessionsOf(db, userId);
+  await deleteLinksOf(db, userId);
   return user;
 }

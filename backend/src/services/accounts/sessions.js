@@ -17,6 +17,9 @@ import { isSuspended } from '../../models/suspensions.js';
 import { presentUser } from '../../views/users.view.js';
 
 const IDLE_MS = LIMITS.sessionIdleDays * DAY_MS;
+const USER_AGENT_LENGTH = 300;
+
+const userAgentOf = (req) => req.headers['user-agent']?.slice(0, USER_AGENT_LENGTH) ?? null;
 
 /** Gives `{ token, user }`. Call it in a transaction that holds the user's row, which a suspension also takes. */
 export async function startSession({ db, req, now, at }, user) {
@@ -24,14 +27,14 @@ export async function startSession({ db, req, now, at }, user) {
     throw new ApiError(403, 'suspended', 'This account has been suspended. Ask the person who runs this server.');
   if (await trimSessionsOf(db, user.id, LIMITS.sessions - 1)) await refreshPushToken(db, user.id);
   await rememberAddress(db, user.id, req.ip, now);
-  return { token: await createSession(db, user.id, at), user: presentUser(user, now) };
+  return { token: await createSession(db, user.id, at, userAgentOf(req)), user: presentUser(user, now) };
 }
 
 const recordUse = ({ db, req, now }, token, userId) =>
   db
     .transaction()
     .execute(async (trx) => {
-      await markSessionUsed(trx, token, now);
+      await markSessionUsed(trx, token, now, userAgentOf(req));
       await rememberAddress(trx, userId, req.ip, now);
     })
     // Reads go on while the disk is full.
