@@ -3,7 +3,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import './src/i18n';
 import { queryClient } from './src/api/queryClient';
 import { OfflineShell } from './src/offline/OfflineShell';
 import { CrashGuard } from './src/components/ui/CrashGuard';
@@ -11,6 +10,7 @@ import { DialogHost } from './src/components/ui/Dialog';
 import { TapShield } from './src/components/ui/TapShield';
 import { ToastHost } from './src/components/ui/Toast';
 import { AppGestureRoot } from './src/components/ui/useGestureParts';
+import { useLanguage } from './src/hooks/useLanguage';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { restoreSession } from './src/store/account';
 import { useSession } from './src/store/session';
@@ -27,10 +27,16 @@ export const App = () => (
 function ThemedApp() {
   const { colors, dark } = useTheme();
   const restored = useSession((session) => session.restored);
+  const hasWords = useLanguage();
+  const isReady = restored && hasWords;
 
   useEffect(() => {
-    restoreSession().finally(SplashScreen.hideAsync);
+    restoreSession();
   }, []);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hideAsync();
+  }, [isReady]);
 
   return (
     <AppGestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
@@ -38,11 +44,11 @@ function ThemedApp() {
         <CrashGuard>
           <QueryClientProvider client={queryClient}>
             <StatusBar style={dark ? 'light' : 'dark'} />
-            {restored && <AppNavigation />}
+            {isReady && <AppNavigation />}
             <ToastHost />
             <DialogHost />
             <TapShield />
-            <OfflineShell />
+            {hasWords && <OfflineShell />}
           </QueryClientProvider>
         </CrashGuard>
       </SafeAreaProvider>

@@ -3,7 +3,7 @@ module.exports = {
   roots: ['<rootDir>/test'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/support/setup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/queryUpdates.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/words.js', '<rootDir>/test/support/queryUpdates.js'],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

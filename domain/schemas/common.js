@@ -11,11 +11,7 @@ const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 const boundedText = (base, label, max) =>
   base
-    .refine(
-      (value) => value.length <= max || codePointCount(value) <= max,
-      // Formatting a number first loads the locale data, which would slow every start.
-      { error: () => message('tooLong', { label, max: max.toLocaleString('en') }) },
-    )
+    .refine((value) => value.length <= max || codePointCount(value) <= max, refusal('tooLong', { label, max }))
     .refine((value) => !LONE_SURROGATE.test(value), refusal('brokenCharacter', { label }))
     .meta({ maxLength: max });
 
@@ -37,7 +33,7 @@ const naming = (rule) => ({
 
 export const id = z.guid(naming('must be a UUID')).toLowerCase();
 
-export const cityId = z.coerce.string().regex(/^\d{1,10}$/, { error: 'Pick a city from the suggestions.' });
+export const cityId = z.coerce.string().regex(/^\d{1,10}$/, refusal('pickCity'));
 
 export const note = boundedText(z.string(refusal('text', { label: 'note' })), 'note', LIMITS.note);
 

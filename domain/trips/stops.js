@@ -122,7 +122,7 @@ export function moveTarget(stop, changes) {
 
 /** Why one more stop does not fit, or null. */
 export function stopLimitProblem({ dayCount, tripCount }) {
-  if (tripCount >= LIMITS.stopsPerTrip) return message('fullTrip', { max: LIMITS.stopsPerTrip.toLocaleString('en') });
+  if (tripCount >= LIMITS.stopsPerTrip) return message('fullTrip', { max: LIMITS.stopsPerTrip });
   return dayCount >= LIMITS.stopsPerDay ? message('fullDay', { max: LIMITS.stopsPerDay }) : null;
 }
 

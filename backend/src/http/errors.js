@@ -1,18 +1,24 @@
-import { fieldErrors } from '../../../domain/messages.js';
+import REFUSALS from '../../../domain/i18n/en/refusals.js';
+import { fieldErrors, fillIn, phrase } from '../../../domain/messages.js';
 
-/** A refusal whose message is fit to show to a user. */
+export const inEnglish = (message) => (message.key ? fillIn(REFUSALS[message.key], message.values) : message);
+
+/** A refusal whose message is fit to show to a user. It is a `phrase`, or plain text if only an API client can get it. */
 export class ApiError extends Error {
   constructor(status, code, message, data) {
-    super(message);
-    Object.assign(this, { status, code, data });
+    super(inEnglish(message));
+    Object.assign(this, { status, code, data, phrase: message.key && message });
   }
 }
 
 /** A problem that the person at the command line can fix; printed without a stack. */
 export class OperatorError extends Error {}
 
+/** The `data` of a refusal that a form shows beside one field. */
+export const besideField = (field, message) => ({ fields: { [field]: inEnglish(message) } });
+
 export const invalidField = (field, message) =>
-  new ApiError(400, 'invalid_input', message, { fields: { [field]: message } });
+  new ApiError(400, 'invalid_input', message, besideField(field, message));
 
 export const notFound = (what) => new ApiError(404, 'not_found', `We could not find that ${what}.`);
 
@@ -37,8 +43,9 @@ export const idTaken = () => new ApiError(409, 'id_taken', 'That id is already i
 
 export function tooFast(waitMs) {
   const retryAfterS = Math.max(1, Math.ceil(waitMs / 1000));
-  const wait = retryAfterS > 90 ? `${Math.ceil(retryAfterS / 60)} minutes` : 'a minute';
-  return new ApiError(429, 'too_fast', `Too many tries. Wait ${wait} and try again.`, { retryAfterS });
+  const wait =
+    retryAfterS > 90 ? phrase('waitMinutes', { minutes: Math.ceil(retryAfterS / 60) }) : phrase('waitAMinute');
+  return new ApiError(429, 'too_fast', wait, { retryAfterS });
 }
 
 const KINDS = { string: 'text', int: 'a whole number', array: 'a list', object: 'an object', record: 'an object' };

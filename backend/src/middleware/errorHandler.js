@@ -19,7 +19,7 @@ function toRefusal(error) {
 }
 
 export const errorHandler = (log) => (error, req, res, _next) => {
-  const { status, code, message, data } = toRefusal(error);
+  const { status, code, message, phrase, data } = toRefusal(error);
   // Only these fields: a database error's details can quote what users typed.
   if (status >= 500 && code !== 'overloaded')
     log.error({ route: req.routePattern, code: error.code, stack: error.stack }, 'request failed');
@@ -28,5 +28,5 @@ export const errorHandler = (log) => (error, req, res, _next) => {
     return;
   }
   if (status === 429 || status === 503) res.setHeader('Retry-After', data?.retryAfterS ?? 5);
-  res.status(status).type('json').json({ success: false, code, message, data });
+  res.status(status).type('json').json({ success: false, code, message, phrase, data });
 };

@@ -5,12 +5,14 @@ import { DEFAULT_LANGUAGE, LANGUAGES } from '../../../domain/i18n/languages.js';
 const translators = new Map();
 
 async function loadTranslator(language) {
-  const [{ createInstance }, { default: translation }] = await Promise.all([
+  const [{ createInstance }, { default: translation }, { default: english }] = await Promise.all([
     import('i18next'),
     LANGUAGES[language].load(),
+    LANGUAGES[DEFAULT_LANGUAGE].load(),
   ]);
+  const resources = { [DEFAULT_LANGUAGE]: { translation: english }, [language]: { translation } };
   // Whoever writes the page or file escapes the text for it.
-  const options = { lng: language, resources: { [language]: { translation } }, interpolation: { escapeValue: false } };
+  const options = { lng: language, fallbackLng: DEFAULT_LANGUAGE, resources, interpolation: { escapeValue: false } };
   return createInstance().init(options);
 }
 

@@ -8,4 +8,6 @@ export default {
   fullDate: 'D MMM YYYY',
   shortMonth: 'MMM YYYY',
   longMonth: 'MMMM YYYY',
+  month: 'MMM',
+  weekday: 'dd',
 };

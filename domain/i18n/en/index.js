@@ -1,4 +1,3 @@
-import { MESSAGES } from '../../messages.js';
 import account from './account.js';
 import alerts from './alerts.js';
 import auth from './auth.js';
@@ -16,6 +15,7 @@ import feeds from './feeds.js';
 import formats from './formats.js';
 import guests from './guests.js';
 import ideas from './ideas.js';
+import language from './language.js';
 import lists from './lists.js';
 import longDrives from './longDrives.js';
 import map from './map.js';
@@ -23,9 +23,12 @@ import meals from './meals.js';
 import media from './media.js';
 import members from './members.js';
 import moderation from './moderation.js';
+import permissions from './permissions.js';
 import printing from './printing.js';
 import publishing from './publishing.js';
+import refusals from './refusals.js';
 import routes from './routes.js';
+import rules from './rules.js';
 import search from './search.js';
 import stays from './stays.js';
 import stopForm from './stopForm.js';
@@ -52,6 +55,7 @@ export default {
   formats,
   guests,
   ideas,
+  language,
   lists,
   longDrives,
   map,
@@ -59,9 +63,12 @@ export default {
   media,
   members,
   moderation,
+  permissions,
   printing,
   publishing,
+  refusals,
   routes,
+  rules,
   search,
   stays,
   stopForm,
@@ -70,5 +77,4 @@ export default {
   visits,
   webApp,
   sending,
-  rules: MESSAGES,
 };

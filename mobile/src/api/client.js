@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { i18n } from '../i18n';
+import { translateRefusal } from '../i18n/refusals';
 import { newId } from '../services/newId';
 import { serverUrl } from '../services/serverAddress';
 import { serverClock, setOffline, useConnection } from '../store/connection';
@@ -21,12 +22,12 @@ const http = axios.create({ baseURL: `${serverUrl}/api`, timeout: 15_000, valida
 /** Sends an axios request with this token. Gives `{ status, data, etag, serverTime }`, or throws a RequestError. */
 export async function sendAs(token, { headers, ...config }) {
   if (serverUrl === null) throw new RequestError(0, { message: i18n.t('auth.noServer') });
-  const reply = await http
-    .request({ ...config, headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) } })
-    .catch((error) => {
-      if (axios.isCancel(error)) throw error;
-      return null;
-    });
+  // For what the server writes for this reader, such as a reel's captions. Its messages stay English.
+  const own = { 'Accept-Language': i18n.language, ...(token && { Authorization: `Bearer ${token}` }) };
+  const reply = await http.request({ ...config, headers: { ...headers, ...own } }).catch((error) => {
+    if (axios.isCancel(error)) throw error;
+    return null;
+  });
   // A reply without our header is a captive portal's or a proxy's, and says nothing about the request.
   const serverTime = Number(reply?.headers['server-time']);
   const ours = Boolean(serverTime) || typeof reply?.data?.success === 'boolean';
@@ -35,7 +36,7 @@ export async function sendAs(token, { headers, ...config }) {
 
   serverClock.learn(serverTime);
   if (reply.status === 401 && token) expireSession(token);
-  if (reply.status >= 400) throw new RequestError(reply.status, reply.data);
+  if (reply.status >= 400) throw new RequestError(reply.status, translateRefusal(reply.data));
   const data = config.responseType ? reply.data : reply.data?.data;
   return { status: reply.status, data, etag: reply.headers.etag, serverTime };
 }

@@ -1,5 +1,6 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
+import { loadLanguage } from '../i18n/language';
 import { createPushChannel } from './pushChannel';
 import { syncReminders } from './reminders';
 import { readToken } from './secureToken';
@@ -10,10 +11,10 @@ const FETCH_ALERTS = 'fetch-alerts';
 // The shortest that the systems allow. They may wait much longer.
 const EVERY_MINUTES = 15;
 
-// The system runs this with no screen mounted, so the session is read from the phone's storage.
+// The system runs this with no screen mounted, so the session and the language are read from the phone's storage.
 TaskManager.defineTask(FETCH_ALERTS, async () => {
   try {
-    const [token, user] = await Promise.all([readToken(), storage.getItem(USER_KEY)]);
+    const [token, user] = await Promise.all([readToken(), storage.getItem(USER_KEY), loadLanguage()]);
     if (token && user) {
       const session = { token, userId: JSON.parse(user).id };
       await createPushChannel(session).drain();

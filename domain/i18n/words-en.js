@@ -1,0 +1,2 @@
+// The web build names a language's download after this file.
+export { default } from './en/index.js';
