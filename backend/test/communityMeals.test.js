@@ -80,6 +80,17 @@ test('reports are switched on only by publishing, and off at once or by unpublis
   assert.equal(await count(), 0);
 });
 
+test('the choice to show reports ends with a handover, even if the trip comes back', async (t) => {
+  const { api, owner, trip, place, publishPath } = await setUpReports(t);
+  const heir = await api.user('Heir', { plus: true });
+  await report(heir, place, 'fine');
+  const seat = await api.addMember(trip, heir, 'editor');
+  await owner.post(`/trips/${trip.id}/owner`, { memberId: seat.id });
+  assert.deepEqual((await heir.post(publishPath)).mealReports, {});
+  await heir.post(`/trips/${trip.id}/owner`, { memberId: trip.members[0].id });
+  assert.deepEqual((await owner.post(publishPath)).mealReports, {});
+});
+
 test('a copy carries no report, and publishing it shows none of its new owner’s', async (t) => {
   const { api, path, place } = await setUpReports(t);
   const copier = await api.user('Copier', { plus: true });

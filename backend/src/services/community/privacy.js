@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { withdrawFromSnapshot } from '../../../../domain/community/publishing.js';
-import { findPublicationOfTrip, savePublication } from '../../models/publications.js';
+import { findPublicationOfTrip } from '../../models/publications.js';
 import { revisePublishedTripsOf, reviseTrips } from '../../models/trips.js';
 import { loadForPublishing, storeSnapshot } from './publishing.js';
 
@@ -12,9 +12,6 @@ export async function withdrawFromPublication(db, tripId) {
   const publication = await findPublicationOfTrip(db, tripId);
   if (!publication?.snapshot) return;
   const { trip, masking } = await loadForPublishing(db, tripId);
-  // An owner's choice to show their visit reports ends when the trip is no longer theirs.
-  if (publication.reportsBy && publication.reportsBy !== trip.ownerId)
-    await savePublication(db, trip, { reportsBy: null });
   const kept = { ...publication, ...withdrawFromSnapshot(publication, trip, masking) };
   if (!isDeepStrictEqual(kept.snapshot, publication.snapshot))
     await storeSnapshot(db, trip, kept, Date.parse(trip.updatedAt));
