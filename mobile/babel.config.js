@@ -1,4 +1,6 @@
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  ...(api.env('test') && { overrides: [{ test: './src', plugins: ['./test/support/importAsRequire.js'] }] }),
+  ...(api.env('test') && {
+    overrides: [{ test: ['./src', '../domain'], plugins: ['./test/support/importAsRequire.js'] }],
+  }),
 });
