@@ -6,6 +6,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { HOUR_MS } from '../../domain/dates.js';
 import { isPostgres } from '../src/db/columns.js';
 import { sql } from '../src/db/kysely.js';
+import { insertSavedTrip } from '../src/models/savedTrips.js';
 import { writeZip } from '../src/services/accounts/export/zip.js';
 import { photoFile } from '../src/services/media/files.js';
 import { postEvent, postTruck } from './support/alerts.js';
@@ -27,6 +28,7 @@ const EXPORTED = {
   reels: 'reels/',
   reports: 'reports.json',
   savedPlaces: 'saved-places.json',
+  savedTrips: 'saved-trips.json',
   sessions: 'account.json',
   collisions: 'trip.json',
   stops: 'trip.json',
@@ -86,6 +88,7 @@ test('the export holds what the account has made, and nothing private of anyone 
   await addStop(user, trip, 1, { title: 'Mama Eat', note: 'Ask for Anna', bookingRef: 'XK42', time: '19:30' });
   await user.post(`/trips/${trip.id}/ideas`, { title: 'Gelato by the river', type: 'other', note: 'Cones are rice' });
   const { inviteCode } = await user.post(`/trips/${trip.id}/invites`, { role: 'viewer' });
+  const { guestToken } = await user.post(`/trips/${trip.id}/invites`, { role: 'viewer', guest: true });
   const photos = [await uploadPhoto(user, stop), await uploadPhoto(friend, stop)];
 
   const place = await addPlace(api, { name: 'Forno Rosso', createdBy: friend.id });
@@ -105,8 +108,10 @@ test('the export holds what the account has made, and nothing private of anyone 
 
   const { shared } = await publishTrip(friend, { title: 'Public trip', note: 'Friend’s note' });
   const target = { targetType: 'trip', targetId: shared.id };
+  await insertSavedTrip(api.db, { userId: user.id, publicationId: shared.id, createdAt: api.clock.instant() });
   await user.post('/reports', { ...target, reason: 'duplicate' });
-  await user.post('/hidden-contributors', target);
+  const muted = await publishTrip(await api.user('Stranger', { plus: true }), { title: 'Muted trip' });
+  await user.post('/hidden-contributors', { ...target, targetId: muted.shared.id });
   await friend.patch('/me', { diners: [{ who: 'me', avoids: ['sesame'] }] });
   await friend.put(`/places/${place.id}/visit-report`, { ...visit, visitedOn: '2029-10-03' });
   await friend.post('/trips', { ...ROME, title: 'Surprise', startDate: '2030-08-01', endDate: '2030-08-01' });
@@ -123,7 +128,8 @@ test('the export holds what the account has made, and nothing private of anyone 
     'interests.json': ['Pasta day'],
     'followed-cities.json': ['Rome'],
     'submissions.json': ['Own bakery', 'Bread fair', 'Arepa van'],
-    'hidden-contributors.json': ['Public trip'],
+    'saved-trips.json': ['Public trip'],
+    'hidden-contributors.json': ['Muted trip'],
   };
   for (const [name, texts] of Object.entries(expected))
     for (const text of texts) assert.ok(zip.text(name).includes(text), `${name} has ${text}`);
@@ -139,6 +145,7 @@ test('the export holds what the account has made, and nothing private of anyone 
     '2029-10-03',
     'Surprise',
     inviteCode,
+    guestToken,
     'Own push token',
   ])
     assert.ok(!zip.all.includes(secret), secret);

@@ -25,7 +25,8 @@ export async function registerAccount(url, displayName = 'Traveller', { plus } =
   });
   const client = apiClient(url, token);
   if (plus) await client.post('/billing/purchase');
-  const user = await client.post('/me/disclaimer');
+  await client.post('/me/disclaimer');
+  const user = await client.patch('/me', { recoveryOfferDismissed: true });
   return { ...client, id: user.id, email: user.email, user };
 }
 

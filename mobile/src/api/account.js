@@ -11,7 +11,7 @@ import { isReplyLost } from './lostReplies';
 
 // Checking a password takes the server a moment, so a write that has just been cut off may not be finished.
 const FINISH_MS = 1500;
-const waitForServer = () => new Promise((resolve) => setTimeout(resolve, FINISH_MS));
+export const waitForServer = () => new Promise((resolve) => setTimeout(resolve, FINISH_MS));
 
 /** Changing the password and deleting the account both end the session. This key says which of them was asked for. */
 const askedKey = (userId) => accountKey(userId, 'session-ending');

@@ -6,10 +6,14 @@ import { onDemand } from './onDemand';
 const asJson = (name) => ({ parse: { [name]: JSON.parse }, stringify: { [name]: JSON.stringify } });
 const POINT = { lat: Number, lng: Number };
 
+const accessScreen = (name) => () => import('../screens/auth/access').then((screens) => ({ default: screens[name] }));
+
 /** Every screen of the app. `access` is `public` (anyone) or `signedOut`; the default is signed in. */
 const TABLE = [
   { name: 'SignIn', path: 'sign-in', access: 'signedOut', load: () => import('../screens/auth/SignInScreen') },
   { name: 'Register', path: 'register', access: 'signedOut', load: () => import('../screens/auth/RegisterScreen') },
+  { name: 'Recover', path: 'forgot-password', access: 'signedOut', load: accessScreen('RecoverScreen') },
+  { name: 'ResetPassword', path: 'reset-password/:token', access: 'public', load: accessScreen('ResetPasswordScreen') },
 
   { name: 'Trips', path: '', tab: true, component: TripsScreen },
   { name: 'Trip', path: 'trips/:tripId', load: () => import('../screens/trips/TripScreen') },
@@ -75,6 +79,10 @@ const TABLE = [
   { name: 'ChangeName', path: 'profile/name', load: () => import('../screens/account/ChangeNameScreen') },
   { name: 'Diners', path: 'profile/who-is-eating', load: () => import('../screens/account/DinersScreen') },
   { name: 'ChangePassword', path: 'profile/password', load: () => import('../screens/account/ChangePasswordScreen') },
+  { name: 'ChangeEmail', path: 'profile/email', load: accessScreen('ChangeEmailScreen') },
+  { name: 'RecoveryCode', path: 'profile/recovery-code', load: accessScreen('RecoveryCodeScreen') },
+  { name: 'Devices', path: 'profile/devices', load: accessScreen('DevicesScreen') },
+  { name: 'DownloadData', path: 'profile/download', load: accessScreen('DownloadDataScreen') },
   { name: 'Credits', path: 'profile/credits', load: () => import('../screens/account/CreditsScreen') },
   { name: 'DeleteAccount', path: 'delete-account', load: () => import('../screens/account/DeleteAccountScreen') },
 

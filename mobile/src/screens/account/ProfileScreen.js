@@ -7,12 +7,16 @@ import {
   Bell,
   BookOpen,
   Bookmark,
+  CloudDownload,
   EyeOff,
   Heart,
   KeyRound,
+  Mail,
   Pencil,
   Route,
   Shield,
+  ShieldCheck,
+  Smartphone,
   Trash,
   Users,
 } from '../../theme/icons';
@@ -85,7 +89,13 @@ export default function ProfileScreen({ navigation }) {
         />
       </Card>
       <Card style={{ gap: 0 }}>
+        {link('ChangeEmail', Mail)}
         {link('ChangePassword', KeyRound)}
+        {link('RecoveryCode', ShieldCheck, { detail: user.recoveryCodeAt === null && t('account.recovery.none') })}
+        {link('Devices', Smartphone)}
+        {link('DownloadData', CloudDownload)}
+      </Card>
+      <Card style={{ gap: 0 }}>
         {link('Credits', BookOpen)}
         <SignOutRow />
         {link('DeleteAccount', Trash, { destructive: true })}

@@ -1,6 +1,6 @@
 import { credentials } from '../../../../domain/schemas/auth.js';
 import { signIn } from '../../api/account';
-import { Button, Notice, Text, TextField } from '../../components';
+import { Button, Notice, TextField } from '../../components';
 import { useForm } from '../../hooks/useForm';
 import { useTranslation } from '../../i18n';
 import { useSession } from '../../store/session';
@@ -29,11 +29,7 @@ export default function SignInScreen({ navigation }) {
       <Notice tone="danger" message={form.problem} />
       <Button title={t('auth.signIn')} busy={form.busy} onPress={form.submit} />
       <Button title={t('auth.toRegister')} kind="soft" onPress={() => navigation.navigate('Register')} />
-      {form.problem && (
-        <Text variant="meta" center>
-          {t('auth.forgotten')}
-        </Text>
-      )}
+      <Button title={t('auth.forgotten')} kind="plain" onPress={() => navigation.navigate('Recover')} />
     </Welcome>
   );
 }

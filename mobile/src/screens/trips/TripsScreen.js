@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { lazy, memo, Suspense, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
 import { hasEnded, tripPhase } from '../../../../domain/trips/today.js';
@@ -9,12 +9,18 @@ import { AdBanner } from '../../components/ui/AdBanner';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { useTranslation } from '../../i18n';
 import { NewerVersion } from '../../offline/NewerVersion';
+import { useSession } from '../../store/session';
 import { useTripCards } from '../../sync';
 import { space } from '../../theme';
 import { KeptPhotosNotice } from '../../components/photos/phoneOnlyPhotos';
 import { SyncNotices } from '../../components/sync/SyncNotices';
 import { Luggage, Plus, Ticket } from '../../theme/icons';
 import { TripCard } from './TripCard';
+
+// The list must open even when the offer's code cannot be fetched.
+const RecoveryOffer = lazy(() => import('./RecoveryOffer').catch(() => ({ default: () => null })));
+
+const lacksRecoveryCode = ({ user }) => user?.recoveryCodeAt === null && !user.recoveryOfferDismissed;
 
 export function TripsScreen({ navigation }) {
   const { data, error, refetch } = useTripCards();
@@ -32,6 +38,7 @@ export function TripsScreen({ navigation }) {
 const TripList = memo(function TripList({ cards, today, error, refetch, navigation }) {
   const { t } = useTranslation();
   const [refreshing, setRefreshing] = useState(false);
+  const offersRecovery = useSession(lacksRecoveryCode);
   const paddingBottom = useBottomClearance({ tab: true });
   const newsCounts = useNewsCounts(cards);
   const firstPast = cards?.find((trip) => hasEnded(trip, today));
@@ -92,6 +99,7 @@ const TripList = memo(function TripList({ cards, today, error, refetch, navigati
         ListFooterComponent={
           <Stack>
             {!firstPast && join}
+            <Suspense>{offersRecovery && cards && <RecoveryOffer />}</Suspense>
             <AdBanner />
           </Stack>
         }

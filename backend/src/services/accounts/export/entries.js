@@ -14,7 +14,7 @@ import { travellerOf } from '../../places/marks.js';
 import { RECORD_FILES } from './records.js';
 import { tripText } from './tripText.js';
 
-// No invite's code is among these, since whoever saw the file could join with it.
+// No invite's code or guest's link is among these, since whoever saw the file could use it.
 const MEMBER_FIELDS = ['id', 'userId', 'displayName', 'label', 'role', 'state', 'invitedAt'];
 
 const jsonEntry = (name, value) => ({ name, text: `${JSON.stringify(value, null, 2)}\n` });

@@ -6,8 +6,10 @@ import { listInterests } from '../../../models/eventInterests.js';
 import { listMutes } from '../../../models/mutes.js';
 import { listMarkedPlaces, listMarks } from '../../../models/placeMarks.js';
 import { listSavedPlaces } from '../../../models/savedPlaces.js';
+import { listSavedTrips } from '../../../models/savedTrips.js';
 import { findUser } from '../../../models/users.js';
 import { listOwnVisitReports } from '../../../models/visitReports.js';
+import { presentCards } from '../../../views/community.view.js';
 import { presentEvent, presentEventInTrip } from '../../../views/events.view.js';
 import { presentMute, presentOwnReport } from '../../../views/moderation.view.js';
 import { presentPlaceTo, presentSavedPlace, presentTruckStop } from '../../../views/places.view.js';
@@ -35,6 +37,13 @@ const savedPlaces = async ({ db, user }) =>
   (await listSavedPlaces(db, user.id, { limit: ALL })).map(({ savedId, savedAt, ...place }) =>
     presentSavedPlace(user, { id: savedId, createdAt: savedAt }, place),
   );
+
+async function savedTrips({ db, user }) {
+  const saved = await listSavedTrips(db, user.id, { limit: ALL });
+  const shownIds = saved.filter(({ hidden }) => !hidden).map(({ id }) => id);
+  const titles = new Map((await presentCards(db, shownIds)).map(({ id, title }) => [id, title]));
+  return saved.map(({ id, savedAt }) => ({ id, savedAt, title: titles.get(id) ?? null }));
+}
 
 const visitReports = async ({ db, user }) =>
   (await listOwnVisitReports(db, user.id, { limit: ALL })).map(presentOwnVisitReport);
@@ -73,6 +82,7 @@ const hiddenContributors = async ({ db, user }) => (await listMutes(db, user.id,
 export const RECORD_FILES = {
   'account.json': account,
   'saved-places.json': savedPlaces,
+  'saved-trips.json': savedTrips,
   'visit-reports.json': visitReports,
   'marks.json': marks,
   'interests.json': interests,
