@@ -7,6 +7,7 @@ import { publishTrip } from '../backend/test/support/community.js';
 import { report } from '../backend/test/support/moderation.js';
 import { addPlace } from '../backend/test/support/places.js';
 import { stopFieldsFromPlace } from '../domain/trips/stops.js';
+import { resetPath } from './support/admin.js';
 import { addStop, button, createTrip, expect, field, inDays, PASSWORD, test, text } from './support/fixtures.js';
 import { stopRow } from './support/itinerary.js';
 import { cutReply, doubleTap } from './support/lostReplies.js';
@@ -54,6 +55,40 @@ const ROWS = {
     const stored = async () => (await user.raw.get('/me')).status;
     const shows = /^Your password has been changed\.$/;
     return { page, press: 'Save new password', write: ['POST', /password$/], shows, stored, once: 401 };
+  },
+  async ChangeEmailScreen({ phone, user }) {
+    const page = await phone(user, '/profile/email');
+    const email = `${randomUUID()}@example.com`;
+    await fill(page, { 'New email': email, 'Your password': PASSWORD });
+    const stored = async () => (await user.get('/me')).email;
+    return { page, press: 'Save new email', write: ['POST', /email$/], shows: 'From now on', stored, once: email };
+  },
+  async RecoveryCodeScreen({ phone, user }) {
+    const page = await phone(user, '/profile/recovery-code');
+    await fill(page, { 'Your password': PASSWORD });
+    async function stored() {
+      const code = await page.getByTestId('recovery-code').innerText();
+      return (await user.raw.post('/auth/recover', { email: user.email, code, password: PASSWORD })).status;
+    }
+    return {
+      page,
+      press: 'Make a code',
+      write: ['POST', /recovery-code$/],
+      shows: 'only this once',
+      stored,
+      once: 200,
+    };
+  },
+  async RecoverScreen({ phone, user }) {
+    const { code } = await user.post('/me/recovery-code', { password: PASSWORD });
+    const page = await phone(null, '/forgot-password');
+    await fill(page, { Email: user.email, 'Recovery code': code, 'New password': 'buckwheat galettes' });
+    return { page, press: 'Save new password', write: ['POST', /recover$/], shows: 'Get a recovery code' };
+  },
+  async ResetPasswordScreen({ phone, user, server }) {
+    const page = await phone(null, resetPath(server, user.email));
+    await fill(page, { 'New password': 'buckwheat galettes' });
+    return { page, press: 'Save new password', write: ['POST', /reset$/], shows: 'You are back in' };
   },
   async DeleteAccountScreen({ phone, user }) {
     await createTrip(user, { startDate: inDays(3), endDate: inDays(4) });

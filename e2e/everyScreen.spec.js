@@ -138,6 +138,12 @@ async function keepPhotoOfDeletedTrip(page, { owner }) {
   await expect(button(page, 'Save all')).toBeVisible();
 }
 
+async function makeRecoveryCode(page) {
+  await field(page, 'Your password').fill(PASSWORD);
+  await press('Make a code')(page);
+  await expect(page.getByTestId('recovery-code')).toBeVisible();
+}
+
 async function register(page) {
   await field(page, 'Your name').fill('Sam');
   await field(page, 'Email').fill(`${randomUUID()}@example.com`);
@@ -277,6 +283,11 @@ const TOURS = [
       ['ChangeName', '/profile/name'],
       ['Diners', '/profile/who-is-eating'],
       ['ChangePassword', '/profile/password'],
+      ['ChangeEmail', '/profile/email'],
+      ['RecoveryCode', '/profile/recovery-code'],
+      ['RecoveryCode-made', '/profile/recovery-code', makeRecoveryCode],
+      ['Devices', '/profile/devices'],
+      ['DownloadData', '/profile/download'],
       ['Credits', '/profile/credits'],
       ['HiddenContributors', '/hidden-contributors'],
       ['Report', '/report/place/:place'],
@@ -289,6 +300,8 @@ const TOURS = [
     views: [
       ['SignIn', '/sign-in'],
       ['Register', '/register'],
+      ['Recover', '/forgot-password'],
+      ['ResetPassword', '/reset-password/ended'],
       ['Join-invited', '/join/:code'],
       ['CommunityTrip', '/community/:published'],
       ['Register-disclaimer', '/register', register],
