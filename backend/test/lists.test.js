@@ -293,3 +293,13 @@ test('an exported trip reads back with its names, pins and public notes', async 
     assert.equal(rows[1].note, 'Ideas');
   }
 });
+
+test('a sheet’s total is no place, and an unknown place is of the type that its name tells', async (t) => {
+  const { read } = await planner(t);
+  const lines = ['Name,Address,Cost', 'Trattoria Zzyzx,,30', 'Hotel Zzyzx,,90', 'Total,Rue Haute 2,40', 'TOTAL:,,160'];
+  assert.deepEqual(only(await read('budget.csv', lines.join('\n')), 'title', 'type', 'lat', 'placeId'), [
+    ['Trattoria Zzyzx', 'restaurant', null, null],
+    ['Hotel Zzyzx', 'lodging', null, null],
+    ['Total', 'other', null, null],
+  ]);
+});

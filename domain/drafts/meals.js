@@ -7,6 +7,7 @@ import { hasGlutenClaim, isFoodType } from '../places/places.js';
 import { hasRecentIllness, isRuledOut, markOf } from '../places/visits.js';
 import { isVisit } from './sights.js';
 import { areaAt, isInArea, timeOf, timetable, withStep } from './timetable.js';
+import { isCanteen } from './unsuited.js';
 import { luckOf } from './variety.js';
 
 const SITTINGS_EVERY_MIN = 15;
@@ -18,6 +19,7 @@ const LAST_RESORT_M = 30_000;
 // A dedicated restaurant, a favourite or one of the trip's ideas is worth going this many times as far.
 const WORTH_THE_WALK = 3;
 const FARTHEST_FOOD_M = 5000;
+const OUT_OF_TOWN_M = 10_000;
 
 const remembered = (work) => {
   const known = new Map();
@@ -28,7 +30,7 @@ const remembered = (work) => {
  * The step of a meal whose place is still to be chosen. `usedCounts` has how often each venue is in the trip, and
  * `window` is from `mealWindow`.
  */
-export function openMeal(meal, window, day, { eateries, usedCounts, traveller }) {
+export function openMeal(meal, window, day, { eateries, usedCounts, ideaByVenue, traveller }) {
   const { date } = day.day;
   const places = eateries.filter(
     (place) =>
@@ -36,6 +38,7 @@ export function openMeal(meal, window, day, { eateries, usedCounts, traveller })
       isFoodType(place.type) &&
       day.areas.some((area) => isInArea(area, place)) &&
       !isUnfitFor(meal, place) &&
+      (!isCanteen(place) || ideaByVenue.has(place.venueId)) &&
       !isRuledOut(place, traveller),
   );
   const isOpenAt = (place, start) =>
@@ -69,7 +72,9 @@ function endsOf({ steps }, position, day) {
   const left = steps.slice(0, position).map((step) => (step.journey ? step.journey.to : step.point));
   const from = [day.from, ...left].findLast(isHere);
   const to = [...steps.slice(position + 1).map(({ point }) => point), day.to].find(isHere);
-  return { from: from ?? to ?? area, to: to ?? from ?? area };
+  // With no stay entered, a day out of town is taken to end back in it.
+  const goesBack = steps[position].meal === 'dinner' && from && !area.isRegion && distanceM(from, area) > OUT_OF_TOWN_M;
+  return { from: from ?? to ?? area, to: to ?? (goesBack ? area : from) ?? area };
 }
 
 /** The places for a meal, best first: those not yet in the trip, then the least used, and last those in doubt. */

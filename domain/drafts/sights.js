@@ -1,5 +1,6 @@
 // Which sights and ideas a draft may use, and which of them go on a day.
 import { distanceM, hasLocation } from '../geo/points.js';
+import { typeOfName } from '../places/typeOfName.js';
 import { foldText } from '../text.js';
 import { isActivity } from './emptyDays.js';
 import { isInArea, minutesOf, withStep } from './timetable.js';
@@ -46,6 +47,12 @@ function sameSightAs(stop) {
   return (sight) => distanceM(sight, stop) <= (isNamed(sight) ? SAME_NAME_M : SAME_SPOT_M);
 }
 
+/** An idea of no known type may be a trattoria, which must not be proposed as a sight: it may have no gluten-free food. */
+const isToVisit = (idea) =>
+  hasLocation(idea) &&
+  !idea.eventId &&
+  (idea.type === 'activity' || (idea.type === 'other' && !typeOfName(idea.title)));
+
 /** Vatican City has been seen by someone who has seen what is in it. */
 function isSeenAnyway(sight, betterKnown) {
   if (sight.category !== 'district') return false;
@@ -88,9 +95,7 @@ export function visitsOnOffer(trip, sightLists, { pace, variant }) {
   const taken = new Set(planned.flatMap((stop) => sights.filter(sameSightAs(stop))));
 
   const ideas = [];
-  for (const idea of trip.ideas.filter(
-    (each) => hasLocation(each) && IDEA_TYPES.includes(each.type) && !each.eventId,
-  )) {
+  for (const idea of trip.ideas.filter(isToVisit)) {
     const sight = sights.find(sameSightAs(idea));
     const isTwin = (other) => other.title === idea.title && hasLocation(other) && distanceM(other, idea) <= SAME_SPOT_M;
     if (taken.has(sight) || planned.some(isTwin)) continue;
@@ -140,6 +145,19 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
 
   const isFull = () => outings().length >= most;
 
+  // With hundreds of ideas, measuring is most of the work, so each distance to an anchor is measured once.
+  const [measured, distances] = [new Set(), inReach.map((visit) => ({ visit, apartM: [], gapM: Infinity }))];
+  function distancesOfUnused() {
+    for (const anchor of anchors().filter((step) => !measured.has(step))) {
+      measured.add(anchor);
+      for (const known of distances) {
+        known.apartM.push(distanceM(known.visit.point, anchor.point));
+        known.gapM = Math.min(known.gapM, known.apartM.at(-1));
+      }
+    }
+    return distances.filter(({ visit }) => !measured.has(visit));
+  }
+
   /** Each of the candidates that the day has room for, with the plan that would have it. */
   function* fitting(candidates) {
     if (isFull()) return;
@@ -154,16 +172,12 @@ export function withVisits(start, day, { visits, foodM, daysLeft }) {
   }
 
   function addNear(withinM, isWanted) {
-    const points = anchors().map(({ point }) => point);
     // An anchor on the other side of a journey says nothing of how far the day spreads.
     const isSpread = (metres) => metres > 2 * withinM && metres < 2 * WIDER * hopM;
     const worthAt = (visit, metres) => worthOf(visit) / (1 + (2 * Math.max(0, metres)) / hopM);
     const gapsM = new Map();
-    for (const visit of unused().filter(isWanted)) {
-      const apartM = points.map((other) => distanceM(visit.point, other));
-      const gapM = Math.min(...apartM);
-      if (gapM <= withinM && !apartM.some(isSpread)) gapsM.set(visit, gapM);
-    }
+    for (const { visit, apartM, gapM } of distancesOfUnused())
+      if (gapM <= withinM && isWanted(visit) && !apartM.some(isSpread)) gapsM.set(visit, gapM);
 
     const shortlist = [];
     for (const { visit, next } of fitting(bestFirst([...gapsM.keys()], (each) => worthAt(each, gapsM.get(each))))) {

@@ -1,4 +1,4 @@
-// Well-known sights that a draft leaves out unless they are among the trip's ideas. The lists are model-compiled.
+// Well-known sights, and places to eat, that a draft leaves out unless they are among the trip's ideas. The lists are model-compiled.
 
 // The point of going is to eat or drink gluten.
 const GLUTEN = [
@@ -12,3 +12,6 @@ const NIGHTLIFE = ['Red Light District', 'Reeperbahn', 'Patpong', 'Walking Stree
 const PART_OF_ANOTHER = ['Sistine Chapel'];
 
 export const UNSUITED_SIGHTS = new Set([...GLUTEN, ...NIGHTLIFE, ...PART_OF_ANOTHER]);
+
+/** A university's or a firm's canteen may be listed, but seldom serves visitors. */
+export const isCanteen = ({ name }) => /^mensa\b|\b(kantine|(staff|student|university) canteen)\b/i.test(name);

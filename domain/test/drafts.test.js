@@ -263,3 +263,23 @@ test('whatever is planned, a draft is repeatable, moves nothing, overlaps no boo
   };
   fc.assert(fc.property(world, check), { seed: 18, numRuns: 250 });
 });
+
+test('an idea of no known type is not proposed as a sight if its name is a restaurant’s or a hotel’s', () => {
+  const titles = ['Trattoria da Enzo', 'Hotel Artemide', 'B&B Roma', 'Keyhole', 'Pizza class', 'Hôtel de Ville'];
+  const ideas = titles.map((title, i) => idea(title, at(i / 10), { type: 'other' }));
+  assert.deepEqual(sightsOf(draft(tripOf({ ideas }))[0]).sort(), ['Hôtel de Ville', 'Keyhole', 'Pizza class']);
+});
+
+test('a university’s canteen is drafted only if it is an idea', () => {
+  const canteen = eatery('Mensa universitaria', at(0));
+  assert.deepEqual(mealsOf(draft(tripOf(), { eateries: [canteen] })[0]), []);
+  const ideas = [idea(canteen.name, at(0), { type: 'restaurant', placeId: canteen.id })];
+  const [day] = draft(tripOf({ ideas, places: { [canteen.id]: canteen } }), { eateries: [canteen] });
+  assert.equal(mealsOf(day)[0], canteen.name);
+});
+
+test('a day out of town has its dinner on the way back, and not at its lunch place again', () => {
+  const eateries = [eatery('By the ruins', at(20.2)), eatery('In town', at(0.5))];
+  const [day] = draft(tripOf({ ideas: [idea('Ruins', at(20))] }), { eateries });
+  assert.deepEqual(mealsOf(day), ['By the ruins', 'In town']);
+});

@@ -4,6 +4,7 @@ import { splitAddress } from '../../../../domain/geo/pastedText.js';
 import { distanceM, hasLocation } from '../../../../domain/geo/points.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { withChoice } from '../../../../domain/lists.js';
+import { typeOfName } from '../../../../domain/places/typeOfName.js';
 import { isSameVenue } from '../../../../domain/places/venues.js';
 import { webLink } from '../../../../domain/schemas/common.js';
 import { clip, foldText, wordsOf } from '../../../../domain/text.js';
@@ -180,7 +181,8 @@ async function createMatcher(server, trip, userId) {
     };
     const found = sure ? withChoice(item, sure) : item;
     const address = clip(row.address || found.address || '', LIMITS.address) || null;
-    return { ...found, address, type: row.type ?? found.type ?? 'other' };
+    const foundType = found.type === 'other' ? null : found.type;
+    return { ...found, address, type: row.type ?? foundType ?? typeOfName(found.title) ?? 'other' };
   };
 }
 

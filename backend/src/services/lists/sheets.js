@@ -1,4 +1,5 @@
 // Reads a spreadsheet, whose columns are known by their headings. Google Takeout's CSV is one.
+import { foldText } from '../../../../domain/text.js';
 import { isBlank, MOST_TITLE_ROWS, splitCsv } from '../tables.js';
 import { readLines } from './lines.js';
 import { columnNamed, ListProblem, oneLine, requireFewRows, rowOf } from './rows.js';
@@ -11,6 +12,11 @@ const HEADING_TESTS = [2, 1].map((fewest) => (cells) => {
   return columns.size >= fewest && (columns.has('name') || (columns.has('lat') && columns.has('lng')));
 });
 
+const TOTAL = /^(grand |sub ?)?(totals?|totale|totaal|sum|summe|gesamt(summe)?|suma|somme)$/;
+
+/** The sum under a budget's column. A filling station of that name has an address, a position or a link. */
+const isTotal = ({ title, address, point, link }) => TOTAL.test(foldText(title)) && !address && !point && !link;
+
 function rowsUnder(table, isHeadingRow) {
   const first = table.findIndex(isHeadingRow);
   const columns = columnsOf(table[first]);
@@ -22,7 +28,8 @@ function rowsUnder(table, isHeadingRow) {
   return filled.flatMap(([i, cells]) => {
     // An unquoted comma moves every later cell into the wrong column.
     if (!isBlank(cells.slice(columns.length))) throw new ListProblem('extraCells', { row: i + 1 });
-    return rowOf(cells.map((cell, column) => [columns[column], cell])) ?? [];
+    const row = rowOf(cells.map((cell, column) => [columns[column], cell]));
+    return row && !isTotal(row) ? row : [];
   });
 }
 

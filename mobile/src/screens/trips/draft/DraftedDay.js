@@ -44,7 +44,7 @@ export function DraftedDay({ trip, day, drafted, selectedId, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const stops = stopsOfDay(trip.stops, day.id);
-  const hasOnlyMeals = stops.length > 0 && stops.every(({ meal }) => meal);
+  const hasNoSights = stops.every(({ meal, type }) => meal || type === 'lodging');
   return (
     <Stack gap="sm">
       {stops.map((stop, i) => (
@@ -70,7 +70,7 @@ export function DraftedDay({ trip, day, drafted, selectedId, onSelect }) {
             message={t(`drafts.whyOpen.${reason}`)}
           />
         ))}
-      {hasOnlyMeals && <Notice icon={Landmark} message={t('drafts.noSights')} />}
+      {hasNoSights && <Notice icon={Landmark} message={t('drafts.noSights')} />}
     </Stack>
   );
 }
