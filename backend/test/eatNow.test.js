@@ -7,6 +7,8 @@ import { openStatus } from '../../domain/places/openNow.js';
 import { localTimeAt } from '../../domain/localTime.js';
 import { insertPlaces } from '../src/models/places.js';
 import { possiblyOpen, withHoursNow } from '../src/services/places/hoursNow.js';
+import { withHours } from '../src/services/places/openingHours.js';
+import { plainWeek } from '../src/services/places/weeklyHours.js';
 import { createTrip, startApi } from './support/api.js';
 import { addTruckStop, assertRefused, namesNear, PANTHEON } from './support/places.js';
 
@@ -69,6 +71,38 @@ test('an open place is found behind sixty nearer ones that are shut, by Eat now 
   const user = await api.user();
   assert.deepEqual((await offeredTo(user)).open, ['Lunch']);
   assert.deepEqual(await namesNear(user, { openNow: true, limit: 5 }), ['Lunch']);
+});
+
+test('places that are shut on this weekday do not crowd out one that is open', async (t) => {
+  const api = await startApi(t);
+  const shut = Array.from({ length: 60 }, (_, i) => ({ name: `Shut ${i}`, openingHours: 'Th-Tu 12:00-15:00' }));
+  await list(api.db, [...shut, { name: 'Lunch', openingHours: '12:00-15:00' }]);
+  assert.deepEqual((await offeredTo(await api.user())).open, ['Lunch']);
+});
+
+test('plain weekly hours are read just as the library reads them', async (t) => {
+  const { db, server } = await startApi(t, { starterPlaces: true });
+  const stored = await db.selectFrom('places').select('openingHours').distinct().execute();
+  const edges = [
+    ...[
+      'Mo 00:00-00:00',
+      'Mo 10:00-10:00',
+      'Fr-Mo 18:00-00:00',
+      'Mo-Su 08:00-09:00; Mo 10:00-11:00, Tu 12:00-13:00',
+      'Mo-Mo 09:00-10:00',
+      '22:00-02:00',
+    ],
+    ...['Mo 14:00-16:00,09:00-15:00,16:00-17:00', 'Mo-We 09:00-12:00, We,Th 11:00-13:00; Tu off; Mo 20:00-01:00'],
+  ];
+  const texts = [...edges, ...stored.map(({ openingHours }) => openingHours ?? '')].filter(plainWeek);
+  assert.ok(texts.length > 900);
+  const read = async (ending) => {
+    const places = texts.map((text) => ({ openingHours: text + ending }));
+    const withWeek = await withHours(server, places, { from: '2030-05-01', dayCount: 7 });
+    return withWeek.map(({ hours }, i) => [texts[i], hours]);
+  };
+  // A rule for a day long past changes nothing, but only the library can read it.
+  assert.deepEqual(await read(''), await read('; 2001 Jan 01 off'));
 });
 
 test('the quick look at hours never drops a starter listing that is open', async (t) => {

@@ -6,15 +6,15 @@ import { isRuledOut } from '../../../domain/places/visits.js';
 import { findDedicatedEateries, findEateries } from '../models/dining.js';
 import { nearestFirst, searchPlaces } from '../models/placeSearch.js';
 import { listUpcomingTruckStops } from '../models/truckStops.js';
-import { possiblyOpen, withHoursNow } from '../services/places/hoursNow.js';
+import { readUntilOpen, withHoursNow } from '../services/places/hoursNow.js';
 import { travellerOf } from '../services/places/marks.js';
 import { presentPlace, presentTruckStop } from '../views/places.view.js';
 
-// Of each kind: how many of the nearest are `lookedAt`, and how many are given `withHours` listed and `withoutHours`.
-// Reading a place's hours takes about a millisecond, which is most of a request.
-const EATERIES = { lookedAt: 80, withHours: 16, withoutHours: 8 };
-const DEDICATED = { lookedAt: 8, withHours: 2, withoutHours: 2 };
-const GROCERIES = { lookedAt: 12, withHours: 3, withoutHours: 3 };
+// Of each kind: how many of the nearest are `lookedAt`, and how many are given that are `open`. As many `others` are
+// given that open soon, and as many again whose hours are unknown.
+const EATERIES = { lookedAt: 80, open: 20, others: 8 };
+const DEDICATED = { lookedAt: 8, open: 2, others: 2 };
+const GROCERIES = { lookedAt: 12, open: 3, others: 3 };
 const TRUCKS = 10;
 
 const findGroceries = (db, search) => searchPlaces(db, { ...search, types: ['grocery'], gfLevels: LISTED_LEVELS });
@@ -26,30 +26,37 @@ async function trucksServing({ db, user, query, now, at }) {
   return serving.map((row) => presentTruckStop(row, user));
 }
 
+async function worthOffering(context, places, { open, others }) {
+  const { near } = context.query;
+  const read = await readUntilOpen(context, places, { near, limit: open, withinMin: OPENS_SOON_MIN });
+  const withStatus = (isWanted) => read.filter(({ status }) => isWanted(status)).map(({ place }) => place);
+  const unlisted = places.filter((place) => !place.openingHours).slice(0, others);
+  const unsure = withStatus(({ state }) => state !== 'open' && state !== 'closed');
+  return [
+    ...withStatus(({ state }) => state === 'open'),
+    ...withStatus(({ opensInMin }) => opensInMin <= OPENS_SOON_MIN).slice(0, others),
+    ...[...unsure, ...(await withHoursNow(context, unlisted, near))].sort(nearestFirst).slice(0, others),
+  ];
+}
+
 /** The phone ranks these itself, since it tells the server its position only to about a kilometre. */
 export async function list(context) {
-  const { db, user, query, now } = context;
-  const { near } = query;
+  const { db, user, query } = context;
   const traveller = await travellerOf(context);
 
-  async function candidates(find, { lookedAt, withHours, withoutHours }) {
-    const nearest = await find(db, { near, userId: user.id, radiusM: DINING_REACH_M, limit: lookedAt });
-    const offered = nearest.filter((place) => !isRuledOut(place, traveller));
-    return [
-      ...possiblyOpen(offered, now, OPENS_SOON_MIN).slice(0, withHours),
-      ...offered.filter((place) => !place.openingHours).slice(0, withoutHours),
-    ];
+  async function candidates(find, counts) {
+    const search = { near: query.near, userId: user.id, radiusM: DINING_REACH_M, limit: counts.lookedAt };
+    const offered = (await find(db, search)).map(presentPlace).filter((place) => !isRuledOut(place, traveller));
+    return worthOffering(context, offered, counts);
   }
-  const readHours = (places) => withHoursNow(context, places.map(presentPlace), near);
 
-  const eateries = await candidates(findEateries, EATERIES);
-  const isNew = (place) => !eateries.some(({ id }) => id === place.id);
   // Hours are read in another thread, so the other searches run meanwhile.
-  const [truckStops, ...places] = await Promise.all([
+  const [truckStops, ...found] = await Promise.all([
     trucksServing(context),
-    readHours(eateries),
-    candidates(findDedicatedEateries, DEDICATED).then((dedicated) => readHours(dedicated.filter(isNew))),
-    candidates(findGroceries, GROCERIES).then(readHours),
+    candidates(findEateries, EATERIES),
+    candidates(findDedicatedEateries, DEDICATED),
+    candidates(findGroceries, GROCERIES),
   ]);
-  return { items: places.flat().sort(nearestFirst), next: null, truckStops };
+  const places = new Map(found.flat().map((place) => [place.id, place]));
+  return { items: [...places.values()].sort(nearestFirst), next: null, truckStops };
 }

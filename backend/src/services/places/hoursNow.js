@@ -12,7 +12,7 @@ import { withHours } from './openingHours.js';
 
 // Tonight's closing time may fall tomorrow.
 const TODAY_AND_TOMORROW = 2;
-const READ_AT_A_TIME = 50;
+const READ_AT_A_TIME = 25;
 
 // Places within a kilometre of each other share a look-up.
 const zones = new LRUCache({ max: 5000, memoMethod: (_key, _stale, { context }) => zoneAt(context) });
@@ -48,8 +48,8 @@ function namesTimeNear(text, time, withinMin) {
 }
 
 /**
- * The places whose hours could have them open now or within `withinMin` minutes. Reading hours properly takes a
- * millisecond a place, and late at night this spares nearly all of it. It never decides that a place is open.
+ * The places whose hours could have them open now or within `withinMin` minutes. Reading hours properly takes
+ * far longer, and late at night this spares nearly all of it. It never decides that a place is open.
  */
 export function possiblyOpen(places, nowMs, withinMin = 0) {
   const clockIn = clocksAt(nowMs);
@@ -58,14 +58,26 @@ export function possiblyOpen(places, nowMs, withinMin = 0) {
   );
 }
 
-/** The first `limit` of `places` that are listed as open now, as `withHoursNow` gives them. */
-export async function firstOpenNow(context, places, { near, limit }) {
+/**
+ * Reads the hours of `places` in order, until `limit` of them are listed as open now. Gives those that it read, as
+ * `withHoursNow` does, each as `{ place, status }`. It skips those that cannot open within `withinMin` minutes.
+ */
+export async function readUntilOpen(context, places, { near, limit, withinMin }) {
   const clockIn = clocksAt(context.now);
-  const open = [];
-  for (const chunk of inChunks(possiblyOpen(places, context.now), READ_AT_A_TIME)) {
-    const read = await withHoursNow(context, chunk, near);
-    open.push(...read.filter(({ hours, timeZone }) => openStatus(hours, clockIn(timeZone)).state === 'open'));
-    if (open.length >= limit) break;
+  const read = [];
+  let openCount = 0;
+  for (const chunk of inChunks(possiblyOpen(places, context.now, withinMin), READ_AT_A_TIME)) {
+    for (const place of await withHoursNow(context, chunk, near)) {
+      const status = openStatus(place.hours, clockIn(place.timeZone));
+      read.push({ place, status });
+      if (status.state === 'open' && (openCount += 1) === limit) return read;
+    }
   }
-  return open.slice(0, limit);
+  return read;
 }
+
+/** The first `limit` of `places` that are listed as open now. */
+export const firstOpenNow = async (context, places, search) =>
+  (await readUntilOpen(context, places, search))
+    .filter(({ status }) => status.state === 'open')
+    .map(({ place }) => place);

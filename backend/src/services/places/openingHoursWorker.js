@@ -3,6 +3,7 @@ import { DAY_MS } from '../../../../domain/dates.js';
 import { packHours } from '../../../../domain/places/openingHours.js';
 import { splitAtMidnight, withSmallHours } from './lateHours.js';
 import { unclearMarker, withTimelessRulesUnknown } from './unclearHours.js';
+import { plainWeek } from './weeklyHours.js';
 
 // opening_hours counts in the process's own zone, where summer time skips or repeats an hour. Listed hours are
 // wall-clock text, so in this thread local time is UTC.
@@ -64,21 +65,28 @@ function spansOfDay(schedule, dayMs) {
     .map(([opens, closes, unsure]) => [clock(opens), clock(closes), ...(unsure ? [true] : [])]);
 }
 
+const weekdayOf = (dayMs) => new Date(dayMs).getUTCDay();
+
+/** A function that gives a listing's spans on the day that starts at `dayMs`. */
+function readerOf(text, country) {
+  const week = plainWeek(text);
+  if (week) return (dayMs) => week[weekdayOf(dayMs)];
+  const schedule = parsed.memo(country + text, { context: { text, country } });
+  return (dayMs) => spansOfDay(schedule, dayMs);
+}
+
 function readHours(text, { from, dayCount, countryCode }) {
   if (NOT_BY_THE_CLOCK.test(text) || !NAMES_HOURS.test(text)) return null;
   try {
     const country = (countryCode ?? 'ZZ').toLowerCase();
-    const spansOf = (part, day) =>
-      spansOfDay(parsed.memo(country + part, { context: { text: part, country } }), Date.parse(from) + day * DAY_MS);
     const { untilMidnight, afterMidnight } = splitAtMidnight(withTimelessRulesUnknown(text));
+    const spansOn = readerOf(untilMidnight, country);
+    const smallHoursAfter = afterMidnight ? readerOf(afterMidnight, country) : () => [];
     const markUnclear = unclearMarker(untilMidnight);
-    const weekdayOf = (day) => new Date(Date.parse(from) + day * DAY_MS).getUTCDay();
-    const spansByDay = Array.from({ length: dayCount }, (_, day) =>
-      withSmallHours(
-        markUnclear(spansOf(untilMidnight, day), weekdayOf(day)),
-        afterMidnight ? spansOf(afterMidnight, day - 1) : [],
-      ),
-    );
+    const spansByDay = Array.from({ length: dayCount }, (_, day) => {
+      const dayMs = Date.parse(from) + day * DAY_MS;
+      return withSmallHours(markUnclear(spansOn(dayMs), weekdayOf(dayMs)), smallHoursAfter(dayMs - DAY_MS));
+    });
     return packHours(from, spansByDay);
   } catch {
     // Mappers' typing mistakes are common, and are shown as "hours unknown".

@@ -1,31 +1,6 @@
 // By the letter of the format, a later rule replaces an earlier one for the days that they share. Mappers often mean
 // both, as in "Su-Fr 12:00-15:30; Mo-Sa 19:00-22:00". Where the two readings differ, the hours are unclear.
-const WEEKDAYS = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
-const DAY = '(?:Su|Mo|Tu|We|Th|Fr|Sa|PH)';
-const RANGE = '\\d\\d?:\\d\\d *- *\\d\\d?:\\d\\d';
-const DAYS_AND_HOURS = new RegExp(`(${DAY}(?: *[-,] *${DAY})*)? *(off|closed|${RANGE}(?: *, *${RANGE})*)`, 'g');
-
-function weekdaysIn(text = 'Su-Sa') {
-  return text.split(',').flatMap((part) => {
-    const [first, last = first] = part.split('-').map((name) => WEEKDAYS.indexOf(name.trim()));
-    return first === -1 ? [] : Array.from({ length: ((last - first + 7) % 7) + 1 }, (_, i) => (first + i) % 7);
-  });
-}
-
-/** A rule as a Map from weekday to spans, or null if it says more than weekdays and times. */
-function weeklyRule(text) {
-  if (/[^\s,]/.test(text.replace(DAYS_AND_HOURS, ''))) return null;
-  const rule = new Map();
-  for (const [, days, hours] of text.matchAll(DAYS_AND_HOURS)) {
-    // In "12:00-13:00 off", the word belongs to the times before it.
-    if (!days && rule.size > 0) return null;
-    const spans = (hours.match(new RegExp(RANGE, 'g')) ?? [])
-      .map((range) => range.split('-').map((time) => time.trim().padStart(5, '0')))
-      .map(([opens, closes]) => [opens, closes === '00:00' ? '24:00' : closes]);
-    for (const weekday of weekdaysIn(days)) rule.set(weekday, [...(rule.get(weekday) ?? []), ...spans]);
-  }
-  return rule;
-}
+import { weeklyRule } from './weeklyHours.js';
 
 /** The parts of `spans` that none of `others` covers. */
 const without = (spans, others) =>
@@ -56,7 +31,7 @@ function disputedSpans(earlier, later, weekday) {
 /** For a listing with no range past midnight, a function that marks the unclear parts of one weekday's spans. */
 export function unclearMarker(text) {
   const rules = text.split(';').map(weeklyRule).filter(Boolean);
-  const weeks = WEEKDAYS.map((_, weekday) => {
+  const weeks = Array.from({ length: 7 }, (_, weekday) => {
     const ofDay = rules.filter((rule) => rule.has(weekday));
     const last = ofDay.at(-1);
     const disputed = ofDay.slice(0, -1).flatMap((earlier) => disputedSpans(earlier, last, weekday));
