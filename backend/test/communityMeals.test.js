@@ -44,9 +44,10 @@ async function setUpReports(t) {
 }
 
 test('the author’s report shows without its date or comment, and follows every change at once', async (t) => {
-  const { api, owner, reader, trip, place, own, shown, change } = await setUpReports(t);
+  const { api, owner, reader, trip, path, place, own, shown, change } = await setUpReports(t);
   const answers = { separateFryer: false, separatePrep: null, staffKnew: null };
   assert.deepEqual(await shown(), { [place.id]: { outcome: 'ill', ...answers } });
+  assert.doesNotMatch((await api.anonymous.raw.get(path)).text, /2020-05|With Ben/);
 
   await report(owner, place, 'fine');
   assert.equal((await shown())[place.id].outcome, 'fine');

@@ -2,6 +2,7 @@ import { cardOf, presentCard } from '../../../domain/community/card.js';
 import { diningPlaceIds } from '../../../domain/community/mealCover.js';
 import { mealReportsOf } from '../../../domain/community/mealReports.js';
 import { itineraryOf, placeIdsOfSnapshot } from '../../../domain/community/publishing.js';
+import { NO_VISITS, reportTotal } from '../../../domain/places/visits.js';
 import { ApiError, unavailable } from '../http/errors.js';
 import { publicOrigin } from '../http/respond.js';
 import { findPlaceLevels, findPublicPlaces, findPublished, listCards } from '../models/publications.js';
@@ -56,11 +57,15 @@ async function presentMealReports(db, { tripId, reportsBy }, places) {
 export async function presentSnapshot(db, { snapshot, ...publication }) {
   const places = await findPublicPlaces(db, placeIdsOfSnapshot(snapshot));
   const shownPlaces = Object.values(places).map(publicPlace);
+  const mealReports = await presentMealReports(db, publication, shownPlaces);
+  // Where the author's report is the only one, the venue's counts would add nothing but its month and year.
+  for (const place of shownPlaces)
+    if (mealReports[place.id] && reportTotal(place.visits) === 1) place.visits = NO_VISITS;
   return {
     ...presentCard(cardOf(snapshot), places),
     ...itineraryOf(snapshot),
     places: Object.fromEntries(shownPlaces.map((place) => [place.id, place])),
-    mealReports: await presentMealReports(db, publication, shownPlaces),
+    mealReports,
   };
 }
 

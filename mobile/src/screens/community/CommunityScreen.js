@@ -91,7 +91,6 @@ export default function CommunityScreen({ navigation, route }) {
   const header = (
     <Stack gap="xs">
       <PillChoice
-        wrap
         label={t('community.feed.sort')}
         options={FEED_SORTS.map((value) => ({ value, title: t(`community.feed.sorts.${value}`) }))}
         value={order.sort}

@@ -1,6 +1,7 @@
 import { QUESTIONS } from '../../../../domain/places/visits.js';
 import { Card, Notice, SwitchRow, Text } from '../../components';
 import { useTranslation } from '../../i18n';
+import { space } from '../../theme';
 import { CircleCheck, CircleOff, TriangleAlert, Utensils } from '../../theme/icons';
 
 const LOOKS = {
@@ -17,7 +18,7 @@ export function MealReport({ report }) {
   );
   const outcome = t(`community.meals.${report.outcome}`);
   const words = answers.length > 0 ? { title: outcome, message: answers.join(' · ') } : { message: outcome };
-  return <Notice {...LOOKS[report.outcome]} {...words} />;
+  return <Notice {...LOOKS[report.outcome]} {...words} style={{ marginTop: space.xs }} />;
 }
 
 /** The author's choice. `count` is how many of their reports it would show now. */

@@ -3,10 +3,10 @@ import { isActivity } from '../../../../../domain/drafts/emptyDays.js';
 import { routeOf } from '../../../../../domain/trips/dayCity.js';
 import { can } from '../../../../../domain/trips/members.js';
 import { useCommunityStrip } from '../../../api/community';
-import { Card, ListRow, Text } from '../../../components';
+import { Card, Icon, ListRow, Text } from '../../../components';
 import { useTranslation } from '../../../i18n';
 import { space } from '../../../theme';
-import { Route } from '../../../theme/icons';
+import { ChevronRight, Route } from '../../../theme/icons';
 
 const MOST_CITIES = 6;
 
@@ -17,8 +17,8 @@ function CityOffer({ city }) {
   if (trips.length === 0) return null;
   const title = t('community.offer', { city: city.name });
   return (
-    <Card style={{ marginBottom: space.sm }}>
-      <ListRow icon={Route} title={title} onPress={() => navigation.navigate('Community', { cityId: city.id })}>
+    <Card style={{ marginBottom: space.sm }} onPress={() => navigation.navigate('Community', { cityId: city.id })}>
+      <ListRow icon={Route} title={title} end={<Icon glyph={ChevronRight} tone="muted" />}>
         <Text variant="meta" numberOfLines={2}>
           {trips.map((trip) => trip.title).join(' · ')}
         </Text>
