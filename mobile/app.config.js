@@ -1,4 +1,5 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+const { withLanguages } = require('./languages.config.js');
 
 const server = process.env.EXPO_PUBLIC_SERVER_URL;
 const LINKED_PATHS = ['/join', '/community'];
@@ -30,4 +31,4 @@ function withServerLinks(config) {
   };
 }
 
-module.exports = ({ config }) => withRoomForTrips(withServerLinks(config));
+module.exports = ({ config }) => withRoomForTrips(withServerLinks(withLanguages(config)));

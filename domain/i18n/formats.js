@@ -19,7 +19,12 @@ function dateFormats({ t, language, uses12Hours }) {
   const shortDay = (date) => dateText(date, 'shortDay');
   const fullDate = (date) => dateText(date, 'fullDate');
   const dayText = (date) => (date.slice(0, 4) === deviceDate(new Date()).slice(0, 4) ? shortDay(date) : fullDate(date));
-  const clockText = (time) => (uses12Hours() ? written(`2000-01-01T${time}`, 'h:mm\u00a0A') : time);
+  /** A stop may have no time, which stays as it is. */
+  const clockText = (time) => (time && uses12Hours() ? written(`2000-01-01T${time}`, 'h:mm\u00a0A') : time);
+
+  /** An instant, on the device's own clock. */
+  const momentText = (instant) =>
+    `${dateText(deviceDate(instant), 'dayAndMonth')}, ${clockText(dayjs(instant).format('HH:mm'))}`;
 
   function dateRangeText({ startDate, endDate }) {
     const end = fullDate(endDate);
@@ -41,7 +46,7 @@ function dateFormats({ t, language, uses12Hours }) {
 
   const monthName = (month) => written(Date.UTC(2000, month - 1), 'MMMM');
 
-  return { dateText, shortDay, fullDate, monthName, dateRangeText, clockText, timesText };
+  return { dateText, shortDay, fullDate, monthName, dateRangeText, clockText, momentText, timesText };
 }
 
 function distanceFormats({ t, language, usesMiles }) {

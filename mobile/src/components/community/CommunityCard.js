@@ -1,14 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../../domain/dates.js';
 import { routeNames } from '../../../../domain/trips/dayCity.js';
 import { Badge, Card, Meta, Row, Stack, Text } from '..';
 import { useTranslation } from '../../i18n';
-import { routeText } from '../../i18n/route';
+import { monthName, routeText } from '../../i18n/format';
 import { radius, space } from '../../theme';
 import { CopyPlus, MapPin, Utensils, WheatOff } from '../../theme/icons';
 import { MapCover } from '../trips/MapCover';
-
-const monthName = (month) => formatDate(Date.UTC(2000, month - 1), 'MMMM');
 
 /** A published trip at a glance. With `onPress` it is a list's entry, and long text is cut short. */
 export function CommunityCard({ trip, onPress, compact, style }) {

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { formatDate } from '../../../../domain/dates.js';
 import { repeatsText } from '../../../../domain/events/wording.js';
 import { datePart } from '../../../../domain/localTime.js';
 import { useTranslation } from '../../i18n';
-import { timesText } from '../../i18n/format';
+import { dateText, timesText } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../theme';
 import { Clock, MapPin, RefreshCw } from '../../theme/icons';
 import { Badge, Card, Meta, Row, Stack, Text } from '..';
@@ -32,9 +31,9 @@ export function EventCard({ event }) {
     <Card onPress={() => navigation.navigate('Event', { eventId: event.id })}>
       <Row gap="md" style={styles.row}>
         <View aria-hidden style={styles.date}>
-          <Text variant="kicker">{formatDate(date, 'MMM')}</Text>
+          <Text variant="kicker">{dateText(date, 'month')}</Text>
           <Text variant="strong" tone="brown" style={styles.day}>
-            {formatDate(date, 'D')}
+            {Number(date.slice(8))}
           </Text>
         </View>
         <Stack grow gap="xs">

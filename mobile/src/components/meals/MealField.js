@@ -1,5 +1,6 @@
 import { isOddTimeFor, mealInTrip, STOP_MEALS } from '../../../../domain/meals/guess.js';
 import { useTranslation } from '../../i18n';
+import { clockText } from '../../i18n/format';
 import { Labelled, PillChoice, Text } from '../index';
 
 const NONE = 'none';
@@ -23,7 +24,7 @@ export function MealField({ trip, stop, place, value, onChange }) {
       />
       {isOddTimeFor(meal, stop.time) && (
         <Text variant="meta" tone="warning">
-          {t('meals.field.oddTime', { time: stop.time, meal: t(`meals.names.${meal}`) })}
+          {t('meals.field.oddTime', { time: clockText(stop.time), meal: t(`meals.names.${meal}`) })}
         </Text>
       )}
     </Labelled>

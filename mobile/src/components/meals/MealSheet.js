@@ -5,7 +5,7 @@ import { ListRow, SafetyNotice, Sheet, StopMarker, SwitchRow, toastError } from 
 import { StopClaim } from '../trips/StopSummary';
 import { StopWarning } from '../trips/StopWarning';
 import { useTranslation } from '../../i18n';
-import { shortDay } from '../../i18n/format';
+import { clockText, shortDay } from '../../i18n/format';
 import { tripActions } from '../../sync';
 import { CookingPot } from '../../theme/icons';
 import { GroceriesBefore, JourneyMeal, StayBreakfast } from './MealAway';
@@ -28,7 +28,7 @@ export function MealSheet({ trip, day, stops, check: { meal, state, stop, stay, 
 
   return (
     <Sheet
-      kicker={[shortDay(day.date), time].filter(Boolean).join(' · ')}
+      kicker={[shortDay(day.date), clockText(time)].filter(Boolean).join(' · ')}
       title={t(`meals.names.${meal}`)}
       onClose={onClose}
     >

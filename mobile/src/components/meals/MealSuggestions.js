@@ -8,7 +8,7 @@ import { useDiningGuide, useMealCandidates } from '../../api/meals';
 import { useTraveller } from '../../api/visits';
 import { LoadFailure, Loading, Meta, Notice, Text, toastError, toastWithUndo } from '..';
 import { i18n, useTranslation } from '../../i18n';
-import { distanceText } from '../../i18n/format';
+import { clockText, distanceText } from '../../i18n/format';
 import { tripActions } from '../../sync';
 import { WifiOff } from '../../theme/icons';
 import { NoPlaceKnown, PlaceOption } from './PlaceOption';
@@ -18,7 +18,7 @@ const NO_DETOUR_M = 50;
 async function addMeal(trip, day, { meal, time, position }, place) {
   const fields = { ...stopFieldsFromPlace(place), dayId: day.id, time, meal, orderIndex: position };
   const { undo } = await tripActions.addToDay(trip.id, fields, { place });
-  toastWithUndo(i18n.t('meals.added', { name: place.name, time }), undo);
+  toastWithUndo(i18n.t('meals.added', { name: place.name, time: clockText(time) }), undo);
 }
 
 function distanceOf(option, isTravelling) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n';
-import { shortDay } from '../../i18n/format';
+import { clockText, shortDay } from '../../i18n/format';
 import { themedStyles } from '../../theme';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -12,7 +12,7 @@ function End({ time, place, isArrival }) {
       <View style={[styles.dot, isArrival && styles.filled]} />
       {time ? (
         <Text variant="label" style={styles.time}>
-          {time}
+          {clockText(time)}
         </Text>
       ) : null}
       <Text variant="meta" tone="text" style={styles.place}>

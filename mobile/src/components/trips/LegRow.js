@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { pointText } from '../../../../domain/geo/points.js';
 import { useTranslation } from '../../i18n';
-import { legText } from '../../i18n/travelText';
+import { legText } from '../../i18n/format';
 import { space, TARGET } from '../../theme';
 import { MoveDown, Navigation } from '../../theme/icons';
 import { DriveFood } from '../meals/DriveFood';

@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { useTranslation } from '../../i18n';
-import { fullDate } from '../../i18n/format';
+import { deviceClock, useTranslation } from '../../i18n';
+import { clockText, fullDate } from '../../i18n/format';
 import { useTheme } from '../../theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -22,12 +22,12 @@ const MODES = {
   time: {
     pattern: 'HH:mm',
     toDate: (value) => dayjs(`2000-01-15T${value || '12:00'}`).toDate(),
-    show: (value) => value,
+    show: clockText,
   },
 };
 
 export function MomentInput({ mode, label, value, onChange, error, style }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useFieldStyles();
   const { name: themeName } = useTheme();
   const [draft, setDraft] = useState(null);
@@ -37,7 +37,12 @@ export function MomentInput({ mode, label, value, onChange, error, style }) {
   function open() {
     Keyboard.dismiss();
     if (Platform.OS === 'android')
-      DateTimePickerAndroid.open({ mode, value: toDate(value), onValueChange: (_event, date) => choose(date) });
+      DateTimePickerAndroid.open({
+        mode,
+        is24Hour: !deviceClock.uses12Hours,
+        value: toDate(value),
+        onValueChange: (_event, date) => choose(date),
+      });
     else setDraft(toDate(value));
   }
 
@@ -62,6 +67,7 @@ export function MomentInput({ mode, label, value, onChange, error, style }) {
             mode={mode}
             value={draft}
             display={mode === 'date' ? 'inline' : 'spinner'}
+            locale={mode === 'date' ? i18n.resolvedLanguage : undefined}
             themeVariant={themeName}
             onValueChange={(_event, date) => setDraft(date)}
             style={{ alignSelf: 'center' }}

@@ -1,4 +1,5 @@
 import { Avatar, Card, ListRow, Page, PillChoice, RoundButton, Text } from '../../components';
+import { LanguageChoice } from '../../components/ui/LanguageChoice';
 import { useTranslation } from '../../i18n';
 import { UNIT_CHOICES, useUnitChoice } from '../../i18n/units';
 import { useUser } from '../../store/session';
@@ -71,6 +72,7 @@ export default function ProfileScreen({ navigation }) {
         {user.isModerator && link('Moderation', Shield)}
       </Card>
       <Card>
+        <LanguageChoice />
         <Text variant="strong">{t('account.theme.title')}</Text>
         <PillChoice
           wrap

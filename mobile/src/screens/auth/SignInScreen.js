@@ -1,6 +1,7 @@
 import { credentials } from '../../../../domain/schemas/auth.js';
 import { signIn } from '../../api/account';
 import { Button, Notice, TextField } from '../../components';
+import { LanguageButton } from '../../components/ui/LanguageChoice';
 import { useForm } from '../../hooks/useForm';
 import { useTranslation } from '../../i18n';
 import { useSession } from '../../store/session';
@@ -30,6 +31,7 @@ export default function SignInScreen({ navigation }) {
       <Button title={t('auth.signIn')} busy={form.busy} onPress={form.submit} />
       <Button title={t('auth.toRegister')} kind="soft" onPress={() => navigation.navigate('Register')} />
       <Button title={t('auth.forgotten')} kind="plain" onPress={() => navigation.navigate('Recover')} />
+      <LanguageButton />
     </Welcome>
   );
 }

@@ -24,7 +24,7 @@ import { ReportButton } from '../../components/community/ReportButton';
 import { DayPills } from '../../components/trips/DayPills';
 import { TripMap } from '../../components/trips/TripMap';
 import { useTranslation } from '../../i18n';
-import { routeText } from '../../i18n/route';
+import { routeText } from '../../i18n/format';
 import { useUser } from '../../store/session';
 import { radius, space } from '../../theme';
 import { CalendarPlus, CopyPlus, EyeOff, List, Map as MapIcon, MapPinOff, Share2 } from '../../theme/icons';

@@ -4,7 +4,7 @@ import { can } from '../../../../domain/trips/members.js';
 import { Button, ListRow, Sheet, toast, toastError, toastWithUndo } from '../../components';
 import { asksForReport } from '../../components/visits/venues';
 import { i18n, useTranslation } from '../../i18n';
-import { shortDay } from '../../i18n/format';
+import { clockText, shortDay } from '../../i18n/format';
 import { readTrip, tripActions, useSync, useTrip, useTripCards } from '../../sync';
 import { Circle, CircleCheck } from '../../theme/icons';
 
@@ -38,7 +38,7 @@ export const visitText = ({ stop, day, dayNumber }) =>
   [
     i18n.t('explore.visits.day', { number: dayNumber }),
     shortDay(day.date),
-    stop.time,
+    clockText(stop.time),
     stop.visited && i18n.t('explore.visits.visited'),
   ]
     .filter(Boolean)

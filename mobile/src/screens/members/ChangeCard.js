@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import { can } from '../../../../domain/trips/members.js';
 import { bringBackStop } from '../../api/members';
 import { Avatar, Button, Card, IconTile, Row, Stack, Text, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
+import { momentText } from '../../i18n/format';
 import { useUser } from '../../store/session';
 import { tripActions } from '../../sync';
 import { stopIn } from '../../sync/actions';
@@ -77,7 +77,7 @@ export function ChangeCard({ change, trip }) {
         )}
         <Stack grow gap="none">
           <Text variant="strong">{sentence}</Text>
-          <Text variant="meta">{[dayjs(change.createdAt).format('D MMM, HH:mm'), ...fields].join(' · ')}</Text>
+          <Text variant="meta">{[momentText(change.createdAt), ...fields].join(' · ')}</Text>
         </Stack>
       </Row>
       {change.kind === 'stop_removed' && <BringBack change={change} trip={trip} />}

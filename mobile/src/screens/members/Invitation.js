@@ -19,8 +19,7 @@ import {
   toastError,
 } from '../../components';
 import { useTranslation } from '../../i18n';
-import { dateRangeText } from '../../i18n/format';
-import { routeText } from '../../i18n/route';
+import { dateRangeText, routeText } from '../../i18n/format';
 import { openTrip } from '../../navigation/actions';
 import { linkToInstalledApp } from '../../services/installedApp';
 import { holdInvite, releaseInvite } from '../../store/heldInvite';

@@ -1,6 +1,7 @@
-import { deviceDate, formatDate } from '../../../../domain/dates.js';
+import { deviceDate } from '../../../../domain/dates.js';
 import { Avatar, Badge, Icon, IconTile, Row, Stack, Text, Touchable } from '../../components';
 import { i18n } from '../../i18n';
+import { dateText } from '../../i18n/format';
 import { ChevronRight, Link, Mail } from '../../theme/icons';
 import { hasExpired } from '../../api/members';
 
@@ -8,7 +9,7 @@ const ROLE_BADGES = { owner: 'brown', editor: 'soft', viewer: 'neutral' };
 
 export const expiryText = (invite) =>
   i18n.t(hasExpired(invite) ? 'members.invite.expiredOn' : 'members.invite.expiresOn', {
-    date: formatDate(deviceDate(invite.inviteExpiresAt), 'D MMM'),
+    date: dateText(deviceDate(invite.inviteExpiresAt), 'dayAndMonth'),
   });
 
 function describe(member, isSelf) {

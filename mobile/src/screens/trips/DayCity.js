@@ -1,7 +1,7 @@
 import { citiesOfDays, hasCityDays } from '../../../../domain/trips/dayCity.js';
 import { Text } from '../../components';
 import { useTranslation } from '../../i18n';
-import { routeText } from '../../i18n/route';
+import { routeText } from '../../i18n/format';
 import { useShownTrip } from './shownTrip';
 
 /** "Day 2", or where days name their cities "Day 2 · Rome", and on a day of travel "Day 5 · Rome → Florence". */

@@ -2,16 +2,17 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { addDays, deviceDate, formatDate, tripLength } from '../../../../domain/dates.js';
 import { Card, RoundButton, Row, Text, Touchable } from '../../components';
-import { i18n, useTranslation } from '../../i18n';
+import { deviceClock, i18n, useTranslation } from '../../i18n';
+import { dateText } from '../../i18n/format';
 import { radius, space, TARGET, themedStyles } from '../../theme';
 import { ChevronLeft, ChevronRight } from '../../theme/icons';
 
 const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
 
-/** The dates of the Monday-to-Sunday weeks that a month touches. */
+/** The dates of the weeks that a month touches. A week starts on the day that the device is set to. */
 function weeksOf(month) {
-  const monday = addDays(month, -((Number(formatDate(month, 'd')) + 6) % 7));
-  return Array.from({ length: 42 }, (_, i) => addDays(monday, i)).filter(
+  const first = addDays(month, -((Number(formatDate(month, 'd')) + 7 - deviceClock.firstWeekday) % 7));
+  return Array.from({ length: 42 }, (_, i) => addDays(first, i)).filter(
     (_date, i, dates) => firstOfMonth(dates[i - (i % 7)]) <= month,
   );
 }
@@ -51,7 +52,7 @@ export function RangeCalendar({ startDate, endDate, onChange }) {
           onPress={turn(-1)}
         />
         <Text variant="strong" center style={styles.month}>
-          {formatDate(month, 'MMMM YYYY')}
+          {dateText(month, 'longMonth')}
         </Text>
         <RoundButton
           repeatable
@@ -64,7 +65,7 @@ export function RangeCalendar({ startDate, endDate, onChange }) {
       <View style={styles.grid}>
         {dates.slice(0, 7).map((date) => (
           <Text key={date} variant="meta" center aria-hidden maxFontSizeMultiplier={1.4} style={styles.column}>
-            {formatDate(date, 'dd')}
+            {dateText(date, 'weekday')}
           </Text>
         ))}
         {dates.map((date) => {
@@ -74,7 +75,7 @@ export function RangeCalendar({ startDate, endDate, onChange }) {
             <Touchable
               repeatable
               key={`day ${date}`}
-              label={formatDate(date, 'dddd, D MMMM YYYY')}
+              label={dateText(date, 'fullDay')}
               onPress={() => pick(date)}
               style={[
                 styles.column,

@@ -17,7 +17,7 @@ import {
   toastWithUndo,
 } from '../../components';
 import { useTranslation } from '../../i18n';
-import { durationText, shortDay } from '../../i18n/format';
+import { clockText, durationText, shortDay } from '../../i18n/format';
 import { readTrip, tripActions } from '../../sync';
 import { space } from '../../theme';
 import { ArrowDown, ArrowUp, Check, Route } from '../../theme/icons';
@@ -41,7 +41,7 @@ function ProposedStop({ stop, position, before }) {
         <Text variant="strong" numberOfLines={2}>
           {stop.title}
         </Text>
-        {stop.time ? <Text variant="meta">{stop.time}</Text> : null}
+        {stop.time ? <Text variant="meta">{clockText(stop.time)}</Text> : null}
       </Stack>
       {position === before ? (
         <Text variant="meta">{t('routes.stays')}</Text>

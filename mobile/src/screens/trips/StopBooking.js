@@ -5,7 +5,7 @@ import { isStay, nightsOf } from '../../../../domain/trips/stays.js';
 import { Button, ListRow, Meta, Row, Stack, stopIcon, Text } from '../../components';
 import { callVenue } from '../../components/meals/VenueCheck';
 import { useTranslation } from '../../i18n';
-import { durationText, shortDay } from '../../i18n/format';
+import { clockText, durationText, shortDay } from '../../i18n/format';
 import { space } from '../../theme';
 import { Coffee, Hourglass, Lock, MapPin, Moon, Phone } from '../../theme/icons';
 import { lengthText } from './stopForm/LengthField';
@@ -26,7 +26,7 @@ function Journey({ trip, stop }) {
   const { t } = useTranslation();
   const { departure, arrival } = journeyEnds(trip, stop);
   const { departsAtMs, arrivesAtMs } = journeyTimes(trip, stop);
-  const when = ({ date, time }) => [shortDay(date), time].filter(Boolean).join(', ');
+  const when = ({ date, time }) => [shortDay(date), clockText(time)].filter(Boolean).join(', ');
   const lines = (place, times) => (place ? { title: place, detail: times } : { title: times });
   // The clock of an end with no pin is a guess, and a length worked out from it could be hours off.
   const isKnown = hasLocation(stop) && hasLocation(stop.arrival) && departsAtMs !== null && arrivesAtMs !== null;

@@ -1,7 +1,7 @@
 import { Image, StyleSheet, Text, View } from 'react-native';
 import { clip, codePointCount } from '../../../../../domain/text.js';
 import { useTranslation } from '../../../i18n';
-import { routeText } from '../../../i18n/route';
+import { routeText } from '../../../i18n/format';
 import { PALETTES, radius, space, TYPE } from '../../../theme';
 
 export const POSTER_MARGIN = space.md;

@@ -4,20 +4,21 @@ import { datePart } from '../../../../../domain/localTime.js';
 import { Card, Meta, Stack, Text } from '../../../components';
 import { TickBox } from '../../../components/ui/TickBox';
 import { i18n } from '../../../i18n';
-import { shortDay } from '../../../i18n/format';
+import { clockText, shortDay } from '../../../i18n/format';
 import { Clock, MapPin, RefreshCw } from '../../../theme/icons';
 import { titleOf, writtenTime } from './importOffers';
 
 function whenText(offer) {
   const { date, time, occurrence, needsClock } = offer;
-  if (needsClock) return `${shortDay(occurrence.startsAt.slice(0, 10))} · ${occurrence.startsAt.slice(11, 16)} UTC`;
+  if (needsClock)
+    return `${shortDay(occurrence.startsAt.slice(0, 10))} · ${clockText(occurrence.startsAt.slice(11, 16))} UTC`;
   // The stop's own clock is not known until its location has been looked up, so this shows the calendar's.
   if (isConverted(offer)) return `${shortDay(datePart(occurrence.start))} · ${writtenTime(occurrence)}`;
-  return `${shortDay(date)} · ${time ?? i18n.t(occurrence.allDay ? 'calendar.allDay' : 'calendar.noTime')}`;
+  return `${shortDay(date)} · ${clockText(time) ?? i18n.t(occurrence.allDay ? 'calendar.allDay' : 'calendar.noTime')}`;
 }
 
 function plannedText(trip, { title, dayId, time }) {
-  const when = [shortDay(trip.days.find(({ id }) => id === dayId).date), time].filter(Boolean).join(' · ');
+  const when = [shortDay(trip.days.find(({ id }) => id === dayId).date), clockText(time)].filter(Boolean).join(' · ');
   return i18n.t('calendar.planned', { title, when });
 }
 

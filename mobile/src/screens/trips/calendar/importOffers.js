@@ -3,6 +3,7 @@ import { hasLocation } from '../../../../../domain/geo/points.js';
 import { timePart, localTimeAt } from '../../../../../domain/localTime.js';
 import { geocodeOffers } from '../../../api/calendar';
 import { i18n } from '../../../i18n';
+import { clockText } from '../../../i18n/format';
 import { tripActions } from '../../../sync';
 
 export const titleOf = ({ title }) => title || i18n.t('calendar.untitled');
@@ -10,24 +11,25 @@ export const titleOf = ({ title }) => title || i18n.t('calendar.untitled');
 export const cityOfZone = (zone) => zone.split('/').at(-1).replaceAll('_', ' ');
 
 /** The time that the calendar shows, such as "16:20 New York time". */
-export const writtenTime = ({ start, zone }) =>
+export const writtenTime = ({ start, zone }, timeText = clockText) =>
   i18n.t(zone ? 'calendar.timeInZone' : 'calendar.timeInCalendar', {
-    time: timePart(start),
+    time: timeText(timePart(start)),
     city: zone && cityOfZone(zone),
   });
 
 async function addStop(trip, { occurrence }, { fields, place }) {
   // A flight with no pin is shown on the trip's clock, so its note keeps the time that is on the ticket.
-  const note = occurrence.zone && isConverted({ occurrence, time: fields.time }) && writtenTime(occurrence);
+  // It is written as HH:mm on any clock, which is how `updateStop` finds it whatever language the note is in.
+  const note = occurrence.zone && isConverted({ occurrence, time: fields.time }) && writtenTime(occurrence, String);
   await tripActions.addStop(trip.id, { ...fields, ...(note && { note }) }, { place });
 }
 
 async function updateStop(trip, { occurrence, update }, { fields, place }) {
   const { stop } = update;
   const { zone } = occurrence;
-  const before =
-    zone && update.start.endsWith('Z') && writtenTime({ zone, start: localTimeAt(Date.parse(update.start), zone) });
-  const note = before && stop.note.includes(before) && stop.note.replace(before, writtenTime(occurrence));
+  const before = zone && update.start.endsWith('Z') && timePart(localTimeAt(Date.parse(update.start), zone));
+  const isNoted = before && stop.note.includes(before) && stop.note.includes(cityOfZone(zone));
+  const note = isNoted && stop.note.replace(before, timePart(occurrence.start));
   await tripActions.editStop(trip.id, stop.id, { ...fields, ...(note && { note }) }, { place });
 }
 

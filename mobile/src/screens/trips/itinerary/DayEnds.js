@@ -4,7 +4,7 @@ import { Button, Icon, Row, Text, Touchable } from '../../../components';
 import { LegRow } from '../../../components/trips/LegRow';
 import { stopIcon } from '../../../components/trips/StopMarker';
 import { useTranslation } from '../../../i18n';
-import { shortDay } from '../../../i18n/format';
+import { clockText, shortDay } from '../../../i18n/format';
 import { radius, space, TARGET, themedStyles } from '../../../theme';
 import { Moon } from '../../../theme/icons';
 import { useShownLegs } from '../shownTrip';
@@ -39,7 +39,7 @@ export function DayStart({ day, start, onOpen }) {
       testID="day-start"
       icon={stopIcon(type, mode)}
       title={t(isArrival ? arriving : leaving, { title })}
-      detail={isArrival && time}
+      detail={isArrival && clockText(time)}
       onPress={() => onOpen(id)}
     />
   );

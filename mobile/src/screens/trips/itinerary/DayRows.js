@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { formatDate } from '../../../../../domain/dates.js';
 import { Button, RoundButton, Row, Stack, Text } from '../../../components';
 import { DayDirections } from '../../../components/trips/Directions';
 import { NoteLine } from '../../../components/trips/StopSummary';
 import { useTranslation } from '../../../i18n';
-import { travelTotalText } from '../../../i18n/travelText';
+import { dateText, travelTotalText } from '../../../i18n/format';
 import { space } from '../../../theme';
 import { DayKicker } from '../DayCity';
 import { DayMenu } from '../DayMenu';
@@ -34,7 +33,7 @@ export function DayHead({ row: { tripId, day, number, stopCount, mealStates, sta
       <Row gap="none">
         <Stack grow gap="none">
           <DayKicker number={number} />
-          <Text variant="heading">{formatDate(day.date, 'dddd, D MMMM')}</Text>
+          <Text variant="heading">{dateText(day.date, 'longDay')}</Text>
           <Text variant="meta">
             <DaySummary dayId={day.id} stopCount={stopCount} />
           </Text>

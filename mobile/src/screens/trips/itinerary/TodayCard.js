@@ -15,7 +15,7 @@ import { JourneyEnds } from '../../../components/trips/JourneyEnds';
 import { StopClaim } from '../../../components/trips/StopSummary';
 import { StopWarning } from '../../../components/trips/StopWarning';
 import { i18n, useTranslation } from '../../../i18n';
-import { durationText } from '../../../i18n/format';
+import { clockText, durationText } from '../../../i18n/format';
 import { space } from '../../../theme';
 import { useMinute } from '../../../hooks/useLocalTime';
 import { Hourglass, Languages } from '../../../theme/icons';
@@ -56,7 +56,7 @@ export function TodayCard({ trip, hours, onShowStop }) {
   const yesterday = trip.days[trip.days.indexOf(day) - 1];
   const here = yesterday && journey && journey.stop === stops.find(isJourney) ? cityOfDay(trip, yesterday.id) : city;
   const clock = {
-    time: timePart(here.timeZone === city.timeZone ? localTime : localTimeAt(minute, here.timeZone)),
+    time: clockText(timePart(here.timeZone === city.timeZone ? localTime : localTimeAt(minute, here.timeZone))),
     city: here.name,
   };
   return (
@@ -66,7 +66,7 @@ export function TodayCard({ trip, hours, onShowStop }) {
         <ListRow
           start={<StopMarker type={stop.type} mode={stop.mode} />}
           title={t('meals.today.next', { title: stop.title })}
-          detail={[stop.time, stop.activity, (state.where ?? stop).address].filter(Boolean).join(' · ')}
+          detail={[clockText(stop.time), stop.activity, (state.where ?? stop).address].filter(Boolean).join(' · ')}
           onPress={() => onShowStop(stop.id)}
         >
           <StopClaim state={state} />

@@ -1,1 +1,0 @@
-export { legText, travelTotalText } from './format';
