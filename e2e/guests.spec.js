@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { addStop, button, createTrip, expect, field, inDays, PASSWORD, test, text } from './support/fixtures.js';
 import { invite, sharedTrip } from './support/sharing.js';
 
@@ -35,6 +36,19 @@ test('a signed-out guest opens at today, sees an edit within 10 s and loses acce
   expect(await guest.content()).not.toContain('Forno');
 });
 
+test('a guest’s page fits 320 wide and passes axe, light and dark', async ({ account, phone }) => {
+  const maria = await account('Maria');
+  const trip = await createTrip(maria, { title: 'W'.repeat(80), startDate: inDays(0), endDate: inDays(9) });
+  await addStop(maria, trip, 0, { title: 'W'.repeat(80), time: '13:00', lat: 41.9, lng: 12.48 });
+  const { url } = await invite(maria, trip, { role: 'viewer', guest: true, mayJoin: true });
+  for (const colorScheme of ['light', 'dark']) {
+    const page = await phone(null, url, { colorScheme, viewport: { width: 320, height: 640 } });
+    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+    expect(violations.map(({ id }) => id)).toEqual([]);
+  }
+});
+
 test('a guest who may join becomes a viewer from the page', async ({ account, phone }) => {
   const [maria, rosa] = [await account('Maria'), await account('Rosa')];
   const trip = await createTrip(maria);
@@ -47,10 +61,11 @@ test('a guest who may join becomes a viewer from the page', async ({ account, ph
   expect(members.find(({ id }) => id === seat.id).displayName).toBe('Rosa');
 });
 
-test('an owner hands a trip over, and both open screens follow', async ({ account, phone }) => {
+test('an owner hands a trip over, and every open screen follows', async ({ account, phone }) => {
   const { maria, tom, trip } = await sharedTrip(account);
   const path = `/trips/${trip.id}/members`;
-  const [hers, his] = [await phone(maria, path), await phone(tom, path)];
+  const [hers, herLaptop, his] = [await phone(maria, path), await phone(maria, path), await phone(tom, path)];
+  await expect(button(herLaptop, 'Create invite')).toBeVisible();
   await expect(button(his, 'Leave trip')).toBeVisible();
   await button(hers, /^Tom, /).click();
   await button(hers, 'Hand the trip over').click();
@@ -58,6 +73,7 @@ test('an owner hands a trip over, and both open screens follow', async ({ accoun
   await expect(button(hers, 'Leave trip')).toBeVisible();
   await expect(text(his, /^You now own/)).toBeVisible(WITHIN_10_S);
   await expect(button(his, 'Create invite')).toBeVisible();
+  await expect(text(herLaptop, /^You handed/)).toBeVisible(WITHIN_10_S);
 });
 
 test('deleting an account offers to hand over each shared trip', async ({ account, phone }) => {

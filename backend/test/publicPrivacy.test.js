@@ -249,6 +249,31 @@ async function assertExportsHoldNoBooking({ owner, trip: { id }, home, stops, bo
   }
 }
 
+/** A guest is a viewer, so dates and masked stops are theirs to see. People, ideas, ids and private texts are not. */
+async function assertGuestSeesOnlyThePlan(api, { owner, trip: { id }, secrets }) {
+  const guest = await owner.post(`/trips/${id}/invites`, { guest: true, mayJoin: true, label: word() });
+  const trip = await owner.get(`/trips/${id}`);
+  const inPlan = (stop) => [
+    ...['id', 'title', 'activity', 'address', 'lat', 'lng', 'checkOutDate'].map((field) => stop[field]),
+    ...Object.values(stop.arrival ?? {}),
+    !stop.notePrivate && stop.note,
+    trip.places[stop.placeId]?.name,
+  ];
+  // An idea's place is a public listing, which may be offered as a Plan B.
+  const listed = trip.ideas.map(({ placeId }) => trip.places[placeId].name);
+  const allowed = [...trip.stops.flatMap(inPlan), ...trip.days.flatMap((day) => [day.id, day.date]), ...listed];
+  const hidden = [...secrets, guest.inviteCode, guest.label].filter((secret) => !allowed.join().includes(secret));
+  const page = await (await fetch(guest.url)).text();
+  for (const text of [page, (await api.anonymous.raw.get(`/guest/${guest.guestToken}`)).text]) {
+    assert.deepEqual(
+      hidden.filter((secret) => text.includes(secret)),
+      [],
+      'a guest',
+    );
+    for (const { address } of trip.stops) assert.ok(text.includes(address), `a guest lacks ${address}`);
+  }
+}
+
 async function withdrawSome({ owner, editor, trip, stops, notes, secrets }) {
   await editor.patch(`/trips/${trip.id}`, { notePrivate: true });
   await editor.patch(`/days/${trip.days[1].id}`, { notePrivate: true });
@@ -287,6 +312,7 @@ test('nothing private is in any public response, page, search result, copy or ex
       assert.ok(text.includes(detail), `lost ${detail}`);
 
     await assertExportsHoldNoBooking(world);
+    await assertGuestSeesOnlyThePlan(api, world);
 
     await withdrawSome(world);
     const unpublished = await addStop(editor, trip, 0, { title: word() });
@@ -324,6 +350,7 @@ test('a stay and a journey that the owner shows still keep their booking, check-
   const text = await assertNoLeak(api, world, (await publish(world)).id, 'after publishing');
   for (const { stop } of world.stops) assert.ok(text.includes(stop.title));
   await assertExportsHoldNoBooking(world);
+  await assertGuestSeesOnlyThePlan(api, world);
 });
 
 test('a trip that shows how its meals went gives only its owner’s outcomes, and only at shown stops', async (t) => {

@@ -34,3 +34,7 @@ export function boxesAround({ lat, lng }, radiusM) {
 
 /** A point as the API takes it in a query. */
 export const pointText = ({ lat, lng }) => `${lat},${lng}`;
+
+/** Opens a position on a map in any browser. */
+export const webPinLink = ({ lat, lng }) =>
+  `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=18/${lat}/${lng}`;

@@ -16,7 +16,7 @@ export default {
     count: '{{used}} of {{limit}} seats',
     left: '{{count}} left',
     full: 'Full',
-    lapsed: 'Plus has ended. Everyone keeps their access, but nobody new can join past {{limit}} people.',
+    lapsed: 'Everyone keeps their access, but without Plus nobody new can join past {{limit}} people.',
   },
   invite: {
     heading: 'Invite someone',
@@ -169,6 +169,10 @@ export default {
     editor: { title: 'You can now edit “{{title}}”', message: 'You can change its stops, notes and photos.' },
     viewer: { title: 'You can now only view “{{title}}”', message: 'Its owner can make you an editor again.' },
     owner: { title: 'You now own “{{title}}”', message: 'You manage its members, dates and publishing.' },
+    formerOwner: {
+      title: 'You handed “{{title}}” over',
+      message: 'Its new owner manages its members, dates and publishing.',
+    },
     typedStays: 'What you typed stays here to copy, but cannot be saved.',
     unsaved: 'Not saved: {{what}}',
     cannotSave: {

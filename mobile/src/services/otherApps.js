@@ -1,10 +1,10 @@
 import { Linking, Platform } from 'react-native';
-import { hasLocation, pointText } from '../../../domain/geo/points.js';
+import { hasLocation, pointText, webPinLink } from '../../../domain/geo/points.js';
 
 const PIN_LINKS = {
   ios: ({ lat, lng }, name) => `maps:?ll=${lat},${lng}&q=${name}`,
   android: ({ lat, lng }, name) => `geo:${lat},${lng}?q=${lat},${lng}(${name})`,
-  web: ({ lat, lng }) => `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}#map=18/${lat}/${lng}`,
+  web: webPinLink,
 };
 
 // OpenStreetMap's own search finds only exact names and addresses, so a browser searches Google's map.

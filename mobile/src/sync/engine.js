@@ -64,7 +64,7 @@ export async function openEngine({
   const cache = createTripCache({
     ...parts,
     onGone: (tripId) => queue.abandonTrip(tripId),
-    onNewRole: (trip) => queue.noteNewRole(trip),
+    onNewRole: (trip, earlierRole) => queue.noteNewRole(trip, earlierRole),
   });
   const queue = createQueue({ ...parts, cache, exclusively, deviceNow });
 

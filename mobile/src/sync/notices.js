@@ -83,12 +83,13 @@ export function noticeOfLoss({ notices, ops }, tripId, tripTitle) {
   };
 }
 
-export const noticeOfRole = ({ id: tripId, title: tripTitle, role }) => ({
+export const noticeOfRole = ({ id: tripId, title: tripTitle, role }, earlierRole) => ({
   id: `role-${tripId}`,
   kind: 'role',
   tripId,
   tripTitle,
   role,
+  wasOwner: earlierRole === 'owner',
   edits: [],
 });
 

@@ -206,7 +206,7 @@ export function createQueue({ store, accountStorage, cache, send, isOpen, exclus
     abandonTrip,
     discardEdit,
     dismissNotice: inTurn(dropNotice),
-    noteNewRole: inTurn((trip) => post(noticeOfRole(trip))),
+    noteNewRole: inTurn((trip, earlierRole) => post(noticeOfRole(trip, earlierRole))),
     /** Sends now what waits for one trip, or for all. Resolves to whether all of that was sent. */
     flush: (tripId) => flushTrips((id) => !tripId || id === tripId),
     /** The same for each trip that is not waiting out a failure. */

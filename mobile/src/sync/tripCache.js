@@ -19,7 +19,7 @@ function shareUnchanged(before, trip) {
 
 /**
  * The server's copy of each trip, and of the list of their cards. `onGone(tripId)` runs before a trip that the
- * server denies is purged, and `onNewRole(trip)` when the user's role in one has changed.
+ * server denies is purged, and `onNewRole(trip, earlierRole)` when the user's role in one has changed.
  */
 export function createTripCache({ store, accountStorage, send, isOpen, userId, onGone, onNewRole }) {
   const { getState, setState } = store;
@@ -83,7 +83,7 @@ export function createTripCache({ store, accountStorage, send, isOpen, userId, o
       noteOthersChanges(trip);
       const role = getState().snapshots[tripId]?.trip.role;
       await put(trip, { etag, base: baseOf(trip) }, askedAt);
-      if (role && role !== trip.role) await onNewRole(trip);
+      if (role && role !== trip.role) await onNewRole(trip, role);
     } catch (error) {
       if (error.status === 404 && isWanted()) {
         await onGone(tripId);

@@ -132,6 +132,14 @@ li + li {
   padding-top: 0.75rem;
   border-top: 1px solid var(--line);
 }
+li a {
+  display: inline-block;
+  margin: -0.4rem 0;
+  padding: 0.8rem 0;
+  color: var(--brown);
+  font-size: 0.85rem;
+  font-weight: 700;
+}
 .pin {
   height: 1.75rem;
   border-radius: 50%;

@@ -37,9 +37,10 @@ const line = (kind, text) => text && markup`<p class="${kind}" dir="auto">${text
 const lines = (list) => list.map(([kind, text]) => line(kind, text));
 const aside = (list) => list.length > 0 && markup`<div class="aside">${lines(list)}</div>`;
 
-const stopItem = ({ number, type, time, planB, ...stop }) => markup`<li>
+const stopItem = ({ number, type, time, pinLink, planB, ...stop }, t) => markup`<li>
 <b class="pin" style="background:${STOP_COLORS[type]}">${number}</b>
-<div>${time && markup`<time>${time}</time>`}${lines(stop.lines)}${aside(planB)}</div>
+<div>${time && markup`<time>${time}</time>`}${lines(stop.lines)}
+${pinLink && markup`<a href="${pinLink}" target="_blank">${t('guests.page.showOnMap')}</a>`}${aside(planB)}</div>
 </li>`;
 
 const dayMap = ({ mapUrl, title }, t) =>
@@ -53,7 +54,7 @@ const dayLink = ({ isToday, shortTitle }, number, t) =>
 const daySection = (day, number, { notice }, t) => markup`<section id="day-${number}" class="${day.isToday && 'today'}">
 <div>${line('kicker', day.kicker)}<h2>${day.title}</h2></div>
 ${dayMap(day, t)}${line('body', day.note)}
-${day.stops.length > 0 && markup`<ol>${day.stops.map(stopItem)}</ol>`}
+${day.stops.length > 0 && markup`<ol>${day.stops.map((stop) => stopItem(stop, t))}</ol>`}
 ${aside(day.stay)}${aside(day.planB)}${line('notice', notice)}
 </section>`;
 

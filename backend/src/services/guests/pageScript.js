@@ -15,7 +15,10 @@ export function followPlan() {
   /** Gives whether the server answered. An ended link answers 404, with a page that says so. */
   async function check() {
     const headers = { 'If-None-Match': document.body.dataset.version };
-    const reply = await fetch(location.href, { headers, cache: 'no-store', signal: AbortSignal.timeout(GIVE_UP_MS) });
+    // A guest's phone may be too old for AbortSignal.timeout.
+    const request = new AbortController();
+    setTimeout(() => request.abort(), GIVE_UP_MS);
+    const reply = await fetch(location.href, { headers, cache: 'no-store', signal: request.signal });
     const isPage = reply.headers.get('Content-Type')?.startsWith('text/html') && [200, 404].includes(reply.status);
     if (isPage) show(new DOMParser().parseFromString(await reply.text(), 'text/html'));
     return isPage || reply.status === 304;

@@ -60,7 +60,7 @@ async function makePage({ server, db, now, at }, seat, reader) {
   const guide = await diningGuideOf({ server, db, trip, user: NOBODY }, trip);
   const wording = await wordingFor(reader.language, reader);
   const traveller = { today: at.slice(0, 10), marks: {} };
-  const content = contentOf({ trip, guide, traveller, diners: [], options: seat }, wording);
+  const content = await contentOf({ trip, guide, traveller, diners: [], options: seat }, wording);
 
   const path = guestPath(seat.guestToken);
   const [pins, tiles, today] = [pinsByDay(trip), await tileCoverage(server), whereAt(trip, now).day];

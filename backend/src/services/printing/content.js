@@ -1,6 +1,7 @@
 // What the printed plan and a guest's page say, as text. Neither is given anything else, so what is left out cannot show.
+import { setImmediate as otherRequests } from 'node:timers/promises';
 import { daysBetween } from '../../../../domain/dates.js';
-import { hasLocation } from '../../../../domain/geo/points.js';
+import { hasLocation, webPinLink } from '../../../../domain/geo/points.js';
 import { createClaimTexts } from '../../../../domain/i18n/claimTexts.js';
 import { createStopTexts, needsWarningLine } from '../../../../domain/i18n/stopTexts.js';
 import { DEFAULT_DINER } from '../../../../domain/meals/diners.js';
@@ -77,6 +78,7 @@ function stopEntry(plan, whole) {
     time: stop.time && plan.clockText(stop.time),
     number: stop.orderIndex + 1,
     type: stop.type,
+    pinLink: hasLocation(stop) && webPinLink(stop),
     lines: present([
       ['title', dotted(stop.title, latinNameOf(trip.places[stop.placeId], stop.title))],
       ['kind', plan.stopKicker({ ...stop, time: null })],
@@ -150,11 +152,17 @@ function cardsOf({ t, trip, diners }) {
 }
 
 /** `request` has the member's `trip`, dining `guide`, `traveller`, `diners` and `options`. */
-export function contentOf(request, wording) {
+export async function contentOf(request, wording) {
   const facts = placeFactsIn(request.guide, request.traveller.today);
   const plan = { ...request, facts, ...wording, ...createClaimTexts(wording), ...createStopTexts(wording) };
   const { t, trip } = plan;
   const [cities, stopsOfDays] = [citiesOfDays(trip), stopsByDay(trip.days, trip.stops)];
+  const days = [];
+  for (const [i, day] of trip.days.entries()) {
+    days.push(dayEntry(plan, day, { number: i + 1, city: cities[i], stops: stopsOfDays.get(day.id) }));
+    // A guest's page is made on the main thread, where a long trip would hold up everyone else.
+    await otherRequests();
+  }
   return {
     kicker: plan.routeText(routeNames(trip)),
     title: trip.title,
@@ -162,9 +170,7 @@ export function contentOf(request, wording) {
     note: shownNote(plan.options, trip),
     notice: t('common.gluten.notice'),
     printed: t('printing.printedOn', { date: plan.fullDate(plan.traveller.today) }),
-    days: trip.days.map((day, i) =>
-      dayEntry(plan, day, { number: i + 1, city: cities[i], stops: stopsOfDays.get(day.id) }),
-    ),
+    days,
     cards: cardsOf(plan),
     pageText: (number, count) => t('printing.page', { number, count }),
   };

@@ -13,5 +13,5 @@ export async function prepare({ language }) {
 export async function print({ maps, ...request }) {
   const { options } = request;
   const wording = await wordingFor(options.language, options);
-  return layOut(contentOf(request, wording), maps, pageSizes(options), options.language);
+  return layOut(await contentOf(request, wording), maps, pageSizes(options), options.language);
 }

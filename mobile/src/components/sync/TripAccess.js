@@ -17,7 +17,10 @@ const useNotice = (kind, tripId) =>
 export function RoleNotice({ notice }) {
   const { t } = useTranslation();
   return (
-    <Notice icon={can(notice.role, 'edit') ? Pencil : Eye} {...roleWords(notice.role, notice.tripTitle)}>
+    <Notice
+      icon={can(notice.role, 'edit') ? Pencil : Eye}
+      {...roleWords(notice.wasOwner ? 'formerOwner' : notice.role, notice.tripTitle)}
+    >
       <Row>
         <NoticeButton title={t('members.collision.done')} onPress={() => tripActions.dismissNotice(notice.id)} />
       </Row>
