@@ -1,3 +1,4 @@
+import { phrase } from '../../../domain/messages.js';
 import { ApiError, invalidField, notFound } from '../http/errors.js';
 import { requireTripAction } from '../middleware/tripAccess.js';
 import { recordChange } from '../models/changes.js';
@@ -33,9 +34,8 @@ export async function changeOwner(context) {
   const { db, trip, body } = context;
   const member = await findMember(db, body.memberId);
   if (member?.tripId !== trip.id || member.state !== 'active' || member.role === 'owner')
-    throw invalidField('memberId', 'Choose another member who has joined this trip.');
-  if (await isSuspended(db, member.userId))
-    throw invalidField('memberId', 'That member cannot sign in at present. Choose another.');
+    throw invalidField('memberId', phrase('ownerNotMember'));
+  if (await isSuspended(db, member.userId)) throw invalidField('memberId', phrase('ownerSuspended'));
 
   await handOver(db, trip, member);
   await recordChange(context, 'owner_changed', member.id);

@@ -14,6 +14,8 @@ export default {
     unavailable: 'The server cannot reach its storage right now. Try again shortly.',
     server_error: 'Something went wrong on our side. Try again.',
   },
+  ownerNotMember: 'Choose another member who has joined this trip.',
+  ownerSuspended: 'That member cannot sign in at present. Choose another.',
   waitAMinute: 'Too many tries. Wait a minute and try again.',
   waitMinutes: 'Too many tries. Wait {{minutes}} minutes and try again.',
 };

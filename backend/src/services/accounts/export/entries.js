@@ -45,7 +45,7 @@ async function* tripEntries(context, trip, folder, wording) {
   const { server, db, user } = context;
   yield jsonEntry(`${folder}/trip.json`, trip);
   const [visits, traveller] = [await visitsInTrip({ db, trip }), await travellerOf(context)];
-  yield { name: `${folder}/trip.txt`, text: tripText({ trip, visits, traveller }, wording) };
+  yield { name: `${folder}/trip.txt`, text: await tripText({ trip, visits, traveller }, wording) };
   for (const photo of await listPhotos(db, trip.id)) yield photoEntry(server, `${folder}/photos`, photo);
   for (const reel of await listReels(db, trip.id))
     if (reel.ownerId === user.id && reel.state === 'ready')

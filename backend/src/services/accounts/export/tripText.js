@@ -20,10 +20,10 @@ const ideaText = ({ title, address, phone, link, bookingRef, note }) =>
   item('- ', [title, address, phone, link, bookingRef, note]);
 
 /** `visits` are the travellers' reports of the trip's places, so that a claim is not written without its warning. */
-export function tripText({ trip, visits, traveller }, wording) {
+export async function tripText({ trip, visits, traveller }, wording) {
   const guide = { nearby: [], hours: {}, visits };
   const options = { privateNotes: true, bookings: true };
-  const plan = contentOf({ trip, guide, traveller, diners: [], options }, wording);
+  const plan = await contentOf({ trip, guide, traveller, diners: [], options }, wording);
   const ideas = trip.ideas.length > 0 ? [heading(wording.t('account.export.ideas')), ...trip.ideas.map(ideaText)] : [];
   const top = joined([plan.title, plan.kicker, plan.dates], '\n');
   return `${joined([top, plan.note, ...plan.days.map(dayText), ...ideas, plan.notice, plan.printed], '\n\n')}\n`;
