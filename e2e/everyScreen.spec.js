@@ -43,6 +43,7 @@ async function furnish(account) {
 
   const invite = () => owner.post(`/trips/${trip.id}/invites`, { role: 'editor' });
   await other.post(`/invites/${(await invite()).inviteCode}/accept`);
+  await owner.post(`/trips/${trip.id}/invites`, { guest: true, label: 'Grandma' });
   await owner.post('/saved-places', { placeId: places[0].id });
   const visit = { visitedOn: inDays(-30), outcome: 'did_not_eat', separateFryer: false, comment: 'Sample: one fryer' };
   await owner.put(`/places/${places[0].id}/visit-report`, visit);
@@ -199,6 +200,7 @@ const TOURS = [
       ['CalendarImport', '/trips/:trip/calendar'],
       ['Members', '/trips/:trip/members'],
       ['Members-invite', '/trips/:trip/members', openSheet(/, Pending/)],
+      ['Members-guest', '/trips/:trip/members', openSheet(/^Grandma, Guest/)],
       ['Members-member', '/trips/:trip/members', openSheet(/^Tom, /)],
       ['History', '/trips/:trip/history'],
     ],
