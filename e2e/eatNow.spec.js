@@ -117,6 +117,13 @@ test('without location it starts from the current stop, and a choice replaces th
   await expect.poll(lunch).toEqual(['Harbour Grill']);
 });
 
+test('from a stop in a city with streets, a near place shows its minutes on foot', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await createTrip(owner, { startDate: inDays(-1), endDate: inDays(1) });
+  const page = await phone(owner, `/eat-now?tripId=${trip.id}`);
+  await expect(text(page, / · \d+ min walk/).first()).toBeVisible();
+});
+
 test('a food stop’s sheet leads with Call, the card and Plan B, which today is measured from the user', async ({
   account,
   phone,

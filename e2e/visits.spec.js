@@ -134,6 +134,56 @@ test('offline, “Never again” works at once, and it and a report outlive a re
   await expect.poll(() => user.get('/me/place-marks')).toEqual({ [forno.id]: 'never_again' });
 });
 
+test('offline, the user’s own illness marks their next stop there and ranks the place last', async ({
+  account,
+  phone,
+}) => {
+  const { forno } = await addVenues(account, -35);
+  const user = await account();
+  const trip = await tripOn(user, inDays(3));
+  await addStop(user, trip, 0, { ...stopFieldsFromPlace(forno), time: '19:00' });
+  const open = await tripOn(user, inDays(4));
+  await addStop(user, open, 0, { type: 'activity', title: 'Lookout', time: '11:00', lat: forno.lat, lng: forno.lng });
+  const page = await phone(user, `/places/${forno.id}`);
+  await page.waitForFunction(() => Object.keys(localStorage).filter((key) => key.includes('dining:')).length === 2);
+  await appKeptOffline(page);
+
+  await page.context().setOffline(true);
+  await button(page, /^Report your visit/).click();
+  await choose(page, 'How did it go?', 'Got ill');
+  await field(page, 'Date of the visit').fill(VISITED_ON);
+  await button(page, 'Save report').click();
+  await expect(text(page, `A traveller reported getting ill here in ${MONTH}`)).toBeVisible();
+
+  await page.goto(`/trips/${trip.id}`);
+  await expect(button(page, /^Dinner on .*Illness reported/)).toBeVisible();
+  await page.goto(`/trips/${open.id}`);
+  await expectSuggestions(page, 'Lunch', ['Osteria', 'Forno']);
+});
+
+test('an illness and “Never again” show on planned stops and on the pins of ideas and Explore', async ({
+  account,
+  phone,
+}) => {
+  const { spot, forno, osteria } = await addVenues(account, -36);
+  const [user, other] = [await account(), await account()];
+  await other.put(`/places/${forno.id}/visit-report`, { visitedOn: VISITED_ON, outcome: 'ill' });
+  await user.put(`/places/${osteria.id}/mark`, { mark: 'never_again' });
+  const trip = await tripOn(user, inDays(3));
+  await addStop(user, trip, 0, stopFieldsFromPlace(osteria));
+  await user.post(`/trips/${trip.id}/ideas`, stopFieldsFromPlace(forno));
+
+  const located = { geolocation: { latitude: spot.lat, longitude: spot.lng }, permissions: ['geolocation'] };
+  const page = await phone(user, `/trips/${trip.id}`, { ...located, viewport: { width: 1280, height: 800 } });
+  const pin = (name) => page.locator('iframe:visible').contentFrame().getByRole('button', { name });
+  await expect(stopRow(page, 'Osteria')).toContainText('You marked this “Never again”');
+  await expect(pin(/Forno.*reported getting ill/).getByText('!')).toBeVisible();
+
+  await page.goto('/explore');
+  await expect(pin(/Forno.*reported getting ill/).getByText('!')).toBeVisible();
+  await expect(pin(/Osteria.*Never again/).getByText('!')).toBeVisible();
+});
+
 test('a change that the server refuses stays on the phone, with the reason', async ({ account, phone }) => {
   const { forno } = await addVenues(account, -34);
   const user = await account();

@@ -4,7 +4,7 @@ import { isCafeOrBakery } from '../meals/guess.js';
 import { isUnfitFor, suggestMeals } from '../meals/suggestions.js';
 import { hoursState } from '../places/openingHours.js';
 import { hasGlutenClaim, isFoodType } from '../places/places.js';
-import { hasRecentIllness, isRuledOut, markOf } from '../places/visits.js';
+import { illMonthFor, isRuledOut, markOf } from '../places/visits.js';
 import { isVisit } from './sights.js';
 import { areaAt, isInArea, timeOf, timetable, withStep } from './timetable.js';
 import { isCanteen } from './unsuited.js';
@@ -49,7 +49,9 @@ export function openMeal(meal, window, day, { eateries, usedCounts, ideaByVenue,
   );
   const startsAt = remembered((place) => sittings.filter((start) => isOpenAt(place, start)));
 
-  const likely = places.filter((place) => !usedCounts.has(place.venueId) && isOpenAt(place, window.usual));
+  const likely = places.filter(
+    (place) => !usedCounts.has(place.venueId) && !illMonthFor(place, traveller) && isOpenAt(place, window.usual),
+  );
   const nearestTo = remembered((point) => {
     const apartM = likely.map((place) => distanceM(point, place));
     return likely[apartM.indexOf(Math.min(...apartM))];
@@ -77,7 +79,7 @@ function endsOf({ steps }, position, day) {
   return { from: from ?? to ?? area, to: to ?? (goesBack ? area : from) ?? area };
 }
 
-/** The places for a meal, best first: those not yet in the trip, then the least used, and last those in doubt. */
+/** The places for a meal, best first: those not yet in the trip, then the least used, and last unconfirmed ones. */
 function* optionsFor(step, slot, { usedCounts, usedNames, ideaByVenue, today, variant, traveller }) {
   const direct = distanceM(slot.from, slot.to);
   const isFavoured = (place) =>
@@ -105,8 +107,7 @@ function* optionsFor(step, slot, { usedCounts, usedNames, ideaByVenue, today, va
     for (const { place } of [...ideas.sort((a, b) => heartsOf(b) - heartsOf(a)), ...others]) yield place;
   }
 
-  const isDoubtful = (place) => place.unconfirmed || hasRecentIllness(place, traveller.today);
-  const trusted = step.places.filter((place) => !isDoubtful(place));
+  const trusted = step.places.filter((place) => !place.unconfirmed);
   for (const uses of [...new Set(trusted.map(usesOf))].sort((a, b) => a - b)) {
     let rest = trusted.filter((place) => usesOf(place) === uses && detourOf(place) <= DETOURS_M.at(-1));
     for (const withinM of DETOURS_M) {
@@ -119,7 +120,7 @@ function* optionsFor(step, slot, { usedCounts, usedNames, ideaByVenue, today, va
   const far = trusted.filter((place) => detourOf(place) > DETOURS_M.at(-1) && detourOf(place) <= LAST_RESORT_M);
   yield* ranked(far.filter((place) => usesOf(place) === 0));
   yield* ranked(far.filter((place) => usesOf(place) > 0));
-  yield* ranked(step.places.filter(isDoubtful));
+  yield* ranked(step.places.filter((place) => place.unconfirmed));
 }
 
 /** The plan with the meal at `place`, giving up as few of its least valued visits as that takes, or null. */
@@ -146,11 +147,15 @@ export function seatMeal(plan, step, day, choices) {
     time: timeOf(Math.max(start, step.usual)),
     ...endsOf(plan, position, day),
   };
-  // A sight gives way sooner than the meal goes to a worse place. Giving up several is a last resort.
-  for (const mostDropped of [1, Infinity]) {
-    for (const place of optionsFor(step, slot, choices)) {
-      const next = withPlace(plan, step, place, day, mostDropped);
-      if (next) return { plan: next };
+  // A recent illness puts a place after every other, whatever sights must give way to those.
+  for (const hadIllness of [false, true]) {
+    const places = step.places.filter((place) => Boolean(illMonthFor(place, choices.traveller)) === hadIllness);
+    // A sight gives way sooner than the meal goes to a worse place. Giving up several is a last resort.
+    for (const mostDropped of [1, Infinity]) {
+      for (const place of optionsFor({ ...step, places }, slot, choices)) {
+        const next = withPlace(plan, step, place, day, mostDropped);
+        if (next) return { plan: next };
+      }
     }
   }
 

@@ -1,5 +1,6 @@
 // What travellers' visit reports and a user's own marks mean for a place. Neither ever changes its gluten level.
-// A `traveller` is whoever is choosing: `{ today, marks }`, with `marks` by place id.
+// A `traveller` is whoever is choosing: `{ today, marks, illMonths? }`, with `marks` by place id and `illMonths` from
+// `ownIllMonths`.
 
 export const OUTCOMES = ['fine', 'ill', 'did_not_eat'];
 
@@ -20,10 +21,24 @@ export const monthOf = (date) => date.slice(0, 7);
 export const reportTotal = ({ fine, ill, notEaten }) => fine + ill + notEaten;
 
 /** Counts in whole months. A warning that ended on the anniversary would give away the day of the visit. */
-export function hasRecentIllness(place, today) {
-  const illMonth = place?.visits?.illMonth;
-  return Boolean(illMonth) && illMonth >= `${today.slice(0, 4) - 1}${today.slice(4, 7)}`;
-}
+const isRecent = (month, today) => Boolean(month) && month >= `${today.slice(0, 4) - 1}${today.slice(4, 7)}`;
+
+export const hasRecentIllness = (place, today) => isRecent(place?.visits?.illMonth, today);
+
+/**
+ * By venue id, the month of each recent illness among a user's own `reports`. They count for their author even while
+ * they wait for a signal or are hidden, and so are in no place's counts.
+ */
+export const ownIllMonths = (reports, today) =>
+  Object.fromEntries(
+    Object.entries(reports)
+      .filter(([, { outcome, visitedOn }]) => outcome === 'ill' && isRecent(monthOf(visitedOn), today))
+      .map(([venueId, { visitedOn }]) => [venueId, monthOf(visitedOn)]),
+  );
+
+/** The month of an illness at a place in the last 12 months, by anyone's report or the traveller's own, or null. */
+export const illMonthFor = (place, { today, illMonths }) =>
+  hasRecentIllness(place, today) ? place.visits.illMonth : (illMonths?.[place.venueId ?? place.id] ?? null);
 
 export const markOf = (place, traveller) => traveller?.marks[place.venueId] ?? traveller?.marks[place.id] ?? null;
 
@@ -43,6 +58,6 @@ export function headStartM(place, traveller) {
 export function rankByVisits(options, traveller) {
   if (!traveller) return options;
   const offered = options.filter(({ place }) => !isRuledOut(place, traveller));
-  const hadIllness = ({ place }) => hasRecentIllness(place, traveller.today);
+  const hadIllness = ({ place }) => Boolean(illMonthFor(place, traveller));
   return [...offered.filter((option) => !hadIllness(option)), ...offered.filter(hadIllness)];
 }

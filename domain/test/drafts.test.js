@@ -130,6 +130,10 @@ test('"Never again" is left out, and a place in doubt loses even to a repeat', (
   const marks = { [never.id]: 'never_again' };
   assert.deepEqual(mealsOf(draft(tripOf(), { eateries, marks })[0]), ['Plain', 'Plain']);
   assert.deepEqual(mealsOf(draft(tripOf(), { eateries: [never], marks })[0]), []);
+
+  const ideas = [idea('Ill', at(0), { type: 'restaurant', placeId: ill.id })];
+  const [wished] = draft(tripOf({ ideas, places: { [ill.id]: ill } }), { eateries: eateries.slice(1, 3) });
+  assert.deepEqual(mealsOf(wished), ['Unconfirmed', 'Unconfirmed']);
 });
 
 test('a meal waits for a place to open, and stays open with its reason when none will do', () => {

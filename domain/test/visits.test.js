@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { placeFactsIn } from '../meals/diningGuide.js';
 import { planB, suggestMeals } from '../meals/suggestions.js';
-import { NO_VISITS } from '../places/visits.js';
+import { NO_VISITS, ownIllMonths } from '../places/visits.js';
 import { stopState } from '../trips/stopState.js';
 
 const TODAY = '2030-06-15';
@@ -54,4 +54,19 @@ test('a stop warns of a recent illness until it is visited', () => {
   assert.deepEqual(shown(TODAY), ['illness', 'illness', '2030-01']);
   assert.deepEqual(shown(TODAY, { visited: true }), [null, 'dedicated', null]);
   assert.deepEqual(shown('2031-02-01'), [null, 'dedicated', null]);
+});
+
+test('a user’s own illness ranks a place last before the server has counted it', () => {
+  const places = [0, 10, 20].map((north, i) => placeOf({ north, fine: 0, gfLevel: 'options' }, i));
+  const reports = {
+    place0: { outcome: 'ill', visitedOn: TODAY },
+    place1: { outcome: 'ill', visitedOn: '2029-05-31' },
+    place2: { outcome: 'fine', visitedOn: TODAY },
+  };
+  const traveller = { today: TODAY, marks: {}, illMonths: ownIllMonths(reports, TODAY) };
+  const offered = planB({ ...HERE, title: 'Lunch' }, places, TODAY, traveller);
+  assert.deepEqual(
+    offered.map(({ place }) => place.id),
+    ['place1', 'place2', 'place0'],
+  );
 });

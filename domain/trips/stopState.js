@@ -57,6 +57,7 @@ function workOutState(trip, stop, hoursByPlace) {
     date,
     time: stop.time,
     nights: nightsOf(trip, stop),
+    place,
     where: changes.moved ? stopFieldsFromEvent(source) : placeStatus === 'moved' ? place : null,
     claim: isListed || venue?.hidden ? venue : isFoodStop(stop) ? NO_LISTING : null,
     // A stop can be renamed to anything, and the claim must not seem to be about that.
@@ -81,6 +82,7 @@ const known = new WeakMap();
  * `trip` needs `places`, and may have `days`, `events` and `truckStops`. `hoursByPlace` is from `placeFactsIn`.
  *
  * - `nights`: how many a stay lasts, or 0.
+ * - `place`: the place that it is at, if any.
  * - `claim`: the place or truck whose gluten claim to show, a claim of `unknown` for food with none, or null.
  * - `claimIsFor`: that venue's name, when the stop's title does not name it.
  * - `hours`: the place's listed hours, and `hoursState`: open, closed, unclear or unknown at the stop's time.

@@ -201,6 +201,7 @@ body:is([data-detail='none'], [data-detail='unreachable']):not(.has-choices) .ha
   inset: -4px;
 }
 .disc {
+  position: relative;
   display: flex;
   align-items: center;
   justify-content: center;
@@ -235,6 +236,12 @@ body:is([data-detail='none'], [data-detail='unreachable']):not(.has-choices) .ha
   height: 9px;
   box-shadow: none;
 }
+.disc .mark {
+  color: #fff;
+  font-weight: 800;
+}
+.choice:not(.has-caution) .mark,
+.choice[inert] .mark,
 .choice[inert] svg {
   display: none;
 }

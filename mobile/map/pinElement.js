@@ -26,15 +26,18 @@ function button(className, name, ...children) {
   return made;
 }
 
-export function pinElement({ type, label, title, mark }) {
+/** A pin's name for a screen reader, which cannot see the mark that stands for its `caution`. */
+export const withCaution = (name, caution) => (caution ? `${name}. ${caution}` : name);
+
+export function pinElement({ type, label, title, mark, caution }) {
   const { color, icon } = PIN_STYLES[type] ?? PIN_STYLES.other;
   const hasLabel = label !== undefined && label !== null && label !== '';
   const head = element('span', 'head');
   head.append(svgIcon(icon), hasLabel ? String(label) : '');
-  if (mark) head.append(element('span', 'mark', mark === 'off' ? '×' : '!'));
+  if (mark || caution) head.append(element('span', 'mark', mark === 'off' ? '×' : '!'));
   const pin = button(
     'pin',
-    hasLabel ? `${label}. ${title}` : title,
+    withCaution(hasLabel ? `${label}. ${title}` : title, caution),
     element('span', 'stem'),
     head,
     element('span', 'title', title),

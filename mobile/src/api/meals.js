@@ -4,9 +4,11 @@ import { create } from 'zustand';
 import { deviceDate, HOUR_MS, MINUTE_MS } from '../../../domain/dates.js';
 import { guideCovers, placeFactsIn } from '../../../domain/meals/diningGuide.js';
 import { pointText } from '../../../domain/geo/points.js';
+import { ownIllMonths } from '../../../domain/places/visits.js';
 import { cachedAs, isCachedResult, readCachedResult, useCachedQuery } from '../offline/useCachedQuery';
 import { storage } from '../services/storage';
 import { accountKey } from '../store/session';
+import { useOwnVisits } from '../store/visits';
 import { useSync } from '../sync';
 import { api } from './client';
 import { queryClient } from './queryClient';
@@ -21,10 +23,24 @@ const guideName = (tripId) => `dining:${tripId}`;
 // Everything that shows a stop reads its hours from here, so they agree and hundreds of rows need no query each.
 const useHoursByTrip = create(() => ({}));
 
-function shareHours(tripId, guide) {
-  const hours = replaceEqualDeep(hoursOnPhone(tripId), placeFactsIn(guide, deviceDate(new Date())));
+const factsOfGuides = new Map();
+
+function shareFacts(tripId) {
+  const facts = factsOfGuides.get(tripId);
+  const own = ownIllMonths(useOwnVisits.getState().reports, deviceDate(new Date()));
+  const hours = replaceEqualDeep(hoursOnPhone(tripId), { ...facts, illMonths: { ...own, ...facts.illMonths } });
   if (hours !== hoursOnPhone(tripId)) useHoursByTrip.setState({ [tripId]: hours });
 }
+
+function shareHours(tripId, guide) {
+  factsOfGuides.set(tripId, placeFactsIn(guide, deviceDate(new Date())));
+  shareFacts(tripId);
+}
+
+// The user's own report of an illness marks their stops at once, though no guide has it yet.
+useOwnVisits.subscribe(({ reports }, before) => {
+  if (reports !== before.reports) for (const tripId of factsOfGuides.keys()) shareFacts(tripId);
+});
 
 /** Hours and illnesses by place id, for `stopState`. They are there for current and upcoming trips, and any that has been opened. */
 export const useTripHours = (tripId) => useHoursByTrip((byTrip) => byTrip[tripId]);

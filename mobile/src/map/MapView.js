@@ -65,7 +65,7 @@ export function MapView({
   const showMessage = JSON.stringify({
     type: 'show',
     state: {
-      pins: pins.filter(hasLocation).map(({ id, lat, lng, type, label, title, mark, outlier }) => ({
+      pins: pins.filter(hasLocation).map(({ id, lat, lng, type, label, title, mark, caution, outlier }) => ({
         id,
         lat,
         lng,
@@ -73,6 +73,7 @@ export function MapView({
         label,
         title,
         mark,
+        caution,
         outlier,
       })),
       lines: lines.map(({ points, dashed, journey }) => ({
@@ -81,7 +82,7 @@ export function MapView({
         journey,
       })),
       landmarks: landmarks.map(({ id, lat, lng, name }) => ({ id, lat, lng, name })),
-      choices: choices.map(({ id, lat, lng, type, title, label, hollow, outlier }) => ({
+      choices: choices.map(({ id, lat, lng, type, title, label, hollow, caution, outlier }) => ({
         id,
         lat,
         lng,
@@ -89,6 +90,7 @@ export function MapView({
         title,
         label,
         hollow,
+        caution,
         outlier,
       })),
       circle: hasLocation(circle) ? circle : undefined,

@@ -12,6 +12,7 @@ import { reportTotal } from '../../../../domain/places/visits.js';
 import { citiesOfDays, routeNames } from '../../../../domain/trips/dayCity.js';
 import { dateOfDay } from '../../../../domain/trips/days.js';
 import { shownNote, shownStop } from '../../../../domain/trips/handedOut.js';
+import { withIdeaPlaces } from '../../../../domain/trips/ideas.js';
 import { isJourney } from '../../../../domain/trips/journeys.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { nightsOf, stayBefore, stayOn } from '../../../../domain/trips/stays.js';
@@ -45,7 +46,7 @@ function claimLines(plan, claim, { visits, illMonth, kind }) {
 function planBLines(plan, stop, date) {
   const { t } = plan;
   if (!hasLocation(stop)) return [];
-  const [option] = planB(stop, plan.guide.nearby, date, plan.traveller);
+  const [option] = planB(stop, plan.alternatives, date, plan.traveller);
   if (!option) return [['quiet', t('printing.noPlanB')]];
   const { place, distanceM, hoursState } = option;
   const away = t('printing.from', { distance: plan.distanceText(distanceM), name: stop.title });
@@ -154,7 +155,15 @@ function cardsOf({ t, trip, diners }) {
 /** `request` has the member's `trip`, dining `guide`, `traveller`, `diners` and `options`. */
 export async function contentOf(request, wording) {
   const facts = placeFactsIn(request.guide, request.traveller.today);
-  const plan = { ...request, facts, ...wording, ...createClaimTexts(wording), ...createStopTexts(wording) };
+  const alternatives = withIdeaPlaces(request.guide.nearby, request.trip, request.guide);
+  const plan = {
+    ...request,
+    facts,
+    alternatives,
+    ...wording,
+    ...createClaimTexts(wording),
+    ...createStopTexts(wording),
+  };
   const { t, trip } = plan;
   const [cities, stopsOfDays] = [citiesOfDays(trip), stopsByDay(trip.days, trip.stops)];
   const days = [];

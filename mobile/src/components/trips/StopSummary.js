@@ -5,6 +5,7 @@ import { useTranslation } from '../../i18n';
 import { shortDay } from '../../i18n/format';
 import { stopKicker } from '../../i18n/stopTexts';
 import { GlutenLevel } from '../places/GlutenLevel';
+import { OwnMark } from '../places/VisitGist';
 import { Row, Stack } from '../ui/Layout';
 import { Meta } from '../ui/Meta';
 import { JourneyEnds } from './JourneyEnds';
@@ -13,13 +14,14 @@ import { Text } from '../ui/Text';
 import { Armchair, CircleCheck, Coffee, Lock, MapPinOff, Moon, PhoneCall, StickyNote } from '../../theme/icons';
 import { StopWarning } from './StopWarning';
 
-/** The gluten claim in a state from `stopState`. */
-export const StopClaim = ({ state: { claim, claimIsFor } }) => {
+/** The gluten claim in a state from `stopState`, with the user's own mark on that place. */
+export const StopClaim = ({ state: { claim, claimIsFor, place } }) => {
   const { t } = useTranslation();
   return (
     <>
       {claimIsFor ? <Text variant="meta">{t('trips.stop.listingFor', { name: claimIsFor })}</Text> : null}
       {claim && <GlutenLevel place={claim} />}
+      {place && <OwnMark place={place} />}
     </>
   );
 };

@@ -4,7 +4,7 @@ import { cityOfDay, routeOf } from '../../../../domain/trips/dayCity.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { Card, Meta, Row, Stack, StopMarker, Text, toast, toastError } from '../../components';
-import { VisitGist } from '../../components/places/VisitGist';
+import { VisitCounts } from '../../components/places/VisitGist';
 import { LegRow } from '../../components/trips/LegRow';
 import { NoteLine, StopSummary } from '../../components/trips/StopSummary';
 import { i18n, useTranslation } from '../../i18n';
@@ -27,7 +27,7 @@ export function PublicStop({ stop, places, report, noteLines }) {
   if (!stop.masked)
     return (
       <StopSummary stop={{ ...stop, note: '' }} state={stopState({ places }, stop)} number={number}>
-        {place && <VisitGist place={place} />}
+        {place && <VisitCounts place={place} />}
         {where ? <Meta icon={MapPin}>{where}</Meta> : null}
         <NoteLine note={stop.note} lines={noteLines} />
         {report && <MealReport report={report} />}

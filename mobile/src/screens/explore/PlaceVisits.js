@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isFoodType } from '../../../../domain/places/places.js';
-import { hasRecentIllness, QUESTIONS, reportTotal } from '../../../../domain/places/visits.js';
+import { illMonthFor, QUESTIONS, reportTotal } from '../../../../domain/places/visits.js';
 import { useTripHours } from '../../api/meals';
 import { useVisitReports } from '../../api/visitReports';
 import { useTraveller } from '../../api/visits';
@@ -95,10 +95,10 @@ function Reports({ query }) {
 }
 
 export function IllnessNotice({ place, tripId }) {
-  const { today } = useTraveller();
+  const traveller = useTraveller();
   // A trip's copy of a place has no counts, so with no signal it is the trip's guide that tells of an illness.
   const keptMonth = useTripHours(tripId)?.illMonths?.[place.id];
-  const month = place.visits ? hasRecentIllness(place, today) && place.visits.illMonth : keptMonth;
+  const month = illMonthFor(place, traveller) ?? (!place.visits && keptMonth);
   return <Notice tone="danger" icon={TriangleAlert} message={month && illnessText(month)} />;
 }
 

@@ -6,6 +6,7 @@ import { useTranslation } from '../../i18n';
 import { MapView } from '../../map/MapView';
 import { radius, space, themedStyles } from '../../theme';
 import { EventCard } from '../../components/events/EventCard';
+import { usePinCautions } from '../../components/visits/usePinCautions';
 import { Search } from '../../theme/icons';
 import { OpenablePlaceRow, TruckRow } from './ResultRows';
 
@@ -13,7 +14,7 @@ import { OpenablePlaceRow, TruckRow } from './ResultRows';
 const CREDIT_HEIGHT = 20;
 
 const pinsOf = ({ places, events, truckStops }) => [
-  ...places.map((place) => ({ ...place, title: place.name })),
+  ...places.map((place) => ({ ...place, title: place.name, place })),
   ...events.map((event) => ({ ...event, type: 'event' })),
   ...truckStops.map((truckStop) => ({ ...truckStop, type: 'food_truck', title: truckStop.truckName })),
 ];
@@ -33,7 +34,8 @@ export function ResultMap({ area, found, isCurrent, bottom, onSearch }) {
   const styles = useStyles();
   const [selectedId, setSelectedId] = useState(null);
   const [movedTo, setMovedTo] = useState(null);
-  const pins = markOutliers(pinsOf(found));
+  const withCaution = usePinCautions();
+  const pins = markOutliers(pinsOf(found)).map(withCaution);
 
   function searchHere() {
     onSearch(movedTo);

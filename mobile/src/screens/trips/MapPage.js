@@ -9,6 +9,7 @@ import { Card, Page, useBottomClearance } from '../../components';
 import { StopSummary } from '../../components/trips/StopSummary';
 import { TripMap } from '../../components/trips/TripMap';
 import { FormScroller } from '../../components/ui/FormScroller';
+import { usePinCautions } from '../../components/visits/usePinCautions';
 import { MapCard, SideBySide } from '../../map/SideBySide';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { useTripHours } from '../../api/meals';
@@ -44,6 +45,7 @@ function MapOfRows({ trip, dayId, board }) {
   const [cardHeight, setCardHeight] = useState(0);
   const legs = useLegs(trip.days, trip.stops, { tripId: trip.id, travelMode: trip.travelMode });
   const hours = useTripHours(trip.id);
+  const withCaution = usePinCautions(trip.id);
   const dayStops = trip.stops.filter((stop) => !dayId || stop.dayId === dayId);
   const stop = trip.stops.find(({ id }) => id === selectedId);
   const idea = trip.ideas.find(({ id }) => id === selectedId);
@@ -60,7 +62,7 @@ function MapOfRows({ trip, dayId, board }) {
         legs={legs}
         dayId={dayId}
         destination={cityOfDay(trip, dayId)}
-        choices={withIdeas(choicesOf([...rows.values()], dayStops), trip.ideas)}
+        choices={withIdeas(choicesOf([...rows.values()], dayStops), trip.ideas).map(withCaution)}
         // Adding a row leaves the list as it is, so the map stays still too.
         fitKey={`${dayId} ${[...rows.keys()]}`}
         selectedId={selectedId}

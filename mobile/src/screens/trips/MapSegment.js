@@ -16,6 +16,7 @@ import { PlaceRow } from '../../components/places/PlaceRow';
 import { StopSummary } from '../../components/trips/StopSummary';
 import { TripMap } from '../../components/trips/TripMap';
 import { useLandmarks } from '../../hooks/useLandmarks';
+import { usePinCautions } from '../../components/visits/usePinCautions';
 import { useTranslation } from '../../i18n';
 import { MapCard } from '../../map/SideBySide';
 import { useUser } from '../../store/session';
@@ -54,6 +55,7 @@ export function MapSegment({ dayId, fitsIdeas, selectedId, onSelect, onOpenStop 
   const { bottom } = useSafeAreaInsets();
   const [cardHeight, setCardHeight] = useState(0);
   const hours = useTripHours(trip.id);
+  const withCaution = usePinCautions(trip.id);
   const stateOf = useCallback((stop) => stopState(trip, stop, hours), [trip, hours]);
   const day = trip.days.find(({ id }) => id === dayId);
   const isOnMap = (stop) =>
@@ -117,7 +119,7 @@ export function MapSegment({ dayId, fitsIdeas, selectedId, onSelect, onOpenStop 
         destination={city}
         stateOf={stateOf}
         landmarks={showsNearby ? [] : landmarks}
-        choices={[...hollowPins, ...nearby.choices]}
+        choices={[...hollowPins, ...nearby.choices].map(withCaution)}
         {...(areFitted && hollowPins.length > 0 && { fitKey: `${dayId} ideas` })}
         selectedId={(selected || idea || venue)?.id}
         onPinPress={(stopId) => choose({ stopId })}

@@ -8,10 +8,12 @@ export const createPinboard = () => createStore(() => ({ rows: new Map(), pointe
 
 export const Pinboard = createContext(null);
 
-function PinnedRow({ board, spot: { id, lat, lng, type, title }, children }) {
+function PinnedRow({ board, spot: { id, lat, lng, type, title, place, placeId }, children }) {
   useEffect(() => {
-    board.setState(({ rows }) => ({ rows: new Map(rows).set(id, { id, lat, lng, type, title, row: children }) }));
-  }, [board, id, lat, lng, type, title, children]);
+    board.setState(({ rows }) => ({
+      rows: new Map(rows).set(id, { id, lat, lng, type, title, place, placeId, row: children }),
+    }));
+  }, [board, id, lat, lng, type, title, place, placeId, children]);
   useEffect(
     () => () => board.setState(({ rows }) => ({ rows: new Map([...rows].filter(([other]) => other !== id)) })),
     [board, id],
@@ -26,7 +28,7 @@ function PinnedRow({ board, spot: { id, lat, lng, type, title }, children }) {
 
 /**
  * A list's row that is also a pin, where a MapPage has a map beside the list. Tapping the pin shows the same row.
- * `spot` is `{ lat, lng, type, title, id? }`.
+ * `spot` is `{ lat, lng, type, title, id?, place?, placeId? }`.
  */
 export function Pinned({ spot, children }) {
   const board = useContext(Pinboard);

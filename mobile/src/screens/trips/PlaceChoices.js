@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { distanceM } from '../../../../domain/geo/points.js';
 import { oncePerChain } from '../../../../domain/places/chains.js';
 import { compareSuggestions } from '../../../../domain/places/venues.js';
-import { isRuledOut, rankByVisits } from '../../../../domain/places/visits.js';
+import { rankByVisits } from '../../../../domain/places/visits.js';
 import { usePlacesToAdd } from '../../api/search';
 import { useDiningGuide } from '../../api/meals';
 import { useSavedPlaces } from '../../api/places';
@@ -36,8 +36,12 @@ export function Suggestions({ tripId, near, date, plannedIds, renderPlace }) {
   const { data: guide } = useDiningGuide(tripId);
 
   const isNew = (place) => !plannedIds.includes(place.id);
-  // The server has not heard of a mark that is still waiting to be sent.
-  const isOffered = (place) => !isRuledOut(place, traveller);
+  // The server has not heard of a mark or a report that is still waiting to be sent.
+  const offered = (places) =>
+    rankByVisits(
+      places.map((place) => ({ place })),
+      traveller,
+    ).map(({ place }) => place);
   const submit = {
     title: t('trips.addStop.submit'),
     onPress: () => navigation.navigate('SubmitPlace', { lat: near.lat, lng: near.lng }),
@@ -59,9 +63,9 @@ export function Suggestions({ tripId, near, date, plannedIds, renderPlace }) {
         items.length > 0 ? (
           <Card>
             <Text variant="kicker">{t('trips.addStop.near', { name: near.name })}</Text>
-            {(items.some(isNew) ? items.filter(isNew) : items)
-              .filter(isOffered)
-              .map((place) => renderPlace(withDistance(place, near)))}
+            {offered(items.some(isNew) ? items.filter(isNew) : items).map((place) =>
+              renderPlace(withDistance(place, near)),
+            )}
             {items.length < FEW_LISTINGS && <SearchMapsButton small kind="soft" near={near} />}
           </Card>
         ) : (

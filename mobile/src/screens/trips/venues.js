@@ -41,7 +41,7 @@ export function lodgingsOf({ stops, places }) {
 }
 
 /** A search result as a pin. */
-export const spotOf = ({ name, lat, lng, type }) => ({ title: name, lat, lng, type: type ?? 'other' });
+export const spotOf = ({ name, lat, lng, type, place }) => ({ title: name, lat, lng, type: type ?? 'other', place });
 
 /** A `geo:` link, or a very long one, has given its position and is not kept. */
 export const storableLink = (link) => webLink.safeParse(link).data ?? null;

@@ -2,7 +2,7 @@ import { stopsOfDay } from '../../../../../domain/trips/ordering.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
 import { Card, Meta, Notice, Stack } from '../../../components';
 import { HoursLine } from '../../../components/meals/HoursLine';
-import { VisitGist } from '../../../components/places/VisitGist';
+import { VisitCounts } from '../../../components/places/VisitGist';
 import { StopSummary } from '../../../components/trips/StopSummary';
 import { useTranslation } from '../../../i18n';
 import { distanceText } from '../../../i18n/format';
@@ -17,7 +17,7 @@ function MealChoice({ place, date, time, meal: { reason, detourM } }) {
   return (
     <>
       <HoursLine hours={place.hours} date={date} time={time} />
-      <VisitGist place={place} />
+      <VisitCounts place={place} />
       <Meta icon={Sparkles} tone="action">
         {t(`drafts.reasons.${reason}`, { context, distance: distanceText(detourM) })}
       </Meta>

@@ -5,7 +5,7 @@ import { stopState } from '../../../../../domain/trips/stopState.js';
 import { useDiningGuide } from '../../../api/meals';
 import { Icon, ListRow, Meta, stopIcon } from '../../../components';
 import { iconOfKind, kindText } from '../../../components/places/foodKind';
-import { VisitGist } from '../../../components/places/VisitGist';
+import { VisitCounts } from '../../../components/places/VisitGist';
 import { NoteLine, StopClaim } from '../../../components/trips/StopSummary';
 import { StopWarning } from '../../../components/trips/StopWarning';
 import { i18n, useTranslation } from '../../../i18n';
@@ -21,7 +21,7 @@ export const ideaKind = (trip, idea) =>
 
 function Reports({ tripId, place }) {
   const visits = useDiningGuide(tripId).data?.visits?.[place.id];
-  return <VisitGist place={{ ...place, visits }} />;
+  return <VisitCounts place={{ ...place, visits }} />;
 }
 
 /** Hollow, as its pin is. */

@@ -12,8 +12,8 @@ const FARTHEST_FITTED_M = 100_000;
 export function ideaPins(ideas, fittedCities = []) {
   const isFitted = (idea) =>
     fittedCities.some((city) => !hasLocation(city) || distanceM(city, idea) <= FARTHEST_FITTED_M);
-  return rankIdeas(ideas.filter(hasLocation)).map(({ id, lat, lng, type, title }) => ({
-    ...{ id, lat, lng, type, title },
+  return rankIdeas(ideas.filter(hasLocation)).map(({ id, lat, lng, type, title, placeId }) => ({
+    ...{ id, lat, lng, type, title, placeId },
     label: i18n.t('ideas.pin', { title }),
     hollow: true,
     outlier: !isFitted({ lat, lng }),
