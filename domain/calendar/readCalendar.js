@@ -7,6 +7,7 @@ import { overlapsDates } from './importOffers.js';
 import { walkRule } from './repeats.js';
 import { CalendarError, momentOf, namedByAny, timesOf } from './times.js';
 import { createWorkLimit } from './workLimit.js';
+import { message } from '../messages.js';
 
 export { CalendarError };
 
@@ -44,14 +45,14 @@ function parseCalendars(text) {
     .split('\n');
   const source = lines.map((line) => line.trimEnd()).join('\n');
   if (!/^BEGIN:VCALENDAR/i.test(source))
-    throw new CalendarError('This is not a calendar file: an .ics file starts with BEGIN:VCALENDAR.');
+    throw new CalendarError(message('calendar.notCalendar'));
   try {
     // ical.js would read "60,1699" as 60, so GEO is given a name under which it stays text.
     const parsed = ICAL.parse(source.replace(/^GEO(?=[;:])/gim, 'X-GEO-TEXT'));
     const calendars = typeof parsed[0] === 'string' ? [parsed] : parsed;
     return calendars.map((calendar) => new ICAL.Component(calendar));
   } catch (error) {
-    throw new CalendarError(`This calendar file is damaged (${error.message.slice(0, 120)}). Export it again.`);
+    throw new CalendarError(message('calendar.damaged', { detail: error.message.slice(0, 120) }));
   }
 }
 
@@ -112,7 +113,7 @@ function timingOf(time, lengthMs, timeZone) {
 
 function occurrencesOf(event, { from, to, timeZone, movedByUid, privateUids }, spend) {
   const [first] = timesOf(event, 'dtstart');
-  if (!first) throw new CalendarError('It has no start.');
+  if (!first) throw new CalendarError(message('calendar.noStart'));
   const details = detailsOf(event);
   const uid = uidOf(event);
   const [end] = timesOf(event, 'dtend');
@@ -194,11 +195,11 @@ export function readCalendar(text, { from, to, timeZone }) {
       for (const occurrence of occurrencesOf(event, reading, limitForEvent()))
         found.set(`${occurrence.uid} ${occurrence.start}`, occurrence);
     } catch (error) {
-      const reason = error instanceof CalendarError ? error.message : 'Its dates are not written in a form we know.';
+      const reason = error instanceof CalendarError ? error.message : message('calendar.unknownDates');
       unreadable.push({ uid: uidOf(event), title: textOf(event, 'summary'), reason });
     }
     if (found.size > MAX_OCCURRENCES)
-      throw new CalendarError(`This calendar has over ${MAX_OCCURRENCES.toLocaleString('en')} events on these dates.`);
+      throw new CalendarError(message('calendar.tooMany', { max: MAX_OCCURRENCES }));
   }
   return {
     name,

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '../dates.js';
 import { datePart, msToLocalTime, localTimeToMs } from '../localTime.js';
 import { CalendarError, dayNamedBy, momentOf, parseTime, toIcalTime } from './times.js';
 import { tooMuchWork } from './workLimit.js';
+import { message } from '../messages.js';
 
 const MAX_INTERVAL = 1000;
 const PERIOD_MS = { HOURLY: HOUR_MS, DAILY: DAY_MS, WEEKLY: 7 * DAY_MS };
@@ -91,7 +92,7 @@ export function walkRule(given, start, { fromMs, toMs }, spend) {
   if (localTimeToMs(start.localTime) > toMs || (until && localTimeToMs(until.localTime) + 2 * DAY_MS < fromMs))
     return [];
   if (!(PERIOD_MS[given.freq] || PERIOD_MONTHS[given.freq]) || given.interval > MAX_INTERVAL) throw tooMuchWork();
-  if (isMisread(given)) throw new CalendarError('It repeats by a rule that we cannot read, such as by week number.');
+  if (isMisread(given)) throw new CalendarError(message('calendar.unknownRule'));
 
   // The rule is walked on the event's own clock, so that 09:00 stays 09:00 when summer time begins.
   const rule = Object.assign(given.clone(), { until: toIcalTime(msToLocalTime(toMs)), spend });

@@ -4,6 +4,7 @@ import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 import { HOUR_MS } from '../dates.js';
 import { datePart, isKnownZone, isUtcName, momentOfLocalTime, msToLocalTime, localTimeToMs } from '../localTime.js';
+import { message } from '../messages.js';
 
 /** A file or an event that cannot be read. The message is fit to show to a user. */
 export class CalendarError extends Error {}
@@ -46,7 +47,7 @@ export function parseTime(text, clock) {
   const [, date, time, utc] = DATE_AND_TIME.exec(text) ?? [];
   const localTime = `${date}T${time ?? '00:00'}`;
   if (Number.isNaN(localTimeToMs(localTime)) || msToLocalTime(localTimeToMs(localTime)) !== localTime)
-    throw new CalendarError('It has a date or time that does not exist.');
+    throw new CalendarError(message('calendar.noSuchTime'));
   if (!time) return { localTime, allDay: true };
   return { localTime, allDay: false, ...(utc ? UTC : clock) };
 }

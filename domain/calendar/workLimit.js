@@ -1,9 +1,10 @@
 import { CalendarError } from './times.js';
+import { message } from '../messages.js';
 
 const STEPS_PER_FILE = 200_000;
 const STEPS_PER_EVENT = 20_000;
 
-export const tooMuchWork = () => new CalendarError('It repeats in a way that takes too long to work out.');
+export const tooMuchWork = () => new CalendarError(message('calendar.tooMuchWork'));
 
 /**
  * Bounds the work of reading one file, so that no file can hang the reader. Call it for each event: it gives that

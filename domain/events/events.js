@@ -5,6 +5,7 @@ import { LIMITS } from '../limits.js';
 import { clip, foldText, withoutDietWords } from '../text.js';
 import { citiesOfDays } from '../trips/dayCity.js';
 import { datePart, timePart } from '../localTime.js';
+import { phrase } from '../messages.js';
 
 export const EVENT_LIMITS = {
   title: 120,
@@ -29,9 +30,9 @@ export function eventStatus(event, nowMs) {
 /** Why these instants cannot be an event's, or null. */
 export function timingProblem({ startsAt, endsAt }, nowMs) {
   const [start, end] = [Date.parse(startsAt), Date.parse(endsAt)];
-  if (end < start) return 'The end must not be before the start.';
-  if (end - start > EVENT_LIMITS.days * DAY_MS) return `An event can last at most ${EVENT_LIMITS.days} days.`;
-  return end < nowMs ? 'That event has already ended.' : null;
+  if (end < start) return phrase('endsBeforeStart');
+  if (end - start > EVENT_LIMITS.days * DAY_MS) return phrase('longEvent', { max: EVENT_LIMITS.days });
+  return end < nowMs ? phrase('eventEnded') : null;
 }
 
 /** The dates that an event is on. One that ends at midnight is not on the day that follows. */

@@ -1,13 +1,14 @@
 import { DAY_MS } from '../dates.js';
+import { phrase } from '../messages.js';
 
 export const LONGEST_STAY_DAYS = 7;
 
 /** What is wrong with a truck stop's end, or null. */
 export function truckEndProblem({ startsAt, endsAt }, nowMs) {
   const [start, end] = [Date.parse(startsAt), Date.parse(endsAt)];
-  if (end <= start) return 'The end must be after the start.';
-  if (end - start > LONGEST_STAY_DAYS * DAY_MS) return `A truck stop can last at most ${LONGEST_STAY_DAYS} days.`;
-  return end <= nowMs ? 'That stop has already ended.' : null;
+  if (end <= start) return phrase('endsAtStart');
+  if (end - start > LONGEST_STAY_DAYS * DAY_MS) return phrase('longTruckStop', { max: LONGEST_STAY_DAYS });
+  return end <= nowMs ? phrase('truckStopEnded') : null;
 }
 
 export function truckPhase({ startsAt, endsAt }, nowMs) {

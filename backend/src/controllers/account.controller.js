@@ -1,5 +1,6 @@
 import { planInForce } from '../../../domain/accounts/plans.js';
-import { ApiError, invalidField } from '../http/errors.js';
+import { phrase } from '../../../domain/messages.js';
+import { ApiError, besideField, invalidField } from '../http/errors.js';
 import { bearerToken, signInRequired } from '../middleware/authenticate.js';
 import { listOwnTrips } from '../models/accountDeletion.js';
 import { listMembers } from '../models/members.js';
@@ -38,7 +39,7 @@ export async function acceptDisclaimer(context) {
 export async function changePassword(context) {
   const { server, db, user, body } = context;
   if (!(await isPasswordOf(server, await findUser(db, user.id), body.currentPassword))) {
-    throw invalidField('currentPassword', 'That is not your current password.');
+    throw invalidField('currentPassword', phrase('wrongCurrentPassword'));
   }
   const passwordHash = await hashPassword(server, body.newPassword);
   return db
@@ -47,8 +48,8 @@ export async function changePassword(context) {
 }
 
 function emailTaken() {
-  const message = 'That email already has an account.';
-  return new ApiError(409, 'email_taken', message, { fields: { email: message } });
+  const message = phrase('emailTaken');
+  return new ApiError(409, 'email_taken', message, besideField('email', message));
 }
 
 export const changeEmail = (context) =>
@@ -84,7 +85,7 @@ export async function remove({ server, db, user, body, now }) {
   const account = await findUser(db, user.id);
   if (!account) throw signInRequired();
   if (!(await isPasswordOf(server, account, body.password)))
-    throw invalidField('password', 'That is not your password.');
+    throw invalidField('password', phrase('wrongPassword'));
   await db.transaction().execute((trx) => deleteAccount(trx, user.id));
   return presentUser(account, now);
 }
@@ -94,7 +95,7 @@ export const showBilling = ({ server, user, now }) => ({ mode: server.settings.b
 export async function purchasePlus(context) {
   const { server, db, user, now } = context;
   if (server.settings.billing !== 'local')
-    throw new ApiError(403, 'billing_off', 'Plus is not on sale on this server. Ask the person who runs it.');
+    throw new ApiError(403, 'billing_off', phrase('billingOff'));
   if (planInForce(user, now) === 'free') await grantPlus(db, user.id, now);
   return show(context);
 }

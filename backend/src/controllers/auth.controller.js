@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '../http/errors.js';
+import { ApiError, besideField } from '../http/errors.js';
 import { bearerToken } from '../middleware/authenticate.js';
 import { refreshPushToken } from '../models/push.js';
 import { deleteSession } from '../models/sessions.js';
@@ -7,10 +7,11 @@ import { findUserByEmail, hasPeople, insertUser, lockIfPasswordUnchanged } from 
 import { startSession } from '../services/accounts/sessions.js';
 import { hashPassword, isPasswordOf } from '../services/accounts/passwords.js';
 import * as invites from './invites.controller.js';
+import { phrase } from '../../../domain/messages.js';
 
-const wrongCredentials = () => new ApiError(401, 'wrong_credentials', 'That email and password do not match.');
+const wrongCredentials = () => new ApiError(401, 'wrong_credentials', phrase('wrongCredentials'));
 
-const inviteNeeded = (message) => new ApiError(403, 'invite_needed', message, { fields: { inviteCode: message } });
+const inviteNeeded = (message) => new ApiError(403, 'invite_needed', message, besideField('inviteCode', message));
 
 const needsInvite = async ({ settings }, db) => settings.registration === 'invite' && (await hasPeople(db));
 
@@ -18,9 +19,9 @@ const needsInvite = async ({ settings }, db) => settings.registration === 'invit
 async function withInvite(context, call) {
   const { body } = context;
   if (!body.inviteCode)
-    throw inviteNeeded('This server is by invitation. Enter the code from an invite to a trip, or open its link.');
+    throw inviteNeeded(phrase('inviteNeeded'));
   await call({ ...context, params: { code: body.inviteCode } }).catch((error) => {
-    throw error instanceof ApiError ? inviteNeeded(error.message) : error;
+    throw error instanceof ApiError ? inviteNeeded(error.phrase ?? error.message) : error;
   });
 }
 
@@ -39,8 +40,8 @@ export async function register(context) {
       createdAt: at,
     });
     if (!user) {
-      const message = 'That email already has an account. Sign in instead.';
-      throw new ApiError(409, 'email_taken', message, { fields: { email: message } });
+      const message = phrase('emailTaken');
+      throw new ApiError(409, 'email_taken', message, besideField('email', message));
     }
     // Joining uses the invite up, so one code makes one account.
     if (invited) await withInvite({ ...context, db: trx, user }, invites.accept);

@@ -2,6 +2,7 @@ import { toInstant } from '../../../domain/dates.js';
 import { isQuietNow } from '../../../domain/events/alerts.js';
 import { eventStatus } from '../../../domain/events/events.js';
 import { MOST_INTERESTS, reminderMoment } from '../../../domain/events/reminders.js';
+import { phrase } from '../../../domain/messages.js';
 import { ApiError, limitReached } from '../http/errors.js';
 import { lockUsers } from '../models/alerts.js';
 import { findQuietHours } from '../models/alertSettings.js';
@@ -26,11 +27,11 @@ export async function list(context) {
 
 export async function add({ db, user, params, now, at }) {
   const event = requireVisibleEvent(await findEvent(db, params.id), user);
-  if (eventStatus(event, now) !== 'scheduled') throw new ApiError(409, 'event_over', 'This event is no longer on.');
+  if (eventStatus(event, now) !== 'scheduled') throw new ApiError(409, 'event_over', phrase('eventOver'));
   await lockUsers(db, [user.id]);
   const others = (await listInterests(db, user.id, at)).filter(({ id }) => id !== event.id);
   if (others.length >= MOST_INTERESTS)
-    throw limitReached(`You can be interested in at most ${MOST_INTERESTS} coming events.`);
+    throw limitReached(phrase('mostInterests', { max: MOST_INTERESTS }));
   await insertInterest(db, { userId: user.id, eventId: event.id, createdAt: at });
 }
 

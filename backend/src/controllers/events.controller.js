@@ -10,6 +10,7 @@ import {
 import { eventSourceText, repeatsText } from '../../../domain/events/wording.js';
 import { distanceM } from '../../../domain/geo/points.js';
 import { instantAndId } from '../../../domain/schemas/common.js';
+import { phrase } from '../../../domain/messages.js';
 import { ApiError, forbidden, idTaken, invalidField, limitReached, notFound, unavailable } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { countEventsBy, findEvent, listDatesOfSeries, listUpcomingEvents, lockEvent } from '../models/events.js';
@@ -116,7 +117,7 @@ export async function duplicates(context) {
 
 async function lockOwnEvent({ db, user, params }) {
   const event = requireVisibleEvent(await lockEvent(db, params.id), user);
-  if (event.createdBy !== user.id) throw forbidden('Only the person who posted an event can change it.');
+  if (event.createdBy !== user.id) throw forbidden(phrase('notEventAuthor'));
   return event;
 }
 
@@ -124,7 +125,7 @@ export async function update(context) {
   const { db, query, body, now, at } = context;
   const event = await lockOwnEvent(context);
   if (event.removed) throw unavailable('event', event);
-  if (event.cancelledAt) throw new ApiError(409, 'event_cancelled', 'This event is cancelled. Post a new one instead.');
+  if (event.cancelledAt) throw new ApiError(409, 'event_cancelled', phrase('eventCancelled'));
   const placed = checkedPlaceAndTime({ ...event, ...body }, now);
   const changes = { ...body, ...placed, placeId: await publicPlaceId(context, body.placeId) };
   const changed = await changeEvent(db, event, changes, at);

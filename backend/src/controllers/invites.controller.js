@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isExpiredInvite } from '../../../domain/accounts/plans.js';
 import { DAY_MS, toInstant } from '../../../domain/dates.js';
 import { INVITE_DAYS, readInviteCode } from '../../../domain/trips/members.js';
+import { phrase } from '../../../domain/messages.js';
 import { ApiError, idTaken, invalidField } from '../http/errors.js';
 import { recordChange } from '../models/changes.js';
 import { listDays } from '../models/days.js';
@@ -16,7 +17,7 @@ const expiryFrom = (nowMs) => toInstant(nowMs + INVITE_DAYS * DAY_MS);
 export async function create(context) {
   const { db, trip, body, now, at } = context;
   const { id = randomUUID(), guest, role = guest ? 'viewer' : 'editor', label } = body;
-  if (guest && role !== 'viewer') throw invalidField('role', 'A guest can only be a viewer.');
+  if (guest && role !== 'viewer') throw invalidField('role', phrase('guestIsViewer'));
   const existing = await findMember(db, id);
   if (existing?.tripId === trip.id) return presentMemberWithLink(context, existing);
   if (existing) throw idTaken();
@@ -33,7 +34,7 @@ export async function create(context) {
 export async function resend(context) {
   const { db, params, now } = context;
   const invite = await findMember(db, params.id);
-  if (invite?.state !== 'pending') throw new ApiError(409, 'not_pending', 'That invite has been accepted or revoked.');
+  if (invite?.state !== 'pending') throw new ApiError(409, 'not_pending', phrase('inviteNotPending'));
   if (invite.guestToken) return presentMemberWithLink(context, invite);
   if (isExpiredInvite(invite, now)) await requireFreeSeat(context);
   const changes = { inviteExpiresAt: expiryFrom(now) };
@@ -49,7 +50,7 @@ async function lookUp({ db, user, params }) {
     throw new ApiError(
       404,
       'invite_unknown',
-      'No invite has that code. Check its 8 letters and digits, or ask for the link again.',
+      phrase('inviteUnknown'),
     );
   }
   return { invite, membership: user && (await findMembership(db, { tripId: invite.tripId, userId: user.id })) };
@@ -61,16 +62,16 @@ function requireOpen(invite, nowMs) {
     throw new ApiError(
       409,
       'invite_used',
-      'This invite has already been used. Each one is for one person, so ask the trip’s owner for your own.',
+      phrase('inviteUsed'),
     );
   }
   if (invite.state === 'removed')
-    throw new ApiError(404, 'invite_revoked', 'The trip’s owner revoked this invite. Ask them for a new one.');
+    throw new ApiError(404, 'invite_revoked', phrase('inviteRevoked'));
   if (isExpiredInvite(invite, nowMs)) {
     throw new ApiError(
       404,
       'invite_expired',
-      `This invite has expired: each lasts ${INVITE_DAYS} days. Ask the trip’s owner to resend it.`,
+      phrase('inviteExpired', { days: INVITE_DAYS }),
     );
   }
 }
@@ -89,7 +90,7 @@ async function requireRoomToJoin(context, ownerName) {
     throw new ApiError(
       409,
       'trip_full',
-      `This trip has no free seat right now. Your invite will work once ${ownerName} makes room or renews Plus.`,
+      phrase('noSeatNow', { name: ownerName }),
     );
   }
 }

@@ -21,8 +21,8 @@ export async function update(context) {
   const { db, params, body } = context;
   const member = await findMember(db, params.id);
   if (!member || member.state === 'removed') throw notFound('member');
-  if (member.role === 'owner') throw ownerStays('The owner’s role cannot be changed. Hand the trip over instead.');
-  if (member.guestToken && body.role !== 'viewer') throw invalidField('role', 'A guest can only be a viewer.');
+  if (member.role === 'owner') throw ownerStays(phrase('ownerKeepsRole'));
+  if (member.guestToken && body.role !== 'viewer') throw invalidField('role', phrase('guestIsViewer'));
 
   await updateMember(db, member.id, body);
   if (member.state === 'active' && member.role !== body.role)
@@ -49,7 +49,7 @@ export async function remove(context) {
   if (!member) throw notFound('member');
   const leaving = member.userId === user.id;
   if (!leaving) requireTripAction(trip, 'manage');
-  if (member.role === 'owner') throw ownerStays('The owner cannot leave a trip. Hand it over first, or delete it.');
+  if (member.role === 'owner') throw ownerStays(phrase('ownerCannotLeave'));
 
   await updateMember(db, member.id, { state: 'removed', label: '' });
   if (member.userId) await deleteCollisionsFor(db, { tripId: trip.id, userId: member.userId });

@@ -1,5 +1,6 @@
 import { countReports } from '../../../domain/community/reports.js';
 import { instantAndId } from '../../../domain/schemas/common.js';
+import { phrase } from '../../../domain/messages.js';
 import { forbidden, notFound } from '../http/errors.js';
 import { pageByOffset, readCursor, toPage } from '../http/paging.js';
 import {
@@ -46,7 +47,7 @@ export async function suspendAccount({ db, user, body: { caseId, reportId }, at 
     : target?.authorId;
   if (!userId) throw notFound('account');
   if ((await findUser(db, userId)).isModerator)
-    throw forbidden('That account is a moderator’s. Only the person who runs this server can suspend it.');
+    throw forbidden(phrase('isModerator'));
 
   const cause = reportId ? 'reporter' : 'author';
   return suspend(db, { userId, cause, title: target?.title, moderatorId: user.id, createdAt: at });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { planInForce } from '../../../domain/accounts/plans.js';
 import { canDeletePhoto, isSharedTrip, PHOTO_LIMITS } from '../../../domain/media/photos.js';
 import { newPhotoInput } from '../../../domain/schemas/media.js';
+import { phrase } from '../../../domain/messages.js';
 import {
   ApiError,
   forbidden,
@@ -36,7 +37,7 @@ import { presentPhoto } from '../views/media.view.js';
 const SMALL_SIDE = 720;
 
 function requirePlus({ user, now }) {
-  if (planInForce(user, now) !== 'plus') throw needsPlus('Photo backup is part of Plus.');
+  if (planInForce(user, now) !== 'plus') throw needsPlus(phrase('backupNeedsPlus'));
 }
 
 /** Gives the stored photo if this upload repeats an earlier one, and otherwise refuses unless it may be stored. */
@@ -46,16 +47,16 @@ async function admit(context, { id, stopId }, { lock }) {
   const existing = await findPhoto(db, id);
   if (existing?.ownerId === user.id && existing.tripId === trip.id) return existing;
   if (existing) throw idTaken();
-  if (await wasPhotoDeleted(db, id)) throw new ApiError(409, 'photo_deleted', 'That photo has been deleted.');
+  if (await wasPhotoDeleted(db, id)) throw new ApiError(409, 'photo_deleted', phrase('photoDeleted'));
   if ((await findStop(db, { id: stopId })).deletedAt)
-    throw new ApiError(409, 'stop_deleted', 'That photo’s stop has been deleted.');
+    throw new ApiError(409, 'stop_deleted', phrase('photoStopDeleted'));
   requirePlus(context);
   if (!isSharedTrip(await listMembers(db, trip.id)))
-    throw new ApiError(409, 'not_shared', 'Photos are backed up once a second person has joined the trip.');
+    throw new ApiError(409, 'not_shared', phrase('backupNeedsCompany'));
   if ((await countPhotos(db, trip.id)) >= PHOTO_LIMITS.perTrip)
-    throw limitReached(`A trip can have at most ${PHOTO_LIMITS.perTrip.toLocaleString('en')} backed-up photos.`);
+    throw limitReached(phrase('mostPhotosOnTrip', { max: PHOTO_LIMITS.perTrip }));
   if ((await countPhotosOfUser(db, user.id)) >= PHOTO_LIMITS.perAccount)
-    throw limitReached(`You can have at most ${PHOTO_LIMITS.perAccount.toLocaleString('en')} backed-up photos.`);
+    throw limitReached(phrase('mostPhotos', { max: PHOTO_LIMITS.perAccount }));
   return undefined;
 }
 
@@ -119,7 +120,7 @@ export async function remove(context) {
   const { db, trip, user } = context;
   const photo = await requirePhoto(context);
   if (!canDeletePhoto(photo, { userId: user.id, role: trip.role }))
-    throw forbidden('Only the person who added a photo, or the trip’s owner, can delete it.');
+    throw forbidden(phrase('notPhotoAuthor'));
   await deletePhoto(db, photo);
   // When the trip's owner deletes somebody else's backup, that person keeps their own copy.
   if (photo.ownerId === user.id) await rememberDeletedPhoto(db, photo, context.at);

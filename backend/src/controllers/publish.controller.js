@@ -1,5 +1,6 @@
 import { maskReason } from '../../../domain/community/masking.js';
 import { fingerprintOf } from '../../../domain/community/publishing.js';
+import { phrase } from '../../../domain/messages.js';
 import { ApiError, invalidField, needsPlus } from '../http/errors.js';
 import { dropMasks, saveMasks, savePublication } from '../models/publications.js';
 import { updateTrip } from '../models/trips.js';
@@ -9,8 +10,8 @@ import { presentPublication } from '../views/community.view.js';
 import { loadDraft, presentPreview } from '../views/publish.view.js';
 
 const REFUSALS = {
-  needs_plus: () => needsPlus('Publishing a trip to the community needs Plus.'),
-  no_stops: () => new ApiError(400, 'no_stops', 'Add at least one stop before you publish.'),
+  needs_plus: () => needsPlus(phrase('publishingNeedsPlus')),
+  no_stops: () => new ApiError(400, 'no_stops', phrase('nothingToPublish')),
 };
 
 /** Forgets "show this stop" where no rule masks it, so that the stop is still masked if it later becomes a hotel. */
@@ -52,7 +53,7 @@ export async function publish(context) {
   const { trip, draft, blocker } = await loadDraft(context);
   if (blocker) throw REFUSALS[blocker]();
   if (fingerprint && fingerprint !== fingerprintOf(draft.snapshot))
-    throw new ApiError(409, 'preview_changed', 'The trip has just changed. Check the preview, then publish again.');
+    throw new ApiError(409, 'preview_changed', phrase('previewChanged'));
 
   await updateTrip(db, trip.id, { status: 'published' });
   return presentPublication(context, await storeSnapshot(db, trip, draft, now));

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PHOTO_LIMITS, reelStoryboard } from '../../../domain/media/photos.js';
 import { newReelInput } from '../../../domain/schemas/media.js';
+import { phrase } from '../../../domain/messages.js';
 import { ApiError, idTaken, invalidField, notFound, parseInput } from '../http/errors.js';
 import { sendMediaFile } from '../http/respond.js';
 import { authorizeTrip } from '../middleware/tripAccess.js';
@@ -16,7 +17,7 @@ import { enqueueRemoval, withMediaKey } from '../services/media/storage.js';
 import { presentReel } from '../views/media.view.js';
 import { loadTripView } from '../views/trips.view.js';
 
-const photoMissing = () => invalidField('photoIds', 'One of those photos is no longer on this trip. Pick again.');
+const photoMissing = () => invalidField('photoIds', phrase('reelPhotoGone'));
 
 /** Each chosen photo with its stop and a way to read its bytes. */
 function choosePhotos(server, trip, { photoIds, stopIds = {} }, uploads) {
@@ -25,7 +26,7 @@ function choosePhotos(server, trip, { photoIds, stopIds = {} }, uploads) {
     const upload = uploads.find((file) => file.fieldname.toLowerCase() === id);
     if (!stored && !upload) throw photoMissing();
     const stop = trip.stops.find((candidate) => candidate.id === (stored?.stopId ?? stopIds[id]));
-    if (!stop?.visited) throw invalidField('photoIds', 'A reel uses only photos of stops that are marked as visited.');
+    if (!stop?.visited) throw invalidField('photoIds', phrase('reelNeedsVisited'));
 
     const read = stored
       ? () =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { REPORT_GUARDS } from '../../../domain/community/reports.js';
 import { DAY_MS, HOUR_MS, toInstant } from '../../../domain/dates.js';
 import { ALERT_RULES } from '../../../domain/events/alerts.js';
+import { phrase } from '../../../domain/messages.js';
 import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
 import { pageByOffset } from '../http/paging.js';
 import { countMutes, deleteMute, insertMute, listMutes } from '../models/mutes.js';
@@ -72,9 +73,9 @@ export async function hideContributor({ db, user, body, at }) {
   const target = await requireTarget(db, body);
   const { authorId, title, hidden } = target;
   if (!hasContributor(target)) throw invalidField('targetId', 'This has no contributor to hide.');
-  if (authorId === user.id) throw invalidField('targetId', 'You added this yourself.');
+  if (authorId === user.id) throw invalidField('targetId', phrase('ownContribution'));
   if ((await countMutes(db, user.id)) >= ALERT_RULES.hiddenContributors)
-    throw limitReached(`You can hide at most ${ALERT_RULES.hiddenContributors.toLocaleString('en')} contributors.`);
+    throw limitReached(phrase('mostHidden', { max: ALERT_RULES.hiddenContributors }));
   const mute = await insertMute(db, {
     id: randomUUID(),
     userId: user.id,

@@ -3,6 +3,7 @@ import { isIdea, plannedFields } from '../../../domain/trips/ideas.js';
 import { nextVersion } from '../../../domain/trips/merging.js';
 import { checksOtherVenue, editsOtherType } from '../../../domain/trips/stops.js';
 import { isSwappedOut, leftAfterSwap, replacementOf, takenBySwap, untouchedSince } from '../../../domain/trips/swap.js';
+import { phrase } from '../../../domain/messages.js';
 import { ApiError, idTaken, notFound, staleWrite } from '../http/errors.js';
 import { deleteSwap, findCalendarStop, findStop, findSwap, insertSwap, listSwapsOf } from '../models/stops.js';
 import { decideEdit, reportEditOfDeleted } from '../services/trips/collisions.js';
@@ -16,7 +17,7 @@ const present = async ({ db, trip }, { unsaved, collided, ...stop }) => ({
   collided,
 });
 
-const stopDeleted = (stop) => new ApiError(404, 'stop_deleted', `“${stop.title}” has been deleted.`);
+const stopDeleted = (stop) => new ApiError(404, 'stop_deleted', phrase('stopDeleted', { title: stop.title }));
 
 const changeNow = (context, stop, changes) =>
   changeStop(context, stop, changes, nextVersion(stop.updatedAt, {}, context.now));
@@ -46,9 +47,9 @@ export async function update(context) {
   if (stop.deletedAt) return present(context, { ...stop, ...(await reportEditOfDeleted(context, stop, given, basis)) });
   if (Object.keys(given).length === 0) return present(context, stop);
   if (checksOtherVenue(stop, given))
-    throw new ApiError(409, 'venue_changed', `The stop has moved to another venue, “${stop.title}”. Ask there too.`);
+    throw new ApiError(409, 'venue_changed', phrase('venueChanged', { title: stop.title }));
   if (editsOtherType(stop, given, seen))
-    throw new ApiError(409, 'type_changed', `“${stop.title}” is now another type of stop, without those details.`);
+    throw new ApiError(409, 'type_changed', phrase('typeChanged', { title: stop.title }));
 
   const decided = await decideEdit(context, stop, given, basis);
   if (!decided) throw staleWrite(await present(context, stop));
@@ -84,7 +85,7 @@ export async function swap(context) {
 
   const earlier = (await listSwapsOf(db, stop.id)).find((other) => !other.deletedAt && isSwappedOut(stop));
   if (earlier)
-    throw new ApiError(409, 'already_swapped', `Someone has already swapped “${stop.title}” for “${earlier.title}”.`);
+    throw new ApiError(409, 'already_swapped', phrase('alreadySwapped', { title: stop.title, earlier: earlier.title }));
   if (stop.deletedAt) throw stopDeleted(stop);
 
   // The old stop goes first, so that a full day still has room, and the new one then takes its position.
@@ -101,7 +102,7 @@ export async function unswap(context) {
   if (!made) throw notFound('swap');
   const added = await findStop(db, params);
   if ((await listSwapsOf(db, added.id)).some((later) => !later.deletedAt))
-    throw new ApiError(409, 'already_swapped', `“${added.title}” has since been swapped for another place.`);
+    throw new ApiError(409, 'already_swapped', phrase('swappedSince', { title: added.title }));
 
   const replacement = await removeStop(context, added, body.seen);
   const stop = await findStop(db, { id: made.stopId });

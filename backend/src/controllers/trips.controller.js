@@ -6,6 +6,7 @@ import { codePointCount } from '../../../domain/text.js';
 import { withMovedNote, withoutMovedNote } from '../../../domain/trips/days.js';
 import { changeDetails, dayEdits, nextVersion, pick, withMealsSwitched } from '../../../domain/trips/merging.js';
 import { compareTripsOn } from '../../../domain/trips/today.js';
+import { phrase } from '../../../domain/messages.js';
 import { limitReached, parseInput, staleWrite } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { Serialized } from '../http/respond.js';
@@ -122,7 +123,7 @@ function joinedNote(day, removed, { note = '', notePrivate }, hasRead) {
   const joined = withMovedNote(rest, { ...removed, note, notePrivate: notePrivate ?? true });
   if (note && codePointCount(joined.note) > LIMITS.note) {
     throw limitReached(
-      `That day was removed, and its note does not fit in the day that took its stops: a note holds at most ${LIMITS.note.toLocaleString('en')} characters.`,
+      phrase('movedNoteTooLong', { max: LIMITS.note }),
     );
   }
   // The removed day's old note is already part of this one, so making it private covers the whole.

@@ -4,6 +4,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { datePart, localTimeAt } from '../../../domain/localTime.js';
 import { monthOf } from '../../../domain/places/visits.js';
 import { visitReportOn } from '../../../domain/schemas/visits.js';
+import { phrase } from '../../../domain/messages.js';
 import { ApiError, limitReached, notFound, parseInput } from '../http/errors.js';
 import { pageByOffset, readCursor, toPage } from '../http/paging.js';
 import { countMarks, deleteMark, insertMark, listMarkedPlaces } from '../models/placeMarks.js';
@@ -53,15 +54,15 @@ export async function save(context) {
   const { db, user, body, now } = context;
   const place = await lockPlace(context);
   if (place.source === 'user')
-    throw new ApiError(400, 'not_listed', 'This is a private pin. Add it as a public place to report on it.');
+    throw new ApiError(400, 'not_listed', phrase('privatePin'));
   const fields = parseInput(visitReportOn(datePart(localTimeAt(now, zoneAt(place)))), body);
 
   const venueId = venueIdOf(place);
   const earlier = await visitReports.findOwnVisitReport(db, user.id, venueId);
   // A moderator must see what was reported.
-  if (earlier?.hidden) throw new ApiError(403, 'report_hidden', 'Your report is hidden, so it can only be deleted.');
+  if (earlier?.hidden) throw new ApiError(403, 'report_hidden', phrase('reportHidden'));
   if (!earlier && (await visitReports.countOwnVisitReports(db, user.id)) >= LIMITS.visitReports)
-    throw limitReached(`You can have at most ${LIMITS.visitReports.toLocaleString('en')} visit reports.`);
+    throw limitReached(phrase('mostVisitReports', { max: LIMITS.visitReports }));
 
   // It is filed on the listing that stands for the venue, so that whoever submitted a twin cannot carry it off.
   const id = earlier?.id ?? randomUUID();
@@ -85,7 +86,7 @@ export async function mark(context) {
   const venueId = venueIdOf(await lockPlace(context));
   await deleteMark(db, user.id, venueId);
   if ((await countMarks(db, user.id)) >= LIMITS.placeMarks)
-    throw limitReached(`You can mark at most ${LIMITS.placeMarks.toLocaleString('en')} places.`);
+    throw limitReached(phrase('mostMarks', { max: LIMITS.placeMarks }));
   await insertMark(db, { userId: user.id, placeId: venueId, venueId, mark: body.mark });
   return { venueId, mark: body.mark };
 }

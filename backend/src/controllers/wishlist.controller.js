@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ALERT_RULES } from '../../../domain/events/alerts.js';
+import { phrase } from '../../../domain/messages.js';
 import { idTaken, invalidField, limitReached, notFound } from '../http/errors.js';
 import { lockUsers } from '../models/alerts.js';
 import { countUpcomingEvents, listUpcomingEvents } from '../models/events.js';
@@ -25,14 +26,14 @@ export async function list(context) {
 export async function follow(context) {
   const { db, user, body, at } = context;
   const city = findCity(body.cityId);
-  if (!city) throw invalidField('cityId', 'We do not know that city. Pick one from the suggestions.');
+  if (!city) throw invalidField('cityId', phrase('unknownCity'));
 
   await lockUsers(db, [user.id]);
   const wishlist = await listWishlist(db, user.id);
   const existing = wishlist.find(({ cityId }) => cityId === city.id);
   if (existing) return withEvents(context, existing);
   if (wishlist.length >= ALERT_RULES.wishlistCities)
-    throw limitReached(`You can follow at most ${ALERT_RULES.wishlistCities} cities.`);
+    throw limitReached(phrase('mostFollowed', { max: ALERT_RULES.wishlistCities }));
 
   const { id: cityId, name: cityName, region, countryCode, lat, lng } = city;
   const fields = { cityId, cityName, region, countryCode, lat, lng };

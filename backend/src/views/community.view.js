@@ -3,6 +3,7 @@ import { diningPlaceIds } from '../../../domain/community/mealCover.js';
 import { mealReportsOf } from '../../../domain/community/mealReports.js';
 import { itineraryOf, placeIdsOfSnapshot } from '../../../domain/community/publishing.js';
 import { NO_VISITS, reportTotal } from '../../../domain/places/visits.js';
+import { phrase } from '../../../domain/messages.js';
 import { ApiError, unavailable } from '../http/errors.js';
 import { publicOrigin } from '../http/respond.js';
 import { findPlaceLevels, findPublicPlaces, findPublished, listCards } from '../models/publications.js';
@@ -19,7 +20,7 @@ export async function findVisiblePublication(db, id, viewer) {
   return publication && (!publication.hidden || viewer?.isModerator) ? publication : undefined;
 }
 
-export const notPublished = () => new ApiError(404, 'not_found', 'This trip is not published, or no longer is.');
+export const notPublished = () => new ApiError(404, 'not_found', phrase('notPublished'));
 
 /** The refusal for a publication that is not visible. One that reports or a moderator took down says so. */
 export async function whyNotVisible(db, id) {

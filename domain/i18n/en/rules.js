@@ -31,6 +31,16 @@ export default {
   repeatTooLong: 'An event can repeat for at most {{max}} days.',
   repeatTooShort: 'The event would not repeat by then. Pick a later last day.',
   pickCity: 'Pick a city from the suggestions.',
+  calendar: {
+  notCalendar: "This is not a calendar file: an .ics file starts with BEGIN:VCALENDAR.",
+  damaged: "This calendar file is damaged ({{detail}}). Export it again.",
+  noStart: "It has no start.",
+  unknownDates: "Its dates are not written in a form we know.",
+  tooMany: "This calendar has over {{max, number}} events on these dates.",
+  unknownRule: "It repeats by a rule that we cannot read, such as by week number.",
+  noSuchTime: "It has a date or time that does not exist.",
+  tooMuchWork: "It repeats in a way that takes too long to work out.",
+  },
   labels: {
     activity: 'The activity',
     address: 'The address',

@@ -4,6 +4,7 @@ import { deleteLinksOf } from '../../models/accountLinks.js';
 import { deleteSessionsOf } from '../../models/sessions.js';
 import { findUser, lockIfPasswordUnchanged, updateUser } from '../../models/users.js';
 import { perServer } from '../../runtime.js';
+import { phrase } from '../../../../domain/messages.js';
 
 const IDLE_MS = 10_000;
 
@@ -31,7 +32,7 @@ export async function isPasswordOf(server, user, password) {
 
 /** Runs `work(trx, account)` with the user's row locked, if `body.password` is their password and still is by then. */
 export async function withPasswordConfirmed({ server, db, user, body }, work) {
-  const wrongPassword = () => invalidField('password', 'That is not your password.');
+  const wrongPassword = () => invalidField('password', phrase('wrongPassword'));
   const account = await findUser(db, user.id);
   if (!(await isPasswordOf(server, account, body.password))) throw wrongPassword();
   return db.transaction().execute(async (trx) => {

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../../../domain/dates.js';
 import { LIMITS } from '../../../../domain/limits.js';
+import { phrase } from '../../../../domain/messages.js';
 import { isStorageOutage } from '../../db/outages.js';
 import { ApiError } from '../../http/errors.js';
 import {
@@ -24,7 +25,7 @@ const userAgentOf = (req) => req.headers['user-agent']?.slice(0, USER_AGENT_LENG
 /** Gives `{ token, user }`. Call it in a transaction that holds the user's row, which a suspension also takes. */
 export async function startSession({ db, req, now, at }, user) {
   if (await isSuspended(db, user.id))
-    throw new ApiError(403, 'suspended', 'This account has been suspended. Ask the person who runs this server.');
+    throw new ApiError(403, 'suspended', phrase('suspended'));
   if (await trimSessionsOf(db, user.id, LIMITS.sessions - 1)) await refreshPushToken(db, user.id);
   await rememberAddress(db, user.id, req.ip, now);
   return { token: await createSession(db, user.id, at, userAgentOf(req)), user: presentUser(user, now) };

@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
 import { PHOTO_LIMITS } from '../../../../domain/media/photos.js';
+import { phrase } from '../../../../domain/messages.js';
 import { isStorageOutage } from '../../db/outages.js';
 import { ApiError } from '../../http/errors.js';
 
@@ -7,13 +8,13 @@ import { ApiError } from '../../http/errors.js';
 const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
 const notAnImage = () =>
-  new ApiError(400, 'not_an_image', 'That file is not a JPEG, PNG or WebP photo, or it is damaged.');
+  new ApiError(400, 'not_an_image', phrase('notAnImage'));
 
 const tooManyPixels = () =>
   new ApiError(
     400,
     'image_too_large',
-    `A photo can have at most ${PHOTO_LIMITS.megapixels} megapixels, and ${PHOTO_LIMITS.longestSide.toLocaleString('en')} pixels a side.`,
+    phrase('tooManyPixels', { megapixels: PHOTO_LIMITS.megapixels, side: PHOTO_LIMITS.longestSide }),
   );
 
 const MAX_DECODED_BYTES = 160e6;
@@ -24,7 +25,7 @@ const tooCostly = () =>
   new ApiError(
     400,
     'image_too_large',
-    'That photo needs too much memory to read. Save it smaller, or as a plain JPEG.',
+    phrase('photoTooHeavy'),
   );
 
 /** An interlaced PNG has to be held whole, and so does a progressive JPEG, at two bytes for each sample. */

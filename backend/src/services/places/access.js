@@ -1,4 +1,5 @@
 import { isOpenTo } from '../../../../domain/community/reports.js';
+import { phrase } from '../../../../domain/messages.js';
 import { forbidden, invalidField, notFound, unavailable } from '../../http/errors.js';
 import { findPlace } from '../../models/places.js';
 import { isPlaceInTripOf } from '../../models/placeSearch.js';
@@ -21,7 +22,7 @@ export async function openPlace({ db, user }, id) {
 
 export async function openOwnPlace(context, id) {
   const place = await openPlace(context, id);
-  if (place.createdBy !== context.user.id) throw forbidden('Only the person who added a place can change it.');
+  if (place.createdBy !== context.user.id) throw forbidden(phrase('notPlaceAuthor'));
   return place;
 }
 

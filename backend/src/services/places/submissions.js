@@ -1,6 +1,7 @@
 // What happens to the places and truck stops that users add: correction, withdrawal and moderation.
 import { randomUUID } from 'node:crypto';
 import { PLACE_LIMITS } from '../../../../domain/places/places.js';
+import { phrase } from '../../../../domain/messages.js';
 import { limitReached } from '../../http/errors.js';
 import { enqueueJob } from '../../models/jobs.js';
 import { deletePinIfUnused, findPlace, insertPlaces, listPlaceIdsBy, updatePlaces } from '../../models/places.js';
@@ -13,7 +14,7 @@ export async function savePlace(db, { id = randomUUID(), ...saved }) {
   await lockUsers(db, [saved.userId]);
   const inserted = await insertSavedPlace(db, { id, ...saved });
   if (inserted && (await countSavedPlaces(db, saved.userId)) > PLACE_LIMITS.saved)
-    throw limitReached(`You can save at most ${PLACE_LIMITS.saved} places. Remove one first.`);
+    throw limitReached(phrase('mostSaved', { max: PLACE_LIMITS.saved }));
 }
 
 /** `hidden` takes it out of every list, `removed` says that no review is pending, and `withdrawn` makes that final. */
@@ -34,7 +35,7 @@ export async function addSubmission(db, fields) {
     // A private pin is in no search, so the saved list is where its owner finds it again.
     await savePlace(db, { userId: createdBy, placeId: id, createdAt });
     if ((await listPlaceIdsBy(db, createdBy, 'user')).length > PLACE_LIMITS.pins)
-      throw limitReached(`You can have at most ${PLACE_LIMITS.pins} private pins. Delete one first.`);
+      throw limitReached(phrase('mostPins', { max: PLACE_LIMITS.pins }));
   }
   await announce(db, place);
   return place;

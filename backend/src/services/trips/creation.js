@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { datesOf } from '../../../../domain/dates.js';
 import { newDay } from '../../../../domain/trips/days.js';
+import { phrase } from '../../../../domain/messages.js';
 import { idTaken, invalidField } from '../../http/errors.js';
 import { insertDays } from '../../models/days.js';
 import { insertMember } from '../../models/members.js';
@@ -10,7 +11,7 @@ import { askForStreets } from './coverage.js';
 
 export function requireCity(cityId, field = 'cityId') {
   const city = findCity(cityId);
-  if (!city) throw invalidField(field, 'We do not know that city. Pick one from the suggestions.');
+  if (!city) throw invalidField(field, phrase('unknownCity'));
   return city;
 }
 

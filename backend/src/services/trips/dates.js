@@ -4,6 +4,7 @@ import { changeDetails, nextVersion } from '../../../../domain/trips/merging.js'
 import { LIMITS } from '../../../../domain/limits.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
 import { codePointCount } from '../../../../domain/text.js';
+import { phrase } from '../../../../domain/messages.js';
 import { ApiError, limitReached } from '../../http/errors.js';
 import { recordChange } from '../../models/changes.js';
 import { findDay, insertDays, listDays, saveDateChange, takeDateChange, updateDay } from '../../models/days.js';
@@ -28,7 +29,7 @@ async function saveNote(context, day, changes, joined) {
   const { db, user, now } = context;
   if (codePointCount(changes.note) > LIMITS.note) {
     throw limitReached(
-      `The notes of the removed days do not fit in one day’s: a note holds at most ${LIMITS.note.toLocaleString('en')} characters. Shorten some first.`,
+      phrase('movedNotesTooLong', { max: LIMITS.note }),
     );
   }
   const version = nextVersion(day.updatedAt, {}, now);
@@ -42,7 +43,7 @@ async function saveNote(context, day, changes, joined) {
 function saveOrder(db, dayId, stops) {
   if (stops.length > LIMITS.stopsPerDay) {
     throw limitReached(
-      `One day would have ${stops.length} stops, and a day holds at most ${LIMITS.stopsPerDay}. Move or delete some first.`,
+      phrase('dayOverfull', { stops: stops.length, max: LIMITS.stopsPerDay }),
     );
   }
   const placed = stops.map((stop, orderIndex) =>
@@ -155,7 +156,7 @@ async function restoreDays(context, earlier) {
 /** Takes back the trip's latest change of dates, and keeps what was added since. Gives the trip's fields to store. */
 export async function undoDateChange(context, stored) {
   const earlier = await takeDateChange(context.db, context.trip.id);
-  if (!earlier) throw new ApiError(409, 'nothing_to_undo', 'There is no change of dates to undo.');
+  if (!earlier) throw new ApiError(409, 'nothing_to_undo', phrase('nothingToUndo'));
   await withDatesFollowing(context, () => restoreDays(context, earlier), earlier.shortenedIds);
   return { ...earlier.outline, ...(stored.title === earlier.title.to && { title: earlier.title.from }) };
 }

@@ -1,6 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { countSeats, planInForce, SEAT_LIMITS, seatProblem } from '../../../../domain/accounts/plans.js';
 import { CODE_ALPHABET, CODE_LENGTH } from '../../../../domain/trips/members.js';
+import { phrase } from '../../../../domain/messages.js';
 import { ApiError, needsPlus } from '../../http/errors.js';
 import { listMembers } from '../../models/members.js';
 import { findUser } from '../../models/users.js';
@@ -31,14 +32,14 @@ export async function requireFreeSeat(context) {
   const problem = seatProblem((await loadSeats(context)).seats);
   if (problem === 'upgrade') {
     throw needsPlus(
-      `A free trip holds ${SEAT_LIMITS.free} people, counting you and pending invites. Upgrade to Plus for up to ${SEAT_LIMITS.plus}.`,
+      phrase('seatsNeedPlus', { free: SEAT_LIMITS.free, plus: SEAT_LIMITS.plus }),
     );
   }
   if (problem === 'full') {
     throw new ApiError(
       409,
       'trip_full',
-      `This trip is full: it holds ${SEAT_LIMITS.plus} people. Remove someone or revoke an invite first.`,
+      phrase('tripFull', { max: SEAT_LIMITS.plus }),
     );
   }
 }

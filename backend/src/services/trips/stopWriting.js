@@ -5,6 +5,7 @@ import { isIdea } from '../../../../domain/trips/ideas.js';
 import { datedChanges, holdsDates, movedDates } from '../../../../domain/trips/schedule.js';
 import { clearedByType, isMove, moveTarget, newStop, stopEdits } from '../../../../domain/trips/stops.js';
 import { changeDetails } from '../../../../domain/trips/merging.js';
+import { phrase } from '../../../../domain/messages.js';
 import { ApiError } from '../../http/errors.js';
 import { recordChange } from '../../models/changes.js';
 import { listMasks, saveMasks } from '../../models/publications.js';
@@ -27,7 +28,7 @@ async function placeDefaults(context, placeId) {
 
 async function requireNotImported(db, { tripId, calendarEventId }) {
   const other = calendarEventId && (await findCalendarStop(db, tripId, calendarEventId));
-  if (other) throw new ApiError(409, 'already_imported', `“${other.title}” has been imported from the calendar again.`);
+  if (other) throw new ApiError(409, 'already_imported', phrase('importedAgain', { title: other.title }));
 }
 
 /** A new stop or idea, not stored yet. */
