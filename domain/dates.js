@@ -25,11 +25,3 @@ export const datesOf = (range) => Array.from({ length: tripLength(range) }, (_, 
 
 /** The date on this device's own calendar at the given moment. */
 export const deviceDate = (moment) => dayjs(moment).format(DATE_FORMAT);
-
-export function formatDateRange({ startDate, endDate }) {
-  const end = formatDate(endDate, 'D MMM YYYY');
-  if (startDate === endDate) return end;
-  const sharesUpTo = (length) => startDate.slice(0, length) === endDate.slice(0, length);
-  if (sharesUpTo(7)) return `${formatDate(startDate, 'D')}–${end}`;
-  return `${formatDate(startDate, sharesUpTo(4) ? 'D MMM' : 'D MMM YYYY')} – ${end}`;
-}

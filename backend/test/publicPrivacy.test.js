@@ -15,6 +15,9 @@ import { TYPED_BY_HAND } from '../../domain/test/support/typedByHand.js';
 import { previewImage } from '../src/services/community/previewImage.js';
 import { addStop, createTrip, PASSWORD, ROME, startApi } from './support/api.js';
 import { addPlace } from './support/community.js';
+import { wordingFor } from '../src/services/wording.js';
+
+const english = await wordingFor();
 
 const stopPlan = fc.record({
   day: fc.nat(2),
@@ -219,7 +222,7 @@ async function assertExportsHoldNoBooking({ owner, trip: { id }, home, stops, bo
     `${(await owner.raw.get(`/trips/${id}/places.${format}`).responseType('blob').expect(200)).body}`;
   const exports = {
     poster: JSON.stringify(posterOf(trip, shown)),
-    reel: JSON.stringify(reelStoryboard(trip, slides)),
+    reel: JSON.stringify(reelStoryboard(trip, slides, english)),
     calendar: writeItinerary(trip, 0).replaceAll('\r\n ', ''),
   };
   const leakedBy = (text, sought) => sought.filter((secret) => text.includes(secret));
@@ -377,7 +380,7 @@ test('a shown journey that is named after its arrival goes by its mode outside t
   const stop = await addStop(owner, planned, 0, { ...journey, ...around(41.9, 12.5) });
   const shared = await owner.post(`/trips/${planned.id}/publish`, { masks: { [stop.id]: false } });
   const trip = await owner.get(`/trips/${planned.id}`);
-  const outside = [shared.stops, posterOf(trip, [stop]).route, reelStoryboard(trip, [{ stop }]).slides];
+  const outside = [shared.stops, posterOf(trip, [stop]).route, reelStoryboard(trip, [{ stop }], english).slides];
   assert.deepEqual(
     outside.map(([{ title }]) => title),
     ['Train', 'Train', 'Train'],
@@ -412,7 +415,7 @@ test('order and content are the same in the preview, the public view and the cop
       view.stops.map((stop) => stop.type),
       original.stops.map((stop) => stop.type),
     );
-    const asCopied = (stop) => stopFields(stop.masked ? { ...blank, ...copiedStopFields(stop) } : stop);
+    const asCopied = (stop) => stopFields(stop.masked ? { ...blank, ...copiedStopFields(stop, {}, english.t) } : stop);
     assert.deepEqual(content(copy, stopFields), content(view, asCopied));
   });
   await fc.assert(property, { seed: 20300502, numRuns: 12, endOnFailure: true });

@@ -163,10 +163,7 @@ test('a cut first day can go to the new first day, with its note labelled, and U
   assert.equal((await owner.raw.patch(path, cut)).body.data.offersFirstDay, true);
 
   const after = await owner.patch(path, { ...cut, confirm: true, moveTo: 'first' });
-  assert.deepEqual(
-    [after.days[0].note, after.days[0].notePrivate],
-    ['Book ahead\n\nFrom Sat, 1 Jun: We land at 9', true],
-  );
+  assert.deepEqual([after.days[0].note, after.days[0].notePrivate], ['Book ahead\n\n(2030-06-01) We land at 9', true]);
   await addStop(owner, trip, 0, { title: 'Queued' });
   assert.deepEqual(await titlesByDay(owner, trip), [['Arrival', 'Museum', 'Queued'], ['Flight home']]);
 

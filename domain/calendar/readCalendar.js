@@ -44,8 +44,7 @@ function parseCalendars(text) {
     .replace(/\n[ \t]/g, '')
     .split('\n');
   const source = lines.map((line) => line.trimEnd()).join('\n');
-  if (!/^BEGIN:VCALENDAR/i.test(source))
-    throw new CalendarError(message('calendar.notCalendar'));
+  if (!/^BEGIN:VCALENDAR/i.test(source)) throw new CalendarError(message('calendar.notCalendar'));
   try {
     // ical.js would read "60,1699" as 60, so GEO is given a name under which it stays text.
     const parsed = ICAL.parse(source.replace(/^GEO(?=[;:])/gim, 'X-GEO-TEXT'));
@@ -198,8 +197,7 @@ export function readCalendar(text, { from, to, timeZone }) {
       const reason = error instanceof CalendarError ? error.message : message('calendar.unknownDates');
       unreadable.push({ uid: uidOf(event), title: textOf(event, 'summary'), reason });
     }
-    if (found.size > MAX_OCCURRENCES)
-      throw new CalendarError(message('calendar.tooMany', { max: MAX_OCCURRENCES }));
+    if (found.size > MAX_OCCURRENCES) throw new CalendarError(message('calendar.tooMany', { max: MAX_OCCURRENCES }));
   }
   return {
     name,

@@ -84,12 +84,13 @@ function timingOf(trip, stop, date, dayStarts) {
   ];
 }
 
-function detailsOf(trip, stop, state, warning) {
+function detailsOf(trip, stop, state, { t, clockText, warningText }) {
+  const warning = warningText?.(state);
   const where = state.where ?? stop;
   // A stay takes whole days, which have no place for a time.
-  const checkIn = stop.time && nightsOf(trip, stop) > 0 && `Check-in ${stop.time}`;
+  const checkIn = stop.time && nightsOf(trip, stop) > 0 && t?.('outside.checkIn', { time: clockText(stop.time) });
   return [
-    ...text('summary', [stop.activity, publicTitle(stop)].filter(Boolean).join(': ')),
+    ...text('summary', [stop.activity, publicTitle(stop, t)].filter(Boolean).join(': ')),
     ...text('status', state.isOff ? 'CANCELLED' : state.warning && 'TENTATIVE'),
     ...text('location', where.address),
     ...(hasLocation(where) ? [['geo', {}, 'float', [where.lat, where.lng]]] : []),
@@ -99,9 +100,9 @@ function detailsOf(trip, stop, state, warning) {
 
 /**
  * A trip as an .ics file, one event a stop. Private notes, booking details and where a journey ends are left out,
- * since calendars get shared. `warningText(state)` words a stop's warning, and `hoursByPlace` is as for `stopState`.
+ * since calendars get shared. `t`, `clockText` and `warningText` are the reader's, and `hoursByPlace` is as for `stopState`.
  */
-export function writeItinerary(trip, nowMs, { hoursByPlace, warningText } = {}) {
+export function writeItinerary(trip, nowMs, { hoursByPlace, ...wording } = {}) {
   const grouped = stopsByDay(trip.days, trip.stops);
   const events = trip.days.flatMap(({ id, date }) => {
     const stops = grouped.get(id);
@@ -113,7 +114,7 @@ export function writeItinerary(trip, nowMs, { hoursByPlace, warningText } = {}) 
         ['dtstamp', {}, 'date-time', utcText(nowMs)],
         ['sequence', {}, 'integer', trip.revision ?? 0],
         ...timingOf(trip, withZones(trip, stop), date, starts),
-        ...detailsOf(trip, stop, state, warningText?.(state)),
+        ...detailsOf(trip, stop, state, wording),
       ];
       return ['vevent', properties, []];
     });

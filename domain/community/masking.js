@@ -79,10 +79,15 @@ const JOURNEY_TITLES = { flight: 'Flight', train: 'Train', bus: 'Bus', ferry: 'F
 // A title may hold only the start of a long name.
 const TELLING_LENGTH = 60;
 
-/** The app names a journey after where it ends, which is private. Outside the trip, such a journey is only "Train". */
-export function publicTitle({ title, mode, arrival }) {
+/**
+ * The app names a journey after where it ends, which is private. Outside the trip, such a journey is only "Train".
+ * `t` is the reader's. A published snapshot has no one reader, and is in English.
+ */
+export function publicTitle({ title, mode, arrival }, t) {
   const place = foldText(arrival?.title ?? '').slice(0, TELLING_LENGTH);
-  return place && foldText(title).includes(place) ? (JOURNEY_TITLES[mode] ?? 'Journey') : title;
+  if (!place || !foldText(title).includes(place)) return title;
+  if (t) return t(mode in JOURNEY_TITLES ? `stopForm.modes.${mode}` : 'common.stopTypes.transport');
+  return JOURNEY_TITLES[mode] ?? 'Journey';
 }
 
 /** The stops that publishing would show, in order. `withDoubtful` adds those that it masks only as a precaution. */

@@ -153,21 +153,9 @@ export function fingerprintOf(snapshot) {
   return [json.length, low >>> 0, high >>> 0].map((part) => part.toString(36)).join('-');
 }
 
-const PLACEHOLDER_TITLES = {
-  restaurant: 'Restaurant',
-  grocery: 'Grocery store',
-  event: 'Event',
-  lodging: 'Lodging',
-  parking: 'Parking',
-  food_truck: 'Food truck',
-  activity: 'Activity',
-  other: 'Stop',
-  transport: 'Journey',
-};
-
 /** A public stop as the fields of a new one. A masked stop keeps its slot, for the traveller to fill in. */
-export function copiedStopFields(stop, places) {
-  if (stop.masked) return { type: stop.type, title: PLACEHOLDER_TITLES[stop.type] };
+export function copiedStopFields(stop, places, t) {
+  if (stop.masked) return { type: stop.type, title: t(`outside.titles.${stop.type}`) };
   const { type, title, activity, meal, time, address, lat, lng, note, placeId, durationMin, mode } = stop;
   return {
     ...{ type, title, activity, meal, time, address, lat, lng, note },

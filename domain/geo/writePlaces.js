@@ -35,7 +35,7 @@ function groupsOf(trip, wording, hoursByPlace) {
     const description = [...facts, ...claimLines(state, wording), !stop.notePrivate && stop.note]
       .filter(Boolean)
       .join('\n');
-    return { name: publicTitle(stop), description, lat, lng, type: stop.type, isFood: isFoodStop(stop) };
+    return { name: publicTitle(stop, t), description, lat, lng, type: stop.type, isFood: isFoodStop(stop) };
   }
   const group = (name, stops) => ({ name, places: stops.map((stop) => placeOf(stop, name)).filter(hasLocation) });
   const byDay = stopsByDay(trip.days, trip.stops);

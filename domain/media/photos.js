@@ -1,7 +1,6 @@
 import { can } from '../trips/members.js';
 import { publicTitle } from '../community/masking.js';
 import { routeNames } from '../trips/dayCity.js';
-import { formatDateRange } from '../dates.js';
 
 export const PHOTO_LIMITS = {
   perTrip: 1000,
@@ -34,11 +33,11 @@ export const retryDelayMs = (failures) => RETRY_DELAYS_MS[failures - 1] ?? null;
 export const canDeletePhoto = (photo, { userId, role }) => photo.ownerId === userId || can(role, 'manage');
 
 /** The words of a reel: an opening card, then a slide for each `{ id, stop }`. Notes never appear. */
-export const reelStoryboard = (trip, photos) => ({
-  opening: { kicker: [...new Set(routeNames(trip))].join(' · '), title: trip.title, footer: formatDateRange(trip) },
+export const reelStoryboard = (trip, photos, { t, dateRangeText }) => ({
+  opening: { kicker: [...new Set(routeNames(trip))].join(' · '), title: trip.title, footer: dateRangeText(trip) },
   slides: photos.map(({ id, stop }) => ({
     photoId: id,
-    kicker: `Day ${trip.days.findIndex((day) => day.id === stop.dayId) + 1}`,
-    title: publicTitle(stop),
+    kicker: t('trips.day', { number: trip.days.findIndex((day) => day.id === stop.dayId) + 1 }),
+    title: publicTitle(stop, t),
   })),
 });

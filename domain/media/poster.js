@@ -4,7 +4,7 @@ import { routeNames } from '../trips/dayCity.js';
 import { stopState } from '../trips/stopState.js';
 
 /** All that a poster takes from a trip and its `shown` stops, but for the dates. It names each field, as a snapshot does. */
-export function posterOf(trip, shown) {
+export function posterOf(trip, shown, t) {
   const takesPlace = (stop) => !stopState(trip, stop).isOff;
   return {
     title: trip.title,
@@ -12,6 +12,6 @@ export function posterOf(trip, shown) {
     stopCount: trip.stops.filter(takesPlace).length,
     route: shown
       .filter((stop) => hasLocation(stop) && takesPlace(stop))
-      .map((stop) => ({ id: stop.id, type: stop.type, title: publicTitle(stop), lat: stop.lat, lng: stop.lng })),
+      .map((stop) => ({ id: stop.id, type: stop.type, title: publicTitle(stop, t), lat: stop.lat, lng: stop.lng })),
   };
 }

@@ -5,6 +5,9 @@ import { writeItinerary } from '../calendar/writeCalendar.js';
 import { datesOf } from '../dates.js';
 import { dayForEvent } from '../events/events.js';
 import { newStop } from '../trips/stops.js';
+import { wordingFor } from '../../backend/src/services/wording.js';
+
+const english = await wordingFor();
 
 const TOKYO = { id: '1', name: 'Tokyo', lat: 35.55, lng: 139.78, timeZone: 'Asia/Tokyo' };
 const HONOLULU = { id: '2', name: 'Honolulu', lat: 21.32, lng: -157.92, timeZone: 'Pacific/Honolulu' };
@@ -57,7 +60,7 @@ test('a stay covers its nights, a journey with no times its dates, and a stop it
     ['20300611', '20300613'],
     ['20300613T160000Z', '20300613T183000Z'],
   ]);
-  assert.match(writeItinerary(trip, 0), /DESCRIPTION:Check-in 15:00/);
+  assert.match(writeItinerary(trip, 0, english), /DESCRIPTION:Check-in 15:00/);
 });
 
 test('an imported event is read on the clock of the city that its day is in', () => {

@@ -1,4 +1,4 @@
-import { datesOf, formatDate } from '../dates.js';
+import { datesOf } from '../dates.js';
 import { stopsByDay } from './ordering.js';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner'];
@@ -28,7 +28,8 @@ export function mergeNotes(days) {
   };
 }
 
-const labelled = ({ date, note }) => `From ${formatDate(date, 'ddd, D MMM')}: ${note}`;
+// No words, since every member reads the same note and `withoutMovedNote` must find it again.
+const labelled = ({ date, note }) => `(${date}) ${note}`;
 
 /**
  * A day's note with that of a removed day added. A note from an earlier date says so, since "We land at 9" would

@@ -84,8 +84,7 @@ export async function previewDeletion({ db, user }) {
 export async function remove({ server, db, user, body, now }) {
   const account = await findUser(db, user.id);
   if (!account) throw signInRequired();
-  if (!(await isPasswordOf(server, account, body.password)))
-    throw invalidField('password', phrase('wrongPassword'));
+  if (!(await isPasswordOf(server, account, body.password))) throw invalidField('password', phrase('wrongPassword'));
   await db.transaction().execute((trx) => deleteAccount(trx, user.id));
   return presentUser(account, now);
 }
@@ -94,8 +93,7 @@ export const showBilling = ({ server, user, now }) => ({ mode: server.settings.b
 
 export async function purchasePlus(context) {
   const { server, db, user, now } = context;
-  if (server.settings.billing !== 'local')
-    throw new ApiError(403, 'billing_off', phrase('billingOff'));
+  if (server.settings.billing !== 'local') throw new ApiError(403, 'billing_off', phrase('billingOff'));
   if (planInForce(user, now) === 'free') await grantPlus(db, user.id, now);
   return show(context);
 }

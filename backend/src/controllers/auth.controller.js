@@ -18,8 +18,7 @@ const needsInvite = async ({ settings }, db) => settings.registration === 'invit
 /** Makes an invite call with the registration's code, and puts a refusal beside that field. */
 async function withInvite(context, call) {
   const { body } = context;
-  if (!body.inviteCode)
-    throw inviteNeeded(phrase('inviteNeeded'));
+  if (!body.inviteCode) throw inviteNeeded(phrase('inviteNeeded'));
   await call({ ...context, params: { code: body.inviteCode } }).catch((error) => {
     throw error instanceof ApiError ? inviteNeeded(error.phrase ?? error.message) : error;
   });

@@ -27,6 +27,7 @@ import {
   requirePublication,
 } from '../views/community.view.js';
 import { loadTripView } from '../views/trips.view.js';
+import { languageOf, wordingFor } from '../services/wording.js';
 
 const cursorKey = (rank) => z.tuple([rank, z.int(), z.guid()]);
 const CURSOR_KEYS = {
@@ -56,13 +57,13 @@ export async function list({ db, user, query }) {
 
 export const show = async (context) => presentPublication(context, await requirePublication(context));
 
-async function copyDays({ db, user, at }, snapshot, places, days) {
+async function copyDays({ db, user, at }, { snapshot, places, t }, days) {
   const stops = [];
   for (const [d, { id: dayId, tripId }] of days.entries()) {
     const day = snapshot.days[d];
     if (day.note) await updateDay(db, dayId, { note: day.note });
     for (const [orderIndex, stop] of day.stops.entries()) {
-      const fields = { ...copiedStopFields(stop, places), id: randomUUID(), tripId, dayId, orderIndex };
+      const fields = { ...copiedStopFields(stop, places, t), id: randomUUID(), tripId, dayId, orderIndex };
       stops.push(newStop(fields, { userId: user.id, at }));
     }
   }
@@ -70,6 +71,7 @@ async function copyDays({ db, user, at }, snapshot, places, days) {
 }
 
 export async function copy(context) {
+  const { t } = await wordingFor(languageOf(context.req));
   const { db, user, body } = context;
   const { id: publicationId, ownerId, snapshot, levels } = await requirePublication(context);
   const places = await findPlaceLevels(db, placeIdsOfSnapshot(snapshot));
@@ -83,7 +85,7 @@ export async function copy(context) {
 
   const { id, days } = await createTrip(context, { id: body.id, ...fields, ...range });
   if (days) {
-    await copyDays(context, snapshot, places, days);
+    await copyDays(context, { snapshot, places, t }, days);
     if (ownerId !== user.id) await countCopy(db, publicationId, user.id);
   }
   return loadTripView(db, id, 'owner');
@@ -99,7 +101,10 @@ export async function page(context) {
   const html = await readAppPage();
   const publication = await findVisiblePublication(db, params.id);
   res.status(publication ? 200 : 404).set('Cache-Control', 'no-store');
-  res.send(publication ? withLinkPreview(html, publication.snapshot, publicLink(context, publication.id)) : html);
+  const wording = await wordingFor(languageOf(context.req));
+  res.send(
+    publication ? withLinkPreview(html, publication.snapshot, publicLink(context, publication.id), wording) : html,
+  );
 }
 
 export async function sendPreviewImage({ server, db, params, res }) {

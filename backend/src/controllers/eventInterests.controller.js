@@ -30,8 +30,7 @@ export async function add({ db, user, params, now, at }) {
   if (eventStatus(event, now) !== 'scheduled') throw new ApiError(409, 'event_over', phrase('eventOver'));
   await lockUsers(db, [user.id]);
   const others = (await listInterests(db, user.id, at)).filter(({ id }) => id !== event.id);
-  if (others.length >= MOST_INTERESTS)
-    throw limitReached(phrase('mostInterests', { max: MOST_INTERESTS }));
+  if (others.length >= MOST_INTERESTS) throw limitReached(phrase('mostInterests', { max: MOST_INTERESTS }));
   await insertInterest(db, { userId: user.id, eventId: event.id, createdAt: at });
 }
 

@@ -95,9 +95,7 @@ export async function create(context) {
   const fields = { ...given, ...placed, id, source: 'community', createdBy: user.id };
   const [first, ...later] = datesOf(fields, repeats, repeatUntil);
   if ((await countEventsBy(db, user.id)) + later.length >= EVENT_LIMITS.perAccount)
-    throw limitReached(
-      `An account can post at most ${EVENT_LIMITS.perAccount.toLocaleString('en')} events.${repeats ? ' Each date counts as one.' : ''}`,
-    );
+    throw limitReached(phrase(repeats ? 'mostEventDates' : 'mostEvents', { max: EVENT_LIMITS.perAccount }));
   const added = await addEvent(db, first, at);
   if (added) for (const date of later) await addEvent(db, date, at);
   const event = added ?? (await findEvent(db, id));

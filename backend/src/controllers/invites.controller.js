@@ -47,11 +47,7 @@ async function lookUp({ db, user, params }) {
   const code = readInviteCode(params.code);
   const invite = code && (await findInvite(db, code));
   if (!invite) {
-    throw new ApiError(
-      404,
-      'invite_unknown',
-      phrase('inviteUnknown'),
-    );
+    throw new ApiError(404, 'invite_unknown', phrase('inviteUnknown'));
   }
   return { invite, membership: user && (await findMembership(db, { tripId: invite.tripId, userId: user.id })) };
 }
@@ -59,20 +55,11 @@ async function lookUp({ db, user, params }) {
 // These messages leave out the trip and its owner, so that a used, revoked or expired code reveals nothing.
 function requireOpen(invite, nowMs) {
   if (invite.userId) {
-    throw new ApiError(
-      409,
-      'invite_used',
-      phrase('inviteUsed'),
-    );
+    throw new ApiError(409, 'invite_used', phrase('inviteUsed'));
   }
-  if (invite.state === 'removed')
-    throw new ApiError(404, 'invite_revoked', phrase('inviteRevoked'));
+  if (invite.state === 'removed') throw new ApiError(404, 'invite_revoked', phrase('inviteRevoked'));
   if (isExpiredInvite(invite, nowMs)) {
-    throw new ApiError(
-      404,
-      'invite_expired',
-      phrase('inviteExpired', { days: INVITE_DAYS }),
-    );
+    throw new ApiError(404, 'invite_expired', phrase('inviteExpired', { days: INVITE_DAYS }));
   }
 }
 
@@ -87,11 +74,7 @@ export async function preview(context) {
 async function requireRoomToJoin(context, ownerName) {
   const { members, seats } = await loadSeats(context);
   if (members.filter((member) => member.state === 'active').length >= seats.limit) {
-    throw new ApiError(
-      409,
-      'trip_full',
-      phrase('noSeatNow', { name: ownerName }),
-    );
+    throw new ApiError(409, 'trip_full', phrase('noSeatNow', { name: ownerName }));
   }
 }
 

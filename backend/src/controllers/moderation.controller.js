@@ -46,8 +46,7 @@ export async function suspendAccount({ db, user, body: { caseId, reportId }, at 
     ? (await listReports(db, caseId)).find(({ id }) => id === reportId)?.reporterId
     : target?.authorId;
   if (!userId) throw notFound('account');
-  if ((await findUser(db, userId)).isModerator)
-    throw forbidden(phrase('isModerator'));
+  if ((await findUser(db, userId)).isModerator) throw forbidden(phrase('isModerator'));
 
   const cause = reportId ? 'reporter' : 'author';
   return suspend(db, { userId, cause, title: target?.title, moderatorId: user.id, createdAt: at });

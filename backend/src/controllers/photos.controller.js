@@ -119,8 +119,7 @@ export async function sendFile(context) {
 export async function remove(context) {
   const { db, trip, user } = context;
   const photo = await requirePhoto(context);
-  if (!canDeletePhoto(photo, { userId: user.id, role: trip.role }))
-    throw forbidden(phrase('notPhotoAuthor'));
+  if (!canDeletePhoto(photo, { userId: user.id, role: trip.role })) throw forbidden(phrase('notPhotoAuthor'));
   await deletePhoto(db, photo);
   // When the trip's owner deletes somebody else's backup, that person keeps their own copy.
   if (photo.ownerId === user.id) await rememberDeletedPhoto(db, photo, context.at);

@@ -16,6 +16,7 @@ import { FRAME } from '../services/media/reelSlides.js';
 import { enqueueRemoval, withMediaKey } from '../services/media/storage.js';
 import { presentReel } from '../views/media.view.js';
 import { loadTripView } from '../views/trips.view.js';
+import { languageOf, wordingFor } from '../services/wording.js';
 
 const photoMissing = () => invalidField('photoIds', phrase('reelPhotoGone'));
 
@@ -89,7 +90,7 @@ export const create = (context) =>
 
       const trip = await loadTripView(db, tripId, context.trip.role);
       const photos = choosePhotos(server, trip, fields, uploads);
-      const storyboard = JSON.stringify(reelStoryboard(trip, photos));
+      const storyboard = JSON.stringify(reelStoryboard(trip, photos, await wordingFor(languageOf(context.req))));
       return withMediaKey(server, tripId, async (mediaKey) => {
         const reel = { id, ownerId: user.id, tripId, mediaKey, storyboard, createdAt: at };
         for (const photo of photos)

@@ -7,7 +7,8 @@ import { describePoint, geocodeText, hasVenueData, ownTownNamed, searchText } fr
 import { findCity, suggestCities } from '../services/search/gazetteer.js';
 import { sightsAround } from '../services/search/sights.js';
 import { timeZoneOfStop } from '../services/trips/stopDetails.js';
-import { presentCity } from '../views/places.view.js';
+import { presentCityIn } from '../views/places.view.js';
+import { languageOf } from '../services/wording.js';
 
 /** Each item has the zone that a stop there would get, so that the app can check a journey's times before it is sent. */
 export async function find({ server, user, query: { q, near, limit } }) {
@@ -36,10 +37,13 @@ export async function geocode({ server, body }) {
   return { items };
 }
 
-export const listCities = ({ query }) => ({ items: suggestCities(query.q, query.limit).map(presentCity), next: null });
+export const listCities = ({ req, query }) => ({
+  items: suggestCities(query.q, query.limit).map((city) => presentCityIn(languageOf(req), city)),
+  next: null,
+});
 
-export function showCity({ params }) {
+export function showCity({ req, params }) {
   const city = findCity(parseInput(cityId, params.id));
   if (!city) throw notFound('city');
-  return presentCity(city);
+  return presentCityIn(languageOf(req), city);
 }

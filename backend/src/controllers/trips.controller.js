@@ -122,9 +122,7 @@ function joinedNote(day, removed, { note = '', notePrivate }, hasRead) {
   const rest = supersedes ? { ...day, note: withoutMovedNote(day.note, removed) } : day;
   const joined = withMovedNote(rest, { ...removed, note, notePrivate: notePrivate ?? true });
   if (note && codePointCount(joined.note) > LIMITS.note) {
-    throw limitReached(
-      phrase('movedNoteTooLong', { max: LIMITS.note }),
-    );
+    throw limitReached(phrase('movedNoteTooLong', { max: LIMITS.note }));
   }
   // The removed day's old note is already part of this one, so making it private covers the whole.
   return notePrivate ? { ...joined, notePrivate } : joined;

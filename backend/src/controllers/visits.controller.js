@@ -53,8 +53,7 @@ export async function listOwn({ db, user, query }) {
 export async function save(context) {
   const { db, user, body, now } = context;
   const place = await lockPlace(context);
-  if (place.source === 'user')
-    throw new ApiError(400, 'not_listed', phrase('privatePin'));
+  if (place.source === 'user') throw new ApiError(400, 'not_listed', phrase('privatePin'));
   const fields = parseInput(visitReportOn(datePart(localTimeAt(now, zoneAt(place)))), body);
 
   const venueId = venueIdOf(place);

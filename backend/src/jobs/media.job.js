@@ -15,12 +15,12 @@ const STOP_NOTICE_MS = 200;
 // sharp's errors carry no code.
 const SHARP_WRITE_FAILURE = /write error|unable to (open for )?write/i;
 
+/** A key of `refusals`, so that each reader gets it in their own language. */
 function reasonFor(error) {
-  if (error.code === 'NO_FFMPEG') return 'This server cannot make videos, because ffmpeg is not installed on it.';
-  if (isStorageOutage(error) || SHARP_WRITE_FAILURE.test(error.message))
-    return 'The server could not store the video. Its disk may be full.';
-  if (error.code === 'TOO_SLOW') return 'Making the video took too long. Try fewer photos.';
-  return 'The server’s video encoder stopped before the reel was finished.';
+  if (error.code === 'NO_FFMPEG') return 'reelNoEncoder';
+  if (isStorageOutage(error) || SHARP_WRITE_FAILURE.test(error.message)) return 'reelNotStored';
+  if (error.code === 'TOO_SLOW') return 'reelTooSlow';
+  return 'reelStopped';
 }
 
 async function render(server, reel, signal) {

@@ -3,6 +3,7 @@
 import { LRUCache } from 'lru-cache';
 import { DAY_MS, MINUTE_MS } from '../../../domain/dates.js';
 import { LIMITS } from '../../../domain/limits.js';
+import { phrase } from '../../../domain/messages.js';
 import { ApiError } from '../http/errors.js';
 import { countAttempt } from '../models/attempts.js';
 import { perServer } from '../runtime.js';
@@ -29,12 +30,7 @@ async function saveCounts({ db, user, now }, meter) {
 }
 
 function budgetSpent(name, waitMs) {
-  const next = {
-    minute: 'Try again in a minute.',
-    day: 'Try again tomorrow.',
-    year: 'Try again when its year has ended.',
-  };
-  const message = `An account can save at most ${LIMITS.writtenMb[name].toLocaleString('en')} MB in a ${name}. ${next[name]}`;
+  const message = phrase(`budgetSpent_${name}`, { max: LIMITS.writtenMb[name] });
   return new ApiError(429, 'too_fast', message, { retryAfterS: Math.ceil(waitMs / 1000) });
 }
 

@@ -1,3 +1,5 @@
+import REFUSALS from '../../../domain/i18n/en/refusals.js';
+import { phrase } from '../../../domain/messages.js';
 import { pick } from '../http/respond.js';
 
 const PHOTO_FIELDS = ['id', 'ownerId', 'tripId', 'stopId', 'remoteKey', 'width', 'height', 'takenAt'];
@@ -8,6 +10,8 @@ export const presentPhoto = (photo) => ({ ...pick(photo, PHOTO_FIELDS), backupSt
 
 export const presentReel = (reel) => ({
   ...pick(reel, REEL_FIELDS),
+  // An earlier version stored the sentence itself.
+  ...(reel.error in REFUSALS && { error: REFUSALS[reel.error], errorPhrase: phrase(reel.error) }),
   photoIds: JSON.parse(reel.storyboard).slides.map((slide) => slide.photoId),
   videoKey: reel.state === 'ready' ? reel.mediaKey : null,
 });

@@ -1,5 +1,6 @@
 import { claimOf } from '../../../domain/places/claims.js';
 import { NO_VISITS } from '../../../domain/places/visits.js';
+import { DEFAULT_LANGUAGE } from '../../../domain/i18n/languages.js';
 import { pick } from '../http/respond.js';
 
 /** The `createdBy` that a user is told: their own id for what they added, and never anyone else's. */
@@ -92,3 +93,11 @@ export const presentTruckStopInTrip = (truckStop) =>
 
 export const presentCity = (city) =>
   pick(city, ['id', 'name', 'region', 'country', 'countryCode', 'lat', 'lng', 'timeZone', 'population', 'radiusKm']);
+
+/** The gazetteer names countries in English, and a phone has no Intl.DisplayNames to translate them with. */
+export const presentCityIn = (language, city) => ({
+  ...presentCity(city),
+  ...(language !== DEFAULT_LANGUAGE && {
+    country: new Intl.DisplayNames(language, { type: 'region' }).of(city.countryCode),
+  }),
+});

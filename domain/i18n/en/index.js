@@ -23,6 +23,7 @@ import meals from './meals.js';
 import media from './media.js';
 import members from './members.js';
 import moderation from './moderation.js';
+import outside from './outside.js';
 import permissions from './permissions.js';
 import printing from './printing.js';
 import publishing from './publishing.js';
@@ -63,6 +64,7 @@ export default {
   media,
   members,
   moderation,
+  outside,
   permissions,
   printing,
   publishing,

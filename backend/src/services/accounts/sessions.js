@@ -24,8 +24,7 @@ const userAgentOf = (req) => req.headers['user-agent']?.slice(0, USER_AGENT_LENG
 
 /** Gives `{ token, user }`. Call it in a transaction that holds the user's row, which a suspension also takes. */
 export async function startSession({ db, req, now, at }, user) {
-  if (await isSuspended(db, user.id))
-    throw new ApiError(403, 'suspended', phrase('suspended'));
+  if (await isSuspended(db, user.id)) throw new ApiError(403, 'suspended', phrase('suspended'));
   if (await trimSessionsOf(db, user.id, LIMITS.sessions - 1)) await refreshPushToken(db, user.id);
   await rememberAddress(db, user.id, req.ip, now);
   return { token: await createSession(db, user.id, at, userAgentOf(req)), user: presentUser(user, now) };

@@ -5,14 +5,11 @@ import { WEB_DIR } from '../../config/paths.js';
 import { PREVIEW_SIZE, previewImageLink } from './previewImage.js';
 
 const SITE_NAME = 'Gluten Free Trip Planner';
-const AND_LIST = new Intl.ListFormat('en-GB');
 
 // A server that runs without the web build still gives chat apps their preview.
 const BARE_PAGE = '<!doctype html><html lang="en"><head><meta charset="utf-8"></head><body></body></html>';
 
 const escapeHtml = (text) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-
-const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const readAppPage = () =>
   readFile(path.join(WEB_DIR, 'index.html'), 'utf8').catch((error) =>
@@ -20,11 +17,16 @@ export const readAppPage = () =>
   );
 
 /** The web app's page, with a published trip's title and description in place of its own. */
-export function withLinkPreview(html, snapshot, url) {
+export function withLinkPreview(html, snapshot, url, { t, language }) {
   const { title, summary, route, dayCount, stopCount } = cardOf(snapshot);
-  const cities = AND_LIST.format(new Set(route));
-  const outline = `${counted(dayCount, 'day')} in ${cities}, ${counted(stopCount, 'stop')}.`;
-  const description = `${outline} ${summary || 'A trip shared by a gluten-free traveller.'}`;
+  // The app's English is British, with no comma before "and".
+  const cities = new Intl.ListFormat(`${language}-GB`).format(new Set(route));
+  const outline = t('outside.preview.outline', {
+    days: t('outside.preview.days', { count: dayCount }),
+    cities,
+    stops: t('outside.preview.stops', { count: stopCount }),
+  });
+  const description = `${outline} ${summary || t('outside.preview.noSummary')}`;
   const image = { ...PREVIEW_SIZE, url: previewImageLink(url, snapshot) };
   return withPreviewTags(html, { title, description, url, image });
 }

@@ -12,6 +12,7 @@ import { plainText } from '../plainText.js';
 import { geocodeText } from '../search/geocode.js';
 import { readComingYear } from './comingYear.js';
 import { addEvent, changeEvent, placeAndTime } from './writing.js';
+import { inEnglish } from '../../http/errors.js';
 
 const FEWEST_FOR_RHYTHM = 4;
 const MODERATION_FLAGS = ['hidden', 'removed', 'reportCount'];
@@ -65,8 +66,8 @@ async function readOccurrence(occurrence, stored, { locate, sourceName, nowMs })
 
   const placed = placeAndTime({ lat: point.lat, lng: point.lng, startsAt: startsAt ?? start, endsAt: endsAt ?? end });
   if (Date.parse(placed.endsAt) < nowMs) return { isOff: true };
-  const reason = timingProblem(placed, nowMs);
-  if (reason) return { reason };
+  const problem = timingProblem(placed, nowMs);
+  if (problem) return { reason: inEnglish(problem) };
 
   return {
     fields: {

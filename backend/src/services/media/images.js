@@ -7,8 +7,7 @@ import { ApiError } from '../../http/errors.js';
 // Checked before sharp sees a file, so that its SVG, TIFF and other readers never run on an upload.
 const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
-const notAnImage = () =>
-  new ApiError(400, 'not_an_image', phrase('notAnImage'));
+const notAnImage = () => new ApiError(400, 'not_an_image', phrase('notAnImage'));
 
 const tooManyPixels = () =>
   new ApiError(
@@ -21,12 +20,7 @@ const MAX_DECODED_BYTES = 160e6;
 // About how many rows libvips holds while it scales down an image that can be read from top to bottom.
 const ROWS_HELD = 2000;
 
-const tooCostly = () =>
-  new ApiError(
-    400,
-    'image_too_large',
-    phrase('photoTooHeavy'),
-  );
+const tooCostly = () => new ApiError(400, 'image_too_large', phrase('photoTooHeavy'));
 
 /** An interlaced PNG has to be held whole, and so does a progressive JPEG, at two bytes for each sample. */
 function decodedBytes({ format, width, height, channels, depth, isProgressive, chromaSubsampling }) {

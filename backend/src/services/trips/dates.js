@@ -28,9 +28,7 @@ function confirmationNeeded({ redatedStopCount, redatedNoteCount, displacedStops
 async function saveNote(context, day, changes, joined) {
   const { db, user, now } = context;
   if (codePointCount(changes.note) > LIMITS.note) {
-    throw limitReached(
-      phrase('movedNotesTooLong', { max: LIMITS.note }),
-    );
+    throw limitReached(phrase('movedNotesTooLong', { max: LIMITS.note }));
   }
   const version = nextVersion(day.updatedAt, {}, now);
   await updateDay(db, day.id, { ...changes, updatedBy: user.id, updatedAt: version });
@@ -42,9 +40,7 @@ async function saveNote(context, day, changes, joined) {
 /** Stores a day's stops in this order. */
 function saveOrder(db, dayId, stops) {
   if (stops.length > LIMITS.stopsPerDay) {
-    throw limitReached(
-      phrase('dayOverfull', { stops: stops.length, max: LIMITS.stopsPerDay }),
-    );
+    throw limitReached(phrase('dayOverfull', { stops: stops.length, max: LIMITS.stopsPerDay }));
   }
   const placed = stops.map((stop, orderIndex) =>
     stop.dayId === dayId && stop.orderIndex === orderIndex ? stop : { ...stop, dayId, orderIndex },

@@ -31,15 +31,9 @@ export async function loadSeats({ db, trip, now }) {
 export async function requireFreeSeat(context) {
   const problem = seatProblem((await loadSeats(context)).seats);
   if (problem === 'upgrade') {
-    throw needsPlus(
-      phrase('seatsNeedPlus', { free: SEAT_LIMITS.free, plus: SEAT_LIMITS.plus }),
-    );
+    throw needsPlus(phrase('seatsNeedPlus', { free: SEAT_LIMITS.free, plus: SEAT_LIMITS.plus }));
   }
   if (problem === 'full') {
-    throw new ApiError(
-      409,
-      'trip_full',
-      phrase('tripFull', { max: SEAT_LIMITS.plus }),
-    );
+    throw new ApiError(409, 'trip_full', phrase('tripFull', { max: SEAT_LIMITS.plus }));
   }
 }

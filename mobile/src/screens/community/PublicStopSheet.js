@@ -3,7 +3,7 @@ import { copiedStopFields } from '../../../../domain/community/publishing.js';
 import { stopState } from '../../../../domain/trips/stopState.js';
 import { Button, Row, Sheet, Stack, Text } from '../../components';
 import { StopClaim } from '../../components/trips/StopSummary';
-import { useTranslation } from '../../i18n';
+import { i18n, useTranslation } from '../../i18n';
 import { stopKicker } from '../../i18n/stopTexts';
 import { SavePlaceButton } from '../../components/places/SavePlaceButton';
 import { CalendarPlus, Info } from '../../theme/icons';
@@ -11,7 +11,7 @@ import { CalendarPlus, Info } from '../../theme/icons';
 export const addToTrip = (navigation, stops, places, note) =>
   navigation.navigate('AddToTrip', {
     ...(note && { note }),
-    stops: stops.map((stop) => ({ ...copiedStopFields(stop, places), place: places[stop.placeId] })),
+    stops: stops.map((stop) => ({ ...copiedStopFields(stop, places, i18n.t), place: places[stop.placeId] })),
   });
 
 /** What a reader can do with one stop of a published trip. */

@@ -32,7 +32,7 @@ function PosterMaker({ trip }) {
   const { chosen, chosenIds, toggle } = usePhotoChoice(photos, PHOTO_LIMITS.perPoster);
   const images = useQueries({ queries: chosen.map((photo) => photoQuery(photo, 'small')) });
 
-  const { route, ...heading } = posterOf(trip, shown);
+  const { route, ...heading } = posterOf(trip, shown, t);
   const pins = posterPins(route);
   const mapHeight = Math.round((width - 2 * POSTER_MARGIN) * (chosen.length > 0 ? 0.8 : 1));
   const map = (route.length > 0 || hasLocation(trip)) && (

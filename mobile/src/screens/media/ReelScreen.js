@@ -8,6 +8,7 @@ import { Button, Card, confirm, LoadingPage, Notice, Page, Placeholder, Text } f
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { photosAt, useTripPhotos } from '../../components/photos/tripPhotos';
 import { useTranslation } from '../../i18n';
+import { refusalText } from '../../i18n/refusals';
 import { useUser } from '../../store/session';
 import { flushQueue, useTrip } from '../../sync';
 import { radius, themedStyles } from '../../theme';
@@ -103,7 +104,7 @@ function Reel({ trip, navigation }) {
   // A reel whose start could not be confirmed may have turned up since.
   const unconfirmedId = send.error?.reelId;
   const sendError = unconfirmedId && unconfirmedId === reel?.id ? null : send.error;
-  const failure = sendError?.message ?? reel?.error;
+  const failure = sendError?.message ?? (reel?.error && refusalText({ message: reel.error, phrase: reel.errorPhrase }));
   const title = failure ? t('media.reel.tryAgain') : t('media.reel.make', { count: chosen.length });
   return (
     <Page {...page} footer={<Button icon={Clapperboard} title={title} disabled={chosen.length === 0} onPress={make} />}>

@@ -6,7 +6,7 @@ import { deleteTrip } from '../../api/trips';
 import { confirm, ListRow, Sheet, Stack, toast, toastError } from '../../components';
 import { i18n, useTranslation } from '../../i18n';
 import { warningText } from '../../i18n/stopTexts';
-import { routeText } from '../../i18n/format';
+import { clockText, routeText } from '../../i18n/format';
 import { leaveScreen } from '../../navigation/actions';
 import { tripActions } from '../../sync';
 import { FollowCityButton } from '../../components/events/FollowCityButton';
@@ -58,7 +58,12 @@ const FORMS = [
 
 async function shareItinerary(trip) {
   const { writeItinerary } = await import('../../services/icsFormat');
-  const text = writeItinerary(trip, Date.now(), { hoursByPlace: hoursOnPhone(trip.id), warningText });
+  const text = writeItinerary(trip, Date.now(), {
+    hoursByPlace: hoursOnPhone(trip.id),
+    t: i18n.t,
+    clockText,
+    warningText,
+  });
   await shareFile({ name: `${trip.title}.ics`, mimeType: 'text/calendar', text });
 }
 
