@@ -1,6 +1,7 @@
 export default {
   title: 'Who is eating',
-  intro: 'Your dining card speaks for these people, and names what else each of them avoids.',
+  intro:
+    'Your dining card speaks for these people, and names what else each of them avoids. It asks to leave those foods out, and does not say that they are allergies, so tell the kitchen if they are.',
   private: 'Nobody else sees this, not even the people on your trips, unless you show or print a card.',
   hasCeliac: {
     me: 'I have celiac disease',

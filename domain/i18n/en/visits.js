@@ -44,7 +44,8 @@ export default {
   },
   form: {
     title: 'Your visit',
-    whoSees: 'Other travellers see your answers, your comment and the month. They are not told your name or the day.',
+    whoSees:
+      'Other travellers see your answers, your comment and the month. They are not told your name or the day, but someone who ate with you may guess that it is yours.',
     outcome: 'How did it go?',
     pickOutcome: 'Choose how it went.',
     questions: {

@@ -4,7 +4,8 @@ export default {
     child: 'Moje dítě má celiakii a nesmí jíst lepek.',
     partner: 'Osoba, která je se mnou, má celiakii a nesmí jíst lepek.',
   },
-  avoid: 'Jídlo nesmí obsahovat pšenici, ječmen, žito, špaldu ani běžný oves. I drobeček způsobí zdravotní potíže.',
+  avoid:
+    'Jídlo nesmí obsahovat pšenici, pšeničnou mouku, ječmen, žito, špaldu ani běžný oves. I drobeček způsobí zdravotní potíže.',
   crossContact:
     'Připravte prosím toto jídlo odděleně, čistýma rukama a s čistými pánvemi a náčiním. Nepoužívejte olej ani vodu, ve kterých se připravovalo jídlo s lepkem.',
   traps:

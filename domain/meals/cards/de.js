@@ -5,7 +5,7 @@ export default {
     partner: 'Meine Begleitung hat Zöliakie und darf kein Gluten essen.',
   },
   avoid:
-    'Das Essen darf weder Weizen noch Gerste, Roggen, Dinkel oder herkömmlichen Hafer enthalten. Schon ein Krümel macht krank.',
+    'Das Essen darf weder Weizen noch Weizenmehl, Gerste, Roggen, Dinkel oder herkömmlichen Hafer enthalten. Schon ein Krümel macht krank.',
   crossContact:
     'Bitte bereiten Sie dieses Essen getrennt zu, mit sauberen Händen, Pfannen und Küchengeräten. Verwenden Sie kein Öl und kein Wasser, in dem Glutenhaltiges gegart wurde.',
   traps: 'Gluten steckt auch in Panade, Mehlschwitze, Knödeln, Spätzle, Grünkern, Malz, Bier und Sojasoße.',

@@ -4,7 +4,8 @@ export default {
     child: 'My child has celiac disease and cannot eat gluten.',
     partner: 'My partner has celiac disease and cannot eat gluten.',
   },
-  avoid: 'The food must not contain wheat, barley, rye, spelt or ordinary oats. Even a crumb causes illness.',
+  avoid:
+    'The food must not contain wheat, wheat flour, barley, rye, spelt or ordinary oats. Even a crumb causes illness.',
   crossContact:
     'Please prepare this food separately, with clean hands, pans and utensils. Do not use oil or water in which food with gluten was cooked.',
   traps: 'Gluten is also in soy sauce, malt vinegar, beer, batter, gravy and many stock cubes and sausages.',

@@ -4,7 +4,8 @@ export default {
     child: 'Mi hijo / mi hija tiene enfermedad celíaca y no puede comer gluten.',
     partner: 'Mi pareja tiene enfermedad celíaca y no puede comer gluten.',
   },
-  avoid: 'La comida no debe contener trigo, cebada, centeno, espelta ni avena común. Incluso una miga hace daño.',
+  avoid:
+    'La comida no debe contener trigo, harina de trigo, cebada, centeno, espelta ni avena común. Incluso una miga hace daño.',
   crossContact:
     'Por favor, preparen esta comida por separado, con las manos, las sartenes y los utensilios limpios. No usen aceite ni agua donde se hayan cocinado alimentos con gluten.',
   traps:

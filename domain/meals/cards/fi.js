@@ -4,7 +4,8 @@ export default {
     child: 'Lapsellani on keliakia. Hän ei voi syödä gluteenia.',
     partner: 'Kumppanillani on keliakia. Hän ei voi syödä gluteenia.',
   },
-  avoid: 'Ruoassa ei saa olla vehnää, ohraa, ruista, spelttiä eikä tavallista kauraa. Jo yksi muru aiheuttaa oireita.',
+  avoid:
+    'Ruoassa ei saa olla vehnää, vehnäjauhoja, ohraa, ruista, spelttiä eikä tavallista kauraa. Jo yksi muru aiheuttaa oireita.',
   crossContact:
     'Valmistattehan tämän ruoan erikseen, puhtain käsin sekä puhtailla pannuilla ja välineillä. Älkää käyttäkö öljyä tai vettä, jossa on kypsennetty gluteenia sisältävää ruokaa.',
   traps:

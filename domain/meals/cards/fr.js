@@ -5,7 +5,7 @@ export default {
     partner: 'La personne qui m’accompagne a la maladie cœliaque et ne peut pas manger de gluten.',
   },
   avoid:
-    'Le repas ne doit contenir ni blé, ni orge, ni seigle, ni épeautre, ni avoine ordinaire. Même une miette rend malade.',
+    'Le repas ne doit contenir ni blé, ni farine de blé, ni orge, ni seigle, ni épeautre, ni avoine ordinaire. Même une miette rend malade.',
   crossContact:
     'Merci de préparer ce repas à part, avec des mains, des poêles et des ustensiles propres. N’utilisez pas d’huile ni d’eau ayant servi à cuire des aliments contenant du gluten.',
   traps:

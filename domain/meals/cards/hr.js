@@ -4,7 +4,8 @@ export default {
     child: 'Moje dijete ima celijakiju i ne smije jesti gluten.',
     partner: 'Osoba koja je sa mnom ima celijakiju i ne smije jesti gluten.',
   },
-  avoid: 'Hrana ne smije sadržavati pšenicu, ječam, raž, pir ni običnu zob. Čak i mrvica izaziva tegobe.',
+  avoid:
+    'Hrana ne smije sadržavati pšenicu, pšenično brašno, ječam, raž, pir ni običnu zob. Čak i mrvica izaziva tegobe.',
   crossContact:
     'Molim vas, pripremite ovo jelo odvojeno, čistim rukama te s čistim tavama i priborom. Nemojte koristiti ulje ni vodu u kojima se pripremala hrana s glutenom.',
   traps:

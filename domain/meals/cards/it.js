@@ -4,12 +4,14 @@ export default {
     child: 'Mio figlio / mia figlia ha la celiachia e non può mangiare glutine.',
     partner: 'La persona che è con me ha la celiachia e non può mangiare glutine.',
   },
-  avoid: 'Il cibo non deve contenere frumento, orzo, segale, farro né avena comune. Anche una briciola fa stare male.',
+  avoid:
+    'Il cibo non deve contenere grano (frumento), farina di grano, orzo, segale, farro né avena comune. Anche una briciola fa stare male.',
   crossContact:
     'Per favore, preparate questo pasto separatamente, con mani, pentole e utensili puliti. Non usate olio o acqua in cui sono stati cotti alimenti con glutine.',
   traps:
-    'Il glutine si trova anche in pangrattato, semola, besciamella, carne infarinata, caffè d’orzo, birra e salsa di soia.',
-  trapsInEnglish: 'Gluten is also in breadcrumbs, semolina, béchamel, floured meat, barley coffee, beer and soy sauce.',
+    'Il glutine si trova anche in pangrattato, semola, kamut, besciamella, carne infarinata, caffè d’orzo, birra e salsa di soia.',
+  trapsInEnglish:
+    'Gluten is also in breadcrumbs, semolina, kamut, béchamel, floured meat, barley coffee, beer and soy sauce.',
   alsoAvoid: 'Per favore, evitate anche:',
   foods: {
     lactose: 'lattosio',

@@ -4,7 +4,8 @@ export default {
     child: 'Mijn kind heeft coeliakie en mag geen gluten eten.',
     partner: 'Mijn partner heeft coeliakie en mag geen gluten eten.',
   },
-  avoid: 'Het eten mag geen tarwe, gerst, rogge, spelt of gewone haver bevatten. Zelfs een kruimel maakt al ziek.',
+  avoid:
+    'Het eten mag geen tarwe, tarwebloem, gerst, rogge, spelt of gewone haver bevatten. Zelfs een kruimel maakt al ziek.',
   crossContact:
     'Wilt u dit eten apart bereiden, met schone handen, schone pannen en schoon keukengerei? Gebruik geen olie of water waarin eten met gluten is bereid.',
   traps: 'Gluten zitten ook in paneermeel, kroketten, bitterballen, gebonden sauzen, bier, ketjap en sojasaus.',

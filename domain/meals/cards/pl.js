@@ -4,7 +4,8 @@ export default {
     child: 'Moje dziecko ma celiakię i nie może jeść glutenu.',
     partner: 'Osoba, która jest ze mną, ma celiakię i nie może jeść glutenu.',
   },
-  avoid: 'Posiłek nie może zawierać pszenicy, jęczmienia, żyta, orkiszu ani zwykłego owsa. Szkodzi nawet okruszek.',
+  avoid:
+    'Posiłek nie może zawierać pszenicy, mąki pszennej, jęczmienia, żyta, orkiszu ani zwykłego owsa. Szkodzi nawet okruszek.',
   crossContact:
     'Proszę przygotować ten posiłek osobno, czystymi rękami, używając czystych patelni i przyborów. Proszę nie używać oleju ani wody, w których przygotowywano potrawy z glutenem.',
   traps:

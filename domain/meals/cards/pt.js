@@ -4,7 +4,8 @@ export default {
     child: 'O meu filho / a minha filha tem doença celíaca e não pode comer glúten.',
     partner: 'A pessoa que está comigo tem doença celíaca e não pode comer glúten.',
   },
-  avoid: 'A comida não pode conter trigo, cevada, centeio, espelta nem aveia comum. Até uma migalha faz mal.',
+  avoid:
+    'A comida não pode conter trigo, farinha de trigo, cevada, centeio, espelta nem aveia comum. Até uma migalha faz mal.',
   crossContact:
     'Por favor, preparem esta refeição separadamente, com mãos, panelas e utensílios limpos. Não usem óleo nem água onde tenham sido preparados alimentos com glúten.',
   traps:

@@ -5,7 +5,7 @@ export default {
     partner: 'Yanımdaki kişi çölyak hastası. Gluten tüketemez.',
   },
   avoid:
-    'Yemekte buğday, arpa, çavdar, kavuzlu buğday veya normal yulaf bulunmamalıdır. Tek bir kırıntı bile hasta eder.',
+    'Yemekte buğday, buğday unu, arpa, çavdar, kavuzlu buğday veya normal yulaf bulunmamalıdır. Tek bir kırıntı bile hasta eder.',
   crossContact:
     'Lütfen bu yemeği temiz eller, tavalar ve mutfak gereçleriyle ayrı hazırlayın. Glutenli yiyeceklerin piştiği yağı veya suyu kullanmayın.',
   traps:
@@ -20,7 +20,7 @@ export default {
     nuts: 'sert kabuklu yemişler (ceviz, fındık, Antep fıstığı vb.)',
     peanuts: 'yer fıstığı ve yağı',
     soy: 'soya',
-    sesame: 'susam ve susam yağı',
+    sesame: 'susam, susam yağı ve tahin',
     fish: 'balık, balık suyu ve balık sosu',
     shellfish: 'kabuklu deniz ürünleri ve yumuşakçalar',
     meat: 'et, tavuk ve et suyu',
