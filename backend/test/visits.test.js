@@ -4,6 +4,7 @@ import { DAY_MS } from '../../domain/dates.js';
 import { pointText } from '../../domain/geo/points.js';
 import { LIMITS } from '../../domain/limits.js';
 import { NO_VISITS } from '../../domain/places/visits.js';
+import { alertTitles, livingAt } from './support/alerts.js';
 import { addStop, createTrip, PASSWORD, startApi } from './support/api.js';
 import { addPlace as addListing, publishTrip } from './support/community.js';
 import { addModerator, decideFirstCase, report, reportByStrangers } from './support/moderation.js';
@@ -218,4 +219,12 @@ test('nothing that others can fetch tells who reported, on which day, or what th
   // Hiding a contributor would show which places and trips are by the same person.
   assert.equal((await companion.get('/reports/mine', target)).canHideContributor, false);
   await assertRefused(companion.raw.post('/hidden-contributors', target), { status: 400 });
+});
+
+test('a place that is submitted for a report alerts nobody', async (t) => {
+  const api = await startApi(t);
+  const [ada, neighbour] = [await api.user(), await api.user('Neighbour', livingAt(PANTHEON, 5))];
+  await addPlace(ada, { name: 'For a report', announce: false });
+  await addPlace(ada, { name: 'Recommended' });
+  assert.deepEqual(await alertTitles(api, neighbour), ['Recommended']);
 });

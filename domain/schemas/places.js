@@ -6,6 +6,7 @@ import { MEALS } from '../trips/days.js';
 import {
   calendarDate,
   clockTime,
+  flag,
   id,
   latitude,
   longitude,
@@ -72,6 +73,7 @@ export const newPlaceInput = z.object({
   phone: phone.nullish(),
   website: webLink.nullish(),
   source: z.enum(['community', 'user'], { error: 'The source must be community or user.' }).default('community'),
+  announce: flag.optional(),
 });
 
 /** A correction names only what changes, so nothing in it has a default. */
@@ -79,7 +81,7 @@ export const changesTo = (submission) =>
   z.object(
     Object.fromEntries(
       Object.entries(submission.shape)
-        .filter(([name]) => name !== 'id' && name !== 'source')
+        .filter(([name]) => !['id', 'source', 'announce'].includes(name))
         .map(([name, field]) => [name, (field instanceof z.ZodDefault ? field.unwrap() : field).optional()]),
     ),
   );

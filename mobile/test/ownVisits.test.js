@@ -68,3 +68,14 @@ test('a mark that changes while the last one is on its way is sent too', async (
   await waitFor(() => expect(writes.map(([, , { mark }]) => mark)).toEqual(['favourite', 'never_again']));
   await waitFor(() => expect(useOwnVisits.getState().unsentCount).toBe(0));
 });
+
+test('a venue that is not listed is submitted before its report, without an alert', async () => {
+  const writes = answerCalls();
+  signIn('ana');
+  await reportVisit(FORNO, REPORT, { name: 'Forno' });
+  await waitFor(() => expect(useOwnVisits.getState().unsentCount).toBe(0));
+  expect(writes.map(([, ...write]) => write)).toEqual([
+    ['/places', { id: 'forno', name: 'Forno', announce: false }],
+    ['/places/forno/visit-report', REPORT],
+  ]);
+});

@@ -70,7 +70,10 @@ async function replaceChange(userId, change, next) {
 async function send({ list, venueId, value, newPlace }) {
   const { token } = useSession.getState();
   const url = `/places/${venueId}/${PATHS[list]}`;
-  if (newPlace) await sendAs(token, { method: 'post', url: '/places', data: { ...newPlace, id: venueId } });
+  // A "New spot" alert would tell the trip's members the minute of the report,
+  // and could advertise a place that made someone ill.
+  const submission = { ...newPlace, id: venueId, announce: false };
+  if (newPlace) await sendAs(token, { method: 'post', url: '/places', data: submission });
   if (!value) return sendAs(token, { method: 'delete', url }).then(() => null);
   const { data } = await sendAs(token, { method: 'put', url, data: list === 'marks' ? { mark: value } : value });
   return list === 'marks' ? value : data;

@@ -25,7 +25,7 @@ async function announce(db, place) {
   if (place.source === 'community' && !place.duplicateOf) await enqueueJob(db, 'place-added', { placeId: place.id });
 }
 
-export async function addSubmission(db, fields) {
+export async function addSubmission(db, { announce: isAnnounced = true, ...fields }) {
   const { id, createdBy, createdAt } = fields;
   await insertPlaces(db, [fields]);
   const place = await findPlace(db, id);
@@ -37,7 +37,7 @@ export async function addSubmission(db, fields) {
     if ((await listPlaceIdsBy(db, createdBy, 'user')).length > PLACE_LIMITS.pins)
       throw limitReached(phrase('mostPins', { max: PLACE_LIMITS.pins }));
   }
-  await announce(db, place);
+  if (isAnnounced) await announce(db, place);
   return place;
 }
 
