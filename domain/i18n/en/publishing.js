@@ -12,7 +12,7 @@ export default {
     found_one: 'From your {{count}} visit report on this trip’s dates.',
     found_other: 'From your {{count}} visit reports on this trip’s dates.',
     links:
-      'This links those reports to this trip. Anyone sees whether you got ill, and your answers about the kitchen. From a place’s other reports, they may work out your comment and the month and year of your visit.',
+      'This links those reports to this trip. Anyone sees whether you got ill, and your answers about the kitchen. From a place’s other reports, they may work out your comment and the month and year of your visit. Your companions know whose trip it is, and the date of each meal.',
     atOnce:
       'Your companions’ reports are never shown. Adding, changing or deleting a report, or switching this off, takes effect without updating the trip.',
     hidden: 'Your reports no longer show on the published trip.',
