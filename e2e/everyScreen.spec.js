@@ -11,12 +11,15 @@ import { addStop, button, createTrip, expect, field, inDays, PASSWORD, ROME, tes
 import { expectItinerary, mapPins, stopRow } from './support/itinerary.js';
 import { attachPhoto } from './support/photos.js';
 
-const SIZES = [
-  { width: 390, height: 844 },
-  { width: 320, height: 640 },
-  { width: 1280, height: 800 },
+// Dark differs from light only in its colours, and German has the longest words.
+const LOOKS = [
+  { size: { width: 390, height: 844 }, colorScheme: 'light', scan: 'all' },
+  { size: { width: 390, height: 844 }, colorScheme: 'dark', scan: 'contrast' },
+  { size: { width: 1280, height: 800 }, colorScheme: 'light', scan: 'all' },
+  { size: { width: 1280, height: 800 }, colorScheme: 'dark', scan: 'contrast' },
+  { size: { width: 320, height: 640 }, colorScheme: 'dark', scan: 'contrast' },
+  { size: { width: 320, height: 640 }, colorScheme: 'light', scan: 'all', language: 'de' },
 ];
-const SCHEMES = ['light', 'dark'];
 const ROUTES_FILE = 'mobile/src/navigation/routes.js';
 
 /** An owner with something on every screen, and the ids that the addresses below name. */
@@ -341,18 +344,15 @@ async function settle(page) {
   await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
 }
 
-/**
- * Putting axe into a page costs more than a scan, so later scans use the first one's copy and leave out the map.
- * Dark differs from light only in its colours.
- */
-async function seriousFaults(page, size, colorScheme) {
-  const isFirstScan = size === SIZES[0] && colorScheme === 'light';
+/** Putting axe into a page costs more than a scan, so later scans use the first one's copy and leave out the map. */
+async function seriousFaults(page, look) {
+  const isFirstScan = look === LOOKS[0];
   const { violations } = await new AxeBuilder({ page, axeSource: isFirstScan ? undefined : ';' })
     .setLegacyMode()
     .options({
       iframes: isFirstScan,
       resultTypes: ['violations'],
-      ...(colorScheme === 'dark' && { runOnly: ['color-contrast'] }),
+      ...(look.scan === 'contrast' && { runOnly: ['color-contrast'] }),
     })
     .analyze();
   return violations
@@ -360,21 +360,30 @@ async function seriousFaults(page, size, colorScheme) {
     .map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`);
 }
 
+/** As when the browser's language is changed. The next page load is in English again, so the tours can use its words. */
+async function switchBrowserTo(page, language) {
+  await page.evaluate((code) => {
+    Object.defineProperty(navigator, 'languages', { value: [code], configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, language);
+  await expect(page.locator('html')).toHaveAttribute('lang', language);
+}
+
 async function problemsInEveryLook(page, name) {
   const problems = [];
-  for (const size of SIZES) {
+  for (const one of LOOKS) {
+    const { size, colorScheme, language } = one;
     await page.setViewportSize(size);
-    for (const colorScheme of SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await settle(page);
-      const look = `${name}.${colorScheme}-${size.width}`;
-      const found = [...(await seriousFaults(page, size, colorScheme)), ...(await page.evaluate(misfits))];
-      problems.push(...found.map((problem) => `${look}: ${problem}`));
-      if (process.env.SCREENSHOTS) {
-        // Sheets and map tiles are still moving after a resize.
-        await page.waitForTimeout(500);
-        await page.screenshot({ path: `${process.env.SCREENSHOTS}/${look}.png` });
-      }
+    await page.emulateMedia({ colorScheme });
+    if (language) await switchBrowserTo(page, language);
+    await settle(page);
+    const look = `${name}.${language ?? colorScheme}-${size.width}`;
+    const found = [...(await seriousFaults(page, one)), ...(await page.evaluate(misfits))];
+    problems.push(...found.map((problem) => `${look}: ${problem}`));
+    if (process.env.SCREENSHOTS) {
+      // Sheets and map tiles are still moving after a resize.
+      await page.waitForTimeout(500);
+      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${look}.png` });
     }
   }
   return problems;
@@ -387,15 +396,19 @@ test('every route is on a tour', () => {
 });
 
 for (const { name: tour, visitor, views } of TOURS) {
-  test(`screens fit and pass axe, light and dark, at three widths: ${tour}`, async ({ phone, account, server }) => {
+  test(`screens fit and pass axe, light and dark, at three widths and in German: ${tour}`, async ({
+    phone,
+    account,
+    server,
+  }) => {
     test.setTimeout(60_000 * (views.length + 1));
     const world = await furnish(account);
     const page = await phone(await VISITORS[visitor](world, { account, server }));
     const problems = [];
     for (const [name, pattern, step] of views) {
       const address = pattern.replace(/:(\w+)/g, (_match, key) => world.ids[key]);
-      await page.setViewportSize(SIZES[0]);
-      await page.emulateMedia({ colorScheme: SCHEMES[0] });
+      await page.setViewportSize(LOOKS[0].size);
+      await page.emulateMedia({ colorScheme: LOOKS[0].colorScheme });
       await page.goto(address);
       await settle(page);
       // An address that matches no screen falls back to the first one.
