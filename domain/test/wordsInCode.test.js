@@ -61,7 +61,11 @@ test('every key is used', () => {
     .filter(({ parts }) => /^[a-z]\w*[._]/i.test(parts[0]) && !/^(rules|refusals|formats)\.$/.test(parts[0]))
     .map(({ parts }) => patternOf(parts));
   const isNamed = (name) => written.has(name) || patterns.some((pattern) => pattern.test(name));
-  const isUsed = (key) => READ_WHOLE.test(key) || [...namesOf(key), key.replace(BY_NAME, '')].some(isNamed);
+  // As in t(`publishing.${key}`), where `key` is itself written as `blockers.${blocker}`.
+  const isInParts = (key) =>
+    key.split('.').length > 2 && isNamed(key.replace(/\..*/, '.any')) && isNamed(key.replace(/^\w+\./, ''));
+  const isUsed = (key) =>
+    READ_WHOLE.test(key) || [...namesOf(key), key.replace(BY_NAME, '')].some(isNamed) || isInParts(key);
   assert.deepEqual(
     keys.filter((key) => !isUsed(key)),
     [],

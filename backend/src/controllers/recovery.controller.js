@@ -4,12 +4,11 @@ import { findUser, findUserByEmail, lockUser, updateUser } from '../models/users
 import { hashPassword, withPasswordConfirmed } from '../services/accounts/passwords.js';
 import { hashOfCode, newRecoveryCode, resetPassword } from '../services/accounts/recovery.js';
 import { startSession } from '../services/accounts/sessions.js';
+import { phrase } from '../../../domain/messages.js';
 
-const wrongCode = () =>
-  new ApiError(401, 'wrong_recovery_code', 'That email and recovery code do not match. A code works only once.');
+const wrongCode = () => new ApiError(401, 'wrong_recovery_code', phrase('wrongRecoveryCode'));
 
-const linkEnded = () =>
-  new ApiError(404, 'link_ended', 'This link has been used or is too old. Ask the person who runs this server.');
+const linkEnded = () => new ApiError(404, 'link_ended', phrase('resetLinkEnded'));
 
 export const help = ({ server }) => ({ operatorContact: server.settings.operatorContact ?? null });
 
@@ -17,7 +16,7 @@ export const renewCode = (context) =>
   withPasswordConfirmed(context, async (trx, account) => {
     // A slow request that its sender gave up on must not replace the code that they have been shown since.
     if ((await findUser(trx, account.id)).recoveryCodeHash !== account.recoveryCodeHash)
-      throw new ApiError(409, 'code_changed', 'Another recovery code was made at the same moment. Try again.');
+      throw new ApiError(409, 'code_changed', phrase('recoveryCodeChanged'));
     const code = newRecoveryCode();
     await updateUser(trx, account.id, { recoveryCodeHash: hashOfCode(code), recoveryCodeAt: context.at });
     return { code, createdAt: context.at };

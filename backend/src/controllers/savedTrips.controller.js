@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PUBLISH_LIMITS } from '../../../domain/community/publishing.js';
+import { phrase } from '../../../domain/messages.js';
 import { limitReached } from '../http/errors.js';
 import { readCursor, toPage } from '../http/paging.js';
 import { countSavedTrips, deleteSavedTrip, insertSavedTrip, listSavedTrips } from '../models/savedTrips.js';
@@ -22,7 +23,7 @@ export async function save(context) {
   const { id } = await requirePublication(context);
   const isNew = await insertSavedTrip(db, { userId: user.id, publicationId: id, createdAt: at });
   if (isNew && (await countSavedTrips(db, user.id)) > PUBLISH_LIMITS.savedTrips)
-    throw limitReached(`You can save at most ${PUBLISH_LIMITS.savedTrips} trips. Remove one first.`);
+    throw limitReached(phrase('mostSavedTrips', { max: PUBLISH_LIMITS.savedTrips }));
 }
 
 export async function remove({ db, user, params }) {

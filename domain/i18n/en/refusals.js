@@ -96,4 +96,8 @@ export default {
   reelNotStored: 'The server could not store the video. Its disk may be full.',
   reelTooSlow: 'Making the video took too long. Try fewer photos.',
   reelStopped: 'The server’s video encoder stopped before the reel was finished.',
+  wrongRecoveryCode: 'That email and recovery code do not match. A code works only once.',
+  resetLinkEnded: 'This link has been used or is too old. Ask the person who runs this server.',
+  recoveryCodeChanged: 'Another recovery code was made at the same moment. Try again.',
+  mostSavedTrips: 'You can save at most {{max}} trips. Remove one first.',
 };
