@@ -25,6 +25,15 @@ export async function up(db) {
   await addIndex(db, 'listings', ['mealScore', 'publishedMs', 'id', 'dayCount', 'tags']);
   await addIndex(db, 'listings', ['cityId', 'mealScore', 'publishedMs', 'id', 'dayCount', 'tags']);
 
+  // Few trips eat only at dedicated kitchens, so each order of the feed has a small index of just those.
+  for (const order of [[], ['mealScore'], ['copyCount'], ['z', 'x', 'y']])
+    await db.schema
+      .createIndex(['listings_dedicated', ...order].join('_'))
+      .on('listings')
+      .columns([...order, 'publishedMs', 'id', 'dayCount', 'tags'])
+      .where(sql`tags like '% @dedicated %'`)
+      .execute();
+
   // Finds the feed entries to score again when a place's claim changes.
   await db.schema
     .createTable('listingPlaces')

@@ -41,7 +41,8 @@ const filtersOf = ({ tag, dedicated, minDays, maxDays }) =>
     minDays && ['dayCount', '>=', minDays],
     maxDays && ['dayCount', '<=', maxDays],
     tag && ['tags', 'like', `% ${tag} %`],
-    dedicated && ['tags', 'like', `% ${ALL_DEDICATED_TAG} %`],
+    // A database uses the indexes of dedicated trips only if their condition is written out, not sent as a parameter.
+    dedicated && ['tags', 'like', sql.lit(`% ${ALL_DEDICATED_TAG} %`)],
   ].filter(Boolean);
 
 function matching(db, search, shortlist) {
