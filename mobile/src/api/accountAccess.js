@@ -69,7 +69,7 @@ export const useSignOutOthers = () =>
   });
 
 export async function downloadAccount() {
-  const { path } = await postAgainIfLost(`/me/export-link?lang=${i18n.language}`);
+  const { path } = await postAgainIfLost('/me/export-link');
   const file = { url: serverUrl + path, name: 'gluten-free-trips.zip', mimeType: 'application/zip' };
   await downloadFile(file).catch(() => Promise.reject(new Error(i18n.t('account.export.failed'))));
 }
