@@ -48,7 +48,7 @@ export async function changePassword(context) {
 }
 
 function emailTaken() {
-  const message = phrase('emailTaken');
+  const message = phrase('emailInUse');
   return new ApiError(409, 'email_taken', message, besideField('email', message));
 }
 

@@ -24,6 +24,7 @@ export default {
   wrongCredentials: 'That email and password do not match.',
   inviteNeeded: 'This server is by invitation. Enter the code from an invite to a trip, or open its link.',
   emailTaken: 'That email already has an account. Sign in instead.',
+  emailInUse: 'Another account already has that email.',
   suspended: 'This account has been suspended. Ask the person who runs this server.',
   eventOver: 'This event is no longer on.',
   mostInterests: 'You can be interested in at most {{max}} coming events.',
