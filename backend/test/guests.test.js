@@ -109,3 +109,13 @@ test('a link is shut while its owner is suspended', async (t) => {
   await api.db.transaction().execute((db) => suspend(db, record));
   assert.equal((await open()).status, 404);
 });
+
+test('only the next seven days have a Plan B', async (t) => {
+  const { api, owner, trip, open } = await tripWithGuest(t);
+  await owner.patch(`/trips/${trip.id}`, { endDate: '2030-06-10' });
+  const withPlanB = async () =>
+    (await (await open()).text()).split('<section').flatMap((day, number) => (day.includes('Plan B') ? number : []));
+  assert.deepEqual(await withPlanB(), [1, 2, 3, 4, 5, 6, 7]);
+  await api.passTime(38 * DAY_MS);
+  assert.deepEqual(await withPlanB(), [8, 9, 10]);
+});

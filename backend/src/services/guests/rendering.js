@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '../../../../domain/dates.js';
 import { regionUsesMiles } from '../../../../domain/i18n/formats.js';
+import { datePart } from '../../../../domain/localTime.js';
 import { whereAt } from '../../../../domain/trips/dayCity.js';
 import { pinsOfDay } from '../../../../domain/trips/handedOut.js';
 import { guestPath } from '../../../../domain/trips/members.js';
@@ -21,6 +22,9 @@ import { MAP_SIZE, planPage } from './page.js';
 // Which day is today, travellers' reports and the places nearby all change without a new revision of the trip.
 const REMADE_EVERY_MS = 15 * MINUTE_MS;
 const CACHE_BYTES = 12 * 1024 * 1024;
+
+// Finding each meal's Plan B is most of the work of a page, and the page is made again after every edit.
+const PLAN_B_DAYS = 7;
 
 // A guest has no account, so nothing is muted or marked for them.
 const NOBODY = { id: '' };
@@ -60,10 +64,15 @@ async function makePage({ server, db, now, at }, seat, reader) {
   const guide = await diningGuideOf({ server, db, trip, user: NOBODY }, trip);
   const wording = await wordingFor(reader.language, reader);
   const traveller = { today: at.slice(0, 10), marks: {} };
-  const content = await contentOf({ trip, guide, traveller, diners: [], options: seat }, wording);
+  const { day: today, localTime } = whereAt(trip, now);
+  const planBDates = trip.days
+    .map(({ date }) => date)
+    .filter((date) => date >= datePart(localTime))
+    .slice(0, PLAN_B_DAYS);
+  const content = await contentOf({ trip, guide, traveller, diners: [], options: seat, planBDates }, wording);
 
   const path = guestPath(seat.guestToken);
-  const [pins, tiles, today] = [pinsByDay(trip), await tileCoverage(server), whereAt(trip, now).day];
+  const [pins, tiles] = [pinsByDay(trip), await tileCoverage(server)];
   const days = content.days.map((day, i) => ({
     ...day,
     shortTitle: wording.shortDay(trip.days[i].date),

@@ -45,7 +45,7 @@ function claimLines(plan, claim, { visits, illMonth, kind }) {
 /** The best other place to eat near `stop`, as its sheet in the app offers first. */
 function planBLines(plan, stop, date) {
   const { t } = plan;
-  if (!hasLocation(stop)) return [];
+  if (!hasLocation(stop) || (plan.planBDates && !plan.planBDates.includes(date))) return [];
   const [option] = planB(stop, plan.alternatives, date, plan.traveller);
   if (!option) return [['quiet', t('printing.noPlanB')]];
   const { place, distanceM, hoursState } = option;
@@ -152,7 +152,7 @@ function cardsOf({ t, trip, diners }) {
   );
 }
 
-/** `request` has the member's `trip`, dining `guide`, `traveller`, `diners` and `options`. */
+/** `request` has the member's `trip`, dining `guide`, `traveller`, `diners` and `options`. `planBDates` limits Plan Bs to those days. */
 export async function contentOf(request, wording) {
   const facts = placeFactsIn(request.guide, request.traveller.today);
   const alternatives = withIdeaPlaces(request.guide.nearby, request.trip, request.guide);
