@@ -66,5 +66,15 @@ export default [
     ignores: ['domain/test/**'],
     rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
   },
+  {
+    files: ['mobile/src/**', 'domain/**'],
+    ignores: ['domain/schemas/**', 'domain/test/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'zod', message: 'The app has only the parts that domain/schemas uses.' },
+      ],
+    },
+  },
   { files: ['mobile/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];

@@ -28,7 +28,8 @@ export function createApp(server) {
   app.disable('x-powered-by').disable('etag').set('trust proxy', settings.trustProxy);
   app.post('/api/routes', signedOutTakeTurns());
   app.use(logRequests(log));
-  if (settings.corsOrigins) app.use(cors({ origin: settings.corsOrigins, exposedHeaders: ['ETag', 'Server-Time'] }));
+  if (settings.corsOrigins)
+    app.use(cors({ origin: settings.corsOrigins, exposedHeaders: ['ETag', 'Server-Time', 'Content-Range'] }));
 
   const headers = apiHeaders(settings);
   for (const route of routes.filter(({ page }) => !page))

@@ -9,6 +9,10 @@ const NOT_THE_APP = new Set(['offline-worker.js', 'offline-files.js', 'metadata.
 const LOADED_ON_FIRST_USE = /^heic-/;
 // The browser keeps these itself when it installs the app.
 const FOR_INSTALLING = /^(icons[\\/]|manifest\.)/;
+// The server sends these under the name of the script that they hold.
+const COMPRESSED = /\.(br|gz)$/;
+// The worker fetches files in the list's order. Most people need these next, and then find them already there.
+const NEEDED_SOON = /\/(TripScreen|mapPage|gestureParts)-/;
 // A language's words, of which a browser keeps only those that it uses.
 const languageOf = (file) => /\/words-([a-z]+)-[^/]+$/.exec(file)?.[1];
 
@@ -21,11 +25,12 @@ export default {
     const files = readdirSync(WEB, { recursive: true })
       .filter((file) => !NOT_THE_APP.has(file) && statSync(path.join(WEB, file)).isFile())
       .filter((file) => !LOADED_ON_FIRST_USE.test(path.basename(file)) && !FOR_INSTALLING.test(file))
+      .filter((file) => !COMPRESSED.test(file))
       .sort();
     const hash = createHash('sha1');
     for (const file of files) hash.update(file).update(readFileSync(path.join(WEB, file)));
     const all = files.map((file) => encodeURI(`/${file.split(path.sep).join('/')}`));
-    const paths = all.filter((file) => !languageOf(file));
+    const paths = all.filter((file) => !languageOf(file)).sort((a, b) => NEEDED_SOON.test(b) - NEEDED_SOON.test(a));
     const words = {};
     for (const file of all.filter(languageOf)) (words[languageOf(file)] ??= []).push(file);
     writeFileSync(OUTPUT, `self.offlineFiles = ${JSON.stringify({ version: hash.digest('hex'), paths, words })};\n`);

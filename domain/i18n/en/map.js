@@ -20,6 +20,7 @@ export default {
   offline: {
     checking: 'Checking the offline map',
     saving: 'Saving the map for offline use, {{percent}}%',
+    savingWorld: 'Saving the world map for offline use, {{percent}}%',
     waiting: 'Plan saved offline. The map needs a connection to finish.',
     full: 'Plan saved offline. There is no room left for its map.',
     allStreets: 'Ready offline, with street map',

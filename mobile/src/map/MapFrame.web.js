@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { userWaitsFor } from '../api/linkTurns';
 import { loadMapPage } from '../services/worldMap.web';
 
 const RETRY_MS = 5_000;
@@ -21,7 +22,7 @@ export function MapFrame({ ref, title, onMessage, onUnavailable }) {
   const reportFailure = useEffectEvent(onUnavailable);
   useEffect(() => {
     let timer;
-    loadMapPage().then(setPage, () => {
+    userWaitsFor(loadMapPage()).then(setPage, () => {
       reportFailure();
       timer = setTimeout(() => setTries(tries + 1), RETRY_MS);
     });

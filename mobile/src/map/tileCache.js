@@ -1,4 +1,5 @@
 import { ancestorAt, tileVersion, WORLD_MAX_ZOOM } from '../../../domain/geo/tiles.js';
+import { userWaitsFor } from '../api/linkTurns';
 import { fetchCoverage, fetchTile } from '../api/tiles';
 import { mapStore } from '../services/mapStore';
 import { openTileStorage } from './tileStorage';
@@ -47,7 +48,7 @@ export function createTileCache({ store, fetchCoverage, fetchTile, maxBytes = MA
       if (coverage) {
         const version = tileVersion(coverage, wanted);
         const saved = tiles.versionOf(wanted) === version && (await tiles.read(wanted));
-        const bytes = saved || (await fetchTile(wanted).catch(goQuiet));
+        const bytes = saved || (await userWaitsFor(fetchTile(wanted)).catch(goQuiet));
         if (bytes && !saved) tiles.put(wanted, version, bytes);
         if (bytes) return { tile: wanted, bytes };
       }

@@ -1,4 +1,5 @@
 import { createElement, lazy } from 'react';
+import { userWaitsFor } from '../api/linkTurns';
 
 const screens = new Map();
 const failed = new Set();
@@ -6,7 +7,7 @@ const failed = new Set();
 /** A screen whose code is fetched when it first opens. */
 export function onDemand(load) {
   const fetchCode = () =>
-    load().catch((error) => {
+    userWaitsFor(load()).catch((error) => {
       failed.add(load);
       throw error;
     });

@@ -1,4 +1,6 @@
 import { TripAccess } from '../components/sync/TripAccess';
+import SignInScreen from '../screens/auth/SignInScreen';
+import JoinScreen from '../screens/members/JoinScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { onDemand } from './onDemand';
 
@@ -8,9 +10,12 @@ const POINT = { lat: Number, lng: Number };
 
 const accessScreen = (name) => () => import('../screens/auth/access').then((screens) => ({ default: screens[name] }));
 
-/** Every screen of the app. `access` is `public` (anyone) or `signedOut`; the default is signed in. */
+/**
+ * Every screen of the app. `access` is `public` (anyone) or `signedOut`; the default is signed in. The screens at which
+ * most visits start come with the app, which saves a round trip. The rest load on first use.
+ */
 const TABLE = [
-  { name: 'SignIn', path: 'sign-in', access: 'signedOut', load: () => import('../screens/auth/SignInScreen') },
+  { name: 'SignIn', path: 'sign-in', access: 'signedOut', component: SignInScreen },
   { name: 'Register', path: 'register', access: 'signedOut', load: () => import('../screens/auth/RegisterScreen') },
   { name: 'Recover', path: 'forgot-password', access: 'signedOut', load: accessScreen('RecoverScreen') },
   { name: 'ResetPassword', path: 'reset-password/:token', access: 'public', load: accessScreen('ResetPasswordScreen') },
@@ -72,7 +77,7 @@ const TABLE = [
 
   { name: 'Members', path: 'trips/:tripId/members', load: () => import('../screens/members/MembersScreen') },
   { name: 'History', path: 'trips/:tripId/history', load: () => import('../screens/members/HistoryScreen') },
-  { name: 'Join', path: 'join/:code?', access: 'public', load: () => import('../screens/members/JoinScreen') },
+  { name: 'Join', path: 'join/:code?', access: 'public', component: JoinScreen },
 
   { name: 'Profile', path: 'profile', tab: true, load: () => import('../screens/account/ProfileScreen') },
   { name: 'Paywall', path: 'plus', load: () => import('../screens/account/PaywallScreen') },

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
+import { userWaitsFor } from '../../api/linkTurns';
 
 const RETRY_MS = 2000;
 
@@ -11,7 +12,7 @@ const useLoaded = create(() => ({ parts: null }));
 let isAsked = false;
 
 const load = () =>
-  import('./gestureParts').then(
+  userWaitsFor(import('./gestureParts')).then(
     (parts) => useLoaded.setState({ parts }),
     () => setTimeout(load, RETRY_MS),
   );

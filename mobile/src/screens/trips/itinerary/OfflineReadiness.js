@@ -7,6 +7,7 @@ import { CloudCheck, CloudDownload, CloudOff } from '../../../theme/icons';
 
 const UNREADY = {
   saving: { icon: CloudDownload },
+  savingWorld: { icon: CloudDownload },
   waiting: { icon: CloudOff, tone: 'warning' },
   full: { icon: CloudOff, tone: 'warning' },
 };
