@@ -1,5 +1,17 @@
+import { addTruckStop } from '../backend/test/support/places.js';
 import { stopFieldsFromPlace } from '../domain/trips/stops.js';
-import { addStop, button, createTrip, expect, field, inDays, test, text, titlesByDay } from './support/fixtures.js';
+import {
+  addStop,
+  appKeptOffline,
+  button,
+  createTrip,
+  expect,
+  field,
+  inDays,
+  test,
+  text,
+  titlesByDay,
+} from './support/fixtures.js';
 import { stopRow } from './support/itinerary.js';
 
 const PANTHEON = { type: 'activity', title: 'Pantheon', lat: 41.8986, lng: 12.4769 };
@@ -118,4 +130,37 @@ test('an event is kept as an idea, and lands at its own time', async ({ account,
   await expect
     .poll(async () => (await maria.get(`/trips/${trip.id}`)).stops)
     .toMatchObject([{ eventId: event.id, dayId: trip.days[1].id, time: event.localStart.slice(11) }]);
+});
+
+test('a truck and a community trip’s stop become ideas, whose place opens with no signal', async ({
+  account,
+  phone,
+}) => {
+  const [maria, author] = [await account('Maria'), await account('Olivia', { plus: true })];
+  const [trip, theirs] = [await createTrip(maria, soon), await createTrip(author)];
+  const [place] = (await author.get('/places', { near: '41.8986,12.4769', type: 'restaurant' })).items;
+  await addStop(author, theirs, 0, { ...stopFieldsFromPlace(place), note: 'Door code 4711' });
+  const shared = await author.post(`/trips/${theirs.id}/publish`);
+  const times = { startsAt: `${soon.endDate}T09:00:00Z`, endsAt: `${soon.endDate}T15:00:00Z` };
+  const truck = await addTruckStop(author, times);
+
+  const page = await phone(maria, `/truck-stops/${truck.id}`);
+  await button(page, 'Add to trip').click();
+  await button(page, /^Ideas/).click();
+  await expect.poll(() => ideasOf(maria, trip)).toHaveLength(1);
+  await page.goto(`/community/${shared.id}`);
+  await page.getByTestId('public-stop').click();
+  await button(page, 'Add to a trip').click();
+  await button(page, /^Ideas/).click();
+  await button(page, 'Open trip').click();
+  await expect
+    .poll(() => ideasOf(maria, trip))
+    .toMatchObject([{ truckStopId: truck.id }, { placeId: place.id, note: '' }]);
+
+  await appKeptOffline(page);
+  await page.context().setOffline(true);
+  await ideaRow(page, place.name).getByRole('button').first().click();
+  await button(page, /^Place details/).click();
+  await expect(page).toHaveURL(new RegExp(`/places/${place.id}`));
+  await expect(button(page, 'Add to trip')).toBeVisible();
 });

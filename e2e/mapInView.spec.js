@@ -1,4 +1,14 @@
-import { addStop, appKeptOffline, button, createTrip, expect, field, inDays, test, titlesByDay } from './support/fixtures.js';
+import {
+  addStop,
+  appKeptOffline,
+  button,
+  createTrip,
+  expect,
+  field,
+  inDays,
+  test,
+  titlesByDay,
+} from './support/fixtures.js';
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
 const PANTHEON = { title: 'Pantheon', type: 'activity', lat: 41.8986, lng: 12.4769 };
@@ -82,4 +92,22 @@ test('a trip’s cover is its map and pins, with no signal too', async ({ accoun
   await page.goto('/');
   await expect(cover).toContainText('OpenStreetMap');
   await expect(cover.locator('circle')).toHaveCount(2);
+});
+
+test('each of two places at one address can be tapped once the map is zoomed in', async ({ account, phone }) => {
+  const owner = await account();
+  const trip = await tripWith(owner);
+  const titles = ['Upstairs', 'Downstairs'];
+  for (const title of titles) await owner.post(`/trips/${trip.id}/ideas`, { ...PANTHEON, title });
+  const page = await phone(owner, `/trips/${trip.id}?view=map`);
+  await expect(async () => {
+    await map(page).getByRole('button', { name: 'Zoom in' }).click();
+    await expect(choices(page)).toHaveCount(2, { timeout: 700 });
+  }).toPass();
+  for (const title of titles) {
+    await map(page)
+      .getByRole('button', { name: `Idea: ${title}` })
+      .click();
+    await expect(page.getByTestId('idea-card')).toContainText(title);
+  }
 });

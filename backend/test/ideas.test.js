@@ -147,6 +147,35 @@ test('offline, a list is one edit, and what two people both add is there once', 
   assert.deepEqual(await titlesByDay(maria, trip), [['Forno'], ['Sight 2'], []]);
 });
 
+test('what is done offline to an idea that a companion added too lands on theirs, except a deletion', async (t) => {
+  const { api, maria, trip, phone } = await sharedTrip(t);
+  phone.online = false;
+  const [noted, planned, deleted, restored] = await phone.actions.addIdeas(trip.id, sights(4));
+  await phone.actions.editStop(trip.id, noted, { note: 'Tom’s' });
+  await phone.actions.heartIdea(trip.id, noted, true);
+  for (const id of [planned, deleted]) await phone.actions.planIdea(trip.id, id, { dayId: trip.days[1].id });
+  const restorable = phone.engine.viewOf(trip.id).ideas.find(({ id }) => id === restored);
+  for (const id of [deleted, restored]) await phone.actions.deleteStop(trip.id, id);
+  await phone.actions.restoreStop(trip.id, restorable);
+  await phone.actions.editStop(trip.id, restored, { note: 'Tom’s too' });
+  api.clock.advance(MINUTE_MS);
+  const theirs = sights(4).map((idea, i) => (i === 3 ? { ...idea, note: 'Maria’s' } : idea));
+  await maria.post(`/trips/${trip.id}/ideas/batch`, { ideas: theirs });
+
+  await phone.sync();
+  assert.deepEqual(
+    (await ideasOf(maria, trip)).map(({ title, note, hearts }) => [title, note, hearts]),
+    [
+      ['Sight 0', 'Tom’s', [phone.user.id]],
+      ['Sight 2', '', []],
+      ['Sight 3', 'Maria’s', []],
+    ],
+  );
+  assert.deepEqual([await titlesByDay(maria, trip), phone.state().notices], [[['Forno'], ['Sight 1'], []], []]);
+  const [{ keptText, lostText }] = unreadCollisions(phone.state(), phone.user.id);
+  assert.deepEqual([keptText, lostText], ['Maria’s', 'Tom’s too']);
+});
+
 test('adding a place that is an idea moves the idea, and Undo puts it back as it was', async (t) => {
   const { maria, trip, phone } = await sharedTrip(t);
   const fields = { type: 'restaurant', title: 'Mama Eat', lat: 41.89, lng: 12.47 };

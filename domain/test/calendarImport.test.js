@@ -46,6 +46,12 @@ test('importing one repeat of a daily event leaves the others on offer', () => {
   ]);
 });
 
+test('an imported event that has become an idea is not offered again, even at a new time', () => {
+  const at = (hour) => [phoneEvent(`2030-06-11T${hour}:00:00Z`, `2030-06-11T${hour}:30:00Z`)];
+  const ideas = [{ ...stopFromOffer(JUNE, offersFor(JUNE, at(10))[0]).fields, dayId: null }];
+  for (const hour of [10, 14]) assert.deepEqual(offersFor({ ...JUNE, ideas }, at(hour)), []);
+});
+
 test('a stay that runs past the trip’s end is offered at its start, and one that began earlier on the first day', () => {
   const late = phoneEvent('2030-06-12T13:00:00Z', '2030-06-13T09:00:00Z');
   const early = phoneEvent('2030-06-08T13:00:00Z', '2030-06-10T09:00:00Z');

@@ -3,16 +3,20 @@ import { labelsWithRoom } from '../../domain/geo/labels.js';
 import { boxesOf } from './boxes.js';
 import { nearestCopy } from './longitudes.js';
 import { svgIcon } from './pinElement.js';
+import { spread } from './spread.js';
 
 /* global PIN_STYLES */
 
 const ROOM = { choice: { width: 36, height: 36 }, caption: { width: 104, height: 16 } };
 // A caption stands this far below its position.
 const CAPTION_DROP = 27;
+// Two places at one address never part by zooming. From this zoom, moving one aside takes it only a few doors along.
+const SPREAD_FROM_ZOOM = 17;
+const MOST_SPREAD = 30;
 
 /**
- * Places that could be added to a plan. Each stays on its own position, under the plan's pins. Earlier ones get a
- * button, and a name where that fits too. The rest are dots until the map is zoomed in.
+ * Places that could be added to a plan. Each is on its own position, under the plan's pins. Earlier ones get a
+ * button, and a name where that fits too. The rest are dots until the map is zoomed in, and at last move aside.
  */
 export function createChoices(map, onPress) {
   map.createPane('choices').style.zIndex = 550;
@@ -33,6 +37,17 @@ export function createChoices(map, onPress) {
     return { button, marker };
   }
 
+  /** Moves the choices in view clear of the plan's pins and of each other. */
+  function spreadOut(choices) {
+    const inView = choices.filter(({ at }) => map.getBounds().contains(at)).slice(0, MOST_SPREAD);
+    const heads = boxesOf('.pin .head');
+    const shifts = spread([...heads, ...inView]).slice(heads.length);
+    return choices.map((choice) => {
+      const shift = shifts[inView.indexOf(choice)];
+      return shift ? { ...choice, ...map.containerPointToLatLng([choice.x + shift.x, choice.y + shift.y]) } : choice;
+    });
+  }
+
   function draw() {
     const middle = map.getCenter().lng;
     const placed = (point, size, drop = 0) => {
@@ -41,7 +56,9 @@ export function createChoices(map, onPress) {
     };
     const isChosen = ({ id }) => id === state.selectedId || id === state.pointedId;
     const { x: width, y: height } = map.getSize();
-    const choices = state.choices.map((choice) => placed(choice, ROOM.choice));
+    const inPlace = state.choices.map((choice) => placed(choice, ROOM.choice));
+    const choices =
+      map.getZoom() < SPREAD_FROM_ZOOM ? inPlace : spreadOut(inPlace).map((choice) => placed(choice, ROOM.choice));
     const taken = boxesOf('.pin .head, #overlay > *');
     const roomy = labelsWithRoom(choices, taken, { width, height });
     const captions = roomy.map((choice) => placed(choice, ROOM.caption, CAPTION_DROP));

@@ -18,7 +18,8 @@ export async function createMany(context) {
   const wanted = body.ideas.map((idea) => ({ updatedAt: body.updatedAt, ...idea }));
   const records = await addIdeas(context, wanted, await listStops(db, trip.id));
   const ideas = [...new Set(records)].filter((record) => !record.dayId && !record.deletedAt);
-  return { items: await loadIdeaViews(db, trip, ideas), next: null };
+  const doubles = wanted.flatMap(({ id }, i) => (id && id !== records[i].id ? [[id, records[i].id]] : []));
+  return { items: await loadIdeaViews(db, trip, ideas), next: null, sameAs: Object.fromEntries(doubles) };
 }
 
 const switchingHeart = (write) => async (context) => {

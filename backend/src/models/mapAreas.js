@@ -49,7 +49,12 @@ export const countAreasAskedBy = (db, userId, since) =>
       .where('state', '!=', 'unavailable'),
   );
 
-const locatedStops = (db) => db.selectFrom('stops').where('deletedAt', 'is', null).where('stops.lat', 'is not', null);
+const locatedStops = (db) =>
+  db
+    .selectFrom('stops')
+    .where('deletedAt', 'is', null)
+    .where('dayId', 'is not', null)
+    .where('stops.lat', 'is not', null);
 
 export const listStopPoints = prepared((db, $) =>
   locatedStops(db)

@@ -232,7 +232,7 @@ export const OPERATIONS = {
         newStop({ ...fields, ...blank, orderIndex: first + i }, authorOf(op)),
       );
     },
-    // The server leaves out any that a companion has added meanwhile.
+    // The server leaves out any that a companion has added meanwhile, and names theirs in `sameAs`.
     take: (trip, { items }, op) => withNewIdeas(trip, op, ({ id }) => findIn(items, id)),
     alsoMade: ({ items }, op) => items.filter(({ id }) => op.ideas.some(({ fields }) => fields.id === id)),
   },

@@ -1,4 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { redirected } from './doubles.js';
 import { conflictLeftBy, noticeOfLoss, noticeOfRefusal, noticeOfRole, unreportedChanges } from './notices.js';
 import { isEdit, OPERATIONS } from './operations.js';
 
@@ -57,6 +58,11 @@ export function createQueue({ store, accountStorage, cache, send, isOpen, exclus
     }));
   }
 
+  async function rewriteOps(changed) {
+    for (const op of changed) await accountStorage.saveOp(op);
+    setState(({ ops }) => ({ ops: ops.map((other) => changed.find(({ key }) => key === other.key) ?? other) }));
+  }
+
   async function post(notice) {
     await accountStorage.saveNotice(notice);
     setState(({ notices }) => ({ notices: [...notices.filter(({ id }) => id !== notice.id), notice] }));
@@ -95,8 +101,13 @@ export function createQueue({ store, accountStorage, cache, send, isOpen, exclus
     const rebased = getState()
       .ops.filter((later) => later.key !== op.key && versions.has(later.targetId))
       .map((later) => ({ ...later, baseUpdatedAt: versions.get(later.targetId) }));
-    for (const later of rebased) await accountStorage.saveOp(later);
-    setState(({ ops }) => ({ ops: ops.map((other) => rebased.find(({ key }) => key === other.key) ?? other) }));
+    await rewriteOps(rebased);
+  }
+
+  async function redirectOps(sameAs) {
+    const { changed, moot } = redirected(getState().ops, sameAs);
+    await rewriteOps(changed);
+    await dropOps(moot);
   }
 
   const isWaiting = (op) => getState().ops.some(({ key }) => key === op.key);
@@ -110,6 +121,7 @@ export function createQueue({ store, accountStorage, cache, send, isOpen, exclus
     await takeRecord(op, record);
     // A merged record holds changes that this phone's later edits were made without, so those stay on their own base.
     if (!unsaved) await rebaseAfter(op, record);
+    if (record.sameAs) await redirectOps(record.sameAs);
     const conflict = conflictLeftBy(getState(), op, unsaved);
     if (conflict) await (conflict.edits.length > 0 ? post(conflict) : dropNotice(conflict.id));
   }
