@@ -7,6 +7,7 @@ const { version, paths, words } = self.offlineFiles;
 const CACHE_PREFIX = 'app-';
 const CACHE = CACHE_PREFIX + version;
 const SHELL = '/index.html';
+const AT_ONCE = 2;
 const HASHED = /^\/(_expo|assets)\//;
 // What the server answers itself. As there, a name with an extension is a file and never one of the app's screens.
 const NOT_A_SCREEN = /^\/(api|guest|\.well-known)\/|\.[^/]*$/;
@@ -19,16 +20,22 @@ const wordsOf = (codes) => codes.flatMap((code) => words[code] ?? []);
 const kept = (request, options) => caches.match(request, { ignoreVary: true, ...options });
 
 /**
- * One file at a time, which leaves most of a slow link to the app's own requests. A download that was cut goes on
+ * A few files at a time, which leaves most of a slow link to the app's own requests. A download that was cut goes on
  * where it stopped. The page comes last, so a cache that holds it is complete.
  */
 async function keepBuild() {
   const cache = await caches.open(CACHE);
-  for (const path of [...paths.filter((each) => each !== SHELL), ...wordsOf(languages), SHELL]) {
-    if (await kept(path, { cacheName: CACHE })) continue;
+  async function keep(path) {
+    if (await kept(path, { cacheName: CACHE })) return;
     const unchanged = HASHED.test(path) && (await kept(path));
     await (unchanged ? cache.put(path, unchanged) : cache.add(new Request(path, { priority: 'low' })));
   }
+  const waiting = [...paths.filter((each) => each !== SHELL), ...wordsOf(languages)];
+  async function keepInTurn() {
+    while (waiting.length > 0) await keep(waiting.shift());
+  }
+  await Promise.all(Array.from({ length: AT_ONCE }, keepInTurn));
+  await keep(SHELL);
   await self.skipWaiting();
 }
 

@@ -11,6 +11,8 @@ const LOADED_ON_FIRST_USE = /^heic-/;
 const FOR_INSTALLING = /^(icons[\\/]|manifest\.)/;
 // The server sends these under the name of the script that they hold.
 const COMPRESSED = /\.(br|gz)$/;
+// Pictures for React Navigation's own header, which the app never shows.
+const NEVER_SHOWN = /@react-navigation/;
 // The worker fetches files in the list's order. Most people need these next, and then find them already there.
 const NEEDED_SOON = /\/(TripScreen|mapPage|gestureParts)-/;
 // A language's words, of which a browser keeps only those that it uses.
@@ -25,7 +27,7 @@ export default {
     const files = readdirSync(WEB, { recursive: true })
       .filter((file) => !NOT_THE_APP.has(file) && statSync(path.join(WEB, file)).isFile())
       .filter((file) => !LOADED_ON_FIRST_USE.test(path.basename(file)) && !FOR_INSTALLING.test(file))
-      .filter((file) => !COMPRESSED.test(file))
+      .filter((file) => !COMPRESSED.test(file) && !NEVER_SHOWN.test(file))
       .sort();
     const hash = createHash('sha1');
     for (const file of files) hash.update(file).update(readFileSync(path.join(WEB, file)));

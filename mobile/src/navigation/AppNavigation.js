@@ -1,18 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { serverUrl } from '../services/serverAddress';
 import { SignedInWork } from './SignedInWork';
-import { Loading } from '../components';
 import { CrashGuard } from '../components/ui/CrashGuard';
 import { useTranslation } from '../i18n';
 import { Disclaimer } from '../screens/auth/Disclaimer';
 import { useUser } from '../store/session';
 import { useTheme } from '../theme';
 import { leaveScreen, navigationRef } from './actions';
-import { forgetFailedScreens } from './onDemand';
 import { ROUTES } from './routes';
 import { TAB_ICONS, TabBar } from './TabBar';
 
@@ -28,9 +26,7 @@ const pathsOf = (routes) =>
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const screenLayout = ({ children, navigation }) => (
-  <CrashGuard onCrash={forgetFailedScreens} onLeave={() => leaveScreen(navigation)}>
-    <Suspense fallback={<Loading />}>{children}</Suspense>
-  </CrashGuard>
+  <CrashGuard onLeave={() => leaveScreen(navigation)}>{children}</CrashGuard>
 );
 
 const Tabs = () => (

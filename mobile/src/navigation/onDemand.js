@@ -1,24 +1,26 @@
-import { createElement, lazy } from 'react';
+import { useEffect, useState } from 'react';
 import { userWaitsFor } from '../api/linkTurns';
+import { Loading } from '../components';
 
-const screens = new Map();
-const failed = new Set();
-
-/** A screen whose code is fetched when it first opens. */
+/**
+ * A screen whose code is fetched when it first opens. React's `lazy` would keep the spinner up for 300 ms however soon
+ * the code came, and would remember a failed fetch for good, so that no retry could open the screen.
+ */
 export function onDemand(load) {
-  const fetchCode = () =>
-    userWaitsFor(load()).catch((error) => {
-      failed.add(load);
-      throw error;
-    });
-  return function Screen(props) {
-    if (!screens.has(load)) screens.set(load, lazy(fetchCode));
-    return createElement(screens.get(load), props);
+  let fetched;
+  return function LazyScreen(props) {
+    const [{ Screen, error }, setResult] = useState({ Screen: fetched });
+    useEffect(() => {
+      if (Screen) return;
+      userWaitsFor(load()).then(
+        (module) => {
+          fetched = module.default;
+          setResult({ Screen: fetched });
+        },
+        (failure) => setResult({ error: failure }),
+      );
+    }, [Screen]);
+    if (error) throw error;
+    return Screen ? <Screen {...props} /> : <Loading />;
   };
-}
-
-/** React remembers a failed fetch for good, so without this no retry could open the screen. */
-export function forgetFailedScreens() {
-  for (const load of failed) screens.delete(load);
-  failed.clear();
 }

@@ -10,10 +10,6 @@ export class CrashGuard extends Component {
 
   static getDerivedStateFromError = () => ({ crashed: true });
 
-  componentDidCatch() {
-    this.props.onCrash?.();
-  }
-
   render() {
     if (!this.state.crashed) return this.props.children;
     const action = { title: i18n.t('common.retry'), onPress: () => this.setState({ crashed: false }) };
