@@ -2,7 +2,7 @@ import L from 'leaflet';
 import { labelsWithRoom } from '../../domain/geo/labels.js';
 import { boxesOf } from './boxes.js';
 import { nearestCopy } from './longitudes.js';
-import { svgIcon } from './pinElement.js';
+import { svgIcon, withCaution } from './pinElement.js';
 import { spread } from './spread.js';
 
 /* global PIN_STYLES */
@@ -26,7 +26,7 @@ export function createChoices(map, onPress) {
   function addMarker({ id, type, title, at }) {
     const { color, icon } = PIN_STYLES[type] ?? PIN_STYLES.other;
     const disc = Object.assign(document.createElement('span'), { className: 'disc' });
-    disc.append(svgIcon(icon));
+    disc.append(svgIcon(icon), Object.assign(document.createElement('span'), { className: 'mark', textContent: '!' }));
     const button = Object.assign(document.createElement('button'), { className: 'choice' });
     button.append(disc, Object.assign(document.createElement('span'), { className: 'name', textContent: title }));
     button.style.setProperty('--pin', color);
@@ -71,7 +71,8 @@ export function createChoices(map, onPress) {
       const { button, marker } = markers.get(choice.id);
       const isButton = isChosen(choice) || roomyIds.has(choice.id);
       marker.setLatLng(choice.at).setZIndexOffset((isButton ? 10_000 : 0) + (isChosen(choice) ? 10_000 : 0));
-      button.setAttribute('aria-label', choice.label ?? choice.title);
+      button.setAttribute('aria-label', withCaution(choice.label ?? choice.title, choice.caution));
+      button.classList.toggle('has-caution', Boolean(choice.caution));
       button.classList.toggle('hollow', Boolean(choice.hollow));
       button.inert = !isButton;
       button.setAttribute('aria-pressed', isChosen(choice));
