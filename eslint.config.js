@@ -49,6 +49,14 @@ export default [
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', varsIgnorePattern: '^_' }],
       'no-empty': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.name='memo'][arguments.length=1] CallExpression[callee.name='useEffectEvent']",
+          message: 'React 19.2 never refreshes an effect event inside a plain memo(), so it keeps its first props.',
+        },
+      ],
       'prefer-const': 'error',
     },
   },

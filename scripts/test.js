@@ -4,10 +4,12 @@ import { build } from './buildSteps.js';
 import { CHROMIUM, ensureProgram, FFMPEG, installPackages } from './setup.js';
 import { run, runExpo, runTool } from './shell.js';
 
-const nodeTests = (folder, env) => {
+function testArgs(folder) {
   const files = readdirSync(folder).filter((name) => name.endsWith('.test.js'));
-  run(process.execPath, ['--test', '--test-reporter=spec', ...files.map((name) => `${folder}/${name}`)], { env });
-};
+  return ['--test', '--test-reporter=spec', ...files.map((name) => `${folder}/${name}`)];
+}
+
+const nodeTests = (folder, env) => run(process.execPath, testArgs(folder), { env });
 
 const SUITES = {
   lint() {
@@ -29,7 +31,8 @@ const SUITES = {
 
 // Slow, so they run only when named, as .ci/run does.
 const RELEASE_SUITES = {
-  phones: () =>
+  phones() {
+    nodeTests('e2e/phones');
     runExpo([
       'export',
       '--platform',
@@ -39,7 +42,13 @@ const RELEASE_SUITES = {
       '--output-dir',
       '.expo/export',
       ...(process.arch === 'arm64' ? ['--no-bytecode'] : []),
-    ]),
+    ]);
+  },
+  // Needs Debian's webkit2gtk-driver, xvfb and xauth.
+  webkit: () =>
+    run('xvfb-run', ['--auto-servernum', process.execPath, ...testArgs('e2e/webkit')], {
+      env: { TEST_DATABASE_URL: '' },
+    }),
   cluster() {
     if (!process.env.TEST_DATABASE_URL) throw new Error('Two servers need PostgreSQL. Set TEST_DATABASE_URL.');
     runTool('@playwright/test', 'playwright', ['test', '--grep', 'acceptance']);
