@@ -1,33 +1,21 @@
 import { spawn } from 'node:child_process';
-import { networkInterfaces } from 'node:os';
 import { build } from './buildSteps.js';
+import { phonePrograms } from './phonePrograms.js';
 import { ensureProgram, FFMPEG, installPackages } from './setup.js';
-import { EXPO_ENV, toolPath } from './shell.js';
-
-const lanAddress = Object.values(networkInterfaces())
-  .flat()
-  .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
-if (!lanAddress) {
-  console.error('This computer is on no network. Join the Wi-Fi that the phone is on, and try again.');
-  process.exit(1);
-}
 
 await installPackages();
 ensureProgram(FFMPEG);
 await build();
 
-const port = process.env.PORT ?? '4000';
-const start = (args, options, env) => spawn(process.execPath, args, { ...options, env: { ...process.env, ...env } });
-const children = [
-  start(
-    ['backend/cli.js', 'serve', ...process.argv.slice(2)],
-    { stdio: ['ignore', 'inherit', 'inherit'] },
-    { HOST: '0.0.0.0', PORT: port, LOG_LEVEL: 'warn' },
-  ),
-  start(
-    [toolPath('expo', 'expo'), 'start', '--lan', '--go'],
-    { stdio: 'inherit', cwd: 'mobile' },
-    { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: `http://${lanAddress}:${port}` },
-  ),
-];
+console.log(`
+The app needs Expo Go for SDK 57, which the stores may not have.
+  Android: install it from https://expo.dev/go
+  iPhone:  install it from https://sign.expo.dev, and sign in to one Expo account
+           both in Expo Go and here, with \`npx expo login\`
+Put the phone on this computer's Wi-Fi, then scan the QR code. docs/devices.md has the rest.
+`);
+
+const children = phonePrograms({ port: process.env.PORT ?? '4000', serveArgs: process.argv.slice(2) }).map(
+  ({ args, options, env }) => spawn(process.execPath, args, { ...options, env: { ...process.env, ...env } }),
+);
 for (const child of children) child.on('exit', () => children.forEach((other) => other.kill()));

@@ -93,6 +93,8 @@ test('a cached trip, its map and every tab open with no signal', async () => {
   await start();
   fireEvent.press(await screen.findByText('Helsinki weekend'));
   expect(await screen.findAllByText('Harbour bakery')).not.toHaveLength(0);
+  // Android would detach a dragged row that scrolls out of view, which cancels the drag.
+  expect(screen.getByTestId('itinerary').props.removeClippedSubviews).toBe(false);
   await press(TAB, 'Map');
   expect(screen.UNSAFE_getByType('WebView')).toBeTruthy();
   expect(navigationRef.getCurrentOptions().fullScreenGestureEnabled).toBe(false);

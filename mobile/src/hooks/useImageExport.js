@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { toast, toastError } from '../components';
+import { captureImage } from '../services/captureImage';
 
 /**
  * Gives the `ref` for a ForExport, and a mutation that takes a picture of it: `mutate(saveImage)` or `mutate(shareFile)`.
@@ -10,10 +11,7 @@ export function useImageExport(name, failure, options) {
   const ref = useRef(null);
   const exporting = useMutation({
     async mutationFn(deliver) {
-      // On the web this library is large, and one that two screens import would be part of the first load.
-      const uri = await import('react-native-view-shot')
-        .then(({ captureRef }) => captureRef(ref, { format: 'png', ...options }))
-        .catch(() => Promise.reject(new Error(failure)));
+      const uri = await captureImage(ref, options).catch(() => Promise.reject(new Error(failure)));
       return deliver({ uri, name: `${name}.png`, mimeType: 'image/png' });
     },
     onSuccess: (message) => message && toast(message),

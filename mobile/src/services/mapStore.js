@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { writeWhole } from './writeWhole';
 
 // Not the cache folder, which the system may empty just before a flight.
 function folder() {
@@ -19,9 +20,7 @@ export const mapStore = {
     const file = fileNamed(name);
     return file.exists ? file.bytes() : undefined;
   },
-  async write(name, bytes) {
-    fileNamed(name).write(bytes);
-  },
+  write: async (name, bytes) => writeWhole(fileNamed(name), bytes),
   async remove(name) {
     const file = fileNamed(name);
     if (file.exists) file.delete();

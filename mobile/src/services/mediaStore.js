@@ -1,6 +1,7 @@
 // Files are known by name only, because iOS moves the app's folder when the app is updated.
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { writeWhole } from './writeWhole';
 
 function folder() {
   const directory = new Directory(Paths.document, 'media');
@@ -21,22 +22,15 @@ export const mediaStore = {
     image.release();
     await new File(saved.uri).move(fileNamed(name));
   },
-  async write(name, arrayBuffer) {
-    const file = fileNamed(name);
-    file.create({ overwrite: true });
-    try {
-      file.write(new Uint8Array(arrayBuffer));
-    } catch (error) {
-      // On a full phone, what was written would pass for the whole file from then on.
-      file.delete();
-      throw error;
-    }
-  },
+  write: async (name, arrayBuffer) => writeWhole(fileNamed(name), new Uint8Array(arrayBuffer)),
   uriOf: async (name) => (fileNamed(name).exists ? fileNamed(name).uri : undefined),
   formPart: async (name) => ({ uri: fileNamed(name).uri, name: 'photo.jpg', type: 'image/jpeg' }),
   list: async () =>
     folder()
       .list()
       .map((file) => file.name),
-  remove: async (name) => fileNamed(name).delete(),
+  async remove(name) {
+    const file = fileNamed(name);
+    if (file.exists) file.delete();
+  },
 };

@@ -1,9 +1,13 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { i18n } from '../i18n';
+import { serverClock } from '../store/connection';
 import { newId } from './newId';
 
 const CHANNEL_ID = 'alerts';
 const TOKEN_WAIT_MS = 3000;
+// iOS refuses a moment that is not at least a whole second ahead.
+const SOONEST_MS = 2000;
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -15,7 +19,9 @@ Notifications.setNotificationHandler({
 });
 
 // Android 13 shows its permission prompt only once a channel exists. On iOS this does nothing.
-const ensureChannel = () =>
+// Expo Go refuses to make one, and shows the notification on the library's own channel.
+const ensureChannel = async () =>
+  isRunningInExpoGo() ||
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('alerts.title'),
     importance: Notifications.AndroidImportance.DEFAULT,
@@ -38,7 +44,10 @@ export function deviceToken() {
   return Promise.race([given, gaveUp]).finally(() => clearTimeout(timer));
 }
 
-export async function showNotification({ id, title, body, data }) {
+/** A failed display is only logged: what it tells of is in the app too, and callers would try it again without end. */
+export const showNotification = (notification) => display(notification).catch(console.warn);
+
+async function display({ id, title, body, data }) {
   await ensureChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -49,14 +58,15 @@ export async function showNotification({ id, title, body, data }) {
 
 export const remindsWhileClosed = true;
 
-/** The system shows it at `atMs`, even with the app closed or after a restart. */
+/** The system shows it at `atMs` on the server's clock, even with the app closed or after a restart. */
 export async function scheduleNotification({ id, title, body, data, atMs }) {
   await ensureChannel();
+  const date = Math.max(atMs - serverClock.offsetMs(), Date.now() + SOONEST_MS);
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     // iOS gives a date trigger back as an interval, so the moment is kept in the data too.
     content: { title, body, data: { ...data, atMs } },
-    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: atMs, channelId: CHANNEL_ID },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
   });
 }
 
