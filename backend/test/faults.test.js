@@ -11,14 +11,14 @@ import { NEEDS_FFMPEG } from './support/media.js';
 import { createSandbox, POSTGRES_URL } from './support/sandbox.js';
 
 test(
-  'killing the server loses no acknowledged write and neither loses nor doubles an alert or a reel',
+  'killing the server loses no acknowledged write and neither loses nor doubles an alert, reel, idea, drafted stop or event',
   NEEDS_FFMPEG,
   async (t) => {
     const sandbox = await createSandbox();
     t.after(sandbox.remove);
     const { writes, ...counts } = await killDuringWrites(sandbox.env, 3);
     assert.ok(writes > 0);
-    assert.deepEqual(counts, { lost: 0, alerts: 3, reels: 3, playable: 3, videoFiles: 3 });
+    assert.deepEqual(counts, { lost: 0, plans: 3, events: 3, alerts: 3, reels: 3, playable: 3, videoFiles: 3 });
   },
 );
 

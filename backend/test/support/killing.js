@@ -3,6 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { HOUR_MS, toInstant } from '../../../domain/dates.js';
 import { createTrip, PASSWORD } from './api.js';
 import { apiClient } from './client.js';
+import { growingFeed, planImportAndDraft } from './killedWork.js';
 import { addVisitedStop, jpeg, mediaFiles, sendReel } from './media.js';
 import { spawnServer } from './process.js';
 
@@ -82,12 +83,14 @@ async function hasWholeVideo(owner, reel) {
 }
 
 /**
- * Kills the real server during writes, alert fan-outs and reels, then counts what a new one has.
- * Each kill follows one truck and one reel, so `alerts`, `reels`, `playable` and `videoFiles` should each equal `kills`.
+ * Kills the real server during writes, alert fan-outs, reels, imports and drafts, and with it the command that reads a
+ * feed. Then counts what a new server has. Each kill follows one of each, so every count but `writes` and `lost`
+ * should equal `kills`.
  */
 export async function killDuringWrites(env, kills) {
   let running = await spawnServer(env);
   const as = (token) => apiClient(running.url, token);
+  const feed = await growingFeed(env);
   try {
     const writer = await register(running.url, 'writer');
     const homes = Array.from({ length: homeOf(kills - 1) + 1 }, (_, home) => home);
@@ -95,23 +98,30 @@ export async function killDuringWrites(env, kills) {
     const photo = await jpeg();
     const acknowledged = new Map();
     const reelTrips = [];
+    const plans = [];
 
     for (let kill = 0; kill < kills; kill += 1) {
       const owner = as(writer);
       const reel = await planReel(owner, photo);
       reelTrips.push(reel.trip);
+      plans.push(await planImportAndDraft(owner));
+      feed.grow();
       const tripsBefore = acknowledged.size;
       const writing = Promise.allSettled(Array.from({ length: WRITERS }, () => writeUntilKilled(owner, acknowledged)));
       while (acknowledged.size === tripsBefore) await pause(10);
-      const asking = Promise.allSettled([reel.send(owner)]);
+      const asking = Promise.allSettled([reel.send(owner), plans.at(-1).run(owner)]);
+      const following = feed.follow();
       await pause(delayBeforeKillMs(kill));
       await owner.post('/truck-stops', truckSoon(kill));
       await pause((kill * 37) % 300);
+      following.kill();
       await running.stop('SIGKILL');
-      const [[asked]] = await Promise.all([asking, writing]);
+      const [[asked]] = await Promise.all([asking, writing, following.ended]);
       running = await spawnServer(env);
       if (asked.status === 'rejected') await reel.send(as(writer));
+      await plans.at(-1).run(as(writer), 0);
     }
+    await feed.follow().ended;
 
     const owner = as(writer);
     const alerts = await settledItems(
@@ -124,17 +134,22 @@ export async function killDuringWrites(env, kills) {
     );
     const whole = await Promise.all(reels.map((reel) => hasWholeVideo(owner, reel)));
     const lost = await countLostStops(owner, acknowledged);
+    const wholePlans = await Promise.all(plans.map((plan) => plan.isWhole(owner)));
+    const events = await owner.get('/events', { limit: 100 });
     // Stopping waits for the last render to clear up after itself.
     await running.stop();
     return {
       writes: [...acknowledged.values()].flat().length,
       lost,
+      plans: wholePlans.filter(Boolean).length,
+      events: events.items.length,
       alerts: alerts.length,
       reels: reels.length,
       playable: whole.filter(Boolean).length,
       videoFiles: (await mediaFiles({ env })).filter((name) => name.endsWith('.mp4')).length,
     };
   } finally {
+    feed.close();
     await running.stop();
   }
 }
