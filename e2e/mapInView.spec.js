@@ -99,7 +99,8 @@ test('each of two places at one address can be tapped once the map is zoomed in'
   const trip = await tripWith(owner);
   const titles = ['Upstairs', 'Downstairs'];
   for (const title of titles) await owner.post(`/trips/${trip.id}/ideas`, { ...PANTHEON, title });
-  const page = await phone(owner, `/trips/${trip.id}?view=map`);
+  const page = await phone(owner, `/trips/${trip.id}`);
+  await page.getByRole('tab', { name: 'Map' }).click();
   await expect(async () => {
     await map(page).getByRole('button', { name: 'Zoom in' }).click();
     await expect(choices(page)).toHaveCount(2, { timeout: 700 });
