@@ -119,7 +119,8 @@ test('without location it starts from the current stop, and a choice replaces th
 
 test('from a stop in a city with streets, a near place shows its minutes on foot', async ({ account, phone }) => {
   const owner = await account();
-  const trip = await createTrip(owner, { startDate: inDays(-1), endDate: inDays(1) });
+  const helsinki = { cityId: '658225', destinationCity: 'Helsinki' };
+  const trip = await createTrip(owner, { ...helsinki, startDate: inDays(-1), endDate: inDays(1) });
   const page = await phone(owner, `/eat-now?tripId=${trip.id}`);
   await expect(text(page, / · \d+ min walk/).first()).toBeVisible();
 });

@@ -143,7 +143,7 @@ test('offline, the user’s own illness marks their next stop there and ranks th
   const trip = await tripOn(user, inDays(3));
   await addStop(user, trip, 0, { ...stopFieldsFromPlace(forno), time: '19:00' });
   const open = await tripOn(user, inDays(4));
-  await addStop(user, open, 0, { type: 'activity', title: 'Lookout', time: '11:00', lat: forno.lat, lng: forno.lng });
+  await addStop(user, open, 0, { type: 'lodging', title: 'Inn', lat: forno.lat, lng: forno.lng });
   const page = await phone(user, `/places/${forno.id}`);
   await page.waitForFunction(() => Object.keys(localStorage).filter((key) => key.includes('dining:')).length === 2);
   await appKeptOffline(page);
