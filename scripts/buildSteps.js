@@ -3,13 +3,13 @@ import gazetteer from './build/gazetteer.step.js';
 import mapPage from './build/mapPage.step.js';
 import offlineFiles from './build/offlineFiles.step.js';
 import sights from './build/sights.step.js';
-import slimZod from './build/slimZod.step.js';
+import slimLibraries from './build/slimLibraries.step.js';
 import web from './build/web.step.js';
 import worldMap from './build/worldMap.step.js';
 import { fingerprint, isStamped, stampAfter } from './stamps.js';
 
 // In the order that they run. Each is named after its file.
-const STEPS = { gazetteer, sights, worldMap, mapPage, slimZod, web, offlineFiles };
+const STEPS = { gazetteer, sights, worldMap, mapPage, slimLibraries, web, offlineFiles };
 
 /**
  * Runs each step whose inputs changed. A step default-exports `{ title, inputs, packages, outputs, run }`
