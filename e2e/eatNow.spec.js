@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
+import { addPlace } from '../backend/test/support/places.js';
 import { stopFieldsFromPlace } from '../domain/trips/stops.js';
 import { addStop, appKeptOffline, button, createTrip, expect, field, inDays, test, text } from './support/fixtures.js';
 
@@ -121,8 +122,11 @@ test('from a stop in a city with streets, a near place shows its minutes on foot
   const owner = await account();
   const helsinki = { cityId: '658225', destinationCity: 'Helsinki' };
   const trip = await createTrip(owner, { ...helsinki, startDate: inDays(-1), endDate: inDays(1) });
+  // It has no hours, so it is offered at any time of day.
+  const place = await addPlace(owner, { name: 'Museum Canteen', gfLevel: 'options', lat: 60.172, lng: 24.937 });
   const page = await phone(owner, `/eat-now?tripId=${trip.id}`);
-  await expect(text(page, / · \d+ min walk/).first()).toBeVisible();
+  await expect(button(page, /^Museum Canteen .* · \d+ min walk/)).toBeVisible();
+  await owner.delete(`/places/${place.id}`);
 });
 
 test('a food stop’s sheet leads with Call, the card and Plan B, which today is measured from the user', async ({
