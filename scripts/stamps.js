@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-const NOT_INPUTS = new Set(['node_modules', 'dist', 'test', '.expo', 'generated']);
+const NOT_INPUTS = new Set(['node_modules', 'dist', 'test', '.expo', 'generated', 'android', 'ios']);
 
 function addToHash(hash, file) {
   if (!statSync(file).isDirectory()) return hash.update(file).update(readFileSync(file));

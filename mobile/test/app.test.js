@@ -16,6 +16,7 @@ jest.mock('axios', () => {
   const noSignal = () => Promise.reject(new Error('Network Error'));
   return { create: () => ({ request: noSignal }), get: noSignal, isCancel: () => false };
 });
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
 jest.mock('expo-secure-store');
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask() {} }));
@@ -124,7 +125,8 @@ test('every other screen opens', async () => {
   };
   for (const { name } of ROUTES.filter(({ tab, access }) => !tab && access !== 'signedOut')) {
     await act(async () => navigationRef.navigate(name, params));
-    expect([name, screen.queryAllByRole('button', { name: 'Back' }).length]).toEqual([name, 1]);
+    const wayOut = name === 'ResetPassword' ? 'Cancel' : 'Back';
+    expect([name, screen.queryAllByRole('button', { name: wayOut }).length]).toEqual([name, 1]);
     await act(async () => navigationRef.goBack());
   }
 });
