@@ -1,19 +1,12 @@
+import { phrase } from '../../../domain/messages.js';
 import { can } from '../../../domain/trips/members.js';
 import { ApiError, forbidden } from '../http/errors.js';
 import { findMembership, findTripIdOf, reviseTrip } from '../models/trips.js';
 import { withdrawFromPublication } from '../services/community/privacy.js';
 
-const REFUSALS = {
-  edit: 'You can view this trip but not change it. Ask its owner to make you an editor.',
-  manage: 'Only the trip’s owner can do this.',
-};
+const REFUSALS = { edit: phrase('viewOnly'), manage: phrase('ownerOnly') };
 
-const tripNotFound = () =>
-  new ApiError(
-    404,
-    'not_found',
-    'We could not find that. It may have been deleted, or you may no longer be on the trip.',
-  );
+const tripNotFound = () => new ApiError(404, 'not_found', phrase('tripGone'));
 
 export function requireTripAction(trip, action) {
   if (!can(trip.role, action)) throw forbidden(REFUSALS[action]);

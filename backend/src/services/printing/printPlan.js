@@ -3,6 +3,7 @@ import { hasLocation } from '../../../../domain/geo/points.js';
 import { citiesOfDays, routeOf } from '../../../../domain/trips/dayCity.js';
 import { isOnMap, pinOf, pinsOfDay } from '../../../../domain/trips/handedOut.js';
 import { stopsByDay } from '../../../../domain/trips/ordering.js';
+import { inChunks } from '../../db/columns.js';
 import { ApiError, limitReached } from '../../http/errors.js';
 import { findUser } from '../../models/users.js';
 import { perServer } from '../../runtime.js';
@@ -23,6 +24,8 @@ const IDLE_MS = 120_000;
 const TASK_LIMIT_MS = 60_000;
 // Enough pixels for 180 to the inch.
 const MAP_SCALE = 2.5;
+// Pictures are painted on Node's four background threads. Half of them stay free for everyone else.
+const MAPS_AT_ONCE = 2;
 
 const typesetter = perServer(async (server) => {
   const { Piscina } = await import('piscina');
@@ -68,8 +71,9 @@ async function drawMaps(server, trip, options) {
       ? mapPicture(server, { points, centre, ...size, credit: t('map.credit'), scale: MAP_SCALE, format: 'jpeg' })
       : null;
 
+  const drawDay = (day) => draw(pinsOfDay(trip, day, stopsOfDays.get(day.id)), null, dayMap);
   const maps = { route: await draw(pinsOfRoute(trip), cities[0], routeMap), days: [] };
-  for (const day of trip.days) maps.days.push(await draw(pinsOfDay(trip, day, stopsOfDays.get(day.id)), null, dayMap));
+  for (const days of inChunks(trip.days, MAPS_AT_ONCE)) maps.days.push(...(await Promise.all(days.map(drawDay))));
   return maps;
 }
 
