@@ -198,7 +198,6 @@ const TOURS = [
       ['DayCity', '/trips/:trip/city?dayId=:day'],
       ['NoteEditor', '/trips/:trip/note'],
       ['AddToTrip', '/add-to-trip?stops=:stops'],
-      ['SharedLink', '/share?title=Mama+Eat&url=https://maps.app.goo.gl/abc'],
       ['DiningCard', '/trips/:trip/dining-card'],
       ['CalendarImport', '/trips/:trip/calendar'],
       ['Members', '/trips/:trip/members'],
@@ -281,6 +280,7 @@ const TOURS = [
     visitor: 'newcomer',
     views: [
       ['Trips-empty', '/'],
+      ['SharedLink', '/share?title=Mama+Eat&url=https://maps.app.goo.gl/abc'],
       ['Alerts-empty', '/alerts'],
       ['Join', '/join'],
       ['Profile', '/profile'],
