@@ -4,12 +4,14 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { DAY_MS, HOUR_MS, toInstant } from '../../domain/dates.js';
+import { shownStatus } from '../../domain/events/events.js';
 import { LIMITS } from '../../domain/limits.js';
+import { stopState } from '../../domain/trips/stopState.js';
 import { listFeeds } from '../src/models/eventFeeds.js';
 import { followFeed, unfollowFeed } from '../src/services/events/feeds.js';
 import { importCalendar } from '../src/services/events/importCalendar.js';
 import { alertsOf, followerOf } from './support/alerts.js';
-import { startApi } from './support/api.js';
+import { addStop, createTrip, startApi } from './support/api.js';
 import { calendarOf, startFeed } from './support/eventFeed.js';
 import { report } from './support/moderation.js';
 import { CLI } from './support/process.js';
@@ -58,6 +60,30 @@ test('a feed is asked once a day, conditionally, and an event that leaves it is 
   await nextDay();
   assert.deepEqual(await titles(), ['Fair', 'Picnic']);
   assert.equal((await alertsOf(api, follower)).length, 2);
+});
+
+test('an event that leaves its feed is not called cancelled until the feed says so', async (t) => {
+  const { api, feed, follower, nextDay, listed } = await following(t, [FAIR, PICNIC]);
+  const { id, url } = (await listed())[1];
+  await api.jobs.drain();
+  const trip = await createTrip(follower);
+  await addStop(follower, trip, 0, { type: 'event', eventId: id });
+  const address = await follower.post('/me/event-feed');
+  async function shown() {
+    const planned = await follower.get(`/trips/${trip.id}`);
+    return [
+      shownStatus(await api.anonymous.get(new URL(url).pathname)),
+      shownStatus((await alertsOf(api, follower)).find(({ refId }) => refId === id)),
+      stopState(planned, planned.stops[0]).warning,
+      /SUMMARY:(.*Picnic)/.exec(await (await fetch(address.url)).text())[1],
+    ];
+  }
+  feed.publish(FAIR);
+  await nextDay();
+  assert.deepEqual(await shown(), ['unlisted', 'unlisted', 'unlisted', 'No longer listed: Picnic']);
+  feed.publish(FAIR, [...PICNIC, 'STATUS:CANCELLED']);
+  await nextDay();
+  assert.deepEqual(await shown(), ['cancelled', 'cancelled', 'cancelled', 'Cancelled: Picnic']);
 });
 
 test('an event stays when it has begun or cannot be read, and goes when it is put off past the year', async (t) => {

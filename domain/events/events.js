@@ -27,6 +27,9 @@ export function eventStatus(event, nowMs) {
   return Date.parse(event.endsAt) < nowMs ? 'ended' : 'scheduled';
 }
 
+/** The status to show. An event that only left its calendar is treated as cancelled, but nobody has said that it is. */
+export const shownStatus = ({ status, unlisted }) => (status === 'cancelled' && unlisted ? 'unlisted' : status);
+
 /** Why these instants cannot be an event's, or null. */
 export function timingProblem({ startsAt, endsAt }, nowMs) {
   const [start, end] = [Date.parse(startsAt), Date.parse(endsAt)];

@@ -1,6 +1,7 @@
 import { addDays, DAY_MS } from '../dates.js';
 import { datePart, localTimeAt, localTimeToMs, momentOfLocalTime, timePart } from '../localTime.js';
 import { isQuietAt } from './alerts.js';
+import { shownStatus } from './events.js';
 
 export const MOST_INTERESTS = 200;
 
@@ -19,13 +20,13 @@ export function reminderMoment({ localStart, startsAt, timeZone }, quietHours) {
 /** What a phone remembers of an event, to tell later whether it has changed. */
 export const stateOf = ({ status, changedAt = null }) => ({ status, changedAt });
 
-const NEWS_OF_STATUS = { cancelled: 'cancelled', hidden: 'removed', removed: 'removed' };
+const NEWS_OF_STATUS = { cancelled: 'cancelled', unlisted: 'unlisted', hidden: 'removed', removed: 'removed' };
 
-/** What to tell someone who last saw the event as `before`: `cancelled`, `removed`, `restored`, `changed` or null. */
+/** What to tell someone who last saw the event as `before`: `cancelled`, `unlisted`, `removed`, `restored`, `changed` or null. */
 export function newsSince(before, event) {
   if (!before) return null;
   const [wasOn, isOn] = [before, event].map(({ status }) => status === 'scheduled');
   if (wasOn && isOn) return stateOf(event).changedAt === before.changedAt ? null : 'changed';
   if (isOn) return 'restored';
-  return (wasOn && NEWS_OF_STATUS[event.status]) || null;
+  return (wasOn && NEWS_OF_STATUS[shownStatus(event)]) || null;
 }

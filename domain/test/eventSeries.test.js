@@ -52,6 +52,7 @@ test('news is a change to an event that was on, or its return', () => {
     [on, moved, 'changed'],
     [moved, moved, null],
     [on, cancelled, 'cancelled'],
+    [on, { ...cancelled, unlisted: true }, 'unlisted'],
     [on, hidden, 'removed'],
     [cancelled, hidden, null],
     [cancelled, on, 'restored'],

@@ -13,7 +13,7 @@ export const isFoodStop = (stop) => isFoodType(stop.type) || Boolean(stop.meal);
 
 function sourceStatusOf(stop, date, source, changes) {
   if (source.hidden) return source.removed ? 'removed' : 'hidden';
-  if (source.cancelledAt) return 'cancelled';
+  if (source.cancelledAt) return source.unlisted ? 'unlisted' : 'cancelled';
   if (changes.renamed || changes.moved || changes.retimed) return 'changed';
   return !date || isOnDate(source, date) ? null : 'otherDay';
 }
@@ -49,7 +49,7 @@ function workOutState(trip, stop, hoursByPlace) {
   const openState = hoursStateOf(stop, date, { truck, hours });
   const isElsewhen = Boolean(date && source) && !source.hidden && !isOnDate(source, date);
   const isClosed = openState === 'closed' || isElsewhen;
-  const isOff = sourceStatus === 'cancelled' || sourceStatus === 'removed';
+  const isOff = ['cancelled', 'unlisted', 'removed'].includes(sourceStatus);
   const illMonth = (!stop.visited && hoursByPlace?.illMonths?.[stop.placeId]) || null;
   const concern = isClosed ? 'closed' : illMonth && 'illness';
 
@@ -86,12 +86,13 @@ const known = new WeakMap();
  * - `claim`: the place or truck whose gluten claim to show, a claim of `unknown` for food with none, or null.
  * - `claimIsFor`: that venue's name, when the stop's title does not name it.
  * - `hours`: the place's listed hours, and `hoursState`: open, closed, unclear or unknown at the stop's time.
- * - `source`, `sourceKind` (event or truck) and `sourceStatus`: hidden, removed, cancelled, changed, otherDay or null.
- *   `renamed`, `moved` and `retimed` say what changed, and `where` has the new `address`, `lat` and `lng` after a move.
+ * - `source`, `sourceKind` (event or truck) and `sourceStatus`: hidden, removed, cancelled, unlisted, changed,
+ *   otherDay or null. `renamed`, `moved` and `retimed` say what changed, and `where` has the new `address`,
+ *   `lat` and `lng` after a move.
  * - `illMonth`: when a traveller recently reported getting ill there, until the stop is visited.
  * - `warning`: the one thing that most needs saying: a `sourceStatus`, hidden, removed or moved for a place, closed,
  *   illness, or null.
- * - `isOff`: there is nothing to go to, since it was cancelled or removed.
+ * - `isOff`: there is nothing to go to, since it was cancelled, withdrawn or removed.
  * - `mealState`: what it does for its meal: a gluten level, closed, illness, unlisted or off.
  */
 export function stopState(trip, stop, hoursByPlace) {

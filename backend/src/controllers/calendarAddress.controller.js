@@ -54,7 +54,9 @@ export async function calendar(context) {
   const events = (await eventsInFollowedCities(db, address.userId, now)).map((event) => ({
     ...event,
     // Many calendar apps show a cancelled event like any other.
-    title: event.cancelledAt ? t('feeds.calendar.cancelled', { title: event.title }) : event.title,
+    title: event.cancelledAt
+      ? t(`feeds.calendar.${event.unlisted ? 'unlisted' : 'cancelled'}`, { title: event.title })
+      : event.title,
     description: [event.description, event.link, eventSourceText(event, t), t('common.gluten.notice')]
       .filter(Boolean)
       .join('\n\n'),

@@ -5,6 +5,7 @@ import {
   eventStatus,
   isLikelyDuplicate,
   SAME_AREA_M,
+  shownStatus,
   timingProblem,
 } from '../../../domain/events/events.js';
 import { eventSourceText, repeatsText } from '../../../domain/events/wording.js';
@@ -53,7 +54,7 @@ export async function show(context) {
 }
 
 function previewOf(event, { t, timesText }, nowMs) {
-  const status = eventStatus(event, nowMs);
+  const status = shownStatus({ ...event, status: eventStatus(event, nowMs) });
   const where = [event.venueName || event.address, event.cityName].filter(Boolean).join(', ');
   const parts = [
     status !== 'scheduled' && t(`alerts.status.${status}`),

@@ -35,6 +35,7 @@ import * as eventFeeds from './a7-event-feeds.js';
 import * as accountRecovery from './b1-account-recovery.js';
 import * as guests from './a8-guests.js';
 import * as communityMeals from './a9-community-meals.js';
+import * as unlistedEvents from './b7-unlisted-events.js';
 
 /** Every migration, under the name that databases have stored for it. They run in name order. */
 export const migrations = {
@@ -75,4 +76,5 @@ export const migrations = {
   'b1-account-recovery': accountRecovery,
   'a8-guests': guests,
   'a9-community-meals': communityMeals,
+  'b7-unlisted-events': unlistedEvents,
 };

@@ -17,7 +17,7 @@ function changesOf(event, { sentAt, reasonName }) {
 const DETAILS = {
   event(event, alert) {
     return {
-      ...pick(event, ['title', 'cityName', 'localStart', 'localEnd', 'allDay', 'repeats']),
+      ...pick(event, ['title', 'cityName', 'localStart', 'localEnd', 'allDay', 'repeats', 'unlisted']),
       eventId: event.eventId ?? event.id,
       where: event.venueName || event.cityName,
       ...changesOf(event, alert),

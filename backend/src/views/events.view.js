@@ -7,7 +7,7 @@ const MOST_OTHER_DATES = 60;
 const FIELDS_IN_TRIP = [
   ...['id', 'title', 'description', 'link', 'source', 'sourceName', 'createdAt', 'changedAt', 'cancelledAt'],
   ...['venueName', 'address', 'lat', 'lng', 'cityId', 'cityName'],
-  ...['startsAt', 'endsAt', 'localStart', 'localEnd', 'allDay', 'timeZone', 'seriesId', 'repeats'],
+  ...['startsAt', 'endsAt', 'localStart', 'localEnd', 'allDay', 'timeZone', 'seriesId', 'repeats', 'unlisted'],
 ];
 const FIELDS = [...FIELDS_IN_TRIP, 'placeId', 'reportCount', 'hidden', 'removed', 'updatedAt', 'revision'];
 
@@ -24,7 +24,10 @@ export const presentOtherDates = (dates, event, { now, at }) =>
   dates
     .filter((date) => date.id !== event.id && !date.hidden && date.endsAt >= at)
     .slice(0, MOST_OTHER_DATES)
-    .map((date) => ({ ...pick(date, ['id', 'localStart', 'localEnd', 'allDay']), status: eventStatus(date, now) }));
+    .map((date) => ({
+      ...pick(date, ['id', 'localStart', 'localEnd', 'allDay', 'unlisted']),
+      status: eventStatus(date, now),
+    }));
 
 /** An event as every member of a trip sees it. */
 export const presentEventInTrip = (event) =>

@@ -22,6 +22,7 @@ export default {
   status: {
     changed: 'Time or venue changed',
     cancelled: 'Cancelled',
+    unlisted: 'No longer listed',
     ended: 'Ended',
     hidden: 'Hidden for review',
     removed: 'Removed',

@@ -9,6 +9,7 @@ export default {
   inTrip: 'Already in this trip',
   changed: 'Its time or venue changed on {{date}}.',
   cancelled: 'This event is cancelled.',
+  unlisted: 'Its calendar no longer lists this event here. Ask the organiser whether it is still on.',
   ended: 'This event has ended.',
   hidden: 'This event was reported, and is hidden until a moderator reviews it.',
   removed: 'This event has been removed. Other people no longer see it.',

@@ -28,6 +28,7 @@ export default {
     tomorrow: 'Tomorrow: {{title}}',
     changed: 'New time or venue: {{title}}',
     cancelled: 'Cancelled: {{title}}',
+    unlisted: 'No longer listed: {{title}}',
     restored: 'On again: {{title}}',
     removed: 'An event you were interested in was taken down',
     takenBack: 'You will not be reminded of it.',
@@ -51,5 +52,6 @@ export default {
   calendar: {
     name: 'Gluten-free events',
     cancelled: 'Cancelled: {{title}}',
+    unlisted: 'No longer listed: {{title}}',
   },
 };

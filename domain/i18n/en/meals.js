@@ -49,6 +49,7 @@ export default {
       changed: 'Event changed: now {{changes}}',
       otherDay: 'The event is not on this day',
       cancelled: 'This event is cancelled',
+      unlisted: 'This event is no longer listed. Ask whether it is still on',
       hidden: 'Event reported, under review',
       removed: 'This event was removed',
     },

@@ -15,12 +15,13 @@ import { changeEvent } from './writing.js';
 
 const IDLE_MS = 10_000;
 
-/** Cancels the feed's coming events but those `listed`, and gives their number. Many feeds drop an event once it begins. */
+/** Withdraws the feed's coming events but those `listed`, and gives their number. Many feeds drop an event once it begins. */
 async function withdrawUnlisted({ db, now }, feedId, listed) {
   const at = toInstant(now());
   const gone = (await feeds.listComingIdsOfFeed(db, feedId, at)).filter((id) => !listed.has(id));
+  const changes = { cancelledAt: at, unlisted: true };
   for (const id of gone)
-    await db.transaction().execute(async (trx) => changeEvent(trx, await lockEvent(trx, id), { cancelledAt: at }, at));
+    await db.transaction().execute(async (trx) => changeEvent(trx, await lockEvent(trx, id), changes, at));
   return gone.length;
 }
 

@@ -80,6 +80,7 @@ async function readOccurrence(occurrence, stored, { locate, sourceName, nowMs })
       source: 'calendar',
       sourceName,
       cancelledAt: null,
+      unlisted: false,
     },
   };
 }
@@ -99,9 +100,12 @@ async function importOne({ db }, { occurrence, stored, links, asNew }, reading) 
   const isOn = occurrence && occurrence.status !== 'cancelled';
   const { fields, reason, isOff } = isOn ? await readOccurrence(occurrence, stored, reading) : { isOff: true };
   if (!fields) {
-    if (!isOff || !stored || stored.cancelledAt || stored.endsAt < at) return { reason };
+    // Where the calendar still has it as on, it has only gone somewhere or to a time that cannot be listed.
+    const unlisted = Boolean(isOn);
+    const isKnown = stored?.cancelledAt && (unlisted || !stored.unlisted);
+    if (!isOff || !stored || isKnown || stored.endsAt < at) return { reason };
     // An event that has moved to somewhere unknown must not go on sending people to its old venue.
-    await change({ cancelledAt: at });
+    await change({ cancelledAt: at, unlisted });
     return { outcome: 'cancelled', reason };
   }
   if (!stored) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { shownStatus } from '../../../../domain/events/events.js';
 import { repeatsText } from '../../../../domain/events/wording.js';
 import { datePart } from '../../../../domain/localTime.js';
 import { useTranslation } from '../../i18n';
@@ -10,14 +11,17 @@ import { Badge, Card, Meta, Row, Stack, Text } from '..';
 
 const STATUS_LOOKS = {
   cancelled: 'danger',
+  unlisted: 'danger',
   changed: 'warning',
   hidden: 'warning',
   removed: 'neutral',
   ended: 'neutral',
 };
 
-export function StatusBadge({ status }) {
+/** `of` is an event, one of its dates or an alert. */
+export function StatusBadge({ of }) {
   const { t } = useTranslation();
+  const status = shownStatus(of);
   return STATUS_LOOKS[status] ? <Badge kind={STATUS_LOOKS[status]} title={t(`alerts.status.${status}`)} /> : null;
 }
 
@@ -41,7 +45,7 @@ export function EventCard({ event }) {
           <Meta icon={Clock}>{timesText(event)}</Meta>
           {event.repeats ? <Meta icon={RefreshCw}>{repeatsText(event, t)}</Meta> : null}
           {where ? <Meta icon={MapPin}>{where}</Meta> : null}
-          <StatusBadge status={event.status} />
+          <StatusBadge of={event} />
         </Stack>
       </Row>
     </Card>

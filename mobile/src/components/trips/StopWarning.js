@@ -5,6 +5,7 @@ import { illnessText, warningText } from '../../i18n/stopTexts';
 
 const ICONS = {
   cancelled: CalendarX,
+  unlisted: CalendarX,
   removed: CalendarX,
   hidden: Flag,
   changed: CalendarClock,

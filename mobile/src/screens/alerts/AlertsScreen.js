@@ -41,7 +41,7 @@ function dayHeading(sentAt) {
 function AlertStatus({ alert }) {
   const changes = alertChanges(alert);
   if (alert.status !== 'changed' || !alert.changes?.some((change) => change !== 'title'))
-    return <StatusBadge status={alert.status} />;
+    return <StatusBadge of={alert} />;
   return changes.map((change) => <Badge key={change} kind="warning" title={change} />);
 }
 

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { deviceDate } from '../../../../domain/dates.js';
+import { shownStatus } from '../../../../domain/events/events.js';
 import { eventSourceText, repeatsText } from '../../../../domain/events/wording.js';
 import { useCancelEvent, useEventOrCopy } from '../../api/events';
 import {
@@ -85,7 +86,10 @@ export default function EventScreen({ route, navigation }) {
     >
       {query.error && <Notice icon={WifiOff} message={t('explore.cachedCopy')} />}
       {!isOn && (
-        <Notice tone={event.status === 'cancelled' ? 'danger' : 'warning'} message={t(`events.${event.status}`)} />
+        <Notice
+          tone={event.status === 'cancelled' ? 'danger' : 'warning'}
+          message={t(`events.${shownStatus(event)}`)}
+        />
       )}
       {isOn && event.changedAt ? (
         <Notice tone="warning" message={t('events.changed', { date: fullDate(deviceDate(event.changedAt)) })} />

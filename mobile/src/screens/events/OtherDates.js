@@ -23,7 +23,7 @@ export function OtherDates({ dates = [] }) {
           title={timesText(date)}
           onPress={() => navigation.replace('Event', { eventId: date.id })}
         >
-          <StatusBadge status={date.status} />
+          <StatusBadge of={date} />
         </ListRow>
       ))}
       {dates.length > most && (
