@@ -1,6 +1,6 @@
 export default {
   title: 'Sprache',
-  system: 'Wie das Gerät',
+  system: 'Automatisch',
   machineTranslated:
     'Deutsch, Französisch, Italienisch und Spanisch sind maschinell übersetzt und können Fehler enthalten.',
 };

@@ -1,5 +1,5 @@
 export default {
   title: 'Lingua',
-  system: 'Come il dispositivo',
+  system: 'Automatica',
   machineTranslated: 'Tedesco, francese, italiano e spagnolo sono tradotti automaticamente e possono contenere errori.',
 };

@@ -1,0 +1,58 @@
+export default {
+  title: 'Tage entwerfen',
+  titleOfDay: 'Diesen Tag entwerfen',
+  offer: {
+    title: 'Mit einem Entwurf starten',
+    message: 'Sehenswertes nach Gegend geordnet, mit Mittag- und Abendessen an Orten mit Glutenfrei-Eintrag.',
+    fromIdeas: 'Deine Ideen nach Gegend geordnet, mit Mittag- und Abendessen an Orten mit Glutenfrei-Eintrag.',
+  },
+  paces: { relaxed: 'Entspannt', full: 'Volle Tage' },
+  another: 'Neuer Entwurf',
+  accept_one: '{{count}} Tag übernehmen',
+  accept_other: '{{count}} Tage übernehmen',
+  acceptNone: 'Kein Tag gewählt',
+  added_one: '{{count}} Tag in deine Reise übernommen',
+  added_other: '{{count}} Tage in deine Reise übernommen',
+  useDay: 'Tag {{number}} verwenden',
+  dayLeftOut: 'Tag {{number}}, ausgelassen',
+  nextDay: 'Tag {{number}} ansehen',
+  sightCount_one: '{{count}} Highlight',
+  sightCount_other: '{{count}} Highlights',
+  mealCount_one: '{{count}} Mahlzeit',
+  mealCount_other: '{{count}} Mahlzeiten',
+  planned: 'Schon geplant',
+  fromIdeas: 'Aus deinen Ideen',
+  hearts_one: 'Aus deinen Ideen, mit {{count}} Herz',
+  hearts_other: 'Aus deinen Ideen, mit {{count}} Herzen',
+  noSights: 'Für diesen Tag haben wir keine weiteren Highlights. Füge eigene als Ideen hinzu und entwirf neu.',
+  reasons: {
+    dedicated: 'Gewählt, weil als rein glutenfreie Küche gelistet, mit {{distance}} Umweg',
+    dedicated_onWay: 'Gewählt, weil als rein glutenfreie Küche gelistet und auf dem Weg',
+    nearby: 'Gewählt als gelisteter Ort in der Nähe, mit {{distance}} Umweg',
+    nearby_onWay: 'Gewählt als gelisteter Ort auf deinem Weg',
+    idea: 'Eine deiner Ideen, mit {{distance}} Umweg',
+    idea_onWay: 'Eine deiner Ideen, auf deinem Weg',
+    repeat: 'Erneut gewählt, da kein anderer gelisteter Ort passt. Der Umweg beträgt {{distance}}.',
+    repeat_onWay: 'Erneut gewählt, da kein anderer gelisteter Ort passt. Er liegt auf deinem Weg.',
+  },
+  open: { lunch: 'Kein Ort fürs Mittagessen', dinner: 'Kein Ort fürs Abendessen' },
+  whyOpen: {
+    none_listed:
+      'Für diese Mahlzeit kennen wir in der Nähe keinen Ort mit Glutenfrei-Eintrag. Nimm Proviant mit oder frag vor Ort.',
+    all_closed:
+      'Die gelisteten Orte in der Nähe sind dann laut Eintrag geschlossen. Nimm Proviant mit oder frag vor Ort.',
+    no_time: 'Der Tagesplan lässt keine Zeit, einen gelisteten Ort zu erreichen.',
+    journey: 'Da bist du gerade unterwegs. Nimm Proviant mit.',
+    travel_day: 'Das liegt zu nah an deiner Fahrt oder außerhalb der Städte der Reise. Nimm Proviant mit.',
+    no_location: 'Wir wissen nicht, wo du an diesem Tag bist. Wähle die Stadt oder füge einen Stopp mit Ort hinzu.',
+  },
+  caveat:
+    'Die Zeiten sind geschätzt. Die Liste der Highlights hat ein KI-Modell erstellt, ohne Öffnungszeiten. Sieh also jeweils nach und buche vorab.',
+  noEmptyDays: {
+    title: 'Jeder Tag hat einen Plan',
+    message:
+      'Wir können noch fehlende Mahlzeiten ergänzen, und Highlights, wo Zeit ist. Was du geplant hast, bleibt an seinem Platz.',
+    action: 'Lücken füllen',
+  },
+  full: 'An diesem Tag gibt es nichts zu ergänzen.',
+};

@@ -1,0 +1,57 @@
+export default {
+  showAll: 'Alle {{total}} zeigen',
+  whatsOn: {
+    thisDay: 'An diesem Tag in {{city}}',
+    theseDates: 'Während deiner Reise in {{city}}',
+    coming: 'Demnächst in {{city}}',
+    add: '{{title}} zu Tag {{number}} hinzufügen',
+    more_one: 'Und 1 weiteres Event',
+    more_other: 'Und {{count}} weitere Events',
+    followed_one: 'In {{city}} steht schon 1 Event an.',
+    followed_other: 'In {{city}} stehen schon {{count}} Events an.',
+    see: 'Ansehen',
+  },
+  interested: {
+    title: 'Interessiert',
+    kicker: 'Deine Events',
+    off: 'Interessiert mich',
+    on: 'Du bist interessiert',
+    open: 'Events, die dich interessieren',
+    remindsOn: 'Dieses Handy erinnert dich am {{date}}.',
+    remindsIfOpen: 'Dieser Browser erinnert dich am {{date}}, wenn die App dann offen ist.',
+    inBrowser: 'Ein Browser kann dich nur erinnern, solange die App offen ist. Die Handy-App tut es auch geschlossen.',
+    emptyTitle: 'Noch keine Events gemerkt',
+    emptyMessage:
+      'Tippe bei einem Event auf „Interessiert mich“. Du wirst am Vortag erinnert und erfährst, wenn es verlegt oder abgesagt wird.',
+  },
+  reminder: {
+    tomorrow: 'Morgen: {{title}}',
+    changed: 'Neue Zeit oder neuer Ort: {{title}}',
+    cancelled: 'Abgesagt: {{title}}',
+    restored: 'Findet doch statt: {{title}}',
+    removed: 'Ein Event, das dich interessiert hat, wurde entfernt',
+    takenBack: 'Du wirst nicht daran erinnert.',
+  },
+  address: {
+    title: 'Kalenderadresse',
+    about:
+      'Abonniere sie in einer Kalender-App, dann bleiben dort die Events der Städte, denen du folgst, von selbst aktuell.',
+    make: 'Kalenderadresse erstellen',
+    copy: 'Adresse kopieren',
+    copied: 'Adresse kopiert.',
+    open: 'Im Kalender öffnen',
+    noApp: 'Keine App hier kann sie öffnen. Kopiere die Adresse und füge sie in deiner Kalender-App hinzu.',
+    secret: 'Sie wird nur jetzt angezeigt. Wer sie kennt, kann sehen, welchen Städten du folgst.',
+    madeOn:
+      'Du hast am {{date}} eine Adresse erstellt. Ersetze sie, wenn du sie verloren hast oder andere sie gesehen haben.',
+    replace: 'Adresse ersetzen',
+    replaceTitle: 'Kalenderadresse ersetzen?',
+    remove: 'Ausschalten',
+    removeTitle: 'Kalenderadresse ausschalten?',
+    oldStops: 'Kalender mit der jetzigen Adresse erhalten keine Events mehr.',
+  },
+  calendar: {
+    name: 'Glutenfreie Events',
+    cancelled: 'Abgesagt: {{title}}',
+  },
+};

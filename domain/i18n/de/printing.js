@@ -1,0 +1,25 @@
+export default {
+  title: 'Drucken oder als PDF',
+  intro: 'Jeder Tag mit Karte, Adressen, Mahlzeiten und Plan B, danach deine Zöliakie-Karten.',
+  paper: 'Papier',
+  papers: { a4: 'A4', letter: 'US Letter' },
+  largeType: { title: 'Große Schrift', detail: 'Anderthalbmal so groß, auf mehr Seiten.' },
+  privateNotes: { title: 'Private Notizen', detail: 'Wer das Papier sieht, kann sie lesen.' },
+  bookings: {
+    title: 'Buchungsdaten',
+    detail: 'Buchungsnummern, Sitzplätze, Links und von dir eingegebene Telefonnummern.',
+  },
+  make: 'PDF erstellen',
+  busy: 'Gerade werden viele Pläne gedruckt. Versuche es in einer Minute noch einmal.',
+  tooLong: 'Die Notizen dieser Reise sind zu lang zum Drucken. Lass die privaten weg oder kürze sie.',
+
+  printedOn: 'Stand des Plans: {{date}}. Karten- und Ortsdaten © OpenStreetMap-Mitwirkende.',
+  page: 'Seite {{number}} von {{count}}',
+  continued: 'Tag {{number}} · {{date}}, Fortsetzung',
+  phone: 'Tel. {{phone}}',
+  bookingRef: 'Buchungsnummer: {{reference}}',
+  planB: 'Plan B: {{name}}',
+  from: '{{distance}} von {{name}}',
+  noPlanB: 'Plan B: Wir kennen in der Nähe keinen weiteren Ort mit Glutenfrei-Eintrag.',
+  nothingPlanned: 'Für diesen Tag ist noch nichts geplant.',
+};

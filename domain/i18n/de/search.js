@@ -1,0 +1,67 @@
+export default {
+  clear: 'Suche leeren',
+  pasteHint: 'Du kannst einen Kartenlink, einen Plus Code oder Koordinaten einfügen.',
+  eat: 'Essen',
+  see: 'Ansehen',
+  saved: 'Gemerkt',
+  asWritten: {
+    title: 'So übernehmen',
+    noPosition:
+      'Dieser Link enthält keine Position. Du kannst ihn an einem Stopp speichern und später einen Pin setzen.',
+    linkName: 'Ort aus einem Link',
+    keepsLink: 'Kein Pin · Link bleibt erhalten',
+    keepsAddress: 'Kein Pin · „In Karten öffnen“ sucht danach',
+  },
+  where: {
+    keptAsText: 'Wählst du keinen Treffer, gilt dies als Adresse.',
+    pinStays: 'Der Pin bleibt hier, außer du wählst einen anderen Ort.',
+    removePin: 'Pin entfernen',
+  },
+  link: { label: 'Link', example: 'Buchung, Speisekarte oder Karte' },
+  sights: {
+    near: 'Highlights bei {{name}}',
+    more: 'Mehr zeigen',
+    listed_one: '{{count}} Ort mit Glutenfrei-Eintrag im Umkreis von $t(travel.radius, {"km": 1})',
+    listed_other: '{{count}} Orte mit Glutenfrei-Eintrag im Umkreis von $t(travel.radius, {"km": 1})',
+    noneListed: 'Kein Glutenfrei-Eintrag im Umkreis von $t(travel.radius, {"km": 1}) bekannt',
+    visit: '{{time}} Besuch',
+    hours: '{{hours}} h',
+    source: 'Highlights und Besuchsdauer hat ein KI-Modell zusammengestellt. Sieh vorher die Öffnungszeiten nach.',
+    noneTitle: 'Unsere Liste hat keine Highlights bei {{name}}',
+    noneMessage: 'Unsere Liste umfasst nur bekannte Reiseziele. Füge oben einen Kartenlink ein oder setze einen Pin.',
+  },
+  categories: {
+    airport: 'Flughafen',
+    beach: 'Strand',
+    castle: 'Burg oder Schloss',
+    district: 'Viertel',
+    entertainment: 'Unterhaltung',
+    historic: 'Historische Stätte',
+    landmark: 'Wahrzeichen',
+    market: 'Markt',
+    museum: 'Museum',
+    nature: 'Natur',
+    park: 'Park',
+    religious: 'Gotteshaus',
+    square: 'Platz',
+    station: 'Bahnhof',
+    street: 'Straße',
+    viewpoint: 'Aussichtspunkt',
+    zoo: 'Zoo oder Aquarium',
+  },
+  noListings: {
+    here: 'diesen Ort',
+    searchMaps: 'In Karten-App suchen',
+    mapsQuery: 'glutenfrei',
+    noData: {
+      title: 'Wir haben keine Daten rund um {{name}}',
+      message:
+        'Das heißt nicht, dass du nirgends essen kannst. Suche in deiner Karten-App nach glutenfreiem Essen und frag in jedem Lokal nach.',
+    },
+    nothingListed: {
+      title: 'Rund um {{name}} ist nichts gelistet',
+      message:
+        'Wir haben die Daten dieser Gegend, und kein so naher Ort hat einen Glutenfrei-Eintrag. Vielleicht kennt deine Karten-App einen.',
+    },
+  },
+};
