@@ -22,6 +22,7 @@ export default {
   status: {
     changed: 'Zeit oder Ort geändert',
     cancelled: 'Abgesagt',
+    unlisted: 'Nicht mehr gelistet',
     ended: 'Vorbei',
     hidden: 'Zur Prüfung ausgeblendet',
     removed: 'Entfernt',

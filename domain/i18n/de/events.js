@@ -9,6 +9,7 @@ export default {
   inTrip: 'Schon in dieser Reise',
   changed: 'Zeit oder Ort wurden am {{date}} geändert.',
   cancelled: 'Dieses Event ist abgesagt.',
+  unlisted: 'Sein Kalender führt dieses Event hier nicht mehr. Frag beim Veranstalter nach, ob es noch stattfindet.',
   ended: 'Dieses Event ist vorbei.',
   hidden: 'Dieses Event wurde gemeldet und ist ausgeblendet, bis die Moderation es angesehen hat.',
   removed: 'Dieses Event wurde entfernt. Andere sehen es nicht mehr.',

@@ -28,6 +28,7 @@ export default {
     tomorrow: 'Morgen: {{title}}',
     changed: 'Neue Zeit oder neuer Ort: {{title}}',
     cancelled: 'Abgesagt: {{title}}',
+    unlisted: 'Nicht mehr gelistet: {{title}}',
     restored: 'Findet doch statt: {{title}}',
     removed: 'Ein Event, das dich interessiert hat, wurde entfernt',
     takenBack: 'Du wirst nicht daran erinnert.',
@@ -53,5 +54,6 @@ export default {
   calendar: {
     name: 'Glutenfreie Events',
     cancelled: 'Abgesagt: {{title}}',
+    unlisted: 'Nicht mehr gelistet: {{title}}',
   },
 };

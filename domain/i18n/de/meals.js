@@ -49,6 +49,7 @@ export default {
       changed: 'Event geändert: jetzt {{changes}}',
       otherDay: 'Das Event ist nicht an diesem Tag',
       cancelled: 'Dieses Event ist abgesagt',
+      unlisted: 'Dieses Event ist nicht mehr gelistet. Frag nach, ob es noch stattfindet',
       hidden: 'Event gemeldet, in Prüfung',
       removed: 'Dieses Event wurde entfernt',
     },

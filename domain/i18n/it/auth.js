@@ -1,0 +1,56 @@
+export default {
+  pitch: 'Organizza ogni giornata in base a dove puoi mangiare.',
+  name: 'Il tuo nome',
+  nameHint: 'Lo vede solo chi viaggia con te.',
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'Almeno {{count}} caratteri.',
+  inviteCode: 'Codice d’invito',
+  inviteCodeHint: 'Digita il codice o incolla il link che hai ricevuto.',
+  signIn: 'Accedi',
+  register: 'Crea account',
+  toRegister: 'Prima volta? Crea un account',
+  toSignIn: 'Ho già un account',
+  forgotten: 'Password dimenticata?',
+  recover: {
+    intro: 'Inserisci il codice di recupero che hai salvato e scegli una nuova password.',
+    noCode: 'Non hai il codice di recupero?',
+    askOperator: 'Chiedi a chi gestisce questo server un link per impostare una nuova password.',
+    back: 'Torna all’accesso',
+    done: 'La password è stata cambiata. Quel codice di recupero non vale più.',
+    unknown: 'La connessione è caduta. Riprova con la stessa nuova password: forse funziona già.',
+  },
+  reset: {
+    title: 'Scegli una nuova password',
+    for: 'Per {{email}}',
+    effect: 'Gli altri tuoi dispositivi verranno disconnessi e l’eventuale codice di recupero non sarà più valido.',
+    other: 'Così {{email}} esce da questo dispositivo.',
+    ended: 'Questo link è già stato usato o è scaduto',
+    doneTitle: 'Sei di nuovo dentro',
+    toTrips: 'Vai ai miei viaggi',
+  },
+  ended: {
+    expired:
+      'La sessione è stata chiusa da un altro dispositivo, oppure perché la password è cambiata o l’app non è stata usata per 90 giorni. Le modifiche non inviate sono ancora su questo telefono.',
+    passwordChanged: 'La password è stata cambiata. Accedi con quella nuova.',
+    accountDeleted: 'Il tuo account è stato eliminato. Su questo telefono non ne resta nulla.',
+  },
+  noServer: 'Questa versione dell’app non ha un indirizzo HTTPS del server.',
+  disclaimer: {
+    title: 'Chiedi sempre al locale',
+    listings: {
+      title: 'Le indicazioni vengono da altri',
+      detail: 'Provengono da OpenStreetMap e da altri viaggiatori, e possono essere errate o superate.',
+    },
+    source: {
+      title: 'Mostriamo chi l’ha detto e quando',
+      detail: 'Ogni indicazione sul glutine ha fonte e data. Non ne abbiamo controllata nessuna.',
+    },
+    confirm: {
+      title: 'Chiedi conferma prima di mangiare',
+      detail: 'Questa app non sostituisce il chiarire le tue esigenze alimentari con ogni locale.',
+    },
+    accept: 'Chiederò conferma a ogni locale',
+    signOut: 'Esci',
+  },
+};

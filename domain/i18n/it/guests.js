@@ -1,0 +1,61 @@
+export default {
+  page: {
+    title: 'Un viaggio condiviso con te',
+    intro: 'Sei ospite. Questa pagina segue il programma man mano che cambia.',
+    days: 'Giorni',
+    today: 'Oggi',
+    map: 'Mappa di {{date}}',
+    showOnMap: 'Mostra sulla mappa',
+    join: 'Unisciti al viaggio',
+    joinHint: 'Con un account gratuito mantieni il tuo posto e il programma funziona anche senza campo.',
+    askToJoin:
+      'Per avere questo programma nell’app, dove funziona anche senza campo, chiedi all’organizzatore di farti entrare.',
+    credit: 'Dati di mappe e luoghi © contributori di OpenStreetMap.',
+    offline: 'Nessuna connessione. Il programma potrebbe non essere aggiornato.',
+    ended: {
+      title: 'Questo link non funziona più',
+      message: 'Chiedine uno nuovo all’organizzatore. Se fai già parte del viaggio, lo trovi nell’app.',
+      openApp: 'Apri l’app',
+    },
+  },
+  link: {
+    badge: 'Ospite',
+    hint: 'Gli ospiti leggono il programma nel browser, senza account. Il link occupa un posto.',
+    create: 'Crea link ospite',
+    unlabelled: 'Link ospite',
+    for: 'Link ospite per {{label}}',
+    detail: 'Legge il programma senza account',
+    earlier: 'Il tentativo precedente aveva creato un link ospite. È nell’elenco, dove puoi revocarlo.',
+    qr: 'Codice QR del link ospite',
+    terms: 'Chiunque abbia questo link può leggere il programma, indirizzi compresi, finché non lo revochi.',
+    message: 'Il nostro programma per «{{title}}»',
+    privateNotes: { title: 'Mostra le note private', detail: 'Del viaggio, dei giorni e delle tappe.' },
+    bookings: {
+      title: 'Mostra i dati di prenotazione',
+      detail: 'Codici, posti, link e i numeri di telefono che hai inserito.',
+    },
+    mayJoin: {
+      title: 'Consenti di unirsi',
+      detail: 'L’ospite diventa lettore in questo posto. I lettori vedono note private, prenotazioni, idee e foto.',
+    },
+    revoked: 'Link ospite revocato. Non si apre più.',
+  },
+  handOver: {
+    action: 'Cedi il viaggio',
+    title: 'Cedere il viaggio a {{name}}?',
+    message:
+      '{{name}} gestirà membri, inviti, link ospite e date, e il suo piano deciderà i posti. Tu resti come collaboratore. Solo questa persona potrà restituirtelo.',
+    unpublishes: 'Il viaggio esce dalla community finché non lo ripubblica.',
+    confirm: 'Cedi',
+    done: 'Ora {{name}} organizza «{{title}}».',
+    instead: 'Cedi un viaggio a uno dei suoi membri e resterà per tutti.',
+    to: 'Cedi a {{name}}',
+  },
+  news: {
+    badge_one: '{{count}} novità',
+    badge_other: '{{count}} novità',
+    title_one: '{{count}} modifica dalla tua ultima visita',
+    title_other: '{{count}} modifiche dalla tua ultima visita',
+    history: 'Vedi cronologia',
+  },
+};

@@ -1,0 +1,76 @@
+export default {
+  open: 'Importa un elenco',
+  title: 'Importa un elenco',
+  paste: {
+    label: 'Incolla nomi, indirizzi o link',
+    example: 'Il mercato vecchio\nIl nostro hotel, via della Stazione 12\nUn link dalla tua app di mappe',
+    hint: 'Un luogo per riga. Puoi controllarli prima che venga aggiunto qualcosa.',
+  },
+  find: 'Trova questi luoghi',
+  chooseFile: 'Scegli un file',
+  sources: {
+    heading: 'Oppure usa un file',
+    saved: {
+      title: 'Elenchi di Google Maps',
+      detail:
+        'In Google Takeout esporta «Salvati» o «Maps (i tuoi luoghi)». Estrai l’archivio e scegli il CSV o il JSON di un elenco.',
+    },
+    maps: { title: 'Altre app di mappe', detail: 'KML, KMZ, GPX o GeoJSON, da My Maps, Organic Maps e altre.' },
+    sheet: { title: 'Un foglio di calcolo', detail: 'CSV o xlsx, con intestazioni come Nome, Indirizzo, Nota e Link.' },
+  },
+  limits: 'Un elenco può avere fino a {{rows}} righe e {{fileMb}} MB.',
+  review: {
+    title_one: '1 luogo nel tuo elenco',
+    title_other: '{{count}} luoghi nel tuo elenco',
+    groups: 'Quali luoghi mostrare',
+    unsure: { title: 'Incerti ({{number}})', hint: 'Scegli il luogo che intendevi. Fino ad allora resta senza pin.' },
+    matched: { title: 'Trovati ({{number}})', hint: 'Questi avranno un pin sulla mappa del viaggio.' },
+    not_found: {
+      title: 'Non trovati ({{number}})',
+      hint: 'Non li abbiamo trovati vicino al tuo viaggio. Restano senza pin, e potrai metterlo più tardi.',
+    },
+    double: {
+      title: 'Già presenti ({{number}})',
+      hint: 'Sono già nel viaggio, o due volte nel tuo elenco, quindi non vengono aggiunti di nuovo.',
+    },
+    ownPin: 'Sul pin del tuo elenco',
+    noPin: 'Tieni senza pin',
+    startAgain: 'Importa un altro elenco',
+  },
+  add_zero: 'Nessuna idea da aggiungere',
+  add_one: 'Aggiungi 1 idea',
+  add_other: 'Aggiungi {{count}} idee',
+  added_one: '1 idea aggiunta',
+  added_other: '{{count}} idee aggiunte',
+  noRoom_zero: 'Questo viaggio non ha posto per altre idee. Rimuovine prima qualcuna.',
+  noRoom_one: 'Questo viaggio ha posto solo per 1 altra idea. Deseleziona le altre.',
+  noRoom_other: 'Questo viaggio ha posto solo per altre {{count}} idee. Deselezionane qualcuna.',
+  export: {
+    title: 'Esporta in un’app di mappe',
+    kml: { title: 'File KML', detail: 'Per Google My Maps e Organic Maps' },
+    gpx: { title: 'File GPX', detail: 'Per Organic Maps, OsmAnd e dispositivi GPS' },
+    holds:
+      'Il file contiene i pin di tappe e idee, alloggi compresi. Note private e dati di prenotazione sono esclusi.',
+    unpinned_one: '1 tappa o idea non ha un pin, quindi è esclusa.',
+    unpinned_other: '{{count}} tappe o idee non hanno un pin, quindi sono escluse.',
+    nothing: 'Aggiungi prima una tappa o un’idea con un pin: non c’è ancora nulla da mettere su una mappa.',
+    day: 'Giorno {{number}} · {{date}}',
+    ideas: 'Idee',
+    listedAs: 'L’indicazione riguarda {{name}}.',
+  },
+  problems: {
+    fileTooLarge: 'Un file può essere al massimo di {{max}} MB. Esporta solo i luoghi, senza tracce né foto.',
+    unpackedTooLarge: 'Un file estratto può essere al massimo di {{max}} MB. Esportalo senza foto.',
+    tooManyRows: 'Un elenco può avere al massimo {{max}} righe. Dividilo o esporta solo i luoghi di questo viaggio.',
+    onlyLink:
+      'Questo file contiene solo il link a una mappa, senza i luoghi. In Google My Maps ripeti l’esportazione in KML/KMZ, senza selezionare l’opzione che tiene aggiornati i dati con un link di rete.',
+    otherZip: 'Questo zip non è un file KMZ o xlsx. Estrailo e scegli l’elenco che contiene.',
+    noHeadings:
+      'Non riusciamo a distinguere le colonne. Aggiungi una prima riga con intestazioni come Nome, Indirizzo e Nota.',
+    openQuote: 'La riga {{row}} ha virgolette non chiuse.',
+    extraCells: 'La riga {{row}} ha più celle che intestazioni. Metti tra virgolette il testo che contiene virgole.',
+    noPlaces: 'Non abbiamo trovato luoghi in questo elenco. Tracce e aree sono escluse.',
+    unreadable: 'Non riusciamo a leggerlo. Scegli un file CSV, xlsx, KML, KMZ, GPX, GeoJSON o di Google Takeout.',
+    tooComplex: 'Questo file è troppo complesso da leggere in una volta. Esporta solo i luoghi, senza tracce né foto.',
+  },
+};

@@ -1,0 +1,22 @@
+export default {
+  title: 'Stampa o salva in PDF',
+  intro: 'Ogni giorno con mappa, indirizzi, pasti e un piano B, e poi le tue carte celiachia.',
+  paper: 'Formato',
+  papers: { a4: 'A4', letter: 'US Letter' },
+  largeType: { title: 'Caratteri grandi', detail: 'Una volta e mezza più grandi, su più pagine.' },
+  privateNotes: { title: 'Note private', detail: 'Chiunque veda il foglio può leggerle.' },
+  bookings: { title: 'Dati di prenotazione', detail: 'Codici, posti, link e i numeri di telefono che hai inserito.' },
+  make: 'Crea il PDF',
+  busy: 'Ci sono molte stampe in corso. Riprova tra un minuto.',
+  tooLong: 'Le note di questo viaggio sono troppo lunghe da stampare. Escludi quelle private o accorciale.',
+
+  printedOn: 'Programma aggiornato al {{date}}. Dati di mappe e luoghi © contributori di OpenStreetMap.',
+  page: 'Pagina {{number}} di {{count}}',
+  continued: 'Giorno {{number}} · {{date}}, continua',
+  phone: 'Tel. {{phone}}',
+  bookingRef: 'Codice di prenotazione: {{reference}}',
+  planB: 'Piano B: {{name}}',
+  from: 'A {{distance}} da {{name}}',
+  noPlanB: 'Piano B: non conosciamo altri luoghi vicini con un’indicazione senza glutine.',
+  nothingPlanned: 'Ancora niente in programma per questo giorno.',
+};

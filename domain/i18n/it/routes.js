@@ -1,0 +1,45 @@
+export default {
+  shorten: 'Accorcia il percorso',
+  shortenDay: 'Accorcia il percorso, {{day}}',
+  saves: 'Risparmi {{time}} di tragitto',
+  saves_drive: 'Risparmi {{time}} di guida',
+  saves_walk: 'Risparmi {{time}} a piedi',
+  comparison: '{{after}} invece di {{before}}',
+  rule: 'Il punto di partenza, i soggiorni, gli spostamenti, i pasti assegnati e le tappe con orario o visitate restano al loro posto.',
+  stays: 'Invariata',
+  was: 'Era {{number}}',
+  apply: 'Usa quest’ordine',
+  applied: 'Giorno riordinato, risparmi {{time}}',
+  streets: {
+    getting: 'Scarichiamo le vie di {{name}}',
+    missing: 'Ancora niente vie per {{name}}',
+    andMore_one: '{{name}} e 1 altra zona',
+    andMore_other: '{{name}} e altre {{count}} zone',
+    percent: '{{percent}}%',
+    retry: 'Riprova',
+    steps: {
+      queued: 'In attesa di partire. Puoi continuare a organizzare.',
+      working: 'Ricerca della mappa. Puoi continuare a organizzare.',
+      download: 'Download in corso. Puoi continuare a organizzare.',
+      build: 'Preparazione di mappa, ricerca e tempi di percorrenza.',
+      join: 'Collegamento delle strade alle zone vicine.',
+    },
+    reasons: {
+      download_failed: 'Il server non è riuscito a scaricare la mappa.',
+      import_failed: 'Il server non è riuscito a preparare la mappa.',
+      no_space: 'Il server non ha spazio per altre mappe.',
+      daily_limit: 'Puoi chiedere {{limit}} nuove zone al giorno. Riapri questo viaggio domani.',
+    },
+  },
+  alreadyShort: {
+    title: 'Nessun ordine più rapido',
+    message: 'Spostare le tappe senza orario non farebbe risparmiare un minuto.',
+  },
+  unavailable: {
+    title: 'Mancano i tempi di percorrenza',
+    no_coverage:
+      'Questo server non ha una mappa stradale con tutte le tappe del giorno. Puoi comunque riordinarle trascinandole.',
+    no_road: 'Una di queste tappe non è raggiungibile dalle altre. Puoi comunque riordinarle trascinandole.',
+    engine_failed: 'Il calcolo dei percorsi non risponde. Riprova tra poco.',
+  },
+};

@@ -1,0 +1,35 @@
+export default {
+  kicker: 'Check-in',
+  until_one: '{{count}} notte, fino a {{day}}',
+  until_other: '{{count}} notti, fino a {{day}}',
+  startAt: 'Partenza: {{title}}',
+  checkOut: 'Check-out: {{title}}',
+  arriveAt: 'Arrivo: {{title}}',
+  arrive: 'Arrivo',
+  nightAt: 'Notte: {{title}}',
+  nightOf: 'Notte {{number}} di {{count}}',
+  noLodging: 'Nessun alloggio per questa notte',
+  addFor: 'Aggiungi un soggiorno per la notte di {{day}}',
+  late: 'Non ci arrivi in tempo: circa {{time}} di ritardo',
+  journey: {
+    departure: 'Partenza',
+    arrival: 'Arrivo',
+    arrivalPin: 'Arrivo: {{title}}',
+    seat: 'Posto: {{seat}}',
+    leavesNow: 'Parte ora',
+    leavesIn: 'Parte tra {{time}}',
+    days_one: '{{count}} giorno',
+    days_other: '{{count}} giorni',
+  },
+  breakfast: {
+    included: 'La colazione è inclusa. Questo non dice nulla sul glutine: chiedi all’hotel e segnalo nel soggiorno.',
+    checked: 'La colazione è inclusa e qualcuno del viaggio ha chiesto all’hotel. Chiedi di nuovo all’arrivo.',
+  },
+  pack: {
+    message: 'Questo pasto cade durante lo spostamento, quindi porta il tuo cibo.',
+    orderTitle: 'Ordina il pasto senza glutine',
+    order:
+      'Chiedilo alla compagnia aerea (codice GFML), di solito almeno 48 ore prima. Porta anche del cibo, nel caso non venga imbarcato.',
+    groceries: 'La spesa prima di partire, vicino a {{title}}',
+  },
+};
