@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pino from 'pino';
 import { DAY_MS } from '../../domain/dates.js';
+import { stopFieldsFromPlace } from '../../domain/trips/stops.js';
 import { suspend } from '../src/services/moderation/suspension.js';
 import { addStop, createTrip, startApi } from './support/api.js';
+import { addPlace } from './support/places.js';
 
 const FLORENCE = '3176959';
 
@@ -44,6 +46,29 @@ test('a guest reads each day with its map and claims, and notes and bookings onl
   assert.deepEqual(await secretsShown(), ['Spare key', 'Spare key']);
   await choose({ privateNotes: false, bookings: true });
   assert.deepEqual(await secretsShown(), ['TABLE-77', 'TABLE-77']);
+});
+
+test('a guest is offered no idea as a Plan B, and a private pin’s phone counts as a booking detail', async (t) => {
+  const { owner, trip, open, choose } = await tripWithGuest(t);
+  const pin = (name, fields) => addPlace(owner, { name, source: 'user', gfLevel: 'dedicated', ...fields });
+  const [planned, idea] = [await pin('Forno', { phone: '+390612345' }), await pin('Surprise party', { lat: 41.9 })];
+  await addStop(owner, trip, 0, stopFieldsFromPlace(planned));
+  await owner.post(`/trips/${trip.id}/ideas`, stopFieldsFromPlace(idea));
+  const page = async () => (await open()).text();
+  assert.match(await page(), /Forno/);
+  assert.doesNotMatch(await page(), /Surprise|390612345/);
+  await choose({ bookings: true, privateNotes: true });
+  assert.match(await page(), /390612345/);
+  assert.doesNotMatch(await page(), /Surprise/);
+});
+
+test('a day’s map follows an edit', async (t) => {
+  const { owner, trip, open } = await tripWithGuest(t);
+  assert.equal((await open('/maps/1')).status, 404);
+  const stop = await addStop(owner, trip, 0, { lat: 41.9, lng: 12.48 });
+  assert.equal((await open('/maps/1')).status, 200);
+  await owner.delete(`/stops/${stop.id}`);
+  assert.equal((await open('/maps/1')).status, 404);
 });
 
 test('an unchanged page is a 304, a revoked link opens nothing, and no log or robot gets the token', async (t) => {

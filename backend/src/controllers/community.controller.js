@@ -107,11 +107,11 @@ export async function page(context) {
   );
 }
 
-export async function sendPreviewImage({ server, db, params, res }) {
+export async function sendPreviewImage({ server, db, params, req, res }) {
   res.set('Cache-Control', 'no-store');
   const publication = await findVisiblePublication(db, params.id);
   if (!publication) throw notPublished();
-  const picture = await previewImage(server, publication.snapshot);
+  const picture = await previewImage(server, publication.snapshot, req.ip);
   // Other sites show it in their previews of the link.
   res.set('Cross-Origin-Resource-Policy', 'cross-origin').type('png').send(picture);
 }

@@ -38,7 +38,7 @@ export function serveRoute(server, route) {
   const auth = route.auth ?? 'user';
   const removes = route.removes ?? route.method === 'delete';
   // Files, uploads, passwords and routing mostly wait, and have limits of their own.
-  const mostlyWaits = route.raw || route.form || (route.transaction === false && !route.trip);
+  const mostlyWaits = (route.raw && !route.computes) || route.form || (route.transaction === false && !route.trip);
   const takesTurns = server.settings.rateLimits && !mostlyWaits;
   const backlog = backlogOf(server);
 

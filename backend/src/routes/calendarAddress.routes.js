@@ -17,5 +17,6 @@ export default [
     summary: 'The calendar behind a secret address.',
     auth: 'none',
     raw: true,
+    computes: true,
   }),
 ];

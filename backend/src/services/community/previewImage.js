@@ -5,6 +5,7 @@ import { tileCoverage } from '../../regions/index.js';
 import { perServer } from '../../runtime.js';
 import { mapPicture } from '../media/mapPicture.js';
 import { findCity } from '../search/gazetteer.js';
+import { inTurn } from '../turns.js';
 import { wordingFor } from '../wording.js';
 
 /** The size that chat apps and social sites ask for. */
@@ -35,17 +36,17 @@ const pictures = perServer(
       maxSize: CACHE_BYTES,
       sizeCalculation: (bytes) => bytes.length,
       ignoreFetchAbort: true,
-      async fetchMethod(_key, _stale, { context: { server, map } }) {
+      async fetchMethod(_key, _stale, { context: { server, map, caller } }) {
         const { t } = await wordingFor();
         const size = { width: PREVIEW_SIZE.width / SCALE, height: PREVIEW_SIZE.height / SCALE, scale: SCALE };
-        return mapPicture(server, { ...map, ...size, credit: t('map.credit') });
+        return inTurn(server, caller, () => mapPicture(server, { ...map, ...size, credit: t('map.credit') }));
       },
     }),
 );
 
-/** A PNG of a published trip's route. */
-export async function previewImage(server, snapshot) {
+/** A PNG of a published trip's route. Those that one `caller` asks for are drawn one at a time. */
+export async function previewImage(server, snapshot, caller) {
   const map = mapOf(snapshot);
   const { version } = await tileCoverage(server);
-  return pictures(server).fetch(`${version} ${JSON.stringify(map)}`, { context: { server, map } });
+  return pictures(server).fetch(`${version} ${JSON.stringify(map)}`, { context: { server, map, caller } });
 }

@@ -1,6 +1,7 @@
 // A guest's page as one document, with its style and script inside, so that it reads after a single request.
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { setImmediate as otherRequests } from 'node:timers/promises';
 import { STOP_COLORS } from '../../../../domain/places/stopColors.js';
 import { followPlan } from './pageScript.js';
 
@@ -75,8 +76,13 @@ ${version && markup`<script>${new Markup(SCRIPT)}</script>`}
 </html>`.text;
 
 /** `plan` is the printed plan's content, with a `version`, a `joinUrl` and each day's `mapUrl` and `isToday`. */
-export function planPage(plan, wording) {
+export async function planPage(plan, wording) {
   const { t } = wording;
+  const sections = [];
+  for (const [i, day] of plan.days.entries()) {
+    sections.push(daySection(day, i + 1, plan, t));
+    await otherRequests();
+  }
   const joining = plan.joinUrl
     ? markup`<a class="button" href="${plan.joinUrl}">${t('guests.page.join')}</a>${line('quiet', t('guests.page.joinHint'))}`
     : line('quiet', t('guests.page.askToJoin'));
@@ -85,7 +91,7 @@ ${line('kicker', plan.kicker)}<h1 dir="auto">${plan.title}</h1>${line('title', p
 ${line('quiet', t('guests.page.intro'))}${line('body', plan.note)}
 </header>
 <nav aria-label="${t('guests.page.days')}">${plan.days.map((day, i) => dayLink(day, i + 1, t))}</nav>
-${plan.days.map((day, i) => daySection(day, i + 1, plan, t))}
+${sections}
 <footer>${joining}${line('quiet', t('guests.page.credit'))}</footer>
 <p class="stale" role="status">${t('guests.page.offline')}</p>`;
   return documentOf(wording, plan.version, body);

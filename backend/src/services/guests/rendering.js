@@ -12,10 +12,11 @@ import { listDays } from '../../models/days.js';
 import { listStops } from '../../models/stops.js';
 import { tileCoverage } from '../../regions/index.js';
 import { perServer } from '../../runtime.js';
-import { loadTripView } from '../../views/trips.view.js';
+import { loadTripView, tripTag } from '../../views/trips.view.js';
 import { mapPicture } from '../media/mapPicture.js';
 import { diningGuideOf } from '../places/diningGuide.js';
 import { contentOf } from '../printing/content.js';
+import { inTurn } from '../turns.js';
 import { languageOf, wordingFor } from '../wording.js';
 import { MAP_SIZE, planPage } from './page.js';
 
@@ -42,6 +43,9 @@ const cache = perServer(
 /** Requests that ask for one key together share one call of `make`. */
 const cached = (server, key, make) => cache(server).fetch(key, { context: make });
 
+/** Anyone with a link can ask for every map and language at once, so a trip's are made one at a time. */
+const cachedInTurn = (server, { tripId }, key, make) => cached(server, key, () => inTurn(server, tripId, make));
+
 const digest = (...parts) => hash('sha256', JSON.stringify(parts), 'base64url').slice(0, 16);
 
 /** A guest has no settings, so the browser's first language gives their units and clock. */
@@ -60,7 +64,8 @@ const pinsByDay = (trip) => {
 };
 
 async function makePage({ server, db, now, at }, seat, reader) {
-  const trip = await loadTripView(db, seat.tripId, seat.role);
+  // An idea would come first as a Plan B, even one at a private pin.
+  const trip = { ...(await loadTripView(db, seat.tripId, seat.role)), ideas: [] };
   const guide = await diningGuideOf({ server, db, trip, user: NOBODY }, trip);
   const wording = await wordingFor(reader.language, reader);
   const traveller = { today: at.slice(0, 10), marks: {} };
@@ -80,19 +85,26 @@ async function makePage({ server, db, now, at }, seat, reader) {
     mapUrl: pins[i].length > 0 && `${path}/maps/${i + 1}?v=${digest(pins[i], tiles.version)}`,
   }));
   const joinUrl = seat.inviteCode && `${path}/join`;
-  return planPage({ ...content, days, joinUrl, version: pageVersion(seat, reader, now) }, wording);
+  return Buffer.from(await planPage({ ...content, days, joinUrl, version: pageVersion(seat, reader, now) }, wording));
 }
 
 export const guestPage = (context, seat, reader) =>
-  cached(context.server, seat.guestToken + pageVersion(seat, reader, context.now), () =>
+  cachedInTurn(context.server, seat, seat.guestToken + pageVersion(seat, reader, context.now), () =>
     makePage(context, seat, reader),
   );
 
+/** Kept for each revision, so that a map that is already drawn costs no reading of the whole trip. */
+async function keptPinsByDay({ server, db }, seat) {
+  const read = async () =>
+    JSON.stringify(pinsByDay({ days: await listDays(db, seat.tripId), stops: await listStops(db, seat.tripId) }));
+  return JSON.parse(await cachedInTurn(server, seat, seat.tripId + tripTag(seat), read));
+}
+
 /** A WebP picture of the day with this number, or null if it has no pins. */
-export async function guestMap({ server, db }, { tripId }, number, { language }) {
-  const points = pinsByDay({ days: await listDays(db, tripId), stops: await listStops(db, tripId) })[number - 1];
+export async function guestMap({ server, db }, seat, number, { language }) {
+  const points = (await keptPinsByDay({ server, db }, seat))[number - 1];
   if (!points?.length) return null;
   const [{ t }, tiles] = [await wordingFor(language), await tileCoverage(server)];
   const map = { points, ...MAP_SIZE, credit: t('map.credit'), format: 'webp' };
-  return cached(server, JSON.stringify([map, tiles.version]), () => mapPicture(server, map));
+  return cachedInTurn(server, seat, JSON.stringify([map, tiles.version]), () => mapPicture(server, map));
 }

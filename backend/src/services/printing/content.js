@@ -27,10 +27,12 @@ const latinNameOf = (place, title) => (place?.latinName && !title.includes(place
 
 const phoneText = ({ t }, phone) => phone && t('printing.phone', { phone }).replaceAll(' ', '\u00A0');
 
-function contactOf(plan, stop) {
-  const place = plan.trip.places[stop.placeId];
-  return dotted(stop.address, phoneText(plan, stop.phone || (!place?.hidden && place?.phone)));
-}
+/** A private pin's number was typed by a member, so it is a booking detail like a stop's own. */
+const phoneOf = ({ options }, place) =>
+  place && !place.hidden && (place.source !== 'user' || options.bookings) && place.phone;
+
+const contactOf = (plan, stop) =>
+  dotted(stop.address, phoneText(plan, stop.phone || phoneOf(plan, plan.trip.places[stop.placeId])));
 
 function claimLines(plan, claim, { visits, illMonth, kind }) {
   const { level, origin, doubt } = plan.claimTexts(claim);
@@ -52,7 +54,7 @@ function planBLines(plan, stop, date) {
   const away = t('printing.from', { distance: plan.distanceText(distanceM), name: stop.title });
   return present([
     ['name', dotted(t('printing.planB', { name: place.name }), latinNameOf(place, place.name))],
-    ['quiet', dotted(away, place.address, phoneText(plan, place.phone))],
+    ['quiet', dotted(away, place.address, phoneText(plan, phoneOf(plan, place)))],
     ...claimLines(plan, place, { visits: place.visits, illMonth: plan.facts.illMonths[place.id], kind: 'quiet' }),
     [hoursState === 'closed' ? 'caution' : 'quiet', plan.hoursText(place.hours, date, stop.time)],
   ]);
@@ -119,8 +121,14 @@ function stayLines(plan, date) {
   ]);
 }
 
-function dayEntry(plan, day, { number, city, stops }) {
+async function dayEntry(plan, day, { number, city, stops }) {
   const { t, trip } = plan;
+  const entries = [];
+  for (const stop of stops) {
+    entries.push(stopEntry(plan, stop));
+    // A guest's page is made on the main thread, where finding a day's Plan Bs would hold up everyone else.
+    if (entries.at(-1).planB.length > 0) await otherRequests();
+  }
   const hasMeal = stops.some((stop) => isFoodStop(stop) && hasLocation(stop));
   const stay = stayOn(trip, day.date) ?? stayBefore(trip, day.date);
   // A day with no meal planned needs somewhere to eat most of all.
@@ -133,7 +141,7 @@ function dayEntry(plan, day, { number, city, stops }) {
     summary: [t('trips.day', { number }), plan.shortDay(day.date), city.name, stayOn(trip, day.date)?.title ?? ''],
     stay: stayLines(plan, day.date),
     note: shownNote(plan.options, day) || (stops.length === 0 ? t('printing.nothingPlanned') : ''),
-    stops: stops.map((stop) => stopEntry(plan, stop)),
+    stops: entries,
     planB: hasMeal ? [] : planBLines(plan, base, day.date),
   };
 }
@@ -168,8 +176,7 @@ export async function contentOf(request, wording) {
   const [cities, stopsOfDays] = [citiesOfDays(trip), stopsByDay(trip.days, trip.stops)];
   const days = [];
   for (const [i, day] of trip.days.entries()) {
-    days.push(dayEntry(plan, day, { number: i + 1, city: cities[i], stops: stopsOfDays.get(day.id) }));
-    // A guest's page is made on the main thread, where a long trip would hold up everyone else.
+    days.push(await dayEntry(plan, day, { number: i + 1, city: cities[i], stops: stopsOfDays.get(day.id) }));
     await otherRequests();
   }
   return {

@@ -12,6 +12,7 @@ import { dinersOf } from '../../views/users.view.js';
 import { mapPicture } from '../media/mapPicture.js';
 import { diningGuideOf } from '../places/diningGuide.js';
 import { travellerOf } from '../places/marks.js';
+import { inTurn } from '../turns.js';
 import { wordingFor } from '../wording.js';
 import { pageSizes } from './pageSizes.js';
 
@@ -39,20 +40,14 @@ const typesetter = perServer(async (server) => {
   return pool;
 });
 
-const queues = perServer(() => ({ length: 0, last: Promise.resolve() }));
+const queues = perServer(() => ({ length: 0 }));
 
-function inTurn(server, work) {
+function inQueue(server, work) {
   const queue = queues(server);
   if (queue.length >= MOST_IN_QUEUE)
     throw new ApiError(503, 'overloaded', 'Many plans are being printed. Try again shortly.', { retryAfterS: 10 });
   queue.length += 1;
-  const done = queue.last.then(work).finally(() => (queue.length -= 1));
-  // A failure is its own caller's to report.
-  queue.last = done.then(
-    () => null,
-    () => null,
-  );
-  return done;
+  return inTurn(server, 'printing', work).finally(() => (queue.length -= 1));
 }
 
 /** Each city is numbered with the day on which the trip reaches it. A trip to one city shows its stops instead. */
@@ -86,7 +81,7 @@ function requirePrintable(trip, { privateNotes }) {
 
 /** The `title` and `pdf` of the context's trip, for its user. `options` are the call's, with a `language`. */
 export const printPlan = (context, options) =>
-  inTurn(context.server, async () => {
+  inQueue(context.server, async () => {
     const { server, db, user } = context;
     const trip = await loadTripView(db, context.trip.id, context.trip.role);
     requirePrintable(trip, options);
