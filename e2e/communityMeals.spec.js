@@ -112,6 +112,8 @@ test('a new trip leads to its cities’ trips, to sort, filter, save and pick id
     return trip;
   };
   const strict = await publish('Strict fjords', [await venue(owner, 'Bakeri', -42)]);
+  // A submission counts once a second account has confirmed it.
+  await venue(reader, 'Bakeri', -42);
   await publish('Easy fjords', [await venue(owner, 'Kafe', -42.01, 'options')]);
   const own = await createTrip(reader, { ...PORTO, dayCityIds: [null, OSLO.cityId, null] });
 

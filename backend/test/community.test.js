@@ -103,7 +103,7 @@ test('a muted contributor’s trips are gone for that user only', async (t) => {
 
 test('gluten levels are today’s, on the card and in the view', async (t) => {
   const { api, owner, reader } = await setUp(t);
-  const place = await addPlace(api);
+  const place = await addPlace(api, { source: 'osm' });
   const { shared } = await publishTrip(owner, { stop: { placeId: place.id } });
   async function claimsAfter(changes) {
     await api.db.updateTable('places').set(changes).where('id', '=', place.id).execute();

@@ -4,6 +4,7 @@ import { copyConcerns } from '../../domain/community/copyCheck.js';
 import { sql } from '../src/db/kysely.js';
 import { enqueueJob } from '../src/models/jobs.js';
 import { updatePlaces } from '../src/models/places.js';
+import { RESCORED_AT_ONCE } from '../src/models/publicationMeals.js';
 import { flagVisitReport } from '../src/models/visitReports.js';
 import { addStop, createTrip, ROME, startApi } from './support/api.js';
 import { addPlace, feedTitles, publishTrip } from './support/community.js';
@@ -15,7 +16,8 @@ async function setUp(t) {
   const api = await startApi(t);
   let count = 0;
   const owner = await api.user('Anna', { plus: true });
-  const kitchen = (gfLevel, fields) => addPlace(api, { gfLevel, lat: 41 + (count += 1) / 100, ...fields });
+  const kitchen = (gfLevel, fields) =>
+    addPlace(api, { gfLevel, source: 'osm', lat: 41 + (count += 1) / 100, ...fields });
   const change = ({ id }, fields) => api.db.transaction().execute((trx) => updatePlaces(trx, [{ id, ...fields }]));
 
   /** A one-day trip with a meal at each of these places, published. */
@@ -129,6 +131,34 @@ test('the feed’s meal order and dedicated filter follow claims that are lowere
   await assertFeed(['Mixed', 'Strict', 'Light'], []);
   await change(b, { gfLevel: 'unknown' });
   await assertFeed(['Mixed', 'Light', 'Strict'], []);
+});
+
+test('an author’s own submission lifts their trip only once a second account confirms it', async (t) => {
+  const { owner, reader, kitchen, publishMeals } = await setUp(t);
+  const submission = { name: 'Forno', type: 'restaurant', gfLevel: 'dedicated', lat: 42, lng: 12.5 };
+  await publishMeals('Listed', [await kitchen('options')]);
+  await publishMeals('Own word', [await owner.post('/places', submission)]);
+  async function feed() {
+    const [newest] = (await reader.get('/community/trips')).items;
+    const [order, dedicated] = [
+      await feedTitles(reader, { sort: 'meals' }),
+      await feedTitles(reader, { dedicated: true }),
+    ];
+    return [order, dedicated, newest.dedicatedCount];
+  }
+  assert.deepEqual(await feed(), [['Listed', 'Own word'], [], 0]);
+  await reader.post('/places', submission);
+  assert.deepEqual(await feed(), [['Own word', 'Listed'], ['Own word'], 1]);
+});
+
+test('a claim that many trips rest on reaches a few at once, and the rest by a job', async (t) => {
+  const { api, reader, kitchen, change, publishMeals } = await setUp(t);
+  const place = await kitchen('dedicated');
+  for (let i = 0; i < RESCORED_AT_ONCE + 2; i += 1) await publishMeals('Rome', [place]);
+  await change(place, { gfLevel: 'options' });
+  assert.equal((await feedTitles(reader, { dedicated: true })).length, 2);
+  await api.jobs.drain();
+  assert.deepEqual(await feedTitles(reader, { dedicated: true }), []);
 });
 
 test('a masked food stop is not taken for a dedicated kitchen', async (t) => {

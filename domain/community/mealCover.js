@@ -5,7 +5,10 @@ import { isFoodStop } from '../trips/stopState.js';
 
 const SCORE_STEPS = 1000;
 
-export const isDedicated = (place) => hasGlutenClaim(place) && place.gfLevel === 'dedicated';
+/** A submission that no second account has confirmed does not count, or an author could list their own stops. */
+const isListed = (place) => hasGlutenClaim(place) && !place.unconfirmed;
+
+export const isDedicated = (place) => isListed(place) && place.gfLevel === 'dedicated';
 
 /**
  * `meals` has the place ids of each planned breakfast, lunch and dinner, and `placeIds` those of every stop for food.
@@ -32,7 +35,7 @@ export const diningPlaceIds = ({ dining = NO_DINING }) => dining.placeIds.filter
 export function mealCoverOf({ dayCount, dining = NO_DINING }, places) {
   const areAll = (passes) => (ids) => ids.every((id) => passes(places[id]));
   const total = dayCount * MEALS.length;
-  const [listed, dedicated] = [hasGlutenClaim, isDedicated].map((passes) => dining.meals.filter(areAll(passes)).length);
+  const [listed, dedicated] = [isListed, isDedicated].map((passes) => dining.meals.filter(areAll(passes)).length);
   const share = (count) => Math.round((count / total) * SCORE_STEPS);
   return {
     total,

@@ -1,12 +1,16 @@
-// The part of the feed's index that depends on today's gluten claims. It changes in the transaction that changes a claim.
+// The part of the feed's index that depends on today's gluten claims.
 import { diningPlaceIds, mealCoverOf } from '../../../domain/community/mealCover.js';
 import { inChunks, isOneOf } from '../db/columns.js';
+import { enqueueJob } from './jobs.js';
 import { findPlaceLevels, listCards } from './publications.js';
 import { deleteMatching, valuesOf } from './queries.js';
 import { reviseTrips } from './trips.js';
 
 /** Kept among an entry's tags, which every index of the feed already holds. No author can choose it. */
 export const ALL_DEDICATED_TAG = '@dedicated';
+
+// A trip can have 400 search words to write again, and every other write waits for that.
+export const RESCORED_AT_ONCE = 20;
 
 export const spaced = (words) => ` ${words.join(' ')} `;
 
@@ -43,9 +47,15 @@ async function rescore(db, ids) {
   }
 }
 
-/** Scores again the published trips that eat at these places, whose levels have just changed. */
-export async function rescoreTripsAt(db, placeIds) {
+/**
+ * Scores again the published trips that eat at these places, whose claims have just changed. A job goes on with those
+ * that do not fit in this transaction, `after` the last one's id. The caller holds `lockVenues`.
+ */
+export async function rescoreTripsAt(db, placeIds, after = '') {
   if (placeIds.length === 0) return;
   const links = db.selectFrom('listingPlaces').where(isOneOf(db, 'placeId', JSON.stringify(placeIds)));
-  for (const ids of inChunks(await valuesOf('listingId', links.distinct()))) await rescore(db, ids);
+  const next = links.distinct().where('listingId', '>', after).orderBy('listingId').limit(RESCORED_AT_ONCE);
+  const ids = await valuesOf('listingId', next);
+  if (ids.length > 0) await rescore(db, ids);
+  if (ids.length === RESCORED_AT_ONCE) await enqueueJob(db, 'rescore-meals', { placeIds, after: ids.at(-1) });
 }

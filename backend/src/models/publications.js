@@ -98,4 +98,5 @@ export async function findPublicPlaces(db, ids, columns) {
 }
 
 /** As much of today's public places as tells their gluten level. */
-export const findPlaceLevels = (db, ids) => findPublicPlaces(db, [...new Set(ids)], ['id', 'gfLevel', 'hidden']);
+export const findPlaceLevels = (db, ids) =>
+  findPublicPlaces(db, [...new Set(ids)], ['id', 'gfLevel', 'unconfirmed', 'hidden']);

@@ -74,7 +74,9 @@ export async function settleVenues(db, changed) {
   }
   await refileVisits(db, affected, venueIdsOf(affected, claims));
   for (const ids of inChunks(restated)) await reviseTripsAtPlaces(db, ids);
-  const releveled = [...changed, ...affected].filter(({ id, gfLevel }) => gfLevel !== claims.get(id)?.gfLevel);
+  const releveled = [...changed, ...affected].filter(
+    ({ id, gfLevel, unconfirmed }) => gfLevel !== claims.get(id)?.gfLevel || unconfirmed !== claims.get(id).unconfirmed,
+  );
   await rescoreTripsAt(
     db,
     releveled.map(({ id }) => id),
