@@ -11,7 +11,7 @@ import { resetPath } from './support/admin.js';
 import { addStop, button, createTrip, expect, field, inDays, PASSWORD, test, text } from './support/fixtures.js';
 import { stopRow } from './support/itinerary.js';
 import { cutReply, doubleTap } from './support/lostReplies.js';
-import { invite } from './support/sharing.js';
+import { invite, sharedTrip } from './support/sharing.js';
 
 const tripOf = (user, trip) => user.get(`/trips/${trip.id}`);
 const countOf = async (user, list, query) => (await user.get(list, query)).items.length;
@@ -201,6 +201,21 @@ const ROWS = {
     const { inviteCode } = await invite(owner, await createTrip(owner));
     const page = await phone(user, `/join/${inviteCode}`);
     return { page, press: 'Accept invite', write: ['POST', /accept$/], shows: 'Itinerary' };
+  },
+  async MemberSheet({ phone, account }) {
+    const { maria, tom, trip } = await sharedTrip(account);
+    const page = await phone(maria, `/trips/${trip.id}/members`);
+    await button(page, /^Tom, /).click();
+    await button(page, 'Hand the trip over').click();
+    const stored = async () => (await tripOf(tom, trip)).role;
+    return { page, press: 'Hand over', write: ['POST', /owner$/], shows: 'Tom now owns', stored, once: 'owner' };
+  },
+  async SharedTrip({ phone, account }) {
+    const { maria, tom, trip } = await sharedTrip(account);
+    const page = await phone(maria, '/delete-account');
+    await button(page, 'Hand over to Tom').click();
+    const stored = async () => (await tripOf(tom, trip)).role;
+    return { page, press: 'Hand over', write: ['POST', /owner$/], shows: 'Tom now owns', stored, once: 'owner' };
   },
   async PublishScreen({ phone, account }) {
     const owner = await account('Olivia', { plus: true });
