@@ -1,0 +1,56 @@
+export default {
+  pitch: 'Organisez chaque journée autour des lieux où manger.',
+  name: 'Votre nom',
+  nameHint: 'Visible seulement par les membres de vos voyages.',
+  email: 'E-mail',
+  password: 'Mot de passe',
+  passwordHint: 'Au moins {{count}} caractères.',
+  inviteCode: 'Code d’invitation',
+  inviteCodeHint: 'Saisissez le code ou collez le lien reçu.',
+  signIn: 'Se connecter',
+  register: 'Créer un compte',
+  toRegister: 'Première visite ? Créer un compte',
+  toSignIn: 'J’ai déjà un compte',
+  forgotten: 'Mot de passe oublié ?',
+  recover: {
+    intro: 'Saisissez votre code de récupération et choisissez un nouveau mot de passe.',
+    noCode: 'Pas de code de récupération ?',
+    askOperator: 'Demandez à la personne qui gère ce serveur un lien pour définir un nouveau mot de passe.',
+    back: 'Retour à la connexion',
+    done: 'Votre mot de passe a été modifié. Ce code de récupération n’est plus valable.',
+    unknown: 'La connexion a été coupée. Réessayez avec le même nouveau mot de passe : il fonctionne peut-être déjà.',
+  },
+  reset: {
+    title: 'Choisissez un nouveau mot de passe',
+    for: 'Pour {{email}}',
+    effect: 'Vos autres appareils seront déconnectés, et tout code de récupération cessera de fonctionner.',
+    other: 'Le compte {{email}} sera déconnecté de cet appareil.',
+    ended: 'Ce lien a déjà servi ou a expiré',
+    doneTitle: 'Vous revoilà',
+    toTrips: 'Voir mes voyages',
+  },
+  ended: {
+    expired:
+      'Votre session a été fermée depuis un autre appareil, après un changement de mot de passe ou après 90 jours sans utilisation. Les modifications non envoyées sont toujours sur ce téléphone.',
+    passwordChanged: 'Votre mot de passe a été modifié. Connectez-vous avec le nouveau.',
+    accountDeleted: 'Votre compte a été supprimé. Il n’en reste rien sur ce téléphone.',
+  },
+  noServer: 'Cette version de l’appli n’a pas d’adresse de serveur HTTPS.',
+  disclaimer: {
+    title: 'Demandez toujours sur place',
+    listings: {
+      title: 'Les mentions viennent d’autres personnes',
+      detail: 'Elles proviennent d’OpenStreetMap et d’autres voyageurs, et peuvent être fausses ou dépassées.',
+    },
+    source: {
+      title: 'Nous indiquons qui l’a dit, et quand',
+      detail: 'Chaque mention sur le gluten a sa source et sa date. Nous n’en avons contrôlé aucune.',
+    },
+    confirm: {
+      title: 'Confirmez avant de manger',
+      detail: 'Cette appli ne vous dispense pas de parler de votre régime à chaque établissement.',
+    },
+    accept: 'Je confirmerai à chaque fois',
+    signOut: 'Se déconnecter',
+  },
+};
