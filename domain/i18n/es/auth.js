@@ -1,0 +1,56 @@
+export default {
+  pitch: 'Planea cada día en torno a dónde puedes comer.',
+  name: 'Tu nombre',
+  nameHint: 'Solo lo ven las personas de tus viajes.',
+  email: 'Correo',
+  password: 'Contraseña',
+  passwordHint: 'Al menos {{count}} caracteres.',
+  inviteCode: 'Código de invitación',
+  inviteCodeHint: 'Escribe el código o pega el enlace que te enviaron.',
+  signIn: 'Iniciar sesión',
+  register: 'Crear cuenta',
+  toRegister: '¿Primera vez? Crea una cuenta',
+  toSignIn: 'Ya tengo una cuenta',
+  forgotten: '¿Olvidaste tu contraseña?',
+  recover: {
+    intro: 'Escribe el código de recuperación que guardaste y elige una nueva contraseña.',
+    noCode: '¿No tienes código de recuperación?',
+    askOperator: 'Pide a quien administra este servidor un enlace para poner una nueva contraseña.',
+    back: 'Volver a iniciar sesión',
+    done: 'Tu contraseña se ha cambiado. Ese código de recuperación ya no sirve.',
+    unknown: 'Se cortó la conexión. Inténtalo de nuevo con la misma contraseña nueva: puede que ya funcione.',
+  },
+  reset: {
+    title: 'Elige una nueva contraseña',
+    for: 'Para {{email}}',
+    effect: 'Se cerrará la sesión en tus otros dispositivos y cualquier código de recuperación dejará de funcionar.',
+    other: 'Se cerrará la sesión de {{email}} en este dispositivo.',
+    ended: 'Este enlace ya se usó o ha caducado',
+    doneTitle: 'Ya estás dentro',
+    toTrips: 'Ir a mis viajes',
+  },
+  ended: {
+    expired:
+      'Tu sesión se cerró desde otro dispositivo, por un cambio de contraseña o tras 90 días sin usar la app. Los cambios sin enviar siguen en este teléfono.',
+    passwordChanged: 'Tu contraseña se ha cambiado. Inicia sesión con la nueva.',
+    accountDeleted: 'Tu cuenta se ha eliminado. No queda nada de ella en este teléfono.',
+  },
+  noServer: 'Esta versión de la app no tiene una dirección de servidor HTTPS.',
+  disclaimer: {
+    title: 'Pregunta siempre en el local',
+    listings: {
+      title: 'Las menciones son de otras personas',
+      detail: 'Vienen de OpenStreetMap y de otros viajeros, y pueden ser erróneas o estar desactualizadas.',
+    },
+    source: {
+      title: 'Mostramos quién lo dijo y cuándo',
+      detail: 'Cada mención sobre el gluten lleva su fuente y su fecha. No hemos comprobado ninguna.',
+    },
+    confirm: {
+      title: 'Confirma antes de comer',
+      detail: 'Esta app no sustituye consultar tus necesidades alimentarias en cada local.',
+    },
+    accept: 'Confirmaré en cada local',
+    signOut: 'Cerrar sesión',
+  },
+};

@@ -1,0 +1,58 @@
+export default {
+  title: 'Proponer mis días',
+  titleOfDay: 'Proponer este día',
+  offer: {
+    title: 'Parte de una propuesta',
+    message: 'Visitas agrupadas por zona, con almuerzo y cena en lugares con mención sin gluten.',
+    fromIdeas: 'Tus ideas agrupadas por zona, con almuerzo y cena en lugares con mención sin gluten.',
+  },
+  paces: { relaxed: 'Con calma', full: 'Días completos' },
+  another: 'Otra propuesta',
+  accept_one: 'Añadir {{count}} día',
+  accept_other: 'Añadir {{count}} días',
+  acceptNone: 'Ningún día elegido',
+  added_one: '{{count}} día añadido a tu viaje',
+  added_other: '{{count}} días añadidos a tu viaje',
+  useDay: 'Usar el día {{number}}',
+  dayLeftOut: 'Día {{number}}, descartado',
+  nextDay: 'Ver el día {{number}}',
+  sightCount_one: '{{count}} visita',
+  sightCount_other: '{{count}} visitas',
+  mealCount_one: '{{count}} comida',
+  mealCount_other: '{{count}} comidas',
+  planned: 'Ya en el plan',
+  fromIdeas: 'De tus ideas',
+  hearts_one: 'De tus ideas, con {{count}} corazón',
+  hearts_other: 'De tus ideas, con {{count}} corazones',
+  noSights: 'No tenemos más visitas para este día. Añade las tuyas como ideas y pide otra propuesta.',
+  reasons: {
+    dedicated: 'Elegido por figurar como cocina solo sin gluten, con un desvío de {{distance}}',
+    dedicated_onWay: 'Elegido por figurar como cocina solo sin gluten, de camino',
+    nearby: 'Elegido por tener mención y estar cerca, con un desvío de {{distance}}',
+    nearby_onWay: 'Elegido por tener mención y quedar de camino',
+    idea: 'Una de tus ideas, con un desvío de {{distance}}',
+    idea_onWay: 'Una de tus ideas, de camino',
+    repeat: 'Se repite porque no encaja otro lugar con mención. El desvío es de {{distance}}.',
+    repeat_onWay: 'Se repite porque no encaja otro lugar con mención. Queda de camino.',
+  },
+  open: { lunch: 'Sin lugar para almorzar', dinner: 'Sin lugar para cenar' },
+  whyOpen: {
+    none_listed:
+      'No conocemos por aquí ningún lugar con mención sin gluten para esta comida. Lleva comida o pregunta en la zona.',
+    all_closed:
+      'Los lugares con mención de por aquí figuran como cerrados a esa hora. Lleva comida o pregunta en la zona.',
+    no_time: 'Los planes del día no dejan tiempo para llegar a un lugar con mención.',
+    journey: 'A esa hora estás en un trayecto. Lleva comida.',
+    travel_day: 'Cae demasiado cerca de tu trayecto o fuera de las ciudades del viaje. Lleva comida.',
+    no_location: 'No sabemos dónde es este día. Elige su ciudad o añade una parada con ubicación.',
+  },
+  caveat:
+    'Las horas son estimadas. La lista de visitas la recopiló un modelo de IA y no tiene horarios, así que consulta cada una y reserva con antelación.',
+  noEmptyDays: {
+    title: 'Todos los días tienen plan',
+    message:
+      'Aún podemos completar las comidas que faltan y añadir visitas donde haya tiempo. Nada de lo que planeaste se mueve.',
+    action: 'Completar los huecos',
+  },
+  full: 'No hay nada que añadir a este día.',
+};

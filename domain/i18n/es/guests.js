@@ -1,0 +1,61 @@
+export default {
+  page: {
+    title: 'Un viaje compartido contigo',
+    intro: 'Tienes acceso de invitado. Esta página sigue los cambios del plan.',
+    days: 'Días',
+    today: 'Hoy',
+    map: 'Mapa del {{date}}',
+    showOnMap: 'Ver en un mapa',
+    join: 'Unirme a este viaje',
+    joinHint: 'Con una cuenta gratuita conservas tu plaza, y el plan funciona sin cobertura.',
+    askToJoin:
+      'Para tener este plan en la app, donde funciona sin cobertura, pide al propietario del viaje que te deje unirte.',
+    credit: 'Mapa y lugares © colaboradores de OpenStreetMap.',
+    offline: 'Sin conexión. Este plan puede estar desactualizado.',
+    ended: {
+      title: 'Este enlace ya no funciona',
+      message: 'Pide uno nuevo al propietario del viaje. Si te has unido al viaje, está en la app.',
+      openApp: 'Abrir la app',
+    },
+  },
+  link: {
+    badge: 'Invitado',
+    hint: 'Los invitados leen el plan en un navegador, sin cuenta. El enlace ocupa una plaza.',
+    create: 'Crear enlace de invitado',
+    unlabelled: 'Enlace de invitado',
+    for: 'Enlace de invitado para {{label}}',
+    detail: 'Lee el plan sin cuenta',
+    earlier: 'Tu intento anterior sí creó un enlace de invitado. Está en la lista, donde puedes anularlo.',
+    qr: 'Código QR del enlace de invitado',
+    terms: 'Cualquiera con este enlace puede leer el plan, direcciones incluidas, hasta que lo anules.',
+    message: 'Nuestro plan para «{{title}}»',
+    privateNotes: { title: 'Mostrar notas privadas', detail: 'Las del viaje, sus días y sus paradas.' },
+    bookings: {
+      title: 'Mostrar datos de reservas',
+      detail: 'Localizadores, asientos, enlaces y los teléfonos que escribiste.',
+    },
+    mayJoin: {
+      title: 'Permitir que se una',
+      detail: 'Pasa a ser lector en esta plaza. Los lectores ven las notas privadas, reservas, ideas y fotos.',
+    },
+    revoked: 'Enlace de invitado anulado. Ya no se abre.',
+  },
+  handOver: {
+    action: 'Ceder el viaje',
+    title: '¿Ceder el viaje a {{name}}?',
+    message:
+      '{{name}} gestionará sus miembros, invitaciones, enlaces de invitado y fechas, y su plan fijará las plazas. Tú sigues como editor. Solo esa persona podrá devolvértelo.',
+    unpublishes: 'El viaje sale de la comunidad hasta que esa persona vuelva a publicarlo.',
+    confirm: 'Ceder',
+    done: '«{{title}}» ahora es de {{name}}.',
+    instead: 'Cede un viaje a uno de sus miembros y lo conservarán todos.',
+    to: 'Ceder a {{name}}',
+  },
+  news: {
+    badge_one: '{{count}} cambio nuevo',
+    badge_other: '{{count}} cambios nuevos',
+    title_one: '{{count}} cambio desde tu última visita',
+    title_other: '{{count}} cambios desde tu última visita',
+    history: 'Ver historial',
+  },
+};

@@ -1,0 +1,45 @@
+export default {
+  shorten: 'Acortar este día',
+  shortenDay: 'Acortar este día, {{day}}',
+  saves: 'Ahorra {{time}} de desplazamiento',
+  saves_drive: 'Ahorra {{time}} en coche',
+  saves_walk: 'Ahorra {{time}} a pie',
+  comparison: '{{after}} en vez de {{before}}',
+  rule: 'El punto de partida, las estancias, los trayectos, las comidas señaladas y las paradas con hora o visitadas conservan su sitio.',
+  stays: 'No se mueve',
+  was: 'Antes: {{number}}',
+  apply: 'Usar este orden',
+  applied: 'Día reordenado: ahorras {{time}}',
+  streets: {
+    getting: 'Obteniendo las calles de {{name}}',
+    missing: 'Aún no hay calles de {{name}}',
+    andMore_one: '{{name}} y 1 zona más',
+    andMore_other: '{{name}} y {{count}} zonas más',
+    percent: '{{percent}} %',
+    retry: 'Reintentar',
+    steps: {
+      queued: 'En espera. Puedes seguir planeando.',
+      working: 'Buscando el mapa. Puedes seguir planeando.',
+      download: 'Descargando. Puedes seguir planeando.',
+      build: 'Preparando el mapa, la búsqueda y los tiempos de viaje.',
+      join: 'Conectando las carreteras con las zonas vecinas.',
+    },
+    reasons: {
+      download_failed: 'El servidor no pudo descargar el mapa.',
+      import_failed: 'El servidor no pudo preparar el mapa.',
+      no_space: 'El servidor no tiene espacio para más mapas.',
+      daily_limit: 'Puedes pedir {{limit}} zonas nuevas al día. Vuelve a abrir este viaje mañana.',
+    },
+  },
+  alreadyShort: {
+    title: 'No hay un orden más rápido',
+    message: 'Mover las paradas sin hora no ahorraría ni un minuto.',
+  },
+  unavailable: {
+    title: 'Faltan tiempos de viaje',
+    no_coverage:
+      'Este servidor no tiene un mapa de carreteras que abarque todas las paradas del día. Aún puedes ordenarlas arrastrándolas.',
+    no_road: 'A una de estas paradas no se puede llegar desde las demás. Aún puedes ordenarlas arrastrándolas.',
+    engine_failed: 'El cálculo de rutas no responde. Inténtalo de nuevo en un momento.',
+  },
+};
