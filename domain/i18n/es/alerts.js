@@ -22,6 +22,7 @@ export default {
   status: {
     changed: 'Cambio de hora o lugar',
     cancelled: 'Cancelado',
+    unlisted: 'Ya no figura',
     ended: 'Finalizado',
     hidden: 'Oculto para revisión',
     removed: 'Retirado',

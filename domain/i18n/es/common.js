@@ -51,7 +51,7 @@ export default {
     dedicated: 'Figura como cocina solo sin gluten',
     gf_menu: 'Figura con carta sin gluten',
     options: 'Figura con opciones sin gluten',
-    unknown: 'Sin mención sobre el gluten',
+    unknown: 'No figura como sin gluten',
     underReview: 'Denunciado, en revisión',
     source: { osm: 'OpenStreetMap', community: 'Añadido por la comunidad', user: 'Marcador privado' },
     claim: '{{source}}, {{date}}',

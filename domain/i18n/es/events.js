@@ -9,6 +9,7 @@ export default {
   inTrip: 'Ya está en este viaje',
   changed: 'Su hora o su lugar cambió el {{date}}.',
   cancelled: 'Este evento está cancelado.',
+  unlisted: 'Su calendario ya no incluye este evento aquí. Pregunta a la organización si sigue en pie.',
   ended: 'Este evento ha terminado.',
   hidden: 'Este evento fue denunciado y está oculto hasta que lo revise un moderador.',
   removed: 'Este evento se ha retirado. Los demás ya no lo ven.',

@@ -28,6 +28,7 @@ export default {
     tomorrow: 'Mañana: {{title}}',
     changed: 'Nueva hora o lugar: {{title}}',
     cancelled: 'Cancelado: {{title}}',
+    unlisted: 'Ya no figura: {{title}}',
     restored: 'Vuelve a celebrarse: {{title}}',
     removed: 'Se retiró un evento que te interesaba',
     takenBack: 'No recibirás el recordatorio.',
@@ -48,5 +49,5 @@ export default {
     removeTitle: '¿Desactivar tu dirección de calendario?',
     oldStops: 'Los calendarios que usan la dirección actual dejarán de recibir eventos.',
   },
-  calendar: { name: 'Eventos sin gluten', cancelled: 'Cancelado: {{title}}' },
+  calendar: { name: 'Eventos sin gluten', cancelled: 'Cancelado: {{title}}', unlisted: 'Ya no figura: {{title}}' },
 };

@@ -16,7 +16,10 @@ export default {
         'En Google Takeout, exporta «Guardado» o «Maps (tus sitios)». Descomprímelo y elige el CSV o el JSON de una lista.',
     },
     maps: { title: 'Otras apps de mapas', detail: 'KML, KMZ, GPX o GeoJSON, de My Maps, Organic Maps y otras.' },
-    sheet: { title: 'Una hoja de cálculo', detail: 'CSV o xlsx, con encabezados como Name, Address, Note y Link.' },
+    sheet: {
+      title: 'Una hoja de cálculo',
+      detail: 'CSV o xlsx, con encabezados como Nombre, Dirección, Nota y Enlace.',
+    },
   },
   limits: 'Una lista puede tener hasta {{rows}} filas y {{fileMb}} MB.',
   review: {
@@ -68,7 +71,8 @@ export default {
     onlyLink:
       'Este archivo solo contiene un enlace a un mapa, sin sus lugares. En Google My Maps, elige de nuevo «Exportar a KML/KMZ» y deja sin marcar la opción de mantener los datos actualizados con un enlace de red KML.',
     otherZip: 'Este zip no es un KMZ ni un xlsx. Descomprímelo y elige la lista que contiene.',
-    noHeadings: 'No pudimos distinguir las columnas. Añade una primera fila con encabezados como Name, Address y Note.',
+    noHeadings:
+      'No pudimos distinguir las columnas. Añade una primera fila con encabezados como Nombre, Dirección y Nota.',
     openQuote: 'La fila {{row}} tiene unas comillas sin cerrar.',
     extraCells: 'La fila {{row}} tiene más celdas que encabezados. Pon entre comillas el texto que lleve comas.',
     noPlaces: 'No encontramos lugares en esta lista. Las rutas y las áreas se omiten.',

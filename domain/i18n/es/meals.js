@@ -55,6 +55,7 @@ export default {
       changed: 'El evento cambió: ahora {{changes}}',
       otherDay: 'El evento no es este día',
       cancelled: 'Este evento está cancelado',
+      unlisted: 'Este evento ya no figura. Pregunta si sigue en pie',
       hidden: 'Evento denunciado, en revisión',
       removed: 'Este evento se retiró',
     },

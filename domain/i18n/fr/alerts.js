@@ -23,6 +23,7 @@ export default {
   status: {
     changed: 'Horaire ou lieu modifié',
     cancelled: 'Annulé',
+    unlisted: 'N’est plus annoncé',
     ended: 'Terminé',
     hidden: 'Masqué pour examen',
     removed: 'Retiré',

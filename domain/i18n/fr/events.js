@@ -9,6 +9,7 @@ export default {
   inTrip: 'Déjà dans ce voyage',
   changed: 'Son horaire ou son lieu a changé le {{date}}.',
   cancelled: 'Cet événement est annulé.',
+  unlisted: 'Son calendrier n’annonce plus cet événement ici. Demandez à l’organisateur s’il a toujours lieu.',
   ended: 'Cet événement est terminé.',
   hidden: 'Cet événement a été signalé. Il est masqué jusqu’à son examen par un modérateur.',
   removed: 'Cet événement a été retiré. Les autres ne le voient plus.',

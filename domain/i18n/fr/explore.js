@@ -51,7 +51,7 @@ export default {
     all: 'Tous',
     level: 'Niveau sans gluten',
     anyLevel: 'Tous niveaux',
-    dedicated: 'Cuisine dédiée',
+    dedicated: 'Dédié sans gluten',
     gf_menu: 'Menu sans gluten ou mieux',
     options: 'Options sans gluten ou mieux',
     dates: 'Dates',

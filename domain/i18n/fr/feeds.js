@@ -29,6 +29,7 @@ export default {
     tomorrow: 'Demain : {{title}}',
     changed: 'Nouvel horaire ou lieu : {{title}}',
     cancelled: 'Annulé : {{title}}',
+    unlisted: 'N’est plus annoncé : {{title}}',
     restored: 'De nouveau prévu : {{title}}',
     removed: 'Un événement qui vous intéressait a été retiré',
     takenBack: 'Vous ne recevrez pas de rappel.',
@@ -50,5 +51,9 @@ export default {
     removeTitle: 'Désactiver votre adresse de calendrier ?',
     oldStops: 'Les calendriers qui utilisent l’adresse actuelle ne recevront plus d’événements.',
   },
-  calendar: { name: 'Événements sans gluten', cancelled: 'Annulé : {{title}}' },
+  calendar: {
+    name: 'Événements sans gluten',
+    cancelled: 'Annulé : {{title}}',
+    unlisted: 'N’est plus annoncé : {{title}}',
+  },
 };

@@ -19,7 +19,7 @@ export default {
       title: 'Autres applis de cartes',
       detail: 'KML, KMZ, GPX ou GeoJSON, depuis My Maps, Organic Maps ou d’autres.',
     },
-    sheet: { title: 'Un tableur', detail: 'CSV ou xlsx, avec des en-têtes comme Name, Address, Note et Link.' },
+    sheet: { title: 'Un tableur', detail: 'CSV ou xlsx, avec des en-têtes comme Nom, Adresse, Note et Lien.' },
   },
   limits: 'Une liste peut compter jusqu’à {{rows}} lignes et {{fileMb}} Mo.',
   review: {
@@ -69,7 +69,7 @@ export default {
       'Ce fichier ne contient qu’un lien vers une carte, sans ses lieux. Dans Google My Maps, choisissez de nouveau « Exporter au format KML/KMZ » et laissez décochée l’option de mise à jour par lien réseau KML.',
     otherZip: 'Ce zip n’est ni un KMZ ni un xlsx. Décompressez-le et choisissez la liste qu’il contient.',
     noHeadings:
-      'Nous n’avons pas pu distinguer les colonnes. Ajoutez une première ligne avec des en-têtes comme Name, Address et Note.',
+      'Nous n’avons pas pu distinguer les colonnes. Ajoutez une première ligne avec des en-têtes comme Nom, Adresse et Note.',
     openQuote: 'La ligne {{row}} contient un guillemet non fermé.',
     extraCells:
       'La ligne {{row}} a plus de cellules que d’en-têtes. Mettez entre guillemets le texte qui contient des virgules.',

@@ -8,7 +8,7 @@ export default {
   },
   field: { label: 'Repas', oddTime: 'Cette étape est à {{time}} et compte quand même comme repas : {{meal}}.' },
   states: {
-    dedicated: 'Cuisine dédiée',
+    dedicated: 'Dédié sans gluten',
     gf_menu: 'Menu sans gluten',
     options: 'Options sans gluten',
     off: 'Annulé',
@@ -55,6 +55,7 @@ export default {
       changed: 'Événement modifié : désormais {{changes}}',
       otherDay: 'L’événement n’a pas lieu ce jour-là',
       cancelled: 'Cet événement est annulé',
+      unlisted: 'Cet événement n’est plus annoncé. Demandez s’il a toujours lieu',
       hidden: 'Événement signalé, en cours d’examen',
       removed: 'Cet événement a été retiré',
     },
