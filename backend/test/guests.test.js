@@ -62,6 +62,16 @@ test('a guest is offered no idea as a Plan B, and a private pin’s phone counts
   assert.doesNotMatch(await page(), /Surprise/);
 });
 
+test('a guest is told of a recent illness beside the claim, on the page and in the call', async (t) => {
+  const { api, owner, trip, guest, open } = await tripWithGuest(t);
+  const place = await addPlace(owner, { gfLevel: 'dedicated' });
+  await addStop(owner, trip, 0, stopFieldsFromPlace(place));
+  await (await api.user()).put(`/places/${place.id}/visit-report`, { visitedOn: '2030-04-20', outcome: 'ill' });
+  const [{ warning, illMonth }] = (await api.anonymous.get(`/guest/${guest.guestToken}`)).stops;
+  assert.deepEqual([warning, illMonth], ['illness', '2030-04']);
+  assert.match(await (await open()).text(), /class="danger"[^<]*April 2030/);
+});
+
 test('a day’s map follows an edit', async (t) => {
   const { owner, trip, open } = await tripWithGuest(t);
   assert.equal((await open('/maps/1')).status, 404);

@@ -1,14 +1,16 @@
+import { placeFactsIn } from '../../../domain/meals/diningGuide.js';
 import { invitePath } from '../../../domain/trips/members.js';
 import { ApiError, notFound } from '../http/errors.js';
 import { clientHas, sendText, Serialized } from '../http/respond.js';
 import { findGuestSeat, findMember, updateMember } from '../models/members.js';
 import { endedPage, PAGE_POLICY } from '../services/guests/page.js';
 import { guestMap, guestPage, pageVersion, readerOf } from '../services/guests/rendering.js';
+import { visitsInTrip } from '../services/places/diningGuide.js';
 import { guestColumns } from '../services/trips/seats.js';
 import { wordingFor } from '../services/wording.js';
 import { presentTripToGuest } from '../views/guests.view.js';
 import { presentMemberWithLink } from '../views/members.view.js';
-import { loadTripView, tripTag } from '../views/trips.view.js';
+import { loadTripView } from '../views/trips.view.js';
 
 export async function update(context) {
   const { db, params, body } = context;
@@ -32,11 +34,13 @@ async function requireSeat(context) {
 }
 
 export async function show(context) {
+  const { db, req, now, at } = context;
   const seat = await requireSeat(context);
-  const etag = tripTag(seat);
-  if (clientHas(context.req, etag)) return new Serialized('', etag);
-  const trip = await loadTripView(context.db, seat.tripId, seat.role);
-  return new Serialized(JSON.stringify(presentTripToGuest(trip, seat)), etag);
+  const etag = pageVersion(seat, null, now);
+  if (clientHas(req, etag)) return new Serialized('', etag);
+  const trip = await loadTripView(db, seat.tripId, seat.role);
+  const facts = placeFactsIn({ nearby: [], visits: await visitsInTrip({ db, trip }) }, at.slice(0, 10));
+  return new Serialized(JSON.stringify(presentTripToGuest(trip, seat, facts)), etag);
 }
 
 export async function sendPage(context) {

@@ -23,8 +23,8 @@ function presentClaim(venue) {
   };
 }
 
-function presentStop(trip, stop, seat) {
-  const { claim, claimIsFor, warning } = stopState(trip, stop);
+function presentStop(trip, stop, seat, facts) {
+  const { claim, claimIsFor, warning, illMonth } = stopState(trip, stop, facts);
   return {
     ...pick(shownStop(seat, stop), STOP_FIELDS),
     arrival: stop.arrival && pick(stop.arrival, ARRIVAL_FIELDS),
@@ -32,10 +32,12 @@ function presentStop(trip, stop, seat) {
     claim: claim && presentClaim(claim),
     claimIsFor,
     warning,
+    illMonth,
   };
 }
 
-export function presentTripToGuest(trip, seat) {
+/** `facts` is from `placeFactsIn`. */
+export function presentTripToGuest(trip, seat, facts) {
   const cities = citiesOfDays(trip);
   return {
     ...pick(trip, ['title', 'destinationCity', 'startDate', 'endDate', 'timeZone', 'revision']),
@@ -46,6 +48,6 @@ export function presentTripToGuest(trip, seat) {
       city: pick(cities[i], ['name', 'timeZone']),
       note: shownNote(seat, day),
     })),
-    stops: trip.stops.map((stop) => presentStop(trip, stop, seat)),
+    stops: trip.stops.map((stop) => presentStop(trip, stop, seat, facts)),
   };
 }
