@@ -2,6 +2,8 @@
 import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
+import oldServer from '../../backend/test/fixtures/0.1.0-full/sqlite/made.json';
+import oldPhone from '../../backend/test/fixtures/0.1.0-full/sqlite/phone.json';
 import { deviceDate } from '../../domain/dates.js';
 import { summarizeTrip } from '../../domain/trips/summary.js';
 import { App } from '../App';
@@ -147,4 +149,27 @@ test('signed out, a link to a trip leads to Sign-in and shows nothing of it', as
   await start({ signedIn: false, link: 'gftrips://trips/trip' });
   await screen.findByRole('button', { name: 'Sign in' });
   expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'SignIn' }]);
+});
+
+test('all that 0.1.0 saved on a phone shows with no signal', async () => {
+  await storage.multiSet(Object.entries(oldPhone));
+  SecureStore.getItemAsync.mockResolvedValue('token');
+  Linking.getInitialURL.mockResolvedValue(null);
+  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  await screen.findByText('Made offline');
+
+  const tripId = oldServer.ids.trip;
+  for (const [name, params, words] of [
+    ['Trip', { tripId }, /Edited offline/],
+    ['Photos', { tripId }, /Sample bakery/],
+    ['DiningCard', { tripId }, /celiachia/i],
+    ['Place', { placeId: oldServer.ids.bakery }, /No wheat in the house/],
+    ['SavedPlaces', {}, /Sample bakery/],
+    ['Tabs', { screen: 'Explore' }, /Sample truck/],
+    ['Tabs', { screen: 'Alerts' }, /Sample tasting/],
+  ]) {
+    await act(async () => navigationRef.navigate(name, params));
+    expect([name, (await screen.findAllByText(words)).length > 0]).toEqual([name, true]);
+    if (name !== 'Tabs') await act(async () => navigationRef.goBack());
+  }
 });
