@@ -1,7 +1,7 @@
 import { planInForce } from '../../../domain/accounts/plans.js';
 import { phrase } from '../../../domain/messages.js';
 import { ApiError, besideField, invalidField } from '../http/errors.js';
-import { bearerToken, signInRequired } from '../middleware/authenticate.js';
+import { bearerToken } from '../middleware/authenticate.js';
 import { listOwnTrips } from '../models/accountDeletion.js';
 import { listMembers } from '../models/members.js';
 import { refreshPushToken } from '../models/push.js';
@@ -11,7 +11,13 @@ import { findUser, findUserByEmail, updateUser } from '../models/users.js';
 import { grantPlus } from '../services/accounts/billing.js';
 import { deleteAccount } from '../services/accounts/deletion.js';
 import { devicesOf } from '../services/accounts/devices.js';
-import { hashPassword, isPasswordOf, replacePassword, withPasswordConfirmed } from '../services/accounts/passwords.js';
+import {
+  hashPassword,
+  replacePassword,
+  requirePassword,
+  whilePasswordStands,
+  withPasswordConfirmed,
+} from '../services/accounts/passwords.js';
 import { startSession } from '../services/accounts/sessions.js';
 import { withdrawFromPublicationsOf } from '../services/community/privacy.js';
 import { presentDeletionPreview, presentUser } from '../views/users.view.js';
@@ -37,14 +43,13 @@ export async function acceptDisclaimer(context) {
 }
 
 export async function changePassword(context) {
-  const { server, db, user, body } = context;
-  if (!(await isPasswordOf(server, await findUser(db, user.id), body.currentPassword))) {
-    throw invalidField('currentPassword', phrase('wrongCurrentPassword'));
-  }
+  const { server, db, body } = context;
+  const refusal = invalidField('currentPassword', phrase('wrongCurrentPassword'));
+  const account = await requirePassword(context, body.currentPassword, refusal);
   const passwordHash = await hashPassword(server, body.newPassword);
-  return db
-    .transaction()
-    .execute(async (trx) => startSession({ ...context, db: trx }, await replacePassword(trx, user.id, passwordHash)));
+  return whilePasswordStands(db, account, async (trx) =>
+    startSession({ ...context, db: trx }, await replacePassword(trx, account.id, passwordHash)),
+  );
 }
 
 function emailTaken() {
@@ -81,13 +86,11 @@ export async function previewDeletion({ db, user }) {
   return presentDeletionPreview(trips);
 }
 
-export async function remove({ server, db, user, body, now }) {
-  const account = await findUser(db, user.id);
-  if (!account) throw signInRequired();
-  if (!(await isPasswordOf(server, account, body.password))) throw invalidField('password', phrase('wrongPassword'));
-  await db.transaction().execute((trx) => deleteAccount(trx, user.id));
-  return presentUser(account, now);
-}
+export const remove = (context) =>
+  withPasswordConfirmed(context, async (trx, account) => {
+    await deleteAccount(trx, account.id);
+    return presentUser(account, context.now);
+  });
 
 export const showBilling = ({ server, user, now }) => ({ mode: server.settings.billing, plan: planInForce(user, now) });
 

@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { invalidField } from '../../http/errors.js';
+import { signInRequired } from '../../middleware/authenticate.js';
 import { deleteLinksOf } from '../../models/accountLinks.js';
 import { deleteSessionsOf } from '../../models/sessions.js';
 import { findUser, lockIfPasswordUnchanged, updateUser } from '../../models/users.js';
@@ -30,15 +31,28 @@ export async function isPasswordOf(server, user, password) {
   return false;
 }
 
-/** Runs `work(trx, account)` with the user's row locked, if `body.password` is their password and still is by then. */
-export async function withPasswordConfirmed({ server, db, user, body }, work) {
-  const wrongPassword = () => invalidField('password', phrase('wrongPassword'));
+/** The signed-in user's row. Throws `refusal` unless this is their password. */
+export async function requirePassword({ server, db, user }, password, refusal) {
   const account = await findUser(db, user.id);
-  if (!(await isPasswordOf(server, account, body.password))) throw wrongPassword();
-  return db.transaction().execute(async (trx) => {
-    if (!(await lockIfPasswordUnchanged(trx, account))) throw wrongPassword();
+  if (!account) throw signInRequired();
+  if (!(await isPasswordOf(server, account, password))) throw refusal;
+  return account;
+}
+
+/**
+ * Runs `work(trx, account)` with the account's row locked. Checking a password is slow, and whoever has changed it
+ * meanwhile has also ended the caller's session, so the old one must then count for nothing.
+ */
+export const whilePasswordStands = (db, account, work) =>
+  db.transaction().execute(async (trx) => {
+    if (!(await lockIfPasswordUnchanged(trx, account))) throw signInRequired();
     return work(trx, account);
   });
+
+/** The two together, for a call whose `body.password` confirms it. */
+export async function withPasswordConfirmed(context, work) {
+  const refusal = invalidField('password', phrase('wrongPassword'));
+  return whilePasswordStands(context.db, await requirePassword(context, context.body.password, refusal), work);
 }
 
 /** Signs the account out everywhere, ends its links, and gives its row. Call it in a transaction. */
