@@ -101,6 +101,23 @@ test('a repeated edit’s old reply does not outlast the next poll', async (t) =
   assert.ok(isPartial(replies.at(-1).data));
 });
 
+test('a reply that names a stop without changing it leaves the day in order', async (t) => {
+  const { maria, trip, stop, phone, stored } = await sharedTrip(t);
+  await addStop(maria, trip, 0, { title: 'Pantheon' });
+  const undoSwap = await phone.actions.swapStop(trip.id, stop.id, { type: 'restaurant', title: 'Mama Eat' });
+  await phone.sync();
+  await maria.post(`/stops/${stop.id}/restore`);
+  await phone.sync();
+
+  await addStop(maria, trip, 0, { title: 'Market', orderIndex: 0 });
+  await undoSwap();
+  await phone.engine.flush();
+  await phone.sync();
+  const titlesOf = (stops) => stops.map(({ title }) => title);
+  assert.deepEqual(titlesOf(await stored()), ['Market', 'Forno', 'Pantheon']);
+  assert.deepEqual(titlesOf(phone.engine.viewOf(trip.id).stops), ['Market', 'Forno', 'Pantheon']);
+});
+
 test('a phone whose copy is from another history, as after a restore, fetches the trip whole', async (t) => {
   const { api, maria, trip, stop, phone } = await sharedTrip(t);
   await api.db

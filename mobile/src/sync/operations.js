@@ -52,10 +52,19 @@ function placeStop(trip, stop, position) {
 // The server leaves hearts off a stop. They stay here, to show if it goes back to the ideas with no signal.
 const heartsKept = (trip, { id }) => pick(stopIn(trip, id) ?? {}, ['hearts']);
 
+/**
+ * A reply's position counts stops that this copy may lack, and the next poll puts right only those that changed.
+ * So a stop that the write left as it was stays where it is.
+ */
+function positionOf(trip, stop) {
+  const known = stopIn(trip, stop.id);
+  return (known?.updatedAt === stop.updatedAt && known.dayId === stop.dayId ? known : stop).orderIndex;
+}
+
 const takeStop = (trip, stop, op) =>
   stop.deletedAt
     ? withoutStopIn(trip, stop.id)
-    : placeStop(withLinked(trip, op), { ...heartsKept(trip, stop), ...stop }, stop.orderIndex);
+    : placeStop(withLinked(trip, op), { ...heartsKept(trip, stop), ...stop }, positionOf(trip, stop));
 
 /** Adds those of an edit's ideas that the trip does not have. `made(fields, i)` gives each. */
 function withNewIdeas(trip, op, made) {
