@@ -48,7 +48,7 @@ export default {
   },
   roles: { owner: 'Propietario', editor: 'Editor', viewer: 'Lector' },
   gluten: {
-    dedicated: 'Figura como cocina solo sin gluten',
+    dedicated: 'Figura como solo sin gluten',
     gf_menu: 'Figura con carta sin gluten',
     options: 'Figura con opciones sin gluten',
     unknown: 'No figura como sin gluten',
@@ -67,7 +67,7 @@ export default {
     search: 'Buscar lugares y direcciones',
     none: 'Sin resultados. Puede que no tengamos las calles de esta zona. Pega el enlace del lugar desde tu app de mapas o pon un marcador.',
     noneNearby: 'Nada coincide cerca, así que todos estos quedan lejos. También puedes poner un marcador.',
-    dropPin: 'Poner un marcador',
+    dropPin: 'Poner marcador',
     tapMap: 'Toca el mapa donde está.',
     pinMap: 'Mapa para poner un marcador',
     useCentre: 'Marcar el centro',

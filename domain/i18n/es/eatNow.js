@@ -23,9 +23,9 @@ export default {
   },
   status: {
     open: 'Figura abierto las 24 horas',
-    openUntil: 'Figura abierto, cierre: {{time}}',
-    closesSoon: 'Cierra pronto: {{time}}',
-    opensAt: 'Cerrado ahora. Abre: {{time}}',
+    openUntil: 'Figura abierto hasta {{time}}',
+    closesSoon: 'Cierra pronto ({{time}})',
+    opensAt: 'Cerrado ahora. Apertura: {{time}}',
     closed: 'Figura cerrado ahora',
   },
   directions: 'Cómo llegar',
@@ -40,7 +40,7 @@ export default {
   },
   added: 'Se añadió {{name}}',
   isPlanned: 'En el plan de hoy',
-  fromYouDistance: 'A {{distance}} de ti',
+  fromYouDistance: 'a {{distance}} de ti',
   openNow: 'Abierto ahora',
   search: {
     label: 'Buscar una ciudad, un lugar o un plato',

@@ -29,7 +29,7 @@ export default {
   suggestionsNear: 'Cerca de tus planes',
   detour: 'Desvío de {{distance}}',
   noDetour: 'De camino',
-  away: 'A {{distance}}',
+  away: 'a {{distance}}',
   alsoOnDay: 'Ya está en el día {{number}}',
   add: 'Añadir',
   addPlace: 'Añadir {{name}}',

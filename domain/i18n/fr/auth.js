@@ -1,5 +1,5 @@
 export default {
-  pitch: 'Organisez chaque journée autour des lieux où manger.',
+  pitch: 'Vos journées, pensées autour des repas.',
   name: 'Votre nom',
   nameHint: 'Visible seulement par les membres de vos voyages.',
   email: 'E-mail',

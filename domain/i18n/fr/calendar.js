@@ -42,7 +42,7 @@ export default {
     own: 'Mon fuseau ({{city}})',
     needed: 'Choisissez d’abord un fuseau',
   },
-  planned: 'Modifié dans votre calendrier. Votre voyage indique « {{title}} », {{when}}.',
+  planned: 'Modifié dans votre calendrier. Votre voyage indique « {{title}} » ({{when}}).',
   found_one: '{{count}} événement',
   found_other: '{{count}} événements',
   selectAll: 'Tout cocher',

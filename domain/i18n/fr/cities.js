@@ -27,7 +27,7 @@ export default {
     only: 'Ce jour seulement',
     onlyDetail: 'Une excursion. Le lendemain se passe de nouveau à {{name}}.',
     holds_one: 'Cela modifie {{count}} jour.',
-    holds_other: 'Cela modifie {{count}} jours, jusqu’au {{date}}.',
+    holds_other: 'Jusqu’au {{date}}, cela modifie {{count}} jours.',
     stopsStay:
       'Les étapes ne bougent pas. Les suggestions, les heures des repas et la carte cœliaque suivent la ville.',
     gone: 'Ce jour ne fait plus partie du voyage.',

@@ -52,7 +52,7 @@ export default {
   },
   roles: { owner: 'Propriétaire', editor: 'Éditeur', viewer: 'Lecteur' },
   gluten: {
-    dedicated: 'Indiqué : cuisine dédiée sans gluten',
+    dedicated: 'Indiqué : dédié sans gluten',
     gf_menu: 'Indiqué : menu sans gluten',
     options: 'Indiqué : options sans gluten',
     unknown: 'Aucune mention sans gluten',

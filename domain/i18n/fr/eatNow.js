@@ -41,7 +41,7 @@ export default {
   },
   added: 'Ajouté : {{name}}',
   isPlanned: 'Au programme du jour',
-  fromYouDistance: 'À {{distance}} de vous',
+  fromYouDistance: 'à {{distance}} de vous',
   openNow: 'Ouvert',
   search: {
     label: 'Chercher une ville, un lieu ou un plat',

@@ -56,7 +56,7 @@ export default {
     hint: 'Indiquez l’heure locale du lieu. L’événement est aussitôt public, sans votre nom.',
     changeHint: 'Indiquez l’heure locale du lieu. Un nouvel horaire ou lieu apparaît dans les alertes et les voyages.',
     duplicateTitle: 'Est-il déjà publié ?',
-    duplicateMessage: '« {{title}} » a lieu à proximité : {{when}}.',
+    duplicateMessage: '« {{title}} » a lieu à proximité ({{when}}).',
     postAnyway: 'Publier quand même',
   },
 };

@@ -19,7 +19,7 @@ export default {
   nearest_one: '{{count}} plus proche',
   nearest_other: 'Les {{count}} plus proches',
   moreOnMap: 'Il y en a d’autres. Déplacez la carte et choisissez « Chercher ici », ou affinez les filtres.',
-  addToTrip: 'Ajouter au voyage',
+  addToTrip: 'Planifier',
   takenDown: { hidden: 'Masqué pour examen', removed: 'Retiré' },
   sections: {
     places: 'Lieux',

@@ -17,7 +17,7 @@ export default {
     off: 'Ça m’intéresse',
     on: 'Ça vous intéresse',
     open: 'Événements qui vous intéressent',
-    remindsOn: 'Ce téléphone vous le rappellera le {{date}}.',
+    remindsOn: 'Le {{date}}, ce téléphone vous le rappellera.',
     remindsIfOpen: 'Ce navigateur vous le rappellera le {{date}}, si l’appli est alors ouverte.',
     inBrowser:
       'Un navigateur ne fait de rappel que si l’appli est ouverte. L’appli mobile le fait aussi quand elle est fermée.',

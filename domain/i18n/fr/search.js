@@ -3,7 +3,7 @@ export default {
   pasteHint: 'Vous pouvez coller un lien de carte, un plus code ou des coordonnées.',
   eat: 'Manger',
   see: 'Voir',
-  saved: 'Enregistrés',
+  saved: 'Mes lieux',
   asWritten: {
     title: 'Garder tel quel',
     noPosition:

@@ -59,7 +59,7 @@ export default {
       separatePrep: 'Votre repas a-t-il été préparé à part ?',
       staffKnew: 'Le personnel a-t-il compris ?',
     },
-    answers: { yes: 'Oui', no: 'Non', unsure: 'Aucune idée' },
+    answers: { yes: 'Oui', no: 'Non', unsure: 'Je ne sais pas' },
     comment: 'Commentaire (facultatif)',
     commentHint: 'Évitez les noms et tout ce qui permet de vous reconnaître.',
     date: 'Date de la visite',
