@@ -5,7 +5,9 @@ import { findProgram } from './scripts/shell.js';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
-  workers: 2,
+  workers: '100%',
+  // Plain JavaScript needs no compiling. Only the tests go through it, for the places of their failures.
+  build: { external: ['**/backend/**', '**/domain/**', '**/scripts/**'] },
   timeout: 90_000,
   expect: { timeout: 12_000 },
   forbidOnly: Boolean(process.env.CI),

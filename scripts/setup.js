@@ -23,12 +23,14 @@ export async function installPackages() {
 export const CHROMIUM = {
   names: [
     process.env.CHROMIUM_PATH,
+    // The same engine without a browser's windows, so each test starts sooner.
+    'chromium-headless-shell',
     'chromium',
     'chromium-browser',
     'google-chrome',
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
   ].filter(Boolean),
-  debian: 'chromium',
+  debian: 'chromium-headless-shell',
   brew: '--cask google-chrome',
   without: 'Browser tests are skipped',
 };

@@ -43,6 +43,17 @@ export const signedInStorage = (origin, { token, user }) => ({
   ],
 });
 
+/** Runs in the page. The service worker downloads the whole build, so it waits for a test to call `appKeptOffline`. */
+function holdServiceWorker() {
+  if (!window.ServiceWorkerContainer) return;
+  const { register } = ServiceWorkerContainer.prototype;
+  const released = new Promise((resolve) => (window.releaseServiceWorker = resolve));
+  ServiceWorkerContainer.prototype.register = async function (...args) {
+    if (!(await this.getRegistration())) await released;
+    return register.apply(this, args);
+  };
+}
+
 export const test = base.extend({
   /** The real server in its own process, shared by one worker's tests. */
   server: [
@@ -74,6 +85,7 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context);
+      await context.addInitScript(holdServiceWorker);
       context.on(
         'request',
         (request) =>
@@ -92,4 +104,8 @@ export const test = base.extend({
 });
 
 /** Waits until the service worker holds the whole build, so that the next page load needs no network. */
-export const appKeptOffline = (page) => page.evaluate(() => navigator.serviceWorker.ready.then(() => null));
+export const appKeptOffline = (page) =>
+  page.evaluate(async () => {
+    window.releaseServiceWorker?.();
+    await navigator.serviceWorker.ready;
+  });
