@@ -1,19 +1,23 @@
 // `npm test` runs every suite; `npm test -- lint app` runs only those named.
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { build } from './buildSteps.js';
 import { CHROMIUM, ensureProgram, FFMPEG, installPackages } from './setup.js';
 import { run, runExpo, runTool } from './shell.js';
 
+// Left to themselves, Node and jest keep one core free.
+const CORES = availableParallelism();
+
 function testArgs(folder) {
   const files = readdirSync(folder).filter((name) => name.endsWith('.test.js'));
-  return ['--test', '--test-reporter=spec', ...files.map((name) => `${folder}/${name}`)];
+  return ['--test', '--test-reporter=spec', `--test-concurrency=${CORES}`, ...files.map((name) => `${folder}/${name}`)];
 }
 
 const nodeTests = (folder, env) => run(process.execPath, testArgs(folder), { env });
 
 const SUITES = {
   lint() {
-    runTool('eslint', 'eslint', ['.', '--max-warnings', '0']);
+    runTool('eslint', 'eslint', ['.', '--max-warnings', '0', '--concurrency', 'auto']);
     runTool('prettier', 'prettier', ['--check', '--log-level', 'warn', '.']);
   },
   domain: () => nodeTests('domain/test'),
@@ -22,7 +26,7 @@ const SUITES = {
     if (process.env.TEST_DATABASE_URL) nodeTests('backend/test');
     else console.log('Set TEST_DATABASE_URL to run the API tests on PostgreSQL too. .ci/run does.');
   },
-  app: () => runTool('jest', 'jest', [], { cwd: 'mobile' }),
+  app: () => runTool('jest', 'jest', [`--maxWorkers=${CORES}`], { cwd: 'mobile' }),
   browser() {
     if (ensureProgram(CHROMIUM))
       runTool('@playwright/test', 'playwright', ['test'], { env: { TEST_DATABASE_URL: '' } });
@@ -68,5 +72,7 @@ ensureProgram(FFMPEG);
 await build();
 for (const name of chosen) {
   console.log(`\n── ${name} ──`);
+  const started = Date.now();
   ALL[name]();
+  console.log(`── ${name} took ${Math.round((Date.now() - started) / 1000)} s ──`);
 }
