@@ -165,6 +165,25 @@ test('a calendar address is each account’s own, and opens nothing of a trip wh
   }
 });
 
+test('the preview image is the same for every caller while the trip is published, and opens for none after', async (t) => {
+  const api = await startApi(t);
+  const callers = {};
+  for (const name of ['outsider', 'removed', 'viewer', 'editor', 'owner'])
+    callers[name] = await api.user(name, { plus: true });
+  const { trips } = await furnishedTrip(api, callers);
+  const { url } = await callers.owner.post(`/trips/${trips.id}/publish`);
+  const senders = [{}, ...Object.values(callers).map(({ token }) => ({ Authorization: `Bearer ${token}` }))];
+  async function distinctAnswers(link) {
+    const replies = await Promise.all(senders.map((headers) => fetch(`${link}/preview.png`, { headers })));
+    const bodies = await Promise.all(replies.map((reply) => reply.text()));
+    return [[...new Set(replies.map(({ status }) => status))], new Set(bodies).size];
+  }
+  assert.deepEqual(await distinctAnswers(url), [[200], 1]);
+  assert.deepEqual(await distinctAnswers(`${api.url}/community/${trips.id}`), [[404], 1], 'the private trip’s id');
+  await callers.owner.delete(`/trips/${trips.id}/publish`);
+  assert.deepEqual(await distinctAnswers(url), [[404], 1]);
+});
+
 test('a guest link opens its own view and nothing else, and only the owner is given it', async (t) => {
   const api = await startApi(t);
   const callers = {};
