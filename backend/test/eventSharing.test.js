@@ -107,3 +107,14 @@ test('a calendar address is in no log and no table, and stops working when it en
     });
   assert.ok(lines.some(([{ route }]) => route === '/event-feed/:token/events.ics'));
 });
+
+test('a calendar that is slow to write cannot be asked for again and again', async (t) => {
+  const api = await startApi(t, { env: { RATE_LIMITS: 'on' } });
+  let [busyMs, stepMs] = [0, 0];
+  api.server.busyMs = () => (busyMs += stepMs);
+  const { url } = await (await followerOf(api)).post('/me/event-feed');
+  stepMs = 160;
+  const statuses = [];
+  for (let i = 0; i < 4; i += 1) statuses.push((await fetch(url)).status);
+  assert.deepEqual([statuses[0], statuses.at(-1)], [200, 429]);
+});
