@@ -12,7 +12,7 @@ The app needs Expo Go for SDK 57, which the stores may not have.
   Android: install it from https://expo.dev/go
   iPhone:  install it from https://sign.expo.dev, and sign in to one Expo account
            both in Expo Go and here, with \`npx expo login\`
-Put the phone on this computer's Wi-Fi, then scan the QR code. docs/devices.md has the rest.
+Put the phone on this computer's Wi-Fi, then scan the QR code. docs/operator/phones.md has the rest.
 `);
 
 const children = phonePrograms({ port: process.env.PORT ?? '4000', serveArgs: process.argv.slice(2) }).map(

@@ -1,5 +1,5 @@
 // "Draft my days": proposes sights, lunches and dinners around what a trip already has. The same input always gives
-// the same draft. docs/drafts.md describes the rule.
+// the same draft. docs/contributor/drafts.md describes the rule.
 import { LIMITS } from '../limits.js';
 import { checkMeals } from '../meals/meals.js';
 import { pick } from '../trips/merging.js';

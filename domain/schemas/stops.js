@@ -108,7 +108,7 @@ const seen = z.looseObject(
   { error: 'Give seen as an object of the values that the edit started from.' },
 );
 
-/** Spread into an edit of a stop, day or trip note. docs/sharing.md explains each field. */
+/** Spread into an edit of a stop, day or trip note. docs/contributor/sync.md explains each field. */
 export const editBasis = { ...editStamp, seen: seen.optional(), merge: flag.optional() };
 
 export const removalBasis = z.object({ seen: seen.optional() });

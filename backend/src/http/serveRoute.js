@@ -20,7 +20,10 @@ const ID_PARAMS = ['id', 'placeId'];
 const withoutBlanks = (query) =>
   Object.fromEntries(Object.entries(query).filter(([name, value]) => value !== '' || name === 'q'));
 
-/** Declares a route, as in `get('/trips', trips.list, { summary, query })`. docs/architecture.md lists the options. */
+/**
+ * Declares a route, as in `get('/trips', trips.list, { summary, query })`.
+ * docs/contributor/architecture.md lists the options.
+ */
 const declare = (method) => (path, handler, options) => ({ method, path, handler, ...options });
 
 export const get = declare('get');

@@ -31,7 +31,7 @@ const ANSWERS = {
 /** The answer to one of the page's requests for map data. With null, the page draws what it can and asks again later. */
 const answerPage = (request) => ANSWERS[request.type](request).catch(() => null);
 
-/** The map. docs/maps.md lists its props. */
+/** The map. docs/contributor/maps.md lists its props. */
 export function MapView({
   pins = [],
   lines = [],
