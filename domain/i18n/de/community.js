@@ -88,7 +88,7 @@ export default {
     goneTitle: 'Diese Reise ist nicht verfügbar',
     gone: 'Vielleicht wurde sie zurückgezogen, oder der Link ist unvollständig.',
     browse: 'Community-Reisen ansehen',
-    itinerary: 'Reiseplan',
+    itinerary: 'Plan',
     map: 'Karte',
     noPins: 'Nichts für die Karte',
     nothingToMap: 'Keiner dieser Stopps hat einen öffentlichen Standort.',

@@ -48,7 +48,7 @@ export default {
   openNow: 'Jetzt geöffnet',
   search: {
     label: 'Stadt, Ort oder Essen suchen',
-    placeholder: 'Stadt, Ort oder Essen',
+    placeholder: 'Stadt, Ort, Essen',
     forText: 'Orte zu „{{text}}“',
     kind: 'Art des Essens',
     clear: 'Suche nach „{{text}}“ leeren',

@@ -18,7 +18,7 @@ export default {
   emptyMap: 'Hier ist nichts gelistet. Verschiebe die Karte oder ändere die Filter.',
   nearest: 'Die {{count}} nächsten',
   moreOnMap: 'Es gibt mehr. Verschiebe die Karte und wähle „Hier suchen“, oder filtere genauer.',
-  addToTrip: 'Zur Reise hinzufügen',
+  addToTrip: 'Einplanen',
   takenDown: { hidden: 'Zur Prüfung ausgeblendet', removed: 'Entfernt' },
   sections: { places: 'Orte', unconfirmed: 'Von einer Person eingetragen', truckStops: 'Foodtrucks', events: 'Events' },
   more: {

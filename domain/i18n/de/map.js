@@ -14,7 +14,7 @@ export default {
   fit: 'Karte zentrieren',
   cluster: '# Pins hier. Vergrößern',
   credit: '© OpenStreetMap-Mitwirkende · GeoNames',
-  noStreets: 'Keine Straßenkarte für diese Gegend',
+  noStreets: 'Hier keine Straßenkarte',
   streetsUnreachable: 'Hier keine Straßenkarte gespeichert',
   offline: {
     checking: 'Offline-Karte wird geprüft',

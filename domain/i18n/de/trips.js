@@ -72,7 +72,7 @@ export default {
     title: 'Du kannst diese Reise nur ansehen',
     message: 'Bitte die Reiseleitung, dich zum Bearbeiter zu machen.',
   },
-  detail: { itinerary: 'Reiseplan', map: 'Karte' },
+  detail: { itinerary: 'Plan', map: 'Karte' },
   map: { onDay: 'Tag {{number}} · {{title}}', label: 'Karte der Stopps dieser Reise' },
   menu: {
     title: 'Reisemenü',

@@ -1,6 +1,6 @@
 export default {
   title: 'Avvisi',
-  kicker: 'Novità senza glutine',
+  kicker: 'Senza glutine',
   today: 'Oggi',
   yesterday: 'Ieri',
   unread: 'Nuovo',
@@ -14,7 +14,7 @@ export default {
   emptyHome: 'Con la zona di casa ti avvisiamo anche di food truck e nuovi luoghi.',
   kinds: { event: 'Evento', food_truck: 'Food truck', new_spot: 'Nuovo luogo' },
   reasons: {
-    wishlist: 'Segui {{city}}',
+    wishlist: 'Segui già {{city}}',
     trip: 'Il tuo viaggio a {{city}}',
     home: 'Nella tua zona',
     nearby: 'Vicino a dov’eri',

@@ -51,7 +51,7 @@ export default {
   },
   roles: { owner: 'Organizzatore', editor: 'Collaboratore', viewer: 'Lettore' },
   gluten: {
-    dedicated: 'Indicato come cucina solo senza glutine',
+    dedicated: 'Indicato come solo senza glutine',
     gf_menu: 'Indicato con menù senza glutine',
     options: 'Indicato con opzioni senza glutine',
     unknown: 'Nessuna indicazione sul glutine',

@@ -88,7 +88,7 @@ export default {
     goneTitle: 'Questo viaggio non è disponibile',
     gone: 'Forse è stato ritirato, o il link è incompleto.',
     browse: 'Sfoglia i viaggi',
-    itinerary: 'Itinerario',
+    itinerary: 'Tappe',
     map: 'Mappa',
     noPins: 'Niente da mostrare',
     nothingToMap: 'Nessuna di queste tappe ha una posizione pubblica.',

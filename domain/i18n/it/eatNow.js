@@ -47,7 +47,7 @@ export default {
   openNow: 'Aperto ora',
   search: {
     label: 'Cerca città, luogo o cibo',
-    placeholder: 'Città, luogo o cibo',
+    placeholder: 'Città, luogo, cibo',
     forText: 'Luoghi per «{{text}}»',
     kind: 'Tipo di cucina',
     clear: 'Cancella la ricerca di «{{text}}»',

@@ -18,7 +18,7 @@ export default {
   emptyMap: 'Qui non risulta nulla. Sposta la mappa o cambia i filtri.',
   nearest: 'I {{count}} più vicini',
   moreOnMap: 'Ce ne sono altri. Sposta la mappa e scegli «Cerca in quest’area», o restringi i filtri.',
-  addToTrip: 'Aggiungi al viaggio',
+  addToTrip: 'Aggiungi',
   takenDown: { hidden: 'Nascosto, in revisione', removed: 'Rimosso' },
   sections: {
     places: 'Luoghi',
@@ -52,7 +52,7 @@ export default {
     all: 'Tutti',
     level: 'Livello senza glutine',
     anyLevel: 'Ogni livello',
-    dedicated: 'Solo senza glutine',
+    dedicated: 'Cucine solo senza glutine',
     gf_menu: 'Almeno un menù senza glutine',
     options: 'Almeno opzioni senza glutine',
     dates: 'Date',

@@ -14,7 +14,7 @@ export default {
   fit: 'Ricentra la mappa',
   cluster: '# pin qui. Ingrandisci',
   credit: '© contributori di OpenStreetMap · GeoNames',
-  noStreets: 'Nessuna mappa stradale per questa zona',
+  noStreets: 'Niente mappa stradale qui',
   streetsUnreachable: 'Nessuna mappa stradale salvata qui',
   offline: {
     checking: 'Controllo della mappa offline',

@@ -8,7 +8,7 @@ export default {
   straight: '{{distance}} in linea d’aria',
   unavailable: '{{distance}} in linea d’aria · percorso non disponibile',
   total: { drive: '{{time}} in auto', walk: '{{time}} a piedi', atLeast: 'almeno {{times}}' },
-  mode: { title: 'Come ti sposti', drive: 'Per lo più in auto', walk: 'Per lo più a piedi' },
+  mode: { title: 'Come ti sposti', drive: 'In auto', walk: 'A piedi' },
   directions: {
     title: 'Percorso',
     ofDay: 'Percorso, {{day}}',

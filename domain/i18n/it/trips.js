@@ -69,7 +69,7 @@ export default {
     back: 'Torna ai viaggi',
   },
   viewer: { title: 'Puoi solo vedere questo viaggio', message: 'Chiedi all’organizzatore di renderti collaboratore.' },
-  detail: { itinerary: 'Itinerario', map: 'Mappa' },
+  detail: { itinerary: 'Tappe', map: 'Mappa' },
   map: { onDay: 'Giorno {{number}} · {{title}}', label: 'Mappa delle tappe del viaggio' },
   menu: {
     title: 'Menu del viaggio',
