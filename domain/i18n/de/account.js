@@ -11,7 +11,7 @@ export default {
     ChangeEmail: 'E-Mail ändern',
     RecoveryCode: 'Notfallcode',
     Devices: 'Angemeldete Geräte',
-    DownloadData: 'Meine Daten laden',
+    DownloadData: 'Daten herunterladen',
     Credits: 'Datenquellen',
     DeleteAccount: 'Konto löschen',
   },

@@ -1,5 +1,5 @@
 export default {
-  pitch: 'Plane jeden Tag danach, wo du essen kannst.',
+  pitch: 'Plane deine Tage rund ums glutenfreie Essen.',
   name: 'Dein Name',
   nameHint: 'Nur für Mitreisende sichtbar.',
   email: 'E-Mail',

@@ -41,7 +41,7 @@ export default {
     own: 'Meine Zeitzone ({{city}})',
     needed: 'Wähle zuerst eine Zeitzone',
   },
-  planned: 'In deinem Kalender geändert. In deiner Reise steht „{{title}}“ am {{when}}.',
+  planned: 'In deinem Kalender geändert. In deiner Reise steht „{{title}}“ ({{when}}).',
   found_one: '1 Termin',
   found_other: '{{count}} Termine',
   selectAll: 'Alle wählen',

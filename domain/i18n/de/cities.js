@@ -26,7 +26,7 @@ export default {
     only: 'Nur dieser Tag',
     onlyDetail: 'Ein Tagesausflug. Am nächsten Tag bist du wieder in {{name}}.',
     holds_one: 'Das ändert 1 Tag.',
-    holds_other: 'Das ändert {{count}} Tage, bis {{date}}.',
+    holds_other: 'Das ändert {{count}} Tage (bis {{date}}).',
     stopsStay: 'Stopps bleiben, wo sie sind. Vorschläge, Essenszeiten und Zöliakie-Karte richten sich nach der Stadt.',
     gone: 'Dieser Tag gehört nicht mehr zur Reise.',
   },

@@ -56,7 +56,7 @@ export default {
     hint: 'Gib die Zeiten in Ortszeit an. Das Event ist sofort öffentlich, ohne deinen Namen.',
     changeHint: 'Gib die Zeiten in Ortszeit an. Eine neue Zeit oder ein neuer Ort erscheint in Hinweisen und Reisen.',
     duplicateTitle: 'Ist es schon eingetragen?',
-    duplicateMessage: '„{{title}}“ findet in der Nähe statt: {{when}}.',
+    duplicateMessage: '„{{title}}“ findet in der Nähe statt ({{when}}).',
     postAnyway: 'Trotzdem eintragen',
   },
 };

@@ -17,7 +17,7 @@ export default {
     off: 'Interessiert mich',
     on: 'Du bist interessiert',
     open: 'Events, die dich interessieren',
-    remindsOn: 'Dieses Handy erinnert dich am {{date}}.',
+    remindsOn: 'Dieses Handy erinnert dich am {{date}} daran.',
     remindsIfOpen: 'Dieser Browser erinnert dich am {{date}}, wenn die App dann offen ist.',
     inBrowser: 'Ein Browser kann dich nur erinnern, solange die App offen ist. Die Handy-App tut es auch geschlossen.',
     emptyTitle: 'Noch keine Events gemerkt',

@@ -1,5 +1,5 @@
 export default {
-  open: 'Liste importieren',
+  open: 'Importieren',
   title: 'Liste importieren',
   paste: {
     label: 'Namen, Adressen oder Links einfügen',
@@ -37,7 +37,7 @@ export default {
     noPin: 'Ohne Pin behalten',
     startAgain: 'Andere Liste importieren',
   },
-  add_zero: 'Keine Ideen gewählt',
+  add_zero: 'Keine neuen Ideen',
   add_one: '1 Idee hinzufügen',
   add_other: '{{count}} Ideen hinzufügen',
   added_one: '1 Idee hinzugefügt',

@@ -85,7 +85,7 @@ export default {
     hide: 'Ausblenden',
     keepHidden: 'Verborgen lassen',
     restore: 'Einblenden',
-    keep: 'Sichtbar lassen',
+    keep: 'Belassen',
     done: {
       hide: 'Für alle ausgeblendet.',
       restore: 'Für alle sichtbar. Die Meldungen sind abgewiesen.',

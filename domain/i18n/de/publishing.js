@@ -18,7 +18,7 @@ export default {
     hidden: 'Deine Berichte erscheinen nicht mehr in der veröffentlichten Reise.',
   },
   submit: 'Reise veröffentlichen',
-  update: 'Veröffentlichung aktualisieren',
+  update: 'Aktualisieren',
   upgrade: 'Mit Plus veröffentlichen',
   upToDate: 'Die veröffentlichte Reise ist aktuell.',
   changed: 'Du hast unveröffentlichte Änderungen.',

@@ -2,7 +2,7 @@ export default {
   clear: 'Suche leeren',
   pasteHint: 'Du kannst einen Kartenlink, einen Plus Code oder Koordinaten einfügen.',
   eat: 'Essen',
-  see: 'Ansehen',
+  see: 'Sehen',
   saved: 'Gemerkt',
   asWritten: {
     title: 'So übernehmen',

@@ -6,7 +6,7 @@ export default {
   units: { title: 'Entfernungen', system: 'Automatisch', kilometres: 'Kilometer', miles: 'Meilen' },
   time: { drive: '{{time}} Fahrt', walk: '{{time}} zu Fuß' },
   straight: '{{distance}} Luftlinie',
-  unavailable: '{{distance}} Luftlinie · keine Route verfügbar',
+  unavailable: '{{distance}} Luftlinie · keine Route',
   total: { drive: '{{time}} Fahrt', walk: '{{time}} zu Fuß', atLeast: 'mindestens {{times}}' },
   mode: { title: 'Fortbewegung', drive: 'Meist mit Auto', walk: 'Meist zu Fuß' },
   directions: {

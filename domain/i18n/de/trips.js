@@ -146,7 +146,7 @@ export default {
     remove: '{{title}} von diesem Tag entfernen',
     added: '{{title}} zu Tag {{number}} hinzugefügt',
     addDetails: 'Uhrzeit',
-    write: 'Selbst eingeben',
+    write: 'Von Hand',
     near: 'Nahe {{name}}',
     kept: 'Offline · mit dieser Reise gespeicherte Orte',
     lodging: 'Deine Unterkunft',

@@ -8,7 +8,7 @@ export default {
       'Raccogli i luoghi in cui potresti andare e scegli i giorni più tardi. Tutti nel viaggio possono mettere un cuore.',
     viewer: 'Qui compariranno i luoghi ancora senza giorno, a cui puoi mettere un cuore.',
   },
-  add: 'Aggiungi idee',
+  add: 'Nuove idee',
   addTo: 'Aggiungi alle idee',
   addToTrip: 'Aggiungi alle idee di {{title}}',
   decideLater: 'Scegli il giorno più tardi',

@@ -1,5 +1,5 @@
 export default {
-  open: 'Importa un elenco',
+  open: 'Importa elenco',
   title: 'Importa un elenco',
   paste: {
     label: 'Incolla nomi, indirizzi o link',
