@@ -21,20 +21,25 @@ export function createControls(map, { onFit }) {
   const scale = L.control.scale({ imperial: false, maxWidth: 64 }).addTo(map);
   byId('footer').prepend(scale.getContainer());
 
+  function showNotice() {
+    const notice = { none: text.noStreets, unreachable: text.streetsUnreachable }[document.body.dataset.detail] ?? '';
+    if (byId('notice').textContent !== notice) byId('notice').textContent = notice;
+  }
+
   return {
     show(state) {
       ({ text } = state);
       for (const name of Object.keys(actions)) byId(name).setAttribute('aria-label', text[name]);
       byId('credit').textContent = text.credit;
+      showNotice();
       byId('map').setAttribute('aria-label', text.map);
       document.title = text.map;
       document.documentElement.lang = state.language;
       Object.assign(byId('overlay').style, { top: `${state.insets.top}px`, bottom: `${state.insets.bottom}px` });
     },
     showDetail(detail) {
-      const notice = { none: text.noStreets, unreachable: text.streetsUnreachable }[detail] ?? '';
-      if (byId('notice').textContent !== notice) byId('notice').textContent = notice;
       document.body.dataset.detail = detail;
+      showNotice();
     },
   };
 }
