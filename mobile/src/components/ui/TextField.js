@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Platform, TextInput, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { MAX_TEXT_SCALE, radius, space, TARGET, themedStyles, useTheme } from '../../theme';
 import { Eye, EyeOff, X } from '../../theme/icons';
@@ -27,6 +27,19 @@ export const Labelled = ({ label, error, hint, style, children }) => (
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 
 /**
+ * Props that focus an input when it appears. React Native Web puts the caret back just after mounting, so on a slow
+ * phone "Rome" typed at once became "omeR". There, the focus waits until that is done.
+ */
+function useAutoFocus(autoFocus) {
+  const ref = useRef(null);
+  const [focusesLater] = useState(autoFocus && Platform.OS === 'web');
+  useEffect(() => {
+    if (focusesLater) ref.current.focus();
+  }, [focusesLater]);
+  return focusesLater ? { ref } : { autoFocus };
+}
+
+/**
  * `onChange` gets the text. With `hideLabel`, the label is read out and shown as the placeholder.
  * A `clearable` search has a button that empties it, since a pasted link is slow to delete by hand.
  */
@@ -40,6 +53,7 @@ export function TextField({
   onChange,
   multiline,
   secureTextEntry,
+  autoFocus,
   style,
   ...rest
 }) {
@@ -47,6 +61,7 @@ export function TextField({
   const styles = useFieldStyles();
   const { colors } = useTheme();
   const [isRevealed, setRevealed] = useState(false);
+  const focus = useAutoFocus(autoFocus);
   const canClear = clearable && Boolean(rest.value);
   return (
     <Labelled label={hideLabel ? null : label} error={error} hint={hint} style={style}>
@@ -60,6 +75,7 @@ export function TextField({
           multiline={multiline}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...(secureTextEntry && AS_TYPED)}
+          {...focus}
           onChangeText={onChange}
           style={[
             styles.box,
