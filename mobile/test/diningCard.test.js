@@ -22,8 +22,11 @@ jest.mock('expo-media-library/legacy', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
+  Directory: function () {
+    return { name: 'cache', create() {} };
+  },
   File: function (folder, name) {
-    const uri = `${folder}/${name}`;
+    const uri = `${folder.name}/${name}`;
     return { uri, create() {}, write: (content) => (mockWritten[uri] = content) };
   },
 }));

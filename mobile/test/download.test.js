@@ -7,11 +7,14 @@ const mockDisk = new Set();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
+  Directory: function () {
+    return { name: 'cache', create() {} };
+  },
   File: class {
     static downloadFileAsync = jest.fn();
 
     constructor(folder, name) {
-      this.uri = `${folder}/${name}`;
+      this.uri = `${folder.name}/${name}`;
     }
 
     get exists() {

@@ -1,7 +1,7 @@
 // Runs as iOS and as Android, each as a release build and as Expo Go. The stand-ins must load first.
 import { resetPhone } from './support/phone';
 import Constants from 'expo-constants';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { sendAs } from '../src/api/client';
 import { captureImage } from '../src/services/captureImage';
@@ -13,9 +13,12 @@ import { syncReminders } from '../src/services/reminders';
 import { saveImage } from '../src/services/saveImage';
 import { shareFile } from '../src/services/share';
 import { storage } from '../src/services/storage';
+import { restoreSession } from '../src/store/account';
 import { serverClock } from '../src/store/connection';
+import { useSession } from '../src/store/session';
 
 jest.mock('../src/api/client', () => ({ sendAs: jest.fn() }));
+jest.mock('expo-secure-store');
 jest.mock('../src/services/newId', () => ({ newId: () => 'random-id' }));
 
 const SESSION = { token: 'token', userId: 'user' };
@@ -105,6 +108,18 @@ describe.each([
       ['captured-view.png', 'pixels'],
     ]);
     expect(phone.library).toEqual(['pixels', 'pixels']);
+  });
+
+  test('a recovery code that was saved as a file leaves the phone at the next start, or with the session', async () => {
+    const namesIn = (folder) => folder.list().flatMap((entry) => (entry.list ? namesIn(entry) : entry.name));
+    const signOut = () => useSession.setState({ token: null });
+    for (const forget of [restoreSession, signOut]) {
+      useSession.setState({ token: 'token' });
+      await shareFile({ name: 'code.txt', mimeType: 'text/plain', text: 'ABCD-EFGH' });
+      expect(namesIn(Paths.cache)).toContain('code.txt');
+      await forget();
+      expect(namesIn(Paths.cache)).not.toContain('code.txt');
+    }
   });
 });
 

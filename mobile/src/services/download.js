@@ -1,9 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { outgoingFile } from './outgoingFiles';
 
 /** Downloads straight to disk, so that the file's size does not matter, and opens the share sheet for it. */
 export async function downloadFile({ url, name, mimeType }) {
-  const file = new File(Paths.cache, name);
+  const file = outgoingFile(name);
   try {
     await File.downloadFileAsync(url, file, { idempotent: true });
   } catch (error) {

@@ -1,11 +1,12 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import { safeFileName } from '../../../domain/text.js';
+import { outgoingFile } from './outgoingFiles';
 
 /** Opens the share sheet for `text`, `bytes` or the file at `uri`, under this file name. On the web it downloads. */
 export async function shareFile({ name, mimeType, text, bytes, uri }) {
-  const file = new File(Paths.cache, safeFileName(name));
+  const file = outgoingFile(safeFileName(name));
   if (file.exists) file.delete();
   if (uri) {
     await new File(uri).copy(file);

@@ -1,5 +1,6 @@
 import { sendAs } from '../api/client';
 import { queryClient } from '../api/queryClient';
+import { removeOutgoingFiles } from '../services/removeOutgoingFiles';
 import { readToken, writeToken } from '../services/secureToken';
 import { storage } from '../services/storage';
 import { closeSync, openSync } from '../sync';
@@ -8,7 +9,9 @@ import { accountKey, expireSession, USER_KEY, useSession } from './session';
 // Nothing of one account's outlives its session in memory.
 useSession.subscribe((session, before) => {
   if (before.user && session.user?.id !== before.user.id) queryClient.clear();
-  if (before.token && !session.token) closeSync();
+  if (!before.token || session.token) return;
+  closeSync();
+  removeOutgoingFiles().catch(console.warn);
 });
 
 async function enter({ token, user }) {
@@ -18,6 +21,7 @@ async function enter({ token, user }) {
 
 /** Needs no connection: only a real 401 ends a session. */
 export async function restoreSession() {
+  removeOutgoingFiles().catch(console.warn);
   try {
     const [token, user] = await Promise.all([readToken(), storage.getItem(USER_KEY)]);
     if (token && user) await enter({ token, user: JSON.parse(user) });

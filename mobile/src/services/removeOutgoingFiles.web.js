@@ -1,0 +1,2 @@
+/** A browser's downloads leave no copy with the app. */
+export async function removeOutgoingFiles() {}
