@@ -117,3 +117,18 @@ test('an American browser gets 12 hours, and weeks that start on Sunday', async 
   await button(page, 'New trip').click();
   await expect(button(page, /^\w+day, \d+ \w+ \d{4}$/).first()).toHaveAccessibleName(/^Sunday/);
 });
+
+test('a first start that loses its signal shows no keys, and finds its language when it can', async ({ phone }) => {
+  const page = await phone(null, '/sign-in', { locale: 'de-DE' });
+  let missing = /words-(de|en)-/;
+  await page.route(/words-/, (route) => (missing?.test(route.request().url()) ? route.abort() : route.continue()));
+  const englishRefused = page.waitForEvent('requestfailed', (request) => /words-en-/.test(request.url()));
+  await page.reload();
+  await englishRefused;
+  await page.waitForEvent('requestfailed', (request) => /words-de-/.test(request.url()));
+  await expect(page.locator('body')).not.toContainText('auth.');
+  missing = /words-de-/;
+  await expect(button(page, 'Sign in')).toBeVisible();
+  missing = null;
+  await expect(button(page, german('auth.signIn'))).toBeVisible();
+});

@@ -32,14 +32,19 @@ function inTurn(change) {
   return done;
 }
 
-/** Takes up the saved choice and the device's settings. The app has no words until this has resolved once. */
+/**
+ * Takes up the saved choice and the device's settings. A browser with no signal may not hold that language's words.
+ * This then throws, and the app keeps the words that it has, or else takes English if it can.
+ */
 export const loadLanguage = () =>
   inTurn(async () => {
     const choice = (await storage.getItem(CHOICE_KEY).catch(() => null)) ?? 'system';
     useLanguageChoice.setState({ choice });
     readDeviceClock();
-    // A browser with no signal may not hold the words of a language that it has never shown.
-    await speak(languageFor(choice)).catch(() => speak(i18n.resolvedLanguage ?? DEFAULT_LANGUAGE));
+    await speak(languageFor(choice)).catch(async (error) => {
+      if (!i18n.resolvedLanguage) await speak(DEFAULT_LANGUAGE);
+      throw error;
+    });
   });
 
 /** Throws, and changes nothing, when the words cannot be fetched. */

@@ -3,7 +3,8 @@ import { i18n } from '.';
 
 /** A refusal of the server's in the app's language: its own sentence if it names one, or else its code's. */
 export function refusalText({ code, message, phrase }) {
-  if (i18n.resolvedLanguage === DEFAULT_LANGUAGE) return message;
+  // Waiting edits are sent as the app starts, which can be before it has any words.
+  if ((i18n.resolvedLanguage ?? DEFAULT_LANGUAGE) === DEFAULT_LANGUAGE) return message;
   const keys = [`refusals.${phrase?.key}`, `refusals.codes.${code}`, 'common.unexpected'];
   return i18n.t(keys, { replace: phrase?.values });
 }
