@@ -79,16 +79,28 @@ const JOURNEY_TITLES = { flight: 'Flight', train: 'Train', bus: 'Bus', ferry: 'F
 // A title may hold only the start of a long name.
 const TELLING_LENGTH = 60;
 
+const englishJourneyTitle = (mode) => JOURNEY_TITLES[mode] ?? 'Journey';
+
+const journeyTitle = (mode, t) => t(mode in JOURNEY_TITLES ? `stopForm.modes.${mode}` : 'common.stopTypes.transport');
+
 /**
  * The app names a journey after where it ends, which is private. Outside the trip, such a journey is only "Train".
- * `t` is the reader's. A published snapshot has no one reader, and is in English.
+ * `t` is the reader's. A published snapshot has no one reader, and is in English until `titleForReader`.
  */
 export function publicTitle({ title, mode, arrival }, t) {
   const place = foldText(arrival?.title ?? '').slice(0, TELLING_LENGTH);
   if (!place || !foldText(title).includes(place)) return title;
-  if (t) return t(mode in JOURNEY_TITLES ? `stopForm.modes.${mode}` : 'common.stopTypes.transport');
-  return JOURNEY_TITLES[mode] ?? 'Journey';
+  return t ? journeyTitle(mode, t) : englishJourneyTitle(mode);
 }
+
+/** A published stop's title, with the "Train" of `publicTitle` in the reader's language. */
+export const titleForReader = ({ type, title, mode }, t) =>
+  type === 'transport' && title === englishJourneyTitle(mode) ? journeyTitle(mode, t) : title;
+
+export const withTitlesForReader = (itinerary, t) => ({
+  ...itinerary,
+  stops: itinerary.stops.map((stop) => ({ ...stop, title: titleForReader(stop, t) })),
+});
 
 /** The stops that publishing would show, in order. `withDoubtful` adds those that it masks only as a precaution. */
 export function shownStops(trip, { masks, home }, { withDoubtful } = {}) {

@@ -1,6 +1,6 @@
 // A published trip is a snapshot. `buildSnapshot` is the only way that anything gets into one, and it names each
 // field that it takes. The server and the preview on the phone both call it.
-import { isAtPublicPlace, isMasked, publicTitle } from './masking.js';
+import { isAtPublicPlace, isMasked, publicTitle, titleForReader } from './masking.js';
 import { stopsByDay } from '../trips/ordering.js';
 
 export const TRIP_TAGS = [
@@ -156,7 +156,8 @@ export function fingerprintOf(snapshot) {
 /** A public stop as the fields of a new one. A masked stop keeps its slot, for the traveller to fill in. */
 export function copiedStopFields(stop, places, t) {
   if (stop.masked) return { type: stop.type, title: t(`outside.titles.${stop.type}`) };
-  const { type, title, activity, meal, time, address, lat, lng, note, placeId, durationMin, mode } = stop;
+  const { type, activity, meal, time, address, lat, lng, note, placeId, durationMin, mode } = stop;
+  const title = titleForReader(stop, t);
   return {
     ...{ type, title, activity, meal, time, address, lat, lng, note },
     ...ifSet({ durationMin, mode }),

@@ -2,9 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { cardOf, routeSketch, searchWordsOf } from '../community/card.js';
-import { maskReason, publicTitle } from '../community/masking.js';
+import { maskReason, publicTitle, withTitlesForReader } from '../community/masking.js';
 import { STOP_TYPES } from '../places/places.js';
-import { buildSnapshot, fingerprintOf, withdrawFromSnapshot } from '../community/publishing.js';
+import {
+  buildSnapshot,
+  copiedStopFields,
+  fingerprintOf,
+  itineraryOf,
+  withdrawFromSnapshot,
+} from '../community/publishing.js';
 import { publishWarnings } from '../community/publishWarnings.js';
 import { newStop } from '../trips/stops.js';
 
@@ -171,4 +177,18 @@ test('a shown stop at masked lodging is warned of', () => {
 test('a journey named after an arrival that was too long to fit still goes by its mode', () => {
   const arrival = { title: 'Flat 4, 12 Via Roma, ring twice. '.repeat(7).slice(0, 200) };
   assert.equal(publicTitle({ mode: 'bus', title: `Bus to ${arrival.title}`.slice(0, 200), arrival }), 'Bus');
+});
+
+test('a journey that is published as “Train” is read and copied in the reader’s language', () => {
+  const train = { type: 'transport', mode: 'train', lat: 41.9, lng: 12.5, arrival: { title: 'Firenze' } };
+  const trip = tripWith([
+    { ...train, title: 'Train to Firenze' },
+    { ...train, title: 'The early one' },
+  ]);
+  const published = itineraryOf(buildSnapshot(trip, { ...CHOICES, masks: { s0: false, s1: false } }).snapshot);
+  const t = (key) => ({ 'stopForm.modes.train': 'Zug' })[key];
+  const titlesOf = (stops) => stops.map(({ title }) => title);
+  assert.deepEqual(titlesOf(published.stops), ['Train', 'The early one']);
+  assert.deepEqual(titlesOf(withTitlesForReader(published, t).stops), ['Zug', 'The early one']);
+  assert.deepEqual(titlesOf(published.stops.map((stop) => copiedStopFields(stop, {}, t))), ['Zug', 'The early one']);
 });

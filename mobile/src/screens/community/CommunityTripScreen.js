@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { withTitlesForReader } from '../../../../domain/community/masking.js';
 import { hasLocation } from '../../../../domain/geo/points.js';
 import { routeNames } from '../../../../domain/trips/dayCity.js';
 import { useCommunityTrip } from '../../api/community';
@@ -63,8 +64,9 @@ function PublicMap({ trip: { days, stops, places, mealReports }, legs, dayId, on
   );
 }
 
-function PublishedTrip({ trip }) {
+function PublishedTrip({ published }) {
   const { t } = useTranslation();
+  const trip = useMemo(() => withTitlesForReader(published, t), [published, t]);
   const navigation = useNavigation();
   const signedIn = Boolean(useUser());
   const [segment, setSegment] = useState('itinerary');
@@ -143,7 +145,7 @@ export default function CommunityTripScreen({ navigation, route }) {
   const signedIn = Boolean(useUser());
   // A trip that was unpublished while it was open goes from the screen too.
   const gone = query.error?.status === 404;
-  if (query.data && !gone) return <PublishedTrip trip={query.data} />;
+  if (query.data && !gone) return <PublishedTrip published={query.data} />;
 
   const onward = signedIn
     ? { title: t('community.view.browse'), onPress: () => navigation.popTo('Community') }

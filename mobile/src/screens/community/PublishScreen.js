@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { cardOf, presentCard } from '../../../../domain/community/card.js';
-import { homeOf, maskReason } from '../../../../domain/community/masking.js';
+import { homeOf, maskReason, withTitlesForReader } from '../../../../domain/community/masking.js';
 import { mealReportsOf } from '../../../../domain/community/mealReports.js';
 import { buildSnapshot, fingerprintOf, itineraryOf, publishBlocker } from '../../../../domain/community/publishing.js';
 import { heldBack, publishWarnings } from '../../../../domain/community/publishWarnings.js';
@@ -29,11 +29,12 @@ import { WrittenStops } from './WrittenStops';
 const openPaywall = (navigation) => navigation.navigate('Paywall', { reason: 'publish' });
 
 /** What the public would see of the trip on this phone, made by the function that the server publishes with. */
-const usePreview = (trip, choices) =>
+const usePreview = (trip, choices, t) =>
   useMemo(() => {
     const draft = buildSnapshot(trip, choices);
     const { snapshot, sources } = draft;
-    const view = { ...presentCard(cardOf(snapshot), trip.places), ...itineraryOf(snapshot), places: trip.places };
+    const itinerary = withTitlesForReader(itineraryOf(snapshot), t);
+    const view = { ...presentCard(cardOf(snapshot), trip.places), ...itinerary, places: trip.places };
 
     const byId = new Map([...trip.days, ...trip.stops].map((record) => [record.id, record]));
     const sourceIds = [...sources.map(({ dayId }) => dayId), ...sources.flatMap(({ stopIds }) => stopIds)];
@@ -46,7 +47,7 @@ const usePreview = (trip, choices) =>
       warnings: publishWarnings(draft, trip),
       held: heldBack(snapshot, trip),
     };
-  }, [trip, choices]);
+  }, [trip, choices, t]);
 
 /** The owner's reports that the trip would show. One that the server refused exists only on this phone. */
 function useOwnMealReports(trip, publicStops) {
@@ -130,7 +131,7 @@ function Preview({ trip, status, publishing }) {
   // A long trip's preview is slow to draw, so it is deferred to keep typing smooth.
   const typed = useDeferredValue(form.values);
   const choices = useMemo(() => ({ ...typed, ...masking }), [typed, masking]);
-  const { view, sourceOf, fingerprint, warnings, held } = usePreview(trip, choices);
+  const { view, sourceOf, fingerprint, warnings, held } = usePreview(trip, choices, t);
   const legs = useLegs(view.days, view.stops, { travelMode: view.travelMode });
   const ownReports = useOwnMealReports(trip, view.stops);
 
