@@ -8,7 +8,9 @@ import {
   button,
   createTrip,
   expect,
+  field,
   inDays,
+  PASSWORD,
   signedInStorage,
   test as base,
   text,
@@ -182,4 +184,19 @@ test('a shared link lands in Add stop on today, and asks which trip only when th
   await page.goto(share);
   await button(page, /^Rome again/).click();
   await expect(page.getByRole('textbox').filter({ visible: true })).toHaveValue(`Mama Eat ${PLACE}`);
+});
+
+test('a link that is shared while signed out waits for the sign-in', async ({ phone, account }) => {
+  const owner = await account();
+  const trip = await createTrip(owner, UNDER_WAY);
+  const page = await phone(null, `/share?${new URLSearchParams({ title: 'Mama Eat', url: PLACE })}`);
+  await expect(text(page, 'Add to which trip?')).toBeVisible();
+  await button(page, 'Sign in').click();
+  await field(page, 'Email').fill(owner.email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await button(page, /^Add Mama Eat/)
+    .first()
+    .click();
+  await expect.poll(async () => (await titlesByDay(owner, trip)).flat()).toEqual(['Mama Eat']);
 });

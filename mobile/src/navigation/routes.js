@@ -61,7 +61,7 @@ const TABLE = [
     ...asJson('stops'),
     load: () => import('../screens/trips/AddToTripScreen'),
   },
-  { name: 'SharedLink', path: 'share', load: () => import('../screens/trips/SharedLinkScreen') },
+  { name: 'SharedLink', path: 'share', access: 'public', load: () => import('../screens/trips/SharedLinkScreen') },
   { name: 'DiningCard', path: 'trips/:tripId/dining-card', load: () => import('../screens/trips/DiningCardScreen') },
   {
     name: 'IdeaImport',

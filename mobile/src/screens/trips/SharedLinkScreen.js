@@ -3,16 +3,19 @@ import { deviceDate } from '../../../../domain/dates.js';
 import { sharedText } from '../../../../domain/geo/sharedText.js';
 import { can } from '../../../../domain/trips/members.js';
 import { hasEnded } from '../../../../domain/trips/today.js';
-import { Card, ListRow, Loaded, Page, Placeholder, Text } from '../../components';
+import { Button, Card, ListRow, Loaded, Page, Placeholder, Text } from '../../components';
 import { useTranslation } from '../../i18n';
 import { dateRangeText } from '../../i18n/format';
+import { useUser } from '../../store/session';
 import { readTrip, useTripCards } from '../../sync';
 import { Luggage, Plus } from '../../theme/icons';
 
-/** Where another app's Share lands. It opens Add stop with what was shared, and asks only if the trip is not obvious. */
-export default function SharedLinkScreen({ route, navigation }) {
+// Someone who signed in on the way has no screen behind this one.
+const openOverTrips = (navigation, name, params) =>
+  navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name, params }] });
+
+function TripChoice({ text, navigation }) {
   const { t } = useTranslation();
-  const text = sharedText(route.params ?? {});
   const today = deviceDate(new Date());
   const cards = useTripCards();
   const editable = cards.data?.filter((card) => can(card.role, 'edit'));
@@ -22,7 +25,7 @@ export default function SharedLinkScreen({ route, navigation }) {
   const open = useCallback(
     (tripId) => {
       const dayId = readTrip(tripId)?.days.find(({ date }) => date === today)?.id;
-      navigation.replace('AddStop', { tripId, text, ...(dayId && { dayId }) });
+      openOverTrips(navigation, 'AddStop', { tripId, text, ...(dayId && { dayId }) });
     },
     [navigation, text, today],
   );
@@ -30,36 +33,54 @@ export default function SharedLinkScreen({ route, navigation }) {
     if (onlyId) open(onlyId);
   }, [onlyId, open]);
 
-  const newTrip = { title: t('trips.list.emptyAction'), icon: Plus, onPress: () => navigation.replace('TripEditor') };
+  const newTrip = {
+    title: t('trips.list.emptyAction'),
+    icon: Plus,
+    onPress: () => openOverTrips(navigation, 'TripEditor'),
+  };
+  return (
+    <Loaded query={{ ...cards, data: editable }}>
+      {(trips) =>
+        trips.length > 0 ? (
+          <Card>
+            {trips.map((trip) => (
+              <ListRow
+                key={trip.id}
+                icon={Luggage}
+                title={trip.title}
+                detail={dateRangeText(trip)}
+                onPress={() => open(trip.id)}
+              />
+            ))}
+          </Card>
+        ) : (
+          <Placeholder
+            icon={Luggage}
+            title={t('trips.addTo.noTrips')}
+            message={t('webApp.share.noTripsMessage')}
+            action={newTrip}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+/** Where another app's Share lands. It opens Add stop with what was shared, and asks only if the trip is not obvious. */
+export default function SharedLinkScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const text = sharedText(route.params ?? {});
   return (
     <Page title={t('webApp.share.title')}>
       <Text tone="muted" numberOfLines={3}>
         {text}
       </Text>
-      <Loaded query={{ ...cards, data: editable }}>
-        {(trips) =>
-          trips.length > 0 ? (
-            <Card>
-              {trips.map((trip) => (
-                <ListRow
-                  key={trip.id}
-                  icon={Luggage}
-                  title={trip.title}
-                  detail={dateRangeText(trip)}
-                  onPress={() => open(trip.id)}
-                />
-              ))}
-            </Card>
-          ) : (
-            <Placeholder
-              icon={Luggage}
-              title={t('trips.addTo.noTrips')}
-              message={t('webApp.share.noTripsMessage')}
-              action={newTrip}
-            />
-          )
-        }
-      </Loaded>
+      {user ? (
+        <TripChoice text={text} navigation={navigation} />
+      ) : (
+        <Button title={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
+      )}
     </Page>
   );
 }
