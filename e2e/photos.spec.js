@@ -11,8 +11,8 @@ const upcoming = () => ({ startDate: inDays(10), endDate: inDays(12) });
 const lastButton = (page, name) => button(page, name).last();
 const picture = (page, name) => page.screenshot({ path: test.info().outputPath(`${name}.png`) });
 
-async function backedUpTrip(account) {
-  const { maria, tom, trip } = await sharedTrip(account);
+async function backedUpTrip(account, role) {
+  const { maria, tom, trip } = await sharedTrip(account, role);
   await maria.post('/billing/purchase');
   return { maria, tom, trip, stop: await addVisitedStop(maria, trip, { title: 'Gelateria' }) };
 }
@@ -133,12 +133,12 @@ test('a reel whose render failed says so, and is made on the next try', async ({
   await expect(button(page, 'Share reel')).toBeVisible({ timeout: 60_000 });
 });
 
-test('a reel whose reply is lost is made once, plays offline, and is there for a companion', async ({
+test('a reel whose reply is lost is made once, plays offline, and is there for a viewer', async ({
   account,
   phone,
 }) => {
   test.skip(Boolean(NEEDS_FFMPEG.skip), 'ffmpeg is not installed');
-  const { maria, tom, trip, stop } = await backedUpTrip(account);
+  const { maria, tom, trip, stop } = await backedUpTrip(account, 'viewer');
   await uploadPhoto(maria, stop);
   const page = await phone(maria, `/trips/${trip.id}/reel`);
   await page.context().route('**/api/reels', async (route) => {
@@ -162,7 +162,9 @@ test('a reel whose reply is lost is made once, plays offline, and is there for a
   await page.goto(`/trips/${trip.id}/reel`);
   await expect(page.locator('video')).toHaveAttribute('src', /^blob:/);
 
-  const toms = await phone(tom, `/trips/${trip.id}/reel`);
+  const toms = await phone(tom, `/trips/${trip.id}`);
+  await button(toms, 'Trip menu').click();
+  await button(toms, 'Reel').click();
   await button(toms, /^Reel by Maria/).click();
   await expect(toms.locator('video')).toHaveAttribute('src', /^blob:/);
   await picture(toms, 'companion');

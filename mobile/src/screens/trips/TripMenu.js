@@ -45,7 +45,7 @@ const SCREENS = [
   { screen: 'Publish', icon: Globe, needs: 'manage' },
   { screen: 'Photos', icon: Images, needs: 'read' },
   { screen: 'Poster', icon: Frame, needs: 'read' },
-  { screen: 'Reel', icon: Clapperboard, needs: 'edit' },
+  { screen: 'Reel', icon: Clapperboard, needs: 'read' },
   { screen: 'History', icon: ListRestart, needs: 'read' },
 ];
 
