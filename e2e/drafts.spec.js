@@ -6,6 +6,8 @@ const stopsByDay = async (user, tripId) => {
   return days.map((day) => stops.filter(({ dayId }) => dayId === day.id));
 };
 const calendarDay = (page, date) => button(page, formatDate(date, 'dddd, D MMMM YYYY'));
+// In the month that the calendar opens at, and clear of today, whose past hours a draft would leave out.
+const firstDay = inDays(0).replace(/\d\d$/, (today) => (today < '15' ? '20' : '05'));
 const draftedStops = (page) => page.getByTestId('drafted-stop');
 
 test('at most 9 taps lead from the list to three days in Rome with sights, lunches and dinners', async ({
@@ -14,7 +16,6 @@ test('at most 9 taps lead from the list to three days in Rome with sights, lunch
 }) => {
   const owner = await account();
   const page = await phone(owner);
-  const firstDay = `${inDays(0).slice(0, 8)}10`;
   await page.evaluate(() => {
     globalThis.taps = 0;
     globalThis.addEventListener('pointerdown', () => (globalThis.taps += 1), true);
@@ -91,7 +92,6 @@ test('an empty community feed offers a draft for a new trip', async ({ phone, ac
   const page = await phone(await account(), '/community?cityId=2267057');
   await button(page, 'Draft my days').click();
   await expect(field(page, 'Destination')).toHaveValue('Lisbon');
-  const firstDay = `${inDays(0).slice(0, 8)}10`;
   await calendarDay(page, firstDay).click();
   await calendarDay(page, addDays(firstDay, 1)).click();
   await button(page, 'Create trip').click();

@@ -81,6 +81,25 @@ test('drafts, with the starter listings', async (t) => {
     assert.ok(stops.every((stop) => stop.placeId !== placeId));
   });
 
+  await t.test('during a trip, nothing is drafted into the days and hours that are over', async () => {
+    // It is 14:00 on 1 May in Rome.
+    const owner = await api.user();
+    const trip = await createTrip(owner, { startDate: '2030-04-30', endDate: '2030-05-02' });
+    const { days } = await draftOf(owner, trip);
+    assert.deepEqual(
+      days.map(({ dayId }) => dayId),
+      [trip.days[1].id, trip.days[2].id],
+    );
+    const [today, tomorrow] = days.map(({ stops }) => stops);
+    assert.ok(today.length > 1 && today.every(({ time }) => time > '14:00'));
+    assert.ok(tomorrow[0].time < '12:00');
+    const yesterday = { dayId: trip.days[0].id, stops: [], meals: [] };
+    assert.deepEqual((await draftOf(owner, trip, { dayIds: [yesterday.dayId] })).days, [yesterday]);
+
+    const ended = await createTrip(owner, { startDate: '2030-04-01', endDate: '2030-04-01' });
+    assert.ok(stopsOf(await draftOf(owner, ended))[0].time < '12:00');
+  });
+
   await t.test('an unknown pace and another trip’s day are refused', async () => {
     const owner = await api.user();
     const [trip, other] = [await createTrip(owner), await createTrip(owner)];

@@ -6,7 +6,7 @@ import { pick } from '../trips/merging.js';
 import { stopFieldsFromPlace } from '../trips/stops.js';
 import { detourOfMeal, openMeal, seatMeal } from './meals.js';
 import { emptyDays, isActivity } from './emptyDays.js';
-import { mealWindow, outlinesOf } from './outline.js';
+import { DAY_MIN, mealWindow, outlinesOf } from './outline.js';
 import { isVisit, LONGEST_VISIT_MIN, visitsOnOffer, withVisits } from './sights.js';
 import { improved, isInArea, timeOf, timetable, withStep } from './timetable.js';
 
@@ -19,10 +19,13 @@ const DRAFTED_MEALS = ['lunch', 'dinner'];
 const LONGEST_LIE_IN_MIN = 90;
 const FULL_DAY_STOPS = 25;
 
-/** The outlines of the days asked for, or else of the empty ones. Their `areas` say where sights and food are needed. */
-export function daysToDraft(trip, { dayIds, pace = 'relaxed' }) {
+/**
+ * The outlines of the days asked for, or else of the empty ones that are not over. Their `areas` say where sights and
+ * food are needed.
+ */
+export function daysToDraft(trip, { dayIds, pace = 'relaxed' }, nowMs) {
   const days = dayIds ? trip.days.filter(({ id }) => dayIds.includes(id)) : emptyDays(trip);
-  return outlinesOf(trip, days, PACES[pace]);
+  return outlinesOf(trip, days, { pace: PACES[pace], nowMs }).filter((day) => dayIds || day.minutesGone < DAY_MIN);
 }
 
 const venueOf = (trip, { placeId }) => trip.places[placeId]?.venueId;
@@ -71,9 +74,11 @@ function withOpenMeals(start, day, { trip, reasons, ...food }) {
   const isTravelling = day.steps.some(({ journey }) => journey) || day.from?.isArrival;
   let plan = start;
   for (const { meal, state } of checkMeals(trip, day.day, stops).filter((each) => DRAFTED_MEALS.includes(each.meal))) {
+    const window = mealWindow(trip, day.day, meal);
+    if (window.latest < day.minutesGone) continue;
     if (state === 'packFood') reasons[meal] = 'journey';
     if (state !== 'gap' && state !== 'off') continue;
-    const next = withStep(plan.steps, openMeal(meal, mealWindow(trip, day.day, meal), day, food), day);
+    const next = withStep(plan.steps, openMeal(meal, window, day, food), day);
     if (next) plan = next;
     else reasons[meal] = !day.hasCity ? 'no_location' : isTravelling ? 'travel_day' : 'no_time';
   }

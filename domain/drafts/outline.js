@@ -1,8 +1,9 @@
 // What a day already has, as the frame that a draft fills: where and when it starts, and its planned steps.
 import { distanceM, hasLocation } from '../geo/points.js';
+import { datePart, timePart } from '../localTime.js';
 import { timeOfMeal } from '../meals/meals.js';
 import { DEFAULT_SEARCH_RADIUS_KM, reachKmFrom } from '../places/explore.js';
-import { citiesOfDays } from '../trips/dayCity.js';
+import { citiesOfDays, whereAt } from '../trips/dayCity.js';
 import { MEALS } from '../trips/days.js';
 import { isJourney, journeyDuring } from '../trips/journeys.js';
 import { endsOfDay } from '../trips/legs.js';
@@ -10,7 +11,7 @@ import { stopsOfDay } from '../trips/ordering.js';
 import { isStay } from '../trips/stays.js';
 import { minutesOf, travelMinutes } from './timetable.js';
 
-const DAY_MIN = 24 * 60;
+export const DAY_MIN = 24 * 60;
 const LEAVING_THE_STAY_MIN = 30;
 // An airport or a stay this close to a city serves that city.
 const SERVES_CITY_M = 80_000;
@@ -91,12 +92,23 @@ function setOut(trip, day, { pace, start, cameFrom, area }) {
   return { setsOutAt, from: located(start) };
 }
 
+/** Gives how much of a day is over, in minutes. A trip that has ended is being written down, so all its hours are free. */
+function minutesGoneAt(trip, nowMs) {
+  const { day: today, localTime } = whereAt(trip, nowMs);
+  return ({ date }) => {
+    if (!today) return 0;
+    if (date < today.date) return DAY_MIN;
+    return date === datePart(localTime) ? minutesOf(timePart(localTime)) : 0;
+  };
+}
+
 /**
  * An outline of each of `days`, for timetable.js. `area` is where the day begins, and each journey has the area that
  * it leads to. An area is null outside the trip's cities, as before the flight out, and nothing is drafted there.
  */
-export function outlinesOf(trip, days, pace) {
+export function outlinesOf(trip, days, { pace, nowMs }) {
   const areas = areasOfDays(trip);
+  const minutesGone = minutesGoneAt(trip, nowMs);
   return days.map((day) => {
     const index = trip.days.indexOf(day);
     const [own, cameFrom = null] = [areas[index], areas[index - 1]];
@@ -121,6 +133,7 @@ export function outlinesOf(trip, days, pace) {
       areas: [area, ...steps.map(({ journey }) => journey?.area)].filter(Boolean),
       hasCity: Boolean(own),
       ...setOut(trip, day, { pace, start, cameFrom, area }),
+      minutesGone: minutesGone(day),
       to: located(end),
       pace,
       travelMode: trip.travelMode,

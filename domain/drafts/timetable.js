@@ -54,7 +54,9 @@ export function timetable(steps, day) {
     // A meal with no place yet is taken to be at the likeliest one.
     const point = step.point ?? step.likelyPlace?.(here, steps[i + 1]?.point);
     const legM = here && point ? distanceM(here, point) : null;
-    const arrival = clock + (legM === null ? UNKNOWN_LEG_MIN : travelMinutes(legM, day.travelMode));
+    // Nothing is drafted into the hours that are over.
+    const leaves = step.stop ? clock : Math.max(clock, day.minutesGone);
+    const arrival = leaves + (legM === null ? UNKNOWN_LEG_MIN : travelMinutes(legM, day.travelMode));
     const start = startOf(step, arrival, day.pace);
     hasDrafted ||= !step.stop;
     // A plan that was already too tight is the traveller's own affair.

@@ -49,7 +49,7 @@ function tripOf({ dayCount = 1, stops = [], cities = [], selfCatered = [], ...fi
 
 function draft(trip, { sights = [], eateries = [], marks = {}, variant, ...request } = {}) {
   const traveller = { today: START, marks };
-  const days = draftDays(trip, daysToDraft(trip, request), { sightLists: [sights], eateries, traveller, variant });
+  const days = draftDays(trip, daysToDraft(trip, request, 0), { sightLists: [sights], eateries, traveller, variant });
   return [...days].sort((a, b) => a.dayId.localeCompare(b.dayId));
 }
 

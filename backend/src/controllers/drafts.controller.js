@@ -12,7 +12,7 @@ export async function propose(context) {
   const trip = await loadTripView(context.db, context.trip.id, context.trip.role);
   if (dayIds?.some((dayId) => !trip.days.some(({ id }) => id === dayId))) throw notFound('day');
 
-  const outlines = daysToDraft(trip, { dayIds, pace });
+  const outlines = daysToDraft(trip, { dayIds, pace }, context.now);
   if (outlines.length === 0) return { days: [], places: {} };
 
   const { sightLists, places } = await gatherForDraft(context, trip, outlines);

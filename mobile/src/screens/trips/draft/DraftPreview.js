@@ -36,7 +36,7 @@ export function DraftPreview({ trip, days, places, leftOut, onUse, children }) {
   const { width, height } = useWindowDimensions();
   const [chosenId, setChosenId] = useState(null);
   const [selectedId, setSelectedId] = useState(null);
-  const drafted = days.find(({ dayId }) => dayId === chosenId) ?? days[0];
+  const drafted = days.find(({ dayId }) => dayId === chosenId) ?? days.find(({ stops }) => stops.length > 0) ?? days[0];
   const next = days[days.indexOf(drafted) + 1];
   const day = trip.days.find(({ id }) => id === drafted.dayId);
   const preview = useMemo(() => previewTrip(trip, drafted, places), [trip, drafted, places]);
