@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { planB, suggestMeals } from '../meals/suggestions.js';
 import { packHours } from '../places/openingHours.js';
+import { cityOfIdea } from '../trips/ideaCity.js';
 import { ideasAround, withIdeaPlaces, withoutDoubles } from '../trips/ideas.js';
 import { stopState } from '../trips/stopState.js';
 
@@ -69,4 +70,17 @@ test('an idea is never closed or on another day, but shows that its event is can
   const warningWith = (changes) =>
     stopState({ days: [], places: {}, events: { e: { ...event, ...changes } } }, idea).warning;
   assert.deepEqual([warningWith({}), warningWith({ cancelledAt: DATE })], [null, 'cancelled']);
+});
+
+test('on a tour, an idea names the city that it is in', () => {
+  const florence = { id: 'florence', name: 'Florence', lat: 43.77, lng: 11.26 };
+  const tour = { cityId: 'rome', destinationCity: 'Rome', lat: 41.89, lng: 12.51, days: [{}, { city: florence }] };
+  const [pantheon, uffizi, pompeii] = [
+    { lat: 41.9, lng: 12.48 },
+    { lat: 43.768, lng: 11.255 },
+    { lat: 40.75, lng: 14.49 },
+  ];
+  const names = [pantheon, uffizi, pompeii, { lat: null, lng: null }].map((idea) => cityOfIdea(tour, idea)?.name);
+  assert.deepEqual(names, ['Rome', 'Florence', undefined, undefined]);
+  assert.equal(cityOfIdea({ ...tour, days: [{}] }, pantheon), null);
 });

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { hasLocation } from '../../../../../domain/geo/points.js';
 import { foodKindOf } from '../../../../../domain/places/foodKinds.js';
+import { cityOfIdea } from '../../../../../domain/trips/ideaCity.js';
 import { stopState } from '../../../../../domain/trips/stopState.js';
 import { useDiningGuide } from '../../../api/meals';
 import { Icon, ListRow, Meta, stopIcon } from '../../../components';
@@ -55,7 +56,7 @@ export function IdeaSummary({ trip, idea, details = [], children, ...row }) {
     <ListRow
       start={<IdeaMarker type={idea.type} mode={idea.mode} glyph={iconOfKind(foodKindOf(venueOf(trip, idea)))} />}
       title={idea.title}
-      detail={[ideaKind(trip, idea), ...details].filter(Boolean).join(' · ')}
+      detail={[ideaKind(trip, idea), cityOfIdea(trip, idea)?.name, ...details].filter(Boolean).join(' · ')}
       {...row}
     >
       <IdeaFacts trip={trip} idea={idea} />
