@@ -90,7 +90,8 @@ function travelFormats({ t }, { distanceText, longDistanceText }) {
   function legText(leg) {
     if (!leg.available)
       return t(leg.pending ? 'travel.straight' : 'travel.unavailable', {
-        distance: longDistanceText(leg.straightLineM),
+        // Two stops on one square would read "0.0 km".
+        distance: (leg.straightLineM < 100 ? distanceText : longDistanceText)(leg.straightLineM),
       });
     const timeBy = (mode) => leg[mode] && t(`travel.time.${mode}`, { time: durationText(leg[mode].durationS) });
     // Two doors on a car-free street join the road at the same point.
