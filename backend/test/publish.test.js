@@ -209,3 +209,27 @@ test('setting a home masks the published stops near it at once', async (t) => {
   assert.equal((await view(shared)).stops[0].masked, true);
   assert.deepEqual(await feedTitles(owner, { q: 'downstairs' }), []);
 });
+
+test('the names of sights and listed places are not taken for a member’s words', async (t) => {
+  const api = await startApi(t);
+  const owner = await api.user('Maria', { plus: true });
+  const trip = await createTrip(owner);
+  const [sight] = (await owner.get('/search', { q: 'Santa Maria Maggiore', near: '41.9,12.5' })).items;
+  const visit = { type: 'activity', title: sight.name, lat: sight.lat, lng: sight.lng, address: sight.address };
+  const { id } = await addStop(owner, trip, 0, visit);
+  const place = await owner.post('/places', {
+    ...PANTHEON,
+    name: 'Da Maria',
+    type: 'restaurant',
+    address: 'Via Maria 1',
+  });
+  await addStop(owner, trip, 0, { title: place.name, placeId: place.id });
+  await addStop(owner, trip, 1, { ...visit, title: 'Maria sings here' });
+
+  const { sightStopIds, warnings } = await owner.get(pathOf(trip));
+  assert.deepEqual(sightStopIds, [id]);
+  assert.deepEqual(
+    warnings.map(({ kind, stopTitle }) => [kind, stopTitle]),
+    [['name', 'Maria sings here']],
+  );
+});

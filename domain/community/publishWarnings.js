@@ -3,6 +3,7 @@ import { distanceM, hasLocation } from '../geo/points.js';
 import { foldText } from '../text.js';
 import { routeNames } from '../trips/dayCity.js';
 import { readsLikeLodging } from '../trips/writtenStop.js';
+import { isAtPublicPlace } from './masking.js';
 
 const EMAIL = /[^\s@]{1,64}@[^\s@]{1,255}\.\p{L}{2,}/u;
 const DIGIT_RUN = /\+?\(?\d[\d\s().-]{5,24}\d/g;
@@ -116,6 +117,18 @@ function publicTexts(snapshot) {
   ].filter(({ text }) => text);
 }
 
+/** The names and addresses that came with a listed place or a known sight, such as "Santa Maria Novella". */
+function listedTexts({ stops, places }, sightStopIds) {
+  const sights = new Set(sightStopIds);
+  return new Set(
+    stops.flatMap((stop) => {
+      if (sights.has(stop.id)) return stop.title;
+      const place = isAtPublicPlace(stop, places) && places?.[stop.placeId];
+      return place ? [place.name, place.address] : [];
+    }),
+  );
+}
+
 function maskedLodgings({ snapshot, sources }, trip) {
   const maskedIds = new Set(
     sources.flatMap(({ stopIds }, d) => stopIds.filter((_id, s) => snapshot.days[d].stops[s].masked)),
@@ -152,8 +165,10 @@ function lodgingWarnings(snapshot, lodgings) {
 /**
  * What the owner may not mean to publish: `{ kind, found, field, dayNumber?, stopTitle? }`, where `kind` is
  * `name`, `email`, `phone`, `date`, `booking`, `lodgingName`, `lodging` or `event`. Warnings never block publishing.
+ * `sightStopIds` are the stops that are a known sight under its own name, which only the server can tell.
  */
-export function publishWarnings({ snapshot, sources }, trip) {
+export function publishWarnings({ snapshot, sources }, trip, sightStopIds = []) {
+  const listed = listedTexts(trip, sightStopIds);
   const names = [...new Set(trip.members.flatMap((member) => [member.displayName, member.label]).filter(Boolean))];
   const people = names.map((name) => ({ name, patterns: namePatterns(name) }));
   const findDate = phraseFinder(datesOf(trip).map((name) => ({ name, patterns: datePatterns(name) })));
@@ -168,7 +183,8 @@ export function publishWarnings({ snapshot, sources }, trip) {
     const folded = ` ${foldText(text)} `;
     const words = folded.trim().split(' ');
     const findings = {
-      name: people.find(({ patterns }) => patterns.some((pattern) => folded.includes(pattern)))?.name,
+      name:
+        !listed.has(text) && people.find(({ patterns }) => patterns.some((pattern) => folded.includes(pattern)))?.name,
       // A house number can be written 7/9.
       date: findDate(words) ?? (where.field !== 'address' && findShortDate(text)),
       booking: findBooking(words),

@@ -12,6 +12,7 @@ import { listMembers } from '../models/members.js';
 import { findPublicationOfTrip, listMasks } from '../models/publications.js';
 import { findUser } from '../models/users.js';
 import { loadForPublishing } from '../services/community/publishing.js';
+import { isKnownSight } from '../services/search/sights.js';
 import { presentSnapshot, publicLink } from './community.view.js';
 
 /** What would be published now, with the owner's choices and anything that blocks it. */
@@ -32,6 +33,7 @@ export async function presentPreview(context) {
   const { db } = context;
   const { trip, publication, choices, draft, blocker } = await loadDraft(context);
   const fingerprint = fingerprintOf(draft.snapshot);
+  const sightStopIds = trip.stops.filter(isKnownSight).map(({ id }) => id);
   const published = publication?.snapshot && {
     id: publication.id,
     url: publicLink(context, publication.id),
@@ -43,7 +45,8 @@ export async function presentPreview(context) {
     choices,
     showsReports: publication?.reportsBy === trip.ownerId,
     blocker,
-    warnings: publishWarnings(draft, { ...trip, members: await listMembers(db, trip.id) }),
+    warnings: publishWarnings(draft, { ...trip, members: await listMembers(db, trip.id) }, sightStopIds),
+    sightStopIds,
     heldBack: heldBack(draft.snapshot, trip),
     published: published ?? null,
     hasUnpublishedChanges: Boolean(published) && published.fingerprint !== fingerprint,

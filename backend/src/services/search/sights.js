@@ -1,8 +1,11 @@
 // The sights, stations and airports that ship with the app. They are a read-only file in the format of a region's
 // search index, made by scripts/build/sights.step.js.
 import path from 'node:path';
+import { hasLocation } from '../../../../domain/geo/points.js';
 import { DIST_DIR } from '../../config/paths.js';
 import { openRegionIndex } from '../../models/regionIndex.js';
+
+const SAME_SPOT_M = 30;
 
 let index;
 
@@ -22,3 +25,12 @@ export const sightsAround = (near, radiusM) =>
     .map((entry) => ({ ...readSight(entry), distanceM: entry.distanceM }))
     .sort((a, b) => b.fame - a.fame || a.distanceM - b.distanceM)
     .map(({ item, distanceM }) => ({ ...item, distanceM }));
+
+/** Whether a stop is one of these sights, with no words of a member's own beside its name. */
+export const isKnownSight = (stop) =>
+  !stop.placeId &&
+  !stop.activity &&
+  hasLocation(stop) &&
+  sightsAround(stop, SAME_SPOT_M).some(
+    ({ name, address }) => name === stop.title && [address, ''].includes(stop.address),
+  );

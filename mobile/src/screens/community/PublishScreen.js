@@ -29,7 +29,7 @@ import { WrittenStops } from './WrittenStops';
 const openPaywall = (navigation) => navigation.navigate('Paywall', { reason: 'publish' });
 
 /** What the public would see of the trip on this phone, made by the function that the server publishes with. */
-const usePreview = (trip, choices, t) =>
+const usePreview = (trip, choices, sightStopIds, t) =>
   useMemo(() => {
     const draft = buildSnapshot(trip, choices);
     const { snapshot, sources } = draft;
@@ -44,10 +44,10 @@ const usePreview = (trip, choices, t) =>
       /** The private day or stop behind a public one. */
       sourceOf: ({ id }) => privateRecords.get(id),
       fingerprint: fingerprintOf(snapshot),
-      warnings: publishWarnings(draft, trip),
+      warnings: publishWarnings(draft, trip, sightStopIds),
       held: heldBack(snapshot, trip),
     };
-  }, [trip, choices, t]);
+  }, [trip, choices, sightStopIds, t]);
 
 /** The owner's reports that the trip would show. One that the server refused exists only on this phone. */
 function useOwnMealReports(trip, publicStops) {
@@ -97,7 +97,7 @@ function Preview({ trip, status, publishing }) {
   const navigation = useNavigation();
   const user = useUser();
   const offline = useOffline();
-  const { choices: saved, published, copyCount } = status;
+  const { choices: saved, published, copyCount, sightStopIds } = status;
   const masking = useMemo(() => ({ masks: saved.masks, home: homeOf(user) }), [saved.masks, user]);
 
   // Like showing a stop, showing reports waits for Publish. Hiding them takes effect at once.
@@ -113,7 +113,7 @@ function Preview({ trip, status, publishing }) {
     initial: { summary: saved.summary, tags: saved.tags },
     async onSubmit(fields) {
       const draft = buildSnapshot(trip, { ...fields, ...masking });
-      if (!(await isWantedDespite(publishWarnings(draft, trip)))) return;
+      if (!(await isWantedDespite(publishWarnings(draft, trip, sightStopIds)))) return;
       await publishing.publish({
         ...fields,
         ...(wantsReports && { showReports: true }),
@@ -131,7 +131,7 @@ function Preview({ trip, status, publishing }) {
   // A long trip's preview is slow to draw, so it is deferred to keep typing smooth.
   const typed = useDeferredValue(form.values);
   const choices = useMemo(() => ({ ...typed, ...masking }), [typed, masking]);
-  const { view, sourceOf, fingerprint, warnings, held } = usePreview(trip, choices, t);
+  const { view, sourceOf, fingerprint, warnings, held } = usePreview(trip, choices, sightStopIds, t);
   const legs = useLegs(view.days, view.stops, { travelMode: view.travelMode });
   const ownReports = useOwnMealReports(trip, view.stops);
 
@@ -169,7 +169,7 @@ function Preview({ trip, status, publishing }) {
         />
       )}
       <HiddenNotice trip={trip} />
-      <WrittenStops trip={trip} masking={masking} onMask={publishing.setMasks} />
+      <WrittenStops trip={trip} sightStopIds={sightStopIds} masking={masking} onMask={publishing.setMasks} />
 
       <Stack gap="none">
         <Text variant="heading">{t('publishing.preview')}</Text>

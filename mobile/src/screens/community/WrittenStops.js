@@ -8,10 +8,10 @@ import { Eye, EyeOff } from '../../theme/icons';
 const ROWS_AT_A_TIME = 12;
 
 /** Each with its day's number and whether it is masked. */
-const writtenStops = ({ days, stops, places }, { masks, home }) =>
+const writtenStops = ({ days, stops, places }, { masks, home }, sightIds) =>
   [...stopsByDay(days, stops).values()].flatMap((dayStops, d) =>
     dayStops
-      .filter((stop) => isWrittenByUser(stop, places))
+      .filter((stop) => isWrittenByUser(stop, places) && !sightIds.has(stop.id))
       .map((stop) => ({
         stop,
         dayNumber: d + 1,
@@ -44,10 +44,10 @@ function WrittenStop({ stop, dayNumber, masked, reason, onMask }) {
 }
 
 /** No rule can tell all that is private in what people type, so the owner reads these stops before the rest. */
-export function WrittenStops({ trip, masking, onMask }) {
+export function WrittenStops({ trip, sightStopIds, masking, onMask }) {
   const { t } = useTranslation();
   const [count, setCount] = useState(ROWS_AT_A_TIME);
-  const rows = useMemo(() => writtenStops(trip, masking), [trip, masking]);
+  const rows = useMemo(() => writtenStops(trip, masking, new Set(sightStopIds)), [trip, masking, sightStopIds]);
   if (rows.length === 0) return null;
   return (
     <Card testID="written-stops">
