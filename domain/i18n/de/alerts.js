@@ -1,6 +1,6 @@
 export default {
   title: 'Hinweise',
-  kicker: 'Glutenfreie News',
+  kicker: 'Glutenfrei',
   today: 'Heute',
   yesterday: 'Gestern',
   unread: 'Neu',
