@@ -389,6 +389,9 @@ async function problemsInEveryLook(page, name) {
   return problems;
 }
 
+// The tours are the longest tests, and each furnishes its own account.
+test.describe.configure({ mode: 'parallel' });
+
 test('every route is on a tour', () => {
   const routes = [...readFileSync(ROUTES_FILE, 'utf8').matchAll(/\bname: '(\w+)'/g)].map(([, name]) => name);
   const toured = TOURS.flatMap(({ views }) => views.map(([name]) => name.split('-')[0]));

@@ -38,6 +38,7 @@ test('an idea is found, hearted and given a day with no signal, and goes back wi
   await button(page, 'Done').click();
   await expect(ideaRow(page, 'Colosseum')).toContainText('Book the underground tour');
 
+  await appKeptOffline(page);
   await page.context().setOffline(true);
   await page.getByRole('checkbox', { name: 'Heart Colosseum' }).click();
   await button(page, 'Add Colosseum to a day').click();
@@ -78,6 +79,7 @@ test('a place added to Ideas comes first for lunch, with no signal too, and in A
   await expect.poll(() => ideasOf(maria, trip)).toMatchObject([stopFieldsFromPlace(place)]);
 
   await tab(page, 'Itinerary').click();
+  await appKeptOffline(page);
   await page.context().setOffline(true);
   await button(page, /^Lunch on/)
     .first()
