@@ -40,3 +40,9 @@ test('dates, times and numbers are written as the language and clock have them',
   const { clockText } = await wordingFor('en', { hour12: true });
   assert.deepEqual(['00:05', '13:30', null].map(clockText), ['12:05\u00a0AM', '1:30\u00a0PM', null]);
 });
+
+test('a straight leg is in kilometres, unless that would read as nothing', async () => {
+  const { legText } = await wordingFor('en');
+  const distances = [40, 600].map((straightLineM) => legText({ straightLineM }).split(' in ')[0]);
+  assert.deepEqual(distances, ['40 m', '0.6 km']);
+});
