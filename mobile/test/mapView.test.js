@@ -30,6 +30,7 @@ jest.mock('expo-file-system', () => {
       return mockFiles.has(this.name);
     }
     bytes = async () => mockFiles.get(this.name);
+    create = () => mockFiles.set(this.name, new Uint8Array());
     write = (bytes) => mockFiles.set(this.name, bytes);
     open() {
       const bytes = mockFiles.get(this.name);
