@@ -75,8 +75,11 @@ test('a stop that another member deletes closes its sheet, and a late edit of it
   for (const page of [reading, writing]) await stopRow(page, 'Forno').getByRole('button').click();
   await button(writing, 'Edit').click();
   await field(writing, 'Note').fill('Book a table');
+  // A poll that finds no change is answered with 304.
+  const polled = writing.waitForResponse(
+    (reply) => new URL(reply.url()).pathname.endsWith(trip.id) && reply.status() === 200,
+  );
   await maria.delete(`/stops/${stop.id}`);
-  const polled = writing.waitForResponse((reply) => reply.url().endsWith(trip.id) && reply.status() === 200);
 
   await expect(text(reading, 'That stop is no longer on the trip.')).toBeVisible();
   await expect(reading.getByRole('dialog')).toHaveCount(0);
