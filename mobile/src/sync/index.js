@@ -158,16 +158,21 @@ function cardOf(trip) {
   return cardsByView.get(trip);
 }
 
-/** The cards on this phone in list order, with no request. Undefined until they have loaded once. */
-export function useCachedTripCards() {
+/**
+ * The cards on this phone in list order, with no request. Undefined until they have loaded once. Someone who came by
+ * an invite link has a trip before that, and `withUnlisted` gives its card meanwhile.
+ */
+export function useCachedTripCards({ withUnlisted = false } = {}) {
   const cards = useSync((state) => state.cards);
+  const unlisted = useSync((state) => withUnlisted && !state.cards && state.snapshots);
   const ops = useOpsWhenDrawn();
   return useMemo(() => {
-    const edited = [...new Set(ops.map((op) => op.tripId))].map(readTrip).filter(Boolean).map(cardOf);
+    const tripIds = new Set([...Object.keys(unlisted || {}), ...ops.map((op) => op.tripId)]);
+    const edited = [...tripIds].map(readTrip).filter(Boolean).map(cardOf);
     if (!cards && edited.length === 0) return undefined;
     const untouched = (cards ?? []).filter((card) => !edited.some(({ id }) => id === card.id));
     return [...untouched, ...edited].sort(compareTripsOn(deviceDate(new Date())));
-  }, [cards, ops]);
+  }, [cards, unlisted, ops]);
 }
 
 /** The cards as a query result. Loading them also stores every current and upcoming trip for offline use. */
@@ -179,5 +184,5 @@ export function useTripCards() {
     refetchInterval: 6 * POLL_MS,
     staleTime: 0,
   });
-  return { data: useCachedTripCards(), error, refetch, isRefetching };
+  return { data: useCachedTripCards({ withUnlisted: true }), error, refetch, isRefetching };
 }
