@@ -5,11 +5,12 @@ import { batched } from '../src/db/batched.js';
 import { backlogOf } from '../src/middleware/overload.js';
 import { createTrip, startApi } from './support/api.js';
 
-test('lookups that arrive during a query share the next one, and a failure reaches only its own callers', async () => {
+test('lookups that arrive together or during a query share one, and a failure reaches only its own callers', async () => {
   const queries = [];
   const find = batched((_db, keys) => new Promise((resolve, reject) => queries.push({ keys, resolve, reject })));
   const db = {};
-  const first = find(db, 'a');
+  const first = Promise.all([find(db, 'a'), find(db, 'z')]);
+  await setImmediate();
   const later = Promise.all(['a', 'b', 'b', 'c'].map((key) => find(db, key)));
   queries[0].reject(new Error('lost'));
   await assert.rejects(first, /lost/);
@@ -18,7 +19,10 @@ test('lookups that arrive during a query share the next one, and a failure reach
   assert.deepEqual(await later, [{ key: 'a' }, { key: 'b' }, { key: 'b' }, undefined]);
   assert.deepEqual(
     queries.map(({ keys }) => keys),
-    [['a'], ['a', 'b', 'c']],
+    [
+      ['a', 'z'],
+      ['a', 'b', 'c'],
+    ],
   );
 });
 

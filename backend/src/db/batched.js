@@ -1,7 +1,7 @@
 /**
- * Lets callers share a query. While one is on its way, the keys that others ask for are gathered into the next, so a
- * busy server makes fewer round trips and an idle one waits for nothing. Nobody is given rows that were read before
- * they asked. `loadMany(db, keys)` gives rows that each have their `key`; the result is `(db, key) => row`.
+ * Lets callers share a query. Keys that are asked for in one turn of the event loop, or while a query is on its way, go
+ * into one. So the busier a server is, the less each caller costs. Nobody is given rows that were read before they
+ * asked. `loadMany(db, keys)` gives rows that each have their `key`; the result is `(db, key) => row`.
  */
 export function batched(loadMany) {
   const waitingByDb = new WeakMap();
@@ -25,6 +25,6 @@ export function batched(loadMany) {
       const ask = { key, resolve, reject };
       if (waitingByDb.has(db)) return void waitingByDb.get(db).push(ask);
       waitingByDb.set(db, [ask]);
-      drain(db, waitingByDb.get(db));
+      setImmediate(drain, db, waitingByDb.get(db));
     });
 }
