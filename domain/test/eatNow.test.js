@@ -92,7 +92,13 @@ test('with no position, the traveller is where the plan has got to', () => {
     { title: 'Hotel', type: 'lodging', dayId: 'day0', checkOutDate: '2030-06-02', ...north(100) },
     { title: 'Museum', time: '10:00', ...north(200) },
     { title: 'No pin', time: '11:00' },
-    { title: 'Train', type: 'transport', time: '14:00', ...north(300), arrival: { title: 'Port', time: '16:00', ...north(9e4) } },
+    {
+      title: 'Train',
+      type: 'transport',
+      time: '14:00',
+      ...north(300),
+      arrival: { title: 'Port', time: '16:00', ...north(9e4) },
+    },
   );
   const nameAt = (time) => plannedPosition(trip, at(time, '2030-06-02')).name;
   assert.deepEqual(['08:00', '12:40', '14:30', '16:00'].map(nameAt), ['Hotel', 'Museum', 'Train', 'Port']);
@@ -106,7 +112,12 @@ test('a choice replaces the meal of this hour, but never one that has been eaten
     const { meal, planned } = mealNow(trip, at(time, '2030-06-02'));
     return `${meal} ${planned?.title ?? '-'}`;
   };
-  assert.deepEqual(['01:00', '10:00', '12:40', '19:00'].map(mealAt), ['snack -', 'snack -', 'lunch Osteria', 'dinner -']);
+  assert.deepEqual(['01:00', '10:00', '12:40', '19:00'].map(mealAt), [
+    'snack -',
+    'snack -',
+    'lunch Osteria',
+    'dinner -',
+  ]);
 });
 
 test('Plan B is measured from the user only when they are in the stop’s town', () => {
