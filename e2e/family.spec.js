@@ -30,7 +30,7 @@ test('a family plans three cities, travels together, reports a meal and publishe
         .first()
         .click();
     }
-    await field(hers, 'First day').fill(inDays(1));
+    await field(hers, 'First day').fill(inDays(2));
     for (const city of ['Rome', 'Florence']) await button(hers, `One night more in ${city}`).click();
     await button(hers, 'Create trip').click();
     await expect(button(hers, 'Draft my days')).toBeVisible();
@@ -97,7 +97,7 @@ test('a family plans three cities, travels together, reports a meal and publishe
     await field(theirs, 'Search trips').fill('rialto');
     await button(theirs, /Rome → Florence → Venice/).click();
     await button(theirs, 'Copy to my trips').click();
-    await field(theirs, 'First day').fill(inDays(29));
+    await field(theirs, 'First day').fill(inDays(30));
     await button(theirs, 'Copy trip').click();
     await expect(text(theirs, /copied stops? needs? a look/)).toBeVisible();
     await expect(text(theirs, /^A traveller reported getting ill here/).first()).toBeVisible();

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { addStop, button, createTrip, expect, field, inDays, PASSWORD, test, text } from './support/fixtures.js';
+import { addStop, button, createTrip, expect, field, inRomeDays, PASSWORD, test, text } from './support/fixtures.js';
 import { invite, sharedTrip } from './support/sharing.js';
 
 const WITHIN_10_S = { timeout: 10_000 };
@@ -9,7 +9,11 @@ test('a signed-out guest opens at today, sees an edit within 10 s and loses acce
   phone,
 }) => {
   const maria = await account('Maria');
-  const trip = await createTrip(maria, { startDate: inDays(-5), endDate: inDays(5), note: 'Key under the mat' });
+  const trip = await createTrip(maria, {
+    startDate: inRomeDays(-5),
+    endDate: inRomeDays(5),
+    note: 'Key under the mat',
+  });
   const members = await phone(maria, `/trips/${trip.id}/members`, {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
@@ -38,7 +42,7 @@ test('a signed-out guest opens at today, sees an edit within 10 s and loses acce
 
 test('a guest’s page fits 320 wide and passes axe, light and dark', async ({ account, phone }) => {
   const maria = await account('Maria');
-  const trip = await createTrip(maria, { title: 'W'.repeat(80), startDate: inDays(0), endDate: inDays(9) });
+  const trip = await createTrip(maria, { title: 'W'.repeat(80), startDate: inRomeDays(0), endDate: inRomeDays(9) });
   await addStop(maria, trip, 0, { title: 'W'.repeat(80), time: '13:00', lat: 41.9, lng: 12.48 });
   const { url } = await invite(maria, trip, { role: 'viewer', guest: true, mayJoin: true });
   for (const colorScheme of ['light', 'dark']) {

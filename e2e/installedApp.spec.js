@@ -9,7 +9,7 @@ import {
   createTrip,
   expect,
   field,
-  inDays,
+  inRomeDays,
   PASSWORD,
   signedInStorage,
   test as base,
@@ -18,7 +18,7 @@ import {
 } from './support/fixtures.js';
 
 const ANDROID = 'Mozilla/5.0 (Linux; Android 15) AppleWebKit/537.36 Chrome/140.0.0.0 Mobile Safari/537.36';
-const UNDER_WAY = { startDate: inDays(-1), endDate: inDays(1) };
+const UNDER_WAY = { startDate: inRomeDays(-1), endDate: inRomeDays(1) };
 const PLACE = 'https://www.google.com/maps/place/Mama+Eat/@41.8885,12.4707,17z';
 // The server gives these the app's own page, with a preview for chat apps added.
 const SCREENS_WITH_PREVIEW = ['/community/:id', '/events/:id', '/join/:code'];

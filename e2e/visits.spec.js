@@ -3,7 +3,18 @@ import { addPlace } from '../backend/test/support/places.js';
 import { formatDate } from '../domain/dates.js';
 import { LIMITS } from '../domain/limits.js';
 import { stopFieldsFromPlace } from '../domain/trips/stops.js';
-import { addStop, appKeptOffline, button, createTrip, expect, field, inDays, test, text } from './support/fixtures.js';
+import {
+  addStop,
+  appKeptOffline,
+  button,
+  createTrip,
+  expect,
+  field,
+  inDays,
+  inRomeDays,
+  test,
+  text,
+} from './support/fixtures.js';
 import { stopRow } from './support/itinerary.js';
 
 const VISITED_ON = inDays(-40);
@@ -107,7 +118,7 @@ test('a future date and a long comment get a message and keep the form', async (
 test('offline, “Never again” works at once, and it and a report outlive a restart', async ({ account, phone }) => {
   const { forno } = await addVenues(account, -32);
   const user = await account();
-  const trip = await createTrip(user, { startDate: inDays(-1), endDate: inDays(0) });
+  const trip = await createTrip(user, { startDate: inRomeDays(-1), endDate: inRomeDays(0) });
   await addStop(user, trip, 0, { ...stopFieldsFromPlace(forno), time: '13:00' });
   await addStop(user, trip, 1, { type: 'activity', title: 'Lookout', time: '11:00', lat: forno.lat, lng: forno.lng });
   const page = await phone(user, `/trips/${trip.id}`);

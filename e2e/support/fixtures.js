@@ -4,12 +4,16 @@ import { PASSWORD } from '../../backend/test/support/api.js';
 import { apiClient } from '../../backend/test/support/client.js';
 import { createSandbox } from '../../backend/test/support/sandbox.js';
 import { addDays, deviceDate } from '../../domain/dates.js';
+import { datePart, localTimeAt } from '../../domain/localTime.js';
 import { startServers } from './servers.js';
 
 export { addStop, createTrip, PASSWORD, ROME, titlesByDay } from '../../backend/test/support/api.js';
 export { expect };
 
 export const inDays = (count) => addDays(deviceDate(new Date()), count);
+
+/** For a trip to Rome that is under way. It goes by Rome's date, which for some hours is not this machine's. */
+export const inRomeDays = (count) => addDays(datePart(localTimeAt(Date.now(), 'Europe/Rome')), count);
 
 /** Screens further down the stack stay in the page, so look only at what shows. */
 export const text = (page, words, options) => page.getByText(words, options).filter({ visible: true });
