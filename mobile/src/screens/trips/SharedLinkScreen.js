@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { deviceDate } from '../../../../domain/dates.js';
 import { sharedText } from '../../../../domain/geo/sharedText.js';
+import { whereAt } from '../../../../domain/trips/dayCity.js';
 import { can } from '../../../../domain/trips/members.js';
 import { hasEnded } from '../../../../domain/trips/today.js';
 import { Button, Card, ListRow, Loaded, Page, Placeholder, Text } from '../../components';
@@ -24,10 +25,11 @@ function TripChoice({ text, navigation }) {
 
   const open = useCallback(
     (tripId) => {
-      const dayId = readTrip(tripId)?.days.find(({ date }) => date === today)?.id;
+      const trip = readTrip(tripId);
+      const dayId = trip && whereAt(trip, Date.now()).day?.id;
       openOverTrips(navigation, 'AddStop', { tripId, text, ...(dayId && { dayId }) });
     },
-    [navigation, text, today],
+    [navigation, text],
   );
   useEffect(() => {
     if (onlyId) open(onlyId);
