@@ -82,7 +82,8 @@ test('a family plans three cities, travels together, reports a meal and publishe
     await showDay(hers, dayOf(pantheon));
     await expect(stopRow(hers, SECRET)).toBeVisible({ timeout: 30_000 });
     await expect.poll(async () => (await tom.get('/me/visit-reports')).items).toHaveLength(1);
-    await guest.reload();
+    // A guest's page takes in reports with the next edit, or else within 15 minutes.
+    await maria.patch(`/days/${days[0].id}`, { note: 'A quiet evening' });
     await expect(text(guest, /^1 report: 1 ill/).first()).toBeVisible();
   });
 
